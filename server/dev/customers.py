@@ -1,0 +1,43 @@
+import asyncio
+import random
+from uuid import UUID
+
+from canji.sessions.service import create_session
+from canji.users.models import User
+from canji.users.service import lock_user
+from dev.environment import DevEnvironment
+from dev.logins import TEST_PIN
+
+DEFAULT_LEGAL_NAME = "Adaeze Okafor"
+
+
+def create_customer(
+    environment: DevEnvironment,
+    *,
+    kyc_tier: int = 0,
+    email: str | None = None,
+    phone: str | None = None,
+    legal_name: str = DEFAULT_LEGAL_NAME,
+) -> User:
+    """Create a user who has finished onboarding. A tier-0 user has no legal name."""
+    dependencies = environment.dependencies
+    subscriber_number = random.randrange(2_000_000, 10_000_000)
+    user = User(
+        email=email or f"customer{subscriber_number}@example.com",
+        email_verified=True,
+        phone=phone or f"+234803{subscriber_number}",
+        phone_verified=True,
+        legal_name=legal_name if kyc_tier > 0 else None,
+        base_currency_chosen=True,
+        kyc_tier=kyc_tier,
+        pin_hash=asyncio.run(dependencies.secret_hasher.hash_secret(TEST_PIN)),
+        created_at=environment.clock.get_time(),
+    )
+    with dependencies.begin_write() as uow:
+        uow.insert_row(user)
+    return user
+
+
+def create_access_token(environment: DevEnvironment, user_id: UUID) -> str:
+    with environment.dependencies.begin_write() as uow:
+        return create_session(uow, user_id=lock_user(uow, user_id).id, device_name="Simulator")

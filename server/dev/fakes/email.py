@@ -1,0 +1,6 @@
+from dev.fakes.context import FakeContext
+
+
+class FakeEmailSender:
+    def __init__(self, context: FakeContext) -> None:
+        self._context = context

@@ -1,0 +1,6 @@
+from dev.fakes.context import FakeContext
+
+
+class FakeIdentityVerifier:
+    def __init__(self, context: FakeContext) -> None:
+        self._context = context

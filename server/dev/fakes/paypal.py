@@ -1,0 +1,6 @@
+from dev.fakes.context import FakeContext
+
+
+class FakePayPalGateway:
+    def __init__(self, context: FakeContext) -> None:
+        self._context = context

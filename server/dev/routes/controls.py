@@ -1,0 +1,69 @@
+from datetime import datetime, timedelta
+from typing import Annotated
+
+from fastapi import APIRouter
+from pydantic import Field
+
+from canji.core.schemas import ApiModel, DecimalString
+from canji.reconciliation.ledger_check import check_ledger
+from dev.environment import AppEnvironment
+from dev.fakes.rail import RailMode, RailName
+
+router = APIRouter()
+
+MAX_ADVANCE_SECONDS = 10 * 365 * 24 * 60 * 60
+
+
+class RailUpdate(ApiModel):
+    mode: RailMode
+
+
+class RailResponse(RailUpdate):
+    references: list[str]
+
+
+class ClockAdvance(ApiModel):
+    seconds: Annotated[int, Field(ge=0, le=MAX_ADVANCE_SECONDS)]
+
+
+class ClockResponse(ApiModel):
+    now: datetime
+
+
+class PriceUpdate(ApiModel):
+    value: DecimalString
+
+
+class LedgerCheckResponse(ApiModel):
+    violations: list[str]
+
+
+@router.get("/rails/{rail_name}")
+def get_rail(rail_name: RailName, environment: AppEnvironment) -> RailResponse:
+    rail = environment.rails[rail_name]
+    references = [operation.reference for operation in rail.list_operations()]
+    return RailResponse(mode=rail.get_mode(), references=references)
+
+
+@router.put("/rails/{rail_name}")
+def update_rail(rail_name: RailName, body: RailUpdate, environment: AppEnvironment) -> RailResponse:
+    environment.rails[rail_name].set_mode(body.mode)
+    return get_rail(rail_name, environment)
+
+
+@router.post("/clock/advance")
+def advance_clock(body: ClockAdvance, environment: AppEnvironment) -> ClockResponse:
+    environment.advance_clock(timedelta(seconds=body.seconds))
+    return ClockResponse(now=environment.clock.get_time())
+
+
+@router.put("/prices/{code}")
+def update_price(code: str, body: PriceUpdate, environment: AppEnvironment) -> PriceUpdate:
+    """Set what the fake feed reports from the next refresh on."""
+    environment.price_feed.overrides.set_value(code, body.value)
+    return body
+
+
+@router.get("/ledger/check")
+def get_ledger_violations(environment: AppEnvironment) -> LedgerCheckResponse:
+    return LedgerCheckResponse(violations=check_ledger(environment.dependencies.database))

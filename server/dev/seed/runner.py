@@ -1,0 +1,61 @@
+"""Replays a customer's history through the real services, oldest step first."""
+
+from datetime import timedelta
+
+from sqlmodel import select
+
+from canji.users.models import User
+from dev.customers import create_customer
+from dev.environment import DevEnvironment
+from dev.logins import NEW_CUSTOMER, REGULAR_CUSTOMER
+from dev.seed import (
+    bills,
+    coins,
+    identity,
+    investments,
+    loans,
+    naira,
+    remittances,
+    staff,
+    support,
+    trades,
+)
+from dev.seed.prices import seed_price_history
+
+ACCOUNT_AGE = timedelta(days=70)
+STEP_SOURCES = (
+    bills.list_steps,
+    coins.list_steps,
+    identity.list_steps,
+    investments.list_steps,
+    loans.list_steps,
+    naira.list_steps,
+    remittances.list_steps,
+    staff.list_steps,
+    support.list_steps,
+    trades.list_steps,
+)
+
+
+def seed_database(environment: DevEnvironment) -> None:
+    """Seed a database that has no users, then bring the jobs up to date."""
+    with environment.dependencies.begin_read() as uow:
+        is_empty = uow.session.exec(select(User.id).limit(1)).first() is None
+    if is_empty:
+        environment.clock.set_offset(timedelta())
+        seed_price_history(environment)
+        _replay_history(environment)
+        create_customer(environment, email=NEW_CUSTOMER.email, phone=NEW_CUSTOMER.phone)
+    environment.run_due_jobs()
+
+
+def _replay_history(environment: DevEnvironment) -> None:
+    environment.clock.set_offset(-ACCOUNT_AGE)
+    user = create_customer(environment, email=REGULAR_CUSTOMER.email, phone=REGULAR_CUSTOMER.phone)
+    steps = [step for list_steps in STEP_SOURCES for step in list_steps(environment, user.id)]
+    for step in sorted(steps, key=lambda step: -step.days_ago):
+        environment.clock.set_offset(-timedelta(days=step.days_ago))
+        environment.run_due_jobs()
+        step.action()
+        environment.run_due_jobs()
+    environment.clock.set_offset(timedelta())

@@ -1,0 +1,35 @@
+from pathlib import Path
+
+from fastapi import APIRouter, Request, Response
+from fastapi.templating import Jinja2Templates
+from sqlmodel import col, select
+
+from canji.core.assets import AssetCode
+from canji.core.clock import LAGOS_TIME_ZONE
+from canji.users.models import IS_CUSTOMER, User
+from dev.environment import AppEnvironment
+from dev.fakes.prices import FIXED_PRICES
+from dev.fakes.rail import RailMode
+from dev.logins import describe_logins
+
+router = APIRouter()
+templates = Jinja2Templates(Path(__file__).parent / "templates")
+
+MAX_CUSTOMER_COUNT = 50
+
+
+@router.get("")
+def render_simulator(request: Request, environment: AppEnvironment) -> Response:
+    query = select(User).where(IS_CUSTOMER).order_by(col(User.created_at).desc())
+    with environment.dependencies.begin_read() as uow:
+        customers = uow.session.exec(query.limit(MAX_CUSTOMER_COUNT)).all()
+    context = {
+        "environment": environment,
+        "now": environment.clock.get_time().astimezone(LAGOS_TIME_ZONE),
+        "customers": customers,
+        "logins": describe_logins(),
+        "asset_codes": list(AssetCode),
+        "price_codes": list(FIXED_PRICES),
+        "rail_modes": list(RailMode),
+    }
+    return templates.TemplateResponse(request, "simulator.html", context)

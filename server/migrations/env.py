@@ -1,0 +1,31 @@
+from typing import Literal
+
+from alembic import context
+from alembic.autogenerate.api import AutogenContext
+from sqlalchemy import Enum, TypeDecorator
+from sqlmodel import SQLModel
+
+import canji.app
+import canji.schedule  # noqa: F401 - The routes and jobs import every table into the metadata.
+from canji.core.database import Database
+from canji.core.settings import DatabaseSettings
+
+
+def render_item(kind: str, item: object, _context: AutogenContext) -> str | Literal[False]:
+    """Render a column type as its SQL type, so that a migration imports no product code."""
+    if kind == "type" and isinstance(item, TypeDecorator):
+        return f"sa.{item.impl!r}"
+    if kind == "type" and isinstance(item, Enum):
+        return f"sa.String(length={item.length})"
+    return False
+
+
+database = context.config.attributes.get("database") or Database(DatabaseSettings().database_url)
+with database.engine.begin() as connection:
+    context.configure(
+        connection,
+        target_metadata=SQLModel.metadata,
+        render_as_batch=True,
+        render_item=render_item,
+    )
+    context.run_migrations()

@@ -1,0 +1,376 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "price_samples",
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("code", "sampled_at", name=op.f("pk_price_samples")),
+    )
+    with op.batch_alter_table("price_samples", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_price_samples_sampled_at"), ["sampled_at"], unique=False
+        )
+
+    op.create_table(
+        "prices",
+        sa.Column("code", sa.String(), nullable=False),
+        sa.Column("value", sa.String(), nullable=False),
+        sa.Column("value_24h_ago", sa.String(), nullable=True),
+        sa.Column("unconfirmed_value", sa.String(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("email_verified", sa.Boolean(), nullable=False),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("phone_verified", sa.Boolean(), nullable=False),
+        sa.Column("legal_name", sa.String(), nullable=True),
+        sa.Column("base_currency", sa.String(length=40), nullable=False),
+        sa.Column("base_currency_chosen", sa.Boolean(), nullable=False),
+        sa.Column("kyc_tier", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("pin_hash", sa.String(), nullable=True),
+        sa.Column("failed_pin_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("pin_locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("pin_reset_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_users_created_at"), ["created_at"], unique=False)
+        batch_op.create_index(batch_op.f("ix_users_email"), ["email"], unique=False)
+        batch_op.create_index(batch_op.f("ix_users_phone"), ["phone"], unique=False)
+        batch_op.create_index(
+            "uq_users_customer_email",
+            ["email"],
+            unique=True,
+            sqlite_where=sa.text("phone_verified AND deleted_at IS NULL"),
+            postgresql_where=sa.text("phone_verified AND deleted_at IS NULL"),
+        )
+        batch_op.create_index(
+            "uq_users_customer_phone",
+            ["phone"],
+            unique=True,
+            sqlite_where=sa.text("phone_verified AND deleted_at IS NULL"),
+            postgresql_where=sa.text("phone_verified AND deleted_at IS NULL"),
+        )
+
+    op.create_table(
+        "balances",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("available", sa.String(), nullable=False),
+        sa.Column("locked", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_balances_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "asset_code", name=op.f("pk_balances")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sa.String(), nullable=False),
+        sa.Column("resource_type", sa.String(length=40), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_idempotency_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "idempotency_key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("resource_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_push_due", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_is_push_due"), ["is_push_due"], unique=False
+        )
+        batch_op.create_index(
+            "ix_notifications_user", ["user_id", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
+        "passkey_challenges",
+        sa.Column("challenge", sa.LargeBinary(), nullable=False),
+        sa.Column("purpose", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_passkey_challenges_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("challenge", name=op.f("pk_passkey_challenges")),
+    )
+    with op.batch_alter_table("passkey_challenges", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_passkey_challenges_expires_at"), ["expires_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_passkey_challenges_user_id"), ["user_id"], unique=False
+        )
+
+    op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("credential_id", sa.String(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("device_name", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_passkeys_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint("credential_id", name=op.f("uq_passkeys_credential_id")),
+    )
+    with op.batch_alter_table("passkeys", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_passkeys_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "pin_lockouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_pin_lockouts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pin_lockouts")),
+    )
+    with op.batch_alter_table("pin_lockouts", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_pin_lockouts_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("from_asset", sa.String(length=40), nullable=False),
+        sa.Column("to_asset", sa.String(length=40), nullable=False),
+        sa.Column("from_amount", sa.String(), nullable=False),
+        sa.Column("to_amount", sa.String(), nullable=False),
+        sa.Column("rate", sa.String(), nullable=False),
+        sa.Column("fee_amount", sa.String(), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_quotes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+    )
+    with op.batch_alter_table("quotes", schema=None) as batch_op:
+        batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
+
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_name", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    with op.batch_alter_table("user_sessions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_user_sessions_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(length=40), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.Column("platform_account", sa.String(length=40), nullable=False),
+        sa.Column("counterparty", sa.String(), nullable=True),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("external_ref", sa.String(), nullable=True),
+        sa.Column("limit_value_ngn", sa.String(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("to_asset_code", sa.String(length=40), nullable=True),
+        sa.Column("to_amount", sa.String(), nullable=True),
+        sa.Column("fee", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("latest_step", sa.String(length=40), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["quote_id"], ["quotes.id"], name=op.f("fk_transactions_quote_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_transactions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_transactions_quote_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_transactions_reference")),
+    )
+    with op.batch_alter_table("transactions", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_transactions_status_user", ["status", "user_id", "created_at", "id"], unique=False
+        )
+        batch_op.create_index("ix_transactions_user", ["user_id", "created_at", "id"], unique=False)
+        batch_op.create_index(
+            "ix_transactions_user_type", ["user_id", "type", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("posting_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("account", sa.String(length=40), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_ledger_entries_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_ledger_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+    )
+    with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_ledger_entries_posting_id"), ["posting_id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_ledger_entries_user", ["user_id", "asset_code", "created_at"], unique=False
+        )
+
+    op.create_table(
+        "suspense_items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(length=40), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_suspense_items_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_suspense_items_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suspense_items")),
+    )
+    with op.batch_alter_table("suspense_items", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_suspense_items_queue", ["resolved_at", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_suspense_items_transaction_id"), ["transaction_id"], unique=False
+        )
+
+    op.create_table(
+        "transaction_events",
+        sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("step", sa.String(length=40), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_transaction_events_transaction_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transaction_events")),
+    )
+    with op.batch_alter_table("transaction_events", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_transaction_events_transaction_id"), ["transaction_id"], unique=False
+        )
+
+
+def downgrade() -> None:
+    with op.batch_alter_table("transaction_events", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_transaction_events_transaction_id"))
+
+    op.drop_table("transaction_events")
+    with op.batch_alter_table("suspense_items", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_suspense_items_transaction_id"))
+        batch_op.drop_index("ix_suspense_items_queue")
+
+    op.drop_table("suspense_items")
+    with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
+        batch_op.drop_index("ix_ledger_entries_user")
+        batch_op.drop_index(batch_op.f("ix_ledger_entries_posting_id"))
+
+    op.drop_table("ledger_entries")
+    with op.batch_alter_table("transactions", schema=None) as batch_op:
+        batch_op.drop_index("ix_transactions_user_type")
+        batch_op.drop_index("ix_transactions_user")
+        batch_op.drop_index("ix_transactions_status_user")
+
+    op.drop_table("transactions")
+    with op.batch_alter_table("user_sessions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
+
+    op.drop_table("user_sessions")
+    with op.batch_alter_table("quotes", schema=None) as batch_op:
+        batch_op.drop_index("ix_quotes_unused")
+
+    op.drop_table("quotes")
+    with op.batch_alter_table("pin_lockouts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_pin_lockouts_user_id"))
+
+    op.drop_table("pin_lockouts")
+    with op.batch_alter_table("passkeys", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_passkeys_user_id"))
+
+    op.drop_table("passkeys")
+    with op.batch_alter_table("passkey_challenges", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_passkey_challenges_user_id"))
+        batch_op.drop_index(batch_op.f("ix_passkey_challenges_expires_at"))
+
+    op.drop_table("passkey_challenges")
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.drop_index("ix_notifications_user")
+        batch_op.drop_index(batch_op.f("ix_notifications_is_push_due"))
+
+    op.drop_table("notifications")
+    op.drop_table("idempotency_records")
+    op.drop_table("balances")
+    with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_users_customer_phone",
+            sqlite_where=sa.text("phone_verified AND deleted_at IS NULL"),
+            postgresql_where=sa.text("phone_verified AND deleted_at IS NULL"),
+        )
+        batch_op.drop_index(
+            "uq_users_customer_email",
+            sqlite_where=sa.text("phone_verified AND deleted_at IS NULL"),
+            postgresql_where=sa.text("phone_verified AND deleted_at IS NULL"),
+        )
+        batch_op.drop_index(batch_op.f("ix_users_phone"))
+        batch_op.drop_index(batch_op.f("ix_users_email"))
+        batch_op.drop_index(batch_op.f("ix_users_created_at"))
+
+    op.drop_table("users")
+    op.drop_table("prices")
+    with op.batch_alter_table("price_samples", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))
+
+    op.drop_table("price_samples")

@@ -1,0 +1,45 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from canji.activity import service
+from canji.core.assets import AssetCode
+from canji.core.events import Topic
+from canji.core.pagination import Page, RequestedPage
+from canji.dependencies import AppDependencies
+from canji.sessions.authentication import CurrentUser
+from canji.transactions import service as transaction_service
+from canji.transactions.models import TransactionStatus, TransactionType
+from canji.transactions.schemas import (
+    TransactionResponse,
+    TransactionSummary,
+    load_transaction_response,
+)
+
+router = APIRouter(tags=[Topic.TRANSACTIONS])
+
+
+@router.get("/transactions")
+def list_transactions(
+    user: CurrentUser,
+    dependencies: AppDependencies,
+    page: RequestedPage,
+    types: Annotated[list[TransactionType] | None, Query(alias="type")] = None,
+    asset_code: Annotated[AssetCode | None, Query(alias="assetCode")] = None,
+    status: TransactionStatus | None = None,
+) -> Page[TransactionSummary]:
+    filters = service.TransactionFilters(types=types, asset_code=asset_code, status=status)
+    with dependencies.begin_read() as uow:
+        return service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
+
+
+@router.get("/transactions/{transaction_id}")
+def get_transaction(
+    transaction_id: UUID, user: CurrentUser, dependencies: AppDependencies
+) -> TransactionResponse:
+    with dependencies.begin_read() as uow:
+        transaction = transaction_service.get_transaction(
+            uow, user_id=user.id, transaction_id=transaction_id
+        )
+        return load_transaction_response(uow, transaction.id)

@@ -1,0 +1,79 @@
+"""The assets that a wallet can hold and the currencies that it can be valued in."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import StrEnum, auto
+
+
+class AssetCode(StrEnum):
+    NGN = "NGN"
+    USD = "USD"
+    BTC = "BTC"
+    ETH = "ETH"
+    USDT = "USDT"
+    DASH = "DASH"
+    LTC = "LTC"
+
+
+class BaseCurrency(StrEnum):
+    NGN = "NGN"
+    USD = "USD"
+    GBP = "GBP"
+    EUR = "EUR"
+    GHS = "GHS"
+    KES = "KES"
+
+
+CurrencyCode = AssetCode | BaseCurrency
+
+
+class AssetKind(StrEnum):
+    CRYPTO = auto()
+    FIAT = auto()
+
+
+class Network(StrEnum):
+    BITCOIN = auto()
+    ETHEREUM = auto()
+    DASH = auto()
+    LITECOIN = auto()
+
+
+@dataclass(frozen=True)
+class Asset:
+    code: AssetCode
+    name: str
+    decimals: int
+    network: Network | None = None
+    minimum_send: Decimal | None = None
+    # None for fiat, and for networks where a deposit waits for a finalized block.
+    deposit_confirmations: int | None = None
+
+    @property
+    def kind(self) -> AssetKind:
+        return AssetKind.FIAT if self.network is None else AssetKind.CRYPTO
+
+
+FIAT_DECIMALS = 2
+FIAT_SYMBOLS = {"NGN": "₦", "USD": "$", "GBP": "£", "EUR": "€", "GHS": "GH₵", "KES": "KSh "}
+
+ASSETS = {
+    asset.code: asset
+    for asset in (
+        Asset(AssetCode.NGN, "Naira", FIAT_DECIMALS),
+        Asset(AssetCode.USD, "US Dollar", FIAT_DECIMALS),
+        Asset(AssetCode.BTC, "Bitcoin", 8, Network.BITCOIN, Decimal("0.0002"), 3),
+        Asset(AssetCode.ETH, "Ethereum", 18, Network.ETHEREUM, Decimal("0.005")),
+        Asset(AssetCode.USDT, "Tether", 6, Network.ETHEREUM, Decimal(20)),
+        Asset(AssetCode.DASH, "Dash", 8, Network.DASH, Decimal("0.1"), 6),
+        Asset(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN, Decimal("0.05"), 6),
+    )
+}
+
+
+def is_fiat(code: str) -> bool:
+    return code in FIAT_SYMBOLS
+
+
+def get_decimals(code: CurrencyCode) -> int:
+    return FIAT_DECIMALS if is_fiat(code) else ASSETS[AssetCode(code)].decimals

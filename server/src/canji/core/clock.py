@@ -1,0 +1,25 @@
+from datetime import UTC, date, datetime, time
+from typing import Protocol
+from zoneinfo import ZoneInfo
+
+LAGOS_TIME_ZONE = ZoneInfo("Africa/Lagos")
+
+
+class Clock(Protocol):
+    def get_time(self) -> datetime:
+        """Return the current time as an aware UTC datetime."""
+
+
+class SystemClock:
+    def get_time(self) -> datetime:
+        return datetime.now(UTC)
+
+
+def get_lagos_date(timestamp: datetime) -> date:
+    """Return the Africa/Lagos calendar day that contains timestamp."""
+    return timestamp.astimezone(LAGOS_TIME_ZONE).date()
+
+
+def get_lagos_day_start(day: date) -> datetime:
+    """Return the UTC time at which day starts in Africa/Lagos."""
+    return datetime.combine(day, time.min, LAGOS_TIME_ZONE).astimezone(UTC)

@@ -1,0 +1,43 @@
+"""Column types that behave the same on SQLite and PostgreSQL."""
+
+from decimal import Decimal
+from enum import StrEnum
+
+from sqlalchemy import BigInteger, Dialect, Enum, Integer, String, TypeDecorator
+from sqlmodel import SQLModel
+
+from canji.core.money import format_decimal
+
+# Alembic can alter a constraint on SQLite only if it has a name.
+SQLModel.metadata.naming_convention = {
+    "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+    "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+    "fk": "fk_%(table_name)s_%(column_0_name)s",
+    "pk": "pk_%(table_name)s",
+}
+
+# SQLite auto-increments only a column declared as INTEGER.
+SERIAL_ID_TYPE = BigInteger().with_variant(Integer(), "sqlite")
+
+
+class DecimalText(TypeDecorator[Decimal]):
+    """A Decimal stored as plain digits. Sum, compare and sort these in Python, never in SQL."""
+
+    impl = String
+    cache_ok = True
+
+    def process_bind_param(self, value: Decimal | None, dialect: Dialect) -> str | None:
+        return None if value is None else format_decimal(value)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> Decimal | None:
+        return None if value is None else Decimal(value)
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store the values of enum_class as text, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=40,
+        values_callable=lambda members: [member.value for member in members],
+    )

@@ -1,0 +1,48 @@
+"""Live events: hints that tell a user's open app which data to load again."""
+
+from collections.abc import AsyncIterator
+from contextlib import AbstractAsyncContextManager
+from enum import StrEnum
+from typing import Protocol
+from uuid import UUID
+
+from canji.core.schemas import ApiModel
+
+
+class Topic(StrEnum):
+    """A group of routes. It is their OpenAPI tag, and so the app's cache tag for them."""
+
+    ADDRESSES = "Addresses"
+    ADDRESS_BOOK = "AddressBook"
+    AUTHENTICATION = "Authentication"
+    BANK_ACCOUNTS = "BankAccounts"
+    BANKS = "Banks"
+    BILLERS = "Billers"
+    FUNDING = "Funding"
+    IDENTITY = "Identity"
+    INVESTMENTS = "Investments"
+    LOANS = "Loans"
+    NOTIFICATIONS = "Notifications"
+    PASSKEYS = "Passkeys"
+    PORTFOLIO = "Portfolio"
+    PRICES = "Prices"
+    PROFILE = "Profile"
+    QUOTES = "Quotes"
+    REMITTANCES = "Remittances"
+    SESSIONS = "Sessions"
+    SUPPORT = "Support"
+    TRANSACTIONS = "Transactions"
+
+
+class LiveEvent(ApiModel):
+    topics: list[Topic]
+
+
+class EventBus(Protocol):
+    def publish_event(self, user_id: UUID | None, event: LiveEvent) -> None:
+        """Deliver event to the subscribers of user_id, or to all if it is None. Never raises."""
+
+    def subscribe_user(
+        self, user_id: UUID
+    ) -> AbstractAsyncContextManager[AsyncIterator[LiveEvent]]:
+        """Receive the events of user_id and the broadcast events while the context is open."""

@@ -1,0 +1,24 @@
+from enum import StrEnum, auto
+from typing import Protocol
+
+
+class JobName(StrEnum):
+    CHECK_LEDGER = auto()
+    DISPATCH_BILL_PAYMENTS = auto()
+    DISPATCH_SENDS = auto()
+    DISPATCH_TRANSFERS = auto()
+    DISPATCH_WITHDRAWALS = auto()
+    EXPIRE_USSD_REQUESTS = auto()
+    PAY_MATURED_INVESTMENTS = auto()
+    PROCESS_DUE_LOANS = auto()
+    PRUNE_EXPIRED_ROWS = auto()
+    REFRESH_PRICES = auto()
+    RELEASE_HELD_REMITTANCES = auto()
+    SCAN_DEPOSITS = auto()
+    SEND_PUSH_NOTIFICATIONS = auto()
+    SWEEP_DEPOSITS = auto()
+
+
+class JobQueue(Protocol):
+    def enqueue_job(self, name: JobName) -> None:
+        """Ask for a periodic job to run now. Never raises: a lost request only delays the work."""

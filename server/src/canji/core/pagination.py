@@ -1,0 +1,87 @@
+"""Keyset pagination over (created_at, id), newest first."""
+
+import base64
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from typing import Annotated, Generic, Protocol, TypeVar
+from uuid import UUID
+
+from fastapi import Depends, Query
+from sqlmodel import Session, col, tuple_
+from sqlmodel.sql.expression import SelectOfScalar
+
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.schemas import ApiModel
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 100
+
+
+class PagedRow(Protocol):
+    id: UUID
+    created_at: datetime
+
+
+ItemT = TypeVar("ItemT")
+RowT = TypeVar("RowT", bound=PagedRow)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+
+@dataclass(frozen=True)
+class PageRequest:
+    cursor: str | None = None
+    limit: int = DEFAULT_PAGE_SIZE
+
+
+async def get_page_request(
+    cursor: Annotated[str | None, Query(max_length=200)] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
+) -> PageRequest:
+    return PageRequest(cursor, limit)
+
+
+RequestedPage = Annotated[PageRequest, Depends(get_page_request)]
+
+
+def restrict_to_page(
+    query: SelectOfScalar[RowT], *, table: type[RowT], page: PageRequest
+) -> SelectOfScalar[RowT]:
+    """Limit query to page plus one row. Raises validation_failed for a malformed cursor."""
+    created_at, row_id = col(table.created_at), col(table.id)
+    if page.cursor:
+        query = query.where(tuple_(created_at, row_id) < _decode_cursor(page.cursor))
+    return query.order_by(created_at.desc(), row_id.desc()).limit(page.limit + 1)
+
+
+def fetch_page(
+    session: Session,
+    query: SelectOfScalar[RowT],
+    *,
+    table: type[RowT],
+    page: PageRequest,
+    build_item: Callable[[RowT], ItemT],
+) -> Page[ItemT]:
+    """Run one page of query. Raises validation_failed for a malformed cursor."""
+    rows = session.exec(restrict_to_page(query, table=table, page=page)).all()
+    page_rows = rows[: page.limit]
+    next_cursor = _encode_cursor(page_rows[-1]) if len(rows) > page.limit else None
+    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+
+
+def _encode_cursor(row: PagedRow) -> str:
+    return base64.urlsafe_b64encode(f"{row.created_at.isoformat()} {row.id}".encode()).decode()
+
+
+def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
+    try:
+        created_at, row_id = base64.urlsafe_b64decode(cursor).decode().split(" ")
+        return datetime.fromisoformat(created_at).astimezone(UTC), UUID(row_id)
+    except (ValueError, OverflowError) as error:
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED, "cursor is malformed", field="cursor"
+        ) from error

@@ -1,0 +1,70 @@
+"""The base model and field types of request and response bodies."""
+
+import re
+from decimal import Decimal
+from typing import Annotated
+
+from pydantic import (
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
+from pydantic.alias_generators import to_camel
+
+from canji.core.money import format_decimal
+
+AMOUNT_PATTERN = r"^[0-9]{1,15}(\.[0-9]{1,18})?$"
+MAX_LABEL_LENGTH = 140
+MAX_MESSAGE_LENGTH = 5_000
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        frozen=True,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def parse_positive_amount(value: object) -> Decimal:
+    if not isinstance(value, str) or not re.fullmatch(AMOUNT_PATTERN, value):
+        raise ValueError('amount must be a plain decimal string, such as "1500.50"')
+    if Decimal(value) == 0:
+        raise ValueError("amount must be greater than 0")
+    return Decimal(value)
+
+
+# A decimal in a response.
+DecimalString = Annotated[
+    Decimal,
+    PlainSerializer(format_decimal, return_type=str, when_used="json"),
+    WithJsonSchema({"type": "string"}),
+]
+
+# An amount in a request.
+PositiveAmount = Annotated[
+    DecimalString,
+    BeforeValidator(parse_positive_amount),
+    WithJsonSchema({"type": "string", "pattern": AMOUNT_PATTERN}),
+]
+
+# Both patterns exclude NUL, which PostgreSQL cannot store.
+Label = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_LABEL_LENGTH, pattern=r"^[^\x00]*$"
+    ),
+]
+MessageText = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH, pattern=r"^[^\x00]*$"
+    ),
+]
+
+Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]

@@ -1,0 +1,42 @@
+from decimal import Decimal
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+
+
+class DatabaseSettings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True, extra="ignore")
+
+    database_url: str = "sqlite:///canji.sqlite3"
+
+
+class Settings(DatabaseSettings):
+    """Configuration that features read. Adapter addresses belong to the entry points."""
+
+    public_url: str
+    session_secret: SecretStr = Field(min_length=32)
+    # Keys the hashes of PINs, one-time codes and identity numbers. Changing it invalidates them.
+    hash_secret: SecretStr = Field(min_length=32)
+    rail_webhook_secret: SecretStr = Field(min_length=32)
+    passkey_rp_id: str
+    passkey_origins: list[str]
+    support_email: str
+    disabled_assets: frozenset[AssetCode] = frozenset()
+    # Indexed by kyc_tier.
+    daily_limits_ngn: tuple[Decimal, Decimal, Decimal] = (
+        Decimal("50000.00"),
+        Decimal("500000.00"),
+        Decimal("5000000.00"),
+    )
+    # Applies to each unauthenticated route. Mobile carriers put many users behind one address.
+    client_address_rate_limit: str = "120/hour"
+
+    def require_enabled_assets(self, *asset_codes: AssetCode) -> None:
+        """Raises asset_disabled if the operator has suspended trades and sends of an asset."""
+        for asset_code in asset_codes:
+            if asset_code in self.disabled_assets:
+                message = f"asset_code={asset_code} is disabled"
+                raise ApiError(ErrorCode.ASSET_DISABLED, message, asset_code=asset_code)

@@ -1,0 +1,93 @@
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from typing import Annotated, TypeVar
+
+from fastapi import Depends
+from fastapi.concurrency import run_in_threadpool
+from fastapi.requests import HTTPConnection
+
+from canji.core.clock import Clock
+from canji.core.database import Database
+from canji.core.events import EventBus, LiveEvent
+from canji.core.hashing import SecretHasher
+from canji.core.job_queue import JobQueue
+from canji.core.rate_limiting import RateLimiter
+from canji.core.settings import Settings
+from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.banks.protocol import BankRail
+from canji.integrations.billers.protocol import Biller
+from canji.integrations.chains.protocol import ChainGateway
+from canji.integrations.email.protocol import EmailSender
+from canji.integrations.identity.protocol import IdentityVerifier
+from canji.integrations.paypal.protocol import PayPalGateway
+from canji.integrations.prices.protocol import PriceFeed
+from canji.integrations.push.protocol import PushSender
+from canji.integrations.sms.protocol import SmsSender
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True, kw_only=True)
+class Dependencies:
+    """Everything that an entry point builds and passes to routes and jobs."""
+
+    settings: Settings
+    database: Database
+    clock: Clock
+    event_bus: EventBus
+    job_queue: JobQueue
+    rate_limiter: RateLimiter
+    secret_hasher: SecretHasher
+
+    bank_rail: BankRail
+    biller: Biller
+    chain_gateway: ChainGateway
+    email_sender: EmailSender
+    identity_verifier: IdentityVerifier
+    paypal_gateway: PayPalGateway
+    price_feed: PriceFeed
+    push_sender: PushSender
+    sms_sender: SmsSender
+
+    @contextmanager
+    def begin_read(self) -> Iterator[UnitOfWork]:
+        with self.database.open_read_session() as session:
+            yield UnitOfWork(session, self.settings, self.clock.get_time())
+
+    @contextmanager
+    def begin_write(self) -> Iterator[UnitOfWork]:
+        """Commit on exit, then send the live events and job requests. Call no provider inside."""
+        with self.database.open_write_session() as session:
+            uow = UnitOfWork(session, self.settings, self.clock.get_time())
+            yield uow
+        for user_id, topics in uow.topics_by_user_id.items():
+            self.event_bus.publish_event(user_id, LiveEvent(topics=sorted(topics)))
+        for job_name in uow.job_names:
+            self.job_queue.enqueue_job(job_name)
+
+    async def run_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
+        """Call function inside begin_read, off the event loop."""
+
+        def call_function() -> ResultT:
+            with self.begin_read() as uow:
+                return function(uow)
+
+        return await run_in_threadpool(call_function)
+
+    async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
+        """Call function inside begin_write, off the event loop."""
+
+        def call_function() -> ResultT:
+            with self.begin_write() as uow:
+                return function(uow)
+
+        return await run_in_threadpool(call_function)
+
+
+async def get_dependencies(connection: HTTPConnection) -> Dependencies:
+    dependencies: Dependencies = connection.app.state.dependencies
+    return dependencies
+
+
+AppDependencies = Annotated[Dependencies, Depends(get_dependencies)]

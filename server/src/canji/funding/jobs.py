@@ -1,0 +1,5 @@
+from canji.dependencies import Dependencies
+
+
+def expire_ussd_requests(dependencies: Dependencies) -> None:
+    pass

@@ -1,0 +1,27 @@
+"""Types that every integration shares."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+
+class ProviderError(Exception):
+    """A provider call timed out, was refused or returned an unreadable reply.
+
+    The outcome of the call is unknown. A route that lets this propagate replies with
+    provider_unavailable.
+    """
+
+
+class ProviderStatus(StrEnum):
+    SUCCEEDED = auto()
+    # The provider guarantees that the money did not move, or that it has come back.
+    FAILED = auto()
+    PENDING = auto()
+    NOT_FOUND = auto()
+
+
+@dataclass(frozen=True)
+class ProviderResult:
+    status: ProviderStatus
+    # The provider's own identifier: a bank session id or a chain transaction hash.
+    external_ref: str | None = None

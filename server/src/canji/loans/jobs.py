@@ -1,0 +1,5 @@
+from canji.dependencies import Dependencies
+
+
+def process_due_loans(dependencies: Dependencies) -> None:
+    pass

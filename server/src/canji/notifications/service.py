@@ -1,0 +1,30 @@
+from uuid import UUID
+
+from canji.core.events import Topic
+from canji.core.job_queue import JobName
+from canji.core.unit_of_work import UnitOfWork
+from canji.notifications.models import Notification, NotificationCategory
+
+
+def notify_user(
+    uow: UnitOfWork,
+    user_id: UUID,
+    *,
+    category: NotificationCategory,
+    title: str,
+    body: str,
+    resource_id: UUID | None = None,
+) -> None:
+    """Add a notification to the inbox of user_id, and push it after the commit."""
+    uow.session.add(
+        Notification(
+            user_id=user_id,
+            category=category,
+            resource_id=resource_id,
+            title=title,
+            body=body,
+            created_at=uow.now,
+        )
+    )
+    uow.publish_topics(user_id, Topic.NOTIFICATIONS)
+    uow.enqueue_job(JobName.SEND_PUSH_NOTIFICATIONS)

@@ -1,0 +1,66 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from canji.core.columns import create_enum_type
+
+
+class Rail(StrEnum):
+    PAYOUTS = auto()
+    CHAINS = auto()
+    BILLS = auto()
+    # A transfer between customers is an operation only if it was held.
+    TRANSFERS = auto()
+
+
+class DispatchState(StrEnum):
+    HELD = auto()
+    QUEUED = auto()
+    # Set before the provider call, so the provider may or may not have received the operation.
+    SUBMITTED = auto()
+    FINISHED = auto()
+
+
+class Operation(SQLModel, table=True):
+    """The dispatch state of a debit that a provider must carry out."""
+
+    __tablename__ = "operations"
+    __table_args__ = (
+        Index("ix_operations_due", "rail", "due_at"),
+        Index("ix_operations_state", "state", "created_at", "id"),
+    )
+
+    id: UUID = Field(foreign_key="transactions.id", primary_key=True)
+    rail: Rail = Field(sa_type=create_enum_type(Rail))
+    state: DispatchState = Field(sa_type=create_enum_type(DispatchState))
+    attempt_count: int = 0
+    # When a worker can next claim the operation: a retry time, or the end of a worker's lease.
+    # None while held and once finished.
+    due_at: datetime | None
+    created_at: datetime
+
+
+class RiskReason(StrEnum):
+    LARGE_AMOUNT = auto()
+    RECENT_PIN_RESET = auto()
+    RECENT_EMAIL_CHANGE = auto()
+    HIGH_FREQUENCY = auto()
+
+
+class HoldStatus(StrEnum):
+    WAITING = auto()
+    RELEASED = auto()
+    REJECTED = auto()
+
+
+class RiskHold(SQLModel, table=True):
+    __tablename__ = "risk_holds"
+    __table_args__ = (Index("ix_risk_holds_queue", "status", "created_at", "id"),)
+
+    id: UUID = Field(foreign_key="transactions.id", primary_key=True)
+    reason: RiskReason = Field(sa_type=create_enum_type(RiskReason))
+    status: HoldStatus = Field(default=HoldStatus.WAITING, sa_type=create_enum_type(HoldStatus))
+    created_at: datetime

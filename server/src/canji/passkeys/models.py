@@ -1,0 +1,31 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import BigInteger, Field, SQLModel
+
+from canji.core.identifiers import generate_id
+
+
+class Passkey(SQLModel, table=True):
+    __tablename__ = "passkeys"
+
+    id: UUID = Field(default_factory=generate_id, primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    # base64url, as clients send it.
+    credential_id: str = Field(unique=True)
+    public_key: bytes
+    sign_count: int = Field(sa_type=BigInteger)
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime | None = None
+
+
+class PasskeyChallenge(SQLModel, table=True):
+    __tablename__ = "passkey_challenges"
+
+    challenge: bytes = Field(primary_key=True)
+    # The one action that a response authorizes, such as "quote:<id>".
+    purpose: str
+    # None for a sign-in, where the passkey identifies the user.
+    user_id: UUID | None = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    expires_at: datetime = Field(index=True)

@@ -1,0 +1,34 @@
+from canji.core.assets import AssetCode, AssetKind, BaseCurrency, Network
+from canji.core.schemas import ApiModel, DecimalString
+
+
+class AssetResponse(ApiModel):
+    name: str
+    kind: AssetKind
+    decimals: int
+    network: Network | None
+    minimum_send: DecimalString | None
+    deposit_confirmations: int | None
+
+
+class BalanceResponse(ApiModel):
+    asset_code: AssetCode
+    asset: AssetResponse
+    enabled: bool
+    available: DecimalString
+    locked: DecimalString
+    # In the base currency. Null until the asset has had a price.
+    base_value: DecimalString | None
+    price: DecimalString | None
+    daily_change_pct: DecimalString | None
+    price_stale: bool
+
+
+class PortfolioResponse(ApiModel):
+    base_currency: BaseCurrency
+    total_value: DecimalString
+    # What price moves of the last 24 hours did to the value of the current holdings.
+    daily_change: DecimalString | None
+    daily_change_pct: DecimalString | None
+    prices_stale: bool
+    balances: list[BalanceResponse]

@@ -1,0 +1,5 @@
+from canji.dependencies import Dependencies
+
+
+def reconcile_ledger(dependencies: Dependencies) -> None:
+    pass

@@ -1,0 +1,86 @@
+from canji.account_status.router import router as account_status_router
+from canji.activity.router import router as activity_router
+from canji.address_book.router import router as address_book_router
+from canji.addresses.router import router as addresses_router
+from canji.bank_accounts.router import router as bank_accounts_router
+from canji.bills.router import router as bills_router
+from canji.bills.webhooks import router as bill_webhook_router
+from canji.daily_limits.router import router as daily_limits_router
+from canji.deposits.router import router as deposits_router
+from canji.email_changes.router import router as email_changes_router
+from canji.funding.router import router as funding_router
+from canji.funding.webhooks import router as funding_webhook_router
+from canji.identity.router import router as identity_router
+from canji.investments.router import router as investments_router
+from canji.live_updates.router import router as live_updates_router
+from canji.loans.router import router as loans_router
+from canji.notifications.router import router as notifications_router
+from canji.passkeys.router import router as passkeys_router
+from canji.passkeys.well_known import router as well_known_router
+from canji.payments.router import router as payments_router
+from canji.pins.router import router as pins_router
+from canji.portfolio.router import router as portfolio_router
+from canji.prices.router import router as prices_router
+from canji.profile.router import router as profile_router
+from canji.remittances.pay_page import router as pay_page_router
+from canji.remittances.router import router as remittances_router
+from canji.remittances.webhooks import router as paypal_webhook_router
+from canji.sends.router import router as sends_router
+from canji.sessions.router import router as sessions_router
+from canji.sign_in.router import router as sign_in_router
+from canji.sign_up.router import router as sign_up_router
+from canji.statements.router import router as statements_router
+from canji.support.router import router as support_router
+from canji.trades.router import router as trades_router
+from canji.transfers.router import router as transfers_router
+from canji.uploads.router import router as uploads_router
+from canji.web.health import router as health_router
+from canji.withdrawals.router import router as withdrawals_router
+from canji.withdrawals.webhooks import router as withdrawal_webhook_router
+
+# The app's API, under /v1.
+API_ROUTERS = (
+    account_status_router,
+    activity_router,
+    address_book_router,
+    addresses_router,
+    bank_accounts_router,
+    bills_router,
+    daily_limits_router,
+    deposits_router,
+    email_changes_router,
+    funding_router,
+    identity_router,
+    investments_router,
+    live_updates_router,
+    loans_router,
+    notifications_router,
+    passkeys_router,
+    payments_router,
+    pins_router,
+    portfolio_router,
+    prices_router,
+    profile_router,
+    remittances_router,
+    sends_router,
+    sessions_router,
+    sign_in_router,
+    sign_up_router,
+    statements_router,
+    support_router,
+    trades_router,
+    transfers_router,
+    uploads_router,
+    withdrawals_router,
+)
+
+# Routes for providers, browsers and load balancers. They are not in the OpenAPI file.
+ROOT_ROUTERS = (
+    bill_webhook_router,
+    funding_webhook_router,
+    health_router,
+    pay_page_router,
+    paypal_webhook_router,
+    well_known_router,
+    withdrawal_webhook_router,
+)

@@ -1,0 +1,61 @@
+"""Every background job and its interval.
+
+A job takes no arguments and finds its due work in the database, so it is safe to run twice, in
+parallel or late.
+"""
+
+import logging
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import timedelta
+
+from canji.bills.jobs import dispatch_bill_payments
+from canji.core.job_queue import JobName
+from canji.dependencies import Dependencies
+from canji.deposits.jobs import scan_deposits, sweep_deposits
+from canji.funding.jobs import expire_ussd_requests
+from canji.integrations.provider import ProviderError
+from canji.investments.jobs import pay_matured_investments
+from canji.loans.jobs import process_due_loans
+from canji.notifications.jobs import send_push_notifications
+from canji.prices.jobs import refresh_prices
+from canji.pruning.jobs import prune_expired_rows
+from canji.reconciliation.jobs import reconcile_ledger
+from canji.remittances.jobs import release_held_remittances
+from canji.sends.jobs import dispatch_sends
+from canji.transfers.jobs import dispatch_transfers
+from canji.withdrawals.jobs import dispatch_withdrawals
+
+logger = logging.getLogger(__name__)
+
+
+@dataclass(frozen=True)
+class Job:
+    function: Callable[[Dependencies], None]
+    interval: timedelta
+
+
+JOBS = {
+    JobName.REFRESH_PRICES: Job(refresh_prices, timedelta(seconds=60)),
+    JobName.DISPATCH_WITHDRAWALS: Job(dispatch_withdrawals, timedelta(seconds=5)),
+    JobName.DISPATCH_SENDS: Job(dispatch_sends, timedelta(seconds=5)),
+    JobName.DISPATCH_TRANSFERS: Job(dispatch_transfers, timedelta(seconds=5)),
+    JobName.DISPATCH_BILL_PAYMENTS: Job(dispatch_bill_payments, timedelta(seconds=5)),
+    JobName.SCAN_DEPOSITS: Job(scan_deposits, timedelta(seconds=15)),
+    JobName.SWEEP_DEPOSITS: Job(sweep_deposits, timedelta(minutes=10)),
+    JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
+    JobName.RELEASE_HELD_REMITTANCES: Job(release_held_remittances, timedelta(seconds=60)),
+    JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),
+    JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),
+    JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
+    JobName.CHECK_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),
+    JobName.PRUNE_EXPIRED_ROWS: Job(prune_expired_rows, timedelta(hours=1)),
+}
+
+
+def run_job(dependencies: Dependencies, name: JobName) -> None:
+    """Run one job. A provider outage is logged, and the next interval tries again."""
+    try:
+        JOBS[name].function(dependencies)
+    except ProviderError as error:
+        logger.warning("Job stopped by a provider error: name=%s error=%s", name, error)

@@ -1,0 +1,76 @@
+"""An access token is a JWT that names a session row. Deleting the row revokes the token."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from functools import cache
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlmodel import col, delete, select
+
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.unit_of_work import UnitOfWork
+from canji.sessions.models import UserSession
+from canji.users.models import User
+
+SESSION_LIFETIME = timedelta(days=30)
+JWT_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class AuthenticatedSession:
+    id: UUID
+    # A detached copy. Use lock_user before deciding on or changing its fields.
+    user: User
+
+
+def create_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> str:
+    """Start a session and return its access token."""
+    user_session = UserSession(
+        user_id=user_id,
+        device_name=device_name,
+        created_at=uow.now,
+        expires_at=uow.now + SESSION_LIFETIME,
+    )
+    uow.insert_row(user_session)
+    uow.publish_topics(user_id, Topic.SESSIONS)
+    claims = {"sub": str(user_id), "sid": str(user_session.id)}
+    return jwt.encode(claims, _load_key(uow.settings.session_secret), JWT_ALGORITHM)
+
+
+def authenticate_token(uow: UnitOfWork, access_token: str) -> AuthenticatedSession:
+    """Raises unauthenticated for an invalid token or a revoked or expired session."""
+    key = _load_key(uow.settings.session_secret)
+    try:
+        claims = jwt.decode(access_token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid") from error
+
+    session_id = UUID(claims["sid"])
+    user = uow.session.exec(
+        select(User)
+        .join(UserSession)
+        .where(UserSession.id == session_id, UserSession.expires_at > uow.now)
+    ).first()
+    if user is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
+    return AuthenticatedSession(session_id, user)
+
+
+def revoke_sessions(
+    uow: UnitOfWork, *, user_id: UUID, except_session_id: UUID | None = None
+) -> None:
+    """Revoke every session of user_id other than except_session_id."""
+    uow.session.exec(
+        delete(UserSession).where(
+            col(UserSession.user_id) == user_id, col(UserSession.id) != except_session_id
+        )
+    )
+    uow.publish_topics(user_id, Topic.SESSIONS)
+
+
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)

@@ -1,0 +1,34 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from canji.core.assets import AssetCode
+from canji.core.columns import DecimalText, create_enum_type
+from canji.core.identifiers import generate_id
+
+
+class SuspenseReason(StrEnum):
+    CREDIT_AFTER_DELETION = auto()
+    SUCCESS_AFTER_REVERSAL = auto()
+    CHARGEBACK_SHORTFALL = auto()
+
+
+class SuspenseItem(SQLModel, table=True):
+    """Money that moved at a provider but could not be posted to a user. Staff resolve it."""
+
+    __tablename__ = "suspense_items"
+    __table_args__ = (Index("ix_suspense_items_queue", "resolved_at", "created_at", "id"),)
+
+    id: UUID = Field(default_factory=generate_id, primary_key=True)
+    reason: SuspenseReason = Field(sa_type=create_enum_type(SuspenseReason))
+    user_id: UUID = Field(foreign_key="users.id")
+    transaction_id: UUID = Field(foreign_key="transactions.id", index=True)
+    asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
+    # Positive when the platform owes the user, negative when the user owes the platform.
+    amount: Decimal = Field(sa_type=DecimalText)
+    created_at: datetime
+    resolved_at: datetime | None = None

@@ -1,0 +1,14 @@
+from canji.core.unit_of_work import UnitOfWork
+from canji.ledger.models import LedgerAccount
+from canji.ledger.service import Movement, post_movements
+from canji.suspense.models import SuspenseItem
+
+
+def post_suspense_item(uow: UnitOfWork, item: SuspenseItem, counter_account: LedgerAccount) -> None:
+    """Queue item for staff and post its amount between counter_account and SUSPENSE."""
+    uow.insert_row(item)
+    if item.amount > 0:
+        movement = Movement(item.asset_code, item.amount, counter_account, LedgerAccount.SUSPENSE)
+    else:
+        movement = Movement(item.asset_code, -item.amount, LedgerAccount.SUSPENSE, counter_account)
+    post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)

@@ -1,0 +1,28 @@
+"""The arithmetic of a quote."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+from canji.core.assets import AssetCode
+from canji.core.money import round_down, round_up
+
+SPREAD_PCT = Decimal(1)
+NET_FRACTION = 1 - SPREAD_PCT / 100
+
+
+@dataclass(frozen=True)
+class Proceeds:
+    to_amount: Decimal
+    fee_amount: Decimal
+
+
+def calculate_proceeds(from_amount: Decimal, rate: Decimal, to_asset: AssetCode) -> Proceeds:
+    """Return what from_amount buys. The fee is the rounded-down gross less to_amount."""
+    gross_amount = from_amount * rate
+    to_amount = round_down(gross_amount * NET_FRACTION, to_asset)
+    return Proceeds(to_amount, round_down(gross_amount, to_asset) - to_amount)
+
+
+def calculate_cost(to_amount: Decimal, rate: Decimal, from_asset: AssetCode) -> Decimal:
+    """Return the smallest from_amount that buys at least to_amount."""
+    return round_up(to_amount / (rate * NET_FRACTION), from_asset)

@@ -1,0 +1,126 @@
+"""What a receipt shows for each kind of transaction.
+
+Details are stored with the transaction, so a list needs one query and a receipt does not change
+when a saved bank account or a plan does. A new field needs a default for the stored rows.
+"""
+
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, TypeAdapter
+from sqlalchemy import Dialect, Text, TypeDecorator
+
+from canji.core.assets import Network
+from canji.core.schemas import ApiModel, DecimalString
+
+
+class TradeDetails(ApiModel):
+    kind: Literal["trade"] = "trade"
+    rate: DecimalString
+    fee_pct: DecimalString
+
+
+class WithdrawalDetails(ApiModel):
+    kind: Literal["withdrawal"] = "withdrawal"
+    bank_code: str
+    bank_name: str
+    account_number: str
+    account_name: str
+
+
+class FundingDetails(ApiModel):
+    kind: Literal["funding"] = "funding"
+    method: Literal["bank_transfer", "ussd"]
+    bank_name: str | None = None
+    sender_name: str | None = None
+    dial_string: str | None = None
+    expires_at: datetime | None = None
+
+
+class ChainDetails(ApiModel):
+    kind: Literal["chain"] = "chain"
+    network: Network
+    address: str
+    confirmation_count: int | None = None
+    required_confirmation_count: int | None = None
+
+
+class TransferDetails(ApiModel):
+    kind: Literal["transfer"] = "transfer"
+    note: str | None = None
+
+
+class BillToken(ApiModel):
+    label: str
+    value: str
+
+
+class BillDetails(ApiModel):
+    kind: Literal["bill"] = "bill"
+    category: Literal["tv", "electricity", "airtime", "data"]
+    provider_name: str
+    customer_ref: str
+    customer_name: str | None = None
+    plan_name: str | None = None
+    tokens: tuple[BillToken, ...] = ()
+    units: str | None = None
+
+
+class RemittanceDetails(ApiModel):
+    kind: Literal["remittance"] = "remittance"
+    gross_amount: DecimalString
+    paypal_fee: DecimalString
+
+
+class InvestmentDetails(ApiModel):
+    kind: Literal["investment"] = "investment"
+    investment_id: UUID
+    plan_name: str
+    annual_rate_pct: DecimalString
+    matures_at: datetime
+    # Expected at maturity for type=invest; paid for type=invest_payout.
+    interest: DecimalString
+
+
+class LoanDetails(ApiModel):
+    kind: Literal["loan"] = "loan"
+    loan_id: UUID
+    outstanding_after: DecimalString
+    due_at: datetime
+    is_automatic: bool = False
+
+
+class AdjustmentDetails(ApiModel):
+    kind: Literal["adjustment"] = "adjustment"
+    reason: Literal["forfeit", "chargeback", "recovery"]
+
+
+TransactionDetails = Annotated[
+    TradeDetails
+    | WithdrawalDetails
+    | FundingDetails
+    | ChainDetails
+    | TransferDetails
+    | BillDetails
+    | RemittanceDetails
+    | InvestmentDetails
+    | LoanDetails
+    | AdjustmentDetails,
+    Field(discriminator="kind"),
+]
+
+DETAILS_ADAPTER: TypeAdapter[TransactionDetails] = TypeAdapter(TransactionDetails)
+
+
+class DetailsJson(TypeDecorator[TransactionDetails]):
+    impl = Text
+    cache_ok = True
+
+    def process_bind_param(self, value: TransactionDetails | None, dialect: Dialect) -> str | None:
+        return None if value is None else value.model_dump_json()
+
+    def process_result_value(
+        self, value: str | None, dialect: Dialect
+    ) -> TransactionDetails | None:
+        return None if value is None else DETAILS_ADAPTER.validate_json(value)

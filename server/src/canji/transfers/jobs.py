@@ -1,0 +1,5 @@
+from canji.dependencies import Dependencies
+
+
+def dispatch_transfers(dependencies: Dependencies) -> None:
+    pass

@@ -1,0 +1,5 @@
+from canji.dependencies import Dependencies
+
+
+def dispatch_withdrawals(dependencies: Dependencies) -> None:
+    pass

@@ -1,0 +1,88 @@
+import shutil
+from contextlib import closing
+
+import pytest
+from fastapi.testclient import TestClient
+
+from canji.core.database import IN_MEMORY_URL, Database
+from canji.prices.jobs import refresh_prices
+from canji.reconciliation.ledger_check import check_ledger
+from dev.app import create_dev_app
+from dev.schema import migrate_database
+from tests.support.customer import Customer
+from tests.support.environment import create_test_environment
+from tests.support.postgres import create_temporary_database, delete_all_rows
+
+
+def pytest_addoption(parser):
+    parser.addoption("--postgres-url", help="run on this PostgreSQL server instead of SQLite")
+
+
+def migrate_url(url):
+    database = Database(url)
+    migrate_database(database)
+    database.close()
+
+
+@pytest.fixture(scope="session")
+def sqlite_template_path(tmp_path_factory):
+    path = tmp_path_factory.mktemp("template") / "canji.sqlite3"
+    migrate_url(f"sqlite:///{path}")
+    return path
+
+
+@pytest.fixture(scope="session")
+def postgres_database_url(pytestconfig):
+    with create_temporary_database(pytestconfig.getoption("--postgres-url")) as url:
+        migrate_url(url)
+        yield url
+
+
+@pytest.fixture
+def database_url(request, tmp_path):
+    """An empty, migrated database. SQLite uses a file, because in-memory mode hides races."""
+    if request.config.getoption("--postgres-url"):
+        url = request.getfixturevalue("postgres_database_url")
+        delete_all_rows(url)
+        return url
+    return f"sqlite:///{shutil.copy(request.getfixturevalue('sqlite_template_path'), tmp_path)}"
+
+
+@pytest.fixture
+def unchecked_environment(database_url):
+    with closing(create_test_environment(database_url)) as environment:
+        refresh_prices(environment.dependencies)
+        yield environment
+
+
+@pytest.fixture
+def environment(unchecked_environment):
+    """The fakes on a frozen clock. Jobs run only on request; the ledger is checked afterwards."""
+    yield unchecked_environment
+    assert check_ledger(unchecked_environment.dependencies.database) == []
+
+
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes is slow, so tests share one app and replace its state."""
+    with closing(create_test_environment(IN_MEMORY_URL)) as environment:
+        yield create_dev_app(environment)
+
+
+@pytest.fixture
+def client(shared_app, environment):
+    shared_app.state.environment = environment
+    shared_app.state.dependencies = environment.dependencies
+    with TestClient(shared_app) as client:
+        yield client
+
+
+@pytest.fixture
+def create_customer(client):
+    """Call as create_customer(kyc_tier=1, NGN="5000", BTC="0.01")."""
+
+    def create_with_balances(kyc_tier=0, **balances):
+        response = client.post("/dev/users", json={"kycTier": kyc_tier, "balances": balances})
+        return Customer(client, response.raise_for_status().json())
+
+    return create_with_balances

@@ -1,0 +1,27 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+
+
+def test_history_uses_exchange_rate_of_each_sample(create_customer, environment):
+    environment.price_feed.overrides.set_value("NGN", Decimal(1600))
+    environment.advance_clock(timedelta(minutes=15))
+
+    history = create_customer().get("/v1/prices/BTC/history", period="24h").json()
+
+    assert history["points"] == [
+        {"time": "2027-01-08T09:00:00Z", "price": "149420000"},
+        {"time": "2027-01-08T09:15:00Z", "price": "154240000"},
+    ]
+    assert history["changePct"] == "3.2"
+
+
+@pytest.mark.parametrize(("period", "expected_count"), [("24h", 9), ("7d", 2)])
+def test_history_is_downsampled_by_period(create_customer, environment, period, expected_count):
+    for _ in range(24):
+        environment.advance_clock(timedelta(minutes=5))
+
+    history = create_customer().get("/v1/prices/BTC/history", period=period).json()
+
+    assert len(history["points"]) == expected_count

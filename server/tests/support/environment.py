@@ -1,0 +1,23 @@
+from datetime import UTC, datetime
+
+from canji.core.hashing import SecretHasher
+from dev.environment import DevEnvironment
+from dev.settings import create_dev_settings
+
+# 10:00 in Lagos.
+START_TIME = datetime(2027, 1, 8, 9, 0, tzinfo=UTC)
+
+
+class FrozenClock:
+    def get_time(self):
+        return START_TIME
+
+
+def create_test_environment(database_url):
+    settings = create_dev_settings(database_url)
+    return DevEnvironment(
+        settings,
+        state_path=":memory:",
+        base_clock=FrozenClock(),
+        secret_hasher=SecretHasher(settings.hash_secret, memory_cost_kib=8),
+    )

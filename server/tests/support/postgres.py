@@ -1,0 +1,26 @@
+from contextlib import contextmanager
+from uuid import uuid4
+
+from sqlalchemy import NullPool, create_engine, make_url
+from sqlmodel import SQLModel
+
+
+@contextmanager
+def create_temporary_database(server_url):
+    """Yield the URL of a new database on the PostgreSQL server at server_url."""
+    name = f"canji_test_{uuid4().hex}"
+    engine = create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
+    with engine.connect() as connection:
+        connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+        try:
+            yield make_url(server_url).set(database=name).render_as_string(hide_password=False)
+        finally:
+            connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+def delete_all_rows(url):
+    with create_engine(url, poolclass=NullPool).begin() as connection:
+        # Replica mode skips triggers, foreign key checks included.
+        connection.exec_driver_sql("SET LOCAL session_replication_role = replica")
+        for table in SQLModel.metadata.tables.values():
+            connection.execute(table.delete())
