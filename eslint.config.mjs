@@ -1,0 +1,62 @@
+import expoConfig from "eslint-config-expo/flat.js";
+import prettierConfig from "eslint-config-prettier";
+import { defineConfig, globalIgnores } from "eslint/config";
+import { configs as typescriptConfigs } from "typescript-eslint";
+
+const APP_SOURCE = "packages/mobile/src";
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+/** Lets `directories` import only types from the higher `layers`, and nothing from dev/. */
+function restrictImports(directories, layers) {
+  const patterns = [
+    { group: ["**/dev/**", "@testing/*"] },
+    ...layers.map((layer) => ({
+      group: [`@/${layer}/*`],
+      allowTypeImports: true,
+    })),
+  ];
+  return {
+    files: directories.map((directory) => `${APP_SOURCE}/${directory}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      "@typescript-eslint/no-restricted-imports": ["error", { patterns }],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(["**/dist/", "**/.expo/", "**/.venv/", "**/generated.ts"]),
+  expoConfig,
+  prettierConfig,
+  {
+    // TypeScript and the test runners resolve imports themselves.
+    rules: {
+      "import/no-unresolved": "off",
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: [`${APP_SOURCE}/**/*.{ts,tsx}`, "packages/api-client/src/**/*.ts"],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      ...typescriptConfigs.recommendedTypeChecked.at(-1).rules,
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "@typescript-eslint/switch-exhaustiveness-check": "error",
+      "no-restricted-globals": ["error", "__DEV__", "window", "document"],
+    },
+  },
+  restrictImports(["navigation"], []),
+  restrictImports(["features", "providers"], ["navigation"]),
+  restrictImports(
+    ["components", "hooks", "svgs"],
+    ["navigation", "features", "providers"],
+  ),
+  restrictImports(
+    ["services", "store", "theme", "utils"],
+    ["navigation", "features", "providers", "components", "hooks"],
+  ),
+);

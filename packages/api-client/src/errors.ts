@@ -1,0 +1,33 @@
+import type { ErrorCode, ErrorDetails } from "./generated";
+
+/** `unreachable` and `server_error` are not refusals: the request may have taken effect. */
+export type ApiErrorCode = ErrorCode | "unreachable" | "server_error";
+
+export type ApiError = { code: ApiErrorCode; details: ErrorDetails };
+
+function isApiError(error: unknown): error is ApiError {
+  return (
+    typeof error === "object" &&
+    error !== null &&
+    "code" in error &&
+    "details" in error
+  );
+}
+
+/** Narrows a hook's `error`, a rejection of `unwrap()` or a response body. */
+export function toApiError(error: unknown): ApiError {
+  return isApiError(error)
+    ? { code: error.code, details: error.details }
+    : { code: "server_error", details: {} };
+}
+
+export function hasErrorCode(
+  error: unknown,
+  ...codes: ApiErrorCode[]
+): boolean {
+  return isApiError(error) && codes.includes(error.code);
+}
+
+export function isOutcomeUnknown(error: ApiError): boolean {
+  return hasErrorCode(error, "unreachable", "server_error");
+}

@@ -1,0 +1,556 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "Transactions",
+  "Portfolio",
+  "Prices",
+  "Profile",
+  "Investments",
+  "Quotes",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      listTransactions: build.query<
+        ListTransactionsApiResponse,
+        ListTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions`,
+          params: {
+            type: queryArg["type"],
+            assetCode: queryArg.assetCode,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Transactions"],
+      }),
+      getTransaction: build.query<
+        GetTransactionApiResponse,
+        GetTransactionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
+        }),
+        providesTags: ["Transactions"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/payments/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
+        }),
+        providesTags: [],
+      }),
+      getPortfolio: build.query<GetPortfolioApiResponse, GetPortfolioApiArg>({
+        query: () => ({ url: `/v1/portfolio` }),
+        providesTags: ["Portfolio"],
+      }),
+      getPriceHistory: build.query<
+        GetPriceHistoryApiResponse,
+        GetPriceHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/prices/${encodeURIComponent(String(queryArg.assetCode))}/history`,
+          params: {
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["Prices"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/v1/me` }),
+        providesTags: ["Profile"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/me`,
+          method: "PATCH",
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
+      }),
+      createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/quotes`,
+          method: "POST",
+          body: queryArg.quoteRequest,
+        }),
+        invalidatesTags: ["Quotes"],
+      }),
+      createQuotePasskeyOptions: build.mutation<
+        CreateQuotePasskeyOptionsApiResponse,
+        CreateQuotePasskeyOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/passkey-options`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Quotes"],
+      }),
+      confirmQuote: build.mutation<ConfirmQuoteApiResponse, ConfirmQuoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/confirm`,
+            method: "POST",
+            body: queryArg.quoteConfirmation,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Quotes"],
+        },
+      ),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type ListTransactionsApiResponse =
+  /** status 200 Successful Response */ PageTransactionSummary;
+export type ListTransactionsApiArg = {
+  type?: TransactionType[] | null;
+  assetCode?: AssetCode | null;
+  status?: TransactionStatus | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetTransactionApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type GetTransactionApiArg = {
+  transactionId: string;
+};
+export type GetPaymentApiResponse =
+  /** status 200 Successful Response */ PaymentResponse;
+export type GetPaymentApiArg = {
+  idempotencyKey: string;
+};
+export type GetPortfolioApiResponse =
+  /** status 200 Successful Response */ PortfolioResponse;
+export type GetPortfolioApiArg = void;
+export type GetPriceHistoryApiResponse =
+  /** status 200 Successful Response */ PriceHistoryResponse;
+export type GetPriceHistoryApiArg = {
+  assetCode: AssetCode;
+  period: ChartPeriod;
+};
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type GetProfileApiArg = void;
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
+export type CreateQuoteApiResponse =
+  /** status 200 Successful Response */ QuoteResponse;
+export type CreateQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type CreateQuotePasskeyOptionsApiResponse =
+  /** status 200 Successful Response */ PasskeyRequestOptions;
+export type CreateQuotePasskeyOptionsApiArg = {
+  quoteId: string;
+};
+export type ConfirmQuoteApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type ConfirmQuoteApiArg = {
+  quoteId: string;
+  "Idempotency-Key": string;
+  quoteConfirmation: QuoteConfirmation;
+};
+export type TransactionType =
+  | "fund"
+  | "withdraw"
+  | "buy"
+  | "sell"
+  | "swap"
+  | "send"
+  | "receive"
+  | "remittance"
+  | "bill"
+  | "invest"
+  | "invest_payout"
+  | "loan_disburse"
+  | "loan_repay";
+export type TransactionStatus = "pending" | "completed" | "failed" | "reversed";
+export type TransactionStep =
+  | "created"
+  | "held"
+  | "released"
+  | "rejected"
+  | "submitted"
+  | "completed"
+  | "failed"
+  | "reversed";
+export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
+export type AdjustmentDetails = {
+  kind: "adjustment";
+  reason: "forfeit" | "chargeback" | "recovery";
+};
+export type BillToken = {
+  label: string;
+  value: string;
+};
+export type BillDetails = {
+  kind: "bill";
+  category: "tv" | "electricity" | "airtime" | "data";
+  providerName: string;
+  customerRef: string;
+  customerName: string | null;
+  planName: string | null;
+  tokens: BillToken[];
+  units: string | null;
+};
+export type Network = "bitcoin" | "ethereum" | "dash" | "litecoin";
+export type ChainDetails = {
+  kind: "chain";
+  network: Network;
+  address: string;
+  confirmationCount: number | null;
+  requiredConfirmationCount: number | null;
+};
+export type FundingDetails = {
+  kind: "funding";
+  method: "bank_transfer" | "ussd";
+  bankName: string | null;
+  senderName: string | null;
+  dialString: string | null;
+  expiresAt: string | null;
+};
+export type InvestmentDetails = {
+  kind: "investment";
+  investmentId: string;
+  planName: string;
+  annualRatePct: string;
+  maturesAt: string;
+  interest: string;
+};
+export type LoanDetails = {
+  kind: "loan";
+  loanId: string;
+  outstandingAfter: string;
+  dueAt: string;
+  isAutomatic: boolean;
+};
+export type RemittanceDetails = {
+  kind: "remittance";
+  grossAmount: string;
+  paypalFee: string;
+};
+export type TradeDetails = {
+  kind: "trade";
+  rate: string;
+  feePct: string;
+};
+export type TransferDetails = {
+  kind: "transfer";
+  note: string | null;
+};
+export type WithdrawalDetails = {
+  kind: "withdrawal";
+  bankCode: string;
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+};
+export type TransactionSummary = {
+  id: string;
+  reference: string;
+  type: TransactionType;
+  isCredit: boolean;
+  status: TransactionStatus;
+  latestStep: TransactionStep;
+  assetCode: AssetCode;
+  amount: string;
+  fee: string;
+  toAssetCode: AssetCode | null;
+  toAmount: string | null;
+  quoteId: string | null;
+  counterparty: string | null;
+  externalRef: string | null;
+  details:
+    | ({
+        kind: "adjustment";
+      } & AdjustmentDetails)
+    | ({
+        kind: "bill";
+      } & BillDetails)
+    | ({
+        kind: "chain";
+      } & ChainDetails)
+    | ({
+        kind: "funding";
+      } & FundingDetails)
+    | ({
+        kind: "investment";
+      } & InvestmentDetails)
+    | ({
+        kind: "loan";
+      } & LoanDetails)
+    | ({
+        kind: "remittance";
+      } & RemittanceDetails)
+    | ({
+        kind: "trade";
+      } & TradeDetails)
+    | ({
+        kind: "transfer";
+      } & TransferDetails)
+    | ({
+        kind: "withdrawal";
+      } & WithdrawalDetails);
+  createdAt: string;
+  updatedAt: string;
+};
+export type PageTransactionSummary = {
+  items: TransactionSummary[];
+  nextCursor: string | null;
+};
+export type ErrorCode =
+  | "unauthenticated"
+  | "account_frozen"
+  | "code_expired"
+  | "code_incorrect"
+  | "onboarding_incomplete"
+  | "passkey_invalid"
+  | "pin_incorrect"
+  | "signature_invalid"
+  | "not_found"
+  | "method_not_allowed"
+  | "account_not_empty"
+  | "already_exists"
+  | "email_taken"
+  | "idempotency_key_reused"
+  | "identity_taken"
+  | "loan_already_active"
+  | "phone_taken"
+  | "plan_changed"
+  | "quote_expired"
+  | "quote_used"
+  | "state_conflict"
+  | "payload_too_large"
+  | "above_maximum"
+  | "address_invalid"
+  | "asset_disabled"
+  | "bank_account_not_found"
+  | "below_minimum"
+  | "bill_customer_not_found"
+  | "daily_limit_exceeded"
+  | "file_type_unsupported"
+  | "identity_mismatch"
+  | "insufficient_funds"
+  | "loan_not_eligible"
+  | "own_address"
+  | "own_phone"
+  | "pin_too_simple"
+  | "recipient_not_found"
+  | "send_count_exceeded"
+  | "underage"
+  | "validation_failed"
+  | "pin_locked"
+  | "rate_limited"
+  | "prices_stale"
+  | "provider_unavailable";
+export type ErrorDetails = {
+  assetCode?: AssetCode | null;
+  limit?: string | null;
+  attemptsLeft?: number | null;
+  lockedUntil?: string | null;
+  retryAfterSeconds?: number | null;
+  field?: string | null;
+  reason?: string | null;
+};
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  details: ErrorDetails;
+};
+export type TimelineEvent = {
+  step: TransactionStep;
+  createdAt: string;
+};
+export type TransactionResponse = {
+  id: string;
+  reference: string;
+  type: TransactionType;
+  isCredit: boolean;
+  status: TransactionStatus;
+  latestStep: TransactionStep;
+  assetCode: AssetCode;
+  amount: string;
+  fee: string;
+  toAssetCode: AssetCode | null;
+  toAmount: string | null;
+  quoteId: string | null;
+  counterparty: string | null;
+  externalRef: string | null;
+  details:
+    | ({
+        kind: "adjustment";
+      } & AdjustmentDetails)
+    | ({
+        kind: "bill";
+      } & BillDetails)
+    | ({
+        kind: "chain";
+      } & ChainDetails)
+    | ({
+        kind: "funding";
+      } & FundingDetails)
+    | ({
+        kind: "investment";
+      } & InvestmentDetails)
+    | ({
+        kind: "loan";
+      } & LoanDetails)
+    | ({
+        kind: "remittance";
+      } & RemittanceDetails)
+    | ({
+        kind: "trade";
+      } & TradeDetails)
+    | ({
+        kind: "transfer";
+      } & TransferDetails)
+    | ({
+        kind: "withdrawal";
+      } & WithdrawalDetails);
+  createdAt: string;
+  updatedAt: string;
+  timeline: TimelineEvent[];
+};
+export type ResourceType = "transaction" | "investment" | "loan";
+export type PaymentResponse = {
+  resourceType: ResourceType;
+  resourceId: string;
+};
+export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
+export type AssetKind = "crypto" | "fiat";
+export type AssetResponse = {
+  name: string;
+  kind: AssetKind;
+  decimals: number;
+  network: Network | null;
+  minimumSend: string | null;
+  depositConfirmations: number | null;
+};
+export type BalanceResponse = {
+  assetCode: AssetCode;
+  asset: AssetResponse;
+  enabled: boolean;
+  available: string;
+  locked: string;
+  baseValue: string | null;
+  price: string | null;
+  dailyChangePct: string | null;
+  priceStale: boolean;
+};
+export type PortfolioResponse = {
+  baseCurrency: BaseCurrency;
+  totalValue: string;
+  dailyChange: string | null;
+  dailyChangePct: string | null;
+  pricesStale: boolean;
+  balances: BalanceResponse[];
+};
+export type PricePoint = {
+  time: string;
+  price: string;
+};
+export type PriceHistoryResponse = {
+  baseCurrency: BaseCurrency;
+  changePct: string | null;
+  points: PricePoint[];
+};
+export type ChartPeriod = "24h" | "7d";
+export type UserStatus = "active" | "frozen";
+export type UserResponse = {
+  id: string;
+  email: string;
+  emailVerified: boolean;
+  phone: string;
+  phoneVerified: boolean;
+  legalName: string | null;
+  baseCurrency: BaseCurrency;
+  baseCurrencyChosen: boolean;
+  hasPin: boolean;
+  pinLockedUntil: string | null;
+  kycTier: number;
+  status: UserStatus;
+  createdAt: string;
+};
+export type ProfileUpdate = {
+  baseCurrency: BaseCurrency;
+};
+export type TradeType = "buy" | "sell" | "swap";
+export type QuoteStatus = "open" | "used" | "expired";
+export type QuoteResponse = {
+  id: string;
+  type: TradeType;
+  fromAsset: AssetCode;
+  toAsset: AssetCode;
+  fromAmount: string;
+  toAmount: string;
+  rate: string;
+  feeAmount: string;
+  feePct: string;
+  status: QuoteStatus;
+  expiresAt: string;
+  expiresInSeconds: number;
+};
+export type QuoteRequest = {
+  type: TradeType;
+  fromAsset: AssetCode;
+  toAsset: AssetCode;
+  fromAmount?: string | null;
+  toAmount?: string | null;
+};
+export type CredentialDescriptor = {
+  id: string;
+  type: "public-key";
+};
+export type PasskeyRequestOptions = {
+  challenge: string;
+  rpId: string;
+  timeout: number;
+  allowCredentials: CredentialDescriptor[];
+  userVerification: "required";
+};
+export type AssertionData = {
+  clientDataJSON: string;
+  authenticatorData: string;
+  signature: string;
+};
+export type PasskeyAssertion = {
+  id: string;
+  rawId: string;
+  type: "public-key";
+  response: AssertionData;
+};
+export type QuoteConfirmation = {
+  pin?: string | null;
+  passkeyAssertion?: PasskeyAssertion | null;
+};
+export const {
+  useListTransactionsQuery,
+  useLazyListTransactionsQuery,
+  useGetTransactionQuery,
+  useLazyGetTransactionQuery,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useGetPortfolioQuery,
+  useLazyGetPortfolioQuery,
+  useGetPriceHistoryQuery,
+  useLazyGetPriceHistoryQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useUpdateProfileMutation,
+  useCreateQuoteMutation,
+  useCreateQuotePasskeyOptionsMutation,
+  useConfirmQuoteMutation,
+} = injectedRtkApi;

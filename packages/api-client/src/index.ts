@@ -1,0 +1,8 @@
+export {
+  createHttpClient,
+  type ApiThunkExtra,
+  type HttpClient,
+} from "./baseApi";
+export * from "./errors";
+export * from "./generated";
+export * from "./payments";

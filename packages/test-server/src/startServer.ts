@@ -1,0 +1,42 @@
+import getPort from "get-port";
+import { spawn } from "node:child_process";
+import path from "node:path";
+import waitOn from "wait-on";
+
+const SERVER_DIRECTORY = path.resolve(__dirname, "../../../server");
+const START_TIMEOUT_MS = 180_000;
+
+/** Starts the seeded dev server on an in-memory database and a free port. */
+export async function startServer(extraArguments: string[] = []) {
+  const port = await getPort();
+  const serverProcess = spawn(
+    "poetry",
+    [
+      "run",
+      "python",
+      "-m",
+      "dev",
+      "--in-memory",
+      "--port",
+      String(port),
+      ...extraArguments,
+    ],
+    {
+      cwd: SERVER_DIRECTORY,
+      stdio: ["ignore", "ignore", "inherit"],
+    },
+  );
+  const earlyExit = new Promise((_resolve, reject) => {
+    serverProcess.on("exit", (exitCode) =>
+      reject(new Error(`dev server ended with exitCode=${exitCode}`)),
+    );
+  });
+  await Promise.race([
+    earlyExit,
+    waitOn({ resources: [`tcp:127.0.0.1:${port}`], timeout: START_TIMEOUT_MS }),
+  ]);
+  return {
+    url: `http://localhost:${port}`,
+    stopServer: () => serverProcess.kill("SIGKILL"),
+  };
+}
