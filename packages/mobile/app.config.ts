@@ -1,0 +1,51 @@
+import type { ExpoConfig } from "expo/config";
+
+const APPLICATION_ID = "ng.canji.wallet";
+const BRAND_COLOR = "#1D1A5C";
+
+const passkeyRpId = process.env.PASSKEY_RP_ID;
+
+const config: ExpoConfig = {
+  name: "Canji",
+  slug: "canji",
+  scheme: "canji",
+  version: "1.0.0",
+  platforms: ["android", "ios"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    associatedDomains: passkeyRpId ? [`webcredentials:${passkeyRpId}`] : [],
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  plugins: [
+    "expo-secure-store",
+    [
+      "expo-local-authentication",
+      {
+        faceIDPermission:
+          "Canji uses Face ID to unlock the app and before you pay.",
+      },
+    ],
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/adaptive-icon.png",
+        imageWidth: 220,
+        backgroundColor: BRAND_COLOR,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,52 @@
+import { createHttpClient } from "@canji/api-client";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { nativeBiometrics } from "@/services/biometrics";
+import { nativeNetwork } from "@/services/network";
+import { apiPriceSource } from "@/services/priceSource";
+import type { Services } from "@/services/Services";
+import { nativeSharing } from "@/services/sharing";
+import { secureTokenStorage } from "@/services/tokenStorage";
+
+import { unavailableBiometrics } from "./standIns/biometrics";
+import { lazyPasskeys } from "./standIns/passkeys";
+import { browserSharing } from "./standIns/sharing";
+import { plainTokenStorage } from "./standIns/tokenStorage";
+
+const API_PORT = 8000;
+
+export function createDevServices(): Services {
+  return Platform.OS === "web"
+    ? createBrowserServices()
+    : createPhoneServices();
+}
+
+function createPhoneServices(): Services {
+  const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
+  return {
+    httpClient: createHttpClient(`http://${metroHost}:${API_PORT}`),
+    biometrics: nativeBiometrics,
+    network: nativeNetwork,
+    passkeys: lazyPasskeys,
+    priceSource: apiPriceSource,
+    sharing: nativeSharing,
+    tokenStorage: secureTokenStorage,
+  };
+}
+
+function createBrowserServices(): Services {
+  // End-to-end tests set this item, because each of their workers has its own server.
+  const apiUrl =
+    localStorage.getItem("canji.apiUrl") ??
+    `http://${location.hostname}:${API_PORT}`;
+  return {
+    httpClient: createHttpClient(apiUrl),
+    biometrics: unavailableBiometrics,
+    network: nativeNetwork,
+    passkeys: lazyPasskeys,
+    priceSource: apiPriceSource,
+    sharing: browserSharing,
+    tokenStorage: plainTokenStorage,
+  };
+}

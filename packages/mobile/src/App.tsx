@@ -1,0 +1,37 @@
+import { useFonts } from "expo-font";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ServicesContext } from "@/hooks/useServices";
+import { AppNavigation } from "@/navigation/AppNavigation";
+import { StoreProvider } from "@/providers/StoreProvider";
+import { ThemeProvider } from "@/providers/ThemeProvider";
+import { ToastProvider } from "@/providers/ToastProvider";
+import type { Services } from "@/services/Services";
+import { fontSources } from "@/theme";
+
+void preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider>
+              <ThemeProvider>
+                <ToastProvider>
+                  {(areFontsLoaded || fontError) && <AppNavigation />}
+                </ToastProvider>
+              </ThemeProvider>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

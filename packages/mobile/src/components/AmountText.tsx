@@ -1,0 +1,79 @@
+import { StyleSheet } from "react-native";
+
+import { useAppSelector } from "@/store/hooks";
+import {
+  fontFamilies,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from "@/theme";
+import { isFiat, type CurrencyCode } from "@/utils/currencies";
+import { formatAmount, type AmountFormat } from "@/utils/formatAmount";
+
+import { FittedText } from "./FittedText";
+import { Text } from "./Text";
+
+const HIDDEN_AMOUNT = "••••";
+
+export type AmountTextProps = AmountFormat & {
+  amount: string;
+  code: CurrencyCode;
+  /** A display-font variant takes its parent's width and shrinks to fit it. */
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+  /** For prices, limits and the payment being made, which "hide balances" leaves visible. */
+  isAlwaysVisible?: boolean;
+  isStruckThrough?: boolean;
+};
+
+/** The only renderer of money, and the only place that hides balances. */
+export function AmountText({
+  amount,
+  code,
+  variant = "bodyStrong",
+  color,
+  align,
+  isAlwaysVisible = false,
+  isStruckThrough = false,
+  ...format
+}: AmountTextProps) {
+  const isHidden = useAppSelector(
+    (state) => state.preferences.areBalancesHidden && !isAlwaysVisible,
+  );
+  const text = isHidden ? HIDDEN_AMOUNT : formatAmount(amount, code, format);
+  const textProps = {
+    variant,
+    color,
+    align,
+    accessibilityLabel: isHidden ? "Amount hidden" : undefined,
+  };
+
+  if (textVariants[variant].fontFamily === fontFamilies.display) {
+    const suffixPattern = isFiat(code) ? /\.\d+$/ : / \w+$/;
+    const suffix =
+      variant === "display" ? (suffixPattern.exec(text)?.[0] ?? "") : "";
+    return (
+      <FittedText
+        {...textProps}
+        text={text.slice(0, text.length - suffix.length)}
+        suffix={suffix}
+      />
+    );
+  }
+  return (
+    <Text
+      {...textProps}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.amount, isStruckThrough && styles.struckThrough]}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 1 },
+  struckThrough: { textDecorationLine: "line-through" },
+});

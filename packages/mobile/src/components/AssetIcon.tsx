@@ -1,0 +1,62 @@
+import type { BaseCurrency } from "@canji/api-client";
+import btcMark from "cryptocurrency-icons/128/color/btc.png";
+import dashMark from "cryptocurrency-icons/128/color/dash.png";
+import ethMark from "cryptocurrency-icons/128/color/eth.png";
+import ltcMark from "cryptocurrency-icons/128/color/ltc.png";
+import usdtMark from "cryptocurrency-icons/128/color/usdt.png";
+import { Image } from "expo-image";
+import { View } from "react-native";
+
+import { currencyColors, sizes } from "@/theme";
+import { isFiat, type CoinCode, type CurrencyCode } from "@/utils/currencies";
+
+import { Circle } from "./Badge";
+import { Text } from "./Text";
+
+const COIN_MARKS: Record<CoinCode, number> = {
+  BTC: btcMark,
+  DASH: dashMark,
+  ETH: ethMark,
+  LTC: ltcMark,
+  USDT: usdtMark,
+};
+
+const FIAT_MARKS: Record<BaseCurrency, string> = {
+  NGN: "₦",
+  USD: "$",
+  GBP: "£",
+  EUR: "€",
+  GHS: "₵",
+  KES: "K",
+};
+
+export function AssetIcon({
+  code,
+  size = sizes.badge,
+}: {
+  code: CurrencyCode;
+  size?: number;
+}) {
+  if (!isFiat(code)) {
+    return (
+      <View aria-hidden>
+        <Image
+          source={COIN_MARKS[code]}
+          style={{ width: size, height: size }}
+        />
+      </View>
+    );
+  }
+  return (
+    <Circle size={size} backgroundColor={currencyColors[code]}>
+      <Text
+        variant="bodyStrong"
+        color="white"
+        allowFontScaling={false}
+        style={{ fontSize: size / 2, lineHeight: size * 0.7 }}
+      >
+        {FIAT_MARKS[code]}
+      </Text>
+    </Circle>
+  );
+}

@@ -1,0 +1,97 @@
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { radii, spacing, tones, useColors } from "@/theme";
+import { describeError } from "@/utils/describeError";
+
+import { Icon, type IconName } from "./Icon";
+import { Column } from "./Stack";
+import { Text } from "./Text";
+import { TextButton } from "./TextButton";
+
+const DEFAULT_ICONS = {
+  info: "info",
+  success: "checkCircle",
+  warning: "alertTriangle",
+  danger: "alertCircle",
+} satisfies Record<string, IconName>;
+
+export type BannerProps = {
+  tone: keyof typeof DEFAULT_ICONS;
+  message: string;
+  title?: string;
+  icon?: IconName;
+  action?: { label: string; onPress: () => unknown };
+};
+
+export function Banner({
+  tone,
+  message,
+  title,
+  icon = DEFAULT_ICONS[tone],
+  action,
+}: BannerProps) {
+  const colors = useColors();
+  const color = tone === "info" ? "text" : tones[tone].foreground;
+  useAnnouncement(tone === "info" ? undefined : message);
+
+  return (
+    <View
+      style={[
+        styles.banner,
+        { backgroundColor: colors[tones[tone].background] },
+      ]}
+    >
+      <Icon name={icon} size={20} color={color} />
+      <Column flex={1} gap="xs" align="flex-start">
+        <Text variant="caption" color={color}>
+          {title !== undefined && (
+            <Text variant="labelStrong" color={color}>{`${title} `}</Text>
+          )}
+          {message}
+        </Text>
+        {action && <TextButton {...action} color={color} isUnderlined />}
+      </Column>
+    </View>
+  );
+}
+
+/** Shows an API error in the user's words, or nothing if there is none. */
+export function ErrorBanner({
+  error,
+  action,
+}: {
+  error: unknown;
+  action?: BannerProps["action"];
+}) {
+  return error ? (
+    <Banner tone="danger" message={describeError(error)} action={action} />
+  ) : null;
+}
+
+/** Shows only while the phone is offline. */
+export function OfflineBanner({
+  message = "Payments are paused until you reconnect.",
+}: {
+  message?: string;
+}) {
+  return useIsOnline() ? null : (
+    <Banner
+      tone="warning"
+      icon="wifiOff"
+      title="You’re offline."
+      message={message}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.field,
+  },
+});

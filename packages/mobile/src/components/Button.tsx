@@ -1,0 +1,106 @@
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { radii, sizes, spacing, useColors, type ColorPair } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  primary: { foreground: "onPrimary", background: "primary" },
+  secondary: { foreground: "text", background: "surface" },
+  danger: { foreground: "danger", background: "dangerBackground" },
+  // For the indigo header and cards.
+  accent: { foreground: "ink", background: "accent" },
+  onHeader: { foreground: "white", background: "headerRaised" },
+  // For the Welcome gradient, which is light in both schemes.
+  brand: { foreground: "white", background: "header" },
+  brandOutline: { foreground: "ink", background: "transparent" },
+} satisfies Record<string, ColorPair>;
+
+const DISABLED_PRIMARY: ColorPair = {
+  foreground: "textMuted",
+  background: "surface",
+};
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => unknown;
+  variant?: keyof typeof VARIANTS;
+  size?: "regular" | "small";
+  icon?: IconName;
+  disabled?: boolean;
+  isLoading?: boolean;
+  /** Shares a row equally with its siblings. */
+  fillsRow?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon,
+  disabled = false,
+  isLoading = false,
+  fillsRow = false,
+}: ButtonProps) {
+  const colors = useColors();
+  const isPrimary = variant === "primary";
+  const { foreground, background } =
+    disabled && isPrimary ? DISABLED_PRIMARY : VARIANTS[variant];
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={onPress}
+      style={[
+        styles.button,
+        {
+          backgroundColor: colors[background],
+          borderColor: colors[foreground],
+        },
+        size === "small" && styles.small,
+        variant === "brandOutline" && styles.outlined,
+        disabled && !isPrimary && styles.dimmed,
+        fillsRow && styles.fillsRow,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        <>
+          {icon && <Icon name={icon} size={20} color={foreground} />}
+          <Text
+            variant={size === "small" ? "bodyStrong" : "button"}
+            color={foreground}
+            align="center"
+            style={styles.label}
+          >
+            {label}
+          </Text>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sheet,
+  },
+  small: { minHeight: 48 },
+  outlined: { borderWidth: 1 },
+  dimmed: { opacity: 0.4 },
+  fillsRow: { flex: 1, paddingHorizontal: spacing.md },
+  label: { flexShrink: 1 },
+});

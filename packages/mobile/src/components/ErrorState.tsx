@@ -1,0 +1,36 @@
+import { hasErrorCode } from "@canji/api-client";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { describeError } from "@/utils/describeError";
+
+import { EmptyState } from "./EmptyState";
+
+type ErrorStateProps = {
+  /** Completes "We couldn’t load …". */
+  subject: string;
+  error: unknown;
+  onRetry: () => unknown;
+  isRetrying?: boolean;
+};
+
+export function ErrorState({
+  subject,
+  error,
+  onRetry,
+  isRetrying,
+}: ErrorStateProps) {
+  const title = `We couldn’t load ${subject}`;
+  useAnnouncement(title);
+  return (
+    <EmptyState
+      symbol="retry"
+      title={title}
+      message={
+        hasErrorCode(error, "unreachable")
+          ? "Check your connection and try again."
+          : describeError(error)
+      }
+      action={{ label: "Try again", onPress: onRetry, isLoading: isRetrying }}
+    />
+  );
+}

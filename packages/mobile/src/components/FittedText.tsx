@@ -1,0 +1,106 @@
+import { useState, type ReactNode } from "react";
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  View,
+} from "react-native";
+
+import {
+  fontFamilies,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from "@/theme";
+
+import { Text } from "./Text";
+
+// Upper bounds on the display font's advance widths, in ems.
+const GLYPH_WIDTH = 0.63;
+const PUNCTUATION_WIDTH = 0.25;
+const MAX_FONT_SCALE = 1.5;
+
+type FittedTextProps = {
+  text: string;
+  /** Set smaller and lighter after `text`: the decimals of an amount, or its unit. */
+  suffix?: string;
+  variant: TextVariant;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+  accessibilityLabel?: string;
+  trailing?: ReactNode;
+};
+
+/** One line of display text that shrinks to the width of its parent. */
+export function FittedText({
+  text,
+  suffix = "",
+  variant,
+  color,
+  align = "left",
+  accessibilityLabel,
+  trailing,
+}: FittedTextProps) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(windowWidth);
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const widthInEms =
+    estimateWidth(text) + estimateWidth(suffix) * 0.62 + PUNCTUATION_WIDTH;
+  const fontSize = Math.min(
+    textVariants[variant].fontSize * scale,
+    availableWidth / widthInEms,
+  );
+  const [beforeNaira, afterNaira] = text.split("₦");
+
+  return (
+    <View
+      style={[styles.line, styles[align]]}
+      onLayout={(event) =>
+        setAvailableWidth(event.nativeEvent.layout.width || windowWidth)
+      }
+    >
+      <Text
+        aria-label={accessibilityLabel}
+        variant={variant}
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{
+          fontSize,
+          lineHeight: textVariants[variant].lineHeight * scale,
+        }}
+      >
+        {beforeNaira}
+        {/* The bars of Bricolage's ₦ run into the next digit. */}
+        {afterNaira !== undefined && (
+          <NativeText style={[styles.nairaSign, { fontSize: fontSize * 0.9 }]}>
+            ₦
+          </NativeText>
+        )}
+        {afterNaira}
+        {suffix !== "" && (
+          <NativeText style={[styles.suffix, { fontSize: fontSize * 0.62 }]}>
+            {suffix}
+          </NativeText>
+        )}
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+function estimateWidth(text: string): number {
+  const glyphCount = text.replace(/[., ]/g, "").length;
+  return (
+    glyphCount * GLYPH_WIDTH + (text.length - glyphCount) * PUNCTUATION_WIDTH
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignSelf: "stretch", flexDirection: "row", alignItems: "center" },
+  left: { justifyContent: "flex-start" },
+  center: { justifyContent: "center" },
+  right: { justifyContent: "flex-end" },
+  nairaSign: { fontFamily: fontFamilies.semiBold, letterSpacing: 0.5 },
+  suffix: { opacity: 0.65 },
+});

@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+
+import { Icon } from "./Icon";
+import { ListRow } from "./ListRow";
+import { Sheet, type SheetProps } from "./Sheet";
+import { Column, Row } from "./Stack";
+
+export type Option<Value> = {
+  value: Value;
+  title: string;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+type OptionSheetProps<Value> = SheetProps & {
+  options: Option<Value>[];
+  value: Value | undefined;
+  onSelect: (value: Value) => unknown;
+};
+
+/** Picks one of a few options. A list that needs a search field is a screen instead. */
+export function OptionSheet<Value extends string>({
+  options,
+  value,
+  onSelect,
+  ...sheetProps
+}: OptionSheetProps<Value>) {
+  return (
+    <Sheet {...sheetProps}>
+      <Column role="radiogroup">
+        {options.map(({ value: optionValue, trailing, ...rowProps }) => (
+          <ListRow
+            key={optionValue}
+            {...rowProps}
+            isChecked={optionValue === value}
+            trailing={
+              <Row gap="md">
+                {trailing}
+                {optionValue === value ? (
+                  <Icon name="checkCircleFilled" color="link" />
+                ) : (
+                  <Icon name="circle" color="border" />
+                )}
+              </Row>
+            }
+            onPress={() => {
+              sheetProps.onClose();
+              onSelect(optionValue);
+            }}
+          />
+        ))}
+      </Column>
+    </Sheet>
+  );
+}

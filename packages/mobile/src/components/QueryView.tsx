@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+
+import { ErrorState } from "./ErrorState";
+import { ListSkeleton } from "./Skeleton";
+
+type QueryViewProps<Data> = {
+  query: {
+    data?: Data;
+    error?: unknown;
+    isFetching: boolean;
+    refetch: () => unknown;
+  };
+  /** Completes "We couldn’t load …". */
+  subject: string;
+  skeleton?: ReactNode;
+  children?: (data: Data) => ReactNode;
+};
+
+/** Renders a query's data if there is any, and otherwise its loading or failed state. */
+export function QueryView<Data>({
+  query,
+  subject,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryViewProps<Data>) {
+  if (query.data !== undefined) {
+    return children?.(query.data);
+  }
+  if (query.error) {
+    return (
+      <ErrorState
+        subject={subject}
+        error={query.error}
+        onRetry={query.refetch}
+        isRetrying={query.isFetching}
+      />
+    );
+  }
+  return skeleton;
+}

@@ -1,0 +1,60 @@
+import { useEffect } from "react";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from "react-native-reanimated";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
+
+import { AmountText, type AmountTextProps } from "./AmountText";
+import { Column } from "./Stack";
+import { Text } from "./Text";
+
+type ResultHeaderProps = AmountTextProps & {
+  symbol: CoinSymbol;
+  heading: string;
+  caption: string;
+};
+
+/** The coin, heading and amount at the top of an outcome. */
+export function ResultHeader({
+  symbol,
+  heading,
+  caption,
+  ...amountProps
+}: ResultHeaderProps) {
+  const isCompact = useIsCompactHeight();
+  const scale = useSharedValue(0.7);
+  const settleStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
+
+  useAnnouncement(heading);
+  useEffect(() => {
+    scale.set(0.7);
+    scale.set(withSpring(1, { duration: 250, dampingRatio: 0.55 }));
+  }, [scale, symbol]);
+
+  return (
+    <Column align="center" gap="sm">
+      <Animated.View style={settleStyle}>
+        <CoinIllustration symbol={symbol} size={isCompact ? 100 : 140} />
+      </Animated.View>
+      <Text role="heading" variant="heading" align="center">
+        {heading}
+      </Text>
+      <AmountText
+        variant="display"
+        align="center"
+        precision="full"
+        {...amountProps}
+      />
+      <Text color="textMuted" align="center">
+        {caption}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { sizes, spacing } from "@/theme";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+export type ScreenHeaderProps = {
+  /** A string is set as the heading; an element is centred as it is. */
+  title?: ReactNode;
+  /** `tab` is a large title without a back button. */
+  kind?: "back" | "close" | "tab";
+  /** Replaces going back in the stack. */
+  onBack?: () => void;
+  headerAction?: ReactNode;
+};
+
+export function ScreenHeader({
+  title,
+  kind = "back",
+  onBack,
+  headerAction,
+}: ScreenHeaderProps) {
+  const navigation = useNavigation();
+
+  if (kind === "tab") {
+    return (
+      <View style={[styles.header, styles.tabHeader]}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {headerAction}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={kind === "close" ? "close" : "arrowBack"}
+        label={kind === "close" ? "Close" : "Back"}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      <View style={styles.title}>
+        {typeof title === "string" ? (
+          <Text role="heading" variant="button" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+      </View>
+      <View style={styles.action}>{headerAction}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.control,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  tabHeader: { justifyContent: "space-between", paddingLeft: spacing.edge },
+  title: { flex: 1, alignItems: "center" },
+  action: { minWidth: sizes.touchTarget },
+});

@@ -1,0 +1,87 @@
+import { useEffect } from "react";
+import { StyleSheet, type DimensionValue } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from "react-native-reanimated";
+
+import { radii, sizes, useColors, type ColorName } from "@/theme";
+
+import { Column, Row } from "./Stack";
+
+const PULSE_DURATION_MS = 800;
+
+type SkeletonProps = {
+  height: number;
+  width?: DimensionValue;
+  color?: ColorName;
+};
+
+export function Skeleton({
+  height,
+  width = "100%",
+  color = "border",
+}: SkeletonProps) {
+  const colors = useColors();
+  const opacity = useSharedValue(0.8);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(
+      withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true),
+    );
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      style={[
+        styles.block,
+        { height, width, backgroundColor: colors[color] },
+        width === height && styles.circle,
+        pulseStyle,
+      ]}
+    />
+  );
+}
+
+export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading">
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} gap="md" style={styles.row}>
+          <Skeleton width={sizes.badge} height={sizes.badge} />
+          <Column flex={1} gap="sm">
+            <Skeleton width="60%" height={14} />
+            <Skeleton width="35%" height={12} />
+          </Column>
+          <Skeleton width={84} height={14} />
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function ResultSkeleton() {
+  return (
+    <Column
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      align="center"
+      gap="lg"
+    >
+      <Skeleton width={132} height={132} />
+      <Skeleton width={150} height={22} />
+      <Skeleton width={240} height={44} />
+      <Skeleton height={170} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { borderRadius: radii.card },
+  circle: { borderRadius: radii.pill },
+  row: { height: sizes.row },
+});

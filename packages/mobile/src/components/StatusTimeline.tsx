@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useColors, type ColorName } from "@/theme";
+
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Row } from "./Stack";
+import { Text } from "./Text";
+
+const STEP_MARKS = {
+  done: { icon: "checkCircleFilled", color: "success", label: "Done" },
+  current: { icon: "clockFilled", color: "warning", label: "In progress" },
+  upcoming: { icon: "circle", color: "textMuted", label: "To come" },
+  failed: { icon: "closeCircleFilled", color: "danger", label: "Failed" },
+} satisfies Record<string, { icon: IconName; color: ColorName; label: string }>;
+
+export type TimelineStep = {
+  label: ReactNode;
+  state: keyof typeof STEP_MARKS;
+  time?: string;
+};
+
+export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
+  const colors = useColors();
+  return (
+    <Card isOutlined>
+      {steps.map(({ label, state, time }, index) => (
+        <View key={index}>
+          {index > 0 && (
+            <View
+              style={[styles.connector, { backgroundColor: colors.border }]}
+            />
+          )}
+          <Row accessible gap="md">
+            <View role="img" aria-label={STEP_MARKS[state].label}>
+              <Icon
+                name={STEP_MARKS[state].icon}
+                color={STEP_MARKS[state].color}
+              />
+            </View>
+            <Text
+              variant="labelStrong"
+              color={state === "upcoming" ? "textMuted" : "text"}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            {time !== undefined && (
+              <Text variant="caption" color="textMuted">
+                {time}
+              </Text>
+            )}
+          </Row>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  connector: { width: 2, height: 12, marginLeft: 10, marginVertical: 1 },
+  label: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet } from "react-native";
+
+import { sizes, type ColorName } from "@/theme";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type TextButtonProps = {
+  label: string;
+  onPress: () => unknown;
+  color?: ColorName;
+  isUnderlined?: boolean;
+  disabled?: boolean;
+};
+
+export function TextButton({
+  label,
+  onPress,
+  color = "link",
+  isUnderlined,
+  disabled,
+}: TextButtonProps) {
+  return (
+    <Touchable disabled={disabled} onPress={onPress} style={styles.target}>
+      <Text
+        variant="labelStrong"
+        color={disabled ? "textMuted" : color}
+        style={isUnderlined && styles.underlined}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin keeps the full touch target from making its row taller.
+  target: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    marginVertical: -12,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  underlined: { textDecorationLine: "underline" },
+});

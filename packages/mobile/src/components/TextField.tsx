@@ -1,0 +1,72 @@
+import { useState, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+
+import { textVariants, useColors } from "@/theme";
+
+import { Field, type FieldProps } from "./Field";
+
+export type TextFieldProps = FieldProps &
+  TextInputProps & {
+    leading?: ReactNode;
+    trailing?: ReactNode;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      isFocused={isFocused}
+    >
+      {leading}
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.link}
+        textAlignVertical={inputProps.multiline ? "top" : "center"}
+        style={[styles.input, { color: colors.text }, style]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...inputProps}
+      />
+      {trailing}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    paddingVertical: 15,
+    fontFamily: textVariants.body.fontFamily,
+    fontSize: textVariants.body.fontSize,
+    // Field draws the focus indicator.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+});

@@ -1,0 +1,58 @@
+import { AssetIcon } from "@/components/AssetIcon";
+import { OfflineBanner } from "@/components/Banner";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
+import type { ScreenProps } from "@/navigation/routes";
+import { ASSET_NAMES } from "@/utils/currencies";
+
+import { AssetActions } from "./AssetActions";
+import { AssetActivity } from "./AssetActivity";
+import { BalanceCard } from "./BalanceCard";
+import { PriceOverview } from "./PriceOverview";
+
+export function AssetScreen({ route }: ScreenProps<"Asset">) {
+  const { assetCode } = route.params;
+  const isOnline = useIsOnline();
+  const query = usePortfolio();
+
+  return (
+    <Screen
+      title={
+        <Row gap="sm">
+          <AssetIcon code={assetCode} size={26} />
+          <Text role="heading" variant="button">
+            {ASSET_NAMES[assetCode]}
+          </Text>
+        </Row>
+      }
+      onRefresh={query.refetch}
+    >
+      <OfflineBanner />
+      <QueryView query={query} subject="this asset">
+        {(portfolio) => {
+          const balanceProps = {
+            balance: getBalance(portfolio, assetCode),
+            baseCurrency: portfolio.baseCurrency,
+          };
+          return (
+            <>
+              {assetCode !== portfolio.baseCurrency && (
+                <PriceOverview {...balanceProps} />
+              )}
+              <BalanceCard {...balanceProps} />
+              <AssetActions
+                assetCode={assetCode}
+                disabled={!isOnline || Boolean(query.error)}
+              />
+              <AssetActivity assetCode={assetCode} />
+            </>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

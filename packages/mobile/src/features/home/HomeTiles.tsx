@@ -1,0 +1,27 @@
+import { Row } from "@/components/Stack";
+import { Tile } from "@/components/Tile";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+export function HomeTiles({ disabled }: { disabled: boolean }) {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md">
+      <Tile
+        icon="globe"
+        title="From abroad"
+        subtitle="Get paid by PayPal"
+        background="accentBackground"
+        disabled={disabled}
+        onPress={() => navigation.navigate("Remittance")}
+      />
+      <Tile
+        icon="creditCard"
+        title="Borrow"
+        subtitle="No collateral"
+        background="linkBackground"
+        disabled={disabled}
+        onPress={() => navigation.navigate("Loans")}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,119 @@
+import type { PortfolioResponse } from "@canji/api-client";
+
+import { AmountText } from "@/components/AmountText";
+import { Icon } from "@/components/Icon";
+import { Skeleton } from "@/components/Skeleton";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { preferencesChanged } from "@/store/preferencesSlice";
+import { spacing } from "@/theme";
+import { Decimal, isPositive } from "@/utils/decimal";
+import { formatPercent } from "@/utils/formatAmount";
+import { formatLastUpdated } from "@/utils/formatDate";
+
+type TotalBalanceProps = {
+  portfolio: PortfolioResponse | undefined;
+  isCurrent: boolean;
+};
+
+export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
+  const dispatch = useAppDispatch();
+  const areBalancesHidden = useAppSelector(
+    (state) => state.preferences.areBalancesHidden,
+  );
+
+  return (
+    <Column align="center" gap="xs">
+      <Touchable
+        aria-label={areBalancesHidden ? "Show balances" : "Hide balances"}
+        hitSlop={spacing.md}
+        onPress={() =>
+          dispatch(
+            preferencesChanged({ areBalancesHidden: !areBalancesHidden }),
+          )
+        }
+      >
+        <Row gap="sm">
+          <Text variant="caption" color="onHeaderMuted">
+            Total balance
+          </Text>
+          <Icon
+            name={areBalancesHidden ? "eyeOff" : "eye"}
+            size={16}
+            color="onHeaderMuted"
+          />
+        </Row>
+      </Touchable>
+      {portfolio ? (
+        <>
+          <AmountText
+            amount={portfolio.totalValue}
+            code={portfolio.baseCurrency}
+            variant="display"
+            align="center"
+            color={
+              isCurrent && !portfolio.pricesStale ? "white" : "onHeaderMuted"
+            }
+          />
+          <Text variant="label" color="onHeaderMuted" align="center">
+            <BalanceNote portfolio={portfolio} isCurrent={isCurrent} />
+          </Text>
+        </>
+      ) : (
+        <>
+          <Skeleton width={220} height={48} color="headerRaised" />
+          <Skeleton width={140} height={19} color="headerRaised" />
+        </>
+      )}
+    </Column>
+  );
+}
+
+function BalanceNote({
+  portfolio,
+  isCurrent,
+}: {
+  portfolio: PortfolioResponse;
+  isCurrent: boolean;
+}) {
+  const updatedAt = useAppSelector(
+    (state) => state.walletCache.portfolioUpdatedAt,
+  );
+  const { baseCurrency, totalValue, dailyChange, dailyChangePct, pricesStale } =
+    portfolio;
+
+  if (!isCurrent && updatedAt) {
+    return formatLastUpdated(updatedAt);
+  }
+  if (pricesStale) {
+    return "At the last prices we have";
+  }
+  if (
+    dailyChange === null ||
+    dailyChangePct === null ||
+    Decimal(dailyChange).eq(0)
+  ) {
+    return isPositive(totalValue)
+      ? "Across all your assets"
+      : "Welcome to Canji";
+  }
+  const color = isPositive(dailyChange) ? "onHeaderSuccess" : "onHeaderDanger";
+  return (
+    <>
+      <AmountText
+        amount={dailyChange}
+        code={baseCurrency}
+        variant="label"
+        color={color}
+        isSigned
+      />
+      <Text
+        variant="label"
+        color={color}
+      >{` (${formatPercent(dailyChangePct)})`}</Text>{" "}
+      in 24h
+    </>
+  );
+}

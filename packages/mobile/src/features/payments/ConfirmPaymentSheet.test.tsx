@@ -1,0 +1,115 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { screen } from "@testing-library/react-native";
+import { enterPin, pressControl } from "@testing/actions";
+import { openWallet, renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function reviewSwap(overrides = {}) {
+  const wallet = await openWallet({ balances: { BTC: "0.02" } }, overrides);
+  await pressControl("Swap");
+  await pressControl("50%");
+  await pressControl("Review swap");
+  return wallet;
+}
+
+function failOnConfirm(config) {
+  if (config.url.endsWith("/confirm")) {
+    throw new Error("connection lost");
+  }
+  return config;
+}
+
+it("shows the attempts left after a wrong PIN", async () => {
+  await reviewSwap();
+
+  await enterPin("9999");
+
+  expect(await screen.findByText("Wrong PIN. 4 tries left.")).toBeOnTheScreen();
+});
+
+it("shows the unlock time after five wrong PINs", async () => {
+  await reviewSwap();
+
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    await enterPin("9999");
+  }
+
+  expect(
+    await screen.findByText(/^Too many wrong PINs\. You can try again at \d/),
+  ).toBeOnTheScreen();
+});
+
+it("withholds the PIN pad when the biometric check fails", async () => {
+  await reviewSwap({
+    biometrics: {
+      isEnrolled: async () => true,
+      authenticateUser: async (prompt) => prompt !== "Confirm it’s you",
+    },
+  });
+
+  await screen.findByText(/^We couldn’t confirm it’s you/);
+
+  expect(screen.queryByLabelText("PIN")).not.toBeOnTheScreen();
+});
+
+it("finds the result of a payment whose reply was lost", async () => {
+  const { customer, services } = await reviewSwap();
+  services.httpClient.interceptors.response.use(
+    (response) => failOnConfirm(response.config) && response,
+  );
+
+  await enterPin(customer.pin);
+
+  expect(await screen.findByText("Swap complete")).toBeOnTheScreen();
+});
+
+it("persists the request and its key, but not the PIN, before sending", async () => {
+  const { customer, services } = await reviewSwap();
+  let storedPayment;
+  services.httpClient.interceptors.request.use(async (config) => {
+    if (config.url.endsWith("/confirm")) {
+      storedPayment = JSON.parse(
+        JSON.parse(await AsyncStorage.getItem("persist:canji")).payment,
+      ).unresolvedPayment;
+    }
+    return config;
+  });
+
+  await enterPin(customer.pin);
+  await screen.findByText("Swap complete");
+
+  expect(storedPayment).toEqual({
+    idempotencyKey: expect.any(String),
+    path: expect.stringMatching(/\/confirm$/),
+    body: {},
+    resourceType: "transaction",
+    description: "0.01 BTC for ₦1,479,258.00",
+  });
+});
+
+it("reuses the idempotency key when a lost request is sent again after a restart", async () => {
+  const { customer, services } = await reviewSwap();
+  let firstKey;
+  services.httpClient.interceptors.request.use((config) => {
+    firstKey ??= config.headers["Idempotency-Key"];
+    return failOnConfirm(config);
+  });
+  await enterPin(customer.pin);
+  await screen.findByText("Checking your payment");
+  screen.unmount();
+
+  await renderApp(customer);
+  await pressControl("Send it again");
+  await enterPin(customer.pin);
+  await screen.findByText("Swap complete");
+
+  const payment = await simulator.sendRequest(
+    "GET",
+    `/v1/payments/${firstKey}`,
+    undefined,
+    customer,
+  );
+  expect(await simulator.listTransactions(customer, "swap")).toMatchObject([
+    { id: payment.resourceId },
+  ]);
+});

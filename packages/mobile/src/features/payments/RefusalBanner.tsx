@@ -1,0 +1,32 @@
+import { hasErrorCode } from "@canji/api-client";
+
+import { ErrorBanner } from "@/components/Banner";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+/** An `ErrorBanner` that also offers the way out of the refusal. */
+export function RefusalBanner({ error }: { error: unknown }) {
+  const navigation = useAppNavigation();
+
+  function getAction() {
+    if (hasErrorCode(error, "insufficient_funds")) {
+      return {
+        label: "Fund wallet",
+        onPress: () => navigation.navigate("Fund"),
+      };
+    }
+    if (hasErrorCode(error, "daily_limit_exceeded")) {
+      return {
+        label: "Raise my limit",
+        onPress: () => navigation.navigate("Identity"),
+      };
+    }
+    if (hasErrorCode(error, "account_frozen")) {
+      return {
+        label: "Contact support",
+        onPress: () => navigation.navigate("NewTicket"),
+      };
+    }
+  }
+
+  return <ErrorBanner error={error} action={getAction()} />;
+}

@@ -1,0 +1,58 @@
+import {
+  hasErrorCode,
+  isOutcomeUnknown,
+  paymentApi,
+  toApiError,
+  type ApiError,
+  type PaymentCredential,
+} from "@canji/api-client";
+
+import type { AppThunk } from "@/store/createStore";
+import {
+  paymentAccepted,
+  paymentDiscarded,
+  paymentSent,
+  type SentPayment,
+} from "@/store/paymentSlice";
+
+export type PaymentOutcome =
+  | { status: "accepted"; resourceId: string }
+  | { status: "refused"; error: ApiError }
+  | { status: "unknown" };
+
+export function isCredentialError(error: unknown): boolean {
+  return hasErrorCode(error, "pin_incorrect", "pin_locked", "passkey_invalid");
+}
+
+/** Persists the payment before sending it, so that a lost reply or a restart cannot repeat it. */
+export function sendPayment(
+  payment: SentPayment,
+  credential: PaymentCredential,
+): AppThunk<Promise<PaymentOutcome>> {
+  return async (dispatch, getState, { flushStorage }) => {
+    const isRetry = getState().payment.unresolvedPayment !== null;
+    dispatch(paymentSent(payment));
+    await flushStorage();
+
+    const result = await dispatch(
+      paymentApi.endpoints.submitPayment.initiate(
+        { ...payment, credential },
+        { track: false },
+      ),
+    );
+    if (result.data) {
+      dispatch(paymentAccepted());
+      return { status: "accepted", resourceId: result.data.id };
+    }
+
+    const error = toApiError(result.error);
+    if (isOutcomeUnknown(error)) {
+      return { status: "unknown" };
+    }
+    // A wrong PIN on a retry says nothing about the first request, which can still arrive.
+    if (!(isRetry && isCredentialError(error))) {
+      dispatch(paymentDiscarded());
+    }
+    return { status: "refused", error };
+  };
+}

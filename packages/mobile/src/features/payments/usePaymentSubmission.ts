@@ -1,0 +1,70 @@
+import type { ApiError, PaymentCredential } from "@canji/api-client";
+import { randomUUID } from "expo-crypto";
+import { useRef, useState } from "react";
+
+import { useAppDispatch } from "@/store/hooks";
+import type { Payment, SentPayment } from "@/store/paymentSlice";
+
+import { sendPayment } from "./sendPayment";
+import { usePaymentNavigation } from "./usePaymentNavigation";
+
+export function usePaymentSubmission(onRefused?: (error: ApiError) => void) {
+  const dispatch = useAppDispatch();
+  const { openOutcome, openCheckingPayment } = usePaymentNavigation();
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [refusal, setRefusal] = useState<{
+    request: string;
+    error: ApiError;
+  }>();
+  const isInFlightRef = useRef(false);
+  const keyByRequestRef = useRef(new Map<string, string>());
+
+  /** A `SentPayment` keeps its key. Any other request gets one, reused for each attempt at it. */
+  async function submitPayment(
+    payment: Payment | SentPayment,
+    credential: PaymentCredential,
+  ) {
+    if (isInFlightRef.current) {
+      return;
+    }
+    isInFlightRef.current = true;
+    setIsSubmitting(true);
+    setRefusal(undefined);
+
+    const request = serializeRequest(payment);
+    const idempotencyKey = keyByRequestRef.current.get(request) ?? randomUUID();
+    keyByRequestRef.current.set(request, idempotencyKey);
+    const outcome = await dispatch(
+      sendPayment({ idempotencyKey, ...payment }, credential),
+    );
+
+    switch (outcome.status) {
+      case "accepted":
+        return openOutcome({
+          resourceType: payment.resourceType,
+          resourceId: outcome.resourceId,
+        });
+      case "unknown":
+        return openCheckingPayment();
+      case "refused":
+        isInFlightRef.current = false;
+        setIsSubmitting(false);
+        setRefusal({ request, error: outcome.error });
+        return onRefused?.(outcome.error);
+    }
+  }
+
+  return {
+    submitPayment,
+    isSubmitting,
+    getRefusal: (payment: Payment) =>
+      refusal?.request === serializeRequest(payment)
+        ? refusal.error
+        : undefined,
+    clearRefusal: () => setRefusal(undefined),
+  };
+}
+
+function serializeRequest({ path, body }: Payment): string {
+  return JSON.stringify([path, body]);
+}

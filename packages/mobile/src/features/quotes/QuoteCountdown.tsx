@@ -1,0 +1,87 @@
+import { useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import Svg, { Circle } from "react-native-svg";
+
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useColors } from "@/theme";
+
+import type { TimedQuote } from "./useLiveQuote";
+
+const RADIUS = 7;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const TICK_INTERVAL_MS = 250;
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+/** Holds its own timer, so a tick re-renders nothing else. Give it `key={quote.id}`. */
+export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
+  const colors = useColors();
+  const [secondsLeft, setSecondsLeft] = useState(() => getSecondsLeft(quote));
+  const elapsedFraction = 1 - secondsLeft / quote.expiresInSeconds;
+  const progress = useSharedValue(elapsedFraction);
+  const ringProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * progress.get(),
+  }));
+
+  useEffect(() => {
+    const timer = setInterval(
+      () => setSecondsLeft(getSecondsLeft(quote)),
+      TICK_INTERVAL_MS,
+    );
+    return () => clearInterval(timer);
+  }, [quote]);
+
+  useEffect(() => {
+    progress.set(
+      withTiming(elapsedFraction, { duration: 1000, easing: Easing.linear }),
+    );
+  }, [elapsedFraction, progress]);
+
+  return (
+    <Row
+      accessible
+      role="timer"
+      aria-label={`${secondsLeft} seconds left`}
+      gap="xs"
+    >
+      <Svg
+        width={18}
+        height={18}
+        viewBox="-9 -9 18 18"
+        fill="none"
+        strokeWidth={2.5}
+      >
+        <Circle r={RADIUS} stroke={colors.linkBackground} />
+        <AnimatedCircle
+          r={RADIUS}
+          stroke={colors.link}
+          strokeLinecap="round"
+          strokeDasharray={CIRCUMFERENCE}
+          transform="rotate(-90)"
+          animatedProps={ringProps}
+        />
+      </Svg>
+      <Text
+        variant="labelStrong"
+        color="link"
+        align="right"
+        style={styles.seconds}
+      >{`${secondsLeft}s`}</Text>
+    </Row>
+  );
+}
+
+function getSecondsLeft(quote: TimedQuote): number {
+  return Math.max(0, Math.ceil((quote.deadline - Date.now()) / 1000));
+}
+
+const styles = StyleSheet.create({
+  seconds: { minWidth: 28, fontVariant: ["tabular-nums"] },
+});

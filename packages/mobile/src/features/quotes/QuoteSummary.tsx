@@ -1,0 +1,83 @@
+import type { AssetCode, QuoteResponse } from "@canji/api-client";
+import { Divider } from "@ui-kitten/components";
+import type { PropsWithChildren } from "react";
+
+import { AmountText } from "@/components/AmountText";
+import { AssetIcon } from "@/components/AssetIcon";
+import { Card } from "@/components/Card";
+import { AmountRow, DetailRow } from "@/components/DetailList";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { formatPercent, formatRate } from "@/utils/formatAmount";
+
+/** `children` are extra `DetailRow`s. */
+export function QuoteSummary({
+  quote,
+  children,
+}: PropsWithChildren<{ quote: QuoteResponse }>) {
+  return (
+    <Card gap="md">
+      <Column gap="sm">
+        <QuoteLeg
+          label="You pay"
+          amount={quote.fromAmount}
+          code={quote.fromAsset}
+        />
+        <QuoteLeg
+          label="You get"
+          amount={quote.toAmount}
+          code={quote.toAsset}
+        />
+      </Column>
+      <Divider />
+      <Column gap="sm">
+        {children}
+        <QuoteTerms quote={quote} />
+      </Column>
+    </Card>
+  );
+}
+
+export function QuoteTerms({ quote }: { quote: QuoteResponse }) {
+  return (
+    <>
+      <DetailRow
+        label="Rate"
+        value={formatRate(quote.rate, quote.fromAsset, quote.toAsset)}
+      />
+      <AmountRow
+        label={`Fee (${formatPercent(quote.feePct)})`}
+        amount={quote.feeAmount}
+        code={quote.toAsset}
+        isAlwaysVisible
+      />
+    </>
+  );
+}
+
+function QuoteLeg({
+  label,
+  amount,
+  code,
+}: {
+  label: string;
+  amount: string;
+  code: AssetCode;
+}) {
+  return (
+    <Row gap="md">
+      <AssetIcon code={code} size={32} />
+      <Text color="textMuted">{label}</Text>
+      <Column flex={1}>
+        <AmountText
+          amount={amount}
+          code={code}
+          variant="heading"
+          precision="full"
+          align="right"
+          isAlwaysVisible
+        />
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,123 @@
+import {
+  api,
+  hasErrorCode,
+  toApiError,
+  type ApiError,
+  type QuoteRequest,
+  type QuoteResponse,
+} from "@canji/api-client";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+
+const DEBOUNCE_MS = 300;
+const EXPIRY_CHECK_INTERVAL_MS = 250;
+const RETRY_DELAY_MS = 5_000;
+
+/** `deadline` is on the phone's clock and derived from a duration, so a wrong date is harmless. */
+export type TimedQuote = QuoteResponse & { deadline: number };
+
+type QuoteResult = {
+  requestKey: string;
+  quote?: TimedQuote;
+  error?: ApiError;
+  renewalTime: number;
+};
+
+export type LiveQuote = {
+  /** Defined only while it is unexpired and matches the current request. */
+  quote: TimedQuote | undefined;
+  error: ApiError | undefined;
+  isLoading: boolean;
+  renewQuote: () => void;
+};
+
+/** Keeps a quote for `request`: debounced, renewed on expiry, and retried after an outage. */
+export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
+  const dispatch = useAppDispatch();
+  const isScreenFocused = useIsFocused();
+  const isAppFocused = useAppSelector((state) => state.api.config.focused);
+  const isOnline = useIsOnline();
+  const [latestResult, setLatestResult] = useState<QuoteResult>();
+  const requestKey = JSON.stringify(request);
+  const result =
+    latestResult?.requestKey === requestKey ? latestResult : undefined;
+  const isLoading =
+    request !== null &&
+    result === undefined &&
+    isOnline &&
+    isScreenFocused &&
+    isAppFocused;
+
+  const fetchResult = useEffectEvent(
+    async (): Promise<QuoteResult | undefined> => {
+      if (!request) {
+        return undefined;
+      }
+      const { data, error } = await dispatch(
+        api.endpoints.createQuote.initiate(
+          { quoteRequest: request },
+          { track: false },
+        ),
+      );
+      if (data) {
+        const deadline = Date.now() + data.expiresInSeconds * 1000;
+        return {
+          requestKey,
+          quote: { ...data, deadline },
+          renewalTime: deadline,
+        };
+      }
+      const isTemporary = hasErrorCode(
+        error,
+        "prices_stale",
+        "unreachable",
+        "server_error",
+      );
+      return {
+        requestKey,
+        error: toApiError(error),
+        renewalTime: isTemporary ? Date.now() + RETRY_DELAY_MS : Infinity,
+      };
+    },
+  );
+
+  useEffect(() => {
+    if (!isLoading) {
+      return;
+    }
+    let isCurrent = true;
+    const timer = setTimeout(
+      () =>
+        void fetchResult().then(
+          (nextResult) => isCurrent && setLatestResult(nextResult),
+        ),
+      DEBOUNCE_MS,
+    );
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [isLoading, requestKey]);
+
+  // Compares the time instead of setting one timeout, because timers pause in the background.
+  useEffect(() => {
+    if (latestResult) {
+      const timer = setInterval(
+        () =>
+          Date.now() >= latestResult.renewalTime && setLatestResult(undefined),
+        EXPIRY_CHECK_INTERVAL_MS,
+      );
+      return () => clearInterval(timer);
+    }
+  }, [latestResult]);
+
+  return {
+    quote: result?.quote,
+    error: result?.error,
+    isLoading,
+    renewQuote: () => setLatestResult(undefined),
+  };
+}

@@ -1,0 +1,56 @@
+import {
+  useCreateQuotePasskeyOptionsMutation,
+  type PasskeyAssertion,
+} from "@canji/api-client";
+
+import { Button } from "@/components/Button";
+import { useServices } from "@/hooks/useServices";
+import { useToast } from "@/hooks/useToast";
+import { describeError } from "@/utils/describeError";
+
+type PasskeyButtonProps = {
+  quoteId: string;
+  disabled: boolean;
+  onAssertion: (assertion: PasskeyAssertion) => unknown;
+};
+
+export function PasskeyButton({
+  quoteId,
+  disabled,
+  onAssertion,
+}: PasskeyButtonProps) {
+  const { passkeys } = useServices();
+  const showToast = useToast();
+  const [createOptions, { isLoading }] = useCreateQuotePasskeyOptionsMutation();
+
+  async function requestAssertion() {
+    const { data: options, error } = await createOptions({ quoteId });
+    if (!options) {
+      return showToast(describeError(error));
+    }
+    if (
+      options.allowCredentials.length === 0 ||
+      !(await passkeys.isSupported())
+    ) {
+      return showToast(
+        "There’s no passkey on this phone. Use your PIN, or add one in Settings.",
+      );
+    }
+    const assertion = await passkeys.getAssertion(options);
+    return assertion
+      ? onAssertion(assertion)
+      : showToast("No passkey was used. Try again or enter your PIN.");
+  }
+
+  return (
+    <Button
+      label="Use passkey"
+      icon="shield"
+      variant="secondary"
+      size="small"
+      disabled={disabled}
+      isLoading={isLoading}
+      onPress={requestAssertion}
+    />
+  );
+}

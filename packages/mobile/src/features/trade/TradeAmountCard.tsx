@@ -1,0 +1,119 @@
+import { StyleSheet } from "react-native";
+
+import { AmountInput } from "@/components/AmountInput";
+import { AmountText } from "@/components/AmountText";
+import { AssetIcon } from "@/components/AssetIcon";
+import { Card } from "@/components/Card";
+import { Chip } from "@/components/Chip";
+import { EquivalentToggle } from "@/components/EquivalentToggle";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useBaseConversion } from "@/hooks/useBaseConversion";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { spacing } from "@/theme";
+import { FIAT_DECIMALS, isFiat } from "@/utils/currencies";
+import { isPositive, truncateDecimal } from "@/utils/decimal";
+import { LIST_DECIMALS } from "@/utils/formatAmount";
+
+import type { TradeSide } from "./tradeForm";
+import type { Trade } from "./useTrade";
+
+const LABELS = { from: "You pay", to: "You get" };
+
+type TradeAmountCardProps = {
+  trade: Trade;
+  side: TradeSide;
+  onPickAsset: () => void;
+};
+
+export function TradeAmountCard({
+  trade,
+  side,
+  onPickAsset,
+}: TradeAmountCardProps) {
+  const { form, setForm, baseCurrency } = trade;
+  const { assetCode, asset, available } = trade.balances[side];
+  const conversion = useBaseConversion(trade.balances[side]);
+  const isCompact = useIsCompactHeight();
+  const isTyped = form.typedSide === side;
+  const isInBase = isTyped && form.isTypedInBase;
+
+  const amount = trade.amounts[side];
+  const assetText = isFiat(assetCode)
+    ? amount
+    : truncateDecimal(amount, LIST_DECIMALS);
+  const baseText = conversion?.convertToBase(amount) ?? "0";
+  const equivalentText = isInBase ? assetText : baseText;
+
+  function startTyping(text: string, isTypedInBase: boolean) {
+    setForm({
+      ...form,
+      typedSide: side,
+      isTypedInBase,
+      text: isPositive(text) ? text : "",
+    });
+  }
+
+  return (
+    <Card style={isCompact ? styles.compactCard : styles.card}>
+      <Row justify="space-between" gap="sm">
+        <Text variant="caption" color="textMuted">
+          {LABELS[side]}
+        </Text>
+        {side === "from" && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.available}
+          >
+            <AmountText
+              amount={available}
+              code={assetCode}
+              variant="caption"
+              color="textMuted"
+            />{" "}
+            available
+          </Text>
+        )}
+      </Row>
+      <Row gap="sm">
+        <Column flex={1}>
+          <AmountInput
+            label={LABELS[side]}
+            variant="amount"
+            text={isTyped ? form.text : isPositive(amount) ? assetText : ""}
+            code={isInBase ? baseCurrency : assetCode}
+            decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
+            isActive={isTyped}
+            hasError={side === "from" && !trade.hasEnoughFunds}
+            onPress={() => !isTyped && startTyping("", false)}
+            onPaste={(text) => startTyping(text, isInBase)}
+          />
+        </Column>
+        <Chip
+          label={assetCode}
+          accessibilityLabel={`${LABELS[side]} in ${asset.name}. Change asset`}
+          leading={<AssetIcon code={assetCode} size={30} />}
+          background="surfaceRaised"
+          hasChevron
+          onPress={onPickAsset}
+        />
+      </Row>
+      {conversion && assetCode !== baseCurrency && (
+        <EquivalentToggle
+          amount={equivalentText}
+          code={isInBase ? assetCode : baseCurrency}
+          onPress={() => startTyping(equivalentText, !isInBase)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.edge },
+  compactCard: { paddingVertical: spacing.sm },
+  available: { flexShrink: 1 },
+});

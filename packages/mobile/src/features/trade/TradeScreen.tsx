@@ -1,0 +1,113 @@
+import type { PortfolioResponse, QuoteResponse } from "@canji/api-client";
+
+import { AmountKeypad } from "@/components/AmountKeypad";
+import { OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
+import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
+import { useQuoteReview } from "@/features/quotes/useQuoteReview";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { usePortfolio } from "@/hooks/usePortfolio";
+import type { RootParamList, ScreenProps } from "@/navigation/routes";
+import type { Payment } from "@/store/paymentSlice";
+import { formatAmount } from "@/utils/formatAmount";
+
+import { BalanceShortcuts } from "./BalanceShortcuts";
+import { PasskeyButton } from "./PasskeyButton";
+import { TradeAmounts } from "./TradeAmounts";
+import { changeType } from "./tradeForm";
+import { useTrade } from "./useTrade";
+
+const TYPE_SEGMENTS = [
+  { value: "buy", label: "Buy" },
+  { value: "sell", label: "Sell" },
+  { value: "swap", label: "Swap" },
+] as const;
+
+const TRADE_NOUNS = { buy: "purchase", sell: "sale", swap: "swap" };
+
+export function TradeScreen({ route }: ScreenProps<"Trade">) {
+  const portfolio = usePortfolio();
+
+  return portfolio.data ? (
+    <TradeEntry params={route.params} portfolio={portfolio.data} />
+  ) : (
+    <Screen kind="close">
+      <QueryView query={portfolio} subject="your balances" />
+    </Screen>
+  );
+}
+
+function TradeEntry({
+  params,
+  portfolio,
+}: {
+  params: RootParamList["Trade"];
+  portfolio: PortfolioResponse;
+}) {
+  const isOnline = useIsOnline();
+  const trade = useTrade(params, portfolio);
+  const { form, setForm, liveQuote, hasEnoughFunds } = trade;
+  const review = useQuoteReview(liveQuote);
+
+  return (
+    <Screen
+      kind="close"
+      gap="md"
+      title={
+        <SegmentedControl
+          segments={TYPE_SEGMENTS}
+          value={form.type}
+          onChange={(type) => setForm(changeType(form, type))}
+        />
+      }
+      footer={
+        <>
+          <BalanceShortcuts trade={trade} />
+          <AmountKeypad
+            text={form.text}
+            decimals={trade.typedDecimals}
+            onChangeText={(text) => setForm({ ...form, text })}
+          />
+          <Button
+            label={`Review ${TRADE_NOUNS[form.type]}`}
+            disabled={!isOnline || !liveQuote.quote || !hasEnoughFunds}
+            onPress={review.openReview}
+          />
+        </>
+      }
+    >
+      <TradeAmounts trade={trade} balances={portfolio.balances} />
+      <OfflineBanner />
+      {isOnline &&
+        (hasEnoughFunds ? (
+          <LiveQuoteTerms liveQuote={liveQuote} />
+        ) : (
+          <InsufficientFundsBanner assetCode={form.assets.from} />
+        ))}
+      <ConfirmQuoteSheet
+        title={`Confirm ${TRADE_NOUNS[form.type]}`}
+        review={review}
+        buildPayment={buildTradePayment}
+        renderPasskeyButton={(props) =>
+          review.reviewedQuote && (
+            <PasskeyButton quoteId={review.reviewedQuote.id} {...props} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function buildTradePayment(quote: QuoteResponse): Payment {
+  return {
+    path: `/v1/quotes/${quote.id}/confirm`,
+    body: {},
+    resourceType: "transaction",
+    description: `${formatAmount(quote.fromAmount, quote.fromAsset)} for ${formatAmount(quote.toAmount, quote.toAsset)}`,
+  };
+}

@@ -1,0 +1,55 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useEffect } from "react";
+
+import { Button } from "@/components/Button";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { ResultSkeleton } from "@/components/Skeleton";
+import type { ScreenProps } from "@/navigation/routes";
+
+import { ReceiptActions } from "./ReceiptActions";
+import { TransactionReceipt } from "./TransactionReceipt";
+import { useTransaction } from "./useTransaction";
+
+export function ResultScreen({ navigation, route }: ScreenProps<"Result">) {
+  const query = useTransaction(route.params.transactionId);
+  const status = query.data?.status;
+
+  useEffect(() => {
+    if (status && status !== "pending") {
+      void notificationAsync(
+        status === "completed"
+          ? NotificationFeedbackType.Success
+          : NotificationFeedbackType.Error,
+      );
+    }
+  }, [status]);
+
+  return (
+    <Screen
+      hasHeader={false}
+      footer={
+        <>
+          {query.data && (
+            <ReceiptActions
+              transaction={query.data}
+              offersWithdrawal={query.data.toAssetCode === "NGN"}
+            />
+          )}
+          <Button
+            label="Back to Home"
+            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
+          />
+        </>
+      }
+    >
+      <QueryView
+        query={query}
+        subject="your receipt"
+        skeleton={<ResultSkeleton />}
+      >
+        {(transaction) => <TransactionReceipt transaction={transaction} />}
+      </QueryView>
+    </Screen>
+  );
+}

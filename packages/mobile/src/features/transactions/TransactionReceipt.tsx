@@ -1,0 +1,51 @@
+import type { TransactionResponse } from "@canji/api-client";
+
+import { Banner } from "@/components/Banner";
+import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
+import { ResultHeader } from "@/components/ResultHeader";
+import { StatusTimeline } from "@/components/StatusTimeline";
+
+import { describeOutcome } from "./describeOutcome";
+import { describeTransaction } from "./describeTransaction";
+import { listReceiptFields } from "./listReceiptFields";
+import { listTimelineSteps } from "./listTimelineSteps";
+
+/** The body of both Result and the transaction detail view. */
+export function TransactionReceipt({
+  transaction,
+}: {
+  transaction: TransactionResponse;
+}) {
+  const { symbol, heading, explanation } = describeOutcome(transaction);
+  const steps = listTimelineSteps(transaction);
+
+  return (
+    <>
+      <ResultHeader
+        symbol={symbol}
+        heading={heading}
+        amount={transaction.toAmount ?? transaction.amount}
+        code={transaction.toAssetCode ?? transaction.assetCode}
+        caption={describeTransaction(transaction).caption}
+      />
+      {explanation !== undefined && (
+        <Banner tone="info" message={explanation} />
+      )}
+      {steps.length > 1 && <StatusTimeline steps={steps} />}
+      <DetailList>
+        {listReceiptFields(transaction).map((field) =>
+          "text" in field ? (
+            <DetailRow
+              key={field.label}
+              label={field.label}
+              value={field.text}
+              copyText={field.isCopyable ? field.text : undefined}
+            />
+          ) : (
+            <AmountRow key={field.label} {...field} />
+          ),
+        )}
+      </DetailList>
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import type { TransactionSummary } from "@canji/api-client";
+import { memo } from "react";
+
+import { AmountText } from "@/components/AmountText";
+import { ListRow } from "@/components/ListRow";
+import { StatusTag } from "@/components/StatusTag";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { formatRecentTime, formatTime } from "@/utils/formatDate";
+
+import { describeStatus, describeTransaction } from "./describeTransaction";
+import { TransactionIcon } from "./TransactionIcon";
+
+type TransactionRowProps = {
+  transaction: TransactionSummary;
+  /** Shows the time instead of the day. */
+  isGroupedByDay?: boolean;
+};
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  isGroupedByDay,
+}: TransactionRowProps) {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<TransactionIcon transaction={transaction} />}
+      title={describeTransaction(transaction).title}
+      subtitle={
+        isGroupedByDay
+          ? formatTime(transaction.createdAt)
+          : formatRecentTime(transaction.createdAt)
+      }
+      trailing={<RowAmounts transaction={transaction} />}
+      onPress={() =>
+        navigation.navigate("Transaction", { transactionId: transaction.id })
+      }
+    />
+  );
+});
+
+function RowAmounts({ transaction }: TransactionRowProps) {
+  const { amount, assetCode, toAmount, toAssetCode, isCredit, status } =
+    transaction;
+  if (toAmount && toAssetCode) {
+    return (
+      <>
+        <AmountText
+          amount={toAmount}
+          code={toAssetCode}
+          color="success"
+          isSigned
+        />
+        <AmountText
+          amount={`-${amount}`}
+          code={assetCode}
+          variant="caption"
+          color="textMuted"
+        />
+      </>
+    );
+  }
+
+  const isVoid = status === "failed" || status === "reversed";
+  const isReceived = isCredit && status === "completed";
+  return (
+    <>
+      {isVoid ? (
+        <AmountText
+          amount={amount}
+          code={assetCode}
+          color="textMuted"
+          isStruckThrough
+        />
+      ) : (
+        <AmountText
+          amount={isCredit ? amount : `-${amount}`}
+          code={assetCode}
+          color={isReceived ? "success" : "text"}
+          isSigned={isReceived}
+        />
+      )}
+      {status !== "completed" && <StatusTag {...describeStatus(transaction)} />}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { TransactionSummary } from "@canji/api-client";
+
+import type { CoinSymbol } from "@/svgs/CoinIllustration";
+
+import { describeTransaction } from "./describeTransaction";
+
+type Outcome = {
+  symbol: CoinSymbol;
+  heading: string;
+  /** Says what happened and whether money moved, where the heading alone does not. */
+  explanation?: string;
+};
+
+export function describeOutcome(transaction: TransactionSummary): Outcome {
+  switch (transaction.status) {
+    case "completed":
+      return {
+        symbol: "success",
+        heading: describeTransaction(transaction).completedHeading,
+      };
+    case "pending":
+      return transaction.latestStep === "held"
+        ? {
+            symbol: "pending",
+            heading: "Being reviewed",
+            explanation:
+              "We check some payments to keep your account safe. The money is set aside, and we’ll tell you as soon as we’re done.",
+          }
+        : { symbol: "pending", heading: "On its way" };
+    case "failed":
+      return {
+        symbol: "failure",
+        heading: "This didn’t arrive",
+        explanation: "No money was added to your wallet.",
+      };
+    case "reversed":
+      return transaction.isCredit
+        ? {
+            symbol: "returned",
+            heading: "Payment taken back",
+            explanation: "This payment was returned to the sender.",
+          }
+        : {
+            symbol: "returned",
+            heading: "Money returned",
+            explanation:
+              "This payment didn’t go through. The full amount is back in your wallet.",
+          };
+  }
+}

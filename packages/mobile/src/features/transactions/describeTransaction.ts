@@ -1,0 +1,194 @@
+import type { BillDetails, TransactionSummary } from "@canji/api-client";
+
+import type { StatusTagProps } from "@/components/StatusTag";
+import { ASSET_NAMES } from "@/utils/currencies";
+import { joinParts, maskNumber, shortenIdentifier } from "@/utils/formatText";
+import { formatNationalPhone } from "@/utils/phone";
+
+export type TransactionWording = {
+  /** The title of its row in a list. */
+  title: string;
+  /** The heading of its Result once completed. */
+  completedHeading: string;
+  /** The line under the amount. */
+  caption: string;
+};
+
+const ADJUSTMENT_TITLES = {
+  forfeit: "Balance given up",
+  chargeback: "PayPal took this back",
+  recovery: "Balance correction",
+};
+
+export function describeTransaction(
+  transaction: TransactionSummary,
+): TransactionWording {
+  const { details, isCredit, counterparty } = transaction;
+  const assetName = ASSET_NAMES[transaction.assetCode];
+
+  switch (details.kind) {
+    case "trade":
+      return describeTrade(transaction);
+    case "withdrawal": {
+      const account = `${details.bankName} ${maskNumber(details.accountNumber)}`;
+      return {
+        title: `To ${account}`,
+        completedHeading: "Withdrawal paid",
+        caption: `to ${details.accountName} · ${account}`,
+      };
+    }
+    case "funding":
+      return {
+        title:
+          details.method === "ussd"
+            ? joinParts("USSD", details.bankName)
+            : "Bank transfer",
+        completedHeading: "Wallet funded",
+        caption: details.method === "ussd" ? "by USSD" : "by bank transfer",
+      };
+    case "chain":
+      return isCredit
+        ? {
+            title: `Received ${assetName}`,
+            completedHeading: `${assetName} received`,
+            caption: `to your ${assetName} address`,
+          }
+        : {
+            title: `Sent ${assetName}`,
+            completedHeading: `${assetName} sent`,
+            caption: `to ${shortenIdentifier(details.address)}`,
+          };
+    case "transfer":
+      return isCredit
+        ? {
+            title: `From ${counterparty}`,
+            completedHeading: "Money received",
+            caption: `from ${counterparty} on Canji`,
+          }
+        : {
+            title: `To ${counterparty}`,
+            completedHeading: "Money sent",
+            caption: `to ${counterparty} on Canji`,
+          };
+    case "bill":
+      return describeBill(details);
+    case "remittance":
+      return {
+        title: `From ${counterparty ?? "abroad"}`,
+        completedHeading: "Money received",
+        caption: `from ${counterparty ?? "abroad"} by PayPal`,
+      };
+    case "investment":
+      return isCredit
+        ? {
+            title: `${details.planName} payout`,
+            completedHeading: "Investment paid out",
+            caption: `from ${details.planName}`,
+          }
+        : {
+            title: `Invested in ${details.planName}`,
+            completedHeading: "Investment started",
+            caption: `in ${details.planName}`,
+          };
+    case "loan":
+      return isCredit
+        ? {
+            title: "Loan received",
+            completedHeading: "Loan received",
+            caption: "to your Naira balance",
+          }
+        : {
+            title: "Loan repayment",
+            completedHeading: "Repayment made",
+            caption: details.isAutomatic
+              ? "from your deposit, for your overdue loan"
+              : "towards your loan",
+          };
+    case "adjustment":
+      return {
+        title: ADJUSTMENT_TITLES[details.reason],
+        completedHeading: ADJUSTMENT_TITLES[details.reason],
+        caption: `from your ${assetName} balance`,
+      };
+  }
+}
+
+export function describeStatus({
+  status,
+  latestStep,
+}: TransactionSummary): StatusTagProps {
+  switch (status) {
+    case "pending":
+      return {
+        label: latestStep === "held" ? "Being reviewed" : "Pending",
+        tone: "warning",
+      };
+    case "completed":
+      return { label: "Completed", tone: "success" };
+    case "failed":
+      return { label: "Failed", tone: "danger" };
+    case "reversed":
+      return { label: "Reversed", tone: "info" };
+  }
+}
+
+function describeTrade({
+  type,
+  assetCode,
+  toAssetCode,
+}: TransactionSummary): TransactionWording {
+  const targetName = ASSET_NAMES[toAssetCode ?? assetCode];
+  const caption = `added to your ${targetName} balance`;
+  if (type === "buy") {
+    return {
+      title: `Bought ${targetName}`,
+      completedHeading: "Purchase complete",
+      caption,
+    };
+  }
+  if (type === "sell") {
+    return {
+      title: `Sold ${ASSET_NAMES[assetCode]}`,
+      completedHeading: "Sale complete",
+      caption,
+    };
+  }
+  return {
+    title: `Swapped ${assetCode}`,
+    completedHeading: "Swap complete",
+    caption,
+  };
+}
+
+function describeBill({
+  category,
+  providerName,
+  customerRef,
+}: BillDetails): TransactionWording {
+  switch (category) {
+    case "airtime":
+      return {
+        title: `${providerName} airtime`,
+        completedHeading: "Airtime sent",
+        caption: joinParts(providerName, formatNationalPhone(customerRef)),
+      };
+    case "data":
+      return {
+        title: `${providerName} data`,
+        completedHeading: "Data sent",
+        caption: joinParts(providerName, formatNationalPhone(customerRef)),
+      };
+    case "electricity":
+      return {
+        title: providerName,
+        completedHeading: "Electricity paid",
+        caption: `${providerName} · Meter ${maskNumber(customerRef)}`,
+      };
+    case "tv":
+      return {
+        title: providerName,
+        completedHeading: "Subscription paid",
+        caption: `${providerName} · Smartcard ${maskNumber(customerRef)}`,
+      };
+  }
+}

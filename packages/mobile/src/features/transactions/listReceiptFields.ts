@@ -1,0 +1,123 @@
+import type { AssetCode, TransactionSummary } from "@canji/api-client";
+
+import { NETWORK_NAMES } from "@/utils/currencies";
+import { formatPercent, formatRate } from "@/utils/formatAmount";
+import { formatDate, formatDateTime } from "@/utils/formatDate";
+
+export type ReceiptField =
+  | { label: string; text: string; isCopyable?: boolean }
+  | { label: string; amount: string; code: AssetCode };
+
+const CUSTOMER_REF_LABELS = {
+  airtime: "Phone number",
+  data: "Phone number",
+  electricity: "Meter number",
+  tv: "Smartcard number",
+};
+
+/** The facts of a transaction, for its Result, its detail view and its shared receipt. */
+export function listReceiptFields(
+  transaction: TransactionSummary,
+): ReceiptField[] {
+  const fields: ReceiptField[] = [
+    ...listKindFields(transaction),
+    { label: "Date", text: formatDateTime(transaction.createdAt) },
+    { label: "Reference", text: transaction.reference, isCopyable: true },
+  ];
+  return fields.filter((field) => !("text" in field) || field.text !== "");
+}
+
+function listKindFields({
+  details,
+  amount,
+  assetCode: code,
+  toAssetCode,
+  fee,
+  isCredit,
+  externalRef,
+}: TransactionSummary): ReceiptField[] {
+  const createExternalField = (label: string) => ({
+    label,
+    text: externalRef ?? "",
+    isCopyable: true,
+  });
+
+  switch (details.kind) {
+    case "trade":
+      return [
+        { label: "You paid", amount, code },
+        {
+          label: "Rate",
+          text: formatRate(details.rate, code, toAssetCode ?? code),
+        },
+        {
+          label: `Fee (${formatPercent(details.feePct)})`,
+          amount: fee,
+          code: toAssetCode ?? code,
+        },
+      ];
+    case "withdrawal":
+      return [
+        { label: "Account number", text: details.accountNumber },
+        { label: "Fee", amount: fee, code },
+        createExternalField("Session ID"),
+      ];
+    case "funding":
+      return [
+        { label: "From", text: details.senderName ?? "" },
+        { label: "Bank", text: details.bankName ?? "" },
+        createExternalField("Session ID"),
+      ];
+    case "chain":
+      return [
+        { label: "Network", text: NETWORK_NAMES[details.network] },
+        { label: "Address", text: details.address, isCopyable: true },
+        ...(isCredit ? [] : [{ label: "Network fee", amount: fee, code }]),
+        createExternalField("Transaction hash"),
+      ];
+    case "transfer":
+      return [
+        { label: "Note", text: details.note ?? "" },
+        { label: "Fee", amount: fee, code },
+      ];
+    case "bill":
+      return [
+        { label: "Customer", text: details.customerName ?? "" },
+        {
+          label: CUSTOMER_REF_LABELS[details.category],
+          text: details.customerRef,
+        },
+        { label: "Plan", text: details.planName ?? "" },
+        { label: "Units", text: details.units ?? "" },
+      ];
+    case "remittance":
+      return [
+        { label: "They sent", amount: details.grossAmount, code },
+        { label: "PayPal’s fee", amount: details.paypalFee, code },
+        createExternalField("PayPal ID"),
+      ];
+    case "investment":
+      return [
+        {
+          label: "Rate",
+          text: `${formatPercent(details.annualRatePct)} a year`,
+        },
+        {
+          label: isCredit ? "Interest earned" : "Interest at maturity",
+          amount: details.interest,
+          code,
+        },
+        {
+          label: "Pays out on",
+          text: isCredit ? "" : formatDate(details.maturesAt),
+        },
+      ];
+    case "loan":
+      return [
+        { label: "Left to repay", amount: details.outstandingAfter, code },
+        { label: "Loan due", text: formatDate(details.dueAt) },
+      ];
+    case "adjustment":
+      return [];
+  }
+}

@@ -1,0 +1,91 @@
+import type { TransactionResponse, TransactionStep } from "@canji/api-client";
+
+import type { TimelineStep } from "@/components/StatusTimeline";
+import { NETWORK_NAMES } from "@/utils/currencies";
+import { formatRecentTime } from "@/utils/formatDate";
+
+type StepLabels = Record<TransactionStep, string>;
+
+const DEFAULT_LABELS: StepLabels = {
+  created: "Request received",
+  held: "Being reviewed",
+  released: "Approved",
+  rejected: "Not approved",
+  submitted: "Sent",
+  completed: "Completed",
+  failed: "The money didn’t arrive",
+  reversed: "Returned to your wallet",
+};
+
+/** What has happened to a transaction, then, while it is pending, what is still to come. */
+export function listTimelineSteps(
+  transaction: TransactionResponse,
+): TimelineStep[] {
+  const { timeline, status, latestStep, isCredit } = transaction;
+  const labels = { ...DEFAULT_LABELS, ...getKindLabels(transaction) };
+  const isPending = status === "pending";
+
+  function getState(step: TransactionStep): TimelineStep["state"] {
+    if (step === "failed" || step === "rejected") {
+      return "failed";
+    }
+    return isPending && step === latestStep ? "current" : "done";
+  }
+
+  const steps = timeline.map(({ step, createdAt }) => ({
+    label: labels[step],
+    state: getState(step),
+    time: formatRecentTime(createdAt),
+  }));
+  if (!isPending) {
+    return steps;
+  }
+  const upcomingLabels =
+    isCredit || latestStep === "submitted"
+      ? [labels.completed]
+      : [labels.submitted, labels.completed];
+  return [
+    ...steps,
+    ...upcomingLabels.map((label) => ({ label, state: "upcoming" as const })),
+  ];
+}
+
+function getKindLabels({
+  details,
+  isCredit,
+}: TransactionResponse): Partial<StepLabels> {
+  switch (details.kind) {
+    case "withdrawal":
+      return {
+        submitted: `Sent to ${details.bankName}`,
+        completed: "Paid into the account",
+      };
+    case "bill":
+      return {
+        submitted: `Sent to ${details.providerName}`,
+        completed: "Delivered",
+      };
+    case "funding":
+      return {
+        created: "Waiting for your bank",
+        completed: "Added to your wallet",
+      };
+    case "remittance":
+      return {
+        completed: "Added to your wallet",
+        reversed: "Taken back by PayPal",
+      };
+    case "chain": {
+      const network = `the ${NETWORK_NAMES[details.network]} network`;
+      return isCredit
+        ? { created: `Seen on ${network}`, completed: "Added to your wallet" }
+        : { submitted: `Sent to ${network}`, completed: "Confirmed" };
+    }
+    case "adjustment":
+    case "investment":
+    case "loan":
+    case "trade":
+    case "transfer":
+      return {};
+  }
+}

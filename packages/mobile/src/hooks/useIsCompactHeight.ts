@@ -1,0 +1,13 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const MIN_REGULAR_HEIGHT = 740;
+
+/** True on a short phone, where a screen with a keypad needs tighter spacing. */
+export function useIsCompactHeight(): boolean {
+  const insets = useSafeAreaInsets();
+  return (
+    useWindowDimensions().height - insets.top - insets.bottom <
+    MIN_REGULAR_HEIGHT
+  );
+}

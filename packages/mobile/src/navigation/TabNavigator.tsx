@@ -1,0 +1,65 @@
+import type { AssetCode } from "@canji/api-client";
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/Icon";
+import { HomeScreen } from "@/features/home/HomeScreen";
+import { spacing, textVariants, useColors } from "@/theme";
+
+export type TabParamList = {
+  Home: undefined;
+  Bills: undefined;
+  Invest: undefined;
+  Activity: { assetCode?: AssetCode } | undefined;
+};
+
+const TAB_BAR_HEIGHT = 62;
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...textVariants.tag, fontWeight: "normal" },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          paddingTop: spacing.xs,
+        },
+      }}
+    >
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions("Home", "home", "homeFilled")}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+function createTabOptions(
+  title: string,
+  icon: IconName,
+  activeIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? activeIcon : icon}
+        size={26}
+        color={focused ? "primary" : "textMuted"}
+      />
+    ),
+  };
+}

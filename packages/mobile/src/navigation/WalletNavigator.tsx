@@ -1,0 +1,33 @@
+import { useResumeUnresolvedPayment } from "@/features/payments/useResumeUnresolvedPayment";
+
+import { activityScreens } from "./groups/activity";
+import { billsScreens } from "./groups/bills";
+import { coinsScreens } from "./groups/coins";
+import { growthScreens } from "./groups/growth";
+import { nairaScreens } from "./groups/naira";
+import { remittanceScreens } from "./groups/remittance";
+import { securityScreens } from "./groups/security";
+import { settingsScreens } from "./groups/settings";
+import { supportScreens } from "./groups/support";
+import { walletScreens } from "./groups/wallet";
+import { RootStack } from "./RootStack";
+
+/** Every screen of a signed-in user who has finished onboarding. */
+export function WalletNavigator() {
+  useResumeUnresolvedPayment();
+
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      {walletScreens}
+      {activityScreens}
+      {billsScreens}
+      {coinsScreens}
+      {growthScreens}
+      {nairaScreens}
+      {remittanceScreens}
+      {securityScreens}
+      {settingsScreens}
+      {supportScreens}
+    </RootStack.Navigator>
+  );
+}

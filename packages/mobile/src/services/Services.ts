@@ -1,0 +1,19 @@
+import type { HttpClient } from "@canji/api-client";
+
+import type { Biometrics } from "./biometrics";
+import type { Network } from "./network";
+import type { Passkeys } from "./passkeys";
+import type { PriceSource } from "./priceSource";
+import type { Sharing } from "./sharing";
+import type { TokenStorage } from "./tokenStorage";
+
+/** Everything that an entry point builds and passes to the app. */
+export type Services = {
+  httpClient: HttpClient;
+  biometrics: Biometrics;
+  network: Network;
+  passkeys: Passkeys;
+  priceSource: PriceSource;
+  sharing: Sharing;
+  tokenStorage: TokenStorage;
+};

@@ -1,0 +1,23 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+export type Sharing = {
+  shareText: (message: string) => Promise<void>;
+  shareFile: (file: {
+    name: string;
+    mimeType: string;
+    contents: string;
+  }) => Promise<void>;
+};
+
+export const nativeSharing: Sharing = {
+  async shareText(message) {
+    await Share.share({ message });
+  },
+  async shareFile({ name, mimeType, contents }) {
+    const file = new File(Paths.cache, name);
+    file.write(contents);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,48 @@
+import {
+  api,
+  type PortfolioResponse,
+  type TransactionSummary,
+  type UserResponse,
+} from "@canji/api-client";
+import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { shallowEqual } from "react-redux";
+
+export const RECENT_TRANSACTIONS_QUERY = { limit: 5 };
+
+type WalletCache = {
+  profile?: UserResponse;
+  portfolio?: PortfolioResponse;
+  portfolioUpdatedAt?: number;
+  recentTransactions?: TransactionSummary[];
+};
+
+const initialState: WalletCache = {};
+
+const { getProfile, updateProfile, getPortfolio, listTransactions } =
+  api.endpoints;
+
+/** The latest replies that Home needs. It is persisted, so Home draws before any request. */
+export const walletCacheSlice = createSlice({
+  name: "walletCache",
+  initialState,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addMatcher(
+        isAnyOf(getProfile.matchFulfilled, updateProfile.matchFulfilled),
+        (state, action) => {
+          state.profile = action.payload;
+        },
+      )
+      .addMatcher(getPortfolio.matchFulfilled, (state, action) => {
+        state.portfolio = action.payload;
+        state.portfolioUpdatedAt = action.meta.fulfilledTimeStamp;
+      })
+      .addMatcher(listTransactions.matchFulfilled, (state, action) => {
+        if (
+          shallowEqual(action.meta.arg.originalArgs, RECENT_TRANSACTIONS_QUERY)
+        ) {
+          state.recentTransactions = action.payload.items;
+        }
+      }),
+});

@@ -1,0 +1,5 @@
+export * from "./colors";
+export * from "./layout";
+export * from "./mapping";
+export * from "./typography";
+export * from "./useColors";

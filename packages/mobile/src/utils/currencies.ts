@@ -1,0 +1,52 @@
+import type { AssetCode, BaseCurrency, Network } from "@canji/api-client";
+
+export type CurrencyCode = AssetCode | BaseCurrency;
+export type CoinCode = Exclude<AssetCode, BaseCurrency>;
+
+export const FIAT_DECIMALS = 2;
+
+export const BASE_CURRENCIES: BaseCurrency[] = [
+  "NGN",
+  "USD",
+  "GBP",
+  "EUR",
+  "GHS",
+  "KES",
+];
+
+export const FIAT_CURRENCIES: Record<
+  BaseCurrency,
+  { name: string; symbol: string }
+> = {
+  NGN: { name: "Nigerian Naira", symbol: "₦" },
+  USD: { name: "US Dollar", symbol: "$" },
+  GBP: { name: "British Pound", symbol: "£" },
+  EUR: { name: "Euro", symbol: "€" },
+  GHS: { name: "Ghanaian Cedi", symbol: "GH₵" },
+  KES: { name: "Kenyan Shilling", symbol: "KSh " },
+};
+
+export const ASSET_NAMES: Record<AssetCode, string> = {
+  NGN: "Naira",
+  USD: "US Dollar",
+  BTC: "Bitcoin",
+  ETH: "Ethereum",
+  USDT: "Tether",
+  DASH: "Dash",
+  LTC: "Litecoin",
+};
+
+export const NETWORK_NAMES: Record<Network, string> = {
+  bitcoin: "Bitcoin",
+  ethereum: "Ethereum",
+  dash: "Dash",
+  litecoin: "Litecoin",
+};
+
+export function isFiat(code: CurrencyCode): code is BaseCurrency {
+  return code in FIAT_CURRENCIES;
+}
+
+export function isCoin(code: CurrencyCode): code is CoinCode {
+  return !isFiat(code);
+}

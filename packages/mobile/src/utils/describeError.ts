@@ -1,0 +1,107 @@
+import {
+  toApiError,
+  type ApiErrorCode,
+  type ErrorDetails,
+} from "@canji/api-client";
+
+import { formatAmount } from "./formatAmount";
+import { formatTime } from "./formatDate";
+import { formatCount } from "./formatText";
+
+const MESSAGES: Record<
+  ApiErrorCode,
+  string | ((details: ErrorDetails) => string)
+> = {
+  above_maximum: (details) =>
+    `That’s more than the maximum of ${formatLimit(details)}.`,
+  account_frozen:
+    "Your account is frozen, so payments are paused. Contact support to unfreeze it.",
+  account_not_empty: "Your account still has money or something in progress.",
+  address_invalid: "That isn’t a valid address for this network.",
+  already_exists: "You’ve already saved this.",
+  asset_disabled: ({ assetCode }) =>
+    `${assetCode ?? "This asset"} is paused for now. Your balance is safe.`,
+  bank_account_not_found:
+    "We couldn’t find that account. Check the number and the bank.",
+  below_minimum: (details) =>
+    `That’s less than the minimum of ${formatLimit(details)}.`,
+  bill_customer_not_found:
+    "The provider doesn’t know that number. Check it and try again.",
+  code_expired: "That code no longer works. Ask for a new one.",
+  code_incorrect: (details) =>
+    `That code isn’t right.${formatAttemptsLeft(details)}`,
+  daily_limit_exceeded: (details) =>
+    `That’s over your daily limit. You have ${formatLimit(details)} left today.`,
+  email_taken: "Another account uses that e-mail address.",
+  file_type_unsupported: "Choose a JPEG, PNG or PDF file.",
+  idempotency_key_reused:
+    "This payment was already sent. Check Activity before you try again.",
+  identity_mismatch: "Those details don’t match the record for that number.",
+  identity_taken:
+    "That number is linked to another account. Contact support if it’s yours.",
+  insufficient_funds:
+    "You don’t have enough for this. Nothing left your wallet.",
+  loan_already_active: "You can have one loan at a time.",
+  loan_not_eligible: "You can’t take this loan right now.",
+  method_not_allowed: "This version of Canji can’t do that. Update the app.",
+  not_found: "We couldn’t find that. It may have been removed.",
+  onboarding_incomplete: "Finish setting up your account first.",
+  own_address:
+    "That’s your own Canji address. Enter the address you’re sending to.",
+  own_phone: "That’s your own number.",
+  passkey_invalid: "We couldn’t check that passkey. Try again.",
+  payload_too_large: "That’s too large to send. Files can be up to 5 MB.",
+  phone_taken: "That number already has an account. Sign in instead.",
+  pin_incorrect: (details) =>
+    details.lockedUntil
+      ? describePinLockout(details)
+      : `Wrong PIN.${formatAttemptsLeft(details)}`,
+  pin_locked: describePinLockout,
+  pin_too_simple:
+    "That PIN is easy to guess. Avoid repeats and runs like 1234.",
+  plan_changed:
+    "This plan has just changed. Nothing left your wallet. Check it and try again.",
+  prices_stale: "Trading is paused while we check prices. We’ll keep trying.",
+  provider_unavailable: "Our partner isn’t responding. Try again in a moment.",
+  quote_expired: "That quote has expired. Nothing left your wallet.",
+  quote_used:
+    "That quote was already used. Check Activity before you try again.",
+  rate_limited: ({ retryAfterSeconds }) =>
+    `Too many tries. Try again in ${formatCount(Math.ceil((retryAfterSeconds ?? 1) / 60), "minute")}.`,
+  recipient_not_found: "Nobody on Canji has that number.",
+  send_count_exceeded:
+    "You’ve made all of today’s sends. You can send again tomorrow.",
+  server_error: "Something went wrong on our side. Try again in a moment.",
+  signature_invalid: "We couldn’t check that request. Try again.",
+  state_conflict: "This has changed since you opened it. Go back and check.",
+  unauthenticated: "You’ve been signed out. Sign in to continue.",
+  underage: "You need to be 18 or older.",
+  unreachable: "We couldn’t reach Canji. Check your connection and try again.",
+  validation_failed:
+    "Something you entered isn’t right. Check it and try again.",
+};
+
+/** The only place that turns an API error into the user's words. */
+export function describeError(error: unknown): string {
+  const { code, details } = toApiError(error);
+  // A newer server can send a code that this build does not know.
+  const message = code in MESSAGES ? MESSAGES[code] : MESSAGES.server_error;
+  return typeof message === "string" ? message : message(details);
+}
+
+function formatLimit({ limit, assetCode }: ErrorDetails): string {
+  return formatAmount(limit ?? "0", assetCode ?? "NGN", {
+    precision: "compact",
+  });
+}
+
+function formatAttemptsLeft({ attemptsLeft }: ErrorDetails): string {
+  return attemptsLeft
+    ? ` ${formatCount(attemptsLeft, "try", "tries")} left.`
+    : "";
+}
+
+function describePinLockout({ lockedUntil }: ErrorDetails): string {
+  const retryTime = lockedUntil ? `at ${formatTime(lockedUntil)}` : "later";
+  return `Too many wrong PINs. You can try again ${retryTime}.`;
+}

@@ -1,0 +1,79 @@
+// Formats from strings and never with Intl, because Hermes converts decimal strings to doubles.
+import type { AssetCode } from "@canji/api-client";
+import Big from "big.js";
+
+import {
+  FIAT_CURRENCIES,
+  FIAT_DECIMALS,
+  isFiat,
+  type CurrencyCode,
+} from "./currencies";
+import { Decimal, truncateDecimal } from "./decimal";
+
+export const LIST_DECIMALS = 8;
+const MAX_DECIMALS = 18;
+const INVERSE_RATE_DIGITS = 15;
+
+export type AmountFormat = {
+  /** `list` shows at most 8 decimals, `full` all of them, and `compact` drops a fiat ".00". */
+  precision?: "list" | "full" | "compact";
+  /** Prefixes "+" to a positive amount. A negative amount always has "−". */
+  isSigned?: boolean;
+};
+
+export function groupDigits(digits: string): string {
+  return digits.replace(/^\d+/, (integer) =>
+    integer.replace(/\B(?=(\d{3})+$)/g, ","),
+  );
+}
+
+/** Truncates and never rounds up: "₦1,500.00", "0.01 BTC". */
+export function formatAmount(
+  amount: string,
+  code: CurrencyCode,
+  { precision = "list", isSigned = false }: AmountFormat = {},
+): string {
+  const magnitude = Decimal(amount).abs();
+  const sign = getSign(amount, isSigned);
+  if (isFiat(code)) {
+    const digits = groupDigits(magnitude.toFixed(FIAT_DECIMALS));
+    const text = `${sign}${FIAT_CURRENCIES[code].symbol}${digits}`;
+    return precision === "compact" ? text.replace(/\.00$/, "") : text;
+  }
+  const digits = truncateDecimal(
+    magnitude,
+    precision === "full" ? MAX_DECIMALS : LIST_DECIMALS,
+  );
+  return `${sign}${groupDigits(digits)} ${code}`;
+}
+
+export function formatPercent(
+  percent: string,
+  { isSigned = false } = {},
+): string {
+  return `${getSign(percent, isSigned)}${Decimal(percent).abs().toFixed()}%`;
+}
+
+/** Prices the more valuable asset in the other, whichever way the trade goes. */
+export function formatRate(
+  rate: string,
+  fromAsset: AssetCode,
+  toAsset: AssetCode,
+): string {
+  if (Decimal(rate).gte(1)) {
+    return `1 ${fromAsset} = ${formatAmount(rate, toAsset)}`;
+  }
+  // The rate has 18 significant digits, so the last digits of its inverse are rounding error.
+  const inverse = Decimal(1)
+    .div(rate)
+    .prec(INVERSE_RATE_DIGITS, Big.roundHalfUp)
+    .toFixed();
+  return `1 ${toAsset} = ${formatAmount(inverse, fromAsset)}`;
+}
+
+function getSign(value: string, isSigned: boolean): string {
+  if (Decimal(value).lt(0)) {
+    return "−";
+  }
+  return isSigned && Decimal(value).gt(0) ? "+" : "";
+}

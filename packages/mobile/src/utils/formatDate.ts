@@ -1,0 +1,35 @@
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
+import { isYesterday } from "date-fns/isYesterday";
+
+type Timestamp = string | number | Date;
+
+/** "9:41 am" */
+export function formatTime(timestamp: Timestamp): string {
+  return format(timestamp, "h:mm aaa");
+}
+
+/** "4 Jan", with the year if it is not the current one. */
+export function formatDate(timestamp: Timestamp): string {
+  return format(timestamp, isThisYear(timestamp) ? "d MMM" : "d MMM yyyy");
+}
+
+/** "8 Jan 2027, 9:41 am" */
+export function formatDateTime(timestamp: Timestamp): string {
+  return `${format(timestamp, "d MMM yyyy")}, ${formatTime(timestamp)}`;
+}
+
+/** "9:41 am" for today, then "Yesterday", then "4 Jan". */
+export function formatRecentTime(timestamp: Timestamp): string {
+  if (isToday(timestamp)) {
+    return formatTime(timestamp);
+  }
+  return isYesterday(timestamp) ? "Yesterday" : formatDate(timestamp);
+}
+
+/** "Last updated today, 9:12 am" */
+export function formatLastUpdated(timestamp: Timestamp): string {
+  const day = isToday(timestamp) ? "today" : formatDate(timestamp);
+  return `Last updated ${day}, ${formatTime(timestamp)}`;
+}

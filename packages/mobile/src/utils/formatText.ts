@@ -1,0 +1,35 @@
+/** "Adaeze Okafor" gives "AO", and "GTBank" gives "GT". */
+export function getInitials(name: string): string {
+  const [firstWord = [], secondWord] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word));
+  const letters = secondWord
+    ? [firstWord[0], secondWord[0]]
+    : firstWord.slice(0, 2);
+  return letters.join("").toUpperCase();
+}
+
+/** "··6789" */
+export function maskNumber(digits: string): string {
+  return `··${digits.slice(-4)}`;
+}
+
+/** "bc1qw5…f3t4" */
+export function shortenIdentifier(identifier: string): string {
+  return `${identifier.slice(0, 6)}…${identifier.slice(-4)}`;
+}
+
+/** "1 day", "3 days" */
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}

@@ -1,0 +1,34 @@
+import { createHttpClient } from "@canji/api-client";
+
+import { apiPriceSource } from "@/services/priceSource";
+import type { Services } from "@/services/Services";
+
+import { unavailableBiometrics } from "../dev/standIns/biometrics";
+import { plainTokenStorage } from "../dev/standIns/tokenStorage";
+import { simulator } from "./simulator";
+
+export function createTestServices(): Services {
+  const httpClient = createHttpClient(simulator.url);
+  // Node would otherwise reuse a connection that the server is closing for being idle.
+  httpClient.defaults.headers.common.Connection = "close";
+
+  return {
+    httpClient,
+    biometrics: unavailableBiometrics,
+    network: { watchConnection: () => () => {} },
+    passkeys: {
+      isSupported: async () => false,
+      getAssertion: async () => null,
+    },
+    priceSource: apiPriceSource,
+    sharing: { shareText: jest.fn(), shareFile: jest.fn() },
+    tokenStorage: plainTokenStorage,
+  };
+}
+
+export const offlineNetwork: Services["network"] = {
+  watchConnection(listener) {
+    listener(false);
+    return () => {};
+  },
+};

@@ -1,0 +1,32 @@
+import type { Customer, CustomerOptions } from "@canji/test-server";
+import { render, screen } from "@testing-library/react-native";
+
+import { App } from "@/App";
+import type { Services } from "@/services/Services";
+
+import { createTestServices } from "./createTestServices";
+import { simulator } from "./simulator";
+
+/** Starts the whole app against the worker's server, signed in if `customer` is given. */
+export async function renderApp(
+  customer?: Customer,
+  overrides: Partial<Services> = {},
+) {
+  const services = { ...createTestServices(), ...overrides };
+  if (customer) {
+    await services.tokenStorage.saveToken(customer.accessToken);
+  }
+  render(<App services={services} />);
+  return services;
+}
+
+/** Creates a customer and waits until Home has loaded their balances. */
+export async function openWallet(
+  options: CustomerOptions = {},
+  overrides: Partial<Services> = {},
+) {
+  const customer = await simulator.createCustomer(options);
+  const services = await renderApp(customer, overrides);
+  await screen.findByText(/^(Your assets|Fund your wallet to get started\.)$/);
+  return { customer, services };
+}
