@@ -1,0 +1,83 @@
+import { gzipSync } from "node:zlib";
+
+import { expect, test } from "../support/fixtures";
+
+test("recomputes the total when the base currency changes", async ({ app }) => {
+  await app.openWallet({ balances: { BTC: "0.01", NGN: "1550" } });
+
+  await app.pressControl("Base currency: NGN");
+  await app.pressControl(/US Dollar/, "radio");
+
+  await expect(app.getText("$965.00")).toBeVisible();
+});
+
+test("shows cached balances with their time and disables money actions offline", async ({
+  app,
+  context,
+}) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+
+  await context.setOffline(true);
+
+  await expect(app.getText(/^Last updated today, \d/)).toBeVisible();
+  await expect(app.getText("₦1,494,200.00")).toBeVisible();
+  for (const name of [
+    "Fund",
+    "Withdraw",
+    "Buy",
+    "Sell",
+    "Swap",
+    "Send",
+    "Receive",
+  ]) {
+    await expect(app.getControl(name)).toBeDisabled();
+  }
+});
+
+test("draws Home from its cache before any reply", async ({ app, page }) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await page.waitForFunction(() =>
+    localStorage.getItem("persist:canji")?.includes("1494200.00"),
+  );
+  await page.route(/\/v1\//, () => {});
+
+  await page.reload();
+
+  await expect(app.getText("₦1,494,200.00")).toBeVisible();
+});
+
+test("loads Home with at most 5 requests and 6 KB gzipped", async ({
+  app,
+  page,
+}) => {
+  const responses = [];
+  page.on(
+    "response",
+    (response) => response.url().includes("/v1/") && responses.push(response),
+  );
+
+  await app.openWallet({
+    balances: { NGN: "5000", USD: "20", BTC: "0.01", ETH: "0.2", DASH: "3" },
+  });
+  await page.waitForLoadState("networkidle");
+
+  const bodies = await Promise.all(
+    responses.map((response) => response.body()),
+  );
+  expect(responses.length).toBeLessThanOrEqual(5);
+  expect(
+    bodies.reduce((byteCount, body) => byteCount + gzipSync(body).length, 0),
+  ).toBeLessThanOrEqual(6 * 1024);
+});
+
+test("labels the chart point under the finger", async ({ app, page }) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await app.pressControl(/^Bitcoin/);
+
+  await app
+    .getControl("Price chart", "img")
+    .hover({ position: { x: 389, y: 100 } });
+  await page.mouse.down();
+
+  await expect(app.getText(/^₦149,420,000\.00 · \d/)).toBeVisible();
+});
