@@ -11,7 +11,7 @@ ReplyT = TypeVar("ReplyT", bound=BaseModel)
 
 
 class GatewayClient:
-    """Calls a service that implements the rail contract of docs/integrations.md."""
+    """Calls a service that implements the rail contract of docs/rail-contract/."""
 
     def __init__(self, base_url: str, api_key: SecretStr) -> None:
         self._client = httpx.Client(

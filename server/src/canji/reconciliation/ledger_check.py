@@ -58,8 +58,8 @@ def _stream_user_totals(session: Session) -> Iterator[tuple[str, dict[str, Decim
     """Yield, per user and asset, the totals of its entries, balance columns and pending debits."""
     entries = [
         select(
-            col(LedgerEntry.user_id).label("user_id"),
-            col(LedgerEntry.asset_code).label("asset_code"),
+            col(LedgerEntry.user_id),
+            col(LedgerEntry.asset_code),
             literal(account.value),
             col(LedgerEntry.amount),
         ).where(col(LedgerEntry.account) == account)
