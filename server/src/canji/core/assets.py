@@ -39,6 +39,14 @@ class Network(StrEnum):
     LITECOIN = auto()
 
 
+class ChainType(StrEnum):
+    """Which chain of each network the operator's nodes follow, as Bitcoin Core names them."""
+
+    MAIN = auto()
+    TEST = auto()
+    REGTEST = auto()
+
+
 @dataclass(frozen=True)
 class Asset:
     code: AssetCode
@@ -68,6 +76,14 @@ ASSETS = {
         Asset(AssetCode.DASH, "Dash", 8, Network.DASH, Decimal("0.1"), 6),
         Asset(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN, Decimal("0.05"), 6),
     )
+}
+
+# The asset in which each network charges its fees.
+NATIVE_ASSET_BY_NETWORK = {
+    Network.BITCOIN: AssetCode.BTC,
+    Network.ETHEREUM: AssetCode.ETH,
+    Network.DASH: AssetCode.DASH,
+    Network.LITECOIN: AssetCode.LTC,
 }
 
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, ChainType
 from canji.core.errors import ApiError, ErrorCode
 
 
@@ -25,6 +25,8 @@ class Settings(DatabaseSettings):
     passkey_origins: list[str]
     support_email: str
     disabled_assets: frozenset[AssetCode] = frozenset()
+    # Addresses are accepted only in the formats of this chain.
+    chain_type: ChainType = ChainType.MAIN
     # Indexed by kyc_tier.
     daily_limits_ngn: tuple[Decimal, Decimal, Decimal] = (
         Decimal("50000.00"),
