@@ -3,6 +3,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from canji.admin.console import mount_console
@@ -29,6 +30,7 @@ def create_app(dependencies: Dependencies) -> FastAPI:
         app.include_router(router, prefix="/v1", responses={"default": {"model": ErrorResponse}})
     for router in ROOT_ROUTERS:
         app.include_router(router, include_in_schema=False)
+    app.mount("/static", StaticFiles(packages=[("canji.web", "static")]))
     mount_console(app)
     return app
 
