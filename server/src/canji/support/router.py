@@ -1,3 +1,89 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter()
+from fastapi import APIRouter, Depends
+from sqlmodel import select
+
+from canji.core.events import Topic
+from canji.core.pagination import Page, RequestedPage, fetch_page
+from canji.dependencies import AppDependencies
+from canji.sessions.authentication import CurrentUser
+from canji.support import service
+from canji.support.models import MessageAuthor, SupportTicket
+from canji.support.schemas import (
+    SupportContactResponse,
+    TicketMessageRequest,
+    TicketRequest,
+    TicketResponse,
+    TicketSummary,
+    load_ticket_response,
+)
+
+router = APIRouter(prefix="/support", tags=[Topic.SUPPORT])
+
+MESSAGE_RATE_LIMIT = "30/hour"
+
+
+def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> None:
+    dependencies.rate_limiter.enforce_limit(MESSAGE_RATE_LIMIT, scope="support", key=str(user.id))
+
+
+@router.get("/contact")
+async def get_support_contact(dependencies: AppDependencies) -> SupportContactResponse:
+    """Public, because a user who cannot sign in needs it."""
+    return SupportContactResponse(email=dependencies.settings.support_email)
+
+
+@router.get("/tickets")
+def list_tickets(
+    user: CurrentUser, dependencies: AppDependencies, page: RequestedPage
+) -> Page[TicketSummary]:
+    with dependencies.begin_read() as uow:
+        return fetch_page(
+            uow.session,
+            select(SupportTicket).where(SupportTicket.user_id == user.id),
+            table=SupportTicket,
+            page=page,
+            build_item=TicketSummary.model_validate,
+        )
+
+
+@router.post("/tickets", dependencies=[Depends(enforce_message_limit)])
+def create_ticket(
+    request: TicketRequest, user: CurrentUser, dependencies: AppDependencies
+) -> TicketResponse:
+    with dependencies.begin_write() as uow:
+        ticket = service.create_ticket(
+            uow,
+            user_id=user.id,
+            subject=request.subject,
+            body=request.body,
+            transaction_id=request.transaction_id,
+        )
+        return load_ticket_response(uow, ticket)
+
+
+@router.get("/tickets/{ticket_id}")
+def get_ticket(ticket_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> TicketResponse:
+    with dependencies.begin_read() as uow:
+        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        return load_ticket_response(uow, ticket)
+
+
+@router.post("/tickets/{ticket_id}/messages", dependencies=[Depends(enforce_message_limit)])
+def add_ticket_message(
+    ticket_id: UUID, request: TicketMessageRequest, user: CurrentUser, dependencies: AppDependencies
+) -> TicketResponse:
+    with dependencies.begin_write() as uow:
+        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        service.add_customer_message(uow, ticket, body=request.body)
+        return load_ticket_response(uow, ticket)
+
+
+@router.post("/tickets/{ticket_id}/close")
+def close_ticket(
+    ticket_id: UUID, user: CurrentUser, dependencies: AppDependencies
+) -> TicketResponse:
+    with dependencies.begin_write() as uow:
+        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        service.close_ticket(uow, ticket, closed_by=MessageAuthor.CUSTOMER)
+        return load_ticket_response(uow, ticket)
