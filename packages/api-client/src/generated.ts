@@ -5,6 +5,7 @@ export const addTagTypes = [
   "Prices",
   "Profile",
   "Investments",
+  "Support",
   "Quotes",
 ] as const;
 const injectedRtkApi = api
@@ -74,6 +75,57 @@ const injectedRtkApi = api
           body: queryArg.profileUpdate,
         }),
         invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
+      }),
+      getSupportContact: build.query<
+        GetSupportContactApiResponse,
+        GetSupportContactApiArg
+      >({
+        query: () => ({ url: `/v1/support/contact` }),
+        providesTags: ["Support"],
+      }),
+      listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/support/tickets`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Support"],
+      }),
+      createTicket: build.mutation<CreateTicketApiResponse, CreateTicketApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/support/tickets`,
+            method: "POST",
+            body: queryArg.ticketRequest,
+          }),
+          invalidatesTags: ["Support"],
+        },
+      ),
+      getTicket: build.query<GetTicketApiResponse, GetTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/support/tickets/${encodeURIComponent(String(queryArg.ticketId))}`,
+        }),
+        providesTags: ["Support"],
+      }),
+      addTicketMessage: build.mutation<
+        AddTicketMessageApiResponse,
+        AddTicketMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/support/tickets/${encodeURIComponent(String(queryArg.ticketId))}/messages`,
+          method: "POST",
+          body: queryArg.ticketMessageRequest,
+        }),
+        invalidatesTags: ["Support"],
+      }),
+      closeTicket: build.mutation<CloseTicketApiResponse, CloseTicketApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/support/tickets/${encodeURIComponent(String(queryArg.ticketId))}/close`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Support"],
       }),
       createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
         query: (queryArg) => ({
@@ -145,6 +197,36 @@ export type UpdateProfileApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
+};
+export type GetSupportContactApiResponse =
+  /** status 200 Successful Response */ SupportContactResponse;
+export type GetSupportContactApiArg = void;
+export type ListTicketsApiResponse =
+  /** status 200 Successful Response */ PageTicketSummary;
+export type ListTicketsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateTicketApiResponse =
+  /** status 200 Successful Response */ TicketResponse;
+export type CreateTicketApiArg = {
+  ticketRequest: TicketRequest;
+};
+export type GetTicketApiResponse =
+  /** status 200 Successful Response */ TicketResponse;
+export type GetTicketApiArg = {
+  ticketId: string;
+};
+export type AddTicketMessageApiResponse =
+  /** status 200 Successful Response */ TicketResponse;
+export type AddTicketMessageApiArg = {
+  ticketId: string;
+  ticketMessageRequest: TicketMessageRequest;
+};
+export type CloseTicketApiResponse =
+  /** status 200 Successful Response */ TicketResponse;
+export type CloseTicketApiArg = {
+  ticketId: string;
 };
 export type CreateQuoteApiResponse =
   /** status 200 Successful Response */ QuoteResponse;
@@ -487,6 +569,49 @@ export type UserResponse = {
 export type ProfileUpdate = {
   baseCurrency: BaseCurrency;
 };
+export type SupportContactResponse = {
+  email: string;
+  maxSubjectLength: number;
+  maxMessageLength: number;
+};
+export type TicketStatus = "open" | "answered" | "closed";
+export type TicketSummary = {
+  id: string;
+  subject: string;
+  body: string;
+  status: TicketStatus;
+  createdAt: string;
+  updatedAt: string;
+};
+export type PageTicketSummary = {
+  items: TicketSummary[];
+  nextCursor: string | null;
+};
+export type MessageAuthor = "customer" | "staff";
+export type TicketMessageResponse = {
+  sequenceNumber: number;
+  author: MessageAuthor;
+  body: string;
+  createdAt: string;
+};
+export type TicketResponse = {
+  id: string;
+  subject: string;
+  body: string;
+  status: TicketStatus;
+  createdAt: string;
+  updatedAt: string;
+  transaction: TransactionSummary | null;
+  messages: TicketMessageResponse[];
+};
+export type TicketRequest = {
+  body: string;
+  subject: string;
+  transactionId?: string | null;
+};
+export type TicketMessageRequest = {
+  body: string;
+};
 export type TradeType = "buy" | "sell" | "swap";
 export type QuoteStatus = "open" | "used" | "expired";
 export type QuoteResponse = {
@@ -550,6 +675,15 @@ export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useGetSupportContactQuery,
+  useLazyGetSupportContactQuery,
+  useListTicketsQuery,
+  useLazyListTicketsQuery,
+  useCreateTicketMutation,
+  useGetTicketQuery,
+  useLazyGetTicketQuery,
+  useAddTicketMessageMutation,
+  useCloseTicketMutation,
   useCreateQuoteMutation,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,

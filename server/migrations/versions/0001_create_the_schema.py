@@ -262,6 +262,32 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "support_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_support_tickets_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_support_tickets_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_tickets")),
+    )
+    with op.batch_alter_table("support_tickets", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_support_tickets_queue", ["status", "opened_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_support_tickets_user", ["user_id", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "suspense_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.String(length=40), nullable=False),
@@ -303,8 +329,23 @@ def upgrade() -> None:
             batch_op.f("ix_transaction_events_transaction_id"), ["transaction_id"], unique=False
         )
 
+    op.create_table(
+        "ticket_messages",
+        sa.Column("ticket_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("author", sa.String(length=40), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ticket_id"], ["support_tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
+        ),
+        sa.PrimaryKeyConstraint("ticket_id", "sequence_number", name=op.f("pk_ticket_messages")),
+    )
+
 
 def downgrade() -> None:
+    op.drop_table("ticket_messages")
     with op.batch_alter_table("transaction_events", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_transaction_events_transaction_id"))
 
@@ -314,6 +355,11 @@ def downgrade() -> None:
         batch_op.drop_index("ix_suspense_items_queue")
 
     op.drop_table("suspense_items")
+    with op.batch_alter_table("support_tickets", schema=None) as batch_op:
+        batch_op.drop_index("ix_support_tickets_user")
+        batch_op.drop_index("ix_support_tickets_queue")
+
+    op.drop_table("support_tickets")
     with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
         batch_op.drop_index("ix_ledger_entries_user")
         batch_op.drop_index(batch_op.f("ix_ledger_entries_posting_id"))

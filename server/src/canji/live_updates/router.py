@@ -1,3 +1,97 @@
-from fastapi import APIRouter
+"""The WebSocket that tells an open app which data to load again.
+
+The client's first message is {"accessToken"}, which keeps the token out of URLs and their logs.
+Each server message is a LiveEvent. The first confirms the subscription, and names every topic that
+can have changed while the client was not subscribed.
+"""
+
+from contextlib import suppress
+from datetime import timedelta
+from functools import partial
+
+import anyio
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from pydantic import ValidationError
+
+from canji.core.errors import ApiError
+from canji.core.events import LiveEvent, Topic
+from canji.core.schemas import ApiModel
+from canji.dependencies import AppDependencies, Dependencies
+from canji.sessions.service import authenticate_token
 
 router = APIRouter()
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+# Covers expiry, which publishes no event, and a revocation whose event was lost.
+SESSION_RECHECK_INTERVAL = timedelta(minutes=5)
+# The counterpart of HTTP 401, in the range that RFC 6455 leaves to applications.
+UNAUTHENTICATED_CLOSE_CODE = 4401
+
+# Catalogues and one-off calls, which no event reports.
+UNPUBLISHED_TOPICS = {Topic.AUTHENTICATION, Topic.BANKS, Topic.BILLERS, Topic.QUOTES}
+CATCH_UP_EVENT = LiveEvent(topics=[topic for topic in Topic if topic not in UNPUBLISHED_TOPICS])
+
+
+class SocketAuthentication(ApiModel):
+    access_token: str
+
+
+@router.websocket("/live")
+async def stream_live_events(websocket: WebSocket, dependencies: AppDependencies) -> None:
+    await websocket.accept()
+    try:
+        access_token = await _receive_access_token(websocket)
+        async with anyio.create_task_group() as task_group:
+            task_group.start_soon(_forward_events, websocket, dependencies, access_token)
+            task_group.start_soon(_discard_messages, websocket)
+    except* WebSocketDisconnect:
+        pass
+    except* ApiError:
+        await _close_socket(websocket, UNAUTHENTICATED_CLOSE_CODE)
+    except* (TimeoutError, ValidationError):
+        await _close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+
+
+async def _receive_text(websocket: WebSocket) -> str:
+    """Return the next message, or "" for a binary one. Raises WebSocketDisconnect."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return message.get("text") or ""
+
+
+async def _receive_access_token(websocket: WebSocket) -> str:
+    with anyio.fail_after(AUTHENTICATION_TIMEOUT_SECONDS):
+        text = await _receive_text(websocket)
+    return SocketAuthentication.model_validate_json(text).access_token
+
+
+async def _discard_messages(websocket: WebSocket) -> None:
+    """Raises WebSocketDisconnect, which only a read detects on an idle socket."""
+    while True:
+        await _receive_text(websocket)
+
+
+async def _forward_events(
+    websocket: WebSocket, dependencies: Dependencies, access_token: str
+) -> None:
+    """Raises unauthenticated once the session of access_token is revoked or expired."""
+    authenticate = partial(authenticate_token, access_token=access_token)
+    session = await dependencies.run_read(authenticate)
+    async with dependencies.event_bus.subscribe_user(session.user.id) as events:
+        # A revocation before the subscription began has sent no event to it.
+        await dependencies.run_read(authenticate)
+        recheck_at = dependencies.clock.get_time() + SESSION_RECHECK_INTERVAL
+        await websocket.send_text(CATCH_UP_EVENT.model_dump_json())
+        async for event in events:
+            now = dependencies.clock.get_time()
+            if Topic.SESSIONS in event.topics or now >= recheck_at:
+                await dependencies.run_read(authenticate)
+                recheck_at = now + SESSION_RECHECK_INTERVAL
+            await websocket.send_text(event.model_dump_json())
+
+
+async def _close_socket(websocket: WebSocket, code: int) -> None:
+    # Both are raised if the client closed the socket first.
+    with suppress(WebSocketDisconnect, RuntimeError):
+        await websocket.close(code)
