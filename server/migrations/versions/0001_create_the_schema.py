@@ -30,6 +30,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
     )
     op.create_table(
+        "reconciliation_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("violation_count", sa.Integer(), nullable=False),
+        sa.Column("violations", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_reports")),
+        sa.UniqueConstraint("day", name=op.f("uq_reconciliation_reports_day")),
+    )
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_reconciliation_reports_history", ["created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -187,6 +202,21 @@ def upgrade() -> None:
         batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
 
     op.create_table(
+        "reconciliation_totals",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("account", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reconciliation_reports.id"],
+            name=op.f("fk_reconciliation_totals_report_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "report_id", "asset_code", "account", name=op.f("pk_reconciliation_totals")
+        ),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -295,8 +325,8 @@ def upgrade() -> None:
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
         sa.Column("asset_code", sa.String(length=40), nullable=False),
         sa.Column("amount", sa.String(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["transaction_id"], ["transactions.id"], name=op.f("fk_suspense_items_transaction_id")
         ),
@@ -305,11 +335,12 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("suspense_items", schema=None) as batch_op:
         batch_op.create_index(
-            "ix_suspense_items_queue", ["resolved_at", "created_at", "id"], unique=False
+            "ix_suspense_items_queue", ["status", "created_at", "id"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_suspense_items_transaction_id"), ["transaction_id"], unique=False
         )
+        batch_op.create_index(batch_op.f("ix_suspense_items_user_id"), ["user_id"], unique=False)
 
     op.create_table(
         "transaction_events",
@@ -351,6 +382,7 @@ def downgrade() -> None:
 
     op.drop_table("transaction_events")
     with op.batch_alter_table("suspense_items", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_suspense_items_user_id"))
         batch_op.drop_index(batch_op.f("ix_suspense_items_transaction_id"))
         batch_op.drop_index("ix_suspense_items_queue")
 
@@ -375,6 +407,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
 
     op.drop_table("user_sessions")
+    op.drop_table("reconciliation_totals")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")
 
@@ -415,6 +448,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_users_created_at"))
 
     op.drop_table("users")
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.drop_index("ix_reconciliation_reports_history")
+
+    op.drop_table("reconciliation_reports")
     op.drop_table("prices")
     with op.batch_alter_table("price_samples", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))

@@ -1,4 +1,4 @@
-"""Keyset pagination over (created_at, id), newest first."""
+"""Keyset pagination over (created_at, id), newest first by default."""
 
 import base64
 from collections.abc import Callable
@@ -8,7 +8,7 @@ from typing import Annotated, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlmodel import Session, col, tuple_
+from sqlmodel import Session, asc, col, desc, tuple_
 from sqlmodel.sql.expression import SelectOfScalar
 
 from canji.core.errors import ApiError, ErrorCode
@@ -36,6 +36,7 @@ class Page(ApiModel, Generic[ItemT]):
 class PageRequest:
     cursor: str | None = None
     limit: int = DEFAULT_PAGE_SIZE
+    is_oldest_first: bool = False
 
 
 async def get_page_request(
@@ -54,8 +55,10 @@ def restrict_to_page(
     """Limit query to page plus one row. Raises validation_failed for a malformed cursor."""
     created_at, row_id = col(table.created_at), col(table.id)
     if page.cursor:
-        query = query.where(tuple_(created_at, row_id) < _decode_cursor(page.cursor))
-    return query.order_by(created_at.desc(), row_id.desc()).limit(page.limit + 1)
+        key, cursor_key = tuple_(created_at, row_id), _decode_cursor(page.cursor)
+        query = query.where(key > cursor_key if page.is_oldest_first else key < cursor_key)
+    direction = asc if page.is_oldest_first else desc
+    return query.order_by(direction(created_at), direction(row_id)).limit(page.limit + 1)
 
 
 def fetch_page(

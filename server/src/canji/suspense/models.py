@@ -17,18 +17,30 @@ class SuspenseReason(StrEnum):
     CHARGEBACK_SHORTFALL = auto()
 
 
+class SuspenseStatus(StrEnum):
+    OPEN = auto()
+    # Taken from the user's available balance.
+    RECOVERED = auto()
+    WRITTEN_OFF = auto()
+    # Paid back by staff outside the wallet.
+    REFUNDED = auto()
+    FORFEITED = auto()
+
+
 class SuspenseItem(SQLModel, table=True):
     """Money that moved at a provider but could not be posted to a user. Staff resolve it."""
 
     __tablename__ = "suspense_items"
-    __table_args__ = (Index("ix_suspense_items_queue", "resolved_at", "created_at", "id"),)
+    __table_args__ = (Index("ix_suspense_items_queue", "status", "created_at", "id"),)
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     reason: SuspenseReason = Field(sa_type=create_enum_type(SuspenseReason))
-    user_id: UUID = Field(foreign_key="users.id")
+    user_id: UUID = Field(foreign_key="users.id", index=True)
     transaction_id: UUID = Field(foreign_key="transactions.id", index=True)
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     # Positive when the platform owes the user, negative when the user owes the platform.
     amount: Decimal = Field(sa_type=DecimalText)
+    status: SuspenseStatus = Field(
+        default=SuspenseStatus.OPEN, sa_type=create_enum_type(SuspenseStatus)
+    )
     created_at: datetime
-    resolved_at: datetime | None = None

@@ -6,6 +6,8 @@
   font-weight: 700;
   font-display: swap;
   src: url("fonts/bricolage-grotesque-bold.woff2") format("woff2");
+  /* Omits ₦, whose bars run into the next digit, so that it falls back to Inter. */
+  unicode-range: U+0-20A5, U+20A7-FFFF;
 }
 
 @font-face {
