@@ -5,6 +5,7 @@ export const addTagTypes = [
   "Prices",
   "Profile",
   "Investments",
+  "Remittances",
   "Support",
   "Quotes",
 ] as const;
@@ -76,6 +77,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
       }),
+      getRemittanceProfile: build.query<
+        GetRemittanceProfileApiResponse,
+        GetRemittanceProfileApiArg
+      >({
+        query: () => ({ url: `/v1/remittance-profile` }),
+        providesTags: ["Remittances"],
+      }),
+      updateRemittanceProfile: build.mutation<
+        UpdateRemittanceProfileApiResponse,
+        UpdateRemittanceProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/remittance-profile`,
+          method: "PATCH",
+          body: queryArg.remittanceProfileUpdate,
+        }),
+        invalidatesTags: ["Remittances"],
+      }),
+      listRemittances: build.query<
+        ListRemittancesApiResponse,
+        ListRemittancesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/remittances`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Remittances"],
+      }),
+      getRemittance: build.query<GetRemittanceApiResponse, GetRemittanceApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/remittances/${encodeURIComponent(String(queryArg.transferId))}`,
+          }),
+          providesTags: ["Remittances"],
+        },
+      ),
       getSupportContact: build.query<
         GetSupportContactApiResponse,
         GetSupportContactApiArg
@@ -197,6 +237,25 @@ export type UpdateProfileApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
+};
+export type GetRemittanceProfileApiResponse =
+  /** status 200 Successful Response */ RemittanceProfileResponse;
+export type GetRemittanceProfileApiArg = void;
+export type UpdateRemittanceProfileApiResponse =
+  /** status 200 Successful Response */ RemittanceProfileResponse;
+export type UpdateRemittanceProfileApiArg = {
+  remittanceProfileUpdate: RemittanceProfileUpdate;
+};
+export type ListRemittancesApiResponse =
+  /** status 200 Successful Response */ PageRemittanceResponse;
+export type ListRemittancesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetRemittanceApiResponse =
+  /** status 200 Successful Response */ RemittanceResponse;
+export type GetRemittanceApiArg = {
+  transferId: string;
 };
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
@@ -569,6 +628,42 @@ export type UserResponse = {
 export type ProfileUpdate = {
   baseCurrency: BaseCurrency;
 };
+export type RemittanceProfileResponse = {
+  convertToNgn: boolean;
+  handle: string;
+  payUrl: string;
+  holdThresholdUsd: string;
+  holdWindowDays: number;
+  holdHours: number;
+  conversionFeePct: string;
+};
+export type RemittanceProfileUpdate = {
+  convertToNgn: boolean;
+};
+export type RemittanceStatus = "pending" | "received" | "credited" | "failed";
+export type PendingReason = "unmatched" | "not_usd" | "unsettled";
+export type RemittanceResponse = {
+  id: string;
+  status: RemittanceStatus;
+  pendingReason: PendingReason | null;
+  senderName: string;
+  paypalRef: string;
+  currency: string;
+  grossAmount: string;
+  refundedAmount: string;
+  paypalFee: string | null;
+  usdAmount: string | null;
+  chargedBackAmount: string;
+  convertToNgn: boolean;
+  ngnAmount: string | null;
+  heldUntil: string | null;
+  transactionId: string | null;
+  createdAt: string;
+};
+export type PageRemittanceResponse = {
+  items: RemittanceResponse[];
+  nextCursor: string | null;
+};
 export type SupportContactResponse = {
   email: string;
   maxSubjectLength: number;
@@ -675,6 +770,13 @@ export const {
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useUpdateProfileMutation,
+  useGetRemittanceProfileQuery,
+  useLazyGetRemittanceProfileQuery,
+  useUpdateRemittanceProfileMutation,
+  useListRemittancesQuery,
+  useLazyListRemittancesQuery,
+  useGetRemittanceQuery,
+  useLazyGetRemittanceQuery,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
   useListTicketsQuery,

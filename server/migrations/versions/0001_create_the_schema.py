@@ -30,21 +30,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
     )
     op.create_table(
-        "reconciliation_reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("violation_count", sa.Integer(), nullable=False),
-        sa.Column("violations", sa.JSON(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_reports")),
-        sa.UniqueConstraint("day", name=op.f("uq_reconciliation_reports_day")),
-    )
-    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
-        batch_op.create_index(
-            "ix_reconciliation_reports_history", ["created_at", "id"], unique=False
-        )
-
-    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -202,19 +187,15 @@ def upgrade() -> None:
         batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
 
     op.create_table(
-        "reconciliation_totals",
-        sa.Column("report_id", sa.Uuid(), nullable=False),
-        sa.Column("asset_code", sa.String(length=40), nullable=False),
-        sa.Column("account", sa.String(length=40), nullable=False),
-        sa.Column("amount", sa.String(), nullable=False),
+        "remittance_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("handle", sa.String(), nullable=False),
+        sa.Column("convert_to_ngn", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["report_id"],
-            ["reconciliation_reports.id"],
-            name=op.f("fk_reconciliation_totals_report_id"),
+            ["user_id"], ["users.id"], name=op.f("fk_remittance_profiles_user_id")
         ),
-        sa.PrimaryKeyConstraint(
-            "report_id", "asset_code", "account", name=op.f("pk_reconciliation_totals")
-        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_remittance_profiles")),
+        sa.UniqueConstraint("handle", name=op.f("uq_remittance_profiles_handle")),
     )
     op.create_table(
         "user_sessions",
@@ -292,6 +273,51 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "remittance_transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("paypal_ref", sa.String(), nullable=False),
+        sa.Column("custom_id", sa.String(), nullable=True),
+        sa.Column("sender_name", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(), nullable=False),
+        sa.Column("gross_amount", sa.String(), nullable=False),
+        sa.Column("refunded_amount", sa.String(), nullable=False),
+        sa.Column("usd_amount", sa.String(), nullable=True),
+        sa.Column("charged_back_amount", sa.String(), nullable=False),
+        sa.Column("convert_to_ngn", sa.Boolean(), nullable=False),
+        sa.Column("ngn_amount", sa.String(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("held_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("charged_back_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_remittance_transfers_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_remittance_transfers_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_remittance_transfers")),
+        sa.UniqueConstraint("paypal_ref", name=op.f("uq_remittance_transfers_paypal_ref")),
+    )
+    with op.batch_alter_table("remittance_transfers", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_remittance_transfers_held_until"), ["held_until"], unique=False
+        )
+        batch_op.create_index(
+            "ix_remittance_transfers_queue", ["status", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_remittance_transfers_received", ["user_id", "received_at"], unique=False
+        )
+        batch_op.create_index(
+            "ix_remittance_transfers_user", ["user_id", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "support_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -361,6 +387,19 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "remittance_refunds",
+        sa.Column("paypal_ref", sa.String(), nullable=False),
+        sa.Column("transfer_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transfer_id"],
+            ["remittance_transfers.id"],
+            name=op.f("fk_remittance_refunds_transfer_id"),
+        ),
+        sa.PrimaryKeyConstraint("paypal_ref", name=op.f("pk_remittance_refunds")),
+    )
+    op.create_table(
         "ticket_messages",
         sa.Column("ticket_id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.Integer(), nullable=False),
@@ -377,6 +416,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("ticket_messages")
+    op.drop_table("remittance_refunds")
     with op.batch_alter_table("transaction_events", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_transaction_events_transaction_id"))
 
@@ -392,6 +432,13 @@ def downgrade() -> None:
         batch_op.drop_index("ix_support_tickets_queue")
 
     op.drop_table("support_tickets")
+    with op.batch_alter_table("remittance_transfers", schema=None) as batch_op:
+        batch_op.drop_index("ix_remittance_transfers_user")
+        batch_op.drop_index("ix_remittance_transfers_received")
+        batch_op.drop_index("ix_remittance_transfers_queue")
+        batch_op.drop_index(batch_op.f("ix_remittance_transfers_held_until"))
+
+    op.drop_table("remittance_transfers")
     with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
         batch_op.drop_index("ix_ledger_entries_user")
         batch_op.drop_index(batch_op.f("ix_ledger_entries_posting_id"))
@@ -407,7 +454,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
 
     op.drop_table("user_sessions")
-    op.drop_table("reconciliation_totals")
+    op.drop_table("remittance_profiles")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")
 
@@ -448,10 +495,6 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_users_created_at"))
 
     op.drop_table("users")
-    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
-        batch_op.drop_index("ix_reconciliation_reports_history")
-
-    op.drop_table("reconciliation_reports")
     op.drop_table("prices")
     with op.batch_alter_table("price_samples", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))

@@ -1,0 +1,111 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from canji.core.assets import AssetCode
+from canji.core.columns import DecimalText, create_enum_type
+from canji.core.identifiers import generate_id
+from canji.core.money import ZERO
+
+
+class RemittanceStatus(StrEnum):
+    # See PendingReason.
+    PENDING = auto()
+    # Settled, and held against chargebacks until held_until.
+    RECEIVED = auto()
+    CREDITED = auto()
+    # Denied, or taken back in full.
+    FAILED = auto()
+
+
+class PendingReason(StrEnum):
+    UNMATCHED = auto()
+    NOT_USD = auto()
+    UNSETTLED = auto()
+
+
+class RemittanceProfile(SQLModel, table=True):
+    __tablename__ = "remittance_profiles"
+
+    user_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    handle: str = Field(unique=True)
+    convert_to_ngn: bool = False
+
+
+class RemittanceTransfer(SQLModel, table=True):
+    """One PayPal capture."""
+
+    __tablename__ = "remittance_transfers"
+    __table_args__ = (
+        Index("ix_remittance_transfers_user", "user_id", "created_at", "id"),
+        Index("ix_remittance_transfers_received", "user_id", "received_at"),
+        Index("ix_remittance_transfers_queue", "status", "created_at", "id"),
+    )
+
+    id: UUID = Field(default_factory=generate_id, primary_key=True)
+    # None while unmatched.
+    user_id: UUID | None = Field(foreign_key="users.id")
+    status: RemittanceStatus = Field(
+        default=RemittanceStatus.PENDING, sa_type=create_enum_type(RemittanceStatus)
+    )
+    # The capture id.
+    paypal_ref: str = Field(unique=True)
+    # The reference that came with the payment: a handle, unless the payment is unmatched.
+    custom_id: str | None
+    sender_name: str
+
+    # gross_amount and refunded_amount are in currency.
+    currency: str
+    gross_amount: Decimal = Field(sa_type=DecimalText)
+    refunded_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
+    # gross_amount less PayPal's fee. None unless the capture settled in USD.
+    usd_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
+    # The part of usd_amount that was taken back after the credit, shortfalls included.
+    charged_back_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
+
+    # The user's preference at the time of the credit. ngn_amount is None if nothing was converted.
+    convert_to_ngn: bool = False
+    ngn_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
+
+    transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
+    created_at: datetime
+    received_at: datetime | None = None
+    # Set only while status is received.
+    held_until: datetime | None = Field(default=None, index=True)
+    charged_back_at: datetime | None = None
+
+    @property
+    def pending_reason(self) -> PendingReason | None:
+        if self.status is not RemittanceStatus.PENDING:
+            return None
+        if self.user_id is None:
+            return PendingReason.UNMATCHED
+        if self.currency != AssetCode.USD:
+            return PendingReason.NOT_USD
+        return PendingReason.UNSETTLED if self.usd_amount is None else None
+
+    @property
+    def paypal_fee(self) -> Decimal | None:
+        return None if self.usd_amount is None else self.gross_amount - self.usd_amount
+
+    @property
+    def is_fully_refunded(self) -> bool:
+        """Whether refunds leave nothing for the user, who is never charged PayPal's fee."""
+        return self.refunded_amount >= (
+            self.gross_amount if self.usd_amount is None else self.usd_amount
+        )
+
+
+class RemittanceRefund(SQLModel, table=True):
+    """A refund or reversal that RemittanceTransfer.refunded_amount already includes."""
+
+    __tablename__ = "remittance_refunds"
+
+    paypal_ref: str = Field(primary_key=True)
+    transfer_id: UUID = Field(foreign_key="remittance_transfers.id")
+    amount: Decimal = Field(sa_type=DecimalText)
+    created_at: datetime

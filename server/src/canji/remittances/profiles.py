@@ -1,0 +1,48 @@
+"""A user's receive handle and conversion preference."""
+
+import re
+from uuid import UUID
+
+from sqlmodel import select
+
+from canji.core.identifiers import generate_reference
+from canji.core.settings import Settings
+from canji.core.unit_of_work import UnitOfWork
+from canji.remittances.models import RemittanceProfile
+from canji.users.service import lock_user
+
+HANDLE_GROUP_LENGTHS = (4, 4)
+COMPACT_HANDLE_PATTERN = re.compile(r"CJ([0-9A-Z]{4})([0-9A-Z]{4})")
+# A handle never contains these letters, so each is a misread digit.
+DIGIT_BY_LOOKALIKE = str.maketrans("OIL", "011")
+
+
+def get_or_create_profile(uow: UnitOfWork, user_id: UUID) -> RemittanceProfile:
+    """Lock user_id and return their profile, with a new handle the first time. Raises not_found."""
+    lock_user(uow, user_id)
+    profile = uow.session.get(RemittanceProfile, user_id)
+    if profile is None:
+        profile = RemittanceProfile(user_id=user_id, handle=_generate_unused_handle(uow))
+        uow.insert_row(profile)
+    return profile
+
+
+def find_profile_by_handle(uow: UnitOfWork, text: str) -> RemittanceProfile | None:
+    """Match text to a handle without regard to case, spaces or hyphens."""
+    compact_handle = re.sub(r"\W", "", text).upper().translate(DIGIT_BY_LOOKALIKE)
+    match = COMPACT_HANDLE_PATTERN.fullmatch(compact_handle)
+    if match is None:
+        return None
+    query = select(RemittanceProfile).where(RemittanceProfile.handle == match.expand(r"CJ-\1-\2"))
+    return uow.session.exec(query).first()
+
+
+def get_pay_url(settings: Settings, handle: str) -> str:
+    return f"{settings.public_url.rstrip('/')}/pay/{handle}"
+
+
+def _generate_unused_handle(uow: UnitOfWork) -> str:
+    while True:
+        handle = generate_reference(HANDLE_GROUP_LENGTHS)
+        if find_profile_by_handle(uow, handle) is None:
+            return handle
