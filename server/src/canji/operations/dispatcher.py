@@ -1,6 +1,7 @@
 """Submits queued operations to their provider and follows each to a final result."""
 
 import logging
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 from typing import Protocol, TypeVar
@@ -9,6 +10,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from canji.core.events import Topic
+from canji.core.failure_isolation import isolate_failure
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError, ProviderResult, ProviderStatus
@@ -30,8 +32,11 @@ logger = logging.getLogger(__name__)
 LEASE_DURATION = timedelta(seconds=60)
 # The last delay repeats.
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (5, 30, 120, 600, 3_600)]
+# The attempt that runs 35 seconds after submission.
+DELAYED_ATTEMPT_NUMBER = 3
 
 ResultT = TypeVar("ResultT", bound=ProviderResult)
+DelayRecorder = Callable[[UnitOfWork, Transaction], None]
 
 
 class OperationHandler(Protocol[ResultT]):
@@ -56,12 +61,21 @@ class OperationHandler(Protocol[ResultT]):
 @dataclass(frozen=True)
 class Lease:
     transaction: Transaction
-    is_first_attempt: bool
+    attempt_number: int
     is_user_active: bool
 
 
-def dispatch_due_operations(dependencies: Dependencies, handler: OperationHandler[ResultT]) -> None:
-    """Make one attempt at each due operation of handler.rail. Safe to run in parallel."""
+def dispatch_due_operations(
+    dependencies: Dependencies,
+    handler: OperationHandler[ResultT],
+    *,
+    record_delay: DelayRecorder | None = None,
+) -> None:
+    """Make one attempt at each due operation of handler.rail. Safe to run in parallel.
+
+    record_delay is called after each inconclusive attempt from DELAYED_ATTEMPT_NUMBER on. An
+    attempt that raises is repeated when its lease expires.
+    """
     with dependencies.begin_read() as uow:
         operation_ids = uow.session.exec(
             select(Operation.id)
@@ -70,13 +84,8 @@ def dispatch_due_operations(dependencies: Dependencies, handler: OperationHandle
         ).all()
 
     for operation_id in operation_ids:
-        with dependencies.begin_write() as uow:
-            lease = _acquire_lease(uow, operation_id)
-        if lease is not None:
-            result = _call_provider(handler, lease)
-            with dependencies.begin_write() as uow:
-                _apply_result(uow, handler, operation_id, result)
-                _schedule_retry(uow, operation_id)
+        with isolate_failure(f"operation_id={operation_id}"):
+            _attempt_operation(dependencies, handler, operation_id, record_delay)
 
 
 def refresh_operation(
@@ -97,9 +106,30 @@ def refresh_operation(
             )
         ).first()
     if transaction is not None:
-        result = handler.query_operation(transaction)
+        _commit_result(dependencies, handler, transaction, handler.query_operation(transaction))
+
+
+def _attempt_operation(
+    dependencies: Dependencies,
+    handler: OperationHandler[ResultT],
+    operation_id: UUID,
+    record_delay: DelayRecorder | None,
+) -> None:
+    with dependencies.begin_write() as uow:
+        lease = _acquire_lease(uow, operation_id)
+    if lease is None:
+        return
+
+    try:
+        result = _call_provider(handler, lease)
+        status = _commit_result(dependencies, handler, lease.transaction, result)
+    except ProviderError as error:
+        logger.warning("Unknown outcome: reference=%s error=%s", lease.transaction.reference, error)
+        status = TransactionStatus.PENDING
+
+    if status is TransactionStatus.PENDING:
         with dependencies.begin_write() as uow:
-            _apply_result(uow, handler, transaction.id, result)
+            _schedule_retry(uow, lease, record_delay)
 
 
 def _acquire_lease(uow: UnitOfWork, operation_id: UUID) -> Lease | None:
@@ -110,35 +140,46 @@ def _acquire_lease(uow: UnitOfWork, operation_id: UUID) -> Lease | None:
 
     operation.due_at = uow.now + LEASE_DURATION
     is_user_active = uow.session.get_one(User, transaction.user_id).status is UserStatus.ACTIVE
-    is_first_attempt = operation.state is DispatchState.QUEUED
-    if is_first_attempt:
+    if operation.state is DispatchState.QUEUED:
         if not is_user_active:
             return None
         operation.state = DispatchState.SUBMITTED
         record_step(uow, transaction, TransactionStep.SUBMITTED)
     operation.attempt_count += 1
-    return Lease(transaction, is_first_attempt, is_user_active)
+    return Lease(transaction, operation.attempt_count, is_user_active)
 
 
-def _call_provider(handler: OperationHandler[ResultT], lease: Lease) -> ResultT | None:
-    """Return the provider's result, or None if the outcome is unknown."""
-    try:
-        if not lease.is_first_attempt:
-            result = handler.query_operation(lease.transaction)
-            if result.status is not ProviderStatus.NOT_FOUND or not lease.is_user_active:
-                return result
-        return handler.submit_operation(lease.transaction)
-    except ProviderError as error:
-        logger.warning("Unknown outcome: reference=%s error=%s", lease.transaction.reference, error)
-        return None
+def _call_provider(handler: OperationHandler[ResultT], lease: Lease) -> ResultT:
+    """Submit on the first attempt, and again only if the provider has no record of it."""
+    if lease.attempt_number > 1:
+        result = handler.query_operation(lease.transaction)
+        if result.status is not ProviderStatus.NOT_FOUND or not lease.is_user_active:
+            return result
+    return handler.submit_operation(lease.transaction)
+
+
+def _commit_result(
+    dependencies: Dependencies,
+    handler: OperationHandler[ResultT],
+    snapshot: Transaction,
+    result: ResultT,
+) -> TransactionStatus:
+    """Apply a result that was requested after snapshot was read. Raises ProviderError.
+
+    If a webhook or another worker changed the status in between, result can be older than theirs
+    and must not undo it, so the provider is queried again. A status changes at most twice.
+    """
+    with dependencies.begin_write() as uow:
+        transaction = lock_transaction(uow, snapshot.id)
+        if transaction.status is snapshot.status:
+            _apply_result(uow, handler, transaction, result)
+            return transaction.status
+    return _commit_result(dependencies, handler, transaction, handler.query_operation(transaction))
 
 
 def _apply_result(
-    uow: UnitOfWork, handler: OperationHandler[ResultT], operation_id: UUID, result: ResultT | None
+    uow: UnitOfWork, handler: OperationHandler[ResultT], transaction: Transaction, result: ResultT
 ) -> None:
-    transaction = lock_transaction(uow, operation_id)
-    if result is None:
-        return
     if result.external_ref not in (None, transaction.external_ref):
         transaction.external_ref = result.external_ref
         uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
@@ -154,14 +195,18 @@ def _apply_result(
             _record_late_success(uow, transaction)
 
     if transaction.status is not TransactionStatus.PENDING:
-        finish_operation(uow.session.get_one(Operation, operation_id))
+        finish_operation(uow.session.get_one(Operation, transaction.id))
 
 
-def _schedule_retry(uow: UnitOfWork, operation_id: UUID) -> None:
-    operation = uow.session.get_one(Operation, operation_id)
-    if operation.state is DispatchState.SUBMITTED:
-        delay_index = min(operation.attempt_count, len(RETRY_DELAYS)) - 1
-        operation.due_at = uow.now + RETRY_DELAYS[delay_index]
+def _schedule_retry(uow: UnitOfWork, lease: Lease, record_delay: DelayRecorder | None) -> None:
+    transaction = lock_transaction(uow, lease.transaction.id)
+    operation = uow.session.get_one(Operation, transaction.id)
+    is_lease_superseded = operation.attempt_count != lease.attempt_number
+    if operation.state is DispatchState.FINISHED or is_lease_superseded:
+        return
+    operation.due_at = uow.now + RETRY_DELAYS[min(lease.attempt_number, len(RETRY_DELAYS)) - 1]
+    if record_delay is not None and lease.attempt_number >= DELAYED_ATTEMPT_NUMBER:
+        record_delay(uow, transaction)
 
 
 def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:
