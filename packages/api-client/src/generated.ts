@@ -1,9 +1,12 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Transactions",
+  "Banks",
+  "BankAccounts",
+  "Profile",
+  "Funding",
   "Portfolio",
   "Prices",
-  "Profile",
   "Investments",
   "Remittances",
   "Support",
@@ -39,6 +42,89 @@ const injectedRtkApi = api
           url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
         }),
         providesTags: ["Transactions"],
+      }),
+      listBanks: build.query<ListBanksApiResponse, ListBanksApiArg>({
+        query: () => ({ url: `/v1/banks` }),
+        providesTags: ["Banks"],
+      }),
+      resolveBankAccount: build.query<
+        ResolveBankAccountApiResponse,
+        ResolveBankAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bank-account-lookup`,
+          params: {
+            bankCode: queryArg.bankCode,
+            accountNumber: queryArg.accountNumber,
+          },
+        }),
+        providesTags: ["Banks"],
+      }),
+      listBankAccounts: build.query<
+        ListBankAccountsApiResponse,
+        ListBankAccountsApiArg
+      >({
+        query: () => ({ url: `/v1/bank-accounts` }),
+        providesTags: ["BankAccounts"],
+      }),
+      saveBankAccount: build.mutation<
+        SaveBankAccountApiResponse,
+        SaveBankAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bank-accounts`,
+          method: "POST",
+          body: queryArg.bankAccountRequest,
+        }),
+        invalidatesTags: ["BankAccounts"],
+      }),
+      setDefaultBankAccount: build.mutation<
+        SetDefaultBankAccountApiResponse,
+        SetDefaultBankAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bank-accounts/${encodeURIComponent(String(queryArg.bankAccountId))}/default`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["BankAccounts"],
+      }),
+      deleteBankAccount: build.mutation<
+        DeleteBankAccountApiResponse,
+        DeleteBankAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bank-accounts/${encodeURIComponent(String(queryArg.bankAccountId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["BankAccounts"],
+      }),
+      getDailyLimit: build.query<GetDailyLimitApiResponse, GetDailyLimitApiArg>(
+        {
+          query: () => ({ url: `/v1/daily-limit` }),
+          providesTags: ["Transactions", "Profile"],
+        },
+      ),
+      getVirtualAccount: build.query<
+        GetVirtualAccountApiResponse,
+        GetVirtualAccountApiArg
+      >({
+        query: () => ({ url: `/v1/virtual-account` }),
+        providesTags: ["Funding", "Profile"],
+      }),
+      getUssdTerms: build.query<GetUssdTermsApiResponse, GetUssdTermsApiArg>({
+        query: () => ({ url: `/v1/ussd-terms` }),
+        providesTags: ["Funding"],
+      }),
+      createUssdRequest: build.mutation<
+        CreateUssdRequestApiResponse,
+        CreateUssdRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/ussd-requests`,
+          method: "POST",
+          body: queryArg.ussdRequest,
+        }),
+        invalidatesTags: ["Transactions"],
       }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
@@ -198,6 +284,20 @@ const injectedRtkApi = api
           invalidatesTags: ["Quotes"],
         },
       ),
+      createWithdrawal: build.mutation<
+        CreateWithdrawalApiResponse,
+        CreateWithdrawalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/withdrawals`,
+          method: "POST",
+          body: queryArg.withdrawalRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Transactions"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -215,6 +315,46 @@ export type GetTransactionApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
 export type GetTransactionApiArg = {
   transactionId: string;
+};
+export type ListBanksApiResponse =
+  /** status 200 Successful Response */ PageBank;
+export type ListBanksApiArg = void;
+export type ResolveBankAccountApiResponse =
+  /** status 200 Successful Response */ ResolvedAccount;
+export type ResolveBankAccountApiArg = {
+  bankCode: string;
+  accountNumber: string;
+};
+export type ListBankAccountsApiResponse =
+  /** status 200 Successful Response */ PageBankAccountResponse;
+export type ListBankAccountsApiArg = void;
+export type SaveBankAccountApiResponse =
+  /** status 200 Successful Response */ BankAccountResponse;
+export type SaveBankAccountApiArg = {
+  bankAccountRequest: BankAccountRequest;
+};
+export type SetDefaultBankAccountApiResponse =
+  /** status 200 Successful Response */ BankAccountResponse;
+export type SetDefaultBankAccountApiArg = {
+  bankAccountId: string;
+};
+export type DeleteBankAccountApiResponse = unknown;
+export type DeleteBankAccountApiArg = {
+  bankAccountId: string;
+};
+export type GetDailyLimitApiResponse =
+  /** status 200 Successful Response */ DailyLimitResponse;
+export type GetDailyLimitApiArg = void;
+export type GetVirtualAccountApiResponse =
+  /** status 200 Successful Response */ VirtualAccountDetails;
+export type GetVirtualAccountApiArg = void;
+export type GetUssdTermsApiResponse =
+  /** status 200 Successful Response */ UssdTermsResponse;
+export type GetUssdTermsApiArg = void;
+export type CreateUssdRequestApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type CreateUssdRequestApiArg = {
+  ussdRequest: UssdRequest;
 };
 export type GetPaymentApiResponse =
   /** status 200 Successful Response */ PaymentResponse;
@@ -303,6 +443,12 @@ export type ConfirmQuoteApiArg = {
   quoteId: string;
   "Idempotency-Key": string;
   quoteConfirmation: QuoteConfirmation;
+};
+export type CreateWithdrawalApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type CreateWithdrawalApiArg = {
+  "Idempotency-Key": string;
+  withdrawalRequest: WithdrawalRequest;
 };
 export type TransactionType =
   | "fund"
@@ -398,6 +544,9 @@ export type WithdrawalDetails = {
   bankName: string;
   accountNumber: string;
   accountName: string;
+  soldAssetCode: AssetCode | null;
+  soldAmount: string | null;
+  isDelayed: boolean;
 };
 export type TransactionSummary = {
   id: string;
@@ -564,6 +713,59 @@ export type TransactionResponse = {
   createdAt: string;
   updatedAt: string;
   timeline: TimelineEvent[];
+};
+export type Bank = {
+  code: string;
+  name: string;
+  shortName: string;
+  supportsUssd: boolean;
+};
+export type PageBank = {
+  items: Bank[];
+  nextCursor: string | null;
+};
+export type ResolvedAccount = {
+  bankCode: string;
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+};
+export type BankAccountResponse = {
+  bankCode: string;
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+  id: string;
+  isDefault: boolean;
+};
+export type PageBankAccountResponse = {
+  items: BankAccountResponse[];
+  nextCursor: string | null;
+};
+export type BankAccountRequest = {
+  bankCode: string;
+  accountNumber: string;
+  isDefault?: boolean;
+};
+export type DailyLimitResponse = {
+  limitNgn: string;
+  remainingNgn: string;
+  hasHigherTier: boolean;
+  minimumWithdrawalNgn: string;
+};
+export type VirtualAccountDetails = {
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+};
+export type UssdTermsResponse = {
+  minimumNgn: string;
+  maximumNgn: string;
+  lifetimeMinutes: number;
+};
+export type UssdRequest = {
+  bankCode: string;
+  amount: string;
 };
 export type ResourceType = "transaction" | "investment" | "loan";
 export type PaymentResponse = {
@@ -756,11 +958,33 @@ export type QuoteConfirmation = {
   pin?: string | null;
   passkeyAssertion?: PasskeyAssertion | null;
 };
+export type WithdrawalRequest = {
+  bankAccountId: string;
+  amount: string;
+  pin: string;
+  quoteId?: string | null;
+};
 export const {
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,
   useLazyGetTransactionQuery,
+  useListBanksQuery,
+  useLazyListBanksQuery,
+  useResolveBankAccountQuery,
+  useLazyResolveBankAccountQuery,
+  useListBankAccountsQuery,
+  useLazyListBankAccountsQuery,
+  useSaveBankAccountMutation,
+  useSetDefaultBankAccountMutation,
+  useDeleteBankAccountMutation,
+  useGetDailyLimitQuery,
+  useLazyGetDailyLimitQuery,
+  useGetVirtualAccountQuery,
+  useLazyGetVirtualAccountQuery,
+  useGetUssdTermsQuery,
+  useLazyGetUssdTermsQuery,
+  useCreateUssdRequestMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
   useGetPortfolioQuery,
@@ -789,4 +1013,5 @@ export const {
   useCreateQuoteMutation,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,
+  useCreateWithdrawalMutation,
 } = injectedRtkApi;

@@ -1,3 +1,67 @@
+from uuid import UUID
+
 from fastapi import APIRouter
 
+from canji.integrations.banks.http import (
+    AccountLookupReply,
+    AccountLookupRequest,
+    BanksReply,
+    DepositReply,
+    PayoutReply,
+    UssdChargeReply,
+    VirtualAccountRequest,
+)
+from canji.integrations.banks.protocol import (
+    DepositChanges,
+    Payout,
+    UssdCharge,
+    VirtualAccountDetails,
+)
+from dev.environment import AppEnvironment
+
 router = APIRouter()
+
+
+@router.get("/banks")
+def list_banks(environment: AppEnvironment) -> BanksReply:
+    return BanksReply(banks=environment.bank_rail.list_banks())
+
+
+@router.post("/account-lookups")
+def resolve_account(body: AccountLookupRequest, environment: AppEnvironment) -> AccountLookupReply:
+    account = environment.bank_rail.resolve_account(body.bank_code, body.account_number)
+    return AccountLookupReply(account=account)
+
+
+@router.post("/payouts")
+def submit_payout(payout: Payout, environment: AppEnvironment) -> PayoutReply:
+    result = environment.bank_rail.submit_payout(payout)
+    return PayoutReply(status=result.status, session_id=result.external_ref)
+
+
+@router.get("/payouts/{reference}")
+def query_payout(reference: str, environment: AppEnvironment) -> PayoutReply:
+    result = environment.bank_rail.query_payout(reference)
+    return PayoutReply(status=result.status, session_id=result.external_ref)
+
+
+@router.put("/virtual-accounts/{customer_id}")
+def assign_virtual_account(
+    customer_id: UUID, body: VirtualAccountRequest, environment: AppEnvironment
+) -> VirtualAccountDetails:
+    return environment.bank_rail.assign_virtual_account(customer_id, body.holder_name)
+
+
+@router.post("/ussd-charges")
+def create_ussd_charge(charge: UssdCharge, environment: AppEnvironment) -> UssdChargeReply:
+    return UssdChargeReply(dial_string=environment.bank_rail.create_ussd_charge(charge))
+
+
+@router.get("/deposits")
+def list_deposit_changes(environment: AppEnvironment, cursor: str | None = None) -> DepositChanges:
+    return environment.bank_rail.list_deposit_changes(cursor)
+
+
+@router.get("/deposits/{deposit_id}")
+def find_deposit(deposit_id: str, environment: AppEnvironment) -> DepositReply:
+    return DepositReply(deposit=environment.bank_rail.find_deposit(deposit_id))

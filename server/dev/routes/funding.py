@@ -4,27 +4,65 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from canji.core.assets import AssetCode
-from canji.ledger.models import LedgerAccount
-from canji.transactions.details import FundingDetails
-from canji.transactions.models import Transaction, TransactionType
-from canji.transactions.service import record_completed_transaction
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import validate_precision
+from canji.core.schemas import ApiModel, Label, PositiveAmount
+from canji.funding.deposits import record_deposit
+from canji.integrations.banks.protocol import IncomingDeposit
 from canji.users.service import lock_user
-from dev.environment import DevEnvironment
+from dev.environment import AppEnvironment, DevEnvironment
 
 router = APIRouter()
 
 
+class BankTransferRequest(ApiModel):
+    user_id: UUID
+    amount: PositiveAmount
+    sender_name: Label
+
+
+class UssdPayment(ApiModel):
+    # Defaults to the requested amount.
+    amount: PositiveAmount | None = None
+
+
+@router.post("/bank-transfers")
+def create_unsettled_transfer(
+    body: BankTransferRequest, environment: AppEnvironment
+) -> IncomingDeposit:
+    """Announce a pending transfer. The funding rail's mode decides it at the next poll."""
+    deposit = environment.bank_rail.receive_deposit(
+        body.user_id,
+        validate_precision(body.amount, AssetCode.NGN),
+        is_settled=False,
+        sender_name=body.sender_name,
+    )
+    return _deliver_deposit(environment, deposit)
+
+
+@router.post("/ussd-requests/{reference}/pay")
+def pay_ussd_request(
+    reference: str, body: UssdPayment, environment: AppEnvironment
+) -> IncomingDeposit:
+    charge = environment.bank_rail.ussd_charges.find_value(reference)
+    if charge is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"reference={reference} is not a USSD request")
+    amount = validate_precision(body.amount or charge.amount, AssetCode.NGN)
+    deposit = environment.bank_rail.receive_deposit(
+        charge.customer_id, amount, ussd_reference=reference
+    )
+    return _deliver_deposit(environment, deposit)
+
+
 def simulate_bank_transfer(environment: DevEnvironment, user_id: UUID, amount: Decimal) -> None:
+    """Credit a settled transfer before returning, whatever the rail modes are."""
+    amount = validate_precision(amount, AssetCode.NGN)
+    _deliver_deposit(environment, environment.bank_rail.receive_deposit(user_id, amount))
+
+
+def _deliver_deposit(environment: DevEnvironment, deposit: IncomingDeposit) -> IncomingDeposit:
+    """Record deposit as its webhook would. Raises not_found for an unknown user."""
     with environment.dependencies.begin_write() as uow:
-        lock_user(uow, user_id)
-        record_completed_transaction(
-            uow,
-            Transaction(
-                user_id=user_id,
-                type=TransactionType.FUND,
-                asset_code=AssetCode.NGN,
-                amount=amount,
-                platform_account=LedgerAccount.BANK_SETTLEMENT,
-                details=FundingDetails(method="bank_transfer"),
-            ),
-        )
+        lock_user(uow, deposit.customer_id)
+        record_deposit(uow, deposit)
+    return deposit

@@ -9,6 +9,12 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "bank_deposit_cursors",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("value", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_deposit_cursors")),
+    )
+    op.create_table(
         "price_samples",
         sa.Column("code", sa.String(), nullable=False),
         sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
@@ -77,6 +83,25 @@ def upgrade() -> None:
         sa.Column("locked", sa.String(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_balances_user_id")),
         sa.PrimaryKeyConstraint("user_id", "asset_code", name=op.f("pk_balances")),
+    )
+    op.create_table(
+        "bank_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_code", sa.String(), nullable=False),
+        sa.Column("bank_name", sa.String(), nullable=False),
+        sa.Column("account_number", sa.String(), nullable=False),
+        sa.Column("account_name", sa.String(), nullable=False),
+        sa.Column("is_default", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bank_accounts_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_accounts")),
+        sa.UniqueConstraint(
+            "user_id",
+            "bank_code",
+            "account_number",
+            name=op.f("uq_bank_accounts_user_id_bank_code_account_number"),
+        ),
     )
     op.create_table(
         "idempotency_records",
@@ -213,6 +238,18 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_user_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
+        "virtual_accounts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_name", sa.String(), nullable=False),
+        sa.Column("account_number", sa.String(), nullable=False),
+        sa.Column("account_name", sa.String(), nullable=False),
+        sa.Column("holder_name", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_virtual_accounts_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_virtual_accounts")),
+    )
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.String(), nullable=False),
@@ -249,6 +286,16 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "bank_deposits",
+        sa.Column("provider_id", sa.String(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_bank_deposits_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("provider_id", name=op.f("pk_bank_deposits")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_bank_deposits_transaction_id")),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column("posting_id", sa.Uuid(), nullable=False),
@@ -271,6 +318,21 @@ def upgrade() -> None:
         batch_op.create_index(
             "ix_ledger_entries_user", ["user_id", "asset_code", "created_at"], unique=False
         )
+
+    op.create_table(
+        "operations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rail", sa.String(length=40), nullable=False),
+        sa.Column("state", sa.String(length=40), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_operations_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_operations")),
+    )
+    with op.batch_alter_table("operations", schema=None) as batch_op:
+        batch_op.create_index("ix_operations_due", ["rail", "due_at"], unique=False)
+        batch_op.create_index("ix_operations_state", ["state", "created_at", "id"], unique=False)
 
     op.create_table(
         "remittance_transfers",
@@ -316,6 +378,18 @@ def upgrade() -> None:
         batch_op.create_index(
             "ix_remittance_transfers_user", ["user_id", "created_at", "id"], unique=False
         )
+
+    op.create_table(
+        "risk_holds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.String(length=40), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_risk_holds_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_risk_holds")),
+    )
+    with op.batch_alter_table("risk_holds", schema=None) as batch_op:
+        batch_op.create_index("ix_risk_holds_queue", ["status", "created_at", "id"], unique=False)
 
     op.create_table(
         "support_tickets",
@@ -432,6 +506,10 @@ def downgrade() -> None:
         batch_op.drop_index("ix_support_tickets_queue")
 
     op.drop_table("support_tickets")
+    with op.batch_alter_table("risk_holds", schema=None) as batch_op:
+        batch_op.drop_index("ix_risk_holds_queue")
+
+    op.drop_table("risk_holds")
     with op.batch_alter_table("remittance_transfers", schema=None) as batch_op:
         batch_op.drop_index("ix_remittance_transfers_user")
         batch_op.drop_index("ix_remittance_transfers_received")
@@ -439,17 +517,24 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_remittance_transfers_held_until"))
 
     op.drop_table("remittance_transfers")
+    with op.batch_alter_table("operations", schema=None) as batch_op:
+        batch_op.drop_index("ix_operations_state")
+        batch_op.drop_index("ix_operations_due")
+
+    op.drop_table("operations")
     with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
         batch_op.drop_index("ix_ledger_entries_user")
         batch_op.drop_index(batch_op.f("ix_ledger_entries_posting_id"))
 
     op.drop_table("ledger_entries")
+    op.drop_table("bank_deposits")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
         batch_op.drop_index("ix_transactions_user_type")
         batch_op.drop_index("ix_transactions_user")
         batch_op.drop_index("ix_transactions_status_user")
 
     op.drop_table("transactions")
+    op.drop_table("virtual_accounts")
     with op.batch_alter_table("user_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
 
@@ -478,6 +563,7 @@ def downgrade() -> None:
 
     op.drop_table("notifications")
     op.drop_table("idempotency_records")
+    op.drop_table("bank_accounts")
     op.drop_table("balances")
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.drop_index(
@@ -500,3 +586,4 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))
 
     op.drop_table("price_samples")
+    op.drop_table("bank_deposit_cursors")

@@ -13,7 +13,7 @@ from canji.bills.jobs import dispatch_bill_payments
 from canji.core.job_queue import JobName
 from canji.dependencies import Dependencies
 from canji.deposits.jobs import scan_deposits, sweep_deposits
-from canji.funding.jobs import expire_ussd_requests
+from canji.funding.jobs import expire_ussd_requests, poll_bank_deposits
 from canji.integrations.provider import ProviderError
 from canji.investments.jobs import pay_matured_investments
 from canji.loans.jobs import process_due_loans
@@ -43,6 +43,7 @@ JOBS = {
     JobName.DISPATCH_BILL_PAYMENTS: Job(dispatch_bill_payments, timedelta(seconds=5)),
     JobName.SCAN_DEPOSITS: Job(scan_deposits, timedelta(seconds=15)),
     JobName.SWEEP_DEPOSITS: Job(sweep_deposits, timedelta(minutes=10)),
+    JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),
     JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
     JobName.RELEASE_HELD_REMITTANCES: Job(release_held_remittances, timedelta(seconds=60)),
     JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),

@@ -10,6 +10,7 @@ class JobName(StrEnum):
     DISPATCH_WITHDRAWALS = auto()
     EXPIRE_USSD_REQUESTS = auto()
     PAY_MATURED_INVESTMENTS = auto()
+    POLL_BANK_DEPOSITS = auto()
     PROCESS_DUE_LOANS = auto()
     PRUNE_EXPIRED_ROWS = auto()
     REFRESH_PRICES = auto()

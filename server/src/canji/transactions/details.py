@@ -11,7 +11,7 @@ from uuid import UUID
 from pydantic import Field, TypeAdapter
 from sqlalchemy import Dialect, Text, TypeDecorator
 
-from canji.core.assets import Network
+from canji.core.assets import AssetCode, Network
 from canji.core.schemas import ApiModel, DecimalString
 
 
@@ -27,6 +27,11 @@ class WithdrawalDetails(ApiModel):
     bank_name: str
     account_number: str
     account_name: str
+    # Set for a cash-out: what was sold to pay for the withdrawal.
+    sold_asset_code: AssetCode | None = None
+    sold_amount: DecimalString | None = None
+    # Set once the bank has left the payout unconfirmed for longer than usual.
+    is_delayed: bool = False
 
 
 class FundingDetails(ApiModel):
@@ -34,6 +39,7 @@ class FundingDetails(ApiModel):
     method: Literal["bank_transfer", "ussd"]
     bank_name: str | None = None
     sender_name: str | None = None
+    # Set for a USSD request until the bank reports a payment of it.
     dial_string: str | None = None
     expires_at: datetime | None = None
 

@@ -1,5 +1,8 @@
 from canji.dependencies import Dependencies
+from canji.operations.dispatcher import dispatch_due_operations
+from canji.withdrawals.payouts import PayoutHandler, record_payout_delay
 
 
 def dispatch_withdrawals(dependencies: Dependencies) -> None:
-    pass
+    handler = PayoutHandler(dependencies.bank_rail)
+    dispatch_due_operations(dependencies, handler, record_delay=record_payout_delay)

@@ -1,3 +1,19 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-router = APIRouter()
+from canji.core.schemas import ApiModel
+from canji.dependencies import AppDependencies
+from canji.integrations.banks.protocol import RailIdentifier
+from canji.operations.dispatcher import refresh_operation
+from canji.web.webhook_signature import verify_webhook_signature
+from canji.withdrawals.payouts import PayoutHandler
+
+router = APIRouter(dependencies=[Depends(verify_webhook_signature)])
+
+
+class PayoutEvent(ApiModel):
+    reference: RailIdentifier
+
+
+@router.post("/webhooks/payouts", status_code=204)
+def receive_payout_event(event: PayoutEvent, dependencies: AppDependencies) -> None:
+    refresh_operation(dependencies, PayoutHandler(dependencies.bank_rail), event.reference)

@@ -1,0 +1,35 @@
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel
+
+
+class VirtualAccount(SQLModel, table=True):
+    __tablename__ = "virtual_accounts"
+
+    user_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    bank_name: str
+    account_number: str
+    account_name: str
+    # The name that was last sent to the provider, which derives account_name from it.
+    holder_name: str
+
+
+class BankDeposit(SQLModel, table=True):
+    """Links a provider's deposit to its one transaction, so that it is credited once."""
+
+    __tablename__ = "bank_deposits"
+
+    provider_id: str = Field(primary_key=True)
+    transaction_id: UUID = Field(foreign_key="transactions.id", unique=True)
+
+
+DEPOSIT_CURSOR_ID = 1
+
+
+class BankDepositCursor(SQLModel, table=True):
+    """One row: the position in the provider's feed up to which every deposit is recorded."""
+
+    __tablename__ = "bank_deposit_cursors"
+
+    id: int = Field(default=DEPOSIT_CURSOR_ID, primary_key=True)
+    value: str
