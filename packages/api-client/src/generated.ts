@@ -284,6 +284,32 @@ const injectedRtkApi = api
           invalidatesTags: ["Quotes"],
         },
       ),
+      getUploadLimits: build.query<
+        GetUploadLimitsApiResponse,
+        GetUploadLimitsApiArg
+      >({
+        query: () => ({ url: `/v1/upload-limits` }),
+        providesTags: [],
+      }),
+      createUpload: build.mutation<CreateUploadApiResponse, CreateUploadApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/uploads`,
+            method: "POST",
+            body: queryArg.bodyCreateUpload,
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      downloadUpload: build.query<
+        DownloadUploadApiResponse,
+        DownloadUploadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/uploads/${encodeURIComponent(String(queryArg.uploadId))}`,
+        }),
+        providesTags: [],
+      }),
       createWithdrawal: build.mutation<
         CreateWithdrawalApiResponse,
         CreateWithdrawalApiArg
@@ -443,6 +469,19 @@ export type ConfirmQuoteApiArg = {
   quoteId: string;
   "Idempotency-Key": string;
   quoteConfirmation: QuoteConfirmation;
+};
+export type GetUploadLimitsApiResponse =
+  /** status 200 Successful Response */ UploadLimitsResponse;
+export type GetUploadLimitsApiArg = void;
+export type CreateUploadApiResponse =
+  /** status 200 Successful Response */ UploadResponse;
+export type CreateUploadApiArg = {
+  bodyCreateUpload: BodyCreateUpload;
+};
+export type DownloadUploadApiResponse =
+  /** status 200 Successful Response */ Blob;
+export type DownloadUploadApiArg = {
+  uploadId: string;
 };
 export type CreateWithdrawalApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
@@ -958,6 +997,19 @@ export type QuoteConfirmation = {
   pin?: string | null;
   passkeyAssertion?: PasskeyAssertion | null;
 };
+export type UploadLimitsResponse = {
+  maxBytes: number;
+  contentTypes: string[];
+};
+export type UploadResponse = {
+  id: string;
+  fileName: string;
+  contentType: string;
+  sizeBytes: number;
+};
+export type BodyCreateUpload = {
+  file: Blob;
+};
 export type WithdrawalRequest = {
   bankAccountId: string;
   amount: string;
@@ -1013,5 +1065,10 @@ export const {
   useCreateQuoteMutation,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,
+  useGetUploadLimitsQuery,
+  useLazyGetUploadLimitsQuery,
+  useCreateUploadMutation,
+  useDownloadUploadQuery,
+  useLazyDownloadUploadQuery,
   useCreateWithdrawalMutation,
 } = injectedRtkApi;

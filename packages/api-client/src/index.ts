@@ -6,3 +6,4 @@ export {
 export * from "./errors";
 export * from "./generated";
 export * from "./payments";
+export * from "./uploads";

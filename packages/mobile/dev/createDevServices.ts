@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import { nativeBiometrics } from "@/services/biometrics";
+import { nativeDocumentPicker } from "@/services/documentPicker";
 import { nativeNetwork } from "@/services/network";
 import { apiPriceSource } from "@/services/priceSource";
 import type { Services } from "@/services/Services";
@@ -10,6 +11,7 @@ import { nativeSharing } from "@/services/sharing";
 import { secureTokenStorage } from "@/services/tokenStorage";
 
 import { unavailableBiometrics } from "./standIns/biometrics";
+import { browserDocumentPicker } from "./standIns/documentPicker";
 import { lazyPasskeys } from "./standIns/passkeys";
 import { browserSharing } from "./standIns/sharing";
 import { plainTokenStorage } from "./standIns/tokenStorage";
@@ -27,6 +29,7 @@ function createPhoneServices(): Services {
   return {
     httpClient: createHttpClient(`http://${metroHost}:${API_PORT}`),
     biometrics: nativeBiometrics,
+    documentPicker: nativeDocumentPicker,
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
@@ -43,6 +46,7 @@ function createBrowserServices(): Services {
   return {
     httpClient: createHttpClient(apiUrl),
     biometrics: unavailableBiometrics,
+    documentPicker: browserDocumentPicker,
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,

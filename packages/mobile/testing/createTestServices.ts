@@ -15,6 +15,7 @@ export function createTestServices(): Services {
   return {
     httpClient,
     biometrics: unavailableBiometrics,
+    documentPicker: { pickDocument: async () => null },
     network: { watchConnection: () => () => {} },
     passkeys: {
       isSupported: async () => false,

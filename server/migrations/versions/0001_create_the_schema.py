@@ -223,6 +223,22 @@ def upgrade() -> None:
         sa.UniqueConstraint("handle", name=op.f("uq_remittance_profiles_handle")),
     )
     op.create_table(
+        "uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("content_type", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_uploads_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_uploads")),
+    )
+    with op.batch_alter_table("uploads", schema=None) as batch_op:
+        batch_op.create_index("ix_uploads_unattached", ["is_attached", "created_at"], unique=False)
+        batch_op.create_index(batch_op.f("ix_uploads_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
         "user_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -285,6 +301,18 @@ def upgrade() -> None:
             "ix_transactions_user_type", ["user_id", "type", "created_at", "id"], unique=False
         )
 
+    op.create_table(
+        "upload_contents",
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["upload_id"],
+            ["uploads.id"],
+            name=op.f("fk_upload_contents_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("upload_id", name=op.f("pk_upload_contents")),
+    )
     op.create_table(
         "bank_deposits",
         sa.Column("provider_id", sa.String(), nullable=False),
@@ -528,6 +556,7 @@ def downgrade() -> None:
 
     op.drop_table("ledger_entries")
     op.drop_table("bank_deposits")
+    op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
         batch_op.drop_index("ix_transactions_user_type")
         batch_op.drop_index("ix_transactions_user")
@@ -539,6 +568,11 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
 
     op.drop_table("user_sessions")
+    with op.batch_alter_table("uploads", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_uploads_user_id"))
+        batch_op.drop_index("ix_uploads_unattached")
+
+    op.drop_table("uploads")
     op.drop_table("remittance_profiles")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")

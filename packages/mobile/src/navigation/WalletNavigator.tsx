@@ -4,6 +4,7 @@ import { activityScreens } from "./groups/activity";
 import { billsScreens } from "./groups/bills";
 import { coinsScreens } from "./groups/coins";
 import { growthScreens } from "./groups/growth";
+import { identityScreens } from "./groups/identity";
 import { nairaScreens } from "./groups/naira";
 import { remittanceScreens } from "./groups/remittance";
 import { securityScreens } from "./groups/security";
@@ -23,6 +24,7 @@ export function WalletNavigator() {
       {billsScreens}
       {coinsScreens}
       {growthScreens}
+      {identityScreens}
       {nairaScreens}
       {remittanceScreens}
       {securityScreens}

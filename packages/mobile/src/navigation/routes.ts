@@ -4,6 +4,7 @@ import type { ActivityParamList } from "./groups/activity";
 import type { BillsParamList } from "./groups/bills";
 import type { CoinsParamList } from "./groups/coins";
 import type { GrowthParamList } from "./groups/growth";
+import type { IdentityParamList } from "./groups/identity";
 import type { NairaParamList } from "./groups/naira";
 import type { OnboardingParamList } from "./groups/onboarding";
 import type { RemittanceParamList } from "./groups/remittance";
@@ -17,6 +18,7 @@ export type RootParamList = ActivityParamList &
   BillsParamList &
   CoinsParamList &
   GrowthParamList &
+  IdentityParamList &
   NairaParamList &
   OnboardingParamList &
   RemittanceParamList &

@@ -1,6 +1,7 @@
 import type { HttpClient } from "@canji/api-client";
 
 import type { Biometrics } from "./biometrics";
+import type { DocumentPicker } from "./documentPicker";
 import type { Network } from "./network";
 import type { Passkeys } from "./passkeys";
 import type { PriceSource } from "./priceSource";
@@ -11,6 +12,7 @@ import type { TokenStorage } from "./tokenStorage";
 export type Services = {
   httpClient: HttpClient;
   biometrics: Biometrics;
+  documentPicker: DocumentPicker;
   network: Network;
   passkeys: Passkeys;
   priceSource: PriceSource;

@@ -1,6 +1,7 @@
 import { createHttpClient } from "@canji/api-client";
 
 import { nativeBiometrics } from "./biometrics";
+import { nativeDocumentPicker } from "./documentPicker";
 import { nativeNetwork } from "./network";
 import { nativePasskeys } from "./passkeys";
 import { apiPriceSource } from "./priceSource";
@@ -12,6 +13,7 @@ export function createNativeServices(apiUrl: string): Services {
   return {
     httpClient: createHttpClient(apiUrl),
     biometrics: nativeBiometrics,
+    documentPicker: nativeDocumentPicker,
     network: nativeNetwork,
     passkeys: nativePasskeys,
     priceSource: apiPriceSource,

@@ -1,5 +1,5 @@
 import { RootStack } from "../RootStack";
 
-export type SettingsParamList = { Settings: undefined; Identity: undefined };
+export type SettingsParamList = { Settings: undefined };
 
 export const settingsScreens = <RootStack.Group>{null}</RootStack.Group>;

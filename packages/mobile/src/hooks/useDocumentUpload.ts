@@ -1,0 +1,44 @@
+import {
+  toApiError,
+  useLazyGetUploadLimitsQuery,
+  useUploadFileMutation,
+  type ApiError,
+  type UploadResponse,
+} from "@canji/api-client";
+import { useState } from "react";
+
+import { useServices } from "./useServices";
+
+/** Picks one file and uploads it. A cancelled or failed attempt keeps the previous `upload`. */
+export function useDocumentUpload() {
+  const { documentPicker } = useServices();
+  const [loadLimits] = useLazyGetUploadLimitsQuery();
+  const [uploadFile] = useUploadFileMutation();
+  const [upload, setUpload] = useState<UploadResponse>();
+  const [error, setError] = useState<ApiError>();
+  const [isUploading, setIsUploading] = useState(false);
+
+  async function chooseDocument() {
+    setError(undefined);
+    setIsUploading(true);
+    try {
+      const limits = await loadLimits(undefined, true).unwrap();
+      const document = await documentPicker.pickDocument(limits.contentTypes);
+      if ((document?.sizeBytes ?? 0) > limits.maxBytes) {
+        setError({ code: "payload_too_large", details: {} });
+      } else if (document) {
+        setUpload(await uploadFile(document.formData).unwrap());
+      }
+    } catch (uploadError) {
+      setError(toApiError(uploadError));
+    }
+    setIsUploading(false);
+  }
+
+  function clearUpload() {
+    setUpload(undefined);
+    setError(undefined);
+  }
+
+  return { upload, error, isUploading, chooseDocument, clearUpload };
+}
