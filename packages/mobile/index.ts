@@ -5,10 +5,13 @@ import { App } from "@/App";
 import { createNativeServices } from "@/services/createNativeServices";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) {
-  throw new Error("EXPO_PUBLIC_API_URL was not set at build time");
+const bugsnagApiKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
+if (!apiUrl || !bugsnagApiKey) {
+  throw new Error(
+    "EXPO_PUBLIC_API_URL and EXPO_PUBLIC_BUGSNAG_API_KEY must be set at build time",
+  );
 }
 
-const services = createNativeServices(apiUrl);
+const services = createNativeServices(apiUrl, bugsnagApiKey);
 
 registerRootComponent(() => createElement(App, { services }));

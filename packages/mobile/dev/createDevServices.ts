@@ -6,13 +6,16 @@ import { nativeBiometrics } from "@/services/biometrics";
 import { nativeDocumentPicker } from "@/services/documentPicker";
 import { nativeNetwork } from "@/services/network";
 import { apiPriceSource } from "@/services/priceSource";
+import { nativeScreenPrivacy } from "@/services/screenPrivacy";
 import type { Services } from "@/services/Services";
 import { nativeSharing } from "@/services/sharing";
 import { secureTokenStorage } from "@/services/tokenStorage";
 
 import { unavailableBiometrics } from "./standIns/biometrics";
+import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
 import { lazyPasskeys } from "./standIns/passkeys";
+import { unavailableScreenPrivacy } from "./standIns/screenPrivacy";
 import { browserSharing } from "./standIns/sharing";
 import { plainTokenStorage } from "./standIns/tokenStorage";
 
@@ -29,10 +32,12 @@ function createPhoneServices(): Services {
   return {
     httpClient: createHttpClient(`http://${metroHost}:${API_PORT}`),
     biometrics: nativeBiometrics,
+    crashReporter: consoleCrashReporter,
     documentPicker: nativeDocumentPicker,
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
+    screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
   };
@@ -46,10 +51,12 @@ function createBrowserServices(): Services {
   return {
     httpClient: createHttpClient(apiUrl),
     biometrics: unavailableBiometrics,
+    crashReporter: consoleCrashReporter,
     documentPicker: browserDocumentPicker,
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
+    screenPrivacy: unavailableScreenPrivacy,
     sharing: browserSharing,
     tokenStorage: plainTokenStorage,
   };

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ServicesContext } from "@/hooks/useServices";
 import { AppNavigation } from "@/navigation/AppNavigation";
+import { CrashBoundary } from "@/providers/CrashBoundary";
 import { StoreProvider } from "@/providers/StoreProvider";
 import { ThemeProvider } from "@/providers/ThemeProvider";
 import { ToastProvider } from "@/providers/ToastProvider";
@@ -25,7 +26,9 @@ export function App({ services }: { services: Services }) {
             <StoreProvider>
               <ThemeProvider>
                 <ToastProvider>
-                  {(areFontsLoaded || fontError) && <AppNavigation />}
+                  <CrashBoundary>
+                    {(areFontsLoaded || fontError) && <AppNavigation />}
+                  </CrashBoundary>
                 </ToastProvider>
               </ThemeProvider>
             </StoreProvider>

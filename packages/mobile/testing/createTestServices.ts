@@ -15,6 +15,7 @@ export function createTestServices(): Services {
   return {
     httpClient,
     biometrics: unavailableBiometrics,
+    crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     documentPicker: { pickDocument: async () => null },
     network: { watchConnection: () => () => {} },
     passkeys: {
@@ -22,6 +23,7 @@ export function createTestServices(): Services {
       getAssertion: async () => null,
     },
     priceSource: apiPriceSource,
+    screenPrivacy: { enableCover: jest.fn(), disableCover: jest.fn() },
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     tokenStorage: plainTokenStorage,
   };

@@ -1,10 +1,12 @@
 import type { HttpClient } from "@canji/api-client";
 
 import type { Biometrics } from "./biometrics";
+import type { CrashReporter } from "./crashReporter";
 import type { DocumentPicker } from "./documentPicker";
 import type { Network } from "./network";
 import type { Passkeys } from "./passkeys";
 import type { PriceSource } from "./priceSource";
+import type { ScreenPrivacy } from "./screenPrivacy";
 import type { Sharing } from "./sharing";
 import type { TokenStorage } from "./tokenStorage";
 
@@ -12,10 +14,12 @@ import type { TokenStorage } from "./tokenStorage";
 export type Services = {
   httpClient: HttpClient;
   biometrics: Biometrics;
+  crashReporter: CrashReporter;
   documentPicker: DocumentPicker;
   network: Network;
   passkeys: Passkeys;
   priceSource: PriceSource;
+  screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   tokenStorage: TokenStorage;
 };

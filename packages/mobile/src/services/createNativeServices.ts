@@ -1,22 +1,29 @@
 import { createHttpClient } from "@canji/api-client";
 
 import { nativeBiometrics } from "./biometrics";
+import { startBugsnag } from "./crashReporter";
 import { nativeDocumentPicker } from "./documentPicker";
 import { nativeNetwork } from "./network";
 import { nativePasskeys } from "./passkeys";
 import { apiPriceSource } from "./priceSource";
+import { nativeScreenPrivacy } from "./screenPrivacy";
 import type { Services } from "./Services";
 import { nativeSharing } from "./sharing";
 import { secureTokenStorage } from "./tokenStorage";
 
-export function createNativeServices(apiUrl: string): Services {
+export function createNativeServices(
+  apiUrl: string,
+  bugsnagApiKey: string,
+): Services {
   return {
     httpClient: createHttpClient(apiUrl),
     biometrics: nativeBiometrics,
+    crashReporter: startBugsnag(bugsnagApiKey),
     documentPicker: nativeDocumentPicker,
     network: nativeNetwork,
     passkeys: nativePasskeys,
     priceSource: apiPriceSource,
+    screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
   };

@@ -6,7 +6,7 @@ from decimal import Decimal
 from itertools import groupby
 from operator import itemgetter
 
-from sqlalchemy import literal, select, union_all
+from sqlalchemy import Executable, literal, select, union_all
 from sqlmodel import Session, col
 
 from canji.core.database import Database
@@ -74,7 +74,7 @@ def _stream_user_totals(session: Session) -> Iterator[tuple[str, dict[str, Decim
         col(Transaction.status) == TransactionStatus.PENDING,
         col(Transaction.type).not_in(CREDIT_TYPES),
     )
-    query = union_all(
+    query: Executable = union_all(
         *entries,
         pending_debits,
         select(

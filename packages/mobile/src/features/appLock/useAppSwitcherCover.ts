@@ -1,0 +1,39 @@
+import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+
+import { useServices } from "@/hooks/useServices";
+import type { RootParamList } from "@/navigation/routes";
+
+// These screens show no balance, and people pass them on as screenshots.
+const UNCOVERED_ROUTES: readonly string[] = [
+  "Result",
+  "Transaction",
+  "Receive",
+  "Fund",
+] satisfies (keyof RootParamList)[];
+
+export function useAppSwitcherCover(
+  navigationRef: NavigationContainerRefWithCurrent<RootParamList>,
+): void {
+  const { screenPrivacy } = useServices();
+  const [isCovered, setIsCovered] = useState(true);
+
+  useEffect(
+    () =>
+      navigationRef.addListener("state", () =>
+        setIsCovered(
+          !UNCOVERED_ROUTES.includes(
+            navigationRef.getCurrentRoute()?.name ?? "",
+          ),
+        ),
+      ),
+    [navigationRef],
+  );
+
+  useEffect(() => {
+    if (isCovered) {
+      void screenPrivacy.enableCover();
+      return () => void screenPrivacy.disableCover();
+    }
+  }, [isCovered, screenPrivacy]);
+}

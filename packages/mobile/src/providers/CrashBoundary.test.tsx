@@ -1,0 +1,34 @@
+import { screen } from "@testing-library/react-native";
+import { pressControl } from "@testing/actions";
+import { renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+const RENDER_ERROR = new Error("render failure");
+
+async function crashApp() {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, "error").mockImplementation();
+  const getPrice = jest.fn(() => {
+    throw RENDER_ERROR;
+  });
+  const services = await renderApp(await simulator.createCustomer(), {
+    priceSource: { getPrice },
+  });
+  await screen.findByText("Something went wrong");
+  return services;
+}
+
+it("reports a render error", async () => {
+  const { crashReporter } = await crashApp();
+
+  expect(crashReporter.reportError).toHaveBeenCalledWith(RENDER_ERROR);
+});
+
+it("returns to Home after a render error", async () => {
+  const { priceSource } = await crashApp();
+  priceSource.getPrice.mockImplementation(() => "1");
+
+  await pressControl("Back to Home");
+
+  expect(await screen.findByText("Total balance")).toBeOnTheScreen();
+});
