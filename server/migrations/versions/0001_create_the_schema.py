@@ -36,6 +36,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
     )
     op.create_table(
+        "reconciliation_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("violation_count", sa.Integer(), nullable=False),
+        sa.Column("violations", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_reports")),
+        sa.UniqueConstraint("day", name=op.f("uq_reconciliation_reports_day")),
+    )
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_reconciliation_reports_history", ["created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
@@ -211,6 +226,21 @@ def upgrade() -> None:
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
 
+    op.create_table(
+        "reconciliation_totals",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("account", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reconciliation_reports.id"],
+            name=op.f("fk_reconciliation_totals_report_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "report_id", "asset_code", "account", name=op.f("pk_reconciliation_totals")
+        ),
+    )
     op.create_table(
         "remittance_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -574,6 +604,7 @@ def downgrade() -> None:
 
     op.drop_table("uploads")
     op.drop_table("remittance_profiles")
+    op.drop_table("reconciliation_totals")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")
 
@@ -615,6 +646,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_users_created_at"))
 
     op.drop_table("users")
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.drop_index("ix_reconciliation_reports_history")
+
+    op.drop_table("reconciliation_reports")
     op.drop_table("prices")
     with op.batch_alter_table("price_samples", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))

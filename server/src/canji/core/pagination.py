@@ -1,4 +1,4 @@
-"""Keyset pagination over (created_at, id), newest first by default."""
+"""Keyset pagination over (timestamp, id), by default newest first by created_at."""
 
 import base64
 from collections.abc import Callable
@@ -37,6 +37,7 @@ class PageRequest:
     cursor: str | None = None
     limit: int = DEFAULT_PAGE_SIZE
     is_oldest_first: bool = False
+    timestamp_column: str = "created_at"
 
 
 async def get_page_request(
@@ -53,12 +54,12 @@ def restrict_to_page(
     query: SelectOfScalar[RowT], *, table: type[RowT], page: PageRequest
 ) -> SelectOfScalar[RowT]:
     """Limit query to page plus one row. Raises validation_failed for a malformed cursor."""
-    created_at, row_id = col(table.created_at), col(table.id)
+    timestamp, row_id = col(getattr(table, page.timestamp_column)), col(table.id)
     if page.cursor:
-        key, cursor_key = tuple_(created_at, row_id), _decode_cursor(page.cursor)
+        key, cursor_key = tuple_(timestamp, row_id), _decode_cursor(page.cursor)
         query = query.where(key > cursor_key if page.is_oldest_first else key < cursor_key)
     direction = asc if page.is_oldest_first else desc
-    return query.order_by(direction(created_at), direction(row_id)).limit(page.limit + 1)
+    return query.order_by(direction(timestamp), direction(row_id)).limit(page.limit + 1)
 
 
 def fetch_page(
@@ -72,18 +73,19 @@ def fetch_page(
     """Run one page of query. Raises validation_failed for a malformed cursor."""
     rows = session.exec(restrict_to_page(query, table=table, page=page)).all()
     page_rows = rows[: page.limit]
-    next_cursor = _encode_cursor(page_rows[-1]) if len(rows) > page.limit else None
+    next_cursor = _encode_cursor(page_rows[-1], page) if len(rows) > page.limit else None
     return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
 
 
-def _encode_cursor(row: PagedRow) -> str:
-    return base64.urlsafe_b64encode(f"{row.created_at.isoformat()} {row.id}".encode()).decode()
+def _encode_cursor(row: PagedRow, page: PageRequest) -> str:
+    timestamp: datetime = getattr(row, page.timestamp_column)
+    return base64.urlsafe_b64encode(f"{timestamp.isoformat()} {row.id}".encode()).decode()
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     try:
-        created_at, row_id = base64.urlsafe_b64decode(cursor).decode().split(" ")
-        return datetime.fromisoformat(created_at).astimezone(UTC), UUID(row_id)
+        timestamp, row_id = base64.urlsafe_b64decode(cursor).decode().split(" ")
+        return datetime.fromisoformat(timestamp).astimezone(UTC), UUID(row_id)
     except (ValueError, OverflowError) as error:
         raise ApiError(
             ErrorCode.VALIDATION_FAILED, "cursor is malformed", field="cursor"
