@@ -2,4 +2,5 @@ from typing import Protocol
 
 
 class EmailSender(Protocol):
-    pass
+    async def send_email(self, *, address: str, subject: str, text: str) -> None:
+        """Send a plain-text message to address. Raises ProviderError."""

@@ -2,4 +2,5 @@ from typing import Protocol
 
 
 class SmsSender(Protocol):
-    pass
+    def send_sms(self, *, phone: str, text: str) -> None:
+        """Send text to the E.164 number phone. Raises ProviderError."""
