@@ -4,7 +4,10 @@ export const addTagTypes = [
   "Banks",
   "BankAccounts",
   "Profile",
+  "Authentication",
   "Funding",
+  "Passkeys",
+  "Sessions",
   "Portfolio",
   "Prices",
   "Investments",
@@ -104,6 +107,32 @@ const injectedRtkApi = api
           providesTags: ["Transactions", "Profile"],
         },
       ),
+      sendEmailVerificationCode: build.mutation<
+        SendEmailVerificationCodeApiResponse,
+        SendEmailVerificationCodeApiArg
+      >({
+        query: () => ({ url: `/v1/email/code`, method: "POST" }),
+        invalidatesTags: ["Authentication"],
+      }),
+      startEmailChange: build.mutation<
+        StartEmailChangeApiResponse,
+        StartEmailChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/email/change`,
+          method: "POST",
+          body: queryArg.emailChangeRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/email/verification`,
+          method: "POST",
+          body: queryArg.codeAttempt,
+        }),
+        invalidatesTags: ["Authentication", "Profile"],
+      }),
       getVirtualAccount: build.query<
         GetVirtualAccountApiResponse,
         GetVirtualAccountApiArg
@@ -126,11 +155,135 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Transactions"],
       }),
+      resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/codes/resend`,
+          method: "POST",
+          body: queryArg.codeResendRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
+        query: () => ({ url: `/v1/passkeys` }),
+        providesTags: ["Passkeys"],
+      }),
+      registerPasskey: build.mutation<
+        RegisterPasskeyApiResponse,
+        RegisterPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/passkeys`,
+          method: "POST",
+          body: queryArg.passkeyRegistration,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      createPasskeyOptions: build.mutation<
+        CreatePasskeyOptionsApiResponse,
+        CreatePasskeyOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/passkeys/options`,
+          method: "POST",
+          body: queryArg.pinRequest,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
+      removePasskey: build.mutation<
+        RemovePasskeyApiResponse,
+        RemovePasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/passkeys/${encodeURIComponent(String(queryArg.passkeyId))}`,
+          method: "DELETE",
+          body: queryArg.pinRequest,
+        }),
+        invalidatesTags: ["Passkeys"],
+      }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
           url: `/v1/payments/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
         }),
         providesTags: [],
+      }),
+      createPinResetPasskeyOptions: build.mutation<
+        CreatePinResetPasskeyOptionsApiResponse,
+        CreatePinResetPasskeyOptionsApiArg
+      >({
+        query: () => ({ url: `/v1/pin-reset/passkey-options`, method: "POST" }),
+        invalidatesTags: ["Authentication"],
+      }),
+      startPinResetWithPasskey: build.mutation<
+        StartPinResetWithPasskeyApiResponse,
+        StartPinResetWithPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/pin-reset/passkey`,
+          method: "POST",
+          body: queryArg.passkeyAssertion,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      sendPinResetEmailCode: build.mutation<
+        SendPinResetEmailCodeApiResponse,
+        SendPinResetEmailCodeApiArg
+      >({
+        query: () => ({ url: `/v1/pin-reset/email-code`, method: "POST" }),
+        invalidatesTags: ["Authentication"],
+      }),
+      startPinResetWithEmailCode: build.mutation<
+        StartPinResetWithEmailCodeApiResponse,
+        StartPinResetWithEmailCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/pin-reset/email`,
+          method: "POST",
+          body: queryArg.codeAttempt,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      resetPin: build.mutation<ResetPinApiResponse, ResetPinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin-reset`,
+          method: "POST",
+          body: queryArg.pinResetRequest,
+        }),
+        invalidatesTags: ["Authentication", "Sessions"],
+      }),
+      validateNewPin: build.mutation<
+        ValidateNewPinApiResponse,
+        ValidateNewPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/pin/validation`,
+          method: "POST",
+          body: queryArg.newPinRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      verifyPin: build.mutation<VerifyPinApiResponse, VerifyPinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin/verification`,
+          method: "POST",
+          body: queryArg.pinRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      changePin: build.mutation<ChangePinApiResponse, ChangePinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin`,
+          method: "PUT",
+          body: queryArg.pinChangeRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      createPin: build.mutation<CreatePinApiResponse, CreatePinApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/pin`,
+          method: "POST",
+          body: queryArg.newPinRequest,
+        }),
+        invalidatesTags: ["Authentication", "Profile"],
       }),
       getPortfolio: build.query<GetPortfolioApiResponse, GetPortfolioApiArg>({
         query: () => ({ url: `/v1/portfolio` }),
@@ -202,6 +355,125 @@ const injectedRtkApi = api
           providesTags: ["Remittances"],
         },
       ),
+      listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/sessions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Sessions"],
+      }),
+      revokeCurrentSession: build.mutation<
+        RevokeCurrentSessionApiResponse,
+        RevokeCurrentSessionApiArg
+      >({
+        query: () => ({ url: `/v1/sessions/current`, method: "DELETE" }),
+        invalidatesTags: ["Sessions"],
+      }),
+      revokeOtherSessions: build.mutation<
+        RevokeOtherSessionsApiResponse,
+        RevokeOtherSessionsApiArg
+      >({
+        query: () => ({ url: `/v1/sessions/others`, method: "DELETE" }),
+        invalidatesTags: ["Sessions"],
+      }),
+      revokeSession: build.mutation<
+        RevokeSessionApiResponse,
+        RevokeSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Sessions"],
+      }),
+      createSignInPasskeyOptions: build.mutation<
+        CreateSignInPasskeyOptionsApiResponse,
+        CreateSignInPasskeyOptionsApiArg
+      >({
+        query: () => ({ url: `/v1/sign-in/passkey-options`, method: "POST" }),
+        invalidatesTags: ["Authentication"],
+      }),
+      signInWithPasskey: build.mutation<
+        SignInWithPasskeyApiResponse,
+        SignInWithPasskeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sign-in/passkey`,
+          method: "POST",
+          body: queryArg.passkeySignInRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      sendSignInCode: build.mutation<
+        SendSignInCodeApiResponse,
+        SendSignInCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sign-in/email-code`,
+          method: "POST",
+          body: queryArg.signInCodeRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      signInWithEmailCode: build.mutation<
+        SignInWithEmailCodeApiResponse,
+        SignInWithEmailCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sign-in/email`,
+          method: "POST",
+          body: queryArg.signInAttempt,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      signInWithSmsCode: build.mutation<
+        SignInWithSmsCodeApiResponse,
+        SignInWithSmsCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sign-in/sms`,
+          method: "POST",
+          body: queryArg.signInAttempt,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/sign-up`,
+          method: "POST",
+          body: queryArg.signUpRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      changeSignUpContacts: build.mutation<
+        ChangeSignUpContactsApiResponse,
+        ChangeSignUpContactsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/sign-up/contacts`,
+          method: "PUT",
+          body: queryArg.signUpContacts,
+        }),
+        invalidatesTags: ["Authentication", "Profile"],
+      }),
+      ensurePhoneCode: build.mutation<
+        EnsurePhoneCodeApiResponse,
+        EnsurePhoneCodeApiArg
+      >({
+        query: () => ({ url: `/v1/sign-up/phone-code`, method: "PUT" }),
+        invalidatesTags: ["Authentication"],
+      }),
+      verifyPhone: build.mutation<VerifyPhoneApiResponse, VerifyPhoneApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/sign-up/phone-verification`,
+          method: "POST",
+          body: queryArg.codeAttempt,
+        }),
+        invalidatesTags: ["Authentication", "Profile"],
+      }),
       getSupportContact: build.query<
         GetSupportContactApiResponse,
         GetSupportContactApiArg
@@ -371,6 +643,19 @@ export type DeleteBankAccountApiArg = {
 export type GetDailyLimitApiResponse =
   /** status 200 Successful Response */ DailyLimitResponse;
 export type GetDailyLimitApiArg = void;
+export type SendEmailVerificationCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type SendEmailVerificationCodeApiArg = void;
+export type StartEmailChangeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type StartEmailChangeApiArg = {
+  emailChangeRequest: EmailChangeRequest;
+};
+export type VerifyEmailApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type VerifyEmailApiArg = {
+  codeAttempt: CodeAttempt;
+};
 export type GetVirtualAccountApiResponse =
   /** status 200 Successful Response */ VirtualAccountDetails;
 export type GetVirtualAccountApiArg = void;
@@ -382,10 +667,71 @@ export type CreateUssdRequestApiResponse =
 export type CreateUssdRequestApiArg = {
   ussdRequest: UssdRequest;
 };
+export type ResendCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type ResendCodeApiArg = {
+  codeResendRequest: CodeResendRequest;
+};
+export type ListPasskeysApiResponse =
+  /** status 200 Successful Response */ PagePasskeyResponse;
+export type ListPasskeysApiArg = void;
+export type RegisterPasskeyApiResponse =
+  /** status 200 Successful Response */ PasskeyResponse;
+export type RegisterPasskeyApiArg = {
+  passkeyRegistration: PasskeyRegistration;
+};
+export type CreatePasskeyOptionsApiResponse =
+  /** status 200 Successful Response */ PasskeyCreationOptions;
+export type CreatePasskeyOptionsApiArg = {
+  pinRequest: PinRequest;
+};
+export type RemovePasskeyApiResponse = unknown;
+export type RemovePasskeyApiArg = {
+  passkeyId: string;
+  pinRequest: PinRequest;
+};
 export type GetPaymentApiResponse =
   /** status 200 Successful Response */ PaymentResponse;
 export type GetPaymentApiArg = {
   idempotencyKey: string;
+};
+export type CreatePinResetPasskeyOptionsApiResponse =
+  /** status 200 Successful Response */ PasskeyRequestOptions;
+export type CreatePinResetPasskeyOptionsApiArg = void;
+export type StartPinResetWithPasskeyApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type StartPinResetWithPasskeyApiArg = {
+  passkeyAssertion: PasskeyAssertion;
+};
+export type SendPinResetEmailCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type SendPinResetEmailCodeApiArg = void;
+export type StartPinResetWithEmailCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type StartPinResetWithEmailCodeApiArg = {
+  codeAttempt: CodeAttempt;
+};
+export type ResetPinApiResponse =
+  /** status 200 Successful Response */ PinResetResponse;
+export type ResetPinApiArg = {
+  pinResetRequest: PinResetRequest;
+};
+export type ValidateNewPinApiResponse = unknown;
+export type ValidateNewPinApiArg = {
+  newPinRequest: NewPinRequest;
+};
+export type VerifyPinApiResponse = unknown;
+export type VerifyPinApiArg = {
+  pinRequest: PinRequest;
+};
+export type ChangePinApiResponse = unknown;
+export type ChangePinApiArg = {
+  pinChangeRequest: PinChangeRequest;
+};
+export type CreatePinApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type CreatePinApiArg = {
+  newPinRequest: NewPinRequest;
 };
 export type GetPortfolioApiResponse =
   /** status 200 Successful Response */ PortfolioResponse;
@@ -422,6 +768,61 @@ export type GetRemittanceApiResponse =
   /** status 200 Successful Response */ RemittanceResponse;
 export type GetRemittanceApiArg = {
   transferId: string;
+};
+export type ListSessionsApiResponse =
+  /** status 200 Successful Response */ PageSessionResponse;
+export type ListSessionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RevokeCurrentSessionApiResponse = unknown;
+export type RevokeCurrentSessionApiArg = void;
+export type RevokeOtherSessionsApiResponse = unknown;
+export type RevokeOtherSessionsApiArg = void;
+export type RevokeSessionApiResponse = unknown;
+export type RevokeSessionApiArg = {
+  sessionId: string;
+};
+export type CreateSignInPasskeyOptionsApiResponse =
+  /** status 200 Successful Response */ PasskeyRequestOptions;
+export type CreateSignInPasskeyOptionsApiArg = void;
+export type SignInWithPasskeyApiResponse =
+  /** status 200 Successful Response */ SignInResponse;
+export type SignInWithPasskeyApiArg = {
+  passkeySignInRequest: PasskeySignInRequest;
+};
+export type SendSignInCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type SendSignInCodeApiArg = {
+  signInCodeRequest: SignInCodeRequest;
+};
+export type SignInWithEmailCodeApiResponse =
+  /** status 200 Successful Response */ SignInResponse | SmsChallenge;
+export type SignInWithEmailCodeApiArg = {
+  signInAttempt: SignInAttempt;
+};
+export type SignInWithSmsCodeApiResponse =
+  /** status 200 Successful Response */ SignInResponse;
+export type SignInWithSmsCodeApiArg = {
+  signInAttempt: SignInAttempt;
+};
+export type SignUpApiResponse =
+  /** status 200 Successful Response */ SignUpResponse;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type ChangeSignUpContactsApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type ChangeSignUpContactsApiArg = {
+  signUpContacts: SignUpContacts;
+};
+export type EnsurePhoneCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type EnsurePhoneCodeApiArg = void;
+export type VerifyPhoneApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type VerifyPhoneApiArg = {
+  codeAttempt: CodeAttempt;
 };
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
@@ -792,6 +1193,37 @@ export type DailyLimitResponse = {
   hasHigherTier: boolean;
   minimumWithdrawalNgn: string;
 };
+export type CodeDelivery = {
+  codeId: string;
+  digitCount: number;
+  resendInSeconds: number;
+  hasFailed: boolean;
+};
+export type EmailChangeRequest = {
+  pin: string;
+  email: string;
+};
+export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
+export type UserStatus = "active" | "frozen";
+export type UserResponse = {
+  id: string;
+  email: string | null;
+  emailVerified: boolean;
+  phone: string;
+  phoneVerified: boolean;
+  legalName: string | null;
+  baseCurrency: BaseCurrency;
+  baseCurrencyChosen: boolean;
+  hasPin: boolean;
+  pinLockedUntil: string | null;
+  kycTier: number;
+  status: UserStatus;
+  createdAt: string;
+};
+export type CodeAttempt = {
+  codeId: string;
+  code: string;
+};
 export type VirtualAccountDetails = {
   bankName: string;
   accountNumber: string;
@@ -806,12 +1238,107 @@ export type UssdRequest = {
   bankCode: string;
   amount: string;
 };
+export type CodeResendRequest = {
+  codeId: string;
+};
+export type PasskeyResponse = {
+  id: string;
+  deviceName: string;
+  createdAt: string;
+  lastUsedAt: string | null;
+};
+export type PagePasskeyResponse = {
+  items: PasskeyResponse[];
+  nextCursor: string | null;
+};
+export type AttestationData = {
+  clientDataJSON: string;
+  attestationObject: string;
+};
+export type PasskeyAttestation = {
+  id: string;
+  rawId: string;
+  type: "public-key";
+  response: AttestationData;
+};
+export type PasskeyRegistration = {
+  attestation: PasskeyAttestation;
+  deviceName: string;
+};
+export type RelyingParty = {
+  id: string;
+  name: string;
+};
+export type PasskeyUser = {
+  id: string;
+  name: string;
+  displayName: string;
+};
+export type CredentialParameters = {
+  alg: number;
+  type: "public-key";
+};
+export type CredentialDescriptor = {
+  id: string;
+  type: "public-key";
+};
+export type AuthenticatorSelection = {
+  residentKey: "required";
+  requireResidentKey: boolean;
+  userVerification: "required";
+};
+export type PasskeyCreationOptions = {
+  challenge: string;
+  rp: RelyingParty;
+  user: PasskeyUser;
+  pubKeyCredParams: CredentialParameters[];
+  timeout: number;
+  excludeCredentials: CredentialDescriptor[];
+  authenticatorSelection: AuthenticatorSelection;
+  attestation: "none";
+};
+export type PinRequest = {
+  pin: string;
+};
 export type ResourceType = "transaction" | "investment" | "loan";
 export type PaymentResponse = {
   resourceType: ResourceType;
   resourceId: string;
 };
-export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
+export type PasskeyRequestOptions = {
+  challenge: string;
+  rpId: string;
+  timeout: number;
+  allowCredentials: CredentialDescriptor[];
+  userVerification: "required";
+};
+export type AssertionData = {
+  clientDataJSON: string;
+  authenticatorData: string;
+  signature: string;
+};
+export type PasskeyAssertion = {
+  id: string;
+  rawId: string;
+  type: "public-key";
+  response: AssertionData;
+};
+export type PinResetResponse = {
+  lockedUntil: string | null;
+  reviewEndsAt: string;
+};
+export type PinResetRequest = {
+  codeId: string;
+  code: string;
+  newPin: string;
+};
+export type NewPinRequest = {
+  newPin: string;
+};
+export type PinChangeRequest = {
+  pin: string;
+  newPin: string;
+};
 export type AssetKind = "crypto" | "fiat";
 export type AssetResponse = {
   name: string;
@@ -850,22 +1377,6 @@ export type PriceHistoryResponse = {
   points: PricePoint[];
 };
 export type ChartPeriod = "24h" | "7d";
-export type UserStatus = "active" | "frozen";
-export type UserResponse = {
-  id: string;
-  email: string;
-  emailVerified: boolean;
-  phone: string;
-  phoneVerified: boolean;
-  legalName: string | null;
-  baseCurrency: BaseCurrency;
-  baseCurrencyChosen: boolean;
-  hasPin: boolean;
-  pinLockedUntil: string | null;
-  kycTier: number;
-  status: UserStatus;
-  createdAt: string;
-};
 export type ProfileUpdate = {
   baseCurrency: BaseCurrency;
 };
@@ -904,6 +1415,48 @@ export type RemittanceResponse = {
 export type PageRemittanceResponse = {
   items: RemittanceResponse[];
   nextCursor: string | null;
+};
+export type SessionResponse = {
+  id: string;
+  deviceName: string;
+  isCurrent: boolean;
+  createdAt: string;
+};
+export type PageSessionResponse = {
+  items: SessionResponse[];
+  nextCursor: string | null;
+};
+export type SignInResponse = {
+  accessToken: string;
+};
+export type PasskeySignInRequest = {
+  passkeyAssertion: PasskeyAssertion;
+  deviceName: string;
+};
+export type SignInCodeRequest = {
+  email: string;
+};
+export type SmsChallenge = {
+  delivery: CodeDelivery;
+  phoneSuffix: string;
+};
+export type SignInAttempt = {
+  codeId: string;
+  code: string;
+  deviceName: string;
+};
+export type SignUpResponse = {
+  accessToken: string;
+  passkeyOptions: PasskeyCreationOptions;
+};
+export type SignUpRequest = {
+  email: string;
+  phone: string;
+  deviceName: string;
+};
+export type SignUpContacts = {
+  email: string;
+  phone: string;
 };
 export type SupportContactResponse = {
   email: string;
@@ -971,28 +1524,6 @@ export type QuoteRequest = {
   fromAmount?: string | null;
   toAmount?: string | null;
 };
-export type CredentialDescriptor = {
-  id: string;
-  type: "public-key";
-};
-export type PasskeyRequestOptions = {
-  challenge: string;
-  rpId: string;
-  timeout: number;
-  allowCredentials: CredentialDescriptor[];
-  userVerification: "required";
-};
-export type AssertionData = {
-  clientDataJSON: string;
-  authenticatorData: string;
-  signature: string;
-};
-export type PasskeyAssertion = {
-  id: string;
-  rawId: string;
-  type: "public-key";
-  response: AssertionData;
-};
 export type QuoteConfirmation = {
   pin?: string | null;
   passkeyAssertion?: PasskeyAssertion | null;
@@ -1032,13 +1563,31 @@ export const {
   useDeleteBankAccountMutation,
   useGetDailyLimitQuery,
   useLazyGetDailyLimitQuery,
+  useSendEmailVerificationCodeMutation,
+  useStartEmailChangeMutation,
+  useVerifyEmailMutation,
   useGetVirtualAccountQuery,
   useLazyGetVirtualAccountQuery,
   useGetUssdTermsQuery,
   useLazyGetUssdTermsQuery,
   useCreateUssdRequestMutation,
+  useResendCodeMutation,
+  useListPasskeysQuery,
+  useLazyListPasskeysQuery,
+  useRegisterPasskeyMutation,
+  useCreatePasskeyOptionsMutation,
+  useRemovePasskeyMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
+  useCreatePinResetPasskeyOptionsMutation,
+  useStartPinResetWithPasskeyMutation,
+  useSendPinResetEmailCodeMutation,
+  useStartPinResetWithEmailCodeMutation,
+  useResetPinMutation,
+  useValidateNewPinMutation,
+  useVerifyPinMutation,
+  useChangePinMutation,
+  useCreatePinMutation,
   useGetPortfolioQuery,
   useLazyGetPortfolioQuery,
   useGetPriceHistoryQuery,
@@ -1053,6 +1602,20 @@ export const {
   useLazyListRemittancesQuery,
   useGetRemittanceQuery,
   useLazyGetRemittanceQuery,
+  useListSessionsQuery,
+  useLazyListSessionsQuery,
+  useRevokeCurrentSessionMutation,
+  useRevokeOtherSessionsMutation,
+  useRevokeSessionMutation,
+  useCreateSignInPasskeyOptionsMutation,
+  useSignInWithPasskeyMutation,
+  useSendSignInCodeMutation,
+  useSignInWithEmailCodeMutation,
+  useSignInWithSmsCodeMutation,
+  useSignUpMutation,
+  useChangeSignUpContactsMutation,
+  useEnsurePhoneCodeMutation,
+  useVerifyPhoneMutation,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
   useListTicketsQuery,

@@ -29,7 +29,7 @@ class TokenResponse(ApiModel):
 
 class DevUserResponse(TokenResponse):
     user_id: UUID
-    email: str
+    email: str | None
     phone: str
     pin: str
 

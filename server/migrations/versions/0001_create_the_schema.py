@@ -36,24 +36,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
     )
     op.create_table(
-        "reconciliation_reports",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("day", sa.Date(), nullable=False),
-        sa.Column("violation_count", sa.Integer(), nullable=False),
-        sa.Column("violations", sa.JSON(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_reports")),
-        sa.UniqueConstraint("day", name=op.f("uq_reconciliation_reports_day")),
-    )
-    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
-        batch_op.create_index(
-            "ix_reconciliation_reports_history", ["created_at", "id"], unique=False
-        )
-
-    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
         sa.Column("email_verified", sa.Boolean(), nullable=False),
         sa.Column("phone", sa.String(), nullable=False),
         sa.Column("phone_verified", sa.Boolean(), nullable=False),
@@ -156,6 +141,34 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "one_time_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("purpose", sa.String(length=40), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("destination", sa.String(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("has_delivery_failed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_one_time_codes_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sa.UniqueConstraint(
+            "destination",
+            "sequence_number",
+            name=op.f("uq_one_time_codes_destination_sequence_number"),
+        ),
+    )
+    with op.batch_alter_table("one_time_codes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_one_time_codes_created_at"), ["created_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_one_time_codes_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
         "passkey_challenges",
         sa.Column("challenge", sa.LargeBinary(), nullable=False),
         sa.Column("purpose", sa.String(), nullable=False),
@@ -226,21 +239,6 @@ def upgrade() -> None:
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
 
-    op.create_table(
-        "reconciliation_totals",
-        sa.Column("report_id", sa.Uuid(), nullable=False),
-        sa.Column("asset_code", sa.String(length=40), nullable=False),
-        sa.Column("account", sa.String(length=40), nullable=False),
-        sa.Column("amount", sa.String(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["report_id"],
-            ["reconciliation_reports.id"],
-            name=op.f("fk_reconciliation_totals_report_id"),
-        ),
-        sa.PrimaryKeyConstraint(
-            "report_id", "asset_code", "account", name=op.f("pk_reconciliation_totals")
-        ),
-    )
     op.create_table(
         "remittance_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -604,7 +602,6 @@ def downgrade() -> None:
 
     op.drop_table("uploads")
     op.drop_table("remittance_profiles")
-    op.drop_table("reconciliation_totals")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")
 
@@ -622,6 +619,11 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_passkey_challenges_expires_at"))
 
     op.drop_table("passkey_challenges")
+    with op.batch_alter_table("one_time_codes", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_one_time_codes_user_id"))
+        batch_op.drop_index(batch_op.f("ix_one_time_codes_created_at"))
+
+    op.drop_table("one_time_codes")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.drop_index("ix_notifications_user")
         batch_op.drop_index(batch_op.f("ix_notifications_is_push_due"))
@@ -646,10 +648,6 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_users_created_at"))
 
     op.drop_table("users")
-    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
-        batch_op.drop_index("ix_reconciliation_reports_history")
-
-    op.drop_table("reconciliation_reports")
     op.drop_table("prices")
     with op.batch_alter_table("price_samples", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))

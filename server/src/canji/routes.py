@@ -15,9 +15,11 @@ from canji.investments.router import router as investments_router
 from canji.live_updates.router import router as live_updates_router
 from canji.loans.router import router as loans_router
 from canji.notifications.router import router as notifications_router
+from canji.one_time_codes.router import router as one_time_codes_router
 from canji.passkeys.router import router as passkeys_router
 from canji.passkeys.well_known import router as well_known_router
 from canji.payments.router import router as payments_router
+from canji.pins.reset_router import router as pin_reset_router
 from canji.pins.router import router as pins_router
 from canji.portfolio.router import router as portfolio_router
 from canji.prices.router import router as prices_router
@@ -55,8 +57,10 @@ API_ROUTERS = (
     live_updates_router,
     loans_router,
     notifications_router,
+    one_time_codes_router,
     passkeys_router,
     payments_router,
+    pin_reset_router,
     pins_router,
     portfolio_router,
     prices_router,

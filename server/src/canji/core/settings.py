@@ -23,6 +23,11 @@ class Settings(DatabaseSettings):
     rail_webhook_secret: SecretStr = Field(min_length=32)
     passkey_rp_id: str
     passkey_origins: list[str]
+    # The apps that may use the passkeys of passkey_rp_id. An Apple id is "<team id>.<bundle id>".
+    apple_app_ids: tuple[str, ...] = ()
+    android_package_name: str = "ng.canji.wallet"
+    # SHA-256 of each signing certificate, as colon-separated hex.
+    android_certificate_fingerprints: tuple[str, ...] = ()
     support_email: str
     disabled_assets: frozenset[AssetCode] = frozenset()
     # Addresses are accepted only in the formats of this chain.

@@ -1,10 +1,15 @@
 """The JSON forms of WebAuthn options and credentials. Binary values are base64url."""
 
+from datetime import datetime
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from canji.core.schemas import ApiModel
+from canji.core.schemas import ApiModel, Label
+
+# WebAuthn's limit of 1,023 bytes, in base64url.
+MAX_CREDENTIAL_ID_LENGTH = 1_364
 
 Base64Url = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_=-]*$")]
 
@@ -33,3 +38,62 @@ class PasskeyAssertion(ApiModel):
     raw_id: Base64Url
     type: Literal["public-key"]
     response: AssertionData
+
+
+class RelyingParty(ApiModel):
+    id: str
+    name: str
+
+
+class PasskeyUser(ApiModel):
+    id: str
+    name: str
+    display_name: str
+
+
+class CredentialParameters(ApiModel):
+    alg: int
+    type: Literal["public-key"] = "public-key"
+
+
+class AuthenticatorSelection(ApiModel):
+    """Asks for a discoverable passkey, so that sign-in needs no user name."""
+
+    resident_key: Literal["required"] = "required"
+    require_resident_key: bool = True
+    user_verification: Literal["required"] = "required"
+
+
+class PasskeyCreationOptions(ApiModel):
+    challenge: str
+    rp: RelyingParty
+    user: PasskeyUser
+    pub_key_cred_params: list[CredentialParameters]
+    timeout: int
+    exclude_credentials: list[CredentialDescriptor]
+    authenticator_selection: AuthenticatorSelection = AuthenticatorSelection()
+    attestation: Literal["none"] = "none"
+
+
+class AttestationData(ApiModel):
+    client_data_json: Base64Url = Field(alias="clientDataJSON")
+    attestation_object: Base64Url
+
+
+class PasskeyAttestation(ApiModel):
+    id: Base64Url = Field(max_length=MAX_CREDENTIAL_ID_LENGTH)
+    raw_id: Base64Url
+    type: Literal["public-key"]
+    response: AttestationData
+
+
+class PasskeyRegistration(ApiModel):
+    attestation: PasskeyAttestation
+    device_name: Label
+
+
+class PasskeyResponse(ApiModel):
+    id: UUID
+    device_name: str
+    created_at: datetime
+    last_used_at: datetime | None

@@ -59,6 +59,18 @@ def authenticate_token(uow: UnitOfWork, access_token: str) -> AuthenticatedSessi
     return AuthenticatedSession(session_id, user)
 
 
+def revoke_session(uow: UnitOfWork, *, user_id: UUID, session_id: UUID) -> None:
+    """Revoke one session of user_id. Raises not_found."""
+    result = uow.session.exec(
+        delete(UserSession).where(
+            col(UserSession.user_id) == user_id, col(UserSession.id) == session_id
+        )
+    )
+    if result.rowcount == 0:
+        raise ApiError(ErrorCode.NOT_FOUND, f"session_id={session_id} does not exist")
+    uow.publish_topics(user_id, Topic.SESSIONS)
+
+
 def revoke_sessions(
     uow: UnitOfWork, *, user_id: UUID, except_session_id: UUID | None = None
 ) -> None:

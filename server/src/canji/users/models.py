@@ -33,7 +33,8 @@ class User(SQLModel, table=True):
     __table_args__ = (_create_customer_index("phone"), _create_customer_index("email"))
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    email: str = Field(index=True)
+    # None after staff detach an unverified address.
+    email: str | None = Field(index=True)
     email_verified: bool = False
     phone: str = Field(index=True)
     phone_verified: bool = False

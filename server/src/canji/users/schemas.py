@@ -8,7 +8,7 @@ from canji.users.models import UserStatus
 
 class UserResponse(ApiModel):
     id: UUID
-    email: str
+    email: str | None
     email_verified: bool
     phone: str
     phone_verified: bool
