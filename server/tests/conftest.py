@@ -11,7 +11,7 @@ from dev.app import create_dev_app
 from dev.schema import migrate_database
 from tests.support.customer import Customer
 from tests.support.environment import create_test_environment
-from tests.support.postgres import create_temporary_database, delete_all_rows
+from tests.support.postgres import create_temporary_database, read_all_rows, restore_rows
 
 
 def pytest_addoption(parser):
@@ -38,12 +38,18 @@ def postgres_database_url(pytestconfig):
         yield url
 
 
+@pytest.fixture(scope="session")
+def postgres_initial_rows(postgres_database_url):
+    """The rows that the migrations insert."""
+    return read_all_rows(postgres_database_url)
+
+
 @pytest.fixture
 def database_url(request, tmp_path):
-    """An empty, migrated database. SQLite uses a file, because in-memory mode hides races."""
+    """A newly migrated database. SQLite uses a file, because in-memory mode hides races."""
     if request.config.getoption("--postgres-url"):
         url = request.getfixturevalue("postgres_database_url")
-        delete_all_rows(url)
+        restore_rows(url, request.getfixturevalue("postgres_initial_rows"))
         return url
     return f"sqlite:///{shutil.copy(request.getfixturevalue('sqlite_template_path'), tmp_path)}"
 

@@ -6,11 +6,13 @@ export const addTagTypes = [
   "Profile",
   "Authentication",
   "Funding",
+  "Identity",
+  "Loans",
+  "Investments",
   "Passkeys",
   "Sessions",
   "Portfolio",
   "Prices",
-  "Investments",
   "Remittances",
   "Support",
   "Quotes",
@@ -154,6 +156,154 @@ const injectedRtkApi = api
           body: queryArg.ussdRequest,
         }),
         invalidatesTags: ["Transactions"],
+      }),
+      getIdentity: build.query<GetIdentityApiResponse, GetIdentityApiArg>({
+        query: () => ({ url: `/v1/identity` }),
+        providesTags: ["Identity"],
+      }),
+      verifyIdentity: build.mutation<
+        VerifyIdentityApiResponse,
+        VerifyIdentityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/identity/verification`,
+          method: "POST",
+          body: queryArg.identityVerificationRequest,
+        }),
+        invalidatesTags: ["Identity", "Loans", "Profile", "Transactions"],
+      }),
+      submitIdentityDocument: build.mutation<
+        SubmitIdentityDocumentApiResponse,
+        SubmitIdentityDocumentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/identity/documents`,
+          method: "POST",
+          body: queryArg.identityDocumentRequest,
+        }),
+        invalidatesTags: ["Identity"],
+      }),
+      listInvestmentPlans: build.query<
+        ListInvestmentPlansApiResponse,
+        ListInvestmentPlansApiArg
+      >({
+        query: () => ({ url: `/v1/investment-plans` }),
+        providesTags: ["Investments"],
+      }),
+      getInvestmentSummary: build.query<
+        GetInvestmentSummaryApiResponse,
+        GetInvestmentSummaryApiArg
+      >({
+        query: () => ({ url: `/v1/investment-summary` }),
+        providesTags: ["Investments"],
+      }),
+      listInvestments: build.query<
+        ListInvestmentsApiResponse,
+        ListInvestmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/investments`,
+          params: {
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Investments"],
+      }),
+      createInvestment: build.mutation<
+        CreateInvestmentApiResponse,
+        CreateInvestmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/investments`,
+          method: "POST",
+          body: queryArg.investmentRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Investments"],
+      }),
+      getInvestment: build.query<GetInvestmentApiResponse, GetInvestmentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/investments/${encodeURIComponent(String(queryArg.investmentId))}`,
+          }),
+          providesTags: ["Investments"],
+        },
+      ),
+      withdrawInvestment: build.mutation<
+        WithdrawInvestmentApiResponse,
+        WithdrawInvestmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/investments/${encodeURIComponent(String(queryArg.investmentId))}/withdraw`,
+          method: "POST",
+          body: queryArg.investmentWithdrawalRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Investments"],
+      }),
+      getLoanEligibility: build.query<
+        GetLoanEligibilityApiResponse,
+        GetLoanEligibilityApiArg
+      >({
+        query: () => ({ url: `/v1/loan-eligibility` }),
+        providesTags: ["Loans"],
+      }),
+      listLoans: build.query<ListLoansApiResponse, ListLoansApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Loans"],
+      }),
+      createLoan: build.mutation<CreateLoanApiResponse, CreateLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans`,
+          method: "POST",
+          body: queryArg.loanRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Loans"],
+      }),
+      getLoan: build.query<GetLoanApiResponse, GetLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}`,
+        }),
+        providesTags: ["Loans"],
+      }),
+      listLoanRepayments: build.query<
+        ListLoanRepaymentsApiResponse,
+        ListLoanRepaymentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}/repayments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Loans"],
+      }),
+      repayLoan: build.mutation<RepayLoanApiResponse, RepayLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}/repayments`,
+          method: "POST",
+          body: queryArg.loanRepaymentRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Loans"],
       }),
       resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
         query: (queryArg) => ({
@@ -666,6 +816,84 @@ export type CreateUssdRequestApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
 export type CreateUssdRequestApiArg = {
   ussdRequest: UssdRequest;
+};
+export type GetIdentityApiResponse =
+  /** status 200 Successful Response */ IdentityResponse;
+export type GetIdentityApiArg = void;
+export type VerifyIdentityApiResponse =
+  /** status 200 Successful Response */ IdentityResponse;
+export type VerifyIdentityApiArg = {
+  identityVerificationRequest: IdentityVerificationRequest;
+};
+export type SubmitIdentityDocumentApiResponse =
+  /** status 200 Successful Response */ IdentityDocumentResponse;
+export type SubmitIdentityDocumentApiArg = {
+  identityDocumentRequest: IdentityDocumentRequest;
+};
+export type ListInvestmentPlansApiResponse =
+  /** status 200 Successful Response */ PageInvestmentPlanResponse;
+export type ListInvestmentPlansApiArg = void;
+export type GetInvestmentSummaryApiResponse =
+  /** status 200 Successful Response */ InvestmentSummaryResponse;
+export type GetInvestmentSummaryApiArg = void;
+export type ListInvestmentsApiResponse =
+  /** status 200 Successful Response */ PageInvestmentResponse;
+export type ListInvestmentsApiArg = {
+  status?: InvestmentStatus | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateInvestmentApiResponse =
+  /** status 200 Successful Response */ InvestmentResponse;
+export type CreateInvestmentApiArg = {
+  "Idempotency-Key": string;
+  investmentRequest: InvestmentRequest;
+};
+export type GetInvestmentApiResponse =
+  /** status 200 Successful Response */ InvestmentResponse;
+export type GetInvestmentApiArg = {
+  investmentId: string;
+};
+export type WithdrawInvestmentApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type WithdrawInvestmentApiArg = {
+  investmentId: string;
+  "Idempotency-Key": string;
+  investmentWithdrawalRequest: InvestmentWithdrawalRequest;
+};
+export type GetLoanEligibilityApiResponse =
+  /** status 200 Successful Response */ LoanEligibilityResponse;
+export type GetLoanEligibilityApiArg = void;
+export type ListLoansApiResponse =
+  /** status 200 Successful Response */ PageLoanResponse;
+export type ListLoansApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateLoanApiResponse =
+  /** status 200 Successful Response */ LoanResponse;
+export type CreateLoanApiArg = {
+  "Idempotency-Key": string;
+  loanRequest: LoanRequest;
+};
+export type GetLoanApiResponse =
+  /** status 200 Successful Response */ LoanResponse;
+export type GetLoanApiArg = {
+  loanId: string;
+};
+export type ListLoanRepaymentsApiResponse =
+  /** status 200 Successful Response */ PageTransactionSummary;
+export type ListLoanRepaymentsApiArg = {
+  loanId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type RepayLoanApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type RepayLoanApiArg = {
+  loanId: string;
+  "Idempotency-Key": string;
+  loanRepaymentRequest: LoanRepaymentRequest;
 };
 export type ResendCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
@@ -1238,6 +1466,153 @@ export type UssdRequest = {
   bankCode: string;
   amount: string;
 };
+export type IdNumberType = "bvn" | "nin";
+export type IdentityRecordResponse = {
+  idType: IdNumberType;
+  idNumberLastDigits: string;
+};
+export type IdentityDocumentType =
+  "national_id" | "passport" | "drivers_licence" | "voters_card";
+export type IdentityDocumentStatus = "pending" | "approved" | "rejected";
+export type IdentityDocumentResponse = {
+  id: string;
+  documentType: IdentityDocumentType;
+  status: IdentityDocumentStatus;
+  rejectionReason: string | null;
+  createdAt: string;
+};
+export type TierResponse = {
+  kycTier: number;
+  dailyLimitNgn: string;
+  maxLoanLimitNgn: string;
+  remittanceHoldThresholdUsd: string;
+};
+export type IdentityResponse = {
+  kycTier: number;
+  record: IdentityRecordResponse | null;
+  latestDocument: IdentityDocumentResponse | null;
+  tiers: TierResponse[];
+  remittanceHoldWindowDays: number;
+};
+export type IdentityVerificationRequest = {
+  legalName: string;
+  dateOfBirth: string;
+  idType: IdNumberType;
+  idNumber: string;
+};
+export type IdentityDocumentRequest = {
+  documentType: IdentityDocumentType;
+  uploadId: string;
+};
+export type InvestmentPlanResponse = {
+  id: string;
+  version: number;
+  name: string;
+  annualRatePct: string;
+  termDays: number;
+  minUsd: string;
+  minNgn: string | null;
+  active: boolean;
+  maturesAt: string;
+};
+export type PageInvestmentPlanResponse = {
+  items: InvestmentPlanResponse[];
+  nextCursor: string | null;
+};
+export type InvestmentSummaryResponse = {
+  activeCount: number;
+  currency: BaseCurrency;
+  accruedInterest: string;
+  accruedValue: string;
+};
+export type InvestmentStatus = "active" | "matured" | "withdrawn";
+export type InvestmentResponse = {
+  id: string;
+  planId: string;
+  planName: string;
+  annualRatePct: string;
+  termDays: number;
+  principal: string;
+  currency: "USD" | "NGN";
+  status: InvestmentStatus;
+  elapsedDays: number;
+  accruedInterest: string;
+  accruedValue: string;
+  interestAtMaturity: string;
+  valueAtMaturity: string;
+  transactionId: string;
+  payoutTransactionId: string | null;
+  startAt: string;
+  maturesAt: string;
+  closedAt: string | null;
+};
+export type PageInvestmentResponse = {
+  items: InvestmentResponse[];
+  nextCursor: string | null;
+};
+export type InvestmentRequest = {
+  planId: string;
+  planVersion?: number | null;
+  principal: string;
+  currency: "USD" | "NGN";
+  pin: string;
+};
+export type InvestmentWithdrawalRequest = {
+  pin: string;
+};
+export type LoanStatus =
+  "applied" | "approved" | "rejected" | "disbursed" | "repaid" | "overdue";
+export type LoanResponse = {
+  id: string;
+  reference: string;
+  status: LoanStatus;
+  principalNgn: string;
+  ratePct: string;
+  yearlyRatePct: string;
+  tenorDays: number;
+  interestNgn: string;
+  totalNgn: string;
+  outstanding: string;
+  isRepaidLate: boolean;
+  rejectionReason: string | null;
+  createdAt: string;
+  disbursedAt: string | null;
+  dueAt: string | null;
+  closedAt: string | null;
+};
+export type IneligibilityReason =
+  | "account_frozen"
+  | "identity_unverified"
+  | "recently_overdue"
+  | "recent_chargeback";
+export type LoanTermResponse = {
+  tenorDays: number;
+  ratePct: string;
+  yearlyRatePct: string;
+  dueAt: string;
+};
+export type LoanEligibilityResponse = {
+  activeLoan: LoanResponse | null;
+  ineligibilityReason: IneligibilityReason | null;
+  eligibleAt: string | null;
+  minimumNgn: string;
+  limitNgn: string;
+  initialLimitNgn: string;
+  terms: LoanTermResponse[];
+};
+export type PageLoanResponse = {
+  items: LoanResponse[];
+  nextCursor: string | null;
+};
+export type LoanRequest = {
+  principalNgn: string;
+  tenorDays: number;
+  pin: string;
+};
+export type LoanRepaymentRequest = {
+  amount: string;
+  pin: string;
+};
 export type CodeResendRequest = {
   codeId: string;
 };
@@ -1571,6 +1946,30 @@ export const {
   useGetUssdTermsQuery,
   useLazyGetUssdTermsQuery,
   useCreateUssdRequestMutation,
+  useGetIdentityQuery,
+  useLazyGetIdentityQuery,
+  useVerifyIdentityMutation,
+  useSubmitIdentityDocumentMutation,
+  useListInvestmentPlansQuery,
+  useLazyListInvestmentPlansQuery,
+  useGetInvestmentSummaryQuery,
+  useLazyGetInvestmentSummaryQuery,
+  useListInvestmentsQuery,
+  useLazyListInvestmentsQuery,
+  useCreateInvestmentMutation,
+  useGetInvestmentQuery,
+  useLazyGetInvestmentQuery,
+  useWithdrawInvestmentMutation,
+  useGetLoanEligibilityQuery,
+  useLazyGetLoanEligibilityQuery,
+  useListLoansQuery,
+  useLazyListLoansQuery,
+  useCreateLoanMutation,
+  useGetLoanQuery,
+  useLazyGetLoanQuery,
+  useListLoanRepaymentsQuery,
+  useLazyListLoanRepaymentsQuery,
+  useRepayLoanMutation,
   useResendCodeMutation,
   useListPasskeysQuery,
   useLazyListPasskeysQuery,

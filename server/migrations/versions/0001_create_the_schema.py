@@ -15,6 +15,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_deposit_cursors")),
     )
     op.create_table(
+        "investment_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("annual_rate_pct", sa.String(), nullable=False),
+        sa.Column("term_days", sa.Integer(), nullable=False),
+        sa.Column("min_usd", sa.String(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_investment_plans")),
+    )
+    op.create_table(
         "price_samples",
         sa.Column("code", sa.String(), nullable=False),
         sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
@@ -116,6 +127,63 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "idempotency_key", name=op.f("pk_idempotency_records")),
     )
+    op.create_table(
+        "identity_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date_of_birth", sa.Date(), nullable=False),
+        sa.Column("id_type", sa.String(length=40), nullable=False),
+        sa.Column("id_number_digest", sa.String(), nullable=False),
+        sa.Column("id_number_last_digits", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("superseded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identity_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_identity_records")),
+    )
+    with op.batch_alter_table("identity_records", schema=None) as batch_op:
+        batch_op.create_index(
+            "uq_identity_records_current_digest",
+            ["id_number_digest"],
+            unique=True,
+            sqlite_where=sa.text("superseded_at IS NULL"),
+            postgresql_where=sa.text("superseded_at IS NULL"),
+        )
+
+    op.create_table(
+        "loans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("principal_ngn", sa.String(), nullable=False),
+        sa.Column("rate_pct", sa.String(), nullable=False),
+        sa.Column("tenor_days", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("outstanding", sa.String(), nullable=False),
+        sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("disbursed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_notice_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_loans_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_loans")),
+        sa.UniqueConstraint("reference", name=op.f("uq_loans_reference")),
+    )
+    with op.batch_alter_table("loans", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_loans_next_notice_at"), ["next_notice_at"], unique=False
+        )
+        batch_op.create_index("ix_loans_status", ["status", "created_at", "id"], unique=False)
+        batch_op.create_index("ix_loans_user", ["user_id", "created_at", "id"], unique=False)
+        batch_op.create_index(
+            "uq_loans_active_user",
+            ["user_id"],
+            unique=True,
+            sqlite_where=sa.text("closed_at IS NULL"),
+            postgresql_where=sa.text("closed_at IS NULL"),
+        )
+
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -294,6 +362,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_virtual_accounts")),
     )
     op.create_table(
+        "identity_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("document_type", sa.String(length=40), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("rejection_reason", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_identity_documents_upload_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identity_documents_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_identity_documents")),
+    )
+    with op.batch_alter_table("identity_documents", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_identity_documents_status", ["status", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_identity_documents_upload_id"), ["upload_id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_identity_documents_user", ["user_id", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.String(), nullable=False),
@@ -352,6 +449,43 @@ def upgrade() -> None:
         sa.UniqueConstraint("transaction_id", name=op.f("uq_bank_deposits_transaction_id")),
     )
     op.create_table(
+        "investments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("principal", sa.String(), nullable=False),
+        sa.Column("currency", sa.String(length=40), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_name", sa.String(), nullable=False),
+        sa.Column("annual_rate_pct", sa.String(), nullable=False),
+        sa.Column("term_days", sa.Integer(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("payout_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("matures_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["payout_transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_investments_payout_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["plan_id"], ["investment_plans.id"], name=op.f("fk_investments_plan_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_investments_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_investments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_investments")),
+    )
+    with op.batch_alter_table("investments", schema=None) as batch_op:
+        batch_op.create_index("ix_investments_maturity", ["status", "matures_at"], unique=False)
+        batch_op.create_index("ix_investments_user", ["user_id", "created_at", "id"], unique=False)
+        batch_op.create_index(
+            "ix_investments_user_status", ["user_id", "status", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger().with_variant(sa.Integer(), "sqlite"), nullable=False),
         sa.Column("posting_id", sa.Uuid(), nullable=False),
@@ -375,6 +509,16 @@ def upgrade() -> None:
             "ix_ledger_entries_user", ["user_id", "asset_code", "created_at"], unique=False
         )
 
+    op.create_table(
+        "loan_repayments",
+        sa.Column("loan_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["loan_id"], ["loans.id"], name=op.f("fk_loan_repayments_loan_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_loan_repayments_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("loan_id", "transaction_id", name=op.f("pk_loan_repayments")),
+    )
     op.create_table(
         "operations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -578,11 +722,18 @@ def downgrade() -> None:
         batch_op.drop_index("ix_operations_due")
 
     op.drop_table("operations")
+    op.drop_table("loan_repayments")
     with op.batch_alter_table("ledger_entries", schema=None) as batch_op:
         batch_op.drop_index("ix_ledger_entries_user")
         batch_op.drop_index(batch_op.f("ix_ledger_entries_posting_id"))
 
     op.drop_table("ledger_entries")
+    with op.batch_alter_table("investments", schema=None) as batch_op:
+        batch_op.drop_index("ix_investments_user_status")
+        batch_op.drop_index("ix_investments_user")
+        batch_op.drop_index("ix_investments_maturity")
+
+    op.drop_table("investments")
     op.drop_table("bank_deposits")
     op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
@@ -591,6 +742,12 @@ def downgrade() -> None:
         batch_op.drop_index("ix_transactions_status_user")
 
     op.drop_table("transactions")
+    with op.batch_alter_table("identity_documents", schema=None) as batch_op:
+        batch_op.drop_index("ix_identity_documents_user")
+        batch_op.drop_index(batch_op.f("ix_identity_documents_upload_id"))
+        batch_op.drop_index("ix_identity_documents_status")
+
+    op.drop_table("identity_documents")
     op.drop_table("virtual_accounts")
     with op.batch_alter_table("user_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
@@ -629,6 +786,25 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_notifications_is_push_due"))
 
     op.drop_table("notifications")
+    with op.batch_alter_table("loans", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_loans_active_user",
+            sqlite_where=sa.text("closed_at IS NULL"),
+            postgresql_where=sa.text("closed_at IS NULL"),
+        )
+        batch_op.drop_index("ix_loans_user")
+        batch_op.drop_index("ix_loans_status")
+        batch_op.drop_index(batch_op.f("ix_loans_next_notice_at"))
+
+    op.drop_table("loans")
+    with op.batch_alter_table("identity_records", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_identity_records_current_digest",
+            sqlite_where=sa.text("superseded_at IS NULL"),
+            postgresql_where=sa.text("superseded_at IS NULL"),
+        )
+
+    op.drop_table("identity_records")
     op.drop_table("idempotency_records")
     op.drop_table("bank_accounts")
     op.drop_table("balances")
@@ -653,4 +829,5 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))
 
     op.drop_table("price_samples")
+    op.drop_table("investment_plans")
     op.drop_table("bank_deposit_cursors")

@@ -18,9 +18,20 @@ def create_temporary_database(server_url):
             connection.exec_driver_sql(f"DROP DATABASE {name} WITH (FORCE)")
 
 
-def delete_all_rows(url):
+def read_all_rows(url):
+    with create_engine(url, poolclass=NullPool).connect() as connection:
+        return {
+            table: connection.execute(table.select()).mappings().all()
+            for table in SQLModel.metadata.tables.values()
+        }
+
+
+def restore_rows(url, rows_by_table):
+    """Replace the contents of every table with a result of read_all_rows."""
     with create_engine(url, poolclass=NullPool).begin() as connection:
         # Replica mode skips triggers, foreign key checks included.
         connection.exec_driver_sql("SET LOCAL session_replication_role = replica")
-        for table in SQLModel.metadata.tables.values():
+        for table, rows in rows_by_table.items():
             connection.execute(table.delete())
+            if rows:
+                connection.execute(table.insert(), rows)

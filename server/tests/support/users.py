@@ -1,0 +1,13 @@
+from canji.users.models import UserStatus
+from canji.users.service import lock_user, set_user_status
+from dev.customers import create_access_token
+
+
+def freeze_user(environment, user_id):
+    with environment.dependencies.begin_write() as uow:
+        set_user_status(uow, lock_user(uow, user_id), UserStatus.FROZEN)
+
+
+def renew_session(environment, customer):
+    """Sign customer in again after the clock has passed the session's expiry."""
+    customer.access_token = create_access_token(environment, customer.id)
