@@ -1,5 +1,16 @@
+from sqlmodel import col, select
+
+from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
+from canji.loans.models import Loan
+from canji.loans.notices import send_due_notice
 
 
 def process_due_loans(dependencies: Dependencies) -> None:
-    pass
+    with dependencies.begin_read() as uow:
+        query = select(Loan.id).where(col(Loan.next_notice_at) <= uow.now)
+        loan_ids = uow.session.exec(query).all()
+
+    for loan_id in loan_ids:
+        with isolate_failure(f"loan_id={loan_id}"), dependencies.begin_write() as uow:
+            send_due_notice(uow, loan_id)

@@ -1,0 +1,81 @@
+"""Whether a user's account and history allow a loan. An active loan is checked separately."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlmodel import col, func, select
+
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.unit_of_work import UnitOfWork
+from canji.loans.models import LoanStatus
+from canji.loans.service import select_loans
+from canji.loans.terms import INELIGIBILITY_PERIOD, calculate_limit
+from canji.remittances.models import RemittanceTransfer
+from canji.users.models import User, UserStatus
+
+
+class IneligibilityReason(StrEnum):
+    ACCOUNT_FROZEN = auto()
+    IDENTITY_UNVERIFIED = auto()
+    RECENTLY_OVERDUE = auto()
+    RECENT_CHARGEBACK = auto()
+
+
+@dataclass(frozen=True)
+class Eligibility:
+    limit_ngn: Decimal
+    # None for an eligible user.
+    reason: IneligibilityReason | None = None
+    # Set if reason expires by itself.
+    eligible_at: datetime | None = None
+
+
+def assess_eligibility(uow: UnitOfWork, user: User) -> Eligibility:
+    loans = uow.session.exec(select_loans(user.id)).all()
+    repaid_loans = [loan for loan in loans if loan.status is LoanStatus.REPAID]
+    late_loans = [loan for loan in repaid_loans if loan.is_repaid_late]
+    limit_ngn = calculate_limit(user.kyc_tier, len(repaid_loans) - len(late_loans))
+
+    if user.status is UserStatus.FROZEN:
+        return Eligibility(limit_ngn, IneligibilityReason.ACCOUNT_FROZEN)
+    if user.kyc_tier == 0:
+        return Eligibility(limit_ngn, IneligibilityReason.IDENTITY_UNVERIFIED)
+
+    incidents = [
+        *((loan.closed_at, IneligibilityReason.RECENTLY_OVERDUE) for loan in late_loans),
+        (_find_latest_chargeback_time(uow, user.id), IneligibilityReason.RECENT_CHARGEBACK),
+    ]
+    recent_incidents = [
+        (occurred_at, reason)
+        for occurred_at, reason in incidents
+        if occurred_at is not None and uow.now - occurred_at < INELIGIBILITY_PERIOD
+    ]
+    if recent_incidents:
+        occurred_at, reason = max(recent_incidents)
+        return Eligibility(limit_ngn, reason, eligible_at=occurred_at + INELIGIBILITY_PERIOD)
+    return Eligibility(limit_ngn)
+
+
+def require_eligibility(uow: UnitOfWork, user: User, principal_ngn: Decimal) -> None:
+    """Raises loan_not_eligible, with reason=above_limit or an IneligibilityReason."""
+    eligibility = assess_eligibility(uow, user)
+    if eligibility.reason is not None:
+        message = f"user_id={user.id} is not eligible: reason={eligibility.reason}"
+        raise ApiError(ErrorCode.LOAN_NOT_ELIGIBLE, message, reason=eligibility.reason)
+    if principal_ngn > eligibility.limit_ngn:
+        raise ApiError(
+            ErrorCode.LOAN_NOT_ELIGIBLE,
+            f"principal_ngn={principal_ngn:f} exceeds limit_ngn={eligibility.limit_ngn:f}",
+            reason="above_limit",
+            asset_code=AssetCode.NGN,
+            limit=eligibility.limit_ngn,
+        )
+
+
+def _find_latest_chargeback_time(uow: UnitOfWork, user_id: UUID) -> datetime | None:
+    latest_time = func.max(col(RemittanceTransfer.charged_back_at))
+    return uow.session.exec(select(latest_time).where(RemittanceTransfer.user_id == user_id)).one()
