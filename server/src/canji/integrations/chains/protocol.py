@@ -8,6 +8,7 @@ A transaction is sent in this order, so that no retry, crash or second worker ca
 1. Sign. Signing reserves no nonce and no input, so bytes that are never persisted block nothing.
 2. Persist the SignedTransaction under the payment's lock. If the payment already has one, discard
    the new one and continue with the stored one. If the payment is no longer pending, stop.
+   transaction_hash must be unique: two equal payments signed at once can get the same bytes.
 3. Broadcast the stored bytes, and again whenever the state is NOT_FOUND.
 4. Delete the stored bytes and sign again only when their state is CONFLICTED. This is what resolves
    two payments that were signed with the same nonce or input.
@@ -101,7 +102,7 @@ class ChainGateway(Protocol):
         """Return the PENDING and FINAL deposits since cursor, which is None on the first scan.
 
         A deposit can be reported many times, and is reported at least once after it is FINAL.
-        Transactions that the platform signed (change, sweeps, gas top-ups) are never reported.
+        Transfers from the platform's own wallets (change, sweeps, gas top-ups) are never reported.
         """
 
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
