@@ -8,7 +8,7 @@ from sqlmodel import SQLModel
 import canji.app
 import canji.schedule  # noqa: F401 - The routes and jobs import every table into the metadata.
 from canji.core.database import Database
-from canji.core.settings import DatabaseSettings
+from canji.core.settings import DatabaseSettings, load_settings
 
 
 def render_item(kind: str, item: object, _context: AutogenContext) -> str | Literal[False]:
@@ -20,7 +20,9 @@ def render_item(kind: str, item: object, _context: AutogenContext) -> str | Lite
     return False
 
 
-database = context.config.attributes.get("database") or Database(DatabaseSettings().database_url)
+database = context.config.attributes.get("database") or Database(
+    load_settings(DatabaseSettings).database_url
+)
 with database.engine.begin() as connection:
     context.configure(
         connection,

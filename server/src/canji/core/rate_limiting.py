@@ -7,8 +7,8 @@ from canji.core.errors import ApiError, ErrorCode
 
 
 class RateLimiter:
-    def __init__(self, storage_url: str) -> None:
-        storage = limits.storage.storage_from_string(storage_url)
+    def __init__(self, storage_url: str, **storage_options: float) -> None:
+        storage = limits.storage.storage_from_string(storage_url, **storage_options)
         self._strategy = limits.strategies.FixedWindowRateLimiter(storage)
 
     def enforce_limit(self, rate: str, *, scope: str, key: str) -> None:

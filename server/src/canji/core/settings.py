@@ -1,10 +1,13 @@
 from decimal import Decimal
+from typing import TypeVar
 
-from pydantic import Field, SecretStr
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from canji.core.assets import AssetCode, ChainType
 from canji.core.errors import ApiError, ErrorCode
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 class DatabaseSettings(BaseSettings):
@@ -47,3 +50,15 @@ class Settings(DatabaseSettings):
             if asset_code in self.disabled_assets:
                 message = f"asset_code={asset_code} is disabled"
                 raise ApiError(ErrorCode.ASSET_DISABLED, message, asset_code=asset_code)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read the environment and ./.env. Exits with the name of each missing or invalid setting."""
+    try:
+        return settings_class(_env_file=".env", _env_ignore_empty=True)
+    except ValidationError as error:
+        problems = [
+            ": ".join([*(str(name).upper() for name in problem["loc"][:1]), problem["msg"]])
+            for problem in error.errors()
+        ]
+        raise SystemExit("\n  ".join(["Invalid settings:", *problems])) from None
