@@ -1,9 +1,11 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Transactions",
+  "AddressBook",
   "Banks",
   "BankAccounts",
   "Profile",
+  "Addresses",
   "Authentication",
   "Funding",
   "Identity",
@@ -47,6 +49,53 @@ const injectedRtkApi = api
           url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
         }),
         providesTags: ["Transactions"],
+      }),
+      listAddressBookEntries: build.query<
+        ListAddressBookEntriesApiResponse,
+        ListAddressBookEntriesApiArg
+      >({
+        query: () => ({ url: `/v1/address-book` }),
+        providesTags: ["AddressBook"],
+      }),
+      createAddressBookEntry: build.mutation<
+        CreateAddressBookEntryApiResponse,
+        CreateAddressBookEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/address-book`,
+          method: "POST",
+          body: queryArg.addressBookEntryRequest,
+        }),
+        invalidatesTags: ["AddressBook"],
+      }),
+      renameAddressBookEntry: build.mutation<
+        RenameAddressBookEntryApiResponse,
+        RenameAddressBookEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/address-book/${encodeURIComponent(String(queryArg.entryId))}`,
+          method: "PATCH",
+          body: queryArg.addressBookEntryUpdate,
+        }),
+        invalidatesTags: ["AddressBook"],
+      }),
+      deleteAddressBookEntry: build.mutation<
+        DeleteAddressBookEntryApiResponse,
+        DeleteAddressBookEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/address-book/${encodeURIComponent(String(queryArg.entryId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["AddressBook"],
+      }),
+      parseAddress: build.query<ParseAddressApiResponse, ParseAddressApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/addresses/parse`,
+          method: "POST",
+          body: queryArg.addressParseRequest,
+        }),
+        providesTags: ["AddressBook"],
       }),
       listBanks: build.query<ListBanksApiResponse, ListBanksApiArg>({
         query: () => ({ url: `/v1/banks` }),
@@ -109,6 +158,15 @@ const injectedRtkApi = api
           providesTags: ["Transactions", "Profile"],
         },
       ),
+      getDepositAddress: build.query<
+        GetDepositAddressApiResponse,
+        GetDepositAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/deposit-addresses/${encodeURIComponent(String(queryArg.assetCode))}`,
+        }),
+        providesTags: ["Addresses"],
+      }),
       sendEmailVerificationCode: build.mutation<
         SendEmailVerificationCodeApiResponse,
         SendEmailVerificationCodeApiArg
@@ -505,6 +563,17 @@ const injectedRtkApi = api
           providesTags: ["Remittances"],
         },
       ),
+      createSend: build.mutation<CreateSendApiResponse, CreateSendApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/sends`,
+          method: "POST",
+          body: queryArg.sendRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Transactions"],
+      }),
       listSessions: build.query<ListSessionsApiResponse, ListSessionsApiArg>({
         query: (queryArg) => ({
           url: `/v1/sessions`,
@@ -706,6 +775,38 @@ const injectedRtkApi = api
           invalidatesTags: ["Quotes"],
         },
       ),
+      lookUpRecipient: build.query<
+        LookUpRecipientApiResponse,
+        LookUpRecipientApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/recipients/lookup`,
+          method: "POST",
+          body: queryArg.recipientLookupRequest,
+        }),
+        providesTags: [],
+      }),
+      listRecentRecipients: build.query<
+        ListRecentRecipientsApiResponse,
+        ListRecentRecipientsApiArg
+      >({
+        query: () => ({ url: `/v1/recipients` }),
+        providesTags: ["Transactions"],
+      }),
+      createTransfer: build.mutation<
+        CreateTransferApiResponse,
+        CreateTransferApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transfers`,
+          method: "POST",
+          body: queryArg.transferRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Transactions"],
+      }),
       getUploadLimits: build.query<
         GetUploadLimitsApiResponse,
         GetUploadLimitsApiArg
@@ -764,6 +865,29 @@ export type GetTransactionApiResponse =
 export type GetTransactionApiArg = {
   transactionId: string;
 };
+export type ListAddressBookEntriesApiResponse =
+  /** status 200 Successful Response */ PageAddressBookEntryResponse;
+export type ListAddressBookEntriesApiArg = void;
+export type CreateAddressBookEntryApiResponse =
+  /** status 200 Successful Response */ AddressBookEntryResponse;
+export type CreateAddressBookEntryApiArg = {
+  addressBookEntryRequest: AddressBookEntryRequest;
+};
+export type RenameAddressBookEntryApiResponse =
+  /** status 200 Successful Response */ AddressBookEntryResponse;
+export type RenameAddressBookEntryApiArg = {
+  entryId: string;
+  addressBookEntryUpdate: AddressBookEntryUpdate;
+};
+export type DeleteAddressBookEntryApiResponse = unknown;
+export type DeleteAddressBookEntryApiArg = {
+  entryId: string;
+};
+export type ParseAddressApiResponse =
+  /** status 200 Successful Response */ ParsedAddressResponse;
+export type ParseAddressApiArg = {
+  addressParseRequest: AddressParseRequest;
+};
 export type ListBanksApiResponse =
   /** status 200 Successful Response */ PageBank;
 export type ListBanksApiArg = void;
@@ -793,6 +917,11 @@ export type DeleteBankAccountApiArg = {
 export type GetDailyLimitApiResponse =
   /** status 200 Successful Response */ DailyLimitResponse;
 export type GetDailyLimitApiArg = void;
+export type GetDepositAddressApiResponse =
+  /** status 200 Successful Response */ DepositAddressResponse;
+export type GetDepositAddressApiArg = {
+  assetCode: AssetCode;
+};
 export type SendEmailVerificationCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
 export type SendEmailVerificationCodeApiArg = void;
@@ -997,6 +1126,12 @@ export type GetRemittanceApiResponse =
 export type GetRemittanceApiArg = {
   transferId: string;
 };
+export type CreateSendApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type CreateSendApiArg = {
+  "Idempotency-Key": string;
+  sendRequest: SendRequest;
+};
 export type ListSessionsApiResponse =
   /** status 200 Successful Response */ PageSessionResponse;
 export type ListSessionsApiArg = {
@@ -1098,6 +1233,20 @@ export type ConfirmQuoteApiArg = {
   quoteId: string;
   "Idempotency-Key": string;
   quoteConfirmation: QuoteConfirmation;
+};
+export type LookUpRecipientApiResponse =
+  /** status 200 Successful Response */ RecipientResponse;
+export type LookUpRecipientApiArg = {
+  recipientLookupRequest: RecipientLookupRequest;
+};
+export type ListRecentRecipientsApiResponse =
+  /** status 200 Successful Response */ PageRecipientResponse;
+export type ListRecentRecipientsApiArg = void;
+export type CreateTransferApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type CreateTransferApiArg = {
+  "Idempotency-Key": string;
+  transferRequest: TransferRequest;
 };
 export type GetUploadLimitsApiResponse =
   /** status 200 Successful Response */ UploadLimitsResponse;
@@ -1205,6 +1354,7 @@ export type TradeDetails = {
 export type TransferDetails = {
   kind: "transfer";
   note: string | null;
+  address: string | null;
 };
 export type WithdrawalDetails = {
   kind: "withdrawal";
@@ -1293,6 +1443,7 @@ export type ErrorCode =
   | "state_conflict"
   | "payload_too_large"
   | "above_maximum"
+  | "address_book_full"
   | "address_invalid"
   | "asset_disabled"
   | "bank_account_not_found"
@@ -1382,6 +1533,37 @@ export type TransactionResponse = {
   updatedAt: string;
   timeline: TimelineEvent[];
 };
+export type AddressBookEntryResponse = {
+  assetCode: AssetCode;
+  network: Network;
+  id: string;
+  label: string;
+  address: string;
+};
+export type PageAddressBookEntryResponse = {
+  items: AddressBookEntryResponse[];
+  nextCursor: string | null;
+};
+export type AddressBookEntryRequest = {
+  assetCode: AssetCode;
+  network: Network;
+  label: string;
+  address: string;
+};
+export type AddressBookEntryUpdate = {
+  label: string;
+};
+export type ParsedAddressResponse = {
+  address: string;
+  amount: string | null;
+  savedLabel: string | null;
+  lookalikeLabel: string | null;
+};
+export type AddressParseRequest = {
+  assetCode: AssetCode;
+  network: Network;
+  addressOrUri: string;
+};
 export type Bank = {
   code: string;
   name: string;
@@ -1420,6 +1602,12 @@ export type DailyLimitResponse = {
   remainingNgn: string;
   hasHigherTier: boolean;
   minimumWithdrawalNgn: string;
+};
+export type DepositAddressResponse = {
+  assetCode: AssetCode;
+  network: Network;
+  address: string;
+  memo: string | null;
 };
 export type CodeDelivery = {
   codeId: string;
@@ -1791,6 +1979,13 @@ export type PageRemittanceResponse = {
   items: RemittanceResponse[];
   nextCursor: string | null;
 };
+export type SendRequest = {
+  assetCode: AssetCode;
+  network: Network;
+  address: string;
+  amount: string;
+  pin: string;
+};
 export type SessionResponse = {
   id: string;
   deviceName: string;
@@ -1903,6 +2098,25 @@ export type QuoteConfirmation = {
   pin?: string | null;
   passkeyAssertion?: PasskeyAssertion | null;
 };
+export type RecipientResponse = {
+  phone: string;
+  displayName: string;
+  hasVerifiedName: boolean;
+};
+export type RecipientLookupRequest = {
+  phone: string;
+};
+export type PageRecipientResponse = {
+  items: RecipientResponse[];
+  nextCursor: string | null;
+};
+export type TransferRequest = {
+  recipientPhone: string;
+  assetCode: AssetCode;
+  amount: string;
+  note?: string | null;
+  pin: string;
+};
 export type UploadLimitsResponse = {
   maxBytes: number;
   contentTypes: string[];
@@ -1927,6 +2141,13 @@ export const {
   useLazyListTransactionsQuery,
   useGetTransactionQuery,
   useLazyGetTransactionQuery,
+  useListAddressBookEntriesQuery,
+  useLazyListAddressBookEntriesQuery,
+  useCreateAddressBookEntryMutation,
+  useRenameAddressBookEntryMutation,
+  useDeleteAddressBookEntryMutation,
+  useParseAddressQuery,
+  useLazyParseAddressQuery,
   useListBanksQuery,
   useLazyListBanksQuery,
   useResolveBankAccountQuery,
@@ -1938,6 +2159,8 @@ export const {
   useDeleteBankAccountMutation,
   useGetDailyLimitQuery,
   useLazyGetDailyLimitQuery,
+  useGetDepositAddressQuery,
+  useLazyGetDepositAddressQuery,
   useSendEmailVerificationCodeMutation,
   useStartEmailChangeMutation,
   useVerifyEmailMutation,
@@ -2001,6 +2224,7 @@ export const {
   useLazyListRemittancesQuery,
   useGetRemittanceQuery,
   useLazyGetRemittanceQuery,
+  useCreateSendMutation,
   useListSessionsQuery,
   useLazyListSessionsQuery,
   useRevokeCurrentSessionMutation,
@@ -2027,6 +2251,11 @@ export const {
   useCreateQuoteMutation,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,
+  useLookUpRecipientQuery,
+  useLazyLookUpRecipientQuery,
+  useListRecentRecipientsQuery,
+  useLazyListRecentRecipientsQuery,
+  useCreateTransferMutation,
   useGetUploadLimitsQuery,
   useLazyGetUploadLimitsQuery,
   useCreateUploadMutation,

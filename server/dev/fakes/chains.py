@@ -1,6 +1,152 @@
+"""Mainnet-format chains whose deposits the simulator scripts and whose sends follow the rail."""
+
+import secrets
+from dataclasses import replace
+from decimal import Decimal
+
+from btclib import base58, bech32
+from btclib.b32 import power_of_2_base_conversion
+from eth_utils.address import to_checksum_address
+
+from canji.addresses.formats import BASE58_VERSIONS, Chain
+from canji.addresses.parser import get_network
+from canji.core.assets import ASSETS, AssetCode, ChainType, Network
+from canji.integrations.chains.protocol import (
+    AddressFilter,
+    ChainDeposit,
+    DepositScan,
+    DepositState,
+    SendState,
+    SendStatus,
+    SignedTransaction,
+)
+from canji.integrations.provider import ProviderStatus
 from dev.fakes.context import FakeContext
+from dev.fakes.rail import RailName
+from dev.fakes.state_store import Collection
+
+# Ethereum finalizes a block after two epochs of 32 slots.
+FINALIZED_CONFIRMATION_COUNT = 64
+
+NETWORK_FEES = {
+    Network.BITCOIN: Decimal("0.0000141"),
+    Network.ETHEREUM: Decimal("0.000042"),
+    Network.DASH: Decimal("0.00000226"),
+    Network.LITECOIN: Decimal("0.0000141"),
+}
+
+SEND_STATE_BY_STATUS = {
+    ProviderStatus.NOT_FOUND: SendState.NOT_FOUND,
+    ProviderStatus.PENDING: SendState.PENDING,
+    ProviderStatus.SUCCEEDED: SendState.CONFIRMED,
+    ProviderStatus.FAILED: SendState.REVERTED,
+}
+
+
+def get_final_confirmation_count(asset_code: AssetCode) -> int:
+    return ASSETS[asset_code].deposit_confirmations or FINALIZED_CONFIRMATION_COUNT
 
 
 class FakeChainGateway:
+    networks = tuple(Network)
+
     def __init__(self, context: FakeContext) -> None:
-        self._context = context
+        self._rail = context.rails[RailName.CHAINS]
+        self._lock = context.store.lock
+        self.deposits = Collection(context.store, "chain_deposits", ChainDeposit)
+        # Each network logs the key of every deposit that changes. A cursor is a log length.
+        self._log_entries = Collection(context.store, "chain_log_entries", str)
+        self._log_lengths = Collection(context.store, "chain_log_lengths", int)
+
+    def create_deposit_address(self, network: Network, index: int) -> str:
+        key_hash = secrets.token_bytes(20)
+        match network:
+            case Network.ETHEREUM:
+                return to_checksum_address(key_hash)
+            case Network.DASH:
+                version, _ = BASE58_VERSIONS[Chain(network, ChainType.MAIN)]
+                return base58.encode(bytes([version]) + key_hash).decode()
+            case Network.BITCOIN | Network.LITECOIN:
+                prefix = "bc" if network is Network.BITCOIN else "ltc"
+                digits = power_of_2_base_conversion(key_hash, 8, 5)
+                return bech32.encode(prefix, [0, *digits]).decode()
+
+    def scan_deposits(
+        self, network: Network, cursor: str | None, filter_addresses: AddressFilter
+    ) -> DepositScan:
+        self._rail.require_availability()
+        log_length = self._log_lengths.find_value(network) or 0
+        deposits = [
+            deposit
+            for index in range(int(cursor or 0), log_length)
+            if (key := self._log_entries.find_value(f"{network}:{index}"))
+            and (deposit := self.deposits.find_value(key))
+            and deposit.state is not DepositState.DROPPED
+        ]
+        addresses = set(filter_addresses([deposit.address for deposit in deposits]))
+        return DepositScan(
+            [deposit for deposit in deposits if deposit.address in addresses], str(log_length)
+        )
+
+    def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
+        self._rail.require_availability()
+        return self.deposits.find_value(deposit.key) or replace(deposit, state=DepositState.DROPPED)
+
+    def sign_send(
+        self, *, reference: str, asset_code: AssetCode, address: str, amount: Decimal
+    ) -> SignedTransaction:
+        network = get_network(asset_code)
+        return SignedTransaction(network, _generate_hash(network), payload=reference.encode())
+
+    def sign_sweep(self, asset_code: AssetCode, index: int) -> SignedTransaction | None:
+        """The fake's hot wallet holds every deposit already, as a Bitcoin Core wallet does."""
+        return None
+
+    def broadcast_transaction(self, transaction: SignedTransaction) -> None:
+        self._rail.submit_operation(transaction.payload.decode())
+
+    def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
+        state = SEND_STATE_BY_STATUS[self._rail.query_operation(transaction.payload.decode())]
+        if state in (SendState.CONFIRMED, SendState.REVERTED):
+            return SendStatus(state, NETWORK_FEES[transaction.network])
+        return SendStatus(state)
+
+    def create_deposit(self, asset_code: AssetCode, address: str, amount: Decimal) -> ChainDeposit:
+        """Put a payment to address in the mempool."""
+        transaction_hash = _generate_hash(get_network(asset_code))
+        deposit = ChainDeposit(
+            key=transaction_hash,
+            asset_code=asset_code,
+            address=address,
+            amount=amount,
+            transaction_hash=transaction_hash,
+            confirmation_count=0,
+            state=DepositState.PENDING,
+        )
+        return self._store_deposit(deposit)
+
+    def mine_deposit(self, deposit: ChainDeposit, confirmation_count: int) -> ChainDeposit:
+        is_final = confirmation_count >= get_final_confirmation_count(deposit.asset_code)
+        state = DepositState.FINAL if is_final else DepositState.PENDING
+        return self._store_deposit(
+            replace(deposit, confirmation_count=confirmation_count, state=state)
+        )
+
+    def drop_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
+        return self._store_deposit(
+            replace(deposit, confirmation_count=0, state=DepositState.DROPPED)
+        )
+
+    def _store_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
+        network = get_network(deposit.asset_code)
+        with self._lock:
+            log_length = self._log_lengths.find_value(network) or 0
+            self.deposits.set_value(deposit.key, deposit)
+            self._log_entries.set_value(f"{network}:{log_length}", deposit.key)
+            self._log_lengths.set_value(network, log_length + 1)
+        return deposit
+
+
+def _generate_hash(network: Network) -> str:
+    prefix = "0x" if network is Network.ETHEREUM else ""
+    return prefix + secrets.token_hex(32)

@@ -1,32 +1,93 @@
 from decimal import Decimal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter
+from pydantic import Field
 
-from canji.core.assets import AssetCode, Network
-from canji.ledger.models import LedgerAccount
-from canji.transactions.details import ChainDetails
-from canji.transactions.models import Transaction, TransactionType
-from canji.transactions.service import record_completed_transaction
-from canji.users.service import lock_user
-from dev.environment import DevEnvironment
+from canji.addresses.parser import get_network
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import validate_precision
+from canji.core.schemas import ApiModel, PositiveAmount
+from canji.deposits.addresses import assign_deposit_address
+from canji.deposits.jobs import scan_deposits
+from canji.deposits.service import record_deposit
+from canji.integrations.chains.protocol import ChainDeposit, DepositState
+from dev.environment import AppEnvironment, DevEnvironment
+from dev.fakes.chains import get_final_confirmation_count
 
-router = APIRouter()
+router = APIRouter(prefix="/chain-deposits")
+
+
+class ChainDepositRequest(ApiModel):
+    user_id: UUID
+    asset_code: AssetCode
+    amount: PositiveAmount
+
+
+class ConfirmationUpdate(ApiModel):
+    confirmation_count: Annotated[int, Field(ge=0, le=1_000_000)]
+
+
+class ChainDepositResponse(ConfirmationUpdate):
+    transaction_hash: str
+    state: DepositState
+
+
+@router.post("")
+def create_unconfirmed_deposit(
+    body: ChainDepositRequest, environment: AppEnvironment
+) -> ChainDepositResponse:
+    deposit = _pay_deposit_address(environment, body.user_id, body.asset_code, body.amount)
+    return _scan_deposit(environment, deposit)
+
+
+@router.put("/{transaction_hash}/confirmations")
+def set_deposit_confirmations(
+    transaction_hash: str, body: ConfirmationUpdate, environment: AppEnvironment
+) -> ChainDepositResponse:
+    """Mine a pending or dropped deposit."""
+    deposit = _get_unfinalized_deposit(environment, transaction_hash)
+    deposit = environment.chain_gateway.mine_deposit(deposit, body.confirmation_count)
+    return _scan_deposit(environment, deposit)
+
+
+@router.post("/{transaction_hash}/drop")
+def drop_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDepositResponse:
+    deposit = _get_unfinalized_deposit(environment, transaction_hash)
+    return _scan_deposit(environment, environment.chain_gateway.drop_deposit(deposit))
 
 
 def simulate_confirmed_deposit(
     environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
 ) -> None:
+    """Mine a deposit and credit it without a scan, so that the rail's mode does not matter."""
+    deposit = environment.chain_gateway.mine_deposit(
+        _pay_deposit_address(environment, user_id, asset_code, amount),
+        get_final_confirmation_count(asset_code),
+    )
     with environment.dependencies.begin_write() as uow:
-        lock_user(uow, user_id)
-        record_completed_transaction(
-            uow,
-            Transaction(
-                user_id=user_id,
-                type=TransactionType.RECEIVE,
-                asset_code=asset_code,
-                amount=amount,
-                platform_account=LedgerAccount.CHAIN_SETTLEMENT,
-                details=ChainDetails(network=Network.BITCOIN, address=""),
-            ),
-        )
+        record_deposit(uow, deposit)
+
+
+def _pay_deposit_address(
+    environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
+) -> ChainDeposit:
+    amount = validate_precision(amount, asset_code)
+    address = assign_deposit_address(environment.dependencies, user_id, get_network(asset_code))
+    return environment.chain_gateway.create_deposit(asset_code, address, amount)
+
+
+def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str) -> ChainDeposit:
+    deposit = environment.chain_gateway.deposits.find_value(transaction_hash)
+    if deposit is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"transaction_hash={transaction_hash} does not exist")
+    if deposit.state is DepositState.FINAL:
+        raise ApiError(ErrorCode.STATE_CONFLICT, f"transaction_hash={transaction_hash} is final")
+    return deposit
+
+
+def _scan_deposit(environment: DevEnvironment, deposit: ChainDeposit) -> ChainDepositResponse:
+    scan_deposits(environment.dependencies)
+    return ChainDepositResponse.model_validate(deposit)

@@ -15,6 +15,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_deposit_cursors")),
     )
     op.create_table(
+        "deposit_cursors",
+        sa.Column("network", sa.String(length=40), nullable=False),
+        sa.Column("cursor", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("network", name=op.f("pk_deposit_cursors")),
+    )
+    op.create_table(
         "investment_plans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(), nullable=False),
@@ -87,6 +93,26 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "address_book_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("network", sa.String(length=40), nullable=False),
+        sa.Column("address", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_address_book_entries_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_address_book_entries")),
+        sa.UniqueConstraint(
+            "user_id",
+            "asset_code",
+            "address",
+            name=op.f("uq_address_book_entries_user_id_asset_code_address"),
+        ),
+    )
+    op.create_table(
         "balances",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("asset_code", sa.String(length=40), nullable=False),
@@ -112,6 +138,24 @@ def upgrade() -> None:
             "bank_code",
             "account_number",
             name=op.f("uq_bank_accounts_user_id_bank_code_account_number"),
+        ),
+    )
+    op.create_table(
+        "deposit_addresses",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("network", sa.String(length=40), nullable=False),
+        sa.Column("address", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deposit_addresses_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposit_addresses")),
+        sa.UniqueConstraint(
+            "network", "address", name=op.f("uq_deposit_addresses_network_address")
+        ),
+        sa.UniqueConstraint(
+            "user_id", "network", name=op.f("uq_deposit_addresses_user_id_network")
         ),
     )
     op.create_table(
@@ -308,6 +352,24 @@ def upgrade() -> None:
         batch_op.create_index("ix_quotes_unused", ["is_used", "expires_at"], unique=False)
 
     op.create_table(
+        "recent_recipients",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("last_paid_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_recent_recipients_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_recent_recipients_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "recipient_id", name=op.f("pk_recent_recipients")),
+    )
+    with op.batch_alter_table("recent_recipients", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_recent_recipients_user", ["user_id", "last_paid_at"], unique=False
+        )
+
+    op.create_table(
         "remittance_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("handle", sa.String(), nullable=False),
@@ -448,6 +510,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("provider_id", name=op.f("pk_bank_deposits")),
         sa.UniqueConstraint("transaction_id", name=op.f("uq_bank_deposits_transaction_id")),
     )
+    op.create_table(
+        "deposits",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("deposit_address_id", sa.Integer(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_hash", sa.String(), nullable=False),
+        sa.Column("state", sa.String(length=40), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["deposit_address_id"],
+            ["deposit_addresses.id"],
+            name=op.f("fk_deposits_deposit_address_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_deposits_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_deposits")),
+    )
+    with op.batch_alter_table("deposits", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_deposits_state"), ["state"], unique=False)
+
     op.create_table(
         "investments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -592,6 +674,15 @@ def upgrade() -> None:
         batch_op.create_index("ix_risk_holds_queue", ["status", "created_at", "id"], unique=False)
 
     op.create_table(
+        "signing_results",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_hash", sa.String(), nullable=True),
+        sa.Column("payload", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_signing_results_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signing_results")),
+    )
+    op.create_table(
         "support_tickets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -661,6 +752,23 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_name", sa.String(), nullable=False),
+        sa.Column("credit_transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["credit_transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_transfers_credit_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_transfers_id")),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_transfers_recipient_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
+    )
+    op.create_table(
         "remittance_refunds",
         sa.Column("paypal_ref", sa.String(), nullable=False),
         sa.Column("transfer_id", sa.Uuid(), nullable=False),
@@ -691,6 +799,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("ticket_messages")
     op.drop_table("remittance_refunds")
+    op.drop_table("transfers")
     with op.batch_alter_table("transaction_events", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_transaction_events_transaction_id"))
 
@@ -706,6 +815,7 @@ def downgrade() -> None:
         batch_op.drop_index("ix_support_tickets_queue")
 
     op.drop_table("support_tickets")
+    op.drop_table("signing_results")
     with op.batch_alter_table("risk_holds", schema=None) as batch_op:
         batch_op.drop_index("ix_risk_holds_queue")
 
@@ -734,6 +844,10 @@ def downgrade() -> None:
         batch_op.drop_index("ix_investments_maturity")
 
     op.drop_table("investments")
+    with op.batch_alter_table("deposits", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_deposits_state"))
+
+    op.drop_table("deposits")
     op.drop_table("bank_deposits")
     op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
@@ -759,6 +873,10 @@ def downgrade() -> None:
 
     op.drop_table("uploads")
     op.drop_table("remittance_profiles")
+    with op.batch_alter_table("recent_recipients", schema=None) as batch_op:
+        batch_op.drop_index("ix_recent_recipients_user")
+
+    op.drop_table("recent_recipients")
     with op.batch_alter_table("quotes", schema=None) as batch_op:
         batch_op.drop_index("ix_quotes_unused")
 
@@ -806,8 +924,10 @@ def downgrade() -> None:
 
     op.drop_table("identity_records")
     op.drop_table("idempotency_records")
+    op.drop_table("deposit_addresses")
     op.drop_table("bank_accounts")
     op.drop_table("balances")
+    op.drop_table("address_book_entries")
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.drop_index(
             "uq_users_customer_phone",
@@ -830,4 +950,5 @@ def downgrade() -> None:
 
     op.drop_table("price_samples")
     op.drop_table("investment_plans")
+    op.drop_table("deposit_cursors")
     op.drop_table("bank_deposit_cursors")

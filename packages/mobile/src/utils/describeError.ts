@@ -4,6 +4,7 @@ import {
   type ErrorDetails,
 } from "@canji/api-client";
 
+import { describeInvalidAddress } from "./describeInvalidAddress";
 import { formatAmount } from "./formatAmount";
 import { formatTime } from "./formatDate";
 import { formatCount } from "./formatText";
@@ -17,7 +18,9 @@ const MESSAGES: Record<
   account_frozen:
     "Your account is frozen, so payments are paused. Contact support to unfreeze it.",
   account_not_empty: "Your account still has money or something in progress.",
-  address_invalid: "That isn’t a valid address for this network.",
+  address_book_full:
+    "Your address book is full. Delete an address to save this one.",
+  address_invalid: describeInvalidAddress,
   already_exists: "You’ve already saved this.",
   asset_disabled: ({ assetCode }) =>
     `${assetCode ?? "This asset"} is paused for now. Your balance is safe.`,

@@ -1,0 +1,25 @@
+{% from "fields.html" import customer_field, select_field %}
+<section>
+  <h2>Coin deposits</h2>
+  <form data-method="POST" data-path="/dev/chain-deposits" data-reload>
+    {{ customer_field(customers) }}
+    {{ select_field("Coin", "assetCode", asset_codes | reject("in", ["NGN", "USD"])) }}
+    <label>Amount <input name="amount" value="0.01" inputmode="decimal" /></label>
+    <button>Send unconfirmed</button>
+    <output></output>
+  </form>
+  {% for deposit in environment.chain_gateway.deposits.list_values() if deposit.state != "final" %}
+  <p>{{ "{:f}".format(deposit.amount.normalize()) }} {{ deposit.asset_code }} to {{ deposit.address[:12] }}…: {{ deposit.state }}</p>
+  <form data-method="PUT" data-path="/dev/chain-deposits/{{ deposit.transaction_hash }}/confirmations" data-reload>
+    <label>Confirmations (64 finalize Ethereum) <input name="confirmationCount" value="{{ deposit.confirmation_count + 1 }}" inputmode="numeric" /></label>
+    <button>Mine</button>
+    <output></output>
+  </form>
+  {% if deposit.state == "pending" %}
+  <form data-method="POST" data-path="/dev/chain-deposits/{{ deposit.transaction_hash }}/drop" data-reload>
+    <button>Drop</button>
+    <output></output>
+  </form>
+  {% endif %}
+  {% endfor %}
+</section>

@@ -1,4 +1,5 @@
 // Submits a form as JSON to data-path, in which {name} stands for the field of that name.
+// data-reload reloads the page after a success, for a form that changes what the page lists.
 document.addEventListener("submit", async (event) => {
   event.preventDefault();
   const form = event.target;
@@ -14,4 +15,7 @@ document.addEventListener("submit", async (event) => {
   form.querySelector("output").textContent = response.ok
     ? "Done"
     : (await response.json()).message;
+  if (response.ok && "reload" in form.dataset) {
+    location.reload();
+  }
 });

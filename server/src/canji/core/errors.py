@@ -44,6 +44,7 @@ class ErrorCode(StrEnum):
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
 
     ABOVE_MAXIMUM = "above_maximum", 422
+    ADDRESS_BOOK_FULL = "address_book_full", 422
     ADDRESS_INVALID = "address_invalid", 422
     ASSET_DISABLED = "asset_disabled", 422
     BANK_ACCOUNT_NOT_FOUND = "bank_account_not_found", 422

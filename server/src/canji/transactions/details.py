@@ -55,6 +55,8 @@ class ChainDetails(ApiModel):
 class TransferDetails(ApiModel):
     kind: Literal["transfer"] = "transfer"
     note: str | None = None
+    # Set if the sender paid the recipient's deposit address.
+    address: str | None = None
 
 
 class BillToken(ApiModel):

@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel
+
+
+class SigningResult(SQLModel, table=True):
+    """The only bytes that may be broadcast for a send, stored before the first broadcast.
+
+    A row without a payload records that the gateway rejected the send. It stops a slower worker
+    from signing a send that is being reversed.
+    """
+
+    __tablename__ = "signing_results"
+
+    id: UUID = Field(foreign_key="transactions.id", primary_key=True)
+    transaction_hash: str | None = None
+    payload: bytes | None = None
+    created_at: datetime
