@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
@@ -24,8 +24,9 @@ export function OptionSheet<Value extends string>({
   options,
   value,
   onSelect,
+  children,
   ...sheetProps
-}: OptionSheetProps<Value>) {
+}: PropsWithChildren<OptionSheetProps<Value>>) {
   return (
     <Sheet {...sheetProps}>
       <Column role="radiogroup">
@@ -51,6 +52,7 @@ export function OptionSheet<Value extends string>({
           />
         ))}
       </Column>
+      {children}
     </Sheet>
   );
 }
