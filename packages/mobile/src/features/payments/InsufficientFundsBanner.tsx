@@ -16,7 +16,7 @@ export function InsufficientFundsBanner({
       message={`That’s more than your ${ASSET_NAMES[assetCode]} balance.`}
       action={{
         label: "Fund wallet",
-        onPress: () => navigation.navigate("Fund"),
+        onPress: () => navigation.navigate("Fund", { assetCode }),
       }}
     />
   );

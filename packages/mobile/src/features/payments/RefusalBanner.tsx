@@ -1,4 +1,4 @@
-import { hasErrorCode } from "@canji/api-client";
+import { hasErrorCode, toApiError } from "@canji/api-client";
 
 import { ErrorBanner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -9,9 +9,10 @@ export function RefusalBanner({ error }: { error: unknown }) {
 
   function getAction() {
     if (hasErrorCode(error, "insufficient_funds")) {
+      const assetCode = toApiError(error).details.assetCode ?? undefined;
       return {
         label: "Fund wallet",
-        onPress: () => navigation.navigate("Fund"),
+        onPress: () => navigation.navigate("Fund", { assetCode }),
       };
     }
     if (hasErrorCode(error, "daily_limit_exceeded")) {

@@ -4,6 +4,8 @@ import { Banner } from "@/components/Banner";
 import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
+import { UssdDialCard } from "@/features/funding/UssdDialCard";
+import { useProfile } from "@/hooks/useProfile";
 
 import { describeOutcome } from "./describeOutcome";
 import { describeTransaction } from "./describeTransaction";
@@ -16,7 +18,10 @@ export function TransactionReceipt({
 }: {
   transaction: TransactionResponse;
 }) {
-  const { symbol, heading, explanation } = describeOutcome(transaction);
+  const isFrozen = useProfile().status === "frozen";
+  const { symbol, heading, explanation } = describeOutcome(transaction, {
+    isFrozen,
+  });
   const steps = listTimelineSteps(transaction);
 
   return (
@@ -31,6 +36,7 @@ export function TransactionReceipt({
       {explanation !== undefined && (
         <Banner tone="info" message={explanation} />
       )}
+      <UssdDialCard transaction={transaction} />
       {steps.length > 1 && <StatusTimeline steps={steps} />}
       <DetailList>
         {listReceiptFields(transaction).map((field) =>

@@ -1,7 +1,11 @@
-import type { TransactionSummary } from "@canji/api-client";
+import type {
+  TransactionResponse,
+  TransactionSummary,
+} from "@canji/api-client";
 
 import type { CoinSymbol } from "@/svgs/CoinIllustration";
 
+import { describeBankOutcome } from "./describeBankOutcome";
 import { describeTransaction } from "./describeTransaction";
 
 type Outcome = {
@@ -11,7 +15,30 @@ type Outcome = {
   explanation?: string;
 };
 
-export function describeOutcome(transaction: TransactionSummary): Outcome {
+export function describeOutcome(
+  transaction: TransactionResponse,
+  { isFrozen }: { isFrozen: boolean },
+): Outcome {
+  const { status, latestStep, isCredit } = transaction;
+  const isQueued =
+    status === "pending" &&
+    !isCredit &&
+    ["created", "released"].includes(latestStep);
+  if (isFrozen && isQueued) {
+    return {
+      symbol: "lock",
+      heading: "Paused",
+      explanation:
+        "Your account is frozen, so we haven’t sent this. The money is set aside until support unfreezes it.",
+    };
+  }
+  return {
+    ...describeStatusOutcome(transaction),
+    ...describeBankOutcome(transaction),
+  };
+}
+
+function describeStatusOutcome(transaction: TransactionSummary): Outcome {
   switch (transaction.status) {
     case "completed":
       return {

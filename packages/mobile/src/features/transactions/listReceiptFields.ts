@@ -59,7 +59,13 @@ function listKindFields({
     case "withdrawal":
       return [
         { label: "Account number", text: details.accountNumber },
-        { label: "Fee", amount: fee, code },
+        details.soldAmount && details.soldAssetCode
+          ? {
+              label: "Paid with",
+              amount: details.soldAmount,
+              code: details.soldAssetCode,
+            }
+          : { label: "Fee", amount: fee, code },
         createExternalField("Session ID"),
       ];
     case "funding":

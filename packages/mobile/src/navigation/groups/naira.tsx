@@ -1,11 +1,33 @@
-import type { AssetCode } from "@canji/api-client";
+import type { AssetCode, Bank } from "@canji/api-client";
+
+import { AddBankAccountScreen } from "@/features/bankAccounts/AddBankAccountScreen";
+import { BankAccountsScreen } from "@/features/bankAccounts/BankAccountsScreen";
+import { BankPickerScreen } from "@/features/bankAccounts/BankPickerScreen";
+import { FundScreen } from "@/features/funding/FundScreen";
+import { WithdrawScreen } from "@/features/withdrawals/WithdrawScreen";
 
 import { RootStack } from "../RootStack";
 
 export type NairaParamList = {
-  Fund: undefined;
-  Withdraw: { sourceAsset?: AssetCode } | undefined;
+  /** `assetCode` is the asset that the user was short of. */
+  Fund: { assetCode?: AssetCode; bank?: Bank } | undefined;
+  Withdraw: { sourceAsset?: AssetCode; bankAccountId?: string } | undefined;
   BankAccounts: undefined;
+  AddBankAccount: { isForWithdrawal?: boolean; bank?: Bank } | undefined;
+  /** Sets the `bank` parameter of `returnRoute`. */
+  BankPicker: { returnRoute: "AddBankAccount" | "Fund"; isUssdOnly?: boolean };
 };
 
-export const nairaScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const nairaScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Fund" component={FundScreen} />
+    <RootStack.Screen name="Withdraw" component={WithdrawScreen} />
+    <RootStack.Screen name="BankAccounts" component={BankAccountsScreen} />
+    <RootStack.Screen name="AddBankAccount" component={AddBankAccountScreen} />
+    <RootStack.Screen
+      name="BankPicker"
+      component={BankPickerScreen}
+      options={{ animation: "slide_from_bottom" }}
+    />
+  </RootStack.Group>
+);

@@ -1,0 +1,66 @@
+import { hasErrorCode, type ResolvedAccount } from "@canji/api-client";
+import { ActivityIndicator } from "react-native";
+
+import { Banner, ErrorBanner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { VerifiedName } from "@/components/VerifiedName";
+import { useColors } from "@/theme";
+
+type AccountLookupStatusProps = {
+  account: ResolvedAccount | undefined;
+  error: unknown;
+  isFetching: boolean;
+  onRetry: () => unknown;
+};
+
+export function AccountLookupStatus({
+  account,
+  error,
+  isFetching,
+  onRetry,
+}: AccountLookupStatusProps) {
+  const colors = useColors();
+  const retryAction = { label: "Try again", onPress: onRetry };
+
+  if (account) {
+    return (
+      <VerifiedName
+        label="Account found"
+        name={account.accountName.toUpperCase()}
+      />
+    );
+  }
+  if (isFetching) {
+    return (
+      <Card>
+        <Row gap="sm">
+          <ActivityIndicator aria-hidden color={colors.textMuted} />
+          <Text color="textMuted">Checking with the bank…</Text>
+        </Row>
+      </Card>
+    );
+  }
+  if (!error) {
+    return (
+      <Text variant="caption" color="textMuted">
+        We’ll show you the name on the account before you save it.
+      </Text>
+    );
+  }
+  if (hasErrorCode(error, "provider_unavailable")) {
+    return (
+      <Banner
+        tone="warning"
+        title="We can’t reach this bank."
+        message="Your number may be right, but we can’t check the name yet."
+        action={retryAction}
+      />
+    );
+  }
+  const isNotFound = hasErrorCode(error, "bank_account_not_found");
+  return (
+    <ErrorBanner error={error} action={isNotFound ? undefined : retryAction} />
+  );
+}

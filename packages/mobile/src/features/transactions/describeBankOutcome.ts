@@ -1,0 +1,74 @@
+import type {
+  FundingDetails,
+  TransactionResponse,
+  WithdrawalDetails,
+} from "@canji/api-client";
+
+type BankOutcome = { heading?: string; explanation?: string };
+
+/** What a withdrawal or a funding says in place of the general wording of its status. */
+export function describeBankOutcome(
+  transaction: TransactionResponse,
+): BankOutcome {
+  const { details } = transaction;
+  if (details.kind === "withdrawal") {
+    return describeWithdrawal(transaction, details);
+  }
+  return details.kind === "funding"
+    ? describeFunding(transaction, details)
+    : {};
+}
+
+function describeWithdrawal(
+  { status, latestStep, timeline }: TransactionResponse,
+  { bankName, isDelayed, soldAssetCode }: WithdrawalDetails,
+): BankOutcome {
+  if (status === "pending" && isDelayed) {
+    return {
+      heading: "Taking longer than usual",
+      explanation: `${bankName} hasn’t confirmed it yet. Your money is safe, so don’t send it again. We’ll keep checking, and if the bank can’t pay, it all comes back to your wallet.`,
+    };
+  }
+  if (status === "pending" && latestStep !== "held") {
+    return {
+      explanation:
+        "Most banks pay within a minute. If yours is slow, your money is safe, and we’ll tell you when it’s paid.",
+    };
+  }
+
+  const steps = timeline.map(({ step }) => step);
+  if (status === "reversed" && steps.includes("submitted")) {
+    const cause = steps.includes("completed")
+      ? `${bankName} confirmed this payment, then sent it back.`
+      : `${bankName} couldn’t pay this account.`;
+    const refund = soldAssetCode
+      ? "The full amount is in your wallet as Naira."
+      : "The full amount is back in your wallet.";
+    return {
+      explanation: `${cause} ${refund} Try again, or use another account.`,
+    };
+  }
+  return {};
+}
+
+function describeFunding(
+  { status }: TransactionResponse,
+  { dialString }: FundingDetails,
+): BankOutcome {
+  if (status === "pending") {
+    return dialString
+      ? { heading: "Dial to pay" }
+      : {
+          explanation:
+            "The bank has told us about this payment. We’ll add it to your wallet as soon as it clears.",
+        };
+  }
+  if (status === "failed" && dialString) {
+    return {
+      heading: "This code expired",
+      explanation:
+        "No money arrived in time. If your bank did take it, we’ll add it to your wallet when it reaches us.",
+    };
+  }
+  return {};
+}

@@ -1,0 +1,57 @@
+import type { DailyLimitResponse } from "@canji/api-client";
+
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { DetailRow } from "@/components/DetailList";
+import { ProgressBar } from "@/components/ProgressBar";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { Decimal, isPositive } from "@/utils/decimal";
+import { formatAmount } from "@/utils/formatAmount";
+
+/** What is left of today's limit once `amountNgn` is withdrawn. */
+export function DailyLimitCard({
+  limit: { limitNgn, remainingNgn },
+  amountNgn,
+}: {
+  limit: DailyLimitResponse;
+  amountNgn: string;
+}) {
+  const remainder = Decimal(remainingNgn).minus(amountNgn);
+  const period = isPositive(amountNgn) ? "after this" : "today";
+  const usedFraction = isPositive(limitNgn)
+    ? 1 - remainder.div(limitNgn).toNumber()
+    : 1;
+
+  return (
+    <Card isOutlined gap="sm">
+      <DetailRow
+        label="Daily limit"
+        value={`${formatLimit(remainder.toFixed())} of ${formatLimit(limitNgn)} left ${period}`}
+      />
+      <ProgressBar label="Daily limit used" fraction={usedFraction} />
+    </Card>
+  );
+}
+
+export function OverLimitBanner({ limit }: { limit: DailyLimitResponse }) {
+  const navigation = useAppNavigation();
+  const advice = Decimal(limit.remainingNgn).lt(limit.minimumWithdrawalNgn)
+    ? "It resets at midnight, Lagos time."
+    : `You can withdraw ${formatLimit(limit.remainingNgn)} today.`;
+  const raiseAction = {
+    label: "Raise my limit",
+    onPress: () => navigation.navigate("Identity"),
+  };
+
+  return (
+    <Banner
+      tone="danger"
+      message={`That’s over your daily limit. ${advice}`}
+      action={limit.hasHigherTier ? raiseAction : undefined}
+    />
+  );
+}
+
+function formatLimit(amountNgn: string): string {
+  return formatAmount(amountNgn, "NGN", { precision: "compact" });
+}

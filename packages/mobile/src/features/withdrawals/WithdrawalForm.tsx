@@ -1,0 +1,143 @@
+import type {
+  AssetCode,
+  BankAccountResponse,
+  DailyLimitResponse,
+  PortfolioResponse,
+} from "@canji/api-client";
+
+import { AmountKeypad } from "@/components/AmountKeypad";
+import { OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { Skeleton } from "@/components/Skeleton";
+import { TextButton } from "@/components/TextButton";
+import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { RefusalBanner } from "@/features/payments/RefusalBanner";
+import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
+import { useQuoteReview } from "@/features/quotes/useQuoteReview";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { getBalance } from "@/hooks/usePortfolio";
+import { useProfile } from "@/hooks/useProfile";
+import { FIAT_DECIMALS } from "@/utils/currencies";
+import { Decimal, isPositive } from "@/utils/decimal";
+
+import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
+import { DailyLimitCard, OverLimitBanner } from "./DailyLimit";
+import { DestinationCard } from "./DestinationCard";
+import { useWithdrawalAmount } from "./useWithdrawalAmount";
+import { WithdrawalAmountField } from "./WithdrawalAmountField";
+
+type WithdrawalFormProps = {
+  portfolio: PortfolioResponse;
+  sourceAsset: AssetCode;
+  accounts: BankAccountResponse[];
+  /** `account` and `limit` are undefined while they load. The keypad does not wait for them. */
+  account: BankAccountResponse | undefined;
+  limit: DailyLimitResponse | undefined;
+  onChange: (params: {
+    sourceAsset?: AssetCode;
+    bankAccountId?: string;
+  }) => void;
+};
+
+export function WithdrawalForm({
+  portfolio,
+  sourceAsset,
+  accounts,
+  account,
+  limit,
+  onChange,
+}: WithdrawalFormProps) {
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
+  const isFrozen = useProfile().status === "frozen";
+  const source = getBalance(portfolio, sourceAsset);
+  const amount = useWithdrawalAmount(source, limit?.minimumWithdrawalNgn);
+  const { amountNgn, liveQuote } = amount;
+  const review = useQuoteReview(liveQuote);
+  const exceedsLimit =
+    limit !== undefined && Decimal(amountNgn).gt(limit.remainingNgn);
+
+  /** Returns the reason why the withdrawal cannot be reviewed, in the server's order of checks. */
+  function renderRefusal() {
+    if (!isOnline) {
+      return <OfflineBanner />;
+    }
+    if (isFrozen) {
+      return <RefusalBanner error={{ code: "account_frozen", details: {} }} />;
+    }
+    if (exceedsLimit) {
+      return <OverLimitBanner limit={limit} />;
+    }
+    if (amount.exceedsBalance) {
+      return <InsufficientFundsBanner assetCode={sourceAsset} />;
+    }
+    return liveQuote.error && <LiveQuoteTerms liveQuote={liveQuote} />;
+  }
+
+  const refusal = renderRefusal();
+  const isPriced = !amount.isCashOut || liveQuote.quote !== undefined;
+
+  return (
+    <Screen
+      title="Withdraw"
+      gap={isCompact ? "sm" : "lg"}
+      headerAction={
+        limit && (
+          <TextButton
+            label="Max"
+            disabled={![source.available, limit.remainingNgn].every(isPositive)}
+            onPress={() => amount.enterMaximum(limit.remainingNgn)}
+          />
+        )
+      }
+      footer={
+        <>
+          <AmountKeypad
+            text={amount.text}
+            decimals={FIAT_DECIMALS}
+            onChangeText={amount.setText}
+          />
+          <Button
+            label="Review withdrawal"
+            disabled={
+              !account || !amount.meetsMinimum || !isPriced || Boolean(refusal)
+            }
+            onPress={review.openReview}
+          />
+        </>
+      }
+    >
+      <DestinationCard
+        accounts={accounts}
+        account={account}
+        onSelect={(bankAccountId) => onChange({ bankAccountId })}
+      />
+      <WithdrawalAmountField
+        amount={amount}
+        source={source}
+        balances={portfolio.balances}
+        minimumNgn={limit?.minimumWithdrawalNgn}
+        hasError={exceedsLimit || amount.exceedsBalance}
+        onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
+      />
+      {refusal ??
+        (limit ? (
+          <DailyLimitCard limit={limit} amountNgn={amountNgn} />
+        ) : (
+          <Skeleton height={66} />
+        ))}
+      {!refusal && amount.isCashOut && amount.meetsMinimum && (
+        <LiveQuoteTerms liveQuote={liveQuote} />
+      )}
+      {account && (
+        <ConfirmWithdrawalSheet
+          account={account}
+          amount={amount}
+          review={review}
+        />
+      )}
+    </Screen>
+  );
+}
