@@ -1,21 +1,21 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Profile",
+  "Loans",
   "Transactions",
+  "Remittances",
+  "Portfolio",
+  "Prices",
+  "Investments",
   "AddressBook",
   "Banks",
   "BankAccounts",
-  "Profile",
   "Addresses",
   "Authentication",
   "Funding",
   "Identity",
-  "Loans",
-  "Investments",
   "Passkeys",
   "Sessions",
-  "Portfolio",
-  "Prices",
-  "Remittances",
   "Support",
   "Quotes",
 ] as const;
@@ -25,6 +25,46 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      freezeAccount: build.mutation<
+        FreezeAccountApiResponse,
+        FreezeAccountApiArg
+      >({
+        query: () => ({ url: `/v1/me/freeze`, method: "POST" }),
+        invalidatesTags: ["Profile", "Loans"],
+      }),
+      checkAccountDeletion: build.query<
+        CheckAccountDeletionApiResponse,
+        CheckAccountDeletionApiArg
+      >({
+        query: () => ({ url: `/v1/me/deletion-check` }),
+        providesTags: ["Profile", "Transactions", "Loans", "Remittances"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/v1/me` }),
+        providesTags: ["Profile"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/me`,
+          method: "DELETE",
+          body: queryArg.accountDeletionRequest,
+        }),
+        invalidatesTags: ["Transactions"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/me`,
+          method: "PATCH",
+          body: queryArg.profileUpdate,
+        }),
+        invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
+      }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
         ListTransactionsApiArg
@@ -509,21 +549,6 @@ const injectedRtkApi = api
         }),
         providesTags: ["Prices"],
       }),
-      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-        query: () => ({ url: `/v1/me` }),
-        providesTags: ["Profile"],
-      }),
-      updateProfile: build.mutation<
-        UpdateProfileApiResponse,
-        UpdateProfileApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/me`,
-          method: "PATCH",
-          body: queryArg.profileUpdate,
-        }),
-        invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
-      }),
       getRemittanceProfile: build.query<
         GetRemittanceProfileApiResponse,
         GetRemittanceProfileApiArg
@@ -851,6 +876,24 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type FreezeAccountApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type FreezeAccountApiArg = void;
+export type CheckAccountDeletionApiResponse =
+  /** status 200 Successful Response */ DeletionCheckResponse;
+export type CheckAccountDeletionApiArg = void;
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type GetProfileApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  accountDeletionRequest: AccountDeletionRequest;
+};
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type UpdateProfileApiArg = {
+  profileUpdate: ProfileUpdate;
+};
 export type ListTransactionsApiResponse =
   /** status 200 Successful Response */ PageTransactionSummary;
 export type ListTransactionsApiArg = {
@@ -1099,14 +1142,6 @@ export type GetPriceHistoryApiArg = {
   assetCode: AssetCode;
   period: ChartPeriod;
 };
-export type GetProfileApiResponse =
-  /** status 200 Successful Response */ UserResponse;
-export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse =
-  /** status 200 Successful Response */ UserResponse;
-export type UpdateProfileApiArg = {
-  profileUpdate: ProfileUpdate;
-};
 export type GetRemittanceProfileApiResponse =
   /** status 200 Successful Response */ RemittanceProfileResponse;
 export type GetRemittanceProfileApiArg = void;
@@ -1267,6 +1302,112 @@ export type CreateWithdrawalApiArg = {
   "Idempotency-Key": string;
   withdrawalRequest: WithdrawalRequest;
 };
+export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
+export type UserStatus = "active" | "frozen";
+export type UserResponse = {
+  id: string;
+  email: string | null;
+  emailVerified: boolean;
+  phone: string;
+  phoneVerified: boolean;
+  legalName: string | null;
+  baseCurrency: BaseCurrency;
+  baseCurrencyChosen: boolean;
+  hasPin: boolean;
+  pinLockedUntil: string | null;
+  kycTier: number;
+  status: UserStatus;
+  createdAt: string;
+};
+export type ErrorCode =
+  | "unauthenticated"
+  | "account_frozen"
+  | "code_expired"
+  | "code_incorrect"
+  | "onboarding_incomplete"
+  | "passkey_invalid"
+  | "pin_incorrect"
+  | "signature_invalid"
+  | "not_found"
+  | "method_not_allowed"
+  | "account_not_empty"
+  | "already_exists"
+  | "email_taken"
+  | "idempotency_key_reused"
+  | "identity_taken"
+  | "loan_already_active"
+  | "phone_taken"
+  | "plan_changed"
+  | "quote_expired"
+  | "quote_used"
+  | "state_conflict"
+  | "payload_too_large"
+  | "above_maximum"
+  | "address_book_full"
+  | "address_invalid"
+  | "asset_disabled"
+  | "bank_account_not_found"
+  | "below_minimum"
+  | "bill_customer_not_found"
+  | "daily_limit_exceeded"
+  | "file_type_unsupported"
+  | "identity_mismatch"
+  | "insufficient_funds"
+  | "loan_not_eligible"
+  | "own_address"
+  | "own_phone"
+  | "pin_too_simple"
+  | "recipient_not_found"
+  | "send_count_exceeded"
+  | "underage"
+  | "validation_failed"
+  | "pin_locked"
+  | "rate_limited"
+  | "prices_stale"
+  | "provider_unavailable";
+export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
+export type ErrorDetails = {
+  assetCode?: AssetCode | null;
+  limit?: string | null;
+  attemptsLeft?: number | null;
+  lockedUntil?: string | null;
+  retryAfterSeconds?: number | null;
+  field?: string | null;
+  reason?: string | null;
+};
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  details: ErrorDetails;
+};
+export type DeletionBlocker =
+  | "frozen"
+  | "active_loan"
+  | "active_investment"
+  | "pending_transaction"
+  | "pending_remittance"
+  | "open_suspense_item";
+export type RemainingBalance = {
+  assetCode: AssetCode;
+  amount: string;
+};
+export type DeletionCheckResponse = {
+  blockers: DeletionBlocker[];
+  balances: RemainingBalance[];
+  canForfeit: boolean;
+  forfeitLimitNgn: string;
+};
+export type ForfeitedBalance = {
+  assetCode: AssetCode;
+  amount: string;
+};
+export type AccountDeletionRequest = {
+  pin: string;
+  forfeitedBalances?: ForfeitedBalance[];
+};
+export type ProfileUpdate = {
+  baseCurrency: BaseCurrency;
+};
 export type TransactionType =
   | "fund"
   | "withdraw"
@@ -1291,7 +1432,6 @@ export type TransactionStep =
   | "completed"
   | "failed"
   | "reversed";
-export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
 export type AdjustmentDetails = {
   kind: "adjustment";
   reason: "forfeit" | "chargeback" | "recovery";
@@ -1418,66 +1558,6 @@ export type TransactionSummary = {
 export type PageTransactionSummary = {
   items: TransactionSummary[];
   nextCursor: string | null;
-};
-export type ErrorCode =
-  | "unauthenticated"
-  | "account_frozen"
-  | "code_expired"
-  | "code_incorrect"
-  | "onboarding_incomplete"
-  | "passkey_invalid"
-  | "pin_incorrect"
-  | "signature_invalid"
-  | "not_found"
-  | "method_not_allowed"
-  | "account_not_empty"
-  | "already_exists"
-  | "email_taken"
-  | "idempotency_key_reused"
-  | "identity_taken"
-  | "loan_already_active"
-  | "phone_taken"
-  | "plan_changed"
-  | "quote_expired"
-  | "quote_used"
-  | "state_conflict"
-  | "payload_too_large"
-  | "above_maximum"
-  | "address_book_full"
-  | "address_invalid"
-  | "asset_disabled"
-  | "bank_account_not_found"
-  | "below_minimum"
-  | "bill_customer_not_found"
-  | "daily_limit_exceeded"
-  | "file_type_unsupported"
-  | "identity_mismatch"
-  | "insufficient_funds"
-  | "loan_not_eligible"
-  | "own_address"
-  | "own_phone"
-  | "pin_too_simple"
-  | "recipient_not_found"
-  | "send_count_exceeded"
-  | "underage"
-  | "validation_failed"
-  | "pin_locked"
-  | "rate_limited"
-  | "prices_stale"
-  | "provider_unavailable";
-export type ErrorDetails = {
-  assetCode?: AssetCode | null;
-  limit?: string | null;
-  attemptsLeft?: number | null;
-  lockedUntil?: string | null;
-  retryAfterSeconds?: number | null;
-  field?: string | null;
-  reason?: string | null;
-};
-export type ErrorResponse = {
-  code: ErrorCode;
-  message: string;
-  details: ErrorDetails;
 };
 export type TimelineEvent = {
   step: TransactionStep;
@@ -1618,23 +1698,6 @@ export type CodeDelivery = {
 export type EmailChangeRequest = {
   pin: string;
   email: string;
-};
-export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
-export type UserStatus = "active" | "frozen";
-export type UserResponse = {
-  id: string;
-  email: string | null;
-  emailVerified: boolean;
-  phone: string;
-  phoneVerified: boolean;
-  legalName: string | null;
-  baseCurrency: BaseCurrency;
-  baseCurrencyChosen: boolean;
-  hasPin: boolean;
-  pinLockedUntil: string | null;
-  kycTier: number;
-  status: UserStatus;
-  createdAt: string;
 };
 export type CodeAttempt = {
   codeId: string;
@@ -1940,9 +2003,6 @@ export type PriceHistoryResponse = {
   points: PricePoint[];
 };
 export type ChartPeriod = "24h" | "7d";
-export type ProfileUpdate = {
-  baseCurrency: BaseCurrency;
-};
 export type RemittanceProfileResponse = {
   convertToNgn: boolean;
   handle: string;
@@ -2137,6 +2197,13 @@ export type WithdrawalRequest = {
   quoteId?: string | null;
 };
 export const {
+  useFreezeAccountMutation,
+  useCheckAccountDeletionQuery,
+  useLazyCheckAccountDeletionQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useDeleteAccountMutation,
+  useUpdateProfileMutation,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,
@@ -2214,9 +2281,6 @@ export const {
   useLazyGetPortfolioQuery,
   useGetPriceHistoryQuery,
   useLazyGetPriceHistoryQuery,
-  useGetProfileQuery,
-  useLazyGetProfileQuery,
-  useUpdateProfileMutation,
   useGetRemittanceProfileQuery,
   useLazyGetRemittanceProfileQuery,
   useUpdateRemittanceProfileMutation,

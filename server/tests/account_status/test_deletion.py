@@ -1,0 +1,93 @@
+from decimal import Decimal
+
+import pytest
+from sqlmodel import select
+
+from canji.suspense.models import SuspenseItem
+from canji.transactions.models import Transaction, TransactionType
+from tests.support.responses import get_error
+
+
+def delete_account(customer, pin=None, **forfeited_amounts):
+    balances = [{"assetCode": code, "amount": amount} for code, amount in forfeited_amounts.items()]
+    body = {"pin": pin or customer.pin, "forfeitedBalances": balances}
+    return customer.request("DELETE", "/v1/me", json=body)
+
+
+def list_blockers(customer):
+    return customer.get("/v1/me/deletion-check").json()["blockers"]
+
+
+def test_deletion_of_empty_account_ends_its_sessions(create_customer):
+    customer = create_customer()
+
+    assert delete_account(customer).status_code == 204
+    assert customer.get("/v1/me").status_code == 401
+
+
+def test_deletion_requires_correct_pin(create_customer):
+    assert get_error(delete_account(create_customer(), pin="9999")) == (403, "pin_incorrect")
+
+
+@pytest.mark.parametrize(
+    ("balance", "forfeited_amounts"),
+    [("0.01", {}), ("900", {"NGN": "400"}), ("1000", {"NGN": "1000"})],
+    ids=["not forfeited", "grew after the review", "at the limit"],
+)
+def test_deletion_refuses_remaining_balance(create_customer, balance, forfeited_amounts):
+    response = delete_account(create_customer(NGN=balance), **forfeited_amounts)
+
+    assert get_error(response) == (409, "account_not_empty")
+
+
+def test_forfeit_limit_applies_to_total_of_all_assets(create_customer):
+    customer = create_customer(NGN="600", BTC="0.000004")
+
+    assert customer.get("/v1/me/deletion-check").json()["canForfeit"] is False
+
+
+def test_forfeit_is_recorded_as_send(create_customer, environment):
+    delete_account(create_customer(NGN="999.99"), NGN="999.99")
+
+    with environment.dependencies.begin_read() as uow:
+        query = select(Transaction.amount).where(Transaction.type == TransactionType.SEND)
+        assert uow.session.exec(query).all() == [Decimal("999.99")]
+
+
+def test_loan_application_blocks_deletion(create_customer):
+    customer = create_customer(kyc_tier=1)
+    customer.post_payment("/v1/loans", {"principalNgn": "20000", "tenorDays": 30})
+
+    assert get_error(delete_account(customer)) == (409, "account_not_empty")
+
+
+def test_active_investment_is_listed_as_blocker(create_customer):
+    customer = create_customer(USD="10")
+    plan = customer.get("/v1/investment-plans").json()["items"][0]
+    customer.post_payment(
+        "/v1/investments", {"planId": plan["id"], "principal": "10", "currency": "USD"}
+    )
+
+    assert list_blockers(customer) == ["active_investment"]
+
+
+def test_pending_withdrawal_is_listed_as_blocker(create_customer):
+    customer = create_customer(NGN="5000")
+    account = customer.post("/v1/bank-accounts", {"bankCode": "058", "accountNumber": "0123456789"})
+    customer.post_payment(
+        "/v1/withdrawals", {"bankAccountId": account.json()["id"], "amount": "5000"}
+    )
+
+    assert list_blockers(customer) == ["pending_transaction"]
+
+
+def test_deposit_after_deletion_goes_to_suspense(client, create_customer, environment):
+    customer = create_customer(NGN="1")
+    delete_account(customer, NGN="1")
+
+    client.post(
+        "/dev/deposits", json={"userId": str(customer.id), "assetCode": "NGN", "amount": "500"}
+    )
+
+    with environment.dependencies.begin_read() as uow:
+        assert uow.session.exec(select(SuspenseItem.amount)).all() == [Decimal(500)]
