@@ -20,7 +20,7 @@ from canji.loans.service import find_active_loan
 from canji.prices.rates import load_price_snapshot
 from canji.remittances.models import RemittanceStatus, RemittanceTransfer
 from canji.sessions.service import revoke_sessions
-from canji.suspense.models import SuspenseItem
+from canji.suspense.models import SuspenseItem, SuspenseStatus
 from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.transactions.service import record_completed_transaction
@@ -96,7 +96,9 @@ def _list_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
             col(RemittanceTransfer.status).in_(UNFINISHED_REMITTANCE_STATUSES),
         ),
         DeletionBlocker.OPEN_SUSPENSE_ITEM: _has_row(
-            uow, col(SuspenseItem.user_id) == user.id, col(SuspenseItem.resolved_at).is_(None)
+            uow,
+            col(SuspenseItem.user_id) == user.id,
+            col(SuspenseItem.status) == SuspenseStatus.OPEN,
         ),
     }
     return [blocker for blocker, is_present in is_present_by_blocker.items() if is_present]
