@@ -7,6 +7,7 @@ from canji.activity import service
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage
+from canji.core.schemas import MAX_LABEL_LENGTH
 from canji.dependencies import AppDependencies
 from canji.sessions.authentication import CurrentUser
 from canji.transactions import service as transaction_service
@@ -28,8 +29,11 @@ def list_transactions(
     types: Annotated[list[TransactionType] | None, Query(alias="type")] = None,
     asset_code: Annotated[AssetCode | None, Query(alias="assetCode")] = None,
     status: TransactionStatus | None = None,
+    search: Annotated[str | None, Query(max_length=MAX_LABEL_LENGTH)] = None,
 ) -> Page[TransactionSummary]:
-    filters = service.TransactionFilters(types=types, asset_code=asset_code, status=status)
+    filters = service.TransactionFilters(
+        types=types, asset_code=asset_code, status=status, search=search
+    )
     with dependencies.begin_read() as uow:
         return service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
 

@@ -4,15 +4,16 @@ from enum import StrEnum, auto
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, event
 from sqlmodel import Field, SQLModel
 
-from canji.core.assets import AssetCode
+from canji.core.assets import ASSETS, AssetCode
 from canji.core.columns import SERIAL_ID_TYPE, DecimalText, create_enum_type
 from canji.core.identifiers import generate_id, generate_reference
 from canji.core.money import ZERO
 from canji.ledger.models import LedgerAccount
 from canji.transactions.details import DetailsJson, TransactionDetails
+from canji.transactions.search import build_search_text
 
 DetailsT = TypeVar("DetailsT")
 
@@ -68,6 +69,8 @@ class Transaction(SQLModel, table=True):
     __table_args__ = (
         Index("ix_transactions_user", "user_id", "created_at", "id"),
         Index("ix_transactions_user_type", "user_id", "type", "created_at", "id"),
+        Index("ix_transactions_user_asset", "user_id", "asset_code", "created_at", "id"),
+        Index("ix_transactions_user_to_asset", "user_id", "to_asset_code", "created_at", "id"),
         Index("ix_transactions_status_user", "status", "user_id", "created_at", "id"),
     )
 
@@ -82,6 +85,8 @@ class Transaction(SQLModel, table=True):
     counterparty: str | None = None
     details: TransactionDetails = Field(sa_type=DetailsJson)
     external_ref: str | None = None
+    # Derived from the other columns on every write.
+    search_text: str = ""
     # The Naira value that counts toward the daily limit.
     limit_value_ngn: Decimal | None = Field(default=None, sa_type=DecimalText)
 
@@ -104,6 +109,15 @@ class Transaction(SQLModel, table=True):
     @property
     def is_credit(self) -> bool:
         return self.type in CREDIT_TYPES
+
+
+@event.listens_for(Transaction, "before_insert")
+@event.listens_for(Transaction, "before_update")
+def _update_search_text(_mapper: object, _connection: object, transaction: Transaction) -> None:
+    texts = [transaction.reference, transaction.external_ref, transaction.counterparty]
+    for asset_code in filter(None, (transaction.asset_code, transaction.to_asset_code)):
+        texts += [asset_code, ASSETS[asset_code].name]
+    transaction.search_text = build_search_text(texts, transaction.details)
 
 
 class TransactionEvent(SQLModel, table=True):

@@ -1,0 +1,31 @@
+from decimal import Decimal
+
+from canji.core.assets import AssetCode
+from canji.ledger.models import LedgerAccount
+from canji.transactions.details import WithdrawalDetails
+from canji.transactions.models import Transaction, TransactionType
+from canji.transactions.service import record_pending_transaction
+from canji.users.service import lock_user
+
+
+def record_pending_withdrawal(environment, customer, amount="1000", name="Ada Obi", **fields):
+    """Record a withdrawal that no job will dispatch."""
+    transaction = Transaction(
+        user_id=customer.id,
+        type=TransactionType.WITHDRAW,
+        asset_code=AssetCode.NGN,
+        amount=Decimal(amount),
+        platform_account=LedgerAccount.BANK_SETTLEMENT,
+        counterparty=name,
+        details=WithdrawalDetails(
+            bank_code="070",
+            bank_name="Fidelity Bank",
+            account_number="0123456789",
+            account_name=name,
+        ),
+        **fields,
+    )
+    with environment.dependencies.begin_write() as uow:
+        lock_user(uow, customer.id)
+        record_pending_transaction(uow, transaction)
+    return transaction
