@@ -64,6 +64,7 @@
       {% include "chains.html" %}
       {% include "remittances.html" %}
       {% include "loans.html" %}
+      {% include "push.html" %}
     </main>
     <script type="module">{% include "simulator.js" %}</script>
   </body>

@@ -23,6 +23,7 @@ def notify_user(
             resource_id=resource_id,
             title=title,
             body=body,
+            push_due_at=uow.now,
             created_at=uow.now,
         )
     )

@@ -1,0 +1,52 @@
+from uuid import UUID
+
+from sqlmodel import col, false, func, select, update
+
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.pagination import Page, PageRequest, fetch_page
+from canji.core.unit_of_work import UnitOfWork
+from canji.notifications.models import Notification
+from canji.notifications.schemas import NotificationResponse
+
+MAX_UNREAD_COUNT = 99
+
+IS_UNREAD = col(Notification.is_read) == false()
+
+
+def list_notifications(
+    uow: UnitOfWork, user_id: UUID, page: PageRequest
+) -> Page[NotificationResponse]:
+    return fetch_page(
+        uow.session,
+        select(Notification).where(Notification.user_id == user_id),
+        table=Notification,
+        page=page,
+        build_item=NotificationResponse.model_validate,
+    )
+
+
+def count_unread_notifications(uow: UnitOfWork, user_id: UUID) -> int:
+    """Count up to MAX_UNREAD_COUNT, so that the cost does not grow with the inbox."""
+    unread_ids = select(Notification.id).where(Notification.user_id == user_id, IS_UNREAD)
+    return uow.session.exec(
+        select(func.count()).select_from(unread_ids.limit(MAX_UNREAD_COUNT).subquery())
+    ).one()
+
+
+def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: UUID) -> None:
+    """Raises not_found, also for another user's notification."""
+    notification = uow.session.get(Notification, notification_id)
+    if notification is None or notification.user_id != user_id:
+        raise ApiError(ErrorCode.NOT_FOUND, f"notification_id={notification_id} does not exist")
+    notification.is_read = True
+    uow.publish_topics(user_id, Topic.NOTIFICATIONS)
+
+
+def mark_all_notifications_read(uow: UnitOfWork, user_id: UUID) -> None:
+    uow.session.exec(
+        update(Notification)
+        .where(col(Notification.user_id) == user_id, IS_UNREAD)
+        .values(is_read=True)
+    )
+    uow.publish_topics(user_id, Topic.NOTIFICATIONS)
