@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/adaptive-icon.png",
@@ -35,6 +36,14 @@ const config: ExpoConfig = {
       {
         faceIDPermission:
           "Canji uses Face ID to unlock the app and before you pay.",
+      },
+    ],
+    [
+      "expo-notifications",
+      {
+        icon: "./assets/adaptive-icon.png",
+        color: BRAND_COLOR,
+        defaultChannel: "account",
       },
     ],
     [

@@ -14,6 +14,7 @@ export const addTagTypes = [
   "Authentication",
   "Funding",
   "Identity",
+  "Notifications",
   "Passkeys",
   "Sessions",
   "Support",
@@ -75,6 +76,7 @@ const injectedRtkApi = api
             type: queryArg["type"],
             assetCode: queryArg.assetCode,
             status: queryArg.status,
+            search: queryArg.search,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -403,6 +405,72 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Loans"],
       }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      getUnreadCount: build.query<
+        GetUnreadCountApiResponse,
+        GetUnreadCountApiArg
+      >({
+        query: () => ({ url: `/v1/notifications/unread-count` }),
+        providesTags: ["Notifications"],
+      }),
+      markAllNotificationsRead: build.mutation<
+        MarkAllNotificationsReadApiResponse,
+        MarkAllNotificationsReadApiArg
+      >({
+        query: () => ({ url: `/v1/notifications/read`, method: "POST" }),
+        invalidatesTags: ["Notifications"],
+      }),
+      markNotificationRead: build.mutation<
+        MarkNotificationReadApiResponse,
+        MarkNotificationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      listNotificationPreferences: build.query<
+        ListNotificationPreferencesApiResponse,
+        ListNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/v1/notification-preferences` }),
+        providesTags: ["Notifications"],
+      }),
+      updateNotificationPreference: build.mutation<
+        UpdateNotificationPreferenceApiResponse,
+        UpdateNotificationPreferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notification-preferences/${encodeURIComponent(String(queryArg.category))}`,
+          method: "PUT",
+          body: queryArg.notificationPreferenceRequest,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      registerPushDevice: build.mutation<
+        RegisterPushDeviceApiResponse,
+        RegisterPushDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/push-device`,
+          method: "PUT",
+          body: queryArg.pushDeviceRequest,
+        }),
+        invalidatesTags: [],
+      }),
       resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
         query: (queryArg) => ({
           url: `/v1/codes/resend`,
@@ -718,6 +786,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication", "Profile"],
       }),
+      createStatement: build.mutation<
+        CreateStatementApiResponse,
+        CreateStatementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/statements`,
+          method: "POST",
+          body: queryArg.statementRequest,
+        }),
+        invalidatesTags: [],
+      }),
       getSupportContact: build.query<
         GetSupportContactApiResponse,
         GetSupportContactApiArg
@@ -900,6 +979,7 @@ export type ListTransactionsApiArg = {
   type?: TransactionType[] | null;
   assetCode?: AssetCode | null;
   status?: TransactionStatus | null;
+  search?: string | null;
   cursor?: string | null;
   limit?: number;
 };
@@ -1067,6 +1147,33 @@ export type RepayLoanApiArg = {
   "Idempotency-Key": string;
   loanRepaymentRequest: LoanRepaymentRequest;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationResponse;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadCountApiResponse =
+  /** status 200 Successful Response */ UnreadCountResponse;
+export type GetUnreadCountApiArg = void;
+export type MarkAllNotificationsReadApiResponse = unknown;
+export type MarkAllNotificationsReadApiArg = void;
+export type MarkNotificationReadApiResponse = unknown;
+export type MarkNotificationReadApiArg = {
+  notificationId: string;
+};
+export type ListNotificationPreferencesApiResponse =
+  /** status 200 Successful Response */ PageNotificationPreference;
+export type ListNotificationPreferencesApiArg = void;
+export type UpdateNotificationPreferenceApiResponse = unknown;
+export type UpdateNotificationPreferenceApiArg = {
+  category: NotificationCategory;
+  notificationPreferenceRequest: NotificationPreferenceRequest;
+};
+export type RegisterPushDeviceApiResponse = unknown;
+export type RegisterPushDeviceApiArg = {
+  pushDeviceRequest: PushDeviceRequest;
+};
 export type ResendCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
 export type ResendCodeApiArg = {
@@ -1221,6 +1328,11 @@ export type VerifyPhoneApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type VerifyPhoneApiArg = {
   codeAttempt: CodeAttempt;
+};
+export type CreateStatementApiResponse =
+  /** status 200 Successful Response */ StatementResponse;
+export type CreateStatementApiArg = {
+  statementRequest: StatementRequest;
 };
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
@@ -1864,6 +1976,41 @@ export type LoanRepaymentRequest = {
   amount: string;
   pin: string;
 };
+export type NotificationCategory =
+  "transaction" | "remittance" | "loan" | "support" | "identity" | "security";
+export type NotificationResponse = {
+  id: string;
+  category: NotificationCategory;
+  resourceId: string | null;
+  title: string;
+  body: string;
+  isRead: boolean;
+  createdAt: string;
+};
+export type PageNotificationResponse = {
+  items: NotificationResponse[];
+  nextCursor: string | null;
+};
+export type UnreadCountResponse = {
+  unreadCount: number;
+};
+export type NotificationPreference = {
+  isPushEnabled: boolean;
+  category: NotificationCategory;
+  isRequired: boolean;
+};
+export type PageNotificationPreference = {
+  items: NotificationPreference[];
+  nextCursor: string | null;
+};
+export type NotificationPreferenceRequest = {
+  isPushEnabled: boolean;
+};
+export type PushPlatform = "android" | "ios";
+export type PushDeviceRequest = {
+  platform: PushPlatform;
+  deviceToken: string;
+};
 export type CodeResendRequest = {
   codeId: string;
 };
@@ -2088,6 +2235,15 @@ export type SignUpContacts = {
   email: string;
   phone: string;
 };
+export type StatementResponse = {
+  fileName: string;
+  csv: string;
+};
+export type StatementRequest = {
+  fromDate: string;
+  toDate: string;
+  assetCode?: AssetCode | null;
+};
 export type SupportContactResponse = {
   email: string;
   maxSubjectLength: number;
@@ -2260,6 +2416,16 @@ export const {
   useListLoanRepaymentsQuery,
   useLazyListLoanRepaymentsQuery,
   useRepayLoanMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useGetUnreadCountQuery,
+  useLazyGetUnreadCountQuery,
+  useMarkAllNotificationsReadMutation,
+  useMarkNotificationReadMutation,
+  useListNotificationPreferencesQuery,
+  useLazyListNotificationPreferencesQuery,
+  useUpdateNotificationPreferenceMutation,
+  useRegisterPushDeviceMutation,
   useResendCodeMutation,
   useListPasskeysQuery,
   useLazyListPasskeysQuery,
@@ -2303,6 +2469,7 @@ export const {
   useChangeSignUpContactsMutation,
   useEnsurePhoneCodeMutation,
   useVerifyPhoneMutation,
+  useCreateStatementMutation,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
   useListTicketsQuery,

@@ -5,5 +5,6 @@ export {
 } from "./baseApi";
 export * from "./errors";
 export * from "./generated";
+export * from "./pagedLists";
 export * from "./payments";
 export * from "./uploads";

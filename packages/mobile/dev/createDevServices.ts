@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 
 import { nativeBiometrics } from "@/services/biometrics";
 import { nativeDocumentPicker } from "@/services/documentPicker";
+import { createLiveUpdates } from "@/services/liveUpdates";
 import { nativeNetwork } from "@/services/network";
 import { apiPriceSource } from "@/services/priceSource";
 import { nativeScreenPrivacy } from "@/services/screenPrivacy";
@@ -15,6 +16,7 @@ import { unavailableBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
 import { lazyPasskeys } from "./standIns/passkeys";
+import { simulatedPushNotifications } from "./standIns/pushNotifications";
 import { unavailableScreenPrivacy } from "./standIns/screenPrivacy";
 import { browserSharing } from "./standIns/sharing";
 import { plainTokenStorage } from "./standIns/tokenStorage";
@@ -29,14 +31,17 @@ export function createDevServices(): Services {
 
 function createPhoneServices(): Services {
   const metroHost = Constants.expoConfig?.hostUri?.split(":")[0] ?? "localhost";
+  const apiUrl = `http://${metroHost}:${API_PORT}`;
   return {
-    httpClient: createHttpClient(`http://${metroHost}:${API_PORT}`),
+    httpClient: createHttpClient(apiUrl),
     biometrics: nativeBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: nativeDocumentPicker,
+    liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
+    pushNotifications: simulatedPushNotifications,
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
@@ -53,9 +58,11 @@ function createBrowserServices(): Services {
     biometrics: unavailableBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: browserDocumentPicker,
+    liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
+    pushNotifications: simulatedPushNotifications,
     screenPrivacy: unavailableScreenPrivacy,
     sharing: browserSharing,
     tokenStorage: plainTokenStorage,

@@ -1,9 +1,12 @@
 import { createHttpClient } from "@canji/api-client";
+import NodeWebSocket from "ws";
 
+import { createLiveUpdates } from "@/services/liveUpdates";
 import { apiPriceSource } from "@/services/priceSource";
 import type { Services } from "@/services/Services";
 
 import { unavailableBiometrics } from "../dev/standIns/biometrics";
+import { simulatedPushNotifications } from "../dev/standIns/pushNotifications";
 import { plainTokenStorage } from "../dev/standIns/tokenStorage";
 import { simulator } from "./simulator";
 
@@ -17,12 +20,14 @@ export function createTestServices(): Services {
     biometrics: unavailableBiometrics,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     documentPicker: { pickDocument: async () => null },
+    liveUpdates: createLiveUpdates(simulator.url, NodeWebSocket),
     network: { watchConnection: () => () => {} },
     passkeys: {
       isSupported: async () => false,
       getAssertion: async () => null,
     },
     priceSource: apiPriceSource,
+    pushNotifications: simulatedPushNotifications,
     screenPrivacy: { enableCover: jest.fn(), disableCover: jest.fn() },
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     tokenStorage: plainTokenStorage,

@@ -229,6 +229,15 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "muted_categories",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_muted_categories_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category", name=op.f("pk_muted_categories")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -237,7 +246,7 @@ def upgrade() -> None:
         sa.Column("title", sa.String(), nullable=False),
         sa.Column("body", sa.String(), nullable=False),
         sa.Column("is_read", sa.Boolean(), nullable=False),
-        sa.Column("is_push_due", sa.Boolean(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
@@ -246,8 +255,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_notifications_is_push_due"), ["is_push_due"], unique=False
+            batch_op.f("ix_notifications_push_due_at"), ["push_due_at"], unique=False
         )
+        batch_op.create_index("ix_notifications_unread", ["user_id", "is_read"], unique=False)
         batch_op.create_index(
             "ix_notifications_user", ["user_id", "created_at", "id"], unique=False
         )
@@ -453,6 +463,24 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "push_devices",
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("platform", sa.String(length=40), nullable=False),
+        sa.Column("device_token", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["user_sessions.id"],
+            name=op.f("fk_push_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("session_id", name=op.f("pk_push_devices")),
+    )
+    with op.batch_alter_table("push_devices", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_push_devices_device_token"), ["device_token"], unique=False
+        )
+
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.String(), nullable=False),
@@ -464,6 +492,7 @@ def upgrade() -> None:
         sa.Column("counterparty", sa.String(), nullable=True),
         sa.Column("details", sa.Text(), nullable=False),
         sa.Column("external_ref", sa.String(), nullable=True),
+        sa.Column("search_text", sa.String(), nullable=False),
         sa.Column("limit_value_ngn", sa.String(), nullable=True),
         sa.Column("quote_id", sa.Uuid(), nullable=True),
         sa.Column("to_asset_code", sa.String(length=40), nullable=True),
@@ -484,6 +513,16 @@ def upgrade() -> None:
             "ix_transactions_status_user", ["status", "user_id", "created_at", "id"], unique=False
         )
         batch_op.create_index("ix_transactions_user", ["user_id", "created_at", "id"], unique=False)
+        batch_op.create_index(
+            "ix_transactions_user_asset",
+            ["user_id", "asset_code", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_transactions_user_to_asset",
+            ["user_id", "to_asset_code", "created_at", "id"],
+            unique=False,
+        )
         batch_op.create_index(
             "ix_transactions_user_type", ["user_id", "type", "created_at", "id"], unique=False
         )
@@ -852,10 +891,16 @@ def downgrade() -> None:
     op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
         batch_op.drop_index("ix_transactions_user_type")
+        batch_op.drop_index("ix_transactions_user_to_asset")
+        batch_op.drop_index("ix_transactions_user_asset")
         batch_op.drop_index("ix_transactions_user")
         batch_op.drop_index("ix_transactions_status_user")
 
     op.drop_table("transactions")
+    with op.batch_alter_table("push_devices", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_push_devices_device_token"))
+
+    op.drop_table("push_devices")
     with op.batch_alter_table("identity_documents", schema=None) as batch_op:
         batch_op.drop_index("ix_identity_documents_user")
         batch_op.drop_index(batch_op.f("ix_identity_documents_upload_id"))
@@ -901,9 +946,11 @@ def downgrade() -> None:
     op.drop_table("one_time_codes")
     with op.batch_alter_table("notifications", schema=None) as batch_op:
         batch_op.drop_index("ix_notifications_user")
-        batch_op.drop_index(batch_op.f("ix_notifications_is_push_due"))
+        batch_op.drop_index("ix_notifications_unread")
+        batch_op.drop_index(batch_op.f("ix_notifications_push_due_at"))
 
     op.drop_table("notifications")
+    op.drop_table("muted_categories")
     with op.batch_alter_table("loans", schema=None) as batch_op:
         batch_op.drop_index(
             "uq_loans_active_user",

@@ -7,13 +7,18 @@ import {
   type ColorName,
   type TextVariant,
 } from "@/theme";
-import { isFiat, type CurrencyCode } from "@/utils/currencies";
+import { ASSET_NAMES, isFiat, type CurrencyCode } from "@/utils/currencies";
 import { formatAmount, type AmountFormat } from "@/utils/formatAmount";
 
 import { FittedText } from "./FittedText";
 import { Text } from "./Text";
 
 const HIDDEN_AMOUNT = "••••";
+// An amount as the server writes it: "₦1,500.00" or "0.01 BTC".
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`[₦$][\d,.]*\d|\b\d[\d,.]* (${Object.keys(ASSET_NAMES).join("|")})\b`,
+  "g",
+);
 
 export type AmountTextProps = AmountFormat & {
   amount: string;
@@ -71,6 +76,14 @@ export function AmountText({
       {text}
     </Text>
   );
+}
+
+/** Returns a sentence from the server, without its amounts while balances are hidden. */
+export function useMaskedText(text: string): string {
+  const isHidden = useAppSelector(
+    (state) => state.preferences.areBalancesHidden,
+  );
+  return isHidden ? text.replace(AMOUNT_PATTERN, HIDDEN_AMOUNT) : text;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,3 @@
-import type { AssetCode } from "@canji/api-client";
 import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
@@ -6,6 +5,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/Icon";
+import type { ActivityFilters } from "@/features/activity/activityFilters";
+import { ActivityScreen } from "@/features/activity/ActivityScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { spacing, textVariants, useColors } from "@/theme";
 
@@ -13,7 +14,7 @@ export type TabParamList = {
   Home: undefined;
   Bills: undefined;
   Invest: undefined;
-  Activity: { assetCode?: AssetCode } | undefined;
+  Activity: ActivityFilters | undefined;
 };
 
 const TAB_BAR_HEIGHT = 62;
@@ -42,6 +43,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions("Home", "home", "homeFilled")}
+      />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={createTabOptions("Activity", "clock", "clockFilled")}
       />
     </Tabs.Navigator>
   );

@@ -1,3 +1,5 @@
+import { useLiveUpdates } from "@/features/liveUpdates/useLiveUpdates";
+import { usePushNotifications } from "@/features/notifications/usePushNotifications";
 import { useResumeUnresolvedPayment } from "@/features/payments/useResumeUnresolvedPayment";
 
 import { activityScreens } from "./groups/activity";
@@ -15,6 +17,8 @@ import { RootStack } from "./RootStack";
 
 /** Every screen of a signed-in user who has finished onboarding. */
 export function WalletNavigator() {
+  useLiveUpdates();
+  usePushNotifications();
   useResumeUnresolvedPayment();
 
   return (

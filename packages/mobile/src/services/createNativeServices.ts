@@ -3,9 +3,11 @@ import { createHttpClient } from "@canji/api-client";
 import { nativeBiometrics } from "./biometrics";
 import { startBugsnag } from "./crashReporter";
 import { nativeDocumentPicker } from "./documentPicker";
+import { createLiveUpdates } from "./liveUpdates";
 import { nativeNetwork } from "./network";
 import { nativePasskeys } from "./passkeys";
 import { apiPriceSource } from "./priceSource";
+import { nativePushNotifications } from "./pushNotifications";
 import { nativeScreenPrivacy } from "./screenPrivacy";
 import type { Services } from "./Services";
 import { nativeSharing } from "./sharing";
@@ -20,9 +22,11 @@ export function createNativeServices(
     biometrics: nativeBiometrics,
     crashReporter: startBugsnag(bugsnagApiKey),
     documentPicker: nativeDocumentPicker,
+    liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: nativePasskeys,
     priceSource: apiPriceSource,
+    pushNotifications: nativePushNotifications,
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,

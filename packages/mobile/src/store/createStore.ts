@@ -34,7 +34,7 @@ const PERSIST_CONFIG = {
   key: "canji",
   version: 1,
   storage: AsyncStorage,
-  whitelist: ["payment", "preferences", "walletCache"],
+  whitelist: ["payment", "preferences", "push", "walletCache"],
   // After the default timeout, a slow read would be overwritten with the initial state.
   timeout: 0,
 };

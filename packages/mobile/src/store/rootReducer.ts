@@ -4,6 +4,7 @@ import { combineSlices, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 import { connectionSlice } from "./connectionSlice";
 import { paymentSlice } from "./paymentSlice";
 import { preferencesSlice } from "./preferencesSlice";
+import { pushSlice } from "./pushSlice";
 import {
   sessionRevoked,
   sessionSlice,
@@ -17,6 +18,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   paymentSlice,
   preferencesSlice,
+  pushSlice,
   sessionSlice,
   walletCacheSlice,
 );

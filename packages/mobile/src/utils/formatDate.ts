@@ -28,6 +28,20 @@ export function formatRecentTime(timestamp: Timestamp): string {
   return isYesterday(timestamp) ? "Yesterday" : formatDate(timestamp);
 }
 
+/** "Today", "Yesterday" or "Monday, 4 January", with the year if it is not the current one. */
+export function formatDay(timestamp: Timestamp): string {
+  if (isToday(timestamp)) {
+    return "Today";
+  }
+  if (isYesterday(timestamp)) {
+    return "Yesterday";
+  }
+  return format(
+    timestamp,
+    isThisYear(timestamp) ? "EEEE, d MMMM" : "EEEE, d MMMM yyyy",
+  );
+}
+
 /** "Last updated today, 9:12 am" */
 export function formatLastUpdated(timestamp: Timestamp): string {
   const day = isToday(timestamp) ? "today" : formatDate(timestamp);

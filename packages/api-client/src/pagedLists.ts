@@ -1,0 +1,46 @@
+import {
+  api,
+  type addTagTypes,
+  type ListNotificationsApiResponse,
+  type ListTicketsApiResponse,
+  type ListTransactionsApiArg,
+  type ListTransactionsApiResponse,
+} from "./generated";
+
+/** The first page has the empty cursor. */
+type Cursor = string;
+
+export type Page<Item> = { items: Item[]; nextCursor: Cursor | null };
+
+function definePagedQuery(url: string, tag: (typeof addTagTypes)[number]) {
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: "",
+      getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
+    },
+    query: (request: { queryArg: object | void; pageParam: Cursor }) => ({
+      url,
+      params: { ...request.queryArg, cursor: request.pageParam || undefined },
+    }),
+    providesTags: [tag],
+  };
+}
+
+/** The routes that the app scrolls through with `PagedList`. */
+export const { endpoints: pagedLists } = api.injectEndpoints({
+  endpoints: (build) => ({
+    notifications: build.infiniteQuery<
+      ListNotificationsApiResponse,
+      void,
+      Cursor
+    >(definePagedQuery("/v1/notifications", "Notifications")),
+    tickets: build.infiniteQuery<ListTicketsApiResponse, void, Cursor>(
+      definePagedQuery("/v1/support/tickets", "Support"),
+    ),
+    transactions: build.infiniteQuery<
+      ListTransactionsApiResponse,
+      ListTransactionsApiArg,
+      Cursor
+    >(definePagedQuery("/v1/transactions", "Transactions")),
+  }),
+});

@@ -1,0 +1,50 @@
+import { endOfMonth } from "date-fns/endOfMonth";
+import { format } from "date-fns/format";
+import { isFuture } from "date-fns/isFuture";
+import { parseISO } from "date-fns/parseISO";
+import { startOfMonth } from "date-fns/startOfMonth";
+import { subMonths } from "date-fns/subMonths";
+import { object, pipe, refine, string, transform } from "zod/mini";
+
+import { parseDateText } from "@/utils/dateInput";
+
+const dateField = pipe(
+  pipe(string(), transform(parseDateText)),
+  string("Enter a date like 31/01/2027.").check(
+    refine(
+      (date) => !isFuture(parseISO(date)),
+      "Enter today or an earlier date.",
+    ),
+  ),
+);
+
+export const statementSchema = object({
+  fromDate: dateField,
+  toDate: dateField,
+}).check(
+  refine(({ fromDate, toDate }) => fromDate <= toDate, {
+    path: ["toDate"],
+    error: "This is before the first day.",
+  }),
+);
+
+function createPeriod(label: string, from: Date, to: Date) {
+  return {
+    label,
+    dates: {
+      fromDate: format(from, "dd/MM/yyyy"),
+      toDate: format(to, "dd/MM/yyyy"),
+    },
+  };
+}
+
+/** The first period is the default. */
+export function listPeriods(today: Date) {
+  const lastMonth = subMonths(today, 1);
+  return [
+    createPeriod("This month", startOfMonth(today), today),
+    createPeriod("Last month", startOfMonth(lastMonth), endOfMonth(lastMonth)),
+    createPeriod("Past 6 months", subMonths(today, 6), today),
+    createPeriod("Past year", subMonths(today, 12), today),
+  ] as const;
+}

@@ -1,0 +1,64 @@
+import type { NotificationResponse } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
+import { useMaskedText } from "@/components/AmountText";
+import { Circle, IconBadge } from "@/components/Badge";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { spacing, useColors } from "@/theme";
+import { formatTime } from "@/utils/formatDate";
+
+import { NOTIFICATION_CATEGORIES } from "./categories";
+
+type NotificationRowProps = {
+  notification: NotificationResponse;
+  onPress: () => void;
+};
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: NotificationRowProps) {
+  const colors = useColors();
+  const { category, isRead, createdAt } = notification;
+  const title = useMaskedText(notification.title);
+  const body = useMaskedText(notification.body);
+  const time = formatTime(createdAt);
+
+  return (
+    <Touchable
+      aria-label={`${isRead ? "" : "Unread. "}${title}, ${time}. ${body}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <IconBadge
+        icon={NOTIFICATION_CATEGORIES[category].icon}
+        tone={isRead ? "neutral" : "info"}
+      />
+      <Column flex={1}>
+        <Row gap="sm">
+          <Text
+            variant={isRead ? "bodyMedium" : "bodyStrong"}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {time}
+          </Text>
+          {!isRead && <Circle size={8} backgroundColor={colors.link} />}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {body}
+        </Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.md, paddingVertical: 10 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { NotificationCategory } from "@canji/api-client";
+
+import type { IconName } from "@/components/Icon";
+
+export const NOTIFICATION_CATEGORIES: Record<
+  NotificationCategory,
+  { icon: IconName; label: string; description: string }
+> = {
+  transaction: {
+    icon: "swap",
+    label: "Payments",
+    description: "Money received, paid out or returned",
+  },
+  remittance: {
+    icon: "globe",
+    label: "Money from abroad",
+    description: "PayPal payments sent to you",
+  },
+  loan: {
+    icon: "creditCard",
+    label: "Loans",
+    description: "Decisions and due date reminders",
+  },
+  support: {
+    icon: "messageCircle",
+    label: "Support",
+    description: "Replies to your requests",
+  },
+  identity: {
+    icon: "person",
+    label: "Identity",
+    description: "Results of your ID checks",
+  },
+  security: {
+    icon: "shield",
+    label: "Security",
+    description: "Always on, to keep your account safe",
+  },
+};

@@ -1,0 +1,84 @@
+import { useRegisterPushDeviceMutation } from "@canji/api-client";
+import { useEffect, useEffectEvent } from "react";
+import { object, optional, string } from "zod/mini";
+
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useServices } from "@/hooks/useServices";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { pushPermissionLoaded } from "@/store/pushSlice";
+
+import { useOpenNotification } from "./useOpenNotification";
+import { useRequestPushPermission } from "./useRequestPushPermission";
+
+const pushDataSchema = object({
+  notificationId: string(),
+  category: string(),
+  resourceId: optional(string()),
+});
+
+export function usePushNotifications(): void {
+  usePermissionRequestAfterPayment();
+  useDeviceRegistration();
+  usePushTaps();
+}
+
+function usePermissionRequestAfterPayment() {
+  const requestPermission = useRequestPushPermission();
+  const isRequestDue = useAppSelector(
+    ({ push }) =>
+      push.permission === "requestable" &&
+      push.hasMadePayment &&
+      !push.wasPermissionRequested,
+  );
+
+  useEffect(() => {
+    if (isRequestDue) {
+      void requestPermission();
+    }
+  }, [isRequestDue, requestPermission]);
+}
+
+/** Runs on each return to the foreground, since the permission and the token can both change. */
+function useDeviceRegistration() {
+  const { pushNotifications } = useServices();
+  const dispatch = useAppDispatch();
+  const [registerDevice] = useRegisterPushDeviceMutation();
+  const isForeground = useAppSelector((state) => state.api.config.focused);
+  const permission = useAppSelector((state) => state.push.permission);
+  const canRegister = useIsOnline() && isForeground && permission === "granted";
+
+  useEffect(() => {
+    if (isForeground) {
+      void pushNotifications
+        .getPermission()
+        .then((value) => dispatch(pushPermissionLoaded(value)));
+    }
+  }, [dispatch, isForeground, pushNotifications]);
+
+  useEffect(() => {
+    if (canRegister) {
+      void pushNotifications
+        .getDevice()
+        .then(
+          (device) => device && registerDevice({ pushDeviceRequest: device }),
+        );
+    }
+  }, [canRegister, pushNotifications, registerDevice]);
+}
+
+function usePushTaps() {
+  const { pushNotifications } = useServices();
+  const openNotification = useOpenNotification();
+
+  const handleTap = useEffectEvent((pushData: unknown) => {
+    const { data } = pushDataSchema.safeParse(pushData);
+    if (data) {
+      openNotification({ ...data, id: data.notificationId });
+    }
+  });
+
+  useEffect(
+    () => pushNotifications.watchTaps((pushData) => handleTap(pushData)),
+    [pushNotifications],
+  );
+}

@@ -1,0 +1,21 @@
+import { parseDateText } from "./dateInput";
+
+it.each([
+  "05/01/2027",
+  "5/1/2027",
+  " 5-1-27 ",
+  "05.01.2027",
+  "05012027",
+  "5 Jan 2027",
+  "5 january, 2027",
+  "2027-01-05",
+])("parses %j as 5 January 2027", (text) => {
+  expect(parseDateText(text)).toBe("2027-01-05");
+});
+
+it.each(["", "30/02/2027", "01/13/2027", "05/01/202", "05/01", "today"])(
+  "rejects %j",
+  (text) => {
+    expect(parseDateText(text)).toBeNull();
+  },
+);

@@ -1,0 +1,23 @@
+import { formatISO } from "date-fns/formatISO";
+import { isValid } from "date-fns/isValid";
+import { parse } from "date-fns/parse";
+
+const DATE_FORMATS = [
+  "d M yy",
+  "d M yyyy",
+  "ddMMyyyy",
+  "d MMMM yyyy",
+  "yyyy M d",
+];
+const MIN_YEAR = 1900;
+
+/** Reads a day-first or ISO date with any separators. Returns "2027-01-31", or null. */
+export function parseDateText(text: string): string | null {
+  const spacedText = text.replace(/[\s/.,-]+/g, " ").trim();
+  const date = DATE_FORMATS.map((dateFormat) =>
+    parse(spacedText, dateFormat, new Date()),
+  ).find(
+    (candidate) => isValid(candidate) && candidate.getFullYear() >= MIN_YEAR,
+  );
+  return date ? formatISO(date, { representation: "date" }) : null;
+}
