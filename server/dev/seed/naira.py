@@ -44,7 +44,7 @@ def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
         pay_ussd_request(request.reference, UssdPayment(), environment)
 
     return [
-        SeedStep(47.3, partial(withdraw_naira, "60000", GTBANK_CODE)),
+        SeedStep(47.3, partial(withdraw_naira, "35000", GTBANK_CODE)),
         SeedStep(23.25, create_reversed_withdrawal),
         SeedStep(23.2, partial(withdraw_naira, "12000", OPAY_CODE)),
         SeedStep(14.4, fund_by_ussd),
