@@ -1,0 +1,53 @@
+from datetime import timedelta
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from canji.notifications.models import Notification
+from canji.suspense.models import SuspenseItem
+from canji.withdrawals.jobs import dispatch_withdrawals
+from tests.support.webhooks import post_rail_webhook
+
+
+def save_bank_account(customer, account_number="0123456789", bank_code="058", **fields):
+    body = {"bankCode": bank_code, "accountNumber": account_number, **fields}
+    return customer.post("/v1/bank-accounts", body)
+
+
+def request_withdrawal(customer, amount="30000", *, idempotency_key=None, **fields):
+    body = {"bankAccountId": save_bank_account(customer).json()["id"], "amount": amount, **fields}
+    return customer.post_payment("/v1/withdrawals", body, idempotency_key=idempotency_key)
+
+
+def get_naira_balance(customer):
+    """Return the available and locked amounts."""
+    balance = customer.get_balance("NGN")
+    return balance["available"], balance["locked"]
+
+
+def list_steps(customer, transaction):
+    return [event["step"] for event in customer.get_transaction(transaction["id"])["timeline"]]
+
+
+def list_notification_titles(environment, transaction):
+    query = select(Notification.title).where(Notification.resource_id == UUID(transaction["id"]))
+    with environment.dependencies.begin_read() as uow:
+        return uow.session.exec(query.order_by(col(Notification.id))).all()
+
+
+def list_suspense_items(environment):
+    with environment.dependencies.begin_read() as uow:
+        return [(item.reason, str(item.amount)) for item in uow.session.exec(select(SuspenseItem))]
+
+
+def list_payout_references(environment):
+    return [payout.reference for payout in environment.bank_rail.payouts.list_values()]
+
+
+def run_payout_job(environment, *, after_seconds=0):
+    environment.clock.advance_time(timedelta(seconds=after_seconds))
+    dispatch_withdrawals(environment.dependencies)
+
+
+def post_payout_webhook(client, withdrawal):
+    return post_rail_webhook(client, "/webhooks/payouts", {"reference": withdrawal["reference"]})
