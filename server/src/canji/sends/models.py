@@ -14,6 +14,7 @@ class SigningResult(SQLModel, table=True):
     __tablename__ = "signing_results"
 
     id: UUID = Field(foreign_key="transactions.id", primary_key=True)
-    transaction_hash: str | None = None
+    # Two equal sends that are signed at once can get the same bytes, which pay only one of them.
+    transaction_hash: str | None = Field(default=None, unique=True)
     payload: bytes | None = None
     created_at: datetime
