@@ -5,7 +5,6 @@ import pytest
 from eth_account import Account
 
 from canji.core.assets import AssetCode
-from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
 from canji.integrations.chains.ethereum.node import encode_call
 from canji.integrations.chains.ethereum.wallet import EthereumWallet
 from canji.integrations.chains.protocol import DepositState, SendRejectedError, SendState
@@ -18,24 +17,8 @@ USDT = AssetCode.USDT
 
 
 @pytest.fixture
-def keys(tmp_path):
-    create_key_file(tmp_path / "ethereum.key")
-    return EthereumKeys.load_signing_key(tmp_path / "ethereum.key")
-
-
-@pytest.fixture
-def hot_wallet_address(keys, anvil):
-    """Holds 5 ETH and 500 USDT."""
-    address = keys.derive_address(HOT_WALLET_PATH)
-    anvil.send_coins(address, "5", ETH)
-    anvil.send_coins(address, "500", USDT)
-    anvil.mine_until_final()
-    return address
-
-
-@pytest.fixture
-def wallet(keys, hot_wallet_address, anvil):
-    return EthereumWallet(anvil.node, keys, start_block=anvil.node.get_block("latest").number)
+def wallet(ethereum_wallet):
+    return ethereum_wallet
 
 
 @pytest.fixture
@@ -143,8 +126,8 @@ def test_reorganization_replaces_pending_deposit(wallet, scan_deposits, deposit_
     assert (deposit.state, deposit.amount) == (DepositState.FINAL, 1)
 
 
-def test_scan_refuses_node_on_other_chain(keys, anvil):
-    wallet = EthereumWallet(replace(anvil.node, chain_id=1), keys, start_block=0)
+def test_scan_refuses_node_on_other_chain(ethereum_keys, anvil):
+    wallet = EthereumWallet(replace(anvil.node, chain_id=1), ethereum_keys, start_block=0)
 
     with pytest.raises(ProviderError, match="node has chain_id=31337"):
         wallet.scanner.scan_deposits(None, set)

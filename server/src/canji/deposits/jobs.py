@@ -1,6 +1,7 @@
 from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
 from canji.deposits.scanner import scan_network
+from canji.sweeps.service import advance_due_sweeps
 
 
 def scan_deposits(dependencies: Dependencies) -> None:
@@ -10,4 +11,4 @@ def scan_deposits(dependencies: Dependencies) -> None:
 
 
 def sweep_deposits(dependencies: Dependencies) -> None:
-    pass
+    advance_due_sweeps(dependencies)

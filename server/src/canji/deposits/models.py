@@ -16,6 +16,8 @@ class DepositAddress(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("user_id", "network"),
         UniqueConstraint("network", "address"),
+        # Lets a restore from a backup skip the indexes that were issued after it.
+        {"sqlite_autoincrement": True},
     )
 
     # Assigned by the database. It is the index that the chain gateway derives the address from.

@@ -11,6 +11,7 @@ from canji.deposits.addresses import find_deposit_address
 from canji.deposits.models import Deposit, DepositAddress
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from canji.ledger.models import LedgerAccount
+from canji.sweeps.service import request_sweep
 from canji.transactions.details import ChainDetails
 from canji.transactions.models import Transaction, TransactionType, get_details
 from canji.transactions.service import (
@@ -47,6 +48,8 @@ def record_deposit(uow: UnitOfWork, report: ChainDeposit) -> None:
         _update_pending_deposit(uow, deposit, report)
     elif report.state is not DepositState.DROPPED:
         _open_deposit(uow, deposit_address, report)
+    if report.state is DepositState.FINAL:
+        request_sweep(uow, deposit_address.id)
 
 
 def list_pending_deposits(uow: UnitOfWork, network: Network) -> list[ChainDeposit]:

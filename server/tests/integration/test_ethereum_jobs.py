@@ -1,0 +1,113 @@
+"""The send and sweep jobs on a real node, under the test clock."""
+
+from dataclasses import replace
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+from eth_account import Account
+from sqlmodel import delete, select
+
+from canji.core.assets import AssetCode, Network
+from canji.deposits.models import DepositCursor
+from canji.integrations.chains.node_gateway import NodeChainGateway
+from canji.integrations.provider import ProviderError
+from canji.ledger.models import LedgerAccount
+from canji.sweeps.models import Sweep
+from tests.support.coins import get_deposit_address, list_platform_entries, send_coins
+
+pytestmark = pytest.mark.integration
+
+
+@pytest.fixture
+def connect_node(environment, client, ethereum_wallet):
+    """Call once the fake chain has credited the starting balances."""
+
+    def replace_gateway():
+        gateway = NodeChainGateway({Network.ETHEREUM: ethereum_wallet})
+        with environment.dependencies.begin_write() as uow:
+            uow.session.exec(delete(DepositCursor))
+        environment.dependencies = replace(environment.dependencies, chain_gateway=gateway)
+        client.app.state.dependencies = environment.dependencies
+
+    return replace_gateway
+
+
+@pytest.fixture
+def finalize_and_run_jobs(environment, anvil):
+    def run_rounds(round_count):
+        for _ in range(round_count):
+            anvil.mine_until_final()
+            environment.advance_clock(timedelta(hours=1))
+
+    return run_rounds
+
+
+def raise_provider_error(_transaction):
+    raise ProviderError("node is unreachable")
+
+
+def test_sweep_moves_both_assets_and_posts_exact_fees(
+    environment, create_customer, connect_node, finalize_and_run_jobs, anvil, hot_wallet_address
+):
+    customer = create_customer()
+    connect_node()
+    address = get_deposit_address(customer, "USDT")
+
+    anvil.send_coins(address, "100", AssetCode.USDT)
+    finalize_and_run_jobs(1)
+    anvil.send_coins(address, "1", AssetCode.ETH)
+    finalize_and_run_jobs(3)
+
+    fee_entries = list_platform_entries(environment, LedgerAccount.NETWORK_FEES)
+    total_fee = -sum(Decimal(entry.removesuffix(" ETH")) for entry in fee_entries)
+    remainder = anvil.get_balance(address, AssetCode.ETH)
+    assert len(fee_entries) == 3
+    assert anvil.get_balance(hot_wallet_address, AssetCode.USDT) == 600
+    assert anvil.get_balance(hot_wallet_address, AssetCode.ETH) + remainder + total_fee == 6
+    assert customer.get_available("ETH") == "1.000000000000000000"
+    with environment.dependencies.begin_read() as uow:
+        assert uow.session.exec(select(Sweep)).all() == []
+
+
+def test_sweep_is_broadcast_again_after_failed_broadcast(
+    create_customer, connect_node, finalize_and_run_jobs, anvil, ethereum_wallet, monkeypatch
+):
+    customer = create_customer()
+    connect_node()
+    address = get_deposit_address(customer, "ETH")
+    anvil.send_coins(address, "1", AssetCode.ETH)
+    with monkeypatch.context() as patch:
+        patch.setattr(ethereum_wallet, "broadcast_transaction", raise_provider_error)
+        finalize_and_run_jobs(1)
+
+    finalize_and_run_jobs(2)
+
+    assert anvil.get_balance(address, AssetCode.ETH) < Decimal("0.001")
+
+
+@pytest.mark.parametrize(("second_amount", "expected_total"), [("0.1", "0.2"), ("0.2", "0.3")])
+def test_sends_signed_with_same_nonce_are_each_paid_once(
+    environment,
+    create_customer,
+    connect_node,
+    finalize_and_run_jobs,
+    anvil,
+    ethereum_wallet,
+    monkeypatch,
+    second_amount,
+    expected_total,
+):
+    customer = create_customer(ETH="1")
+    recipient = Account.create().address
+    connect_node()
+    for amount in ("0.1", second_amount):
+        send_coins(customer, amount, "ETH", recipient).raise_for_status()
+    with monkeypatch.context() as patch:
+        patch.setattr(ethereum_wallet, "broadcast_transaction", raise_provider_error)
+        environment.run_due_jobs()
+
+    finalize_and_run_jobs(3)
+
+    assert anvil.get_balance(recipient, AssetCode.ETH) == Decimal(expected_total)
+    assert [send["status"] for send in customer.list_transactions(type="send")] == ["completed"] * 2
