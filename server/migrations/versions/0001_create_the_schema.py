@@ -157,6 +157,7 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "network", name=op.f("uq_deposit_addresses_user_id_network")
         ),
+        sqlite_autoincrement=True,
     )
     op.create_table(
         "idempotency_records",
@@ -481,6 +482,19 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "sweeps",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("transaction_hash", sa.String(), nullable=True),
+        sa.Column("payload", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(["id"], ["deposit_addresses.id"], name=op.f("fk_sweeps_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sweeps")),
+    )
+    with op.batch_alter_table("sweeps", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_sweeps_due_at"), ["due_at"], unique=False)
+
+    op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reference", sa.String(), nullable=False),
@@ -720,6 +734,7 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_signing_results_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_signing_results")),
+        sa.UniqueConstraint("transaction_hash", name=op.f("uq_signing_results_transaction_hash")),
     )
     op.create_table(
         "support_tickets",
@@ -897,6 +912,10 @@ def downgrade() -> None:
         batch_op.drop_index("ix_transactions_status_user")
 
     op.drop_table("transactions")
+    with op.batch_alter_table("sweeps", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_sweeps_due_at"))
+
+    op.drop_table("sweeps")
     with op.batch_alter_table("push_devices", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_push_devices_device_token"))
 

@@ -1,0 +1,49 @@
+from datetime import timedelta
+
+from sqlmodel import func, select
+
+from canji.one_time_codes.models import OneTimeCode
+from canji.passkeys.models import PasskeyChallenge
+from canji.prices.models import PriceSample
+from canji.trades.models import Quote
+from tests.support.accounts import request_sign_up
+from tests.support.environment import START_TIME
+from tests.support.trades import execute_swap, request_quote
+
+
+def list_values(environment, column):
+    with environment.dependencies.begin_read() as uow:
+        return uow.session.exec(select(column)).all()
+
+
+def test_only_used_quotes_outlive_one_day(environment, create_customer, monkeypatch):
+    monkeypatch.setattr("canji.pruning.jobs.BATCH_SIZE", 2)
+    customer = create_customer(BTC="0.01")
+    execute_swap(customer).raise_for_status()
+    for _ in range(3):
+        request_quote(customer, fromAmount="0.01").raise_for_status()
+
+    environment.advance_clock(timedelta(hours=23))
+    assert len(list_values(environment, Quote.id)) == 4
+    environment.advance_clock(timedelta(hours=2))
+    assert list_values(environment, Quote.is_used) == [True]
+
+
+def test_codes_and_challenges_are_deleted_after_one_day(environment, client):
+    request_sign_up(client, "old@example.com", "+2348030000001").raise_for_status()
+    environment.advance_clock(timedelta(hours=23))
+    request_sign_up(client, "new@example.com", "+2348030000002").raise_for_status()
+
+    environment.advance_clock(timedelta(hours=2))
+
+    assert list_values(environment, OneTimeCode.destination) == ["+2348030000002"]
+    assert len(list_values(environment, PasskeyChallenge.purpose)) == 1
+
+
+def test_price_samples_are_kept_for_thirty_days(environment):
+    environment.advance_clock(timedelta(days=1))
+
+    environment.advance_clock(timedelta(days=30))
+
+    oldest_times = list_values(environment, func.min(PriceSample.sampled_at))
+    assert oldest_times == [START_TIME + timedelta(days=1)]
