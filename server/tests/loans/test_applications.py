@@ -114,7 +114,7 @@ def test_loan_is_hidden_from_another_user(create_customer):
 
     responses = [
         other_customer.get(f"/v1/loans/{loan_id}"),
-        other_customer.get(f"/v1/loans/{loan_id}/repayments"),
+        other_customer.get("/v1/loan-repayments", loanId=loan_id),
         request_repayment(other_customer, loan_id, "100"),
     ]
 

@@ -19,4 +19,4 @@ def get_eligibility(customer):
 
 
 def request_repayment(customer, loan_id, amount):
-    return customer.post_payment(f"/v1/loans/{loan_id}/repayments", {"amount": amount})
+    return customer.post_payment("/v1/loan-repayments", {"loanId": loan_id, "amount": amount})

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
+from canji.daily_limits.service import get_remaining_daily_limit
 from canji.dependencies import AppDependencies
 from canji.identity import verification
 from canji.identity.documents import find_latest_document, submit_document
@@ -25,7 +26,7 @@ from canji.users.models import User
 router = APIRouter(tags=[Topic.IDENTITY])
 
 
-@router.get("/identity")
+@router.get("/identity", tags=[Topic.TRANSACTIONS])
 def get_identity(user: CurrentUser, dependencies: AppDependencies) -> IdentityResponse:
     with dependencies.begin_read() as uow:
         return _load_identity_response(uow, user.id)
@@ -52,10 +53,12 @@ def submit_identity_document(
 
 
 def _load_identity_response(uow: UnitOfWork, user_id: UUID) -> IdentityResponse:
+    user = uow.session.get_one(User, user_id)
     record = uow.session.get(IdentityRecord, user_id)
     document = find_latest_document(uow, user_id)
     return IdentityResponse(
-        kyc_tier=uow.session.get_one(User, user_id).kyc_tier,
+        kyc_tier=user.kyc_tier,
+        remaining_daily_limit_ngn=get_remaining_daily_limit(uow, user),
         record=IdentityRecordResponse.model_validate(record) if record else None,
         latest_document=IdentityDocumentResponse.model_validate(document) if document else None,
         tiers=[

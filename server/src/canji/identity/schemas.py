@@ -61,6 +61,7 @@ class TierResponse(ApiModel):
 
 class IdentityResponse(ApiModel):
     kyc_tier: int
+    remaining_daily_limit_ngn: DecimalString
     record: IdentityRecordResponse | None
     latest_document: IdentityDocumentResponse | None
     tiers: list[TierResponse]

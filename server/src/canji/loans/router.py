@@ -1,7 +1,8 @@
 from functools import partial
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
@@ -19,7 +20,7 @@ from canji.loans.schemas import (
     build_loan_response,
     build_term_responses,
 )
-from canji.loans.terms import INITIAL_LIMIT_NGN, MIN_PRINCIPAL_NGN
+from canji.loans.terms import DEFAULT_TENOR_DAYS, INITIAL_LIMIT_NGN, MIN_PRINCIPAL_NGN
 from canji.payments.models import ResourceType
 from canji.payments.pipeline import TRANSACTION_OUTPUT, DebitOutput, execute_debit
 from canji.payments.request import CurrentDebit
@@ -45,6 +46,7 @@ def get_loan_eligibility(
         limit_ngn=eligibility.limit_ngn,
         initial_limit_ngn=INITIAL_LIMIT_NGN,
         terms=build_term_responses(uow.now),
+        default_tenor_days=DEFAULT_TENOR_DAYS,
     )
 
 
@@ -76,9 +78,12 @@ def get_loan(loan_id: UUID, user: CurrentUser, dependencies: AppDependencies) ->
         return build_loan_response(service.get_loan(uow, user_id=user.id, loan_id=loan_id))
 
 
-@router.get("/loans/{loan_id}/repayments")
+@router.get("/loan-repayments")
 def list_loan_repayments(
-    loan_id: UUID, user: CurrentUser, dependencies: AppDependencies, page: RequestedPage
+    loan_id: Annotated[UUID, Query(alias="loanId")],
+    user: CurrentUser,
+    dependencies: AppDependencies,
+    page: RequestedPage,
 ) -> Page[TransactionSummary]:
     with dependencies.begin_read() as uow:
         return fetch_page(
@@ -90,15 +95,13 @@ def list_loan_repayments(
         )
 
 
-@router.post("/loans/{loan_id}/repayments")
-async def repay_loan(
-    loan_id: UUID, body: LoanRepaymentRequest, debit: CurrentDebit
-) -> TransactionResponse:
+@router.post("/loan-repayments")
+async def repay_loan(body: LoanRepaymentRequest, debit: CurrentDebit) -> TransactionResponse:
     return await execute_debit(
         debit,
         body,
         credential=body.pin,
-        write_debit=partial(collection.repay_loan, loan_id=loan_id, amount=body.amount),
+        write_debit=partial(collection.repay_loan, loan_id=body.loan_id, amount=body.amount),
         output=TRANSACTION_OUTPUT,
         allow_frozen=True,
     )

@@ -14,6 +14,7 @@ class LoanRequest(ApiModel):
 
 
 class LoanRepaymentRequest(ApiModel):
+    loan_id: UUID
     amount: PositiveAmount
     pin: Pin
 
@@ -55,6 +56,7 @@ class LoanEligibilityResponse(ApiModel):
     limit_ngn: DecimalString
     initial_limit_ngn: DecimalString
     terms: list[LoanTermResponse]
+    default_tenor_days: int
 
 
 def build_loan_response(loan: Loan) -> LoanResponse:

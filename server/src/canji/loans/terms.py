@@ -6,6 +6,7 @@ from decimal import Decimal
 from canji.investments.models import DAYS_PER_YEAR
 
 RATE_PCT_BY_TENOR_DAYS = {14: Decimal(2), 30: Decimal(3), 60: Decimal(4), 90: Decimal(5)}
+DEFAULT_TENOR_DAYS = 30
 MIN_PRINCIPAL_NGN = Decimal("5000.00")
 INITIAL_LIMIT_NGN = Decimal("50000.00")
 LIMIT_INCREASE_NGN = Decimal("25000.00")
