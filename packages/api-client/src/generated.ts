@@ -259,7 +259,7 @@ const injectedRtkApi = api
       }),
       getIdentity: build.query<GetIdentityApiResponse, GetIdentityApiArg>({
         query: () => ({ url: `/v1/identity` }),
-        providesTags: ["Identity"],
+        providesTags: ["Identity", "Transactions"],
       }),
       verifyIdentity: build.mutation<
         VerifyIdentityApiResponse,
@@ -386,8 +386,9 @@ const injectedRtkApi = api
         ListLoanRepaymentsApiArg
       >({
         query: (queryArg) => ({
-          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}/repayments`,
+          url: `/v1/loan-repayments`,
           params: {
+            loanId: queryArg.loanId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -396,7 +397,7 @@ const injectedRtkApi = api
       }),
       repayLoan: build.mutation<RepayLoanApiResponse, RepayLoanApiArg>({
         query: (queryArg) => ({
-          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}/repayments`,
+          url: `/v1/loan-repayments`,
           method: "POST",
           body: queryArg.loanRepaymentRequest,
           headers: {
@@ -1143,7 +1144,6 @@ export type ListLoanRepaymentsApiArg = {
 export type RepayLoanApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
 export type RepayLoanApiArg = {
-  loanId: string;
   "Idempotency-Key": string;
   loanRepaymentRequest: LoanRepaymentRequest;
 };
@@ -1852,6 +1852,7 @@ export type TierResponse = {
 };
 export type IdentityResponse = {
   kycTier: number;
+  remainingDailyLimitNgn: string;
   record: IdentityRecordResponse | null;
   latestDocument: IdentityDocumentResponse | null;
   tiers: TierResponse[];
@@ -1962,6 +1963,7 @@ export type LoanEligibilityResponse = {
   limitNgn: string;
   initialLimitNgn: string;
   terms: LoanTermResponse[];
+  defaultTenorDays: number;
 };
 export type PageLoanResponse = {
   items: LoanResponse[];
@@ -1973,6 +1975,7 @@ export type LoanRequest = {
   pin: string;
 };
 export type LoanRepaymentRequest = {
+  loanId: string;
   amount: string;
   pin: string;
 };

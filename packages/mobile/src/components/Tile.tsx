@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import type { ColorName } from "@/theme";
@@ -12,7 +13,7 @@ import { Touchable } from "./Touchable";
 type TileProps = {
   icon: IconName;
   title: string;
-  subtitle: string;
+  subtitle: ReactNode;
   background: ColorName;
   onPress: () => void;
   disabled?: boolean;

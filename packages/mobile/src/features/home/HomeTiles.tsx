@@ -1,5 +1,6 @@
 import { Row } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
+import { BorrowTile } from "@/features/loans/BorrowTile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 export function HomeTiles({ disabled }: { disabled: boolean }) {
@@ -14,14 +15,7 @@ export function HomeTiles({ disabled }: { disabled: boolean }) {
         disabled={disabled}
         onPress={() => navigation.navigate("Remittance")}
       />
-      <Tile
-        icon="creditCard"
-        title="Borrow"
-        subtitle="No collateral"
-        background="linkBackground"
-        disabled={disabled}
-        onPress={() => navigation.navigate("Loans")}
-      />
+      <BorrowTile disabled={disabled} />
     </Row>
   );
 }

@@ -5,14 +5,24 @@ import { Button } from "@/components/Button";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ResultSkeleton } from "@/components/Skeleton";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { ReceiptActions } from "./ReceiptActions";
 import { TransactionReceipt } from "./TransactionReceipt";
 import { useTransaction } from "./useTransaction";
 
-export function ResultScreen({ navigation, route }: ScreenProps<"Result">) {
-  const query = useTransaction(route.params.transactionId);
+export function ResultScreen({ route }: ScreenProps<"Result">) {
+  return <TransactionResult transactionId={route.params.transactionId} />;
+}
+
+export function TransactionResult({
+  transactionId,
+}: {
+  transactionId: string;
+}) {
+  const navigation = useAppNavigation();
+  const query = useTransaction(transactionId);
   const status = query.data?.status;
 
   useEffect(() => {

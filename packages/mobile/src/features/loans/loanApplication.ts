@@ -1,0 +1,64 @@
+import type {
+  LoanEligibilityResponse,
+  LoanTermResponse,
+} from "@canji/api-client";
+
+import { FIAT_DECIMALS } from "@/utils/currencies";
+import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
+import { formatAmount } from "@/utils/formatAmount";
+
+/** The fields that an application shares with a `LoanResponse`. */
+export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
+  principalNgn: string;
+  interestNgn: string;
+  totalNgn: string;
+};
+
+export function formatNaira(amount: string): string {
+  return formatAmount(amount, "NGN", { precision: "compact" });
+}
+
+export function getTerm(
+  terms: LoanTermResponse[],
+  tenorDays: number,
+): LoanTermResponse {
+  const term = terms.find((candidate) => candidate.tenorDays === tenorDays);
+  if (!term) {
+    throw new Error(`terms has no entry for tenorDays=${tenorDays}`);
+  }
+  return term;
+}
+
+/** Flat interest on keypad `text`, rounded down once, as the server charges it. */
+export function calculateLoanCost(
+  text: string,
+  term: LoanTermResponse,
+): LoanCost {
+  const principal = Decimal(text || 0);
+  const interestNgn = truncateDecimal(
+    principal.times(term.ratePct).div(100),
+    FIAT_DECIMALS,
+  );
+  return {
+    ...term,
+    principalNgn: principal.toFixed(),
+    interestNgn,
+    totalNgn: principal.plus(interestNgn).toFixed(),
+  };
+}
+
+/** Returns the message for keypad `text` that is outside the offer. Zero has no message. */
+export function validatePrincipal(
+  text: string,
+  { minimumNgn, limitNgn }: LoanEligibilityResponse,
+): string | undefined {
+  if (!isPositive(text)) {
+    return undefined;
+  }
+  if (Decimal(text).lt(minimumNgn)) {
+    return `The smallest loan is ${formatNaira(minimumNgn)}.`;
+  }
+  return Decimal(text).gt(limitNgn)
+    ? `That’s over your limit of ${formatNaira(limitNgn)}.`
+    : undefined;
+}
