@@ -1,6 +1,82 @@
+import random
+import re
+from dataclasses import replace
+from decimal import Decimal
+
+from canji.integrations.billers.protocol import (
+    BillAccount,
+    BillCategory,
+    BillOrder,
+    BillPlan,
+    BillProvider,
+    BillResult,
+    MeterToken,
+    MeterType,
+    TokenKind,
+)
+from canji.integrations.provider import ProviderStatus
+from dev.fakes.biller_catalogue import PROVIDERS, list_sample_plans
 from dev.fakes.context import FakeContext
+from dev.fakes.rail import RailName
+from dev.fakes.state_store import Collection
+
+TARIFF_NGN_PER_KWH = Decimal(225)
+# A meter whose number ends in this also gets two key-change tokens.
+KEY_CHANGE_SUFFIX = "333"
+DEFAULT_CUSTOMER_NAME = "Adaeze Okafor"
+CUSTOMER_NAME_BY_LAST_DIGIT = {
+    "3": "Musa Abdullahi",
+    "5": "Fọláṣadé Adébáyọ̀",
+    "9": "Oluwadamilare Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr",
+}
 
 
 class FakeBiller:
+    """Knows every meter and smartcard of 10 to 13 digits, except one that is all zeros."""
+
     def __init__(self, context: FakeContext) -> None:
-        self._context = context
+        self._payment_rail = context.rails[RailName.BILLS]
+        self._lookup_rail = context.rails[RailName.BILL_LOOKUP]
+        self.orders = Collection(context.store, "bill_orders", BillOrder)
+        # By plan code.
+        self.price_overrides = Collection(context.store, "bill_plan_prices", Decimal)
+
+    def list_providers(self, category: BillCategory) -> list[BillProvider]:
+        self._lookup_rail.require_availability()
+        return [provider for provider in PROVIDERS if provider.category is category]
+
+    def list_plans(self, category: BillCategory, provider_code: str) -> list[BillPlan]:
+        self._lookup_rail.require_availability()
+        return [
+            replace(plan, price_ngn=self.price_overrides.find_value(plan.code) or plan.price_ngn)
+            for plan in list_sample_plans(category, provider_code)
+        ]
+
+    def find_customer_name(self, account: BillAccount) -> str | None:
+        self._lookup_rail.require_availability()
+        if not re.fullmatch(r"(?!0+$)\d{10,13}", account.customer_ref):
+            return None
+        return CUSTOMER_NAME_BY_LAST_DIGIT.get(account.customer_ref[-1], DEFAULT_CUSTOMER_NAME)
+
+    def submit_payment(self, order: BillOrder) -> BillResult:
+        self.orders.set_value(order.reference, order)
+        return _build_result(order, self._payment_rail.submit_operation(order.reference))
+
+    def query_payment(self, reference: str) -> BillResult:
+        status = self._payment_rail.query_operation(reference)
+        order = self.orders.find_value(reference)
+        return BillResult(status) if order is None else _build_result(order, status)
+
+
+def _build_result(order: BillOrder, status: ProviderStatus) -> BillResult:
+    # Seeded, so that every query of one order gives the same tokens.
+    generator = random.Random(order.reference)
+    result = BillResult(status, external_ref=f"{generator.randrange(10**16):016}")
+    if status is not ProviderStatus.SUCCEEDED or order.meter_type is not MeterType.PREPAID:
+        return result
+
+    key_change_count = 2 if order.customer_ref.endswith(KEY_CHANGE_SUFFIX) else 0
+    kinds = [TokenKind.CREDIT] + [TokenKind.KEY_CHANGE] * key_change_count
+    # Some distributors prefix their tokens like this.
+    tokens = tuple(MeterToken(kind, f"Token : {generator.randrange(10**20):020}") for kind in kinds)
+    return replace(result, tokens=tokens, units=f"{order.amount_ngn / TARIFF_NGN_PER_KWH:,.1f} kWh")

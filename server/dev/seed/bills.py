@@ -1,8 +1,38 @@
+from functools import partial
 from uuid import UUID
 
+from canji.bills.lookups import validate_bill
+from canji.bills.schemas import BillPaymentRequest
+from canji.bills.service import create_bill_payment
+from canji.users.service import lock_user
 from dev.environment import DevEnvironment
+from dev.logins import REGULAR_CUSTOMER, TEST_PIN
 from dev.seed.steps import SeedStep
 
 
 def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
-    return []
+    def pay_bill(category: str, provider_code: str, customer_ref: str, **fields: str) -> None:
+        request = BillPaymentRequest.model_validate(
+            {
+                "category": category,
+                "provider_code": provider_code,
+                "customer_ref": customer_ref,
+                "pin": TEST_PIN,
+                **fields,
+            }
+        )
+        bill = validate_bill(environment.biller, request)
+        with environment.dependencies.begin_write() as uow:
+            create_bill_payment(uow, lock_user(uow, user_id), bill=bill)
+
+    pay_electricity = partial(pay_bill, "electricity", "ikedc", "45028814471")
+    pay_tv = partial(pay_bill, "tv", "gotv", "7031642208", plan_code="gotv-max")
+    buy_data = partial(pay_bill, "data", "mtn", REGULAR_CUSTOMER.phone, plan_code="mtn-10-gb")
+    return [
+        SeedStep(41.2, pay_tv),
+        SeedStep(27.3, partial(pay_electricity, amount_ngn="15000")),
+        SeedStep(16.1, partial(pay_bill, "airtime", "glo", "08052345678", amount_ngn="2000")),
+        SeedStep(11.2, pay_tv),
+        SeedStep(6.3, buy_data),
+        SeedStep(1.2, partial(pay_electricity, amount_ngn="10000")),
+    ]

@@ -1,5 +1,7 @@
+from canji.bills.handler import BillHandler
 from canji.dependencies import Dependencies
+from canji.operations.dispatcher import dispatch_due_operations
 
 
 def dispatch_bill_payments(dependencies: Dependencies) -> None:
-    pass
+    dispatch_due_operations(dependencies, BillHandler(dependencies))

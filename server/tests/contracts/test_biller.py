@@ -1,0 +1,74 @@
+from decimal import Decimal
+
+import pytest
+
+from canji.integrations.billers.http import HttpBiller
+from canji.integrations.billers.protocol import (
+    BillAccount,
+    BillCategory,
+    BillOrder,
+    BillPlan,
+    BillProvider,
+    MeterType,
+    TokenKind,
+)
+from canji.integrations.provider import ProviderError, ProviderStatus
+from dev.fakes.rail import RailMode, RailName
+
+ORDER = BillOrder(
+    reference="CJ-7K2M-9XQ4-TD",
+    category=BillCategory.ELECTRICITY,
+    provider_code="ikedc",
+    customer_ref="45028814333",
+    meter_type=MeterType.PREPAID,
+    amount_ngn=Decimal("10000.00"),
+)
+
+
+@pytest.fixture
+def biller(select_adapter, environment):
+    return select_adapter(environment.biller, HttpBiller)
+
+
+def test_list_providers_includes_phone_prefixes(biller):
+    assert biller.list_providers(BillCategory.DATA)[-1] == BillProvider(
+        BillCategory.DATA, "9mobile", "9mobile", ("0809", "0817", "0818", "0908", "0909")
+    )
+
+
+def test_list_plans_returns_prices(biller):
+    plans = biller.list_plans(BillCategory.TV, "dstv")
+
+    assert plans[0] == BillPlan("dstv-padi", "Padi", Decimal(4400), 30)
+
+
+@pytest.mark.parametrize(
+    ("customer_ref", "expected_name"), [("7031642208", "Adaeze Okafor"), ("0000000000", None)]
+)
+def test_find_customer_name(biller, customer_ref, expected_name):
+    account = BillAccount(category=BillCategory.TV, provider_code="gotv", customer_ref=customer_ref)
+
+    assert biller.find_customer_name(account) == expected_name
+
+
+def test_submit_payment_returns_every_token(biller):
+    kinds = [token.kind for token in biller.submit_payment(ORDER).tokens]
+
+    assert kinds == [TokenKind.CREDIT, TokenKind.KEY_CHANGE, TokenKind.KEY_CHANGE]
+
+
+def test_repeat_and_query_return_first_result(biller):
+    result = biller.submit_payment(ORDER)
+
+    assert biller.submit_payment(ORDER) == biller.query_payment(ORDER.reference) == result
+
+
+def test_query_payment_reports_unknown_reference(biller):
+    assert biller.query_payment(ORDER.reference).status is ProviderStatus.NOT_FOUND
+
+
+def test_timeout_raises_provider_error(biller, environment):
+    environment.rails[RailName.BILLS].set_mode(RailMode.TIMEOUT)
+
+    with pytest.raises(ProviderError):
+        biller.submit_payment(ORDER)
