@@ -1,14 +1,13 @@
-import json
 from datetime import timedelta
 
 import pytest
 
 from canji.integrations.billers.protocol import BillResult, MeterToken, TokenKind
 from canji.integrations.provider import ProviderStatus
-from canji.web.webhook_signature import SIGNATURE_HEADER, compute_webhook_signature
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, ELECTRICITY, pay_bill
 from tests.support.responses import get_error
+from tests.support.webhooks import post_rail_webhook
 
 
 @pytest.fixture
@@ -16,14 +15,8 @@ def rail(environment):
     return environment.rails[RailName.BILLS]
 
 
-def post_bill_event(client, environment, reference):
-    body = json.dumps({"reference": reference}).encode()
-    secret = environment.dependencies.settings.rail_webhook_secret
-    headers = {
-        "Content-Type": "application/json",
-        SIGNATURE_HEADER: compute_webhook_signature(secret, body),
-    }
-    return client.post("/webhooks/bills", content=body, headers=headers).raise_for_status()
+def post_bill_event(client, reference):
+    post_rail_webhook(client, "/webhooks/bills", {"reference": reference}).raise_for_status()
 
 
 def test_provider_success_completes_payment(customer, environment):
@@ -110,7 +103,7 @@ def test_webhook_completes_pending_payment(client, customer, environment, rail):
     transaction = pay_bill(environment, customer, ELECTRICITY)
     rail.set_status(transaction["reference"], ProviderStatus.SUCCEEDED)
 
-    post_bill_event(client, environment, transaction["reference"])
+    post_bill_event(client, transaction["reference"])
 
     assert customer.get_transaction(transaction["id"])["status"] == "completed"
 
@@ -119,8 +112,8 @@ def test_repeated_webhook_reverses_completed_payment_once(client, customer, envi
     reference = pay_bill(environment, customer, AIRTIME)["reference"]
     rail.set_status(reference, ProviderStatus.FAILED)
 
-    post_bill_event(client, environment, reference)
-    post_bill_event(client, environment, reference)
+    post_bill_event(client, reference)
+    post_bill_event(client, reference)
 
     assert customer.get_available("NGN") == "60000.00"
 

@@ -15,7 +15,6 @@ from canji.integrations.billers.protocol import (
     BillOrder,
     BillResult,
     MeterToken,
-    MeterType,
     TokenKind,
 )
 from canji.integrations.provider import ProviderStatus
@@ -90,7 +89,7 @@ def _normalize_result(transaction: Transaction, result: BillResult) -> BillResul
         for token in result.tokens
         if (digits := re.sub(r"[^0-9]", "", token.value.rpartition(":")[2]))
     )
-    is_prepaid = get_details(transaction, BillDetails).meter_type == MeterType.PREPAID
+    is_prepaid = get_details(transaction, BillDetails).meter_type == "prepaid"
     has_credit_token = any(token.kind is TokenKind.CREDIT for token in tokens)
     if result.status is ProviderStatus.SUCCEEDED and is_prepaid and not has_credit_token:
         return replace(result, status=ProviderStatus.PENDING)

@@ -1,6 +1,7 @@
 """The sender's side of a payment: the amount, its Naira estimate and the PayPal order."""
 
 import re
+from dataclasses import dataclass
 from decimal import Decimal
 
 from canji.core.assets import AssetCode
@@ -26,6 +27,12 @@ AMOUNT_PATTERNS = (
 )
 
 
+@dataclass(frozen=True)
+class Estimate:
+    amount_usd: Decimal
+    amount_ngn: Decimal
+
+
 def parse_dollar_amount(text: str) -> Decimal | None:
     """Parse "50", "$1,000.50", "USD 1 000" or "12,5". None if text is invalid or ambiguous."""
     number = re.sub(r"^(?:USD|US\$|\$)|(?:USD|\$)$", "", text.strip().upper()).strip()
@@ -36,13 +43,13 @@ def parse_dollar_amount(text: str) -> Decimal | None:
     return None
 
 
-def estimate_ngn_amount(uow: UnitOfWork, amount_usd: Decimal) -> Decimal | None:
+def estimate_conversion(uow: UnitOfWork, amount_usd: Decimal) -> Estimate | None:
     """Return what amount_usd converts to now, before PayPal's fee. None if the rate is stale."""
     snapshot = load_price_snapshot(uow)
     if snapshot.is_stale(AssetCode.USD, AssetCode.NGN):
         return None
     rate = snapshot.rates.get_rate(AssetCode.USD, AssetCode.NGN)
-    return calculate_proceeds(amount_usd, rate, AssetCode.NGN).to_amount
+    return Estimate(amount_usd, calculate_proceeds(amount_usd, rate, AssetCode.NGN).to_amount)
 
 
 def create_order(dependencies: Dependencies, handle: str, amount_usd: Decimal) -> str:

@@ -62,7 +62,7 @@ def release_hold(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> N
 
 def _sum_recent_transfers(uow: UnitOfWork, user: User) -> Decimal:
     usd_amounts = uow.session.exec(
-        select(RemittanceTransfer.usd_amount).where(
+        select(col(RemittanceTransfer.usd_amount)).where(
             RemittanceTransfer.user_id == user.id,
             col(RemittanceTransfer.received_at) > uow.now - timedelta(days=HOLD_WINDOW_DAYS),
         )

@@ -1,12 +1,9 @@
-import logging
-
 from sqlmodel import col, select
 
+from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
 from canji.remittances.models import RemittanceTransfer
-from canji.remittances.service import release_remittance
-
-logger = logging.getLogger(__name__)
+from canji.remittances.service import lock_transfer, release_remittance
 
 
 def release_held_remittances(dependencies: Dependencies) -> None:
@@ -17,8 +14,7 @@ def release_held_remittances(dependencies: Dependencies) -> None:
         transfer_ids = uow.session.exec(query).all()
 
     for transfer_id in transfer_ids:
-        try:
-            with dependencies.begin_write() as uow:
+        with isolate_failure(f"transfer_id={transfer_id}"), dependencies.begin_write() as uow:
+            # Staff, a reversal or another worker can end the hold first.
+            if lock_transfer(uow, transfer_id).held_until is not None:
                 release_remittance(uow, transfer_id=transfer_id)
-        except Exception:
-            logger.exception("Release failed: transfer_id=%s", transfer_id)

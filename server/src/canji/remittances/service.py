@@ -53,7 +53,7 @@ def match_remittance(uow: UnitOfWork, *, transfer_id: UUID, user_id: UUID) -> Re
 
     Raises not_found, and state_conflict unless the transfer is pending and unmatched.
     """
-    transfer = _lock_transfer(uow, transfer_id)
+    transfer = lock_transfer(uow, transfer_id)
     if transfer.pending_reason is not PendingReason.UNMATCHED:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"transfer_id={transfer_id} is not unmatched")
     user = lock_user(uow, user_id)
@@ -66,12 +66,22 @@ def match_remittance(uow: UnitOfWork, *, transfer_id: UUID, user_id: UUID) -> Re
 
 def release_remittance(uow: UnitOfWork, *, transfer_id: UUID) -> RemittanceTransfer:
     """Credit a held transfer. Raises not_found, and state_conflict unless it is held."""
-    transfer = _lock_transfer(uow, transfer_id)
+    transfer = lock_transfer(uow, transfer_id)
     user = _lock_recipient(uow, transfer)
     if user is None or transfer.status is not RemittanceStatus.RECEIVED:
         message = f"transfer_id={transfer_id} has status={transfer.status}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)
     release_hold(uow, user, transfer)
+    return transfer
+
+
+def lock_transfer(uow: UnitOfWork, transfer_id: UUID) -> RemittanceTransfer:
+    """Lock and reread a transfer. Raises not_found."""
+    transfer = uow.session.get(
+        RemittanceTransfer, transfer_id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    if transfer is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"transfer_id={transfer_id} does not exist")
     return transfer
 
 
@@ -122,15 +132,6 @@ def _lock_or_create_transfer(uow: UnitOfWork, capture: Capture) -> RemittanceTra
     with suppress(IntegrityError), uow.session.begin_nested():
         uow.insert_row(transfer)
     return uow.session.exec(query).one()
-
-
-def _lock_transfer(uow: UnitOfWork, transfer_id: UUID) -> RemittanceTransfer:
-    transfer = uow.session.get(
-        RemittanceTransfer, transfer_id, populate_existing=True, with_for_update={"key_share": True}
-    )
-    if transfer is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"transfer_id={transfer_id} does not exist")
-    return transfer
 
 
 def _lock_recipient(uow: UnitOfWork, transfer: RemittanceTransfer) -> User | None:

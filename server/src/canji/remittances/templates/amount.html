@@ -1,0 +1,26 @@
+{% extends "layout.html" %}
+{% from "parts.html" import render_coin %}
+{% block title %}Send money to {{ recipient.name }}{% endblock %}
+{% block content %}
+<div class="recipient">
+  {{ render_coin("globe") }}
+  <div>
+    <h1>Send money to <span class="name">{{ recipient.name }}</span></h1>
+    <p>{{ recipient.handle }}</p>
+  </div>
+</div>
+<form method="post" action="/pay/{{ recipient.handle }}">
+  <label for="amount">You send, in US dollars</label>
+  <div class="field amount">
+    <span aria-hidden="true">$</span>
+    <input id="amount" name="amount" value="{{ amount }}" placeholder="0" inputmode="decimal" autocomplete="off" required aria-invalid="{{ 'true' if error else 'false' }}" aria-describedby="error estimate" />
+  </div>
+  <p id="error" role="alert">{{ error }}</p>
+  <div class="estimate">
+    <output id="estimate" for="amount">{% include "estimate.html" %}</output>
+    <p>Before PayPal’s fee, which comes out of what you send. They get dollars, and can convert them at the rate of the moment.</p>
+  </div>
+  <button class="button">Continue to PayPal</button>
+</form>
+<script type="module" src="/static/pay/estimate.js"></script>
+{% endblock %}

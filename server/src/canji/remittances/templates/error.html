@@ -1,0 +1,18 @@
+{% extends "layout.html" %}
+{% from "parts.html" import render_coin, render_handle_form %}
+{% set is_not_found = code == "not_found" %}
+{% block title %}{{ "We couldn’t find that handle" if is_not_found else "We’re checking your payment" if is_return else "Too many tries" if code == "rate_limited" else "PayPal isn’t responding" }}{% endblock %}
+{% block content %}
+{{ render_coin("search" if is_not_found else "pending") }}
+<h1>{{ self.title() }}</h1>
+{% if is_not_found %}
+<p>Check it with the person you’re sending to. It’s under “From abroad” in their Canji app.</p>
+{{ render_handle_form(request.query_params.get("handle") or request.path_params.get("handle", "")) }}
+{% elif is_return %}
+<p>Please don’t pay again. If you approved it at PayPal, it will reach their wallet even if you close this page.</p>
+<a class="button" href="">Check again</a>
+{% else %}
+<p>You haven’t been charged. Please try again a little later.</p>
+<a class="button" href="">Try again</a>
+{% endif %}
+{% endblock %}

@@ -1,0 +1,114 @@
+from datetime import timedelta
+from functools import partial
+
+from sqlmodel import select
+
+from canji.suspense.models import SuspenseItem
+from canji.users.service import lock_user
+from tests.support.remittances import list_statuses
+from tests.support.responses import run_in_parallel
+from tests.support.trades import execute_swap
+
+
+def list_suspense_items(environment):
+    with environment.dependencies.begin_read() as uow:
+        items = uow.session.exec(select(SuspenseItem).order_by(SuspenseItem.id))
+        return [(item.reason, str(item.amount)) for item in items]
+
+
+def get_transaction_status(customer):
+    return customer.list_transactions(type="remittance")[0]["status"]
+
+
+def test_reversal_takes_back_net_amount_only(paypal, customer, handle):
+    paypal.send_payment(handle, "50", is_fee_waived=True)
+
+    paypal.send_event(paypal.send_payment(handle), "REVERSED")
+
+    assert customer.get_available("USD") == "50.00"
+    assert get_transaction_status(customer) == "reversed"
+    assert customer.get("/v1/me").json()["status"] == "active"
+
+
+def test_shortfall_goes_to_suspense_and_freezes_account(paypal, customer, handle, environment):
+    capture_id = paypal.send_payment(handle)
+    execute_swap(customer, "60", "USD")
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    assert customer.get_available("USD") == "0.00"
+    assert list_suspense_items(environment) == [("chargeback_shortfall", "-60.00")]
+    assert customer.get("/v1/me").json()["status"] == "frozen"
+
+
+def test_reversal_during_hold_credits_nothing(paypal, customer, handle, environment):
+    paypal.send_event(paypal.send_payment(handle, "500"), "REVERSED")
+
+    environment.advance_clock(timedelta(hours=73))
+
+    assert get_transaction_status(customer) == "failed"
+    assert customer.get_available("USD") == "0.00"
+
+
+def test_parallel_deliveries_of_partial_refund_debit_once(paypal, customer, handle):
+    event = paypal.create_event(paypal.send_payment(handle), "REFUNDED", "30")
+
+    run_in_parallel([partial(paypal.post_event, event)] * 10)
+
+    assert list_statuses(customer) == ["credited"]
+    assert customer.get_available("USD") == "65.30"
+
+
+def test_partial_refunds_never_take_more_than_was_credited(paypal, customer, handle, environment):
+    capture_id = paypal.send_payment(handle)
+
+    paypal.send_event(capture_id, "REFUNDED", "30")
+    paypal.send_event(capture_id, "REFUNDED", "70")
+
+    assert (list_statuses(customer), customer.get_available("USD")) == (["failed"], "0.00")
+    assert list_suspense_items(environment) == []
+
+
+def test_partial_refund_before_completed_event_leaves_remainder(paypal, customer, handle):
+    capture_id = paypal.create_capture(handle)
+    completed_event = paypal.create_event(capture_id)
+
+    paypal.send_event(capture_id, "REFUNDED", "30")
+    paypal.post_event(completed_event)
+
+    assert customer.get_available("USD") == "65.30"
+
+
+def test_partial_refund_during_hold_is_taken_at_release(paypal, customer, handle, environment):
+    paypal.send_event(paypal.send_payment(handle, "500"), "REFUNDED", "100")
+
+    environment.advance_clock(timedelta(hours=72))
+
+    assert customer.get_available("USD") == "377.70"
+
+
+def test_reversal_with_negative_amount_is_a_debit(paypal, customer, handle):
+    event = paypal.create_event(paypal.send_payment(handle), "REVERSED", "30")
+    event["resource"]["amount"]["value"] = "-30.00"
+
+    paypal.post_event(event)
+
+    assert customer.get_available("USD") == "65.30"
+
+
+def test_cancelled_refund_takes_nothing(paypal, customer, handle):
+    event = paypal.create_event(paypal.send_payment(handle), "REFUNDED", "30")
+    event["resource"]["status"] = "CANCELLED"
+
+    paypal.post_event(event).raise_for_status()
+
+    assert customer.get_available("USD") == "95.30"
+
+
+def test_payment_to_deleted_account_goes_to_suspense(paypal, customer, handle, environment):
+    with environment.dependencies.begin_write() as uow:
+        lock_user(uow, customer.id).deleted_at = uow.now
+
+    paypal.send_payment(handle)
+
+    assert list_suspense_items(environment) == [("credit_after_deletion", "95.30")]
