@@ -17,9 +17,9 @@ METER = {"category": "electricity", "providerCode": "ikedc", "customerRef": "450
     ],
 )
 def test_providers_carry_amount_bounds(customer, category, expected_count, expected_bounds):
-    providers = customer.get("/v1/bill-providers", category=category).json()["items"]
+    page = customer.get("/v1/bill-providers", category=category).json()
 
-    assert [item["amountBoundsNgn"] for item in providers] == [expected_bounds] * expected_count
+    assert (len(page["items"]), page["amountBoundsNgn"]) == (expected_count, expected_bounds)
 
 
 def test_plans_have_price_and_validity(customer):

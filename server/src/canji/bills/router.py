@@ -1,4 +1,3 @@
-from dataclasses import asdict
 from functools import partial
 from typing import Annotated
 
@@ -12,7 +11,7 @@ from canji.bills.schemas import (
     BillCustomerResponse,
     BillPaymentRequest,
     BillPlanResponse,
-    BillProviderResponse,
+    BillProviderPage,
     RecentBillResponse,
 )
 from canji.core.events import Topic
@@ -34,13 +33,10 @@ CUSTOMER_LOOKUP_RATE_LIMIT = "60/hour"
 @router.get("/bill-providers", tags=[Topic.BILLERS])
 def list_bill_providers(
     category: BillCategory, _user: CurrentUser, dependencies: AppDependencies
-) -> Page[BillProviderResponse]:
-    bounds = AMOUNT_BOUNDS_NGN.get(category)
-    return Page(
-        items=[
-            BillProviderResponse.model_validate({**asdict(provider), "amount_bounds_ngn": bounds})
-            for provider in dependencies.biller.list_providers(category)
-        ]
+) -> BillProviderPage:
+    providers = dependencies.biller.list_providers(category)
+    return BillProviderPage.model_validate(
+        {"items": providers, "amount_bounds_ngn": AMOUNT_BOUNDS_NGN.get(category)}
     )
 
 

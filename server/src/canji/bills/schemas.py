@@ -3,6 +3,7 @@ from typing import Annotated, Self
 from pydantic import StringConstraints, ValidationInfo, field_validator, model_validator
 
 from canji.bills.rules import AMOUNT_BOUNDS_NGN, normalize_customer_ref
+from canji.core.pagination import Page
 from canji.core.schemas import ApiModel, DecimalString, Label, Pin, PositiveAmount
 from canji.integrations.billers.protocol import BillAccount, BillCategory, MeterType
 
@@ -56,7 +57,10 @@ class BillProviderResponse(ApiModel):
     code: str
     name: str
     phone_prefixes: list[str]
-    # None if the provider is paid by plan.
+
+
+class BillProviderPage(Page[BillProviderResponse]):
+    # None if the category is paid by plan.
     amount_bounds_ngn: BillAmountBounds | None
 
 
