@@ -70,6 +70,7 @@ class BillDetails(ApiModel):
     provider_name: str
     customer_ref: str
     customer_name: str | None = None
+    meter_type: Literal["prepaid", "postpaid"] | None = None
     plan_name: str | None = None
     tokens: tuple[BillToken, ...] = ()
     units: str | None = None
