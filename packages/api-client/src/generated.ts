@@ -10,6 +10,7 @@ export const addTagTypes = [
   "AddressBook",
   "Banks",
   "BankAccounts",
+  "Billers",
   "Addresses",
   "Authentication",
   "Funding",
@@ -193,6 +194,66 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["BankAccounts"],
+      }),
+      listBillProviders: build.query<
+        ListBillProvidersApiResponse,
+        ListBillProvidersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bill-providers`,
+          params: {
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ["Billers"],
+      }),
+      listBillPlans: build.query<ListBillPlansApiResponse, ListBillPlansApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/bill-plans`,
+            params: {
+              category: queryArg.category,
+              providerCode: queryArg.providerCode,
+            },
+          }),
+          providesTags: ["Billers"],
+        },
+      ),
+      getBillCustomer: build.query<
+        GetBillCustomerApiResponse,
+        GetBillCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bill-customer`,
+          params: {
+            category: queryArg.category,
+            providerCode: queryArg.providerCode,
+            customerRef: queryArg.customerRef,
+            meterType: queryArg.meterType,
+          },
+        }),
+        providesTags: ["Billers"],
+      }),
+      createBillPayment: build.mutation<
+        CreateBillPaymentApiResponse,
+        CreateBillPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/bill-payments`,
+          method: "POST",
+          body: queryArg.billPaymentRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Transactions"],
+      }),
+      listRecentBills: build.query<
+        ListRecentBillsApiResponse,
+        ListRecentBillsApiArg
+      >({
+        query: () => ({ url: `/v1/recent-bills` }),
+        providesTags: ["Transactions"],
       }),
       getDailyLimit: build.query<GetDailyLimitApiResponse, GetDailyLimitApiArg>(
         {
@@ -1038,6 +1099,34 @@ export type DeleteBankAccountApiResponse = unknown;
 export type DeleteBankAccountApiArg = {
   bankAccountId: string;
 };
+export type ListBillProvidersApiResponse =
+  /** status 200 Successful Response */ BillProviderPage;
+export type ListBillProvidersApiArg = {
+  category: BillCategory;
+};
+export type ListBillPlansApiResponse =
+  /** status 200 Successful Response */ PageBillPlanResponse;
+export type ListBillPlansApiArg = {
+  category: BillCategory;
+  providerCode: string;
+};
+export type GetBillCustomerApiResponse =
+  /** status 200 Successful Response */ BillCustomerResponse;
+export type GetBillCustomerApiArg = {
+  category: BillCategory;
+  providerCode: string;
+  customerRef: string;
+  meterType?: MeterType;
+};
+export type CreateBillPaymentApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type CreateBillPaymentApiArg = {
+  "Idempotency-Key": string;
+  billPaymentRequest: BillPaymentRequest;
+};
+export type ListRecentBillsApiResponse =
+  /** status 200 Successful Response */ PageRecentBillResponse;
+export type ListRecentBillsApiArg = void;
 export type GetDailyLimitApiResponse =
   /** status 200 Successful Response */ DailyLimitResponse;
 export type GetDailyLimitApiArg = void;
@@ -1558,6 +1647,7 @@ export type BillDetails = {
   providerName: string;
   customerRef: string;
   customerName: string | null;
+  meterType: ("prepaid" | "postpaid") | null;
   planName: string | null;
   tokens: BillToken[];
   units: string | null;
@@ -1788,6 +1878,60 @@ export type BankAccountRequest = {
   bankCode: string;
   accountNumber: string;
   isDefault?: boolean;
+};
+export type BillProviderResponse = {
+  code: string;
+  name: string;
+  phonePrefixes: string[];
+};
+export type BillAmountBounds = {
+  minimum: string;
+  maximum: string | null;
+};
+export type BillProviderPage = {
+  items: BillProviderResponse[];
+  nextCursor: string | null;
+  amountBoundsNgn: BillAmountBounds | null;
+};
+export type BillCategory = "tv" | "electricity" | "airtime" | "data";
+export type BillPlanResponse = {
+  code: string;
+  name: string;
+  priceNgn: string;
+  validityDays: number;
+};
+export type PageBillPlanResponse = {
+  items: BillPlanResponse[];
+  nextCursor: string | null;
+};
+export type BillCustomerResponse = {
+  customerRef: string;
+  customerName: string | null;
+};
+export type MeterType = "prepaid" | "postpaid";
+export type BillPaymentRequest = {
+  category: BillCategory;
+  providerCode: string;
+  customerRef: string;
+  meterType?: MeterType;
+  amountNgn?: string | null;
+  planCode?: string | null;
+  expectedPriceNgn?: string | null;
+  pin: string;
+};
+export type RecentBillResponse = {
+  category: BillCategory;
+  providerCode: string;
+  providerName: string;
+  customerRef: string;
+  meterType: MeterType | null;
+  planCode: string | null;
+  planName: string | null;
+  amountNgn: string;
+};
+export type PageRecentBillResponse = {
+  items: RecentBillResponse[];
+  nextCursor: string | null;
 };
 export type DailyLimitResponse = {
   limitNgn: string;
@@ -2383,6 +2527,15 @@ export const {
   useSaveBankAccountMutation,
   useSetDefaultBankAccountMutation,
   useDeleteBankAccountMutation,
+  useListBillProvidersQuery,
+  useLazyListBillProvidersQuery,
+  useListBillPlansQuery,
+  useLazyListBillPlansQuery,
+  useGetBillCustomerQuery,
+  useLazyGetBillCustomerQuery,
+  useCreateBillPaymentMutation,
+  useListRecentBillsQuery,
+  useLazyListRecentBillsQuery,
   useGetDailyLimitQuery,
   useLazyGetDailyLimitQuery,
   useGetDepositAddressQuery,

@@ -564,6 +564,32 @@ def upgrade() -> None:
         sa.UniqueConstraint("transaction_id", name=op.f("uq_bank_deposits_transaction_id")),
     )
     op.create_table(
+        "bill_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(length=40), nullable=False),
+        sa.Column("provider_code", sa.String(), nullable=False),
+        sa.Column("customer_ref", sa.String(), nullable=False),
+        sa.Column("customer_name", sa.String(), nullable=True),
+        sa.Column("meter_type", sa.String(length=40), nullable=True),
+        sa.Column("plan_code", sa.String(), nullable=True),
+        sa.Column("amount_ngn", sa.String(), nullable=False),
+        sa.Column("token", sa.String(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_bill_payments_transaction_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_bill_payments_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_payments")),
+        sa.UniqueConstraint("transaction_id", name=op.f("uq_bill_payments_transaction_id")),
+    )
+    with op.batch_alter_table("bill_payments", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_bill_payments_user", ["user_id", "created_at", "id"], unique=False
+        )
+
+    op.create_table(
         "deposits",
         sa.Column("key", sa.String(), nullable=False),
         sa.Column("deposit_address_id", sa.Integer(), nullable=False),
@@ -902,6 +928,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_deposits_state"))
 
     op.drop_table("deposits")
+    with op.batch_alter_table("bill_payments", schema=None) as batch_op:
+        batch_op.drop_index("ix_bill_payments_user")
+
+    op.drop_table("bill_payments")
     op.drop_table("bank_deposits")
     op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:

@@ -6,6 +6,7 @@ from canji.integrations.billers.protocol import BillResult, MeterToken, TokenKin
 from canji.integrations.provider import ProviderStatus
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, ELECTRICITY, pay_bill
+from tests.support.coins import list_transaction_notifications
 from tests.support.responses import get_error
 from tests.support.webhooks import post_rail_webhook
 
@@ -39,10 +40,10 @@ def test_provider_failure_reverses_debit(customer, environment, rail):
 def test_provider_failure_notifies_user(customer, environment, rail):
     rail.set_mode(RailMode.FAIL)
 
-    pay_bill(environment, customer, AIRTIME)
+    transaction = pay_bill(environment, customer, AIRTIME)
 
-    notification = customer.get("/v1/notifications").json()["items"][0]
-    assert notification["body"] == "MTN couldn’t complete it. ₦500.00 is back in your wallet."
+    [body] = list_transaction_notifications(environment, transaction)
+    assert body == "MTN couldn’t complete it. ₦500.00 is back in your wallet."
 
 
 def test_timeout_keeps_funds_locked(customer, environment, rail):

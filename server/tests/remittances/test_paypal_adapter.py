@@ -31,7 +31,7 @@ SIGNATURE = WebhookSignature(
     transmission_sig="lmI95Jx3Y9nhR5SJ",
     transmission_time="2027-01-08T09:00:00Z",
 )
-CAPTURE_BODY = {
+EMBEDDED_CAPTURE = {
     "id": "CAPTURE1",
     "status": "COMPLETED",
     "custom_id": "CJ-8F3K-2QWM",
@@ -41,8 +41,8 @@ CAPTURE_BODY = {
         "paypal_fee": {"currency_code": "USD", "value": "4.70"},
         "net_amount": {"currency_code": "USD", "value": "95.30"},
     },
-    "supplementary_data": {"related_ids": {"order_id": "ORDER1"}},
 }
+CAPTURE_BODY = {**EMBEDDED_CAPTURE, "supplementary_data": {"related_ids": {"order_id": "ORDER1"}}}
 CREATED_ORDER_BODY = {
     "id": "ORDER1",
     "links": [{"rel": "payer-action", "href": "https://paypal.example/checkoutnow?token=ORDER1"}],
@@ -50,7 +50,7 @@ CREATED_ORDER_BODY = {
 CAPTURED_ORDER_BODY = {
     "id": "ORDER1",
     "payment_source": {"paypal": {"name": {"given_name": "Ngozi", "surname": "Eze"}}},
-    "purchase_units": [{"payments": {"captures": [CAPTURE_BODY]}}],
+    "purchase_units": [{"payments": {"captures": [EMBEDDED_CAPTURE]}}],
 }
 EXPECTED_CAPTURE = Capture(
     id="CAPTURE1",
