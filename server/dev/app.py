@@ -13,6 +13,7 @@ from dev.routes import (
     payouts,
     push,
     remittances,
+    tickets,
     users,
 )
 from dev.simulator import page
@@ -28,6 +29,7 @@ DEV_ROUTERS = (
     payouts.router,
     push.router,
     remittances.router,
+    tickets.router,
     users.router,
 )
 

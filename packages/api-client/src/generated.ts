@@ -2410,10 +2410,17 @@ export type PageTicketSummary = {
   nextCursor: string | null;
 };
 export type MessageAuthor = "customer" | "staff";
+export type UploadResponse = {
+  id: string;
+  fileName: string;
+  contentType: string;
+  sizeBytes: number;
+};
 export type TicketMessageResponse = {
   sequenceNumber: number;
   author: MessageAuthor;
   body: string;
+  attachment: UploadResponse | null;
   createdAt: string;
 };
 export type TicketResponse = {
@@ -2428,11 +2435,13 @@ export type TicketResponse = {
 };
 export type TicketRequest = {
   body: string;
+  uploadId?: string | null;
   subject: string;
   transactionId?: string | null;
 };
 export type TicketMessageRequest = {
   body: string;
+  uploadId?: string | null;
 };
 export type TradeType = "buy" | "sell" | "swap";
 export type QuoteStatus = "open" | "used" | "expired";
@@ -2483,12 +2492,6 @@ export type TransferRequest = {
 export type UploadLimitsResponse = {
   maxBytes: number;
   contentTypes: string[];
-};
-export type UploadResponse = {
-  id: string;
-  fileName: string;
-  contentType: string;
-  sizeBytes: number;
 };
 export type BodyCreateUpload = {
   file: Blob;

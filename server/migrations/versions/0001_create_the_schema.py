@@ -872,11 +872,21 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["ticket_id"], ["support_tickets.id"], name=op.f("fk_ticket_messages_ticket_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["upload_id"], ["uploads.id"], name=op.f("fk_ticket_messages_upload_id")
+        ),
         sa.PrimaryKeyConstraint("ticket_id", "sequence_number", name=op.f("pk_ticket_messages")),
     )
+    with op.batch_alter_table("ticket_messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_ticket_messages_upload_id"), ["upload_id"], unique=False
+        )
 
 
 def downgrade() -> None:
+    with op.batch_alter_table("ticket_messages", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_ticket_messages_upload_id"))
+
     op.drop_table("ticket_messages")
     op.drop_table("remittance_refunds")
     op.drop_table("transfers")

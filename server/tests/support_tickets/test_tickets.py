@@ -10,6 +10,7 @@ from canji.support.models import MessageAuthor
 from canji.users.models import UserStatus
 from canji.users.service import lock_user, set_user_status
 from tests.support.environment import START_TIME
+from tests.support.notifications import list_notifications
 from tests.support.responses import get_error, run_in_parallel
 
 TICKETS_PATH = "/v1/support/tickets"
@@ -45,6 +46,11 @@ def get_opened_at(environment, ticket):
         return service.get_ticket(uow, UUID(ticket["id"])).opened_at
 
 
+def upload_receipt(customer):
+    files = {"file": ("receipt.pdf", b"%PDF-1.4\n%%EOF\n")}
+    return customer.request("POST", "/v1/uploads", files=files).json()["id"]
+
+
 @pytest.fixture
 def customer(create_customer):
     return create_customer(NGN="5000")
@@ -74,6 +80,13 @@ def test_staff_reply_marks_ticket_answered(environment, customer, ticket):
         ("customer", "Where is it?"),
         ("staff", "It arrived."),
     ]
+
+
+def test_staff_reply_notifies_customer(environment, customer, ticket):
+    answer_ticket(environment, ticket)
+
+    notification = list_notifications(customer)[0]
+    assert (notification["category"], notification["resourceId"]) == ("support", ticket["id"])
 
 
 def test_customer_message_reopens_answered_ticket(environment, customer, ticket):
@@ -121,6 +134,18 @@ def test_closed_ticket_takes_no_messages(environment, customer, ticket):
 
     assert get_error(post_message(customer, ticket)) == (409, "state_conflict")
     assert answer_ticket(environment, ticket) == "state_conflict"
+
+
+def test_message_includes_attachment(customer):
+    [message] = post_ticket(customer, uploadId=upload_receipt(customer)).json()["messages"]
+
+    assert message["attachment"]["fileName"] == "receipt.pdf"
+
+
+def test_ticket_rejects_upload_of_another_user(create_customer, customer):
+    response = post_ticket(customer, uploadId=upload_receipt(create_customer()))
+
+    assert get_error(response) == (404, "not_found")
 
 
 def test_ticket_includes_attached_transaction(customer):

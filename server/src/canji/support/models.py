@@ -51,5 +51,5 @@ class TicketMessage(SQLModel, table=True):
     sequence_number: int = Field(primary_key=True)
     author: MessageAuthor = Field(sa_type=create_enum_type(MessageAuthor))
     body: str
-    upload_id: UUID | None
+    upload_id: UUID | None = Field(foreign_key="uploads.id", index=True)
     created_at: datetime

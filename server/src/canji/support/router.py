@@ -58,6 +58,7 @@ def create_ticket(
             subject=request.subject,
             body=request.body,
             transaction_id=request.transaction_id,
+            upload_id=request.upload_id,
         )
         return load_ticket_response(uow, ticket)
 
@@ -75,7 +76,7 @@ def add_ticket_message(
 ) -> TicketResponse:
     with dependencies.begin_write() as uow:
         ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
-        service.add_customer_message(uow, ticket, body=request.body)
+        service.add_customer_message(uow, ticket, body=request.body, upload_id=request.upload_id)
         return load_ticket_response(uow, ticket)
 
 

@@ -3,10 +3,12 @@ from uuid import UUID
 
 from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH, ApiModel, Label, MessageText
 from canji.core.unit_of_work import UnitOfWork
-from canji.support.models import MessageAuthor, SupportTicket, TicketStatus
+from canji.support.models import MessageAuthor, SupportTicket, TicketMessage, TicketStatus
 from canji.support.service import list_messages
 from canji.transactions.models import Transaction
 from canji.transactions.schemas import TransactionSummary
+from canji.uploads.models import Upload
+from canji.uploads.schemas import UploadResponse
 
 
 class SupportContactResponse(ApiModel):
@@ -17,6 +19,7 @@ class SupportContactResponse(ApiModel):
 
 class TicketMessageRequest(ApiModel):
     body: MessageText
+    upload_id: UUID | None = None
 
 
 class TicketRequest(TicketMessageRequest):
@@ -37,6 +40,7 @@ class TicketMessageResponse(ApiModel):
     sequence_number: int
     author: MessageAuthor
     body: str
+    attachment: UploadResponse | None
     created_at: datetime
 
 
@@ -51,6 +55,11 @@ def load_ticket_response(uow: UnitOfWork, ticket: SupportTicket) -> TicketRespon
         {
             **dict(TicketSummary.model_validate(ticket)),
             "transaction": transaction,
-            "messages": list_messages(uow, ticket.id),
+            "messages": [_load_message(uow, message) for message in list_messages(uow, ticket.id)],
         }
     )
+
+
+def _load_message(uow: UnitOfWork, message: TicketMessage) -> TicketMessageResponse:
+    attachment = message.upload_id and uow.session.get(Upload, message.upload_id)
+    return TicketMessageResponse.model_validate({**dict(message), "attachment": attachment})

@@ -12,6 +12,7 @@ from canji.notifications.models import NotificationCategory
 from canji.notifications.service import notify_user
 from canji.support.models import MessageAuthor, SupportTicket, TicketMessage, TicketStatus
 from canji.transactions.service import get_transaction
+from canji.uploads.service import attach_upload
 from canji.users.service import lock_user
 
 
@@ -123,6 +124,8 @@ def _lock_unclosed_ticket(uow: UnitOfWork, ticket: SupportTicket) -> None:
 def _append_message(
     uow: UnitOfWork, ticket: SupportTicket, author: MessageAuthor, body: str, upload_id: UUID | None
 ) -> None:
+    if upload_id is not None:
+        attach_upload(uow, user_id=ticket.user_id, upload_id=upload_id)
     uow.session.add(
         TicketMessage(
             ticket_id=ticket.id,

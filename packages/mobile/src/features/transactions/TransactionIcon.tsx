@@ -13,6 +13,12 @@ export const BILL_ICONS = {
   tv: "tv",
 } satisfies Record<string, IconName>;
 
+const TRADE_ICONS = {
+  buy: "plus",
+  sell: "minus",
+  swap: "swap",
+} satisfies Record<string, IconName>;
+
 export function TransactionIcon({
   transaction,
 }: {
@@ -66,9 +72,9 @@ function SubjectBadge({
   }
 }
 
-function getDirectionIcon({ details, isCredit }: TransactionSummary): IconName {
-  if (details.kind === "trade") {
-    return "swap";
+function getDirectionIcon({ type, isCredit }: TransactionSummary): IconName {
+  if (type === "buy" || type === "sell" || type === "swap") {
+    return TRADE_ICONS[type];
   }
   return isCredit ? "arrowDown" : "arrowUp";
 }

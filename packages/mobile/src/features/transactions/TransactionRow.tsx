@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ListRow";
 import { StatusTag } from "@/components/StatusTag";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatRecentTime, formatTime } from "@/utils/formatDate";
+import { joinParts } from "@/utils/formatText";
 
 import { describeStatus, describeTransaction } from "./describeTransaction";
 import { TransactionIcon } from "./TransactionIcon";
@@ -21,15 +22,15 @@ export const TransactionRow = memo(function TransactionRow({
   isGroupedByDay,
 }: TransactionRowProps) {
   const navigation = useAppNavigation();
+  const { type, createdAt } = transaction;
+  const time = isGroupedByDay
+    ? formatTime(createdAt)
+    : formatRecentTime(createdAt);
   return (
     <ListRow
       leading={<TransactionIcon transaction={transaction} />}
       title={describeTransaction(transaction).title}
-      subtitle={
-        isGroupedByDay
-          ? formatTime(transaction.createdAt)
-          : formatRecentTime(transaction.createdAt)
-      }
+      subtitle={type === "remittance" ? joinParts("PayPal", time) : time}
       trailing={<RowAmounts transaction={transaction} />}
       onPress={() =>
         navigation.navigate("Transaction", { transactionId: transaction.id })
