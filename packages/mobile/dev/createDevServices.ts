@@ -15,7 +15,7 @@ import { secureTokenStorage } from "@/services/tokenStorage";
 import { unavailableBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
-import { lazyPasskeys } from "./standIns/passkeys";
+import { browserPasskeys, lazyPasskeys } from "./standIns/passkeys";
 import { simulatedPushNotifications } from "./standIns/pushNotifications";
 import { unavailableScreenPrivacy } from "./standIns/screenPrivacy";
 import { browserSharing } from "./standIns/sharing";
@@ -60,7 +60,7 @@ function createBrowserServices(): Services {
     documentPicker: browserDocumentPicker,
     liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
-    passkeys: lazyPasskeys,
+    passkeys: browserPasskeys,
     priceSource: apiPriceSource,
     pushNotifications: simulatedPushNotifications,
     screenPrivacy: unavailableScreenPrivacy,

@@ -24,6 +24,7 @@ export function createTestServices(): Services {
     network: { watchConnection: () => () => {} },
     passkeys: {
       isSupported: async () => false,
+      createCredential: async () => null,
       getAssertion: async () => null,
     },
     priceSource: apiPriceSource,

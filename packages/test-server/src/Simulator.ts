@@ -87,6 +87,15 @@ export class Simulator {
     ).available;
   }
 
+  /** Returns the code in the latest SMS or e-mail that `destination` received. */
+  async getLatestCode(destination: string): Promise<string> {
+    const { items } = await this.sendRequest(
+      "GET",
+      `/dev/messages?to=${encodeURIComponent(destination)}`,
+    );
+    return items[0].text.split(" ")[0];
+  }
+
   advanceClock(seconds: number) {
     return this.sendRequest("POST", "/dev/clock/advance", { seconds });
   }

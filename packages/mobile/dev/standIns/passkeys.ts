@@ -10,5 +10,15 @@ async function loadPasskeys(): Promise<Passkeys> {
 export const lazyPasskeys: Passkeys = {
   isSupported: async () =>
     !isRunningInExpoGo() && (await loadPasskeys()).isSupported(),
+  createCredential: async (options) =>
+    (await loadPasskeys()).createCredential(options),
   getAssertion: async (options) => (await loadPasskeys()).getAssertion(options),
+};
+
+/** A browser without its own authenticator would wait for a security key until the timeout. */
+export const browserPasskeys: Passkeys = {
+  ...lazyPasskeys,
+  isSupported: async () =>
+    (await lazyPasskeys.isSupported()) &&
+    PublicKeyCredential.isUserVerifyingPlatformAuthenticatorAvailable(),
 };

@@ -1,11 +1,17 @@
 import type {
   PasskeyAssertion,
+  PasskeyAttestation,
+  PasskeyCreationOptions,
   PasskeyRequestOptions,
 } from "@canji/api-client";
 import * as NativePasskeys from "react-native-passkeys";
 
 export type Passkeys = {
   isSupported: () => Promise<boolean>;
+  /** Resolves to null if the user cancels or the device cannot create a passkey. */
+  createCredential: (
+    options: PasskeyCreationOptions,
+  ) => Promise<PasskeyAttestation | null>;
   /** Resolves to null if the user cancels or the device has no matching passkey. */
   getAssertion: (
     options: PasskeyRequestOptions,
@@ -14,5 +20,7 @@ export type Passkeys = {
 
 export const nativePasskeys: Passkeys = {
   isSupported: () => Promise.resolve(NativePasskeys.isSupported()),
+  createCredential: (options) =>
+    NativePasskeys.create(options).catch(() => null),
   getAssertion: (options) => NativePasskeys.get(options).catch(() => null),
 };

@@ -18,8 +18,16 @@ type WalletCache = {
 
 const initialState: WalletCache = {};
 
-const { getProfile, updateProfile, getPortfolio, listTransactions } =
-  api.endpoints;
+const { getPortfolio, listTransactions } = api.endpoints;
+
+const isProfileReply = isAnyOf(
+  api.endpoints.changeSignUpContacts.matchFulfilled,
+  api.endpoints.createPin.matchFulfilled,
+  api.endpoints.getProfile.matchFulfilled,
+  api.endpoints.updateProfile.matchFulfilled,
+  api.endpoints.verifyEmail.matchFulfilled,
+  api.endpoints.verifyPhone.matchFulfilled,
+);
 
 /** The latest replies that Home needs. It is persisted, so Home draws before any request. */
 export const walletCacheSlice = createSlice({
@@ -28,12 +36,9 @@ export const walletCacheSlice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addMatcher(
-        isAnyOf(getProfile.matchFulfilled, updateProfile.matchFulfilled),
-        (state, action) => {
-          state.profile = action.payload;
-        },
-      )
+      .addMatcher(isProfileReply, (state, action) => {
+        state.profile = action.payload;
+      })
       .addMatcher(getPortfolio.matchFulfilled, (state, action) => {
         state.portfolio = action.payload;
         state.portfolioUpdatedAt = action.meta.fulfilledTimeStamp;

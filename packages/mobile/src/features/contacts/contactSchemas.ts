@@ -1,0 +1,51 @@
+import { hasErrorCode, type ApiError } from "@canji/api-client";
+import type { CountryCode } from "libphonenumber-js";
+import {
+  custom,
+  email,
+  object,
+  pipe,
+  refine,
+  string,
+  toLowerCase,
+  trim,
+} from "zod/mini";
+
+import { describeError } from "@/utils/describeError";
+import { normalizePhone } from "@/utils/phone";
+
+const INVALID_MESSAGES = {
+  email: "Enter an e-mail address like name@example.com.",
+  phone: "That isn’t a valid phone number. Check it and the country.",
+};
+
+export const emailSchema = object({
+  email: pipe(
+    string().check(trim(), toLowerCase()),
+    email(INVALID_MESSAGES.email),
+  ),
+});
+
+export const contactsSchema = object({
+  ...emailSchema.shape,
+  region: custom<CountryCode>(),
+  phone: string(),
+}).check(
+  refine(({ phone, region }) => normalizePhone(phone, region) !== null, {
+    path: ["phone"],
+    error: INVALID_MESSAGES.phone,
+  }),
+);
+
+/** Describes the server's refusal if it concerns `field`. Its checks are stricter than the app's. */
+export function describeContactError(
+  error: ApiError | undefined,
+  field: keyof typeof INVALID_MESSAGES,
+): string | undefined {
+  if (error?.details.field !== field) {
+    return undefined;
+  }
+  return hasErrorCode(error, "validation_failed")
+    ? INVALID_MESSAGES[field]
+    : describeError(error);
+}

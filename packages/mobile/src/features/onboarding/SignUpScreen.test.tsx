@@ -1,0 +1,53 @@
+import { screen } from "@testing-library/react-native";
+import { fillField } from "@testing/accountActions";
+import { pressControl } from "@testing/actions";
+import { renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function openSignUp() {
+  await renderApp();
+  await pressControl("Create account");
+}
+
+async function submitContacts(email, phone) {
+  await fillField("E-mail", email);
+  await fillField("Phone number", phone);
+  await pressControl("Continue");
+}
+
+it("explains an invalid e-mail and an invalid phone together", async () => {
+  await openSignUp();
+
+  await submitContacts("ada@", "0803");
+
+  expect(await screen.findByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^That isn’t a valid phone number/),
+  ).toBeOnTheScreen();
+});
+
+it("shows a taken phone number beside its field", async () => {
+  const { phone } = await simulator.createCustomer();
+  await openSignUp();
+
+  await submitContacts(" Ada@Example.com ", phone);
+
+  expect(
+    await screen.findByText(/^That number already has an account/),
+  ).toBeOnTheScreen();
+});
+
+it("reads a national number in the picked region", async () => {
+  await openSignUp();
+  await pressControl(/^Country:/);
+  await fillField("Search name or code", "+233");
+  await pressControl(/Ghana/, "radio");
+
+  await submitContacts("kofi@example.com", "024 123 4567");
+  await screen.findByText("Choose your currency");
+  await pressControl("Continue");
+
+  expect(
+    await screen.findByText("We sent 6 digits to +233 24 123 4567."),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import { useChangePinMutation, useVerifyPinMutation } from "@canji/api-client";
+import { useState } from "react";
+
+import { useToast } from "@/hooks/useToast";
+import type { ScreenProps } from "@/navigation/routes";
+
+import { NewPinEntry } from "./NewPinEntry";
+import { PinStep } from "./PinStep";
+import { usePinCheck } from "./usePinCheck";
+
+const HEADER = { title: "Change PIN" };
+
+export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
+  const showToast = useToast();
+  const [currentPin, setCurrentPin] = useState<string>();
+  const [verifyPin] = useVerifyPinMutation();
+  const [changePin] = useChangePinMutation();
+  const pinPadProps = usePinCheck(async (pin) => {
+    await verifyPin({ pinRequest: { pin } }).unwrap();
+    setCurrentPin(pin);
+  });
+
+  async function savePin(pin: string, newPin: string) {
+    await changePin({ pinChangeRequest: { pin, newPin } }).unwrap();
+    showToast("Your PIN has been changed.");
+    navigation.popTo("Settings");
+  }
+
+  return currentPin === undefined ? (
+    <PinStep
+      {...pinPadProps}
+      header={HEADER}
+      title="Your current PIN"
+      message="First, confirm it’s you."
+      onForgotPin={() => navigation.replace("ForgotPin")}
+    />
+  ) : (
+    <NewPinEntry
+      header={HEADER}
+      title="Choose a new PIN"
+      message="Pick one that you use nowhere else."
+      onSubmit={(newPin) => savePin(currentPin, newPin)}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { screen } from "@testing-library/react-native";
+import { fillField } from "@testing/accountActions";
+import { pressControl } from "@testing/actions";
+import { renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+it("accepts a code that is pasted with a space", async () => {
+  const { email } = await simulator.createCustomer();
+  await renderApp();
+  await pressControl("Sign in");
+  await fillField("E-mail", email);
+  await pressControl("E-mail me a code");
+  await screen.findByText("Check your e-mail");
+  const code = await simulator.getLatestCode(email);
+
+  await fillField("6-digit code", `${code.slice(0, 3)} ${code.slice(3)}`);
+
+  expect(
+    await screen.findByText("Fund your wallet to get started."),
+  ).toBeOnTheScreen();
+});
+
+it("opens after a 401 and deletes the stored token", async () => {
+  const customer = await simulator.createCustomer();
+  await simulator.sendRequest(
+    "DELETE",
+    "/v1/sessions/current",
+    undefined,
+    customer,
+  );
+
+  const { tokenStorage } = await renderApp(customer);
+
+  expect(await screen.findByText("Welcome back")).toBeOnTheScreen();
+  expect(await tokenStorage.loadToken()).toBeNull();
+});

@@ -1,0 +1,35 @@
+import {
+  useSignInWithSmsCodeMutation,
+  type CodeAttempt,
+} from "@canji/api-client";
+
+import { Screen } from "@/components/Screen";
+import { ScreenIntro } from "@/components/ScreenIntro";
+import { CodeEntry } from "@/features/codes/CodeEntry";
+import type { ScreenProps } from "@/navigation/routes";
+import { useAppDispatch } from "@/store/hooks";
+import { signedIn } from "@/store/sessionSlice";
+import { getDeviceName } from "@/utils/deviceName";
+
+export function SignInSmsCodeScreen({ route }: ScreenProps<"SignInSmsCode">) {
+  const { delivery, phoneSuffix } = route.params;
+  const dispatch = useAppDispatch();
+  const [signIn] = useSignInWithSmsCodeMutation();
+
+  async function submitCode(attempt: CodeAttempt) {
+    const { accessToken } = await signIn({
+      signInAttempt: { ...attempt, deviceName: getDeviceName() },
+    }).unwrap();
+    dispatch(signedIn(accessToken));
+  }
+
+  return (
+    <Screen>
+      <ScreenIntro
+        title="Now check your phone"
+        message={`Your e-mail isn’t verified yet, so we also sent ${delivery.digitCount} digits to your number ending in ${phoneSuffix}.`}
+      />
+      <CodeEntry initialDelivery={delivery} onSubmit={submitCode} />
+    </Screen>
+  );
+}
