@@ -1,6 +1,10 @@
 import {
   api,
   type addTagTypes,
+  type ListInvestmentsApiResponse,
+  type ListLoanRepaymentsApiArg,
+  type ListLoanRepaymentsApiResponse,
+  type ListLoansApiResponse,
   type ListNotificationsApiResponse,
   type ListTicketsApiResponse,
   type ListTransactionsApiArg,
@@ -29,6 +33,17 @@ function definePagedQuery(url: string, tag: (typeof addTagTypes)[number]) {
 /** The routes that the app scrolls through with `PagedList`. */
 export const { endpoints: pagedLists } = api.injectEndpoints({
   endpoints: (build) => ({
+    investments: build.infiniteQuery<ListInvestmentsApiResponse, void, Cursor>(
+      definePagedQuery("/v1/investments", "Investments"),
+    ),
+    loanRepayments: build.infiniteQuery<
+      ListLoanRepaymentsApiResponse,
+      ListLoanRepaymentsApiArg,
+      Cursor
+    >(definePagedQuery("/v1/loan-repayments", "Loans")),
+    loans: build.infiniteQuery<ListLoansApiResponse, void, Cursor>(
+      definePagedQuery("/v1/loans", "Loans"),
+    ),
     notifications: build.infiniteQuery<
       ListNotificationsApiResponse,
       void,

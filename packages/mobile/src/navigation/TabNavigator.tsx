@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/Icon";
 import type { ActivityFilters } from "@/features/activity/activityFilters";
 import { ActivityScreen } from "@/features/activity/ActivityScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
+import { InvestScreen } from "@/features/investments/InvestScreen";
 import { spacing, textVariants, useColors } from "@/theme";
 
 export type TabParamList = {
@@ -43,6 +44,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions("Home", "home", "homeFilled")}
+      />
+      <Tabs.Screen
+        name="Invest"
+        component={InvestScreen}
+        options={createTabOptions("Invest", "pieChart", "pieChartFilled")}
       />
       <Tabs.Screen
         name="Activity"

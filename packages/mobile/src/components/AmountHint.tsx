@@ -1,0 +1,17 @@
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+import { Text } from "./Text";
+
+/** The line under an `AmountInput`: its bounds, or the one that the amount violates. */
+export function AmountHint({ hint, error }: { hint: string; error?: string }) {
+  useAnnouncement(error);
+  return (
+    <Text
+      variant="caption"
+      color={error ? "danger" : "textMuted"}
+      align="center"
+    >
+      {error ?? hint}
+    </Text>
+  );
+}

@@ -1,0 +1,80 @@
+import { useWatch, type UseFormReturn } from "react-hook-form";
+
+import { FormTextField } from "@/components/FormTextField";
+import { SegmentedControl } from "@/components/SegmentedControl";
+
+import {
+  ID_NUMBER_LENGTH,
+  insertDateSeparator,
+  type VerificationInput,
+  type VerificationOutput,
+} from "./verificationForm";
+
+const ID_TYPE_SEGMENTS = [
+  { value: "bvn", label: "BVN" },
+  { value: "nin", label: "NIN" },
+] as const;
+
+const ID_NUMBER_TEXTS = {
+  bvn: {
+    label: "Bank Verification Number",
+    hint: "Dial *565*0# from your bank’s registered line to get it.",
+  },
+  nin: {
+    label: "National Identification Number",
+    hint: "Dial *346# from your registered line to get it.",
+  },
+};
+
+type VerificationFieldsProps = {
+  form: UseFormReturn<VerificationInput, unknown, VerificationOutput>;
+};
+
+export function VerificationFields({ form }: VerificationFieldsProps) {
+  const { control, setValue, setFocus, clearErrors } = form;
+  const idType = useWatch({ control, name: "idType" });
+
+  return (
+    <>
+      <SegmentedControl
+        segments={ID_TYPE_SEGMENTS}
+        value={idType}
+        onChange={(value) => setValue("idType", value)}
+      />
+      <FormTextField
+        control={control}
+        name="legalName"
+        label="Full name"
+        placeholder={`As it is on your ${idType.toUpperCase()}`}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("dateOfBirth")}
+      />
+      <FormTextField
+        control={control}
+        name="dateOfBirth"
+        label="Date of birth"
+        placeholder="DD/MM/YYYY"
+        autoComplete="birthdate-full"
+        inputMode="numeric"
+        onChangeText={(text) => {
+          setValue("dateOfBirth", insertDateSeparator(text), {
+            shouldDirty: true,
+          });
+          clearErrors("dateOfBirth");
+        }}
+      />
+      <FormTextField
+        {...ID_NUMBER_TEXTS[idType]}
+        control={control}
+        name="idNumber"
+        placeholder={`${ID_NUMBER_LENGTH} digits`}
+        autoComplete="off"
+        inputMode="numeric"
+      />
+    </>
+  );
+}

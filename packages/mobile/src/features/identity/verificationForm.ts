@@ -1,0 +1,38 @@
+import { isFuture } from "date-fns/isFuture";
+import * as z from "zod/mini";
+
+import { parseDateText } from "@/utils/dateInput";
+
+export const ID_NUMBER_LENGTH = 11;
+
+const ID_NUMBER_PATTERN = new RegExp(`^\\d{${ID_NUMBER_LENGTH}}$`);
+
+export const verificationSchema = z.object({
+  legalName: z
+    .string()
+    .check(z.trim(), z.regex(/\S\s+\S/, "Enter your first name and surname.")),
+  dateOfBirth: z.pipe(
+    z.pipe(z.string(), z.transform(parseDateText)),
+    z
+      .string("Enter the day, month and year, like 31/01/1995.")
+      .check(
+        z.refine(
+          (date) => !isFuture(date),
+          "Enter the year you were born, in 4 digits.",
+        ),
+      ),
+  ),
+  idType: z.enum(["bvn", "nin"]),
+  idNumber: z.string().check(
+    z.overwrite((text) => text.replace(/[\s-]/g, "")),
+    z.regex(ID_NUMBER_PATTERN, `This number has ${ID_NUMBER_LENGTH} digits.`),
+  ),
+});
+
+export type VerificationInput = z.input<typeof verificationSchema>;
+export type VerificationOutput = z.output<typeof verificationSchema>;
+
+/** Adds the slashes that a number pad cannot type. Other text is returned unchanged. */
+export function insertDateSeparator(text: string): string {
+  return text.replace(/^(\d{2}|\d{2}\/\d{2})(\d)$/, "$1/$2");
+}

@@ -1,0 +1,60 @@
+import type { InvestmentResponse } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
+import { AmountText } from "@/components/AmountText";
+import { Card } from "@/components/Card";
+import { Row } from "@/components/Stack";
+import { StatusTag } from "@/components/StatusTag";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { spacing } from "@/theme";
+import { formatPercent } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
+import { joinParts } from "@/utils/formatText";
+
+import { TermProgress } from "./TermProgress";
+
+export function InvestmentCard({
+  investment,
+}: {
+  investment: InvestmentResponse;
+}) {
+  const navigation = useAppNavigation();
+  const { id, planName, annualRatePct, startAt, closedAt } = investment;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("Investment", { investmentId: id })}
+      style={styles.item}
+    >
+      <Card isOutlined gap="md">
+        <Row justify="space-between" gap="xs" wraps>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {joinParts(planName, `${formatPercent(annualRatePct)} a year`)}
+          </Text>
+          <AmountText
+            amount={investment.accruedValue}
+            code={investment.currency}
+          />
+        </Row>
+        {closedAt === null ? (
+          <TermProgress investment={investment} />
+        ) : (
+          <Row justify="space-between" gap="xs" wraps>
+            <Text variant="caption" color="textMuted">
+              {`${formatDate(startAt)} to ${formatDate(closedAt)}`}
+            </Text>
+            {investment.status === "matured" ? (
+              <StatusTag label="Paid out" tone="success" />
+            ) : (
+              <StatusTag label="Withdrawn early" tone="neutral" />
+            )}
+          </Row>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingVertical: spacing.xs } });

@@ -1,0 +1,30 @@
+import { pagedLists } from "@canji/api-client";
+
+import { EmptyState } from "@/components/EmptyState";
+import { PagedList } from "@/components/PagedList";
+import { Screen } from "@/components/Screen";
+import type { ScreenProps } from "@/navigation/routes";
+
+import { InvestmentCard } from "./InvestmentCard";
+
+export function InvestmentsScreen({ navigation }: ScreenProps<"Investments">) {
+  const query = pagedLists.investments.useInfiniteQuery();
+
+  return (
+    <Screen title="All investments" scrolls={false}>
+      <PagedList
+        query={query}
+        subject="your investments"
+        renderItem={(investment) => <InvestmentCard investment={investment} />}
+        emptyState={
+          <EmptyState
+            symbol="growth"
+            title="No investments yet"
+            message="Running and finished investments will be listed here."
+            action={{ label: "See plans", onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

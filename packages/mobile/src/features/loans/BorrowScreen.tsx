@@ -1,0 +1,56 @@
+import { HeroScreenSkeleton } from "@/components/HeroCard";
+import { IconButton } from "@/components/IconButton";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import type { ScreenProps } from "@/navigation/routes";
+
+import { IneligibleState } from "./IneligibleState";
+import { LoanApplicationForm } from "./LoanApplicationForm";
+import { LoanView } from "./LoanScreen";
+import { useLoanEligibility } from "./useLoanQueries";
+
+/** Shows the active loan, the application form, or why the user cannot apply. */
+export function BorrowScreen({ navigation }: ScreenProps<"Loans">) {
+  const query = useLoanEligibility();
+  const eligibility = query.data;
+  const historyButton = (
+    <IconButton
+      icon="fileText"
+      label="All loans"
+      onPress={() => navigation.navigate("LoanHistory")}
+    />
+  );
+
+  if (eligibility?.activeLoan) {
+    return (
+      <LoanView
+        loan={eligibility.activeLoan}
+        headerAction={historyButton}
+        onRefresh={query.refetch}
+      />
+    );
+  }
+  if (eligibility?.ineligibilityReason === null) {
+    return (
+      <LoanApplicationForm
+        eligibility={eligibility}
+        headerAction={historyButton}
+      />
+    );
+  }
+  return (
+    <Screen
+      title="Borrow"
+      headerAction={historyButton}
+      onRefresh={query.refetch}
+    >
+      <QueryView
+        query={query}
+        subject="your loan offer"
+        skeleton={<HeroScreenSkeleton />}
+      >
+        {(data) => <IneligibleState eligibility={data} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { LoanEligibilityResponse } from "@canji/api-client";
+
+import { DetailList, DetailRow } from "@/components/DetailList";
+import { EmptyState } from "@/components/EmptyState";
+import { Section } from "@/components/Section";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { formatPercent } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
+import { formatCount } from "@/utils/formatText";
+
+import { formatNaira } from "./loanApplication";
+
+type IneligibleStateProps = { eligibility: LoanEligibilityResponse };
+
+export function IneligibleState({ eligibility }: IneligibleStateProps) {
+  return (
+    <>
+      <IneligibilityNotice eligibility={eligibility} />
+      <Section title="What a loan costs">
+        <DetailList>
+          {eligibility.terms.map(({ tenorDays, ratePct, yearlyRatePct }) => (
+            <DetailRow
+              key={tenorDays}
+              label={formatCount(tenorDays, "day")}
+              value={`${formatPercent(ratePct)} flat (${formatPercent(yearlyRatePct)} a year)`}
+            />
+          ))}
+        </DetailList>
+      </Section>
+    </>
+  );
+}
+
+function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
+  const navigation = useAppNavigation();
+  const { ineligibilityReason, eligibleAt, initialLimitNgn } = eligibility;
+  const supportAction = {
+    label: "Contact support",
+    onPress: () => navigation.navigate("NewTicket"),
+  };
+
+  if (eligibleAt !== null) {
+    const cause =
+      ineligibilityReason === "recently_overdue"
+        ? "Your last loan was repaid late"
+        : "A PayPal payment to you was taken back";
+    return (
+      <EmptyState
+        symbol="pending"
+        title={`You can borrow from ${formatDate(eligibleAt)}`}
+        message={`${cause}, so loans are paused until then. If that looks wrong, tell us.`}
+        action={{ ...supportAction, variant: "secondary" }}
+      />
+    );
+  }
+  return ineligibilityReason === "identity_unverified" ? (
+    <EmptyState
+      symbol="person"
+      title="Verify your identity to borrow"
+      message={`Add your BVN or NIN, and you can apply for up to ${formatNaira(initialLimitNgn)} with no collateral.`}
+      action={{
+        label: "Verify my identity",
+        onPress: () => navigation.navigate("VerifyIdentity"),
+      }}
+    />
+  ) : (
+    <EmptyState
+      symbol="lock"
+      title="Your account is frozen"
+      message="You can apply for a loan once support has unfrozen it."
+      action={supportAction}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { LoanResponse } from "@canji/api-client";
+
+import { Banner } from "@/components/Banner";
+import { HeroCard } from "@/components/HeroCard";
+import { ResultHeader } from "@/components/ResultHeader";
+import { Text } from "@/components/Text";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { formatDate, formatTime } from "@/utils/formatDate";
+
+export function LoanHeader({ loan }: { loan: LoanResponse }) {
+  switch (loan.status) {
+    case "applied":
+    case "approved":
+      return (
+        <ResultHeader
+          symbol="pending"
+          heading="We’re reviewing your application"
+          amount={loan.principalNgn}
+          code="NGN"
+          caption="We’ll tell you as soon as it’s decided."
+        />
+      );
+    case "rejected":
+      return (
+        <>
+          <ResultHeader
+            symbol="failure"
+            heading="Your loan wasn’t approved"
+            amount={loan.principalNgn}
+            code="NGN"
+            color="textMuted"
+            caption="No money moved, and you owe nothing."
+          />
+          {loan.rejectionReason !== null && (
+            <Banner tone="info" title="Why:" message={loan.rejectionReason} />
+          )}
+        </>
+      );
+    case "disbursed":
+    case "overdue":
+      return <OutstandingBalance loan={loan} />;
+    case "repaid":
+      return (
+        <ResultHeader
+          symbol="success"
+          heading="Loan repaid"
+          amount={loan.totalNgn}
+          code="NGN"
+          caption={
+            loan.isRepaidLate
+              ? "Paid in full, after the due date."
+              : "Paid in full and on time. Thank you."
+          }
+        />
+      );
+  }
+}
+
+function OutstandingBalance({ loan }: { loan: LoanResponse }) {
+  const navigation = useAppNavigation();
+  const isOverdue = loan.status === "overdue";
+
+  return (
+    <>
+      <HeroCard label="Left to repay" amount={loan.outstanding} code="NGN">
+        {loan.dueAt !== null && (
+          <Text variant="label" color={isOverdue ? "onHeaderDanger" : "accent"}>
+            {`${isOverdue ? "Was due" : "Due"} by ${formatTime(loan.dueAt)} on ${formatDate(loan.dueAt)}`}
+          </Text>
+        )}
+      </HeroCard>
+      {isOverdue && (
+        <Banner
+          tone="danger"
+          title="This loan is overdue."
+          message="Naira you add goes to it first until it’s repaid. There’s no late fee."
+          action={{
+            label: "Fund wallet",
+            onPress: () => navigation.navigate("Fund"),
+          }}
+        />
+      )}
+    </>
+  );
+}
