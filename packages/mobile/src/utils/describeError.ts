@@ -69,8 +69,8 @@ const MESSAGES: Record<
   quote_expired: "That quote has expired. Nothing left your wallet.",
   quote_used:
     "That quote was already used. Check Activity before you try again.",
-  rate_limited: ({ retryAfterSeconds }) =>
-    `Too many tries. Try again in ${formatCount(Math.ceil((retryAfterSeconds ?? 1) / 60), "minute")}.`,
+  rate_limited: (details) =>
+    `Too many tries. Try again in ${formatRetryDelay(details)}.`,
   recipient_not_found: "Nobody on Canji has that number.",
   send_count_exceeded:
     "You’ve made all of today’s sends. You can send again tomorrow.",
@@ -102,6 +102,13 @@ function formatAttemptsLeft({ attemptsLeft }: ErrorDetails): string {
   return attemptsLeft
     ? ` ${formatCount(attemptsLeft, "try", "tries")} left.`
     : "";
+}
+
+function formatRetryDelay({ retryAfterSeconds }: ErrorDetails): string {
+  const seconds = retryAfterSeconds ?? 60;
+  return seconds < 60
+    ? formatCount(seconds, "second")
+    : formatCount(Math.ceil(seconds / 60), "minute");
 }
 
 function describePinLockout({ lockedUntil }: ErrorDetails): string {

@@ -16,7 +16,7 @@ import { normalizePhone } from "@/utils/phone";
 
 const INVALID_MESSAGES = {
   email: "Enter an e-mail address like name@example.com.",
-  phone: "That isn’t a valid phone number. Check it and the country.",
+  phone: "Enter a valid phone number for this country.",
 };
 
 export const emailSchema = object({

@@ -11,6 +11,7 @@ import { ScreenIntro } from "@/components/ScreenIntro";
 import { Skeleton } from "@/components/Skeleton";
 import { TextButton } from "@/components/TextButton";
 import { CodeEntry } from "@/features/codes/CodeEntry";
+import { SupportContactLink } from "@/features/support/SupportContactLink";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 import { sizes } from "@/theme";
@@ -36,6 +37,7 @@ export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
   return (
     <Screen
       title={<StepIndicator step="code" />}
+      headerAction={<SupportContactLink label="Help" />}
       onBack={() => navigation.popTo("OnboardingCurrency")}
     >
       <ScreenIntro

@@ -21,9 +21,7 @@ it("explains an invalid e-mail and an invalid phone together", async () => {
   await submitContacts("ada@", "0803");
 
   expect(await screen.findByText(/^Enter an e-mail address/)).toBeOnTheScreen();
-  expect(
-    screen.getByText(/^That isn’t a valid phone number/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Enter a valid phone number/)).toBeOnTheScreen();
 });
 
 it("shows a taken phone number beside its field", async () => {

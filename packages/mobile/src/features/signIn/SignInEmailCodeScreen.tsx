@@ -6,6 +6,7 @@ import {
 import { Screen } from "@/components/Screen";
 import { ScreenIntro } from "@/components/ScreenIntro";
 import { CodeEntry } from "@/features/codes/CodeEntry";
+import { SupportContactLink } from "@/features/support/SupportContactLink";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppDispatch } from "@/store/hooks";
 import { signedIn } from "@/store/sessionSlice";
@@ -31,7 +32,7 @@ export function SignInEmailCodeScreen({
   }
 
   return (
-    <Screen>
+    <Screen headerAction={<SupportContactLink label="Help" />}>
       <ScreenIntro
         title="Check your e-mail"
         message={`If ${email} has a Canji account, we’ve sent it ${delivery.digitCount} digits.`}

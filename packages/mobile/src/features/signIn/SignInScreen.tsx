@@ -2,12 +2,17 @@ import {
   useSendSignInCodeMutation,
   type SignInCodeRequest,
 } from "@canji/api-client";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { ScreenIntro } from "@/components/ScreenIntro";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { EmailForm } from "@/features/contacts/EmailForm";
+import { SupportContactLink } from "@/features/support/SupportContactLink";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppSelector } from "@/store/hooks";
+import { spacing, useColors } from "@/theme";
 
 import { PasskeySignInCard } from "./PasskeySignInCard";
 
@@ -25,9 +30,12 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
 
   return (
     <EmailForm
-      header={{ onBack: () => navigation.popTo("Welcome") }}
+      header={{
+        onBack: () => navigation.popTo("Welcome"),
+        headerAction: <SupportContactLink label="Help" />,
+      }}
       label="E-mail"
-      hint="No passkey on this phone? We’ll e-mail you a code."
+      hint="Use the address on your Canji account."
       submitLabel="E-mail me a code"
       onSubmit={requestCode}
     >
@@ -44,6 +52,27 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         />
       )}
       <PasskeySignInCard />
+      <MethodDivider />
     </EmailForm>
   );
 }
+
+function MethodDivider() {
+  const line = (
+    <View style={[styles.line, { backgroundColor: useColors().border }]} />
+  );
+  return (
+    <Row gap="md" style={styles.divider}>
+      {line}
+      <Text variant="label" color="textMuted">
+        or use a code
+      </Text>
+      {line}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  divider: { paddingTop: spacing.xs },
+  line: { flex: 1, height: 1 },
+});

@@ -6,6 +6,7 @@ import {
 import { Screen } from "@/components/Screen";
 import { ScreenIntro } from "@/components/ScreenIntro";
 import { CodeEntry } from "@/features/codes/CodeEntry";
+import { SupportContactLink } from "@/features/support/SupportContactLink";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppDispatch } from "@/store/hooks";
 import { signedIn } from "@/store/sessionSlice";
@@ -24,7 +25,7 @@ export function SignInSmsCodeScreen({ route }: ScreenProps<"SignInSmsCode">) {
   }
 
   return (
-    <Screen>
+    <Screen headerAction={<SupportContactLink label="Help" />}>
       <ScreenIntro
         title="Now check your phone"
         message={`Your e-mail isn’t verified yet, so we also sent ${delivery.digitCount} digits to your number ending in ${phoneSuffix}.`}
