@@ -1,0 +1,197 @@
+import { test } from "../support/fixtures";
+import {
+  advanceToDelayNotice,
+  openWalletWithAccount,
+  saveBankAccount,
+  withdrawNaira,
+} from "../support/naira";
+
+const BALANCES = { NGN: "248500", BTC: "0.01", USD: "12" };
+const LONG_NAME =
+  "Oluwadamilola Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
+const LONG_NAME_ACCOUNT = { bankCode: "068", accountNumber: "9999999999" };
+
+test("withdrawal form", async ({ app, simulator, context }) => {
+  await openWalletWithAccount(app, simulator, { balances: BALANCES });
+  await app.pressControl("Withdraw");
+  await app.getText("Daily limit").waitFor();
+  await app.captureScreen("withdraw/empty");
+  await app.typeAmount("45000");
+  await app.captureScreen("withdraw/filled");
+  await context.setOffline(true);
+  await app.captureScreen("withdraw/offline");
+  await context.setOffline(false);
+  await app.typeAmount("0");
+  await app.captureScreen("withdraw/over-limit");
+  await app.pressControl("Delete digit");
+  await app.pressControl(/Change$/);
+  await app.captureScreen("withdraw/account-picker");
+  await app.pressControl(/^Adaeze/, "radio");
+  await app.pressControl("Review withdrawal");
+  await app.captureScreen("withdraw/confirm");
+});
+
+test("withdrawal form without data", async ({ app, page }) => {
+  const heldRoutes = [];
+  await app.openWallet({ balances: BALANCES });
+  await page.route(
+    /\/v1\/(bank-accounts|daily-limit)/,
+    (route) => void heldRoutes.push(route),
+  );
+  await app.pressControl("Withdraw");
+  await app.captureScreen("withdraw/loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("withdraw/failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getControl("Add bank account").waitFor();
+  await app.captureScreen("withdraw/no-account");
+});
+
+test("cash-out", async ({ app, simulator }) => {
+  const customer = await openWalletWithAccount(app, simulator, {
+    balances: BALANCES,
+  });
+  await app.pressControl("Withdraw");
+  await app.pressControl(/^From Naira/);
+  await app.captureScreen("cash-out/source-picker");
+  await app.pressControl(/^US Dollar/, "radio");
+  await app.typeAmount("45000");
+  await app.getControl("Fund wallet").waitFor();
+  await app.captureScreen("cash-out/not-enough");
+  await app.pressControl("Fund wallet");
+  await app.getControl("Copy").waitFor();
+  await app.captureScreen("cash-out/fund-dollars");
+  await app.pressControl("Back");
+  await app.pressControl(/^From US Dollar/);
+  await app.pressControl(/^Bitcoin/, "radio");
+  await app.getText(/^Sells/).waitFor();
+  await app.captureScreen("cash-out/quote");
+  await app.pressControl("Review withdrawal");
+  await app.captureScreen("cash-out/confirm");
+  await app.enterPin(customer.pin);
+  await app.getText("Withdrawal paid").waitFor();
+  await app.captureScreen("cash-out/paid");
+});
+
+test("extreme withdrawal", async ({ app, simulator }) => {
+  const customer = await simulator.createCustomer({
+    kycTier: 2,
+    legalName: LONG_NAME,
+    balances: { NGN: "999999999.99", ETH: "0.919919999999999999" },
+  });
+  await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
+  await app.launchApp(customer);
+  await app.pressControl("Fund");
+  await app.getControl("Copy").waitFor();
+  await app.captureScreen("fund/extreme");
+  await app.pressControl("Back");
+  await app.pressControl("Withdraw");
+  await app.typeAmount("1234567.89");
+  await app.captureScreen("withdraw/extreme");
+  await app.pressControl(/^From Naira/);
+  await app.pressControl(/^Ethereum/, "radio");
+  await app.pressControl("Max");
+  await app.pressControl("Review withdrawal");
+  await app.captureScreen("cash-out/extreme");
+});
+
+test("slow and returned withdrawal", async ({ app, simulator }) => {
+  const customer = await openWalletWithAccount(app, simulator, {
+    balances: BALANCES,
+  });
+  await simulator.setRailMode("payouts", "timeout");
+  await withdrawNaira(app, customer, "45000");
+  await app.captureScreen("withdrawal-result/pending");
+  await advanceToDelayNotice(simulator);
+  await app.getText("Taking longer than usual").waitFor();
+  await app.captureScreen("withdrawal-result/delayed");
+  await simulator.setRailMode("payouts", "fail");
+  await simulator.advanceClock(600);
+  await app.getText("Money returned").waitFor();
+  await app.captureScreen("withdrawal-result/reversed");
+});
+
+test("held withdrawal", async ({ app, simulator }) => {
+  const customer = await simulator.createCustomer({ balances: BALANCES });
+  const { id: bankAccountId } = await saveBankAccount(simulator, customer);
+  for (let count = 0; count < 10; count++) {
+    await simulator.sendPayment(customer, "/v1/withdrawals", {
+      bankAccountId,
+      amount: "1000",
+    });
+  }
+  await app.launchApp(customer);
+  await withdrawNaira(app, customer, "20000");
+  await app.captureScreen("withdrawal-result/held");
+});
+
+test("add bank account", async ({ app, page, simulator }) => {
+  await openWalletWithAccount(app, simulator, { balances: BALANCES });
+  await app.pressControl("Withdraw");
+  await app.pressControl(/Change$/);
+  await app.pressControl("Add another account");
+  const numberField = app.getControl("Account number", "textbox");
+  await numberField.fill("08035550142");
+  await app.captureScreen("add-bank-account/phone-number");
+  await app.pressControl(/^Bank:/);
+  await app.getControl("Access Bank").waitFor();
+  await app.captureScreen("add-bank-account/banks");
+  await page.getByLabel("Search banks").fill("barclays");
+  await app.captureScreen("add-bank-account/no-bank");
+  await page.getByLabel("Search banks").fill("gtb");
+  await app.pressControl(/^GTBank/);
+  await numberField.fill("0000000000");
+  await app.getText(/^We couldn’t find that account/).waitFor();
+  await app.captureScreen("add-bank-account/not-found");
+  await simulator.setRailMode("bank_lookup", "timeout");
+  await numberField.fill("0123456789");
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("add-bank-account/unavailable");
+  await simulator.setRailMode("bank_lookup", "succeed");
+  await app.pressControl("Try again");
+  await app.getText("Account found").waitFor();
+  await app.pressControl("Use as my default account", "switch");
+  await app.captureScreen("add-bank-account/found");
+  await app.pressControl("Back");
+  await app.captureScreen("add-bank-account/discard");
+});
+
+test("fund", async ({ app, simulator }) => {
+  await openWalletWithAccount(app, simulator, {
+    kycTier: 1,
+    balances: { NGN: "40000" },
+  });
+  await simulator.setRailMode("funding", "fail");
+  await app.pressControl("Fund");
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("fund/failed");
+  await simulator.setRailMode("funding", "succeed");
+  await app.pressControl("USSD", "tab");
+  await app.typeAmount("50");
+  await app.pressControl("Get USSD code");
+  await app.getText(/less than the minimum/).waitFor();
+  await app.captureScreen("fund/ussd-refused");
+  await app.typeAmount("00");
+  await app.captureScreen("fund/ussd");
+  await app.pressControl("Get USSD code");
+  await app.getControl("Dial").waitFor();
+  await app.captureScreen("fund/dial");
+  await app.pressControl("Back to Home");
+  await app.pressControl("Fund");
+  await app.getControl("Copy").waitFor();
+  await app.captureScreen("fund/bank-transfer");
+});
+
+test("expired USSD request", async ({ app, simulator }) => {
+  await openWalletWithAccount(app, simulator, { balances: { NGN: "40000" } });
+  await app.pressControl("Fund");
+  await app.pressControl("USSD", "tab");
+  await app.typeAmount("5000");
+  await app.pressControl("Get USSD code");
+  await app.getControl("Dial").waitFor();
+  await simulator.advanceClock(1800);
+  await app.getText("This code expired").waitFor();
+  await app.captureScreen("fund/expired");
+});

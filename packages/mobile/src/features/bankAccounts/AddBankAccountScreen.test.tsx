@@ -1,0 +1,48 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function typeAccountNumber(text: string) {
+  fireEvent.changeText(await screen.findByLabelText("Account number"), text);
+}
+
+beforeEach(async () => {
+  await openWallet({ balances: { NGN: "5000" } });
+  await pressControl("Withdraw");
+  await pressControl("Add bank account");
+  await pressControl(/^Bank:/);
+  await pressControl("Access Bank");
+});
+
+it("clears a found name when the number is edited", async () => {
+  await typeAccountNumber("0123456789");
+  await screen.findByText("ADAEZE OKAFOR");
+
+  await typeAccountNumber("012345678");
+
+  expect(screen.queryByText("ADAEZE OKAFOR")).toBeNull();
+  expect(screen.getByRole("button", { name: "Save account" })).toBeDisabled();
+});
+
+it("tells a lookup outage from an unknown account", async () => {
+  await simulator.setRailMode("bank_lookup", "timeout");
+  await typeAccountNumber("0000000000");
+  await screen.findByText(/^We can’t reach this bank/);
+
+  await simulator.setRailMode("bank_lookup", "succeed");
+  await pressControl("Try again");
+
+  expect(
+    await screen.findByText(/^We couldn’t find that account/),
+  ).toBeOnTheScreen();
+});
+
+it("asks before discarding a typed number", async () => {
+  await typeAccountNumber("01234");
+
+  await pressControl("Back");
+  await pressControl("Discard");
+
+  expect(await screen.findByText("Where should we send it?")).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { pressControl, typeAmount } from "@testing/actions";
+import { openWalletWithAccount } from "@testing/naira";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+import { setStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
+
+async function requestUssdCode() {
+  const { customer } = await openWalletWithAccount({});
+  await pressControl("Fund wallet");
+  await pressControl("USSD", "tab");
+  await typeAmount("5000");
+  await pressControl("Get USSD code");
+  await screen.findByText("Dial to pay");
+  return customer;
+}
+
+it("copies the account number without its display spaces", async () => {
+  await openWallet();
+
+  await pressControl("Fund wallet");
+  await pressControl("Copy");
+
+  await screen.findByText("Account number copied");
+  expect(setStringAsync).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^\d{10}$/),
+  );
+});
+
+it("dials the default bank’s code with its hash sign escaped", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await requestUssdCode();
+
+  await pressControl("Dial");
+
+  await waitFor(() =>
+    expect(openUrl).toHaveBeenCalledWith(
+      expect.stringMatching(/^tel:\*737\*000\*\d{6}%23$/),
+    ),
+  );
+});
+
+it("stops offering the code once it is paid", async () => {
+  const customer = await requestUssdCode();
+
+  const [{ reference }] = await simulator.listTransactions(customer, "fund");
+  await simulator.sendRequest(
+    "POST",
+    `/dev/ussd-requests/${reference}/pay`,
+    {},
+  );
+
+  expect(await screen.findByText("Wallet funded")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Dial" })).toBeNull();
+});

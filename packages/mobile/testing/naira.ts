@@ -1,0 +1,16 @@
+import type { CustomerOptions } from "@canji/test-server";
+
+import { openWallet } from "./renderApp";
+import { simulator } from "./simulator";
+
+/** Opens Home for a new customer whose default account is at GTBank. */
+export async function openWalletWithAccount(options: CustomerOptions) {
+  const wallet = await openWallet(options);
+  await simulator.sendRequest(
+    "POST",
+    "/v1/bank-accounts",
+    { bankCode: "058", accountNumber: "0123456789" },
+    wallet.customer,
+  );
+  return wallet;
+}
