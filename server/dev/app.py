@@ -13,6 +13,7 @@ from dev.routes import (
     payouts,
     push,
     remittances,
+    staff,
     tickets,
     users,
 )
@@ -29,6 +30,7 @@ DEV_ROUTERS = (
     payouts.router,
     push.router,
     remittances.router,
+    staff.router,
     tickets.router,
     users.router,
 )

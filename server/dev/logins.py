@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 TEST_PIN = "2580"
+STAFF_EMAIL = "ops@example.com"
+STAFF_PASSWORD = "marigold-indigo"
 
 
 @dataclass(frozen=True)
@@ -17,7 +19,9 @@ NEW_CUSTOMER = CustomerLogin("New customer", "tunde@example.com", "+234812555018
 
 
 def describe_logins() -> list[str]:
-    return [
+    customer_lines = [
         f"{login.description}: {login.email}, PIN {TEST_PIN}"
         for login in (REGULAR_CUSTOMER, NEW_CUSTOMER)
     ]
+    staff_line = f"Staff: {STAFF_EMAIL}, password {STAFF_PASSWORD}, code on the simulator page"
+    return [*customer_lines, staff_line]

@@ -1,8 +1,141 @@
+"""The staff login, and other customers whose requests wait in the console's queues."""
+
+from datetime import date
+from decimal import Decimal
+from functools import partial
+from pathlib import Path
 from uuid import UUID
 
+from canji.bank_accounts.service import resolve_bank_account, save_bank_account
+from canji.core.assets import AssetCode
+from canji.identity.documents import submit_document
+from canji.identity.models import IdentityDocumentType
+from canji.identity.verification import verify_identity
+from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
+from canji.loans.applications import create_application
+from canji.remittances.profiles import get_or_create_profile
+from canji.remittances.service import record_capture
+from canji.support.service import create_ticket
+from canji.transactions.models import Transaction
+from canji.uploads.service import store_upload
+from canji.users.models import UserStatus
+from canji.users.service import lock_user, set_user_status
+from canji.withdrawals.service import create_withdrawal
+from dev.customers import create_customer
 from dev.environment import DevEnvironment
+from dev.logins import STAFF_EMAIL
+from dev.routes.payouts import complete_payout, reverse_payout
+from dev.routes.users import simulate_deposit
 from dev.seed.steps import SeedStep
+from dev.staff import create_staff_login
+
+KUDA_BANK_CODE = "50211"
+SPECIMEN_ID_PATH = Path(__file__).with_name("specimen_id.png")
+MISSING_MONEY_TEXT = (
+    "My sister Grace sent me $150 yesterday, but I can’t see it. She may have left out my handle."
+)
+STOLEN_PHONE_TEXT = (
+    "I have frozen my account from my brother’s phone. I didn’t make the ₦95,000 withdrawal. "
+    "Please stop it."
+)
 
 
-def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
-    return []
+def list_steps(environment: DevEnvironment, _user_id: UUID) -> list[SeedStep]:
+    create_staff_login(environment, email=STAFF_EMAIL, name="Kemi Adebayo")
+    chinedu = OtherCustomer(environment, "Chinedu Eze", "2004571190")
+    fatima = OtherCustomer(environment, "Fatima Bello", "2017340526")
+    ngozi = OtherCustomer(environment, "Ngozi Obi", "2029186073")
+    ibrahim = OtherCustomer(environment, "Ibrahim Musa", "2036628419")
+    return [
+        SeedStep(2.3, chinedu.receive_payout_after_reversal),
+        SeedStep(0.9, partial(_receive_payment, environment, "Grace Obi", "150", "for Ngozi")),
+        SeedStep(
+            0.6, partial(ngozi.open_ticket, "PayPal money hasn’t arrived", MISSING_MONEY_TEXT)
+        ),
+        SeedStep(0.4, partial(chinedu.receive_remittance, "Obinna Eze", "1400")),
+        SeedStep(0.2, ngozi.submit_id_document),
+        SeedStep(0.13, ibrahim.freeze_before_payout),
+        SeedStep(0.12, partial(ibrahim.open_ticket, "My phone was stolen", STOLEN_PHONE_TEXT)),
+        SeedStep(0.1, partial(ngozi.apply_for_loan, "50000", 60)),
+        SeedStep(0.04, partial(chinedu.apply_for_loan, "20000", 30)),
+        SeedStep(0.029, partial(fatima.withdraw_after_pin_reset, "180000")),
+        SeedStep(0.006, partial(ngozi.withdraw_after_pin_reset, "25000")),
+    ]
+
+
+class OtherCustomer:
+    """A tier 1 customer with Naira. The fake bank resolves account_number to legal_name."""
+
+    def __init__(self, environment: DevEnvironment, legal_name: str, account_number: str) -> None:
+        self._environment = environment
+        self._dependencies = environment.dependencies
+        email = f"{legal_name.lower().replace(' ', '.')}@example.com"
+        self._id = create_customer(environment, email=email).id
+        claim = IdentityClaim(
+            legal_name=legal_name,
+            date_of_birth=date(1993, 4, 17),
+            id_type=IdNumberType.NIN,
+            id_number=f"7{account_number}",
+        )
+        verify_identity(self._dependencies, self._id, claim)
+        simulate_deposit(environment, self._id, AssetCode.NGN, Decimal(320_000))
+        self._bank_account = resolve_bank_account(
+            self._dependencies,
+            user_id=self._id,
+            bank_code=KUDA_BANK_CODE,
+            account_number=account_number,
+        )
+
+    def withdraw_after_pin_reset(self, amount: str) -> None:
+        with self._dependencies.begin_write() as uow:
+            lock_user(uow, self._id).pin_reset_at = uow.now
+        self._withdraw_naira(amount)
+
+    def freeze_before_payout(self) -> None:
+        self._withdraw_naira("95000")
+        with self._dependencies.begin_write() as uow:
+            set_user_status(uow, lock_user(uow, self._id), UserStatus.FROZEN)
+
+    def receive_payout_after_reversal(self) -> None:
+        reference = self._withdraw_naira("18500").reference
+        self._environment.run_due_jobs()
+        reverse_payout(reference, self._environment)
+        complete_payout(reference, self._environment)
+
+    def receive_remittance(self, sender_name: str, amount: str) -> None:
+        with self._dependencies.begin_write() as uow:
+            handle = get_or_create_profile(uow, self._id).handle
+        _receive_payment(self._environment, sender_name, amount, handle)
+
+    def apply_for_loan(self, principal: str, tenor_days: int) -> None:
+        with self._dependencies.begin_write() as uow:
+            user = lock_user(uow, self._id)
+            create_application(uow, user, principal_ngn=Decimal(principal), tenor_days=tenor_days)
+
+    def open_ticket(self, subject: str, body: str) -> None:
+        with self._dependencies.begin_write() as uow:
+            create_ticket(uow, user_id=self._id, subject=subject, body=body)
+
+    def submit_id_document(self) -> None:
+        content = SPECIMEN_ID_PATH.read_bytes()
+        with self._dependencies.begin_write() as uow:
+            upload = store_upload(uow, user_id=self._id, file_name="id-card.png", content=content)
+            submit_document(
+                uow, self._id, document_type=IdentityDocumentType.NATIONAL_ID, upload_id=upload.id
+            )
+
+    def _withdraw_naira(self, amount: str) -> Transaction:
+        with self._dependencies.begin_write() as uow:
+            user = lock_user(uow, self._id)
+            account = save_bank_account(uow, user, self._bank_account, is_default=True)
+            return create_withdrawal(uow, user, bank_account_id=account.id, amount=Decimal(amount))
+
+
+def _receive_payment(
+    environment: DevEnvironment, sender_name: str, amount: str, reference: str
+) -> None:
+    payment = environment.paypal_gateway.create_payment(
+        Decimal(amount), custom_id=reference, payer_name=sender_name
+    )
+    with environment.dependencies.begin_write() as uow:
+        record_capture(uow, payment.build_capture())

@@ -10,7 +10,8 @@ from canji.users.models import IS_CUSTOMER, User
 from dev.environment import AppEnvironment
 from dev.fakes.prices import FIXED_PRICES
 from dev.fakes.rail import RailMode
-from dev.logins import describe_logins
+from dev.logins import STAFF_EMAIL, describe_logins
+from dev.staff import find_totp_code
 
 router = APIRouter()
 templates = Jinja2Templates(Path(__file__).parent / "templates")
@@ -28,6 +29,7 @@ def render_simulator(request: Request, environment: AppEnvironment) -> Response:
         "now": environment.clock.get_time().astimezone(LAGOS_TIME_ZONE),
         "customers": customers,
         "logins": describe_logins(),
+        "staff_code": find_totp_code(environment, STAFF_EMAIL),
         "asset_codes": list(AssetCode),
         "price_codes": list(FIXED_PRICES),
         "rail_modes": list(RailMode),

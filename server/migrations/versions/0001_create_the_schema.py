@@ -53,6 +53,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_prices")),
     )
     op.create_table(
+        "reconciliation_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("day", sa.Date(), nullable=False),
+        sa.Column("violation_count", sa.Integer(), nullable=False),
+        sa.Column("violations", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_reports")),
+        sa.UniqueConstraint("day", name=op.f("uq_reconciliation_reports_day")),
+    )
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_reconciliation_reports_history", ["created_at", "id"], unique=False
+        )
+
+    op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column("totp_seed", sa.String(), nullable=False),
+        sa.Column("last_totp_timecode", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.String(), nullable=True),
@@ -112,6 +140,34 @@ def upgrade() -> None:
             name=op.f("uq_address_book_entries_user_id_asset_code_address"),
         ),
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("staff_member_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.String(length=40), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_description", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_member_id"], ["staff_members.id"], name=op.f("fk_audit_entries_staff_member_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    with op.batch_alter_table("audit_entries", schema=None) as batch_op:
+        batch_op.create_index("ix_audit_entries_log", ["created_at", "id"], unique=False)
+        batch_op.create_index(
+            "ix_audit_entries_staff_member", ["staff_member_id", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_audit_entries_subject_id"), ["subject_id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_audit_entries_user", ["user_id", "created_at", "id"], unique=False
+        )
+
     op.create_table(
         "balances",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -381,6 +437,21 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "reconciliation_totals",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("asset_code", sa.String(length=40), nullable=False),
+        sa.Column("account", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reconciliation_reports.id"],
+            name=op.f("fk_reconciliation_totals_report_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "report_id", "asset_code", "account", name=op.f("pk_reconciliation_totals")
+        ),
+    )
+    op.create_table(
         "remittance_profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("handle", sa.String(), nullable=False),
@@ -391,6 +462,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_remittance_profiles")),
         sa.UniqueConstraint("handle", name=op.f("uq_remittance_profiles_handle")),
     )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("token_digest", sa.String(), nullable=False),
+        sa.Column("staff_member_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_member_id"],
+            ["staff_members.id"],
+        ),
+        sa.PrimaryKeyConstraint("token_digest"),
+    )
+    with op.batch_alter_table("staff_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_staff_sessions_staff_member_id"), ["staff_member_id"], unique=False
+        )
+
     op.create_table(
         "uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -976,7 +1063,12 @@ def downgrade() -> None:
         batch_op.drop_index("ix_uploads_unattached")
 
     op.drop_table("uploads")
+    with op.batch_alter_table("staff_sessions", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_staff_sessions_staff_member_id"))
+
+    op.drop_table("staff_sessions")
     op.drop_table("remittance_profiles")
+    op.drop_table("reconciliation_totals")
     with op.batch_alter_table("recent_recipients", schema=None) as batch_op:
         batch_op.drop_index("ix_recent_recipients_user")
 
@@ -1033,6 +1125,13 @@ def downgrade() -> None:
     op.drop_table("deposit_addresses")
     op.drop_table("bank_accounts")
     op.drop_table("balances")
+    with op.batch_alter_table("audit_entries", schema=None) as batch_op:
+        batch_op.drop_index("ix_audit_entries_user")
+        batch_op.drop_index(batch_op.f("ix_audit_entries_subject_id"))
+        batch_op.drop_index("ix_audit_entries_staff_member")
+        batch_op.drop_index("ix_audit_entries_log")
+
+    op.drop_table("audit_entries")
     op.drop_table("address_book_entries")
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.drop_index(
@@ -1050,6 +1149,11 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_users_created_at"))
 
     op.drop_table("users")
+    op.drop_table("staff_members")
+    with op.batch_alter_table("reconciliation_reports", schema=None) as batch_op:
+        batch_op.drop_index("ix_reconciliation_reports_history")
+
+    op.drop_table("reconciliation_reports")
     op.drop_table("prices")
     with op.batch_alter_table("price_samples", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_price_samples_sampled_at"))

@@ -17,6 +17,7 @@
         <h2>Test logins</h2>
         <ul>{% for login in logins %}<li>{{ login }}</li>{% endfor %}</ul>
       </section>
+      {% include "staff.html" %}
       {% include "messages.html" %}
       <section>
         <h2>Add money</h2>

@@ -80,6 +80,20 @@ def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     return transaction
 
 
+def reject_held_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
+    """Like reject_operation, but also raises state_conflict if the hold was already released."""
+    _lock_operation(uow, transaction_id, DispatchState.HELD)
+    return reject_operation(uow, transaction_id)
+
+
+def requery_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
+    """Make the next status query due now. Raises not_found, and state_conflict unless submitted."""
+    transaction, operation = _lock_operation(uow, transaction_id, DispatchState.SUBMITTED)
+    operation.due_at = uow.now
+    uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
+    return transaction
+
+
 def finish_operation(operation: Operation) -> None:
     operation.state = DispatchState.FINISHED
     operation.due_at = None

@@ -1,0 +1,24 @@
+import asyncio
+
+from canji.staff.credentials import create_credentials, derive_totp
+from canji.staff.models import StaffMember
+from canji.staff.service import create_staff_member, find_staff_member
+from dev.environment import DevEnvironment
+from dev.logins import STAFF_PASSWORD
+
+
+def create_staff_login(environment: DevEnvironment, *, email: str, name: str) -> StaffMember:
+    dependencies = environment.dependencies
+    credentials = asyncio.run(create_credentials(dependencies.secret_hasher, STAFF_PASSWORD))
+    with dependencies.begin_write() as uow:
+        return create_staff_member(uow, email=email, name=name, credentials=credentials)
+
+
+def find_totp_code(environment: DevEnvironment, email: str) -> str | None:
+    """Return what the staff member's authenticator app would show on the server's clock."""
+    dependencies = environment.dependencies
+    with dependencies.begin_read() as uow:
+        staff_member = find_staff_member(uow, email)
+    if staff_member is None:
+        return None
+    return derive_totp(dependencies.secret_hasher, staff_member.totp_seed).at(uow.now)

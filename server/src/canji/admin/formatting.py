@@ -1,0 +1,50 @@
+"""Template filters. Times are shown in Africa/Lagos."""
+
+from datetime import date, datetime, timedelta
+from decimal import Decimal
+
+import phonenumbers
+
+from canji.core.assets import AssetCode
+from canji.core.clock import LAGOS_TIME_ZONE, get_lagos_date
+from canji.core.money import format_amount
+
+
+def format_day(day: date) -> str:
+    return f"{day.day} {day:%b %Y}"
+
+
+def format_date(timestamp: datetime) -> str:
+    return format_day(get_lagos_date(timestamp))
+
+
+def format_timestamp(timestamp: datetime, now: datetime | None = None) -> str:
+    """Return "12 Aug 2026, 9:23 am", less the year or the date if it equals that of now."""
+    time_text = f"{timestamp.astimezone(LAGOS_TIME_ZONE):%I:%M %p}".removeprefix("0").lower()
+    date_text = format_date(timestamp)
+    if now is not None:
+        if date_text == format_date(now):
+            return time_text
+        date_text = date_text.removesuffix(f" {get_lagos_date(now).year}")
+    return f"{date_text}, {time_text}"
+
+
+def format_duration(duration: timedelta) -> str:
+    """Return duration in its largest useful unit: "42 min", "30 h" or "3 days"."""
+    if duration < timedelta(hours=1):
+        return f"{max(duration // timedelta(minutes=1), 1)} min"
+    if duration < timedelta(days=2):
+        return f"{duration // timedelta(hours=1)} h"
+    return f"{duration.days} days"
+
+
+def format_paypal_amount(amount: Decimal, currency: str) -> str:
+    """Format an amount whose currency can be one that no wallet holds."""
+    if currency == AssetCode.USD:
+        return format_amount(amount, AssetCode.USD)
+    return f"{amount:,f} {currency}"
+
+
+def format_phone(phone: str) -> str:
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)

@@ -1,0 +1,35 @@
+from typing import Literal
+
+from fastapi import APIRouter, Response
+
+from canji.admin.context import CurrentPageContext
+from canji.admin.decisions import RowDecision, submit_decision
+from canji.admin.payment_review import describe_payment, load_payment_details, load_payment_item
+from canji.admin.queue_page import render_queue
+from canji.admin.queues import FLAGGED_QUEUE
+from canji.audit.models import AuditAction
+from canji.audit.service import AuditSubject
+from canji.core.unit_of_work import UnitOfWork
+from canji.operations.service import reject_held_operation, release_operation
+
+router = APIRouter(prefix="/flagged")
+
+
+class HoldDecision(RowDecision):
+    action: Literal[AuditAction.RELEASE_TRANSACTION, AuditAction.REJECT_TRANSACTION]
+
+
+@router.get("")
+def render_flagged(context: CurrentPageContext) -> Response:
+    return render_queue(context, FLAGGED_QUEUE, load_payment_item, load_payment_details)
+
+
+@router.post("")
+def decide_hold(context: CurrentPageContext) -> Response:
+    return submit_decision(context, HoldDecision, _apply_decision, render_flagged)
+
+
+def _apply_decision(uow: UnitOfWork, decision: HoldDecision) -> AuditSubject:
+    if decision.action is AuditAction.RELEASE_TRANSACTION:
+        return describe_payment(release_operation(uow, decision.subject_id))
+    return describe_payment(reject_held_operation(uow, decision.subject_id))

@@ -1,0 +1,30 @@
+from fastapi import APIRouter, Response
+
+from canji.admin.context import CurrentPageContext
+from canji.admin.layout import render_page
+from canji.admin.rows import fetch_rows, get_row
+from canji.core.pagination import PageRequest
+from canji.reconciliation.models import ReconciliationReport
+from canji.reconciliation.service import find_latest_report, list_asset_positions
+
+router = APIRouter(prefix="/reconciliation")
+
+LISTED_REPORT_COUNT = 14
+
+
+@router.get("")
+def render_reconciliation(context: CurrentPageContext) -> Response:
+    report_id = context.query.selected
+    page_request = PageRequest(context.query.cursor, LISTED_REPORT_COUNT)
+    with context.dependencies.begin_read() as uow:
+        report = (
+            get_row(uow, ReconciliationReport, report_id) if report_id else find_latest_report(uow)
+        )
+        return render_page(
+            context,
+            uow,
+            "reconciliation.html",
+            page=fetch_rows(uow, ReconciliationReport, page=page_request),
+            report=report,
+            positions=list_asset_positions(uow, report.id) if report else [],
+        )

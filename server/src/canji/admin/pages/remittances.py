@@ -1,0 +1,63 @@
+from typing import Literal
+
+from fastapi import APIRouter, Response
+
+from canji.admin.context import CurrentPageContext
+from canji.admin.decisions import RowDecision, submit_decision
+from canji.admin.formatting import format_paypal_amount
+from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queues import REMITTANCE_QUEUE
+from canji.admin.search import find_customer_by_contact
+from canji.audit.models import AuditAction
+from canji.audit.service import AuditSubject
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.schemas import Label
+from canji.core.unit_of_work import UnitOfWork
+from canji.remittances.models import RemittanceTransfer
+from canji.remittances.service import match_remittance, release_remittance
+from canji.users.models import User
+
+router = APIRouter(prefix="/remittances")
+
+
+class RemittanceMatch(RowDecision):
+    action: Literal[AuditAction.MATCH_REMITTANCE]
+    contact: Label
+
+
+class RemittanceRelease(RowDecision):
+    action: Literal[AuditAction.RELEASE_REMITTANCE]
+
+
+@router.get("")
+def render_remittances(context: CurrentPageContext) -> Response:
+    return render_queue(context, REMITTANCE_QUEUE, _load_item)
+
+
+@router.post("")
+def decide_remittance(context: CurrentPageContext) -> Response:
+    if context.form.get("action") == AuditAction.MATCH_REMITTANCE:
+        return submit_decision(context, RemittanceMatch, _apply_match, render_remittances)
+    return submit_decision(context, RemittanceRelease, _apply_release, render_remittances)
+
+
+def _load_item(uow: UnitOfWork, transfer: RemittanceTransfer) -> QueueItem[RemittanceTransfer]:
+    customer = uow.session.get_one(User, transfer.user_id) if transfer.user_id else None
+    return QueueItem(transfer, customer)
+
+
+def _apply_match(uow: UnitOfWork, match: RemittanceMatch) -> AuditSubject:
+    customer = find_customer_by_contact(uow, match.contact)
+    if customer is None:
+        raise ApiError(ErrorCode.RECIPIENT_NOT_FOUND, "contact names no customer", field="contact")
+    transfer = match_remittance(uow, transfer_id=match.subject_id, user_id=customer.id)
+    return _describe_transfer(transfer)
+
+
+def _apply_release(uow: UnitOfWork, release: RemittanceRelease) -> AuditSubject:
+    return _describe_transfer(release_remittance(uow, transfer_id=release.subject_id))
+
+
+def _describe_transfer(transfer: RemittanceTransfer) -> AuditSubject:
+    amount = format_paypal_amount(transfer.gross_amount, transfer.currency)
+    return AuditSubject(transfer.id, transfer.user_id, f"{amount} from {transfer.sender_name}")

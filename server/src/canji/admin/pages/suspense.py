@@ -1,0 +1,62 @@
+from collections.abc import Mapping
+from typing import Literal
+
+from fastapi import APIRouter, Response
+
+from canji.admin.context import CurrentPageContext
+from canji.admin.decisions import RowDecision, submit_decision
+from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queues import SUSPENSE_QUEUE
+from canji.audit.models import AuditAction
+from canji.audit.service import AuditSubject
+from canji.core.money import format_amount
+from canji.core.unit_of_work import UnitOfWork
+from canji.ledger.service import get_available_amount
+from canji.suspense.models import SuspenseItem, SuspenseStatus
+from canji.suspense.resolution import resolve_suspense_item
+from canji.transactions.models import Transaction
+from canji.users.models import User
+
+router = APIRouter(prefix="/suspense")
+
+RESOLUTION_BY_ACTION = {
+    AuditAction.RECOVER_SUSPENSE: SuspenseStatus.RECOVERED,
+    AuditAction.WRITE_OFF_SUSPENSE: SuspenseStatus.WRITTEN_OFF,
+    AuditAction.REFUND_SUSPENSE: SuspenseStatus.REFUNDED,
+    AuditAction.FORFEIT_SUSPENSE: SuspenseStatus.FORFEITED,
+}
+
+
+class SuspenseDecision(RowDecision):
+    action: Literal[
+        AuditAction.RECOVER_SUSPENSE,
+        AuditAction.WRITE_OFF_SUSPENSE,
+        AuditAction.REFUND_SUSPENSE,
+        AuditAction.FORFEIT_SUSPENSE,
+    ]
+
+
+@router.get("")
+def render_suspense(context: CurrentPageContext) -> Response:
+    return render_queue(context, SUSPENSE_QUEUE, _load_item, _load_details)
+
+
+@router.post("")
+def decide_suspense_item(context: CurrentPageContext) -> Response:
+    return submit_decision(context, SuspenseDecision, _apply_decision, render_suspense)
+
+
+def _load_item(uow: UnitOfWork, item: SuspenseItem) -> QueueItem[SuspenseItem]:
+    transaction = uow.session.get_one(Transaction, item.transaction_id)
+    return QueueItem(item, uow.session.get_one(User, item.user_id), transaction)
+
+
+def _load_details(uow: UnitOfWork, item: SuspenseItem) -> Mapping[str, object]:
+    return {"available_amount": get_available_amount(uow, item.user_id, item.asset_code)}
+
+
+def _apply_decision(uow: UnitOfWork, decision: SuspenseDecision) -> AuditSubject:
+    item = resolve_suspense_item(uow, decision.subject_id, RESOLUTION_BY_ACTION[decision.action])
+    amount = format_amount(abs(item.amount), item.asset_code)
+    reference = uow.session.get_one(Transaction, item.transaction_id).reference
+    return AuditSubject(item.id, item.user_id, f"{amount}, {reference}")

@@ -1,0 +1,88 @@
+"""The page of a queue: its tabs, one page of rows and the selected row's side panel."""
+
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass
+from typing import Generic
+
+from fastapi import Response
+
+from canji.admin.context import PageContext
+from canji.admin.layout import render_page
+from canji.admin.queues import Queue, Tab, list_tab_conditions, measure_backlog
+from canji.admin.rows import fetch_rows, get_row
+from canji.admin.search import resolve_search
+from canji.audit.service import list_subject_records
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.pagination import Page, PageRequest, RowT
+from canji.core.unit_of_work import UnitOfWork
+from canji.transactions.models import Transaction
+from canji.users.models import User
+
+
+@dataclass(frozen=True)
+class QueueItem(Generic[RowT]):
+    row: RowT
+    customer: User | None
+    transaction: Transaction | None = None
+
+
+def render_queue(
+    context: PageContext,
+    queue: Queue[RowT],
+    load_item: Callable[[UnitOfWork, RowT], QueueItem[RowT]],
+    load_details: Callable[[UnitOfWork, RowT], Mapping[str, object]] | None = None,
+) -> Response:
+    """Render the template named after queue. Raises not_found for an unknown tab or selection.
+
+    load_item runs for each listed row, and load_details only for the row in the side panel.
+    """
+    with context.dependencies.begin_read() as uow:
+        tab = _get_tab(queue, context.query.tab or _get_default_tab_name(uow, queue))
+        page = _fetch_tab(context, uow, queue, tab)
+        if context.query.selected:
+            selected_row: RowT | None = get_row(uow, queue.table, context.query.selected)
+        else:
+            selected_row = next(iter(page.items), None)
+
+        panel_values: dict[str, object] = {"selected": None}
+        if selected_row is not None:
+            panel_values = {
+                "selected": load_item(uow, selected_row),
+                "decisions": list_subject_records(uow, selected_row.id),
+                **(load_details(uow, selected_row) if load_details else {}),
+            }
+        return render_page(
+            context,
+            uow,
+            f"queues/{queue.name}.html",
+            queue=queue,
+            tab=tab,
+            items=[load_item(uow, row) for row in page.items],
+            next_cursor=page.next_cursor,
+            **panel_values,
+        )
+
+
+def _get_default_tab_name(uow: UnitOfWork, queue: Queue[RowT]) -> str:
+    """Return the first tab in which something waits, or else the first tab."""
+    tab_counts = measure_backlog(uow, queue).tab_counts
+    return next((name for name, count in tab_counts.items() if count), queue.tabs[0].name)
+
+
+def _get_tab(queue: Queue[RowT], name: str) -> Tab:
+    for tab in queue.tabs:
+        if tab.name == name:
+            return tab
+    raise ApiError(ErrorCode.NOT_FOUND, f"queue={queue.name} has no tab={name}")
+
+
+def _fetch_tab(context: PageContext, uow: UnitOfWork, queue: Queue[RowT], tab: Tab) -> "Page[RowT]":
+    conditions = list_tab_conditions(uow, queue, tab)
+    if context.query.search:
+        conditions.append(queue.match_search(resolve_search(uow, context.query.search)))
+    page = PageRequest(
+        cursor=context.query.cursor,
+        is_oldest_first=tab.is_waiting,
+        timestamp_column=queue.timestamp_column,
+    )
+    return fetch_rows(uow, queue.table, *conditions, page=page)

@@ -1,0 +1,68 @@
+"""Resolves the text of a search box to the rows that it names, using only indexed lookups."""
+
+import re
+from collections.abc import Sequence
+from contextlib import suppress
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from canji.core.contacts import normalize_phone
+from canji.core.unit_of_work import UnitOfWork
+from canji.remittances.profiles import find_profile_by_handle
+from canji.transactions.models import Transaction
+from canji.users.models import User
+from canji.users.service import find_customer_by_email, find_customer_by_phone
+
+MAX_MATCHED_USER_COUNT = 100
+# A prefix plus this suffix bounds the addresses that start with it, in every collation. A range
+# uses the index on both databases, where LIKE does not.
+EMAIL_RANGE_SUFFIX = "z" * 16
+COMPACT_REFERENCE_PATTERN = re.compile(r"CJ(\w{4})(\w{4})(\w{2})")
+
+
+@dataclass(frozen=True)
+class SearchMatch:
+    text: str
+    user_ids: Sequence[UUID]
+    # Set if text is a transaction's reference. user_ids then holds the transaction's user.
+    transaction_id: UUID | None = None
+
+
+def resolve_search(uow: UnitOfWork, text: str) -> SearchMatch:
+    """Match a transaction reference, a receive handle, a phone or the start of an e-mail."""
+    if transaction := _find_transaction(uow, text):
+        return SearchMatch(text, [transaction.user_id], transaction.id)
+    if profile := find_profile_by_handle(uow, text):
+        return SearchMatch(text, [profile.user_id])
+
+    if phone := _parse_phone(text):
+        condition = col(User.phone) == phone
+    else:
+        condition = col(User.email).between(text.lower(), text.lower() + EMAIL_RANGE_SUFFIX)
+    query = select(User.id).where(condition, User.phone_verified)
+    return SearchMatch(text, uow.session.exec(query.limit(MAX_MATCHED_USER_COUNT)).all())
+
+
+def find_customer_by_contact(uow: UnitOfWork, text: str) -> User | None:
+    """Return the customer whose whole phone number or e-mail address is text."""
+    if phone := _parse_phone(text):
+        return find_customer_by_phone(uow, phone)
+    return find_customer_by_email(uow, text.lower())
+
+
+def _parse_phone(text: str) -> str | None:
+    # The parser skips surrounding text, so it could read the digits of an e-mail address.
+    if "@" not in text:
+        with suppress(ValueError):
+            return normalize_phone(text)
+    return None
+
+
+def _find_transaction(uow: UnitOfWork, text: str) -> Transaction | None:
+    match = COMPACT_REFERENCE_PATTERN.fullmatch(re.sub(r"\W", "", text).upper())
+    if match is None:
+        return None
+    reference = match.expand(r"CJ-\1-\2-\3")
+    return uow.session.exec(select(Transaction).where(Transaction.reference == reference)).first()

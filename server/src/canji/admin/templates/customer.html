@@ -1,0 +1,53 @@
+{% extends "layout.html" %}
+{% set section = "customers" %}
+
+{% block title %}{{ customer.legal_name or customer.phone | phone }}{% endblock %}
+
+{% block heading %}<h1 class="user-text truncated">{{ self.title() }}</h1>{% endblock %}
+
+{% block header_action %}
+<a class="icon-link" href="{{ CONSOLE_PATH }}/customers">{{ elements.icon("arrow-back") }} All customers</a>
+{% endblock %}
+
+{% block content %}
+{% if balances %}
+<ul class="tiles balances" aria-label="Balances">
+  {% for balance in balances %}
+  <li class="tile">
+    <span class="muted">{{ ASSETS[balance.asset_code].name }}</span>
+    <strong>{{ balance.available | amount(balance.asset_code) }}</strong>
+    {% if balance.locked %}<small>and {{ balance.locked | amount(balance.asset_code) }} locked</small>{% endif %}
+  </li>
+  {% endfor %}
+</ul>
+{% elif page.items %}
+<p class="muted">Every balance is zero.</p>
+{% endif %}
+
+{% if page.items %}
+<div class="section-header"><h2>History</h2></div>
+<table>
+  <thead>
+    <tr><th>Transaction</th><th>Status</th><th class="numeric">Amount</th><th>Date</th></tr>
+  </thead>
+  <tbody>
+    {% for row in page.items %}
+    {% set row_title %}{{ row.type | label }} <span class="muted">{{ transactions.describe_counterparty(row) }}</span>{% endset %}
+    {% call lists.selectable_row(row.id, context.query.selected, row_title) %}
+    <td>{{ elements.status_tag(row.status) }}</td>
+    <td class="numeric"><strong>{{ "+" if row.is_credit else "−" }}{{ row.amount | amount(row.asset_code) }}</strong></td>
+    <td class="muted">{{ row.created_at | date }}</td>
+    {% endcall %}
+    {% endfor %}
+  </tbody>
+</table>
+{% else %}
+{{ elements.empty_state("credit-card", "No transactions yet", "Balances and history appear once this customer funds the wallet.") }}
+{% endif %}
+{{ lists.pager(page.next_cursor) }}
+{% endblock %}
+
+{% block panel %}
+{% include "customer_transaction.html" if transaction else "customer_account.html" %}
+{{ panel.decision_history(decisions) }}
+{% endblock %}

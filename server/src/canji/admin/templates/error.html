@@ -1,0 +1,14 @@
+{% extends "standalone.html" %}
+{% set heading, explanation = {
+  403: ("This form has expired", "Nothing changed. Go back, reload the page and try again."),
+  404: ("Page not found", "Nothing in the console has this address."),
+  413: ("That’s too long", "Nothing changed. Go back and shorten what you wrote."),
+  429: ("Too many attempts", "Sign-in is paused for your network. Try again within the hour."),
+}.get(status_code, ("This link doesn’t work", "Part of the address is missing or mistyped.")) %}
+
+{% block title %}{{ heading }}{% endblock %}
+
+{% block content %}
+<p class="muted">{{ explanation }}</p>
+<a class="button primary" href="{{ CONSOLE_PATH }}/">Go to the overview</a>
+{% endblock %}

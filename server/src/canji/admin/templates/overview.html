@@ -1,0 +1,38 @@
+{% extends "layout.html" %}
+{% set section = "" %}
+
+{% block title %}Overview{% endblock %}
+
+{% block header_action %}<p class="muted">{{ now | timestamp }} in Lagos</p>{% endblock %}
+
+{% block content %}
+<div class="tiles">
+  {% for name, backlog in backlogs.items() %}
+  {% set label, icon_name = elements.SECTIONS[name] %}
+  <a class="tile {{ 'highlighted' if backlog.total_count }}" href="{{ CONSOLE_PATH }}/{{ name }}">
+    <span class="tile-label">{{ elements.icon(icon_name) }} {{ label }}</span>
+    <span class="tile-value">{{ elements.count(backlog.total_count) }}</span>
+    <span class="muted">
+      {{ "Longest wait " ~ (now - backlog.oldest_timestamp) | duration if backlog.total_count else "Nothing is waiting" }}
+    </span>
+  </a>
+  {% endfor %}
+  {% if report %}
+  <a class="tile {{ 'danger' if report.violation_count else 'success' }}" href="{{ CONSOLE_PATH }}/reconciliation">
+    <span class="tile-label">{{ elements.icon("checkmark-square") }} Ledger</span>
+    <span class="tile-value">{{ "Unbalanced" if report.violation_count else "Balanced" }}</span>
+    <span>Checked {{ (now - report.created_at) | duration }} ago</span>
+  </a>
+  {% endif %}
+</div>
+
+<div class="section-header">
+  <h2>Recent decisions</h2>
+  <a href="{{ CONSOLE_PATH }}/audit-log">See all</a>
+</div>
+{% if records %}
+{{ lists.audit_table(records) }}
+{% else %}
+{{ elements.empty_state("file-text", "No decisions yet", "Open a queue and start with the item that has waited longest.") }}
+{% endif %}
+{% endblock %}

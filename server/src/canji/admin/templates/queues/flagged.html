@@ -1,0 +1,32 @@
+{% extends "queues/queue.html" %}
+{% set empty_text = "Payments that the risk rules hold appear here, with their money locked until you decide." %}
+
+{% block title %}Flagged transactions{% endblock %}
+
+{% block columns %}<th>Customer</th><th>Type</th><th>Reason</th><th class="numeric">Amount</th>{% endblock %}
+
+{% block cells %}
+<td>{{ item.transaction.type | label }}</td>
+<td>{{ elements.tag(item.row.reason | label, "warning") }}</td>
+<td class="numeric"><strong>{{ item.transaction.amount | amount(item.transaction.asset_code) }}</strong></td>
+{% endblock %}
+
+{% block details %}
+{% set hold, customer = selected.row, selected.customer %}
+{{ transactions.transaction_summary(selected.transaction) }}
+<dl class="facts">
+  {{ panel.customer_facts(customer) }}
+  {{ panel.fact("Account name matches", ("Yes" if is_own_account else "No") if is_own_account is not none) }}
+  {{ panel.fact("Earlier payments to it", earlier_payment_count) }}
+</dl>
+{% call transactions.transaction_timeline(selected.transaction, events) %}
+{% if hold.reason == "recent_pin_reset" %}
+{{ panel.timeline_step("PIN reset", customer.pin_reset_at) }}
+{% elif hold.reason == "recent_email_change" %}
+{{ panel.timeline_step("E-mail changed", customer.email_changed_at) }}
+{% endif %}
+{% endcall %}
+{% if hold.status == "waiting" %}
+{{ forms.note_form(hold.id, reject_transaction="Reject", release_transaction="Release") }}
+{% endif %}
+{% endblock %}

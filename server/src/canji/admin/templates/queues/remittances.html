@@ -1,0 +1,47 @@
+{% extends "queues/queue.html" %}
+{% set empty_text = "PayPal payments that name no customer, or are held against chargebacks, wait here for you." %}
+
+{% block title %}Remittances{% endblock %}
+
+{% block header_action %}{{ lists.search_form("PayPal id, e-mail or phone") }}{% endblock %}
+
+{% block columns %}<th>Sender</th><th>Customer</th><th class="numeric">Amount</th>{% endblock %}
+
+{% block row_title %}{{ item.row.sender_name }}{% endblock %}
+
+{% block cells %}
+<td class="fill">{{ elements.contact(item.customer) if item.customer else elements.tag("Unknown reference" if item.row.custom_id else "No reference", "warning") }}</td>
+<td class="numeric"><strong>{{ item.row.gross_amount | paypal_amount(item.row.currency) }}</strong></td>
+{% endblock %}
+
+{% block details %}
+{% set transfer = selected.row %}
+{{ panel.summary("PayPal " ~ transfer.paypal_ref, transfer.gross_amount | paypal_amount(transfer.currency), "from " ~ transfer.sender_name) }}
+{% if selected.customer %}
+<dl class="facts">{{ panel.customer_facts(selected.customer) }}</dl>
+{% endif %}
+<dl class="facts {{ 'outlined' if selected.customer }}">
+  {{ panel.fact("Status", elements.tag((transfer.pending_reason or transfer.status) | label, transfer.status | tone)) }}
+  {{ panel.fact("Sender’s reference", transfer.custom_id) }}
+  {{ panel.fact("Arrived", transfer.created_at | timestamp) }}
+  {% if transfer.usd_amount is not none %}
+  {{ panel.fact("PayPal’s fee", transfer.paypal_fee | amount("USD")) }}
+  {{ panel.fact("After the fee", transfer.usd_amount | amount("USD")) }}
+  {% endif %}
+  {{ panel.fact("Returned to sender", transfer.refunded_amount | paypal_amount(transfer.currency) if transfer.refunded_amount) }}
+  {{ panel.fact("Held until", transfer.held_until | timestamp if transfer.held_until) }}
+</dl>
+{% if transfer.status == "pending" and transfer.currency != "USD" %}
+{{ elements.banner("warning", "Only dollars can be credited. Refund this payment in PayPal.") }}
+{% endif %}
+{% if transfer.pending_reason == "unmatched" %}
+{% call forms.decision_form(transfer.id) %}
+{{ forms.input_field("contact", "Customer’s e-mail or phone", maxlength=MAX_LABEL_LENGTH) }}
+{{ forms.note_field() }}
+{{ forms.action_buttons(match_remittance="Match to customer") }}
+{% endcall %}
+<p class="muted">If nobody claims it, refund it in PayPal. It then leaves this queue.</p>
+{% elif transfer.status == "received" %}
+{{ forms.note_form(transfer.id, release_remittance="Release now") }}
+{% endif %}
+{% endblock %}

@@ -1,0 +1,39 @@
+{% extends "queues/queue.html" %}
+{% set empty_text = "Money that moved at a provider but couldn’t be posted to a wallet appears here." %}
+{% set EXPLANATIONS = {
+  "chargeback_shortfall": "PayPal took a payment back, and the dollar balance didn’t cover it. The account was frozen; unfreeze it once this is settled.",
+  "success_after_reversal": "The provider paid this after we had returned the money to the wallet, so the customer has it twice.",
+  "credit_after_deletion": "This arrived after the account was deleted. Pay it back at the provider first, then record the refund here.",
+} %}
+
+{% block title %}Suspense{% endblock %}
+
+{% block columns %}<th>Customer</th><th>Reason</th><th>Owed to</th><th class="numeric">Amount</th>{% endblock %}
+
+{% block cells %}
+<td>{{ elements.tag(item.row.reason | label, "warning") }}</td>
+<td>{{ "Canji" if item.row.amount < 0 else "Customer" }}</td>
+<td class="numeric"><strong>{{ item.row.amount | abs | amount(item.row.asset_code) }}</strong></td>
+{% endblock %}
+
+{% block details %}
+{% set item = selected.row %}
+{{ panel.summary(item.reason | label, item.amount | abs | amount(item.asset_code), "owed by the customer" if item.amount < 0 else "owed to the customer") }}
+<dl class="facts">
+  {{ panel.customer_facts(selected.customer) }}
+  {{ panel.fact("Available now", available_amount | amount(item.asset_code)) }}
+</dl>
+<dl class="facts outlined">
+  {{ panel.fact("Status", elements.status_tag(item.status)) }}
+  {{ panel.fact(selected.transaction.type | label, elements.transaction_link(selected.transaction)) }}
+  {{ panel.fact("Posted", item.created_at | timestamp) }}
+</dl>
+{% if item.status == "open" %}
+<p class="muted">{{ EXPLANATIONS[item.reason] }}</p>
+{% if item.amount < 0 %}
+{{ forms.note_form(item.id, write_off_suspense="Write off", recover_suspense="Recover") }}
+{% else %}
+{{ forms.note_form(item.id, forfeit_suspense="Unclaimed", refund_suspense="Record refund") }}
+{% endif %}
+{% endif %}
+{% endblock %}

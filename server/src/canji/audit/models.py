@@ -1,0 +1,53 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlmodel import Field, SQLModel
+
+from canji.core.columns import create_enum_type
+from canji.core.identifiers import generate_id
+
+
+class AuditAction(StrEnum):
+    RELEASE_TRANSACTION = auto()
+    REJECT_TRANSACTION = auto()
+    REQUERY_OPERATION = auto()
+    APPROVE_LOAN = auto()
+    REJECT_LOAN = auto()
+    MATCH_REMITTANCE = auto()
+    RELEASE_REMITTANCE = auto()
+    ANSWER_TICKET = auto()
+    CLOSE_TICKET = auto()
+    APPROVE_DOCUMENT = auto()
+    REJECT_DOCUMENT = auto()
+    RECOVER_SUSPENSE = auto()
+    WRITE_OFF_SUSPENSE = auto()
+    REFUND_SUSPENSE = auto()
+    FORFEIT_SUSPENSE = auto()
+    FREEZE_CUSTOMER = auto()
+    UNFREEZE_CUSTOMER = auto()
+    DETACH_EMAIL = auto()
+    CREATE_PLAN = auto()
+    UPDATE_PLAN = auto()
+
+
+class AuditEntry(SQLModel, table=True):
+    """One staff decision. Database triggers refuse to update or delete a row."""
+
+    __tablename__ = "audit_entries"
+    __table_args__ = (
+        Index("ix_audit_entries_log", "created_at", "id"),
+        Index("ix_audit_entries_user", "user_id", "created_at", "id"),
+        Index("ix_audit_entries_staff_member", "staff_member_id", "created_at", "id"),
+    )
+
+    id: UUID = Field(default_factory=generate_id, primary_key=True)
+    staff_member_id: UUID = Field(foreign_key="staff_members.id")
+    action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
+    # The id of the decided row, in the table that action implies.
+    subject_id: UUID = Field(index=True)
+    subject_description: str
+    user_id: UUID | None = Field(foreign_key="users.id")
+    note: str
+    created_at: datetime

@@ -1,0 +1,89 @@
+"""Clears suspense items. Each resolution moves the item's whole amount out of SUSPENSE."""
+
+from uuid import UUID
+
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import format_amount
+from canji.core.unit_of_work import UnitOfWork
+from canji.ledger.models import LedgerAccount
+from canji.ledger.service import Movement, post_movements
+from canji.suspense.models import SuspenseItem, SuspenseStatus
+from canji.transactions.details import AdjustmentDetails
+from canji.transactions.models import Transaction, TransactionType
+from canji.transactions.service import notify_transaction, record_completed_transaction
+from canji.users.service import lock_user
+
+DEBT_RESOLUTIONS = (SuspenseStatus.RECOVERED, SuspenseStatus.WRITTEN_OFF)
+CREDIT_RESOLUTIONS = (SuspenseStatus.REFUNDED, SuspenseStatus.FORFEITED)
+FIAT_SETTLEMENT_ACCOUNTS = {
+    AssetCode.NGN: LedgerAccount.BANK_SETTLEMENT,
+    AssetCode.USD: LedgerAccount.PAYPAL_SETTLEMENT,
+}
+
+
+def resolve_suspense_item(
+    uow: UnitOfWork, item_id: UUID, resolution: SuspenseStatus
+) -> SuspenseItem:
+    """Post resolution and close the item.
+
+    Raises not_found, insufficient_funds for a recovery, and state_conflict if the item is resolved
+    or resolution does not suit the sign of its amount.
+    """
+    item = _lock_item(uow, item_id)
+    valid_resolutions = DEBT_RESOLUTIONS if item.amount < 0 else CREDIT_RESOLUTIONS
+    if item.status is not SuspenseStatus.OPEN or resolution not in valid_resolutions:
+        raise ApiError(
+            ErrorCode.STATE_CONFLICT,
+            f"resolution={resolution} does not apply to item_id={item_id} "
+            f"with amount={item.amount:f} status={item.status}",
+        )
+
+    match resolution:
+        case SuspenseStatus.RECOVERED:
+            _debit_user(uow, item)
+        case SuspenseStatus.WRITTEN_OFF:
+            _post_amount(uow, item, LedgerAccount.WRITE_OFFS, LedgerAccount.SUSPENSE)
+        case SuspenseStatus.REFUNDED:
+            account = FIAT_SETTLEMENT_ACCOUNTS.get(item.asset_code, LedgerAccount.CHAIN_SETTLEMENT)
+            _post_amount(uow, item, LedgerAccount.SUSPENSE, account)
+        case SuspenseStatus.FORFEITED:
+            _post_amount(uow, item, LedgerAccount.SUSPENSE, LedgerAccount.FORFEITS)
+    item.status = resolution
+    return item
+
+
+def _lock_item(uow: UnitOfWork, item_id: UUID) -> SuspenseItem:
+    item = uow.session.get(SuspenseItem, item_id)
+    if item is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"item_id={item_id} does not exist")
+    lock_user(uow, item.user_id)
+    uow.session.refresh(item)
+    return item
+
+
+def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
+    original_reference = uow.session.get_one(Transaction, item.transaction_id).reference
+    recovery = Transaction(
+        user_id=item.user_id,
+        type=TransactionType.SEND,
+        asset_code=item.asset_code,
+        amount=-item.amount,
+        platform_account=LedgerAccount.SUSPENSE,
+        details=AdjustmentDetails(reason="recovery"),
+    )
+    record_completed_transaction(uow, recovery)
+    amount = format_amount(recovery.amount, recovery.asset_code)
+    notify_transaction(
+        uow,
+        recovery,
+        title="Balance corrected",
+        body=f"We took {amount} from your wallet to settle {original_reference}.",
+    )
+
+
+def _post_amount(
+    uow: UnitOfWork, item: SuspenseItem, source: LedgerAccount, destination: LedgerAccount
+) -> None:
+    movement = Movement(item.asset_code, abs(item.amount), source, destination)
+    post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)

@@ -1,0 +1,67 @@
+import pytest
+
+from canji.reconciliation.service import sum_ledger_entries
+from tests.support import queue_items
+from tests.support.coins import mark_user_deleted
+
+
+def get_nonzero_totals(environment):
+    with environment.dependencies.begin_read() as uow:
+        return {account: total for (_, account), total in sum_ledger_entries(uow).items() if total}
+
+
+@pytest.fixture
+def late_deposit_item_id(client, environment, create_customer):
+    """₦3,000 that arrived for a deleted account."""
+    customer = create_customer()
+    mark_user_deleted(environment, customer)
+    body = {"userId": str(customer.id), "assetCode": "NGN", "amount": "3000"}
+    client.post("/dev/deposits", json=body).raise_for_status()
+    return queue_items.get_suspense_item_id(environment)
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_totals"),
+    [
+        ("recover_suspense", {"available": 15000, "bank_settlement": -15000}),
+        (
+            "write_off_suspense",
+            {"available": 20000, "bank_settlement": -15000, "write_offs": -5000},
+        ),
+    ],
+)
+def test_debt_resolution_clears_suspense(environment, staff, customer, action, expected_totals):
+    item_id = queue_items.create_suspense_debt(environment, customer)
+
+    staff.post_decision("/suspense", action, item_id)
+
+    assert get_nonzero_totals(environment) == expected_totals
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_totals"),
+    [("refund_suspense", {}), ("forfeit_suspense", {"bank_settlement": -3000, "forfeits": 3000})],
+)
+def test_credit_resolution_clears_suspense(
+    environment, staff, late_deposit_item_id, action, expected_totals
+):
+    staff.post_decision("/suspense", action, late_deposit_item_id)
+
+    assert get_nonzero_totals(environment) == expected_totals
+
+
+def test_recovery_without_funds_leaves_item_open(environment, staff, customer):
+    item_id = queue_items.create_suspense_debt(environment, customer)
+    queue_items.create_withdrawal(customer, "15000.01")
+
+    response = staff.post_decision("/suspense", "recover_suspense", item_id)
+
+    assert response.status_code == 422
+    assert customer.get_available("NGN") == "4999.99"
+    assert staff.list_row_titles("/suspense") == [customer.email]
+
+
+def test_credit_cannot_be_written_off(staff, late_deposit_item_id):
+    response = staff.post_decision("/suspense", "write_off_suspense", late_deposit_item_id)
+
+    assert response.status_code == 409
