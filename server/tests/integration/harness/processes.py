@@ -64,7 +64,10 @@ class Process:
             )
 
     def wait_for_port(self):
-        wait_until(self._is_listening, f"{self.name} to listen on port={self.port}")
+        self._wait_while_running(self._is_listening, f"listen on port={self.port}")
+
+    def wait_for_log(self, text):
+        self._wait_while_running(lambda: text in self.read_log(), f"log text={text!r}")
 
     def wait_for_exit(self):
         """Return the exit code."""
@@ -76,7 +79,7 @@ class Process:
         return self.wait_for_exit()
 
     def kill(self):
-        if self._child.poll() is None:
+        if not self._has_exited():
             os.killpg(self._child.pid, signal.SIGKILL)
             self.wait_for_exit()
 
@@ -103,8 +106,14 @@ class Process:
     def read_log(self):
         return self._log_path.read_text()
 
-    def _is_listening(self):
-        if self._child.poll() is not None:
+    def _wait_while_running(self, is_done, description):
+        wait_until(lambda: self._has_exited() or is_done(), f"{self.name} to {description}")
+        if self._has_exited():
             raise RuntimeError(f"{self.name} exited:\n{self.read_log()}")
+
+    def _has_exited(self):
+        return self._child.poll() is not None
+
+    def _is_listening(self):
         with socket.socket() as connection:
             return connection.connect_ex(("127.0.0.1", self.port)) == 0

@@ -1,0 +1,45 @@
+"""Registers the jobs of schedule.py as Celery tasks."""
+
+from contextlib import suppress
+
+from celery import Celery
+from redis import Redis
+from redis.exceptions import LockError
+
+from canji.core.job_queue import JobName
+from canji.dependencies import Dependencies
+from canji.operations.dispatcher import LEASE_DURATION
+from canji.production.job_coalescer import JobCoalescer
+from canji.schedule import run_job
+
+SIGNING_JOB_NAMES = (JobName.DISPATCH_SENDS, JobName.SWEEP_DEPOSITS)
+SIGNING_LOCK_NAME = "canji:signing-lock"
+SIGNING_LOCK_WAIT_SECONDS = 10
+
+
+def register_tasks(app: Celery, dependencies: Dependencies, redis: Redis) -> None:
+    coalescer = JobCoalescer(lambda name: _run_job(dependencies, redis, name))
+    for name in JobName:
+        _register_task(app, coalescer, name)
+
+
+def _register_task(app: Celery, coalescer: JobCoalescer, name: JobName) -> None:
+    @app.task(name=name.value, shared=False)
+    def request_run() -> None:
+        coalescer.request_run(name)
+
+
+def _run_job(dependencies: Dependencies, redis: Redis, name: JobName) -> None:
+    if name not in SIGNING_JOB_NAMES:
+        run_job(dependencies, name)
+        return
+
+    # Workers that sign at once pick the same nonce or input. That is safe, but the loser waits for
+    # finality before it signs again, so a lock serializes them. It may expire or stay taken.
+    lock = redis.lock(
+        SIGNING_LOCK_NAME,
+        timeout=LEASE_DURATION.total_seconds(),
+        blocking_timeout=SIGNING_LOCK_WAIT_SECONDS,
+    )
+    with suppress(LockError), lock:
+        run_job(dependencies, name)

@@ -1,0 +1,83 @@
+"""Builds the Dependencies that the API and the worker share."""
+
+from contextlib import ExitStack, closing
+
+from celery import Celery
+from pydantic import HttpUrl, SecretStr
+
+from canji.core.clock import SystemClock
+from canji.core.database import Database
+from canji.core.hashing import SecretHasher
+from canji.dependencies import Dependencies
+from canji.integrations.banks.http import HttpBankRail
+from canji.integrations.billers.http import HttpBiller
+from canji.integrations.chains.ethereum.keys import EthereumKeys
+from canji.integrations.email.smtp import SmtpEmailSender
+from canji.integrations.gateway_client import GatewayClient
+from canji.integrations.identity.http import HttpIdentityVerifier
+from canji.integrations.paypal.http import HttpPayPalGateway
+from canji.integrations.prices.http import HttpPriceFeed
+from canji.integrations.push.http import HttpPushSender
+from canji.integrations.sms.http import HttpSmsSender
+from canji.production.celery_app import CeleryJobQueue
+from canji.production.chains import create_chain_gateway
+from canji.production.redis_event_bus import RedisEventBus
+from canji.production.redis_rate_limiter import RedisRateLimiter
+from canji.production.settings import ProductionSettings
+
+
+def create_dependencies(
+    settings: ProductionSettings,
+    *,
+    celery_app: Celery,
+    ethereum_keys: EthereumKeys | None,
+    resources: ExitStack,
+) -> Dependencies:
+    """Connects to nothing. Closing resources sends the queued hints and closes every client."""
+
+    def open_gateway(url: HttpUrl, api_key: SecretStr) -> GatewayClient:
+        return resources.enter_context(closing(GatewayClient(str(url), api_key)))
+
+    return Dependencies(
+        settings=settings,
+        database=resources.enter_context(closing(Database(settings.database_url))),
+        clock=SystemClock(),
+        event_bus=resources.enter_context(closing(RedisEventBus(settings.get_redis_url()))),
+        job_queue=resources.enter_context(closing(CeleryJobQueue(celery_app))),
+        rate_limiter=RedisRateLimiter(settings.get_redis_url()),
+        secret_hasher=SecretHasher(settings.hash_secret),
+        bank_rail=HttpBankRail(open_gateway(settings.bank_rail_url, settings.bank_rail_api_key)),
+        biller=HttpBiller(open_gateway(settings.biller_url, settings.biller_api_key)),
+        chain_gateway=create_chain_gateway(settings, ethereum_keys, resources),
+        email_sender=_create_email_sender(settings),
+        identity_verifier=HttpIdentityVerifier(
+            open_gateway(settings.identity_url, settings.identity_api_key)
+        ),
+        paypal_gateway=resources.enter_context(closing(_create_paypal_gateway(settings))),
+        price_feed=HttpPriceFeed(
+            open_gateway(settings.price_feed_url, settings.price_feed_api_key)
+        ),
+        push_sender=HttpPushSender(open_gateway(settings.push_url, settings.push_api_key)),
+        sms_sender=HttpSmsSender(open_gateway(settings.sms_url, settings.sms_api_key)),
+    )
+
+
+def _create_email_sender(settings: ProductionSettings) -> SmtpEmailSender:
+    return SmtpEmailSender(
+        host=settings.smtp_host,
+        port=settings.smtp_port,
+        security=settings.smtp_security,
+        sender=settings.smtp_sender,
+        username=settings.smtp_username,
+        password=settings.smtp_password,
+    )
+
+
+def _create_paypal_gateway(settings: ProductionSettings) -> HttpPayPalGateway:
+    return HttpPayPalGateway(
+        base_url=str(settings.paypal_url),
+        client_id=settings.paypal_client_id,
+        client_secret=settings.paypal_client_secret,
+        webhook_id=settings.paypal_webhook_id,
+        clock=SystemClock(),
+    )
