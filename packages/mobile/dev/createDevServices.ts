@@ -12,7 +12,7 @@ import type { Services } from "@/services/Services";
 import { nativeSharing } from "@/services/sharing";
 import { secureTokenStorage } from "@/services/tokenStorage";
 
-import { unavailableBiometrics } from "./standIns/biometrics";
+import { browserBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
 import { browserPasskeys, lazyPasskeys } from "./standIns/passkeys";
@@ -55,7 +55,7 @@ function createBrowserServices(): Services {
     `http://${location.hostname}:${API_PORT}`;
   return {
     httpClient: createHttpClient(apiUrl),
-    biometrics: unavailableBiometrics,
+    biometrics: browserBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: browserDocumentPicker,
     liveUpdates: createLiveUpdates(apiUrl),

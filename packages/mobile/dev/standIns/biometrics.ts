@@ -4,3 +4,12 @@ export const unavailableBiometrics: Biometrics = {
   isEnrolled: () => Promise.resolve(false),
   authenticateUser: () => Promise.resolve(false),
 };
+
+const STORAGE_KEY = "canji.biometrics";
+
+/** Set the storage item to "pass" or "fail" to act as a phone with biometrics enrolled. */
+export const browserBiometrics: Biometrics = {
+  isEnrolled: () => Promise.resolve(localStorage.getItem(STORAGE_KEY) !== null),
+  authenticateUser: () =>
+    Promise.resolve(localStorage.getItem(STORAGE_KEY) === "pass"),
+};

@@ -1,15 +1,22 @@
 import { useGetProfileQuery } from "@canji/api-client";
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { hideAsync } from "expo-splash-screen";
 import { useEffect, useMemo } from "react";
 
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { AppLock } from "@/features/appLock/AppLock";
+import { useAppSwitcherCover } from "@/features/appLock/useAppSwitcherCover";
 import { useAppSelector } from "@/store/hooks";
 import { useColors } from "@/theme";
 
 import { AccessNavigator } from "./AccessNavigator";
+import type { RootParamList } from "./routes";
 import { WalletNavigator } from "./WalletNavigator";
 
 export function AppNavigation() {
@@ -29,6 +36,9 @@ export function AppNavigation() {
   const isOnboarded =
     profile !== undefined && profile.phoneVerified && profile.hasPin;
 
+  const navigationRef = useNavigationContainerRef<RootParamList>();
+  useAppSwitcherCover(navigationRef);
+
   useEffect(() => {
     void hideAsync();
   }, []);
@@ -42,10 +52,16 @@ export function AppNavigation() {
   }
   // The key unmounts open sheets in the same render as the screens that own them.
   return (
-    <NavigationContainer key={String(isOnboarded)} theme={theme}>
-      <BottomSheetModalProvider>
-        {isOnboarded ? <WalletNavigator /> : <AccessNavigator />}
-      </BottomSheetModalProvider>
+    <NavigationContainer
+      key={String(isOnboarded)}
+      ref={navigationRef}
+      theme={theme}
+    >
+      <AppLock isEnabled={isOnboarded}>
+        <BottomSheetModalProvider>
+          {isOnboarded ? <WalletNavigator /> : <AccessNavigator />}
+        </BottomSheetModalProvider>
+      </AppLock>
     </NavigationContainer>
   );
 }

@@ -4,9 +4,15 @@ type SessionState = {
   accessToken: string | null;
   /** True if the server, not the user, ended the last session. */
   wasRevoked: boolean;
+  /** True if the token came from storage at launch, not from a sign-in. */
+  wasRestored: boolean;
 };
 
-const initialState: SessionState = { accessToken: null, wasRevoked: false };
+const initialState: SessionState = {
+  accessToken: null,
+  wasRevoked: false,
+  wasRestored: false,
+};
 
 export const sessionSlice = createSlice({
   name: "session",
@@ -14,13 +20,14 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionRestored(state, action: PayloadAction<string>) {
       state.accessToken = action.payload;
+      state.wasRestored = true;
     },
     signedIn: (_state, action: PayloadAction<string>) => ({
+      ...initialState,
       accessToken: action.payload,
-      wasRevoked: false,
     }),
     signedOut: () => initialState,
-    sessionRevoked: () => ({ accessToken: null, wasRevoked: true }),
+    sessionRevoked: () => ({ ...initialState, wasRevoked: true }),
   },
 });
 

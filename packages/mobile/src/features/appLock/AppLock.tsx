@@ -1,0 +1,60 @@
+import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import { AppState, Keyboard, StyleSheet, View } from "react-native";
+
+import { useBiometricCheck } from "@/hooks/useBiometricCheck";
+import { useAppSelector } from "@/store/hooks";
+
+import { LockScreen } from "./LockScreen";
+
+const BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
+
+/** Covers the wallet at launch and after a long absence, until a biometric check passes. */
+export function AppLock({
+  isEnabled,
+  children,
+}: PropsWithChildren<{ isEnabled: boolean }>) {
+  const wasRestored = useAppSelector((state) => state.session.wasRestored);
+  const { status, startCheck } = useBiometricCheck("Unlock Canji", {
+    startsOnMount: isEnabled && wasRestored,
+  });
+  const isLocked = status !== "passed";
+
+  const lockApp = useEffectEvent(() => {
+    if (isEnabled) {
+      Keyboard.dismiss();
+      startCheck();
+    }
+  });
+
+  useEffect(() => {
+    let backgroundTime: number | null = null;
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") {
+        backgroundTime = Date.now();
+      } else if (state === "active" && backgroundTime !== null) {
+        // A negative duration means that the phone's date was set back.
+        const duration = Date.now() - backgroundTime;
+        backgroundTime = null;
+        if (duration < 0 || duration >= BACKGROUND_TIMEOUT_MS) {
+          lockApp();
+        }
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <>
+      <View aria-hidden={isLocked} style={styles.content}>
+        {children}
+      </View>
+      {isLocked && (
+        <LockScreen isChecking={status === "checking"} onUnlock={startCheck} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

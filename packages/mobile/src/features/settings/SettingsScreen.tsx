@@ -1,0 +1,87 @@
+import { useState } from "react";
+
+import { Monogram } from "@/components/Badge";
+import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
+import { ListRow } from "@/components/ListRow";
+import { MenuGroup, MenuRow } from "@/components/Menu";
+import { Screen } from "@/components/Screen";
+import { useSignOut } from "@/features/sessions/useSignOut";
+import { useProfile } from "@/hooks/useProfile";
+import type { ScreenProps } from "@/navigation/routes";
+import { formatPhone } from "@/utils/phone";
+
+import { AppearanceRow } from "./AppearanceRow";
+import { BiometricsRow } from "./BiometricsRow";
+import { IdentityCard } from "./IdentityCard";
+import { WalletSettings } from "./WalletSettings";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const { legalName, phone, status } = useProfile();
+  const signOut = useSignOut();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <Screen title="Settings" gap="md">
+      <ListRow
+        leading={<Monogram name={legalName} tone="accent" />}
+        title={legalName ?? formatPhone(phone)}
+        subtitle={legalName ? formatPhone(phone) : "Your profile"}
+        hasChevron
+        onPress={() => navigation.navigate("Profile")}
+      />
+      <IdentityCard />
+      <WalletSettings />
+      <MenuGroup>
+        <MenuRow
+          icon="keypad"
+          label="Change PIN"
+          onPress={() => navigation.navigate("ChangePin")}
+        />
+        <MenuRow
+          icon="lock"
+          label="Passkeys and devices"
+          onPress={() => navigation.navigate("Devices")}
+        />
+        <BiometricsRow />
+        <MenuRow
+          icon="bell"
+          label="Notifications"
+          onPress={() => navigation.navigate("NotificationSettings")}
+        />
+        <AppearanceRow />
+        <MenuRow
+          icon="messageCircle"
+          label="Support"
+          onPress={() => navigation.navigate("Support")}
+        />
+      </MenuGroup>
+      <MenuGroup>
+        <MenuRow
+          icon="alertTriangle"
+          label="Freeze my account"
+          value={status === "frozen" ? "Frozen" : undefined}
+          onPress={() => navigation.navigate("FreezeAccount")}
+        />
+        <MenuRow
+          icon="trash"
+          label="Delete my account"
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+        <MenuRow
+          icon="logOut"
+          label="Sign out"
+          isDestructive
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </MenuGroup>
+      <ConfirmActionSheet
+        isOpen={isConfirmingSignOut}
+        title="Sign out?"
+        message="Your money stays in your account. You’ll need your passkey or an e-mail code to sign in again."
+        confirmLabel="Yes, sign out"
+        onConfirm={signOut}
+        onClose={() => setIsConfirmingSignOut(false)}
+      />
+    </Screen>
+  );
+}
