@@ -1,0 +1,111 @@
+"""Backs up and restores the SQLite database."""
+
+import sqlite3
+from collections.abc import Iterator, Sequence
+from contextlib import closing, contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from sqlalchemy import make_url
+from sqlalchemy.exc import DatabaseError
+from sqlmodel import col, select
+
+from canji.core.database import Database
+from canji.operations.models import DispatchState, Operation, Rail
+from canji.reconciliation.ledger_check import check_ledger
+from canji.sends.models import SigningResult
+from canji.transactions.models import Transaction
+
+# More deposit addresses than can have been issued between a backup and its restore.
+SKIPPED_ADDRESS_INDEX_COUNT = 1_000_000
+
+
+class BackupError(Exception):
+    """A backup or a restore was refused. No file was changed."""
+
+
+def get_sqlite_path(database_url: str) -> Path:
+    """Raises BackupError unless database_url names a SQLite file."""
+    url = make_url(database_url)
+    if url.get_backend_name() != "sqlite" or not url.database:
+        raise BackupError("DATABASE_URL does not name a SQLite file")
+    return Path(url.database)
+
+
+def create_backup(database_path: Path, backup_path: Path) -> None:
+    """Copy one committed state of a database that may be in use. Raises BackupError."""
+    with _stage_file(backup_path) as staged_path:
+        _copy_database(database_path, staged_path)
+
+
+def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
+    """Create the database from a backup whose ledger is consistent. Raises BackupError.
+
+    Returns the references of its unsigned sends, which may have been paid since the backup.
+    """
+    with _stage_file(database_path) as staged_path:
+        _copy_database(backup_path, staged_path)
+        try:
+            with closing(Database(f"sqlite:///{staged_path}")) as database:
+                if violations := check_ledger(database):
+                    raise BackupError(f"path={backup_path} fails the ledger check: {violations[0]}")
+                _skip_address_indexes(database)
+                return _list_unsigned_sends(database)
+        except DatabaseError as error:
+            raise BackupError(f"path={backup_path} is not a Canji database: {error.orig}") from None
+
+
+@contextmanager
+def _stage_file(target_path: Path) -> Iterator[Path]:
+    """Yield a temporary path that becomes target_path on success, so no partial file remains."""
+    # SQLite would replay a leftover write-ahead log into the new file.
+    for path in (target_path, Path(f"{target_path}-wal")):
+        if path.exists():
+            raise BackupError(f"path={path} already exists")
+    with TemporaryDirectory(dir=target_path.parent) as directory:
+        staged_path = Path(directory, "staged.sqlite3")
+        staged_path.touch(mode=0o600)
+        yield staged_path
+        staged_path.rename(target_path)
+
+
+def _copy_database(source_path: Path, target_path: Path) -> None:
+    if not source_path.is_file():
+        raise BackupError(f"path={source_path} is not a file")
+    with (
+        closing(sqlite3.connect(source_path)) as source,
+        closing(sqlite3.connect(target_path)) as target,
+    ):
+        try:
+            source.backup(target)
+            [result] = target.execute("PRAGMA integrity_check").fetchone()
+        except sqlite3.DatabaseError as error:
+            result = str(error)
+    if result != "ok":
+        raise BackupError(f"path={source_path} cannot be copied: {result}")
+
+
+def _skip_address_indexes(database: Database) -> None:
+    """Keep an Ethereum address that was issued after the backup from going to a second customer."""
+    with database.open_write_session() as session:
+        connection = session.connection()
+        connection.exec_driver_sql("DELETE FROM sqlite_sequence WHERE name = 'deposit_addresses'")
+        connection.exec_driver_sql(
+            "INSERT INTO sqlite_sequence "
+            "SELECT 'deposit_addresses', coalesce(max(id), 0) + ? FROM deposit_addresses",
+            (SKIPPED_ADDRESS_INDEX_COUNT,),
+        )
+
+
+def _list_unsigned_sends(database: Database) -> Sequence[str]:
+    with database.open_read_session() as session:
+        return session.exec(
+            select(Transaction.reference)
+            .join(Operation)
+            .outerjoin(SigningResult)
+            .where(
+                Operation.rail == Rail.CHAINS,
+                Operation.state != DispatchState.FINISHED,
+                col(SigningResult.id).is_(None),
+            )
+        ).all()
