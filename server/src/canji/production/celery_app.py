@@ -1,5 +1,7 @@
 """The Celery app that the API, the worker and beat share. A task is named after its JobName."""
 
+import time
+
 from celery import Celery, signals
 
 from canji.core.job_queue import JobName
@@ -7,6 +9,8 @@ from canji.production.background_sender import REDIS_TIMEOUT_SECONDS, Background
 from canji.production.structured_logging import configure_logging
 
 QUEUE_NAME = "canji:jobs"
+# A worker spends milliseconds of CPU on each request, so a burst of payments could flood it.
+MIN_SEND_INTERVAL_SECONDS = 0.05
 
 
 def create_celery_app(redis_url: str) -> Celery:
@@ -49,3 +53,4 @@ class CeleryJobQueue:
     def _send_task(self, name: str) -> None:
         self._unsent_names.discard(name)
         self._app.send_task(name)
+        time.sleep(MIN_SEND_INTERVAL_SECONDS)
