@@ -2,6 +2,10 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "ng.canji.wallet";
 const BRAND_COLOR = "#1D1A5C";
+const CAMERA_PERMISSIONS = {
+  cameraPermission: "Canji uses the camera only to scan wallet QR codes.",
+  microphonePermission: false,
+};
 
 const passkeyRpId = process.env.PASSKEY_RP_ID;
 
@@ -31,6 +35,14 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-secure-store",
+    ["expo-camera", { ...CAMERA_PERMISSIONS, recordAudioAndroid: false }],
+    [
+      "expo-image-picker",
+      {
+        ...CAMERA_PERMISSIONS,
+        photosPermission: "Canji reads a wallet QR code from a photo you pick.",
+      },
+    ],
     [
       "expo-local-authentication",
       {

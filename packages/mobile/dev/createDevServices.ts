@@ -7,6 +7,7 @@ import { nativeDocumentPicker } from "@/services/documentPicker";
 import { createLiveUpdates } from "@/services/liveUpdates";
 import { nativeNetwork } from "@/services/network";
 import { apiPriceSource } from "@/services/priceSource";
+import { nativeQrScanner } from "@/services/qrScanner";
 import { nativeScreenPrivacy } from "@/services/screenPrivacy";
 import type { Services } from "@/services/Services";
 import { nativeSharing } from "@/services/sharing";
@@ -17,6 +18,7 @@ import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
 import { browserPasskeys, lazyPasskeys } from "./standIns/passkeys";
 import { simulatedPushNotifications } from "./standIns/pushNotifications";
+import { browserQrScanner } from "./standIns/qrScanner";
 import { unavailableScreenPrivacy } from "./standIns/screenPrivacy";
 import { browserSharing } from "./standIns/sharing";
 import { plainTokenStorage } from "./standIns/tokenStorage";
@@ -42,6 +44,7 @@ function createPhoneServices(): Services {
     passkeys: lazyPasskeys,
     priceSource: apiPriceSource,
     pushNotifications: simulatedPushNotifications,
+    qrScanner: nativeQrScanner,
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
@@ -63,6 +66,7 @@ function createBrowserServices(): Services {
     passkeys: browserPasskeys,
     priceSource: apiPriceSource,
     pushNotifications: simulatedPushNotifications,
+    qrScanner: browserQrScanner,
     screenPrivacy: unavailableScreenPrivacy,
     sharing: browserSharing,
     tokenStorage: plainTokenStorage,

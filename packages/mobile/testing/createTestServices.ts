@@ -29,6 +29,11 @@ export function createTestServices(): Services {
     },
     priceSource: apiPriceSource,
     pushNotifications: simulatedPushNotifications,
+    qrScanner: {
+      requestCameraPermission: async () => false,
+      CameraPreview: () => null,
+      scanImage: async () => null,
+    },
     screenPrivacy: { enableCover: jest.fn(), disableCover: jest.fn() },
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     tokenStorage: plainTokenStorage,

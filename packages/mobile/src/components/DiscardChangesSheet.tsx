@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -11,7 +12,11 @@ import { ConfirmActionSheet } from "./ConfirmActionSheet";
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  // A covered screen cannot show the sheet, and must not block a payment above it from its Result.
+  const isFocused = useIsFocused();
+  usePreventRemove(hasChanges && isFocused, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   return (
     <ConfirmActionSheet

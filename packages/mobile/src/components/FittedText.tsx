@@ -4,6 +4,7 @@ import {
   Text as NativeText,
   useWindowDimensions,
   View,
+  type LayoutChangeEvent,
 } from "react-native";
 
 import {
@@ -41,34 +42,22 @@ export function FittedText({
   accessibilityLabel,
   trailing,
 }: FittedTextProps) {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const [availableWidth, setAvailableWidth] = useState(windowWidth);
-  const scale = Math.min(fontScale, MAX_FONT_SCALE);
-  const widthInEms =
-    estimateWidth(text) + estimateWidth(suffix) * 0.62 + PUNCTUATION_WIDTH;
-  const fontSize = Math.min(
-    textVariants[variant].fontSize * scale,
-    availableWidth / widthInEms,
+  const { fontSize, lineHeight, onLayout } = useFittedFontSize(
+    variant,
+    text,
+    suffix,
   );
   const [beforeNaira, afterNaira] = text.split("₦");
 
   return (
-    <View
-      style={[styles.line, styles[align]]}
-      onLayout={(event) =>
-        setAvailableWidth(event.nativeEvent.layout.width || windowWidth)
-      }
-    >
+    <View style={[styles.line, styles[align]]} onLayout={onLayout}>
       <Text
         aria-label={accessibilityLabel}
         variant={variant}
         color={color}
         numberOfLines={1}
         allowFontScaling={false}
-        style={{
-          fontSize,
-          lineHeight: textVariants[variant].lineHeight * scale,
-        }}
+        style={{ fontSize, lineHeight }}
       >
         {beforeNaira}
         {/* The bars of Bricolage's ₦ run into the next digit. */}
@@ -89,7 +78,32 @@ export function FittedText({
   );
 }
 
-function estimateWidth(text: string): number {
+/** The size at which `text` and `suffix` fit the view that takes `onLayout`. */
+export function useFittedFontSize(
+  variant: TextVariant,
+  text: string,
+  suffix: string,
+) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(windowWidth);
+  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const widthInEms =
+    estimateWidth(text) + estimateWidth(suffix) * 0.62 + PUNCTUATION_WIDTH;
+  const fontSize = Math.min(
+    textVariants[variant].fontSize * scale,
+    availableWidth / widthInEms,
+  );
+
+  return {
+    fontSize,
+    lineHeight: textVariants[variant].lineHeight * scale,
+    onLayout: (event: LayoutChangeEvent) =>
+      setAvailableWidth(event.nativeEvent.layout.width || windowWidth),
+  };
+}
+
+/** In ems of the display font. */
+export function estimateWidth(text: string): number {
   const glyphCount = text.replace(/[., ]/g, "").length;
   return (
     glyphCount * GLYPH_WIDTH + (text.length - glyphCount) * PUNCTUATION_WIDTH

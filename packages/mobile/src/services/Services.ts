@@ -8,6 +8,7 @@ import type { Network } from "./network";
 import type { Passkeys } from "./passkeys";
 import type { PriceSource } from "./priceSource";
 import type { PushNotifications } from "./pushNotifications";
+import type { QrScanner } from "./qrScanner";
 import type { ScreenPrivacy } from "./screenPrivacy";
 import type { Sharing } from "./sharing";
 import type { TokenStorage } from "./tokenStorage";
@@ -23,6 +24,7 @@ export type Services = {
   passkeys: Passkeys;
   priceSource: PriceSource;
   pushNotifications: PushNotifications;
+  qrScanner: QrScanner;
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   tokenStorage: TokenStorage;

@@ -8,6 +8,7 @@ import { nativeNetwork } from "./network";
 import { nativePasskeys } from "./passkeys";
 import { apiPriceSource } from "./priceSource";
 import { nativePushNotifications } from "./pushNotifications";
+import { nativeQrScanner } from "./qrScanner";
 import { nativeScreenPrivacy } from "./screenPrivacy";
 import type { Services } from "./Services";
 import { nativeSharing } from "./sharing";
@@ -27,6 +28,7 @@ export function createNativeServices(
     passkeys: nativePasskeys,
     priceSource: apiPriceSource,
     pushNotifications: nativePushNotifications,
+    qrScanner: nativeQrScanner,
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,

@@ -29,7 +29,7 @@ const MESSAGES_BY_REASON: Record<string, string> = {
 
 /** The user's words for the `reason` of an `address_invalid` error. */
 export function describeInvalidAddress({
-  reason = "",
+  reason,
   assetCode,
 }: ErrorDetails): string {
   if (assetCode && reason === "wrong_network") {
@@ -38,5 +38,5 @@ export function describeInvalidAddress({
   if (assetCode && reason === "wrong_asset") {
     return `That request asks for ${assetCode}. Choose ${ASSET_NAMES[assetCode]} to pay it.`;
   }
-  return MESSAGES_BY_REASON[reason] ?? "That isn’t a complete address.";
+  return MESSAGES_BY_REASON[reason ?? ""] ?? "That isn’t a complete address.";
 }

@@ -4,7 +4,9 @@ import { Banner } from "@/components/Banner";
 import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
+import { SaveAddressLink } from "@/features/addressBook/SaveAddressLink";
 import { UssdDialCard } from "@/features/funding/UssdDialCard";
+import { ConfirmationProgress } from "@/features/receive/ConfirmationProgress";
 import { useProfile } from "@/hooks/useProfile";
 
 import { describeOutcome } from "./describeOutcome";
@@ -37,6 +39,8 @@ export function TransactionReceipt({
         <Banner tone="info" message={explanation} />
       )}
       <UssdDialCard transaction={transaction} />
+      <ConfirmationProgress transaction={transaction} />
+      <SaveAddressLink transaction={transaction} />
       {steps.length > 1 && <StatusTimeline steps={steps} />}
       <DetailList>
         {listReceiptFields(transaction).map((field) =>

@@ -1,0 +1,146 @@
+import {
+  BITCOIN_ADDRESS,
+  createUnconfirmedDeposit,
+  ETHEREUM_ADDRESS,
+  fillFields,
+  openSendForm,
+} from "../support/coins";
+import { expect, test } from "../support/fixtures";
+
+test("a send is free, and pending until the chain confirms it", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { ETH: "1" } });
+  await simulator.setRailMode("chains", "pending");
+  await openSendForm(app);
+  await fillFields(app, { To: ETHEREUM_ADDRESS, "Amount in ETH": "0.5" });
+  await app.pressControl("Confirm");
+  await expect(app.getControl("Confirm send", "dialog")).toContainText(
+    "0 ETH · on us",
+  );
+  await app.enterPin(customer.pin);
+  await expect(app.getText("On its way")).toBeVisible();
+
+  await simulator.setRailMode("chains", "succeed");
+  await simulator.advanceClock(120);
+
+  await expect(app.getText("Ethereum sent")).toBeVisible();
+  await expect(app.getText(/^0x[0-9a-f]{64}$/)).toBeVisible();
+  expect(await simulator.getAvailable(customer, "ETH")).toBe(
+    "0.500000000000000000",
+  );
+});
+
+test("pasting an Ethereum address on Send Bitcoin disables Confirm", async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await openSendForm(app);
+  await app.pressControl("Max");
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    ETHEREUM_ADDRESS,
+  );
+
+  await app.pressControl("Paste");
+
+  await expect(
+    app.getText(
+      "That’s an Ethereum address. A Bitcoin address starts with bc1, 1 or 3.",
+    ),
+  ).toBeVisible();
+  await expect(app.getControl("Confirm")).toBeDisabled();
+});
+
+test("a scanned payment request fills the address and the amount", async ({
+  app,
+  page,
+}) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await openSendForm(app);
+  await app.pressControl("Scan");
+  await app.getControl("Camera view", "img").click();
+
+  await page.evaluate((text) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.setData("text", text);
+    document.dispatchEvent(new ClipboardEvent("paste", { clipboardData }));
+  }, `bitcoin:${BITCOIN_ADDRESS}?amount=0.002`.toUpperCase());
+  await app.pressControl("Confirm");
+
+  const review = app.getControl("Confirm send", "dialog");
+  await expect(review).toContainText("0.002 BTC");
+  await expect(review).toContainText(
+    "bc1q y4w8 3hay ta0c hpt9 q2ty qx7c cajp ncm6 avjd yz",
+  );
+});
+
+test("an address is saved after a send, then renamed and deleted", async ({
+  app,
+}) => {
+  const customer = await app.openWallet({ balances: { BTC: "0.01" } });
+  await openSendForm(app);
+  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.001" });
+  await app.pressControl("Confirm");
+  await app.enterPin(customer.pin);
+
+  await app.pressControl("Save to address book");
+  await fillFields(app, { Name: "Emeka" });
+  await app.pressControl("Save address");
+  await app.pressControl("Back to Home");
+  await app.pressControl("Send");
+  await app.getText("Saved addresses").waitFor();
+  await app.pressControl("See all");
+  await app.pressControl(/^Emeka/);
+  await fillFields(app, { Name: "My Ledger" });
+  await app.pressControl("Save name");
+  await app.getControl("Send Bitcoin").waitFor();
+  await app.pressControl("Back");
+  await app.pressControl(/^My Ledger/);
+  await app.pressControl("Delete address");
+  await app.pressControl("Delete");
+
+  await expect(app.getText("No saved addresses")).toBeVisible();
+});
+
+test("a deposit shows its confirmations until it is credited", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet();
+  const depositPath = await createUnconfirmedDeposit(simulator, customer);
+  await app.pressControl("Receive");
+  await expect(app.getText("0 of 3")).toBeVisible();
+  await app.pressControl(/^Received Bitcoin/);
+
+  await simulator.sendRequest("PUT", `${depositPath}/confirmations`, {
+    confirmationCount: 3,
+  });
+
+  await expect(app.getText("Bitcoin received")).toBeVisible();
+});
+
+test("a customer pays another by phone number", async ({ app, simulator }) => {
+  const recipient = await simulator.createCustomer({
+    kycTier: 1,
+    legalName: "Chidi Nwosu",
+  });
+  const customer = await app.openWallet({ balances: { NGN: "20000" } });
+  await app.pressControl("Send");
+  await app.pressControl(/^Canji user/);
+
+  await fillFields(app, {
+    "Their phone number": recipient.phone.replace("+234", "0"),
+    "Amount in NGN": "NGN 2,500.00",
+    "Note (optional)": "Suya",
+  });
+  await app.pressControl("Confirm");
+  await app.enterPin(customer.pin);
+
+  await expect(app.getText("to Chidi N. on Canji")).toBeVisible();
+  expect(await simulator.getAvailable(recipient, "NGN")).toBe("2500.00");
+});

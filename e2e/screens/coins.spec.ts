@@ -1,0 +1,228 @@
+import type { Customer, Simulator } from "@canji/test-server";
+
+import {
+  BITCOIN_ADDRESS,
+  createUnconfirmedDeposit,
+  ETHEREUM_ADDRESS,
+  fillFields,
+  openSendForm,
+} from "../support/coins";
+import { test } from "../support/fixtures";
+
+const LONG_NAME =
+  "Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ọládipúpọ̀ Nwachukwu-Eze";
+const LOOKALIKE_ADDRESS = "0x6e34a91f07b2d5c8e4f6013a7b9c2d4e5f60138f";
+
+async function saveAddresses(simulator: Simulator, customer: Customer) {
+  for (const entry of [
+    {
+      label: "Emeka",
+      assetCode: "ETH",
+      network: "ethereum",
+      address: ETHEREUM_ADDRESS,
+    },
+    {
+      label: "My Ledger",
+      assetCode: "BTC",
+      network: "bitcoin",
+      address: BITCOIN_ADDRESS,
+    },
+    {
+      label: LONG_NAME,
+      assetCode: "ETH",
+      network: "ethereum",
+      address: `0x${"4b7a".repeat(10)}`,
+    },
+  ]) {
+    await simulator.sendRequest("POST", "/v1/address-book", entry, customer);
+  }
+}
+
+test("send form", async ({ app, context }) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await app.pressControl("Send");
+  await app.getText("Pay a friend in seconds").waitFor();
+  await app.captureScreen("send/menu-empty");
+  await app.pressControl(/^Coin address/);
+  await app.captureScreen("send/empty");
+  await app.pressControl("Address book");
+  await app.captureScreen("send/address-book-empty");
+  await app.pressControl("Add address");
+  await app.pressControl("Back");
+  await fillFields(app, { To: ETHEREUM_ADDRESS, "Amount in BTC": "0.002" });
+  await app.getText(/^That’s an Ethereum address/).waitFor();
+  await app.captureScreen("send/wrong-address");
+  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.0001" });
+  await app.getText("Valid Bitcoin address").waitFor();
+  await app.captureScreen("send/below-minimum");
+  await app.pressControl(/Type in NGN$/);
+  await fillFields(app, { "Amount in NGN": "2000000" });
+  await app.captureScreen("send/insufficient");
+  await app.pressControl("Max");
+  await context.setOffline(true);
+  await app.captureScreen("send/offline");
+});
+
+test("QR scanner", async ({ app, page }) => {
+  await app.openWallet({ balances: { USDT: "120" } });
+  await openSendForm(app);
+  await page.evaluate(() =>
+    localStorage.setItem("canji.cameraPermission", "denied"),
+  );
+  await app.pressControl("Scan");
+  await app.captureScreen("scan/camera-denied");
+  await page.evaluate(() => localStorage.removeItem("canji.cameraPermission"));
+  await app.pressControl("Scan");
+  await app.captureScreen("scan/camera");
+  await app.pressControl("Choose a QR image");
+  await app.captureScreen("scan/no-qr-found");
+});
+
+test("send review and result", async ({ app, simulator }) => {
+  const customer = await app.openWallet({
+    balances: { ETH: "1.019919999999999999" },
+  });
+  await saveAddresses(simulator, customer);
+  await simulator.setRailMode("chains", "pending");
+  await openSendForm(app);
+  await app.pressControl("Max");
+  await fillFields(app, { To: LOOKALIKE_ADDRESS });
+  await app.getText(/^This isn’t “Emeka”/).waitFor();
+  await app.captureScreen("send/lookalike");
+  await app.pressControl("Address book");
+  await app.captureScreen("send/address-book");
+  await app.pressControl(/^Emeka/);
+  await app.pressControl("Confirm");
+  await app.captureScreen("send/review");
+  await app.enterPin(customer.pin);
+  await app.getText("On its way").waitFor();
+  await app.captureScreen("send/pending");
+  await simulator.setRailMode("chains", "succeed");
+  await simulator.advanceClock(120);
+  await app.getText("Ethereum sent").waitFor();
+  await app.captureScreen("send/completed");
+});
+
+test("failed send", async ({ app, simulator }) => {
+  const customer = await app.openWallet({ balances: { BTC: "0.01" } });
+  await simulator.setRailMode("chains", "fail");
+  await openSendForm(app);
+  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.002" });
+  await app.pressControl("Confirm");
+  await app.enterPin(customer.pin);
+  await app.getText("Money returned").waitFor();
+  await app.captureScreen("send/returned");
+});
+
+test("receive", async ({ app, page, context }) => {
+  await app.openWallet();
+  const heldRoutes = [];
+  await page.route(/deposit-addresses/, (route) => void heldRoutes.push(route));
+  await app.pressControl("Receive");
+  await app.captureScreen("receive/loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("receive/failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getText("Your Bitcoin address").waitFor();
+  await app.captureScreen("receive/bitcoin");
+  await app.pressControl(/Change coin$/);
+  await app.pressControl(/^Tether/, "radio");
+  await app.getText("Your Tether address").waitFor();
+  await context.setOffline(true);
+  await app.captureScreen("receive/tether-offline");
+});
+
+test("deposit", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  const depositPath = await createUnconfirmedDeposit(simulator, customer);
+  await simulator.sendRequest("PUT", `${depositPath}/confirmations`, {
+    confirmationCount: 1,
+  });
+  await app.pressControl("Receive");
+  await app.getText("1 of 3").scrollIntoViewIfNeeded();
+  await app.captureScreen("receive/pending-deposit");
+  await app.pressControl(/^Received Bitcoin/);
+  await app.getText("Seen on the Bitcoin network").waitFor();
+  await app.captureScreen("receive/deposit-detail");
+  await simulator.sendRequest("POST", `${depositPath}/drop`);
+  await app.getText("This didn’t arrive").waitFor();
+  await app.captureScreen("receive/deposit-dropped");
+});
+
+test("transfer", async ({ app, simulator }) => {
+  const recipient = await simulator.createCustomer({
+    kycTier: 1,
+    legalName: LONG_NAME,
+  });
+  const customer = await app.openWallet({ balances: { NGN: "999999999.99" } });
+  await saveAddresses(simulator, customer);
+  for (const { phone } of [await simulator.createCustomer(), recipient]) {
+    await simulator.sendPayment(customer, "/v1/transfers", {
+      recipientPhone: phone,
+      assetCode: "NGN",
+      amount: "1000",
+    });
+  }
+  await app.pressControl("Send");
+  await app.getText("Recent people").waitFor();
+  await app.captureScreen("transfer/menu");
+  await app.pressControl(/^Canji user/);
+  await app.captureScreen("transfer/empty");
+  await fillFields(app, {
+    "Their phone number": "0812 123 4567",
+    "Amount in NGN": "999999999.99",
+  });
+  await app.getText("Nobody on Canji has that number.").waitFor();
+  await app.captureScreen("transfer/refused");
+  await fillFields(app, {
+    "Their phone number": recipient.phone,
+    "Amount in NGN": "12500",
+    "Note (optional)": "Fuel for the gen",
+  });
+  await app.getText("On Canji as").waitFor();
+  await app.captureScreen("transfer/filled");
+  await app.pressControl("Confirm");
+  await app.captureScreen("transfer/review");
+  await app.enterPin(customer.pin);
+  await app.getText("Money sent").waitFor();
+  await app.captureScreen("transfer/completed");
+});
+
+test("address book", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  await saveAddresses(simulator, customer);
+  await app.pressControl("Send");
+  await app.getText("Saved addresses").waitFor();
+  await app.pressControl("See all");
+  await app.captureScreen("address-book/filled");
+  await app.pressControl("Add address");
+  await app.captureScreen("address-book/add");
+  await fillFields(app, { Address: BITCOIN_ADDRESS, Name: "Savings" });
+  await app.pressControl("Save address");
+  await app.getText("You’ve already saved this.").waitFor();
+  await app.captureScreen("address-book/duplicate");
+  await app.pressControl("Back");
+  await app.pressControl("Discard");
+  await app.pressControl(/^Emeka/);
+  await app.captureScreen("address-book/entry");
+  await app.pressControl("Delete address");
+  await app.captureScreen("address-book/delete");
+});
+
+test("address book without data", async ({ app, page }) => {
+  await app.openWallet();
+  const heldRoutes = [];
+  await page.route(/address-book/, (route) => void heldRoutes.push(route));
+  await app.pressControl(/Settings/);
+  await app.pressControl(/^Address book/);
+  await app.captureScreen("address-book/loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("address-book/failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getText("No saved addresses").waitFor();
+  await app.captureScreen("address-book/empty");
+});

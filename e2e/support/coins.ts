@@ -1,0 +1,40 @@
+import type { Customer, Simulator } from "@canji/test-server";
+
+import type { AppDriver } from "./AppDriver";
+
+// Well-formed addresses that nobody has a key for.
+export const BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz";
+export const ETHEREUM_ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
+
+/** From Home, opens the form of the first coin that the customer holds. */
+export async function openSendForm(app: AppDriver) {
+  await app.pressControl("Send");
+  await app.pressControl(/^Coin address/);
+}
+
+export async function fillFields(
+  app: AppDriver,
+  textByLabel: Record<string, string>,
+) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await app.getControl(label, "textbox").fill(text);
+    await app.getControl(label, "textbox").blur();
+  }
+}
+
+/** Returns the dev route of the new deposit. */
+export async function createUnconfirmedDeposit(
+  simulator: Simulator,
+  { userId }: Customer,
+) {
+  const { transactionHash } = await simulator.sendRequest(
+    "POST",
+    "/dev/chain-deposits",
+    {
+      userId,
+      assetCode: "BTC",
+      amount: "0.004",
+    },
+  );
+  return `/dev/chain-deposits/${transactionHash}`;
+}

@@ -1,0 +1,81 @@
+import {
+  useListAddressBookEntriesQuery,
+  type AddressBookEntryResponse,
+  type BalanceResponse,
+} from "@canji/api-client";
+import { useState } from "react";
+
+import { Chip } from "@/components/Chip";
+import { EmptyState } from "@/components/EmptyState";
+import { QueryView } from "@/components/QueryView";
+import { Sheet } from "@/components/Sheet";
+import { ListSkeleton } from "@/components/Skeleton";
+import { Column } from "@/components/Stack";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+import { AddressBookRow } from "./AddressBookRow";
+
+type AddressBookPickerProps = {
+  coin: BalanceResponse;
+  onSelect: (address: string) => void;
+};
+
+/** A chip that opens the saved addresses of `coin`. */
+export function AddressBookPicker({
+  coin: { assetCode, asset },
+  onSelect,
+}: AddressBookPickerProps) {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const query = useListAddressBookEntriesQuery();
+  const data = query.data?.items.filter(
+    (entry) => entry.assetCode === assetCode,
+  );
+
+  function selectEntry({ address }: AddressBookEntryResponse) {
+    setIsOpen(false);
+    onSelect(address);
+  }
+
+  return (
+    <>
+      <Chip label="Address book" icon="book" onPress={() => setIsOpen(true)} />
+      <Sheet
+        title="Address book"
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
+        <QueryView
+          query={{ ...query, data }}
+          subject="your address book"
+          skeleton={<ListSkeleton rowCount={3} />}
+        >
+          {(entries) =>
+            entries.length === 0 ? (
+              <EmptyState
+                symbol="person"
+                title={`No ${asset.name} addresses yet`}
+                message="Save an address once, and you won’t have to paste it again."
+                action={{
+                  label: "Add address",
+                  onPress: () =>
+                    navigation.navigate("AddAddress", { assetCode }),
+                }}
+              />
+            ) : (
+              <Column>
+                {entries.map((entry) => (
+                  <AddressBookRow
+                    key={entry.id}
+                    entry={entry}
+                    onPress={selectEntry}
+                  />
+                ))}
+              </Column>
+            )
+          }
+        </QueryView>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { AddressBookEntryResponse } from "@canji/api-client";
+
+import { AssetIcon } from "@/components/AssetIcon";
+import { ListRow } from "@/components/ListRow";
+import { joinParts, shortenIdentifier } from "@/utils/formatText";
+
+type AddressBookRowProps = {
+  entry: AddressBookEntryResponse;
+  onPress: (entry: AddressBookEntryResponse) => void;
+};
+
+export function AddressBookRow({ entry, onPress }: AddressBookRowProps) {
+  return (
+    <ListRow
+      leading={<AssetIcon code={entry.assetCode} />}
+      title={entry.label}
+      subtitle={joinParts(entry.assetCode, shortenIdentifier(entry.address))}
+      hasChevron
+      onPress={() => onPress(entry)}
+    />
+  );
+}

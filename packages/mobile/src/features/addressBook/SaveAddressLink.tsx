@@ -1,0 +1,36 @@
+import {
+  useListAddressBookEntriesQuery,
+  type TransactionSummary,
+} from "@canji/api-client";
+
+import { MenuGroup, MenuRow } from "@/components/Menu";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+/** Shows only for a send to an address that is not in the address book. */
+export function SaveAddressLink({
+  transaction: { type, status, assetCode, details },
+}: {
+  transaction: TransactionSummary;
+}) {
+  const navigation = useAppNavigation();
+  const isSent = type === "send" && status !== "reversed";
+  const address = isSent && "address" in details ? details.address : null;
+  const { data } = useListAddressBookEntriesQuery(undefined, {
+    skip: !address,
+  });
+  const isUnsaved = data?.items.every(
+    (entry) => entry.address !== address || entry.assetCode !== assetCode,
+  );
+
+  return address && isUnsaved ? (
+    <MenuGroup>
+      <MenuRow
+        icon="book"
+        label="Save to address book"
+        onPress={() =>
+          navigation.navigate("AddAddress", { assetCode, address })
+        }
+      />
+    </MenuGroup>
+  ) : null;
+}

@@ -1,0 +1,145 @@
+import { getStringAsync } from "expo-clipboard";
+import type { PropsWithChildren } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+
+import { Chip } from "@/components/Chip";
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { TextField } from "@/components/TextField";
+import { Touchable } from "@/components/Touchable";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useToast } from "@/hooks/useToast";
+import { spacing, useColors } from "@/theme";
+
+import { LookalikeBanner } from "./LookalikeBanner";
+import { QrScanner } from "./QrScanner";
+import type { AddressCheck } from "./useAddressCheck";
+import { useQrScan } from "./useQrScan";
+
+type AddressFieldProps = {
+  label: string;
+  text: string;
+  check: AddressCheck;
+  onChangeText: (text: string) => void;
+};
+
+/** An address that is typed, pasted or scanned. `children` are chips for other sources. */
+export function AddressField({
+  label,
+  text,
+  check: { networkName, result, errorMessage, isChecking, retryCheck },
+  onChangeText,
+  children,
+}: PropsWithChildren<AddressFieldProps>) {
+  const showToast = useToast();
+  const scan = useQrScan(onChangeText);
+
+  async function pasteAddress() {
+    const clipboardText = (await getStringAsync()).trim();
+    if (clipboardText) {
+      onChangeText(clipboardText);
+    } else {
+      showToast("Copy an address first");
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <Column gap="sm">
+        <TextField
+          label={label}
+          placeholder={`Paste or type the ${networkName} address`}
+          value={text}
+          error={errorMessage}
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          style={styles.input}
+          trailing={
+            text !== "" && (
+              <ClearButton
+                isChecking={isChecking}
+                onPress={() => onChangeText("")}
+              />
+            )
+          }
+          onChangeText={onChangeText}
+        />
+        {result && !result.lookalikeLabel && (
+          <AcceptedCaption
+            message={
+              result.savedLabel
+                ? `Saved as “${result.savedLabel}”`
+                : `Valid ${networkName} address`
+            }
+          />
+        )}
+      </Column>
+      <LookalikeBanner result={result} />
+      <Row gap="sm" wraps>
+        {retryCheck && (
+          <Chip
+            label="Check again"
+            color="link"
+            background="linkBackground"
+            onPress={retryCheck}
+          />
+        )}
+        <Chip label="Paste" icon="clipboard" onPress={pasteAddress} />
+        <Chip label="Scan" icon="camera" onPress={scan.openCamera} />
+        {children}
+      </Row>
+      <QrScanner scan={scan} hasAddress={result !== undefined} />
+    </Column>
+  );
+}
+
+function ClearButton({
+  isChecking,
+  onPress,
+}: {
+  isChecking: boolean;
+  onPress: () => void;
+}) {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label="Clear address"
+      hitSlop={spacing.md}
+      onPress={onPress}
+    >
+      {isChecking ? (
+        <ActivityIndicator aria-hidden color={colors.textMuted} />
+      ) : (
+        <Icon name="closeCircleFilled" size={20} color="textMuted" />
+      )}
+    </Touchable>
+  );
+}
+
+function AcceptedCaption({ message }: { message: string }) {
+  useAnnouncement(message);
+  return (
+    <Row gap="xs">
+      <Icon name="checkCircle" size={16} color="success" />
+      <Text
+        variant="caption"
+        color="success"
+        numberOfLines={1}
+        style={styles.caption}
+      >
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 58, paddingVertical: 10, fontVariant: ["no-contextual"] },
+  caption: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type {
+  AssetCode,
+  BalanceResponse,
+  Network,
+  PortfolioResponse,
+} from "@canji/api-client";
+
+import { isCoin, NETWORK_NAMES } from "@/utils/currencies";
+import { isPositive } from "@/utils/decimal";
+
+export function listCoinBalances(
+  portfolio: PortfolioResponse,
+): BalanceResponse[] {
+  return portfolio.balances.filter(({ assetCode }) => isCoin(assetCode));
+}
+
+/** The first enabled coin that the user holds, or else the first enabled coin. */
+export function getDefaultCoin(portfolio: PortfolioResponse): AssetCode {
+  const coins = listCoinBalances(portfolio).filter(({ enabled }) => enabled);
+  const coin = coins.find(({ available }) => isPositive(available)) ?? coins[0];
+  return coin?.assetCode ?? "BTC";
+}
+
+export function getNetwork({ assetCode, asset }: BalanceResponse): Network {
+  if (!asset.network) {
+    throw new Error(`assetCode=${assetCode} has no network`);
+  }
+  return asset.network;
+}
+
+/** Exchanges list Tether's networks by token standard, so its name includes that. */
+export function formatNetwork(coin: BalanceResponse): string {
+  const name = NETWORK_NAMES[getNetwork(coin)];
+  return coin.assetCode === "USDT" ? `${name} (ERC-20)` : name;
+}

@@ -1,0 +1,60 @@
+import {
+  hasErrorCode,
+  toApiError,
+  useParseAddressQuery,
+  type BalanceResponse,
+  type Network,
+} from "@canji/api-client";
+import { useDebounce } from "use-debounce";
+
+import { NETWORK_NAMES } from "@/utils/currencies";
+import { describeError } from "@/utils/describeError";
+
+import { getNetwork } from "./coins";
+
+const DEBOUNCE_MS = 300;
+
+const FORMAT_HINTS: Record<Network, string> = {
+  bitcoin: "A Bitcoin address starts with bc1, 1 or 3.",
+  ethereum: "An Ethereum address starts with 0x and has 42 characters.",
+  dash: "A Dash address starts with X or 7.",
+  litecoin: "A Litecoin address starts with ltc1, L or M.",
+};
+
+export type AddressCheck = ReturnType<typeof useAddressCheck>;
+
+/** Has the server parse `text`. `result` is defined only while it matches `coin` and `text`. */
+export function useAddressCheck(coin: BalanceResponse, text: string) {
+  const network = getNetwork(coin);
+  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const isEmpty = text.trim() === "";
+  const { currentData, refetch, ...query } = useParseAddressQuery(
+    {
+      addressParseRequest: {
+        assetCode: coin.assetCode,
+        network,
+        addressOrUri: text,
+      },
+    },
+    { skip: isEmpty || text !== debouncedText },
+  );
+  // A failed background refetch must not close an open review. The send validates again.
+  const error = currentData ? undefined : query.error;
+
+  return {
+    networkName: NETWORK_NAMES[network],
+    result: currentData,
+    errorMessage: error && describeRefusal(error, network),
+    isChecking: !isEmpty && !currentData && !error,
+    retryCheck: hasErrorCode(error, "unreachable", "server_error")
+      ? refetch
+      : undefined,
+  };
+}
+
+function describeRefusal(error: unknown, network: Network): string {
+  const { reason } = toApiError(error).details;
+  return reason === "invalid_format" || reason === "wrong_network"
+    ? `${describeError(error)} ${FORMAT_HINTS[network]}`
+    : describeError(error);
+}

@@ -1,0 +1,36 @@
+import { pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+import { screen } from "@testing-library/react-native";
+
+it("shares the address without its display spaces", async () => {
+  const { customer, services } = await openWallet();
+  const { address } = await simulator.sendRequest(
+    "GET",
+    "/v1/deposit-addresses/BTC",
+    undefined,
+    customer,
+  );
+  await pressControl("Receive");
+
+  await pressControl("Share");
+
+  expect(services.sharing.shareText).toHaveBeenCalledWith(address);
+});
+
+it("never shows one coin's address under another coin", async () => {
+  const { services } = await openWallet();
+  await pressControl("Receive");
+  await screen.findByText(/^bc1q /);
+  services.httpClient.interceptors.request.use(() =>
+    Promise.reject(new Error("unreachable")),
+  );
+
+  await pressControl(/Change coin$/);
+  await pressControl(/Dash/, "radio");
+
+  expect(
+    await screen.findByText("We couldn’t load your address"),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/^bc1q /)).toBeNull();
+});

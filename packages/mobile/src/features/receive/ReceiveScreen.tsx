@@ -1,0 +1,120 @@
+import {
+  useGetDepositAddressQuery,
+  type AssetCode,
+  type PortfolioResponse,
+} from "@canji/api-client";
+import { useState } from "react";
+
+import { AssetIcon } from "@/components/AssetIcon";
+import { AssetSheet } from "@/components/AssetSheet";
+import { Banner, OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { PortfolioGate } from "@/components/PortfolioGate";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { formatNetwork, listCoinBalances } from "@/features/addresses/coins";
+import { useCopyText } from "@/hooks/useCopyText";
+import { getBalance } from "@/hooks/usePortfolio";
+import { useServices } from "@/hooks/useServices";
+import type { ScreenProps } from "@/navigation/routes";
+
+import {
+  DepositAddressCard,
+  DepositAddressSkeleton,
+} from "./DepositAddressCard";
+import { PendingDeposits } from "./PendingDeposits";
+
+export function ReceiveScreen({ route }: ScreenProps<"Receive">) {
+  return (
+    <PortfolioGate title="Receive">
+      {(portfolio) => (
+        <ReceiveContent
+          portfolio={portfolio}
+          initialAsset={route.params?.assetCode ?? "BTC"}
+        />
+      )}
+    </PortfolioGate>
+  );
+}
+
+function ReceiveContent({
+  portfolio,
+  initialAsset,
+}: {
+  portfolio: PortfolioResponse;
+  initialAsset: AssetCode;
+}) {
+  const [assetCode, setAssetCode] = useState(initialAsset);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const coin = getBalance(portfolio, assetCode);
+  // `data` would show the previous coin's address while this one's loads.
+  const { currentData, ...query } = useGetDepositAddressQuery({ assetCode });
+  const warning = `Send only ${assetCode} on the ${formatNetwork(coin)} network to this address. Anything else may be lost.`;
+
+  return (
+    <Screen
+      title="Receive"
+      footer={currentData && <AddressActions address={currentData.address} />}
+    >
+      <Row justify="center">
+        <Chip
+          label={coin.asset.name}
+          accessibilityLabel={`Receive ${coin.asset.name}. Change coin`}
+          leading={<AssetIcon code={assetCode} size={32} />}
+          hasChevron
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Row>
+      <QueryView
+        query={{ ...query, data: currentData }}
+        subject="your address"
+        skeleton={<DepositAddressSkeleton />}
+      >
+        {({ address }) => (
+          <>
+            <DepositAddressCard
+              label={`Your ${coin.asset.name} address`}
+              address={address}
+            />
+            <Banner tone="warning" message={warning} />
+            <OfflineBanner message="This address still works." />
+            <PendingDeposits coin={coin} />
+          </>
+        )}
+      </QueryView>
+      <AssetSheet
+        title="Coin to receive"
+        isOpen={isPickerOpen}
+        balances={listCoinBalances(portfolio)}
+        value={assetCode}
+        onSelect={setAssetCode}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+function AddressActions({ address }: { address: string }) {
+  const copyText = useCopyText();
+  const { sharing } = useServices();
+  return (
+    <Row gap="sm" align="stretch">
+      {/* The message is the address alone, so that the sender can paste all of it. */}
+      <Button
+        label="Share"
+        icon="share"
+        variant="secondary"
+        fillsRow
+        onPress={() => sharing.shareText(address)}
+      />
+      <Button
+        label="Copy"
+        icon="copy"
+        fillsRow
+        onPress={() => copyText("Address", address)}
+      />
+    </Row>
+  );
+}

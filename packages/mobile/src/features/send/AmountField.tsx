@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { Chip } from "@/components/Chip";
+import { EquivalentToggle } from "@/components/EquivalentToggle";
+import { Field } from "@/components/Field";
+import { Column } from "@/components/Stack";
+import { spacing } from "@/theme";
+import { isPositive } from "@/utils/decimal";
+
+import { AmountTextInput } from "./AmountTextInput";
+import type { AmountEntry } from "./useAmountEntry";
+
+/** An amount among text fields. It uses the system keyboard, as they do. */
+export function AmountField({
+  entry,
+  error,
+}: {
+  entry: AmountEntry;
+  error: string | undefined;
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+  const { balance, baseValue, isInBase } = entry;
+
+  return (
+    <Field label="Amount" error={error} isFocused={isFocused}>
+      <Column flex={1} style={baseValue !== undefined && styles.withEquivalent}>
+        <AmountTextInput
+          text={entry.text}
+          code={entry.code}
+          isFocused={isFocused}
+          onChangeText={entry.changeText}
+          onFocusChange={setIsFocused}
+        />
+        {baseValue !== undefined && (
+          <EquivalentToggle
+            amount={isInBase ? entry.amount : baseValue}
+            code={isInBase ? balance.assetCode : entry.baseCurrency}
+            onPress={entry.toggleUnit}
+          />
+        )}
+      </Column>
+      <Chip
+        label="Max"
+        background={isFocused || error ? "surface" : "surfaceRaised"}
+        disabled={!isPositive(balance.available)}
+        onPress={() => entry.setAmount(balance.available)}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  withEquivalent: { paddingBottom: spacing.sm },
+});

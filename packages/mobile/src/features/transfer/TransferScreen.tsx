@@ -1,0 +1,94 @@
+import { useState } from "react";
+
+import { AssetField } from "@/components/AssetField";
+import { OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { AmountRow } from "@/components/DetailList";
+import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
+import { FormTextField } from "@/components/FormTextField";
+import { PortfolioGate } from "@/components/PortfolioGate";
+import { Screen } from "@/components/Screen";
+import { Column } from "@/components/Stack";
+import { RefusalBanner } from "@/features/payments/RefusalBanner";
+import { AmountField } from "@/features/send/AmountField";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import type { ScreenProps } from "@/navigation/routes";
+import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
+
+import { ConfirmTransferSheet, TransferFeeRow } from "./ConfirmTransferSheet";
+import { RecipientField } from "./RecipientField";
+import { useTransferForm, type TransferFormOptions } from "./useTransferForm";
+
+export function TransferScreen({ route }: ScreenProps<"Transfer">) {
+  return (
+    <PortfolioGate title="Send to a Canji user">
+      {(portfolio) => (
+        <TransferContent portfolio={portfolio} {...route.params} />
+      )}
+    </PortfolioGate>
+  );
+}
+
+function TransferContent(options: TransferFormOptions) {
+  const isOnline = useIsOnline();
+  const form = useTransferForm(options);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const { entry, remainingNgn, lookup } = form;
+  const { assetCode, asset, available } = entry.balance;
+
+  return (
+    <Screen
+      title="Send to a Canji user"
+      footer={
+        <Button
+          label="Confirm"
+          disabled={!isOnline || !form.isValid}
+          onPress={() => setIsReviewing(true)}
+        />
+      }
+    >
+      <OfflineBanner />
+      <RecipientField form={form} />
+      <AssetField
+        label="Pay with"
+        sheetTitle="Pay with"
+        text={asset.name}
+        balances={options.portfolio.balances}
+        value={assetCode}
+        onSelect={form.setAssetCode}
+      />
+      <AmountField entry={entry} error={entry.error} />
+      <RefusalBanner error={form.limitError} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        placeholder="What’s it for?"
+        maxLength={MAX_LABEL_LENGTH}
+        returnKeyType="done"
+      />
+      <Column gap="sm">
+        <AmountRow label="Available" amount={available} code={assetCode} />
+        {remainingNgn && (
+          <AmountRow
+            label="Daily limit left"
+            amount={remainingNgn}
+            code="NGN"
+            isAlwaysVisible
+          />
+        )}
+        <TransferFeeRow />
+      </Column>
+      {lookup.recipient && (
+        <ConfirmTransferSheet
+          isOpen={isReviewing}
+          entry={entry}
+          recipient={lookup.recipient}
+          note={form.note}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
+      <DiscardChangesSheet hasChanges={form.hasChanges && !isReviewing} />
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  useGetDailyLimitQuery,
+  type AssetCode,
+  type PortfolioResponse,
+} from "@canji/api-client";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import * as z from "zod/mini";
+
+import { useAmountEntry } from "@/features/send/useAmountEntry";
+import { getBalance } from "@/hooks/usePortfolio";
+import { Decimal, isPositive } from "@/utils/decimal";
+import { formatPhone, normalizePhone } from "@/utils/phone";
+
+import { useRecipientLookup } from "./useRecipientLookup";
+
+const FORM_SCHEMA = z.object({
+  phoneText: z
+    .string()
+    .check(
+      z.refine(
+        (text) => text === "" || normalizePhone(text) !== null,
+        "Enter a full phone number, like 0803 123 4567.",
+      ),
+    ),
+  note: z.string(),
+});
+
+export type TransferFormOptions = {
+  portfolio: PortfolioResponse;
+  assetCode?: AssetCode;
+  phone?: string;
+};
+
+export type TransferForm = ReturnType<typeof useTransferForm>;
+
+export function useTransferForm({
+  portfolio,
+  assetCode: initialAsset = "NGN",
+  phone = "",
+}: TransferFormOptions) {
+  const [assetCode, setAssetCode] = useState(initialAsset);
+  const entry = useAmountEntry(
+    getBalance(portfolio, assetCode),
+    portfolio.baseCurrency,
+  );
+  const { control, setValue, formState } = useForm({
+    resolver: zodResolver(FORM_SCHEMA),
+    defaultValues: { phoneText: formatPhone(phone), note: "" },
+    mode: "onTouched",
+  });
+  const [phoneText, note] = useWatch({ control, name: ["phoneText", "note"] });
+  const lookup = useRecipientLookup(phoneText);
+
+  // The server values any other asset in Naira, and refuses it on the review sheet.
+  const remainingNgn = useGetDailyLimitQuery().data?.remainingNgn;
+  const limitError =
+    assetCode === "NGN" &&
+    remainingNgn &&
+    !entry.error &&
+    Decimal(entry.amount).gt(remainingNgn)
+      ? { code: "daily_limit_exceeded", details: { limit: remainingNgn } }
+      : undefined;
+
+  return {
+    control,
+    phoneText,
+    selectPhone: (selectedPhone: string) =>
+      setValue("phoneText", formatPhone(selectedPhone), {
+        shouldValidate: true,
+      }),
+    lookup,
+    setAssetCode,
+    entry,
+    note: note.trim(),
+    remainingNgn,
+    limitError,
+    hasChanges: formState.isDirty || entry.text !== "",
+    isValid:
+      lookup.recipient !== undefined &&
+      isPositive(entry.amount) &&
+      !entry.error &&
+      !limitError,
+  };
+}
