@@ -6,6 +6,7 @@ import {
   type ListLoanRepaymentsApiResponse,
   type ListLoansApiResponse,
   type ListNotificationsApiResponse,
+  type ListRemittancesApiResponse,
   type ListTicketsApiResponse,
   type ListTransactionsApiArg,
   type ListTransactionsApiResponse,
@@ -49,6 +50,9 @@ export const { endpoints: pagedLists } = api.injectEndpoints({
       void,
       Cursor
     >(definePagedQuery("/v1/notifications", "Notifications")),
+    remittances: build.infiniteQuery<ListRemittancesApiResponse, void, Cursor>(
+      definePagedQuery("/v1/remittances", "Remittances"),
+    ),
     tickets: build.infiniteQuery<ListTicketsApiResponse, void, Cursor>(
       definePagedQuery("/v1/support/tickets", "Support"),
     ),

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/Icon";
 import type { ActivityFilters } from "@/features/activity/activityFilters";
 import { ActivityScreen } from "@/features/activity/ActivityScreen";
+import { BillsScreen } from "@/features/bills/BillsScreen";
 import { HomeScreen } from "@/features/home/HomeScreen";
 import { InvestScreen } from "@/features/investments/InvestScreen";
 import { spacing, textVariants, useColors } from "@/theme";
@@ -44,6 +45,11 @@ export function TabNavigator() {
         name="Home"
         component={HomeScreen}
         options={createTabOptions("Home", "home", "homeFilled")}
+      />
+      <Tabs.Screen
+        name="Bills"
+        component={BillsScreen}
+        options={createTabOptions("Pay bills", "flash", "flashFilled")}
       />
       <Tabs.Screen
         name="Invest"

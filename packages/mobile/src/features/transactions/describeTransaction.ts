@@ -1,9 +1,12 @@
 import type { BillDetails, TransactionSummary } from "@canji/api-client";
 
 import type { StatusTagProps } from "@/components/StatusTag";
+import {
+  describeBillAccount,
+  isPhoneCategory,
+} from "@/features/bills/billWording";
 import { ASSET_NAMES } from "@/utils/currencies";
 import { joinParts, maskNumber, shortenIdentifier } from "@/utils/formatText";
-import { formatNationalPhone } from "@/utils/phone";
 
 export type TransactionWording = {
   /** The title of its row in a list. */
@@ -18,6 +21,13 @@ const ADJUSTMENT_TITLES = {
   forfeit: "Balance given up",
   chargeback: "PayPal took this back",
   recovery: "Balance correction",
+};
+
+const BILL_HEADINGS = {
+  airtime: "Airtime sent",
+  data: "Data sent",
+  electricity: "Electricity paid",
+  tv: "Subscription paid",
 };
 
 export function describeTransaction(
@@ -160,35 +170,13 @@ function describeTrade({
   };
 }
 
-function describeBill({
-  category,
-  providerName,
-  customerRef,
-}: BillDetails): TransactionWording {
-  switch (category) {
-    case "airtime":
-      return {
-        title: `${providerName} airtime`,
-        completedHeading: "Airtime sent",
-        caption: joinParts(providerName, formatNationalPhone(customerRef)),
-      };
-    case "data":
-      return {
-        title: `${providerName} data`,
-        completedHeading: "Data sent",
-        caption: joinParts(providerName, formatNationalPhone(customerRef)),
-      };
-    case "electricity":
-      return {
-        title: providerName,
-        completedHeading: "Electricity paid",
-        caption: `${providerName} · Meter ${maskNumber(customerRef)}`,
-      };
-    case "tv":
-      return {
-        title: providerName,
-        completedHeading: "Subscription paid",
-        caption: `${providerName} · Smartcard ${maskNumber(customerRef)}`,
-      };
-  }
+function describeBill(details: BillDetails): TransactionWording {
+  const { category, providerName } = details;
+  return {
+    title: isPhoneCategory(category)
+      ? `${providerName} ${category}`
+      : providerName,
+    completedHeading: BILL_HEADINGS[category],
+    caption: joinParts(providerName, describeBillAccount(details)),
+  };
 }

@@ -1,5 +1,9 @@
 import type { AssetCode, TransactionSummary } from "@canji/api-client";
 
+import {
+  CUSTOMER_REF_LABELS,
+  formatCustomerRef,
+} from "@/features/bills/billWording";
 import { NETWORK_NAMES } from "@/utils/currencies";
 import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
@@ -7,13 +11,6 @@ import { formatDate, formatDateTime } from "@/utils/formatDate";
 export type ReceiptField =
   | { label: string; text: string; isCopyable?: boolean }
   | { label: string; amount: string; code: AssetCode };
-
-const CUSTOMER_REF_LABELS = {
-  airtime: "Phone number",
-  data: "Phone number",
-  electricity: "Meter number",
-  tv: "Smartcard number",
-};
 
 /** The facts of a transaction, for its Result, its detail view and its shared receipt. */
 export function listReceiptFields(
@@ -91,7 +88,7 @@ function listKindFields({
         { label: "Customer", text: details.customerName ?? "" },
         {
           label: CUSTOMER_REF_LABELS[details.category],
-          text: details.customerRef,
+          text: formatCustomerRef(details),
         },
         { label: "Plan", text: details.planName ?? "" },
         { label: "Units", text: details.units ?? "" },

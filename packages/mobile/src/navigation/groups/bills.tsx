@@ -1,7 +1,15 @@
+import type { BillCategory, RecentBillResponse } from "@canji/api-client";
+
+import { PayBillScreen } from "@/features/bills/PayBillScreen";
+
 import { RootStack } from "../RootStack";
 
 export type BillsParamList = {
-  PayBill: { category: "tv" | "electricity" | "airtime" | "data" };
+  PayBill: { category: BillCategory; previousBill?: RecentBillResponse };
 };
 
-export const billsScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const billsScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="PayBill" component={PayBillScreen} />
+  </RootStack.Group>
+);

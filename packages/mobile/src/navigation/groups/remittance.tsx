@@ -1,3 +1,6 @@
+import { RemittanceScreen } from "@/features/remittance/RemittanceScreen";
+import { RemittanceTransferScreen } from "@/features/remittance/RemittanceTransferScreen";
+
 import { RootStack } from "../RootStack";
 
 export type RemittanceParamList = {
@@ -5,4 +8,12 @@ export type RemittanceParamList = {
   RemittanceTransfer: { transferId: string };
 };
 
-export const remittanceScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const remittanceScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Remittance" component={RemittanceScreen} />
+    <RootStack.Screen
+      name="RemittanceTransfer"
+      component={RemittanceTransferScreen}
+    />
+  </RootStack.Group>
+);

@@ -1,0 +1,140 @@
+import { confirmBill, enterMeter, openBillsTab } from "../support/bills";
+import { test } from "../support/fixtures";
+
+const FUNDED = { balances: { NGN: "248500" } };
+const PAID_BILLS = [
+  {
+    category: "tv",
+    providerCode: "gotv",
+    customerRef: "7031642208",
+    planCode: "gotv-max",
+  },
+  {
+    category: "data",
+    providerCode: "mtn",
+    customerRef: "08031234567",
+    planCode: "mtn-10-gb",
+  },
+  {
+    category: "electricity",
+    providerCode: "ikedc",
+    customerRef: "45028814471",
+    amountNgn: "10000",
+  },
+];
+
+test("bills tab", async ({ app, context, page, simulator }) => {
+  const customer = await app.openWallet(FUNDED);
+  await page.route(/\/v1\/recent-bills/, (route) => route.abort());
+  await openBillsTab(app);
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("bills/tab-failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getText("No bills paid yet").waitFor();
+  await app.captureScreen("bills/tab-empty");
+  for (const bill of PAID_BILLS) {
+    await simulator.sendPayment(customer, "/v1/bill-payments", bill);
+  }
+  await app.getText("Meter ··4471").waitFor();
+  await app.captureScreen("bills/tab-filled");
+  await context.setOffline(true);
+  await app.captureScreen("bills/tab-offline");
+});
+
+test("airtime", async ({ app, page, simulator }) => {
+  const customer = await app.openWallet({ balances: { NGN: "1500" } });
+  await openBillsTab(app);
+  const heldRoutes = [];
+  await page.route(
+    /\/v1\/bill-providers/,
+    (route) => void heldRoutes.push(route),
+  );
+  await app.pressControl(/^Airtime/);
+  await app.captureScreen("bills/form-loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.captureScreen("bills/form-failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getControl("Phone number", "textbox").fill("0805 123");
+  await app.getControl("Amount", "textbox").fill("20");
+  await app.getText(/less than the minimum/).waitFor();
+  await app.captureScreen("bills/airtime-invalid");
+  await app.pressControl("My number");
+  await app.pressControl("₦2,000");
+  await app.captureScreen("bills/airtime-not-enough");
+  await app.pressControl("₦500");
+  await app.captureScreen("bills/airtime-filled");
+  await simulator.setRailMode("bills", "fail");
+  await confirmBill(app, customer.pin);
+  await app.getText("Money returned").waitFor();
+  await app.captureScreen("bills/airtime-reversed");
+});
+
+test("plans", async ({ app, simulator }) => {
+  const customer = await app.openWallet({ balances: { NGN: "999999999.99" } });
+  await openBillsTab(app);
+  await app.pressControl(/^Data/);
+  await app.getControl("My number").waitFor();
+  await app.captureScreen("bills/data-empty");
+  await app.pressControl("My number");
+  await app.pressControl(/^10 GB/, "radio");
+  await app.captureScreen("bills/data-filled");
+  await app.pressControl("Back");
+  await app.pressControl("Discard");
+  await app.pressControl(/^TV/);
+  await app.pressControl("DStv", "radio");
+  await app.getControl("Smartcard number", "textbox").fill("7031642209");
+  await app.pressControl(/^Compact Plus/, "radio");
+  await app.getText("Customer found").waitFor();
+  await app.captureScreen("bills/tv-filled");
+  await app.pressControl("Review payment");
+  await app.captureScreen("bills/tv-confirm");
+  await simulator.sendRequest("PUT", "/dev/bill-plans/dstv-compact-plus", {
+    priceNgn: "32000",
+  });
+  await app.enterPin(customer.pin);
+  await app.getText("₦32,000").waitFor();
+  await app.captureScreen("bills/tv-plan-changed");
+});
+
+test("electricity", async ({ app, simulator }) => {
+  const customer = await app.openWallet(FUNDED);
+  await openBillsTab(app);
+  await app.pressControl(/^Electricity/);
+  await app.getControl(/^Provider:/).waitFor();
+  await app.captureScreen("bills/meter-empty");
+  await app.pressControl(/^Provider:/);
+  await app.captureScreen("bills/meter-providers");
+  await app.pressControl("Ikeja Electric", "radio");
+  await app.getControl("Meter number", "textbox").fill("00000000000");
+  await app.getText(/doesn’t know that number/).waitFor();
+  await app.captureScreen("bills/meter-unknown");
+  await simulator.setRailMode("bill_lookup", "timeout");
+  await app.getControl("Meter number", "textbox").fill("45028814471");
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("bills/meter-lookup-failed");
+  await simulator.setRailMode("bill_lookup", "succeed");
+  await app.pressControl("Try again");
+  await app.pressControl("₦10,000");
+  await app.captureScreen("bills/meter-filled");
+  await confirmBill(app, customer.pin);
+  await app.getText("Your token").waitFor();
+  await app.captureScreen("bills/token");
+});
+
+test("key-change tokens", async ({ app, simulator }) => {
+  const customer = await app.openWallet(FUNDED);
+  await simulator.setRailMode("bills", "pending");
+  await openBillsTab(app);
+  await app.pressControl(/^Electricity/);
+  await enterMeter(app, "45028814333");
+  await app.pressControl("₦5,000");
+  await confirmBill(app, customer.pin);
+  await app.getText("On its way").waitFor();
+  await app.captureScreen("bills/token-pending");
+  await simulator.setRailMode("bills", "succeed");
+  await simulator.advanceClock(120);
+  await app.getText("Credit token").waitFor();
+  await app.captureScreen("bills/token-three");
+});

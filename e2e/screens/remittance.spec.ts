@@ -1,0 +1,109 @@
+import { captureVariants, PHONE_VIEWPORTS } from "../support/captureVariants";
+import { test } from "../support/fixtures";
+
+const LONG_NAME =
+  "Oluwadamilare Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
+const PAGE_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 1280, height: 800 }];
+const PAYMENTS = {
+  "taken-back": { senderName: "Tunde Bello", amount: "40" },
+  declined: { senderName: "Amina Yusuf", amount: "75", event: "declined" },
+  "not-usd": { senderName: "Emeka Obi", amount: "60", currency: "EUR" },
+  credited: { senderName: "Chidi Okafor", amount: "120" },
+  held: { senderName: LONG_NAME, amount: "9500" },
+  pending: { senderName: "Ngozi Eze", amount: "50", event: "pending" },
+};
+
+test("remittance without transfers", async ({ app, page }) => {
+  await app.openWallet();
+  const heldRoutes = [];
+  await page.route(
+    /\/v1\/remittance-profile/,
+    (route) => void heldRoutes.push(route),
+  );
+  await app.pressControl(/^From abroad/);
+  await app.captureScreen("remittance/loading");
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.captureScreen("remittance/failed");
+  await page.unrouteAll();
+  await app.pressControl("Try again");
+  await app.getText(/^Nothing yet/).waitFor();
+  await app.captureScreen("remittance/empty");
+});
+
+test("remittance transfers", async ({ app, context, simulator }) => {
+  const { userId } = await app.openWallet({ kycTier: 1 });
+  const sendPayment = (payment) =>
+    simulator.sendRequest("POST", "/dev/paypal/payments", {
+      userId,
+      ...payment,
+    });
+  await app.pressControl(/^From abroad/);
+  await app.pressControl("Convert to Naira", "tab");
+  await app.captureScreen("remittance/converting");
+  await sendPayment({ senderName: "Kemi Adéyẹmí", amount: "200" });
+  await app.pressControl("Keep as dollars", "tab");
+  await app.pressControl(/^Kemi/);
+  await app.getText("They sent").waitFor();
+  await app.captureScreen("remittance/transfer-converted");
+  await app.pressControl("Back");
+
+  for (const [name, payment] of Object.entries(PAYMENTS)) {
+    const { captureId } = await sendPayment(payment);
+    if (name === "taken-back") {
+      await simulator.sendRequest(
+        "POST",
+        `/dev/paypal/payments/${captureId}/events`,
+        { event: "reversed" },
+      );
+    }
+    await app.pressControl(new RegExp(`^${payment.senderName}`));
+    await app.getText("They sent").waitFor();
+    await app.captureScreen(`remittance/transfer-${name}`);
+    await app.pressControl("Back");
+  }
+  await app.captureScreen("remittance/filled");
+  await context.setOffline(true);
+  await app.captureScreen("remittance/offline");
+  await app.pressControl("How it works");
+  await app.captureScreen("remittance/instructions");
+});
+
+test("pay page", async ({ page, simulator }) => {
+  const customer = await simulator.createCustomer({ kycTier: 1 });
+  const { payUrl, handle } = await simulator.sendRequest(
+    "GET",
+    "/v1/remittance-profile",
+    undefined,
+    customer,
+  );
+  const capturePage = (name) =>
+    captureVariants(page, `pay-page/${name}`, PAGE_VIEWPORTS);
+  async function submitField(text) {
+    await page.getByRole("textbox").fill(text);
+    await page.getByRole("button").click();
+  }
+
+  await page.goto(`${simulator.url}/pay`);
+  await capturePage("handle");
+  await submitField("CJ-0000-0000");
+  await capturePage("not-found");
+  await submitField(handle);
+  await submitField("20,000");
+  await capturePage("amount-invalid");
+  await page.getByRole("textbox").fill("200");
+  await page.getByText("₦306,900.00").waitFor();
+  await capturePage("amount");
+  await page.goto(`${payUrl}/cancel`);
+  await capturePage("cancelled");
+
+  for (const mode of ["succeed", "pending", "fail", "timeout"] as const) {
+    await page.goto(payUrl);
+    await submitField("200");
+    await simulator.setRailMode("paypal", mode);
+    await page.getByRole("button", { name: "Approve" }).click();
+    await capturePage(`return-${mode}`);
+  }
+  await page.goto(payUrl);
+  await submitField("200");
+  await capturePage("outage");
+});

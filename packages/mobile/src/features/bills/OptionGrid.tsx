@@ -1,0 +1,111 @@
+import type { ReactNode } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { radii, spacing, useColors } from "@/theme";
+
+const LARGE_FONT_SCALE = 1.3;
+const LARGE_FONT_COLUMN_COUNT = 2;
+
+type OptionGridProps<Option> = {
+  label: string;
+  columnCount: number;
+  options: Option[];
+  selectedCode: string | undefined;
+  onSelect: (code: string) => void;
+  renderOption: (option: Option) => ReactNode;
+};
+
+/** Radio buttons drawn as cards. */
+export function OptionGrid<Option extends { code: string }>({
+  label,
+  columnCount,
+  options,
+  selectedCode,
+  onSelect,
+  renderOption,
+}: OptionGridProps<Option>) {
+  const colors = useColors();
+  const isLargeFont = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+  const widthPercent =
+    100 / (isLargeFont ? LARGE_FONT_COLUMN_COUNT : columnCount);
+
+  return (
+    <Column gap="sm">
+      <Text variant="label" color="textMuted">
+        {label}
+      </Text>
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        align="stretch"
+        wraps
+        style={styles.grid}
+      >
+        {options.map((option) => {
+          const isSelected = option.code === selectedCode;
+          return (
+            <View
+              key={option.code}
+              style={[
+                styles.cell,
+                { width: `${Math.floor(widthPercent * 10) / 10}%` },
+              ]}
+            >
+              <Touchable
+                role="radio"
+                aria-checked={isSelected}
+                onPress={() => onSelect(option.code)}
+                style={[
+                  styles.card,
+                  {
+                    borderColor: isSelected ? colors.link : colors.surface,
+                    backgroundColor: isSelected
+                      ? colors.linkBackground
+                      : colors.surface,
+                  },
+                ]}
+              >
+                {renderOption(option)}
+                {isSelected && (
+                  <View
+                    style={[
+                      styles.checkmark,
+                      { backgroundColor: colors.background },
+                    ]}
+                  >
+                    <Icon name="checkCircleFilled" size={20} color="link" />
+                  </View>
+                )}
+              </Touchable>
+            </View>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+  card: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+    borderRadius: radii.field,
+    borderWidth: 1.5,
+  },
+  checkmark: {
+    position: "absolute",
+    top: -6,
+    right: -6,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { enterPin, pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function openBillForm(categoryName: RegExp) {
+  const { customer } = await openWallet({ balances: { NGN: "30000" } });
+  await pressControl(/^Pay bills/);
+  await pressControl(categoryName);
+  return customer;
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+const findReviewButton = (disabled: boolean) =>
+  screen.findByRole("button", { name: "Review payment", disabled });
+
+it("preselects the network but keeps the one that the user picks", async () => {
+  await openBillForm(/^Airtime/);
+  await typeText("Phone number", "0805");
+  await screen.findByRole("radio", { name: "Glo", checked: true });
+
+  await pressControl("Airtel", "radio");
+  await typeText("Phone number", "0805 123 4567");
+
+  expect(await screen.findByRole("radio", { name: "Airtel" })).toBeChecked();
+});
+
+it("drops the checked name as soon as the number changes", async () => {
+  await openBillForm(/^TV/);
+  await pressControl("GOtv", "radio");
+  await pressControl(/^Max/, "radio");
+  await typeText("Smartcard number", "7031642203");
+  await screen.findByText("Musa Abdullahi");
+
+  await typeText("Smartcard number", "0000000000");
+
+  expect(screen.queryByText("Musa Abdullahi")).not.toBeOnTheScreen();
+  await screen.findByText(/doesn’t know that number/);
+  expect(await findReviewButton(true)).toBeOnTheScreen();
+});
+
+it("shows a plan's new price instead of charging it", async () => {
+  const customer = await openBillForm(/^Data/);
+  await pressControl("My number");
+  await pressControl(/^75 GB/, "radio");
+  await pressControl("Review payment");
+  await simulator.sendRequest("PUT", "/dev/bill-plans/mtn-75-gb", {
+    priceNgn: "20000",
+  });
+
+  await enterPin(customer.pin);
+
+  expect(await screen.findByText("₦20,000")).toBeOnTheScreen();
+  expect(await simulator.getAvailable(customer, "NGN")).toBe("30000.00");
+});
+
+it("disables Review when the amount exceeds the balance", async () => {
+  await openBillForm(/^Airtime/);
+  await pressControl("My number");
+  await typeText("Amount", "30,000");
+  await findReviewButton(false);
+
+  await typeText("Amount", "30,000.01");
+
+  expect(await findReviewButton(true)).toBeOnTheScreen();
+});
+
+it("pays a recent postpaid bill again", async () => {
+  const { customer } = await openWallet({ balances: { NGN: "30000" } });
+  await simulator.sendPayment(customer, "/v1/bill-payments", {
+    category: "electricity",
+    providerCode: "ekedc",
+    customerRef: "45028814471",
+    meterType: "postpaid",
+    amountNgn: "7000",
+  });
+  await simulator.advanceClock(0);
+
+  await pressControl(/^Pay bills/);
+  await pressControl(/Meter ··4471/);
+  await pressControl("Review payment");
+  await enterPin(customer.pin);
+
+  await screen.findByText("Electricity paid");
+  expect(screen.queryByText("Your token")).not.toBeOnTheScreen();
+  expect(await simulator.getAvailable(customer, "NGN")).toBe("16000.00");
+});

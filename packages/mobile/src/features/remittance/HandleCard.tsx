@@ -1,0 +1,57 @@
+import type { RemittanceProfileResponse } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { FittedText } from "@/components/FittedText";
+import { IconButton } from "@/components/IconButton";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useCopyText } from "@/hooks/useCopyText";
+import { useServices } from "@/hooks/useServices";
+import { spacing } from "@/theme";
+
+export function HandleCard({
+  profile: { handle, payUrl },
+}: {
+  profile: RemittanceProfileResponse;
+}) {
+  const { sharing } = useServices();
+  const copyText = useCopyText();
+
+  return (
+    <Card background="accentBackground" hasMotif gap="md" style={styles.card}>
+      <Column gap="xs">
+        <Text variant="caption" color="textMuted">
+          Your receive handle
+        </Text>
+        <FittedText text={handle} variant="amount" />
+        <Text variant="caption" color="textMuted">
+          Share your link. Friends and family pay with PayPal, and it lands in
+          your wallet.
+        </Text>
+      </Column>
+      <Row gap="sm">
+        <Button
+          label="Share my link"
+          icon="share"
+          size="small"
+          fillsRow
+          onPress={() =>
+            sharing.shareText(
+              `You can send me money with PayPal through Canji: ${payUrl}`,
+            )
+          }
+        />
+        <IconButton
+          icon="copy"
+          label="Copy my link"
+          background="surfaceRaised"
+          onPress={() => copyText("Link", payUrl)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: spacing.edge } });

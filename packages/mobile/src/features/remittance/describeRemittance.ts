@@ -1,0 +1,99 @@
+import type { RemittanceResponse } from "@canji/api-client";
+
+import type { StatusTagProps } from "@/components/StatusTag";
+import type { CoinSymbol } from "@/svgs/CoinIllustration";
+import { isPositive } from "@/utils/decimal";
+import { formatDate, formatTime } from "@/utils/formatDate";
+
+type RemittanceWording = {
+  tag: StatusTagProps;
+  symbol: CoinSymbol;
+  heading: string;
+  explanation: string;
+};
+
+export function describeRemittance(
+  transfer: RemittanceResponse,
+): RemittanceWording {
+  switch (transfer.status) {
+    case "pending":
+      return {
+        tag: { label: "Pending", tone: "warning" },
+        symbol: "pending",
+        ...describePending(transfer),
+      };
+    case "received":
+      return {
+        tag: { label: "On hold", tone: "info" },
+        symbol: "lock",
+        heading: "Received and on hold",
+        explanation: describeHold(transfer),
+      };
+    case "credited":
+      return {
+        tag: { label: "Credited", tone: "success" },
+        symbol: "success",
+        heading: "Added to your wallet",
+        explanation: describeCredit(transfer),
+      };
+    case "failed":
+      return describeFailure(transfer);
+  }
+}
+
+function describePending({ pendingReason }: RemittanceResponse) {
+  return pendingReason === "not_usd"
+    ? {
+        heading: "Not sent in dollars",
+        explanation:
+          "We can only add US dollars to your wallet, so our team will return this to the sender. Ask them to pay through your link.",
+      }
+    : {
+        heading: "PayPal is clearing it",
+        explanation:
+          "A payment from a bank account can take a few days. We’ll tell you when it arrives, less PayPal’s fee.",
+      };
+}
+
+function describeHold({ heldUntil }: RemittanceResponse): string {
+  const deadline = heldUntil
+    ? `by ${formatTime(heldUntil)} on ${formatDate(heldUntil)}`
+    : "soon";
+  return `We hold larger amounts for a short time, because senders can dispute PayPal payments. It’s yours to use ${deadline}.`;
+}
+
+function describeCredit({
+  chargedBackAmount,
+  convertToNgn,
+  ngnAmount,
+}: RemittanceResponse): string {
+  if (isPositive(chargedBackAmount)) {
+    return "PayPal returned part of this payment to the sender. The rest is yours.";
+  }
+  if (ngnAmount !== null) {
+    return "We converted it, as you asked, and added it to your Naira balance.";
+  }
+  return convertToNgn
+    ? "We couldn’t convert it when it arrived, so we added it to your dollar balance."
+    : "We added it to your dollar balance. Convert it whenever you like.";
+}
+
+function describeFailure({
+  chargedBackAmount,
+}: RemittanceResponse): RemittanceWording {
+  return isPositive(chargedBackAmount)
+    ? {
+        tag: { label: "Taken back", tone: "danger" },
+        symbol: "returned",
+        heading: "Taken back by PayPal",
+        explanation:
+          "PayPal returned this payment to the sender, so it’s no longer yours. If that’s a surprise, ask them or contact us.",
+      }
+    : {
+        tag: { label: "Failed", tone: "danger" },
+        symbol: "failure",
+        heading: "This didn’t arrive",
+        explanation:
+          "PayPal declined this payment or returned it to the sender. Your balance didn’t change.",
+      };
+}
