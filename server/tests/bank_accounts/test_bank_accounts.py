@@ -20,10 +20,10 @@ def list_accounts(customer):
     return [(account["accountNumber"], account["isDefault"]) for account in accounts]
 
 
-def test_banks_are_sorted_by_name(customer):
-    names = [bank["name"] for bank in customer.get("/v1/banks").json()["items"]]
+def test_banks_are_sorted_by_short_name(customer):
+    names = [bank["shortName"] for bank in customer.get("/v1/banks").json()["items"]]
 
-    assert names[1:4] == ["Access Bank", "Access Bank (Diamond)", "Airtel Smartcash PSB"]
+    assert names[1:4] == ["Access Bank", "Access Diamond", "Carbon"]
 
 
 @pytest.mark.parametrize(

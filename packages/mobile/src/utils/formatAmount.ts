@@ -47,6 +47,11 @@ export function formatAmount(
   return `${sign}${groupDigits(digits)} ${code}`;
 }
 
+/** A Naira limit or price in a sentence: "₦50,000". */
+export function formatNaira(amount: string): string {
+  return formatAmount(amount, "NGN", { precision: "compact" });
+}
+
 export function formatPercent(
   percent: string,
   { isSigned = false } = {},

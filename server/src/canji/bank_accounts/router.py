@@ -18,7 +18,7 @@ router = APIRouter()
 @router.get("/banks", tags=[Topic.BANKS])
 def list_banks(_user: CurrentUser, dependencies: AppDependencies) -> Page[Bank]:
     banks = dependencies.bank_rail.list_banks()
-    return Page(items=sorted(banks, key=lambda bank: bank.name.casefold()))
+    return Page(items=sorted(banks, key=lambda bank: bank.short_name.casefold()))
 
 
 @router.get("/bank-account-lookup", tags=[Topic.BANKS])

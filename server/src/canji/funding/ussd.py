@@ -98,10 +98,13 @@ def _get_ussd_bank(bank_rail: BankRail, bank_code: str) -> Bank:
 def _find_open_request(
     uow: UnitOfWork, user_id: UUID, bank: Bank, amount: Decimal
 ) -> Transaction | None:
-    for request in uow.session.exec(PENDING_FUNDING_QUERY.where(Transaction.user_id == user_id)):
+    query = PENDING_FUNDING_QUERY.where(
+        Transaction.user_id == user_id, Transaction.created_at > uow.now - USSD_REQUEST_LIFETIME
+    )
+    for request in uow.session.exec(query):
         details = get_details(request, FundingDetails)
         is_same_bank = details.dial_string is not None and details.bank_name == bank.short_name
-        if is_same_bank and request.amount == amount and not _has_expired(uow, request):
+        if is_same_bank and request.amount == amount:
             return request
     return None
 

@@ -10,5 +10,6 @@ export function getAccountRowProps(account: BankAccountResponse) {
     leading: <BankMonogram bankName={account.bankName} />,
     title: account.accountName,
     subtitle: joinParts(account.bankName, account.accountNumber),
+    subtitleLineCount: 2,
   };
 }

@@ -4,24 +4,29 @@ import {
   useListBankAccountsQuery,
   useListBanksQuery,
   type Bank,
+  type UssdTermsResponse,
 } from "@canji/api-client";
 import type { ReactNode } from "react";
 
+import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
-import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
-import { Column } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { Column, Row } from "@/components/Stack";
 import { BankMonogram } from "@/features/bankAccounts/BankMonogram";
 import { usePaymentNavigation } from "@/features/payments/usePaymentNavigation";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { describeError } from "@/utils/describeError";
+import { formatNaira } from "@/utils/formatAmount";
+
+const PRESET_AMOUNTS_NGN = ["2000", "5000", "10000", "20000"];
 
 type UssdTabProps = {
   methodControl: ReactNode;
@@ -39,6 +44,7 @@ export function UssdTab({
   const navigation = useAppNavigation();
   const { openOutcome } = usePaymentNavigation();
   const isOnline = useIsOnline();
+  const terms = useGetUssdTermsQuery().data;
   const defaultBank = useDefaultUssdBank();
   const bank = selectedBank ?? defaultBank;
   const [createRequest, { isLoading, error, reset }] =
@@ -71,6 +77,7 @@ export function UssdTab({
       gap="md"
       footer={
         <>
+          <PresetAmounts amountText={amountText} onSelect={changeAmount} />
           <AmountKeypad
             text={amountText}
             decimals={FIAT_DECIMALS}
@@ -102,25 +109,45 @@ export function UssdTab({
           onPaste={changeAmount}
         />
         <OfflineBanner />
-        {isOnline && (error ? <ErrorBanner error={error} /> : <UssdTerms />)}
+        {isOnline && (
+          <AmountHint
+            hint={terms ? describeTerms(terms) : ""}
+            error={error ? describeError(error) : undefined}
+          />
+        )}
       </Column>
     </Screen>
   );
 }
 
-function UssdTerms() {
-  const { data: terms } = useGetUssdTermsQuery();
-  if (!terms) {
-    return null;
-  }
-  const [minimum, maximum] = [terms.minimumNgn, terms.maximumNgn].map(
-    (amount) => formatAmount(amount, "NGN", { precision: "compact" }),
-  );
+function PresetAmounts({
+  amountText,
+  onSelect,
+}: {
+  amountText: string;
+  onSelect: (amount: string) => void;
+}) {
   return (
-    <Text variant="caption" color="textMuted" align="center">
-      {`${minimum} to ${maximum}, with no fee from Canji.\nYour code will work for ${terms.lifetimeMinutes} minutes.`}
-    </Text>
+    <Row gap="sm">
+      {PRESET_AMOUNTS_NGN.map((amount) => (
+        <Chip
+          key={amount}
+          label={formatNaira(amount)}
+          isSelected={amount === amountText}
+          fillsRow
+          onPress={() => onSelect(amount)}
+        />
+      ))}
+    </Row>
   );
+}
+
+function describeTerms({
+  minimumNgn,
+  maximumNgn,
+  lifetimeMinutes,
+}: UssdTermsResponse): string {
+  return `${formatNaira(minimumNgn)} to ${formatNaira(maximumNgn)}, with no fee from Canji.\nYour code will work for ${lifetimeMinutes} minutes.`;
 }
 
 /** The bank of the user's default account, if it takes USSD payments. */

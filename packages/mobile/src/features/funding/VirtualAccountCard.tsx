@@ -35,9 +35,9 @@ export function VirtualAccountCard({
             color="white"
           />
         </Column>
-        <Row gap="xxl" align="flex-start">
+        <Row align="flex-start" wraps style={styles.fields}>
           <CardField label="Bank" value={bankName} />
-          <CardField label="Name" value={accountName} flex={1} />
+          <CardField label="Name" value={accountName} />
         </Row>
       </Card>
       <Row gap="sm" align="stretch">
@@ -69,17 +69,9 @@ export function VirtualAccountSkeleton() {
   );
 }
 
-function CardField({
-  label,
-  value,
-  flex,
-}: {
-  label: string;
-  value: string;
-  flex?: number;
-}) {
+function CardField({ label, value }: { label: string; value: string }) {
   return (
-    <Column flex={flex} style={styles.field}>
+    <Column style={styles.field}>
       <Text variant="caption" color="onHeaderMuted">
         {label}
       </Text>
@@ -92,5 +84,6 @@ function CardField({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.edge },
-  field: { flexShrink: 1, minWidth: "28%" },
+  fields: { columnGap: spacing.xl, rowGap: spacing.md },
+  field: { flexShrink: 1 },
 });

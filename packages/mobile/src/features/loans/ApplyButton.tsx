@@ -4,9 +4,10 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { formatNaira } from "@/utils/formatAmount";
 import { formatCount } from "@/utils/formatText";
 
-import { formatNaira, type LoanCost } from "./loanApplication";
+import { type LoanCost } from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
 export function ApplyButton({ cost }: { cost: LoanCost }) {

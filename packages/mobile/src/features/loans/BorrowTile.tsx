@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { AmountText } from "@/components/AmountText";
 import { Tile } from "@/components/Tile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { formatNaira } from "@/utils/formatAmount";
 
-import { formatNaira } from "./loanApplication";
 import { useLoanEligibility } from "./useLoanQueries";
 
 export function BorrowTile({ disabled }: { disabled: boolean }) {

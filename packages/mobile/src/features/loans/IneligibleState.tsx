@@ -4,11 +4,9 @@ import { DetailList, DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
 import { Section } from "@/components/Section";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { formatPercent } from "@/utils/formatAmount";
+import { formatNaira, formatPercent } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 import { formatCount } from "@/utils/formatText";
-
-import { formatNaira } from "./loanApplication";
 
 type IneligibleStateProps = { eligibility: LoanEligibilityResponse };
 

@@ -13,12 +13,12 @@ import { StatusTimeline } from "@/components/StatusTimeline";
 import { Text } from "@/components/Text";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
+import { formatNaira } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 
 import { ApplyButton } from "./ApplyButton";
 import {
   calculateLoanCost,
-  formatNaira,
   getTerm,
   validatePrincipal,
   type LoanCost,

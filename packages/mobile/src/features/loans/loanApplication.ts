@@ -5,7 +5,7 @@ import type {
 
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatNaira } from "@/utils/formatAmount";
 
 /** The fields that an application shares with a `LoanResponse`. */
 export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
@@ -13,10 +13,6 @@ export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
   interestNgn: string;
   totalNgn: string;
 };
-
-export function formatNaira(amount: string): string {
-  return formatAmount(amount, "NGN", { precision: "compact" });
-}
 
 export function getTerm(
   terms: LoanTermResponse[],

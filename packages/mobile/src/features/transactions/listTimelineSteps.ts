@@ -53,6 +53,7 @@ export function listTimelineSteps(
 function getKindLabels({
   details,
   isCredit,
+  status,
 }: TransactionResponse): Partial<StepLabels> {
   switch (details.kind) {
     case "withdrawal":
@@ -67,7 +68,8 @@ function getKindLabels({
       };
     case "funding":
       return {
-        created: "Waiting for your bank",
+        created:
+          status === "pending" ? "Waiting for your bank" : "Payment started",
         completed: "Added to your wallet",
       };
     case "remittance":

@@ -6,7 +6,7 @@ import { DetailRow } from "@/components/DetailList";
 import { ProgressBar } from "@/components/ProgressBar";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { Decimal, isPositive } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatNaira } from "@/utils/formatAmount";
 
 /** What is left of today's limit once `amountNgn` is withdrawn. */
 export function DailyLimitCard({
@@ -17,7 +17,9 @@ export function DailyLimitCard({
   amountNgn: string;
 }) {
   const remainder = Decimal(remainingNgn).minus(amountNgn);
-  const period = isPositive(amountNgn) ? "after this" : "today";
+  const qualifier = isPositive(amountNgn)
+    ? "left after this"
+    : `of ${formatNaira(limitNgn)} left`;
   const usedFraction = isPositive(limitNgn)
     ? 1 - remainder.div(limitNgn).toNumber()
     : 1;
@@ -26,7 +28,7 @@ export function DailyLimitCard({
     <Card isOutlined gap="sm">
       <DetailRow
         label="Daily limit"
-        value={`${formatLimit(remainder.toFixed())} of ${formatLimit(limitNgn)} left ${period}`}
+        value={`${formatNaira(remainder.toFixed())} ${qualifier}`}
       />
       <ProgressBar label="Daily limit used" fraction={usedFraction} />
     </Card>
@@ -37,7 +39,7 @@ export function OverLimitBanner({ limit }: { limit: DailyLimitResponse }) {
   const navigation = useAppNavigation();
   const advice = Decimal(limit.remainingNgn).lt(limit.minimumWithdrawalNgn)
     ? "It resets at midnight, Lagos time."
-    : `You can withdraw ${formatLimit(limit.remainingNgn)} today.`;
+    : `You can withdraw ${formatNaira(limit.remainingNgn)} today.`;
   const raiseAction = {
     label: "Raise my limit",
     onPress: () => navigation.navigate("Identity"),
@@ -50,8 +52,4 @@ export function OverLimitBanner({ limit }: { limit: DailyLimitResponse }) {
       action={limit.hasHigherTier ? raiseAction : undefined}
     />
   );
-}
-
-function formatLimit(amountNgn: string): string {
-  return formatAmount(amountNgn, "NGN", { precision: "compact" });
 }

@@ -11,7 +11,7 @@ import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatAmount, formatNaira } from "@/utils/formatAmount";
 import { joinParts } from "@/utils/formatText";
 
 import type { WithdrawalAmount } from "./useWithdrawalAmount";
@@ -87,8 +87,6 @@ function describeCost(
   const sale = quote
     ? `Sells ${formatAmount(quote.fromAmount, quote.fromAsset)}`
     : "Sold at the live rate";
-  const minimum =
-    minimumNgn &&
-    `Minimum ${formatAmount(minimumNgn, "NGN", { precision: "compact" })}`;
+  const minimum = minimumNgn && `Minimum ${formatNaira(minimumNgn)}`;
   return joinParts(meetsMinimum ? null : minimum, isCashOut ? sale : "No fee");
 }
