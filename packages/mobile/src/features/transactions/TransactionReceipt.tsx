@@ -5,6 +5,7 @@ import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
 import { SaveAddressLink } from "@/features/addressBook/SaveAddressLink";
+import { TokenCard } from "@/features/bills/TokenCard";
 import { UssdDialCard } from "@/features/funding/UssdDialCard";
 import { ConfirmationProgress } from "@/features/receive/ConfirmationProgress";
 import { useProfile } from "@/hooks/useProfile";
@@ -38,6 +39,7 @@ export function TransactionReceipt({
       {explanation !== undefined && (
         <Banner tone="info" message={explanation} />
       )}
+      <TokenCard transaction={transaction} />
       <UssdDialCard transaction={transaction} />
       <ConfirmationProgress transaction={transaction} />
       <SaveAddressLink transaction={transaction} />
