@@ -1,0 +1,105 @@
+import { randomInt } from "node:crypto";
+
+import type { AppDriver } from "./AppDriver";
+
+export const NEW_PIN = "7391";
+export const EMPTY_WALLET_TEXT = "Fund your wallet to get started.";
+
+/** Gives the page a platform authenticator that approves every prompt. */
+export async function addVirtualAuthenticator({ page }: AppDriver) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("WebAuthn.enable");
+  await session.send("WebAuthn.addVirtualAuthenticator", {
+    options: {
+      protocol: "ctap2",
+      transport: "internal",
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+}
+
+export function generateContacts() {
+  const subscriberNumber = randomInt(2_000_000, 10_000_000);
+  return {
+    email: `ada${subscriberNumber}@example.com`,
+    phone: `+234802${subscriberNumber}`,
+  };
+}
+
+export function fillField(app: AppDriver, label: string, text: string) {
+  return app.getControl(label, "textbox").fill(text);
+}
+
+export function enterCode(app: AppDriver, code: string) {
+  return fillField(app, "6-digit code", code);
+}
+
+/** Waits for the code screen titled `heading`, then enters what `destination` received. */
+export async function enterReceivedCode(
+  app: AppDriver,
+  simulator,
+  heading: string,
+  destination: string,
+) {
+  await app.getControl(heading, "heading").waitFor();
+  await app.getControl("6-digit code", "textbox").waitFor();
+  await enterCode(app, await simulator.getLatestCode(destination));
+}
+
+export async function submitSignUp(
+  app: AppDriver,
+  contacts = generateContacts(),
+) {
+  await app.pressControl("Create account");
+  await fillField(app, "E-mail", contacts.email);
+  await fillField(app, "Phone number", contacts.phone);
+  await app.pressControl("Continue");
+  await app.getText("Choose your currency").waitFor();
+  return contacts;
+}
+
+export async function enterNewPin(app: AppDriver, heading: string) {
+  await app.getControl(heading, "heading").waitFor();
+  await app.enterPin(NEW_PIN);
+  await app.getText("Enter it again").waitFor();
+  await app.enterPin(NEW_PIN);
+}
+
+/** Takes a new user from Welcome to Home. */
+export async function completeSignUp(app: AppDriver, simulator) {
+  const contacts = await submitSignUp(app);
+  await app.pressControl("Continue");
+  await enterReceivedCode(app, simulator, "Enter your code", contacts.phone);
+  await enterNewPin(app, "Create your PIN");
+  await app.getText(EMPTY_WALLET_TEXT).waitFor();
+  return getSignedInUser(app, simulator);
+}
+
+/** Returns the server's profile of the app's user, with the app's access token. */
+export async function getSignedInUser({ page }: AppDriver, simulator) {
+  const accessToken = await page.evaluate(() =>
+    localStorage.getItem("canji.accessToken"),
+  );
+  const profile = await simulator.sendRequest("GET", "/v1/me", undefined, {
+    accessToken,
+  });
+  return { ...profile, accessToken };
+}
+
+export async function signOut(app: AppDriver) {
+  await app.pressControl("Settings");
+  await app.pressControl("Sign out");
+  await app.pressControl("Yes, sign out");
+}
+
+export async function submitEmailCode(
+  app: AppDriver,
+  simulator,
+  email: string,
+) {
+  await fillField(app, "E-mail", email);
+  await app.pressControl("E-mail me a code");
+  await enterReceivedCode(app, simulator, "Check your e-mail", email);
+}

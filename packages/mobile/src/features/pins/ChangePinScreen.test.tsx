@@ -1,0 +1,55 @@
+import { screen } from "@testing-library/react-native";
+import { enterNewPin, enterReceivedCode } from "@testing/accountActions";
+import { enterPin, pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function openChangePin() {
+  const { customer } = await openWallet();
+  await pressControl("Settings");
+  await pressControl("Change PIN");
+  return customer;
+}
+
+function verifyPin(customer, pin) {
+  return simulator.sendRequest(
+    "POST",
+    "/v1/pin/verification",
+    { pin },
+    customer,
+  );
+}
+
+it("changes the PIN", async () => {
+  const customer = await openChangePin();
+
+  await enterPin(customer.pin);
+  await enterNewPin("7391");
+
+  await screen.findByText("Your PIN has been changed.");
+  await expect(verifyPin(customer, "7391")).resolves.toBe("");
+});
+
+it("starts again when the two entries differ", async () => {
+  const customer = await openChangePin();
+
+  await enterPin(customer.pin);
+  await enterNewPin("7391", "7392");
+
+  expect(
+    await screen.findByText("Those PINs didn’t match. Start again."),
+  ).toBeOnTheScreen();
+});
+
+it("resets a forgotten PIN with an e-mail code and an SMS code", async () => {
+  const customer = await openChangePin();
+
+  await pressControl("Forgot?");
+  await pressControl("E-mail me a code");
+  await enterReceivedCode("Check your e-mail", customer.email);
+  await enterNewPin("7391");
+  await enterReceivedCode("Check your phone", customer.phone);
+
+  await screen.findByText("Your new PIN is set");
+  await expect(verifyPin(customer, "7391")).resolves.toBe("");
+});
