@@ -25,7 +25,7 @@ export const verificationSchema = z.object({
   idType: z.enum(["bvn", "nin"]),
   idNumber: z.string().check(
     z.overwrite((text) => text.replace(/[\s-]/g, "")),
-    z.regex(ID_NUMBER_PATTERN, `This number has ${ID_NUMBER_LENGTH} digits.`),
+    z.regex(ID_NUMBER_PATTERN, `Enter exactly ${ID_NUMBER_LENGTH} digits.`),
   ),
 });
 

@@ -58,15 +58,11 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
       <PrincipalField form={form} portfolio={portfolio} />
       <OfflineBanner />
       <ErrorBanner error={form.planChangeError} />
-      {!form.hasEnoughFunds && (
+      {form.hasEnoughFunds ? (
+        <PayoutPreview order={form.order} />
+      ) : (
         <InsufficientFundsBanner assetCode={form.order.currency} />
       )}
-      <DetailList>
-        <PayoutRows order={form.order} />
-      </DetailList>
-      <Text variant="caption" color="textMuted" align="center">
-        Withdraw early and you get your money back without the interest.
-      </Text>
       <ConfirmPaymentSheet
         title="Confirm investment"
         isOpen={form.review.isOpen}
@@ -77,6 +73,19 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
         <OrderSummary order={reviewedOrder} />
       </ConfirmPaymentSheet>
     </Screen>
+  );
+}
+
+function PayoutPreview({ order }: { order: InvestmentOrder }) {
+  return (
+    <>
+      <DetailList>
+        <PayoutRows order={order} />
+      </DetailList>
+      <Text variant="caption" color="textMuted" align="center">
+        You can withdraw early, without the interest.
+      </Text>
+    </>
   );
 }
 

@@ -35,8 +35,8 @@ export function StartInvestingCard({
           {`Earn up to ${formatPercent(highestRate)} a year`}
         </Text>
         <Text color="onHeaderMuted">
-          Put dollars or Naira away for a fixed time. You see what you’ll get
-          back before you start.
+          Put dollars or Naira away for a fixed time. You see your payout before
+          you start.
         </Text>
       </Column>
       <Button

@@ -46,7 +46,7 @@ function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
       <EmptyState
         symbol="pending"
         title={`You can borrow from ${formatDate(eligibleAt)}`}
-        message={`${cause}, so loans are paused until then. If that looks wrong, tell us.`}
+        message={`${cause}, so loans are paused until then.`}
         action={{ ...supportAction, variant: "secondary" }}
       />
     );

@@ -6,11 +6,13 @@ import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { AmountRow, DetailList } from "@/components/DetailList";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { StatusTimeline } from "@/components/StatusTimeline";
 import { Text } from "@/components/Text";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
@@ -35,7 +37,7 @@ export function LoanApplicationForm({
   eligibility,
   headerAction,
 }: LoanApplicationFormProps) {
-  const { limitNgn, minimumNgn, terms, defaultTenorDays } = eligibility;
+  const { terms, defaultTenorDays } = eligibility;
   const [text, setText] = useState("");
   const [tenorDays, setTenorDays] = useState(defaultTenorDays);
   const [isEditing, setIsEditing] = useState(true);
@@ -63,37 +65,86 @@ export function LoanApplicationForm({
       headerAction={headerAction}
       footer={isEditing ? keypad : <ApplyButton cost={cost} />}
     >
-      <Column align="center" gap="xs">
-        <StatusTag
-          label={`Up to ${formatNaira(limitNgn)} · no collateral`}
-          tone="success"
-        />
-        <AmountInput
-          label="Amount to borrow"
-          text={text}
-          code="NGN"
-          decimals={FIAT_DECIMALS}
-          isActive={isEditing}
-          onPress={() => setIsEditing(true)}
-          onPaste={(amount) => {
-            setText(amount);
-            setIsEditing(true);
-          }}
-        />
-        <AmountHint
-          hint={
-            isEditing
-              ? `From ${formatNaira(minimumNgn)}`
-              : "Tap the amount to change it"
-          }
-          error={error}
-        />
-      </Column>
+      <PrincipalInput
+        text={text}
+        eligibility={eligibility}
+        isEditing={isEditing}
+        onEdit={(newText) => {
+          setText(newText);
+          setIsEditing(true);
+        }}
+      />
       <OfflineBanner message="You can apply when you reconnect." />
       <TenorPicker terms={terms} value={tenorDays} onChange={setTenorDays} />
-      <LoanCostCard cost={cost} isOffer />
+      <OfferCost cost={cost} isEditing={isEditing} />
       {!isEditing && <OfferSchedule cost={cost} dueAt={term.dueAt} />}
     </Screen>
+  );
+}
+
+type PrincipalInputProps = {
+  text: string;
+  eligibility: LoanEligibilityResponse;
+  isEditing: boolean;
+  /** Opens the keypad on the given text. */
+  onEdit: (text: string) => void;
+};
+
+function PrincipalInput({
+  text,
+  eligibility,
+  isEditing,
+  onEdit,
+}: PrincipalInputProps) {
+  const { limitNgn, minimumNgn } = eligibility;
+
+  return (
+    <Column align="center" gap="xs">
+      <StatusTag
+        label={`Up to ${formatNaira(limitNgn)} · no collateral`}
+        tone="success"
+      />
+      <AmountInput
+        label="Amount to borrow"
+        text={text}
+        code="NGN"
+        decimals={FIAT_DECIMALS}
+        isActive={isEditing}
+        onPress={() => onEdit(text)}
+        onPaste={onEdit}
+      />
+      <AmountHint
+        hint={
+          isEditing
+            ? `From ${formatNaira(minimumNgn)}`
+            : "Tap the amount to change it"
+        }
+        error={validatePrincipal(text, eligibility)}
+      />
+    </Column>
+  );
+}
+
+/** Above the keypad of a short phone, only the total fits. */
+function OfferCost({
+  cost,
+  isEditing,
+}: {
+  cost: LoanCost;
+  isEditing: boolean;
+}) {
+  return useIsCompactHeight() && isEditing ? (
+    <DetailList>
+      <AmountRow
+        label="You pay back"
+        amount={cost.totalNgn}
+        code="NGN"
+        variant="bodyStrong"
+        isAlwaysVisible
+      />
+    </DetailList>
+  ) : (
+    <LoanCostCard cost={cost} isOffer />
   );
 }
 

@@ -28,7 +28,6 @@ export function LoanHeader({ loan }: { loan: LoanResponse }) {
             heading="Your loan wasn’t approved"
             amount={loan.principalNgn}
             code="NGN"
-            color="textMuted"
             caption="No money moved, and you owe nothing."
           />
           {loan.rejectionReason !== null && (

@@ -1,0 +1,82 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { enterPin, pressControl, typeAmount } from "@testing/actions";
+import { openWallet, renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function openWalletWithInvestment() {
+  const customer = await simulator.createCustomer({ balances: { USD: "500" } });
+  const { items: plans } = await simulator.sendRequest(
+    "GET",
+    "/v1/investment-plans",
+    undefined,
+    customer,
+  );
+  await simulator.sendPayment(customer, "/v1/investments", {
+    planId: plans[2].id,
+    principal: "500",
+    currency: "USD",
+  });
+  await renderApp(customer);
+  return customer;
+}
+
+async function openInvestTab() {
+  fireEvent.press(await screen.findByText("Invest"));
+  await screen.findByText("Plans");
+}
+
+it("states the minimum in Naira to a user who holds only Naira", async () => {
+  await openWallet({ balances: { NGN: "20000" } });
+  await openInvestTab();
+  await pressControl(/^Starter/);
+
+  await typeAmount("15499");
+
+  expect(
+    await screen.findByText("The minimum for this plan is ₦15,500."),
+  ).toBeOnTheScreen();
+});
+
+it("buys nothing if the plan changed after it was loaded", async () => {
+  const { customer, services } = await openWallet({ balances: { USD: "10" } });
+  services.httpClient.interceptors.response.use((response) => {
+    if (response.config.url === "/v1/investment-plans") {
+      response.data.items[0].version -= 1;
+    }
+    return response;
+  });
+  await openInvestTab();
+  await pressControl(/^Starter/);
+  await pressControl("Max");
+  await pressControl("Review investment");
+
+  await enterPin(customer.pin);
+
+  expect(
+    await screen.findAllByText(/^This plan has just changed/),
+  ).not.toHaveLength(0);
+  expect(await simulator.getAvailable(customer, "USD")).toBe("10.00");
+});
+
+it("shows the interest given up before an early withdrawal", async () => {
+  const customer = await openWalletWithInvestment();
+  await openInvestTab();
+  await pressControl(/^Steady · /);
+
+  await pressControl("Withdraw early");
+  expect(await screen.findByText("−$29.58")).toBeOnTheScreen();
+  await enterPin(customer.pin);
+
+  await screen.findByText("Investment paid out");
+  expect(await simulator.getAvailable(customer, "USD")).toBe("500.00");
+});
+
+it("hides investment amounts while balances are hidden", async () => {
+  await openWalletWithInvestment();
+
+  await pressControl("Hide balances");
+  await openInvestTab();
+
+  expect(screen.getByText("My investments")).toBeOnTheScreen();
+  expect(screen.queryByText(/\$5\d\d/)).toBeNull();
+});

@@ -1,0 +1,77 @@
+import { screen } from "@testing-library/react-native";
+import { enterPin, pressControl, typeAmount } from "@testing/actions";
+import { openWallet, renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+async function openWalletWithLoan(decision) {
+  const customer = await simulator.createCustomer({
+    kycTier: 1,
+    balances: { NGN: "1000" },
+  });
+  const loan = await simulator.sendPayment(customer, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+  await simulator.sendRequest("POST", `/dev/loans/${loan.id}/${decision}`, {
+    reason: "The account is too new.",
+  });
+  await renderApp(customer);
+  return customer;
+}
+
+it("updates the total to repay when the tenor changes", async () => {
+  await openWallet({ kycTier: 1 });
+  await pressControl(/^Borrow/);
+  await typeAmount("5000.99");
+
+  await pressControl(/^90 days/, "radio");
+
+  expect(await screen.findByText("₦5,251.03")).toBeOnTheScreen();
+});
+
+it("disables Continue above the limit", async () => {
+  await openWallet({ kycTier: 1 });
+  await pressControl(/^Borrow/);
+
+  await typeAmount("50001");
+
+  expect(
+    await screen.findByText("That’s over your limit of ₦50,000."),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
+});
+
+it("offers a higher limit on Home after a full repayment", async () => {
+  const customer = await openWalletWithLoan("approve");
+  await pressControl(/^Borrow/);
+  await pressControl("Repay");
+
+  await pressControl("Pay in full");
+  await pressControl("Review repayment");
+  await enterPin(customer.pin);
+  await pressControl("Back to Home");
+
+  expect(await screen.findByText("Up to ₦75,000")).toBeOnTheScreen();
+});
+
+it("leads from a rejected loan's reason to a new application", async () => {
+  await openWalletWithLoan("reject");
+  await pressControl(/^Borrow/);
+  await screen.findByText("Pay back in");
+  await pressControl("All loans");
+  await pressControl(/^30-day loan/);
+  await screen.findByText(/The account is too new\./);
+
+  await pressControl("Apply again");
+
+  expect(await screen.findByText("Pay back in")).toBeOnTheScreen();
+});
+
+it("hides the debt on Home while balances are hidden", async () => {
+  await openWalletWithLoan("approve");
+  await screen.findByText("₦20,600 to repay");
+
+  await pressControl("Hide balances");
+
+  expect(await screen.findByText("•••• to repay")).toBeOnTheScreen();
+});
