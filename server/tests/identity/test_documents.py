@@ -1,5 +1,9 @@
-import pytest
+from datetime import timedelta
 
+import pytest
+from sqlmodel import select
+
+from canji.uploads.models import UploadContent
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 from tests.support.uploads import upload_file
 
@@ -33,6 +37,19 @@ def test_parallel_submissions_queue_one_document(create_customer):
     responses = run_in_parallel([lambda: submit_document(customer)] * 3)
 
     assert count_statuses(responses) == {200: 1, 409: 2}
+
+
+def test_pruning_keeps_only_submitted_upload(create_customer, environment):
+    customer = create_customer(kyc_tier=1)
+    upload_file(customer)
+    submitted_id = upload_file(customer).json()["id"]
+    submit_document(customer, submitted_id)
+
+    environment.advance_clock(timedelta(days=2))
+
+    with environment.dependencies.begin_read() as uow:
+        stored_ids = uow.session.exec(select(UploadContent.upload_id)).all()
+    assert [str(upload_id) for upload_id in stored_ids] == [submitted_id]
 
 
 def test_approval_raises_daily_limit(create_customer, client):

@@ -12,6 +12,7 @@ from canji.one_time_codes.models import OneTimeCode
 from canji.passkeys.models import PasskeyChallenge
 from canji.prices.models import PriceSample
 from canji.trades.models import Quote
+from canji.uploads.models import Upload
 
 # Until then a late request is told that its quote or code expired, not that it is unknown.
 EXPIRED_ROW_RETENTION = timedelta(days=1)
@@ -29,11 +30,13 @@ def prune_expired_rows(dependencies: Dependencies) -> None:
     is_old_code = col(OneTimeCode.created_at) < cutoff
     is_old_challenge = col(PasskeyChallenge.expires_at) < cutoff
     is_old_sample = col(PriceSample.sampled_at) < now - PRICE_SAMPLE_RETENTION
+    is_abandoned_upload = and_(Upload.is_attached == false(), Upload.created_at < cutoff)
 
     _delete_rows(dependencies, Quote, col(Quote.id), is_abandoned_quote)
     _delete_rows(dependencies, OneTimeCode, col(OneTimeCode.id), is_old_code)
     _delete_rows(dependencies, PasskeyChallenge, col(PasskeyChallenge.challenge), is_old_challenge)
     _delete_rows(dependencies, PriceSample, col(PriceSample.sampled_at), is_old_sample)
+    _delete_rows(dependencies, Upload, col(Upload.id), is_abandoned_upload)
 
 
 def _delete_rows(
