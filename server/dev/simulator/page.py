@@ -6,6 +6,7 @@ from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
 from canji.core.clock import LAGOS_TIME_ZONE
+from canji.loans.models import Loan, LoanStatus
 from canji.users.models import IS_CUSTOMER, User
 from dev.environment import AppEnvironment
 from dev.fakes.prices import FIXED_PRICES
@@ -24,10 +25,14 @@ def render_simulator(request: Request, environment: AppEnvironment) -> Response:
     query = select(User).where(IS_CUSTOMER).order_by(col(User.created_at).desc())
     with environment.dependencies.begin_read() as uow:
         customers = uow.session.exec(query.limit(MAX_CUSTOMER_COUNT)).all()
+        loan_applications = uow.session.exec(
+            select(Loan, User).join(User).where(Loan.status == LoanStatus.APPLIED)
+        ).all()
     context = {
         "environment": environment,
         "now": environment.clock.get_time().astimezone(LAGOS_TIME_ZONE),
         "customers": customers,
+        "loan_applications": loan_applications,
         "logins": describe_logins(),
         "staff_code": find_totp_code(environment, STAFF_EMAIL),
         "asset_codes": list(AssetCode),

@@ -108,6 +108,12 @@ def test_approved_loan_cannot_be_rejected(create_customer, client):
     assert get_error(reject_loan(client, loan_id)) == (409, "state_conflict")
 
 
+def test_simulator_lists_waiting_application(create_customer, client):
+    loan_id = request_loan(create_customer(kyc_tier=1)).json()["id"]
+
+    assert f"/dev/loans/{loan_id}/" in client.get("/dev").text
+
+
 def test_loan_is_hidden_from_another_user(create_customer):
     loan_id = request_loan(create_customer(kyc_tier=1)).json()["id"]
     other_customer = create_customer(NGN="100")

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from tests.support.notifications import list_notifications
 
 from tests.support.loans import create_disbursed_loan, get_loan, request_loan, request_repayment
+from tests.support.notifications import list_notifications
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 from tests.support.users import freeze_user
 

@@ -1,10 +1,10 @@
 from datetime import timedelta
 
 import pytest
-from tests.support.notifications import list_notifications
 
 from canji.loans.jobs import process_due_loans
 from tests.support.loans import create_disbursed_loan, request_repayment
+from tests.support.notifications import list_notifications
 from tests.support.responses import run_in_parallel
 
 NOTICE_TITLES = ("Your loan is due soon", "Your loan is overdue")
