@@ -2,6 +2,7 @@ import { expect, test } from "../support/fixtures";
 import {
   advanceToDelayNotice,
   openWalletWithAccount,
+  saveBankAccount,
   withdrawNaira,
 } from "../support/naira";
 
@@ -99,6 +100,28 @@ test("says that a failed withdrawal is back in the wallet", async ({
 
   await expect(app.getText(/^GTBank couldn’t pay this account/)).toBeVisible();
   expect(await simulator.getAvailable(customer, "NGN")).toBe("80000.00");
+});
+
+test("changes the default account and removes the previous one", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await openWalletWithAccount(app, simulator, WALLET);
+  await saveBankAccount(simulator, customer, {
+    bankCode: "999992",
+    accountNumber: "8031234561",
+  });
+  await app.pressControl("Settings");
+  await app.pressControl(/^Bank accounts/);
+
+  await app.pressControl(/^Fatima Bello/);
+  await app.pressControl("Make it my default");
+  await expect(app.getControl(/^Fatima Bello.*Default$/)).toBeVisible();
+
+  await app.pressControl(/^Adaeze Okafor/);
+  await app.pressControl("Remove");
+  await app.pressControl("Remove account");
+  await expect(app.getText("GTBank · 0123456789")).toBeHidden();
 });
 
 test("shows a bank transfer on Fund when it arrives", async ({

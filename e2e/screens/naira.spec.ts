@@ -127,6 +127,47 @@ test("held withdrawal", async ({ app, simulator }) => {
   await app.captureScreen("withdrawal-result/held");
 });
 
+test("frozen account", async ({ app, page, simulator }) => {
+  const customer = await openWalletWithAccount(app, simulator, {
+    balances: BALANCES,
+  });
+  // A worker submits a payout at once, so the receipt is kept at its queued state.
+  await page.route(/\/v1\/transactions\/[\w-]+$/, async (route) => {
+    const response = await route.fetch();
+    const { timeline, ...transaction } = await response.json();
+    const queuedState = {
+      status: "pending",
+      latestStep: "created",
+      externalRef: null,
+      timeline: timeline.slice(0, 1),
+    };
+    await route.fulfill({ response, json: { ...transaction, ...queuedState } });
+  });
+  await withdrawNaira(app, customer, "20000");
+  await simulator.sendRequest("POST", "/v1/me/freeze", undefined, customer);
+  await app.getText("Paused").waitFor();
+  await app.captureScreen("withdrawal-result/paused");
+  await app.pressControl("Back to Home");
+  await app.pressControl("Withdraw");
+  await app.captureScreen("withdraw/frozen");
+});
+
+test("bank accounts", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  await app.pressControl("Settings");
+  await app.pressControl(/^Bank accounts/);
+  await app.getText("No bank accounts yet").waitFor();
+  await app.captureScreen("bank-accounts/empty");
+  await saveBankAccount(simulator, customer);
+  await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
+  await app.getText(LONG_NAME).waitFor();
+  await app.captureScreen("bank-accounts/filled");
+  await app.pressControl(/^Oluwadamilola/);
+  await app.captureScreen("bank-accounts/actions");
+  await app.pressControl("Remove");
+  await app.captureScreen("bank-accounts/remove");
+});
+
 test("add bank account", async ({ app, page, simulator }) => {
   await openWalletWithAccount(app, simulator, { balances: BALANCES });
   await app.pressControl("Withdraw");
