@@ -1,11 +1,12 @@
 """The staff login, and other customers whose requests wait in the console's queues."""
 
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 from functools import partial
 from pathlib import Path
 from uuid import UUID
 
+from canji.addresses.service import resolve_destination
 from canji.bank_accounts.service import resolve_bank_account, save_bank_account
 from canji.core.assets import AssetCode
 from canji.identity.documents import submit_document
@@ -15,6 +16,7 @@ from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
 from canji.loans.applications import create_application
 from canji.remittances.profiles import get_or_create_profile
 from canji.remittances.service import record_capture
+from canji.sends.service import create_send
 from canji.support.service import create_ticket
 from canji.transactions.models import Transaction
 from canji.uploads.service import store_upload
@@ -26,6 +28,7 @@ from dev.environment import DevEnvironment
 from dev.logins import STAFF_EMAIL
 from dev.routes.payouts import complete_payout, reverse_payout
 from dev.routes.users import simulate_deposit
+from dev.seed.coins import BITCOIN_ADDRESS
 from dev.seed.steps import SeedStep
 from dev.staff import create_staff_login
 
@@ -59,6 +62,7 @@ def list_steps(environment: DevEnvironment, _user_id: UUID) -> list[SeedStep]:
         SeedStep(0.1, partial(ngozi.apply_for_loan, "50000", 60)),
         SeedStep(0.04, partial(chinedu.apply_for_loan, "20000", 30)),
         SeedStep(0.029, partial(fatima.withdraw_after_pin_reset, "180000")),
+        SeedStep(0.013, partial(chinedu.send_bitcoin, "0.08")),
         SeedStep(0.006, partial(ngozi.withdraw_after_pin_reset, "25000")),
     ]
 
@@ -88,8 +92,20 @@ class OtherCustomer:
 
     def withdraw_after_pin_reset(self, amount: str) -> None:
         with self._dependencies.begin_write() as uow:
-            lock_user(uow, self._id).pin_reset_at = uow.now
+            lock_user(uow, self._id).pin_reset_at = uow.now - timedelta(hours=3)
         self._withdraw_naira(amount)
+
+    def send_bitcoin(self, amount: str) -> None:
+        asset_code = AssetCode.BTC
+        simulate_deposit(self._environment, self._id, asset_code, Decimal(amount))
+        with self._dependencies.begin_write() as uow:
+            destination = resolve_destination(
+                uow, user_id=self._id, asset_code=asset_code, text=BITCOIN_ADDRESS
+            )
+            user = lock_user(uow, self._id)
+            create_send(
+                uow, user, asset_code=asset_code, amount=Decimal(amount), destination=destination
+            )
 
     def freeze_before_payout(self) -> None:
         self._withdraw_naira("95000")

@@ -7,6 +7,7 @@ import pytest
 from canji.admin.queues import QUEUES
 from canji.support.service import create_ticket
 from tests.support import queue_items
+from tests.support.loans import request_loan
 from tests.support.users import freeze_user
 
 
@@ -69,6 +70,13 @@ def test_search_accepts_each_spelling(environment, staff, customer, create_custo
     results = [staff.list_row_titles("/flagged", search=search) for search in searches]
 
     assert results == [[customer.email]] * 5
+
+
+def test_search_finds_loan_by_its_reference(staff, customer, create_customer):
+    request_loan(create_customer(kyc_tier=1))
+    reference = request_loan(customer).json()["reference"]
+
+    assert staff.list_row_titles("/loans", search=reference) == [customer.email]
 
 
 def test_every_empty_tab_shows_guidance(staff):

@@ -79,6 +79,9 @@ def _get_tab(queue: Queue[RowT], name: str) -> Tab:
 def _fetch_tab(context: PageContext, uow: UnitOfWork, queue: Queue[RowT], tab: Tab) -> "Page[RowT]":
     conditions = list_tab_conditions(uow, queue, tab)
     if context.query.search:
+        # IS TRUE hides the tab's index from the planner. SQLite would otherwise prefer it to the
+        # customer's index, and scan the whole tab to avoid sorting a few rows.
+        conditions = [condition.is_(True) for condition in conditions]
         conditions.append(queue.match_search(resolve_search(uow, context.query.search)))
     page = PageRequest(
         cursor=context.query.cursor,

@@ -10,6 +10,7 @@ from sqlmodel import col, select
 
 from canji.core.contacts import normalize_phone
 from canji.core.unit_of_work import UnitOfWork
+from canji.loans.models import Loan
 from canji.remittances.profiles import find_profile_by_handle
 from canji.transactions.models import Transaction
 from canji.users.models import User
@@ -31,9 +32,9 @@ class SearchMatch:
 
 
 def resolve_search(uow: UnitOfWork, text: str) -> SearchMatch:
-    """Match a transaction reference, a receive handle, a phone or the start of an e-mail."""
-    if transaction := _find_transaction(uow, text):
-        return SearchMatch(text, [transaction.user_id], transaction.id)
+    """Match a reference, a receive handle, a phone number or the start of an e-mail address."""
+    if reference_match := _resolve_reference(uow, text):
+        return reference_match
     if profile := find_profile_by_handle(uow, text):
         return SearchMatch(text, [profile.user_id])
 
@@ -60,9 +61,14 @@ def _parse_phone(text: str) -> str | None:
     return None
 
 
-def _find_transaction(uow: UnitOfWork, text: str) -> Transaction | None:
+def _resolve_reference(uow: UnitOfWork, text: str) -> SearchMatch | None:
     match = COMPACT_REFERENCE_PATTERN.fullmatch(re.sub(r"\W", "", text).upper())
     if match is None:
         return None
     reference = match.expand(r"CJ-\1-\2-\3")
-    return uow.session.exec(select(Transaction).where(Transaction.reference == reference)).first()
+    query = select(Transaction).where(Transaction.reference == reference)
+    if transaction := uow.session.exec(query).first():
+        return SearchMatch(reference, [transaction.user_id], transaction.id)
+    if loan := uow.session.exec(select(Loan).where(Loan.reference == reference)).first():
+        return SearchMatch(reference, [loan.user_id])
+    return None

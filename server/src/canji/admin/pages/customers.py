@@ -51,6 +51,7 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
     transaction_id = context.query.selected
     history_page = PageRequest(context.query.cursor)
     with context.dependencies.begin_read() as uow:
+        balances = list_balances(uow, user_id)
         transaction = None
         if transaction_id:
             get_transaction(uow, user_id=user_id, transaction_id=transaction_id)
@@ -60,7 +61,7 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
             uow,
             "customer.html",
             customer=get_row(uow, User, user_id),
-            balances=[row for row in list_balances(uow, user_id) if row.available or row.locked],
+            balances={row.asset_code: row for row in balances if row.available or row.locked},
             page=fetch_rows(
                 uow, Transaction, col(Transaction.user_id) == user_id, page=history_page
             ),

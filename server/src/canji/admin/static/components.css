@@ -86,13 +86,21 @@ td.fill {
   text-overflow: ellipsis;
 }
 
+table.wrapping {
+  white-space: normal;
+  overflow-wrap: break-word;
+}
+
 table.audit {
   table-layout: fixed;
-  white-space: normal;
 }
 
 .audit th:nth-child(-n + 2) {
-  width: 31%;
+  width: 30%;
+}
+
+.audit th:last-child {
+  width: 10.5rem;
 }
 
 tr:has(.row-link) {

@@ -30,8 +30,9 @@ textarea {
   outline-offset: -2px;
 }
 
-[aria-invalid] {
-  box-shadow: inset 0 0 0 2px var(--color-danger);
+[aria-invalid]:not(:focus-visible) {
+  outline: 2px solid var(--color-danger);
+  outline-offset: -2px;
 }
 
 .field {

@@ -64,6 +64,7 @@ ul {
 }
 
 .truncated {
+  display: block;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

@@ -7,6 +7,14 @@
   font-size: 1.25rem;
 }
 
+.summary h2.contact {
+  font-size: 1rem;
+}
+
+.address {
+  word-break: break-all;
+}
+
 dl {
   display: flex;
   flex-direction: column;
@@ -26,6 +34,7 @@ dt {
 }
 
 dd {
+  min-width: 0;
   font-weight: 500;
   text-align: right;
 }

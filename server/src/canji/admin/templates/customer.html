@@ -12,11 +12,12 @@
 {% block content %}
 {% if balances %}
 <ul class="tiles balances" aria-label="Balances">
-  {% for balance in balances %}
+  {% for code, asset in ASSETS.items() if code in balances %}
+  {% set balance = balances[code] %}
   <li class="tile">
-    <span class="muted">{{ ASSETS[balance.asset_code].name }}</span>
-    <strong>{{ balance.available | amount(balance.asset_code) }}</strong>
-    {% if balance.locked %}<small>and {{ balance.locked | amount(balance.asset_code) }} locked</small>{% endif %}
+    <span class="muted">{{ asset.name }}</span>
+    <strong>{{ balance.available | amount(code) }}</strong>
+    {% if balance.locked %}<small>and {{ balance.locked | amount(code) }} locked</small>{% endif %}
   </li>
   {% endfor %}
 </ul>

@@ -1,6 +1,6 @@
 <header class="summary">
   <p>{{ elements.account_tag(customer) }}</p>
-  <h2 class="user-text">{{ elements.contact(customer) }}</h2>
+  <h2 class="user-text contact">{{ elements.contact(customer) }}</h2>
 </header>
 <dl class="facts">
   {{ panel.fact("Phone", customer.phone | phone) }}

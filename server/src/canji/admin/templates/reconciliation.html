@@ -21,7 +21,7 @@
 {% endif %}
 
 <div class="section-header"><h2>Customer liabilities</h2></div>
-<table>
+<table class="wrapping">
   <thead>
     <tr><th>Asset</th><th class="numeric">Available</th><th class="numeric">Locked</th><th class="numeric">Owed to customers</th></tr>
   </thead>

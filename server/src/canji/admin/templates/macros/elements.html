@@ -27,7 +27,7 @@
 {% macro contact(customer) %}{{ customer.email or customer.phone | phone }}{% endmacro %}
 
 {% macro customer_link(customer) %}
-<a href="{{ CONSOLE_PATH }}/customers/{{ customer.id }}">{{ contact(customer) }}</a>
+<a class="truncated" href="{{ CONSOLE_PATH }}/customers/{{ customer.id }}" title="{{ contact(customer) }}">{{ contact(customer) }}</a>
 {% endmacro %}
 
 {% macro transaction_link(transaction) %}

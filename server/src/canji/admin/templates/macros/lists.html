@@ -37,7 +37,7 @@
 {% endmacro %}
 
 {% macro audit_table(records) %}
-<table class="audit">
+<table class="audit wrapping">
   <thead>
     <tr><th>Decision</th><th>Note</th><th>Customer</th><th>By</th></tr>
   </thead>

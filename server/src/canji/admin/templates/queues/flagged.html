@@ -1,5 +1,7 @@
 {% extends "queues/queue.html" %}
 {% set empty_text = "Payments that the risk rules hold appear here, with their money locked until you decide." %}
+{# The customer's column that holds the time of each reason's change. #}
+{% set CHANGE_COLUMNS = {"recent_pin_reset": "pin_reset_at", "recent_email_change": "email_changed_at"} %}
 
 {% block title %}Flagged transactions{% endblock %}
 
@@ -7,7 +9,8 @@
 
 {% block cells %}
 <td>{{ item.transaction.type | label }}</td>
-<td>{{ elements.tag(item.row.reason | label, "warning") }}</td>
+{% set changed_at = item.customer[CHANGE_COLUMNS[item.row.reason]] if tab.is_waiting and item.row.reason in CHANGE_COLUMNS %}
+<td>{{ elements.tag(item.row.reason | label ~ (" " ~ (now - changed_at) | duration ~ " ago" if changed_at), "warning") }}</td>
 <td class="numeric"><strong>{{ item.transaction.amount | amount(item.transaction.asset_code) }}</strong></td>
 {% endblock %}
 
@@ -20,10 +23,8 @@
   {{ panel.fact("Earlier payments to it", earlier_payment_count) }}
 </dl>
 {% call transactions.transaction_timeline(selected.transaction, events) %}
-{% if hold.reason == "recent_pin_reset" %}
-{{ panel.timeline_step("PIN reset", customer.pin_reset_at) }}
-{% elif hold.reason == "recent_email_change" %}
-{{ panel.timeline_step("E-mail changed", customer.email_changed_at) }}
+{% if hold.reason in CHANGE_COLUMNS %}
+{{ panel.timeline_step(hold.reason | label, customer[CHANGE_COLUMNS[hold.reason]]) }}
 {% endif %}
 {% endcall %}
 {% if hold.status == "waiting" %}

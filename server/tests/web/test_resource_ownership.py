@@ -1,0 +1,125 @@
+"""Each resource with an id returns 404 to another user."""
+
+import re
+from uuid import uuid4
+
+import pytest
+
+from tests.support import queue_items
+from tests.support.authenticator import add_passkey
+from tests.support.coins import BITCOIN_ADDRESS, select_coin
+from tests.support.investments import request_investment
+from tests.support.loans import create_disbursed_loan
+from tests.support.naira import request_withdrawal, save_bank_account
+from tests.support.responses import get_error
+from tests.support.routes import fill_route, list_routes
+from tests.support.trades import request_quote
+from tests.support.uploads import upload_file
+
+# Stands for the resource's id in a request body.
+RESOURCE_ID = object()
+
+# The kind of resource, a route that names one, and the request body less the PIN.
+CASES = [
+    ("address", "DELETE /v1/address-book/{entry_id}", {}),
+    ("address", "PATCH /v1/address-book/{entry_id}", {"label": "Mine"}),
+    ("bank_account", "DELETE /v1/bank-accounts/{bank_account_id}", {}),
+    ("bank_account", "POST /v1/withdrawals", {"bankAccountId": RESOURCE_ID, "amount": "1000"}),
+    ("bank_account", "PUT /v1/bank-accounts/{bank_account_id}/default", {}),
+    ("investment", "GET /v1/investments/{investment_id}", {}),
+    ("investment", "POST /v1/investments/{investment_id}/withdraw", {}),
+    ("loan", "GET /v1/loan-repayments?loanId={loan_id}", {}),
+    ("loan", "GET /v1/loans/{loan_id}", {}),
+    ("loan", "POST /v1/loan-repayments", {"loanId": RESOURCE_ID, "amount": "1000"}),
+    ("notification", "POST /v1/notifications/{notification_id}/read", {}),
+    ("passkey", "DELETE /v1/passkeys/{passkey_id}", {}),
+    ("payment", "GET /v1/payments/{idempotency_key}", {}),
+    ("quote", "POST /v1/quotes/{quote_id}/confirm", {}),
+    ("quote", "POST /v1/quotes/{quote_id}/passkey-options", {}),
+    ("remittance", "GET /v1/remittances/{transfer_id}", {}),
+    ("session", "DELETE /v1/sessions/{session_id}", {}),
+    ("ticket", "GET /v1/support/tickets/{ticket_id}", {}),
+    ("ticket", "POST /v1/support/tickets/{ticket_id}/close", {}),
+    ("ticket", "POST /v1/support/tickets/{ticket_id}/messages", {"body": "Hello"}),
+    ("transaction", "GET /v1/transactions/{transaction_id}", {}),
+    (
+        "transaction",
+        "POST /v1/support/tickets",
+        {"subject": "Help", "body": "Hello", "transactionId": RESOURCE_ID},
+    ),
+    ("upload", "GET /v1/uploads/{upload_id}", {}),
+    (
+        "upload",
+        "POST /v1/identity/documents",
+        {"documentType": "passport", "uploadId": RESOURCE_ID},
+    ),
+    (
+        "upload",
+        "POST /v1/support/tickets",
+        {"subject": "Help", "body": "Hello", "uploadId": RESOURCE_ID},
+    ),
+]
+
+
+def get_first_id(customer, path):
+    return customer.get(path).json()["items"][0]["id"]
+
+
+def create_address(owner):
+    body = {"label": "Ledger", "address": BITCOIN_ADDRESS, **select_coin("BTC")}
+    return owner.post("/v1/address-book", body).json()["id"]
+
+
+def create_payment(owner):
+    idempotency_key = uuid4()
+    request_withdrawal(owner, "1000", idempotency_key=idempotency_key)
+    return idempotency_key
+
+
+RESOURCE_FACTORIES = {
+    "address": create_address,
+    "bank_account": lambda owner: save_bank_account(owner).json()["id"],
+    "investment": lambda owner: request_investment(owner).json()["id"],
+    "loan": create_disbursed_loan,
+    "notification": lambda owner: get_first_id(owner, "/v1/notifications"),
+    "passkey": lambda owner: get_first_id(owner, "/v1/passkeys"),
+    "payment": create_payment,
+    "quote": lambda owner: request_quote(owner, "USD", fromAmount="10").json()["id"],
+    "remittance": lambda owner: get_first_id(owner, "/v1/remittances"),
+    "session": lambda owner: get_first_id(owner, "/v1/sessions"),
+    "ticket": lambda owner: queue_items.create_ticket(None, owner),
+    "transaction": lambda owner: get_first_id(owner, "/v1/transactions"),
+    "upload": lambda owner: upload_file(owner).json()["id"],
+}
+
+
+def send_request(customer, route, body, resource_id):
+    fields = {name: resource_id if value is RESOURCE_ID else value for name, value in body.items()}
+    headers = {"Idempotency-Key": str(uuid4())}
+    return customer.request(
+        *fill_route(route, resource_id), headers, json={"pin": customer.pin, **fields}
+    )
+
+
+def test_every_route_with_an_id_in_its_path_has_a_case(client):
+    routes = {
+        route
+        for route in list_routes(client.app.routes)
+        if re.search(r" /v1/.*{\w+_(id|key)}", route)
+    }
+
+    assert routes == {route for _, route, _ in CASES if "/{" in route}
+
+
+@pytest.mark.parametrize(("kind", "route", "body"), CASES)
+def test_resource_is_found_only_by_its_owner(create_customer, kind, route, body):
+    owner, other_user = (create_customer(kyc_tier=1, NGN="5000", USD="500") for _ in range(2))
+    add_passkey(owner)
+    add_passkey(other_user)
+    resource_id = RESOURCE_FACTORIES[kind](owner)
+
+    other_response = send_request(other_user, route, body, resource_id)
+    owner_response = send_request(owner, route, body, resource_id)
+
+    assert get_error(other_response) == (404, "not_found")
+    assert owner_response.is_success
