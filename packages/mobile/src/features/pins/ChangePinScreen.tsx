@@ -1,4 +1,8 @@
-import { useChangePinMutation, useVerifyPinMutation } from "@canji/api-client";
+import {
+  hasErrorCode,
+  useChangePinMutation,
+  useVerifyPinMutation,
+} from "@canji/api-client";
 import { useState } from "react";
 
 import { useToast } from "@/hooks/useToast";
@@ -21,7 +25,16 @@ export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
   });
 
   async function savePin(pin: string, newPin: string) {
-    await changePin({ pinChangeRequest: { pin, newPin } }).unwrap();
+    try {
+      await changePin({ pinChangeRequest: { pin, newPin } }).unwrap();
+    } catch (error) {
+      // After a lost reply `pin` is outdated, and each retry with it would count towards a lockout.
+      if (!hasErrorCode(error, "pin_incorrect")) {
+        throw error;
+      }
+      showToast("Your PIN has already changed. Enter the new one to check.");
+      return setCurrentPin(undefined);
+    }
     showToast("Your PIN has been changed.");
     navigation.popTo("Settings");
   }

@@ -68,12 +68,12 @@ export function SessionSection({ items }: { items: SessionResponse[] }) {
         title={
           target === "others"
             ? "Sign out your other devices?"
-            : "Sign out this device?"
+            : `Sign out ${target.deviceName}?`
         }
         message={
           target === "others"
             ? "Only this phone will stay signed in."
-            : `${target.deviceName} signed in on ${formatDateTime(target.createdAt)}. If that wasn’t you, change your PIN too.`
+            : `It signed in on ${formatDateTime(target.createdAt)}. If that wasn’t you, change your PIN too.`
         }
         confirmLabel="Sign out"
         isLoading={isSubmitting}
