@@ -22,6 +22,10 @@ async function depositFunds(app, simulator, user, assetCode, amount) {
   await app.getText("Your assets").waitFor();
 }
 
+function readStorage(page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
 test("signs up with a passkey and a national phone number", async ({
   app,
   page,
@@ -36,7 +40,7 @@ test("signs up with a passkey and a national phone number", async ({
     phone: "0803 123 4567",
   });
 
-  await expect(app.getControl(/^Nigerian Naira|^Naira/, "radio")).toBeChecked();
+  await expect(app.getControl(/^Nigerian Naira/, "radio")).toBeChecked();
   expect((await passkeyResponse).status()).toBe(200);
   expect((await getSignedInUser(app, simulator)).phone).toBe("+2348031234567");
   expect(await simulator.getLatestCode("+2348031234567")).toMatch(/^\d{6}$/);
@@ -172,6 +176,7 @@ test("shows the next account nothing from the previous account's late reply", as
 }) => {
   const nextCustomer = await simulator.createCustomer();
   await app.openWallet({ balances: { NGN: "777777" } });
+  await expect.poll(() => readStorage(page)).toContain("777777.00");
   const heldReply = new Promise((resolve) => {
     void page.route(
       /\/v1\/portfolio/,
@@ -191,7 +196,5 @@ test("shows the next account nothing from the previous account's late reply", as
   await app.pressControl("Back");
 
   await expect(app.getText(EMPTY_WALLET_TEXT)).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
-    "777777.00",
-  );
+  expect(await readStorage(page)).not.toContain("777777.00");
 });

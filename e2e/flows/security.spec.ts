@@ -1,0 +1,100 @@
+import {
+  addVirtualAuthenticator,
+  enterNewPin,
+  enterReceivedCode,
+  NEW_PIN,
+  signOut,
+} from "../support/accounts";
+import { expect, test } from "../support/fixtures";
+
+async function openDevices(app) {
+  await app.pressControl("Settings");
+  await app.pressControl("Passkeys and devices");
+}
+
+async function addPasskey(app, customer) {
+  await addVirtualAuthenticator(app);
+  await openDevices(app);
+  await app.pressControl("Add a passkey");
+  await app.enterPin(customer.pin);
+  await app.getControl(/^Remove passkey/).waitFor();
+}
+
+async function getProfileStatus(simulator, { accessToken }) {
+  const headers = { Authorization: `Bearer ${accessToken}` };
+  return (await fetch(`${simulator.url}/v1/me`, { headers })).status;
+}
+
+test("adds and removes a passkey with the PIN", async ({ app, page }) => {
+  const customer = await app.openWallet();
+  await addPasskey(app, customer);
+
+  await app.pressControl(/^Remove passkey/);
+  await app.enterPin(customer.pin);
+
+  await expect(app.getText("No passkey yet")).toBeVisible();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});
+
+test("resets a forgotten PIN by passkey and continues the payment", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { BTC: "0.01" } });
+  await addPasskey(app, customer);
+  await app.launchApp(customer);
+  await app.pressControl("Swap");
+  await app.pressControl("Max");
+  await app.pressControl("Review swap");
+
+  await app.pressControl("Forgot?");
+  await app.getControl("PIN", "group").waitFor({ state: "hidden" });
+  await app.pressControl("Use passkey");
+  await enterNewPin(app, "Choose a new PIN");
+  await enterReceivedCode(app, simulator, "Check your phone", customer.phone);
+  await app.pressControl("Done");
+  await app.pressControl("Review swap");
+  await app.enterPin(NEW_PIN);
+
+  await expect(app.getText("Swap complete")).toBeVisible();
+});
+
+test("signs another device out", async ({ app, simulator }) => {
+  const { userId } = await app.openWallet();
+  const otherDevice = await simulator.sendRequest(
+    "POST",
+    `/dev/users/${userId}/tokens`,
+  );
+  await openDevices(app);
+
+  await app.pressControl("Sign out Simulator");
+  await app.pressControl("Sign out");
+
+  await expect(app.getControl("Sign out Simulator")).toBeHidden();
+  expect(await getProfileStatus(simulator, otherDevice)).toBe(401);
+});
+
+test("revokes the session on the server at sign-out", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet();
+
+  await signOut(app);
+
+  await expect.poll(() => getProfileStatus(simulator, customer)).toBe(401);
+});
+
+test("shows a new code on the open simulator page", async ({
+  page,
+  simulator,
+}) => {
+  const { email } = await simulator.createCustomer();
+  await page.goto(`${simulator.url}/dev`);
+
+  await simulator.sendRequest("POST", "/v1/sign-in/email-code", { email });
+
+  await expect(
+    page.getByRole("listitem").filter({ hasText: email }),
+  ).toContainText(/\d{6} is your Canji code to sign in/);
+});
