@@ -1,5 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import NodeWebSocket from "ws";
 
+import { createLiveUpdates } from "@/services/liveUpdates";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
@@ -9,14 +12,50 @@ jest.mock("@/services/messageEventPolyfill", () => {
   return jest.requireActual("@/services/messageEventPolyfill");
 });
 
-it("shows a deposit without a refresh", async () => {
-  const { customer } = await openWallet();
+async function openSubscribedWallet() {
+  const subscribedSockets = [];
+  class RecordedWebSocket extends NodeWebSocket {
+    constructor(url) {
+      super(url);
+      this.once("message", () => subscribedSockets.push(this));
+    }
+  }
+  jest.mocked(AppState.addEventListener).mockClear();
+  const liveUpdates = createLiveUpdates(simulator.url, RecordedWebSocket);
+  const { customer } = await openWallet({}, { liveUpdates });
+  await waitFor(() => expect(subscribedSockets.length).toBe(1));
+  return { customer, socket: subscribedSockets[0] };
+}
 
-  await simulator.sendRequest("POST", "/dev/deposits", {
-    userId: customer.userId,
+function depositNaira({ userId }) {
+  return simulator.sendRequest("POST", "/dev/deposits", {
+    userId,
     assetCode: "NGN",
     amount: "7500",
   });
+}
+
+function changeAppState(state) {
+  for (const [type, listener] of jest.mocked(AppState.addEventListener).mock
+    .calls) {
+    if (type === "change") {
+      listener(state);
+    }
+  }
+}
+
+it("shows a deposit without a refresh", async () => {
+  const { customer } = await openSubscribedWallet();
+
+  await depositNaira(customer);
 
   expect(await screen.findByText("+₦7,500.00")).toBeOnTheScreen();
+});
+
+it("closes the socket in the background", async () => {
+  const { socket } = await openSubscribedWallet();
+
+  changeAppState("background");
+
+  await waitFor(() => expect(socket.readyState).toBe(NodeWebSocket.CLOSED));
 });

@@ -1,0 +1,119 @@
+import { readFile } from "node:fs/promises";
+
+import {
+  depositFunds,
+  openActivityTab,
+  sendWithdrawal,
+} from "../support/activity";
+import { expect, test } from "../support/fixtures";
+
+test("loads older pages as the list scrolls", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer();
+  for (let amount = 101; amount <= 150; amount += 1) {
+    await depositFunds(simulator, customer, String(amount));
+  }
+  await app.launchApp(customer);
+  await openActivityTab(app);
+  await app.getText("Today").hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(app.getText("+₦101.00")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test("finds a transaction by its reference as it is read aloud", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({
+    balances: { NGN: "5000", BTC: "0.01" },
+  });
+  const [{ reference }] = await simulator.listTransactions(customer, "fund");
+  await openActivityTab(app);
+  await app.getText("Today").waitFor();
+
+  await app
+    .getControl("Search name or reference", "textbox")
+    .fill(reference.toLowerCase().replaceAll("-", " "));
+
+  await expect(app.getControl(/^Received Bitcoin/)).toBeHidden();
+  await app.pressControl(/^Bank transfer/);
+  await expect(app.getText(reference)).toBeVisible();
+});
+
+test("shares a statement with its closing balance", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer({
+    balances: { NGN: "5000" },
+  });
+  await simulator.advanceClock(24 * 60 * 60);
+  await app.launchApp(customer);
+  await openActivityTab(app);
+  await app.pressControl("Get a statement");
+  await app.pressControl("Past year");
+
+  const download = page.waitForEvent("download");
+  await app.pressControl("Get statement");
+
+  const csv = await readFile(await (await download).path(), "utf8");
+  expect(csv).toContain('"NGN","Closing balance","","","","","","5000.00"');
+});
+
+test("updates a pending transaction through the socket, without polling", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { NGN: "5000" } });
+  await simulator.setRailMode("payouts", "pending");
+  await sendWithdrawal(simulator, customer, "2000");
+  await simulator.advanceClock(0);
+  await app.pressControl(/Pending$/);
+  await app.getText("Sent to GTBank").waitFor();
+  const urls = [];
+  page.on("request", (request) => urls.push(request.url()));
+
+  await page.clock.runFor(20_000);
+  await simulator.setRailMode("payouts", "fail");
+  expect(urls.filter((url) => url.includes("/transactions/"))).toEqual([]);
+
+  await simulator.advanceClock(60);
+  await expect(app.getText("Returned to your wallet")).toBeVisible();
+});
+
+test("catches up on a deposit that it missed while disconnected", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  const connections = [];
+  await page.routeWebSocket(/\/v1\/live$/, (client) => {
+    connections.push({ client, server: client.connectToServer() });
+  });
+  const customer = await app.openWallet();
+  await depositFunds(simulator, customer, "100");
+  await app.getControl("Notifications, 1 unread").waitFor();
+  await app.getText("+₦100.00").waitFor();
+  connections[0].server.onMessage(() => {});
+  await depositFunds(simulator, customer, "7500");
+
+  await connections[0].client.close();
+
+  await expect(app.getText("+₦7,500.00")).toBeVisible();
+});
+
+test("signs out as soon as the session ends", async ({ app, simulator }) => {
+  await app.openWallet();
+
+  await simulator.advanceClock(30 * 24 * 60 * 60);
+
+  await expect(app.getText("Total balance")).toBeHidden();
+});

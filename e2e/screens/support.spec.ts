@@ -1,0 +1,67 @@
+import {
+  answerLatestTicket,
+  attachReceipt,
+  captureLoadStates,
+  sendWithdrawal,
+} from "../support/activity";
+import { test } from "../support/fixtures";
+
+test("ticket", async ({ app, context, simulator }) => {
+  const customer = await app.openWallet({ balances: { NGN: "50000" } });
+  await simulator.setRailMode("payouts", "pending");
+  await sendWithdrawal(simulator, customer, "45000");
+  await app.pressControl(/Pending$/);
+  await app.pressControl("Get help");
+  await app.pressControl("Send request");
+  await attachReceipt(app, "plain text");
+  await app.captureScreen("support/new-refused");
+  await app
+    .getControl("Message", "textbox")
+    .fill("I withdrew this morning and my bank hasn’t received it.");
+  await attachReceipt(app);
+  await app.captureScreen("support/new");
+  await app.pressControl("Send request");
+  await app.captureScreen("support/open");
+  await answerLatestTicket(
+    simulator,
+    customer,
+    "GTBank is slow today. Your money is safe, and it returns to your wallet if they can’t pay it.",
+  );
+  await app.captureScreen("support/answered");
+  await context.setOffline(true);
+  await app.captureScreen("support/offline");
+  await context.setOffline(false);
+  await app.pressControl("Mark as solved");
+  await app.captureScreen("support/close");
+  await app.pressControl("Close request");
+  await app.getControl("Start a new request").waitFor();
+  await app.captureScreen("support/closed");
+});
+
+test("ticket list", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  const createTicket = (subject, body) =>
+    simulator.sendRequest(
+      "POST",
+      "/v1/support/tickets",
+      { subject, body },
+      customer,
+    );
+  await app.pressControl("Settings");
+  await captureLoadStates(app, "support/list", /\/tickets$/, () =>
+    app.pressControl(/^Support/),
+  );
+  await app.captureScreen("support/list-empty");
+  await createTicket(
+    "I need a statement",
+    "My landlord wants to see three months of my account.",
+  );
+  await answerLatestTicket(simulator, customer, "You can get it in Activity.");
+  await createTicket(
+    "My electricity token was refused by the meter this evening",
+    "I typed it three times. The meter shows REJECT each time, and we have had no light since six.",
+  );
+  await app.captureScreen("support/list");
+  await app.pressControl("E-mail us instead");
+  await app.captureScreen("support/contact");
+});

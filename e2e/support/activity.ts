@@ -1,0 +1,87 @@
+import type { Customer, Simulator } from "@canji/test-server";
+
+import type { AppDriver } from "./AppDriver";
+
+export function openActivityTab(app: AppDriver) {
+  return app.pressControl(/Activity/, "tab");
+}
+
+export function depositFunds(
+  simulator: Simulator,
+  { userId }: Customer,
+  amount: string,
+  assetCode = "NGN",
+) {
+  return simulator.sendRequest("POST", "/dev/deposits", {
+    userId,
+    assetCode,
+    amount,
+  });
+}
+
+export async function sendWithdrawal(
+  simulator: Simulator,
+  customer: Customer,
+  amount: string,
+) {
+  const account = await simulator.sendRequest(
+    "POST",
+    "/v1/bank-accounts",
+    { bankCode: "058", accountNumber: "0123456789" },
+    customer,
+  );
+  return simulator.sendPayment(customer, "/v1/withdrawals", {
+    bankAccountId: account.id,
+    amount,
+  });
+}
+
+export async function answerLatestTicket(
+  simulator: Simulator,
+  customer: Customer,
+  body: string,
+) {
+  const { items } = await simulator.sendRequest(
+    "GET",
+    "/v1/support/tickets",
+    undefined,
+    customer,
+  );
+  await simulator.sendRequest("POST", `/dev/tickets/${items[0].id}/answer`, {
+    body,
+  });
+}
+
+export async function attachReceipt(
+  app: AppDriver,
+  contents = "%PDF-1.4\n%%EOF\n",
+) {
+  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.pressControl("Attach a picture or PDF");
+  await (
+    await fileChooser
+  ).setFiles({
+    name: "bank-alert.pdf",
+    mimeType: "application/pdf",
+    buffer: Buffer.from(contents),
+  });
+}
+
+/** Captures `<name>-loading` and `<name>-failed`, then lets the request through. */
+export async function captureLoadStates(
+  app: AppDriver,
+  name: string,
+  url: RegExp,
+  openScreen: () => Promise<void>,
+) {
+  const heldRoutes = [];
+  await app.page.route(url, (route) => void heldRoutes.push(route));
+  await openScreen();
+  await app.captureScreen(`${name}-loading`);
+  await app.page.route(url, (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen(`${name}-failed`);
+  await app.page.unrouteAll();
+  await app.pressControl("Try again");
+}
