@@ -58,7 +58,7 @@ test("shares a statement with its closing balance", async ({
   await app.launchApp(customer);
   await openActivityTab(app);
   await app.pressControl("Get a statement");
-  await app.pressControl("Past year");
+  await app.pressControl("6 months");
 
   const download = page.waitForEvent("download");
   await app.pressControl("Get statement");

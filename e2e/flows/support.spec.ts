@@ -73,3 +73,12 @@ test("keeps a reply that was being typed when the request closed", async ({
     "One more thing",
   );
 });
+
+test("shows the support address to a signed-out user", async ({ app }) => {
+  await app.launchApp();
+  await app.pressControl("Sign in");
+
+  await app.pressControl("Help");
+
+  await expect(app.getText("support@canji.example")).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import type { Customer, Simulator } from "@canji/test-server";
 
 import type { AppDriver } from "./AppDriver";
+import { saveBankAccount } from "./naira";
 
 export function openActivityTab(app: AppDriver) {
   return app.pressControl(/Activity/, "tab");
@@ -24,12 +25,7 @@ export async function sendWithdrawal(
   customer: Customer,
   amount: string,
 ) {
-  const account = await simulator.sendRequest(
-    "POST",
-    "/v1/bank-accounts",
-    { bankCode: "058", accountNumber: "0123456789" },
-    customer,
-  );
+  const account = await saveBankAccount(simulator, customer);
   return simulator.sendPayment(customer, "/v1/withdrawals", {
     bankAccountId: account.id,
     amount,

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from canji.core.unit_of_work import UnitOfWork
+from canji.notifications.inbox import mark_all_notifications_read
 from canji.support import service
 from canji.support.models import MessageAuthor, SupportTicket
 from canji.transactions.models import Transaction, TransactionType
@@ -22,7 +23,7 @@ FEE_ANSWER = (
 
 
 def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
-    """One closed ticket, and one answered ticket about a trade."""
+    """A closed ticket, an answered ticket about a trade, and the customer's last inbox visit."""
     begin_write = environment.dependencies.begin_write
 
     def get_latest_ticket(uow: UnitOfWork) -> SupportTicket:
@@ -56,10 +57,15 @@ def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
         with begin_write() as uow:
             service.close_ticket(uow, get_latest_ticket(uow), closed_by=MessageAuthor.CUSTOMER)
 
+    def mark_inbox_read() -> None:
+        with begin_write() as uow:
+            mark_all_notifications_read(uow, user_id)
+
     return [
         SeedStep(33.2, create_statement_ticket),
         SeedStep(33.18, lambda: answer_ticket(STATEMENT_ANSWER)),
         SeedStep(33.1, close_ticket),
         SeedStep(4.08, create_fee_ticket),
         SeedStep(4.06, lambda: answer_ticket(FEE_ANSWER)),
+        SeedStep(2, mark_inbox_read),
     ]

@@ -5,7 +5,10 @@ import { parse } from "date-fns/parse";
 const DATE_FORMATS = [
   "d M yy",
   "d M yyyy",
+  // A number pad has no separator key, so an edited date can lack one or both.
   "ddMMyyyy",
+  "dd MMyyyy",
+  "ddMM yyyy",
   "d MMMM yyyy",
   "yyyy M d",
 ];

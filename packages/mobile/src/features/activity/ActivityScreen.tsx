@@ -109,7 +109,7 @@ function NoMatches({ onClear }: { onClear: () => void }) {
     <EmptyState
       symbol="search"
       title="Nothing matches"
-      message="Try another name or reference, or remove a filter."
+      message="Try another search or remove a filter."
       action={{ label: "Show everything", onPress: onClear }}
     />
   );
@@ -122,7 +122,7 @@ function NoActivity() {
     <EmptyState
       symbol="pending"
       title="No activity yet"
-      message="Everything you pay, trade or receive will show here."
+      message="Your payments and trades show here."
       action={{
         label: "Fund wallet",
         disabled: !isOnline,

@@ -84,11 +84,12 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
           </Column>
         ))}
       </Row>
-      <Row gap="sm" wraps>
+      <Row gap="sm">
         {periods.map(({ label, dates }) => (
           <Chip
             key={label}
             label={label}
+            fillsRow
             isSelected={shallowEqual(dates, typedDates)}
             onPress={() => reset(dates)}
           />

@@ -44,7 +44,6 @@ export function listPeriods(today: Date) {
   return [
     createPeriod("This month", startOfMonth(today), today),
     createPeriod("Last month", startOfMonth(lastMonth), endOfMonth(lastMonth)),
-    createPeriod("Past 6 months", subMonths(today, 6), today),
-    createPeriod("Past year", subMonths(today, 12), today),
+    createPeriod("6 months", subMonths(today, 6), today),
   ] as const;
 }

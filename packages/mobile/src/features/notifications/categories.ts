@@ -9,7 +9,7 @@ export const NOTIFICATION_CATEGORIES: Record<
   transaction: {
     icon: "swap",
     label: "Payments",
-    description: "Money received, paid out or returned",
+    description: "Money in, out or returned",
   },
   remittance: {
     icon: "globe",
@@ -19,7 +19,7 @@ export const NOTIFICATION_CATEGORIES: Record<
   loan: {
     icon: "creditCard",
     label: "Loans",
-    description: "Decisions and due date reminders",
+    description: "Decisions and reminders",
   },
   support: {
     icon: "messageCircle",
@@ -34,6 +34,6 @@ export const NOTIFICATION_CATEGORIES: Record<
   security: {
     icon: "shield",
     label: "Security",
-    description: "Always on, to keep your account safe",
+    description: "Always on, for your safety",
   },
 };

@@ -1,10 +1,11 @@
 import { useMarkNotificationReadMutation } from "@canji/api-client";
+import { StackActions } from "@react-navigation/native";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import type { RootParamList } from "@/navigation/routes";
 
 type NotificationLink = {
   id: string;
-  /** A newer server can send a category that this build does not know. */
   category: string;
   resourceId?: string | null;
 };
@@ -14,22 +15,30 @@ export function useOpenNotification() {
   const navigation = useAppNavigation();
   const [markRead] = useMarkNotificationReadMutation();
 
+  // `navigate` would reuse an open screen of the same name, along with its state.
+  function pushScreen<Name extends keyof RootParamList>(
+    name: Name,
+    params?: RootParamList[Name],
+  ) {
+    navigation.dispatch(StackActions.push(name, params));
+  }
+
   return ({ id, category, resourceId }: NotificationLink) => {
     void markRead({ notificationId: id });
     if (category === "transaction" && resourceId) {
-      navigation.navigate("Transaction", { transactionId: resourceId });
+      pushScreen("Transaction", { transactionId: resourceId });
     } else if (category === "remittance" && resourceId) {
-      navigation.navigate("RemittanceTransfer", { transferId: resourceId });
+      pushScreen("RemittanceTransfer", { transferId: resourceId });
     } else if (category === "loan" && resourceId) {
-      navigation.navigate("Loan", { loanId: resourceId });
+      pushScreen("Loan", { loanId: resourceId });
     } else if (category === "support" && resourceId) {
-      navigation.navigate("Ticket", { ticketId: resourceId });
+      pushScreen("Ticket", { ticketId: resourceId });
     } else if (category === "identity") {
-      navigation.navigate("Identity");
+      pushScreen("Identity");
     } else if (category === "security") {
-      navigation.navigate("Settings");
+      pushScreen("Settings");
     } else {
-      navigation.navigate("Notifications");
+      pushScreen("Notifications");
     }
   };
 }

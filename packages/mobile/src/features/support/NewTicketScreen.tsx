@@ -129,5 +129,5 @@ function AttachmentPicker({
 }
 
 const styles = StyleSheet.create({
-  message: { minHeight: 160, maxHeight: 240 },
+  message: { minHeight: 132, maxHeight: 240 },
 });

@@ -19,8 +19,8 @@ import { Attachment } from "./Attachment";
 import { TICKET_STATUS_TAGS } from "./ticketStatus";
 
 const STATUS_NOTES = {
-  open: "We’ve got your message. We’ll notify you when we reply.",
-  answered: "Support has replied. Write back if you need more help.",
+  open: "Sent. We’ll notify you when we reply.",
+  answered: "We’ve replied. Write back if you need to.",
   closed: "This request is closed.",
 };
 

@@ -15,10 +15,6 @@ export const supportScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Support" component={SupportScreen} />
     <RootStack.Screen name="NewTicket" component={NewTicketScreen} />
-    <RootStack.Screen
-      name="Ticket"
-      component={TicketScreen}
-      getId={({ params }) => params.ticketId}
-    />
+    <RootStack.Screen name="Ticket" component={TicketScreen} />
   </RootStack.Group>
 );
