@@ -36,7 +36,10 @@ async function createCustomerWithHistory(simulator) {
   await simulator.setRailMode("payouts", "fail");
   await sendWithdrawal(simulator, customer, "10000");
   await simulator.advanceClock(0);
-  await simulator.advanceClock(DAY_SECONDS);
+  // Each step stores a price, so the 24-hour chart of a later test has points.
+  for (let stepIndex = 0; stepIndex < 4; stepIndex += 1) {
+    await simulator.advanceClock(DAY_SECONDS / 4);
+  }
   await executeTrade(simulator, customer, {
     type: "swap",
     fromAsset: "ETH",

@@ -6,6 +6,7 @@ import pytest
 from canji.core.events import LiveEvent, Topic
 from canji.live_updates import router
 from canji.sessions.service import revoke_sessions
+from tests.support.notifications import send_notification
 from tests.support.trades import execute_swap
 
 
@@ -34,6 +35,19 @@ def test_socket_receives_no_event_of_another_user(environment, create_customer):
         )
 
         assert socket.receive_json() == {"topics": ["Support"]}
+
+
+@pytest.mark.parametrize(("data_age_ms", "expects_catch_up"), [(1_999, False), (2_000, True)])
+def test_launch_catches_up_only_on_a_newer_notification(
+    environment, client, create_customer, data_age_ms, expects_catch_up
+):
+    customer = create_customer()
+    send_notification(environment, customer)
+    environment.advance_clock(timedelta(seconds=2))
+    with client.websocket_connect("/v1/live") as socket:
+        socket.send_json({"accessToken": customer.access_token, "dataAgeMs": data_age_ms})
+
+        assert ("Portfolio" in socket.receive_json()["topics"]) is expects_catch_up
 
 
 def test_revocation_closes_socket(environment, create_customer):
@@ -65,6 +79,7 @@ def test_expired_session_receives_no_further_event(environment, create_customer)
     [
         ({"text": '{"accessToken": "not-a-token"}'}, 4401),
         ({"text": '{"accessToken": 5}'}, 1008),
+        ({"text": '{"accessToken": "a", "dataAgeMs": 99999999999999999999}'}, 1008),
         ({"text": "not json"}, 1008),
         ({"bytes": b"\x00"}, 1008),
     ],

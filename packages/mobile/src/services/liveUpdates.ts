@@ -9,7 +9,9 @@ const IDLE_TIMEOUT_MS = 150_000;
 
 const liveEventSchema = object({ topics: array(string()) });
 
-type SocketListener = {
+type SocketHandlers = {
+  /** Returns the first message of a connection. */
+  getSubscription: () => { accessToken: string; dataAgeMs: number | null };
   /** The first call of each connection confirms the subscription. */
   onEvent: (topics: string[]) => void;
   /** The socket reconnects by itself, unless the server refused the access token. */
@@ -18,7 +20,7 @@ type SocketListener = {
 
 export type LiveUpdates = {
   /** Returns a function that closes the socket. */
-  openSocket: (accessToken: string, listener: SocketListener) => () => void;
+  openSocket: (handlers: SocketHandlers) => () => void;
 };
 
 export function createLiveUpdates(
@@ -28,7 +30,7 @@ export function createLiveUpdates(
   const url = `${apiUrl.replace(/^http/, "ws").replace(/\/$/, "")}/v1/live`;
 
   return {
-    openSocket(accessToken, { onEvent, onClose }) {
+    openSocket({ getSubscription, onEvent, onClose }) {
       const socket = new ReconnectingWebSocket(url, undefined, {
         WebSocket: webSocketClass,
         connectionTimeout: 15_000,
@@ -41,7 +43,7 @@ export function createLiveUpdates(
       });
       let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-      socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
+      socket.onopen = () => socket.send(JSON.stringify(getSubscription()));
       socket.onmessage = ({ data }) => {
         clearTimeout(idleTimer);
         idleTimer = setTimeout(() => socket.reconnect(), IDLE_TIMEOUT_MS);

@@ -61,7 +61,7 @@ export const nativePushNotifications: PushNotifications = {
       () => null,
     );
     return token?.type === "android" || token?.type === "ios"
-      ? { platform: token.type, deviceToken: token.data }
+      ? { platform: token.type, deviceToken: String(token.data) }
       : null;
   },
   watchTaps(listener) {

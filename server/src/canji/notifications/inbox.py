@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, false, func, select, update
@@ -32,6 +33,13 @@ def count_unread_notifications(uow: UnitOfWork, user_id: UUID) -> int:
     return uow.session.exec(
         select(func.count()).select_from(unread_ids.limit(MAX_UNREAD_COUNT).subquery())
     ).one()
+
+
+def has_notification_since(uow: UnitOfWork, user_id: UUID, start_time: datetime) -> bool:
+    query = select(Notification.id).where(
+        Notification.user_id == user_id, Notification.created_at >= start_time
+    )
+    return uow.session.exec(query.limit(1)).first() is not None
 
 
 def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: UUID) -> None:

@@ -1,5 +1,5 @@
 import { addTagTypes, api } from "@canji/api-client";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
@@ -13,25 +13,24 @@ export function useLiveUpdates(): void {
   const accessToken = useAppSelector((state) => state.session.accessToken);
   const isForeground = useAppSelector((state) => state.api.config.focused);
   const isOnline = useIsOnline();
+  const [mountTimeMs] = useState(() => performance.now());
   const isFirstAttemptRef = useRef(true);
 
   useEffect(() => {
     if (!accessToken || !isForeground || !isOnline) {
       return;
     }
-    const staleTopics = new Set<string>();
-
-    return liveUpdates.openSocket(accessToken, {
+    return liveUpdates.openSocket({
+      // With the age of Home's first load, the server skips a catch-up that would only repeat it.
+      getSubscription: () => ({
+        accessToken,
+        dataAgeMs: isFirstAttemptRef.current
+          ? Math.ceil(performance.now() - mountTimeMs)
+          : null,
+      }),
       onEvent(topics) {
         dispatch(socketStateChanged(true));
-        topics.forEach((topic) => staleTopics.add(topic));
-        // Home has only just loaded, so the catch-up at launch waits for the next event.
-        if (isFirstAttemptRef.current) {
-          isFirstAttemptRef.current = false;
-          return;
-        }
-        const tags = addTagTypes.filter((tag) => staleTopics.has(tag));
-        staleTopics.clear();
+        const tags = addTagTypes.filter((tag) => topics.includes(tag));
         dispatch(api.util.invalidateTags(tags));
       },
       onClose(isUnauthenticated) {
@@ -43,5 +42,5 @@ export function useLiveUpdates(): void {
         }
       },
     });
-  }, [accessToken, dispatch, isForeground, isOnline, liveUpdates]);
+  }, [accessToken, dispatch, isForeground, isOnline, liveUpdates, mountTimeMs]);
 }
