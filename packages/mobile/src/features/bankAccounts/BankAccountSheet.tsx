@@ -108,8 +108,8 @@ function RemovalSheet({ account, isOpen, onClose }: BankAccountSheetProps) {
 
   return (
     <ConfirmActionSheet
-      title={`Remove ${account.bankName} ${maskNumber(account.accountNumber)}?`}
-      message="A withdrawal that is already on its way will still go to it. You can add it again at any time."
+      title="Remove this account?"
+      message={`A withdrawal already on its way to ${account.bankName} ${maskNumber(account.accountNumber)} will still go there. You can add the account again at any time.`}
       confirmLabel="Remove account"
       isOpen={isOpen}
       isLoading={isLoading}
