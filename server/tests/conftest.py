@@ -16,6 +16,9 @@ from tests.support.postgres import create_temporary_database, read_all_rows, res
 
 def pytest_addoption(parser):
     parser.addoption("--postgres-url", help="run on this PostgreSQL server instead of SQLite")
+    parser.addoption(
+        "--example-factor", type=int, default=1, help="multiply the number of generated examples"
+    )
 
 
 def migrate_url(url):
@@ -45,13 +48,28 @@ def postgres_initial_rows(postgres_database_url):
 
 
 @pytest.fixture
-def database_url(request, tmp_path):
-    """A newly migrated database. SQLite uses a file, because in-memory mode hides races."""
-    if request.config.getoption("--postgres-url"):
-        url = request.getfixturevalue("postgres_database_url")
-        restore_rows(url, request.getfixturevalue("postgres_initial_rows"))
+def reset_database(request, tmp_path):
+    """Call for the URL of a newly migrated database.
+
+    SQLite uses a file, because in-memory mode hides races.
+    """
+    if not request.config.getoption("--postgres-url"):
+        template_path = request.getfixturevalue("sqlite_template_path")
+        return lambda: f"sqlite:///{shutil.copy(template_path, tmp_path)}"
+
+    url = request.getfixturevalue("postgres_database_url")
+    initial_rows = request.getfixturevalue("postgres_initial_rows")
+
+    def reset_postgres_database():
+        restore_rows(url, initial_rows)
         return url
-    return f"sqlite:///{shutil.copy(request.getfixturevalue('sqlite_template_path'), tmp_path)}"
+
+    return reset_postgres_database
+
+
+@pytest.fixture
+def database_url(reset_database):
+    return reset_database()
 
 
 @pytest.fixture

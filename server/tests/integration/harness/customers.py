@@ -27,14 +27,22 @@ def sign_up_customer(deployment, api_index=0):
 
 def fund_naira(deployment, customer, amount):
     """Make the fake bank receive a transfer, and deliver its webhook."""
+    deliver_deposit_webhook(customer.client, create_bank_deposit(deployment, customer, amount))
+
+
+def create_bank_deposit(deployment, customer, amount):
+    """Return the deposit's id."""
     transfer = {"userId": str(customer.id), "amount": amount, "senderName": "Chidi Okafor"}
-    deposit_id = deployment.gateway_client.post("/dev/bank-deposits", json=transfer).json()
+    return deployment.gateway_client.post("/dev/bank-deposits", json=transfer).json()
+
+
+def deliver_deposit_webhook(client, deposit_id):
     body = json.dumps({"depositId": deposit_id}).encode()
     headers = {
         "Content-Type": "application/json",
         SIGNATURE_HEADER: compute_webhook_signature(SecretStr(RAIL_WEBHOOK_SECRET), body),
     }
-    customer.client.post("/webhooks/deposits", content=body, headers=headers).raise_for_status()
+    return client.post("/webhooks/deposits", content=body, headers=headers).raise_for_status()
 
 
 def request_withdrawal(customer, amount):
