@@ -56,7 +56,6 @@ dd {
   display: flex;
   align-items: center;
   gap: 12px;
-  white-space: nowrap;
 }
 
 .timeline li + li {
@@ -74,6 +73,7 @@ dd {
 
 .timeline .muted {
   margin-left: auto;
+  white-space: nowrap;
 }
 
 .step {

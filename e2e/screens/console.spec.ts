@@ -1,0 +1,203 @@
+import { generateContacts } from "../support/accounts";
+import { ETHEREUM_ADDRESS } from "../support/coins";
+import { expect, test } from "../support/consoleFixtures";
+import { saveBankAccount } from "../support/naira";
+
+const LONG_NAME =
+  "Olúwadámilọ́lá Chukwuemeka Abdulrahman Ògúnbánjọ-Nwachukwu Jr";
+
+test("console sign-in and error pages", async ({ staff }) => {
+  await staff.openPath("/missing");
+  await staff.captureScreen("not-found");
+
+  await staff.openPath("/");
+  await staff.submitForm("Sign out", {});
+  await staff.captureScreen("sign-in");
+
+  await staff.signIn({ password: "incorrect" });
+  await expect(staff.page.getByRole("alert")).toContainText("isn’t right");
+  await staff.captureScreen("sign-in-refused");
+});
+
+test("console queues and decisions", async ({ staff }) => {
+  await staff.captureScreen("overview-no-decisions");
+  for (const name of [
+    "flagged",
+    "loans",
+    "remittances",
+    "tickets",
+    "documents",
+    "pending",
+    "suspense",
+  ]) {
+    await staff.openPath(`/${name}`);
+    await staff.captureScreen(name);
+  }
+
+  await staff.openPath("/remittances?tab=held");
+  await staff.captureScreen("remittance-held");
+
+  await staff.openPath("/pending?search=ibrahim&tab=not_sent");
+  await staff.submitDecision(
+    "Reject",
+    "Reported stolen phone before the payout left.",
+  );
+  await staff.openSection("Long pending");
+  await staff.captureScreen("queue-empty");
+
+  await staff.openPath("/tickets?search=ibrahim");
+  await staff.submitForm("Send reply", {
+    "Reply to the customer":
+      "We stopped the withdrawal, and the ₦95,000 is back in your wallet.",
+  });
+  await staff.openLink("Answered");
+  await staff.page.getByText("Close this ticket").click();
+  await staff.captureScreen("ticket-answered");
+
+  await staff.openPath("/loans?search=ngozi");
+  await staff.submitDecision("Reject", "PIN was reset today.");
+  await staff.captureScreen("loan-reason-missing");
+  await staff.submitDecision("Approve", "Confirmed by phone.");
+  await staff.openPath("/loans?tab=active");
+  await staff.captureScreen("loan-active");
+
+  await staff.openPath("/remittances?tab=unmatched");
+  await staff.openLink("Grace Obi");
+  const note = "Sender and amount match her ticket.";
+  await staff.submitDecision("Match to customer", note, {
+    "Customer’s e-mail or phone": "ngozi@example.com",
+  });
+  await staff.captureScreen("remittance-no-customer");
+  await staff.submitDecision("Match to customer", note, {
+    "Customer’s e-mail or phone": "ngozi.obi@example.com",
+  });
+  await staff.captureScreen("remittance-matched");
+
+  await staff.openPath("/flagged?search=fatima");
+  await staff.submitDecision("Release", "Called her. It is her own account.");
+  await staff.openPath("/flagged?tab=released");
+  await staff.captureScreen("flagged-released");
+
+  await staff.openSection("Audit log");
+  await staff.captureScreen("audit-log");
+  await staff.openSection("Overview");
+  await staff.captureScreen("overview");
+  await staff.openSection("Suspense");
+  await staff.captureScreen("narrow-window", { width: 820, height: 1180 });
+});
+
+test("console with long values and a conflict", async ({
+  staff,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer({
+    kycTier: 1,
+    legalName: LONG_NAME,
+    balances: { NGN: "999999999.99", ETH: "12.019919999999999999" },
+  });
+  await simulator.sendPayment(customer, "/v1/sends", {
+    assetCode: "ETH",
+    network: "ethereum",
+    address: ETHEREUM_ADDRESS,
+    amount: "1.819919999999999998",
+  });
+  const loan = await simulator.sendPayment(customer, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+
+  await staff.openSection("Flagged");
+  await staff.openLink(customer.email);
+  await staff.captureScreen("flagged-long-values");
+  await staff.openPath(`/customers/${customer.userId}`);
+  await staff.submitDecision(
+    "Freeze account",
+    "Source of funds is being checked.",
+  );
+  await staff.captureScreen("customer-frozen-long-values");
+  await staff.submitDecision("Unfreeze account", "Documents received.");
+
+  await staff.openPath(`/loans?selected=${loan.id}`);
+  await simulator.sendRequest("POST", `/dev/loans/${loan.id}/approve`);
+  await staff.submitDecision("Approve", "Within the limit.");
+  await expect(staff.page.getByRole("alert")).toContainText("wasn’t saved");
+  await staff.captureScreen("decision-conflict");
+});
+
+test("console with a payment that its provider has not confirmed", async ({
+  staff,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer({
+    balances: { NGN: "50000" },
+  });
+  const account = await saveBankAccount(simulator, customer);
+  await simulator.setRailMode("payouts", "pending");
+  await simulator.sendPayment(customer, "/v1/withdrawals", {
+    bankAccountId: account.id,
+    amount: "42000",
+  });
+  await simulator.advanceClock(3600);
+
+  await staff.openSection("Long pending");
+  await staff.openLink(customer.email);
+  await staff.captureScreen("pending-with-provider");
+});
+
+test("console with an unverified e-mail", async ({ staff, simulator }) => {
+  const contacts = generateContacts();
+  const user = await simulator.sendRequest("POST", "/v1/sign-up", {
+    ...contacts,
+    deviceName: "Pixel 8",
+  });
+  const { codeId } = await simulator.sendRequest(
+    "PUT",
+    "/v1/sign-up/phone-code",
+    {},
+    user,
+  );
+  const code = await simulator.getLatestCode(contacts.phone);
+  await simulator.sendRequest(
+    "POST",
+    "/v1/sign-up/phone-verification",
+    { codeId, code },
+    user,
+  );
+
+  await staff.openSection("Customers");
+  await staff.openLink(contacts.email);
+  await staff.captureScreen("customer-unverified-email");
+  await staff.submitDecision("Detach e-mail", "Its owner wrote to us.");
+  await staff.captureScreen("customer-email-detached");
+});
+
+test("console customers, plans and reconciliation", async ({ staff }) => {
+  await staff.openSection("Customers");
+  await staff.captureScreen("customers");
+  await staff.submitSearch("nobody");
+  await staff.captureScreen("search-empty");
+  await staff.submitSearch("tunde@");
+  await staff.openLink("tunde@example.com");
+  await staff.captureScreen("customer-empty");
+  await staff.openPath("/customers?search=adaeze@");
+  await staff.openLink("adaeze@example.com");
+  await staff.captureScreen("customer");
+  await staff.openLink("Withdrawal");
+  await staff.captureScreen("customer-transaction");
+
+  await staff.openSection("Plans");
+  await staff.captureScreen("plans");
+  await staff.openLink("Harvest");
+  await staff.submitDecision("Save changes", "New rate from finance.", {
+    "Yearly rate (%)": "30",
+  });
+  await staff.captureScreen("plan-refused");
+
+  await staff.openSection("Reconciliation");
+  await staff.captureScreen("reconciliation");
+  await staff.page
+    .getByText("Total", { exact: true })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await staff.captureScreen("reconciliation-accounts");
+});
