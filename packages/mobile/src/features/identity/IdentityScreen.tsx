@@ -39,7 +39,7 @@ export function IdentityScreen({ navigation }: ScreenProps<"Identity">) {
           <>
             <OfflineBanner message="These limits may be out of date." />
             <HeroCard
-              label="You can still withdraw today"
+              label="Left of today’s withdrawal limit"
               amount={identity.remainingDailyLimitNgn}
               code="NGN"
               precision="compact"

@@ -18,11 +18,11 @@ const ID_TYPE_SEGMENTS = [
 const ID_NUMBER_TEXTS = {
   bvn: {
     label: "Bank Verification Number",
-    hint: "Dial *565*0# from your bank’s registered line to get it.",
+    hint: "Dial *565*0# from your linked SIM to get it.",
   },
   nin: {
     label: "National Identification Number",
-    hint: "Dial *346# from your registered line to get it.",
+    hint: "Dial *346# from your linked SIM to get it.",
   },
 };
 
@@ -58,7 +58,8 @@ export function VerificationFields({ form }: VerificationFieldsProps) {
         name="dateOfBirth"
         label="Date of birth"
         placeholder="DD/MM/YYYY"
-        autoComplete="birthdate-full"
+        // Autofill can put the month first, which would be read as another date.
+        autoComplete="off"
         inputMode="numeric"
         onChangeText={(text) => {
           setValue("dateOfBirth", insertDateSeparator(text), {

@@ -90,8 +90,7 @@ export function VerifyIdentityScreen() {
       }
     >
       <Text color="textMuted">
-        Use either number. We check it straight away, and it gives us no access
-        to your bank accounts.
+        Use either number. It gives us no access to your bank accounts.
       </Text>
       <VerificationFields form={form} />
       <Banner

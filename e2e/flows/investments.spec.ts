@@ -1,0 +1,44 @@
+import { expect, test } from "../support/fixtures";
+import { openInvestTab, relaunchAfterDays } from "../support/growth";
+
+test("refuses $9 and starts an investment of $10", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { USD: "50" } });
+  await openInvestTab(app);
+  await app.pressControl(/^Starter/);
+
+  await app.typeAmount("9");
+  await expect(app.getText("The minimum for this plan is $10.")).toBeVisible();
+  await expect(app.getControl("Review investment")).toBeDisabled();
+
+  await app.pressControl("Delete digit");
+  await app.typeAmount("10");
+  await app.pressControl("Review investment");
+  await app.enterPin(customer.pin);
+  await expect(app.getText("Investment started")).toBeVisible();
+
+  await app.pressControl("Back to Home");
+  await openInvestTab(app);
+  await expect(app.getText("Day 0 of 30")).toBeVisible();
+  expect(await simulator.getAvailable(customer, "USD")).toBe("40.00");
+});
+
+test("pays at maturity the amount that the form showed", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { NGN: "123456.78" } });
+  await openInvestTab(app);
+  await app.pressControl(/^Starter/);
+  await app.pressControl("Max");
+  await expect(app.getText("₦123,964.13")).toBeVisible();
+  await app.pressControl("Review investment");
+  await app.enterPin(customer.pin);
+  await app.getText("Investment started").waitFor();
+
+  await relaunchAfterDays(app, simulator, customer, 30);
+
+  await expect(app.getText("+₦123,964.13")).toBeVisible();
+});

@@ -1,0 +1,105 @@
+import { test } from "../support/fixtures";
+import {
+  captureUnloadedStates,
+  openInvestTab,
+  relaunchAfterDays,
+} from "../support/growth";
+
+test("invest tab without investments", async ({ app }) => {
+  await app.openWallet();
+  await captureUnloadedStates(
+    app,
+    "investments/tab",
+    /\/v1\/investment-plans/,
+    () => openInvestTab(app),
+  );
+  await app.getText("Plans").waitFor();
+  await app.captureScreen("investments/tab-empty");
+  await app.pressControl("All investments");
+  await app.getText("No investments yet").waitFor();
+  await app.captureScreen("investments/history-empty");
+});
+
+test("new investment", async ({ app }) => {
+  const customer = await app.openWallet({
+    balances: { USD: "620", NGN: "999999999.99" },
+  });
+  await openInvestTab(app);
+  await app.pressControl(/^Steady/);
+  await app.typeAmount("5");
+  await app.captureScreen("investments/form-below-minimum");
+  await app.typeAmount("000");
+  await app.captureScreen("investments/form-not-enough");
+  await app.pressControl("Delete digit");
+  await app.captureScreen("investments/form-filled");
+  await app.pressControl("Invest in USD");
+  await app.pressControl(/^Naira/, "radio");
+  await app.pressControl("Max");
+  await app.captureScreen("investments/form-extreme");
+  await app.pressControl("Review investment");
+  await app.captureScreen("investments/confirm");
+  await app.page.route(
+    /\/v1\/investments$/,
+    (route) =>
+      route.continue({
+        postData: { ...route.request().postDataJSON(), planVersion: 0 },
+      }),
+    { times: 1 },
+  );
+  await app.enterPin(customer.pin);
+  await app
+    .getControl("Confirm investment", "dialog")
+    .waitFor({ state: "hidden" });
+  await app.captureScreen("investments/form-plan-changed");
+  await app.pressControl("Review investment");
+  await app.enterPin(customer.pin);
+  await app.getText("Investment started").waitFor();
+  await app.captureScreen("investments/result");
+});
+
+test("investment lifecycle", async ({ app, simulator, context }) => {
+  const customer = await simulator.createCustomer({ balances: { USD: "600" } });
+  const { items: plans } = await simulator.sendRequest(
+    "GET",
+    "/v1/investment-plans",
+    undefined,
+    customer,
+  );
+  for (const [plan, principal] of [
+    [plans[0], "100"],
+    [plans[2], "500"],
+  ]) {
+    await simulator.sendPayment(customer, "/v1/investments", {
+      planId: plan.id,
+      principal,
+      currency: "USD",
+    });
+  }
+  await relaunchAfterDays(app, simulator, customer, 45);
+  await openInvestTab(app);
+  await app.getText("My investments").waitFor();
+  await app.captureScreen("investments/tab-filled");
+  await context.setOffline(true);
+  await app.captureScreen("investments/tab-offline");
+  await context.setOffline(false);
+  await app.pressControl("All investments");
+  await app.getText("Paid out").waitFor();
+  await app.captureScreen("investments/history");
+  await app.pressControl(/^Starter · /);
+  await app.getText("Interest paid").waitFor();
+  await app.captureScreen("investments/detail-matured");
+  await app.pressControl("Back");
+  await app.pressControl(/^Steady · /);
+  await app.getText("Worth today").waitFor();
+  await app.captureScreen("investments/detail-active");
+  await app.pressControl("Withdraw early");
+  await app.captureScreen("investments/withdraw");
+  await app.enterPin(customer.pin);
+  await app.getText("Investment paid out").waitFor();
+  await app.pressControl("Back to Home");
+  await openInvestTab(app);
+  await app.pressControl("All investments");
+  await app.pressControl(/^Steady · /);
+  await app.getText("Interest paid").waitFor();
+  await app.captureScreen("investments/detail-withdrawn");
+});
