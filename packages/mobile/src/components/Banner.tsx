@@ -4,6 +4,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { radii, spacing, tones, useColors } from "@/theme";
 import { describeError } from "@/utils/describeError";
+import { formatLastUpdated } from "@/utils/formatDate";
 
 import { Icon, type IconName } from "./Icon";
 import { Column } from "./Stack";
@@ -73,15 +74,20 @@ export function ErrorBanner({
 /** Shows only while the phone is offline. */
 export function OfflineBanner({
   message = "Payments are paused until you reconnect.",
+  updatedAt,
 }: {
   message?: string;
+  /** When the data on the screen was loaded. */
+  updatedAt?: number;
 }) {
   return useIsOnline() ? null : (
     <Banner
       tone="warning"
       icon="wifiOff"
       title="You’re offline."
-      message={message}
+      message={
+        updatedAt ? `${formatLastUpdated(updatedAt)}. ${message}` : message
+      }
     />
   );
 }

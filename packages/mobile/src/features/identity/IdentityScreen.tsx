@@ -37,7 +37,7 @@ export function IdentityScreen({ navigation }: ScreenProps<"Identity">) {
       >
         {(identity) => (
           <>
-            <OfflineBanner message="These limits may be out of date." />
+            <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
             <HeroCard
               label="Left of today’s withdrawal limit"
               amount={identity.remainingDailyLimitNgn}

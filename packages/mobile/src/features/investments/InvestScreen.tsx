@@ -45,7 +45,7 @@ export function InvestScreen() {
       >
         {({ summary, investments, plans }) => (
           <>
-            <OfflineBanner />
+            <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
             {summary.activeCount > 0 ? (
               <>
                 <EarningsCard label="Your investments are worth" {...summary} />
@@ -77,6 +77,7 @@ function useInvestOverview() {
         investments: investments.data,
         plans: plans.data.items,
       },
+    fulfilledTimeStamp: summary.fulfilledTimeStamp,
     error: summary.error ?? investments.error ?? plans.error,
     isFetching: queries.some((query) => query.isFetching),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),

@@ -47,7 +47,7 @@ export function InvestmentScreen({ route }: ScreenProps<"Investment">) {
       >
         {(investment) => (
           <>
-            <OfflineBanner />
+            <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
             <InvestmentHeader investment={investment} />
             <InvestmentTerms investment={investment} />
             <StatusTimeline steps={listInvestmentSteps(investment)} />

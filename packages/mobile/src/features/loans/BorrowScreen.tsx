@@ -25,6 +25,7 @@ export function BorrowScreen({ navigation }: ScreenProps<"Loans">) {
     return (
       <LoanView
         loan={eligibility.activeLoan}
+        updatedAt={query.fulfilledTimeStamp}
         headerAction={historyButton}
         onRefresh={query.refetch}
       />

@@ -21,7 +21,11 @@ export function LoanScreen({ route }: ScreenProps<"Loan">) {
   const query = useLoan(route.params.loanId);
 
   return query.currentData ? (
-    <LoanView loan={query.currentData} onRefresh={query.refetch} />
+    <LoanView
+      loan={query.currentData}
+      updatedAt={query.fulfilledTimeStamp}
+      onRefresh={query.refetch}
+    />
   ) : (
     <Screen title="Your loan">
       <QueryView
@@ -35,18 +39,19 @@ export function LoanScreen({ route }: ScreenProps<"Loan">) {
 
 type LoanViewProps = {
   loan: LoanResponse;
+  updatedAt: number | undefined;
   onRefresh: () => unknown;
   headerAction?: ReactNode;
 };
 
-export function LoanView({ loan, ...screenProps }: LoanViewProps) {
+export function LoanView({ loan, updatedAt, ...screenProps }: LoanViewProps) {
   return (
     <Screen
       title="Your loan"
       footer={<LoanActions loan={loan} />}
       {...screenProps}
     >
-      <OfflineBanner />
+      <OfflineBanner updatedAt={updatedAt} />
       <LoanHeader loan={loan} />
       {loan.status !== "rejected" && <LoanSchedule loan={loan} />}
       {loan.disbursedAt !== null && <RecentRepayments loanId={loan.id} />}
