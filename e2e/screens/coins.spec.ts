@@ -43,7 +43,7 @@ test("send form", async ({ app, context }) => {
   await app.pressControl("Send");
   await app.getText("Pay a friend in seconds").waitFor();
   await app.captureScreen("send/menu-empty");
-  await app.pressControl(/^Coin address/);
+  await app.pressControl(/^Any wallet/);
   await app.captureScreen("send/empty");
   await app.pressControl("Address book");
   await app.captureScreen("send/address-book-empty");
@@ -178,10 +178,14 @@ test("transfer", async ({ app, simulator }) => {
   await app.captureScreen("transfer/refused");
   await fillFields(app, {
     "Their phone number": recipient.phone,
+    "Amount in NGN": "60000",
+  });
+  await app.getText("On Canji as").waitFor();
+  await app.captureScreen("transfer/over-limit");
+  await fillFields(app, {
     "Amount in NGN": "12500",
     "Note (optional)": "Fuel for the gen",
   });
-  await app.getText("On Canji as").waitFor();
   await app.captureScreen("transfer/filled");
   await app.pressControl("Confirm");
   await app.captureScreen("transfer/review");

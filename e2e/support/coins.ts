@@ -9,7 +9,7 @@ export const ETHEREUM_ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
 /** From Home, opens the form of the first coin that the customer holds. */
 export async function openSendForm(app: AppDriver) {
   await app.pressControl("Send");
-  await app.pressControl(/^Coin address/);
+  await app.pressControl(/^Any wallet/);
 }
 
 export async function fillFields(

@@ -10,6 +10,9 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// Longer text, such as a coin address or a hash, goes under its label.
+const MAX_INLINE_LENGTH = 33;
+
 /** A card of `DetailRow`s. */
 export function DetailList({ children }: PropsWithChildren) {
   return <Card gap="md">{children}</Card>;
@@ -24,9 +27,19 @@ type DetailRowProps = {
 
 export function DetailRow({ label, value, copyText }: DetailRowProps) {
   const copyToClipboard = useCopyText();
+  const isStacked =
+    typeof value === "string" && value.length > MAX_INLINE_LENGTH;
+  const valueStyle = [
+    styles.value,
+    isStacked ? styles.stackedValue : styles.inlineValue,
+  ];
   const content =
     typeof value === "string" ? (
-      <Text variant="label" align="right" style={styles.text}>
+      <Text
+        variant="label"
+        align={isStacked ? "left" : "right"}
+        style={styles.text}
+      >
         {value}
       </Text>
     ) : (
@@ -34,18 +47,18 @@ export function DetailRow({ label, value, copyText }: DetailRowProps) {
     );
 
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       <Text variant="caption" color="textMuted" style={styles.label}>
         {label}
       </Text>
       {copyText === undefined ? (
-        <View style={styles.value}>{content}</View>
+        <View style={valueStyle}>{content}</View>
       ) : (
         <Touchable
           accessibilityHint={`Copies the ${label.toLowerCase()}`}
           hitSlop={spacing.md}
           onPress={() => copyToClipboard(label, copyText)}
-          style={styles.value}
+          style={valueStyle}
         >
           {content}
           <Icon name="copy" size={16} color="link" />
@@ -71,12 +84,8 @@ export function AmountRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   label: { maxWidth: "55%" },
-  value: {
-    flex: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    gap: 6,
-  },
+  value: { flexDirection: "row", alignItems: "center", gap: 6 },
+  inlineValue: { flex: 1, justifyContent: "flex-end" },
+  stackedValue: { justifyContent: "space-between" },
   text: { flexShrink: 1, minWidth: 0 },
 });

@@ -4,6 +4,7 @@ import {
   type BalanceResponse,
 } from "@canji/api-client";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
@@ -14,6 +15,9 @@ import { Column } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { AddressBookRow } from "./AddressBookRow";
+
+// On a narrower phone, the full label would not share a row with Paste and Scan.
+const MIN_FULL_LABEL_WIDTH = 375;
 
 type AddressBookPickerProps = {
   coin: BalanceResponse;
@@ -26,6 +30,7 @@ export function AddressBookPicker({
   onSelect,
 }: AddressBookPickerProps) {
   const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const [isOpen, setIsOpen] = useState(false);
   const query = useListAddressBookEntriesQuery();
   const data = query.data?.items.filter(
@@ -39,7 +44,11 @@ export function AddressBookPicker({
 
   return (
     <>
-      <Chip label="Address book" icon="book" onPress={() => setIsOpen(true)} />
+      <Chip
+        label={isNarrow ? "Saved" : "Address book"}
+        icon="book"
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         title="Address book"
         isOpen={isOpen}

@@ -1,12 +1,8 @@
-import {
-  useDeleteAddressBookEntryMutation,
-  useRenameAddressBookEntryMutation,
-} from "@canji/api-client";
+import { useRenameAddressBookEntryMutation } from "@canji/api-client";
 import { useEffect, useState } from "react";
 
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { Screen } from "@/components/Screen";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -14,6 +10,7 @@ import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/navigation/routes";
 import { ASSET_NAMES } from "@/utils/currencies";
 
+import { DeleteAddressButton } from "./DeleteAddressButton";
 import { LabelField, useLabelForm } from "./LabelField";
 import { SavedAddressCard } from "./SavedAddressCard";
 
@@ -21,37 +18,35 @@ export function SavedAddressScreen({
   navigation,
   route,
 }: ScreenProps<"SavedAddress">) {
-  const { id: entryId, label, assetCode, address } = route.params.entry;
+  const { entry } = route.params;
+  const { id: entryId, assetCode, address } = entry;
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { control, handleSubmit, reset, formState } = useLabelForm(label);
-  const [renameEntry, renaming] = useRenameAddressBookEntryMutation();
-  const [deleteEntry, deletion] = useDeleteAddressBookEntryMutation();
-  const [isDeleteSheetOpen, setIsDeleteSheetOpen] = useState(false);
+  const { control, handleSubmit, reset, formState } = useLabelForm(entry.label);
+  const [renameEntry, { isLoading, error }] =
+    useRenameAddressBookEntryMutation();
+  const [isDeleted, setIsDeleted] = useState(false);
 
   const saveLabel = handleSubmit(async (addressBookEntryUpdate) => {
-    const { data: entry } = await renameEntry({
-      entryId,
-      addressBookEntryUpdate,
-    });
-    if (entry) {
-      navigation.setParams({ entry });
-      reset({ label: entry.label });
+    const { data } = await renameEntry({ entryId, addressBookEntryUpdate });
+    if (data) {
+      navigation.setParams({ entry: data });
+      reset({ label: data.label });
       showToast("Name saved");
     }
   });
   const mainAction = formState.isDirty
-    ? { label: "Save name", isLoading: renaming.isLoading, onPress: saveLabel }
+    ? { label: "Save name", isLoading, onPress: saveLabel }
     : {
         label: `Send ${ASSET_NAMES[assetCode]}`,
         onPress: () => navigation.push("Send", { assetCode, address }),
       };
 
   useEffect(() => {
-    if (deletion.isSuccess) {
+    if (isDeleted) {
       navigation.goBack();
     }
-  }, [deletion.isSuccess, navigation]);
+  }, [isDeleted, navigation]);
 
   return (
     <Screen
@@ -59,30 +54,11 @@ export function SavedAddressScreen({
       footer={<Button {...mainAction} disabled={!isOnline} />}
     >
       <OfflineBanner />
-      <SavedAddressCard entry={route.params.entry} />
+      <SavedAddressCard entry={entry} />
       <LabelField control={control} />
-      <ErrorBanner error={renaming.error} />
-      <Button
-        label="Delete address"
-        icon="trash"
-        variant="danger"
-        size="small"
-        disabled={!isOnline}
-        onPress={() => setIsDeleteSheetOpen(true)}
-      />
-      <ConfirmActionSheet
-        title="Delete this address?"
-        message={`“${label}” will leave your address book. Your past sends stay in Activity.`}
-        confirmLabel="Delete"
-        isOpen={isDeleteSheetOpen}
-        isLoading={deletion.isLoading}
-        error={deletion.error}
-        onConfirm={() => deleteEntry({ entryId })}
-        onClose={() => setIsDeleteSheetOpen(false)}
-      />
-      <DiscardChangesSheet
-        hasChanges={formState.isDirty && !deletion.isSuccess}
-      />
+      <ErrorBanner error={error} />
+      <DeleteAddressButton entry={entry} onDeleted={() => setIsDeleted(true)} />
+      <DiscardChangesSheet hasChanges={formState.isDirty && !isDeleted} />
     </Screen>
   );
 }

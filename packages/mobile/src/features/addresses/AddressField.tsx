@@ -59,7 +59,7 @@ export function AddressField({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          style={styles.input}
+          style={[styles.input, text === "" && styles.emptyInput]}
           trailing={
             text !== "" && (
               <ClearButton
@@ -141,5 +141,7 @@ function AcceptedCaption({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   input: { minHeight: 58, paddingVertical: 10, fontVariant: ["no-contextual"] },
+  // A multiline input aligns to the top, so this centres its one-line placeholder.
+  emptyInput: { paddingTop: 19, paddingBottom: 0 },
   caption: { flex: 1 },
 });

@@ -18,6 +18,16 @@ it("shares the address without its display spaces", async () => {
   expect(services.sharing.shareText).toHaveBeenCalledWith(address);
 });
 
+it("lets the whole address wrap, so that large text cannot truncate it", async () => {
+  await openWallet();
+
+  await pressControl("Receive");
+
+  expect(await screen.findByText(/^bc1q( \w{4}){9} \w{2}$/)).not.toHaveProp(
+    "numberOfLines",
+  );
+});
+
 it("never shows one coin's address under another coin", async () => {
   const { services } = await openWallet();
   await pressControl("Receive");

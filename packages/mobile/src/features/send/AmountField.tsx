@@ -28,7 +28,6 @@ export function AmountField({
         <AmountTextInput
           text={entry.text}
           code={entry.code}
-          isFocused={isFocused}
           onChangeText={entry.changeText}
           onFocusChange={setIsFocused}
         />

@@ -5,30 +5,25 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { fontFamilies, sizes, useColors } from "@/theme";
 import { FIAT_CURRENCIES, isFiat, type CurrencyCode } from "@/utils/currencies";
-import { groupDigits } from "@/utils/formatAmount";
 
 type AmountTextInputProps = {
   text: string;
   code: CurrencyCode;
-  isFocused: boolean;
   onChangeText: (text: string) => void;
   onFocusChange: (isFocused: boolean) => void;
 };
 
-/** Editable digits with their unit, in a font size that shrinks to fit. */
+/** Digits that shrink to fit. They are not grouped: some keyboards use a comma for decimals. */
 export function AmountTextInput({
   text,
   code,
-  isFocused,
   onChangeText,
   onFocusChange,
 }: AmountTextInputProps) {
   const colors = useColors();
-  // A comma is a decimal key on some keyboards, so digits are not grouped during an edit.
-  const value = isFocused ? text : groupDigits(text);
-  const { fontSize, onLayout } = useFittedFontSize("amount", value, ` ${code}`);
+  const { fontSize, onLayout } = useFittedFontSize("amount", text, ` ${code}`);
   const unitStyle = {
-    left: estimateWidth(value || "0") * fontSize,
+    left: estimateWidth(text || "0") * fontSize,
     fontSize: fontSize * 0.6,
   };
 
@@ -46,7 +41,7 @@ export function AmountTextInput({
       )}
       <TextInput
         aria-label={`Amount in ${code}`}
-        value={value}
+        value={text}
         placeholder="0"
         inputMode="decimal"
         autoComplete="off"

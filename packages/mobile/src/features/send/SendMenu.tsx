@@ -45,8 +45,8 @@ export function SendMenu({
           />
           <Tile
             icon="send"
-            title="Coin address"
-            subtitle="To any wallet, with no network fee"
+            title="Any wallet"
+            subtitle="By coin address, with no fee"
             background="accentBackground"
             onPress={() =>
               navigation.push("Send", { assetCode: getDefaultCoin(portfolio) })

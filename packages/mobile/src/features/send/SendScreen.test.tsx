@@ -8,7 +8,7 @@ const ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
 async function openSendForm(balance = "1") {
   const wallet = await openWallet({ balances: { ETH: balance } });
   await pressControl("Send");
-  await pressControl(/Coin address/);
+  await pressControl(/Any wallet/);
   await screen.findByText("Send Ethereum");
   return wallet;
 }

@@ -80,6 +80,7 @@ function listKindFields({
       ];
     case "transfer":
       return [
+        { label: "Address", text: details.address ?? "", isCopyable: true },
         { label: "Note", text: details.note ?? "" },
         { label: "Fee", amount: fee, code },
       ];
