@@ -13,7 +13,7 @@ test("reverses ₦500 of airtime when the provider fails", async ({
   await openBillsTab(app);
   await app.pressControl(/^Airtime/);
   await app.pressControl("My number");
-  await app.pressControl("₦500");
+  await app.pressControl("₦500", "radio");
   await confirmBill(app, customer.pin);
 
   await expect(app.getText("Money returned")).toBeVisible();
@@ -54,7 +54,7 @@ test("delivers a token after the provider timed out", async ({
   await openBillsTab(app);
   await app.pressControl(/^Electricity/);
   await enterMeter(app, "45028814471");
-  await app.pressControl("₦5,000");
+  await app.pressControl("₦5,000", "radio");
   await confirmBill(app, customer.pin);
   await expect(app.getText("Your token isn’t ready yet.")).toBeVisible();
 

@@ -61,9 +61,9 @@ test("airtime", async ({ app, page, simulator }) => {
   await app.getText(/less than the minimum/).waitFor();
   await app.captureScreen("bills/airtime-invalid");
   await app.pressControl("My number");
-  await app.pressControl("₦2,000");
+  await app.pressControl("₦2,000", "radio");
   await app.captureScreen("bills/airtime-not-enough");
-  await app.pressControl("₦500");
+  await app.pressControl("₦500", "radio");
   await app.captureScreen("bills/airtime-filled");
   await simulator.setRailMode("bills", "fail");
   await confirmBill(app, customer.pin);
@@ -116,7 +116,7 @@ test("electricity", async ({ app, simulator }) => {
   await app.captureScreen("bills/meter-lookup-failed");
   await simulator.setRailMode("bill_lookup", "succeed");
   await app.pressControl("Try again");
-  await app.pressControl("₦10,000");
+  await app.pressControl("₦10,000", "radio");
   await app.captureScreen("bills/meter-filled");
   await confirmBill(app, customer.pin);
   await app.getText("Your token").waitFor();
@@ -129,7 +129,7 @@ test("key-change tokens", async ({ app, simulator }) => {
   await openBillsTab(app);
   await app.pressControl(/^Electricity/);
   await enterMeter(app, "45028814333");
-  await app.pressControl("₦5,000");
+  await app.pressControl("₦5,000", "radio");
   await confirmBill(app, customer.pin);
   await app.getText("On its way").waitFor();
   await app.captureScreen("bills/token-pending");

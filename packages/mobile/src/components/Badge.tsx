@@ -44,7 +44,7 @@ export function Monogram({
   size = sizes.badge,
 }: BadgeProps & { name: string | null }) {
   const colors = useColors();
-  if (!name || !/^\p{L}/u.test(name)) {
+  if (!name || !/\p{L}/u.test(name)) {
     return <IconBadge icon="person" tone={tone} size={size} />;
   }
   return (

@@ -22,6 +22,8 @@ const METER_TYPE_SEGMENTS = [
   { value: "postpaid", label: "Postpaid" },
 ] as const;
 
+const MONOGRAM_TONES = ["accent", "danger", "success", "raised"] as const;
+
 type AccountFieldsProps = { category: BillCategory; form: BillForm };
 
 /** The provider, and the phone, meter or smartcard that the bill is for. */
@@ -94,9 +96,12 @@ function ProviderGrid({
       options={form.providers}
       selectedCode={form.provider?.code}
       onSelect={(code) => form.setValue("providerCode", code)}
-      renderOption={({ name }) => (
+      renderOption={({ name }, index) => (
         <>
-          <Monogram name={name} tone="raised" />
+          <Monogram
+            name={name}
+            tone={MONOGRAM_TONES[index % MONOGRAM_TONES.length]}
+          />
           <Text variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
             {name}
           </Text>

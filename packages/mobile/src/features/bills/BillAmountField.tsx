@@ -1,18 +1,18 @@
 import type { BillAmountBounds, BillCategory } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { spacing, textVariants } from "@/theme";
 import { FIAT_CURRENCIES } from "@/utils/currencies";
 import { formatAmount } from "@/utils/formatAmount";
 
+import { OptionGrid } from "./OptionGrid";
 import type { BillForm } from "./useBillForm";
 
-const AIRTIME_PRESETS = ["200", "500", "1000", "2000"];
-const ELECTRICITY_PRESETS = ["2000", "5000", "10000", "20000"];
+const AIRTIME_PRESETS = ["100", "200", "500", "1000", "2000", "5000"];
+const ELECTRICITY_PRESETS = ["1000", "2000", "5000", "10000", "20000", "50000"];
 
 type BillAmountFieldProps = {
   category: BillCategory;
@@ -29,7 +29,7 @@ export function BillAmountField({
     category === "airtime" ? AIRTIME_PRESETS : ELECTRICITY_PRESETS;
 
   return (
-    <Column gap="md">
+    <Column gap="lg">
       <FormTextField
         control={form.control}
         name="amount"
@@ -48,19 +48,18 @@ export function BillAmountField({
         }
         style={styles.input}
       />
-      <Row gap="sm">
-        {presets.map((amount) => (
-          <Chip
-            key={amount}
-            label={formatNaira(amount)}
-            isSelected={amount === form.amount}
-            fillsRow
-            onPress={() =>
-              form.setValue("amount", amount, { shouldValidate: true })
-            }
-          />
-        ))}
-      </Row>
+      <OptionGrid
+        label="Or pick an amount"
+        columnCount={3}
+        options={presets.map((amount) => ({ code: amount }))}
+        selectedCode={form.amount}
+        onSelect={(amount) =>
+          form.setValue("amount", amount, { shouldValidate: true })
+        }
+        renderOption={({ code }) => (
+          <Text variant="bodyStrong">{formatNaira(code)}</Text>
+        )}
+      />
     </Column>
   );
 }

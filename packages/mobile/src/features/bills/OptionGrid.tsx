@@ -16,7 +16,7 @@ type OptionGridProps<Option> = {
   options: Option[];
   selectedCode: string | undefined;
   onSelect: (code: string) => void;
-  renderOption: (option: Option) => ReactNode;
+  renderOption: (option: Option, index: number) => ReactNode;
 };
 
 /** Radio buttons drawn as cards. */
@@ -30,8 +30,9 @@ export function OptionGrid<Option extends { code: string }>({
 }: OptionGridProps<Option>) {
   const colors = useColors();
   const isLargeFont = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  const widthPercent =
-    100 / (isLargeFont ? LARGE_FONT_COLUMN_COUNT : columnCount);
+  const fittedColumnCount = isLargeFont ? LARGE_FONT_COLUMN_COUNT : columnCount;
+  // Just under 100% in all, so that rounding cannot wrap the last column.
+  const widthPercent = 99.9 / fittedColumnCount;
 
   return (
     <Column gap="sm">
@@ -45,15 +46,12 @@ export function OptionGrid<Option extends { code: string }>({
         wraps
         style={styles.grid}
       >
-        {options.map((option) => {
+        {options.map((option, index) => {
           const isSelected = option.code === selectedCode;
           return (
             <View
               key={option.code}
-              style={[
-                styles.cell,
-                { width: `${Math.floor(widthPercent * 10) / 10}%` },
-              ]}
+              style={[styles.cell, { width: `${widthPercent}%` }]}
             >
               <Touchable
                 role="radio"
@@ -69,7 +67,7 @@ export function OptionGrid<Option extends { code: string }>({
                   },
                 ]}
               >
-                {renderOption(option)}
+                {renderOption(option, index)}
                 {isSelected && (
                   <View
                     style={[

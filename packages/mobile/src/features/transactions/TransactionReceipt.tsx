@@ -26,6 +26,9 @@ export function TransactionReceipt({
     isFrozen,
   });
   const steps = listTimelineSteps(transaction);
+  const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;
+  // Once a payment is complete, its facts matter more than its progress.
+  const isCompleted = transaction.status === "completed";
 
   return (
     <>
@@ -43,7 +46,7 @@ export function TransactionReceipt({
       <UssdDialCard transaction={transaction} />
       <ConfirmationProgress transaction={transaction} />
       <SaveAddressLink transaction={transaction} />
-      {steps.length > 1 && <StatusTimeline steps={steps} />}
+      {!isCompleted && timeline}
       <DetailList>
         {listReceiptFields(transaction).map((field) =>
           "text" in field ? (
@@ -58,6 +61,7 @@ export function TransactionReceipt({
           ),
         )}
       </DetailList>
+      {isCompleted && timeline}
     </>
   );
 }

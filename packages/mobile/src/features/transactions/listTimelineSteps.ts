@@ -74,6 +74,7 @@ function getKindLabels({
       };
     case "remittance":
       return {
+        created: "Received and on hold",
         completed: "Added to your wallet",
         reversed: "Taken back by PayPal",
       };

@@ -51,6 +51,11 @@ main {
   border-radius: 28px;
 }
 
+main > h1,
+main > p {
+  text-wrap: balance;
+}
+
 footer {
   padding: 20px;
   font-size: 0.875rem;
@@ -60,6 +65,7 @@ footer {
 
 .coin {
   width: 132px;
+  max-width: 100%;
   margin-inline: auto;
   --face-color: #8fd3ff;
 }
@@ -97,7 +103,7 @@ footer {
 }
 
 .coin .edge {
-  fill: var(--color-ink);
+  fill: var(--color-header-raised);
 }
 
 .coin .sparkles {
