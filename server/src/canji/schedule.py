@@ -9,7 +9,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 
-from canji.bills.jobs import dispatch_bill_payments
+from canji.bills.jobs import dispatch_bill_payments, recheck_bill_payments
 from canji.core.job_queue import JobName
 from canji.dependencies import Dependencies
 from canji.deposits.jobs import scan_deposits, sweep_deposits
@@ -24,7 +24,7 @@ from canji.reconciliation.jobs import reconcile_ledger
 from canji.remittances.jobs import release_held_remittances
 from canji.sends.jobs import dispatch_sends
 from canji.transfers.jobs import dispatch_transfers
-from canji.withdrawals.jobs import dispatch_withdrawals
+from canji.withdrawals.jobs import dispatch_withdrawals, recheck_withdrawals
 
 logger = logging.getLogger(__name__)
 
@@ -41,6 +41,8 @@ JOBS = {
     JobName.DISPATCH_SENDS: Job(dispatch_sends, timedelta(seconds=5)),
     JobName.DISPATCH_TRANSFERS: Job(dispatch_transfers, timedelta(seconds=5)),
     JobName.DISPATCH_BILL_PAYMENTS: Job(dispatch_bill_payments, timedelta(seconds=5)),
+    JobName.RECHECK_WITHDRAWALS: Job(recheck_withdrawals, timedelta(minutes=5)),
+    JobName.RECHECK_BILL_PAYMENTS: Job(recheck_bill_payments, timedelta(minutes=5)),
     JobName.SCAN_DEPOSITS: Job(scan_deposits, timedelta(seconds=15)),
     JobName.SWEEP_DEPOSITS: Job(sweep_deposits, timedelta(minutes=10)),
     JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),

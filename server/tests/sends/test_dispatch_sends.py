@@ -27,9 +27,9 @@ def gateway(environment):
 def dispatch_in_mode(client, environment):
     """Set the mode of the chains rail, then make the next attempt at every unfinished send."""
 
-    def set_mode_and_dispatch(mode):
+    def set_mode_and_dispatch(mode, after_seconds=300):
         client.put("/dev/rails/chains", json={"mode": mode})
-        environment.clock.advance_time(timedelta(minutes=5))
+        environment.clock.advance_time(timedelta(seconds=after_seconds))
         dispatch_sends(environment.dependencies)
 
     return set_mode_and_dispatch
@@ -53,6 +53,26 @@ def test_confirmed_send_completes_with_hash(customer, gateway, dispatch_in_mode)
     assert get_send(customer)["status"] == "completed"
     assert list_broadcast_hashes(gateway) == [get_send(customer)["externalRef"]]
     assert customer.get_available("ETH") == "0.500000000000000000"
+
+
+def test_long_pending_send_completes_within_30_seconds_of_confirmation(customer, dispatch_in_mode):
+    send_coins(customer)
+    for _ in range(6):
+        dispatch_in_mode("pending", after_seconds=600)
+
+    dispatch_in_mode("succeed", after_seconds=30)
+
+    assert get_send(customer)["status"] == "completed"
+
+
+def test_backoff_restarts_after_pending_report(customer, dispatch_in_mode):
+    send_coins(customer)
+    for mode in [*["pending"] * 5, "timeout"]:
+        dispatch_in_mode(mode, after_seconds=3_600)
+
+    dispatch_in_mode("succeed", after_seconds=5)
+
+    assert get_send(customer)["status"] == "completed"
 
 
 @pytest.mark.parametrize("mode", ["succeed", "fail"])

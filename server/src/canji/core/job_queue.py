@@ -13,6 +13,8 @@ class JobName(StrEnum):
     POLL_BANK_DEPOSITS = auto()
     PROCESS_DUE_LOANS = auto()
     PRUNE_EXPIRED_ROWS = auto()
+    RECHECK_BILL_PAYMENTS = auto()
+    RECHECK_WITHDRAWALS = auto()
     REFRESH_PRICES = auto()
     RELEASE_HELD_REMITTANCES = auto()
     SCAN_DEPOSITS = auto()

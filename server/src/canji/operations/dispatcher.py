@@ -3,7 +3,7 @@
 import logging
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Protocol, TypeVar
 from uuid import UUID
 
@@ -34,6 +34,12 @@ LEASE_DURATION = timedelta(seconds=60)
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (5, 30, 120, 600, 3_600)]
 # The attempt that runs 35 seconds after submission.
 DELAYED_ATTEMPT_NUMBER = 3
+# A node sends no webhook, so a send that it reports as pending is polled instead of backed off.
+CHAIN_POLL_INTERVAL = timedelta(seconds=30)
+# The rails whose provider can change a final result.
+RECHECKED_RAILS = (Rail.PAYOUTS, Rail.BILLS)
+# Measured from the transaction's last status change.
+RECHECK_AGES = [timedelta(hours=hours) for hours in (1, 24, 72)]
 
 ResultT = TypeVar("ResultT", bound=ProviderResult)
 DelayRecorder = Callable[[UnitOfWork, Transaction], None]
@@ -125,11 +131,11 @@ def _attempt_operation(
         status = _commit_result(dependencies, handler, lease.transaction, result)
     except ProviderError as error:
         logger.warning("Unknown outcome: reference=%s error=%s", lease.transaction.reference, error)
-        status = TransactionStatus.PENDING
+        result, status = None, TransactionStatus.PENDING
 
     if status is TransactionStatus.PENDING:
         with dependencies.begin_write() as uow:
-            _schedule_retry(uow, lease, record_delay)
+            _schedule_retry(uow, lease, result, record_delay)
 
 
 def _acquire_lease(uow: UnitOfWork, operation_id: UUID) -> Lease | None:
@@ -195,18 +201,38 @@ def _apply_result(
             _record_late_success(uow, transaction)
 
     if transaction.status is not TransactionStatus.PENDING:
-        finish_operation(uow.session.get_one(Operation, transaction.id))
+        operation = uow.session.get_one(Operation, transaction.id)
+        finish_operation(operation)
+        if operation.rail in RECHECKED_RAILS:
+            operation.recheck_at = _get_next_recheck_time(transaction.updated_at, uow.now)
 
 
-def _schedule_retry(uow: UnitOfWork, lease: Lease, record_delay: DelayRecorder | None) -> None:
+def _get_next_recheck_time(finished_at: datetime, now: datetime) -> datetime | None:
+    return next((finished_at + age for age in RECHECK_AGES if finished_at + age > now), None)
+
+
+def _schedule_retry(
+    uow: UnitOfWork, lease: Lease, result: ProviderResult | None, record_delay: DelayRecorder | None
+) -> None:
+    """result is None if the provider did not answer."""
     transaction = lock_transaction(uow, lease.transaction.id)
     operation = uow.session.get_one(Operation, transaction.id)
     is_lease_superseded = operation.attempt_count != lease.attempt_number
     if operation.state is DispatchState.FINISHED or is_lease_superseded:
         return
-    operation.due_at = uow.now + RETRY_DELAYS[min(lease.attempt_number, len(RETRY_DELAYS)) - 1]
+
+    if operation.rail is Rail.CHAINS and result and result.status is ProviderStatus.PENDING:
+        delay = min(_get_retry_delay(lease.attempt_number), CHAIN_POLL_INTERVAL)
+        operation.backoff_start_attempt = lease.attempt_number
+    else:
+        delay = _get_retry_delay(lease.attempt_number - operation.backoff_start_attempt)
+    operation.due_at = uow.now + delay
     if record_delay is not None and lease.attempt_number >= DELAYED_ATTEMPT_NUMBER:
         record_delay(uow, transaction)
+
+
+def _get_retry_delay(attempt_count: int) -> timedelta:
+    return RETRY_DELAYS[min(attempt_count, len(RETRY_DELAYS)) - 1]
 
 
 def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:

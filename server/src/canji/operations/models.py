@@ -30,6 +30,7 @@ class Operation(SQLModel, table=True):
     __tablename__ = "operations"
     __table_args__ = (
         Index("ix_operations_due", "rail", "due_at"),
+        Index("ix_operations_recheck", "rail", "recheck_at"),
         Index("ix_operations_state", "state", "created_at", "id"),
     )
 
@@ -37,9 +38,13 @@ class Operation(SQLModel, table=True):
     rail: Rail = Field(sa_type=create_enum_type(Rail))
     state: DispatchState = Field(sa_type=create_enum_type(DispatchState))
     attempt_count: int = 0
+    # The backoff counts the attempts after this one.
+    backoff_start_attempt: int = 0
     # When a worker can next claim the operation: a retry time, or the end of a worker's lease.
     # None while held and once finished.
     due_at: datetime | None
+    # When the provider is next asked whether the result of a finished operation has changed.
+    recheck_at: datetime | None = None
     created_at: datetime
 
 
