@@ -106,6 +106,13 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_users_email"), ["email"], unique=False)
         batch_op.create_index(batch_op.f("ix_users_phone"), ["phone"], unique=False)
         batch_op.create_index(
+            "ix_users_registration",
+            ["created_at"],
+            unique=False,
+            sqlite_where=sa.text("NOT phone_verified"),
+            postgresql_where=sa.text("NOT phone_verified"),
+        )
+        batch_op.create_index(
             "uq_users_customer_email",
             ["email"],
             unique=True,
@@ -507,6 +514,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     with op.batch_alter_table("user_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_user_sessions_expires_at"), ["expires_at"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_user_sessions_user_id"), ["user_id"], unique=False)
 
     op.create_table(
@@ -773,13 +783,16 @@ def upgrade() -> None:
         sa.Column("rail", sa.String(length=40), nullable=False),
         sa.Column("state", sa.String(length=40), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("backoff_start_attempt", sa.Integer(), nullable=False),
         sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("recheck_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["id"], ["transactions.id"], name=op.f("fk_operations_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operations")),
     )
     with op.batch_alter_table("operations", schema=None) as batch_op:
         batch_op.create_index("ix_operations_due", ["rail", "due_at"], unique=False)
+        batch_op.create_index("ix_operations_recheck", ["rail", "recheck_at"], unique=False)
         batch_op.create_index("ix_operations_state", ["state", "created_at", "id"], unique=False)
 
     op.create_table(
@@ -1006,6 +1019,7 @@ def downgrade() -> None:
     op.drop_table("remittance_transfers")
     with op.batch_alter_table("operations", schema=None) as batch_op:
         batch_op.drop_index("ix_operations_state")
+        batch_op.drop_index("ix_operations_recheck")
         batch_op.drop_index("ix_operations_due")
 
     op.drop_table("operations")
@@ -1056,6 +1070,7 @@ def downgrade() -> None:
     op.drop_table("virtual_accounts")
     with op.batch_alter_table("user_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_user_sessions_user_id"))
+        batch_op.drop_index(batch_op.f("ix_user_sessions_expires_at"))
 
     op.drop_table("user_sessions")
     with op.batch_alter_table("uploads", schema=None) as batch_op:
@@ -1143,6 +1158,11 @@ def downgrade() -> None:
             "uq_users_customer_email",
             sqlite_where=sa.text("phone_verified AND deleted_at IS NULL"),
             postgresql_where=sa.text("phone_verified AND deleted_at IS NULL"),
+        )
+        batch_op.drop_index(
+            "ix_users_registration",
+            sqlite_where=sa.text("NOT phone_verified"),
+            postgresql_where=sa.text("NOT phone_verified"),
         )
         batch_op.drop_index(batch_op.f("ix_users_phone"))
         batch_op.drop_index(batch_op.f("ix_users_email"))

@@ -5,8 +5,10 @@ from sqlmodel import func, select
 from canji.one_time_codes.models import OneTimeCode
 from canji.passkeys.models import PasskeyChallenge
 from canji.prices.models import PriceSample
+from canji.sessions.models import UserSession
 from canji.trades.models import Quote
-from tests.support.accounts import request_sign_up
+from canji.users.models import User
+from tests.support.accounts import create_registration, create_second_session, request_sign_up
 from tests.support.environment import START_TIME
 from tests.support.trades import execute_swap, request_quote
 
@@ -47,3 +49,25 @@ def test_price_samples_are_kept_for_thirty_days(environment):
 
     oldest_times = list_values(environment, func.min(PriceSample.sampled_at))
     assert oldest_times == [START_TIME + timedelta(days=1)]
+
+
+def test_sessions_are_deleted_one_day_after_expiry(environment, create_customer):
+    customer = create_customer()
+    environment.advance_clock(timedelta(days=2))
+    create_second_session(customer)
+
+    environment.advance_clock(timedelta(days=30))
+
+    assert list_values(environment, UserSession.created_at) == [START_TIME + timedelta(days=2)]
+
+
+def test_registration_is_deleted_with_its_last_session(environment, client, create_customer):
+    customer = create_customer()
+    create_registration(client, "abandoned@example.com", "+2348030000001")
+    resumed_registration = create_registration(client, "resumed@example.com", "+2348030000002")
+    environment.advance_clock(timedelta(days=20))
+    create_second_session(resumed_registration)
+
+    environment.advance_clock(timedelta(days=12))
+
+    assert set(list_values(environment, User.id)) == {customer.id, resumed_registration.id}

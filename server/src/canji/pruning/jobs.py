@@ -5,14 +5,18 @@ from typing import TypeVar
 
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Mapped
-from sqlmodel import SQLModel, and_, col, delete, false, select
+from sqlmodel import SQLModel, and_, col, delete, exists, false, select
 
+from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
 from canji.one_time_codes.models import OneTimeCode
 from canji.passkeys.models import PasskeyChallenge
 from canji.prices.models import PriceSample
+from canji.sessions.models import UserSession
+from canji.sessions.service import SESSION_LIFETIME
 from canji.trades.models import Quote
 from canji.uploads.models import Upload
+from canji.users.models import IS_REGISTRATION, User
 
 # Until then a late request is told that its quote or code expired, not that it is unknown.
 EXPIRED_ROW_RETENTION = timedelta(days=1)
@@ -31,12 +35,20 @@ def prune_expired_rows(dependencies: Dependencies) -> None:
     is_old_challenge = col(PasskeyChallenge.expires_at) < cutoff
     is_old_sample = col(PriceSample.sampled_at) < now - PRICE_SAMPLE_RETENTION
     is_abandoned_upload = and_(Upload.is_attached == false(), Upload.created_at < cutoff)
+    is_expired_session = col(UserSession.expires_at) < cutoff
+    is_abandoned_registration = and_(
+        IS_REGISTRATION,
+        col(User.created_at) < now - SESSION_LIFETIME,
+        ~exists().where(col(UserSession.user_id) == User.id),
+    )
 
     _delete_rows(dependencies, Quote, col(Quote.id), is_abandoned_quote)
     _delete_rows(dependencies, OneTimeCode, col(OneTimeCode.id), is_old_code)
     _delete_rows(dependencies, PasskeyChallenge, col(PasskeyChallenge.challenge), is_old_challenge)
     _delete_rows(dependencies, PriceSample, col(PriceSample.sampled_at), is_old_sample)
     _delete_rows(dependencies, Upload, col(Upload.id), is_abandoned_upload)
+    _delete_rows(dependencies, UserSession, col(UserSession.id), is_expired_session)
+    _delete_rows(dependencies, User, col(User.id), is_abandoned_registration)
 
 
 def _delete_rows(
@@ -46,8 +58,10 @@ def _delete_rows(
     condition: ColumnElement[bool],
 ) -> None:
     batch = select(batch_key).where(condition).limit(BATCH_SIZE)
+    # PostgreSQL rechecks only the outer condition on a row that changed while it awaited its lock.
+    statement = delete(model).where(batch_key.in_(batch), condition)
     deleted_count = BATCH_SIZE
-    while deleted_count >= BATCH_SIZE:
-        with dependencies.begin_write() as uow:
-            result = uow.session.connection().execute(delete(model).where(batch_key.in_(batch)))
-            deleted_count = result.rowcount
+    with isolate_failure(f"table={model.__tablename__}"):
+        while deleted_count >= BATCH_SIZE:
+            with dependencies.begin_write() as uow:
+                deleted_count = uow.session.connection().execute(statement).rowcount

@@ -11,6 +11,7 @@ from canji.core.identifiers import generate_id
 
 # An unverified registration or a deleted account reserves neither its phone nor its e-mail.
 IS_CUSTOMER = text("phone_verified AND deleted_at IS NULL")
+IS_REGISTRATION = text("NOT phone_verified")
 
 
 class UserStatus(StrEnum):
@@ -30,7 +31,16 @@ def _create_customer_index(column_name: str) -> Index:
 
 class User(SQLModel, table=True):
     __tablename__ = "users"
-    __table_args__ = (_create_customer_index("phone"), _create_customer_index("email"))
+    __table_args__ = (
+        _create_customer_index("phone"),
+        _create_customer_index("email"),
+        Index(
+            "ix_users_registration",
+            "created_at",
+            sqlite_where=IS_REGISTRATION,
+            postgresql_where=IS_REGISTRATION,
+        ),
+    )
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     # None after staff detach an unverified address.
