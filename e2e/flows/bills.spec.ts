@@ -1,7 +1,7 @@
 import { confirmBill, enterMeter, openBillsTab } from "../support/bills";
 import { expect, test } from "../support/fixtures";
 
-const TOKEN_PATTERN = /^(\d{4} ){4}\d{4}$/;
+const TOKEN_PATTERN = /^(\d{4}\s){4}\d{4}$/;
 
 test("reverses ₦500 of airtime when the provider fails", async ({
   app,
@@ -41,7 +41,7 @@ test("shows an electricity token on Result and copies it from Activity", async (
 
   await expect(app.getText("Token copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    token.replaceAll(" ", ""),
+    token.replace(/\s/g, ""),
   );
 });
 

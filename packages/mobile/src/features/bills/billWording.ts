@@ -63,7 +63,7 @@ export function describeBillProduct({
   return product ? `${providerName} ${product}` : providerName;
 }
 
-/** "4821 0937 5516 2284 7703" */
+/** "4821 0937 5516 2284 7703", with en spaces because the display font's space is narrow. */
 export function formatToken(digits: string): string {
-  return digits.replace(/(\d{4})(?=\d)/g, "$1 ");
+  return digits.replace(/(\d{4})(?=\d)/g, "$1\u2002");
 }

@@ -1,4 +1,5 @@
 import {
+  useGetPortfolioQuery,
   useGetRemittanceQuery,
   type RemittanceResponse,
 } from "@canji/api-client";
@@ -13,7 +14,7 @@ import { ResultSkeleton } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
+import { getBalance } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/navigation/routes";
 import { isPositive } from "@/utils/decimal";
 import { formatDateTime } from "@/utils/formatDate";
@@ -92,7 +93,10 @@ function TransferDetails({ transfer }: TransferProps) {
 function TransferActions({ transfer }: TransferProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const portfolio = usePortfolio().data;
+  // A cached balance can predate this transfer's credit.
+  const { data: portfolio = null } = useGetPortfolioQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
   const amount =
     portfolio &&
     getConvertibleAmount(transfer, getBalance(portfolio, "USD").available);
