@@ -38,7 +38,7 @@ def key_path(tmp_path):
 def ethereum_settings(key_path):
     return {
         "ETHEREUM_RPC_URL": "https://node.example",
-        "ETHEREUM_XPUB": EthereumKeys.load_signing_key(key_path).get_xpub(),
+        "ETHEREUM_XPUB": EthereumKeys.load_signing_key(key_path).xpub,
         "ETHEREUM_START_BLOCK": "0",
     }
 

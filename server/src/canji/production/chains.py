@@ -32,7 +32,7 @@ def load_signing_keys(settings: WorkerSettings) -> EthereumKeys | None:
         keys = EthereumKeys.load_signing_key(settings.ethereum_key_file)
     except ValueError as error:
         raise SystemExit(f"ETHEREUM_KEY_FILE: {error}") from None
-    if keys.get_xpub() != settings.ethereum_xpub.get_secret_value():
+    if keys.xpub != settings.ethereum_xpub.get_secret_value():
         raise SystemExit("ETHEREUM_KEY_FILE does not hold the private key of ETHEREUM_XPUB")
     return keys
 

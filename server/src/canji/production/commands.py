@@ -38,7 +38,7 @@ def create_signing_key(key_path: Path) -> None:
     with _exit_on_refusal():
         create_key_file(key_path)
     keys = EthereumKeys.load_signing_key(key_path)
-    typer.echo(f"ETHEREUM_XPUB={keys.get_xpub()}")
+    typer.echo(f"ETHEREUM_XPUB={keys.xpub}")
     typer.echo(f"Hot wallet: {keys.derive_address(HOT_WALLET_PATH)}")
 
 

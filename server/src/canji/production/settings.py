@@ -29,7 +29,7 @@ SETTING_NAMES_BY_NETWORK = {
 }
 
 ExtendedPublicKey = Annotated[
-    str, AfterValidator(lambda xpub: EthereumKeys.parse_public_key(xpub).get_xpub())
+    str, AfterValidator(lambda xpub: EthereumKeys.parse_public_key(xpub).xpub)
 ]
 
 

@@ -42,7 +42,7 @@ def build_chain_settings(*, litecoin_wallet, anvil, ethereum_keys):
         "DISABLED_ASSETS": json.dumps(["BTC", "DASH"]),
         "LITECOIN_RPC_URL": litecoin_wallet.url,
         "ETHEREUM_RPC_URL": anvil.url,
-        "ETHEREUM_XPUB": ethereum_keys.get_xpub(),
+        "ETHEREUM_XPUB": ethereum_keys.xpub,
         "ETHEREUM_START_BLOCK": "0",
         "USDT_CONTRACT": anvil.node.usdt_contract,
     }
