@@ -251,6 +251,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("identity_records", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_identity_records_id_number_digest"), ["id_number_digest"], unique=False
+        )
+        batch_op.create_index(
             "uq_identity_records_current_digest",
             ["id_number_digest"],
             unique=True,
@@ -1134,6 +1137,7 @@ def downgrade() -> None:
             sqlite_where=sa.text("superseded_at IS NULL"),
             postgresql_where=sa.text("superseded_at IS NULL"),
         )
+        batch_op.drop_index(batch_op.f("ix_identity_records_id_number_digest"))
 
     op.drop_table("identity_records")
     op.drop_table("idempotency_records")

@@ -5,18 +5,8 @@ import pytest
 from canji.identity.models import IdentityRecord
 from canji.users.service import lock_user
 from dev.fakes.rail import RailMode, RailName
+from tests.support.identity import request_verification
 from tests.support.responses import count_statuses, get_error, run_in_parallel
-
-VALID_CLAIM = {
-    "legalName": "Adaeze Okafor",
-    "dateOfBirth": "1994-03-12",
-    "idType": "bvn",
-    "idNumber": "22212345678",
-}
-
-
-def request_verification(customer, **changes):
-    return customer.post("/v1/identity/verification", VALID_CLAIM | changes)
 
 
 def test_verification_sets_tier_name_and_daily_limit(create_customer):

@@ -6,6 +6,7 @@ from sqlmodel import select
 
 from canji.loans.terms import calculate_limit
 from canji.remittances.models import RemittanceTransfer
+from tests.support.identity import request_verification
 from tests.support.loans import (
     create_disbursed_loan,
     get_eligibility,
@@ -67,6 +68,20 @@ def test_chargeback_blocks_loans_for_90_days(create_customer, environment, age_d
         transfer.charged_back_at = uow.now - timedelta(days=age_days)
 
     assert get_eligibility(customer)["ineligibilityReason"] == expected
+
+
+def test_late_repayment_follows_identity_to_new_account(create_customer, environment):
+    former_customer = create_customer(NGN="400")
+    request_verification(former_customer)
+    loan_id = create_disbursed_loan(former_customer, tenor_days=14)
+    environment.advance_clock(timedelta(days=15))
+    request_repayment(former_customer, loan_id, "20400")
+    former_customer.request("DELETE", "/v1/me", json={"pin": former_customer.pin})
+    customer = create_customer()
+
+    request_verification(customer)
+
+    assert get_eligibility(customer)["ineligibilityReason"] == "recently_overdue"
 
 
 def test_approval_rechecks_eligibility(create_customer, client, environment):

@@ -11,6 +11,7 @@ from sqlmodel import col, func, select
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
+from canji.identity.linked_accounts import list_linked_user_ids
 from canji.loans.models import LoanStatus
 from canji.loans.service import select_loans
 from canji.loans.terms import INELIGIBILITY_PERIOD, calculate_limit
@@ -35,7 +36,9 @@ class Eligibility:
 
 
 def assess_eligibility(uow: UnitOfWork, user: User) -> Eligibility:
-    loans = uow.session.exec(select_loans(user.id)).all()
+    # History follows the person, so that deleting an account does not erase an incident.
+    user_ids = list_linked_user_ids(uow, user.id)
+    loans = [loan for user_id in user_ids for loan in uow.session.exec(select_loans(user_id))]
     repaid_loans = [loan for loan in loans if loan.status is LoanStatus.REPAID]
     late_loans = [loan for loan in repaid_loans if loan.is_repaid_late]
     limit_ngn = calculate_limit(user.kyc_tier, len(repaid_loans) - len(late_loans))
@@ -47,7 +50,7 @@ def assess_eligibility(uow: UnitOfWork, user: User) -> Eligibility:
 
     incidents = [
         *((loan.closed_at, IneligibilityReason.RECENTLY_OVERDUE) for loan in late_loans),
-        (_find_latest_chargeback_time(uow, user.id), IneligibilityReason.RECENT_CHARGEBACK),
+        (_find_latest_chargeback_time(uow, user_ids), IneligibilityReason.RECENT_CHARGEBACK),
     ]
     recent_incidents = [
         (occurred_at, reason)
@@ -76,6 +79,8 @@ def require_eligibility(uow: UnitOfWork, user: User, principal_ngn: Decimal) -> 
         )
 
 
-def _find_latest_chargeback_time(uow: UnitOfWork, user_id: UUID) -> datetime | None:
+def _find_latest_chargeback_time(uow: UnitOfWork, user_ids: list[UUID]) -> datetime | None:
     latest_time = func.max(col(RemittanceTransfer.charged_back_at))
-    return uow.session.exec(select(latest_time).where(RemittanceTransfer.user_id == user_id)).one()
+    return uow.session.exec(
+        select(latest_time).where(col(RemittanceTransfer.user_id).in_(user_ids))
+    ).one()
