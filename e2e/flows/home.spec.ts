@@ -70,7 +70,14 @@ test("loads Home with at most 5 requests and 6 KB gzipped", async ({
   ).toBeLessThanOrEqual(6 * 1024);
 });
 
-test("labels the chart point under the finger", async ({ app, page }) => {
+test("labels the chart point under the finger", async ({
+  app,
+  page,
+  simulator,
+}) => {
+  // Stores two samples, because an earlier test may have moved the clock past the seeded history.
+  await simulator.advanceClock(15 * 60);
+  await simulator.advanceClock(15 * 60);
   await app.openWallet({ balances: { BTC: "0.01" } });
   await app.pressControl(/^Bitcoin/);
 
