@@ -1,8 +1,13 @@
+from decimal import Decimal
+from functools import partial
+from uuid import uuid4
+
 import pytest
 
 from canji.reconciliation.service import sum_ledger_entries
 from tests.support import queue_items
 from tests.support.coins import mark_user_deleted
+from tests.support.responses import run_in_parallel
 
 
 def get_nonzero_totals(environment):
@@ -17,6 +22,13 @@ def late_deposit_item_id(client, environment, create_customer):
     mark_user_deleted(environment, customer)
     body = {"userId": str(customer.id), "assetCode": "NGN", "amount": "3000"}
     client.post("/dev/deposits", json=body).raise_for_status()
+    return queue_items.get_suspense_item_id(environment)
+
+
+@pytest.fixture
+def unknown_customer_item_id(environment):
+    environment.bank_rail.receive_deposit(uuid4(), Decimal(3_000), sender_name="Chinedu Eze")
+    environment.run_due_jobs()
     return queue_items.get_suspense_item_id(environment)
 
 
@@ -65,3 +77,19 @@ def test_credit_cannot_be_written_off(staff, late_deposit_item_id):
     response = staff.post_decision("/suspense", "write_off_suspense", late_deposit_item_id)
 
     assert response.status_code == 409
+
+
+def test_deposit_for_unknown_customer_shows_its_sender(staff, unknown_customer_item_id):
+    assert "Chinedu Eze" in staff.get("/suspense", selected=str(unknown_customer_item_id)).text
+
+
+def test_parallel_refunds_clear_deposit_for_unknown_customer_once(
+    environment, staff, unknown_customer_item_id
+):
+    refund_item = partial(
+        staff.post_decision, "/suspense", "refund_suspense", unknown_customer_item_id
+    )
+
+    run_in_parallel([refund_item] * 4)
+
+    assert get_nonzero_totals(environment) == {}

@@ -9,10 +9,11 @@ import pytest
 from canji.funding.deposits import record_deposit
 from canji.funding.jobs import poll_bank_deposits
 from dev.fakes.rail import RailMode
-from tests.support.coins import mark_user_deleted
+from tests.support.accounts import create_registration, verify_phone
+from tests.support.coins import list_platform_entries, mark_user_deleted
 from tests.support.loans import create_disbursed_loan
 from tests.support.naira import list_notification_titles, list_suspense_items
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error, run_in_parallel
 from tests.support.users import freeze_user
 from tests.support.webhooks import post_rail_webhook
 
@@ -80,12 +81,35 @@ def test_poll_skips_failing_deposit_and_retries_it(environment, customer):
     assert customer.get_available("NGN") == "1200.00"
 
 
-def test_deposit_for_unknown_customer_is_logged(environment, caplog):
+def test_deposit_for_unknown_customer_goes_to_suspense_once(client, environment):
     deposit = environment.bank_rail.receive_deposit(uuid4(), Decimal(5_000))
+
+    responses = run_in_parallel([partial(post_deposit_webhook, client, deposit.id)] * 8)
+
+    assert count_statuses(responses) == {204: 8}
+    assert list_suspense_items(environment) == [("unknown_customer", "5000.00")]
+    assert list_platform_entries(environment, "bank_settlement") == ["-5000 NGN"]
+
+
+def test_unsettled_deposit_for_unknown_customer_posts_nothing(environment, funding_rail):
+    funding_rail.set_mode(RailMode.PENDING)
+    environment.bank_rail.receive_deposit(uuid4(), Decimal(5_000), is_settled=False)
 
     poll_bank_deposits(environment.dependencies)
 
-    assert f"Deposit has no user: id={deposit.id}" in caplog.text
+    assert list_suspense_items(environment) == []
+
+
+def test_deposit_in_suspense_is_not_credited_after_phone_verification(client, environment):
+    registration = create_registration(client)
+    deposit = receive_deposit(environment, registration)
+    post_deposit_webhook(client, deposit.id)
+    verify_phone(registration).raise_for_status()
+
+    post_deposit_webhook(client, deposit.id)
+
+    assert list_suspense_items(environment) == [("unknown_customer", "5000.00")]
+    assert list_platform_entries(environment, "bank_settlement") == ["-5000 NGN"]
 
 
 @pytest.mark.parametrize(

@@ -1,7 +1,9 @@
 """Records the deposits that the bank rail reports, crediting each at most once."""
 
-import logging
+from contextlib import suppress
+from uuid import UUID
 
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
@@ -13,6 +15,8 @@ from canji.integrations.banks.protocol import IncomingDeposit
 from canji.integrations.provider import ProviderStatus
 from canji.ledger.models import LedgerAccount
 from canji.loans.collection import repay_overdue_loan
+from canji.suspense.models import SuspenseItem, SuspenseReason
+from canji.suspense.service import post_suspense_item
 from canji.transactions.details import FundingDetails
 from canji.transactions.models import Transaction, TransactionStatus, TransactionType, get_details
 from canji.transactions.service import (
@@ -25,18 +29,19 @@ from canji.transactions.service import (
 from canji.users.models import User
 from canji.users.service import lock_user
 
-logger = logging.getLogger(__name__)
-
 
 def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
     """Bring the transaction of deposit up to date. A repeated or outdated report does nothing.
 
     Raises validation_failed for an amount with excess decimals.
     """
-    if uow.session.get(User, deposit.customer_id) is None:
-        logger.error("Deposit has no user: id=%s customer_id=%s", deposit.id, deposit.customer_id)
+    is_customer = _lock_customer(uow, deposit.customer_id)
+    if _is_in_suspense(uow, deposit):
         return
-    lock_user(uow, deposit.customer_id)
+    if not is_customer:
+        if deposit.status is ProviderStatus.SUCCEEDED:
+            _post_to_suspense(uow, deposit)
+        return
 
     if link := uow.session.get(BankDeposit, deposit.id):
         transaction = uow.session.get_one(Transaction, link.transaction_id)
@@ -49,6 +54,30 @@ def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
             _complete_deposit(uow, transaction, deposit)
         case ProviderStatus.FAILED, TransactionStatus.PENDING:
             _fail_deposit(uow, transaction)
+
+
+def _lock_customer(uow: UnitOfWork, user_id: UUID) -> bool:
+    """Return False if user_id is unknown or an unverified registration, which can be deleted."""
+    return uow.session.get(User, user_id) is not None and lock_user(uow, user_id).phone_verified
+
+
+def _is_in_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> bool:
+    query = select(SuspenseItem.id).where(SuspenseItem.bank_deposit_id == deposit.id)
+    return uow.session.exec(query).first() is not None
+
+
+def _post_to_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
+    item = SuspenseItem(
+        reason=SuspenseReason.UNKNOWN_CUSTOMER,
+        bank_deposit_id=deposit.id,
+        sender_name=deposit.sender_name,
+        asset_code=AssetCode.NGN,
+        amount=validate_precision(deposit.amount, AssetCode.NGN),
+        created_at=uow.now,
+    )
+    # With no user to lock, the unique index on bank_deposit_id decides between parallel reports.
+    with suppress(IntegrityError), uow.session.begin_nested():
+        post_suspense_item(uow, item, LedgerAccount.BANK_SETTLEMENT)
 
 
 def _claim_ussd_request(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction | None:

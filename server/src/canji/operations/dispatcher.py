@@ -17,7 +17,7 @@ from canji.integrations.provider import ProviderError, ProviderResult, ProviderS
 from canji.operations.models import DispatchState, Operation, Rail
 from canji.operations.service import finish_operation
 from canji.suspense.models import SuspenseItem, SuspenseReason
-from canji.suspense.service import post_suspense_item
+from canji.suspense.service import find_suspense_item, post_suspense_item
 from canji.transactions.models import Transaction, TransactionStatus, TransactionStep
 from canji.transactions.service import (
     complete_transaction,
@@ -236,13 +236,7 @@ def _get_retry_delay(attempt_count: int) -> timedelta:
 
 
 def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:
-    existing_item = uow.session.exec(
-        select(SuspenseItem).where(
-            SuspenseItem.transaction_id == transaction.id,
-            SuspenseItem.reason == SuspenseReason.SUCCESS_AFTER_REVERSAL,
-        )
-    ).first()
-    if existing_item is None:
+    if find_suspense_item(uow, transaction.id, SuspenseReason.SUCCESS_AFTER_REVERSAL) is None:
         item = SuspenseItem(
             reason=SuspenseReason.SUCCESS_AFTER_REVERSAL,
             user_id=transaction.user_id,

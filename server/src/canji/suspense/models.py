@@ -15,6 +15,7 @@ class SuspenseReason(StrEnum):
     CREDIT_AFTER_DELETION = auto()
     SUCCESS_AFTER_REVERSAL = auto()
     CHARGEBACK_SHORTFALL = auto()
+    UNKNOWN_CUSTOMER = auto()
 
 
 class SuspenseStatus(StrEnum):
@@ -35,8 +36,12 @@ class SuspenseItem(SQLModel, table=True):
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     reason: SuspenseReason = Field(sa_type=create_enum_type(SuspenseReason))
-    user_id: UUID = Field(foreign_key="users.id", index=True)
-    transaction_id: UUID = Field(foreign_key="transactions.id", index=True)
+    # Both are None for reason=unknown_customer.
+    user_id: UUID | None = Field(default=None, foreign_key="users.id", index=True)
+    transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id", index=True)
+    # Both are set only for reason=unknown_customer.
+    bank_deposit_id: str | None = Field(default=None, unique=True)
+    sender_name: str | None = None
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     # Positive when the platform owes the user, negative when the user owes the platform.
     amount: Decimal = Field(sa_type=DecimalText)

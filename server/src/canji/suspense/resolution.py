@@ -57,8 +57,9 @@ def _lock_item(uow: UnitOfWork, item_id: UUID) -> SuspenseItem:
     item = uow.session.get(SuspenseItem, item_id)
     if item is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"item_id={item_id} does not exist")
-    lock_user(uow, item.user_id)
-    uow.session.refresh(item)
+    if item.user_id is not None:
+        lock_user(uow, item.user_id)
+    uow.session.refresh(item, with_for_update=True)
     return item
 
 

@@ -1,7 +1,11 @@
+from uuid import UUID
+
+from sqlmodel import select
+
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, post_movements
-from canji.suspense.models import SuspenseItem
+from canji.suspense.models import SuspenseItem, SuspenseReason
 
 
 def post_suspense_item(uow: UnitOfWork, item: SuspenseItem, counter_account: LedgerAccount) -> None:
@@ -12,3 +16,13 @@ def post_suspense_item(uow: UnitOfWork, item: SuspenseItem, counter_account: Led
     else:
         movement = Movement(item.asset_code, -item.amount, LedgerAccount.SUSPENSE, counter_account)
     post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)
+
+
+def find_suspense_item(
+    uow: UnitOfWork, transaction_id: UUID, reason: SuspenseReason
+) -> SuspenseItem | None:
+    return uow.session.exec(
+        select(SuspenseItem).where(
+            SuspenseItem.transaction_id == transaction_id, SuspenseItem.reason == reason
+        )
+    ).first()

@@ -47,16 +47,22 @@ def decide_suspense_item(context: CurrentPageContext) -> Response:
 
 
 def _load_item(uow: UnitOfWork, item: SuspenseItem) -> QueueItem[SuspenseItem]:
+    if item.user_id is None:
+        return QueueItem(item, customer=None)
     transaction = uow.session.get_one(Transaction, item.transaction_id)
     return QueueItem(item, uow.session.get_one(User, item.user_id), transaction)
 
 
 def _load_details(uow: UnitOfWork, item: SuspenseItem) -> Mapping[str, object]:
+    if item.user_id is None:
+        return {}
     return {"available_amount": get_available_amount(uow, item.user_id, item.asset_code)}
 
 
 def _apply_decision(uow: UnitOfWork, decision: SuspenseDecision) -> AuditSubject:
     item = resolve_suspense_item(uow, decision.subject_id, RESOLUTION_BY_ACTION[decision.action])
     amount = format_amount(abs(item.amount), item.asset_code)
-    reference = uow.session.get_one(Transaction, item.transaction_id).reference
+    reference = (
+        item.bank_deposit_id or uow.session.get_one(Transaction, item.transaction_id).reference
+    )
     return AuditSubject(item.id, item.user_id, f"{amount}, {reference}")

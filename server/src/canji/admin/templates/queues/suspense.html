@@ -4,28 +4,35 @@
   "chargeback_shortfall": "PayPal took a payment back, and the dollar balance didn’t cover it. The account was frozen; unfreeze it once this is settled.",
   "success_after_reversal": "The provider paid this after we had returned the money to the wallet, so the customer has it twice.",
   "credit_after_deletion": "This arrived after the account was deleted. Pay it back at the provider first, then record the refund here.",
+  "unknown_customer": "The bank received this for a customer that doesn’t exist. Pay it back at the provider first, then record the refund here.",
 } %}
 
 {% block title %}Suspense{% endblock %}
 
 {% block columns %}<th>Customer</th><th>Reason</th><th>Owed to</th><th class="numeric">Amount</th>{% endblock %}
 
+{% block row_title %}{{ elements.contact(item.customer) if item.customer else "Not a customer" }}{% endblock %}
+
 {% block cells %}
 <td>{{ elements.tag(item.row.reason | label, "warning") }}</td>
-<td>{{ "Canji" if item.row.amount < 0 else "Customer" }}</td>
+<td>{{ "Canji" if item.row.amount < 0 else "Customer" if item.customer else "Sender" }}</td>
 <td class="numeric"><strong>{{ item.row.amount | abs | amount(item.row.asset_code) }}</strong></td>
 {% endblock %}
 
 {% block details %}
 {% set item = selected.row %}
-{{ panel.summary(item.reason | label, item.amount | abs | amount(item.asset_code), "owed by the customer" if item.amount < 0 else "owed to the customer") }}
+{{ panel.summary(item.reason | label, item.amount | abs | amount(item.asset_code), "owed by the customer" if item.amount < 0 else "owed to the customer" if selected.customer else "owed to the sender") }}
+{% if selected.customer %}
 <dl class="facts">
   {{ panel.customer_facts(selected.customer) }}
   {{ panel.fact("Available now", available_amount | amount(item.asset_code)) }}
 </dl>
-<dl class="facts outlined">
+{% endif %}
+<dl class="facts {{ 'outlined' if selected.customer }}">
   {{ panel.fact("Status", elements.status_tag(item.status)) }}
-  {{ panel.fact(selected.transaction.type | label, elements.transaction_link(selected.transaction)) }}
+  {{ panel.fact(selected.transaction.type | label, elements.transaction_link(selected.transaction)) if selected.transaction }}
+  {{ panel.fact("Sender", item.sender_name) }}
+  {{ panel.fact("Provider’s reference", item.bank_deposit_id) }}
   {{ panel.fact("Posted", item.created_at | timestamp) }}
 </dl>
 {% if item.status == "open" %}
