@@ -9,8 +9,7 @@ from btclib.b32 import power_of_2_base_conversion
 from eth_utils.address import to_checksum_address
 
 from canji.addresses.formats import BASE58_VERSIONS, Chain
-from canji.addresses.parser import get_network
-from canji.core.assets import ASSETS, AssetCode, ChainType, Network
+from canji.core.assets import ASSETS, AssetCode, ChainType, Network, get_network
 from canji.integrations.chains.protocol import (
     AddressFilter,
     ChainDeposit,

@@ -5,8 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from pydantic import Field
 
-from canji.addresses.parser import get_network
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, get_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.schemas import ApiModel, PositiveAmount

@@ -895,8 +895,10 @@ def upgrade() -> None:
         "suspense_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reason", sa.String(length=40), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("bank_deposit_id", sa.String(), nullable=True),
+        sa.Column("sender_name", sa.String(), nullable=True),
         sa.Column("asset_code", sa.String(length=40), nullable=False),
         sa.Column("amount", sa.String(), nullable=False),
         sa.Column("status", sa.String(length=40), nullable=False),
@@ -906,6 +908,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_suspense_items_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_suspense_items")),
+        sa.UniqueConstraint("bank_deposit_id", name=op.f("uq_suspense_items_bank_deposit_id")),
     )
     with op.batch_alter_table("suspense_items", schema=None) as batch_op:
         batch_op.create_index(

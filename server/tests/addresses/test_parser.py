@@ -6,24 +6,27 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from canji.addresses.errors import InvalidAddressError
-from canji.addresses.formats import USDT_CONTRACT_ADDRESS
 from canji.addresses.parser import PaymentTarget, parse_payment_target
-from canji.core.assets import AssetCode, ChainType
+from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
+from canji.core.database import IN_MEMORY_URL
+from dev.settings import create_dev_settings
 from tests.support.coins import BITCOIN_ADDRESS, ETHEREUM_ADDRESS
 
 DASH_ADDRESS = "Xb5coGui9u9Q12csxCA3pQjCRVond5N4co"
 LITECOIN_ADDRESS = "ltc1qfw270kzncm302z5c0wl079kghlz62zvzw7wm73"
 LITECOIN_REGTEST_ADDRESS = "rltc1qhrvku9waaqw03kq95q60vm5jpzw6p27y4nfah7"
-USDT_TRANSFER_URI = f"ethereum:{USDT_CONTRACT_ADDRESS}/transfer?address={ETHEREUM_ADDRESS}"
+USDT_TRANSFER_URI = f"ethereum:{MAINNET_USDT_CONTRACT}/transfer?address={ETHEREUM_ADDRESS}"
+LOCAL_USDT_CONTRACT = "0x5FbDB2315678afecb367f032d93F642f64180aa3"
+SETTINGS = create_dev_settings(IN_MEMORY_URL)
 
 
-def parse_text(asset_code, text, chain_type=ChainType.MAIN):
-    return parse_payment_target(text, AssetCode(asset_code), chain_type)
+def parse_text(asset_code, text, **overrides):
+    return parse_payment_target(text, AssetCode(asset_code), SETTINGS.model_copy(update=overrides))
 
 
-def get_refusal_details(asset_code, text, chain_type=ChainType.MAIN):
+def get_refusal_details(asset_code, text, **overrides):
     with pytest.raises(InvalidAddressError) as raised:
-        parse_text(asset_code, text, chain_type)
+        parse_text(asset_code, text, **overrides)
     return raised.value.details
 
 
@@ -104,7 +107,7 @@ def test_usdt_transfer_uri_pays_payee_and_not_contract():
         ),
         ("ETH", "ada.eth", "unsupported_address_type"),
         ("ETH", "0x" + "0" * 40, "zero_address"),
-        ("USDT", USDT_CONTRACT_ADDRESS, "token_contract"),
+        ("USDT", MAINNET_USDT_CONTRACT, "token_contract"),
         ("BTC", "lightning:lnbc1", "lightning"),
         ("BTC", "https://example.com/pay", "unsupported_scheme"),
         ("BTC", "bitcoin:?amount=1", "missing_address"),
@@ -138,15 +141,29 @@ def test_refusal_names_detected_asset(asset_code, text, reason, detected_asset):
 
 
 def test_regtest_deployment_accepts_regtest_address():
-    target = parse_text("LTC", LITECOIN_REGTEST_ADDRESS, ChainType.REGTEST)
+    target = parse_text("LTC", LITECOIN_REGTEST_ADDRESS, chain_type=ChainType.REGTEST)
 
     assert target.address == LITECOIN_REGTEST_ADDRESS
 
 
 def test_regtest_deployment_refuses_mainnet_address():
-    details = get_refusal_details("LTC", LITECOIN_ADDRESS, ChainType.REGTEST)
+    details = get_refusal_details("LTC", LITECOIN_ADDRESS, chain_type=ChainType.REGTEST)
 
     assert details == {"reason": "wrong_chain_type"}
+
+
+def test_token_uri_uses_configured_contract():
+    uri = f"ethereum:{LOCAL_USDT_CONTRACT}/transfer?address={ETHEREUM_ADDRESS}"
+
+    target = parse_text("USDT", uri, usdt_contract=LOCAL_USDT_CONTRACT)
+
+    assert target.address == ETHEREUM_ADDRESS
+
+
+def test_configured_contract_is_refused_as_recipient():
+    details = get_refusal_details("USDT", LOCAL_USDT_CONTRACT, usdt_contract=LOCAL_USDT_CONTRACT)
+
+    assert details == {"reason": "token_contract"}
 
 
 @settings(deadline=None, database=None)

@@ -4,9 +4,8 @@ from uuid import UUID
 from sqlmodel import select
 
 from canji.address_book.models import AddressBookEntry
-from canji.addresses.parser import get_network
 from canji.addresses.service import resolve_destination
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, get_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import MAX_PAGE_SIZE

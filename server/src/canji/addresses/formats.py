@@ -45,7 +45,6 @@ CHAIN_BY_BECH32_PREFIX = {
 # (version, program length) of P2WPKH, P2WSH and P2TR. Anyone can spend any other witness output.
 WITNESS_TYPES = {(0, 20), (0, 32), (1, 32)}
 
-USDT_CONTRACT_ADDRESS = "0xdAC17F958D2ee523a2206206994597C13D831ec7"
 
 BASE58_PATTERN = re.compile(r"[0-9A-Za-z]{26,35}")
 BECH32_PATTERN = re.compile(rf"(?ai)({'|'.join(CHAIN_BY_BECH32_PREFIX)})1[02-9a-z]{{39,}}")
@@ -80,8 +79,6 @@ def _normalize_ethereum_address(text: str, chain: Chain) -> str:
         raise InvalidAddressError(InvalidAddressReason.INVALID_CHECKSUM)
     if int(address, 16) == 0:
         raise InvalidAddressError(InvalidAddressReason.ZERO_ADDRESS)
-    if checksum_address == USDT_CONTRACT_ADDRESS:
-        raise InvalidAddressError(InvalidAddressReason.TOKEN_CONTRACT)
     return checksum_address
 
 

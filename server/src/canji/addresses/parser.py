@@ -7,21 +7,18 @@ from decimal import Decimal
 from urllib.parse import parse_qsl
 
 from canji.addresses.errors import InvalidAddressError, InvalidAddressReason
-from canji.addresses.formats import USDT_CONTRACT_ADDRESS, Chain, normalize_address
+from canji.addresses.formats import Chain, normalize_address
 from canji.core.assets import (
-    ASSETS,
+    ETHEREUM_CHAIN_IDS,
     NATIVE_ASSET_BY_NETWORK,
     AssetCode,
-    ChainType,
     Network,
     get_decimals,
+    get_network,
 )
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_decimal, round_down
 from canji.core.schemas import AMOUNT_PATTERN
-
-# Mainnet, Sepolia and a local development node.
-ETHEREUM_CHAIN_IDS = {ChainType.MAIN: "1", ChainType.TEST: "11155111", ChainType.REGTEST: "31337"}
+from canji.core.settings import Settings
 
 # The digit counts keep every value within the precision of the Decimal context.
 BIP21_AMOUNT_PATTERN = re.compile(r"[0-9]{1,36}(\.[0-9]{0,20})?|\.[0-9]{1,20}")
@@ -37,18 +34,18 @@ class PaymentTarget:
     amount: Decimal | None = None
 
 
-def get_network(asset_code: AssetCode) -> Network:
-    """Raises validation_failed for a fiat asset."""
-    network = ASSETS[asset_code].network
-    if network is None:
-        message = f"asset_code={asset_code} has no network"
-        raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="assetCode")
-    return network
-
-
-def parse_payment_target(text: str, asset_code: AssetCode, chain_type: ChainType) -> PaymentTarget:
+def parse_payment_target(text: str, asset_code: AssetCode, settings: Settings) -> PaymentTarget:
     """Read a bare address or a payment URI for asset_code. Raises address_invalid."""
-    chain = Chain(get_network(asset_code), chain_type)
+    chain = Chain(get_network(asset_code), settings.chain_type)
+    target = _parse_text(text, asset_code, chain, settings.usdt_contract)
+    if target.address == settings.usdt_contract:
+        raise InvalidAddressError(InvalidAddressReason.TOKEN_CONTRACT)
+    return target
+
+
+def _parse_text(
+    text: str, asset_code: AssetCode, chain: Chain, usdt_contract: str
+) -> PaymentTarget:
     # Messaging apps add zero-width and direction marks to copied text.
     text = "".join(character for character in text if unicodedata.category(character) != "Cf")
     scheme, separator, remainder = text.strip().partition(":")
@@ -63,7 +60,7 @@ def parse_payment_target(text: str, asset_code: AssetCode, chain_type: ChainType
     pairs = parse_qsl(query.replace("+", "%2B"), keep_blank_values=True)
     parameters = [(key.lower(), value) for key, value in pairs]
     if chain.network is Network.ETHEREUM:
-        return _parse_eip681_uri(path, parameters, asset_code, chain)
+        return _parse_eip681_uri(path, parameters, asset_code, chain, usdt_contract)
     return _parse_bip21_uri(path, parameters, asset_code, chain)
 
 
@@ -88,11 +85,11 @@ def _parse_bip21_uri(
 
 
 def _parse_eip681_uri(
-    path: str, parameters: UriParameters, asset_code: AssetCode, chain: Chain
+    path: str, parameters: UriParameters, asset_code: AssetCode, chain: Chain, usdt_contract: str
 ) -> PaymentTarget:
     target, _, function_name = re.sub(r"(?i)^pay-", "", path).partition("/")
     recipient, has_chain_id, chain_id = target.partition("@")
-    if has_chain_id and chain_id != ETHEREUM_CHAIN_IDS[chain.type]:
+    if has_chain_id and chain_id != str(ETHEREUM_CHAIN_IDS[chain.type]):
         raise InvalidAddressError(InvalidAddressReason.UNSUPPORTED_CHAIN_ID)
     if _find_parameter(parameters, "data") is not None:
         raise InvalidAddressError(InvalidAddressReason.CONTRACT_CALL)
@@ -101,7 +98,7 @@ def _parse_eip681_uri(
     if function_name:
         # In a function call, the address in the path is the contract and never the payee.
         call = (recipient.lower(), function_name.lower())
-        if call != (USDT_CONTRACT_ADDRESS.lower(), "transfer") or unit_count > 0:
+        if call != (usdt_contract.lower(), "transfer") or unit_count > 0:
             raise InvalidAddressError(InvalidAddressReason.CONTRACT_CALL)
         _require_asset(asset_code, requested_asset=AssetCode.USDT)
         recipient = _find_parameter(parameters, "address") or ""

@@ -3,8 +3,8 @@ from decimal import Decimal
 from uuid import UUID
 
 from canji.addresses.errors import InvalidAddressError, InvalidAddressReason
-from canji.addresses.parser import get_network, parse_payment_target
-from canji.core.assets import AssetCode
+from canji.addresses.parser import parse_payment_target
+from canji.core.assets import AssetCode, get_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.deposits.addresses import find_deposit_address
@@ -23,7 +23,7 @@ def resolve_destination(
     uow: UnitOfWork, *, user_id: UUID, asset_code: AssetCode, text: str
 ) -> Destination:
     """Parse text as an address that user_id can pay. Raises address_invalid and own_address."""
-    target = parse_payment_target(text, asset_code, uow.settings.chain_type)
+    target = parse_payment_target(text, asset_code, uow.settings)
     deposit_address = find_deposit_address(uow, get_network(asset_code), target.address)
     if deposit_address is None:
         return Destination(target.address, target.amount, recipient_id=None)

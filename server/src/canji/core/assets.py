@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum, auto
 
+from canji.core.errors import ApiError, ErrorCode
+
 
 class AssetCode(StrEnum):
     NGN = "NGN"
@@ -86,6 +88,10 @@ NATIVE_ASSET_BY_NETWORK = {
     Network.LITECOIN: AssetCode.LTC,
 }
 
+# Mainnet, Sepolia and a local development node.
+ETHEREUM_CHAIN_IDS = {ChainType.MAIN: 1, ChainType.TEST: 11155111, ChainType.REGTEST: 31337}
+MAINNET_USDT_CONTRACT = "0xdAC17F958D2ee523a2206206994597C13D831ec7"
+
 
 def is_fiat(code: str) -> bool:
     return code in FIAT_SYMBOLS
@@ -93,3 +99,12 @@ def is_fiat(code: str) -> bool:
 
 def get_decimals(code: CurrencyCode) -> int:
     return FIAT_DECIMALS if is_fiat(code) else ASSETS[AssetCode(code)].decimals
+
+
+def get_network(asset_code: AssetCode) -> Network:
+    """Raises validation_failed for a fiat asset."""
+    network = ASSETS[asset_code].network
+    if network is None:
+        message = f"asset_code={asset_code} has no network"
+        raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="assetCode")
+    return network

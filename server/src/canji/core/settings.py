@@ -1,10 +1,11 @@
 from decimal import Decimal
-from typing import TypeVar
+from typing import Annotated, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from eth_utils.address import to_checksum_address
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from canji.core.assets import AssetCode, ChainType
+from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
 from canji.core.errors import ApiError, ErrorCode
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -35,6 +36,7 @@ class Settings(DatabaseSettings):
     disabled_assets: frozenset[AssetCode] = frozenset()
     # Addresses are accepted only in the formats of this chain.
     chain_type: ChainType = ChainType.MAIN
+    usdt_contract: Annotated[str, AfterValidator(to_checksum_address)] = MAINNET_USDT_CONTRACT
     # Indexed by kyc_tier.
     daily_limits_ngn: tuple[Decimal, Decimal, Decimal] = (
         Decimal("50000.00"),

@@ -1,8 +1,7 @@
 from fastapi import APIRouter
 
-from canji.addresses.parser import get_network
 from canji.addresses.schemas import CoinSelection
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, get_network
 from canji.core.events import Topic
 from canji.dependencies import AppDependencies
 from canji.deposits.addresses import assign_deposit_address

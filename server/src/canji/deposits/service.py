@@ -2,8 +2,7 @@
 
 from sqlmodel import select
 
-from canji.addresses.parser import get_network
-from canji.core.assets import ASSETS, Network
+from canji.core.assets import ASSETS, Network, get_network
 from canji.core.events import Topic
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork

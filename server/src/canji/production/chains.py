@@ -4,8 +4,7 @@ from contextlib import ExitStack, closing
 
 from pydantic import HttpUrl, Secret
 
-from canji.addresses.parser import ETHEREUM_CHAIN_IDS
-from canji.core.assets import Network
+from canji.core.assets import ETHEREUM_CHAIN_IDS, Network
 from canji.integrations.chains.bitcoin.wallet import BitcoinWallet
 from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.chains.ethereum.node import EthereumNode
@@ -55,8 +54,7 @@ def create_chain_gateway(
     }
     if settings.ethereum_rpc_url and ethereum_keys and settings.ethereum_start_block is not None:
         client = open_client(settings.ethereum_rpc_url)
-        chain_id = int(ETHEREUM_CHAIN_IDS[settings.chain_type])
-        node = EthereumNode(client, chain_id, settings.usdt_contract)
+        node = EthereumNode(client, ETHEREUM_CHAIN_IDS[settings.chain_type], settings.usdt_contract)
         wallets[Network.ETHEREUM] = EthereumWallet(
             node, ethereum_keys, settings.ethereum_start_block
         )

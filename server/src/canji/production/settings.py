@@ -2,7 +2,6 @@
 
 from typing import Annotated, Self
 
-from eth_utils.address import to_checksum_address
 from pydantic import (
     AfterValidator,
     FilePath,
@@ -15,7 +14,6 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings
 
-from canji.addresses.formats import USDT_CONTRACT_ADDRESS
 from canji.core.assets import ASSETS, Network
 from canji.core.settings import Settings
 from canji.integrations.chains.ethereum.keys import EthereumKeys
@@ -75,7 +73,6 @@ class ProductionSettings(Settings, BrokerSettings):
     ethereum_xpub: Secret[ExtendedPublicKey] | None = None
     # Where the first scan starts: a block from before any deposit address was issued.
     ethereum_start_block: NonNegativeInt | None = None
-    usdt_contract: Annotated[str, AfterValidator(to_checksum_address)] = USDT_CONTRACT_ADDRESS
 
     @model_validator(mode="after")
     def require_nodes_of_enabled_assets(self) -> Self:

@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from canji.addresses.parser import get_network
-from canji.core.assets import ASSETS
+from canji.core.assets import ASSETS, get_network
 from canji.core.money import ZERO, format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies

@@ -2,9 +2,8 @@ from decimal import Decimal
 
 from sqlmodel import col, func, select
 
-from canji.addresses.parser import get_network
 from canji.addresses.service import Destination
-from canji.core.assets import ASSETS, AssetCode
+from canji.core.assets import ASSETS, AssetCode, get_network
 from canji.core.clock import get_lagos_date, get_lagos_day_start
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
