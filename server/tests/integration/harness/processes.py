@@ -51,6 +51,10 @@ class Process:
     def url(self):
         return f"http://127.0.0.1:{self.port}"
 
+    @property
+    def pid(self):
+        return self._child.pid
+
     def start(self):
         with self._log_path.open("ab") as log:
             self._child = subprocess.Popen(
