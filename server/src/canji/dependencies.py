@@ -1,10 +1,12 @@
+import asyncio
 from collections.abc import Callable, Iterator
-from contextlib import contextmanager
+from concurrent.futures import Executor
+from contextlib import AbstractContextManager, contextmanager
+from contextvars import copy_context
 from dataclasses import dataclass
 from typing import Annotated, TypeVar
 
 from fastapi import Depends
-from fastapi.concurrency import run_in_threadpool
 from fastapi.requests import HTTPConnection
 
 from canji.core.clock import Clock
@@ -68,21 +70,24 @@ class Dependencies:
 
     async def run_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_read, off the event loop."""
-
-        def call_function() -> ResultT:
-            with self.begin_read() as uow:
-                return function(uow)
-
-        return await run_in_threadpool(call_function)
+        return await _run_in_executor(self.database.read_executor, self.begin_read(), function)
 
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""
+        return await _run_in_executor(self.database.write_executor, self.begin_write(), function)
 
-        def call_function() -> ResultT:
-            with self.begin_write() as uow:
-                return function(uow)
 
-        return await run_in_threadpool(call_function)
+async def _run_in_executor(
+    executor: Executor,
+    transaction: AbstractContextManager[UnitOfWork],
+    function: Callable[[UnitOfWork], ResultT],
+) -> ResultT:
+    def call_function() -> ResultT:
+        with transaction as uow:
+            return function(uow)
+
+    # The context carries the request id to the log.
+    return await asyncio.wrap_future(executor.submit(copy_context().run, call_function))
 
 
 async def get_dependencies(connection: HTTPConnection) -> Dependencies:

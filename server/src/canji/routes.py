@@ -40,10 +40,12 @@ from canji.web.health import router as health_router
 from canji.withdrawals.router import router as withdrawals_router
 from canji.withdrawals.webhooks import router as withdrawal_webhook_router
 
-# The app's API, under /v1.
+# The app's API, under /v1. Routers are tried in order, so the three busiest come first.
 API_ROUTERS = (
-    account_status_router,
+    portfolio_router,
     activity_router,
+    trades_router,
+    account_status_router,
     address_book_router,
     addresses_router,
     bank_accounts_router,
@@ -62,7 +64,6 @@ API_ROUTERS = (
     payments_router,
     pin_reset_router,
     pins_router,
-    portfolio_router,
     prices_router,
     profile_router,
     remittances_router,
@@ -72,7 +73,6 @@ API_ROUTERS = (
     sign_up_router,
     statements_router,
     support_router,
-    trades_router,
     transfers_router,
     uploads_router,
     withdrawals_router,

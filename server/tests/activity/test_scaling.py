@@ -1,21 +1,20 @@
-"""Counts SQLite's virtual machine instructions, which unlike timings are deterministic."""
-
 from datetime import timedelta
+from functools import partial
 from uuid import uuid4
 
-import pytest
 from sqlmodel import insert, select
 
 from canji.activity.service import TransactionFilters, list_transactions
 from canji.core.pagination import PageRequest
 from canji.transactions.models import Transaction
+from tests.support.instructions import count_instructions, requires_sqlite
 
 FILTERS = [
     TransactionFilters(),
     TransactionFilters(asset_code="NGN"),
     TransactionFilters(asset_code="LTC"),
-    TransactionFilters(types=["fund", "withdraw"]),
-    TransactionFilters(types=["invest", "invest_payout"]),
+    TransactionFilters(types=frozenset({"fund", "withdraw"})),
+    TransactionFilters(types=frozenset({"invest", "invest_payout"})),
     TransactionFilters(status="failed"),
     TransactionFilters(search="cj 0000 0000 01"),
 ]
@@ -35,28 +34,21 @@ def insert_older_copies(environment, transaction, indexes):
         uow.session.connection().execute(insert(Transaction), rows)
 
 
-def count_instructions(uow, user_id, filters, cursor):
-    instructions = []
-    connection = uow.session.connection().connection.driver_connection
-    connection.set_progress_handler(lambda: instructions.append(None), 1)
-    list_transactions(uow, user_id=user_id, filters=filters, page=PageRequest(cursor))
-    connection.set_progress_handler(None, 1)
-    return len(instructions)
-
-
 def measure_first_and_deep_pages(environment, user_id, row_count):
-    with environment.dependencies.begin_read() as uow:
-        deep_cursor = list_transactions(
-            uow, user_id=user_id, filters=FILTERS[0], page=PageRequest(limit=row_count - 30)
-        ).next_cursor
-        return [
-            count_instructions(uow, user_id, filters, cursor)
-            for filters in FILTERS
-            for cursor in (None, deep_cursor)
-        ]
+    def fetch_activity(filters, page):
+        with environment.dependencies.begin_read() as uow:
+            return list_transactions(uow, user_id=user_id, filters=filters, page=page)
+
+    database = environment.dependencies.database
+    deep_cursor = fetch_activity(FILTERS[0], PageRequest(limit=row_count - 30)).next_cursor
+    return [
+        count_instructions(database, partial(fetch_activity, filters, PageRequest(cursor)))
+        for filters in FILTERS
+        for cursor in (None, deep_cursor)
+    ]
 
 
-@pytest.mark.skipif("config.getoption('--postgres-url')", reason="counts SQLite instructions")
+@requires_sqlite
 def test_page_cost_does_not_grow_with_history(environment, create_customer):
     customer = create_customer(NGN="100")
     with environment.dependencies.begin_read() as uow:

@@ -22,7 +22,7 @@ router = APIRouter(tags=[Topic.TRANSACTIONS])
 
 
 @router.get("/transactions")
-def list_transactions(
+async def list_transactions(
     user: CurrentUser,
     dependencies: AppDependencies,
     page: RequestedPage,
@@ -32,10 +32,11 @@ def list_transactions(
     search: Annotated[str | None, Query(max_length=MAX_LABEL_LENGTH)] = None,
 ) -> Page[TransactionSummary]:
     filters = service.TransactionFilters(
-        types=types, asset_code=asset_code, status=status, search=search
+        types=frozenset(types or ()), asset_code=asset_code, status=status, search=search
     )
-    with dependencies.begin_read() as uow:
-        return service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
+    return await dependencies.run_read(
+        lambda uow: service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
+    )
 
 
 @router.get("/transactions/{transaction_id}")

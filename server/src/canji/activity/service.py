@@ -1,12 +1,12 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select, union_all
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel import bindparam, col, select, union_all
 
 from canji.core.assets import AssetCode
-from canji.core.pagination import Page, PageRequest, fetch_page, restrict_to_page
+from canji.core.columns import ColumnQuery, ColumnRow, select_columns
+from canji.core.pagination import Page, PageRequest, build_page, restrict_to_page
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.transactions.schemas import TransactionSummary
@@ -14,53 +14,58 @@ from canji.transactions.search import normalize_search_text
 
 # A reference has no I, L or O, so these stand for the digits that they resemble.
 DIGIT_BY_LETTER = str.maketrans("ILO", "110")
+SUMMARY_COLUMN_NAMES = [name for name in TransactionSummary.model_fields if name != "is_credit"]
 
 
 @dataclass(frozen=True)
 class TransactionFilters:
-    types: list[TransactionType] | None = None
+    types: frozenset[TransactionType] = frozenset()
     asset_code: AssetCode | None = None
     status: TransactionStatus | None = None
     search: str | None = None
+    reference: str | None = None
 
 
 def list_transactions(
     uow: UnitOfWork, *, user_id: UUID, filters: TransactionFilters, page: PageRequest
 ) -> Page[TransactionSummary]:
     """Return a page of transactions, newest first. A trade matches either of its assets."""
-    query = select(Transaction).where(Transaction.user_id == user_id)
+    # A whole reference is found through its index, and any other text as a substring.
+    if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
+        filters = replace(filters, search=None, reference=reference)
+    rows = uow.fetch_columns(_build_page_query(filters, page), user_id=user_id)
+    return build_page(rows, page=page, build_item=_build_summary)
+
+
+def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
+    code = normalize_search_text(search).upper().translate(DIGIT_BY_LETTER)
+    query = select(Transaction.reference).where(
+        Transaction.reference == f"{code[:2]}-{code[2:6]}-{code[6:10]}-{code[10:]}",
+        Transaction.user_id == user_id,
+    )
+    return uow.session.exec(query).first()
+
+
+@lru_cache
+def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQuery:
+    """Cached, because all users request the same first pages. user_id is a parameter."""
+    query = select_columns(Transaction, SUMMARY_COLUMN_NAMES)
+    query = query.where(Transaction.user_id == bindparam("user_id"))
     if filters.status:
         query = query.where(Transaction.status == filters.status)
+    if filters.reference:
+        query = query.where(Transaction.reference == filters.reference)
     if search_text := normalize_search_text(filters.search or ""):
-        query = query.where(_create_search_condition(uow, user_id, search_text))
-    return fetch_page(
-        uow.session,
-        _merge_queries(_split_query(query, filters), page),
-        table=Transaction,
-        page=page,
-        build_item=TransactionSummary.model_validate,
-    )
+        query = query.where(col(Transaction.search_text).contains(search_text, autoescape=True))
+    query = _merge_queries(_split_query(query, filters), page)
+    return restrict_to_page(query, table=Transaction, page=page)
 
 
-def _create_search_condition(
-    uow: UnitOfWork, user_id: UUID, search_text: str
-) -> ColumnElement[bool]:
-    """Find a whole reference through its index, and any other text as a substring."""
-    code = search_text.upper().translate(DIGIT_BY_LETTER)
-    is_reference = col(Transaction.reference) == f"{code[:2]}-{code[2:6]}-{code[6:10]}-{code[10:]}"
-    reference_query = select(Transaction.id).where(is_reference, Transaction.user_id == user_id)
-    if uow.session.exec(reference_query).first():
-        return is_reference
-    return col(Transaction.search_text).contains(search_text, autoescape=True)
-
-
-def _split_query(
-    query: SelectOfScalar[Transaction], filters: TransactionFilters
-) -> list[SelectOfScalar[Transaction]]:
+def _split_query(query: ColumnQuery, filters: TransactionFilters) -> list[ColumnQuery]:
     """Return a query per type and asset column. With OR or IN, no index is read in page order."""
     queries = [query]
     if filters.types:
-        queries = [query.where(Transaction.type == value) for value in set(filters.types)]
+        queries = [query.where(Transaction.type == value) for value in filters.types]
     if filters.asset_code:
         queries = [
             type_query.where(column == filters.asset_code)
@@ -70,13 +75,17 @@ def _split_query(
     return queries
 
 
-def _merge_queries(
-    queries: list[SelectOfScalar[Transaction]], page: PageRequest
-) -> SelectOfScalar[Transaction]:
+def _merge_queries(queries: list[ColumnQuery], page: PageRequest) -> ColumnQuery:
     if len(queries) == 1:
         return queries[0]
     page_id_queries = [
         select(restrict_to_page(query, table=Transaction, page=page).subquery().c.id)
         for query in queries
     ]
-    return select(Transaction).where(col(Transaction.id).in_(union_all(*page_id_queries)))
+    is_on_any_page = col(Transaction.id).in_(union_all(*page_id_queries))
+    return select_columns(Transaction, SUMMARY_COLUMN_NAMES).where(is_on_any_page)
+
+
+def _build_summary(row: ColumnRow) -> TransactionSummary:
+    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True), is_credit=row.type.is_credit)
+    return TransactionSummary.model_validate(fields)

@@ -1,6 +1,7 @@
 import sqlite3
 import threading
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import AbstractContextManager, contextmanager, nullcontext
 
 from sqlalchemy import Engine, QueuePool, event, make_url
@@ -9,6 +10,8 @@ from sqlmodel import Session, create_engine
 IN_MEMORY_URL = "sqlite://"
 POOL_SIZE = 8
 SQLITE_BUSY_TIMEOUT_SECONDS = 30
+# SQLite releases the GIL for every row, so more threads only contend for it.
+SQLITE_READER_COUNT = 1
 
 
 class Database:
@@ -20,6 +23,13 @@ class Database:
         # SQLite's busy handler polls, so writers in one process queue on a lock instead.
         self._writer_lock: AbstractContextManager[object] = (
             threading.Lock() if self._is_sqlite else nullcontext()
+        )
+        # For async callers. A queued call holds neither a thread nor a connection.
+        self.read_executor = ThreadPoolExecutor(
+            SQLITE_READER_COUNT if self._is_sqlite else POOL_SIZE, "database-reader"
+        )
+        self.write_executor = ThreadPoolExecutor(
+            1 if self._is_sqlite else POOL_SIZE, "database-writer"
         )
 
     @contextmanager
@@ -48,6 +58,8 @@ class Database:
             session.commit()
 
     def close(self) -> None:
+        self.read_executor.shutdown()
+        self.write_executor.shutdown()
         self.engine.dispose()
 
 

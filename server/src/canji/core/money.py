@@ -2,6 +2,7 @@
 
 import decimal
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
+from functools import cache
 
 from canji.core.assets import FIAT_SYMBOLS, CurrencyCode, get_decimals, is_fiat
 from canji.core.errors import ApiError, ErrorCode
@@ -15,6 +16,7 @@ decimal.getcontext().prec = DECIMAL_PRECISION
 ZERO = Decimal(0)
 
 
+@cache
 def get_smallest_unit(code: CurrencyCode) -> Decimal:
     return Decimal(1).scaleb(-get_decimals(code))
 

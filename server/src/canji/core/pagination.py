@@ -1,13 +1,14 @@
 """Keyset pagination over (timestamp, id), by default newest first by created_at."""
 
 import base64
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
-from typing import Annotated, Generic, Protocol, TypeVar
+from typing import Annotated, Any, Generic, Protocol, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
+from sqlalchemy import Select
 from sqlmodel import Session, asc, col, desc, tuple_
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -25,6 +26,8 @@ class PagedRow(Protocol):
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT", bound=PagedRow)
+# Any, because paging does not depend on what a query selects.
+QueryT = TypeVar("QueryT", bound=Select[*tuple[Any, ...]])
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -50,9 +53,7 @@ async def get_page_request(
 RequestedPage = Annotated[PageRequest, Depends(get_page_request)]
 
 
-def restrict_to_page(
-    query: SelectOfScalar[RowT], *, table: type[RowT], page: PageRequest
-) -> SelectOfScalar[RowT]:
+def restrict_to_page(query: QueryT, *, table: type[RowT], page: PageRequest) -> QueryT:
     """Limit query to page plus one row. Raises validation_failed for a malformed cursor."""
     timestamp, row_id = col(getattr(table, page.timestamp_column)), col(table.id)
     if page.cursor:
@@ -72,6 +73,13 @@ def fetch_page(
 ) -> Page[ItemT]:
     """Run one page of query. Raises validation_failed for a malformed cursor."""
     rows = session.exec(restrict_to_page(query, table=table, page=page)).all()
+    return build_page(rows, page=page, build_item=build_item)
+
+
+def build_page(
+    rows: Sequence[RowT], *, page: PageRequest, build_item: Callable[[RowT], ItemT]
+) -> Page[ItemT]:
+    """Build the page from the rows of a query that restrict_to_page has limited."""
     page_rows = rows[: page.limit]
     next_cursor = _encode_cursor(page_rows[-1], page) if len(rows) > page.limit else None
     return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)

@@ -1,10 +1,12 @@
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Session, SQLModel
 
+from canji.core.columns import ColumnQuery, ColumnRow
 from canji.core.events import Topic
 from canji.core.job_queue import JobName
 from canji.core.settings import Settings
@@ -27,6 +29,10 @@ class UnitOfWork:
         """Insert row now. Tables have no ORM relationships to order a parent before its child."""
         self.session.add(row)
         self.session.flush()
+
+    def fetch_columns(self, query: ColumnQuery, **parameters: object) -> Sequence[ColumnRow]:
+        """Run a query from select_columns. It bypasses the ORM, so it sees only flushed changes."""
+        return self.session.connection().execute(query, parameters).all()
 
     def publish_topics(self, user_id: UUID | None, *topics: Topic) -> None:
         """After the commit, tell user_id (or every user, if None) that topics changed."""

@@ -1,14 +1,19 @@
-"""The only code that changes a balance."""
+"""The only code that changes a balance.
+
+Its statements run on the connection, so they neither flush the session nor load ORM objects.
+"""
 
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import insert, select
+from sqlmodel import bindparam, col, insert, update
 
 from canji.core.assets import AssetCode
+from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.identifiers import generate_id
@@ -25,6 +30,21 @@ class Movement:
     amount: Decimal
     source: LedgerAccount
     destination: LedgerAccount
+
+
+class BalanceRow(NamedTuple):
+    asset_code: AssetCode
+    available: Decimal
+    locked: Decimal
+
+
+BALANCES_QUERY = select_columns(Balance, BalanceRow._fields).where(
+    Balance.user_id == bindparam("user_id")
+)
+BALANCE_UPDATE = update(Balance).where(
+    col(Balance.user_id) == bindparam("owner_id"), col(Balance.asset_code) == bindparam("code")
+)
+ENTRY_INSERT = insert(LedgerEntry)
 
 
 def post_movements(
@@ -58,17 +78,21 @@ def post_movements(
         for (account, asset_code), change in changes.items()
     ]
     if entries:
-        uow.session.connection().execute(insert(LedgerEntry), entries)
+        uow.session.connection().execute(ENTRY_INSERT, entries)
 
 
-def list_balances(uow: UnitOfWork, user_id: UUID) -> Sequence[Balance]:
+def list_balances(uow: UnitOfWork, user_id: UUID) -> list[BalanceRow]:
     """Return a balance for each asset that user_id has ever held."""
-    return uow.session.exec(select(Balance).where(Balance.user_id == user_id)).all()
+    return [BalanceRow(*row) for row in uow.fetch_columns(BALANCES_QUERY, user_id=user_id)]
 
 
 def get_available_amount(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> Decimal:
-    balance = uow.session.get(Balance, (user_id, asset_code))
+    balance = _find_balance(uow, user_id, asset_code)
     return ZERO if balance is None else balance.available
+
+
+def _find_balance(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> BalanceRow | None:
+    return next((row for row in list_balances(uow, user_id) if row.asset_code == asset_code), None)
 
 
 def _sum_changes(movements: Sequence[Movement]) -> dict[tuple[LedgerAccount, AssetCode], Decimal]:
@@ -92,23 +116,29 @@ def _update_balance(
     if user_id is None or user_id not in uow.locked_user_ids:
         raise RuntimeError(f"user_id={user_id} must be locked before posting to account={account}")
 
-    balance = uow.session.get(Balance, (user_id, asset_code))
+    connection = uow.session.connection()
+    balance = _find_balance(uow, user_id, asset_code)
     if balance is None:
         zero = round_down(ZERO, asset_code)
-        balance = Balance(user_id=user_id, asset_code=asset_code, available=zero, locked=zero)
-        uow.insert_row(balance)
+        balance = BalanceRow(asset_code, available=zero, locked=zero)
+        connection.execute(insert(Balance).values(user_id=user_id, **balance._asdict()))
 
+    available, locked = balance.available, balance.locked
     if account is LedgerAccount.LOCKED:
-        if balance.locked + change < 0:
-            raise RuntimeError(f"change={change} exceeds locked={balance.locked} {asset_code}")
-        balance.locked += change
+        if locked + change < 0:
+            raise RuntimeError(f"change={change} exceeds locked={locked} {asset_code}")
+        locked += change
     else:
-        if balance.available + change < 0:
+        if available + change < 0:
             raise ApiError(
                 ErrorCode.INSUFFICIENT_FUNDS,
-                f"amount={-change:f} exceeds available={balance.available:f} {asset_code}",
+                f"amount={-change:f} exceeds available={available:f} {asset_code}",
                 asset_code=asset_code,
-                limit=balance.available,
+                limit=available,
             )
-        balance.available += change
+        available += change
+    connection.execute(
+        BALANCE_UPDATE,
+        {"owner_id": user_id, "code": asset_code, "available": available, "locked": locked},
+    )
     uow.publish_topics(user_id, Topic.PORTFOLIO)

@@ -10,6 +10,5 @@ router = APIRouter(tags=[Topic.PORTFOLIO])
 
 
 @router.get("/portfolio")
-def get_portfolio(user: CurrentUser, dependencies: AppDependencies) -> PortfolioResponse:
-    with dependencies.begin_read() as uow:
-        return service.get_portfolio(uow, user)
+async def get_portfolio(user: CurrentUser, dependencies: AppDependencies) -> PortfolioResponse:
+    return await dependencies.run_read(lambda uow: service.get_portfolio(uow, user))

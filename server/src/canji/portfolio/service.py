@@ -4,8 +4,7 @@ from decimal import Decimal
 from canji.core.assets import ASSETS, AssetCode, BaseCurrency
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
-from canji.ledger.models import Balance
-from canji.ledger.service import list_balances
+from canji.ledger.service import BalanceRow, list_balances
 from canji.portfolio.schemas import AssetResponse, BalanceResponse, PortfolioResponse
 from canji.prices.rates import PriceSnapshot, RateTable, calculate_change_pct, load_price_snapshot
 from canji.users.models import User
@@ -46,7 +45,7 @@ def get_portfolio(uow: UnitOfWork, user: User) -> PortfolioResponse:
 
 
 def _sum_values(
-    holdings: Sequence[Balance], rates: RateTable, base_currency: BaseCurrency
+    holdings: Sequence[BalanceRow], rates: RateTable, base_currency: BaseCurrency
 ) -> Decimal:
     values = (
         rates.convert_amount(holding.available + holding.locked, holding.asset_code, base_currency)
@@ -58,7 +57,7 @@ def _sum_values(
 
 def _build_balance(
     code: AssetCode,
-    holding: Balance | None,
+    holding: BalanceRow | None,
     snapshot: PriceSnapshot,
     base_currency: BaseCurrency,
     *,

@@ -4,18 +4,30 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Context, Decimal
-
-from sqlmodel import select
+from typing import NamedTuple
 
 from canji.core.assets import CurrencyCode, is_fiat
+from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.prices.models import Price
 
 STALE_PRICE_AGE = timedelta(minutes=5)
 MAX_TRADABLE_PRICE_AGE = timedelta(seconds=120)
-RATE_SIGNIFICANT_DIGITS = 18
+# Rounds a rate to its significant digits.
+RATE_CONTEXT = Context(prec=18)
 ONE = Decimal(1)
+
+
+class PriceRow(NamedTuple):
+    code: str
+    value: Decimal
+    value_24h_ago: Decimal | None
+    unconfirmed_value: Decimal | None
+    updated_at: datetime
+
+
+PRICES_QUERY = select_columns(Price, PriceRow._fields)
 
 
 def list_required_codes(source: CurrencyCode, target: CurrencyCode) -> list[CurrencyCode]:
@@ -23,14 +35,18 @@ def list_required_codes(source: CurrencyCode, target: CurrencyCode) -> list[Curr
     return [] if source == target else [code for code in (source, target) if code != "USD"]
 
 
-@dataclass(frozen=True)
 class RateTable:
-    """Price values by code, in the convention of Price.value."""
-
-    values: Mapping[str, Decimal]
+    def __init__(self, values: Mapping[str, Decimal]) -> None:
+        """values holds prices by code, in the convention of Price.value."""
+        self.values = values
+        # By code, a number of dollars and the number of units that it buys.
+        self._usd_ratios = {
+            code: (ONE, value) if is_fiat(code) else (value, ONE) for code, value in values.items()
+        }
+        self._usd_ratios["USD"] = (ONE, ONE)
 
     def can_convert(self, source: CurrencyCode, target: CurrencyCode) -> bool:
-        return all(code in self.values for code in list_required_codes(source, target))
+        return source == target or (source in self._usd_ratios and target in self._usd_ratios)
 
     def convert_amount(
         self, amount: Decimal, source: CurrencyCode, target: CurrencyCode
@@ -40,25 +56,20 @@ class RateTable:
             return amount
         if not self.can_convert(source, target):
             raise ApiError(ErrorCode.PRICES_STALE, f"no price for source={source} target={target}")
-        source_usd, source_units = self._get_usd_ratio(source)
-        target_usd, target_units = self._get_usd_ratio(target)
+        source_usd, source_units = self._usd_ratios[source]
+        target_usd, target_units = self._usd_ratios[target]
         # Dividing once, last, keeps a terminating result exact.
         return amount * source_usd * target_units / (source_units * target_usd)
 
     def get_rate(self, source: CurrencyCode, target: CurrencyCode) -> Decimal:
         """Return units of target per unit of source. Raises prices_stale for a missing price."""
         rate = self.convert_amount(ONE, source, target)
-        return Context(prec=RATE_SIGNIFICANT_DIGITS).normalize(rate)
-
-    def _get_usd_ratio(self, code: CurrencyCode) -> tuple[Decimal, Decimal]:
-        if code == "USD":
-            return ONE, ONE
-        return (ONE, self.values[code]) if is_fiat(code) else (self.values[code], ONE)
+        return RATE_CONTEXT.normalize(rate)
 
 
 @dataclass(frozen=True)
 class PriceSnapshot:
-    prices: Mapping[str, Price]
+    prices: Mapping[str, PriceRow]
     rates: RateTable
     rates_24h_ago: RateTable
     now: datetime
@@ -85,7 +96,7 @@ class PriceSnapshot:
 
 
 def load_price_snapshot(uow: UnitOfWork) -> PriceSnapshot:
-    prices = uow.session.exec(select(Price)).all()
+    prices = [PriceRow(*row) for row in uow.fetch_columns(PRICES_QUERY)]
     return PriceSnapshot(
         prices={price.code: price for price in prices},
         rates=RateTable({price.code: price.value for price in prices}),

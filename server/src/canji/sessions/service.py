@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import col, delete, select
+from sqlmodel import bindparam, col, delete, select
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
@@ -17,6 +17,13 @@ from canji.users.models import User
 
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
+DECODED_TOKEN_CACHE_SIZE = 10_000
+
+SESSION_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+)
 
 
 @dataclass(frozen=True)
@@ -42,18 +49,9 @@ def create_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> str:
 
 def authenticate_token(uow: UnitOfWork, access_token: str) -> AuthenticatedSession:
     """Raises unauthenticated for an invalid token or a revoked or expired session."""
-    key = _load_key(uow.settings.session_secret)
-    try:
-        claims = jwt.decode(access_token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
-    except jwt.InvalidTokenError as error:
-        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid") from error
-
-    session_id = UUID(claims["sid"])
-    user = uow.session.exec(
-        select(User)
-        .join(UserSession)
-        .where(UserSession.id == session_id, UserSession.expires_at > uow.now)
-    ).first()
+    session_id = _decode_session_id(access_token, uow.settings.session_secret)
+    parameters = {"session_id": session_id, "now": uow.now}
+    user = uow.session.exec(SESSION_USER_QUERY, params=parameters).first()
     if user is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
     return AuthenticatedSession(session_id, user)
@@ -81,6 +79,18 @@ def revoke_sessions(
         )
     )
     uow.publish_topics(user_id, Topic.SESSIONS)
+
+
+@lru_cache(maxsize=DECODED_TOKEN_CACHE_SIZE)
+def _decode_session_id(access_token: str, secret: SecretStr) -> UUID:
+    """Raises unauthenticated. Safe to cache: only the session row expires or is revoked."""
+    try:
+        claims = jwt.decode(
+            access_token, _load_key(secret), [JWT_ALGORITHM], options={"require": ["sid"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "access token is invalid") from error
+    return UUID(claims["sid"])
 
 
 @cache

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from canji.core.events import Topic
+from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
 from canji.passkeys.assertions import create_request_options, verify_assertion
 from canji.passkeys.schemas import PasskeyRequestOptions
@@ -23,10 +24,10 @@ router = APIRouter(tags=[Topic.QUOTES])
 
 
 @router.post("/quotes")
-def create_quote(
+async def create_quote(
     body: QuoteRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> QuoteResponse:
-    with dependencies.begin_write() as uow:
+    def write_quote(uow: UnitOfWork) -> QuoteResponse:
         quote = service.create_quote(
             uow,
             user_id=user.id,
@@ -37,6 +38,8 @@ def create_quote(
             to_amount=body.to_amount,
         )
         return build_quote_response(quote, uow.now)
+
+    return await dependencies.run_write(write_quote)
 
 
 @router.post("/quotes/{quote_id}/passkey-options")

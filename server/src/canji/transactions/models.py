@@ -33,6 +33,10 @@ class TransactionType(StrEnum):
     LOAN_DISBURSE = auto()
     LOAN_REPAY = auto()
 
+    @property
+    def is_credit(self) -> bool:
+        return self in CREDIT_TYPES
+
 
 # The types that add amount to the wallet. Every other type takes amount from it.
 CREDIT_TYPES = (
@@ -108,7 +112,7 @@ class Transaction(SQLModel, table=True):
 
     @property
     def is_credit(self) -> bool:
-        return self.type in CREDIT_TYPES
+        return self.type.is_credit
 
 
 @event.listens_for(Transaction, "before_insert")

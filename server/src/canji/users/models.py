@@ -40,6 +40,7 @@ class User(SQLModel, table=True):
             sqlite_where=IS_REGISTRATION,
             postgresql_where=IS_REGISTRATION,
         ),
+        Index("ix_users_created_at", "created_at", "id"),
     )
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
@@ -62,7 +63,7 @@ class User(SQLModel, table=True):
 
     pin_reset_at: datetime | None = None
     email_changed_at: datetime | None = None
-    created_at: datetime = Field(index=True)
+    created_at: datetime
     deleted_at: datetime | None = None
 
     @property

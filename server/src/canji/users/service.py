@@ -1,11 +1,19 @@
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.users.models import IS_CUSTOMER, User, UserStatus
+
+LOCK_USERS_QUERY = (
+    select(User)
+    .where(col(User.id).in_(bindparam("user_ids")))
+    .order_by(col(User.id))
+    .with_for_update(key_share=True)  # FOR NO KEY UPDATE
+    .execution_options(populate_existing=True)
+)
 
 
 def lock_users(uow: UnitOfWork, user_ids: list[UUID]) -> dict[UUID, User]:
@@ -14,13 +22,7 @@ def lock_users(uow: UnitOfWork, user_ids: list[UUID]) -> dict[UUID, User]:
     Every change of a balance or status takes this lock first, then reads the rows that it changes.
     On SQLite the write transaction already excludes every other writer.
     """
-    users = uow.session.exec(
-        select(User)
-        .where(col(User.id).in_(user_ids))
-        .order_by(col(User.id))
-        .with_for_update(key_share=True)  # FOR NO KEY UPDATE
-        .execution_options(populate_existing=True)
-    ).all()
+    users = uow.session.exec(LOCK_USERS_QUERY, params={"user_ids": user_ids}).all()
     if len(users) != len(set(user_ids)):
         raise ApiError(ErrorCode.NOT_FOUND, f"one of user_ids={user_ids} does not exist")
     uow.locked_user_ids.update(user_ids)
