@@ -1,10 +1,11 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Portfolio",
+  "Transactions",
+  "Quotes",
   "Profile",
   "Loans",
-  "Transactions",
   "Remittances",
-  "Portfolio",
   "Prices",
   "Investments",
   "AddressBook",
@@ -19,7 +20,6 @@ export const addTagTypes = [
   "Passkeys",
   "Sessions",
   "Support",
-  "Quotes",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -27,6 +27,67 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getPortfolio: build.query<GetPortfolioApiResponse, GetPortfolioApiArg>({
+        query: () => ({ url: `/v1/portfolio` }),
+        providesTags: ["Portfolio"],
+      }),
+      listTransactions: build.query<
+        ListTransactionsApiResponse,
+        ListTransactionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions`,
+          params: {
+            type: queryArg["type"],
+            assetCode: queryArg.assetCode,
+            status: queryArg.status,
+            search: queryArg.search,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Transactions"],
+      }),
+      getTransaction: build.query<
+        GetTransactionApiResponse,
+        GetTransactionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
+        }),
+        providesTags: ["Transactions"],
+      }),
+      createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/quotes`,
+          method: "POST",
+          body: queryArg.quoteRequest,
+        }),
+        invalidatesTags: ["Quotes"],
+      }),
+      createQuotePasskeyOptions: build.mutation<
+        CreateQuotePasskeyOptionsApiResponse,
+        CreateQuotePasskeyOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/passkey-options`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Quotes"],
+      }),
+      confirmQuote: build.mutation<ConfirmQuoteApiResponse, ConfirmQuoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/confirm`,
+            method: "POST",
+            body: queryArg.quoteConfirmation,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Quotes"],
+        },
+      ),
       freezeAccount: build.mutation<
         FreezeAccountApiResponse,
         FreezeAccountApiArg
@@ -66,32 +127,6 @@ const injectedRtkApi = api
           body: queryArg.profileUpdate,
         }),
         invalidatesTags: ["Profile", "Portfolio", "Prices", "Investments"],
-      }),
-      listTransactions: build.query<
-        ListTransactionsApiResponse,
-        ListTransactionsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/transactions`,
-          params: {
-            type: queryArg["type"],
-            assetCode: queryArg.assetCode,
-            status: queryArg.status,
-            search: queryArg.search,
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["Transactions"],
-      }),
-      getTransaction: build.query<
-        GetTransactionApiResponse,
-        GetTransactionApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
-        }),
-        providesTags: ["Transactions"],
       }),
       listAddressBookEntries: build.query<
         ListAddressBookEntriesApiResponse,
@@ -663,10 +698,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication", "Profile"],
       }),
-      getPortfolio: build.query<GetPortfolioApiResponse, GetPortfolioApiArg>({
-        query: () => ({ url: `/v1/portfolio` }),
-        providesTags: ["Portfolio"],
-      }),
       getPriceHistory: build.query<
         GetPriceHistoryApiResponse,
         GetPriceHistoryApiArg
@@ -910,37 +941,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Support"],
       }),
-      createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/quotes`,
-          method: "POST",
-          body: queryArg.quoteRequest,
-        }),
-        invalidatesTags: ["Quotes"],
-      }),
-      createQuotePasskeyOptions: build.mutation<
-        CreateQuotePasskeyOptionsApiResponse,
-        CreateQuotePasskeyOptionsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/passkey-options`,
-          method: "POST",
-        }),
-        invalidatesTags: ["Quotes"],
-      }),
-      confirmQuote: build.mutation<ConfirmQuoteApiResponse, ConfirmQuoteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}/confirm`,
-            method: "POST",
-            body: queryArg.quoteConfirmation,
-            headers: {
-              "Idempotency-Key": queryArg["Idempotency-Key"],
-            },
-          }),
-          invalidatesTags: ["Quotes"],
-        },
-      ),
       lookUpRecipient: build.query<
         LookUpRecipientApiResponse,
         LookUpRecipientApiArg
@@ -1017,6 +1017,41 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type GetPortfolioApiResponse =
+  /** status 200 Successful Response */ PortfolioResponse;
+export type GetPortfolioApiArg = void;
+export type ListTransactionsApiResponse =
+  /** status 200 Successful Response */ PageTransactionSummary;
+export type ListTransactionsApiArg = {
+  type?: TransactionType[] | null;
+  assetCode?: AssetCode | null;
+  status?: TransactionStatus | null;
+  search?: string | null;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetTransactionApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type GetTransactionApiArg = {
+  transactionId: string;
+};
+export type CreateQuoteApiResponse =
+  /** status 200 Successful Response */ QuoteResponse;
+export type CreateQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type CreateQuotePasskeyOptionsApiResponse =
+  /** status 200 Successful Response */ PasskeyRequestOptions;
+export type CreateQuotePasskeyOptionsApiArg = {
+  quoteId: string;
+};
+export type ConfirmQuoteApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type ConfirmQuoteApiArg = {
+  quoteId: string;
+  "Idempotency-Key": string;
+  quoteConfirmation: QuoteConfirmation;
+};
 export type FreezeAccountApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type FreezeAccountApiArg = void;
@@ -1034,21 +1069,6 @@ export type UpdateProfileApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type UpdateProfileApiArg = {
   profileUpdate: ProfileUpdate;
-};
-export type ListTransactionsApiResponse =
-  /** status 200 Successful Response */ PageTransactionSummary;
-export type ListTransactionsApiArg = {
-  type?: TransactionType[] | null;
-  assetCode?: AssetCode | null;
-  status?: TransactionStatus | null;
-  search?: string | null;
-  cursor?: string | null;
-  limit?: number;
-};
-export type GetTransactionApiResponse =
-  /** status 200 Successful Response */ TransactionResponse;
-export type GetTransactionApiArg = {
-  transactionId: string;
 };
 export type ListAddressBookEntriesApiResponse =
   /** status 200 Successful Response */ PageAddressBookEntryResponse;
@@ -1329,9 +1349,6 @@ export type CreatePinApiResponse =
 export type CreatePinApiArg = {
   newPinRequest: NewPinRequest;
 };
-export type GetPortfolioApiResponse =
-  /** status 200 Successful Response */ PortfolioResponse;
-export type GetPortfolioApiArg = void;
 export type GetPriceHistoryApiResponse =
   /** status 200 Successful Response */ PriceHistoryResponse;
 export type GetPriceHistoryApiArg = {
@@ -1453,23 +1470,6 @@ export type CloseTicketApiResponse =
 export type CloseTicketApiArg = {
   ticketId: string;
 };
-export type CreateQuoteApiResponse =
-  /** status 200 Successful Response */ QuoteResponse;
-export type CreateQuoteApiArg = {
-  quoteRequest: QuoteRequest;
-};
-export type CreateQuotePasskeyOptionsApiResponse =
-  /** status 200 Successful Response */ PasskeyRequestOptions;
-export type CreateQuotePasskeyOptionsApiArg = {
-  quoteId: string;
-};
-export type ConfirmQuoteApiResponse =
-  /** status 200 Successful Response */ TransactionResponse;
-export type ConfirmQuoteApiArg = {
-  quoteId: string;
-  "Idempotency-Key": string;
-  quoteConfirmation: QuoteConfirmation;
-};
 export type LookUpRecipientApiResponse =
   /** status 200 Successful Response */ RecipientResponse;
 export type LookUpRecipientApiArg = {
@@ -1504,21 +1504,35 @@ export type CreateWithdrawalApiArg = {
   withdrawalRequest: WithdrawalRequest;
 };
 export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
-export type UserStatus = "active" | "frozen";
-export type UserResponse = {
-  id: string;
-  email: string | null;
-  emailVerified: boolean;
-  phone: string;
-  phoneVerified: boolean;
-  legalName: string | null;
+export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
+export type AssetKind = "crypto" | "fiat";
+export type Network = "bitcoin" | "ethereum" | "dash" | "litecoin";
+export type AssetResponse = {
+  name: string;
+  kind: AssetKind;
+  decimals: number;
+  network: Network | null;
+  minimumSend: string | null;
+  depositConfirmations: number | null;
+};
+export type BalanceResponse = {
+  assetCode: AssetCode;
+  asset: AssetResponse;
+  enabled: boolean;
+  available: string;
+  locked: string;
+  baseValue: string | null;
+  price: string | null;
+  dailyChangePct: string | null;
+  priceStale: boolean;
+};
+export type PortfolioResponse = {
   baseCurrency: BaseCurrency;
-  baseCurrencyChosen: boolean;
-  hasPin: boolean;
-  pinLockedUntil: string | null;
-  kycTier: number;
-  status: UserStatus;
-  createdAt: string;
+  totalValue: string;
+  dailyChange: string | null;
+  dailyChangePct: string | null;
+  pricesStale: boolean;
+  balances: BalanceResponse[];
 };
 export type ErrorCode =
   | "unauthenticated"
@@ -1566,7 +1580,6 @@ export type ErrorCode =
   | "rate_limited"
   | "prices_stale"
   | "provider_unavailable";
-export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
 export type ErrorDetails = {
   assetCode?: AssetCode | null;
   limit?: string | null;
@@ -1580,34 +1593,6 @@ export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   details: ErrorDetails;
-};
-export type DeletionBlocker =
-  | "frozen"
-  | "active_loan"
-  | "active_investment"
-  | "pending_transaction"
-  | "pending_remittance"
-  | "open_suspense_item";
-export type RemainingBalance = {
-  assetCode: AssetCode;
-  amount: string;
-};
-export type DeletionCheckResponse = {
-  blockers: DeletionBlocker[];
-  balances: RemainingBalance[];
-  canForfeit: boolean;
-  forfeitLimitNgn: string;
-};
-export type ForfeitedBalance = {
-  assetCode: AssetCode;
-  amount: string;
-};
-export type AccountDeletionRequest = {
-  pin: string;
-  forfeitedBalances?: ForfeitedBalance[];
-};
-export type ProfileUpdate = {
-  baseCurrency: BaseCurrency;
 };
 export type TransactionType =
   | "fund"
@@ -1652,7 +1637,6 @@ export type BillDetails = {
   tokens: BillToken[];
   units: string | null;
 };
-export type Network = "bitcoin" | "ethereum" | "dash" | "litecoin";
 export type ChainDetails = {
   kind: "chain";
   network: Network;
@@ -1814,6 +1798,99 @@ export type TransactionResponse = {
   createdAt: string;
   updatedAt: string;
   timeline: TimelineEvent[];
+};
+export type TradeType = "buy" | "sell" | "swap";
+export type QuoteStatus = "open" | "used" | "expired";
+export type QuoteResponse = {
+  id: string;
+  type: TradeType;
+  fromAsset: AssetCode;
+  toAsset: AssetCode;
+  fromAmount: string;
+  toAmount: string;
+  rate: string;
+  feeAmount: string;
+  feePct: string;
+  status: QuoteStatus;
+  expiresAt: string;
+  expiresInSeconds: number;
+};
+export type QuoteRequest = {
+  type: TradeType;
+  fromAsset: AssetCode;
+  toAsset: AssetCode;
+  fromAmount?: string | null;
+  toAmount?: string | null;
+};
+export type CredentialDescriptor = {
+  id: string;
+  type: "public-key";
+};
+export type PasskeyRequestOptions = {
+  challenge: string;
+  rpId: string;
+  timeout: number;
+  allowCredentials: CredentialDescriptor[];
+  userVerification: "required";
+};
+export type AssertionData = {
+  clientDataJSON: string;
+  authenticatorData: string;
+  signature: string;
+};
+export type PasskeyAssertion = {
+  id: string;
+  rawId: string;
+  type: "public-key";
+  response: AssertionData;
+};
+export type QuoteConfirmation = {
+  pin?: string | null;
+  passkeyAssertion?: PasskeyAssertion | null;
+};
+export type UserStatus = "active" | "frozen";
+export type UserResponse = {
+  id: string;
+  email: string | null;
+  emailVerified: boolean;
+  phone: string;
+  phoneVerified: boolean;
+  legalName: string | null;
+  baseCurrency: BaseCurrency;
+  baseCurrencyChosen: boolean;
+  hasPin: boolean;
+  pinLockedUntil: string | null;
+  kycTier: number;
+  status: UserStatus;
+  createdAt: string;
+};
+export type DeletionBlocker =
+  | "frozen"
+  | "active_loan"
+  | "active_investment"
+  | "pending_transaction"
+  | "pending_remittance"
+  | "open_suspense_item";
+export type RemainingBalance = {
+  assetCode: AssetCode;
+  amount: string;
+};
+export type DeletionCheckResponse = {
+  blockers: DeletionBlocker[];
+  balances: RemainingBalance[];
+  canForfeit: boolean;
+  forfeitLimitNgn: string;
+};
+export type ForfeitedBalance = {
+  assetCode: AssetCode;
+  amount: string;
+};
+export type AccountDeletionRequest = {
+  pin: string;
+  forfeitedBalances?: ForfeitedBalance[];
+};
+export type ProfileUpdate = {
+  baseCurrency: BaseCurrency;
 };
 export type AddressBookEntryResponse = {
   assetCode: AssetCode;
@@ -2198,10 +2275,6 @@ export type CredentialParameters = {
   alg: number;
   type: "public-key";
 };
-export type CredentialDescriptor = {
-  id: string;
-  type: "public-key";
-};
 export type AuthenticatorSelection = {
   residentKey: "required";
   requireResidentKey: boolean;
@@ -2225,24 +2298,6 @@ export type PaymentResponse = {
   resourceType: ResourceType;
   resourceId: string;
 };
-export type PasskeyRequestOptions = {
-  challenge: string;
-  rpId: string;
-  timeout: number;
-  allowCredentials: CredentialDescriptor[];
-  userVerification: "required";
-};
-export type AssertionData = {
-  clientDataJSON: string;
-  authenticatorData: string;
-  signature: string;
-};
-export type PasskeyAssertion = {
-  id: string;
-  rawId: string;
-  type: "public-key";
-  response: AssertionData;
-};
 export type PinResetResponse = {
   lockedUntil: string | null;
   reviewEndsAt: string;
@@ -2258,34 +2313,6 @@ export type NewPinRequest = {
 export type PinChangeRequest = {
   pin: string;
   newPin: string;
-};
-export type AssetKind = "crypto" | "fiat";
-export type AssetResponse = {
-  name: string;
-  kind: AssetKind;
-  decimals: number;
-  network: Network | null;
-  minimumSend: string | null;
-  depositConfirmations: number | null;
-};
-export type BalanceResponse = {
-  assetCode: AssetCode;
-  asset: AssetResponse;
-  enabled: boolean;
-  available: string;
-  locked: string;
-  baseValue: string | null;
-  price: string | null;
-  dailyChangePct: string | null;
-  priceStale: boolean;
-};
-export type PortfolioResponse = {
-  baseCurrency: BaseCurrency;
-  totalValue: string;
-  dailyChange: string | null;
-  dailyChangePct: string | null;
-  pricesStale: boolean;
-  balances: BalanceResponse[];
 };
 export type PricePoint = {
   time: string;
@@ -2443,33 +2470,6 @@ export type TicketMessageRequest = {
   body: string;
   uploadId?: string | null;
 };
-export type TradeType = "buy" | "sell" | "swap";
-export type QuoteStatus = "open" | "used" | "expired";
-export type QuoteResponse = {
-  id: string;
-  type: TradeType;
-  fromAsset: AssetCode;
-  toAsset: AssetCode;
-  fromAmount: string;
-  toAmount: string;
-  rate: string;
-  feeAmount: string;
-  feePct: string;
-  status: QuoteStatus;
-  expiresAt: string;
-  expiresInSeconds: number;
-};
-export type QuoteRequest = {
-  type: TradeType;
-  fromAsset: AssetCode;
-  toAsset: AssetCode;
-  fromAmount?: string | null;
-  toAmount?: string | null;
-};
-export type QuoteConfirmation = {
-  pin?: string | null;
-  passkeyAssertion?: PasskeyAssertion | null;
-};
 export type RecipientResponse = {
   phone: string;
   displayName: string;
@@ -2503,6 +2503,15 @@ export type WithdrawalRequest = {
   quoteId?: string | null;
 };
 export const {
+  useGetPortfolioQuery,
+  useLazyGetPortfolioQuery,
+  useListTransactionsQuery,
+  useLazyListTransactionsQuery,
+  useGetTransactionQuery,
+  useLazyGetTransactionQuery,
+  useCreateQuoteMutation,
+  useCreateQuotePasskeyOptionsMutation,
+  useConfirmQuoteMutation,
   useFreezeAccountMutation,
   useCheckAccountDeletionQuery,
   useLazyCheckAccountDeletionQuery,
@@ -2510,10 +2519,6 @@ export const {
   useLazyGetProfileQuery,
   useDeleteAccountMutation,
   useUpdateProfileMutation,
-  useListTransactionsQuery,
-  useLazyListTransactionsQuery,
-  useGetTransactionQuery,
-  useLazyGetTransactionQuery,
   useListAddressBookEntriesQuery,
   useLazyListAddressBookEntriesQuery,
   useCreateAddressBookEntryMutation,
@@ -2602,8 +2607,6 @@ export const {
   useVerifyPinMutation,
   useChangePinMutation,
   useCreatePinMutation,
-  useGetPortfolioQuery,
-  useLazyGetPortfolioQuery,
   useGetPriceHistoryQuery,
   useLazyGetPriceHistoryQuery,
   useGetRemittanceProfileQuery,
@@ -2638,9 +2641,6 @@ export const {
   useLazyGetTicketQuery,
   useAddTicketMessageMutation,
   useCloseTicketMutation,
-  useCreateQuoteMutation,
-  useCreateQuotePasskeyOptionsMutation,
-  useConfirmQuoteMutation,
   useLookUpRecipientQuery,
   useLazyLookUpRecipientQuery,
   useListRecentRecipientsQuery,

@@ -77,8 +77,8 @@ def upgrade() -> None:
         sa.Column("last_totp_timecode", sa.Integer(), nullable=False),
         sa.Column("is_active", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id"),
-        sa.UniqueConstraint("email"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
     )
     op.create_table(
         "users",
@@ -102,7 +102,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
     with op.batch_alter_table("users", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_users_created_at"), ["created_at"], unique=False)
+        batch_op.create_index("ix_users_created_at", ["created_at", "id"], unique=False)
         batch_op.create_index(batch_op.f("ix_users_email"), ["email"], unique=False)
         batch_op.create_index(batch_op.f("ix_users_phone"), ["phone"], unique=False)
         batch_op.create_index(
@@ -480,8 +480,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["staff_member_id"],
             ["staff_members.id"],
+            name=op.f("fk_staff_sessions_staff_member_id"),
         ),
-        sa.PrimaryKeyConstraint("token_digest"),
+        sa.PrimaryKeyConstraint("token_digest", name=op.f("pk_staff_sessions")),
     )
     with op.batch_alter_table("staff_sessions", schema=None) as batch_op:
         batch_op.create_index(
@@ -639,6 +640,16 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             "ix_transactions_user_type", ["user_id", "type", "created_at", "id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_transactions_user_type_asset",
+            ["user_id", "type", "asset_code", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_transactions_user_type_to_asset",
+            ["user_id", "type", "to_asset_code", "created_at", "id"],
+            unique=False,
         )
 
     op.create_table(
@@ -1052,6 +1063,8 @@ def downgrade() -> None:
     op.drop_table("bank_deposits")
     op.drop_table("upload_contents")
     with op.batch_alter_table("transactions", schema=None) as batch_op:
+        batch_op.drop_index("ix_transactions_user_type_to_asset")
+        batch_op.drop_index("ix_transactions_user_type_asset")
         batch_op.drop_index("ix_transactions_user_type")
         batch_op.drop_index("ix_transactions_user_to_asset")
         batch_op.drop_index("ix_transactions_user_asset")
@@ -1173,7 +1186,7 @@ def downgrade() -> None:
         )
         batch_op.drop_index(batch_op.f("ix_users_phone"))
         batch_op.drop_index(batch_op.f("ix_users_email"))
-        batch_op.drop_index(batch_op.f("ix_users_created_at"))
+        batch_op.drop_index("ix_users_created_at")
 
     op.drop_table("users")
     op.drop_table("staff_members")

@@ -15,6 +15,8 @@ FILTERS = [
     TransactionFilters(asset_code="LTC"),
     TransactionFilters(types=frozenset({"fund", "withdraw"})),
     TransactionFilters(types=frozenset({"invest", "invest_payout"})),
+    TransactionFilters(types=frozenset({"fund"}), asset_code="LTC"),
+    TransactionFilters(types=frozenset({"bill"}), asset_code="NGN"),
     TransactionFilters(status="failed"),
     TransactionFilters(search="cj 0000 0000 01"),
 ]

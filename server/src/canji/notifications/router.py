@@ -20,17 +20,16 @@ router = APIRouter()
 
 
 @router.get("/notifications", tags=[Topic.NOTIFICATIONS])
-def list_notifications(
+async def list_notifications(
     user: CurrentUser, dependencies: AppDependencies, page: RequestedPage
 ) -> Page[NotificationResponse]:
-    with dependencies.begin_read() as uow:
-        return inbox.list_notifications(uow, user.id, page)
+    return await dependencies.run_read(lambda uow: inbox.list_notifications(uow, user.id, page))
 
 
 @router.get("/notifications/unread-count", tags=[Topic.NOTIFICATIONS])
-def get_unread_count(user: CurrentUser, dependencies: AppDependencies) -> UnreadCountResponse:
-    with dependencies.begin_read() as uow:
-        return UnreadCountResponse(unread_count=inbox.count_unread_notifications(uow, user.id))
+async def get_unread_count(user: CurrentUser, dependencies: AppDependencies) -> UnreadCountResponse:
+    count = await dependencies.run_read(lambda uow: inbox.count_unread_notifications(uow, user.id))
+    return UnreadCountResponse(unread_count=count)
 
 
 @router.post(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import bindparam, col, select
 
 from canji.core.assets import AssetCode
 from canji.core.schemas import ApiModel, DecimalString
@@ -13,6 +13,12 @@ from canji.transactions.models import (
     TransactionStatus,
     TransactionStep,
     TransactionType,
+)
+
+TIMELINE_QUERY = (
+    select(TransactionEvent)
+    .where(TransactionEvent.transaction_id == bindparam("transaction_id"))
+    .order_by(col(TransactionEvent.id))
 )
 
 
@@ -47,10 +53,6 @@ class TransactionResponse(TransactionSummary):
 
 def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> TransactionResponse:
     summary = TransactionSummary.model_validate(uow.session.get_one(Transaction, transaction_id))
-    events = uow.session.exec(
-        select(TransactionEvent)
-        .where(TransactionEvent.transaction_id == transaction_id)
-        .order_by(col(TransactionEvent.id))
-    )
+    events = uow.session.exec(TIMELINE_QUERY, params={"transaction_id": transaction_id})
     timeline = [TimelineEvent.model_validate(event) for event in events]
     return TransactionResponse(**dict(summary), timeline=timeline)
