@@ -5,8 +5,9 @@ from uuid import UUID
 import pytest
 
 from canji.core.errors import ApiError
+from canji.core.rows import get_row
 from canji.support import service
-from canji.support.models import MessageAuthor
+from canji.support.models import MessageAuthor, SupportTicket
 from canji.users.models import UserStatus
 from canji.users.service import lock_user, set_user_status
 from tests.support.environment import START_TIME
@@ -24,7 +25,7 @@ def answer_ticket(environment, ticket, body="It arrived.", expected_message_coun
     """Return the error code of a refused reply, or None."""
     try:
         with environment.dependencies.begin_write() as uow:
-            row = service.get_ticket(uow, UUID(ticket["id"]))
+            row = get_row(uow, SupportTicket, UUID(ticket["id"]))
             service.answer_ticket(
                 uow, row, body=body, expected_message_count=expected_message_count
             )
@@ -43,7 +44,7 @@ def reload_ticket(customer, ticket):
 
 def get_opened_at(environment, ticket):
     with environment.dependencies.begin_read() as uow:
-        return service.get_ticket(uow, UUID(ticket["id"])).opened_at
+        return get_row(uow, SupportTicket, UUID(ticket["id"])).opened_at
 
 
 def upload_receipt(customer):
@@ -121,7 +122,7 @@ def test_parallel_customer_messages_are_all_stored(customer, ticket):
 
 def test_staff_can_reply_and_close_in_one_transaction(environment, customer, ticket):
     with environment.dependencies.begin_write() as uow:
-        row = service.get_ticket(uow, UUID(ticket["id"]))
+        row = get_row(uow, SupportTicket, UUID(ticket["id"]))
         service.answer_ticket(uow, row, body="Done.", expected_message_count=1)
         service.close_ticket(uow, row, closed_by=MessageAuthor.STAFF)
 

@@ -10,6 +10,7 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import MAX_PAGE_SIZE
 from canji.core.unit_of_work import UnitOfWork
+from canji.users.ownership import get_owned_row
 from canji.users.service import lock_user
 
 # The whole address book fits in one page.
@@ -92,7 +93,5 @@ def _get_affixes(address: str) -> tuple[str, str]:
 
 def _lock_entry(uow: UnitOfWork, user_id: UUID, entry_id: UUID) -> AddressBookEntry:
     lock_user(uow, user_id)
-    entry = uow.session.get(AddressBookEntry, entry_id)
-    if entry is None or entry.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"entry_id={entry_id} does not exist")
+    entry = get_owned_row(uow, AddressBookEntry, entry_id, user_id=user_id)
     return entry

@@ -9,11 +9,12 @@ from fastapi import Response
 from canji.admin.context import PageContext
 from canji.admin.layout import render_page
 from canji.admin.queues import Queue, Tab, list_tab_conditions, measure_backlog
-from canji.admin.rows import fetch_rows, get_row
+from canji.admin.rows import fetch_rows
 from canji.admin.search import resolve_search
 from canji.audit.service import list_subject_records
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.pagination import Page, PageRequest, RowT
+from canji.core.rows import get_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction
 from canji.users.models import User

@@ -13,6 +13,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.banks.protocol import ResolvedAccount
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 from canji.users.service import require_active_user
 
 MAX_BANK_ACCOUNT_COUNT = 20
@@ -44,14 +45,6 @@ def list_bank_accounts(uow: UnitOfWork, user_id: UUID) -> Sequence[BankAccount]:
         .where(BankAccount.user_id == user_id)
         .order_by(col(BankAccount.is_default).desc(), col(BankAccount.id).desc())
     ).all()
-
-
-def get_bank_account(uow: UnitOfWork, *, user_id: UUID, bank_account_id: UUID) -> BankAccount:
-    """Raises not_found, also for another user's account."""
-    account = uow.session.get(BankAccount, bank_account_id)
-    if account is None or account.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"bank_account_id={bank_account_id} does not exist")
-    return account
 
 
 def save_bank_account(
@@ -88,7 +81,7 @@ def save_bank_account(
 def set_default_bank_account(uow: UnitOfWork, user: User, *, bank_account_id: UUID) -> BankAccount:
     """Raises account_frozen and not_found."""
     require_active_user(user)
-    account = get_bank_account(uow, user_id=user.id, bank_account_id=bank_account_id)
+    account = get_owned_row(uow, BankAccount, bank_account_id, user_id=user.id)
     _mark_default(uow, account)
     uow.publish_topics(user.id, Topic.BANK_ACCOUNTS)
     return account
@@ -100,7 +93,7 @@ def delete_bank_account(uow: UnitOfWork, user: User, *, bank_account_id: UUID) -
     A pending withdrawal is unaffected, because its details hold a copy of the account.
     """
     require_active_user(user)
-    uow.session.delete(get_bank_account(uow, user_id=user.id, bank_account_id=bank_account_id))
+    uow.session.delete(get_owned_row(uow, BankAccount, bank_account_id, user_id=user.id))
     if remaining_accounts := list_bank_accounts(uow, user.id):
         remaining_accounts[0].is_default = True
     uow.publish_topics(user.id, Topic.BANK_ACCOUNTS)

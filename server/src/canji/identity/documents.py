@@ -13,6 +13,7 @@ from canji.notifications.models import NotificationCategory
 from canji.notifications.service import notify_user
 from canji.uploads.service import attach_upload
 from canji.users.models import User
+from canji.users.ownership import lock_owned_row
 from canji.users.service import lock_user
 
 
@@ -78,14 +79,10 @@ def reject_document(uow: UnitOfWork, document_id: UUID, *, reason: str) -> Ident
 def _record_decision(
     uow: UnitOfWork, document_id: UUID, status: IdentityDocumentStatus
 ) -> tuple[IdentityDocument, User]:
-    document = uow.session.get(IdentityDocument, document_id)
-    if document is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"document_id={document_id} does not exist")
-    user = lock_user(uow, document.user_id)
-    uow.session.refresh(document)
+    document = lock_owned_row(uow, IdentityDocument, document_id)
     if document.status is not IdentityDocumentStatus.PENDING:
         message = f"document_id={document_id} has status={document.status}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)
     document.status = status
     document.decided_at = uow.now
-    return document, user
+    return document, uow.session.get_one(User, document.user_id)

@@ -9,9 +9,9 @@ from pydantic import Field
 from sqlmodel import col, select
 
 from canji.core.assets import FIAT_DECIMALS, AssetCode
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.money import round_up
+from canji.core.rows import get_row
 from canji.core.schemas import ApiModel, Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.investments.models import InvestmentPlan
@@ -34,11 +34,10 @@ def list_plans(uow: UnitOfWork) -> Sequence[InvestmentPlan]:
     return uow.session.exec(query).all()
 
 
-def get_plan(uow: UnitOfWork, plan_id: UUID) -> InvestmentPlan:
-    """Raises not_found."""
-    plan = uow.session.get(InvestmentPlan, plan_id)
-    if plan is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"plan_id={plan_id} does not exist")
+def lock_plan(uow: UnitOfWork, plan_id: UUID) -> InvestmentPlan:
+    """Lock and reread a plan. Raises not_found."""
+    plan = get_row(uow, InvestmentPlan, plan_id)
+    uow.session.refresh(plan, with_for_update=True)
     return plan
 
 
@@ -51,8 +50,7 @@ def create_plan(uow: UnitOfWork, terms: PlanTerms) -> InvestmentPlan:
 
 def update_plan(uow: UnitOfWork, plan_id: UUID, terms: PlanTerms) -> InvestmentPlan:
     """Change the terms of future purchases only. Raises not_found."""
-    plan = get_plan(uow, plan_id)
-    uow.session.refresh(plan, with_for_update=True)
+    plan = lock_plan(uow, plan_id)
     if PlanTerms.model_validate(plan).model_dump() != terms.model_dump():
         plan.sqlmodel_update(terms.model_dump())
         plan.version += 1

@@ -27,6 +27,7 @@ from canji.payments.request import CurrentDebit
 from canji.prices.rates import load_price_snapshot
 from canji.sessions.authentication import CurrentUser
 from canji.transactions.schemas import TransactionResponse
+from canji.users.ownership import get_owned_row
 
 router = APIRouter(tags=[Topic.INVESTMENTS])
 
@@ -88,7 +89,7 @@ def get_investment(
     investment_id: UUID, user: CurrentUser, dependencies: AppDependencies
 ) -> InvestmentResponse:
     with dependencies.begin_read() as uow:
-        investment = service.get_investment(uow, user_id=user.id, investment_id=investment_id)
+        investment = get_owned_row(uow, Investment, investment_id, user_id=user.id)
         return build_investment_response(investment, uow.now)
 
 

@@ -9,9 +9,10 @@ from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.money import format_amount, validate_precision
+from canji.core.rows import get_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.investments.models import Investment, InvestmentPlan, InvestmentStatus
-from canji.investments.plans import calculate_minimum, get_plan
+from canji.investments.plans import calculate_minimum
 from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, post_movements
 from canji.prices.rates import load_price_snapshot
@@ -19,7 +20,7 @@ from canji.transactions.details import InvestmentDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import notify_transaction, record_completed_transaction
 from canji.users.models import User
-from canji.users.service import lock_user
+from canji.users.ownership import get_owned_row, lock_owned_row
 
 
 def select_investments(
@@ -32,14 +33,6 @@ def select_investments(
 def has_active_investment(uow: UnitOfWork, user_id: UUID) -> bool:
     query = select_investments(user_id, InvestmentStatus.ACTIVE).limit(1)
     return uow.session.exec(query).first() is not None
-
-
-def get_investment(uow: UnitOfWork, *, user_id: UUID, investment_id: UUID) -> Investment:
-    """Raises not_found, also for another user's investment."""
-    investment = uow.session.get(Investment, investment_id)
-    if investment is None or investment.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"investment_id={investment_id} does not exist")
-    return investment
 
 
 def create_investment(
@@ -56,7 +49,7 @@ def create_investment(
     Raises not_found, plan_changed, validation_failed, below_minimum, prices_stale and
     insufficient_funds.
     """
-    plan = get_plan(uow, plan_id)
+    plan = get_row(uow, InvestmentPlan, plan_id)
     _require_unchanged_plan(plan, plan_version)
     principal = validate_precision(principal, currency)
     _enforce_minimum(uow, plan, principal, currency)
@@ -90,7 +83,7 @@ def withdraw_investment(uow: UnitOfWork, user: User, *, investment_id: UUID) -> 
 
     Raises not_found, and state_conflict if it was already paid out.
     """
-    investment = get_investment(uow, user_id=user.id, investment_id=investment_id)
+    investment = get_owned_row(uow, Investment, investment_id, user_id=user.id)
     if investment.status is not InvestmentStatus.ACTIVE:
         message = f"investment_id={investment_id} has status={investment.status}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)
@@ -99,9 +92,7 @@ def withdraw_investment(uow: UnitOfWork, user: User, *, investment_id: UUID) -> 
 
 def pay_matured_investment(uow: UnitOfWork, investment_id: UUID) -> None:
     """Pay out an investment whose term has ended, unless that has already happened."""
-    investment = uow.session.get_one(Investment, investment_id)
-    lock_user(uow, investment.user_id)
-    uow.session.refresh(investment)
+    investment = lock_owned_row(uow, Investment, investment_id)
     if investment.status is InvestmentStatus.ACTIVE and investment.matures_at <= uow.now:
         _pay_investment(uow, investment)
 

@@ -14,15 +14,11 @@ from canji.ledger.service import Movement, post_movements
 from canji.loans.eligibility import require_eligibility
 from canji.loans.models import Loan, LoanStatus
 from canji.loans.notices import describe_amount_due
-from canji.loans.service import (
-    find_active_loan,
-    lock_loan,
-    notify_borrower,
-    record_loan_transaction,
-)
+from canji.loans.service import find_active_loan, notify_borrower, record_loan_transaction
 from canji.loans.terms import MIN_PRINCIPAL_NGN, RATE_PCT_BY_TENOR_DAYS, get_next_notice_time
 from canji.transactions.models import TransactionType
 from canji.users.models import User
+from canji.users.ownership import lock_owned_row
 
 
 def create_application(
@@ -105,7 +101,7 @@ def _validate_terms(principal_ngn: Decimal, tenor_days: int) -> None:
 
 
 def _lock_application(uow: UnitOfWork, loan_id: UUID) -> Loan:
-    loan = lock_loan(uow, loan_id)
+    loan = lock_owned_row(uow, Loan, loan_id)
     if loan.status is not LoanStatus.APPLIED:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"loan_id={loan_id} has status={loan.status}")
     return loan

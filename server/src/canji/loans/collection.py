@@ -11,9 +11,10 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.loans.models import Loan, LoanRepayment, LoanStatus
-from canji.loans.service import find_active_loan, get_loan, notify_borrower, record_loan_transaction
+from canji.loans.service import find_active_loan, notify_borrower, record_loan_transaction
 from canji.transactions.models import Transaction, TransactionType
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 
 
 def select_repayments(loan: Loan) -> SelectOfScalar[Transaction]:
@@ -26,7 +27,7 @@ def repay_loan(uow: UnitOfWork, user: User, *, loan_id: UUID, amount: Decimal) -
     Raises not_found, validation_failed, above_maximum, insufficient_funds, and state_conflict if
     nothing is outstanding.
     """
-    loan = get_loan(uow, user_id=user.id, loan_id=loan_id)
+    loan = get_owned_row(uow, Loan, loan_id, user_id=user.id)
     amount = validate_precision(amount, AssetCode.NGN)
     if loan.outstanding == 0:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"loan_id={loan_id} has status={loan.status}")

@@ -7,8 +7,9 @@ from canji.core.clock import LAGOS_TIME_ZONE
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.loans.models import Loan, LoanStatus
-from canji.loans.service import lock_loan, notify_borrower
+from canji.loans.service import notify_borrower
 from canji.loans.terms import get_next_notice_time
+from canji.users.ownership import lock_owned_row
 
 
 def describe_amount_due(loan: Loan) -> str:
@@ -21,7 +22,7 @@ def describe_amount_due(loan: Loan) -> str:
 
 def send_due_notice(uow: UnitOfWork, loan_id: UUID) -> None:
     """Remind the borrower, or mark the loan overdue. Missed reminders collapse into one notice."""
-    loan = lock_loan(uow, loan_id)
+    loan = lock_owned_row(uow, Loan, loan_id)
     if loan.next_notice_at is None or uow.now < loan.next_notice_at:
         return
 

@@ -27,6 +27,7 @@ from canji.payments.request import CurrentDebit
 from canji.sessions.authentication import CurrentUser
 from canji.transactions.models import Transaction
 from canji.transactions.schemas import TransactionResponse, TransactionSummary
+from canji.users.ownership import get_owned_row
 
 router = APIRouter(tags=[Topic.LOANS])
 
@@ -75,7 +76,7 @@ async def create_loan(body: LoanRequest, debit: CurrentDebit) -> LoanResponse:
 @router.get("/loans/{loan_id}")
 def get_loan(loan_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> LoanResponse:
     with dependencies.begin_read() as uow:
-        return build_loan_response(service.get_loan(uow, user_id=user.id, loan_id=loan_id))
+        return build_loan_response(get_owned_row(uow, Loan, loan_id, user_id=user.id))
 
 
 @router.get("/loan-repayments")
@@ -88,7 +89,7 @@ def list_loan_repayments(
     with dependencies.begin_read() as uow:
         return fetch_page(
             uow.session,
-            collection.select_repayments(service.get_loan(uow, user_id=user.id, loan_id=loan_id)),
+            collection.select_repayments(get_owned_row(uow, Loan, loan_id, user_id=user.id)),
             table=Transaction,
             page=page,
             build_item=TransactionSummary.model_validate,

@@ -7,7 +7,6 @@ from sqlmodel import select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from canji.core.assets import AssetCode
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
@@ -17,7 +16,6 @@ from canji.notifications.service import notify_user
 from canji.transactions.details import LoanDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import record_completed_transaction
-from canji.users.service import lock_user
 
 
 def select_loans(user_id: UUID) -> SelectOfScalar[Loan]:
@@ -27,24 +25,6 @@ def select_loans(user_id: UUID) -> SelectOfScalar[Loan]:
 def find_active_loan(uow: UnitOfWork, user_id: UUID) -> Loan | None:
     """Return the user's applied, approved, disbursed or overdue loan."""
     return uow.session.exec(select_loans(user_id).where(IS_ACTIVE_LOAN)).first()
-
-
-def get_loan(uow: UnitOfWork, *, user_id: UUID, loan_id: UUID) -> Loan:
-    """Raises not_found, also for another user's loan."""
-    loan = uow.session.get(Loan, loan_id)
-    if loan is None or loan.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"loan_id={loan_id} does not exist")
-    return loan
-
-
-def lock_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
-    """Lock the borrower, then reread the loan. Raises not_found."""
-    loan = uow.session.get(Loan, loan_id)
-    if loan is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"loan_id={loan_id} does not exist")
-    lock_user(uow, loan.user_id)
-    uow.session.refresh(loan)
-    return loan
 
 
 def record_loan_transaction(

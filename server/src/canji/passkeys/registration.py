@@ -22,6 +22,7 @@ from canji.passkeys.schemas import (
     RelyingParty,
 )
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 
 REGISTRATION_PURPOSE = "registration"
 KEY_ALGORITHMS = [
@@ -92,9 +93,7 @@ def register_passkey(
 
 def remove_passkey(uow: UnitOfWork, user: User, *, passkey_id: UUID) -> None:
     """Delete a passkey of the locked user. Raises not_found."""
-    passkey = uow.session.get(Passkey, passkey_id)
-    if passkey is None or passkey.user_id != user.id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"passkey_id={passkey_id} does not exist")
+    passkey = get_owned_row(uow, Passkey, passkey_id, user_id=user.id)
     uow.session.delete(passkey)
     _notify_passkey_change(uow, passkey, "removed")
 

@@ -3,7 +3,6 @@ from uuid import UUID
 from fastapi import APIRouter
 from sqlmodel import select
 
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.core.settings import Settings
@@ -19,6 +18,7 @@ from canji.remittances.schemas import (
 from canji.sessions.authentication import CurrentUser
 from canji.trades.pricing import SPREAD_PCT
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 
 router = APIRouter(tags=[Topic.REMITTANCES])
 
@@ -65,9 +65,7 @@ def get_remittance(
     transfer_id: UUID, user: CurrentUser, dependencies: AppDependencies
 ) -> RemittanceResponse:
     with dependencies.begin_read() as uow:
-        transfer = uow.session.get(RemittanceTransfer, transfer_id)
-    if transfer is None or transfer.user_id != user.id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"transfer_id={transfer_id} does not exist")
+        transfer = get_owned_row(uow, RemittanceTransfer, transfer_id, user_id=user.id)
     return RemittanceResponse.model_validate(transfer)
 
 

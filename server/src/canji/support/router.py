@@ -17,6 +17,7 @@ from canji.support.schemas import (
     TicketSummary,
     load_ticket_response,
 )
+from canji.users.ownership import get_owned_row
 
 router = APIRouter(prefix="/support", tags=[Topic.SUPPORT])
 
@@ -66,7 +67,7 @@ def create_ticket(
 @router.get("/tickets/{ticket_id}")
 def get_ticket(ticket_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> TicketResponse:
     with dependencies.begin_read() as uow:
-        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        ticket = get_owned_row(uow, SupportTicket, ticket_id, user_id=user.id)
         return load_ticket_response(uow, ticket)
 
 
@@ -75,7 +76,7 @@ def add_ticket_message(
     ticket_id: UUID, request: TicketMessageRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> TicketResponse:
     with dependencies.begin_write() as uow:
-        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        ticket = get_owned_row(uow, SupportTicket, ticket_id, user_id=user.id)
         service.add_customer_message(uow, ticket, body=request.body, upload_id=request.upload_id)
         return load_ticket_response(uow, ticket)
 
@@ -85,6 +86,6 @@ def close_ticket(
     ticket_id: UUID, user: CurrentUser, dependencies: AppDependencies
 ) -> TicketResponse:
     with dependencies.begin_write() as uow:
-        ticket = service.get_own_ticket(uow, user_id=user.id, ticket_id=ticket_id)
+        ticket = get_owned_row(uow, SupportTicket, ticket_id, user_id=user.id)
         service.close_ticket(uow, ticket, closed_by=MessageAuthor.CUSTOMER)
         return load_ticket_response(uow, ticket)

@@ -16,22 +16,6 @@ from canji.uploads.service import attach_upload
 from canji.users.service import lock_user
 
 
-def get_ticket(uow: UnitOfWork, ticket_id: UUID) -> SupportTicket:
-    """Return any user's ticket, for staff. Raises not_found."""
-    ticket = uow.session.get(SupportTicket, ticket_id)
-    if ticket is None:
-        raise _create_not_found_error(ticket_id)
-    return ticket
-
-
-def get_own_ticket(uow: UnitOfWork, *, user_id: UUID, ticket_id: UUID) -> SupportTicket:
-    """Raises not_found, also for another user's ticket."""
-    ticket = get_ticket(uow, ticket_id)
-    if ticket.user_id != user_id:
-        raise _create_not_found_error(ticket_id)
-    return ticket
-
-
 def list_messages(uow: UnitOfWork, ticket_id: UUID) -> Sequence[TicketMessage]:
     """Return the thread of ticket_id, oldest first."""
     return uow.session.exec(
@@ -108,10 +92,6 @@ def close_ticket(uow: UnitOfWork, ticket: SupportTicket, *, closed_by: MessageAu
     _record_update(uow, ticket)
     if closed_by is MessageAuthor.STAFF:
         _notify_customer(uow, ticket, title="Your request was closed")
-
-
-def _create_not_found_error(ticket_id: UUID) -> ApiError:
-    return ApiError(ErrorCode.NOT_FOUND, f"ticket_id={ticket_id} does not exist")
 
 
 def _lock_unclosed_ticket(uow: UnitOfWork, ticket: SupportTicket) -> None:

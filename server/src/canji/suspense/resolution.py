@@ -12,7 +12,7 @@ from canji.suspense.models import SuspenseItem, SuspenseStatus
 from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import notify_transaction, record_completed_transaction
-from canji.users.service import lock_user
+from canji.users.ownership import lock_owned_row
 
 DEBT_RESOLUTIONS = (SuspenseStatus.RECOVERED, SuspenseStatus.WRITTEN_OFF)
 CREDIT_RESOLUTIONS = (SuspenseStatus.REFUNDED, SuspenseStatus.FORFEITED)
@@ -30,7 +30,7 @@ def resolve_suspense_item(
     Raises not_found, insufficient_funds for a recovery, and state_conflict if the item is resolved
     or resolution does not suit the sign of its amount.
     """
-    item = _lock_item(uow, item_id)
+    item = lock_owned_row(uow, SuspenseItem, item_id)
     valid_resolutions = DEBT_RESOLUTIONS if item.amount < 0 else CREDIT_RESOLUTIONS
     if item.status is not SuspenseStatus.OPEN or resolution not in valid_resolutions:
         raise ApiError(
@@ -50,16 +50,6 @@ def resolve_suspense_item(
         case SuspenseStatus.FORFEITED:
             _post_amount(uow, item, LedgerAccount.SUSPENSE, LedgerAccount.FORFEITS)
     item.status = resolution
-    return item
-
-
-def _lock_item(uow: UnitOfWork, item_id: UUID) -> SuspenseItem:
-    item = uow.session.get(SuspenseItem, item_id)
-    if item is None:
-        raise ApiError(ErrorCode.NOT_FOUND, f"item_id={item_id} does not exist")
-    if item.user_id is not None:
-        lock_user(uow, item.user_id)
-    uow.session.refresh(item, with_for_update=True)
     return item
 
 

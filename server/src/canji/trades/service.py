@@ -15,6 +15,7 @@ from canji.transactions.details import TradeDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import notify_transaction, record_completed_transaction
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 
 QUOTE_LIFETIME = timedelta(seconds=30)
 MIN_TRADE_VALUE_NGN = Decimal(100)
@@ -74,9 +75,7 @@ def create_quote(
 
 def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> Quote:
     """Raises not_found, quote_used and quote_expired."""
-    quote = uow.session.get(Quote, quote_id)
-    if quote is None or quote.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"quote_id={quote_id} does not exist")
+    quote = get_owned_row(uow, Quote, quote_id, user_id=user_id)
     match quote.get_status(uow.now):
         case QuoteStatus.USED:
             raise ApiError(ErrorCode.QUOTE_USED, f"quote_id={quote_id} has status=used")

@@ -5,8 +5,10 @@ from fastapi import APIRouter, Response, UploadFile
 from canji.dependencies import AppDependencies
 from canji.sessions.authentication import CurrentUser
 from canji.uploads import service
+from canji.uploads.models import Upload
 from canji.uploads.responses import build_file_response
 from canji.uploads.schemas import UploadLimitsResponse, UploadResponse
+from canji.users.ownership import get_owned_row
 
 UPLOAD_RATE_LIMIT = "30/day"
 CONTENT_TYPES = list(service.EXTENSION_BY_CONTENT_TYPE)
@@ -39,5 +41,5 @@ def create_upload(
 )
 def download_upload(upload_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> Response:
     with dependencies.begin_read() as uow:
-        upload = service.get_upload(uow, user_id=user.id, upload_id=upload_id)
+        upload = get_owned_row(uow, Upload, upload_id, user_id=user.id)
         return build_file_response(uow, upload)

@@ -6,6 +6,7 @@ import puremagic
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.uploads.models import Upload, UploadContent
+from canji.users.ownership import get_owned_row
 
 MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 MAX_FILE_STEM_LENGTH = 100
@@ -38,20 +39,12 @@ def store_upload(uow: UnitOfWork, *, user_id: UUID, file_name: str, content: byt
     return upload
 
 
-def get_upload(uow: UnitOfWork, *, user_id: UUID, upload_id: UUID) -> Upload:
-    """Raises not_found, also for another user's upload."""
-    upload = uow.session.get(Upload, upload_id)
-    if upload is None or upload.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"upload_id={upload_id} does not exist")
-    return upload
-
-
 def attach_upload(uow: UnitOfWork, *, user_id: UUID, upload_id: UUID) -> Upload:
     """Exempt an upload from pruning. Call this before storing its id in another row.
 
     Raises not_found, also for another user's upload.
     """
-    upload = get_upload(uow, user_id=user_id, upload_id=upload_id)
+    upload = get_owned_row(uow, Upload, upload_id, user_id=user_id)
     upload.is_attached = True
     return upload
 

@@ -1,7 +1,7 @@
 from decimal import Decimal
 from uuid import UUID
 
-from canji.bank_accounts.service import get_bank_account
+from canji.bank_accounts.models import BankAccount
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
@@ -14,6 +14,7 @@ from canji.trades.service import confirm_quote, get_open_quote
 from canji.transactions.details import WithdrawalDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 
 MIN_WITHDRAWAL_NGN = Decimal("1000.00")
 
@@ -32,7 +33,7 @@ def create_withdrawal(
     Raises not_found, validation_failed, below_minimum, daily_limit_exceeded, insufficient_funds and
     whatever confirm_quote raises.
     """
-    account = get_bank_account(uow, user_id=user.id, bank_account_id=bank_account_id)
+    account = get_owned_row(uow, BankAccount, bank_account_id, user_id=user.id)
     amount = validate_precision(amount, AssetCode.NGN)
     _enforce_minimum(amount)
     enforce_daily_limit(uow, user, amount)

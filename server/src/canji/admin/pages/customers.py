@@ -9,11 +9,12 @@ from canji.account_status.staff_changes import change_account_status
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
 from canji.admin.layout import render_page
-from canji.admin.rows import fetch_rows, get_row
+from canji.admin.rows import fetch_rows
 from canji.admin.search import resolve_search
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject, list_subject_records
 from canji.core.pagination import PageRequest
+from canji.core.rows import get_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.email_changes.service import detach_unverified_email
 from canji.ledger.service import list_balances

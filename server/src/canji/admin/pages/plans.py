@@ -11,9 +11,10 @@ from canji.audit.service import AuditSubject, list_subject_records
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
+from canji.core.rows import get_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.investments.models import InvestmentPlan
-from canji.investments.plans import PlanTerms, create_plan, get_plan, list_plans, update_plan
+from canji.investments.plans import PlanTerms, create_plan, list_plans, lock_plan, update_plan
 
 router = APIRouter(prefix="/plans")
 
@@ -38,7 +39,7 @@ def render_plans(context: CurrentPageContext) -> Response:
             uow,
             "plans.html",
             plans=list_plans(uow),
-            selected=get_plan(uow, plan_id) if plan_id else None,
+            selected=get_row(uow, InvestmentPlan, plan_id) if plan_id else None,
             decisions=list_subject_records(uow, plan_id) if plan_id else [],
         )
 
@@ -56,8 +57,7 @@ def _apply_creation(form: dict[str, str], uow: UnitOfWork, _creation: PlanCreati
 
 
 def _apply_update(form: dict[str, str], uow: UnitOfWork, update: PlanUpdate) -> AuditSubject:
-    plan = get_plan(uow, update.subject_id)
-    uow.session.refresh(plan, with_for_update=True)
+    plan = lock_plan(uow, update.subject_id)
     if plan.version != update.version:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"plan_id={plan.id} has version={plan.version}")
     return _describe_plan(update_plan(uow, plan.id, parse_form(PlanTerms, form)))

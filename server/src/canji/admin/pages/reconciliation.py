@@ -2,8 +2,9 @@ from fastapi import APIRouter, Response
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.layout import render_page
-from canji.admin.rows import fetch_rows, get_row
+from canji.admin.rows import fetch_rows
 from canji.core.pagination import PageRequest
+from canji.core.rows import get_row
 from canji.reconciliation.models import ReconciliationReport
 from canji.reconciliation.service import find_latest_report, list_asset_positions
 

@@ -10,10 +10,11 @@ from canji.admin.queue_page import QueueItem, render_queue
 from canji.admin.queues import TICKET_QUEUE
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject
+from canji.core.rows import get_row
 from canji.core.schemas import MessageText
 from canji.core.unit_of_work import UnitOfWork
 from canji.support.models import MessageAuthor, SupportTicket
-from canji.support.service import answer_ticket, close_ticket, get_ticket, list_messages
+from canji.support.service import answer_ticket, close_ticket, list_messages
 from canji.transactions.models import Transaction
 from canji.uploads.models import Upload
 from canji.users.models import User
@@ -60,12 +61,12 @@ def _load_details(uow: UnitOfWork, ticket: SupportTicket) -> Mapping[str, object
 
 
 def _apply_reply(uow: UnitOfWork, reply: TicketReply) -> AuditSubject:
-    ticket = get_ticket(uow, reply.subject_id)
+    ticket = get_row(uow, SupportTicket, reply.subject_id)
     answer_ticket(uow, ticket, body=reply.note, expected_message_count=reply.message_count)
     return AuditSubject(ticket.id, ticket.user_id, ticket.subject)
 
 
 def _apply_closure(uow: UnitOfWork, closure: TicketClosure) -> AuditSubject:
-    ticket = get_ticket(uow, closure.subject_id)
+    ticket = get_row(uow, SupportTicket, closure.subject_id)
     close_ticket(uow, ticket, closed_by=MessageAuthor.STAFF)
     return AuditSubject(ticket.id, ticket.user_id, ticket.subject)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from canji.admin.rows import get_row
+from canji.core.rows import get_row
 from canji.dependencies import AppDependencies
 from canji.uploads.models import Upload
 from canji.uploads.responses import build_file_response
