@@ -51,7 +51,7 @@ JOBS = {
     JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),
     JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),
     JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
-    JobName.CHECK_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),
+    JobName.RECONCILE_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),
     JobName.PRUNE_EXPIRED_ROWS: Job(prune_expired_rows, timedelta(hours=1)),
 }
 

@@ -1,6 +1,6 @@
 from functools import partial
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from canji.account_status import deletion
 from canji.account_status.schemas import AccountDeletionRequest, DeletionCheckResponse
@@ -44,7 +44,7 @@ def check_account_deletion(
         return deletion.check_deletion(uow, user)
 
 
-@router.delete("/me", status_code=204, tags=[Topic.TRANSACTIONS])
+@router.delete("/me", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.TRANSACTIONS])
 async def delete_account(
     body: AccountDeletionRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> None:

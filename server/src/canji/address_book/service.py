@@ -93,5 +93,4 @@ def _get_affixes(address: str) -> tuple[str, str]:
 
 def _lock_entry(uow: UnitOfWork, user_id: UUID, entry_id: UUID) -> AddressBookEntry:
     lock_user(uow, user_id)
-    entry = get_owned_row(uow, AddressBookEntry, entry_id, user_id=user_id)
-    return entry
+    return get_owned_row(uow, AddressBookEntry, entry_id, user_id=user_id)

@@ -6,7 +6,7 @@ from decimal import Decimal
 import phonenumbers
 
 from canji.core.assets import AssetCode
-from canji.core.clock import LAGOS_TIME_ZONE, get_lagos_date
+from canji.core.clock import format_time_of_day, get_lagos_date
 from canji.core.money import format_amount
 
 
@@ -20,7 +20,7 @@ def format_date(timestamp: datetime) -> str:
 
 def format_timestamp(timestamp: datetime, now: datetime | None = None) -> str:
     """Return "12 Aug 2026, 9:23 am", less the year or the date if it equals that of now."""
-    time_text = f"{timestamp.astimezone(LAGOS_TIME_ZONE):%I:%M %p}".removeprefix("0").lower()
+    time_text = format_time_of_day(timestamp)
     date_text = format_date(timestamp)
     if now is not None:
         if date_text == format_date(now):

@@ -1,6 +1,5 @@
 """Resolves the text of a search box to the rows that it names, using only indexed lookups."""
 
-import re
 from collections.abc import Sequence
 from contextlib import suppress
 from dataclasses import dataclass
@@ -9,6 +8,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from canji.core.contacts import normalize_phone
+from canji.core.identifiers import parse_reference
 from canji.core.unit_of_work import UnitOfWork
 from canji.loans.models import Loan
 from canji.remittances.profiles import find_profile_by_handle
@@ -20,7 +20,6 @@ MAX_MATCHED_USER_COUNT = 100
 # A prefix plus this suffix bounds the addresses that start with it, in every collation. A range
 # uses the index on both databases, where LIKE does not.
 EMAIL_RANGE_SUFFIX = "z" * 16
-COMPACT_REFERENCE_PATTERN = re.compile(r"CJ(\w{4})(\w{4})(\w{2})")
 
 
 @dataclass(frozen=True)
@@ -62,10 +61,9 @@ def _parse_phone(text: str) -> str | None:
 
 
 def _resolve_reference(uow: UnitOfWork, text: str) -> SearchMatch | None:
-    match = COMPACT_REFERENCE_PATTERN.fullmatch(re.sub(r"\W", "", text).upper())
-    if match is None:
+    reference = parse_reference(text)
+    if reference is None:
         return None
-    reference = match.expand(r"CJ-\1-\2-\3")
     query = select(Transaction).where(Transaction.reference == reference)
     if transaction := uow.session.exec(query).first():
         return SearchMatch(reference, [transaction.user_id], transaction.id)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, status
 
 from canji.bank_accounts import service
 from canji.bank_accounts.schemas import BankAccountLookup, BankAccountRequest, BankAccountResponse
@@ -65,7 +65,11 @@ def set_default_bank_account(
         return BankAccountResponse.model_validate(account)
 
 
-@router.delete("/bank-accounts/{bank_account_id}", status_code=204, tags=[Topic.BANK_ACCOUNTS])
+@router.delete(
+    "/bank-accounts/{bank_account_id}",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.BANK_ACCOUNTS],
+)
 def delete_bank_account(
     bank_account_id: UUID, user: CurrentUser, dependencies: AppDependencies
 ) -> None:

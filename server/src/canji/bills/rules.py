@@ -4,9 +4,9 @@ import re
 from dataclasses import dataclass
 from decimal import Decimal
 
+from canji.core.amount_bounds import enforce_maximum, enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.contacts import normalize_phone
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.integrations.billers.protocol import BillCategory
 
@@ -50,18 +50,7 @@ def validate_amount(category: BillCategory, amount_ngn: Decimal) -> Decimal:
     """
     amount_ngn = validate_precision(amount_ngn, AssetCode.NGN)
     bounds = AMOUNT_BOUNDS_NGN[category]
-    if amount_ngn < bounds.minimum:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM,
-            f"amount_ngn={amount_ngn} is below minimum={bounds.minimum} for category={category}",
-            asset_code=AssetCode.NGN,
-            limit=bounds.minimum,
-        )
-    if bounds.maximum is not None and amount_ngn > bounds.maximum:
-        raise ApiError(
-            ErrorCode.ABOVE_MAXIMUM,
-            f"amount_ngn={amount_ngn} exceeds maximum={bounds.maximum} for category={category}",
-            asset_code=AssetCode.NGN,
-            limit=bounds.maximum,
-        )
+    enforce_minimum(amount_ngn, bounds.minimum, AssetCode.NGN)
+    if bounds.maximum is not None:
+        enforce_maximum(amount_ngn, bounds.maximum, AssetCode.NGN)
     return amount_ngn

@@ -3,6 +3,7 @@ from typing import Protocol
 from zoneinfo import ZoneInfo
 
 LAGOS_TIME_ZONE = ZoneInfo("Africa/Lagos")
+DAYS_PER_YEAR = 365
 
 
 class Clock(Protocol):
@@ -23,3 +24,8 @@ def get_lagos_date(timestamp: datetime) -> date:
 def get_lagos_day_start(day: date) -> datetime:
     """Return the UTC time at which day starts in Africa/Lagos."""
     return datetime.combine(day, time.min, LAGOS_TIME_ZONE).astimezone(UTC)
+
+
+def format_time_of_day(timestamp: datetime) -> str:
+    """Return the Africa/Lagos time of timestamp, such as "9:05 am"."""
+    return f"{timestamp.astimezone(LAGOS_TIME_ZONE):%I:%M %p}".removeprefix("0").lower()

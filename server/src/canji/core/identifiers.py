@@ -1,3 +1,4 @@
+import re
 import secrets
 from uuid import UUID
 
@@ -5,6 +6,9 @@ from uuid_utils.compat import uuid7
 
 # Crockford's base 32, which omits I, L, O and U so that a reference can be read aloud.
 REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
+DIGIT_BY_LOOKALIKE = str.maketrans("ILO", "110")
+REFERENCE_PREFIX = "CJ"
+REFERENCE_GROUP_LENGTHS = (4, 4, 2)
 
 
 def generate_id() -> UUID:
@@ -12,10 +16,20 @@ def generate_id() -> UUID:
     return uuid7()
 
 
-def generate_reference(group_lengths: tuple[int, ...] = (4, 4, 2)) -> str:
+def generate_reference(group_lengths: tuple[int, ...] = REFERENCE_GROUP_LENGTHS) -> str:
     """Return a random reference such as CJ-7K2M-9XQ4-TD."""
     groups = [
         "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(length))
         for length in group_lengths
     ]
-    return "-".join(["CJ", *groups])
+    return "-".join([REFERENCE_PREFIX, *groups])
+
+
+def parse_reference(
+    text: str, group_lengths: tuple[int, ...] = REFERENCE_GROUP_LENGTHS
+) -> str | None:
+    """Return the reference that text spells, whatever its case, separators and misread digits."""
+    compact_text = re.sub(r"\W", "", text).upper().translate(DIGIT_BY_LOOKALIKE)
+    groups_pattern = "".join(f"([0-9A-Z]{{{length}}})" for length in group_lengths)
+    match = re.fullmatch(REFERENCE_PREFIX + groups_pattern, compact_text)
+    return "-".join([REFERENCE_PREFIX, *match.groups()]) if match else None

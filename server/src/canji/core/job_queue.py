@@ -3,7 +3,6 @@ from typing import Protocol
 
 
 class JobName(StrEnum):
-    CHECK_LEDGER = auto()
     DISPATCH_BILL_PAYMENTS = auto()
     DISPATCH_SENDS = auto()
     DISPATCH_TRANSFERS = auto()
@@ -15,6 +14,7 @@ class JobName(StrEnum):
     PRUNE_EXPIRED_ROWS = auto()
     RECHECK_BILL_PAYMENTS = auto()
     RECHECK_WITHDRAWALS = auto()
+    RECONCILE_LEDGER = auto()
     REFRESH_PRICES = auto()
     RELEASE_HELD_REMITTANCES = auto()
     SCAN_DEPOSITS = auto()

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from canji.core.amount_bounds import enforce_maximum, enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.identifiers import generate_reference
@@ -36,7 +37,9 @@ def create_ussd_request(
 
     Raises validation_failed, below_minimum, above_maximum, rate_limited and ProviderError.
     """
-    amount = _validate_amount(amount)
+    enforce_minimum(amount, MIN_USSD_AMOUNT_NGN, AssetCode.NGN)
+    enforce_maximum(amount, MAX_USSD_AMOUNT_NGN, AssetCode.NGN)
+    amount = validate_precision(amount, AssetCode.NGN)
     dependencies.rate_limiter.enforce_limit(
         USSD_REQUEST_RATE_LIMIT, scope="ussd_request", key=str(user_id)
     )
@@ -74,17 +77,6 @@ def expire_ussd_request(uow: UnitOfWork, transaction_id: UUID) -> None:
     transaction = lock_transaction(uow, transaction_id)
     if transaction.status is TransactionStatus.PENDING:
         fail_credit(uow, transaction)
-
-
-def _validate_amount(amount: Decimal) -> Decimal:
-    if amount < MIN_USSD_AMOUNT_NGN:
-        code, limit = ErrorCode.BELOW_MINIMUM, MIN_USSD_AMOUNT_NGN
-    elif amount > MAX_USSD_AMOUNT_NGN:
-        code, limit = ErrorCode.ABOVE_MAXIMUM, MAX_USSD_AMOUNT_NGN
-    else:
-        return validate_precision(amount, AssetCode.NGN)
-    message = f"amount={amount:f} is outside {MIN_USSD_AMOUNT_NGN}..{MAX_USSD_AMOUNT_NGN}"
-    raise ApiError(code, message, asset_code=AssetCode.NGN, limit=limit)
 
 
 def _get_ussd_bank(bank_rail: BankRail, bank_code: str) -> Bank:

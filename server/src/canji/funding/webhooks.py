@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, status
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel
@@ -14,7 +14,7 @@ class DepositEvent(ApiModel):
     deposit_id: RailIdentifier
 
 
-@router.post("/webhooks/deposits", status_code=204)
+@router.post("/webhooks/deposits", status_code=status.HTTP_204_NO_CONTENT)
 def receive_deposit_event(event: DepositEvent, dependencies: AppDependencies) -> None:
     """The amount and status come from a query, so a replayed event cannot change them."""
     deposit = dependencies.bank_rail.find_deposit(event.deposit_id)

@@ -7,11 +7,10 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from canji.core.assets import AssetCode
+from canji.core.clock import DAYS_PER_YEAR
 from canji.core.columns import DecimalText, create_enum_type
 from canji.core.identifiers import generate_id
 from canji.core.money import round_down
-
-DAYS_PER_YEAR = 365
 
 
 class InvestmentPlan(SQLModel, table=True):

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
@@ -52,7 +53,8 @@ def create_investment(
     plan = get_row(uow, InvestmentPlan, plan_id)
     _require_unchanged_plan(plan, plan_version)
     principal = validate_precision(principal, currency)
-    _enforce_minimum(uow, plan, principal, currency)
+    minimum = calculate_minimum(plan, load_price_snapshot(uow).rates, currency)
+    enforce_minimum(principal, minimum, currency)
 
     investment = Investment(
         user_id=user.id,
@@ -103,19 +105,6 @@ def _require_unchanged_plan(plan: InvestmentPlan, plan_version: int | None) -> N
             ErrorCode.PLAN_CHANGED,
             f"plan_id={plan.id} has active={plan.active} and version={plan.version}; "
             f"the request has plan_version={plan_version}",
-        )
-
-
-def _enforce_minimum(
-    uow: UnitOfWork, plan: InvestmentPlan, principal: Decimal, currency: AssetCode
-) -> None:
-    minimum = calculate_minimum(plan, load_price_snapshot(uow).rates, currency)
-    if principal < minimum:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM,
-            f"principal={principal:f} is below minimum={minimum:f} {currency}",
-            asset_code=currency,
-            limit=minimum,
         )
 
 

@@ -4,6 +4,7 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
@@ -91,13 +92,7 @@ def _validate_terms(principal_ngn: Decimal, tenor_days: int) -> None:
     if tenor_days not in RATE_PCT_BY_TENOR_DAYS:
         message = f"tenor_days={tenor_days} is not in {list(RATE_PCT_BY_TENOR_DAYS)}"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="tenorDays")
-    if principal_ngn < MIN_PRINCIPAL_NGN:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM,
-            f"principal_ngn={principal_ngn:f} is below minimum={MIN_PRINCIPAL_NGN:f}",
-            asset_code=AssetCode.NGN,
-            limit=MIN_PRINCIPAL_NGN,
-        )
+    enforce_minimum(principal_ngn, MIN_PRINCIPAL_NGN, AssetCode.NGN)
 
 
 def _lock_application(uow: UnitOfWork, loan_id: UUID) -> Loan:

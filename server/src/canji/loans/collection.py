@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from canji.core.amount_bounds import enforce_maximum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, validate_precision
@@ -31,13 +32,7 @@ def repay_loan(uow: UnitOfWork, user: User, *, loan_id: UUID, amount: Decimal) -
     amount = validate_precision(amount, AssetCode.NGN)
     if loan.outstanding == 0:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"loan_id={loan_id} has status={loan.status}")
-    if amount > loan.outstanding:
-        raise ApiError(
-            ErrorCode.ABOVE_MAXIMUM,
-            f"amount={amount:f} exceeds outstanding={loan.outstanding:f}",
-            asset_code=AssetCode.NGN,
-            limit=loan.outstanding,
-        )
+    enforce_maximum(amount, loan.outstanding, AssetCode.NGN)
     return _record_repayment(uow, loan, amount, is_automatic=False)
 
 

@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from canji.core.assets import AssetCode
-from canji.core.clock import LAGOS_TIME_ZONE
+from canji.core.clock import format_time_of_day, get_lagos_date
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.loans.models import Loan, LoanStatus
@@ -14,10 +14,10 @@ from canji.users.ownership import lock_owned_row
 
 def describe_amount_due(loan: Loan) -> str:
     """Return a sentence such as "Pay ₦20,600.00 by 9:05 am on 7 February."."""
-    due_at = loan.get_due_time().astimezone(LAGOS_TIME_ZONE)
-    time_of_day = f"{due_at:%I:%M %p}".removeprefix("0").lower()
+    due_date = get_lagos_date(loan.get_due_time())
+    time_of_day = format_time_of_day(loan.get_due_time())
     outstanding = format_amount(loan.outstanding, AssetCode.NGN)
-    return f"Pay {outstanding} by {time_of_day} on {due_at.day} {due_at:%B}."
+    return f"Pay {outstanding} by {time_of_day} on {due_date.day} {due_date:%B}."
 
 
 def send_due_notice(uow: UnitOfWork, loan_id: UUID) -> None:

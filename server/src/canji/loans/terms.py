@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from decimal import Decimal
 
-from canji.investments.models import DAYS_PER_YEAR
+from canji.core.clock import DAYS_PER_YEAR
 
 RATE_PCT_BY_TENOR_DAYS = {14: Decimal(2), 30: Decimal(3), 60: Decimal(4), 90: Decimal(5)}
 DEFAULT_TENOR_DAYS = 30

@@ -15,8 +15,8 @@ from canji.dependencies import AppDependencies, Dependencies
 from canji.remittances import checkout
 from canji.remittances.page_rendering import PageRoute, render_page
 from canji.remittances.profiles import find_profile_by_handle
-from canji.transfers.recipients import get_display_name
 from canji.users.models import User
+from canji.users.names import get_display_name
 from canji.web.client_address import CLIENT_ADDRESS_LIMIT
 
 router = APIRouter(prefix="/pay", route_class=PageRoute, dependencies=[CLIENT_ADDRESS_LIMIT])

@@ -1,20 +1,16 @@
 """A user's receive handle and conversion preference."""
 
-import re
 from uuid import UUID
 
 from sqlmodel import select
 
-from canji.core.identifiers import generate_reference
+from canji.core.identifiers import generate_reference, parse_reference
 from canji.core.settings import Settings
 from canji.core.unit_of_work import UnitOfWork
 from canji.remittances.models import RemittanceProfile
 from canji.users.service import lock_user
 
 HANDLE_GROUP_LENGTHS = (4, 4)
-COMPACT_HANDLE_PATTERN = re.compile(r"CJ([0-9A-Z]{4})([0-9A-Z]{4})")
-# A handle never contains these letters, so each is a misread digit.
-DIGIT_BY_LOOKALIKE = str.maketrans("OIL", "011")
 
 
 def get_or_create_profile(uow: UnitOfWork, user_id: UUID) -> RemittanceProfile:
@@ -29,11 +25,10 @@ def get_or_create_profile(uow: UnitOfWork, user_id: UUID) -> RemittanceProfile:
 
 def find_profile_by_handle(uow: UnitOfWork, text: str) -> RemittanceProfile | None:
     """Match text to a handle without regard to case, spaces or hyphens."""
-    compact_handle = re.sub(r"\W", "", text).upper().translate(DIGIT_BY_LOOKALIKE)
-    match = COMPACT_HANDLE_PATTERN.fullmatch(compact_handle)
-    if match is None:
+    handle = parse_reference(text, HANDLE_GROUP_LENGTHS)
+    if handle is None:
         return None
-    query = select(RemittanceProfile).where(RemittanceProfile.handle == match.expand(r"CJ-\1-\2"))
+    query = select(RemittanceProfile).where(RemittanceProfile.handle == handle)
     return uow.session.exec(query).first()
 
 

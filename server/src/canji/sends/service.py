@@ -3,6 +3,7 @@ from decimal import Decimal
 from sqlmodel import col, func, select
 
 from canji.addresses.service import Destination
+from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import ASSETS, AssetCode, get_network
 from canji.core.clock import get_lagos_date, get_lagos_day_start
 from canji.core.errors import ApiError, ErrorCode
@@ -28,7 +29,9 @@ def create_send(
     insufficient_funds and whatever create_transfer raises.
     """
     uow.settings.require_enabled_assets(asset_code)
-    _enforce_minimum(validate_precision(amount, asset_code), asset_code)
+    amount = validate_precision(amount, asset_code)
+    if minimum := ASSETS[asset_code].minimum_send:
+        enforce_minimum(amount, minimum, asset_code)
     if destination.recipient_id is not None:
         return create_transfer(
             uow,
@@ -51,17 +54,6 @@ def create_send(
     )
     start_operation(uow, user, transaction, Rail.CHAINS)
     return transaction
-
-
-def _enforce_minimum(amount: Decimal, asset_code: AssetCode) -> None:
-    minimum = ASSETS[asset_code].minimum_send
-    if minimum is not None and amount < minimum:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM,
-            f"amount={amount:f} is below minimum_send={minimum:f} {asset_code}",
-            asset_code=asset_code,
-            limit=minimum,
-        )
 
 
 def _enforce_daily_send_count(uow: UnitOfWork, user: User) -> None:

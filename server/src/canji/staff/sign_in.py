@@ -28,9 +28,9 @@ async def sign_in_staff_member(dependencies: Dependencies, sign_in: StaffSignIn)
     if staff_member is None:
         # Hashing takes as long as verifying, so the response time does not reveal the account.
         await hasher.hash_secret(sign_in.password)
-        raise _create_credentials_error()
+        raise _build_credentials_error()
     if not await hasher.verify_secret(sign_in.password, staff_member.password_hash):
-        raise _create_credentials_error()
+        raise _build_credentials_error()
     return await dependencies.run_write(
         lambda uow: _redeem_code(uow, hasher, staff_member, sign_in.code)
     )
@@ -41,18 +41,18 @@ def _redeem_code(
 ) -> str:
     staff_member = lock_staff_member(uow, verified_member.email)
     if not staff_member.is_active or staff_member.password_hash != verified_member.password_hash:
-        raise _create_credentials_error()
+        raise _build_credentials_error()
     try:
         timecode = derive_totp(hasher, staff_member.totp_seed).verify_and_get_timecode(
             "".join(code.split()), for_time=uow.now, valid_window=TOTP_VALID_WINDOW
         )
     except OTPVerificationError as error:
-        raise _create_credentials_error() from error
+        raise _build_credentials_error() from error
     if timecode <= staff_member.last_totp_timecode:
-        raise _create_credentials_error()
+        raise _build_credentials_error()
     staff_member.last_totp_timecode = timecode
     return create_staff_session(uow, staff_member.id)
 
 
-def _create_credentials_error() -> ApiError:
+def _build_credentials_error() -> ApiError:
     return ApiError(ErrorCode.CODE_INCORRECT, "email, password or code is incorrect")

@@ -54,9 +54,9 @@ def resolve_suspense_item(
 
 
 def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
-    original_reference = uow.session.get_one(Transaction, item.transaction_id).reference
+    original = uow.session.get_one(Transaction, item.transaction_id)
     recovery = Transaction(
-        user_id=item.user_id,
+        user_id=original.user_id,
         type=TransactionType.SEND,
         asset_code=item.asset_code,
         amount=-item.amount,
@@ -69,7 +69,7 @@ def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
         uow,
         recovery,
         title="Balance corrected",
-        body=f"We took {amount} from your wallet to settle {original_reference}.",
+        body=f"We took {amount} from your wallet to settle {original.reference}.",
     )
 
 

@@ -2,9 +2,10 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from canji.core.amount_bounds import enforce_maximum
 from canji.core.assets import AssetCode, is_fiat
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import format_amount, validate_precision
+from canji.core.money import format_amount, round_up, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, get_available_amount, post_movements
@@ -142,13 +143,7 @@ def _validate_pair(trade_type: TradeType, from_asset: AssetCode, to_asset: Asset
 
 def _validate_bounds(uow: UnitOfWork, quote: Quote, rates: RateTable) -> None:
     value_usd = rates.convert_amount(quote.from_amount, quote.from_asset, AssetCode.USD)
-    if value_usd > MAX_TRADE_VALUE_USD:
-        raise ApiError(
-            ErrorCode.ABOVE_MAXIMUM,
-            f"value_usd={value_usd:.2f} exceeds maximum={MAX_TRADE_VALUE_USD}",
-            asset_code=AssetCode.USD,
-            limit=MAX_TRADE_VALUE_USD,
-        )
+    enforce_maximum(round_up(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
 
     value_ngn = rates.convert_amount(quote.from_amount, quote.from_asset, AssetCode.NGN)
     # A whole balance is exempt from the minimum, so that a small remainder can be sold.

@@ -13,6 +13,7 @@ from canji.transactions.schemas import TransactionResponse
 from canji.transfers import recipients, service
 from canji.transfers.schemas import RecipientLookupRequest, RecipientResponse, TransferRequest
 from canji.users.models import User
+from canji.users.names import get_display_name
 
 router = APIRouter()
 
@@ -60,6 +61,6 @@ async def create_transfer(body: TransferRequest, debit: CurrentDebit) -> Transac
 def _build_recipient_response(recipient: User) -> RecipientResponse:
     return RecipientResponse(
         phone=recipient.phone,
-        display_name=recipients.get_display_name(recipient),
+        display_name=get_display_name(recipient),
         has_verified_name=recipient.legal_name is not None,
     )

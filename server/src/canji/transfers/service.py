@@ -17,8 +17,8 @@ from canji.transactions.details import TransferDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import notify_transaction, record_completed_transaction
 from canji.transfers.models import RecentRecipient, Transfer
-from canji.transfers.recipients import get_display_name
 from canji.users.models import User
+from canji.users.names import get_display_name
 
 ANONYMOUS_SENDER_NAME = "another wallet"
 

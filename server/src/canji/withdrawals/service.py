@@ -2,6 +2,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from canji.bank_accounts.models import BankAccount
+from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
@@ -35,7 +36,7 @@ def create_withdrawal(
     """
     account = get_owned_row(uow, BankAccount, bank_account_id, user_id=user.id)
     amount = validate_precision(amount, AssetCode.NGN)
-    _enforce_minimum(amount)
+    enforce_minimum(amount, MIN_WITHDRAWAL_NGN, AssetCode.NGN)
     enforce_daily_limit(uow, user, amount)
     trade = None if quote_id is None else _execute_cash_out_trade(uow, user, quote_id, amount)
 
@@ -58,16 +59,6 @@ def create_withdrawal(
     )
     start_operation(uow, user, transaction, Rail.PAYOUTS)
     return transaction
-
-
-def _enforce_minimum(amount: Decimal) -> None:
-    if amount < MIN_WITHDRAWAL_NGN:
-        raise ApiError(
-            ErrorCode.BELOW_MINIMUM,
-            f"amount={amount:f} is below minimum={MIN_WITHDRAWAL_NGN}",
-            asset_code=AssetCode.NGN,
-            limit=MIN_WITHDRAWAL_NGN,
-        )
 
 
 def _execute_cash_out_trade(

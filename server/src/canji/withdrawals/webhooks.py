@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, status
 
 from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies
@@ -14,6 +14,6 @@ class PayoutEvent(ApiModel):
     reference: RailIdentifier
 
 
-@router.post("/webhooks/payouts", status_code=204)
+@router.post("/webhooks/payouts", status_code=status.HTTP_204_NO_CONTENT)
 def receive_payout_event(event: PayoutEvent, dependencies: AppDependencies) -> None:
     refresh_operation(dependencies, PayoutHandler(dependencies.bank_rail), event.reference)

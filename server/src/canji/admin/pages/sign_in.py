@@ -22,7 +22,7 @@ from canji.web.client_address import CLIENT_ADDRESS_LIMIT
 
 router = APIRouter()
 
-SIGN_IN_RATE_PER_EMAIL = "10/15 minutes"
+EMAIL_RATE_LIMIT = "10/15 minutes"
 
 # Only a console path, so that the page cannot redirect to another site.
 NextPath = Annotated[str, Query(alias="next", pattern=f"^{CONSOLE_PATH}/")]
@@ -47,7 +47,7 @@ async def sign_in_staff(
         sign_in = parse_form(StaffSignIn, form)
         await run_in_threadpool(
             dependencies.rate_limiter.enforce_limit,
-            SIGN_IN_RATE_PER_EMAIL,
+            EMAIL_RATE_LIMIT,
             scope="staff_email",
             key=sign_in.email,
         )
