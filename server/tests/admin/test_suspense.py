@@ -7,6 +7,8 @@ import pytest
 from canji.reconciliation.service import sum_ledger_entries
 from tests.support import queue_items
 from tests.support.coins import mark_user_deleted
+from tests.support.naira import list_suspense_items
+from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import run_in_parallel
 
 
@@ -30,6 +32,20 @@ def unknown_customer_item_id(environment):
     environment.bank_rail.receive_deposit(uuid4(), Decimal(3_000), sender_name="Chinedu Eze")
     environment.run_due_jobs()
     return queue_items.get_suspense_item_id(environment)
+
+
+@pytest.fixture
+def paypal(client, environment):
+    return PayPalDriver(client, environment)
+
+
+@pytest.fixture
+def late_capture_id(environment, create_customer, paypal):
+    """A PayPal payment that put $95.30 in suspense, because its account was deleted."""
+    customer = create_customer()
+    handle = get_handle(customer)
+    mark_user_deleted(environment, customer)
+    return paypal.send_payment(handle)
 
 
 @pytest.mark.parametrize(
@@ -91,5 +107,29 @@ def test_parallel_refunds_clear_deposit_for_unknown_customer_once(
     )
 
     run_in_parallel([refund_item] * 4)
+
+    assert get_nonzero_totals(environment) == {}
+
+
+def test_refund_in_paypal_closes_item(environment, staff, paypal, late_capture_id):
+    paypal.send_event(late_capture_id, "REFUNDED")
+
+    assert staff.list_row_titles("/suspense") == []
+    assert get_nonzero_totals(environment) == {}
+
+
+def test_partial_refund_in_paypal_reduces_item(environment, paypal, late_capture_id):
+    paypal.send_event(late_capture_id, "REFUNDED", "30")
+
+    assert list_suspense_items(environment) == [("credit_after_deletion", "65.30")]
+
+
+def test_recorded_refund_is_not_posted_again_by_its_webhook(
+    environment, staff, paypal, late_capture_id
+):
+    item_id = queue_items.get_suspense_item_id(environment)
+    staff.post_decision("/suspense", "refund_suspense", item_id)
+
+    paypal.send_event(late_capture_id, "REFUNDED")
 
     assert get_nonzero_totals(environment) == {}

@@ -13,8 +13,8 @@ from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, get_available_amount, post_movements
 from canji.remittances.models import RemittanceStatus, RemittanceTransfer
 from canji.remittances.notices import notify_recipient
-from canji.suspense.models import SuspenseItem, SuspenseReason
-from canji.suspense.service import post_suspense_item
+from canji.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
+from canji.suspense.service import find_suspense_item, post_suspense_item
 from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import (
     Transaction,
@@ -56,13 +56,36 @@ def _charge_back_amount(
     uow: UnitOfWork, user: User, transfer: RemittanceTransfer, amount: Decimal
 ) -> None:
     credit = uow.session.get_one(Transaction, transfer.transaction_id)
+    transfer.charged_back_amount += amount
+    transfer.charged_back_at = uow.now
+    item = find_suspense_item(uow, credit.id, SuspenseReason.CREDIT_AFTER_DELETION)
+    # An item with status=refunded needs nothing: staff have already posted this refund.
+    if item is None or item.status is SuspenseStatus.FORFEITED:
+        _debit_user(uow, user, transfer, credit, amount)
+    elif item.status is SuspenseStatus.OPEN:
+        _debit_suspense_item(uow, item, credit, amount)
+
+
+def _debit_suspense_item(
+    uow: UnitOfWork, item: SuspenseItem, credit: Transaction, amount: Decimal
+) -> None:
+    """Take amount from a credit that went to suspense because its account was deleted."""
+    refund = Movement(AssetCode.USD, amount, LedgerAccount.SUSPENSE, credit.platform_account)
+    post_movements(uow, [refund], user_id=None, transaction_id=credit.id)
+    if amount == item.amount:
+        item.status = SuspenseStatus.REFUNDED
+    else:
+        item.amount -= amount
+
+
+def _debit_user(
+    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, credit: Transaction, amount: Decimal
+) -> None:
     debit_amount = min(amount, get_available_amount(uow, user.id, AssetCode.USD))
     if amount == credit.amount:
         _reverse_credit(uow, credit, debit_amount)
     elif debit_amount > 0:
         _record_partial_debit(uow, credit, debit_amount)
-    transfer.charged_back_amount += amount
-    transfer.charged_back_at = uow.now
     uow.publish_topics(user.id, Topic.LOANS)
 
     body = f"PayPal returned {format_amount(amount, AssetCode.USD)} to {transfer.sender_name}."
