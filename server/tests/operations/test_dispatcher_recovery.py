@@ -1,9 +1,11 @@
 from contextlib import contextmanager
 from unittest.mock import DEFAULT, patch
+from uuid import UUID
 
 import pytest
 
 from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.operations.service import reject_operation
 from canji.users.models import UserStatus
 from canji.users.service import lock_user, set_user_status
 from canji.withdrawals.payouts import PayoutHandler
@@ -91,6 +93,33 @@ def test_lease_excludes_other_workers_for_60_seconds(environment):
     run_payout_job(environment, after_seconds=59)
 
     assert list_payout_references(environment) == []
+
+
+def test_worker_skips_listed_payout_that_another_worker_has_leased(
+    environment, customer, withdrawal
+):
+    request_withdrawal(customer, "1000")
+
+    def lease_later_payout():
+        crash_worker(environment, "canji.operations.dispatcher._call_provider")
+
+    with delay_submission_reply(environment, lease_later_payout):
+        run_payout_job(environment)
+
+    assert list_payout_references(environment) == [withdrawal["reference"]]
+
+
+def test_worker_skips_listed_payout_that_staff_have_rejected(environment, customer, withdrawal):
+    later_withdrawal = request_withdrawal(customer, "1000").json()
+
+    def reject_later_payout():
+        with environment.dependencies.begin_write() as uow:
+            reject_operation(uow, UUID(later_withdrawal["id"]))
+
+    with delay_submission_reply(environment, reject_later_payout):
+        run_payout_job(environment)
+
+    assert list_payout_references(environment) == [withdrawal["reference"]]
 
 
 def test_not_found_reply_keeps_funds_locked_and_resubmits(environment, customer, withdrawal):

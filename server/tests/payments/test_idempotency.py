@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.naira import request_withdrawal
 from tests.support.responses import get_error, run_in_parallel
 from tests.support.trades import create_confirm_path
 
@@ -37,6 +38,15 @@ def test_key_of_different_request_is_rejected(customer):
     customer.post_payment(create_confirm_path(customer), idempotency_key=KEY)
 
     response = customer.post_payment(create_confirm_path(customer), idempotency_key=KEY)
+
+    assert get_error(response) == (409, "idempotency_key_reused")
+
+
+def test_key_of_same_route_with_different_amount_is_rejected(create_customer):
+    customer = create_customer(NGN="5000")
+    request_withdrawal(customer, "1000", idempotency_key=KEY)
+
+    response = request_withdrawal(customer, "2000", idempotency_key=KEY)
 
     assert get_error(response) == (409, "idempotency_key_reused")
 

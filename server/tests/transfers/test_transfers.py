@@ -93,6 +93,14 @@ def test_coin_transfer_counts_toward_daily_limit_at_naira_value(create_customer,
     assert response.json()["details"]["limit"] == "3500.00"
 
 
+def test_transfer_worth_less_than_one_kobo_counts_as_one_kobo(create_customer, recipient):
+    sender = create_customer(USDT="1")
+
+    send_transfer(sender, recipient.phone, "0.000001", "USDT")
+
+    assert send_transfer(sender, recipient.phone, "50000").json()["details"]["limit"] == "49999.99"
+
+
 def test_retry_returns_transfer_after_recipient_is_deleted(sender, recipient, environment):
     send_once = partial(send_transfer, sender, recipient.phone, idempotency_key=uuid4())
     transaction = send_once().json()
