@@ -41,6 +41,16 @@ def test_shortfall_goes_to_suspense_and_freezes_account(paypal, customer, handle
     assert customer.get("/v1/me").json()["status"] == "frozen"
 
 
+def test_reversed_remittance_states_amount_that_was_not_taken_back(paypal, customer, handle):
+    capture_id = paypal.send_payment(handle)
+    execute_swap(customer, "60", "USD")
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    [remittance] = customer.list_transactions(type="remittance")
+    assert remittance["details"]["shortfall"] == "60.00"
+
+
 def test_reversal_during_hold_credits_nothing(paypal, customer, handle, environment):
     paypal.send_event(paypal.send_payment(handle, "500"), "REVERSED")
 

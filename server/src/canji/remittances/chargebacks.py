@@ -103,6 +103,8 @@ def _debit_user(
 def _reverse_credit(uow: UnitOfWork, credit: Transaction, debit_amount: Decimal) -> None:
     debit = Movement(AssetCode.USD, debit_amount, LedgerAccount.AVAILABLE, credit.platform_account)
     post_movements(uow, [debit], user_id=credit.user_id, transaction_id=credit.id)
+    if shortfall := credit.amount - debit_amount:
+        credit.details = credit.details.model_copy(update={"shortfall": shortfall})
     credit.status = TransactionStatus.REVERSED
     record_step(uow, credit, TransactionStep.REVERSED)
 

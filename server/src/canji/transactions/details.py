@@ -80,6 +80,8 @@ class RemittanceDetails(ApiModel):
     kind: Literal["remittance"] = "remittance"
     gross_amount: DecimalString
     paypal_fee: DecimalString
+    # Set for a reversal that the balance did not cover: the part of amount that was not debited.
+    shortfall: DecimalString | None = None
 
 
 class InvestmentDetails(ApiModel):
