@@ -1,0 +1,112 @@
+"""Values that the API accepts. Random ids and PINs would never get past a route's first check."""
+
+from dev.logins import TEST_PIN
+from tests.support.accounts import DEVICE, EMAIL, PHONE
+from tests.support.bills import ELECTRICITY
+from tests.support.coins import BITCOIN_ADDRESS, select_coin
+from tests.support.investments import get_plan
+from tests.support.resources import RESOURCE_FACTORIES
+
+CASE_ATTRIBUTE_BY_LOCATION = {"path": "path_parameters", "query": "query"}
+VALUES_BY_FIELD = {
+    **DEVICE,
+    **ELECTRICITY,
+    **select_coin("BTC"),
+    "accountNumber": "0123456789",
+    "address": BITCOIN_ADDRESS,
+    "addressOrUri": BITCOIN_ADDRESS,
+    "amount": "1000",
+    "asset_code": "BTC",
+    "bankCode": "058",
+    "baseCurrency": "USD",
+    "body": "Where is my money?",
+    "code": "123456",
+    "codeId": "00000000-0000-4000-8000-000000000000",
+    "convertToNgn": True,
+    "currency": "USD",
+    "dateOfBirth": "1990-04-12",
+    "deviceToken": "device-token",
+    "documentType": "passport",
+    "email": EMAIL,
+    "fromAmount": "1000",
+    "fromAsset": "NGN",
+    "fromDate": "2027-01-01",
+    "idNumber": "22212345678",
+    "idType": "bvn",
+    "isPushEnabled": True,
+    "label": "Ledger",
+    "legalName": "Adaeze Okafor",
+    "newPin": TEST_PIN,
+    "period": "24h",
+    "pin": TEST_PIN,
+    "platform": "ios",
+    "principal": "20",
+    "principalNgn": "20000",
+    "subject": "Missing money",
+    "tenorDays": 30,
+    "toAsset": "BTC",
+    "toDate": "2027-01-08",
+    "type": "buy",
+}
+VALUES_BY_OPERATION = {
+    "changeSignUpContacts": {"phone": PHONE},
+    "createSend": {"amount": "0.001"},
+    "createTransfer": {"assetCode": "NGN"},
+    "listBillPlans": {"category": "tv", "providerCode": "gotv"},
+    "listTransactions": {"type": "fund", "assetCode": "NGN"},
+    "signUp": {"phone": PHONE},
+    "updateNotificationPreference": {"category": "transaction"},
+}
+RESOURCE_KIND_BY_FIELD = {
+    "bankAccountId": "bank_account",
+    "bank_account_id": "bank_account",
+    "entry_id": "address",
+    "idempotency_key": "payment",
+    "investment_id": "investment",
+    "loanId": "loan",
+    "loan_id": "loan",
+    "notification_id": "notification",
+    "passkey_id": "passkey",
+    "quote_id": "quote",
+    "session_id": "session",
+    "ticket_id": "ticket",
+    "transaction_id": "transaction",
+    "transfer_id": "remittance",
+    "uploadId": "upload",
+    "upload_id": "upload",
+}
+
+
+def list_fields(operation):
+    """Return the location (an attribute of a Schemathesis case) and name of each input."""
+    definition = operation.definition.raw
+    fields = [
+        (CASE_ATTRIBUTE_BY_LOCATION[parameter["in"]], parameter["name"])
+        for parameter in definition.get("parameters", [])
+        if parameter["in"] in CASE_ATTRIBUTE_BY_LOCATION
+    ]
+    match definition:
+        case {"requestBody": {"content": {"application/json": {"schema": {"$ref": reference}}}}}:
+            schemas = operation.schema.raw_schema["components"]["schemas"]
+            fields += [("body", name) for name in schemas[reference.split("/")[-1]]["properties"]]
+    return fields
+
+
+def create_valid_values(operation, customer, create_customer):
+    """Return a value by field for each input of operation that has a known one."""
+    constants = VALUES_BY_FIELD | VALUES_BY_OPERATION.get(get_operation_id(operation), {})
+    values = {}
+    for location, name in list_fields(operation):
+        if name in constants:
+            values[location, name] = constants[name]
+        elif name in RESOURCE_KIND_BY_FIELD:
+            values[location, name] = str(RESOURCE_FACTORIES[RESOURCE_KIND_BY_FIELD[name]](customer))
+        elif name == "planId":
+            values[location, name] = get_plan(customer, "Starter")["id"]
+        elif name in ("phone", "recipientPhone"):
+            values[location, name] = create_customer().phone
+    return values
+
+
+def get_operation_id(operation):
+    return operation.definition.raw["operationId"]

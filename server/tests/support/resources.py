@@ -1,0 +1,43 @@
+"""Each factory gives its customer one resource and returns the id."""
+
+from uuid import uuid4
+
+from tests.support import queue_items
+from tests.support.coins import BITCOIN_ADDRESS, select_coin
+from tests.support.investments import request_investment
+from tests.support.loans import create_disbursed_loan
+from tests.support.naira import request_withdrawal, save_bank_account
+from tests.support.trades import request_quote
+from tests.support.uploads import upload_file
+
+
+def get_first_id(customer, path):
+    return customer.get(path).json()["items"][0]["id"]
+
+
+def create_address(owner):
+    body = {"label": "Ledger", "address": BITCOIN_ADDRESS, **select_coin("BTC")}
+    return owner.post("/v1/address-book", body).json()["id"]
+
+
+def create_payment(owner):
+    idempotency_key = uuid4()
+    request_withdrawal(owner, "1000", idempotency_key=idempotency_key)
+    return idempotency_key
+
+
+RESOURCE_FACTORIES = {
+    "address": create_address,
+    "bank_account": lambda owner: save_bank_account(owner).json()["id"],
+    "investment": lambda owner: request_investment(owner).json()["id"],
+    "loan": create_disbursed_loan,
+    "notification": lambda owner: get_first_id(owner, "/v1/notifications"),
+    "passkey": lambda owner: get_first_id(owner, "/v1/passkeys"),
+    "payment": create_payment,
+    "quote": lambda owner: request_quote(owner, "USD", fromAmount="10").json()["id"],
+    "remittance": lambda owner: get_first_id(owner, "/v1/remittances"),
+    "session": lambda owner: get_first_id(owner, "/v1/sessions"),
+    "ticket": lambda owner: queue_items.create_ticket(None, owner),
+    "transaction": lambda owner: get_first_id(owner, "/v1/transactions"),
+    "upload": lambda owner: upload_file(owner).json()["id"],
+}
