@@ -28,13 +28,13 @@ class FakeBankRail:
         self._lock = context.store.lock
         self.payouts = Collection(context.store, "payouts", Payout)
         self.ussd_charges = Collection(context.store, "ussd_charges", UssdCharge)
-        self._deposits = Collection(context.store, "bank_deposits", IncomingDeposit)
+        self.deposits = Collection(context.store, "bank_deposits", IncomingDeposit)
         # The change feed: deposit ids, keyed by consecutive sequence numbers from 1.
         self._changes = Collection(context.store, "bank_deposit_changes", str)
         self._change_count = len(self._changes.list_values())
         self._pending_deposit_ids = {
             deposit.id
-            for deposit in self._deposits.list_values()
+            for deposit in self.deposits.list_values()
             if deposit.status is ProviderStatus.PENDING
         }
 
@@ -76,7 +76,7 @@ class FakeBankRail:
 
     def find_deposit(self, deposit_id: str) -> IncomingDeposit | None:
         self._settle_pending_deposits()
-        return self._deposits.find_value(deposit_id)
+        return self.deposits.find_value(deposit_id)
 
     def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
         self._settle_pending_deposits()
@@ -86,7 +86,7 @@ class FakeBankRail:
             deposit
             for sequence_number in range(start + 1, end + 1)
             if (deposit_id := self._changes.find_value(str(sequence_number)))
-            and (deposit := self._deposits.find_value(deposit_id))
+            and (deposit := self.deposits.find_value(deposit_id))
         ]
         return DepositChanges(deposits=deposits, cursor=str(end))
 
@@ -117,7 +117,7 @@ class FakeBankRail:
     def _store_deposit(self, deposit: IncomingDeposit) -> None:
         with self._lock:
             self._funding_rail.set_status(deposit.id, deposit.status)
-            self._deposits.set_value(deposit.id, deposit)
+            self.deposits.set_value(deposit.id, deposit)
             self._changes.set_value(str(self._change_count + 1), deposit.id)
             self._change_count += 1
             if deposit.status is ProviderStatus.PENDING:
@@ -128,7 +128,7 @@ class FakeBankRail:
     def _settle_pending_deposits(self) -> None:
         with self._lock:
             for deposit_id in list(self._pending_deposit_ids):
-                deposit = self._deposits.find_value(deposit_id)
+                deposit = self.deposits.find_value(deposit_id)
                 status = self._funding_rail.query_operation(deposit_id)
                 if deposit is not None and status is not deposit.status:
                     self._store_deposit(deposit.model_copy(update={"status": status}))

@@ -1,0 +1,61 @@
+"""What a customer sees of their own money through the API."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from decimal import Decimal
+
+
+@dataclass(frozen=True)
+class Wallet:
+    # Non-zero amounts, by asset code and "available" or "locked".
+    balances: dict[tuple[str, str], Decimal]
+    transactions: list[dict]
+
+    def get_available(self, asset_code):
+        return self.balances.get((asset_code, "available"), Decimal(0))
+
+    def calculate_implied_balances(self):
+        """Add up the transaction list, as a customer with a calculator would."""
+        totals = defaultdict(Decimal)
+        for transaction in self.transactions:
+            for asset_code, account, change in _list_changes(transaction):
+                totals[asset_code, account] += change
+        return drop_zeros(totals)
+
+
+def load_wallet(customer):
+    balances = {
+        (balance["assetCode"], account): Decimal(balance[account])
+        for balance in customer.get("/v1/portfolio").json()["balances"]
+        for account in ("available", "locked")
+    }
+    page = customer.get("/v1/transactions", limit=100).json()
+    transactions = page["items"]
+    while page["nextCursor"]:
+        page = customer.get("/v1/transactions", limit=100, cursor=page["nextCursor"]).json()
+        transactions += page["items"]
+    return Wallet(drop_zeros(balances), transactions)
+
+
+def drop_zeros(amounts):
+    return {key: amount for key, amount in amounts.items() if amount}
+
+
+def _list_changes(transaction):
+    asset_code, amount = transaction["assetCode"], Decimal(transaction["amount"])
+    match transaction:
+        case {"status": "completed", "isCredit": True}:
+            return [(asset_code, "available", amount)]
+        case {"status": "completed", "toAssetCode": str(to_asset_code), "toAmount": to_amount}:
+            return [
+                (asset_code, "available", -amount),
+                (to_asset_code, "available", Decimal(to_amount)),
+            ]
+        case {"status": "completed"}:
+            return [(asset_code, "available", -amount)]
+        case {"status": "pending", "isCredit": False}:
+            return [(asset_code, "available", -amount), (asset_code, "locked", amount)]
+        case {"status": "reversed", "details": {"shortfall": str(shortfall)}}:
+            return [(asset_code, "available", Decimal(shortfall))]
+        case _:
+            return []
