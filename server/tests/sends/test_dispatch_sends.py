@@ -1,11 +1,13 @@
 from datetime import timedelta
 from unittest.mock import DEFAULT, Mock
+from uuid import UUID
 
 import pytest
 
 from canji.integrations.chains.protocol import SendRejectedError, SendState, SendStatus
 from canji.integrations.provider import ProviderError
 from canji.sends.jobs import dispatch_sends
+from canji.transactions.service import lock_transaction, reverse_debit
 from tests.support.coins import list_platform_entries, list_transaction_notifications, send_coins
 
 
@@ -158,6 +160,24 @@ def test_worker_with_expired_lease_uses_stored_bytes(
 
     assert get_send(customer)["status"] == "pending"
     assert list_broadcast_hashes(gateway) == [get_send(customer)["externalRef"]] * 2
+
+
+def test_send_reversed_during_signing_is_not_broadcast(
+    customer, environment, gateway, dispatch_in_mode
+):
+    transaction_id = UUID(send_coins(customer).json()["id"])
+
+    def reverse_send(**_arguments):
+        with environment.dependencies.begin_write() as uow:
+            reverse_debit(uow, lock_transaction(uow, transaction_id))
+        return DEFAULT
+
+    gateway.sign_send.side_effect = reverse_send
+
+    dispatch_in_mode("succeed")
+
+    assert gateway.sign_send.call_count == 1
+    assert list_broadcast_hashes(gateway) == []
 
 
 def test_held_send_is_not_signed(create_customer, gateway, dispatch_in_mode):
