@@ -16,18 +16,17 @@ from tests.support.naira import request_withdrawal
 from tests.support.queue_items import create_held_remittance
 from tests.support.users import renew_session
 
+# One asset for each number of decimals and each kind of deposit.
 OPENING_BALANCES = {
     "NGN": "400000.01",
     "USD": "400",
     "BTC": "0.1",
     "ETH": "0.219919999999999999",
     "USDT": "300",
-    "LTC": "3",
-    "DASH": "8",
 }
 
 customer_indexes = st.sampled_from([0, 1])
-coin_codes = st.sampled_from(["BTC", "ETH", "USDT", "LTC", "DASH"])
+coin_codes = st.sampled_from(["BTC", "ETH", "USDT"])
 asset_codes = st.sampled_from(list(OPENING_BALANCES))
 # Within the bounds of every kind of payment.
 naira_values = st.decimals(32_000, 50_000, places=2)
@@ -64,7 +63,7 @@ class BaseMachine(RuleBasedStateMachine):
             renew_session(self.environment, customer)
 
     def load_wallets(self):
-        return [load_wallet(customer) for customer in self.customers]
+        return [load_wallet(self.environment, customer) for customer in self.customers]
 
     def get_customer(self, user_id):
         return next(customer for customer in self.customers if customer.id == user_id)

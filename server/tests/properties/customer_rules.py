@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID, uuid4
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
+from hypothesis.stateful import initialize, precondition, rule
 
 from canji.core.assets import Network
 from canji.investments.models import Investment, InvestmentStatus
@@ -47,6 +47,11 @@ class CustomerRules(BaseMachine):
             save_bank_account(customer).json()["id"] for customer in self.customers
         ]
 
+    @initialize(is_available=st.sampled_from([True, True, False]))
+    def set_job_queue_availability(self, is_available):
+        """Without the queue, a payment stays queued until the clock next moves."""
+        self.is_job_queue_available = is_available
+
     def submit_payment(self, label, customer, path, body):
         idempotency_key = uuid4()
         response = customer.post_payment(path, body, idempotency_key=idempotency_key)
@@ -58,6 +63,8 @@ class CustomerRules(BaseMachine):
         assert not is_frozen or path == "/v1/loan-repayments"
         payment = AcceptedPayment(customer, path, body, idempotency_key, response.json()["id"])
         self.accepted_payments.append(payment)
+        if self.is_job_queue_available:
+            self.environment.run_due_jobs()
 
     def create_quote(self, data, index, from_asset, to_asset, trade_type):
         """Return None if the quote is refused."""

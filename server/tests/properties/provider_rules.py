@@ -4,7 +4,7 @@ from datetime import timedelta
 from decimal import Decimal
 
 from hypothesis import strategies as st
-from hypothesis.stateful import precondition, rule
+from hypothesis.stateful import initialize, precondition, rule
 
 from canji.integrations.chains.protocol import DepositState
 from canji.integrations.paypal.protocol import CaptureStatus
@@ -30,6 +30,9 @@ NEXT_EVENT_NAMES = {
     CaptureStatus.PARTIALLY_REFUNDED: ["REVERSED", "REFUNDED"],
 }
 
+rail_modes = st.fixed_dictionaries(
+    dict.fromkeys(MONEY_RAIL_NAMES, st.just(RailMode.SUCCEED) | st.sampled_from(RailMode))
+)
 dollar_amounts = st.decimals(1, 900, places=2)
 
 
@@ -43,10 +46,14 @@ class ProviderRules(BaseMachine):
     def jump_clock(self, duration):
         self.advance_clock(duration)
 
-    @rule(modes=st.fixed_dictionaries(dict.fromkeys(MONEY_RAIL_NAMES, st.sampled_from(RailMode))))
-    def change_rail_modes(self, modes):
+    @initialize(modes=rail_modes)
+    def set_rail_modes(self, modes):
         for name, mode in modes.items():
             self.environment.rails[name].set_mode(mode)
+
+    @rule(modes=rail_modes)
+    def change_rail_modes(self, modes):
+        self.set_rail_modes(modes)
         self.advance_clock(timedelta(seconds=30))
 
     @rule(asset_code=coin_codes, factor=st.decimals(Decimal("0.7"), Decimal("1.3"), places=4))

@@ -13,8 +13,8 @@ from tests.properties.settings import create_settings
 from tests.properties.staff_rules import StaffRules
 from tests.support.environment import create_test_environment
 
-EXAMPLE_COUNT = 10
-STEP_COUNT = 50
+EXAMPLE_COUNT = 14
+STEP_COUNT = 40
 
 
 class MoneyMachine(CustomerRules, ProviderRules, StaffRules):

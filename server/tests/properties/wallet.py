@@ -1,8 +1,10 @@
-"""What a customer sees of their own money through the API."""
+"""A customer's stored balances, and their transaction list as the API returns it."""
 
 from collections import defaultdict
 from dataclasses import dataclass
 from decimal import Decimal
+
+from canji.ledger.service import list_balances
 
 
 @dataclass(frozen=True)
@@ -15,7 +17,7 @@ class Wallet:
         return self.balances.get((asset_code, "available"), Decimal(0))
 
     def calculate_implied_balances(self):
-        """Add up the transaction list, as a customer with a calculator would."""
+        """Return the balances that the transaction list alone adds up to."""
         totals = defaultdict(Decimal)
         for transaction in self.transactions:
             for asset_code, account, change in _list_changes(transaction):
@@ -23,12 +25,13 @@ class Wallet:
         return drop_zeros(totals)
 
 
-def load_wallet(customer):
-    balances = {
-        (balance["assetCode"], account): Decimal(balance[account])
-        for balance in customer.get("/v1/portfolio").json()["balances"]
-        for account in ("available", "locked")
-    }
+def load_wallet(environment, customer):
+    with environment.dependencies.begin_read() as uow:
+        balances = {
+            (balance.asset_code.value, account): getattr(balance, account)
+            for balance in list_balances(uow, customer.id)
+            for account in ("available", "locked")
+        }
     page = customer.get("/v1/transactions", limit=100).json()
     transactions = page["items"]
     while page["nextCursor"]:
