@@ -1671,6 +1671,7 @@ export type RemittanceDetails = {
   kind: "remittance";
   grossAmount: string;
   paypalFee: string;
+  shortfall: string | null;
 };
 export type TradeDetails = {
   kind: "trade";
