@@ -1,10 +1,13 @@
 import re
 from datetime import timedelta
 from decimal import Decimal
+from uuid import UUID
 
 import pytest
 
+from canji.funding.deposits import record_deposit
 from canji.funding.jobs import expire_ussd_requests
+from canji.funding.ussd import expire_ussd_request
 from dev.fakes.rail import RailMode
 from tests.support.naira import list_steps
 from tests.support.responses import get_error, run_in_parallel
@@ -125,3 +128,16 @@ def test_request_with_unsettled_payment_stops_offering_code_and_does_not_expire(
 
     transaction = customer.get_transaction(ussd_request["id"])
     assert (transaction["status"], transaction["details"]["dialString"]) == ("pending", None)
+
+
+def test_request_dialled_after_job_listed_it_does_not_expire(environment, customer, ussd_request):
+    environment.clock.advance_time(timedelta(minutes=30))
+    deposit = environment.bank_rail.receive_deposit(
+        customer.id, Decimal(5_000), is_settled=False, ussd_reference=ussd_request["reference"]
+    )
+
+    with environment.dependencies.begin_write() as uow:
+        record_deposit(uow, deposit)
+        expire_ussd_request(uow, UUID(ussd_request["id"]))
+
+    assert customer.get_transaction(ussd_request["id"])["status"] == "pending"

@@ -73,9 +73,9 @@ def list_expired_request_ids(uow: UnitOfWork) -> list[UUID]:
 
 
 def expire_ussd_request(uow: UnitOfWork, transaction_id: UUID) -> None:
-    """Fail an expired request, unless it was paid before the lock was taken."""
+    """Fail an expired request, unless it was dialled before the lock was taken."""
     transaction = lock_transaction(uow, transaction_id)
-    if transaction.status is TransactionStatus.PENDING:
+    if transaction.status is TransactionStatus.PENDING and _has_expired(uow, transaction):
         fail_credit(uow, transaction)
 
 

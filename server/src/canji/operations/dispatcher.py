@@ -15,6 +15,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError, ProviderResult, ProviderStatus
 from canji.operations.models import DispatchState, Operation, Rail
+from canji.operations.scheduling import schedule_recheck, schedule_retry
 from canji.operations.service import finish_operation
 from canji.suspense.models import SuspenseItem, SuspenseReason
 from canji.suspense.service import find_suspense_item, post_suspense_item
@@ -30,16 +31,10 @@ from canji.users.models import User, UserStatus
 logger = logging.getLogger(__name__)
 
 LEASE_DURATION = timedelta(seconds=60)
-# The last delay repeats.
-RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (5, 30, 120, 600, 3_600)]
 # The attempt that runs 35 seconds after submission.
 DELAYED_ATTEMPT_NUMBER = 3
-# A node sends no webhook, so a send that it reports as pending is polled instead of backed off.
-CHAIN_POLL_INTERVAL = timedelta(seconds=30)
-# The rails whose provider can change a final result.
-RECHECKED_RAILS = (Rail.PAYOUTS, Rail.BILLS)
-# Measured from the transaction's last status change.
-RECHECK_AGES = [timedelta(hours=hours) for hours in (1, 24, 72)]
+# By then no earlier submission is still in flight, so not_found is final.
+SUBMISSION_TIMEOUT = timedelta(hours=1)
 
 ResultT = TypeVar("ResultT", bound=ProviderResult)
 DelayRecorder = Callable[[UnitOfWork, Transaction], None]
@@ -150,7 +145,10 @@ def _acquire_lease(uow: UnitOfWork, operation_id: UUID) -> Lease | None:
         if not is_user_active:
             return None
         operation.state = DispatchState.SUBMITTED
+    if operation.attempt_count == 0:
         record_step(uow, transaction, TransactionStep.SUBMITTED)
+    if is_user_active:
+        operation.last_submitted_at = uow.now
     operation.attempt_count += 1
     return Lease(transaction, operation.attempt_count, is_user_active)
 
@@ -203,12 +201,7 @@ def _apply_result(
     if transaction.status is not TransactionStatus.PENDING:
         operation = uow.session.get_one(Operation, transaction.id)
         finish_operation(operation)
-        if operation.rail in RECHECKED_RAILS:
-            operation.recheck_at = _get_next_recheck_time(transaction.updated_at, uow.now)
-
-
-def _get_next_recheck_time(finished_at: datetime, now: datetime) -> datetime | None:
-    return next((finished_at + age for age in RECHECK_AGES if finished_at + age > now), None)
+        schedule_recheck(operation, uow.now, finished_at=transaction.updated_at)
 
 
 def _schedule_retry(
@@ -221,18 +214,25 @@ def _schedule_retry(
     if operation.state is DispatchState.FINISHED or is_lease_superseded:
         return
 
-    if operation.rail is Rail.CHAINS and result and result.status is ProviderStatus.PENDING:
-        delay = min(_get_retry_delay(lease.attempt_number), CHAIN_POLL_INTERVAL)
-        operation.backoff_start_attempt = lease.attempt_number
-    else:
-        delay = _get_retry_delay(lease.attempt_number - operation.backoff_start_attempt)
-    operation.due_at = uow.now + delay
+    if result is not None and _was_never_received(operation, result, uow.now):
+        # Staff can reject it again, so unfreezing a stolen account need not pay the thief.
+        operation.state = DispatchState.QUEUED
+        return
+
+    is_reported_pending = result is not None and result.status is ProviderStatus.PENDING
+    schedule_retry(operation, uow.now, is_reported_pending=is_reported_pending)
     if record_delay is not None and lease.attempt_number >= DELAYED_ATTEMPT_NUMBER:
         record_delay(uow, transaction)
 
 
-def _get_retry_delay(attempt_count: int) -> timedelta:
-    return RETRY_DELAYS[min(attempt_count, len(RETRY_DELAYS)) - 1]
+def _was_never_received(operation: Operation, result: ProviderResult, now: datetime) -> bool:
+    return (
+        result.status is ProviderStatus.NOT_FOUND
+        # Signed bytes have a hash, and can be mined even if the node does not have them.
+        and result.external_ref is None
+        and operation.last_submitted_at is not None
+        and now - operation.last_submitted_at >= SUBMISSION_TIMEOUT
+    )
 
 
 def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:

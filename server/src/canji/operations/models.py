@@ -43,6 +43,8 @@ class Operation(SQLModel, table=True):
     # When a worker can next claim the operation: a retry time, or the end of a worker's lease.
     # None while held and once finished.
     due_at: datetime | None
+    # The start of the last attempt that was allowed to submit.
+    last_submitted_at: datetime | None = None
     # When the provider is next asked whether the result of a finished operation has changed.
     recheck_at: datetime | None = None
     created_at: datetime
