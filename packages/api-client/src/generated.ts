@@ -167,14 +167,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["AddressBook"],
       }),
-      parseAddress: build.query<ParseAddressApiResponse, ParseAddressApiArg>({
-        query: (queryArg) => ({
-          url: `/v1/addresses/parse`,
-          method: "POST",
-          body: queryArg.addressParseRequest,
-        }),
-        providesTags: ["AddressBook"],
-      }),
       listBanks: build.query<ListBanksApiResponse, ListBanksApiArg>({
         query: () => ({ url: `/v1/banks` }),
         providesTags: ["Banks"],
@@ -290,12 +282,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/recent-bills` }),
         providesTags: ["Transactions"],
       }),
-      getDailyLimit: build.query<GetDailyLimitApiResponse, GetDailyLimitApiArg>(
-        {
-          query: () => ({ url: `/v1/daily-limit` }),
-          providesTags: ["Transactions", "Profile"],
-        },
-      ),
       getDepositAddress: build.query<
         GetDepositAddressApiResponse,
         GetDepositAddressApiArg
@@ -749,6 +735,14 @@ const injectedRtkApi = api
           providesTags: ["Remittances"],
         },
       ),
+      parseAddress: build.query<ParseAddressApiResponse, ParseAddressApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/addresses/parse`,
+          method: "POST",
+          body: queryArg.addressParseRequest,
+        }),
+        providesTags: ["AddressBook"],
+      }),
       createSend: build.mutation<CreateSendApiResponse, CreateSendApiArg>({
         query: (queryArg) => ({
           url: `/v1/sends`,
@@ -1013,6 +1007,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Transactions"],
       }),
+      getDailyLimit: build.query<GetDailyLimitApiResponse, GetDailyLimitApiArg>(
+        {
+          query: () => ({ url: `/v1/daily-limit` }),
+          providesTags: ["Transactions", "Profile"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -1088,11 +1088,6 @@ export type DeleteAddressBookEntryApiResponse = unknown;
 export type DeleteAddressBookEntryApiArg = {
   entryId: string;
 };
-export type ParseAddressApiResponse =
-  /** status 200 Successful Response */ ParsedAddressResponse;
-export type ParseAddressApiArg = {
-  addressParseRequest: AddressParseRequest;
-};
 export type ListBanksApiResponse =
   /** status 200 Successful Response */ PageBank;
 export type ListBanksApiArg = void;
@@ -1147,9 +1142,6 @@ export type CreateBillPaymentApiArg = {
 export type ListRecentBillsApiResponse =
   /** status 200 Successful Response */ PageRecentBillResponse;
 export type ListRecentBillsApiArg = void;
-export type GetDailyLimitApiResponse =
-  /** status 200 Successful Response */ DailyLimitResponse;
-export type GetDailyLimitApiArg = void;
 export type GetDepositAddressApiResponse =
   /** status 200 Successful Response */ DepositAddressResponse;
 export type GetDepositAddressApiArg = {
@@ -1374,6 +1366,11 @@ export type GetRemittanceApiResponse =
 export type GetRemittanceApiArg = {
   transferId: string;
 };
+export type ParseAddressApiResponse =
+  /** status 200 Successful Response */ ParsedAddressResponse;
+export type ParseAddressApiArg = {
+  addressParseRequest: AddressParseRequest;
+};
 export type CreateSendApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
 export type CreateSendApiArg = {
@@ -1503,6 +1500,9 @@ export type CreateWithdrawalApiArg = {
   "Idempotency-Key": string;
   withdrawalRequest: WithdrawalRequest;
 };
+export type GetDailyLimitApiResponse =
+  /** status 200 Successful Response */ DailyLimitResponse;
+export type GetDailyLimitApiArg = void;
 export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
 export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
 export type AssetKind = "crypto" | "fiat";
@@ -1913,17 +1913,6 @@ export type AddressBookEntryRequest = {
 export type AddressBookEntryUpdate = {
   label: string;
 };
-export type ParsedAddressResponse = {
-  address: string;
-  amount: string | null;
-  savedLabel: string | null;
-  lookalikeLabel: string | null;
-};
-export type AddressParseRequest = {
-  assetCode: AssetCode;
-  network: Network;
-  addressOrUri: string;
-};
 export type Bank = {
   code: string;
   name: string;
@@ -2010,12 +1999,6 @@ export type RecentBillResponse = {
 export type PageRecentBillResponse = {
   items: RecentBillResponse[];
   nextCursor: string | null;
-};
-export type DailyLimitResponse = {
-  limitNgn: string;
-  remainingNgn: string;
-  hasHigherTier: boolean;
-  minimumWithdrawalNgn: string;
 };
 export type DepositAddressResponse = {
   assetCode: AssetCode;
@@ -2361,6 +2344,17 @@ export type PageRemittanceResponse = {
   items: RemittanceResponse[];
   nextCursor: string | null;
 };
+export type ParsedAddressResponse = {
+  address: string;
+  amount: string | null;
+  savedLabel: string | null;
+  lookalikeLabel: string | null;
+};
+export type AddressParseRequest = {
+  assetCode: AssetCode;
+  network: Network;
+  addressOrUri: string;
+};
 export type SendRequest = {
   assetCode: AssetCode;
   network: Network;
@@ -2503,6 +2497,12 @@ export type WithdrawalRequest = {
   pin: string;
   quoteId?: string | null;
 };
+export type DailyLimitResponse = {
+  limitNgn: string;
+  remainingNgn: string;
+  hasHigherTier: boolean;
+  minimumWithdrawalNgn: string;
+};
 export const {
   useGetPortfolioQuery,
   useLazyGetPortfolioQuery,
@@ -2525,8 +2525,6 @@ export const {
   useCreateAddressBookEntryMutation,
   useRenameAddressBookEntryMutation,
   useDeleteAddressBookEntryMutation,
-  useParseAddressQuery,
-  useLazyParseAddressQuery,
   useListBanksQuery,
   useLazyListBanksQuery,
   useResolveBankAccountQuery,
@@ -2545,8 +2543,6 @@ export const {
   useCreateBillPaymentMutation,
   useListRecentBillsQuery,
   useLazyListRecentBillsQuery,
-  useGetDailyLimitQuery,
-  useLazyGetDailyLimitQuery,
   useGetDepositAddressQuery,
   useLazyGetDepositAddressQuery,
   useSendEmailVerificationCodeMutation,
@@ -2617,6 +2613,8 @@ export const {
   useLazyListRemittancesQuery,
   useGetRemittanceQuery,
   useLazyGetRemittanceQuery,
+  useParseAddressQuery,
+  useLazyParseAddressQuery,
   useCreateSendMutation,
   useListSessionsQuery,
   useLazyListSessionsQuery,
@@ -2653,4 +2651,6 @@ export const {
   useDownloadUploadQuery,
   useLazyDownloadUploadQuery,
   useCreateWithdrawalMutation,
+  useGetDailyLimitQuery,
+  useLazyGetDailyLimitQuery,
 } = injectedRtkApi;

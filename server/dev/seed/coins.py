@@ -3,8 +3,8 @@ from functools import partial
 from uuid import UUID
 
 from canji.address_book.service import create_entry
-from canji.addresses.service import resolve_destination
 from canji.core.assets import AssetCode
+from canji.destinations.service import resolve_destination
 from canji.sends.service import create_send
 from canji.transfers.service import create_transfer
 from canji.users.service import lock_user, lock_users

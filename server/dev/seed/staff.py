@@ -6,9 +6,9 @@ from functools import partial
 from pathlib import Path
 from uuid import UUID
 
-from canji.addresses.service import resolve_destination
 from canji.bank_accounts.service import resolve_bank_account, save_bank_account
 from canji.core.assets import AssetCode
+from canji.destinations.service import resolve_destination
 from canji.identity.documents import submit_document
 from canji.identity.models import IdentityDocumentType
 from canji.identity.verification import verify_identity

@@ -1,11 +1,9 @@
 from canji.account_status.router import router as account_status_router
 from canji.activity.router import router as activity_router
 from canji.address_book.router import router as address_book_router
-from canji.addresses.router import router as addresses_router
 from canji.bank_accounts.router import router as bank_accounts_router
 from canji.bills.router import router as bills_router
 from canji.bills.webhooks import router as bill_webhook_router
-from canji.daily_limits.router import router as daily_limits_router
 from canji.deposits.router import router as deposits_router
 from canji.email_changes.router import router as email_changes_router
 from canji.funding.router import router as funding_router
@@ -19,7 +17,7 @@ from canji.one_time_codes.router import router as one_time_codes_router
 from canji.passkeys.router import router as passkeys_router
 from canji.passkeys.well_known import router as well_known_router
 from canji.payments.router import router as payments_router
-from canji.pins.reset_router import router as pin_reset_router
+from canji.pin_resets.router import router as pin_resets_router
 from canji.pins.router import router as pins_router
 from canji.portfolio.router import router as portfolio_router
 from canji.prices.router import router as prices_router
@@ -47,10 +45,8 @@ API_ROUTERS = (
     trades_router,
     account_status_router,
     address_book_router,
-    addresses_router,
     bank_accounts_router,
     bills_router,
-    daily_limits_router,
     deposits_router,
     email_changes_router,
     funding_router,
@@ -62,7 +58,7 @@ API_ROUTERS = (
     one_time_codes_router,
     passkeys_router,
     payments_router,
-    pin_reset_router,
+    pin_resets_router,
     pins_router,
     prices_router,
     profile_router,

@@ -9,11 +9,10 @@ from eth_account import Account
 from sqlmodel import delete, select
 
 from canji.core.assets import AssetCode, Network
-from canji.deposits.models import DepositCursor
+from canji.deposits.models import DepositCursor, Sweep
 from canji.integrations.chains.node_gateway import NodeChainGateway
 from canji.integrations.provider import ProviderError
 from canji.ledger.models import LedgerAccount
-from canji.sweeps.models import Sweep
 from tests.support.coins import get_deposit_address, list_platform_entries, send_coins
 
 pytestmark = pytest.mark.integration

@@ -8,7 +8,7 @@ from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.operations.service import reject_operation
 from canji.users.models import UserStatus
 from canji.users.service import lock_user, set_user_status
-from canji.withdrawals.payouts import PayoutHandler
+from canji.withdrawals.handler import PayoutHandler
 from dev.fakes.rail import RailMode
 from tests.support.naira import (
     get_naira_balance,
@@ -58,7 +58,7 @@ def delay_submission_reply(environment, run_concurrently):
         pytest.param("canji.operations.dispatcher.record_step", 1, id="taking_lease"),
         pytest.param("dev.fakes.banks.FakeBankRail.submit_payout", 1, id="before_provider_call"),
         pytest.param("dev.fakes.banks._build_payout_result", 0, id="before_provider_reply"),
-        pytest.param("canji.withdrawals.payouts.notify_transaction", 0, id="before_commit"),
+        pytest.param("canji.withdrawals.handler.notify_transaction", 0, id="before_commit"),
     ],
 )
 def test_payout_is_paid_once_after_crash(

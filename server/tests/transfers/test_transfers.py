@@ -6,7 +6,8 @@ import pytest
 
 from canji.operations.service import reject_operation, release_operation
 from canji.transactions.models import Transaction
-from canji.transfers.jobs import TransferHandler, dispatch_transfers
+from canji.transfers.handler import TransferHandler
+from canji.transfers.jobs import dispatch_transfers
 from canji.users.service import lock_user
 from tests.support.coins import list_transaction_notifications, mark_user_deleted
 from tests.support.responses import count_statuses, get_error, run_in_parallel

@@ -4,12 +4,12 @@ from uuid import UUID
 from sqlmodel import select
 
 from canji.address_book.models import AddressBookEntry
-from canji.addresses.service import resolve_destination
 from canji.core.assets import AssetCode, get_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import MAX_PAGE_SIZE
 from canji.core.unit_of_work import UnitOfWork
+from canji.destinations.service import resolve_destination
 from canji.users.ownership import get_owned_row
 from canji.users.service import lock_user
 

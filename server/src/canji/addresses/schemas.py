@@ -3,7 +3,7 @@ from typing import Annotated, Self
 from pydantic import StringConstraints, model_validator
 
 from canji.core.assets import ASSETS, AssetCode, Network
-from canji.core.schemas import ApiModel, DecimalString
+from canji.core.schemas import ApiModel
 
 # The capacity of the largest QR code.
 MAX_ADDRESS_TEXT_LENGTH = 4_296
@@ -20,16 +20,3 @@ class CoinSelection(ApiModel):
         if ASSETS[self.asset_code].network is not self.network:
             raise ValueError(f"asset_code={self.asset_code} is not on network={self.network}")
         return self
-
-
-class AddressParseRequest(CoinSelection):
-    address_or_uri: AddressText
-
-
-class ParsedAddressResponse(ApiModel):
-    address: str
-    amount: DecimalString | None
-    # The label of this address in the caller's address book.
-    saved_label: str | None
-    # The label of a saved address that starts and ends like this one but differs in between.
-    lookalike_label: str | None

@@ -38,6 +38,11 @@ class LiveEvent(ApiModel):
     topics: list[Topic]
 
 
+# Catalogues and one-off calls, which no event reports.
+UNPUBLISHED_TOPICS = {Topic.AUTHENTICATION, Topic.BANKS, Topic.BILLERS, Topic.QUOTES}
+CATCH_UP_EVENT = LiveEvent(topics=[topic for topic in Topic if topic not in UNPUBLISHED_TOPICS])
+
+
 class EventBus(Protocol):
     def publish_event(self, user_id: UUID | None, event: LiveEvent) -> None:
         """Deliver event to the subscribers of user_id, or to all if it is None. Never raises."""

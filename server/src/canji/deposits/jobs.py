@@ -1,12 +1,19 @@
 import logging
 
+from sqlmodel import col, select
+
 from canji.core.failure_isolation import isolate_failure
+from canji.core.job_queue import JobName
 from canji.dependencies import Dependencies
+from canji.deposits.models import DepositAddress, Sweep
 from canji.deposits.scanner import scan_network
+from canji.deposits.sweeps import advance_sweep
 from canji.integrations.provider import ProviderError
-from canji.sweeps.service import advance_due_sweeps
 
 logger = logging.getLogger(__name__)
+
+# Sends wait while sweeps are being signed, so one run is kept short.
+SWEEP_BATCH_SIZE = 100
 
 
 def scan_deposits(dependencies: Dependencies) -> None:
@@ -19,4 +26,18 @@ def scan_deposits(dependencies: Dependencies) -> None:
 
 
 def sweep_deposits(dependencies: Dependencies) -> None:
-    advance_due_sweeps(dependencies)
+    """Advance each due sweep by one step. A failing address does not stop the others."""
+    with dependencies.begin_read() as uow:
+        addresses = uow.session.exec(
+            select(DepositAddress)
+            .join(Sweep)
+            .where(Sweep.due_at <= uow.now)
+            .order_by(col(Sweep.due_at))
+            .limit(SWEEP_BATCH_SIZE)
+        ).all()
+
+    for address in addresses:
+        with isolate_failure(f"deposit_address_id={address.id}"):
+            advance_sweep(dependencies, address)
+    if len(addresses) == SWEEP_BATCH_SIZE:
+        dependencies.job_queue.enqueue_job(JobName.SWEEP_DEPOSITS)

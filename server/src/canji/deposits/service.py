@@ -8,9 +8,9 @@ from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.deposits.addresses import find_deposit_address
 from canji.deposits.models import Deposit, DepositAddress
+from canji.deposits.sweeps import request_sweep
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from canji.ledger.models import LedgerAccount
-from canji.sweeps.service import request_sweep
 from canji.transactions.details import ChainDetails
 from canji.transactions.models import Transaction, TransactionType, get_details
 from canji.transactions.service import (

@@ -18,10 +18,10 @@ from canji.identity.schemas import (
     TierResponse,
 )
 from canji.integrations.identity.protocol import IdentityClaim
-from canji.loans.terms import MAX_LIMITS_NGN
-from canji.remittances.crediting import HOLD_THRESHOLDS_USD, HOLD_WINDOW_DAYS
+from canji.remittances.crediting import HOLD_WINDOW_DAYS
 from canji.sessions.authentication import CurrentUser
 from canji.users.models import User
+from canji.users.tier_limits import HOLD_THRESHOLDS_USD, MAX_LOAN_LIMITS_NGN
 
 router = APIRouter(tags=[Topic.IDENTITY])
 
@@ -65,7 +65,7 @@ def _load_identity_response(uow: UnitOfWork, user_id: UUID) -> IdentityResponse:
             TierResponse(
                 kyc_tier=kyc_tier,
                 daily_limit_ngn=daily_limit,
-                max_loan_limit_ngn=MAX_LIMITS_NGN[kyc_tier],
+                max_loan_limit_ngn=MAX_LOAN_LIMITS_NGN[kyc_tier],
                 remittance_hold_threshold_usd=HOLD_THRESHOLDS_USD[kyc_tier],
             )
             for kyc_tier, daily_limit in enumerate(uow.settings.daily_limits_ngn)

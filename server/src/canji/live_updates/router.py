@@ -16,7 +16,7 @@ from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import Field, ValidationError
 
 from canji.core.errors import ApiError
-from canji.core.events import LiveEvent, Topic
+from canji.core.events import CATCH_UP_EVENT, LiveEvent, Topic
 from canji.core.schemas import ApiModel
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies, Dependencies
@@ -31,10 +31,6 @@ MAX_DATA_AGE_MS = 30 * 24 * 60 * 60 * 1000
 SESSION_RECHECK_INTERVAL = timedelta(minutes=5)
 # The counterpart of HTTP 401, in the range that RFC 6455 leaves to applications.
 UNAUTHENTICATED_CLOSE_CODE = 4401
-
-# Catalogues and one-off calls, which no event reports.
-UNPUBLISHED_TOPICS = {Topic.AUTHENTICATION, Topic.BANKS, Topic.BILLERS, Topic.QUOTES}
-CATCH_UP_EVENT = LiveEvent(topics=[topic for topic in Topic if topic not in UNPUBLISHED_TOPICS])
 
 
 class SubscriptionRequest(ApiModel):

@@ -4,21 +4,22 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 
 from canji.core.clock import DAYS_PER_YEAR
+from canji.users.tier_limits import MAX_LOAN_LIMITS_NGN
 
 RATE_PCT_BY_TENOR_DAYS = {14: Decimal(2), 30: Decimal(3), 60: Decimal(4), 90: Decimal(5)}
 DEFAULT_TENOR_DAYS = 30
 MIN_PRINCIPAL_NGN = Decimal("5000.00")
 INITIAL_LIMIT_NGN = Decimal("50000.00")
 LIMIT_INCREASE_NGN = Decimal("25000.00")
-# Indexed by kyc_tier.
-MAX_LIMITS_NGN = (Decimal("0.00"), Decimal("200000.00"), Decimal("500000.00"))
 # How long a late repayment or a chargeback blocks new loans.
 INELIGIBILITY_PERIOD = timedelta(days=90)
 REMINDER_LEAD_TIMES = (timedelta(days=3), timedelta(days=1))
 
 
 def calculate_limit(kyc_tier: int, on_time_count: int) -> Decimal:
-    return min(INITIAL_LIMIT_NGN + LIMIT_INCREASE_NGN * on_time_count, MAX_LIMITS_NGN[kyc_tier])
+    return min(
+        INITIAL_LIMIT_NGN + LIMIT_INCREASE_NGN * on_time_count, MAX_LOAN_LIMITS_NGN[kyc_tier]
+    )
 
 
 def calculate_yearly_rate_pct(rate_pct: Decimal, tenor_days: int) -> Decimal:

@@ -1,7 +1,4 @@
-from datetime import datetime
-
 from canji.core.schemas import ApiModel, Pin
-from canji.one_time_codes.schemas import CodeAttempt
 
 
 class PinRequest(ApiModel):
@@ -14,14 +11,3 @@ class NewPinRequest(ApiModel):
 
 class PinChangeRequest(PinRequest):
     new_pin: Pin
-
-
-class PinResetRequest(CodeAttempt):
-    new_pin: Pin
-
-
-class PinResetResponse(ApiModel):
-    # The end of a lockout that is still running.
-    locked_until: datetime | None
-    # Outgoing payments are held for staff review until this time.
-    review_ends_at: datetime

@@ -7,9 +7,8 @@ from uuid import UUID
 from pydantic import BaseModel, ValidationError
 from redis import Redis, RedisError
 
-from canji.core.events import LiveEvent
+from canji.core.events import CATCH_UP_EVENT, LiveEvent
 from canji.core.local_event_bus import LocalEventBus
-from canji.live_updates.router import CATCH_UP_EVENT
 from canji.production.background_sender import REDIS_TIMEOUT_SECONDS, BackgroundSender
 
 logger = logging.getLogger(__name__)

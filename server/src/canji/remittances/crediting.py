@@ -23,11 +23,10 @@ from canji.transactions.service import (
     record_pending_transaction,
 )
 from canji.users.models import User, UserStatus
+from canji.users.tier_limits import HOLD_THRESHOLDS_USD
 
 HOLD_HOURS = 72
 HOLD_WINDOW_DAYS = 30
-# Indexed by kyc_tier.
-HOLD_THRESHOLDS_USD = (Decimal("200.00"), Decimal("1000.00"), Decimal("1000.00"))
 
 
 def receive_transfer(

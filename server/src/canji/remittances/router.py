@@ -7,7 +7,7 @@ from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.core.settings import Settings
 from canji.dependencies import AppDependencies
-from canji.remittances.crediting import HOLD_HOURS, HOLD_THRESHOLDS_USD, HOLD_WINDOW_DAYS
+from canji.remittances.crediting import HOLD_HOURS, HOLD_WINDOW_DAYS
 from canji.remittances.models import RemittanceProfile, RemittanceTransfer
 from canji.remittances.profiles import get_or_create_profile, get_pay_url
 from canji.remittances.schemas import (
@@ -19,6 +19,7 @@ from canji.sessions.authentication import CurrentUser
 from canji.trades.pricing import SPREAD_PCT
 from canji.users.models import User
 from canji.users.ownership import get_owned_row
+from canji.users.tier_limits import HOLD_THRESHOLDS_USD
 
 router = APIRouter(tags=[Topic.REMITTANCES])
 

@@ -9,9 +9,9 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import SendRejectedError, SendState, SignedTransaction
 from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.ledger.network_fees import post_network_fee
 from canji.operations.models import Rail
 from canji.sends.models import SigningResult
-from canji.sends.network_fees import post_network_fee
 from canji.transactions.details import ChainDetails
 from canji.transactions.models import Transaction, TransactionStatus, get_details
 from canji.transactions.service import lock_transaction, notify_transaction

@@ -2,25 +2,39 @@ from functools import partial
 
 from fastapi import APIRouter
 
-from canji.addresses.schemas import AddressText, CoinSelection
-from canji.addresses.service import resolve_destination
+from canji.address_book.service import match_saved_addresses
 from canji.core.events import Topic
-from canji.core.schemas import Pin, PositiveAmount
+from canji.dependencies import AppDependencies
+from canji.destinations.service import resolve_destination
 from canji.payments.pipeline import TRANSACTION_OUTPUT, execute_debit, find_previous_response
 from canji.payments.request import CurrentDebit
 from canji.sends import service
+from canji.sends.schemas import AddressParseRequest, ParsedAddressResponse, SendRequest
+from canji.sessions.authentication import CurrentUser
 from canji.transactions.schemas import TransactionResponse
 
-router = APIRouter(tags=[Topic.TRANSACTIONS])
+router = APIRouter()
 
 
-class SendRequest(CoinSelection):
-    address: AddressText
-    amount: PositiveAmount
-    pin: Pin
+@router.post("/addresses/parse", tags=[Topic.ADDRESS_BOOK])
+def parse_address(
+    body: AddressParseRequest, user: CurrentUser, dependencies: AppDependencies
+) -> ParsedAddressResponse:
+    """Validate an address or payment URI as a destination. Changes nothing."""
+    with dependencies.begin_read() as uow:
+        destination = resolve_destination(
+            uow, user_id=user.id, asset_code=body.asset_code, text=body.address_or_uri
+        )
+        match = match_saved_addresses(uow, user_id=user.id, address=destination.address)
+    return ParsedAddressResponse(
+        address=destination.address,
+        amount=destination.requested_amount,
+        saved_label=match.saved_label,
+        lookalike_label=match.lookalike_label,
+    )
 
 
-@router.post("/sends")
+@router.post("/sends", tags=[Topic.TRANSACTIONS])
 async def create_send(body: SendRequest, debit: CurrentDebit) -> TransactionResponse:
     if previous_response := await find_previous_response(debit, body, TRANSACTION_OUTPUT):
         return previous_response

@@ -2,13 +2,13 @@ from decimal import Decimal
 
 from sqlmodel import col, func, select
 
-from canji.addresses.service import Destination
 from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import ASSETS, AssetCode, get_network
 from canji.core.clock import get_lagos_date, get_lagos_day_start
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.unit_of_work import UnitOfWork
+from canji.destinations.service import Destination
 from canji.ledger.models import LedgerAccount
 from canji.operations.models import Rail
 from canji.operations.service import start_operation

@@ -1,7 +1,7 @@
 from canji.dependencies import Dependencies
 from canji.operations.dispatcher import dispatch_due_operations
 from canji.operations.rechecks import recheck_finished_operations
-from canji.withdrawals.payouts import PayoutHandler, record_payout_delay
+from canji.withdrawals.handler import PayoutHandler, record_payout_delay
 
 
 def dispatch_withdrawals(dependencies: Dependencies) -> None:

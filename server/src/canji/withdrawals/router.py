@@ -1,23 +1,18 @@
 from functools import partial
-from uuid import UUID
 
 from fastapi import APIRouter
 
 from canji.core.events import Topic
-from canji.core.schemas import ApiModel, Pin, PositiveAmount
+from canji.daily_limits import service as limit_service
+from canji.dependencies import AppDependencies
 from canji.payments.pipeline import TRANSACTION_OUTPUT, execute_debit
 from canji.payments.request import CurrentDebit
+from canji.sessions.authentication import CurrentUser
 from canji.transactions.schemas import TransactionResponse
 from canji.withdrawals import service
+from canji.withdrawals.schemas import DailyLimitResponse, WithdrawalRequest
 
 router = APIRouter(tags=[Topic.TRANSACTIONS])
-
-
-class WithdrawalRequest(ApiModel):
-    bank_account_id: UUID
-    amount: PositiveAmount
-    pin: Pin
-    quote_id: UUID | None = None
 
 
 @router.post("/withdrawals")
@@ -31,3 +26,15 @@ async def create_withdrawal(body: WithdrawalRequest, debit: CurrentDebit) -> Tra
     return await execute_debit(
         debit, body, credential=body.pin, write_debit=write_debit, output=TRANSACTION_OUTPUT
     )
+
+
+@router.get("/daily-limit", tags=[Topic.PROFILE])
+def get_daily_limit(user: CurrentUser, dependencies: AppDependencies) -> DailyLimitResponse:
+    with dependencies.begin_read() as uow:
+        limit_ngn = limit_service.get_daily_limit(uow, user)
+        return DailyLimitResponse(
+            limit_ngn=limit_ngn,
+            remaining_ngn=limit_service.get_remaining_daily_limit(uow, user),
+            has_higher_tier=limit_ngn < max(uow.settings.daily_limits_ngn),
+            minimum_withdrawal_ngn=service.MIN_WITHDRAWAL_NGN,
+        )

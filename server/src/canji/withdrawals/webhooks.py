@@ -5,7 +5,7 @@ from canji.dependencies import AppDependencies
 from canji.integrations.banks.protocol import RailIdentifier
 from canji.operations.dispatcher import refresh_operation
 from canji.web.webhook_signature import verify_webhook_signature
-from canji.withdrawals.payouts import PayoutHandler
+from canji.withdrawals.handler import PayoutHandler
 
 router = APIRouter(dependencies=[Depends(verify_webhook_signature)])
 

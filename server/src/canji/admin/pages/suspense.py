@@ -12,8 +12,8 @@ from canji.audit.service import AuditSubject
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.service import get_available_amount
+from canji.reconciliation.suspense_resolution import resolve_suspense_item
 from canji.suspense.models import SuspenseItem, SuspenseStatus
-from canji.suspense.resolution import resolve_suspense_item
 from canji.transactions.models import Transaction
 from canji.users.models import User
 

@@ -2,21 +2,15 @@
 
 from datetime import timedelta
 
-from sqlmodel import col, select
-
 from canji.core.assets import ASSETS, NATIVE_ASSET_BY_NETWORK
-from canji.core.failure_isolation import isolate_failure
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
-from canji.deposits.models import DepositAddress
+from canji.deposits.models import DepositAddress, Sweep
 from canji.integrations.chains.protocol import SendState, SignedTransaction
-from canji.sends.network_fees import post_network_fee
-from canji.sweeps.models import Sweep
+from canji.ledger.network_fees import post_network_fee
 from canji.users.service import lock_user
 
-# Sends wait while sweeps are being signed, so one run is kept short.
-BATCH_SIZE = 100
 RECHECK_DELAY = timedelta(minutes=5)
 
 
@@ -30,25 +24,7 @@ def request_sweep(uow: UnitOfWork, deposit_address_id: int) -> None:
     uow.enqueue_job(JobName.SWEEP_DEPOSITS)
 
 
-def advance_due_sweeps(dependencies: Dependencies) -> None:
-    """Advance each due sweep by one step. A failing address does not stop the others."""
-    with dependencies.begin_read() as uow:
-        addresses = uow.session.exec(
-            select(DepositAddress)
-            .join(Sweep)
-            .where(Sweep.due_at <= uow.now)
-            .order_by(col(Sweep.due_at))
-            .limit(BATCH_SIZE)
-        ).all()
-
-    for address in addresses:
-        with isolate_failure(f"deposit_address_id={address.id}"):
-            _advance_sweep(dependencies, address)
-    if len(addresses) == BATCH_SIZE:
-        dependencies.job_queue.enqueue_job(JobName.SWEEP_DEPOSITS)
-
-
-def _advance_sweep(dependencies: Dependencies, address: DepositAddress) -> None:
+def advance_sweep(dependencies: Dependencies, address: DepositAddress) -> None:
     with dependencies.begin_write() as uow:
         sweep = _lock_sweep(uow, address)
         if sweep is None or sweep.due_at > uow.now:

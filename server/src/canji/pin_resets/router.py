@@ -13,8 +13,8 @@ from canji.one_time_codes.verification import execute_with_code
 from canji.operations.risk import CREDENTIAL_CHANGE_WINDOW
 from canji.passkeys.assertions import create_request_options, verify_assertion
 from canji.passkeys.schemas import PasskeyAssertion, PasskeyRequestOptions
+from canji.pin_resets.schemas import PinResetRequest, PinResetResponse
 from canji.pins import changes
-from canji.pins.schemas import PinResetRequest, PinResetResponse
 from canji.sessions.authentication import CurrentSession, CurrentUser
 from canji.users.models import User
 from canji.users.service import lock_user
