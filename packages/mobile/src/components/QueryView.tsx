@@ -3,13 +3,15 @@ import type { ReactNode } from "react";
 import { ErrorState } from "./ErrorState";
 import { ListSkeleton } from "./Skeleton";
 
+export type QueryState<Data> = {
+  data?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch: () => unknown;
+};
+
 type QueryViewProps<Data> = {
-  query: {
-    data?: Data;
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
+  query: QueryState<Data>;
   /** Completes "We couldn’t load …". */
   subject: string;
   skeleton?: ReactNode;

@@ -1,8 +1,7 @@
 import { useGetInvestmentQuery } from "@canji/api-client";
 
-import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { ResultSkeleton } from "@/components/Skeleton";
+import { ReceiptPlaceholder } from "@/features/payments/ReceiptPlaceholder";
 import { TransactionResult } from "@/features/transactions/ResultScreen";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -16,11 +15,7 @@ export function InvestmentResultScreen({
     <TransactionResult transactionId={query.data.transactionId} />
   ) : (
     <Screen kind="close">
-      <QueryView
-        query={query}
-        subject="your new investment"
-        skeleton={<ResultSkeleton />}
-      />
+      <ReceiptPlaceholder query={query} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { DetailRow } from "@/components/DetailList";
 import { HeroScreenSkeleton } from "@/components/HeroCard";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { ReceiptPlaceholder } from "@/features/payments/ReceiptPlaceholder";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
@@ -28,11 +29,15 @@ export function LoanScreen({ route }: ScreenProps<"Loan">) {
     />
   ) : (
     <Screen title="Your loan">
-      <QueryView
-        query={query}
-        subject="your loan"
-        skeleton={<HeroScreenSkeleton />}
-      />
+      {route.params.isNewApplication ? (
+        <ReceiptPlaceholder query={query} />
+      ) : (
+        <QueryView
+          query={query}
+          subject="your loan"
+          skeleton={<HeroScreenSkeleton />}
+        />
+      )}
     </Screen>
   );
 }

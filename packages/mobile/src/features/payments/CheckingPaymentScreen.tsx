@@ -22,7 +22,7 @@ import { paymentAccepted, paymentDiscarded } from "@/store/paymentSlice";
 import { describeError } from "@/utils/describeError";
 
 import { ConfirmPaymentSheet } from "./ConfirmPaymentSheet";
-import { isCredentialError } from "./sendPayment";
+import { isInconclusiveRefusal } from "./sendPayment";
 import { usePaymentNavigation } from "./usePaymentNavigation";
 
 const LOOKUP_INTERVAL_MS = 3_000;
@@ -112,7 +112,7 @@ export function CheckingPaymentScreen({
         title="Send it again"
         payment={payment}
         onRefused={(error) =>
-          setRefusal(isCredentialError(error) ? undefined : error)
+          setRefusal(isInconclusiveRefusal(error) ? undefined : error)
         }
         onClose={() => setOpenSheet(null)}
       >

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { enterPin, pressControl } from "@testing/actions";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
@@ -112,4 +112,74 @@ it("reuses the idempotency key when a lost request is sent again after a restart
   expect(await simulator.listTransactions(customer, "swap")).toMatchObject([
     { id: payment.resourceId },
   ]);
+});
+
+describe("after a request that never reached the server", () => {
+  // The restart removes the first sheet, whose closing animation needs a native layout.
+  async function openRetrySheet() {
+    const { customer, services } = await reviewSwap();
+    services.httpClient.interceptors.request.use(failOnConfirm);
+    await enterPin(customer.pin);
+    await screen.findByText("Checking your payment");
+    screen.unmount();
+
+    const restartedServices = await renderApp(customer);
+    await pressControl("Send it again");
+    return { customer, services: restartedServices };
+  }
+
+  it("keeps the result that the lookup found when the retry's reply is then lost", async () => {
+    const { customer, services } = await openRetrySheet();
+    let rejectReply;
+    services.httpClient.interceptors.response.use((response) =>
+      response.config.url.endsWith("/confirm")
+        ? new Promise((_resolve, reject) => {
+            rejectReply = reject;
+          })
+        : response,
+    );
+    await enterPin(customer.pin);
+    await screen.findByText("Swap complete");
+
+    await act(async () => rejectReply(new Error("timeout")));
+
+    expect(screen.getByText("Swap complete")).toBeOnTheScreen();
+  });
+
+  it("keeps checking when the retry is rate-limited", async () => {
+    const { customer, services } = await openRetrySheet();
+    services.httpClient.interceptors.request.use((config) =>
+      config.url.endsWith("/confirm")
+        ? Promise.reject({
+            isAxiosError: true,
+            response: {
+              status: 429,
+              data: { code: "rate_limited", details: {} },
+            },
+          })
+        : config,
+    );
+
+    await enterPin(customer.pin);
+    await screen.findByText(/^Too many tries/);
+
+    expect(
+      screen.queryByText("This payment didn’t go through"),
+    ).not.toBeOnTheScreen();
+  });
+});
+
+it("says that the payment was accepted when its receipt does not load", async () => {
+  const { customer, services } = await reviewSwap();
+  services.httpClient.interceptors.request.use((config) =>
+    config.url.startsWith("/v1/transactions/")
+      ? Promise.reject(new Error("connection lost"))
+      : config,
+  );
+
+  await enterPin(customer.pin);
+
+  expect(
+    await screen.findByText(/^It reached Canji, so don’t send it again/),
+  ).toBeOnTheScreen();
 });

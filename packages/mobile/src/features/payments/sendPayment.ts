@@ -18,10 +18,20 @@ import {
 export type PaymentOutcome =
   | { status: "accepted"; resourceId: string }
   | { status: "refused"; error: ApiError }
-  | { status: "unknown" };
+  | { status: "unknown" }
+  /** The payment left the store while the request was in flight, so its outcome is already shown. */
+  | { status: "superseded" };
 
 export function isCredentialError(error: unknown): boolean {
   return hasErrorCode(error, "pin_incorrect", "pin_locked", "passkey_invalid");
+}
+
+/** True for a refusal of a retry that the first request, which can still arrive, may not get. */
+export function isInconclusiveRefusal(error: ApiError): boolean {
+  return (
+    isCredentialError(error) ||
+    hasErrorCode(error, "prices_stale", "provider_unavailable", "rate_limited")
+  );
 }
 
 /** Persists the payment before sending it, so that a lost reply or a restart cannot repeat it. */
@@ -40,6 +50,12 @@ export function sendPayment(
         { track: false },
       ),
     );
+    if (
+      getState().payment.unresolvedPayment?.idempotencyKey !==
+      payment.idempotencyKey
+    ) {
+      return { status: "superseded" };
+    }
     if (result.data) {
       dispatch(paymentAccepted());
       return { status: "accepted", resourceId: result.data.id };
@@ -49,8 +65,7 @@ export function sendPayment(
     if (isOutcomeUnknown(error)) {
       return { status: "unknown" };
     }
-    // A wrong PIN on a retry says nothing about the first request, which can still arrive.
-    if (!(isRetry && isCredentialError(error))) {
+    if (!(isRetry && isInconclusiveRefusal(error))) {
       dispatch(paymentDiscarded());
     }
     return { status: "refused", error };

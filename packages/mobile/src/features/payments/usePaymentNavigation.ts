@@ -30,7 +30,10 @@ export function usePaymentNavigation() {
       case "investment":
         return openAboveTabs("InvestmentResult", { investmentId: resourceId });
       case "loan":
-        return openAboveTabs("Loan", { loanId: resourceId });
+        return openAboveTabs("Loan", {
+          loanId: resourceId,
+          isNewApplication: true,
+        });
     }
   }
 

@@ -46,6 +46,8 @@ export function usePaymentSubmission(onRefused?: (error: ApiError) => void) {
         });
       case "unknown":
         return openCheckingPayment();
+      case "superseded":
+        return;
       case "refused":
         isInFlightRef.current = false;
         setIsSubmitting(false);

@@ -1,10 +1,10 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect } from "react";
 
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { ResultSkeleton } from "@/components/Skeleton";
+import { ReceiptPlaceholder } from "@/features/payments/ReceiptPlaceholder";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -53,13 +53,12 @@ export function TransactionResult({
         </>
       }
     >
-      <QueryView
-        query={query}
-        subject="your receipt"
-        skeleton={<ResultSkeleton />}
-      >
-        {(transaction) => <TransactionReceipt transaction={transaction} />}
-      </QueryView>
+      <OfflineBanner message="This status may be out of date." />
+      {query.data ? (
+        <TransactionReceipt transaction={query.data} />
+      ) : (
+        <ReceiptPlaceholder query={query} />
+      )}
     </Screen>
   );
 }

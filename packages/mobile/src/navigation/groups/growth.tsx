@@ -17,7 +17,7 @@ export type GrowthParamList = {
   InvestmentResult: { investmentId: string };
   Loans: undefined;
   LoanHistory: undefined;
-  Loan: { loanId: string };
+  Loan: { loanId: string; isNewApplication?: boolean };
   LoanRepayments: { loanId: string };
   RepayLoan: { loanId: string };
 };
