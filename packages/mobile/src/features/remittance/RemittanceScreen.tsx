@@ -81,7 +81,11 @@ function RemittanceOverview({
         header={
           <Column gap="lg" style={styles.spaced}>
             <HandleCard profile={profile} />
-            <ConversionPreference profile={profile} />
+            {/* The key discards a pending choice once the server's value changes. */}
+            <ConversionPreference
+              key={String(profile.convertToNgn)}
+              profile={profile}
+            />
             <Section title="Incoming" />
           </Column>
         }

@@ -97,9 +97,9 @@ function TransferActions({ transfer }: TransferProps) {
   const { data: portfolio = null } = useGetPortfolioQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
-  const amount =
-    portfolio &&
-    getConvertibleAmount(transfer, getBalance(portfolio, "USD").available);
+  const amount = portfolio
+    ? getConvertibleAmount(transfer, getBalance(portfolio, "USD").available)
+    : null;
 
   return (
     <Row gap="sm" align="stretch">
