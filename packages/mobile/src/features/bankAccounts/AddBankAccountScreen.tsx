@@ -62,8 +62,11 @@ export function AddBankAccountScreen({
 
   useEffect(() => {
     if (savedAccount && isForWithdrawal) {
-      const params = { bankAccountId: savedAccount.id };
-      navigation.popTo("Withdraw", params, { merge: true });
+      navigation.popTo(
+        "Withdraw",
+        { bankAccount: savedAccount },
+        { merge: true },
+      );
     } else if (savedAccount) {
       navigation.goBack();
     }

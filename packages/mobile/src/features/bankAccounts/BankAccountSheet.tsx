@@ -62,7 +62,7 @@ export function BankAccountSheet({
           label="Withdraw to this account"
           disabled={!isOnline}
           onPress={() =>
-            navigation.navigate("Withdraw", { bankAccountId: account.id })
+            navigation.navigate("Withdraw", { bankAccount: account })
           }
         />
         {!account.isDefault && (

@@ -17,7 +17,7 @@ export function RefusalBanner({ error }: { error: unknown }) {
     }
     if (hasErrorCode(error, "daily_limit_exceeded")) {
       return {
-        label: "Raise my limit",
+        label: "See my limits",
         onPress: () => navigation.navigate("Identity"),
       };
     }

@@ -9,7 +9,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
-import { RefusalBanner } from "@/features/payments/RefusalBanner";
+import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
 import { AmountField } from "@/features/send/AmountField";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
@@ -33,7 +33,7 @@ function TransferContent(options: TransferFormOptions) {
   const isOnline = useIsOnline();
   const form = useTransferForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
-  const { entry, remainingNgn, lookup } = form;
+  const { entry, limit, lookup } = form;
   const { assetCode, asset, available } = entry.balance;
 
   return (
@@ -58,7 +58,9 @@ function TransferContent(options: TransferFormOptions) {
         onSelect={form.setAssetCode}
       />
       <AmountField entry={entry} error={entry.error} />
-      <RefusalBanner error={form.limitError} />
+      {limit && form.exceedsLimit && (
+        <OverLimitBanner limit={limit} verb="send" />
+      )}
       <FormTextField
         control={form.control}
         name="note"
@@ -69,10 +71,10 @@ function TransferContent(options: TransferFormOptions) {
       />
       <Column gap="sm">
         <AmountRow label="Available" amount={available} code={assetCode} />
-        {remainingNgn && (
+        {limit && (
           <AmountRow
             label="Daily limit left"
-            amount={remainingNgn}
+            amount={limit.remainingNgn}
             code="NGN"
             isAlwaysVisible
           />

@@ -1,13 +1,10 @@
-import {
-  useGetDailyLimitQuery,
-  type AssetCode,
-  type PortfolioResponse,
-} from "@canji/api-client";
+import type { AssetCode, PortfolioResponse } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
+import { useDailyLimit } from "@/features/payments/useDailyLimit";
 import { useAmountEntry } from "@/features/send/useAmountEntry";
 import { getBalance } from "@/hooks/usePortfolio";
 import { Decimal, isPositive } from "@/utils/decimal";
@@ -53,15 +50,13 @@ export function useTransferForm({
   const [phoneText, note] = useWatch({ control, name: ["phoneText", "note"] });
   const lookup = useRecipientLookup(phoneText);
 
+  const limit = useDailyLimit().data;
   // The server values any other asset in Naira, and refuses it on the review sheet.
-  const remainingNgn = useGetDailyLimitQuery().data?.remainingNgn;
-  const limitError =
+  const exceedsLimit =
     assetCode === "NGN" &&
-    remainingNgn &&
+    limit !== undefined &&
     !entry.error &&
-    Decimal(entry.amount).gt(remainingNgn)
-      ? { code: "daily_limit_exceeded", details: { limit: remainingNgn } }
-      : undefined;
+    Decimal(entry.amount).gt(limit.remainingNgn);
 
   return {
     control,
@@ -74,13 +69,13 @@ export function useTransferForm({
     setAssetCode,
     entry,
     note: note.trim(),
-    remainingNgn,
-    limitError,
+    limit,
+    exceedsLimit,
     hasChanges: formState.isDirty || entry.text !== "",
     isValid:
       lookup.recipient !== undefined &&
       isPositive(entry.amount) &&
       !entry.error &&
-      !limitError,
+      !exceedsLimit,
   };
 }

@@ -1,33 +1,22 @@
-import {
-  useGetDailyLimitQuery,
-  useListBankAccountsQuery,
-} from "@canji/api-client";
+import { useListBankAccountsQuery } from "@canji/api-client";
 
 import { OfflineBanner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { Screen } from "@/components/Screen";
 import { ListSkeleton } from "@/components/Skeleton";
+import { useDailyLimit } from "@/features/payments/useDailyLimit";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { WithdrawalForm } from "./WithdrawalForm";
 
 export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
-  const { sourceAsset = "NGN", bankAccountId } = route.params ?? {};
+  const { sourceAsset = "NGN", bankAccount } = route.params ?? {};
   const portfolioQuery = usePortfolio();
   const accountsQuery = useListBankAccountsQuery();
-  // No event announces the reset at midnight, so a cached limit can be out of date.
-  const limitQuery = useGetDailyLimitQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
-  const selectedAccount = accountsQuery.data?.items.find(
-    ({ id }) => id === bankAccountId,
-  );
-  // An account that was just added is missing from the cached list until it has reloaded.
-  const isListOutdated =
-    bankAccountId && !selectedAccount && accountsQuery.isFetching;
-  const accounts = isListOutdated ? undefined : accountsQuery.data?.items;
+  const limitQuery = useDailyLimit();
+  const accounts = accountsQuery.data?.items;
   const failedQueries = [portfolioQuery, accountsQuery, limitQuery].filter(
     (query) => query.error && !query.data,
   );
@@ -44,7 +33,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       </Screen>
     );
   }
-  if (accounts?.length === 0) {
+  if (accounts?.length === 0 && !bankAccount) {
     return (
       <Screen title="Withdraw">
         <OfflineBanner />
@@ -73,7 +62,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       portfolio={portfolioQuery.data}
       sourceAsset={sourceAsset}
       accounts={accounts ?? []}
-      account={selectedAccount ?? accounts?.find(({ isDefault }) => isDefault)}
+      account={bankAccount ?? accounts?.find(({ isDefault }) => isDefault)}
       limit={limitQuery.data}
       onChange={(params) => navigation.setParams(params)}
     />

@@ -12,6 +12,7 @@ import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { TextButton } from "@/components/TextButton";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
 import { RefusalBanner } from "@/features/payments/RefusalBanner";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
@@ -19,11 +20,12 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance } from "@/hooks/usePortfolio";
 import { useProfile } from "@/hooks/useProfile";
+import type { RootParamList } from "@/navigation/routes";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 
 import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
-import { DailyLimitCard, OverLimitBanner } from "./DailyLimit";
+import { DailyLimitCard } from "./DailyLimitCard";
 import { DestinationCard } from "./DestinationCard";
 import { useWithdrawalAmount } from "./useWithdrawalAmount";
 import { WithdrawalAmountField } from "./WithdrawalAmountField";
@@ -35,10 +37,7 @@ type WithdrawalFormProps = {
   /** `account` and `limit` are undefined while they load. The keypad does not wait for them. */
   account: BankAccountResponse | undefined;
   limit: DailyLimitResponse | undefined;
-  onChange: (params: {
-    sourceAsset?: AssetCode;
-    bankAccountId?: string;
-  }) => void;
+  onChange: (params: RootParamList["Withdraw"]) => void;
 };
 
 export function WithdrawalForm({
@@ -68,7 +67,7 @@ export function WithdrawalForm({
       return <RefusalBanner error={{ code: "account_frozen", details: {} }} />;
     }
     if (exceedsLimit) {
-      return <OverLimitBanner limit={limit} />;
+      return <OverLimitBanner limit={limit} verb="withdraw" />;
     }
     if (amount.exceedsBalance) {
       return <InsufficientFundsBanner assetCode={sourceAsset} />;
@@ -112,7 +111,11 @@ export function WithdrawalForm({
       <DestinationCard
         accounts={accounts}
         account={account}
-        onSelect={(bankAccountId) => onChange({ bankAccountId })}
+        onSelect={(bankAccountId) =>
+          onChange({
+            bankAccount: accounts.find(({ id }) => id === bankAccountId),
+          })
+        }
       />
       <WithdrawalAmountField
         amount={amount}

@@ -1,4 +1,4 @@
-import type { AssetCode, Bank } from "@canji/api-client";
+import type { AssetCode, Bank, BankAccountResponse } from "@canji/api-client";
 
 import { AddBankAccountScreen } from "@/features/bankAccounts/AddBankAccountScreen";
 import { BankAccountsScreen } from "@/features/bankAccounts/BankAccountsScreen";
@@ -11,7 +11,9 @@ import { RootStack } from "../RootStack";
 export type NairaParamList = {
   /** `assetCode` is the asset that the user was short of. */
   Fund: { assetCode?: AssetCode; bank?: Bank } | undefined;
-  Withdraw: { sourceAsset?: AssetCode; bankAccountId?: string } | undefined;
+  /** `bankAccount` is not an id, because a new account is not yet in the cached list. */
+  Withdraw:
+    { sourceAsset?: AssetCode; bankAccount?: BankAccountResponse } | undefined;
   BankAccounts: undefined;
   AddBankAccount: { isForWithdrawal?: boolean; bank?: Bank } | undefined;
   /** Sets the `bank` parameter of `returnRoute`. */

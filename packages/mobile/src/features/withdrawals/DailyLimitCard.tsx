@@ -1,10 +1,8 @@
 import type { DailyLimitResponse } from "@canji/api-client";
 
-import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import { ProgressBar } from "@/components/ProgressBar";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
@@ -32,24 +30,5 @@ export function DailyLimitCard({
       />
       <ProgressBar label="Daily limit used" fraction={usedFraction} />
     </Card>
-  );
-}
-
-export function OverLimitBanner({ limit }: { limit: DailyLimitResponse }) {
-  const navigation = useAppNavigation();
-  const advice = Decimal(limit.remainingNgn).lt(limit.minimumWithdrawalNgn)
-    ? "It resets at midnight, Lagos time."
-    : `You can withdraw ${formatNaira(limit.remainingNgn)} today.`;
-  const raiseAction = {
-    label: "Raise my limit",
-    onPress: () => navigation.navigate("Identity"),
-  };
-
-  return (
-    <Banner
-      tone="danger"
-      message={`That’s over your daily limit. ${advice}`}
-      action={limit.hasHigherTier ? raiseAction : undefined}
-    />
   );
 }
