@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { answerLatestTicket, attachReceipt } from "../support/activity";
 import { expect, test } from "../support/fixtures";
 
@@ -23,6 +25,19 @@ test("sends a request with its transaction and a file, and shows the reply live"
   await expect(app.getText("We’re tracing it.")).toBeInViewport();
   await expect(app.getText("bank-alert.pdf")).toBeVisible();
   await expect(app.getText("+₦5,000.00")).toBeVisible();
+});
+
+test("opens a sent attachment", async ({ app, page }) => {
+  await startTicket(app);
+  await attachReceipt(app);
+  await app.pressControl("Send request");
+
+  const downloadEvent = page.waitForEvent("download");
+  await app.pressControl("Open bank-alert.pdf");
+
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toBe("bank-alert.pdf");
+  expect(await readFile(await download.path(), "latin1")).toMatch(/^%PDF-/);
 });
 
 test("asks before discarding a typed request", async ({ app }) => {

@@ -11,6 +11,7 @@ type ApiRequest = {
   body?: unknown;
   params?: Record<string, unknown>;
   headers?: Record<string, string>;
+  responseType?: "arraybuffer";
   timeoutMs?: number;
 };
 

@@ -1,19 +1,32 @@
-import { api, type UploadResponse } from "./generated";
+import {
+  api,
+  type DownloadUploadApiArg,
+  type UploadResponse,
+} from "./generated";
 
 // The largest file takes minutes on a weak connection.
-const UPLOAD_TIMEOUT_MS = 180_000;
+const TRANSFER_TIMEOUT_MS = 180_000;
 
-/** The generated `createUpload` would send its body as JSON. */
-export const { useUploadFileMutation } = api.injectEndpoints({
-  endpoints: (build) => ({
-    uploadFile: build.mutation<UploadResponse, FormData>({
-      query: (body) => ({
-        url: "/v1/uploads",
-        method: "POST",
-        body,
-        headers: { "Content-Type": "multipart/form-data" },
-        timeoutMs: UPLOAD_TIMEOUT_MS,
+/** The generated `createUpload` and `downloadUpload` would treat a file as JSON. */
+export const { useDownloadFileMutation, useUploadFileMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      uploadFile: build.mutation<UploadResponse, FormData>({
+        query: (body) => ({
+          url: "/v1/uploads",
+          method: "POST",
+          body,
+          headers: { "Content-Type": "multipart/form-data" },
+          timeoutMs: TRANSFER_TIMEOUT_MS,
+        }),
+      }),
+      // A mutation, so that the file is neither cached nor fetched again on focus.
+      downloadFile: build.mutation<ArrayBuffer, DownloadUploadApiArg>({
+        query: ({ uploadId }) => ({
+          url: `/v1/uploads/${uploadId}`,
+          responseType: "arraybuffer",
+          timeoutMs: TRANSFER_TIMEOUT_MS,
+        }),
       }),
     }),
-  }),
-});
+  });

@@ -9,12 +9,14 @@ import { useState } from "react";
 
 import { useServices } from "./useServices";
 
+export type DocumentUpload = ReturnType<typeof useDocumentUpload>;
+
 /** Picks one file and uploads it. A cancelled or failed attempt keeps the previous `upload`. */
-export function useDocumentUpload() {
+export function useDocumentUpload(initialUpload?: UploadResponse) {
   const { documentPicker } = useServices();
   const [loadLimits] = useLazyGetUploadLimitsQuery();
   const [uploadFile] = useUploadFileMutation();
-  const [upload, setUpload] = useState<UploadResponse>();
+  const [upload, setUpload] = useState(initialUpload);
   const [error, setError] = useState<ApiError>();
   const [isUploading, setIsUploading] = useState(false);
 
@@ -25,7 +27,10 @@ export function useDocumentUpload() {
       const limits = await loadLimits(undefined, true).unwrap();
       const document = await documentPicker.pickDocument(limits.contentTypes);
       if ((document?.sizeBytes ?? 0) > limits.maxBytes) {
-        setError({ code: "payload_too_large", details: {} });
+        setError({
+          code: "payload_too_large",
+          details: { limit: String(limits.maxBytes) },
+        });
       } else if (document) {
         setUpload(await uploadFile(document.formData).unwrap());
       }

@@ -7,7 +7,7 @@ export type Sharing = {
   shareFile: (file: {
     name: string;
     mimeType: string;
-    contents: string;
+    contents: string | Uint8Array<ArrayBuffer>;
   }) => Promise<void>;
 };
 

@@ -8,7 +8,7 @@ import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import type { useDocumentUpload } from "@/hooks/useDocumentUpload";
+import type { DocumentUpload } from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import { sizes, spacing } from "@/theme";
@@ -18,7 +18,7 @@ export function DocumentFileCard({
   error,
   isUploading,
   chooseDocument,
-}: ReturnType<typeof useDocumentUpload>) {
+}: DocumentUpload) {
   const isOnline = useIsOnline();
   useAnnouncement(upload && `${upload.fileName} is ready to send`);
 

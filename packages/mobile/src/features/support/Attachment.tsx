@@ -1,4 +1,5 @@
 import type { UploadResponse } from "@canji/api-client";
+import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -9,7 +10,12 @@ import { radii, sizes, spacing } from "@/theme";
 
 type AttachmentProps = { upload: UploadResponse; onRemove?: () => void };
 
-export function Attachment({ upload, onRemove }: AttachmentProps) {
+/** `children` follows the file name. */
+export function Attachment({
+  upload,
+  onRemove,
+  children,
+}: PropsWithChildren<AttachmentProps>) {
   const isImage = upload.contentType.startsWith("image/");
   return (
     <Card isOutlined style={[styles.card, onRemove && styles.removable]}>
@@ -22,6 +28,7 @@ export function Attachment({ upload, onRemove }: AttachmentProps) {
       >
         {upload.fileName}
       </Text>
+      {children}
       {onRemove && (
         <IconButton
           icon="close"

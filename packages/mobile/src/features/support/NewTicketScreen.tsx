@@ -16,7 +16,10 @@ import { FormTextField } from "@/components/FormTextField";
 import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
-import { useDocumentUpload } from "@/hooks/useDocumentUpload";
+import {
+  useDocumentUpload,
+  type DocumentUpload,
+} from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -31,12 +34,13 @@ export function NewTicketScreen({
     transactionId,
     subject = transactionId ? "Help with a transaction" : "",
     body = "",
+    upload,
   } = route.params ?? {};
   const isOnline = useIsOnline();
   const transaction = useGetTransactionQuery(
     transactionId ? { transactionId } : skipToken,
   ).data;
-  const attachment = useDocumentUpload();
+  const attachment = useDocumentUpload(upload);
   const [createTicket, { data: ticket, error }] = useCreateTicketMutation();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createTicketSchema(useGetSupportContactQuery().data)),
@@ -111,7 +115,7 @@ function AttachmentPicker({
   isUploading,
   chooseDocument,
   clearUpload,
-}: ReturnType<typeof useDocumentUpload>) {
+}: DocumentUpload) {
   const isOnline = useIsOnline();
   return upload ? (
     <Attachment upload={upload} onRemove={clearUpload} />

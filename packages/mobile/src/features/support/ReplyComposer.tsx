@@ -44,31 +44,46 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
       ticketMessageRequest: { body, uploadId: attachment.upload?.id },
     });
     if (data) {
-      reset();
-      attachment.clearUpload();
+      clearDraft();
     }
   });
 
+  const hasDraft = isDirty || attachment.upload !== undefined;
+
+  function clearDraft() {
+    reset();
+    attachment.clearUpload();
+  }
+
   // A reply that was being typed when staff closed the ticket moves to the new one.
-  const openNewTicket = () =>
-    navigation.replace("NewTicket", {
+  function openNewTicket() {
+    navigation.navigate("NewTicket", {
       subject: ticket.subject,
       body: getValues("body"),
+      upload: attachment.upload,
       transactionId: ticket.transaction?.id,
     });
+    clearDraft();
+  }
 
   if (ticket.status === "closed") {
     return (
-      <Button
-        label={
-          isDirty ? "Send your reply as a new request" : "Start a new request"
-        }
-        onPress={openNewTicket}
-      />
+      <>
+        <Button
+          label={
+            hasDraft
+              ? "Send your reply as a new request"
+              : "Start a new request"
+          }
+          onPress={openNewTicket}
+        />
+        <DiscardChangesSheet hasChanges={hasDraft} />
+      </>
     );
   }
   return (
     <>
+      {" "}
       <OfflineBanner message="You can reply when you reconnect." />
       <ErrorBanner error={attachment.error ?? error} />
       {attachment.upload && (
@@ -94,7 +109,7 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
           />
         }
       />
-      <DiscardChangesSheet hasChanges={isDirty || Boolean(attachment.upload)} />
+      <DiscardChangesSheet hasChanges={hasDraft} />
     </>
   );
 }

@@ -15,7 +15,7 @@ import { spacing } from "@/theme";
 import { formatTime } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
 
-import { Attachment } from "./Attachment";
+import { SentAttachment } from "./SentAttachment";
 import { TICKET_STATUS_TAGS } from "./ticketStatus";
 
 const STATUS_NOTES = {
@@ -91,7 +91,7 @@ function MessageBubble({
           {body}
         </Text>
       </Card>
-      {attachment && <Attachment upload={attachment} />}
+      {attachment && <SentAttachment upload={attachment} />}
       <Text variant="caption" color="textMuted">
         {joinParts(isOwn ? "You" : "Canji support", formatTime(createdAt))}
       </Text>

@@ -1,3 +1,4 @@
+import type { UploadResponse } from "@canji/api-client";
 import { NewTicketScreen } from "@/features/support/NewTicketScreen";
 import { SupportScreen } from "@/features/support/SupportScreen";
 import { TicketScreen } from "@/features/support/TicketScreen";
@@ -7,7 +8,13 @@ import { RootStack } from "../RootStack";
 export type SupportParamList = {
   Support: undefined;
   NewTicket:
-    { transactionId?: string; subject?: string; body?: string } | undefined;
+    | {
+        transactionId?: string;
+        subject?: string;
+        body?: string;
+        upload?: UploadResponse;
+      }
+    | undefined;
   Ticket: { ticketId: string };
 };
 
