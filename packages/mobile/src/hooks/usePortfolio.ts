@@ -18,7 +18,10 @@ export function usePortfolio() {
     useFallbackPolling(PRICE_REFRESH_INTERVAL_MS),
   );
   const data = useAppSelector((state) => state.walletCache.portfolio);
-  return { data, error, isFetching, refetch };
+  const updatedAt = useAppSelector(
+    (state) => state.walletCache.portfolioUpdatedAt,
+  );
+  return { data, updatedAt, error, isFetching, refetch };
 }
 
 export function getBalance(

@@ -1,5 +1,5 @@
 import { AssetIcon } from "@/components/AssetIcon";
-import { OfflineBanner } from "@/components/Banner";
+import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
@@ -31,7 +31,13 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
       }
       onRefresh={query.refetch}
     >
-      <OfflineBanner />
+      <OfflineBanner updatedAt={query.updatedAt} />
+      {isOnline && query.data && (
+        <ErrorBanner
+          error={query.error}
+          action={{ label: "Try again", onPress: query.refetch }}
+        />
+      )}
       <QueryView query={query} subject="this asset">
         {(portfolio) => {
           const balanceProps = {
