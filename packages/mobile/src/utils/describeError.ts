@@ -9,6 +9,8 @@ import { formatAmount } from "./formatAmount";
 import { formatTime } from "./formatDate";
 import { formatCount } from "./formatText";
 
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+
 const MESSAGES: Record<
   ApiErrorCode,
   string | ((details: ErrorDetails) => string)
@@ -53,7 +55,10 @@ const MESSAGES: Record<
     "That’s your own Canji address. Enter the address you’re sending to.",
   own_phone: "That’s your own number.",
   passkey_invalid: "We couldn’t check that passkey. Try again.",
-  payload_too_large: "That’s too large to send. Files can be up to 5 MB.",
+  payload_too_large: ({ limit }) =>
+    limit
+      ? `That’s too large to send. Files can be up to ${Number(limit) / BYTES_PER_MEGABYTE} MB.`
+      : "That’s too large to send.",
   phone_taken: "That number already has an account. Sign in instead.",
   pin_incorrect: (details) =>
     details.lockedUntil
@@ -78,7 +83,7 @@ const MESSAGES: Record<
   signature_invalid: "We couldn’t check that request. Try again.",
   state_conflict: "This has changed since you opened it. Go back and check.",
   unauthenticated: "You’ve been signed out. Sign in to continue.",
-  underage: "You need to be 18 or older.",
+  underage: ({ limit }) => `You need to be ${limit} or older.`,
   unreachable: "We couldn’t reach Canji. Check your connection and try again.",
   validation_failed:
     "Something you entered isn’t right. Check it and try again.",

@@ -1,6 +1,7 @@
 """Tier 1: a legal name and date of birth, checked against a BVN or NIN."""
 
 from datetime import date
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -52,7 +53,9 @@ def _enforce_minimum_age(date_of_birth: date, today: date) -> None:
     is_before_birthday = (today.month, today.day) < (date_of_birth.month, date_of_birth.day)
     if today.year - date_of_birth.year - is_before_birthday < MIN_AGE_YEARS:
         message = f"age is below min_age_years={MIN_AGE_YEARS}"
-        raise ApiError(ErrorCode.UNDERAGE, message, field="dateOfBirth")
+        raise ApiError(
+            ErrorCode.UNDERAGE, message, field="dateOfBirth", limit=Decimal(MIN_AGE_YEARS)
+        )
 
 
 def _supersede_deleted_record(uow: UnitOfWork, digest: str) -> None:
