@@ -8,6 +8,7 @@ import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { AmountRow, DetailList } from "@/components/DetailList";
+import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Column, Row } from "@/components/Stack";
@@ -15,7 +16,7 @@ import { TotalRow } from "@/components/TotalRow";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
+import { getBalance } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/navigation/routes";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 
@@ -32,21 +33,26 @@ const TITLE = "Repay your loan";
 export function RepayLoanScreen({ route }: ScreenProps<"RepayLoan">) {
   const { loanId } = route.params;
   const loan = useLoan(loanId);
-  const portfolio = usePortfolio();
 
-  if (loan.data && portfolio.data) {
+  if (loan.data) {
     const { outstanding } = loan.data;
-    const { available } = getBalance(portfolio.data, "NGN");
     return (
-      <RepaymentForm loanId={loanId} bounds={{ outstanding, available }} />
+      <PortfolioGate title={TITLE}>
+        {(portfolio) => (
+          <RepaymentForm
+            loanId={loanId}
+            bounds={{
+              outstanding,
+              available: getBalance(portfolio, "NGN").available,
+            }}
+          />
+        )}
+      </PortfolioGate>
     );
   }
   return (
     <Screen title={TITLE}>
-      <QueryView<unknown>
-        query={loan.data ? portfolio : loan}
-        subject="your loan"
-      />
+      <QueryView query={loan} subject="your loan" />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { PortfolioResponse, QuoteResponse } from "@canji/api-client";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { QueryView } from "@/components/QueryView";
+import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
@@ -11,7 +11,6 @@ import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { usePortfolio } from "@/hooks/usePortfolio";
 import type { RootParamList, ScreenProps } from "@/navigation/routes";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
@@ -31,14 +30,12 @@ const TYPE_SEGMENTS = [
 const TRADE_NOUNS = { buy: "purchase", sell: "sale", swap: "swap" };
 
 export function TradeScreen({ route }: ScreenProps<"Trade">) {
-  const portfolio = usePortfolio();
-
-  return portfolio.data ? (
-    <TradeEntry params={route.params} portfolio={portfolio.data} />
-  ) : (
-    <Screen kind="close">
-      <QueryView query={portfolio} subject="your balances" />
-    </Screen>
+  return (
+    <PortfolioGate kind="close">
+      {(portfolio) => (
+        <TradeEntry params={route.params} portfolio={portfolio} />
+      )}
+    </PortfolioGate>
   );
 }
 
