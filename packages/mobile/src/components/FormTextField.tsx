@@ -7,9 +7,14 @@ import {
 
 import { TextField, type TextFieldProps } from "./TextField";
 
-type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+export type FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> = TextFieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Rewrites the text on each edit. */
+  formatText?: (text: string) => string;
 };
 
 /** A `TextField` bound to react-hook-form. */
@@ -17,6 +22,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   error,
+  formatText,
   ...props
 }: FormTextFieldProps<Values, Output>) {
   const {
@@ -27,7 +33,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(formatText?.(text) ?? text)}
       onBlur={onBlur}
       error={fieldState.error?.message ?? error}
       {...props}

@@ -1,4 +1,4 @@
-import { parseDateText } from "./dateInput";
+import { insertDateSeparator, parseDateText } from "./dateInput";
 
 it.each([
   "05/01/2027",
@@ -19,5 +19,17 @@ it.each(["", "30/02/2027", "01/13/2027", "05/01/202", "05/01", "today"])(
   "rejects %j",
   (text) => {
     expect(parseDateText(text)).toBeNull();
+  },
+);
+
+it.each(["12031994", "12/03/1994"])(
+  "formats the keystrokes %s as a date",
+  (keys) => {
+    const text = [...keys].reduce(
+      (typedText, key) => insertDateSeparator(typedText + key),
+      "",
+    );
+
+    expect(text).toBe("12/03/1994");
   },
 );

@@ -24,3 +24,8 @@ export function parseDateText(text: string): string | null {
   );
   return date ? formatISO(date, { representation: "date" }) : null;
 }
+
+/** Adds the slashes that a number pad cannot type. Other text is returned unchanged. */
+export function insertDateSeparator(text: string): string {
+  return text.replace(/^(\d{2}|\d{2}\/\d{2})(\d)$/, "$1/$2");
+}

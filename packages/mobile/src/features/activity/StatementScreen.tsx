@@ -9,7 +9,7 @@ import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { FormTextField } from "@/components/FormTextField";
+import { FormDateField } from "@/components/FormDateField";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
 import { Column, Row } from "@/components/Stack";
@@ -70,17 +70,11 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
       }
     >
       <StatementSummary />
-      <AssetField value={assetCode} onChange={setAssetCode} />
+      <AssetFilterField value={assetCode} onChange={setAssetCode} />
       <Row gap="md" align="flex-start">
         {DATE_FIELDS.map((field) => (
           <Column key={field.name} flex={1}>
-            <FormTextField
-              {...field}
-              control={control}
-              placeholder="DD/MM/YYYY"
-              inputMode="numeric"
-              autoComplete="off"
-            />
+            <FormDateField {...field} control={control} />
           </Column>
         ))}
       </Row>
@@ -114,12 +108,12 @@ function StatementSummary() {
   );
 }
 
-type AssetFieldProps = {
+type AssetFilterFieldProps = {
   value: AssetCode | undefined;
   onChange: (value: AssetCode | undefined) => void;
 };
 
-function AssetField({ value, onChange }: AssetFieldProps) {
+function AssetFilterField({ value, onChange }: AssetFilterFieldProps) {
   const options = useAssetOptions();
   return (
     <FilterPicker

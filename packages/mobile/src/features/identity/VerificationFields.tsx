@@ -1,11 +1,11 @@
 import { useWatch, type UseFormReturn } from "react-hook-form";
 
+import { FormDateField } from "@/components/FormDateField";
 import { FormTextField } from "@/components/FormTextField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 
 import {
   ID_NUMBER_LENGTH,
-  insertDateSeparator,
   type VerificationInput,
   type VerificationOutput,
 } from "./verificationForm";
@@ -31,7 +31,7 @@ type VerificationFieldsProps = {
 };
 
 export function VerificationFields({ form }: VerificationFieldsProps) {
-  const { control, setValue, setFocus, clearErrors } = form;
+  const { control, setValue, setFocus } = form;
   const idType = useWatch({ control, name: "idType" });
 
   return (
@@ -53,20 +53,10 @@ export function VerificationFields({ form }: VerificationFieldsProps) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("dateOfBirth")}
       />
-      <FormTextField
+      <FormDateField
         control={control}
         name="dateOfBirth"
         label="Date of birth"
-        placeholder="DD/MM/YYYY"
-        // Autofill can put the month first, which would be read as another date.
-        autoComplete="off"
-        inputMode="numeric"
-        onChangeText={(text) => {
-          setValue("dateOfBirth", insertDateSeparator(text), {
-            shouldDirty: true,
-          });
-          clearErrors("dateOfBirth");
-        }}
       />
       <FormTextField
         {...ID_NUMBER_TEXTS[idType]}

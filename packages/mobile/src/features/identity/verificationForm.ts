@@ -31,8 +31,3 @@ export const verificationSchema = z.object({
 
 export type VerificationInput = z.input<typeof verificationSchema>;
 export type VerificationOutput = z.output<typeof verificationSchema>;
-
-/** Adds the slashes that a number pad cannot type. Other text is returned unchanged. */
-export function insertDateSeparator(text: string): string {
-  return text.replace(/^(\d{2}|\d{2}\/\d{2})(\d)$/, "$1/$2");
-}
