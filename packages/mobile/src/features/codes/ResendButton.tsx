@@ -1,10 +1,9 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
-
-const TICK_INTERVAL_MS = 250;
+import { useSecondsLeft } from "@/hooks/useSecondsLeft";
 
 type ResendButtonProps = {
   delaySeconds: number;
@@ -18,18 +17,8 @@ export function ResendButton({
   isSending,
   onPress,
 }: ResendButtonProps) {
-  const [secondsLeft, setSecondsLeft] = useState(delaySeconds);
-
-  useEffect(() => {
-    // Timers are suspended while the user reads the code in another app.
-    const deadline = Date.now() + delaySeconds * 1000;
-    const timer = setInterval(
-      () =>
-        setSecondsLeft(Math.max(0, Math.ceil((deadline - Date.now()) / 1000))),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [delaySeconds]);
+  const [deadline] = useState(() => Date.now() + delaySeconds * 1000);
+  const secondsLeft = useSecondsLeft(deadline);
 
   if (secondsLeft === 0) {
     return (

@@ -1,6 +1,7 @@
 import { addTagTypes, api } from "@canji/api-client";
 import { useEffect, useRef, useState } from "react";
 
+import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
 import { socketStateChanged } from "@/store/connectionSlice";
@@ -11,7 +12,7 @@ export function useLiveUpdates(): void {
   const { liveUpdates } = useServices();
   const dispatch = useAppDispatch();
   const accessToken = useAppSelector((state) => state.session.accessToken);
-  const isForeground = useAppSelector((state) => state.api.config.focused);
+  const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const [mountTimeMs] = useState(() => performance.now());
   const isFirstAttemptRef = useRef(true);

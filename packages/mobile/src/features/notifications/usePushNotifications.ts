@@ -2,6 +2,7 @@ import { useRegisterPushDeviceMutation } from "@canji/api-client";
 import { useEffect, useEffectEvent } from "react";
 import { object, optional, string } from "zod/mini";
 
+import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -43,7 +44,7 @@ function useDeviceRegistration() {
   const { pushNotifications } = useServices();
   const dispatch = useAppDispatch();
   const [registerDevice] = useRegisterPushDeviceMutation();
-  const isForeground = useAppSelector((state) => state.api.config.focused);
+  const isForeground = useIsForeground();
   const permission = useAppSelector((state) => state.push.permission);
   const canRegister = useIsOnline() && isForeground && permission === "granted";
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
@@ -10,33 +10,25 @@ import Svg, { Circle } from "react-native-svg";
 
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useSecondsLeft } from "@/hooks/useSecondsLeft";
 import { useColors } from "@/theme";
 
 import type { TimedQuote } from "./useLiveQuote";
 
 const RADIUS = 7;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const TICK_INTERVAL_MS = 250;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** Holds its own timer, so a tick re-renders nothing else. Give it `key={quote.id}`. */
 export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
   const colors = useColors();
-  const [secondsLeft, setSecondsLeft] = useState(() => getSecondsLeft(quote));
+  const secondsLeft = useSecondsLeft(quote.deadline);
   const elapsedFraction = 1 - secondsLeft / quote.expiresInSeconds;
   const progress = useSharedValue(elapsedFraction);
   const ringProps = useAnimatedProps(() => ({
     strokeDashoffset: CIRCUMFERENCE * progress.get(),
   }));
-
-  useEffect(() => {
-    const timer = setInterval(
-      () => setSecondsLeft(getSecondsLeft(quote)),
-      TICK_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
-  }, [quote]);
 
   useEffect(() => {
     progress.set(
@@ -76,10 +68,6 @@ export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
       >{`${secondsLeft}s`}</Text>
     </Row>
   );
-}
-
-function getSecondsLeft(quote: TimedQuote): number {
-  return Math.max(0, Math.ceil((quote.deadline - Date.now()) / 1000));
 }
 
 const styles = StyleSheet.create({

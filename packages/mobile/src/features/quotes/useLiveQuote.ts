@@ -9,8 +9,9 @@ import {
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAppDispatch } from "@/store/hooks";
 
 const DEBOUNCE_MS = 300;
 const EXPIRY_CHECK_INTERVAL_MS = 250;
@@ -38,7 +39,7 @@ export type LiveQuote = {
 export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
   const dispatch = useAppDispatch();
   const isScreenFocused = useIsFocused();
-  const isAppFocused = useAppSelector((state) => state.api.config.focused);
+  const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const [latestResult, setLatestResult] = useState<QuoteResult>();
   const requestKey = JSON.stringify(request);
@@ -49,7 +50,7 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
     result === undefined &&
     isOnline &&
     isScreenFocused &&
-    isAppFocused;
+    isForeground;
 
   const fetchResult = useEffectEvent(
     async (): Promise<QuoteResult | undefined> => {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { ToggleRow } from "@/components/Menu";
+import { useIsForeground } from "@/hooks/useIsForeground";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { preferencesChanged } from "@/store/preferencesSlice";
@@ -11,13 +12,13 @@ export function BiometricsRow() {
   const isEnabled = useAppSelector(
     (state) => state.preferences.areBiometricsEnabled,
   );
-  const isAppFocused = useAppSelector((state) => state.api.config.focused);
+  const isForeground = useIsForeground();
   const [isEnrolled, setIsEnrolled] = useState(false);
 
   // Runs again on a return from the phone's settings, where the user may have enrolled.
   useEffect(() => {
     void biometrics.isEnrolled().then(setIsEnrolled);
-  }, [biometrics, isAppFocused]);
+  }, [biometrics, isForeground]);
 
   async function changeSetting(areBiometricsEnabled: boolean) {
     if (await biometrics.authenticateUser("Confirm it’s you")) {
