@@ -1,8 +1,9 @@
 import type { BalanceResponse } from "@canji/api-client";
 
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, truncateDecimal } from "@/utils/decimal";
+import { parseKeypadText, truncateDecimal } from "@/utils/decimal";
 
+import { LIST_DECIMALS } from "@/utils/formatAmount";
 import { useServices } from "./useServices";
 
 export type BaseConversion = {
@@ -22,11 +23,11 @@ export function useBaseConversion(
   return {
     price,
     convertToBase: (assetAmount) =>
-      truncateDecimal(Decimal(assetAmount || 0).times(price), FIAT_DECIMALS),
+      truncateDecimal(parseKeypadText(assetAmount).times(price), FIAT_DECIMALS),
     convertFromBase: (baseAmount) =>
       truncateDecimal(
-        Decimal(baseAmount || 0).div(price),
-        balance.asset.decimals,
+        parseKeypadText(baseAmount).div(price),
+        Math.min(balance.asset.decimals, LIST_DECIMALS),
       ),
   };
 }

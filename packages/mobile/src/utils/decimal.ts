@@ -13,7 +13,12 @@ export function truncateDecimal(
   return Decimal(value).round(decimals).toFixed();
 }
 
-/** Accepts keypad text too, which can be empty or end in a point. */
+/** Keypad text can be empty or end in a point. */
+export function parseKeypadText(text: string): Big {
+  return Decimal(text || 0);
+}
+
+/** Accepts keypad text too. */
 export function isPositive(amount: string): boolean {
-  return amount !== "" && Decimal(amount).gt(0);
+  return parseKeypadText(amount).gt(0);
 }

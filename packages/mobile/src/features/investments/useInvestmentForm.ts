@@ -7,7 +7,7 @@ import {
 import { useState } from "react";
 
 import { getBalance } from "@/hooks/usePortfolio";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { isPositive, parseKeypadText } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
 
 import { chooseInitialCurrency, getMinimum } from "./investmentOrder";
@@ -20,7 +20,7 @@ export function useInvestmentForm(
   const [currency, setCurrency] = useState(() =>
     chooseInitialCurrency(plan, portfolio),
   );
-  const principal = Decimal(text || 0);
+  const principal = parseKeypadText(text);
   const order = { plan, currency, principal: principal.toFixed() };
 
   // A copy of the order, so that a plan that reloads cannot change the open sheet.

@@ -4,7 +4,12 @@ import type {
 } from "@canji/api-client";
 
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
+import {
+  Decimal,
+  isPositive,
+  parseKeypadText,
+  truncateDecimal,
+} from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
 /** The fields that an application shares with a `LoanResponse`. */
@@ -30,7 +35,7 @@ export function calculateLoanCost(
   text: string,
   term: LoanTermResponse,
 ): LoanCost {
-  const principal = Decimal(text || 0);
+  const principal = parseKeypadText(text);
   const interestNgn = truncateDecimal(
     principal.times(term.ratePct).div(100),
     FIAT_DECIMALS,

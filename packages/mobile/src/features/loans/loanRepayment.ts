@@ -2,7 +2,12 @@ import type { LoanRepaymentRequest } from "@canji/api-client";
 
 import type { Payment } from "@/store/paymentSlice";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
+import {
+  Decimal,
+  isPositive,
+  parseKeypadText,
+  truncateDecimal,
+} from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
 
 export type RepaymentBounds = { outstanding: string; available: string };
@@ -12,7 +17,7 @@ export function evaluateRepayment(
   text: string,
   { outstanding, available }: RepaymentBounds,
 ) {
-  const amount = Decimal(text || 0);
+  const amount = parseKeypadText(text);
   const exceedsOutstanding = amount.gt(outstanding);
   const exceedsAvailable = !exceedsOutstanding && amount.gt(available);
   return {

@@ -4,8 +4,7 @@ import { useState } from "react";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { parseAmountText } from "@/utils/amountInput";
 import { FIAT_DECIMALS, type CurrencyCode } from "@/utils/currencies";
-import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
-import { LIST_DECIMALS } from "@/utils/formatAmount";
+import { Decimal, isPositive } from "@/utils/decimal";
 
 type AmountState = {
   text: string;
@@ -51,10 +50,7 @@ export function useAmountEntry(
       });
     } else {
       const assetAmount = isInBase
-        ? truncateDecimal(
-            conversion?.convertFromBase(result.amount) ?? 0,
-            LIST_DECIMALS,
-          )
+        ? (conversion?.convertFromBase(result.amount) ?? "0")
         : result.amount;
       setState({ text: nextText, isInBase, amount: assetAmount });
     }

@@ -42,6 +42,7 @@ export function TradeAmountCard({
   const assetText = isFiat(assetCode)
     ? amount
     : truncateDecimal(amount, LIST_DECIMALS);
+  const quotedText = isPositive(amount) ? assetText : "";
   const baseText = conversion?.convertToBase(amount) ?? "0";
   const equivalentText = isInBase ? assetText : baseText;
 
@@ -83,7 +84,7 @@ export function TradeAmountCard({
           <AmountInput
             label={LABELS[side]}
             variant="amount"
-            text={isTyped ? form.text : isPositive(amount) ? assetText : ""}
+            text={isTyped ? form.text : quotedText}
             code={isInBase ? baseCurrency : assetCode}
             decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
             isActive={isTyped}

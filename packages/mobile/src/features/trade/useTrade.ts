@@ -6,7 +6,7 @@ import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/navigation/routes";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
 
 import { createTradeForm, type TradeForm } from "./tradeForm";
 
@@ -25,7 +25,7 @@ export function useTrade(
   const conversion = useBaseConversion(typedBalance);
   const typedAmount = form.isTypedInBase
     ? (conversion?.convertFromBase(form.text) ?? "0")
-    : Decimal(form.text || 0).toFixed();
+    : parseKeypadText(form.text).toFixed();
 
   const liveQuote = useLiveQuote(
     isPositive(typedAmount)

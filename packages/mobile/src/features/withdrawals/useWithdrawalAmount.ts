@@ -8,7 +8,7 @@ import { useState } from "react";
 
 import { useLiveQuote } from "@/features/quotes/useLiveQuote";
 import { isCoin } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
 
 type AmountEntry = {
   /** Keypad text, in Naira. */
@@ -31,7 +31,7 @@ export function useWithdrawalAmount(
   const isCashOut = assetCode !== "NGN";
   const isMaximum = entry.maximumAsset === assetCode;
   const sellsWholeBalance = isMaximum && entry.isWholeBalance === true;
-  const amountNgn = Decimal(entry.text || 0).toFixed();
+  const amountNgn = parseKeypadText(entry.text).toFixed();
   const meetsMinimum =
     minimumNgn !== undefined && Decimal(amountNgn).gte(minimumNgn);
 
