@@ -1,13 +1,13 @@
 import "./messageEventPolyfill";
 
 import ReconnectingWebSocket from "partysocket/ws";
-import { array, object, string } from "zod/mini";
+import * as z from "zod/mini";
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 // The server publishes prices every 60 s, so a socket that is silent for this long is dead.
 const IDLE_TIMEOUT_MS = 150_000;
 
-const liveEventSchema = object({ topics: array(string()) });
+const liveEventSchema = z.object({ topics: z.array(z.string()) });
 
 type SocketHandlers = {
   /** Returns the first message of a connection. */

@@ -4,29 +4,33 @@ import { isFuture } from "date-fns/isFuture";
 import { parseISO } from "date-fns/parseISO";
 import { startOfMonth } from "date-fns/startOfMonth";
 import { subMonths } from "date-fns/subMonths";
-import { object, pipe, refine, string, transform } from "zod/mini";
+import * as z from "zod/mini";
 
 import { parseDateText } from "@/utils/dateInput";
 
-const dateField = pipe(
-  pipe(string(), transform(parseDateText)),
-  string("Enter a date like 31/01/2027.").check(
-    refine(
-      (date) => !isFuture(parseISO(date)),
-      "Enter today or an earlier date.",
+const dateField = z.pipe(
+  z.pipe(z.string(), z.transform(parseDateText)),
+  z
+    .string("Enter a date like 31/01/2027.")
+    .check(
+      z.refine(
+        (date) => !isFuture(parseISO(date)),
+        "Enter today or an earlier date.",
+      ),
     ),
-  ),
 );
 
-export const statementSchema = object({
-  fromDate: dateField,
-  toDate: dateField,
-}).check(
-  refine(({ fromDate, toDate }) => fromDate <= toDate, {
-    path: ["toDate"],
-    error: "This is before the first day.",
-  }),
-);
+export const statementSchema = z
+  .object({
+    fromDate: dateField,
+    toDate: dateField,
+  })
+  .check(
+    z.refine(({ fromDate, toDate }) => fromDate <= toDate, {
+      path: ["toDate"],
+      error: "This is before the first day.",
+    }),
+  );
 
 function createPeriod(label: string, from: Date, to: Date) {
   return {

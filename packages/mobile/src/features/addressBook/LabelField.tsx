@@ -5,7 +5,7 @@ import * as z from "zod/mini";
 import { FormTextField } from "@/components/FormTextField";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
-const FORM_SCHEMA = z.object({
+const labelSchema = z.object({
   label: z
     .string()
     .check(z.trim(), z.minLength(1, "Give this address a name.")),
@@ -13,7 +13,7 @@ const FORM_SCHEMA = z.object({
 
 export function useLabelForm(label: string) {
   return useForm({
-    resolver: zodResolver(FORM_SCHEMA),
+    resolver: zodResolver(labelSchema),
     defaultValues: { label },
   });
 }
@@ -30,7 +30,7 @@ export function LabelField({
       maxLength={MAX_LABEL_LENGTH}
       autoCapitalize="words"
       autoComplete="off"
-      returnKeyType="done"
+      enterKeyHint="done"
     />
   );
 }

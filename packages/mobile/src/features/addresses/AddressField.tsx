@@ -54,7 +54,7 @@ export function AddressField({
           error={errorMessage}
           multiline
           submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          enterKeyHint="done"
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}

@@ -25,7 +25,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { AccountLookupStatus } from "./AccountLookupStatus";
 import { ACCOUNT_NUMBER_LENGTH, parseAccountNumber } from "./accountNumber";
 
-const FORM_SCHEMA = z.object({
+const accountNumberSchema = z.object({
   numberText: z.string().check(
     z.superRefine((text, context) => {
       const { error } = parseAccountNumber(text);
@@ -47,7 +47,7 @@ export function AddBankAccountScreen({
   );
   const [isDefault, setIsDefault] = useState(false);
   const { control, setValue } = useForm({
-    resolver: zodResolver(FORM_SCHEMA),
+    resolver: zodResolver(accountNumberSchema),
     defaultValues: { numberText: "" },
     mode: "onTouched",
   });

@@ -7,8 +7,6 @@ import { useDebounce } from "use-debounce";
 
 const LOOKUP_DEBOUNCE_MS = 500;
 
-export type CustomerLookup = ReturnType<typeof useCustomerLookup>;
-
 /** Finds the owner of a meter or smartcard. The result always belongs to the current `account`. */
 export function useCustomerLookup(account: GetBillCustomerApiArg | null) {
   const [debouncedRef] = useDebounce(account?.customerRef, LOOKUP_DEBOUNCE_MS);

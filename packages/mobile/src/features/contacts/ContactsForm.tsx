@@ -25,7 +25,7 @@ import { RegionButton } from "./RegionButton";
 
 type ContactsFormProps = {
   /** The route that the region picker returns to, with a `region` parameter. */
-  routeName: RootParamList["RegionPicker"]["returnTo"];
+  routeName: RootParamList["RegionPicker"]["returnRoute"];
   region: CountryCode;
   headerTitle: ReactNode;
   intro: ScreenIntroProps;
@@ -113,7 +113,7 @@ export function ContactsForm({
             region={region}
             onPress={() =>
               navigation.navigate("RegionPicker", {
-                returnTo: routeName,
+                returnRoute: routeName,
                 region,
               })
             }

@@ -18,7 +18,7 @@ export function RegionPickerScreen({
   navigation,
   route,
 }: ScreenProps<"RegionPicker">) {
-  const { returnTo, region } = route.params;
+  const { returnRoute, region } = route.params;
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState("");
 
@@ -53,7 +53,7 @@ export function RegionPickerScreen({
                 <Icon name="checkCircleFilled" color="link" />
               )
             }
-            onPress={() => navigation.popTo(returnTo, { region: item.code })}
+            onPress={() => navigation.popTo(returnRoute, { region: item.code })}
           />
         )}
         ListEmptyComponent={

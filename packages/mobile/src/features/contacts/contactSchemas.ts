@@ -1,15 +1,6 @@
 import { hasErrorCode, type ApiError } from "@canji/api-client";
 import type { CountryCode } from "libphonenumber-js";
-import {
-  custom,
-  email,
-  object,
-  pipe,
-  refine,
-  string,
-  toLowerCase,
-  trim,
-} from "zod/mini";
+import * as z from "zod/mini";
 
 import { describeError } from "@/utils/describeError";
 import { normalizePhone } from "@/utils/phone";
@@ -19,23 +10,25 @@ const INVALID_MESSAGES = {
   phone: "Enter a valid phone number for this country.",
 };
 
-export const emailSchema = object({
-  email: pipe(
-    string().check(trim(), toLowerCase()),
-    email(INVALID_MESSAGES.email),
+export const emailSchema = z.object({
+  email: z.pipe(
+    z.string().check(z.trim(), z.toLowerCase()),
+    z.email(INVALID_MESSAGES.email),
   ),
 });
 
-export const contactsSchema = object({
-  ...emailSchema.shape,
-  region: custom<CountryCode>(),
-  phone: string(),
-}).check(
-  refine(({ phone, region }) => normalizePhone(phone, region) !== null, {
-    path: ["phone"],
-    error: INVALID_MESSAGES.phone,
-  }),
-);
+export const contactsSchema = z
+  .object({
+    ...emailSchema.shape,
+    region: z.custom<CountryCode>(),
+    phone: z.string(),
+  })
+  .check(
+    z.refine(({ phone, region }) => normalizePhone(phone, region) !== null, {
+      path: ["phone"],
+      error: INVALID_MESSAGES.phone,
+    }),
+  );
 
 /** Describes the server's refusal if it concerns `field`. Its checks are stricter than the app's. */
 export function describeContactError(

@@ -49,7 +49,7 @@ export function VerificationFields({ form }: VerificationFieldsProps) {
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
-        returnKeyType="next"
+        enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("dateOfBirth")}
       />

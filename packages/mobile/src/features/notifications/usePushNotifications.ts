@@ -1,6 +1,6 @@
 import { useRegisterPushDeviceMutation } from "@canji/api-client";
 import { useEffect, useEffectEvent } from "react";
-import { object, optional, string } from "zod/mini";
+import * as z from "zod/mini";
 
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -11,10 +11,10 @@ import { pushPermissionLoaded } from "@/store/pushSlice";
 import { useOpenNotification } from "./useOpenNotification";
 import { useRequestPushPermission } from "./useRequestPushPermission";
 
-const pushDataSchema = object({
-  notificationId: string(),
-  category: string(),
-  resourceId: optional(string()),
+const pushDataSchema = z.object({
+  notificationId: z.string(),
+  category: z.string(),
+  resourceId: z.optional(z.string()),
 });
 
 export function usePushNotifications(): void {

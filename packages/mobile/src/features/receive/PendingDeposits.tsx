@@ -11,7 +11,7 @@ import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 
 import { ConfirmationProgress } from "./ConfirmationProgress";
 
-const POLLING_INTERVAL_MS = 15_000;
+const POLL_INTERVAL_MS = 15_000;
 
 /** The unconfirmed deposits of `coin`, or how long one takes if there are none. */
 export function PendingDeposits({
@@ -21,7 +21,7 @@ export function PendingDeposits({
 }) {
   const { currentData } = useListTransactionsQuery(
     { type: ["receive"], status: "pending", assetCode },
-    useFallbackPolling(POLLING_INTERVAL_MS),
+    useFallbackPolling(POLL_INTERVAL_MS),
   );
 
   if (!currentData?.items.length) {

@@ -67,7 +67,7 @@ function TransferContent(options: TransferFormOptions) {
         label="Note (optional)"
         placeholder="What’s it for?"
         maxLength={MAX_LABEL_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <Column gap="sm">
         <AmountRow label="Available" amount={available} code={assetCode} />

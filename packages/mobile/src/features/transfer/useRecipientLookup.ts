@@ -6,8 +6,6 @@ import { normalizePhone } from "@/utils/phone";
 
 const DEBOUNCE_MS = 300;
 
-export type RecipientLookup = ReturnType<typeof useRecipientLookup>;
-
 /** `recipient` is defined only while it matches `phoneText`. */
 export function useRecipientLookup(phoneText: string) {
   const phone = normalizePhone(phoneText);

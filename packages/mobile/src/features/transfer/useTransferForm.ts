@@ -12,7 +12,7 @@ import { formatPhone, normalizePhone } from "@/utils/phone";
 
 import { useRecipientLookup } from "./useRecipientLookup";
 
-const FORM_SCHEMA = z.object({
+const transferSchema = z.object({
   phoneText: z
     .string()
     .check(
@@ -43,7 +43,7 @@ export function useTransferForm({
     portfolio.baseCurrency,
   );
   const { control, setValue, formState } = useForm({
-    resolver: zodResolver(FORM_SCHEMA),
+    resolver: zodResolver(transferSchema),
     defaultValues: { phoneText: formatPhone(phone), note: "" },
     mode: "onTouched",
   });

@@ -10,7 +10,7 @@ import { useLiveQuote } from "@/features/quotes/useLiveQuote";
 import { isCoin } from "@/utils/currencies";
 import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
 
-type AmountEntry = {
+type WithdrawalEntry = {
   /** Keypad text, in Naira. */
   text: string;
   /** The source for which Max was pressed. Any edit clears it. */
@@ -27,7 +27,7 @@ export function useWithdrawalAmount(
   minimumNgn: string | undefined,
 ) {
   const { assetCode, available } = source;
-  const [entry, setEntry] = useState<AmountEntry>({ text: "" });
+  const [entry, setEntry] = useState<WithdrawalEntry>({ text: "" });
   const isCashOut = assetCode !== "NGN";
   const isMaximum = entry.maximumAsset === assetCode;
   const sellsWholeBalance = isMaximum && entry.isWholeBalance === true;

@@ -11,7 +11,10 @@ export type OnboardingParamList = {
   OnboardingCurrency: undefined;
   PhoneCode: undefined;
   ChangeContacts: { region: CountryCode } | undefined;
-  RegionPicker: { returnTo: "SignUp" | "ChangeContacts"; region: CountryCode };
+  RegionPicker: {
+    returnRoute: "SignUp" | "ChangeContacts";
+    region: CountryCode;
+  };
   CreatePin: undefined;
 };
 
