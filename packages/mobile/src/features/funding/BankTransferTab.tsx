@@ -13,7 +13,8 @@ import { Text } from "@/components/Text";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 
-import { OtherAssetBanner, OtherFundingMethods } from "./OtherFundingMethods";
+import { OtherAssetBanner } from "./OtherAssetBanner";
+import { OtherFundingMethods } from "./OtherFundingMethods";
 import {
   VirtualAccountCard,
   VirtualAccountSkeleton,

@@ -4,13 +4,11 @@ import { IconBadge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { DocumentUpload } from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useProfile } from "@/hooks/useProfile";
 import { sizes, spacing } from "@/theme";
 
 export function DocumentFileCard({
@@ -55,31 +53,6 @@ export function DocumentFileCard({
       </Card>
       <ErrorBanner error={error} />
     </>
-  );
-}
-
-export function DocumentChecklist() {
-  const { legalName } = useProfile();
-  const requirements = [
-    `It’s in the name of ${legalName}`,
-    "All four corners show, and the text is sharp",
-    "It hasn’t expired",
-  ];
-
-  return (
-    <Card gap="md">
-      <Text role="heading" variant="bodyStrong">
-        Before you send it
-      </Text>
-      {requirements.map((requirement) => (
-        <Row key={requirement} gap="sm" align="flex-start">
-          <Icon name="checkCircle" size={20} color="success" />
-          <Column flex={1}>
-            <Text variant="caption">{requirement}</Text>
-          </Column>
-        </Row>
-      ))}
-    </Card>
   );
 }
 

@@ -16,7 +16,8 @@ import { RefusalBanner } from "@/features/payments/RefusalBanner";
 import { useDocumentUpload } from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-import { DocumentChecklist, DocumentFileCard } from "./DocumentFileCard";
+import { DocumentChecklist } from "./DocumentChecklist";
+import { DocumentFileCard } from "./DocumentFileCard";
 import { StepOutcome } from "./StepOutcome";
 
 const DOCUMENT_TYPES: Option<IdentityDocumentType>[] = [

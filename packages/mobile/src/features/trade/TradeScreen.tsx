@@ -16,7 +16,7 @@ import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 
 import { BalanceShortcuts } from "./BalanceShortcuts";
-import { PasskeyButton } from "./PasskeyButton";
+import { QuotePasskeyButton } from "./QuotePasskeyButton";
 import { TradeAmounts } from "./TradeAmounts";
 import { changeType } from "./tradeForm";
 import { useTrade } from "./useTrade";
@@ -92,7 +92,7 @@ function TradeEntry({
         buildPayment={buildTradePayment}
         renderPasskeyButton={(props) =>
           review.reviewedQuote && (
-            <PasskeyButton quoteId={review.reviewedQuote.id} {...props} />
+            <QuotePasskeyButton quoteId={review.reviewedQuote.id} {...props} />
           )
         }
       />

@@ -8,17 +8,17 @@ import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { describeError } from "@/utils/describeError";
 
-type PasskeyButtonProps = {
+type QuotePasskeyButtonProps = {
   quoteId: string;
   disabled: boolean;
   onAssertion: (assertion: PasskeyAssertion) => unknown;
 };
 
-export function PasskeyButton({
+export function QuotePasskeyButton({
   quoteId,
   disabled,
   onAssertion,
-}: PasskeyButtonProps) {
+}: QuotePasskeyButtonProps) {
   const { passkeys } = useServices();
   const showToast = useToast();
   const [createOptions, { isLoading }] = useCreateQuotePasskeyOptionsMutation();

@@ -1,0 +1,29 @@
+import type { AssetCode } from "@canji/api-client";
+
+import { Banner } from "@/components/Banner";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { ASSET_NAMES } from "@/utils/currencies";
+
+/** For a user who came here short of an asset that a bank transfer does not add. */
+export function OtherAssetBanner({
+  assetCode,
+}: {
+  assetCode: Exclude<AssetCode, "NGN">;
+}) {
+  const navigation = useAppNavigation();
+  const assetName = assetCode === "USD" ? "dollars" : ASSET_NAMES[assetCode];
+  return (
+    <Banner
+      tone="info"
+      title={`Need more ${assetName}?`}
+      message="Send Naira to the account below, then swap it."
+      action={{
+        label: `Receive ${assetName} instead`,
+        onPress: () =>
+          assetCode === "USD"
+            ? navigation.navigate("Remittance")
+            : navigation.navigate("Receive", { assetCode }),
+      }}
+    />
+  );
+}

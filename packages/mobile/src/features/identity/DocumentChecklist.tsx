@@ -1,0 +1,30 @@
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useProfile } from "@/hooks/useProfile";
+
+export function DocumentChecklist() {
+  const { legalName } = useProfile();
+  const requirements = [
+    `It’s in the name of ${legalName}`,
+    "All four corners show, and the text is sharp",
+    "It hasn’t expired",
+  ];
+
+  return (
+    <Card gap="md">
+      <Text role="heading" variant="bodyStrong">
+        Before you send it
+      </Text>
+      {requirements.map((requirement) => (
+        <Row key={requirement} gap="sm" align="flex-start">
+          <Icon name="checkCircle" size={20} color="success" />
+          <Column flex={1}>
+            <Text variant="caption">{requirement}</Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
