@@ -5,8 +5,9 @@ import { useResumeUnresolvedPayment } from "@/features/payments/useResumeUnresol
 import { activityScreens } from "./groups/activity";
 import { billsScreens } from "./groups/bills";
 import { coinsScreens } from "./groups/coins";
-import { growthScreens } from "./groups/growth";
 import { identityScreens } from "./groups/identity";
+import { investmentsScreens } from "./groups/investments";
+import { loansScreens } from "./groups/loans";
 import { nairaScreens } from "./groups/naira";
 import { remittanceScreens } from "./groups/remittance";
 import { securityScreens } from "./groups/security";
@@ -27,8 +28,9 @@ export function WalletNavigator() {
       {activityScreens}
       {billsScreens}
       {coinsScreens}
-      {growthScreens}
       {identityScreens}
+      {investmentsScreens}
+      {loansScreens}
       {nairaScreens}
       {remittanceScreens}
       {securityScreens}

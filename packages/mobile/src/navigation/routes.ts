@@ -3,8 +3,9 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ActivityParamList } from "./groups/activity";
 import type { BillsParamList } from "./groups/bills";
 import type { CoinsParamList } from "./groups/coins";
-import type { GrowthParamList } from "./groups/growth";
 import type { IdentityParamList } from "./groups/identity";
+import type { InvestmentsParamList } from "./groups/investments";
+import type { LoansParamList } from "./groups/loans";
 import type { NairaParamList } from "./groups/naira";
 import type { OnboardingParamList } from "./groups/onboarding";
 import type { RemittanceParamList } from "./groups/remittance";
@@ -17,8 +18,9 @@ import type { WalletParamList } from "./groups/wallet";
 export type RootParamList = ActivityParamList &
   BillsParamList &
   CoinsParamList &
-  GrowthParamList &
   IdentityParamList &
+  InvestmentsParamList &
+  LoansParamList &
   NairaParamList &
   OnboardingParamList &
   RemittanceParamList &

@@ -14,8 +14,8 @@ import type { ScreenProps } from "@/navigation/routes";
 
 import { LoanCostCard } from "./LoanCostCard";
 import { LoanHeader } from "./LoanHeader";
-import { RecentRepayments } from "./LoanRepayments";
 import { LoanSchedule } from "./LoanSchedule";
+import { RecentRepayments } from "./RecentRepayments";
 import { useLoan } from "./useLoanQueries";
 
 export function LoanScreen({ route }: ScreenProps<"Loan">) {

@@ -1,14 +1,11 @@
-import { pagedLists, useListLoanRepaymentsQuery } from "@canji/api-client";
+import { useListLoanRepaymentsQuery } from "@canji/api-client";
 
-import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
-import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import type { ScreenProps } from "@/navigation/routes";
 
 const RECENT_REPAYMENT_COUNT = 3;
 
@@ -47,22 +44,7 @@ export function RecentRepayments({ loanId }: { loanId: string }) {
   );
 }
 
-export function LoanRepaymentsScreen({ route }: ScreenProps<"LoanRepayments">) {
-  const query = pagedLists.loanRepayments.useInfiniteQuery(route.params);
-
-  return (
-    <Screen title="Repayments" scrolls={false}>
-      <PagedList
-        query={query}
-        subject="your repayments"
-        renderItem={(item) => <TransactionRow transaction={item} />}
-        emptyState={<NoRepayments />}
-      />
-    </Screen>
-  );
-}
-
-function NoRepayments() {
+export function NoRepayments() {
   return (
     <Text variant="caption" color="textMuted">
       None yet. Pay early or in parts at no extra cost.
