@@ -23,7 +23,11 @@ export const paymentSlice = createSlice({
     paymentAccepted: () => initialState,
     paymentDiscarded: () => initialState,
   },
+  selectors: {
+    selectHasUnresolvedPayment: (state) => state.unresolvedPayment !== null,
+  },
 });
 
 export const { paymentAccepted, paymentDiscarded, paymentSent } =
   paymentSlice.actions;
+export const { selectHasUnresolvedPayment } = paymentSlice.selectors;

@@ -7,7 +7,11 @@ import { Sheet, type SheetProps } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useAppSelector } from "@/store/hooks";
-import type { Payment } from "@/store/paymentSlice";
+import {
+  selectHasUnresolvedPayment,
+  type Payment,
+  type SentPayment,
+} from "@/store/paymentSlice";
 import { describeError } from "@/utils/describeError";
 
 import { BiometricGate } from "./BiometricGate";
@@ -17,7 +21,8 @@ import { UnresolvedPaymentBanner } from "./UnresolvedPaymentBanner";
 import { usePaymentSubmission } from "./usePaymentSubmission";
 
 export type ConfirmPaymentSheetProps = SheetProps & {
-  payment: Payment;
+  /** A `SentPayment` is the retry of the unresolved payment. */
+  payment: Payment | SentPayment;
   onRefused?: (error: ApiError) => void;
   /** Replaces the summary and the PIN pad, unless the payment is already in flight. */
   interruption?: { title: string; content: ReactNode };
@@ -40,16 +45,15 @@ export function ConfirmPaymentSheet({
 }: PropsWithChildren<ConfirmPaymentSheetProps>) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const unresolvedPayment = useAppSelector(
-    (state) => state.payment.unresolvedPayment,
-  );
+  const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
+  const isRetry = "idempotencyKey" in payment;
   const { submitPayment, isSubmitting, getRefusal, clearRefusal } =
     usePaymentSubmission(onRefused);
   const error = getRefusal(payment);
   const activeInterruption = isSubmitting ? undefined : interruption;
 
   function renderAuthorization() {
-    if (!isSubmitting && unresolvedPayment && unresolvedPayment !== payment) {
+    if (!isSubmitting && hasUnresolvedPayment && !isRetry) {
       return <UnresolvedPaymentBanner />;
     }
     if (!isSubmitting && !isOnline) {

@@ -12,6 +12,7 @@ import {
   paymentAccepted,
   paymentDiscarded,
   paymentSent,
+  selectHasUnresolvedPayment,
   type SentPayment,
 } from "@/store/paymentSlice";
 
@@ -40,7 +41,7 @@ export function sendPayment(
   credential: PaymentCredential,
 ): AppThunk<Promise<PaymentOutcome>> {
   return async (dispatch, getState, { flushStorage }) => {
-    const isRetry = getState().payment.unresolvedPayment !== null;
+    const isRetry = selectHasUnresolvedPayment(getState());
     dispatch(paymentSent(payment));
     await flushStorage();
 
