@@ -1,11 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { enterPin } from "./actions";
+import { enterPin, fillField } from "./actions";
 import { simulator } from "./simulator";
-
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** Waits for the code screen titled `heading`, then enters what `destination` received. */
 export async function enterReceivedCode(heading: string, destination: string) {

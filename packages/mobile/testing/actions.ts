@@ -1,8 +1,13 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
+import { AppState, type AppStateStatus } from "react-native";
 
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(name: string | RegExp, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function typeAmount(amount: string) {
@@ -19,5 +24,14 @@ export async function enterPin(pin: string) {
     fireEvent.press(
       await pinPad.findByRole("button", { name: digit, disabled: false }),
     );
+  }
+}
+
+export function emitAppState(state: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  for (const [type, listener] of calls) {
+    if (type === "change") {
+      listener(state);
+    }
   }
 }

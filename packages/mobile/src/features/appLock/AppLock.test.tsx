@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { pressControl } from "@testing/actions";
+import { emitAppState, pressControl } from "@testing/actions";
 import { offlineNetwork } from "@testing/createTestServices";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
@@ -10,13 +10,6 @@ function createBiometrics(...results) {
     isEnrolled: async () => true,
     authenticateUser: jest.fn(async () => results.shift()),
   };
-}
-
-function emitAppState(state) {
-  const listeners = jest
-    .mocked(AppState.addEventListener)
-    .mock.calls.map(([, listener]) => listener);
-  listeners.forEach((listener) => listener(state));
 }
 
 function leaveApp(durationMs) {

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { enterPin, pressControl } from "@testing/actions";
+import { screen } from "@testing-library/react-native";
+import { enterPin, fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
@@ -10,20 +10,16 @@ async function openBillForm(categoryName: RegExp) {
   return customer;
 }
 
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 const findReviewButton = (disabled: boolean) =>
   screen.findByRole("button", { name: "Review payment", disabled });
 
 it("preselects the network but keeps the one that the user picks", async () => {
   await openBillForm(/^Airtime/);
-  await typeText("Phone number", "0805");
+  await fillField("Phone number", "0805");
   await screen.findByRole("radio", { name: "Glo", checked: true });
 
   await pressControl("Airtel", "radio");
-  await typeText("Phone number", "0805 123 4567");
+  await fillField("Phone number", "0805 123 4567");
 
   expect(await screen.findByRole("radio", { name: "Airtel" })).toBeChecked();
 });
@@ -32,10 +28,10 @@ it("drops the checked name as soon as the number changes", async () => {
   await openBillForm(/^TV/);
   await pressControl("GOtv", "radio");
   await pressControl(/^Max/, "radio");
-  await typeText("Smartcard number", "7031642203");
+  await fillField("Smartcard number", "7031642203");
   await screen.findByText("Musa Abdullahi");
 
-  await typeText("Smartcard number", "0000000000");
+  await fillField("Smartcard number", "0000000000");
 
   expect(screen.queryByText("Musa Abdullahi")).not.toBeOnTheScreen();
   await screen.findByText(/doesn’t know that number/);
@@ -60,10 +56,10 @@ it("shows a plan's new price instead of charging it", async () => {
 it("disables Review when the amount exceeds the balance", async () => {
   await openBillForm(/^Airtime/);
   await pressControl("My number");
-  await typeText("Amount", "30,000");
+  await fillField("Amount", "30,000");
   await findReviewButton(false);
 
-  await typeText("Amount", "30,000.01");
+  await fillField("Amount", "30,000.01");
 
   expect(await findReviewButton(true)).toBeOnTheScreen();
 });

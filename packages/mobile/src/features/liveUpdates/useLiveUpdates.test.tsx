@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { emitAppState } from "@testing/actions";
 import { AppState } from "react-native";
 import NodeWebSocket from "ws";
 
@@ -35,15 +36,6 @@ function depositNaira({ userId }) {
   });
 }
 
-function changeAppState(state) {
-  for (const [type, listener] of jest.mocked(AppState.addEventListener).mock
-    .calls) {
-    if (type === "change") {
-      listener(state);
-    }
-  }
-}
-
 it("shows a deposit without a refresh", async () => {
   const { customer } = await openSubscribedWallet();
 
@@ -55,7 +47,7 @@ it("shows a deposit without a refresh", async () => {
 it("closes the socket in the background", async () => {
   const { socket } = await openSubscribedWallet();
 
-  changeAppState("background");
+  emitAppState("background");
 
   await waitFor(() => expect(socket.readyState).toBe(NodeWebSocket.CLOSED));
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { enterReceivedCode, fillField } from "@testing/accountActions";
-import { enterPin, pressControl } from "@testing/actions";
+import { enterReceivedCode } from "@testing/accountActions";
+import { enterPin, fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 
 it("shows the new e-mail after the PIN and its code", async () => {

@@ -1,7 +1,7 @@
-import { enterPin, pressControl } from "@testing/actions";
+import { enterPin, fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 const ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
 
@@ -11,10 +11,6 @@ async function openSendForm(balance = "1") {
   await pressControl(/Any wallet/);
   await screen.findByText("Send Ethereum");
   return wallet;
-}
-
-async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 it("disables Confirm as soon as an accepted address is edited", async () => {

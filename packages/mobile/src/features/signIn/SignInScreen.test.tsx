@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { fillField } from "@testing/accountActions";
-import { pressControl } from "@testing/actions";
+import { fillField, pressControl } from "@testing/actions";
 import { renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
