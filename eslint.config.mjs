@@ -1,6 +1,6 @@
+import { defineConfig, globalIgnores } from "eslint/config";
 import expoConfig from "eslint-config-expo/flat.js";
 import prettierConfig from "eslint-config-prettier";
-import { defineConfig, globalIgnores } from "eslint/config";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
 const APP_SOURCE = "packages/mobile/src";
@@ -36,6 +36,31 @@ export default defineConfig(
       "import/default": "off",
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    rules: {
+      "no-nested-ternary": "error",
+      "import/order": [
+        "error",
+        {
+          groups: [
+            "builtin",
+            "external",
+            "internal",
+            ["parent", "sibling", "index"],
+          ],
+          pathGroups: [
+            { pattern: "@/**", group: "internal" },
+            { pattern: "@canji/**", group: "external" },
+            { pattern: "@testing/**", group: "external", position: "after" },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          distinctGroup: false,
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
+      ],
     },
   },
   {

@@ -1,6 +1,7 @@
+import path from "node:path";
+
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page, type ViewportSize } from "@playwright/test";
-import path from "node:path";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
 // Covers a sheet's animation to its new position after a resize.

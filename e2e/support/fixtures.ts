@@ -1,9 +1,10 @@
-import { Simulator } from "@canji/test-server";
-import { startServer } from "@canji/test-server/src/startServer";
-import { test as base, expect } from "@playwright/test";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import path from "node:path";
+
+import { Simulator } from "@canji/test-server";
+import { startServer } from "@canji/test-server/src/startServer";
+import { test as base, expect } from "@playwright/test";
 import sirv from "sirv";
 
 import { AppDriver } from "./AppDriver";

@@ -5,10 +5,10 @@ import { createLiveUpdates } from "@/services/liveUpdates";
 import { apiPriceSource } from "@/services/priceSource";
 import type { Services } from "@/services/Services";
 
+import { simulator } from "./simulator";
 import { unavailableBiometrics } from "../dev/standIns/biometrics";
 import { simulatedPushNotifications } from "../dev/standIns/pushNotifications";
 import { plainTokenStorage } from "../dev/standIns/tokenStorage";
-import { simulator } from "./simulator";
 
 export function createTestServices(): Services {
   const httpClient = createHttpClient(simulator.url);

@@ -1,5 +1,6 @@
-import { create, type AxiosInstance } from "axios";
 import { randomUUID } from "node:crypto";
+
+import { create, type AxiosInstance } from "axios";
 
 export type Customer = {
   userId: string;

@@ -1,6 +1,7 @@
-import getPort from "get-port";
 import { spawn } from "node:child_process";
 import path from "node:path";
+
+import getPort from "get-port";
 import waitOn from "wait-on";
 
 const SERVER_DIRECTORY = path.resolve(__dirname, "../../../server");

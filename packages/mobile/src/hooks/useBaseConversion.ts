@@ -2,8 +2,8 @@ import type { BalanceResponse } from "@canji/api-client";
 
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { parseKeypadText, truncateDecimal } from "@/utils/decimal";
-
 import { LIST_DECIMALS } from "@/utils/formatAmount";
+
 import { useServices } from "./useServices";
 
 export type BaseConversion = {

@@ -1,5 +1,5 @@
-import openApi from "../../../../server/openapi.json";
 import { MAX_LABEL_LENGTH } from "./inputLimits";
+import openApi from "../../../../server/openapi.json";
 
 it("matches the label length that the API accepts", () => {
   const { label } =

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 

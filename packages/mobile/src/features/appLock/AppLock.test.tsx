@@ -1,9 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import { emitAppState, pressControl } from "@testing/actions";
 import { offlineNetwork } from "@testing/createTestServices";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { AppState } from "react-native";
 
 function createBiometrics(...results) {
   return {

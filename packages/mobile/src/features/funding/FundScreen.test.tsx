@@ -1,10 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { Linking } from "react-native";
 import { pressControl, typeAmount } from "@testing/actions";
 import { openWalletWithAccount } from "@testing/naira";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { setStringAsync } from "expo-clipboard";
-import { Linking } from "react-native";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 

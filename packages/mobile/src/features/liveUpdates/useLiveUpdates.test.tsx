@@ -1,11 +1,11 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { emitAppState } from "@testing/actions";
 import { AppState } from "react-native";
 import NodeWebSocket from "ws";
-
-import { createLiveUpdates } from "@/services/liveUpdates";
+import { emitAppState } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
+
+import { createLiveUpdates } from "@/services/liveUpdates";
 
 // React Native has no MessageEvent, so this file runs on the app's polyfill instead of Node's.
 jest.mock("@/services/messageEventPolyfill", () => {

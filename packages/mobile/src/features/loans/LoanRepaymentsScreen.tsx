@@ -4,6 +4,7 @@ import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
 import type { ScreenProps } from "@/navigation/routes";
+
 import { NoRepayments } from "./RecentRepayments";
 
 export function LoanRepaymentsScreen({ route }: ScreenProps<"LoanRepayments">) {

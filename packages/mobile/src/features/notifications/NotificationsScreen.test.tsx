@@ -1,5 +1,4 @@
 import { screen, waitFor } from "@testing-library/react-native";
-
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";

@@ -1,4 +1,5 @@
 import type { DailyLimitResponse } from "@canji/api-client";
+
 import { Banner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { Decimal } from "@/utils/decimal";

@@ -7,6 +7,7 @@ import {
 
 import { Monogram } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
+import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { QueryView } from "@/components/QueryView";
@@ -14,7 +15,6 @@ import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
-import { EmptyState } from "@/components/EmptyState";
 import { Tile } from "@/components/Tile";
 import { AddressBookRow } from "@/features/addressBook/AddressBookRow";
 import { getDefaultCoin } from "@/features/addresses/coins";

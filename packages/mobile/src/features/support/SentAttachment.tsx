@@ -3,12 +3,14 @@ import {
   type UploadResponse,
 } from "@canji/api-client";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+
 import { ErrorBanner } from "@/components/Banner";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { useServices } from "@/hooks/useServices";
 import { useSubmission } from "@/hooks/useSubmission";
 import { useColors } from "@/theme";
+
 import { Attachment } from "./Attachment";
 
 /** Downloads the file and opens the phone's share sheet, where the user can view or save it. */

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
 import { enterPin, pressControl, typeAmount } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { getStringAsync } from "expo-clipboard";
 
 import { createFixedPriceSource } from "../../../dev/standIns/priceSource";
 

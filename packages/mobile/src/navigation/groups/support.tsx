@@ -1,4 +1,5 @@
 import type { UploadResponse } from "@canji/api-client";
+
 import { NewTicketScreen } from "@/features/support/NewTicketScreen";
 import { SupportScreen } from "@/features/support/SupportScreen";
 import { TicketScreen } from "@/features/support/TicketScreen";
