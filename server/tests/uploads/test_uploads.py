@@ -48,6 +48,8 @@ def test_upload_enforces_size_limit(create_customer, size_bytes, expected):
         ("../../card.png", "card.png"),
         ("Káàdì ìdánimọ̀.png", "Káàdì ìdánimọ̀.png"),
         ("card\u202egpj.exe", "cardgpj.png"),
+        ("My%20K%C3%A1%C3%A0d%C3%AC.png", "My Káàdì.png"),
+        ("..%2Fcard%00.png", "card.png"),
         (" .png", "document.png"),
         ("a" * 300, "a" * 100 + ".png"),
     ],

@@ -1,4 +1,5 @@
 from pathlib import PureWindowsPath
+from urllib.parse import unquote
 from uuid import UUID
 
 import puremagic
@@ -57,6 +58,6 @@ def _detect_content_type(content: bytes) -> str:
 
 
 def _sanitize_file_stem(file_name: str) -> str:
-    # PureWindowsPath splits on both kinds of slash.
-    stem = "".join(filter(str.isprintable, PureWindowsPath(file_name).stem))
+    # React Native percent-encodes the name. PureWindowsPath splits on both kinds of slash.
+    stem = "".join(filter(str.isprintable, PureWindowsPath(unquote(file_name)).stem))
     return stem[:MAX_FILE_STEM_LENGTH].strip() or "document"
