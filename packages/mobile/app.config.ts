@@ -1,13 +1,43 @@
 import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "ng.canji.wallet";
+// Both stores require a higher number for each upload.
+const BUILD_NUMBER = 1;
 const BRAND_COLOR = "#1D1A5C";
 const CAMERA_PERMISSIONS = {
   cameraPermission: "Canji uses the camera only to scan wallet QR codes.",
   microphonePermission: false,
 };
 
-const passkeyRpId = process.env.PASSKEY_RP_ID;
+// Libraries declare these for features that the app does not use.
+// DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at start-up on Android 14.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "READ_EXTERNAL_STORAGE",
+  "READ_MEDIA_IMAGES",
+  "SYSTEM_ALERT_WINDOW",
+  "WRITE_EXTERNAL_STORAGE",
+];
+
+function requireSetting(name: string, pattern: RegExp): string {
+  const { [name]: value } = process.env;
+  if (!value) {
+    throw new Error(`${name} is not set; see .env.example`);
+  }
+  if (!pattern.test(value)) {
+    throw new Error(`${name}=${value} does not match ${pattern}`);
+  }
+  return value;
+}
+
+// index.ts reads these two. Checking them here fails the build instead of the launch.
+requireSetting(
+  "EXPO_PUBLIC_API_URL",
+  process.env.NODE_ENV === "production"
+    ? /^https:\/\/\S+$/
+    : /^https?:\/\/\S+$/,
+);
+requireSetting("EXPO_PUBLIC_BUGSNAG_API_KEY", /^[\da-f]{32}$/i);
+const passkeyRpId = requireSetting("PASSKEY_RP_ID", /^[a-z\d.-]+$/);
 
 const config: ExpoConfig = {
   name: "Canji",
@@ -20,12 +50,18 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    associatedDomains: passkeyRpId ? [`webcredentials:${passkeyRpId}`] : [],
+    buildNumber: String(BUILD_NUMBER),
+    associatedDomains: [`webcredentials:${passkeyRpId}`],
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map(
+      (name) => `android.permission.${name}`,
+    ),
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
@@ -53,7 +89,7 @@ const config: ExpoConfig = {
     [
       "expo-notifications",
       {
-        icon: "./assets/adaptive-icon.png",
+        icon: "./assets/notification-icon.png",
         color: BRAND_COLOR,
         defaultChannel: "account",
       },
