@@ -2,6 +2,7 @@ import { createHttpClient } from "@canji/api-client";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 
+import { nativeAppearance } from "@/services/appearance";
 import { nativeBiometrics } from "@/services/biometrics";
 import { nativeDocumentPicker } from "@/services/documentPicker";
 import { createLiveUpdates } from "@/services/liveUpdates";
@@ -13,6 +14,7 @@ import type { Services } from "@/services/Services";
 import { nativeSharing } from "@/services/sharing";
 import { secureTokenStorage } from "@/services/tokenStorage";
 
+import { browserAppearance } from "./standIns/appearance";
 import { browserBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
@@ -36,6 +38,7 @@ function createPhoneServices(): Services {
   const apiUrl = `http://${metroHost}:${API_PORT}`;
   return {
     httpClient: createHttpClient(apiUrl),
+    appearance: nativeAppearance,
     biometrics: nativeBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: nativeDocumentPicker,
@@ -58,6 +61,7 @@ function createBrowserServices(): Services {
     `http://${location.hostname}:${API_PORT}`;
   return {
     httpClient: createHttpClient(apiUrl),
+    appearance: browserAppearance,
     biometrics: browserBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: browserDocumentPicker,

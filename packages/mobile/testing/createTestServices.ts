@@ -17,6 +17,7 @@ export function createTestServices(): Services {
 
   return {
     httpClient,
+    appearance: { setColorScheme: jest.fn() },
     biometrics: unavailableBiometrics,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     documentPicker: { pickDocument: async () => null },

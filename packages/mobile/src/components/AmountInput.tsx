@@ -53,7 +53,8 @@ export function AmountInput({
   return (
     <Touchable
       aria-label={`${label}: ${digits} ${code}`}
-      accessibilityHint="Press and hold to paste"
+      accessibilityActions={[{ name: "longpress", label: "Paste" }]}
+      onAccessibilityAction={() => void pasteAmount()}
       onPress={onPress}
       onLongPress={() => void pasteAmount()}
       style={styles.input}

@@ -23,6 +23,9 @@ const DISABLED_PRIMARY: ColorPair = {
   background: "surface",
 };
 
+// Above this, a word such as "Withdraw" would break in half of a row.
+const MAX_SHARED_ROW_FONT_SCALE = 1.3;
+
 export type ButtonProps = {
   label: string;
   onPress: () => unknown;
@@ -77,6 +80,7 @@ export function Button({
             variant={size === "small" ? "bodyStrong" : "button"}
             color={foreground}
             align="center"
+            maxFontSizeMultiplier={fillsRow ? MAX_SHARED_ROW_FONT_SCALE : 2}
             style={styles.label}
           >
             {label}

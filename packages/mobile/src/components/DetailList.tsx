@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCopyText } from "@/hooks/useCopyText";
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { Card } from "./Card";
@@ -56,7 +56,7 @@ export function DetailRow({ label, value, copyText }: DetailRowProps) {
       ) : (
         <Touchable
           accessibilityHint={`Copies the ${label.toLowerCase()}`}
-          hitSlop={spacing.md}
+          hitSlop={sizes.lineHitSlop}
           onPress={() => copyToClipboard(label, copyText)}
           style={valueStyle}
         >

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { spacing } from "@/theme";
+import { sizes } from "@/theme";
 import type { CurrencyCode } from "@/utils/currencies";
 import { formatAmount } from "@/utils/formatAmount";
 
@@ -24,7 +24,7 @@ export function EquivalentToggle({
   return (
     <Touchable
       aria-label={`About ${formatAmount(amount, code)}. Type in ${code}`}
-      hitSlop={spacing.md}
+      hitSlop={sizes.lineHitSlop}
       onPress={onPress}
       style={styles.toggle}
     >

@@ -1,7 +1,8 @@
 import { Layout } from "@ui-kitten/components";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
-import { RefreshControl, StyleSheet, View } from "react-native";
+import { RefreshControl, StyleSheet } from "react-native";
 import {
+  KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
@@ -75,7 +76,14 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        // Above a footer with a text field, the list handles the keyboard itself.
+        <KeyboardAvoidingView
+          behavior="padding"
+          enabled={!footer}
+          style={styles.fill}
+        >
+          {children}
+        </KeyboardAvoidingView>
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - spacing.sm }}>

@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
@@ -12,7 +13,7 @@ export type ScreenHeaderProps = {
   title?: ReactNode;
   /** `tab` is a large title without a back button. */
   kind?: "back" | "close" | "tab";
-  /** Replaces going back in the stack. */
+  /** Replaces going back in the stack, for the button and for Android's back action. */
   onBack?: () => void;
   headerAction?: ReactNode;
 };
@@ -24,6 +25,8 @@ export function ScreenHeader({
   headerAction,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useAndroidBack(isFocused ? onBack : undefined);
 
   if (kind === "tab") {
     return (

@@ -2,6 +2,7 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
@@ -9,14 +10,16 @@ import { useIsFocused } from "@react-navigation/native";
 import {
   useCallback,
   useEffect,
-  useEffectEvent,
   useRef,
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useModalScope } from "@/hooks/useModalScope";
 import {
   brandColors,
   MOTION_DURATION_MS,
@@ -27,6 +30,7 @@ import {
 
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { Touchable } from "./Touchable";
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -52,40 +56,23 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
-  const handleBackPress = useEffectEvent(() => {
-    if (isDismissible) {
-      onClose();
-    }
-    return true;
-  });
+  useAndroidBack(isVisible ? () => isDismissible && onClose() : undefined);
+  useModalScope(isVisible);
+  useAnnouncement(isVisible ? title : undefined);
 
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
       isPresentedRef.current = true;
       modalRef.current?.present();
-      const subscription = BackHandler.addEventListener(
-        "hardwareBackPress",
-        () => handleBackPress(),
-      );
-      return () => subscription.remove();
-    }
-    if (isPresentedRef.current) {
+    } else if (isPresentedRef.current) {
       modalRef.current?.dismiss();
     }
   }, [isVisible]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        accessibilityLabel="Dismiss"
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.6}
-        style={[props.style, styles.backdrop]}
-        pressBehavior={isDismissible ? "close" : "none"}
-      />
+      <SheetBackdrop {...props} isDismissible={isDismissible} />
     ),
     [isDismissible],
   );
@@ -130,6 +117,38 @@ export function Sheet({
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+function SheetBackdrop({
+  isDismissible,
+  style,
+  ...props
+}: BottomSheetBackdropProps & { isDismissible: boolean }) {
+  const { close } = useBottomSheet();
+  const closeSheet = () => isDismissible && close();
+
+  // A screen reader activates the library's backdrop by tapping its centre, which the sheet covers.
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+      style={[style, styles.backdrop]}
+    >
+      <Touchable
+        aria-label="Dismiss"
+        disabled={!isDismissible}
+        onAccessibilityTap={closeSheet}
+        onPress={closeSheet}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

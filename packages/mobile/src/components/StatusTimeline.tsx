@@ -33,7 +33,12 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
             />
           )}
           <Row accessible gap="md">
-            <View role="img" aria-label={STEP_MARKS[state].label}>
+            {/* A collapsed view would lose its label. */}
+            <View
+              collapsable={false}
+              role="img"
+              aria-label={STEP_MARKS[state].label}
+            >
               <Icon
                 name={STEP_MARKS[state].icon}
                 color={STEP_MARKS[state].color}

@@ -9,6 +9,9 @@ import {
   type TextVariant,
 } from "@/theme";
 
+// The natural line height of both fonts, in ems.
+const NATURAL_LINE_HEIGHT = 1.2;
+
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
@@ -24,15 +27,28 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
-  const { fontFamily, fontSize } = textVariants[variant];
+  const { fontFamily, fontSize, lineHeight } = textVariants[variant];
   const isDisplay = fontFamily === fontFamilies.display;
   const letterSpacing = fontSize * (isDisplay ? -0.02 : -0.006);
+  // A fixed lineHeight does not shrink with the font. If rounding makes the frame shorter than
+  // it, no size fits, and the phone draws the text at 4 points.
+  const lineStyle = props.adjustsFontSizeToFit
+    ? {
+        includeFontPadding: false,
+        paddingVertical:
+          (lineHeight - Math.round(fontSize * NATURAL_LINE_HEIGHT)) / 2,
+      }
+    : { lineHeight };
 
   return (
     <KittenText
       category={variant}
       maxFontSizeMultiplier={isDisplay ? 1.5 : 2}
-      style={[{ color: colors[color], textAlign: align, letterSpacing }, style]}
+      style={[
+        { color: colors[color], textAlign: align, letterSpacing },
+        lineStyle,
+        style,
+      ]}
       {...props}
     >
       <>{children}</>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
+import { useSelectionColors } from "@/hooks/useSelectionColors";
 import { textVariants, useColors } from "@/theme";
 
 import { Field, type FieldProps } from "./Field";
@@ -25,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const selectionColors = useSelectionColors();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -40,7 +42,7 @@ export function TextField({
         aria-label={label}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.link}
+        {...selectionColors}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         style={[styles.input, { color: colors.text }, style]}
         onFocus={(event) => {

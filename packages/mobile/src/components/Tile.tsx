@@ -37,7 +37,9 @@ export function Tile({
       <Card background={background} hasMotif gap="edge" style={styles.card}>
         <IconBadge icon={icon} tone="raised" />
         <Column>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </Text>
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>

@@ -3,17 +3,18 @@ import Animated, { FadeInUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { MOTION_DURATION_MS, radii, spacing, useColors } from "@/theme";
+import { MOTION_DURATION_MS, radii, sizes, spacing, useColors } from "@/theme";
 
 import { Text } from "./Text";
 
 export function Toast({ message }: { message: string }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const headerBottom = Math.max(insets.top, spacing.sm) + sizes.control;
   useAnnouncement(message);
 
   return (
-    <View style={[styles.overlay, { top: insets.top + spacing.md }]}>
+    <View style={[styles.overlay, { top: headerBottom }]}>
       <Animated.View
         entering={FadeInUp.duration(MOTION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.text }]}

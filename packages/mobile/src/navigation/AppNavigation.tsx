@@ -1,5 +1,4 @@
 import { useGetProfileQuery } from "@canji/api-client";
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   DefaultTheme,
   NavigationContainer,
@@ -12,6 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AppLock } from "@/features/appLock/AppLock";
 import { useAppSwitcherCover } from "@/features/appLock/useAppSwitcherCover";
+import { SheetProvider } from "@/providers/SheetProvider";
 import { useAppSelector } from "@/store/hooks";
 import { useColors } from "@/theme";
 
@@ -37,7 +37,7 @@ export function AppNavigation() {
     profile !== undefined && profile.phoneVerified && profile.hasPin;
 
   const navigationRef = useNavigationContainerRef<RootParamList>();
-  useAppSwitcherCover(navigationRef);
+  const updateCover = useAppSwitcherCover(navigationRef);
 
   useEffect(() => {
     void hideAsync();
@@ -56,11 +56,13 @@ export function AppNavigation() {
       key={String(isOnboarded)}
       ref={navigationRef}
       theme={theme}
+      onReady={updateCover}
+      onStateChange={updateCover}
     >
       <AppLock isEnabled={isOnboarded}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           {isOnboarded ? <WalletNavigator /> : <AccessNavigator />}
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </AppLock>
     </NavigationContainer>
   );

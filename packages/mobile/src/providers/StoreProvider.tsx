@@ -29,12 +29,13 @@ export function StoreProvider({ children }: PropsWithChildren) {
       setupListeners(store.dispatch, (dispatch, actions) => {
         const appStateSubscription = AppState.addEventListener(
           "change",
-          (state) =>
-            dispatch(
-              state === "background"
-                ? actions.onFocusLost()
-                : actions.onFocus(),
-            ),
+          (state) => {
+            // iOS passes through "inactive" for each system prompt, which must not reload every query.
+            const isFocused = state !== "background";
+            if (isFocused !== store.getState().api.config.focused) {
+              dispatch(isFocused ? actions.onFocus() : actions.onFocusLost());
+            }
+          },
         );
         const unwatchConnection = services.network.watchConnection(
           (isOnline) => {

@@ -1,5 +1,6 @@
 import type { HttpClient } from "@canji/api-client";
 
+import type { Appearance } from "./appearance";
 import type { Biometrics } from "./biometrics";
 import type { CrashReporter } from "./crashReporter";
 import type { DocumentPicker } from "./documentPicker";
@@ -16,6 +17,7 @@ import type { TokenStorage } from "./tokenStorage";
 /** Everything that an entry point builds and passes to the app. */
 export type Services = {
   httpClient: HttpClient;
+  appearance: Appearance;
   biometrics: Biometrics;
   crashReporter: CrashReporter;
   documentPicker: DocumentPicker;

@@ -1,5 +1,6 @@
 import { createHttpClient } from "@canji/api-client";
 
+import { nativeAppearance } from "./appearance";
 import { nativeBiometrics } from "./biometrics";
 import { startBugsnag } from "./crashReporter";
 import { nativeDocumentPicker } from "./documentPicker";
@@ -20,6 +21,7 @@ export function createNativeServices(
 ): Services {
   return {
     httpClient: createHttpClient(apiUrl),
+    appearance: nativeAppearance,
     biometrics: nativeBiometrics,
     crashReporter: startBugsnag(bugsnagApiKey),
     documentPicker: nativeDocumentPicker,

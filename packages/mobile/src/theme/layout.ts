@@ -16,6 +16,8 @@ export const sizes = {
   chip: 36,
   badge: 40,
   touchTarget: 44,
+  /** Extends one line of caption text to a touch target. */
+  lineHitSlop: 13,
 };
 
 export const MOTION_DURATION_MS = 200;

@@ -45,13 +45,21 @@ function defineComponent(
   };
 }
 
+// `Text` sets the line height, because text that shrinks to fit must have none.
+const textCategories = Object.fromEntries(
+  Object.entries(textVariants).map(([name, { fontFamily, fontSize }]) => [
+    name,
+    { fontFamily, fontSize },
+  ]),
+);
+
 /**
  * The UI Kitten mapping, limited to the components in use because it is processed at each start.
  */
 export const mapping = {
   version: 1,
   components: {
-    Text: defineComponent({ color: "text" }, { categories: textVariants }),
+    Text: defineComponent({ color: "text" }, { categories: textCategories }),
     Layout: defineComponent({ backgroundColor: "background" }),
     Divider: defineComponent({ backgroundColor: "border", height: 1 }),
     Toggle: defineComponent(

@@ -59,7 +59,10 @@ export function AddressField({
           autoComplete="off"
           autoCorrect={false}
           spellCheck={false}
-          style={[styles.input, text === "" && styles.emptyInput]}
+          style={[
+            styles.input,
+            text === "" ? styles.emptyInput : styles.filledInput,
+          ]}
           trailing={
             text !== "" && (
               <ClearButton
@@ -140,7 +143,9 @@ function AcceptedCaption({ message }: { message: string }) {
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 58, paddingVertical: 10, fontVariant: ["no-contextual"] },
+  input: { minHeight: 58, paddingVertical: 10 },
+  // Inter would draw an x between digits as a multiplication sign.
+  filledInput: { fontFamily: "System" },
   // A multiline input aligns to the top, so this centres its one-line placeholder.
   emptyInput: { paddingTop: 19, paddingBottom: 0 },
   caption: { flex: 1 },

@@ -1,7 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
-import { emitAppState, pressControl } from "@testing/actions";
+import { screen, waitFor } from "@testing-library/react-native";
+import { enterReceivedCode } from "@testing/accountActions";
+import { fillField, pressControl } from "@testing/actions";
 import { offlineNetwork } from "@testing/createTestServices";
+import { leaveApp } from "@testing/deviceEvents";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
@@ -11,19 +12,6 @@ function createBiometrics(...results) {
     authenticateUser: jest.fn(async () => results.shift()),
   };
 }
-
-function leaveApp(durationMs) {
-  return act(async () => {
-    const startTime = Date.now();
-    const dateSpy = jest.spyOn(Date, "now").mockReturnValue(startTime);
-    emitAppState("background");
-    dateSpy.mockReturnValue(startTime + durationMs);
-    emitAppState("active");
-    dateSpy.mockRestore();
-  });
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
 
 it("hides the wallet at launch until the biometric check passes", async () => {
   await renderApp(await simulator.createCustomer(), {
@@ -65,4 +53,19 @@ it("covers Home in the app switcher", async () => {
 
   expect(services.screenPrivacy.enableCover).toHaveBeenCalledTimes(1);
   expect(services.screenPrivacy.disableCover).not.toHaveBeenCalled();
+});
+
+it("uncovers Receive in the launch that signed in", async () => {
+  const { email } = await simulator.createCustomer();
+  const { screenPrivacy } = await renderApp();
+  await pressControl("Sign in");
+  await fillField("E-mail", email);
+  await pressControl("E-mail me a code");
+  await enterReceivedCode("Check your e-mail", email);
+
+  await pressControl("Receive");
+
+  await waitFor(() =>
+    expect(screenPrivacy.disableCover).toHaveBeenCalledTimes(1),
+  );
 });

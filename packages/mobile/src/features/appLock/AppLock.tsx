@@ -45,7 +45,8 @@ export function AppLock({
 
   return (
     <>
-      <View aria-hidden={isLocked} style={styles.content}>
+      {/* A collapsable view would move the native screens to a new parent on each lock. */}
+      <View aria-hidden={isLocked} collapsable={false} style={styles.content}>
         {children}
       </View>
       {isLocked && (

@@ -1,11 +1,12 @@
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet } from "react-native";
+import { BackHandler, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSignOut } from "@/features/sessions/useSignOut";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { Logo } from "@/svgs/Logo";
 import { RingMotif } from "@/svgs/RingMotif";
 import { brandColors, spacing } from "@/theme";
@@ -18,6 +19,8 @@ export function LockScreen({
   onUnlock: () => void;
 }) {
   const signOut = useSignOut();
+  // Back would otherwise close the hidden screens and sheets.
+  useAndroidBack(() => BackHandler.exitApp());
 
   return (
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.screen]}>

@@ -12,23 +12,12 @@ const UNCOVERED_ROUTES: readonly string[] = [
   "Fund",
 ] satisfies (keyof RootParamList)[];
 
+/** Returns a function to call whenever the current route changes. */
 export function useAppSwitcherCover(
   navigationRef: NavigationContainerRefWithCurrent<RootParamList>,
-): void {
+): () => void {
   const { screenPrivacy } = useServices();
   const [isCovered, setIsCovered] = useState(true);
-
-  useEffect(
-    () =>
-      navigationRef.addListener("state", () =>
-        setIsCovered(
-          !UNCOVERED_ROUTES.includes(
-            navigationRef.getCurrentRoute()?.name ?? "",
-          ),
-        ),
-      ),
-    [navigationRef],
-  );
 
   useEffect(() => {
     if (isCovered) {
@@ -36,4 +25,9 @@ export function useAppSwitcherCover(
       return () => void screenPrivacy.disableCover();
     }
   }, [isCovered, screenPrivacy]);
+
+  return () =>
+    setIsCovered(
+      !UNCOVERED_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? ""),
+    );
 }

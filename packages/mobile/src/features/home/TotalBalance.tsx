@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { preferencesChanged } from "@/store/preferencesSlice";
-import { spacing } from "@/theme";
+import { sizes } from "@/theme";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatLastUpdated } from "@/utils/formatDate";
@@ -28,7 +28,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
     <Column align="center" gap="xs">
       <Touchable
         aria-label={areBalancesHidden ? "Show balances" : "Hide balances"}
-        hitSlop={spacing.md}
+        hitSlop={sizes.lineHitSlop}
         onPress={() =>
           dispatch(
             preferencesChanged({ areBalancesHidden: !areBalancesHidden }),

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from "react-native";
 import { estimateWidth, useFittedFontSize } from "@/components/FittedText";
 import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useSelectionColors } from "@/hooks/useSelectionColors";
 import { fontFamilies, sizes, useColors } from "@/theme";
 import { FIAT_CURRENCIES, isFiat, type CurrencyCode } from "@/utils/currencies";
 
@@ -21,6 +22,7 @@ export function AmountTextInput({
   onFocusChange,
 }: AmountTextInputProps) {
   const colors = useColors();
+  const selectionColors = useSelectionColors();
   const { fontSize, onLayout } = useFittedFontSize("amount", text, ` ${code}`);
   const unitStyle = {
     left: estimateWidth(text || "0") * fontSize,
@@ -47,7 +49,7 @@ export function AmountTextInput({
         autoComplete="off"
         allowFontScaling={false}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.link}
+        {...selectionColors}
         style={[styles.input, { fontSize, color: colors.text }]}
         onChangeText={onChangeText}
         onFocus={() => onFocusChange(true)}

@@ -20,7 +20,12 @@ export type WalletParamList = {
 export const walletScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
-    <RootStack.Screen name="Asset" component={AssetScreen} />
+    <RootStack.Screen
+      name="Asset"
+      component={AssetScreen}
+      // iOS 26 goes back on a swipe from anywhere, which would compete with scrubbing the chart.
+      options={{ fullScreenGestureEnabled: false }}
+    />
     <RootStack.Screen
       name="Trade"
       component={TradeScreen}
