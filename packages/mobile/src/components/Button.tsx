@@ -23,6 +23,8 @@ const DISABLED_PRIMARY: ColorPair = {
   background: "surface",
 };
 
+// Above this, a label under a keypad wraps and pushes the amount out of view.
+const MAX_FONT_SCALE = 1.6;
 // Above this, a word such as "Withdraw" would break in half of a row.
 const MAX_SHARED_ROW_FONT_SCALE = 1.3;
 
@@ -80,7 +82,9 @@ export function Button({
             variant={size === "small" ? "bodyStrong" : "button"}
             color={foreground}
             align="center"
-            maxFontSizeMultiplier={fillsRow ? MAX_SHARED_ROW_FONT_SCALE : 2}
+            maxFontSizeMultiplier={
+              fillsRow ? MAX_SHARED_ROW_FONT_SCALE : MAX_FONT_SCALE
+            }
             style={styles.label}
           >
             {label}

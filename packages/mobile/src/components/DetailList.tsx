@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCopyText } from "@/hooks/useCopyText";
 import { sizes, spacing } from "@/theme";
@@ -27,8 +27,9 @@ type DetailRowProps = {
 
 export function DetailRow({ label, value, copyText }: DetailRowProps) {
   const copyToClipboard = useCopyText();
+  const { fontScale } = useWindowDimensions();
   const isStacked =
-    typeof value === "string" && value.length > MAX_INLINE_LENGTH;
+    typeof value === "string" && value.length * fontScale > MAX_INLINE_LENGTH;
   const valueStyle = [
     styles.value,
     isStacked ? styles.stackedValue : styles.inlineValue,

@@ -10,6 +10,7 @@ import { useIsFocused } from "@react-navigation/native";
 import {
   useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   type PropsWithChildren,
   type ReactNode,
@@ -60,6 +61,9 @@ export function Sheet({
   useModalScope(isVisible);
   useAnnouncement(isVisible ? title : undefined);
 
+  // Without this, a screen that regains focus during the closing animation would reopen its sheet.
+  const reportFocusLoss = useEffectEvent(() => isOpen && onClose());
+
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
@@ -67,6 +71,7 @@ export function Sheet({
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       modalRef.current?.dismiss();
+      reportFocusLoss();
     }
   }, [isVisible]);
 

@@ -14,7 +14,7 @@ export function Toast({ message }: { message: string }) {
   useAnnouncement(message);
 
   return (
-    <View style={[styles.overlay, { top: headerBottom }]}>
+    <View style={[styles.overlay, { top: headerBottom + spacing.sm }]}>
       <Animated.View
         entering={FadeInUp.duration(MOTION_DURATION_MS)}
         style={[styles.toast, { backgroundColor: colors.text }]}

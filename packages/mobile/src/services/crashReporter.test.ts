@@ -12,6 +12,8 @@ jest.mock("@bugsnag/delivery-expo", () => () => ({
   sendSession: () => {},
 }));
 
+// Bugsnag binds its logger to these methods when it starts.
+jest.spyOn(console, "warn").mockImplementation();
 jest.spyOn(console, "debug").mockImplementation();
 const crashReporter = startBugsnag("0".repeat(32));
 
@@ -50,8 +52,6 @@ it.each([
 });
 
 it("omits the contents of a thrown value that is not an Error", async () => {
-  jest.spyOn(console, "warn").mockImplementation();
-
   const report = await captureReport(() =>
     Bugsnag.notify({ details: { limit: "45000.00" } }),
   );
