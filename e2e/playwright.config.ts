@@ -21,5 +21,6 @@ export default defineConfig({
   projects: [
     { name: "flows", testDir: "flows" },
     { name: "screens", testDir: "screens" },
+    { name: "timings", testDir: "timings", workers: 1 },
   ],
 });
