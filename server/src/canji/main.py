@@ -1,5 +1,6 @@
 """The production API: `uvicorn canji.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import ExitStack, asynccontextmanager
 
@@ -39,3 +40,5 @@ def create_production_app() -> ASGIApp:
 
 
 app = create_production_app()
+# Otherwise each full garbage collection stalls all requests while it traverses every module.
+gc.freeze()

@@ -1,10 +1,12 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlmodel import Session, SQLModel
+from sqlalchemy import Insert
+from sqlmodel import Session, SQLModel, insert
 
 from canji.core.columns import ColumnQuery, ColumnRow
 from canji.core.events import Topic
@@ -30,6 +32,10 @@ class UnitOfWork:
         self.session.add(row)
         self.session.flush()
 
+    def insert_columns(self, table: type[SQLModel], *rows: Mapping[str, object]) -> None:
+        """Insert one or more rows that the caller does not need as ORM objects."""
+        self.session.connection().execute(_build_insert(table), rows)
+
     def fetch_columns(self, query: ColumnQuery, **parameters: object) -> Sequence[ColumnRow]:
         """Run a query from select_columns. It bypasses the ORM, so it sees only flushed changes."""
         return self.session.connection().execute(query, parameters).all()
@@ -41,3 +47,8 @@ class UnitOfWork:
     def enqueue_job(self, name: JobName) -> None:
         """After the commit, ask for the job to run."""
         self.job_names.add(name)
+
+
+@cache
+def _build_insert(table: type[SQLModel]) -> Insert:
+    return insert(table)

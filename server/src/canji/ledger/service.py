@@ -10,7 +10,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import bindparam, col, insert, update
+from sqlmodel import bindparam, col, update
 
 from canji.core.assets import AssetCode
 from canji.core.columns import select_columns
@@ -44,7 +44,6 @@ BALANCES_QUERY = select_columns(Balance, BalanceRow._fields).where(
 BALANCE_UPDATE = update(Balance).where(
     col(Balance.user_id) == bindparam("owner_id"), col(Balance.asset_code) == bindparam("code")
 )
-ENTRY_INSERT = insert(LedgerEntry)
 
 
 def post_movements(
@@ -78,7 +77,7 @@ def post_movements(
         for (account, asset_code), change in changes.items()
     ]
     if entries:
-        uow.session.connection().execute(ENTRY_INSERT, entries)
+        uow.insert_columns(LedgerEntry, *entries)
 
 
 def list_balances(uow: UnitOfWork, user_id: UUID) -> list[BalanceRow]:
@@ -116,12 +115,11 @@ def _update_balance(
     if user_id is None or user_id not in uow.locked_user_ids:
         raise RuntimeError(f"user_id={user_id} must be locked before posting to account={account}")
 
-    connection = uow.session.connection()
     balance = _find_balance(uow, user_id, asset_code)
     if balance is None:
         zero = round_down(ZERO, asset_code)
         balance = BalanceRow(asset_code, available=zero, locked=zero)
-        connection.execute(insert(Balance).values(user_id=user_id, **balance._asdict()))
+        uow.insert_columns(Balance, {"user_id": user_id, **balance._asdict()})
 
     available, locked = balance.available, balance.locked
     if account is LedgerAccount.LOCKED:
@@ -137,7 +135,7 @@ def _update_balance(
                 limit=available,
             )
         available += change
-    connection.execute(
+    uow.session.connection().execute(
         BALANCE_UPDATE,
         {"owner_id": user_id, "code": asset_code, "available": available, "locked": locked},
     )

@@ -16,16 +16,15 @@ def notify_user(
     resource_id: UUID | None = None,
 ) -> None:
     """Add a notification to the inbox of user_id, and push it after the commit."""
-    uow.session.add(
-        Notification(
-            user_id=user_id,
-            category=category,
-            resource_id=resource_id,
-            title=title,
-            body=body,
-            push_due_at=uow.now,
-            created_at=uow.now,
-        )
-    )
+    notification = {
+        "user_id": user_id,
+        "category": category,
+        "resource_id": resource_id,
+        "title": title,
+        "body": body,
+        "push_due_at": uow.now,
+        "created_at": uow.now,
+    }
+    uow.insert_columns(Notification, notification)
     uow.publish_topics(user_id, Topic.NOTIFICATIONS)
     uow.enqueue_job(JobName.SEND_PUSH_NOTIFICATIONS)

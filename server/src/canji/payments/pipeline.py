@@ -6,6 +6,9 @@ from functools import partial
 from typing import Generic, Protocol, TypeVar
 from uuid import UUID
 
+from sqlmodel import bindparam
+
+from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel
 from canji.core.unit_of_work import UnitOfWork
@@ -15,6 +18,11 @@ from canji.pins.service import PinAttempt, record_pin_attempt, require_usable_pi
 from canji.transactions.schemas import load_transaction_response
 from canji.users.models import User
 from canji.users.service import lock_users, require_active_user
+
+RECORD_QUERY = select_columns(IdempotencyRecord, ["fingerprint", "resource_id"]).where(
+    IdempotencyRecord.user_id == bindparam("user_id"),
+    IdempotencyRecord.idempotency_key == bindparam("key"),
+)
 
 ResponseT = TypeVar("ResponseT", bound=ApiModel)
 
@@ -73,16 +81,15 @@ async def execute_debit(
             require_active_user(user)
 
         resource = write_debit(uow, user)
-        uow.session.add(
-            IdempotencyRecord(
-                user_id=user.id,
-                idempotency_key=request.idempotency_key,
-                fingerprint=request.compute_fingerprint(body),
-                resource_type=output.resource_type,
-                resource_id=resource.id,
-                created_at=uow.now,
-            )
-        )
+        record = {
+            "user_id": user.id,
+            "idempotency_key": request.idempotency_key,
+            "fingerprint": request.compute_fingerprint(body),
+            "resource_type": output.resource_type,
+            "resource_id": resource.id,
+            "created_at": uow.now,
+        }
+        uow.insert_columns(IdempotencyRecord, record)
         return output.load_response(uow, resource.id)
 
     result = await request.dependencies.run_write(write_once)
@@ -106,15 +113,16 @@ async def find_previous_response(
 def _load_previous_response(
     uow: UnitOfWork, request: DebitRequest, body: ApiModel, output: DebitOutput[ResponseT]
 ) -> ResponseT | None:
-    record = uow.session.get(IdempotencyRecord, (request.user.id, request.idempotency_key))
-    if record is None:
+    records = uow.fetch_columns(RECORD_QUERY, user_id=request.user.id, key=request.idempotency_key)
+    if not records:
         return None
-    if record.fingerprint != request.compute_fingerprint(body):
+    fingerprint, resource_id = records[0]
+    if fingerprint != request.compute_fingerprint(body):
         raise ApiError(
             ErrorCode.IDEMPOTENCY_KEY_REUSED,
             f"idempotency_key={request.idempotency_key} belongs to a different request",
         )
-    return output.load_response(uow, record.resource_id)
+    return output.load_response(uow, resource_id)
 
 
 def _authorize_user(

@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import bindparam, col, select
+from sqlmodel import bindparam, col
 
 from canji.core.assets import AssetCode
+from canji.core.columns import select_columns
 from canji.core.schemas import ApiModel, DecimalString
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.details import TransactionDetails
@@ -16,7 +17,7 @@ from canji.transactions.models import (
 )
 
 TIMELINE_QUERY = (
-    select(TransactionEvent)
+    select_columns(TransactionEvent, ["step", "created_at"])
     .where(TransactionEvent.transaction_id == bindparam("transaction_id"))
     .order_by(col(TransactionEvent.id))
 )
@@ -53,6 +54,6 @@ class TransactionResponse(TransactionSummary):
 
 def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> TransactionResponse:
     summary = TransactionSummary.model_validate(uow.session.get_one(Transaction, transaction_id))
-    events = uow.session.exec(TIMELINE_QUERY, params={"transaction_id": transaction_id})
-    timeline = [TimelineEvent.model_validate(event) for event in events]
+    events = uow.fetch_columns(TIMELINE_QUERY, transaction_id=transaction_id)
+    timeline = [TimelineEvent(step=step, created_at=created_at) for step, created_at in events]
     return TransactionResponse(**dict(summary), timeline=timeline)

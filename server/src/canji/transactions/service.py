@@ -102,7 +102,8 @@ def record_step(uow: UnitOfWork, transaction: Transaction, step: TransactionStep
     """Append step to the timeline of transaction."""
     transaction.latest_step = step
     transaction.updated_at = uow.now
-    uow.session.add(TransactionEvent(transaction_id=transaction.id, step=step, created_at=uow.now))
+    event = {"transaction_id": transaction.id, "step": step, "created_at": uow.now}
+    uow.insert_columns(TransactionEvent, event)
     uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
 
 
