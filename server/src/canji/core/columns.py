@@ -52,6 +52,6 @@ def create_enum_type(enum_class: type[StrEnum]) -> Enum:
 
 
 def select_columns(table: type[SQLModel], names: Iterable[str]) -> ColumnQuery:
-    """Select plain rows, which load in less than half the time of table's ORM objects."""
+    """Select plain rows, which load in about half the time of table's ORM objects."""
     columns = class_mapper(table).columns
     return Select(*(columns[name] for name in names))
