@@ -1,7 +1,7 @@
+import { screen } from "@testing-library/react-native";
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { screen } from "@testing-library/react-native";
 
 it("shares the address without its display spaces", async () => {
   const { customer, services } = await openWallet();

@@ -1,7 +1,7 @@
+import { screen } from "@testing-library/react-native";
 import { enterPin, fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { screen } from "@testing-library/react-native";
 
 const ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
 
