@@ -4,7 +4,7 @@ import prettierConfig from "eslint-config-prettier";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
 const APP_SOURCE = "packages/mobile/src";
-const TEST_FILES = ["**/*.test.{ts,tsx}"];
+const TEST_FILES = ["**/*.test.{ts,tsx,android.tsx}"];
 
 /** Lets `directories` import only types from the higher `layers`, and nothing from dev/. */
 function restrictImports(directories, layers) {
