@@ -14,6 +14,8 @@ import { FittedText } from "./FittedText";
 import { Text } from "./Text";
 
 const HIDDEN_AMOUNT = "••••";
+// The bullets of the display font touch unless they are spaced.
+const HIDDEN_DISPLAY_AMOUNT = "• • • •";
 // An amount as the server writes it: "₦1,500.00" or "0.01 BTC".
 const AMOUNT_PATTERN = new RegExp(
   String.raw`[₦$][\d,.]*\d|\b\d[\d,.]* (${Object.keys(ASSET_NAMES).join("|")})\b`,
@@ -61,7 +63,11 @@ export function AmountText({
     return (
       <FittedText
         {...textProps}
-        text={text.slice(0, text.length - suffix.length)}
+        text={
+          isHidden
+            ? HIDDEN_DISPLAY_AMOUNT
+            : text.slice(0, text.length - suffix.length)
+        }
         suffix={suffix}
       />
     );

@@ -37,7 +37,7 @@ export function FittedText({
   text,
   suffix = "",
   variant,
-  color,
+  color = "text",
   align = "left",
   accessibilityLabel,
   trailing,
@@ -48,6 +48,8 @@ export function FittedText({
     suffix,
   );
   const [beforeNaira, afterNaira] = text.split("₦");
+  // Any other colour would lose its contrast ratio of 4.5.
+  const dimsSuffix = color === "text" || color === "white";
 
   return (
     <View style={[styles.line, styles[align]]} onLayout={onLayout}>
@@ -68,7 +70,9 @@ export function FittedText({
         )}
         {afterNaira}
         {suffix !== "" && (
-          <NativeText style={[styles.suffix, { fontSize: fontSize * 0.62 }]}>
+          <NativeText
+            style={[dimsSuffix && styles.dimmed, { fontSize: fontSize * 0.62 }]}
+          >
             {suffix}
           </NativeText>
         )}
@@ -116,5 +120,5 @@ const styles = StyleSheet.create({
   center: { justifyContent: "center" },
   right: { justifyContent: "flex-end" },
   nairaSign: { fontFamily: fontFamilies.semiBold, letterSpacing: 0.5 },
-  suffix: { opacity: 0.65 },
+  dimmed: { opacity: 0.65 },
 });

@@ -5,9 +5,9 @@ import { isYesterday } from "date-fns/isYesterday";
 
 type Timestamp = string | number | Date;
 
-/** "9:41 am" */
+/** "9:41 am", with a no-break space. */
 export function formatTime(timestamp: Timestamp): string {
-  return format(timestamp, "h:mm aaa");
+  return format(timestamp, "h:mm\u00A0aaa");
 }
 
 /** "4 Jan", with the year if it is not the current one. */

@@ -8,7 +8,10 @@ import { Card } from "@/components/Card";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { formatPercent, formatRate } from "@/utils/formatAmount";
+import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
+
+// A longer amount goes under its label, where it shrinks less.
+const MAX_INLINE_LENGTH = 16;
 
 /** `children` are extra `DetailRow`s. */
 export function QuoteSummary({
@@ -64,17 +67,26 @@ function QuoteLeg({
   amount: string;
   code: AssetCode;
 }) {
+  const isStacked =
+    formatAmount(amount, code, { precision: "full" }).length >
+    MAX_INLINE_LENGTH;
+
   return (
     <Row gap="md">
       <AssetIcon code={code} size={32} />
-      <Text color="textMuted">{label}</Text>
+      {!isStacked && <Text color="textMuted">{label}</Text>}
       <Column flex={1}>
+        {isStacked && (
+          <Text variant="caption" color="textMuted">
+            {label}
+          </Text>
+        )}
         <AmountText
           amount={amount}
           code={code}
           variant="heading"
           precision="full"
-          align="right"
+          align={isStacked ? "left" : "right"}
           isAlwaysVisible
         />
       </Column>
