@@ -2,12 +2,12 @@ import type { BaseCurrency } from "@canji/api-client";
 import btcMark from "cryptocurrency-icons/128/color/btc.png";
 import dashMark from "cryptocurrency-icons/128/color/dash.png";
 import ethMark from "cryptocurrency-icons/128/color/eth.png";
-import ltcMark from "cryptocurrency-icons/128/color/ltc.png";
 import usdtMark from "cryptocurrency-icons/128/color/usdt.png";
+import ltcMark from "cryptocurrency-icons/128/white/ltc.png";
 import { Image } from "expo-image";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { currencyColors, sizes } from "@/theme";
+import { brandColors, currencyColors, sizes } from "@/theme";
 import { isFiat, type CoinCode, type CurrencyCode } from "@/utils/currencies";
 
 import { Circle } from "./Badge";
@@ -37,6 +37,19 @@ export function AssetIcon({
   code: CurrencyCode;
   size?: number;
 }) {
+  if (code === "LTC") {
+    // The colour mark is pale grey. This one is a disc with the letter cut out.
+    return (
+      <Circle size={size} backgroundColor={brandColors.transparent}>
+        <Circle size={size * 0.8} backgroundColor={brandColors.white} />
+        <Image
+          source={COIN_MARKS.LTC}
+          tintColor={currencyColors.LTC}
+          style={StyleSheet.absoluteFill}
+        />
+      </Circle>
+    );
+  }
   if (!isFiat(code)) {
     return (
       <View aria-hidden>

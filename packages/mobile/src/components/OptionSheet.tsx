@@ -41,7 +41,7 @@ export function OptionSheet<Value extends string>({
                 {optionValue === value ? (
                   <Icon name="checkCircleFilled" color="link" />
                 ) : (
-                  <Icon name="circle" color="border" />
+                  <Icon name="circle" color="textMuted" />
                 )}
               </Row>
             }

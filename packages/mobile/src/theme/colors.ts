@@ -82,4 +82,5 @@ export const currencyColors = {
   EUR: "#4338CA",
   GHS: "#B4451F",
   KES: "#3A3678",
+  LTC: "#345D9D",
 };
