@@ -15,7 +15,7 @@ test("invest tab without investments", async ({ app }) => {
   );
   await app.getText("Plans").waitFor();
   await app.captureScreen("investments/tab-empty");
-  await app.pressControl("All investments");
+  await app.pressControl("History");
   await app.getText("No investments yet").waitFor();
   await app.captureScreen("investments/history-empty");
 });
@@ -82,7 +82,7 @@ test("investment lifecycle", async ({ app, simulator, context }) => {
   await context.setOffline(true);
   await app.captureScreen("investments/tab-offline");
   await context.setOffline(false);
-  await app.pressControl("All investments");
+  await app.pressControl("History");
   await app.getText("Paid out").waitFor();
   await app.captureScreen("investments/history");
   await app.pressControl(/^Starter · /);
@@ -98,7 +98,7 @@ test("investment lifecycle", async ({ app, simulator, context }) => {
   await app.getText("Investment paid out").waitFor();
   await app.pressControl("Back to Home");
   await openInvestTab(app);
-  await app.pressControl("All investments");
+  await app.pressControl("History");
   await app.pressControl(/^Steady · /);
   await app.getText("Interest paid").waitFor();
   await app.captureScreen("investments/detail-withdrawn");

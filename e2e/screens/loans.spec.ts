@@ -19,7 +19,7 @@ test("loan offer for an unverified user", async ({ app }) => {
   );
   await app.getText("Verify your identity to borrow").waitFor();
   await app.captureScreen("loans/ineligible-unverified");
-  await app.pressControl("All loans");
+  await app.pressControl("History");
   await app.getText("No loans yet").waitFor();
   await app.captureScreen("loans/history-empty");
 });
@@ -99,7 +99,7 @@ test("overdue loan", async ({ app, simulator }) => {
   await app.pressControl(/^Borrow/);
   await app.getText(/^You can borrow from/).waitFor();
   await app.captureScreen("loans/ineligible-late");
-  await app.pressControl("All loans");
+  await app.pressControl("History");
   await app.getText("Repaid").waitFor();
   await app.captureScreen("loans/history");
   await app.pressControl(/^30-day loan/);

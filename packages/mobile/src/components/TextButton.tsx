@@ -8,6 +8,7 @@ import { Touchable } from "./Touchable";
 type TextButtonProps = {
   label: string;
   onPress: () => unknown;
+  accessibilityLabel?: string;
   color?: ColorName;
   isUnderlined?: boolean;
   disabled?: boolean;
@@ -16,12 +17,18 @@ type TextButtonProps = {
 export function TextButton({
   label,
   onPress,
+  accessibilityLabel,
   color = "link",
   isUnderlined,
   disabled,
 }: TextButtonProps) {
   return (
-    <Touchable disabled={disabled} onPress={onPress} style={styles.target}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Text
         variant="labelStrong"
         color={disabled ? "textMuted" : color}

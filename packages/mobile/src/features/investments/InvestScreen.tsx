@@ -6,8 +6,8 @@ import {
 } from "@canji/api-client";
 
 import { OfflineBanner } from "@/components/Banner";
+import { Chip } from "@/components/Chip";
 import { HERO_CARD_HEIGHT } from "@/components/HeroCard";
-import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -31,9 +31,9 @@ export function InvestScreen() {
       title="Invest"
       onRefresh={query.refetch}
       headerAction={
-        <IconButton
+        <Chip
           icon="fileText"
-          label="All investments"
+          label="History"
           onPress={() => navigation.navigate("Investments")}
         />
       }

@@ -58,7 +58,7 @@ it("leads from a rejected loan's reason to a new application", async () => {
   await openWalletWithLoan("reject");
   await pressControl(/^Borrow/);
   await screen.findByText("Pay back in");
-  await pressControl("All loans");
+  await pressControl("History");
   await pressControl(/^30-day loan/);
   await screen.findByText(/The account is too new\./);
 

@@ -1,7 +1,7 @@
 import { HeroScreenSkeleton } from "@/components/HeroCard";
-import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { TextButton } from "@/components/TextButton";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { IneligibleState } from "./IneligibleState";
@@ -14,9 +14,8 @@ export function BorrowScreen({ navigation }: ScreenProps<"Loans">) {
   const query = useLoanEligibility();
   const eligibility = query.data;
   const historyButton = (
-    <IconButton
-      icon="fileText"
-      label="All loans"
+    <TextButton
+      label="History"
       onPress={() => navigation.navigate("LoanHistory")}
     />
   );

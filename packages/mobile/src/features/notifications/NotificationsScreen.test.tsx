@@ -26,7 +26,7 @@ it("marks every notification as read", async () => {
   await pressControl("Notifications, 1 unread");
   await screen.findByLabelText(/^Unread/);
 
-  await pressControl("Mark all as read");
+  await pressControl("Read all");
 
   await waitFor(() =>
     expect(screen.queryAllByLabelText(/^Unread/).length).toBe(0),

@@ -6,9 +6,9 @@ import {
 
 import { DayHeading } from "@/components/DayHeading";
 import { EmptyState } from "@/components/EmptyState";
-import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
+import { TextButton } from "@/components/TextButton";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/navigation/routes";
 import { describeError } from "@/utils/describeError";
@@ -70,11 +70,6 @@ function MarkAllReadButton() {
   }
 
   return unreadCount ? (
-    <IconButton
-      icon="check"
-      label="Mark all as read"
-      disabled={isLoading}
-      onPress={handlePress}
-    />
+    <TextButton label="Read all" disabled={isLoading} onPress={handlePress} />
   ) : null;
 }

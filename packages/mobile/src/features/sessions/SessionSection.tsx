@@ -7,11 +7,11 @@ import { useState } from "react";
 
 import { IconBadge } from "@/components/Badge";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
-import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup } from "@/components/Menu";
 import { Section } from "@/components/Section";
 import { StatusTag } from "@/components/StatusTag";
+import { TextButton } from "@/components/TextButton";
 import { useSubmission } from "@/hooks/useSubmission";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
 
@@ -101,11 +101,11 @@ function SessionRow({
         session.isCurrent ? (
           <StatusTag label="This phone" tone="success" />
         ) : (
-          <IconButton
-            icon="logOut"
-            label={`Sign out ${session.deviceName}`}
+          <TextButton
+            label="Sign out"
+            accessibilityLabel={`Sign out ${session.deviceName}`}
             color="danger"
-            background="surfaceRaised"
+
             onPress={onSignOut}
           />
         )

@@ -2,9 +2,9 @@ import { useCloseTicketMutation, useGetTicketQuery } from "@canji/api-client";
 import { useState } from "react";
 
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
-import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { TextButton } from "@/components/TextButton";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -44,9 +44,9 @@ function CloseTicketButton({ ticketId }: { ticketId: string }) {
 
   return (
     <>
-      <IconButton
-        icon="check"
-        label="Mark as solved"
+      <TextButton
+        label="Solved?"
+        accessibilityLabel="Mark as solved"
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmActionSheet
