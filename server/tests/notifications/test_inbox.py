@@ -20,6 +20,14 @@ def get_read_path(notification):
     return f"/v1/notifications/{notification['id']}/read"
 
 
+def test_transaction_notification_includes_its_transaction(create_customer):
+    customer = create_customer(BTC="0.01")
+
+    transaction = list_notifications(customer)[0]["transaction"]
+
+    assert (transaction["type"], transaction["assetCode"]) == ("receive", "BTC")
+
+
 def test_mark_read_changes_one_notification(customer):
     customer.post(get_read_path(list_notifications(customer)[0]))
 

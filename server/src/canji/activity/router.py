@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from canji.activity import service
+from canji.activity.inbox import InboxEntry, list_inbox_entries
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage
@@ -48,3 +49,10 @@ def get_transaction(
             uow, user_id=user.id, transaction_id=transaction_id
         )
         return load_transaction_response(uow, transaction.id)
+
+
+@router.get("/notifications", tags=[Topic.NOTIFICATIONS])
+async def list_notifications(
+    user: CurrentUser, dependencies: AppDependencies, page: RequestedPage
+) -> Page[InboxEntry]:
+    return await dependencies.run_read(lambda uow: list_inbox_entries(uow, user.id, page))

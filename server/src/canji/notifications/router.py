@@ -3,27 +3,19 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from canji.core.events import Topic
-from canji.core.pagination import Page, RequestedPage
+from canji.core.pagination import Page
 from canji.dependencies import AppDependencies
 from canji.notifications import devices, inbox, preferences
 from canji.notifications.models import NotificationCategory
 from canji.notifications.schemas import (
     NotificationPreference,
     NotificationPreferenceRequest,
-    NotificationResponse,
     PushDeviceRequest,
     UnreadCountResponse,
 )
 from canji.sessions.authentication import CurrentSession, CurrentUser
 
 router = APIRouter()
-
-
-@router.get("/notifications", tags=[Topic.NOTIFICATIONS])
-async def list_notifications(
-    user: CurrentUser, dependencies: AppDependencies, page: RequestedPage
-) -> Page[NotificationResponse]:
-    return await dependencies.run_read(lambda uow: inbox.list_notifications(uow, user.id, page))
 
 
 @router.get("/notifications/unread-count", tags=[Topic.NOTIFICATIONS])

@@ -1,4 +1,4 @@
-import type { NotificationResponse } from "@canji/api-client";
+import type { InboxEntry } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { useMaskedText } from "@/components/AmountText";
@@ -6,13 +6,14 @@ import { Circle, IconBadge } from "@/components/Badge";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { TransactionIcon } from "@/features/transactions/TransactionIcon";
 import { spacing, useColors } from "@/theme";
 import { formatTime } from "@/utils/formatDate";
 
 import { NOTIFICATION_CATEGORIES } from "./categories";
 
 type NotificationRowProps = {
-  notification: NotificationResponse;
+  notification: InboxEntry;
   onPress: () => void;
 };
 
@@ -21,7 +22,7 @@ export function NotificationRow({
   onPress,
 }: NotificationRowProps) {
   const colors = useColors();
-  const { category, isRead, createdAt } = notification;
+  const { category, transaction, isRead, createdAt } = notification;
   const title = useMaskedText(notification.title);
   const body = useMaskedText(notification.body);
   const time = formatTime(createdAt);
@@ -32,10 +33,11 @@ export function NotificationRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconBadge
-        icon={NOTIFICATION_CATEGORIES[category].icon}
-        tone={isRead ? "neutral" : "info"}
-      />
+      {transaction ? (
+        <TransactionIcon transaction={transaction} />
+      ) : (
+        <IconBadge icon={NOTIFICATION_CATEGORIES[category].icon} />
+      )}
       <Column flex={1}>
         <Row gap="sm">
           <Text
@@ -59,6 +61,11 @@ export function NotificationRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md, paddingVertical: 10 },
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
   title: { flex: 1 },
 });
