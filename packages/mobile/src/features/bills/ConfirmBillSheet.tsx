@@ -1,14 +1,9 @@
 import type { ApiError, BillPaymentRequest } from "@canji/api-client";
-import { Divider } from "@ui-kitten/components";
 
-import { AmountText } from "@/components/AmountText";
 import { IconBadge } from "@/components/Badge";
-import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
-import { Column, Row } from "@/components/Stack";
-import { StatusTag } from "@/components/StatusTag";
-import { Text } from "@/components/Text";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
+import { NoFeeRow, PaymentSummary } from "@/features/payments/PaymentSummary";
 import { BILL_ICONS } from "@/features/transactions/TransactionIcon";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
@@ -44,38 +39,28 @@ export function ConfirmBillSheet({
     <ConfirmPaymentSheet
       {...sheetProps}
       title="Confirm payment"
-      titleAccessory={<StatusTag label="No fee" tone="success" />}
       payment={buildBillPayment(bill, product)}
       onRefused={(error) =>
         error.code === "plan_changed" && onPlanChanged(error)
       }
     >
-      <Card gap="md">
-        <Row gap="md">
-          <IconBadge icon={BILL_ICONS[category]} tone="raised" />
-          <Column flex={1}>
-            <AmountText
-              amount={amount}
-              code="NGN"
-              variant="heading"
-              isAlwaysVisible
-            />
-            <Text variant="caption" color="textMuted">
-              {category === "electricity" ? `${product} ${meterType}` : product}
-            </Text>
-          </Column>
-        </Row>
-        <Divider />
-        <Column gap="sm">
-          {customerName !== null && (
-            <DetailRow label="Customer" value={customerName} />
-          )}
-          <DetailRow
-            label={CUSTOMER_REF_LABELS[category]}
-            value={formatCustomerRef(account)}
-          />
-        </Column>
-      </Card>
+      <PaymentSummary
+        leading={<IconBadge icon={BILL_ICONS[category]} />}
+        amount={amount}
+        code="NGN"
+        caption={
+          category === "electricity" ? `${product} ${meterType}` : product
+        }
+      >
+        {customerName !== null && (
+          <DetailRow label="Customer" value={customerName} />
+        )}
+        <DetailRow
+          label={CUSTOMER_REF_LABELS[category]}
+          value={formatCustomerRef(account)}
+        />
+        <NoFeeRow />
+      </PaymentSummary>
     </ConfirmPaymentSheet>
   );
 }

@@ -1,11 +1,7 @@
-import { Divider } from "@ui-kitten/components";
 import type { PropsWithChildren } from "react";
 
-import { AmountText } from "@/components/AmountText";
 import { AssetIcon } from "@/components/AssetIcon";
-import { Card } from "@/components/Card";
-import { Column, Row } from "@/components/Stack";
-import { Text } from "@/components/Text";
+import { PaymentSummary } from "@/features/payments/PaymentSummary";
 import { formatAmount } from "@/utils/formatAmount";
 
 import type { AmountEntry } from "./useAmountEntry";
@@ -16,26 +12,13 @@ export function ReviewCard({
   children,
 }: PropsWithChildren<{ entry: AmountEntry }>) {
   return (
-    <Card gap="md">
-      <Row gap="md">
-        <AssetIcon code={balance.assetCode} />
-        <Column flex={1}>
-          <AmountText
-            amount={amount}
-            code={balance.assetCode}
-            variant="heading"
-            precision="full"
-            isAlwaysVisible
-          />
-          {baseValue !== undefined && (
-            <Text variant="caption" color="textMuted">
-              {`≈ ${formatAmount(baseValue, baseCurrency)}`}
-            </Text>
-          )}
-        </Column>
-      </Row>
-      <Divider />
-      <Column gap="sm">{children}</Column>
-    </Card>
+    <PaymentSummary
+      leading={<AssetIcon code={balance.assetCode} />}
+      amount={amount}
+      code={balance.assetCode}
+      caption={baseValue && `≈ ${formatAmount(baseValue, baseCurrency)}`}
+    >
+      {children}
+    </PaymentSummary>
   );
 }

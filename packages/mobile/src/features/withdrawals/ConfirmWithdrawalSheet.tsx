@@ -1,8 +1,9 @@
 import type { BankAccountResponse, WithdrawalRequest } from "@canji/api-client";
 
-import { AmountText } from "@/components/AmountText";
-import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
+import { AmountRow, DetailRow } from "@/components/DetailList";
+import { BankMonogram } from "@/features/bankAccounts/BankMonogram";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
+import { NoFeeRow, PaymentSummary } from "@/features/payments/PaymentSummary";
 import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
 import type { QuoteReview } from "@/features/quotes/useQuoteReview";
 import type { Payment } from "@/store/paymentSlice";
@@ -66,17 +67,14 @@ export function ConfirmWithdrawalSheet({
       isOpen={review.isOpen}
       onClose={review.closeReview}
     >
-      <AmountText
+      <PaymentSummary
+        leading={<BankMonogram bankName={account.bankName} />}
         amount={amountNgn}
         code="NGN"
-        variant="display"
-        align="center"
-        isAlwaysVisible
-      />
-      <DetailList>
+      >
         {accountRows}
-        <DetailRow label="Fee" value="Free" />
-      </DetailList>
+        <NoFeeRow />
+      </PaymentSummary>
     </ConfirmPaymentSheet>
   );
 }
