@@ -1,11 +1,15 @@
+import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
 import { spacing } from "@/theme";
 
 import { Button, type ButtonProps } from "./Button";
-import { Column } from "./Stack";
+import { Card } from "./Card";
+import { Column, Row } from "./Stack";
 import { Text } from "./Text";
+import { TextButton } from "./TextButton";
 
 type EmptyStateProps = {
   symbol: CoinSymbol;
@@ -14,28 +18,68 @@ type EmptyStateProps = {
   action?: ButtonProps;
 };
 
+/** Fills the free space of its screen. `children` follow the action at full width. */
 export function EmptyState({
+  symbol,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<EmptyStateProps>) {
+  const isCompact = useIsCompactHeight();
+
+  return (
+    <Column justify="center" gap={isCompact ? "lg" : "xl"} style={styles.state}>
+      <Column align="center" gap="lg">
+        <Column align="center" gap="sm">
+          <CoinIllustration symbol={symbol} size={isCompact ? 100 : 140} />
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          <Text color="textMuted" align="center" style={styles.message}>
+            {message}
+          </Text>
+        </Column>
+        {action && <Button size="small" {...action} />}
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+/** The empty state of one section on a screen that has others. */
+export function InlineEmptyState({
   symbol,
   title,
   message,
   action,
 }: EmptyStateProps) {
   return (
-    <Column align="center" justify="center" gap="lg" style={styles.state}>
-      <Column align="center" gap="sm">
-        <CoinIllustration symbol={symbol} />
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
-      </Column>
-      {action && <Button size="small" {...action} />}
-    </Column>
+    <Card isOutlined>
+      <Row gap="lg">
+        <CoinIllustration symbol={symbol} size={72} />
+        <Column flex={1} align="flex-start" gap="xs">
+          <Text role="heading" variant="bodyStrong">
+            {title}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {message}
+          </Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              disabled={action.disabled || action.isLoading}
+              onPress={action.onPress}
+            />
+          )}
+        </Column>
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingVertical: spacing.lg },
+  // A shorter measure balances two lines.
+  message: { maxWidth: 300 },
 });

@@ -3,7 +3,7 @@ import { hasErrorCode } from "@canji/api-client";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { describeError } from "@/utils/describeError";
 
-import { EmptyState } from "./EmptyState";
+import { EmptyState, InlineEmptyState } from "./EmptyState";
 
 type ErrorStateProps = {
   /** Completes "We couldn’t load …". */
@@ -11,6 +11,7 @@ type ErrorStateProps = {
   error: unknown;
   onRetry: () => unknown;
   isRetrying?: boolean;
+  isInline?: boolean;
 };
 
 export function ErrorState({
@@ -18,11 +19,13 @@ export function ErrorState({
   error,
   onRetry,
   isRetrying,
+  isInline,
 }: ErrorStateProps) {
   const title = `We couldn’t load ${subject}`;
+  const State = isInline ? InlineEmptyState : EmptyState;
   useAnnouncement(title);
   return (
-    <EmptyState
+    <State
       symbol="retry"
       title={title}
       message={

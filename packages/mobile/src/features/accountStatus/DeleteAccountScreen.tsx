@@ -74,12 +74,11 @@ export function DeleteAccountScreen() {
               message="You’ll be signed out everywhere. We keep your records for as long as the law requires."
             />
           ) : (
-            <>
-              <EmptyState
-                symbol="pending"
-                title="Before you go"
-                message="We can close your account once it’s empty and nothing is in progress."
-              />
+            <EmptyState
+              symbol="pending"
+              title="Before you go"
+              message="We can close your account once it’s empty and nothing is in progress."
+            >
               <DeletionObstacles check={data} />
               {data.blockers.length === 0 && data.canForfeit && (
                 <ToggleRow
@@ -91,7 +90,7 @@ export function DeleteAccountScreen() {
                   }
                 />
               )}
-            </>
+            </EmptyState>
           )
         }
       </QueryView>

@@ -13,12 +13,22 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 
+const ACTIVE_INTRO = {
+  title: "Worried about your account?",
+  message: "If someone has your PIN or one of your devices, freeze it now.",
+};
+
+const FROZEN_INTRO = {
+  title: "Your account is frozen",
+  message: "No new payment can leave your wallet.",
+};
+
 const EFFECTS = [
   {
     icon: "lock",
     tone: "danger",
     title: "Payments stop",
-    subtitle: "No trades, withdrawals, sends or bills",
+    subtitle: "Including trades and withdrawals",
   },
   {
     icon: "arrowDown",
@@ -61,29 +71,18 @@ export function FreezeAccountScreen({
         )
       }
     >
-      {isFrozen ? (
-        <EmptyState
-          symbol="lock"
-          title="Your account is frozen"
-          message="No new payment can leave your wallet."
-        />
-      ) : (
-        <EmptyState
-          symbol="lock"
-          title="Worried about your account?"
-          message="If someone has your PIN or one of your devices, freeze it now."
-        />
-      )}
-      <MenuGroup>
-        {EFFECTS.map(({ icon, tone, ...labels }) => (
-          <ListRow
-            key={icon}
-            {...labels}
-            subtitleLineCount={2}
-            leading={<IconBadge icon={icon} tone={tone} />}
-          />
-        ))}
-      </MenuGroup>
+      <EmptyState symbol="lock" {...(isFrozen ? FROZEN_INTRO : ACTIVE_INTRO)}>
+        <MenuGroup>
+          {EFFECTS.map(({ icon, tone, ...labels }) => (
+            <ListRow
+              key={icon}
+              {...labels}
+              subtitleLineCount={2}
+              leading={<IconBadge icon={icon} tone={tone} />}
+            />
+          ))}
+        </MenuGroup>
+      </EmptyState>
       <OfflineBanner message="Reconnect to continue." />
       <ConfirmActionSheet
         isOpen={isConfirming && !isFrozen}

@@ -1,5 +1,5 @@
 import { AmountText } from "@/components/AmountText";
-import { EmptyState } from "@/components/EmptyState";
+import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Skeleton } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
@@ -13,10 +13,10 @@ export function PlanPicker({ form }: { form: BillForm }) {
   const { provider, plansQuery, values, setValue } = form;
   if (!provider) {
     return (
-      <EmptyState
+      <InlineEmptyState
         symbol="search"
         title="Plans will show here"
-        message="Choose a provider above to see today’s prices."
+        message="Choose from the list above to see today’s prices."
       />
     );
   }
@@ -29,7 +29,7 @@ export function PlanPicker({ form }: { form: BillForm }) {
     >
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState
+          <InlineEmptyState
             symbol="search"
             title="No plans right now"
             message={`${provider.name} has no plans on sale at the moment.`}

@@ -26,7 +26,7 @@ export function TokenCard({
         tone="info"
         icon="flash"
         title="Your token isn’t ready yet."
-        message="It will show here and in Activity, and we’ll tell you when it does. You don’t need to pay again."
+        message="We’ll tell you as soon as it is. You don’t need to pay again."
       />
     );
   }
