@@ -1,7 +1,7 @@
 import { useListRecentBillsQuery, type BillCategory } from "@canji/api-client";
 
 import { OfflineBanner } from "@/components/Banner";
-import { EmptyState } from "@/components/EmptyState";
+import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
@@ -13,10 +13,10 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { CATEGORY_TITLES } from "./billWording";
+import { QuickTopUp } from "./QuickTopUp";
 import { RecentBillRow } from "./RecentBillRow";
 
 export function BillsScreen() {
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const recentBills = useListRecentBillsQuery();
 
@@ -29,6 +29,7 @@ export function BillsScreen() {
     >
       <OfflineBanner />
       <CategoryTiles disabled={!isOnline} />
+      <QuickTopUp disabled={!isOnline} />
       <QueryView
         query={recentBills}
         subject="your recent bills"
@@ -46,16 +47,10 @@ export function BillsScreen() {
               ))}
             </Section>
           ) : (
-            <EmptyState
+            <InlineEmptyState
               symbol="bolt"
               title="No bills paid yet"
               message="Bills you pay show up here, ready to pay again. There’s never a fee."
-              action={{
-                label: "Buy airtime",
-                disabled: !isOnline,
-                onPress: () =>
-                  navigation.navigate("PayBill", { category: "airtime" }),
-              }}
             />
           )
         }

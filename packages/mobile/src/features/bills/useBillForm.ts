@@ -35,11 +35,11 @@ export type Bill = {
 export type BillForm = ReturnType<typeof useBillForm>;
 
 export function useBillForm(
-  { category, previousBill }: RootParamList["PayBill"],
+  { category, previousBill, initialValues }: RootParamList["PayBill"],
   { items: providers, amountBoundsNgn: bounds }: BillProviderPage,
 ) {
   const isPhone = isPhoneCategory(category);
-  const defaultValues = getDefaultValues(previousBill);
+  const defaultValues = { ...getDefaultValues(previousBill), ...initialValues };
   const { control, setValue } = useForm({
     defaultValues,
     resolver: zodResolver(createBillSchema(category, bounds)),
@@ -50,7 +50,7 @@ export function useBillForm(
   const isCustomerEdited = values.customerRef !== defaultValues.customerRef;
 
   const suggestedCode =
-    isPhone && isCustomerEdited
+    isPhone && (isCustomerEdited || !previousBill)
       ? findNetworkByPrefix(providers, values.customerRef)?.code
       : previousBill?.providerCode;
   const provider = providers.find(

@@ -5,7 +5,11 @@ import { PayBillScreen } from "@/features/bills/PayBillScreen";
 import { RootStack } from "../RootStack";
 
 export type BillsParamList = {
-  PayBill: { category: BillCategory; previousBill?: RecentBillResponse };
+  PayBill: {
+    category: BillCategory;
+    previousBill?: RecentBillResponse;
+    initialValues?: { customerRef: string; amount: string };
+  };
 };
 
 export const billsScreens = (
