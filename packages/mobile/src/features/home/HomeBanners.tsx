@@ -1,6 +1,7 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
+import { OverdueLoanBanner } from "@/features/loans/OverdueLoanBanner";
 import { UnresolvedPaymentBanner } from "@/features/payments/UnresolvedPaymentBanner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -57,6 +58,7 @@ export function HomeBanners({
           }}
         />
       )}
+      <OverdueLoanBanner />
       {hasUnresolvedPayment && <UnresolvedPaymentBanner />}
     </>
   );

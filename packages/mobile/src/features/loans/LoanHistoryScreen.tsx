@@ -1,28 +1,11 @@
-import {
-  pagedLists,
-  type LoanResponse,
-  type LoanStatus,
-} from "@canji/api-client";
+import { pagedLists } from "@canji/api-client";
 
-import { AmountText } from "@/components/AmountText";
-import { IconBadge } from "@/components/Badge";
 import { EmptyState } from "@/components/EmptyState";
-import { ListRow } from "@/components/ListRow";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
-import { StatusTag, type StatusTagProps } from "@/components/StatusTag";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/navigation/routes";
-import { formatDate } from "@/utils/formatDate";
 
-const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
-  applied: { label: "Being reviewed", tone: "warning" },
-  approved: { label: "Approved", tone: "info" },
-  rejected: { label: "Not approved", tone: "neutral" },
-  disbursed: { label: "Active", tone: "info" },
-  overdue: { label: "Overdue", tone: "danger" },
-  repaid: { label: "Repaid", tone: "success" },
-};
+import { LoanCard } from "./LoanCard";
 
 export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">) {
   const query = pagedLists.loans.useInfiniteQuery();
@@ -32,7 +15,7 @@ export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">) {
       <PagedList
         query={query}
         subject="your loans"
-        renderItem={(loan) => <LoanRow loan={loan} />}
+        renderItem={(loan) => <LoanCard loan={loan} />}
         emptyState={
           <EmptyState
             symbol="naira"
@@ -46,24 +29,5 @@ export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">) {
         }
       />
     </Screen>
-  );
-}
-
-function LoanRow({ loan }: { loan: LoanResponse }) {
-  const navigation = useAppNavigation();
-
-  return (
-    <ListRow
-      leading={<IconBadge icon="creditCard" />}
-      title={`${loan.tenorDays}-day loan`}
-      subtitle={formatDate(loan.createdAt)}
-      trailing={
-        <>
-          <AmountText amount={loan.principalNgn} code="NGN" />
-          <StatusTag {...STATUS_TAGS[loan.status]} />
-        </>
-      }
-      onPress={() => navigation.navigate("Loan", { loanId: loan.id })}
-    />
   );
 }

@@ -1,0 +1,74 @@
+import type { LoanResponse, LoanStatus } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
+import { AmountText } from "@/components/AmountText";
+import { Card } from "@/components/Card";
+import { ProgressBar } from "@/components/ProgressBar";
+import { Row } from "@/components/Stack";
+import { StatusTag, type StatusTagProps } from "@/components/StatusTag";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { spacing } from "@/theme";
+import { Decimal } from "@/utils/decimal";
+import { formatPercent } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
+import { formatCount, joinParts } from "@/utils/formatText";
+
+const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
+  applied: { label: "Being reviewed", tone: "warning" },
+  approved: { label: "Approved", tone: "info" },
+  rejected: { label: "Not approved", tone: "neutral" },
+  disbursed: { label: "Active", tone: "info" },
+  overdue: { label: "Overdue", tone: "danger" },
+  repaid: { label: "Repaid", tone: "success" },
+};
+
+export function LoanCard({ loan }: { loan: LoanResponse }) {
+  const navigation = useAppNavigation();
+  const { id, status, tenorDays, ratePct, outstanding, totalNgn } = loan;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("Loan", { loanId: id })}
+      style={styles.item}
+    >
+      <Card isOutlined gap="md">
+        <Row justify="space-between" gap="xs" wraps>
+          <Text variant="bodyStrong">
+            {joinParts(
+              formatCount(tenorDays, "day"),
+              `${formatPercent(ratePct)} flat`,
+            )}
+          </Text>
+          <AmountText amount={loan.principalNgn} code="NGN" />
+        </Row>
+        {(status === "disbursed" || status === "overdue") && (
+          <ProgressBar
+            label="Amount repaid"
+            fraction={1 - Decimal(outstanding).div(totalNgn).toNumber()}
+          />
+        )}
+        <Row justify="space-between" gap="xs" wraps>
+          <Text variant="caption" color="textMuted">
+            {describePeriod(loan)}
+          </Text>
+          <StatusTag {...STATUS_TAGS[status]} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+function describePeriod({
+  createdAt,
+  disbursedAt,
+  dueAt,
+  closedAt,
+}: LoanResponse): string {
+  return disbursedAt && dueAt
+    ? `${formatDate(disbursedAt)} to ${formatDate(closedAt ?? dueAt)}`
+    : `Applied on ${formatDate(createdAt)}`;
+}
+
+const styles = StyleSheet.create({ item: { paddingVertical: spacing.xs } });

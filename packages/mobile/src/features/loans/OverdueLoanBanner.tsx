@@ -1,0 +1,22 @@
+import { Banner } from "@/components/Banner";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+import { useLoanEligibility } from "./useLoanQueries";
+
+/** Shows only while the user's loan is overdue. */
+export function OverdueLoanBanner() {
+  const navigation = useAppNavigation();
+  const loan = useLoanEligibility().data?.activeLoan;
+
+  return loan?.status === "overdue" ? (
+    <Banner
+      tone="danger"
+      title="Your loan is overdue."
+      message="Naira you add goes to it first."
+      action={{
+        label: "See my loan",
+        onPress: () => navigation.navigate("Loans"),
+      }}
+    />
+  ) : null;
+}
