@@ -3,7 +3,7 @@ import { test } from "../support/fixtures";
 test("settings", async ({ app }) => {
   await app.openWallet({ kycTier: 1 });
   await app.pressControl("Settings");
-  await app.getText(/^Withdraw up to/).waitFor();
+  await app.getText(/^Withdraw .* a day$/).waitFor();
   await app.captureScreen("settings/list");
   await app.pressControl(/^Appearance/);
   await app.captureScreen("settings/appearance");

@@ -43,7 +43,7 @@ export function BankAccountsScreen({
             <StatusTag label="Default" tone="info" />
           ) : undefined
         }
-        hasChevron
+        hasChevron={!account.isDefault}
         onPress={() => {
           setSelectedAccount(account);
           setIsSheetOpen(true);

@@ -7,6 +7,7 @@ import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
+import type { ColorName } from "@/theme";
 import { isCoin } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
@@ -97,10 +98,7 @@ function AssetListRow({
             <Text color="textMuted">No price yet</Text>
           )}
           {isCoin(assetCode) && dailyChangePct !== null && !isStale && (
-            <Text
-              variant="caption"
-              color={Decimal(dailyChangePct).lt(0) ? "danger" : "success"}
-            >
+            <Text variant="caption" color={getChangeColor(dailyChangePct)}>
               {formatPercent(dailyChangePct, { isSigned: true })}
             </Text>
           )}
@@ -109,4 +107,11 @@ function AssetListRow({
       onPress={() => navigation.navigate("Asset", { assetCode })}
     />
   );
+}
+
+function getChangeColor(changePct: string): ColorName {
+  if (Decimal(changePct).eq(0)) {
+    return "textMuted";
+  }
+  return isPositive(changePct) ? "success" : "danger";
 }

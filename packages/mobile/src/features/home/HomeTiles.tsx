@@ -10,7 +10,7 @@ export function HomeTiles({ disabled }: { disabled: boolean }) {
       <Tile
         icon="globe"
         title="From abroad"
-        subtitle="Get paid by PayPal"
+        subtitle="Through PayPal"
         background="accentBackground"
         disabled={disabled}
         onPress={() => navigation.navigate("Remittance")}

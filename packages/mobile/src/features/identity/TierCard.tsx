@@ -92,5 +92,5 @@ function describeRequirement(
       : "Your BVN or NIN";
     return { icon: "shield", description };
   }
-  return { icon: "creditCard", description: "A photo or scan of your ID" };
+  return { icon: "creditCard", description: "A government ID" };
 }

@@ -34,7 +34,7 @@ export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
         onPaste={form.setText}
       />
       <AmountHint
-        hint={`From ${formattedMinimum}`}
+        hint={`Minimum ${formattedMinimum}`}
         error={
           form.isBelowMinimum
             ? `The minimum for this plan is ${formattedMinimum}.`

@@ -32,7 +32,7 @@ export function StartInvestingCard({
     <Card background="header" hasMotif gap="lg" style={styles.card}>
       <Column gap="sm">
         <Text variant="title" color="white">
-          {`Earn up to ${formatPercent(highestRate)} a year`}
+          {`Earn up to ${formatPercent(highestRate)}\u00A0a\u00A0year`}
         </Text>
         <Text color="onHeaderMuted">
           Put dollars or Naira away for a fixed time. You see your payout before

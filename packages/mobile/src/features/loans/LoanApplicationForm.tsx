@@ -14,7 +14,7 @@ import { StatusTimeline } from "@/components/StatusTimeline";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { isPositive } from "@/utils/decimal";
+import { Decimal, isPositive } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 
@@ -110,13 +110,14 @@ function PrincipalInput({
         code="NGN"
         decimals={FIAT_DECIMALS}
         isActive={isEditing}
+        hasError={Decimal(text || 0).gt(limitNgn)}
         onPress={() => onEdit(text)}
         onPaste={onEdit}
       />
       <AmountHint
         hint={
           isEditing
-            ? `From ${formatNaira(minimumNgn)}`
+            ? `Minimum ${formatNaira(minimumNgn)}`
             : "Tap the amount to change it"
         }
         error={validatePrincipal(text, eligibility)}

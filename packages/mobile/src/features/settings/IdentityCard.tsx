@@ -24,7 +24,7 @@ export function IdentityCard() {
         title={UPGRADE_TITLES[kycTier] ?? "Identity verified"}
         subtitle={
           shownTier
-            ? `Withdraw up to ${formatAmount(shownTier.dailyLimitNgn, "NGN", { precision: "compact" })} a day`
+            ? `Withdraw ${formatAmount(shownTier.dailyLimitNgn, "NGN", { precision: "compact" })} a day`
             : "See your limits"
         }
         subtitleLineCount={2}
