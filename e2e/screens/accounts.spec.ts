@@ -11,6 +11,7 @@ import {
   submitSignUp,
 } from "../support/accounts";
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME = "Olúwadámilọ́lá Chukwuemeka Abdulrahman Adébáyọ̀-Okonkwo Bello";
 
@@ -161,18 +162,13 @@ test("PIN change and reset", async ({ app, simulator }) => {
   await app.captureScreen("pin/reset-done");
 });
 
-test("passkeys and devices", async ({ app, page, simulator }) => {
+test("passkeys and devices", async ({ app, simulator }) => {
   const customer = await app.openWallet();
   await addVirtualAuthenticator(app);
   await simulator.sendRequest("POST", `/dev/users/${customer.userId}/tokens`);
-  const heldRoutes = [];
-  await page.route(/\/v1\/passkeys$/, (route) => void heldRoutes.push(route));
-  await openSetting(app, "Passkeys and devices");
-  await app.captureScreen("devices/loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await page.unrouteAll();
-  await app.captureScreen("devices/failed");
-  await app.pressControl("Try again");
+  await captureLoadStates(app, "devices/list", /\/v1\/passkeys$/, () =>
+    openSetting(app, "Passkeys and devices"),
+  );
   await app.getText("No passkey yet").waitFor();
   await app.captureScreen("devices/empty");
   await app.pressControl("Add a passkey");

@@ -1,5 +1,6 @@
 import { confirmBill, enterMeter, openBillsTab } from "../support/bills";
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const FUNDED = { balances: { NGN: "248500" } };
 const PAID_BILLS = [
@@ -23,14 +24,11 @@ const PAID_BILLS = [
   },
 ];
 
-test("bills tab", async ({ app, context, page, simulator }) => {
+test("bills tab", async ({ app, context, simulator }) => {
   const customer = await app.openWallet(FUNDED);
-  await page.route(/\/v1\/recent-bills/, (route) => route.abort());
-  await openBillsTab(app);
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen("bills/tab-failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
+  await captureLoadStates(app, "bills/tab", /\/v1\/recent-bills/, () =>
+    openBillsTab(app),
+  );
   await app.getText("No bills paid yet").waitFor();
   await app.captureScreen("bills/tab-empty");
   for (const bill of PAID_BILLS) {
@@ -42,20 +40,12 @@ test("bills tab", async ({ app, context, page, simulator }) => {
   await app.captureScreen("bills/tab-offline");
 });
 
-test("airtime", async ({ app, page, simulator }) => {
+test("airtime", async ({ app, simulator }) => {
   const customer = await app.openWallet({ balances: { NGN: "1500" } });
   await openBillsTab(app);
-  const heldRoutes = [];
-  await page.route(
-    /\/v1\/bill-providers/,
-    (route) => void heldRoutes.push(route),
+  await captureLoadStates(app, "bills/form", /\/v1\/bill-providers/, () =>
+    app.pressControl(/^Airtime/),
   );
-  await app.pressControl(/^Airtime/);
-  await app.captureScreen("bills/form-loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.captureScreen("bills/form-failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
   await app.getControl("Phone number", "textbox").fill("0805 123");
   await app.getControl("Amount", "textbox").fill("20");
   await app.getText(/less than the minimum/).waitFor();

@@ -8,6 +8,7 @@ import {
   openSendForm,
 } from "../support/coins";
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME =
   "Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ọládipúpọ̀ Nwachukwu-Eze";
@@ -114,17 +115,11 @@ test("failed send", async ({ app, simulator }) => {
   await app.captureScreen("send/returned");
 });
 
-test("receive", async ({ app, page, context }) => {
+test("receive", async ({ app, context }) => {
   await app.openWallet();
-  const heldRoutes = [];
-  await page.route(/deposit-addresses/, (route) => void heldRoutes.push(route));
-  await app.pressControl("Receive");
-  await app.captureScreen("receive/loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen("receive/failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
+  await captureLoadStates(app, "receive/address", /deposit-addresses/, () =>
+    app.pressControl("Receive"),
+  );
   await app.getText("Your Bitcoin address").waitFor();
   await app.captureScreen("receive/bitcoin");
   await app.pressControl(/Change coin$/);
@@ -215,18 +210,17 @@ test("address book", async ({ app, simulator }) => {
   await app.captureScreen("address-book/delete");
 });
 
-test("address book without data", async ({ app, page }) => {
+test("address book without data", async ({ app }) => {
   await app.openWallet();
-  const heldRoutes = [];
-  await page.route(/address-book/, (route) => void heldRoutes.push(route));
-  await app.pressControl(/Settings/);
-  await app.pressControl(/^Address book/);
-  await app.captureScreen("address-book/loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen("address-book/failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
+  await captureLoadStates(
+    app,
+    "address-book/list",
+    /address-book/,
+    async () => {
+      await app.pressControl("Settings");
+      await app.pressControl(/^Address book/);
+    },
+  );
   await app.getText("No saved addresses").waitFor();
   await app.captureScreen("address-book/empty");
 });

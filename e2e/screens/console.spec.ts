@@ -1,10 +1,13 @@
 import { generateContacts } from "../support/accounts";
 import { ETHEREUM_ADDRESS } from "../support/coins";
 import { expect, test } from "../support/consoleFixtures";
+import { DEDICATED_SERVER } from "../support/dedicatedServer";
 import { saveBankAccount } from "../support/naira";
 
 const LONG_NAME =
   "Olúwadámilọ́lá Chukwuemeka Abdulrahman Ògúnbánjọ-Nwachukwu Jr";
+
+test.use(DEDICATED_SERVER);
 
 test("console sign-in and error pages", async ({ staff }) => {
   await staff.openPath("/missing");

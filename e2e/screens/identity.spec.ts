@@ -1,18 +1,18 @@
 import { test } from "../support/fixtures";
 import {
-  captureUnloadedStates,
   chooseFile,
   decideDocument,
   fillIdentityForm,
   openIdentity,
   PDF_FILE,
 } from "../support/growth";
+import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME = "Oluwadamilọ́la Chukwuemeka Abdulrahman Ogunleye-Nwachukwu Jr";
 
 test("tier 1", async ({ app, simulator }) => {
   await app.openWallet();
-  await captureUnloadedStates(app, "identity/tiers", /\/v1\/identity$/, () =>
+  await captureLoadStates(app, "identity/tiers", /\/v1\/identity$/, () =>
     openIdentity(app),
   );
   await app.getText("Your tier").waitFor();

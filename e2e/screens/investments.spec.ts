@@ -1,13 +1,10 @@
 import { test } from "../support/fixtures";
-import {
-  captureUnloadedStates,
-  openInvestTab,
-  relaunchAfterDays,
-} from "../support/growth";
+import { openInvestTab, relaunchAfterDays } from "../support/growth";
+import { captureLoadStates } from "../support/loadStates";
 
 test("invest tab without investments", async ({ app }) => {
   await app.openWallet();
-  await captureUnloadedStates(
+  await captureLoadStates(
     app,
     "investments/tab",
     /\/v1\/investment-plans/,

@@ -1,14 +1,11 @@
 import { test } from "../support/fixtures";
-import {
-  captureUnloadedStates,
-  decideLoan,
-  relaunchAfterDays,
-} from "../support/growth";
+import { decideLoan, relaunchAfterDays } from "../support/growth";
+import { captureLoadStates } from "../support/loadStates";
 
 const APPLICATION = { principalNgn: "20000", tenorDays: 30 };
 
 test("loan offer for an unverified user", async ({ app }) => {
-  await captureUnloadedStates(
+  await captureLoadStates(
     app,
     "loans/offer",
     /\/v1\/loan-eligibility/,

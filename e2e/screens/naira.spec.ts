@@ -1,4 +1,5 @@
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 import {
   advanceToDelayNotice,
   openWalletWithAccount,
@@ -31,20 +32,14 @@ test("withdrawal form", async ({ app, simulator, context }) => {
   await app.captureScreen("withdraw/confirm");
 });
 
-test("withdrawal form without data", async ({ app, page }) => {
-  const heldRoutes = [];
+test("withdrawal form without data", async ({ app }) => {
   await app.openWallet({ balances: BALANCES });
-  await page.route(
+  await captureLoadStates(
+    app,
+    "withdraw/form",
     /\/v1\/(bank-accounts|daily-limit)/,
-    (route) => void heldRoutes.push(route),
+    () => app.pressControl("Withdraw"),
   );
-  await app.pressControl("Withdraw");
-  await app.captureScreen("withdraw/loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen("withdraw/failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
   await app.getControl("Add bank account").waitFor();
   await app.captureScreen("withdraw/no-account");
 });
@@ -152,16 +147,26 @@ test("frozen account", async ({ app, page, simulator }) => {
   await app.captureScreen("withdraw/frozen");
 });
 
-test("bank accounts", async ({ app, simulator }) => {
+test("bank accounts", async ({ app, context, simulator }) => {
   const customer = await app.openWallet();
-  await app.pressControl("Settings");
-  await app.pressControl(/^Bank accounts/);
+  await captureLoadStates(
+    app,
+    "bank-accounts/list",
+    /\/v1\/bank-accounts/,
+    async () => {
+      await app.pressControl("Settings");
+      await app.pressControl(/^Bank accounts/);
+    },
+  );
   await app.getText("No bank accounts yet").waitFor();
   await app.captureScreen("bank-accounts/empty");
   await saveBankAccount(simulator, customer);
   await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
   await app.getText(LONG_NAME).waitFor();
   await app.captureScreen("bank-accounts/filled");
+  await context.setOffline(true);
+  await app.captureScreen("bank-accounts/offline");
+  await context.setOffline(false);
   await app.pressControl(/^Oluwadamilola/);
   await app.captureScreen("bank-accounts/actions");
   await app.pressControl("Remove");
@@ -207,7 +212,7 @@ test("fund", async ({ app, simulator }) => {
   await simulator.setRailMode("funding", "fail");
   await app.pressControl("Fund");
   await app.getControl("Try again").waitFor();
-  await app.captureScreen("fund/failed");
+  await app.captureScreen("fund/provider-failed");
   await simulator.setRailMode("funding", "succeed");
   await app.pressControl("USSD", "tab");
   await app.typeAmount("50");
@@ -223,6 +228,18 @@ test("fund", async ({ app, simulator }) => {
   await app.pressControl("Fund");
   await app.getControl("Copy").waitFor();
   await app.captureScreen("fund/bank-transfer");
+});
+
+test("fund without a connection", async ({ app, context }) => {
+  await app.openWallet();
+  await captureLoadStates(app, "fund/account", /\/v1\/virtual-account/, () =>
+    app.pressControl("Fund"),
+  );
+  await app.getControl("Copy").waitFor();
+  await context.setOffline(true);
+  await app.captureScreen("fund/offline");
+  await app.pressControl("USSD", "tab");
+  await app.captureScreen("fund/ussd-offline");
 });
 
 test("expired USSD request", async ({ app, simulator }) => {

@@ -1,5 +1,6 @@
 import { captureVariants, PHONE_VIEWPORTS } from "../support/captureVariants";
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME =
   "Oluwadamilare Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
@@ -13,19 +14,14 @@ const PAYMENTS = {
   pending: { senderName: "Ngozi Eze", amount: "50", event: "pending" },
 };
 
-test("remittance without transfers", async ({ app, page }) => {
+test("remittance without transfers", async ({ app }) => {
   await app.openWallet();
-  const heldRoutes = [];
-  await page.route(
+  await captureLoadStates(
+    app,
+    "remittance/profile",
     /\/v1\/remittance-profile/,
-    (route) => void heldRoutes.push(route),
+    () => app.pressControl(/^From abroad/),
   );
-  await app.pressControl(/^From abroad/);
-  await app.captureScreen("remittance/loading");
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.captureScreen("remittance/failed");
-  await page.unrouteAll();
-  await app.pressControl("Try again");
   await app.getText(/^Nothing yet/).waitFor();
   await app.captureScreen("remittance/empty");
 });

@@ -1,10 +1,10 @@
 import {
   answerLatestTicket,
   attachReceipt,
-  captureLoadStates,
   sendWithdrawal,
 } from "../support/activity";
 import { test } from "../support/fixtures";
+import { captureLoadStates } from "../support/loadStates";
 
 test("ticket", async ({ app, context, simulator }) => {
   const customer = await app.openWallet({ balances: { NGN: "50000" } });

@@ -62,22 +62,3 @@ export async function attachReceipt(
     buffer: Buffer.from(contents),
   });
 }
-
-/** Captures `<name>-loading` and `<name>-failed`, then lets the request through. */
-export async function captureLoadStates(
-  app: AppDriver,
-  name: string,
-  url: RegExp,
-  openScreen: () => Promise<void>,
-) {
-  const heldRoutes = [];
-  await app.page.route(url, (route) => void heldRoutes.push(route));
-  await openScreen();
-  await app.captureScreen(`${name}-loading`);
-  await app.page.route(url, (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen(`${name}-failed`);
-  await app.page.unrouteAll();
-  await app.pressControl("Try again");
-}

@@ -4,8 +4,9 @@ import { AxeBuilder } from "@axe-core/playwright";
 import { expect, type Page, type ViewportSize } from "@playwright/test";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
-// Covers a sheet's animation to its new position after a resize.
-const SETTLE_DURATION_MS = 400;
+// Covers a sheet's animation to its new position.
+const RESIZE_DELAY_MS = 450;
+const REPAINT_DELAY_MS = 200;
 
 export const PHONE_VIEWPORTS = [
   { width: 360, height: 640 },
@@ -20,9 +21,10 @@ export async function captureVariants(
 ) {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RESIZE_DELAY_MS);
     for (const colorScheme of ["dark", "light"] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.waitForTimeout(REPAINT_DELAY_MS);
       await page.screenshot({
         path: path.join(
           OUTPUT_DIRECTORY,

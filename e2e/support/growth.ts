@@ -74,27 +74,6 @@ export async function chooseFile(app: AppDriver, file: typeof PDF_FILE) {
   await (await fileChooser).setFiles(file);
 }
 
-/** Captures `<name>-loading` and `<name>-failed` for the screen that `openScreen` opens. */
-export async function captureUnloadedStates(
-  app: AppDriver,
-  name: string,
-  urlPattern: RegExp,
-  openScreen: () => Promise<unknown>,
-) {
-  let failRequests: () => void;
-  const failure = new Promise<void>((resolve) => (failRequests = resolve));
-  await app.page.route(urlPattern, (route) =>
-    failure.then(() => route.abort()),
-  );
-  await openScreen();
-  await app.captureScreen(`${name}-loading`);
-  failRequests();
-  await app.getControl("Try again").waitFor();
-  await app.captureScreen(`${name}-failed`);
-  await app.page.unrouteAll();
-  await app.pressControl("Try again");
-}
-
 export async function openIdentity(app: AppDriver) {
   await app.pressControl("Settings");
   await app.pressControl(/^(Verify your identity|Raise your limits)/);
