@@ -24,6 +24,12 @@ it("preselects the network but keeps the one that the user picks", async () => {
   expect(await screen.findByRole("radio", { name: "Airtel" })).toBeChecked();
 });
 
+it("opens a quick top-up with the amount and the user's number filled in", async () => {
+  await openBillForm(/^Top up ₦1,000/);
+
+  expect(await findReviewButton(false)).toBeOnTheScreen();
+});
+
 it("drops the checked name as soon as the number changes", async () => {
   await openBillForm(/^TV/);
   await pressControl("GOtv", "radio");
