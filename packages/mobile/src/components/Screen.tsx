@@ -1,4 +1,4 @@
-import { Layout } from "@ui-kitten/components";
+import { Divider, Layout } from "@ui-kitten/components";
 import { useState, type PropsWithChildren, type ReactNode } from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 import {
@@ -8,6 +8,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useHasContentBelow } from "@/hooks/useHasContentBelow";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { spacing, useColors } from "@/theme";
 
@@ -35,6 +36,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
+  const { hasContentBelow, scrollProps } = useHasContentBelow();
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar covers the bottom inset.
   const bottomPadding = Math.max(
@@ -57,6 +59,7 @@ export function Screen({
       {hasHeader && <ScreenHeader {...headerProps} />}
       {scrolls ? (
         <KeyboardAwareScrollView
+          {...scrollProps}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={
@@ -93,6 +96,7 @@ export function Screen({
               setFooterHeight(event.nativeEvent.layout.height)
             }
           >
+            {hasContentBelow && <Divider style={styles.footerEdge} />}
             {footer}
           </Layout>
         </KeyboardStickyView>
@@ -108,6 +112,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.edge,
     paddingTop: spacing.sm,
   },
+  // Out of the flow, so that showing it does not resize the scroll view.
+  footerEdge: { position: "absolute", top: 0, left: 0, right: 0 },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.edge,
