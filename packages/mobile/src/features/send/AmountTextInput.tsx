@@ -5,6 +5,7 @@ import { Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSelectionColors } from "@/hooks/useSelectionColors";
 import { fontFamilies, sizes, useColors } from "@/theme";
+import { groupAmountText, ungroupEditedText } from "@/utils/amountGrouping";
 import { FIAT_CURRENCIES, isFiat, type CurrencyCode } from "@/utils/currencies";
 
 type AmountTextInputProps = {
@@ -14,13 +15,14 @@ type AmountTextInputProps = {
   onFocusChange: (isFocused: boolean) => void;
 };
 
-/** Digits that shrink to fit. They are not grouped: some keyboards use a comma for decimals. */
+/** Grouped digits that shrink to fit. `text` holds only what the user typed. */
 export function AmountTextInput({
-  text,
+  text: typedText,
   code,
   onChangeText,
   onFocusChange,
 }: AmountTextInputProps) {
+  const text = groupAmountText(typedText);
   const colors = useColors();
   const selectionColors = useSelectionColors();
   const { fontSize, onLayout } = useFittedFontSize("amount", text, ` ${code}`);
@@ -51,7 +53,9 @@ export function AmountTextInput({
         placeholderTextColor={colors.textMuted}
         {...selectionColors}
         style={[styles.input, { fontSize, color: colors.text }]}
-        onChangeText={onChangeText}
+        onChangeText={(editedText) =>
+          onChangeText(ungroupEditedText(typedText, editedText))
+        }
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
       />
