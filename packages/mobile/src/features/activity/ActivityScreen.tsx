@@ -4,9 +4,9 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useDebounce } from "use-debounce";
 
+import { Chip } from "@/components/Chip";
 import { DayHeading } from "@/components/DayHeading";
 import { EmptyState } from "@/components/EmptyState";
-import { IconButton } from "@/components/IconButton";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
@@ -96,9 +96,10 @@ function renderTransaction(
 function StatementButton({ assetCode }: ActivityFilters) {
   const navigation = useAppNavigation();
   return (
-    <IconButton
+    <Chip
       icon="download"
-      label="Get a statement"
+      label="Statement"
+      accessibilityLabel="Get a statement"
       onPress={() => navigation.navigate("Statement", { assetCode })}
     />
   );

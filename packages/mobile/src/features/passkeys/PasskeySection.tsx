@@ -8,8 +8,7 @@ import { useState } from "react";
 
 import { IconBadge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
+import { InlineEmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup } from "@/components/Menu";
@@ -56,14 +55,12 @@ export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
   return (
     <Section title="Passkeys">
       {items.length === 0 ? (
-        <Card isOutlined>
-          <EmptyState
-            symbol="lock"
-            title="No passkey yet"
-            message="Sign in and approve trades with your fingerprint, face or screen lock."
-            action={{ label: "Add a passkey", onPress: openPinPrompt }}
-          />
-        </Card>
+        <InlineEmptyState
+          symbol="lock"
+          title="No passkey yet"
+          message="Sign in and approve trades with your fingerprint, face or screen lock."
+          action={{ label: "Add a passkey", onPress: openPinPrompt }}
+        />
       ) : (
         <MenuGroup>
           {items.map((passkey) => (
