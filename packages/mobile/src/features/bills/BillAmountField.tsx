@@ -1,12 +1,12 @@
 import type { BillAmountBounds, BillCategory } from "@canji/api-client";
-import { StyleSheet } from "react-native";
+import { useState } from "react";
+import { useController } from "react-hook-form";
 
-import { FormTextField } from "@/components/FormTextField";
+import { Field } from "@/components/Field";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { spacing, textVariants } from "@/theme";
-import { FIAT_CURRENCIES } from "@/utils/currencies";
-import { formatAmount } from "@/utils/formatAmount";
+import { AmountTextInput } from "@/features/send/AmountTextInput";
+import { formatNaira } from "@/utils/formatAmount";
 
 import { OptionGrid } from "./OptionGrid";
 import type { BillForm } from "./useBillForm";
@@ -25,29 +25,36 @@ export function BillAmountField({
   bounds: { minimum, maximum },
   form,
 }: BillAmountFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: "amount",
+  });
   const presets =
     category === "airtime" ? AIRTIME_PRESETS : ELECTRICITY_PRESETS;
 
   return (
     <Column gap="lg">
-      <FormTextField
-        control={form.control}
-        name="amount"
+      <Field
         label="Amount"
-        placeholder="0"
-        inputMode="decimal"
+        error={fieldState.error?.message}
+        isFocused={isFocused}
         hint={
           maximum === null
             ? `${formatNaira(minimum)} or more`
             : `${formatNaira(minimum)} to ${formatNaira(maximum)}`
         }
-        leading={
-          <Text aria-hidden variant="bodyStrong" style={styles.symbol}>
-            {FIAT_CURRENCIES.NGN.symbol}
-          </Text>
-        }
-        style={styles.input}
-      />
+      >
+        <Column flex={1}>
+          <AmountTextInput
+            text={field.value}
+            code="NGN"
+            accessibilityLabel="Amount"
+            onChangeText={field.onChange}
+            onFocusChange={setIsFocused}
+          />
+        </Column>
+      </Field>
       <OptionGrid
         label="Or pick an amount"
         columnCount={3}
@@ -63,19 +70,3 @@ export function BillAmountField({
     </Column>
   );
 }
-
-function formatNaira(amount: string): string {
-  return formatAmount(amount, "NGN", { precision: "compact" });
-}
-
-const styles = StyleSheet.create({
-  symbol: {
-    fontSize: textVariants.amount.fontSize * 0.9,
-    lineHeight: textVariants.amount.lineHeight,
-    marginRight: -spacing.xs,
-  },
-  input: {
-    fontFamily: textVariants.amount.fontFamily,
-    fontSize: textVariants.amount.fontSize,
-  },
-});

@@ -11,6 +11,7 @@ import { FIAT_CURRENCIES, isFiat, type CurrencyCode } from "@/utils/currencies";
 type AmountTextInputProps = {
   text: string;
   code: CurrencyCode;
+  accessibilityLabel?: string;
   onChangeText: (text: string) => void;
   onFocusChange: (isFocused: boolean) => void;
 };
@@ -19,6 +20,7 @@ type AmountTextInputProps = {
 export function AmountTextInput({
   text: typedText,
   code,
+  accessibilityLabel = `Amount in ${code}`,
   onChangeText,
   onFocusChange,
 }: AmountTextInputProps) {
@@ -44,7 +46,7 @@ export function AmountTextInput({
         </Text>
       )}
       <TextInput
-        aria-label={`Amount in ${code}`}
+        aria-label={accessibilityLabel}
         value={text}
         placeholder="0"
         inputMode="decimal"
