@@ -99,7 +99,7 @@ test("overdue loan", async ({ app, simulator }) => {
   await app.pressControl("History");
   await app.getText("Repaid").waitFor();
   await app.captureScreen("loans/history");
-  await app.pressControl(/^30 days ·/);
+  await app.pressControl(/^30-day loan/);
   await app.getText("Loan repaid").waitFor();
   await app.captureScreen("loans/loan-repaid");
 });

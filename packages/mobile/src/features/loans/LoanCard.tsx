@@ -13,7 +13,7 @@ import { spacing } from "@/theme";
 import { Decimal } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
-import { formatCount, joinParts } from "@/utils/formatText";
+import { joinParts } from "@/utils/formatText";
 
 const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
   applied: { label: "Being reviewed", tone: "warning" },
@@ -37,7 +37,7 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
         <Row justify="space-between" gap="xs" wraps>
           <Text variant="bodyStrong">
             {joinParts(
-              formatCount(tenorDays, "day"),
+              `${tenorDays}-day loan`,
               `${formatPercent(ratePct)} flat`,
             )}
           </Text>
