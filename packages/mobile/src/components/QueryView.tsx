@@ -15,6 +15,8 @@ type QueryViewProps<Data> = {
   /** Completes "We couldn’t load …". */
   subject: string;
   skeleton?: ReactNode;
+  /** For one section of a screen, whose failure takes little room. */
+  isInline?: boolean;
   children?: (data: Data) => ReactNode;
 };
 
@@ -23,6 +25,7 @@ export function QueryView<Data>({
   query,
   subject,
   skeleton = <ListSkeleton />,
+  isInline,
   children,
 }: QueryViewProps<Data>) {
   if (query.data !== undefined) {
@@ -32,6 +35,7 @@ export function QueryView<Data>({
     return (
       <ErrorState
         subject={subject}
+        isInline={isInline}
         error={query.error}
         onRetry={query.refetch}
         isRetrying={query.isFetching}

@@ -27,6 +27,7 @@ export function AssetActivity({ assetCode }: { assetCode: AssetCode }) {
       <QueryView
         query={query}
         subject="your activity"
+        isInline
         skeleton={<ListSkeleton rowCount={2} />}
       >
         {({ items }) =>

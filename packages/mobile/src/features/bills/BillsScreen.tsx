@@ -33,6 +33,7 @@ export function BillsScreen() {
       <QueryView
         query={recentBills}
         subject="your recent bills"
+        isInline
         skeleton={<ListSkeleton rowCount={3} />}
       >
         {({ items }) =>

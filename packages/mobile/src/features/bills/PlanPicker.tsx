@@ -25,6 +25,7 @@ export function PlanPicker({ form }: { form: BillForm }) {
     <QueryView
       query={{ ...plansQuery, data: plansQuery.currentData }}
       subject={`the ${provider.name} plans`}
+      isInline
       skeleton={<PlanSkeleton />}
     >
       {({ items }) =>

@@ -68,7 +68,7 @@ export function HomeScreen() {
             onRetry={refreshHome}
           />
           <QuickActions disabled={!isCurrent} />
-          <QueryView query={portfolio} subject="your balances">
+          <QueryView query={portfolio} subject="your balances" isInline>
             {(data) =>
               data.balances.some(isHeld) ? (
                 <Holdings portfolio={data} isCurrent={isCurrent} />

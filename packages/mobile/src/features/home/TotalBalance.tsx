@@ -62,12 +62,27 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
           </Text>
         </>
       ) : (
-        <>
-          <Skeleton width={220} height={48} color="headerRaised" />
-          <Skeleton width={140} height={19} color="headerRaised" />
-        </>
+        <BalancePlaceholder isLoading={isCurrent} />
       )}
     </Column>
+  );
+}
+
+function BalancePlaceholder({ isLoading }: { isLoading: boolean }) {
+  return isLoading ? (
+    <>
+      <Skeleton width={220} height={48} color="headerRaised" />
+      <Skeleton width={140} height={19} color="headerRaised" />
+    </>
+  ) : (
+    <>
+      <Text aria-hidden variant="display" color="onHeaderMuted">
+        —
+      </Text>
+      <Text variant="label" color="onHeaderMuted" align="center">
+        Not loaded yet. Your money is safe.
+      </Text>
+    </>
   );
 }
 
