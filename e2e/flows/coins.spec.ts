@@ -138,7 +138,7 @@ test("a customer pays another by phone number", async ({ app, simulator }) => {
     "Amount in NGN": "NGN 2,500.00",
     "Note (optional)": "Suya",
   });
-  await app.pressControl("Confirm");
+  await app.pressControl("Review payment");
   await app.enterPin(customer.pin);
 
   await expect(app.getText("to Chidi N. on Canji")).toBeVisible();

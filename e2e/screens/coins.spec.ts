@@ -182,7 +182,7 @@ test("transfer", async ({ app, simulator }) => {
     "Note (optional)": "Fuel for the gen",
   });
   await app.captureScreen("transfer/filled");
-  await app.pressControl("Confirm");
+  await app.pressControl("Review payment");
   await app.captureScreen("transfer/review");
   await app.enterPin(customer.pin);
   await app.getText("Money sent").waitFor();

@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Portfolio",
   "Transactions",
+  "Notifications",
   "Quotes",
   "Profile",
   "Loans",
@@ -16,7 +17,6 @@ export const addTagTypes = [
   "Authentication",
   "Funding",
   "Identity",
-  "Notifications",
   "Passkeys",
   "Sessions",
   "Support",
@@ -56,6 +56,19 @@ const injectedRtkApi = api
           url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
         }),
         providesTags: ["Transactions"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Transactions", "Notifications"],
       }),
       createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
         query: (queryArg) => ({
@@ -487,19 +500,6 @@ const injectedRtkApi = api
           },
         }),
         invalidatesTags: ["Loans"],
-      }),
-      listNotifications: build.query<
-        ListNotificationsApiResponse,
-        ListNotificationsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/notifications`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ["Notifications"],
       }),
       getUnreadCount: build.query<
         GetUnreadCountApiResponse,
@@ -1035,6 +1035,12 @@ export type GetTransactionApiResponse =
 export type GetTransactionApiArg = {
   transactionId: string;
 };
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageInboxEntry;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type CreateQuoteApiResponse =
   /** status 200 Successful Response */ QuoteResponse;
 export type CreateQuoteApiArg = {
@@ -1247,12 +1253,6 @@ export type RepayLoanApiResponse =
 export type RepayLoanApiArg = {
   "Idempotency-Key": string;
   loanRepaymentRequest: LoanRepaymentRequest;
-};
-export type ListNotificationsApiResponse =
-  /** status 200 Successful Response */ PageNotificationResponse;
-export type ListNotificationsApiArg = {
-  cursor?: string | null;
-  limit?: number;
 };
 export type GetUnreadCountApiResponse =
   /** status 200 Successful Response */ UnreadCountResponse;
@@ -1800,6 +1800,22 @@ export type TransactionResponse = {
   updatedAt: string;
   timeline: TimelineEvent[];
 };
+export type NotificationCategory =
+  "transaction" | "remittance" | "loan" | "support" | "identity" | "security";
+export type InboxEntry = {
+  id: string;
+  category: NotificationCategory;
+  resourceId: string | null;
+  title: string;
+  body: string;
+  isRead: boolean;
+  createdAt: string;
+  transaction: TransactionSummary | null;
+};
+export type PageInboxEntry = {
+  items: InboxEntry[];
+  nextCursor: string | null;
+};
 export type TradeType = "buy" | "sell" | "swap";
 export type QuoteStatus = "open" | "used" | "expired";
 export type QuoteResponse = {
@@ -2184,21 +2200,6 @@ export type LoanRepaymentRequest = {
   amount: string;
   pin: string;
 };
-export type NotificationCategory =
-  "transaction" | "remittance" | "loan" | "support" | "identity" | "security";
-export type NotificationResponse = {
-  id: string;
-  category: NotificationCategory;
-  resourceId: string | null;
-  title: string;
-  body: string;
-  isRead: boolean;
-  createdAt: string;
-};
-export type PageNotificationResponse = {
-  items: NotificationResponse[];
-  nextCursor: string | null;
-};
 export type UnreadCountResponse = {
   unreadCount: number;
 };
@@ -2510,6 +2511,8 @@ export const {
   useLazyListTransactionsQuery,
   useGetTransactionQuery,
   useLazyGetTransactionQuery,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
   useCreateQuoteMutation,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,
@@ -2577,8 +2580,6 @@ export const {
   useListLoanRepaymentsQuery,
   useLazyListLoanRepaymentsQuery,
   useRepayLoanMutation,
-  useListNotificationsQuery,
-  useLazyListNotificationsQuery,
   useGetUnreadCountQuery,
   useLazyGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,

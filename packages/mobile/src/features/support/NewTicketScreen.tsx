@@ -13,7 +13,6 @@ import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
-import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
 import {
@@ -81,11 +80,7 @@ export function NewTicketScreen({
         </>
       }
     >
-      {transaction && (
-        <MenuGroup>
-          <TransactionRow transaction={transaction} />
-        </MenuGroup>
-      )}
+      {transaction && <TransactionRow transaction={transaction} />}
       <FormTextField
         control={control}
         name="subject"

@@ -5,7 +5,6 @@ import { KeyboardChatScrollView } from "react-native-keyboard-controller";
 
 import { Card } from "@/components/Card";
 import { DayHeading } from "@/components/DayHeading";
-import { MenuGroup } from "@/components/Menu";
 import { Column } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
@@ -48,11 +47,7 @@ export function TicketThread({
           {subject}
         </Text>
       </Column>
-      {transaction && (
-        <MenuGroup>
-          <TransactionRow transaction={transaction} />
-        </MenuGroup>
-      )}
+      {transaction && <TransactionRow transaction={transaction} />}
       {messages.map((message, index) => (
         <Fragment key={message.sequenceNumber}>
           <DayHeading

@@ -2,8 +2,8 @@ import type { RecipientResponse, TransferRequest } from "@canji/api-client";
 
 import { DetailRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
-import { StatusTag } from "@/components/StatusTag";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
+import { NoFeeRow } from "@/features/payments/PaymentSummary";
 import { ReviewCard } from "@/features/send/ReviewCard";
 import type { AmountEntry } from "@/features/send/useAmountEntry";
 import type { Payment } from "@/store/paymentSlice";
@@ -48,14 +48,8 @@ export function ConfirmTransferSheet({
         )}
         <DetailRow label="Phone number" value={formatPhone(recipient.phone)} />
         {note !== "" && <DetailRow label="Note" value={note} />}
-        <TransferFeeRow />
+        <NoFeeRow />
       </ReviewCard>
     </ConfirmPaymentSheet>
-  );
-}
-
-export function TransferFeeRow() {
-  return (
-    <DetailRow label="Fee" value={<StatusTag label="Free" tone="success" />} />
   );
 }

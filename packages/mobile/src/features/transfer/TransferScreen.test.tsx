@@ -19,5 +19,5 @@ it("discards the recipient as soon as the number is edited", async () => {
   fireEvent.changeText(phoneField, "0812 123 4567");
 
   expect(screen.queryByText("Chidi N.")).toBeNull();
-  expect(screen.getByRole("button", { name: "Confirm" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Review payment" })).toBeDisabled();
 });

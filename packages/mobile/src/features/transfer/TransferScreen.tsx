@@ -10,12 +10,13 @@ import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
+import { NoFeeRow } from "@/features/payments/PaymentSummary";
 import { AmountField } from "@/features/send/AmountField";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
-import { ConfirmTransferSheet, TransferFeeRow } from "./ConfirmTransferSheet";
+import { ConfirmTransferSheet } from "./ConfirmTransferSheet";
 import { RecipientField } from "./RecipientField";
 import { useTransferForm, type TransferFormOptions } from "./useTransferForm";
 
@@ -41,7 +42,7 @@ function TransferContent(options: TransferFormOptions) {
       title="Send to a Canji user"
       footer={
         <Button
-          label="Confirm"
+          label="Review payment"
           disabled={!isOnline || !form.isValid}
           onPress={() => setIsReviewing(true)}
         />
@@ -79,7 +80,7 @@ function TransferContent(options: TransferFormOptions) {
             isAlwaysVisible
           />
         )}
-        <TransferFeeRow />
+        <NoFeeRow />
       </Column>
       {lookup.recipient && (
         <ConfirmTransferSheet
