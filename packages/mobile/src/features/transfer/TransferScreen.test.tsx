@@ -1,7 +1,7 @@
+import { fireEvent, screen } from "@testing-library/react-native";
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { fireEvent, screen } from "@testing-library/react-native";
 
 it("discards the recipient as soon as the number is edited", async () => {
   const recipient = await simulator.createCustomer({
