@@ -28,3 +28,7 @@ def test_unknown_path_uses_error_format(client):
     expected = {"code": "not_found", "message": "Not Found", "details": {}}
 
     assert client.get("/v1/unknown").json() == expected
+
+
+def test_api_reply_forbids_caching(create_customer):
+    assert create_customer().get("/v1/portfolio").headers["Cache-Control"] == "no-store"
