@@ -1,4 +1,5 @@
 import * as LocalAuthentication from "expo-local-authentication";
+import { Platform } from "react-native";
 
 /** A check on the device only. It authorizes nothing on the server. */
 export type Biometrics = {
@@ -7,7 +8,12 @@ export type Biometrics = {
 };
 
 export const nativeBiometrics: Biometrics = {
-  isEnrolled: () => LocalAuthentication.isEnrolledAsync(),
+  // On iOS a passcode counts, or revoking the app's Face ID permission would remove the lock.
+  isEnrolled: async () =>
+    Platform.OS === "ios"
+      ? (await LocalAuthentication.getEnrolledLevelAsync()) !==
+        LocalAuthentication.SecurityLevel.NONE
+      : LocalAuthentication.isEnrolledAsync(),
   authenticateUser: async (promptMessage) =>
     (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
 };
