@@ -98,6 +98,15 @@ function listKindFields({
       return [
         { label: "They sent", amount: details.grossAmount, code },
         { label: "PayPal’s fee", amount: details.paypalFee, code },
+        ...(details.shortfall
+          ? [
+              {
+                label: "Not covered by your balance",
+                amount: details.shortfall,
+                code,
+              },
+            ]
+          : []),
         createExternalField("PayPal ID"),
       ];
     case "investment":
