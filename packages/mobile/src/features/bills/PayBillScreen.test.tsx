@@ -5,7 +5,7 @@ import { simulator } from "@testing/simulator";
 
 async function openBillForm(categoryName: RegExp) {
   const { customer } = await openWallet({ balances: { NGN: "30000" } });
-  await pressControl(/^Pay bills/);
+  fireEvent.press(await screen.findByText("Pay bills"));
   await pressControl(categoryName);
   return customer;
 }
@@ -81,7 +81,7 @@ it("pays a recent postpaid bill again", async () => {
   });
   await simulator.advanceClock(0);
 
-  await pressControl(/^Pay bills/);
+  fireEvent.press(await screen.findByText("Pay bills"));
   await pressControl(/Meter ··4471/);
   await pressControl("Review payment");
   await enterPin(customer.pin);
