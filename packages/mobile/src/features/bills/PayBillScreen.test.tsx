@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { enterPin, fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
