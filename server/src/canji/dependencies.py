@@ -72,13 +72,17 @@ class Dependencies:
         """Call function inside begin_read, off the event loop."""
         return await _run_in_executor(self.database.read_executor, self.begin_read(), function)
 
+    async def run_long_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
+        """Like run_read, on a thread that other requests' authentication does not wait for."""
+        return await _run_in_executor(None, self.begin_read(), function)
+
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""
         return await _run_in_executor(self.database.write_executor, self.begin_write(), function)
 
 
 async def _run_in_executor(
-    executor: Executor,
+    executor: Executor | None,
     transaction: AbstractContextManager[UnitOfWork],
     function: Callable[[UnitOfWork], ResultT],
 ) -> ResultT:
@@ -86,8 +90,9 @@ async def _run_in_executor(
         with transaction as uow:
             return function(uow)
 
+    loop = asyncio.get_running_loop()
     # The context carries the request id to the log.
-    return await asyncio.wrap_future(executor.submit(copy_context().run, call_function))
+    return await loop.run_in_executor(executor, copy_context().run, call_function)
 
 
 async def get_dependencies(connection: HTTPConnection) -> Dependencies:
