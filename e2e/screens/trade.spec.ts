@@ -67,6 +67,7 @@ test("locked PIN", async ({ app, simulator }) => {
   await app.pressControl("Sell");
   await app.pressControl("Max");
   await app.pressControl("Review sale");
+  await app.captureScreen("trade/confirm-sale");
   await app.enterPin("9999");
   await app.getText(/^Too many wrong PINs/).waitFor();
   await app.captureScreen("trade/pin-locked");

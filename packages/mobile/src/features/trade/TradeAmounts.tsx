@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     transform: [{ rotate: "90deg" }],
   },
-  // Compact cards have no room between the centre and the equivalent amount.
-  compactFlipButton: { alignSelf: "flex-end", marginRight: 44 },
+  // On compact cards it fits only between the equivalent amount and the asset chip.
+  compactFlipButton: { alignSelf: "flex-end", marginRight: 120 },
 });
