@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import { enterPin, pressControl } from "@testing/actions";
 import { leaveApp, pressAndroidBack } from "@testing/deviceEvents";
 import { openWallet } from "@testing/renderApp";
-import { BackHandler } from "react-native";
 
 it("closes a sheet before its screen", async () => {
   await openWallet();
