@@ -16,7 +16,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
 import { useAppDispatch } from "@/store/hooks";
 import { signedOut } from "@/store/sessionSlice";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatNaira } from "@/utils/formatAmount";
 
 import { DeletionObstacles } from "./DeletionObstacles";
 
@@ -83,7 +83,7 @@ export function DeleteAccountScreen() {
               {data.blockers.length === 0 && data.canForfeit && (
                 <ToggleRow
                   label="Give up what’s left"
-                  description={`It’s worth under ${formatAmount(data.forfeitLimitNgn, "NGN", { precision: "compact" })}. You won’t get it back.`}
+                  description={`It’s worth under ${formatNaira(data.forfeitLimitNgn)}. You won’t get it back.`}
                   value={hasConsent}
                   onChange={(isOn) =>
                     setForfeitedBalances(isOn ? data.balances : undefined)

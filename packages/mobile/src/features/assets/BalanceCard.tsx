@@ -6,7 +6,8 @@ import { Card } from "@/components/Card";
 import { AmountRow } from "@/components/DetailList";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { getTotalAmount } from "@/utils/balances";
+import { isPositive } from "@/utils/decimal";
 
 export function BalanceCard({
   balance,
@@ -28,7 +29,7 @@ export function BalanceCard({
           )}
         </Row>
         <AmountText
-          amount={Decimal(available).plus(locked).toFixed()}
+          amount={getTotalAmount(balance)}
           code={assetCode}
           precision="full"
           variant={isBaseCurrency ? "display" : "caption"}

@@ -8,6 +8,7 @@ import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import type { ColorName } from "@/theme";
+import { compareBaseValues, getTotalAmount } from "@/utils/balances";
 import { isCoin } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
@@ -26,9 +27,7 @@ export function Holdings(props: AssetListProps) {
   );
   const otherHoldings = balances
     .filter((balance) => balance.assetCode !== "NGN" && isHeld(balance))
-    .sort((left, right) =>
-      Decimal(right.baseValue ?? 0).cmp(left.baseValue ?? 0),
-    );
+    .sort(compareBaseValues);
 
   return (
     <Section title="Your assets">
@@ -67,13 +66,13 @@ function AssetListRow({
 }: AssetListProps & { balance: BalanceResponse; showsPrice?: boolean }) {
   const navigation = useAppNavigation();
   const conversion = useBaseConversion(balance);
-  const { assetCode, available, locked, dailyChangePct } = balance;
+  const { assetCode, dailyChangePct } = balance;
   const isBaseCurrency = assetCode === baseCurrency;
   const isStale = !isBaseCurrency && (balance.priceStale || !isCurrent);
   const value = showsPrice ? conversion?.price : balance.baseValue;
   const quantity = (
     <AmountText
-      amount={Decimal(available).plus(locked).toFixed()}
+      amount={getTotalAmount(balance)}
       code={assetCode}
       variant="caption"
       color="textMuted"

@@ -7,7 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useProfile } from "@/hooks/useProfile";
 import { spacing } from "@/theme";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatNaira } from "@/utils/formatAmount";
 
 const UPGRADE_TITLES = ["Verify your identity", "Raise your limits"];
 
@@ -24,7 +24,7 @@ export function IdentityCard() {
         title={UPGRADE_TITLES[kycTier] ?? "Identity verified"}
         subtitle={
           shownTier
-            ? `Withdraw ${formatAmount(shownTier.dailyLimitNgn, "NGN", { precision: "compact" })} a day`
+            ? `Withdraw ${formatNaira(shownTier.dailyLimitNgn)} a day`
             : "See your limits"
         }
         subtitleLineCount={2}

@@ -1,7 +1,8 @@
 import type { AssetCode, BalanceResponse, TradeType } from "@canji/api-client";
 
+import { compareBaseValues } from "@/utils/balances";
 import { isCoin } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { isPositive } from "@/utils/decimal";
 
 export type TradeSide = "from" | "to";
 
@@ -34,9 +35,7 @@ export function createTradeForm(
       (balance) => balance.assetCode !== "NGN" && isPositive(balance.available),
     )
     .filter((balance) => type === "swap" || isCoin(balance.assetCode))
-    .sort((left, right) =>
-      Decimal(right.baseValue ?? 0).cmp(left.baseValue ?? 0),
-    );
+    .sort(compareBaseValues);
   const source = assetCode ?? largestHolding?.assetCode ?? "NGN";
   const assets = {
     from: source,
