@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from canji.users.service import lock_user
 from dev.fakes.rail import RailMode, RailName
 from tests.support.accounts import (
     DEVICE,
@@ -18,6 +17,7 @@ from tests.support.accounts import (
 )
 from tests.support.authenticator import USER_PRESENT_FLAG, SoftwareAuthenticator, add_passkey
 from tests.support.responses import get_error
+from tests.support.users import mark_user_deleted
 
 
 def create_assertion(client, authenticator):
@@ -76,8 +76,7 @@ def test_deleted_user_cannot_sign_in(client, create_customer, environment):
     customer = create_customer()
     assertion = create_assertion(client, add_passkey(customer))
     attempt = build_sign_in_attempt(client, customer.email)
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).deleted_at = uow.now
+    mark_user_deleted(environment, customer)
 
     assert get_error(submit_assertion(client, assertion)) == (403, "passkey_invalid")
     assert get_error(submit_email_code(client, attempt)) == (404, "not_found")

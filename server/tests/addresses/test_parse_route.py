@@ -1,12 +1,8 @@
 import pytest
 
-from tests.support.coins import (
-    BITCOIN_ADDRESS,
-    get_deposit_address,
-    mark_user_deleted,
-    parse_address,
-)
+from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, parse_address
 from tests.support.responses import get_error
+from tests.support.users import mark_user_deleted
 
 
 def test_parse_returns_amount_in_plain_digits(create_customer):

@@ -7,13 +7,9 @@ from sqlmodel import select
 from canji.core.assets import AssetCode
 from canji.deposits.jobs import scan_deposits
 from canji.suspense.models import SuspenseItem
-from tests.support.coins import (
-    BITCOIN_ADDRESS,
-    get_deposit_address,
-    list_transaction_notifications,
-    mark_user_deleted,
-)
+from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, list_transaction_notifications
 from tests.support.responses import run_in_parallel
+from tests.support.users import mark_user_deleted
 
 
 @pytest.fixture

@@ -10,11 +10,11 @@ from canji.funding.deposits import record_deposit
 from canji.funding.jobs import poll_bank_deposits
 from dev.fakes.rail import RailMode
 from tests.support.accounts import create_registration, verify_phone
-from tests.support.coins import list_platform_entries, mark_user_deleted
+from tests.support.coins import list_platform_entries
 from tests.support.loans import create_disbursed_loan
 from tests.support.naira import list_notification_titles, list_suspense_items
 from tests.support.responses import count_statuses, get_error, run_in_parallel
-from tests.support.users import freeze_user
+from tests.support.users import freeze_user, mark_user_deleted
 from tests.support.webhooks import post_rail_webhook
 
 

@@ -3,10 +3,10 @@ from functools import partial
 import pytest
 
 from canji.identity.models import IdentityRecord
-from canji.users.service import lock_user
 from dev.fakes.rail import RailMode, RailName
 from tests.support.identity import request_verification
 from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.users import mark_user_deleted
 
 
 def test_verification_sets_tier_name_and_daily_limit(create_customer):
@@ -63,8 +63,7 @@ def test_parallel_claims_of_one_number_verify_one_account(create_customer):
 def test_deleted_account_does_not_reserve_number(create_customer, environment):
     customer = create_customer()
     request_verification(customer).raise_for_status()
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).deleted_at = uow.now
+    mark_user_deleted(environment, customer)
 
     assert request_verification(create_customer()).status_code == 200
 

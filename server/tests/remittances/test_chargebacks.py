@@ -1,19 +1,11 @@
 from datetime import timedelta
 from functools import partial
 
-from sqlmodel import select
-
-from canji.suspense.models import SuspenseItem
-from canji.users.service import lock_user
+from tests.support.naira import list_suspense_items
 from tests.support.remittances import list_statuses
 from tests.support.responses import run_in_parallel
 from tests.support.trades import execute_swap
-
-
-def list_suspense_items(environment):
-    with environment.dependencies.begin_read() as uow:
-        items = uow.session.exec(select(SuspenseItem).order_by(SuspenseItem.id))
-        return [(item.reason, str(item.amount)) for item in items]
+from tests.support.users import mark_user_deleted
 
 
 def get_transaction_status(customer):
@@ -116,8 +108,7 @@ def test_cancelled_refund_takes_nothing(paypal, customer, handle):
 
 
 def test_payment_to_deleted_account_goes_to_suspense(paypal, customer, handle, environment):
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).deleted_at = uow.now
+    mark_user_deleted(environment, customer)
 
     paypal.send_payment(handle)
 

@@ -6,12 +6,11 @@ import pytest
 from canji.core.errors import ApiError
 from canji.remittances.jobs import release_held_remittances
 from canji.remittances.service import release_remittance
-from canji.users.models import UserStatus
-from canji.users.service import lock_user
 from dev.fakes.rail import RailMode, RailName
 from tests.support.notifications import list_notifications
 from tests.support.remittances import enable_conversion, get_handle, list_statuses, list_transfers
 from tests.support.responses import run_in_parallel
+from tests.support.users import freeze_user
 
 
 @pytest.mark.parametrize(
@@ -103,8 +102,7 @@ def test_stale_rate_keeps_dollars_and_says_so(paypal, customer, handle, environm
 
 def test_frozen_user_receives_without_conversion(paypal, customer, handle, environment):
     enable_conversion(customer)
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).status = UserStatus.FROZEN
+    freeze_user(environment, customer.id)
 
     paypal.send_payment(handle)
 

@@ -8,6 +8,7 @@ from canji.users.service import lock_user
 from dev.fakes.paypal_events import build_approval_event
 from dev.fakes.rail import RailMode, RailName
 from tests.support.remittances import get_handle, list_transfers
+from tests.support.users import mark_user_deleted
 
 
 def post_amount(client, handle, amount):
@@ -63,8 +64,7 @@ def test_pages_have_content_security_policy(client, path):
 
 
 def test_handle_of_deleted_account_is_not_found(client, customer, handle, environment):
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).deleted_at = uow.now
+    mark_user_deleted(environment, customer)
 
     assert client.get(f"/pay/{handle}").status_code == 404
 

@@ -6,7 +6,6 @@ from sqlmodel import select
 
 from canji.ledger.models import LedgerEntry
 from canji.notifications.models import Notification
-from canji.users.service import lock_user
 
 BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz"
 ETHEREUM_ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F"
@@ -35,11 +34,6 @@ def send_coins(customer, amount="0.5", asset_code="ETH", address=ETHEREUM_ADDRES
 
 def get_deposit_address(customer, asset_code="BTC"):
     return customer.get(f"/v1/deposit-addresses/{asset_code}").json()["address"]
-
-
-def mark_user_deleted(environment, customer):
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).deleted_at = uow.now
 
 
 def list_platform_entries(environment, account):

@@ -35,11 +35,6 @@ def list_notification_titles(environment, transaction):
         return uow.session.exec(query.order_by(col(Notification.id))).all()
 
 
-def list_suspense_items(environment):
-    with environment.dependencies.begin_read() as uow:
-        return [(item.reason, str(item.amount)) for item in uow.session.exec(select(SuspenseItem))]
-
-
 def list_payout_references(environment):
     return [payout.reference for payout in environment.bank_rail.payouts.list_values()]
 
@@ -51,3 +46,9 @@ def run_payout_job(environment, *, after_seconds=0):
 
 def post_payout_webhook(client, withdrawal):
     return post_rail_webhook(client, "/webhooks/payouts", {"reference": withdrawal["reference"]})
+
+
+def list_suspense_items(environment):
+    with environment.dependencies.begin_read() as uow:
+        items = uow.session.exec(select(SuspenseItem).order_by(SuspenseItem.id))
+        return [(item.reason, str(item.amount)) for item in items]

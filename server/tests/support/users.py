@@ -11,3 +11,8 @@ def freeze_user(environment, user_id):
 def renew_session(environment, customer):
     """Sign customer in again after the clock has passed the session's expiry."""
     customer.access_token = create_access_token(environment, customer.id)
+
+
+def mark_user_deleted(environment, customer):
+    with environment.dependencies.begin_write() as uow:
+        lock_user(uow, customer.id).deleted_at = uow.now

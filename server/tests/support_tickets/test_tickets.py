@@ -8,11 +8,10 @@ from canji.core.errors import ApiError
 from canji.core.rows import get_row
 from canji.support import service
 from canji.support.models import MessageAuthor, SupportTicket
-from canji.users.models import UserStatus
-from canji.users.service import lock_user, set_user_status
 from tests.support.environment import START_TIME
 from tests.support.notifications import list_notifications
 from tests.support.responses import get_error, run_in_parallel
+from tests.support.users import freeze_user
 
 TICKETS_PATH = "/v1/support/tickets"
 
@@ -182,8 +181,7 @@ def test_ticket_rejects_invalid_text(customer, fields):
 
 
 def test_frozen_user_can_open_ticket(environment, customer):
-    with environment.dependencies.begin_write() as uow:
-        set_user_status(uow, lock_user(uow, customer.id), UserStatus.FROZEN)
+    freeze_user(environment, customer.id)
 
     assert post_ticket(customer).status_code == 200
 

@@ -9,8 +9,9 @@ from canji.transactions.models import Transaction
 from canji.transfers.handler import TransferHandler
 from canji.transfers.jobs import dispatch_transfers
 from canji.users.service import lock_user
-from tests.support.coins import list_transaction_notifications, mark_user_deleted
+from tests.support.coins import list_transaction_notifications
 from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.users import mark_user_deleted
 
 
 def send_transfer(sender, phone, amount="1000", asset_code="NGN", note=None, **options):

@@ -3,12 +3,12 @@ from uuid import UUID
 
 from sqlmodel import col, false, func, select, update
 
-from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import Page, PageRequest, fetch_page
 from canji.core.unit_of_work import UnitOfWork
 from canji.notifications.models import Notification
 from canji.notifications.schemas import NotificationResponse
+from canji.users.ownership import get_owned_row
 
 MAX_UNREAD_COUNT = 99
 
@@ -44,9 +44,7 @@ def has_notification_since(uow: UnitOfWork, user_id: UUID, start_time: datetime)
 
 def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: UUID) -> None:
     """Raises not_found, also for another user's notification."""
-    notification = uow.session.get(Notification, notification_id)
-    if notification is None or notification.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"notification_id={notification_id} does not exist")
+    notification = get_owned_row(uow, Notification, notification_id, user_id=user_id)
     notification.is_read = True
     uow.publish_topics(user_id, Topic.NOTIFICATIONS)
 

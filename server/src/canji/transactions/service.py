@@ -21,15 +21,13 @@ from canji.transactions.models import (
     TransactionStep,
 )
 from canji.users.models import User
+from canji.users.ownership import get_owned_row
 from canji.users.service import lock_user
 
 
 def get_transaction(uow: UnitOfWork, *, user_id: UUID, transaction_id: UUID) -> Transaction:
     """Raises not_found, also for another user's transaction."""
-    transaction = uow.session.get(Transaction, transaction_id)
-    if transaction is None or transaction.user_id != user_id:
-        raise ApiError(ErrorCode.NOT_FOUND, f"transaction_id={transaction_id} does not exist")
-    return transaction
+    return get_owned_row(uow, Transaction, transaction_id, user_id=user_id)
 
 
 def lock_transaction(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
