@@ -1,13 +1,14 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, false, func, select, update
+from sqlmodel import col, false, func, select
 
 from canji.core.events import Topic
 from canji.core.pagination import Page, PageRequest, fetch_page
 from canji.core.unit_of_work import UnitOfWork
 from canji.notifications.models import Notification
 from canji.notifications.schemas import NotificationResponse
+from canji.notifications.service import build_ordered_update
 from canji.users.ownership import get_owned_row
 
 MAX_UNREAD_COUNT = 99
@@ -50,9 +51,6 @@ def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: U
 
 
 def mark_all_notifications_read(uow: UnitOfWork, user_id: UUID) -> None:
-    uow.session.exec(
-        update(Notification)
-        .where(col(Notification.user_id) == user_id, IS_UNREAD)
-        .values(is_read=True)
-    )
+    statement = build_ordered_update(col(Notification.user_id) == user_id, IS_UNREAD)
+    uow.session.exec(statement.values(is_read=True))
     uow.publish_topics(user_id, Topic.NOTIFICATIONS)

@@ -2,13 +2,14 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import col, exists, select, update
+from sqlmodel import col, exists, select
 
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.push.protocol import PushMessage
 from canji.notifications.devices import delete_devices
 from canji.notifications.models import MutedCategory, Notification, PushDevice
+from canji.notifications.service import build_ordered_update
 from canji.sessions.models import UserSession
 
 BATCH_SIZE = 100
@@ -50,11 +51,8 @@ def _lock_due_notifications(uow: UnitOfWork) -> Sequence[UUID]:
 def _set_due_time(
     uow: UnitOfWork, notification_ids: Sequence[UUID], due_at: datetime | None
 ) -> None:
-    uow.session.exec(
-        update(Notification)
-        .where(col(Notification.id).in_(notification_ids))
-        .values(push_due_at=due_at)
-    )
+    statement = build_ordered_update(col(Notification.id).in_(notification_ids))
+    uow.session.exec(statement.values(push_due_at=due_at))
 
 
 def _list_messages(uow: UnitOfWork, notification_ids: Sequence[UUID]) -> list[PushMessage]:

@@ -1,5 +1,8 @@
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, TextClause, Update
+from sqlmodel import col, select, update
+
 from canji.core.events import Topic
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
@@ -28,3 +31,10 @@ def notify_user(
     uow.insert_columns(Notification, notification)
     uow.publish_topics(user_id, Topic.NOTIFICATIONS)
     uow.enqueue_job(JobName.SEND_PUSH_NOTIFICATIONS)
+
+
+def build_ordered_update(*conditions: ColumnElement[bool] | TextClause) -> Update:
+    """Return an update that locks its rows in id order, so that two of them cannot deadlock."""
+    row_id = col(Notification.id)
+    locked_ids = select(row_id).where(*conditions).order_by(row_id).with_for_update()
+    return update(Notification).where(row_id.in_(locked_ids))
