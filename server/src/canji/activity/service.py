@@ -6,14 +6,13 @@ from sqlmodel import bindparam, col, select, union_all
 
 from canji.core.assets import AssetCode
 from canji.core.columns import ColumnQuery, ColumnRow, select_columns
+from canji.core.identifiers import parse_reference
 from canji.core.pagination import Page, PageRequest, build_page, restrict_to_page
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.transactions.schemas import TransactionSummary
 from canji.transactions.search import normalize_search_text
 
-# A reference has no I, L or O, so these stand for the digits that they resemble.
-DIGIT_BY_LETTER = str.maketrans("ILO", "110")
 SUMMARY_COLUMN_NAMES = [name for name in TransactionSummary.model_fields if name != "is_credit"]
 
 
@@ -38,9 +37,11 @@ def list_transactions(
 
 
 def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
-    code = normalize_search_text(search).upper().translate(DIGIT_BY_LETTER)
+    reference = parse_reference(search)
+    if reference is None:
+        return None
     query = select(Transaction.reference).where(
-        Transaction.reference == f"{code[:2]}-{code[2:6]}-{code[6:10]}-{code[10:]}",
+        Transaction.reference == reference,
         Transaction.user_id == user_id,
     )
     return uow.session.exec(query).first()
