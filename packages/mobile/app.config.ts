@@ -18,8 +18,11 @@ const UNUSED_ANDROID_PERMISSIONS = [
   "WRITE_EXTERNAL_STORAGE",
 ];
 
-function requireSetting(name: string, pattern: RegExp): string {
-  const { [name]: value } = process.env;
+function requireSetting(
+  name: string,
+  value: string | undefined,
+  pattern: RegExp,
+): string {
   if (!value) {
     throw new Error(`${name} is not set; see .env.example`);
   }
@@ -32,12 +35,21 @@ function requireSetting(name: string, pattern: RegExp): string {
 // index.ts reads these two. Checking them here fails the build instead of the launch.
 requireSetting(
   "EXPO_PUBLIC_API_URL",
+  process.env.EXPO_PUBLIC_API_URL,
   process.env.NODE_ENV === "production"
     ? /^https:\/\/\S+$/
     : /^https?:\/\/\S+$/,
 );
-requireSetting("EXPO_PUBLIC_BUGSNAG_API_KEY", /^[\da-f]{32}$/i);
-const passkeyRpId = requireSetting("PASSKEY_RP_ID", /^[a-z\d.-]+$/);
+requireSetting(
+  "EXPO_PUBLIC_BUGSNAG_API_KEY",
+  process.env.EXPO_PUBLIC_BUGSNAG_API_KEY,
+  /^[\da-f]{32}$/i,
+);
+const passkeyRpId = requireSetting(
+  "PASSKEY_RP_ID",
+  process.env.PASSKEY_RP_ID,
+  /^[a-z\d.-]+$/,
+);
 
 const config: ExpoConfig = {
   name: "Canji",
