@@ -5,7 +5,7 @@ import {
   fillIdentityForm,
   openIdentity,
   PDF_FILE,
-} from "../support/growth";
+} from "../support/identity";
 
 test("raises the daily limit when staff approve an uploaded ID", async ({
   app,

@@ -1,5 +1,6 @@
+import { relaunchAfterDays } from "../support/clock";
 import { expect, test } from "../support/fixtures";
-import { openInvestTab, relaunchAfterDays } from "../support/growth";
+import { openInvestTab } from "../support/investments";
 
 test("refuses $9 and starts an investment of $10", async ({
   app,

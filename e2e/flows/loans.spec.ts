@@ -1,5 +1,6 @@
 import { expect, test } from "../support/fixtures";
-import { decideLoan, fillIdentityForm } from "../support/growth";
+import { fillIdentityForm } from "../support/identity";
+import { decideLoan } from "../support/loans";
 
 test("credits an approved ₦20,000 loan with ₦20,600 outstanding", async ({
   app,

@@ -5,7 +5,7 @@ import {
   fillIdentityForm,
   openIdentity,
   PDF_FILE,
-} from "../support/growth";
+} from "../support/identity";
 import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME = "Oluwadamilọ́la Chukwuemeka Abdulrahman Ogunleye-Nwachukwu Jr";

@@ -1,5 +1,6 @@
+import { relaunchAfterDays } from "../support/clock";
 import { test } from "../support/fixtures";
-import { openInvestTab, relaunchAfterDays } from "../support/growth";
+import { openInvestTab } from "../support/investments";
 import { captureLoadStates } from "../support/loadStates";
 
 test("invest tab without investments", async ({ app }) => {

@@ -1,6 +1,7 @@
+import { relaunchAfterDays } from "../support/clock";
 import { test } from "../support/fixtures";
-import { decideLoan, relaunchAfterDays } from "../support/growth";
 import { captureLoadStates } from "../support/loadStates";
+import { decideLoan } from "../support/loans";
 
 const APPLICATION = { principalNgn: "20000", tenorDays: 30 };
 

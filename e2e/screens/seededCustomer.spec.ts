@@ -3,7 +3,7 @@ import { openActivityTab } from "../support/activity";
 import { openBillsTab } from "../support/bills";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
 import { test } from "../support/fixtures";
-import { openInvestTab } from "../support/growth";
+import { openInvestTab } from "../support/investments";
 
 test.use(DEDICATED_SERVER);
 
