@@ -1,4 +1,5 @@
 import { generateContacts } from "../support/accounts";
+import { depositFunds } from "../support/activity";
 import { ETHEREUM_ADDRESS } from "../support/coins";
 import { expect, test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
@@ -203,4 +204,52 @@ test("console customers, plans and reconciliation", async ({ staff }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await staff.captureScreen("reconciliation-accounts");
+});
+
+test("console refusals", async ({ staff }) => {
+  await staff.openPath("/flagged?cursor=malformed");
+  await staff.captureScreen("link-malformed");
+
+  await staff.openPath("/flagged");
+  await staff.page
+    .locator("[name=csrf_token]")
+    .evaluateAll((inputs) => inputs.forEach((input) => (input.value = "old")));
+  await staff.submitDecision("Release", "Confirmed by phone.");
+  await staff.captureScreen("form-expired");
+
+  await staff.openPath("/");
+  await staff.submitForm("Sign out", {});
+  for (let attemptCount = 0; attemptCount < 11; attemptCount++) {
+    await staff.submitForm("Sign in", {
+      "Work e-mail": "unknown@example.com",
+      Password: "incorrect",
+      "Authenticator code": "000000",
+    });
+  }
+  await expect(staff.page.getByText(/too many/i).first()).toBeVisible();
+  await staff.captureScreen("sign-in-rate-limited");
+});
+
+test("console suspense without an open account", async ({
+  staff,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer();
+  await simulator.sendRequest(
+    "GET",
+    "/v1/virtual-account",
+    undefined,
+    customer,
+  );
+  await simulator.sendRequest(
+    "DELETE",
+    "/v1/me",
+    { pin: customer.pin },
+    customer,
+  );
+  await depositFunds(simulator, customer, "25000");
+
+  await staff.openPath(`/suspense?search=${customer.email}`);
+  await expect(staff.page.getByText("₦25,000.00").first()).toBeVisible();
+  await staff.captureScreen("suspense-deleted-account");
 });
