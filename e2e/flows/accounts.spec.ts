@@ -3,7 +3,6 @@ import {
   completeSignUp,
   EMPTY_WALLET_TEXT,
   enterReceivedCode,
-  fillField,
   generateContacts,
   getSignedInUser,
   NEW_PIN,
@@ -96,7 +95,7 @@ test("verifies a phone number that was corrected during onboarding", async ({
   await app.pressControl("Continue");
 
   await app.pressControl("Change number");
-  await fillField(app, "Phone number", phone);
+  await app.fillField("Phone number", phone);
   await app.pressControl("Continue");
   await app.getText(new RegExp(`^We sent .*${phone.slice(-4)}`)).waitFor();
   await enterReceivedCode(app, simulator, "Enter your code", phone);

@@ -1,10 +1,6 @@
 import { readFile } from "node:fs/promises";
 
-import {
-  depositFunds,
-  openActivityTab,
-  sendWithdrawal,
-} from "../support/activity";
+import { openActivityTab, sendWithdrawal } from "../support/activity";
 import { expect, test } from "../support/fixtures";
 
 test("loads older pages as the list scrolls", async ({
@@ -14,7 +10,7 @@ test("loads older pages as the list scrolls", async ({
 }) => {
   const customer = await simulator.createCustomer();
   for (let amount = 101; amount <= 150; amount += 1) {
-    await depositFunds(simulator, customer, String(amount));
+    await simulator.depositFunds(customer, String(amount));
   }
   await app.launchApp(customer);
   await openActivityTab(app);
@@ -37,9 +33,10 @@ test("finds a transaction by its reference as it is read aloud", async ({
   await openActivityTab(app);
   await app.getText("Today").waitFor();
 
-  await app
-    .getControl("Search name or reference", "textbox")
-    .fill(reference.toLowerCase().replaceAll("-", " "));
+  await app.fillField(
+    "Search name or reference",
+    reference.toLowerCase().replaceAll("-", " "),
+  );
 
   await expect(app.getControl(/^Received Bitcoin/)).toBeHidden();
   await app.pressControl(/^Bank transfer/);
@@ -98,11 +95,11 @@ test("catches up on a deposit that it missed while disconnected", async ({
     connections.push({ client, server: client.connectToServer() });
   });
   const customer = await app.openWallet();
-  await depositFunds(simulator, customer, "100");
+  await simulator.depositFunds(customer, "100");
   await app.getControl("Notifications, 1 unread").waitFor();
   await app.getText("+₦100.00").waitFor();
   connections[0].server.onMessage(() => {});
-  await depositFunds(simulator, customer, "7500");
+  await simulator.depositFunds(customer, "7500");
 
   await connections[0].client.close();
 

@@ -30,7 +30,7 @@ test("shows an electricity token on Result and copies it from Activity", async (
   await openBillsTab(app);
   await app.pressControl(/^Electricity/);
   await enterMeter(app, "4502 8814 471");
-  await app.getControl("Amount", "textbox").fill("₦10,000");
+  await app.fillField("Amount", "₦10,000");
   await confirmBill(app, customer.pin);
   const token = await app.getText(TOKEN_PATTERN).innerText();
 

@@ -2,7 +2,6 @@ import {
   BITCOIN_ADDRESS,
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
-  fillFields,
   openSendForm,
 } from "../support/coins";
 import { expect, test } from "../support/fixtures";
@@ -14,7 +13,8 @@ test("a send is free, and pending until the chain confirms it", async ({
   const customer = await app.openWallet({ balances: { ETH: "1" } });
   await simulator.setRailMode("chains", "pending");
   await openSendForm(app);
-  await fillFields(app, { To: ETHEREUM_ADDRESS, "Amount in ETH": "0.5" });
+  await app.fillField("To", ETHEREUM_ADDRESS);
+  await app.fillField("Amount in ETH", "0.5");
   await app.pressControl("Confirm");
   await expect(app.getControl("Confirm send", "dialog")).toContainText(
     "0 ETH · on us",
@@ -84,19 +84,20 @@ test("an address is saved after a send, then renamed and deleted", async ({
 }) => {
   const customer = await app.openWallet({ balances: { BTC: "0.01" } });
   await openSendForm(app);
-  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.001" });
+  await app.fillField("To", BITCOIN_ADDRESS);
+  await app.fillField("Amount in BTC", "0.001");
   await app.pressControl("Confirm");
   await app.enterPin(customer.pin);
 
   await app.pressControl("Save to address book");
-  await fillFields(app, { Name: "Emeka" });
+  await app.fillField("Name", "Emeka");
   await app.pressControl("Save address");
   await app.pressControl("Back to Home");
   await app.pressControl("Send");
   await app.getText("Saved addresses").waitFor();
   await app.pressControl("See all");
   await app.pressControl(/^Emeka/);
-  await fillFields(app, { Name: "My Ledger" });
+  await app.fillField("Name", "My Ledger");
   await app.pressControl("Save name");
   await app.getControl("Send Bitcoin").waitFor();
   await app.pressControl("Back");
@@ -133,11 +134,12 @@ test("a customer pays another by phone number", async ({ app, simulator }) => {
   await app.pressControl("Send");
   await app.pressControl(/^Canji user/);
 
-  await fillFields(app, {
-    "Their phone number": recipient.phone.replace("+234", "0"),
-    "Amount in NGN": "NGN 2,500.00",
-    "Note (optional)": "Suya",
-  });
+  await app.fillField(
+    "Their phone number",
+    recipient.phone.replace("+234", "0"),
+  );
+  await app.fillField("Amount in NGN", "NGN 2,500.00");
+  await app.fillField("Note (optional)", "Suya");
   await app.pressControl("Review payment");
   await app.enterPin(customer.pin);
 

@@ -100,7 +100,7 @@ test("shows a ticket's markup as text to staff, and their reply in the open app"
   const customer = await app.openWallet({ balances: { NGN: "5000" } });
   await app.pressControl(/^Bank transfer/);
   await app.pressControl("Get help");
-  await app.getControl("Message", "textbox").fill(message);
+  await app.fillField("Message", message);
   await app.pressControl("Send request");
   await app.getText("Open").waitFor();
 

@@ -7,7 +7,7 @@ async function startTicket(app) {
   const customer = await app.openWallet({ balances: { NGN: "5000" } });
   await app.pressControl(/^Bank transfer/);
   await app.pressControl("Get help");
-  await app.getControl("Message", "textbox").fill("I sent ₦6,000.");
+  await app.fillField("Message", "I sent ₦6,000.");
   return customer;
 }
 
@@ -58,7 +58,7 @@ test("reopens an answered request with a reply", async ({ app, simulator }) => {
   await answerLatestTicket(simulator, customer, "Which bank did you use?");
   await app.getText("Answered").waitFor();
 
-  await app.getControl("Your reply", "textbox").fill("Zenith");
+  await app.fillField("Your reply", "Zenith");
   await app.pressControl("Send reply");
 
   await expect(app.getText("Open")).toBeVisible();
@@ -74,7 +74,7 @@ test("keeps a reply that was being typed when the request closed", async ({
   const response = page.waitForResponse(/\/tickets$/);
   await app.pressControl("Send request");
   const { id } = await (await response).json();
-  await app.getControl("Your reply", "textbox").fill("One more thing");
+  await app.fillField("Your reply", "One more thing");
 
   await simulator.sendRequest(
     "POST",

@@ -4,7 +4,6 @@ import {
   enterCode,
   enterNewPin,
   enterReceivedCode,
-  fillField,
   generateContacts,
   NEW_PIN,
   submitEmailCode,
@@ -31,8 +30,8 @@ test("sign-up form", async ({ app, context, simulator }) => {
   await app.pressControl(/^Country:/);
   await app.captureScreen("onboarding/region-picker");
   await app.pressControl(/^Nigeria/, "radio");
-  await fillField(app, "Phone number", customer.phone);
-  await fillField(app, "E-mail", "ngozi@example.com");
+  await app.fillField("Phone number", customer.phone);
+  await app.fillField("E-mail", "ngozi@example.com");
   await app.captureScreen("onboarding/sign-up");
   await app.pressControl("Continue");
   await app.getText(/^That number already has an account/).waitFor();
@@ -134,7 +133,7 @@ test("e-mail change", async ({ app }) => {
   await openSetting(app, /\+234/);
   await app.captureScreen("profile/verified");
   await app.pressControl("Change e-mail");
-  await fillField(app, "New e-mail", "dami@example.com");
+  await app.fillField("New e-mail", "dami@example.com");
   await app.captureScreen("profile/change-email");
   await app.pressControl("Continue");
   await app.enterPin("9999");

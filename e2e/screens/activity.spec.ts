@@ -1,8 +1,4 @@
-import {
-  depositFunds,
-  openActivityTab,
-  sendWithdrawal,
-} from "../support/activity";
+import { openActivityTab, sendWithdrawal } from "../support/activity";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 
@@ -31,8 +27,8 @@ async function createCustomerWithHistory(simulator) {
     toAmount: "2.5",
   });
   await simulator.advanceClock(3 * DAY_SECONDS);
-  await depositFunds(simulator, customer, "0.01", "BTC");
-  await depositFunds(simulator, customer, "120", "USD");
+  await simulator.depositFunds(customer, "0.01", "BTC");
+  await simulator.depositFunds(customer, "120", "USD");
   await simulator.setRailMode("payouts", "fail");
   await sendWithdrawal(simulator, customer, "10000");
   await simulator.advanceClock(0);
@@ -112,7 +108,7 @@ test("statement", async ({ app, context }) => {
   await openActivityTab(app);
   await app.pressControl("Get a statement");
   await app.captureScreen("statement/form");
-  await app.getControl("First day", "textbox").fill("31/02/2026");
+  await app.fillField("First day", "31/02/2026");
   await app.pressControl("Get statement");
   await app.captureScreen("statement/invalid-date");
   await app.pressControl("Last month");

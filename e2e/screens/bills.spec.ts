@@ -46,8 +46,8 @@ test("airtime", async ({ app, simulator }) => {
   await captureLoadStates(app, "bills/form", /\/v1\/bill-providers/, () =>
     app.pressControl(/^Airtime/),
   );
-  await app.getControl("Phone number", "textbox").fill("0805 123");
-  await app.getControl("Amount", "textbox").fill("20");
+  await app.fillField("Phone number", "0805 123");
+  await app.fillField("Amount", "20");
   await app.getText(/less than the minimum/).waitFor();
   await app.captureScreen("bills/airtime-invalid");
   await app.pressControl("My number");
@@ -74,7 +74,7 @@ test("plans", async ({ app, simulator }) => {
   await app.pressControl("Discard");
   await app.pressControl(/^TV/);
   await app.pressControl("DStv", "radio");
-  await app.getControl("Smartcard number", "textbox").fill("7031642209");
+  await app.fillField("Smartcard number", "7031642209");
   await app.pressControl(/^Compact Plus/, "radio");
   await app.getText("Customer found").waitFor();
   await app.captureScreen("bills/tv-filled");
@@ -97,11 +97,11 @@ test("electricity", async ({ app, simulator }) => {
   await app.pressControl(/^Provider:/);
   await app.captureScreen("bills/meter-providers");
   await app.pressControl("Ikeja Electric", "radio");
-  await app.getControl("Meter number", "textbox").fill("00000000000");
+  await app.fillField("Meter number", "00000000000");
   await app.getText(/doesn’t know that number/).waitFor();
   await app.captureScreen("bills/meter-unknown");
   await simulator.setRailMode("bill_lookup", "timeout");
-  await app.getControl("Meter number", "textbox").fill("45028814471");
+  await app.fillField("Meter number", "45028814471");
   await app.getControl("Try again").waitFor();
   await app.captureScreen("bills/meter-lookup-failed");
   await simulator.setRailMode("bill_lookup", "succeed");

@@ -4,7 +4,6 @@ import {
   BITCOIN_ADDRESS,
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
-  fillFields,
   openSendForm,
 } from "../support/coins";
 import { test } from "../support/fixtures";
@@ -50,14 +49,19 @@ test("send form", async ({ app, context }) => {
   await app.captureScreen("send/address-book-empty");
   await app.pressControl("Add address");
   await app.pressControl("Back");
-  await fillFields(app, { To: ETHEREUM_ADDRESS, "Amount in BTC": "0.002" });
+  await app.fillField("To", ETHEREUM_ADDRESS);
+  await app.fillField("Amount in BTC", "0.002");
+  await app.dismissKeyboard();
   await app.getText(/^That’s an Ethereum address/).waitFor();
   await app.captureScreen("send/wrong-address");
-  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.0001" });
+  await app.fillField("To", BITCOIN_ADDRESS);
+  await app.fillField("Amount in BTC", "0.0001");
+  await app.dismissKeyboard();
   await app.getText("Valid Bitcoin address").waitFor();
   await app.captureScreen("send/below-minimum");
   await app.pressControl(/Type in NGN$/);
-  await fillFields(app, { "Amount in NGN": "2000000" });
+  await app.fillField("Amount in NGN", "2000000");
+  await app.dismissKeyboard();
   await app.captureScreen("send/insufficient");
   await app.pressControl("Max");
   await context.setOffline(true);
@@ -87,7 +91,7 @@ test("send review and result", async ({ app, simulator }) => {
   await simulator.setRailMode("chains", "pending");
   await openSendForm(app);
   await app.pressControl("Max");
-  await fillFields(app, { To: LOOKALIKE_ADDRESS });
+  await app.fillField("To", LOOKALIKE_ADDRESS);
   await app.getText(/^This isn’t “Emeka”/).waitFor();
   await app.captureScreen("send/lookalike");
   await app.pressControl("Address book");
@@ -108,7 +112,9 @@ test("failed send", async ({ app, simulator }) => {
   const customer = await app.openWallet({ balances: { BTC: "0.01" } });
   await simulator.setRailMode("chains", "fail");
   await openSendForm(app);
-  await fillFields(app, { To: BITCOIN_ADDRESS, "Amount in BTC": "0.002" });
+  await app.fillField("To", BITCOIN_ADDRESS);
+  await app.fillField("Amount in BTC", "0.002");
+  await app.dismissKeyboard();
   await app.pressControl("Confirm");
   await app.enterPin(customer.pin);
   await app.getText("Money returned").waitFor();
@@ -165,22 +171,19 @@ test("transfer", async ({ app, simulator }) => {
   await app.captureScreen("transfer/menu");
   await app.pressControl(/^Canji user/);
   await app.captureScreen("transfer/empty");
-  await fillFields(app, {
-    "Their phone number": "0812 123 4567",
-    "Amount in NGN": "999999999.99",
-  });
+  await app.fillField("Their phone number", "0812 123 4567");
+  await app.fillField("Amount in NGN", "999999999.99");
+  await app.dismissKeyboard();
   await app.getText("Nobody on Canji has that number.").waitFor();
   await app.captureScreen("transfer/refused");
-  await fillFields(app, {
-    "Their phone number": recipient.phone,
-    "Amount in NGN": "60000",
-  });
+  await app.fillField("Their phone number", recipient.phone);
+  await app.fillField("Amount in NGN", "60000");
+  await app.dismissKeyboard();
   await app.getText("On Canji as").waitFor();
   await app.captureScreen("transfer/over-limit");
-  await fillFields(app, {
-    "Amount in NGN": "12500",
-    "Note (optional)": "Fuel for the gen",
-  });
+  await app.fillField("Amount in NGN", "12500");
+  await app.dismissKeyboard();
+  await app.fillField("Note (optional)", "Fuel for the gen");
   await app.captureScreen("transfer/filled");
   await app.pressControl("Review payment");
   await app.captureScreen("transfer/review");
@@ -198,7 +201,8 @@ test("address book", async ({ app, simulator }) => {
   await app.captureScreen("address-book/filled");
   await app.pressControl("Add address");
   await app.captureScreen("address-book/add");
-  await fillFields(app, { Address: BITCOIN_ADDRESS, Name: "Savings" });
+  await app.fillField("Address", BITCOIN_ADDRESS);
+  await app.fillField("Name", "Savings");
   await app.pressControl("Save address");
   await app.getText("You’ve already saved this.").waitFor();
   await app.captureScreen("address-book/duplicate");

@@ -1,5 +1,4 @@
 import { generateContacts } from "../support/accounts";
-import { depositFunds } from "../support/activity";
 import { ETHEREUM_ADDRESS } from "../support/coins";
 import { expect, test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
@@ -247,7 +246,7 @@ test("console suspense without an open account", async ({
     { pin: customer.pin },
     customer,
   );
-  await depositFunds(simulator, customer, "25000");
+  await simulator.depositFunds(customer, "25000");
 
   await staff.openPath(`/suspense?search=${customer.email}`);
   await expect(staff.page.getByText("₦25,000.00").first()).toBeVisible();

@@ -78,11 +78,7 @@ test("loan repayment", async ({ app, simulator }) => {
 test("overdue loan", async ({ app, simulator }) => {
   const customer = await simulator.createCustomer({ kycTier: 1 });
   const depositNaira = (amount: string) =>
-    simulator.sendRequest("POST", "/dev/deposits", {
-      userId: customer.userId,
-      assetCode: "NGN",
-      amount,
-    });
+    simulator.depositFunds(customer, amount);
   await simulator.sendPayment(customer, "/v1/loans", APPLICATION);
   await decideLoan(simulator, customer, "approve");
   await relaunchAfterDays(app, simulator, customer, 32);

@@ -15,9 +15,10 @@ test("ticket", async ({ app, context, simulator }) => {
   await app.pressControl("Send request");
   await attachReceipt(app, "plain text");
   await app.captureScreen("support/new-refused");
-  await app
-    .getControl("Message", "textbox")
-    .fill("I withdrew this morning and my bank hasn’t received it.");
+  await app.fillField(
+    "Message",
+    "I withdrew this morning and my bank hasn’t received it.",
+  );
   await attachReceipt(app);
   await app.captureScreen("support/new");
   await app.pressControl("Send request");

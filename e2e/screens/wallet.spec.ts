@@ -1,5 +1,5 @@
 import { openBillsTab } from "../support/bills";
-import { test } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 
 const BALANCES = {
@@ -47,7 +47,7 @@ test("extreme amounts", async ({ app }) => {
   await app.captureScreen("trade/confirm-extreme");
 });
 
-test("crash", async ({ app, page }) => {
+test("crash", async ({ app, page, pageProblems }) => {
   await app.openWallet();
   // A page without items makes the screen throw while it renders.
   await page.route(/\/v1\/recent-bills/, async (route) =>
@@ -56,4 +56,7 @@ test("crash", async ({ app, page }) => {
   await openBillsTab(app);
   await app.getText("Something went wrong").waitFor();
   await app.captureScreen("home/crash");
+  expect(pageProblems.splice(0)).toContainEqual(
+    expect.stringContaining("TypeError"),
+  );
 });

@@ -5,6 +5,9 @@ import { captureVariants, PHONE_VIEWPORTS } from "./captureVariants";
 
 type Role = Parameters<Page["getByRole"]>[0];
 
+// Playwright scrolls an element with hidden overflow to reach a sliding sheet. A phone cannot.
+const CLIP_OVERFLOW_CSS = `[style*="overflow: hidden"] { overflow: clip !important; }`;
+
 /** Drives the dev entry in the browser the way a user would. */
 export class AppDriver {
   constructor(
@@ -28,6 +31,7 @@ export class AppDriver {
       items,
     );
     await this.page.goto(this.previewUrl);
+    await this.page.addStyleTag({ content: CLIP_OVERFLOW_CSS });
   }
 
   /** Creates a customer and waits until Home has loaded their balances. */
@@ -56,6 +60,14 @@ export class AppDriver {
     return this.getControl(name, role).click();
   }
 
+  fillField(label: string | RegExp, text: string) {
+    return this.getControl(label, "textbox").fill(text);
+  }
+
+  dismissKeyboard() {
+    return this.page.locator(":focus").blur();
+  }
+
   async typeAmount(amount: string) {
     for (const key of amount) {
       await this.pressControl(key === "." ? "Decimal point" : key);
@@ -63,14 +75,20 @@ export class AppDriver {
   }
 
   async enterPin(pin: string) {
+    const pinPad = this.getControl("PIN", "group");
     for (const digit of pin) {
-      await this.getControl("PIN", "group")
-        .getByRole("button", { name: digit })
-        .click();
+      await pinPad.getByRole("button", { name: digit }).click();
     }
   }
 
   captureScreen(name: string) {
     return captureVariants(this.page, name, PHONE_VIEWPORTS);
+  }
+
+  /** Captures the open screen in airplane mode, then reconnects. */
+  async captureOfflineScreen(name: string) {
+    await this.page.context().setOffline(true);
+    await this.captureScreen(name);
+    await this.page.context().setOffline(false);
   }
 }

@@ -28,12 +28,8 @@ export function generateContacts() {
   };
 }
 
-export function fillField(app: AppDriver, label: string, text: string) {
-  return app.getControl(label, "textbox").fill(text);
-}
-
 export function enterCode(app: AppDriver, code: string) {
-  return fillField(app, "6-digit code", code);
+  return app.fillField("6-digit code", code);
 }
 
 /** Waits for the code screen titled `heading`, then enters what `destination` received. */
@@ -53,8 +49,8 @@ export async function submitSignUp(
   contacts = generateContacts(),
 ) {
   await app.pressControl("Create account");
-  await fillField(app, "E-mail", contacts.email);
-  await fillField(app, "Phone number", contacts.phone);
+  await app.fillField("E-mail", contacts.email);
+  await app.fillField("Phone number", contacts.phone);
   await app.pressControl("Continue");
   await app.getText("Choose your currency").waitFor();
   return contacts;
@@ -99,7 +95,7 @@ export async function submitEmailCode(
   simulator,
   email: string,
 ) {
-  await fillField(app, "E-mail", email);
+  await app.fillField("E-mail", email);
   await app.pressControl("E-mail me a code");
   await enterReceivedCode(app, simulator, "Check your e-mail", email);
 }

@@ -7,19 +7,6 @@ export function openActivityTab(app: AppDriver) {
   return app.pressControl(/Activity/, "tab");
 }
 
-export function depositFunds(
-  simulator: Simulator,
-  { userId }: Customer,
-  amount: string,
-  assetCode = "NGN",
-) {
-  return simulator.sendRequest("POST", "/dev/deposits", {
-    userId,
-    assetCode,
-    amount,
-  });
-}
-
 export async function sendWithdrawal(
   simulator: Simulator,
   customer: Customer,

@@ -7,7 +7,7 @@ export function openBillsTab(app: AppDriver) {
 export async function enterMeter(app: AppDriver, meterNumber: string) {
   await app.pressControl(/^Provider:/);
   await app.pressControl("Ikeja Electric", "radio");
-  await app.getControl("Meter number", "textbox").fill(meterNumber);
+  await app.fillField("Meter number", meterNumber);
 }
 
 export async function confirmBill(app: AppDriver, pin: string) {

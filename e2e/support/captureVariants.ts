@@ -1,48 +1,45 @@
 import path from "node:path";
 
-import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Page, type ViewportSize } from "@playwright/test";
+import type { Page, ViewportSize } from "@playwright/test";
+
+import { checkAccessibility } from "./accessibility";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
 // Covers a sheet's animation to its new position.
-const RESIZE_DELAY_MS = 450;
+const RESIZE_DELAY_MS = 400;
 const REPAINT_DELAY_MS = 200;
 
-export const PHONE_VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
+type Viewport = ViewportSize & { insets?: { top: number; bottom: number } };
+
+/** A small Android phone with gesture navigation, and an iPhone 14. */
+export const PHONE_VIEWPORTS: Viewport[] = [
+  { width: 360, height: 640, insets: { top: 24, bottom: 24 } },
+  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
 ];
 
-/** Saves <name>.<scheme>.<width>.png for each variant, and fails on a serious axe finding. */
+/** Saves <name>.<scheme>.<width>.png for each variant, and checks both schemes with axe. */
 export async function captureVariants(
   page: Page,
   name: string,
-  viewports: ViewportSize[],
+  viewports: Viewport[],
 ) {
+  const session = await page.context().newCDPSession(page);
   for (const viewport of viewports) {
-    await page.setViewportSize(viewport);
+    const { width, height, insets = {} } = viewport;
+    await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    await page.waitForTimeout(RESIZE_DELAY_MS);
+    await page.setViewportSize({ width, height });
     await page.waitForTimeout(RESIZE_DELAY_MS);
     for (const colorScheme of ["dark", "light"] as const) {
+      const variantName = `${name}.${colorScheme}.${width}`;
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REPAINT_DELAY_MS);
       await page.screenshot({
-        path: path.join(
-          OUTPUT_DIRECTORY,
-          `${name}.${colorScheme}.${viewport.width}.png`,
-        ),
+        path: path.join(OUTPUT_DIRECTORY, `${variantName}.png`),
       });
+      if (viewport === viewports.at(-1)) {
+        await checkAccessibility(page, variantName);
+      }
     }
   }
-
-  // Native scroll views take no keyboard focus, so that rule applies only to the preview.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .disableRules("scrollable-region-focusable")
-    .analyze();
-  const findings = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
-    );
-  expect.soft(findings, `axe findings on ${name}`).toEqual([]);
 }

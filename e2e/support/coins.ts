@@ -12,16 +12,6 @@ export async function openSendForm(app: AppDriver) {
   await app.pressControl(/^Any wallet/);
 }
 
-export async function fillFields(
-  app: AppDriver,
-  textByLabel: Record<string, string>,
-) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await app.getControl(label, "textbox").fill(text);
-    await app.getControl(label, "textbox").blur();
-  }
-}
-
 /** Returns the dev route of the new deposit. */
 export async function createUnconfirmedDeposit(
   simulator: Simulator,

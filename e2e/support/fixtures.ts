@@ -8,6 +8,7 @@ import { test as base, expect } from "@playwright/test";
 import sirv from "sirv";
 
 import { AppDriver } from "./AppDriver";
+import { collectPageProblems } from "./pageProblems";
 
 const EXPORT_DIRECTORY = path.resolve(
   __dirname,
@@ -16,7 +17,7 @@ const EXPORT_DIRECTORY = path.resolve(
 
 /** Each worker has its own server. Its clock only moves forward, and its rails reset per test. */
 export const test = base.extend<
-  { simulator: Simulator; app: AppDriver },
+  { simulator: Simulator; app: AppDriver; pageProblems: string[] },
   { previewUrl: string; apiUrl: string }
 >({
   previewUrl: [
@@ -48,11 +49,16 @@ export const test = base.extend<
     await simulator.resetRails();
   },
   async app({ page, simulator, previewUrl }, provideValue) {
-    const pageErrors: Error[] = [];
-    page.on("pageerror", (error) => pageErrors.push(error));
     await provideValue(new AppDriver(page, simulator, previewUrl));
-    expect(pageErrors).toEqual([]);
   },
+  pageProblems: [
+    async ({ page }, provideValue) => {
+      const problems = collectPageProblems(page);
+      await provideValue(problems);
+      expect(problems).toEqual([]);
+    },
+    { auto: true },
+  ],
 });
 
 export { expect };

@@ -39,7 +39,7 @@ export async function openIdentity(app: AppDriver) {
 }
 
 export async function fillIdentityForm(app: AppDriver, idNumber: string) {
-  await app.getControl("Full name", "textbox").fill("Adaeze Okafor");
-  await app.getControl("Date of birth", "textbox").fill("12/03/1994");
-  await app.getControl("Bank Verification Number", "textbox").fill(idNumber);
+  await app.fillField("Full name", "Adaeze Okafor");
+  await app.fillField("Date of birth", "12/03/1994");
+  await app.fillField("Bank Verification Number", idNumber);
 }

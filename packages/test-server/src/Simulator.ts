@@ -56,6 +56,14 @@ export class Simulator {
     return this.sendRequest("POST", "/dev/users", options);
   }
 
+  depositFunds({ userId }: Customer, amount: string, assetCode = "NGN") {
+    return this.sendRequest("POST", "/dev/deposits", {
+      userId,
+      assetCode,
+      amount,
+    });
+  }
+
   sendPayment(customer: Customer, url: string, data: object = {}) {
     return this.sendRequest(
       "POST",

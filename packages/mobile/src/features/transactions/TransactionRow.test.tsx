@@ -23,11 +23,7 @@ afterEach(() => publishBitcoinPrice("96400"));
 it("does not re-render on Home or Activity when a price changes", async () => {
   const { customer } = await openWallet({ balances: { BTC: "0.01" } });
   fireEvent.press(screen.getByText("Activity"));
-  await simulator.sendRequest("POST", "/dev/deposits", {
-    userId: customer.userId,
-    assetCode: "NGN",
-    amount: "7500",
-  });
+  await simulator.depositFunds(customer, "7500");
   await waitFor(() =>
     expect(screen.getAllByText("+₦7,500.00", INCLUDE_HIDDEN)).toHaveLength(2),
   );
