@@ -23,9 +23,10 @@ def render_item(kind: str, item: object, _context: AutogenContext) -> str | Lite
 database = context.config.attributes.get("database") or Database(
     load_settings(DatabaseSettings).database_url
 )
-with database.engine.begin() as connection:
+# Outside a write session, SQLite commits each schema change, even if its migration then fails.
+with database.open_write_session() as session:
     context.configure(
-        connection,
+        session.connection(),
         target_metadata=SQLModel.metadata,
         render_as_batch=True,
         render_item=render_item,
