@@ -4,13 +4,12 @@ from contextlib import closing
 import pytest
 from fastapi.testclient import TestClient
 
-from canji.core.database import IN_MEMORY_URL, Database
+from canji.core.database import IN_MEMORY_URL
 from canji.prices.jobs import refresh_prices
 from canji.reconciliation.ledger_check import check_ledger
 from dev.app import create_dev_app
-from dev.schema import migrate_database
 from tests.support.customer import Customer
-from tests.support.environment import create_test_environment
+from tests.support.environment import create_test_environment, migrate_url
 from tests.support.postgres import create_temporary_database, read_all_rows, restore_rows
 
 
@@ -19,12 +18,6 @@ def pytest_addoption(parser):
     parser.addoption(
         "--example-factor", type=int, default=1, help="multiply the number of generated examples"
     )
-
-
-def migrate_url(url):
-    database = Database(url)
-    migrate_database(database)
-    database.close()
 
 
 @pytest.fixture(scope="session")

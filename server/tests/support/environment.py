@@ -1,7 +1,10 @@
+from contextlib import closing
 from datetime import UTC, datetime
 
+from canji.core.database import Database
 from canji.core.hashing import SecretHasher
 from dev.environment import DevEnvironment
+from dev.schema import migrate_database
 from dev.settings import create_dev_settings
 
 # 10:00 in Lagos.
@@ -21,3 +24,8 @@ def create_test_environment(database_url):
         base_clock=FrozenClock(),
         secret_hasher=SecretHasher(settings.hash_secret, memory_cost_kib=8),
     )
+
+
+def migrate_url(database_url):
+    with closing(Database(database_url)) as database:
+        migrate_database(database)

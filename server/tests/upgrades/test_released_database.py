@@ -1,0 +1,102 @@
+from datetime import timedelta
+
+from sqlalchemy import MetaData, NullPool, create_engine
+
+from tests.support.environment import migrate_url
+from tests.support.naira import get_naira_balance, request_withdrawal
+from tests.support.trades import execute_swap
+
+PENDING_WITHDRAWAL_KEY = "00000000-0000-4000-8000-000000000009"
+
+
+def read_rows(engine, metadata):
+    with engine.connect() as connection:
+        return {
+            name: connection.execute(table.select().order_by(*table.primary_key)).all()
+            for name, table in metadata.tables.items()
+            if name != "alembic_version"
+        }
+
+
+def test_upgrade_keeps_every_row_and_value(released_database_url):
+    engine = create_engine(released_database_url, poolclass=NullPool)
+    released_metadata = MetaData()
+    released_metadata.reflect(engine)
+    released_rows = read_rows(engine, released_metadata)
+
+    migrate_url(released_database_url)
+
+    assert len([rows for rows in released_rows.values() if rows]) == 51
+    assert read_rows(engine, released_metadata) == released_rows
+
+
+def test_portfolio_shows_stored_balances(customer):
+    balances = customer.get("/v1/portfolio").json()["balances"]
+
+    assert [(row["assetCode"], row["available"], row["locked"]) for row in balances[:5]] == [
+        ("NGN", "174289.79", "5500.00"),
+        ("USD", "110.73", "0.00"),
+        ("BTC", "0.01786479", "0.00100000"),
+        ("ETH", "0.500000000000000001", "0.500000000000000000"),
+        ("USDT", "25.000000", "0.000000"),
+    ]
+
+
+def test_activity_lists_stored_transactions(customer):
+    transactions = customer.list_transactions(limit=100)
+
+    assert [(row["type"], row["status"], row["amount"]) for row in transactions] == [
+        ("receive", "completed", "25.000000"),
+        ("receive", "pending", "2.00000000"),
+        ("fund", "pending", "3000.00"),
+        ("bill", "pending", "500.00"),
+        ("send", "pending", "0.00100000"),
+        ("withdraw", "pending", "5000.00"),
+        ("send", "pending", "0.500000000000000000"),
+        ("remittance", "pending", "1433.70"),
+        ("swap", "completed", "47.50"),
+        ("remittance", "completed", "47.50"),
+        ("send", "completed", "30.00"),
+        ("remittance", "completed", "95.30"),
+        ("loan_repay", "completed", "600.00"),
+        ("loan_disburse", "completed", "20000.00"),
+        ("invest", "completed", "50.00"),
+        ("bill", "completed", "10000.00"),
+        ("send", "completed", "2500.00"),
+        ("withdraw", "completed", "20000.00"),
+        ("sell", "completed", "0.00013521"),
+        ("swap", "completed", "0.00100000"),
+        ("receive", "completed", "1.000000000000000001"),
+        ("receive", "completed", "0.02000000"),
+        ("fund", "completed", "100000.00"),
+    ]
+
+
+def test_stored_pin_authorizes_payment(customer):
+    swap = execute_swap(customer, "0.01").json()
+
+    assert (swap["status"], swap["toAmount"]) == ("completed", "1479258.00")
+
+
+def test_stored_idempotency_key_replays_without_second_debit(customer):
+    [withdrawal] = customer.list_transactions(type="withdraw", status="pending")
+
+    response = request_withdrawal(customer, "5000", idempotency_key=PENDING_WITHDRAWAL_KEY)
+
+    assert response.json()["id"] == withdrawal["id"]
+    assert get_naira_balance(customer) == ("174289.79", "5500.00")
+
+
+def test_queued_and_submitted_operations_complete(customer, environment):
+    debits = [row for row in customer.list_transactions(status="pending") if not row["isCredit"]]
+
+    environment.run_due_jobs()
+
+    statuses = [customer.get_transaction(debit["id"])["status"] for debit in debits]
+    assert statuses == ["completed"] * 4
+
+
+def test_held_remittance_is_credited_when_its_hold_ends(customer, environment):
+    environment.advance_clock(timedelta(hours=72))
+
+    assert customer.list_transactions(type="remittance")[0]["status"] == "completed"
