@@ -74,8 +74,8 @@ def _pay_deposit_address(
     environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
 ) -> ChainDeposit:
     amount = validate_precision(amount, asset_code)
-    address = assign_deposit_address(environment.dependencies, user_id, get_network(asset_code))
-    return environment.chain_gateway.create_deposit(asset_code, address, amount)
+    row = assign_deposit_address(environment.dependencies, user_id, get_network(asset_code))
+    return environment.chain_gateway.create_deposit(asset_code, row.get_address(), amount)
 
 
 def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str) -> ChainDeposit:

@@ -3,6 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.assets import pause_asset
+
 
 @pytest.mark.parametrize(
     ("base_currency", "expected_total"),
@@ -40,3 +42,15 @@ def test_daily_change_is_null_without_earlier_prices(create_customer):
     portfolio = create_customer(BTC="0.01", NGN="1000").get("/v1/portfolio").json()
 
     assert portfolio["dailyChange"] is None
+
+
+@pytest.mark.parametrize(("balances", "expected_is_stale"), [({"BTC": "0.01"}, True), ({}, False)])
+def test_stale_price_of_paused_asset_counts_only_if_it_is_held(
+    create_customer, environment, balances, expected_is_stale
+):
+    customer = create_customer(**balances)
+    pause_asset(environment, "BTC")
+    environment.price_feed.overrides.set_value("BTC", Decimal(0))
+    environment.advance_clock(timedelta(minutes=6))
+
+    assert customer.get("/v1/portfolio").json()["pricesStale"] is expected_is_stale

@@ -6,6 +6,7 @@ from fastapi.staticfiles import StaticFiles
 from canji.admin.authentication import CONSOLE_PATH, get_current_staff_member
 from canji.admin.error_pages import register_error_pages
 from canji.admin.pages import (
+    assets,
     audit_log,
     customers,
     documents,
@@ -23,6 +24,7 @@ from canji.admin.pages import (
 )
 
 STAFF_ROUTERS = (
+    assets.router,
     audit_log.router,
     customers.router,
     documents.router,

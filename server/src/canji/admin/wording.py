@@ -28,6 +28,8 @@ LABELS: dict[str, str] = {
     AuditAction.DETACH_EMAIL: "Detached e-mail",
     AuditAction.CREATE_PLAN: "Created plan",
     AuditAction.UPDATE_PLAN: "Changed plan",
+    AuditAction.PAUSE_ASSET: "Paused asset",
+    AuditAction.RESUME_ASSET: "Resumed asset",
     "applied": "Waiting",
     "disbursed": "Active",
     "drivers_licence": "Driver’s licence",

@@ -30,6 +30,8 @@ class AuditAction(StrEnum):
     DETACH_EMAIL = auto()
     CREATE_PLAN = auto()
     UPDATE_PLAN = auto()
+    PAUSE_ASSET = auto()
+    RESUME_ASSET = auto()
 
 
 class AuditEntry(SQLModel, table=True):

@@ -50,7 +50,9 @@ class ChainType(StrEnum):
 
 
 @dataclass(frozen=True)
-class Asset:
+class AssetDefinition:
+    """What parsers, adapters and arithmetic need of an asset without a database."""
+
     code: AssetCode
     name: str
     decimals: int
@@ -70,13 +72,13 @@ FIAT_SYMBOLS = {"NGN": "₦", "USD": "$", "GBP": "£", "EUR": "€", "GHS": "GH�
 ASSETS = {
     asset.code: asset
     for asset in (
-        Asset(AssetCode.NGN, "Naira", FIAT_DECIMALS),
-        Asset(AssetCode.USD, "US Dollar", FIAT_DECIMALS),
-        Asset(AssetCode.BTC, "Bitcoin", 8, Network.BITCOIN, Decimal("0.0002"), 3),
-        Asset(AssetCode.ETH, "Ethereum", 18, Network.ETHEREUM, Decimal("0.005")),
-        Asset(AssetCode.USDT, "Tether", 6, Network.ETHEREUM, Decimal(20)),
-        Asset(AssetCode.DASH, "Dash", 8, Network.DASH, Decimal("0.1"), 6),
-        Asset(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN, Decimal("0.05"), 6),
+        AssetDefinition(AssetCode.NGN, "Naira", FIAT_DECIMALS),
+        AssetDefinition(AssetCode.USD, "US Dollar", FIAT_DECIMALS),
+        AssetDefinition(AssetCode.BTC, "Bitcoin", 8, Network.BITCOIN, Decimal("0.0002"), 3),
+        AssetDefinition(AssetCode.ETH, "Ethereum", 18, Network.ETHEREUM, Decimal("0.005")),
+        AssetDefinition(AssetCode.USDT, "Tether", 6, Network.ETHEREUM, Decimal(20)),
+        AssetDefinition(AssetCode.DASH, "Dash", 8, Network.DASH, Decimal("0.1"), 6),
+        AssetDefinition(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN, Decimal("0.05"), 6),
     )
 }
 

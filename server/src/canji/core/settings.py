@@ -6,7 +6,6 @@ from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
-from canji.core.errors import ApiError, ErrorCode
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -33,6 +32,7 @@ class Settings(DatabaseSettings):
     # SHA-256 of each signing certificate, as colon-separated hex.
     android_certificate_fingerprints: tuple[str, ...] = ()
     support_email: str
+    # Not offered by this deployment, whatever staff set in the console.
     disabled_assets: frozenset[AssetCode] = frozenset()
     # Addresses are accepted only in the formats of this chain.
     chain_type: ChainType = ChainType.MAIN
@@ -45,13 +45,6 @@ class Settings(DatabaseSettings):
     )
     # Applies to each unauthenticated route. Mobile carriers put many users behind one address.
     client_address_rate_limit: str = "120/hour"
-
-    def require_enabled_assets(self, *asset_codes: AssetCode) -> None:
-        """Raises asset_disabled if the operator has suspended trades and sends of an asset."""
-        for asset_code in asset_codes:
-            if asset_code in self.disabled_assets:
-                message = f"asset_code={asset_code} is disabled"
-                raise ApiError(ErrorCode.ASSET_DISABLED, message, asset_code=asset_code)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from canji.core.assets import Network
+from canji.core.assets import NATIVE_ASSET_BY_NETWORK, Network
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.deposits.models import DepositAddress
@@ -15,7 +15,9 @@ from canji.users.service import lock_user
 FILTER_BATCH_SIZE = 5_000
 
 
-def assign_deposit_address(dependencies: Dependencies, user_id: UUID, network: Network) -> str:
+def assign_deposit_address(
+    dependencies: Dependencies, user_id: UUID, network: Network
+) -> DepositAddress:
     """Return the address of user_id, creating it on first use. Raises ProviderError."""
     with dependencies.begin_read() as uow:
         row = _find_user_address(uow, user_id, network)
@@ -23,7 +25,7 @@ def assign_deposit_address(dependencies: Dependencies, user_id: UUID, network: N
         with dependencies.begin_write() as uow:
             row = _reserve_index(uow, user_id, network)
     if row.address is not None:
-        return row.address
+        return row
 
     address = dependencies.chain_gateway.create_deposit_address(network, row.id)
     with dependencies.begin_write() as uow:
@@ -31,7 +33,7 @@ def assign_deposit_address(dependencies: Dependencies, user_id: UUID, network: N
         row = uow.session.get_one(DepositAddress, row.id)
         # A concurrent request may already have stored its address and shown it to the user.
         row.address = row.address or address
-        return row.address
+        return row
 
 
 def find_deposit_address(uow: UnitOfWork, network: Network, address: str) -> DepositAddress | None:
@@ -70,6 +72,11 @@ def _reserve_index(uow: UnitOfWork, user_id: UUID, network: Network) -> DepositA
     lock_user(uow, user_id)
     row = _find_user_address(uow, user_id, network)
     if row is None:
-        row = DepositAddress(user_id=user_id, network=network, created_at=uow.now)
+        row = DepositAddress(
+            user_id=user_id,
+            asset_code=NATIVE_ASSET_BY_NETWORK[network],
+            network=network,
+            created_at=uow.now,
+        )
         uow.insert_row(row)
     return row

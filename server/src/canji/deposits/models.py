@@ -4,13 +4,13 @@ from uuid import UUID
 from sqlalchemy import UniqueConstraint
 from sqlmodel import Field, SQLModel
 
-from canji.core.assets import Network
+from canji.core.assets import AssetCode, Network
 from canji.core.columns import create_enum_type
 from canji.integrations.chains.protocol import DepositState
 
 
 class DepositAddress(SQLModel, table=True):
-    """A user's permanent address on a network. Every asset of the network shares it."""
+    """A user's permanent address on a network."""
 
     __tablename__ = "deposit_addresses"
     __table_args__ = (
@@ -23,10 +23,20 @@ class DepositAddress(SQLModel, table=True):
     # Assigned by the database. It is the index that the chain gateway derives the address from.
     id: int = Field(default=None, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
+    # The native asset of network. A token is paid to the same address.
+    asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     network: Network = Field(sa_type=create_enum_type(Network))
     # None while the index is reserved and the gateway has not yet returned an address.
     address: str | None = None
+    # None on a network that gives each user an address, as every supported one does.
+    memo: str | None = None
     created_at: datetime
+
+    def get_address(self) -> str:
+        """Raises ValueError while the index is only reserved."""
+        if self.address is None:
+            raise ValueError(f"deposit_address_id={self.id} has no address")
+        return self.address
 
 
 class Deposit(SQLModel, table=True):

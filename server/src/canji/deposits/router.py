@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
 from canji.addresses.schemas import CoinSelection
+from canji.assets.service import require_enabled_assets
 from canji.core.assets import AssetCode, get_network
 from canji.core.events import Topic
 from canji.dependencies import AppDependencies
@@ -12,8 +13,7 @@ router = APIRouter(tags=[Topic.ADDRESSES])
 
 class DepositAddressResponse(CoinSelection):
     address: str
-    # No supported network routes deposits by memo.
-    memo: str | None = None
+    memo: str | None
 
 
 @router.get("/deposit-addresses/{asset_code}")
@@ -21,6 +21,9 @@ def get_deposit_address(
     asset_code: AssetCode, user: CurrentUser, dependencies: AppDependencies
 ) -> DepositAddressResponse:
     network = get_network(asset_code)
-    dependencies.settings.require_enabled_assets(asset_code)
-    address = assign_deposit_address(dependencies, user.id, network)
-    return DepositAddressResponse(asset_code=asset_code, network=network, address=address)
+    with dependencies.begin_read() as uow:
+        require_enabled_assets(uow, asset_code)
+    row = assign_deposit_address(dependencies, user.id, network)
+    return DepositAddressResponse(
+        asset_code=asset_code, network=network, address=row.get_address(), memo=row.memo
+    )

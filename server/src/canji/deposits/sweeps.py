@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from canji.core.assets import ASSETS, NATIVE_ASSET_BY_NETWORK
+from canji.core.assets import ASSETS
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
@@ -78,13 +78,12 @@ def _sign_next_step(
     dependencies: Dependencies, address: DepositAddress
 ) -> SignedTransaction | None:
     """Tokens go first, because the native asset pays their gas."""
-    native_code = NATIVE_ASSET_BY_NETWORK[address.network]
     token_codes = [
         code
         for code, asset in ASSETS.items()
-        if asset.network is address.network and code is not native_code
+        if asset.network is address.network and code is not address.asset_code
     ]
-    for asset_code in (*token_codes, native_code):
+    for asset_code in (*token_codes, address.asset_code):
         if step := dependencies.chain_gateway.sign_sweep(asset_code, address.id):
             return step
     return None

@@ -80,6 +80,7 @@ async def execute_debit(
         if not allow_frozen:
             require_active_user(user)
 
+        uow.idempotency_key_by_user_id[user.id] = request.idempotency_key
         resource = write_debit(uow, user)
         record = {
             "user_id": user.id,

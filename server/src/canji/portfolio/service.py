@@ -1,15 +1,15 @@
 from collections.abc import Sequence
 from decimal import Decimal
+from functools import cache
 
-from canji.core.assets import ASSETS, AssetCode, BaseCurrency
+from canji.assets.service import AssetRow, load_assets
+from canji.core.assets import ASSETS, BaseCurrency
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.service import BalanceRow, list_balances
 from canji.portfolio.schemas import AssetResponse, BalanceResponse, PortfolioResponse
 from canji.prices.rates import PriceSnapshot, RateTable, calculate_change_pct, load_price_snapshot
 from canji.users.models import User
-
-ASSET_RESPONSES = {code: AssetResponse.model_validate(asset) for code, asset in ASSETS.items()}
 
 
 def get_portfolio(uow: UnitOfWork, user: User) -> PortfolioResponse:
@@ -19,14 +19,8 @@ def get_portfolio(uow: UnitOfWork, user: User) -> PortfolioResponse:
     holdings = [row for row in list_balances(uow, user.id) if row.available or row.locked]
     holding_by_code = {holding.asset_code: holding for holding in holdings}
     balances = [
-        _build_balance(
-            code,
-            holding_by_code.get(code),
-            snapshot,
-            base_currency,
-            enabled=code not in uow.settings.disabled_assets,
-        )
-        for code in ASSETS
+        _build_balance(asset, holding_by_code.get(code), snapshot, base_currency)
+        for code, asset in load_assets(uow).items()
     ]
 
     total_value = _sum_values(holdings, snapshot.rates, base_currency)
@@ -39,7 +33,11 @@ def get_portfolio(uow: UnitOfWork, user: User) -> PortfolioResponse:
         total_value=total_value,
         daily_change=total_value - previous_value if has_change else None,
         daily_change_pct=calculate_change_pct(previous_value, total_value) if has_change else None,
-        prices_stale=any(balance.price_stale and balance.enabled for balance in balances),
+        prices_stale=any(
+            balance.price_stale
+            for balance in balances
+            if balance.enabled or balance.asset_code in holding_by_code
+        ),
         balances=balances,
     )
 
@@ -56,13 +54,12 @@ def _sum_values(
 
 
 def _build_balance(
-    code: AssetCode,
+    asset: AssetRow,
     holding: BalanceRow | None,
     snapshot: PriceSnapshot,
     base_currency: BaseCurrency,
-    *,
-    enabled: bool,
 ) -> BalanceResponse:
+    code = asset.code
     price = base_value = daily_change_pct = None
     if snapshot.rates.can_convert(code, base_currency):
         price = snapshot.rates.get_rate(code, base_currency)
@@ -74,12 +71,25 @@ def _build_balance(
     zero = round_down(ZERO, code)
     return BalanceResponse(
         asset_code=code,
-        asset=ASSET_RESPONSES[code],
-        enabled=enabled,
+        asset=_build_asset_response(asset),
+        enabled=asset.enabled,
         available=holding.available if holding else zero,
         locked=holding.locked if holding else zero,
         base_value=base_value,
         price=price,
         daily_change_pct=daily_change_pct,
         price_stale=snapshot.is_stale(code, base_currency),
+    )
+
+
+@cache
+def _build_asset_response(asset: AssetRow) -> AssetResponse:
+    definition = ASSETS[asset.code]
+    return AssetResponse(
+        name=definition.name,
+        kind=asset.kind,
+        decimals=asset.decimals,
+        network=asset.network,
+        minimum_send=definition.minimum_send,
+        deposit_confirmations=definition.deposit_confirmations,
     )

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
-from canji.core.assets import ASSETS, Asset, AssetCode
+from canji.core.assets import ASSETS, AssetCode, AssetDefinition
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import USER_ACCOUNTS, LedgerAccount, LedgerEntry
@@ -22,7 +22,7 @@ LedgerTotals = dict[tuple[AssetCode, LedgerAccount], Decimal]
 class AssetPosition:
     """One asset's totals in a report. In a balanced ledger, liability + platform_total is zero."""
 
-    asset: Asset
+    asset: AssetDefinition
     available: Decimal
     locked: Decimal
     platform_amounts: dict[LedgerAccount, Decimal]
@@ -78,7 +78,7 @@ def list_asset_positions(uow: UnitOfWork, report_id: UUID) -> list[AssetPosition
     ]
 
 
-def _build_position(asset: Asset, amounts: dict[LedgerAccount, Decimal]) -> AssetPosition:
+def _build_position(asset: AssetDefinition, amounts: dict[LedgerAccount, Decimal]) -> AssetPosition:
     return AssetPosition(
         asset=asset,
         available=amounts.get(LedgerAccount.AVAILABLE, ZERO),

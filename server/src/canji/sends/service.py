@@ -2,6 +2,7 @@ from decimal import Decimal
 
 from sqlmodel import col, func, select
 
+from canji.assets.service import require_enabled_assets
 from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import ASSETS, AssetCode, get_network
 from canji.core.clock import get_lagos_date, get_lagos_day_start
@@ -28,7 +29,7 @@ def create_send(
     Raises asset_disabled, validation_failed, below_minimum, send_count_exceeded,
     insufficient_funds and whatever create_transfer raises.
     """
-    uow.settings.require_enabled_assets(asset_code)
+    require_enabled_assets(uow, asset_code)
     amount = validate_precision(amount, asset_code)
     if minimum := ASSETS[asset_code].minimum_send:
         enforce_minimum(amount, minimum, asset_code)

@@ -2,6 +2,7 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from canji.assets.service import require_enabled_assets
 from canji.core.amount_bounds import enforce_maximum
 from canji.core.assets import AssetCode, is_fiat
 from canji.core.errors import ApiError, ErrorCode
@@ -44,7 +45,7 @@ def create_quote(
     Raises validation_failed, asset_disabled, prices_stale, below_minimum and above_maximum.
     """
     _validate_pair(trade_type, from_asset, to_asset)
-    uow.settings.require_enabled_assets(from_asset, to_asset)
+    require_enabled_assets(uow, from_asset, to_asset)
     snapshot = load_price_snapshot(uow)
     snapshot.require_tradable_prices(from_asset, to_asset)
     rate = snapshot.rates.get_rate(from_asset, to_asset)
@@ -89,9 +90,11 @@ def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> Quote:
 def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction:
     """Execute a quote of the locked user as one completed transaction.
 
-    Raises not_found, quote_used, quote_expired, prices_stale and insufficient_funds.
+    Raises not_found, quote_used, quote_expired, asset_disabled, prices_stale and
+    insufficient_funds.
     """
     quote = get_open_quote(uow, user_id=user.id, quote_id=quote_id)
+    require_enabled_assets(uow, quote.from_asset, quote.to_asset)
     load_price_snapshot(uow).require_confirmed_prices(quote.from_asset, quote.to_asset)
     quote.is_used = True
 

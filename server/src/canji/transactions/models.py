@@ -113,6 +113,8 @@ class Transaction(SQLModel, table=True):
     latest_step: TransactionStep = Field(
         default=TransactionStep.CREATED, sa_type=create_enum_type(TransactionStep)
     )
+    # The key of the user's request that created the transaction, or id if there was none.
+    idempotency_key: UUID = Field(default=None)
     created_at: datetime = Field(default=None)
     updated_at: datetime = Field(default=None)
 

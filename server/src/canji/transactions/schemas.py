@@ -38,6 +38,7 @@ class TransactionSummary(ApiModel):
     quote_id: UUID | None
     counterparty: str | None
     external_ref: str | None
+    idempotency_key: UUID
     details: TransactionDetails
     created_at: datetime
     updated_at: datetime

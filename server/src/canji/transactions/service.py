@@ -121,6 +121,9 @@ def _insert_transaction(
     uow: UnitOfWork, transaction: Transaction, status: TransactionStatus, step: TransactionStep
 ) -> None:
     transaction.amount = validate_precision(transaction.amount, transaction.asset_code)
+    transaction.idempotency_key = uow.idempotency_key_by_user_id.get(
+        transaction.user_id, transaction.id
+    )
     transaction.status = status
     transaction.latest_step = step
     transaction.created_at = transaction.updated_at = uow.now

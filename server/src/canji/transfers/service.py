@@ -3,6 +3,7 @@
 from decimal import Decimal
 from uuid import UUID
 
+from canji.assets.service import require_enabled_assets
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, round_up, validate_precision
@@ -39,7 +40,7 @@ def create_transfer(
     then learns who the other is. Raises asset_disabled, recipient_not_found, validation_failed,
     daily_limit_exceeded and insufficient_funds.
     """
-    uow.settings.require_enabled_assets(asset_code)
+    require_enabled_assets(uow, asset_code)
     recipient = uow.session.get_one(User, recipient_id)
     if recipient.deleted_at is not None:
         raise ApiError(ErrorCode.RECIPIENT_NOT_FOUND, "recipient has deleted the account")

@@ -9,6 +9,7 @@
   "pending": ("Long pending", "clock"),
   "suspense": ("Suspense", "inbox"),
   "customers": ("Customers", "people"),
+  "assets": ("Assets", "layers"),
   "plans": ("Plans", "trending-up"),
   "reconciliation": ("Reconciliation", "checkmark-square"),
   "audit-log": ("Audit log", "file-text"),

@@ -1,0 +1,20 @@
+from uuid import UUID
+
+from sqlmodel import Field, SQLModel
+
+from canji.core.assets import AssetCode, AssetKind, Network
+from canji.core.columns import create_enum_type
+
+
+class Asset(SQLModel, table=True):
+    """A migration inserts one row per AssetDefinition. Only enabled changes afterwards."""
+
+    __tablename__ = "assets"
+
+    id: UUID = Field(primary_key=True)
+    code: AssetCode = Field(sa_type=create_enum_type(AssetCode), unique=True)
+    kind: AssetKind = Field(sa_type=create_enum_type(AssetKind))
+    decimals: int
+    network: Network | None = Field(sa_type=create_enum_type(Network))
+    # Switched by staff. The disabled_assets setting overrides True.
+    enabled: bool
