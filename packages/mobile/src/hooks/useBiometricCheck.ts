@@ -4,10 +4,13 @@ import { useAppSelector } from "@/store/hooks";
 
 import { useServices } from "./useServices";
 
-/** A biometric check that passes at once where none is enrolled or the setting is off. */
+/**
+ * A biometric check that passes at once if the setting is off. Where no biometrics are enrolled
+ * it also passes, unless `fallsBackToScreenLock` is true and the phone has a screen lock.
+ */
 export function useBiometricCheck(
   promptMessage: string,
-  { startsOnMount = true } = {},
+  { startsOnMount = true, fallsBackToScreenLock = false } = {},
 ) {
   const { biometrics } = useServices();
   const isEnabled = useAppSelector(
@@ -19,15 +22,17 @@ export function useBiometricCheck(
 
   useEffect(() => {
     async function checkBiometrics() {
+      const isRequired =
+        (await biometrics.isEnrolled()) ||
+        (fallsBackToScreenLock && (await biometrics.hasScreenLock()));
       const hasPassed =
-        !(await biometrics.isEnrolled()) ||
-        (await biometrics.authenticateUser(promptMessage));
+        !isRequired || (await biometrics.authenticateUser(promptMessage));
       setStatus(hasPassed ? "passed" : "failed");
     }
     if (status === "checking") {
       checkBiometrics().catch(() => setStatus("failed"));
     }
-  }, [biometrics, promptMessage, status]);
+  }, [biometrics, fallsBackToScreenLock, promptMessage, status]);
 
   return {
     status,

@@ -35,7 +35,13 @@ it("exits from the lock screen instead of closing the screen under it", async ()
     .mockResolvedValueOnce(true);
   await openWallet(
     {},
-    { biometrics: { isEnrolled: async () => true, authenticateUser } },
+    {
+      biometrics: {
+        isEnrolled: async () => true,
+        hasScreenLock: async () => true,
+        authenticateUser,
+      },
+    },
   );
   await pressControl("Settings");
   await leaveApp(300_000);

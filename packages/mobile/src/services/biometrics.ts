@@ -1,19 +1,18 @@
 import * as LocalAuthentication from "expo-local-authentication";
-import { Platform } from "react-native";
 
 /** A check on the device only. It authorizes nothing on the server. */
 export type Biometrics = {
   isEnrolled: () => Promise<boolean>;
+  hasScreenLock: () => Promise<boolean>;
+  /** Asks for the screen lock if biometrics are missing or fail. */
   authenticateUser: (promptMessage: string) => Promise<boolean>;
 };
 
 export const nativeBiometrics: Biometrics = {
-  // On iOS a passcode counts, or revoking the app's Face ID permission would remove the lock.
-  isEnrolled: async () =>
-    Platform.OS === "ios"
-      ? (await LocalAuthentication.getEnrolledLevelAsync()) !==
-        LocalAuthentication.SecurityLevel.NONE
-      : LocalAuthentication.isEnrolledAsync(),
+  isEnrolled: () => LocalAuthentication.isEnrolledAsync(),
+  hasScreenLock: async () =>
+    (await LocalAuthentication.getEnrolledLevelAsync()) !==
+    LocalAuthentication.SecurityLevel.NONE,
   authenticateUser: async (promptMessage) =>
     (await LocalAuthentication.authenticateAsync({ promptMessage })).success,
 };

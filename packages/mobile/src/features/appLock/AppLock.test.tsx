@@ -9,6 +9,7 @@ import { simulator } from "@testing/simulator";
 function createBiometrics(...results) {
   return {
     isEnrolled: async () => true,
+    hasScreenLock: async () => true,
     authenticateUser: jest.fn(async () => results.shift()),
   };
 }
@@ -21,6 +22,14 @@ it("hides the wallet at launch until the biometric check passes", async () => {
   await screen.findByText("Canji is locked");
 
   expect(screen.queryByText("Total balance")).not.toBeOnTheScreen();
+});
+
+it("locks on a phone with a screen lock but no biometrics", async () => {
+  await renderApp(await simulator.createCustomer(), {
+    biometrics: { ...createBiometrics(false), isEnrolled: async () => false },
+  });
+
+  expect(await screen.findByText("Canji is locked")).toBeOnTheScreen();
 });
 
 it("unlocks while offline", async () => {

@@ -8,7 +8,7 @@ import { LockScreen } from "./LockScreen";
 
 const BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Covers the wallet at launch and after a long absence, until a biometric check passes. */
+/** Covers the wallet at launch and after a long absence, until the phone authenticates the user. */
 export function AppLock({
   isEnabled,
   children,
@@ -16,6 +16,7 @@ export function AppLock({
   const wasRestored = useAppSelector((state) => state.session.wasRestored);
   const { status, startCheck } = useBiometricCheck("Unlock Canji", {
     startsOnMount: isEnabled && wasRestored,
+    fallsBackToScreenLock: true,
   });
   const isLocked = status !== "passed";
 

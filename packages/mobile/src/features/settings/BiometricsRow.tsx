@@ -14,10 +14,12 @@ export function BiometricsRow() {
   );
   const isForeground = useIsForeground();
   const [isEnrolled, setIsEnrolled] = useState(false);
+  const [hasScreenLock, setHasScreenLock] = useState(false);
 
   // Runs again on a return from the phone's settings, where the user may have enrolled.
   useEffect(() => {
     void biometrics.isEnrolled().then(setIsEnrolled);
+    void biometrics.hasScreenLock().then(setHasScreenLock);
   }, [biometrics, isForeground]);
 
   async function changeSetting(areBiometricsEnabled: boolean) {
@@ -26,17 +28,16 @@ export function BiometricsRow() {
     }
   }
 
+  const purpose = isEnrolled
+    ? "To open Canji and before you pay"
+    : "To open Canji";
   return (
     <ToggleRow
       icon="shield"
-      label="Fingerprint or face"
-      description={
-        isEnrolled
-          ? "To open Canji and before you pay"
-          : "Not set up on this phone"
-      }
-      value={isEnrolled && isEnabled}
-      disabled={!isEnrolled}
+      label={isEnrolled ? "Fingerprint or face" : "Screen lock"}
+      description={hasScreenLock ? purpose : "Not set up on this phone"}
+      value={hasScreenLock && isEnabled}
+      disabled={!hasScreenLock}
       onChange={changeSetting}
     />
   );
