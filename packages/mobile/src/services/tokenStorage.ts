@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
 export type TokenStorage = {
@@ -9,7 +10,11 @@ export type TokenStorage = {
 const STORAGE_KEY = "accessToken";
 
 export const secureTokenStorage: TokenStorage = {
-  loadToken: () => SecureStore.getItemAsync(STORAGE_KEY),
+  async loadToken() {
+    // The iOS keychain survives an uninstall, which must end the session. AsyncStorage does not.
+    const isNewInstall = (await AsyncStorage.getAllKeys()).length === 0;
+    return isNewInstall ? null : SecureStore.getItemAsync(STORAGE_KEY);
+  },
   saveToken: (token) =>
     SecureStore.setItemAsync(STORAGE_KEY, token, {
       keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
