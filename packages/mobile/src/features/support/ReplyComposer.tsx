@@ -83,7 +83,6 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
   }
   return (
     <>
-      {" "}
       <OfflineBanner message="You can reply when you reconnect." />
       <ErrorBanner error={attachment.error ?? error} />
       {attachment.upload && (
