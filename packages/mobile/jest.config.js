@@ -24,7 +24,5 @@ module.exports = {
   projects: ["ios", "android"].map(createProject),
   globalSetup: "<rootDir>/testing/globalSetup.ts",
   globalTeardown: "<rootDir>/testing/globalTeardown.ts",
-  // RTK Query's cache expiry timers outlive the unmounted app.
-  forceExit: true,
   testTimeout: 120_000,
 };

@@ -6,8 +6,7 @@ import { simulator } from "@testing/simulator";
 const RENDER_ERROR = new Error("render failure");
 
 async function crashApp() {
-  // React logs each error that a boundary catches.
-  jest.spyOn(console, "error").mockImplementation();
+  const logError = jest.spyOn(console, "error").mockImplementation();
   const getPrice = jest.fn(() => {
     throw RENDER_ERROR;
   });
@@ -15,6 +14,11 @@ async function crashApp() {
     priceSource: { getPrice },
   });
   await screen.findByText("Something went wrong");
+  // React logs the error that a boundary catches, and nothing else may be logged.
+  expect(logError.mock.calls.map(([_format, error]) => error)).toEqual([
+    RENDER_ERROR,
+  ]);
+  logError.mockRestore();
   return services;
 }
 

@@ -12,9 +12,6 @@ jest.mock("@bugsnag/delivery-expo", () => () => ({
   sendSession: () => {},
 }));
 
-// Bugsnag binds its logger to these methods when it starts.
-jest.spyOn(console, "warn").mockImplementation();
-jest.spyOn(console, "debug").mockImplementation();
 const crashReporter = startBugsnag("0".repeat(32));
 
 function captureReport(sendReport) {

@@ -13,6 +13,7 @@ export function startBugsnag(apiKey: string): CrashReporter {
     apiKey,
     // Request, log and error breadcrumbs would carry URLs and unredacted messages.
     enabledBreadcrumbTypes: ["state"],
+    logger: null,
     onError: redactCrashReport,
   });
   return {
