@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { radii, spacing, tones, useColors } from "@/theme";
+import { maxFontScales, radii, spacing, tones, useColors } from "@/theme";
 import { describeError } from "@/utils/describeError";
 import { formatLastUpdated } from "@/utils/formatDate";
 
@@ -35,6 +35,11 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors();
   const color = tone === "info" ? "text" : tones[tone].foreground;
+  // A banner can be pinned above or below the content, which must keep room to scroll.
+  const textProps = {
+    color,
+    maxFontSizeMultiplier: maxFontScales.prominent,
+  } as const;
   useAnnouncement(tone === "info" ? undefined : message);
 
   return (
@@ -46,9 +51,9 @@ export function Banner({
     >
       <Icon name={icon} size={20} color={color} />
       <Column flex={1} gap="xs" align="flex-start">
-        <Text variant="caption" color={color}>
+        <Text variant="caption" {...textProps}>
           {title !== undefined && (
-            <Text variant="labelStrong" color={color}>{`${title} `}</Text>
+            <Text variant="labelStrong" {...textProps}>{`${title} `}</Text>
           )}
           {message}
         </Text>

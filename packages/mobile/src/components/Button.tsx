@@ -1,6 +1,13 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { radii, sizes, spacing, useColors, type ColorPair } from "@/theme";
+import {
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  type ColorPair,
+} from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -22,11 +29,6 @@ const DISABLED_PRIMARY: ColorPair = {
   foreground: "textMuted",
   background: "surface",
 };
-
-// Above this, a label under a keypad wraps and pushes the amount out of view.
-const MAX_FONT_SCALE = 1.6;
-// Above this, a word such as "Withdraw" would break in half of a row.
-const MAX_SHARED_ROW_FONT_SCALE = 1.3;
 
 export type ButtonProps = {
   label: string;
@@ -83,7 +85,7 @@ export function Button({
             color={foreground}
             align="center"
             maxFontSizeMultiplier={
-              fillsRow ? MAX_SHARED_ROW_FONT_SCALE : MAX_FONT_SCALE
+              fillsRow ? maxFontScales.inline : maxFontScales.prominent
             }
             style={styles.label}
           >

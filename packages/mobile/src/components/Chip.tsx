@@ -1,7 +1,14 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { radii, sizes, spacing, useColors, type ColorName } from "@/theme";
+import {
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  useColors,
+  type ColorName,
+} from "@/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -60,6 +67,7 @@ export function Chip({
         color={foreground}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.inline}
         style={styles.label}
       >
         {label}

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useCopyText } from "@/hooks/useCopyText";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { sizes, spacing } from "@/theme";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
@@ -29,7 +30,8 @@ export function DetailRow({ label, value, copyText }: DetailRowProps) {
   const copyToClipboard = useCopyText();
   const { fontScale } = useWindowDimensions();
   const isStacked =
-    typeof value === "string" && value.length * fontScale > MAX_INLINE_LENGTH;
+    useIsLargeText() ||
+    (typeof value === "string" && value.length * fontScale > MAX_INLINE_LENGTH);
   const valueStyle = [
     styles.value,
     isStacked ? styles.stackedValue : styles.inlineValue,
@@ -49,7 +51,11 @@ export function DetailRow({ label, value, copyText }: DetailRowProps) {
 
   return (
     <View style={!isStacked && styles.row}>
-      <Text variant="caption" color="textMuted" style={styles.label}>
+      <Text
+        variant="caption"
+        color="textMuted"
+        style={!isStacked && styles.inlineLabel}
+      >
         {label}
       </Text>
       {copyText === undefined ? (
@@ -84,7 +90,7 @@ export function AmountRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  label: { maxWidth: "55%" },
+  inlineLabel: { maxWidth: "55%" },
   value: { flexDirection: "row", alignItems: "center", gap: 6 },
   inlineValue: { flex: 1, justifyContent: "flex-end" },
   stackedValue: { justifyContent: "space-between" },

@@ -28,7 +28,13 @@ export function EquivalentToggle({
       onPress={onPress}
       style={styles.toggle}
     >
-      <Text variant="caption" color="textMuted">
+      <Text
+        variant="caption"
+        color="textMuted"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.amount}
+      >
         ≈{" "}
         <AmountText
           amount={amount}
@@ -45,9 +51,11 @@ export function EquivalentToggle({
 
 const styles = StyleSheet.create({
   toggle: {
+    maxWidth: "100%",
     alignSelf: "flex-start",
     flexDirection: "row",
     alignItems: "center",
     gap: 6,
   },
+  amount: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import {
 
 import {
   fontFamilies,
+  maxFontScales,
   textVariants,
   type ColorName,
   type TextVariant,
@@ -19,7 +20,6 @@ import { Text } from "./Text";
 // Upper bounds on the display font's advance widths, in ems.
 const GLYPH_WIDTH = 0.63;
 const PUNCTUATION_WIDTH = 0.25;
-const MAX_FONT_SCALE = 1.5;
 
 type FittedTextProps = {
   text: string;
@@ -90,7 +90,7 @@ export function useFittedFontSize(
 ) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(windowWidth);
-  const scale = Math.min(fontScale, MAX_FONT_SCALE);
+  const scale = Math.min(fontScale, maxFontScales.prominent);
   const widthInEms =
     estimateWidth(text) + estimateWidth(suffix) * 0.62 + PUNCTUATION_WIDTH;
   const fontSize = Math.min(

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { sizes, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -12,8 +13,10 @@ type ListRowProps = {
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Stacked and aligned to the right. */
+  /** Stacked on the right, or under the subtitle with large text. */
   trailing?: ReactNode;
+  /** An icon that stays on the right at any text size. */
+  accessory?: ReactNode;
   hasChevron?: boolean;
   /** Makes the row a radio button. */
   isChecked?: boolean;
@@ -27,31 +30,35 @@ export function ListRow({
   subtitleLineCount = 1,
   leading,
   trailing,
+  accessory,
   hasChevron,
   isChecked,
   onPress,
   disabled,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
       {leading}
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 1}>
           {title}
         </Text>
         {subtitle !== undefined && (
           <Text
             variant="caption"
             color="textMuted"
-            numberOfLines={subtitleLineCount}
+            numberOfLines={isLargeText ? undefined : subtitleLineCount}
           >
             {subtitle}
           </Text>
         )}
+        {isLargeText && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
-      {trailing !== undefined && (
+      {!isLargeText && trailing !== undefined && (
         <View style={styles.trailing}>{trailing}</View>
       )}
+      {accessory}
       {hasChevron && <Icon name="chevronRight" color="textMuted" />}
     </>
   );
@@ -82,4 +89,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   trailing: { maxWidth: "60%", alignItems: "flex-end" },
+  stackedTrailing: { alignItems: "flex-start" },
 });

@@ -2,6 +2,7 @@ import { Toggle } from "@ui-kitten/components";
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { spacing } from "@/theme";
 
 import { Card } from "./Card";
@@ -31,6 +32,13 @@ export function MenuRow({
   onPress,
 }: MenuRowProps) {
   const color = isDestructive ? "danger" : "text";
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="caption" color="textMuted">
+      {value}
+    </Text>
+  );
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={icon} color={color} />
@@ -38,12 +46,9 @@ export function MenuRow({
         <Text variant="bodyMedium" color={color}>
           {label}
         </Text>
+        {isLargeText && valueText}
       </Column>
-      {value !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {value}
-        </Text>
-      )}
+      {!isLargeText && valueText}
       {!isDestructive && <Icon name="chevronRight" color="textMuted" />}
     </Touchable>
   );

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
-import { Column, Row } from "./Stack";
+import { Column } from "./Stack";
 
 export type Option<Value> = {
   value: Value;
@@ -30,20 +30,17 @@ export function OptionSheet<Value extends string>({
   return (
     <Sheet {...sheetProps}>
       <Column role="radiogroup">
-        {options.map(({ value: optionValue, trailing, ...rowProps }) => (
+        {options.map(({ value: optionValue, ...rowProps }) => (
           <ListRow
             key={optionValue}
             {...rowProps}
             isChecked={optionValue === value}
-            trailing={
-              <Row gap="md">
-                {trailing}
-                {optionValue === value ? (
-                  <Icon name="checkCircleFilled" color="link" />
-                ) : (
-                  <Icon name="circle" color="textMuted" />
-                )}
-              </Row>
+            accessory={
+              optionValue === value ? (
+                <Icon name="checkCircleFilled" color="link" />
+              ) : (
+                <Icon name="circle" color="textMuted" />
+              )
             }
             onPress={() => {
               sheetProps.onClose();

@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
 
+import { maxFontScales } from "@/theme";
+
 import { IconBadge } from "./Badge";
 import type { IconName } from "./Icon";
 import { Text } from "./Text";
@@ -25,7 +27,12 @@ export function QuickAction({
       style={[styles.action, disabled && styles.dimmed]}
     >
       <IconBadge icon={icon} size={52} />
-      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.inline}
+      >
         {label}
       </Text>
     </Touchable>
@@ -33,6 +40,6 @@ export function QuickAction({
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, alignItems: "center", gap: 6 },
+  action: { flex: 1, alignSelf: "flex-start", alignItems: "center", gap: 6 },
   dimmed: { opacity: 0.4 },
 });

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { sizes, spacing } from "@/theme";
+import { maxFontScales, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -31,7 +31,11 @@ export function ScreenHeader({
   if (kind === "tab") {
     return (
       <View style={[styles.header, styles.tabHeader]}>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={maxFontScales.inline}
+        >
           {title}
         </Text>
         {headerAction}
@@ -47,7 +51,12 @@ export function ScreenHeader({
       />
       <View style={styles.title}>
         {typeof title === "string" ? (
-          <Text role="heading" variant="button" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="button"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.inline}
+          >
             {title}
           </Text>
         ) : (

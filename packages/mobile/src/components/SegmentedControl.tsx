@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, spacing, useColors } from "@/theme";
+import { maxFontScales, radii, sizes, spacing, useColors } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -47,6 +47,7 @@ export function SegmentedControl<Value extends string>({
               color={isSelected ? "text" : "textMuted"}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={maxFontScales.inline}
             >
               {segment.label}
             </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { spacing } from "@/theme";
 
 import { Field, type FieldProps } from "./Field";
@@ -23,6 +24,7 @@ export function SelectField({
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Field {...fieldProps}>
       <Touchable
@@ -33,7 +35,7 @@ export function SelectField({
         {leading}
         <Text
           color={value ? "text" : "textMuted"}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? undefined : 1}
           style={styles.value}
         >
           {value ?? placeholder}
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
+    paddingVertical: spacing.sm,
   },
   value: { flex: 1 },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useColors, type ColorName } from "@/theme";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { spacing, useColors, type ColorName } from "@/theme";
 
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -23,6 +24,7 @@ export type TimelineStep = {
 
 export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Card isOutlined>
       {steps.map(({ label, state, time }, index) => (
@@ -44,18 +46,20 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
                 color={STEP_MARKS[state].color}
               />
             </View>
-            <Text
-              variant="labelStrong"
-              color={state === "upcoming" ? "textMuted" : "text"}
-              style={styles.label}
-            >
-              {label}
-            </Text>
-            {time !== undefined && (
-              <Text variant="caption" color="textMuted">
-                {time}
+            <View style={[styles.text, !isLargeText && styles.inlineText]}>
+              <Text
+                variant="labelStrong"
+                color={state === "upcoming" ? "textMuted" : "text"}
+                style={styles.label}
+              >
+                {label}
               </Text>
-            )}
+              {time !== undefined && (
+                <Text variant="caption" color="textMuted">
+                  {time}
+                </Text>
+              )}
+            </View>
           </Row>
         </View>
       ))}
@@ -65,5 +69,12 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
 
 const styles = StyleSheet.create({
   connector: { width: 2, height: 12, marginLeft: 10, marginVertical: 1 },
-  label: { flex: 1 },
+  text: { flex: 1 },
+  inlineText: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.md,
+  },
+  label: { flexShrink: 1 },
 });

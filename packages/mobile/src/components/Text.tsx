@@ -3,6 +3,7 @@ import type { TextProps as NativeTextProps, TextStyle } from "react-native";
 
 import {
   fontFamilies,
+  maxFontScales,
   textVariants,
   useColors,
   type ColorName,
@@ -43,7 +44,9 @@ export function Text({
   return (
     <KittenText
       category={variant}
-      maxFontSizeMultiplier={isDisplay ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        isDisplay ? maxFontScales.prominent : maxFontScales.body
+      }
       style={[
         { color: colors[color], textAlign: align, letterSpacing },
         lineStyle,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { sizes, type ColorName } from "@/theme";
+import { sizes, spacing, type ColorName } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -45,7 +45,8 @@ const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    marginVertical: -12,
+    paddingVertical: spacing.md,
+    marginVertical: -spacing.md,
     alignItems: "center",
     justifyContent: "center",
   },

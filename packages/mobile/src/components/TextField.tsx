@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useSelectionColors } from "@/hooks/useSelectionColors";
-import { textVariants, useColors } from "@/theme";
+import { maxFontScales, textVariants, useColors } from "@/theme";
 
 import { Field, type FieldProps } from "./Field";
 
@@ -40,7 +40,11 @@ export function TextField({
       {leading}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={
+          leading || trailing !== undefined
+            ? maxFontScales.inline
+            : maxFontScales.body
+        }
         placeholderTextColor={colors.textMuted}
         {...selectionColors}
         textAlignVertical={inputProps.multiline ? "top" : "center"}

@@ -1,6 +1,8 @@
 import { Divider } from "@ui-kitten/components";
 import { StyleSheet } from "react-native";
 
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { Column, Row } from "./Stack";
 import { Text } from "./Text";
@@ -10,6 +12,17 @@ export function TotalRow({
   label,
   ...amountProps
 }: AmountTextProps & { label: string }) {
+  if (useIsLargeText()) {
+    return (
+      <>
+        <Divider />
+        <Column>
+          <Text variant="bodyStrong">{label}</Text>
+          <AmountText variant="amount" {...amountProps} />
+        </Column>
+      </>
+    );
+  }
   return (
     <>
       <Divider />

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { radii, spacing, useColors } from "@/theme";
 
-const LARGE_FONT_SCALE = 1.3;
-const LARGE_FONT_COLUMN_COUNT = 2;
+const LARGE_TEXT_COLUMN_COUNT = 2;
 
 type OptionGridProps<Option> = {
   label: string;
@@ -29,8 +29,9 @@ export function OptionGrid<Option extends { code: string }>({
   renderOption,
 }: OptionGridProps<Option>) {
   const colors = useColors();
-  const isLargeFont = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
-  const fittedColumnCount = isLargeFont ? LARGE_FONT_COLUMN_COUNT : columnCount;
+  const fittedColumnCount = useIsLargeText()
+    ? LARGE_TEXT_COLUMN_COUNT
+    : columnCount;
   // Just under 100% in all, so that rounding cannot wrap the last column.
   const widthPercent = 99.9 / fittedColumnCount;
 
