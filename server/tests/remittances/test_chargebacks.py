@@ -24,7 +24,7 @@ def test_reversal_takes_back_net_amount_only(paypal, customer, handle):
 
 def test_shortfall_goes_to_suspense_and_freezes_account(paypal, customer, handle, environment):
     capture_id = paypal.send_payment(handle)
-    execute_swap(customer, "60", "USD")
+    execute_swap(customer, "60", "USD", "BTC")
 
     paypal.send_event(capture_id, "REVERSED")
 
@@ -35,7 +35,7 @@ def test_shortfall_goes_to_suspense_and_freezes_account(paypal, customer, handle
 
 def test_reversed_remittance_states_amount_that_was_not_taken_back(paypal, customer, handle):
     capture_id = paypal.send_payment(handle)
-    execute_swap(customer, "60", "USD")
+    execute_swap(customer, "60", "USD", "BTC")
 
     paypal.send_event(capture_id, "REVERSED")
 

@@ -11,6 +11,7 @@ from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, get_available_amount, post_movements
+from canji.remittances.buyback import buy_back_dollars
 from canji.remittances.models import RemittanceStatus, RemittanceTransfer
 from canji.remittances.notices import notify_recipient
 from canji.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
@@ -81,6 +82,7 @@ def _debit_suspense_item(
 def _debit_user(
     uow: UnitOfWork, user: User, transfer: RemittanceTransfer, credit: Transaction, amount: Decimal
 ) -> None:
+    converted_ngn = buy_back_dollars(uow, credit, amount)
     debit_amount = min(amount, get_available_amount(uow, user.id, AssetCode.USD))
     if amount == credit.amount:
         _reverse_credit(uow, credit, debit_amount)
@@ -89,13 +91,15 @@ def _debit_user(
     uow.publish_topics(user.id, Topic.LOANS)
 
     body = f"PayPal returned {format_amount(amount, AssetCode.USD)} to {transfer.sender_name}."
+    if converted_ngn:
+        body += f" We converted {format_amount(converted_ngn, AssetCode.NGN)} to dollars to pay it."
     if shortfall := amount - debit_amount:
         _record_shortfall(uow, user, credit, shortfall)
         body += (
-            f" Your dollar balance was {format_amount(shortfall, AssetCode.USD)} short, so your"
+            f" Your wallet was {format_amount(shortfall, AssetCode.USD)} short, so your"
             " account is frozen. Contact support to settle it."
         )
-    else:
+    elif not converted_ngn:
         body += " We took it from your dollar balance."
     notify_recipient(uow, user, transfer, title="Payment taken back", body=body)
 

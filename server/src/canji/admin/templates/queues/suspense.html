@@ -1,7 +1,7 @@
 {% extends "queues/queue.html" %}
 {% set empty_text = "Money that moved at a provider but couldn’t be posted to a wallet appears here." %}
 {% set EXPLANATIONS = {
-  "chargeback_shortfall": "PayPal took a payment back, and the dollar balance didn’t cover it. The account was frozen; unfreeze it once this is settled.",
+  "chargeback_shortfall": "PayPal took a payment back, and the customer’s dollars and Naira didn’t cover it. The account was frozen; unfreeze it once this is settled.",
   "success_after_reversal": "The provider paid this after we had returned the money to the wallet, so the customer has it twice.",
   "credit_after_deletion": "This arrived after the account was deleted. Pay it back at the provider first, then record the refund here.",
   "unknown_customer": "The bank received this for a customer that doesn’t exist. Pay it back at the provider first, then record the refund here.",

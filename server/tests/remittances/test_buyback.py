@@ -1,0 +1,100 @@
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+
+from tests.support.naira import list_suspense_items, request_withdrawal
+from tests.support.notifications import list_notifications
+from tests.support.remittances import enable_conversion, get_handle
+from tests.support.trades import execute_swap
+
+
+def get_wallet_state(customer):
+    """Return the available Naira and dollars, and the account's status."""
+    status = customer.get("/v1/me").json()["status"]
+    return customer.get_available("NGN"), customer.get_available("USD"), status
+
+
+def set_naira_rate(environment, rate):
+    environment.price_feed.overrides.set_value("NGN", Decimal(rate))
+    environment.advance_clock(timedelta(minutes=1))
+
+
+@pytest.fixture
+def converted_capture_id(paypal, customer, handle):
+    """A payment of $95.30 net that became ₦146,237.85."""
+    enable_conversion(customer)
+    return paypal.send_payment(handle)
+
+
+@pytest.mark.parametrize("later_rate", ["1550", "1700", "1400"])
+def test_reversal_undoes_conversion_whatever_the_rate_is_now(
+    paypal, customer, environment, converted_capture_id, later_rate
+):
+    set_naira_rate(environment, later_rate)
+
+    paypal.send_event(converted_capture_id, "REVERSED")
+
+    assert get_wallet_state(customer) == ("0.00", "0.00", "active")
+
+
+def test_partial_refunds_undo_conversion_that_was_rounded(paypal, customer, handle, environment):
+    set_naira_rate(environment, "1550.37")
+    enable_conversion(customer)
+    capture_id = paypal.send_payment(handle)
+
+    paypal.send_event(capture_id, "REFUNDED", "30")
+    paypal.send_event(capture_id, "REFUNDED", "70")
+
+    assert get_wallet_state(customer) == ("0.01", "0.00", "active")
+
+
+def test_reversal_uses_lowest_rate_of_manual_conversions(paypal, customer, handle, environment):
+    capture_id = paypal.send_payment(handle, "100", is_fee_waived=True)
+    execute_swap(customer, "50", "USD")
+    set_naira_rate(environment, "1650")
+    execute_swap(customer, "10", "USD")
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    assert get_wallet_state(customer) == ("990.00", "0.00", "active")
+
+
+def test_reversal_without_later_conversion_uses_market_rate(paypal, create_customer, environment):
+    customer = create_customer(NGN="200000", USD="10")
+    execute_swap(customer, "10", "USD")
+    set_naira_rate(environment, "1650")
+    capture_id = paypal.send_payment(get_handle(customer), "100", is_fee_waived=True)
+    execute_swap(customer, "100", "USD", "BTC")
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    assert get_wallet_state(customer) == ("50345.00", "0.00", "active")
+
+
+def test_reversal_takes_no_naira_at_stale_market_rate(paypal, create_customer, environment):
+    customer = create_customer(NGN="200000")
+    capture_id = paypal.send_payment(get_handle(customer))
+    execute_swap(customer, "95.30", "USD", "BTC")
+    environment.clock.advance_time(timedelta(minutes=6))
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    assert get_wallet_state(customer) == ("200000.00", "0.00", "frozen")
+
+
+def test_only_spent_naira_becomes_shortfall(paypal, customer, environment, converted_capture_id):
+    request_withdrawal(customer, "10000")
+
+    paypal.send_event(converted_capture_id, "REVERSED")
+
+    assert get_wallet_state(customer) == ("4.94", "0.00", "frozen")
+    assert list_suspense_items(environment) == [("chargeback_shortfall", "-6.52")]
+
+
+def test_notification_states_naira_taken(paypal, customer, converted_capture_id):
+    paypal.send_event(converted_capture_id, "REVERSED")
+
+    assert list_notifications(customer)[0]["body"] == (
+        "PayPal returned $95.30 to Ngozi Eze. We converted ₦146,237.85 to dollars to pay it."
+    )
