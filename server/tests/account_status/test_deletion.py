@@ -5,13 +5,11 @@ from sqlmodel import select
 
 from canji.suspense.models import SuspenseItem
 from canji.transactions.models import Transaction, TransactionType
+from tests.support.investments import request_investment
+from tests.support.loans import request_loan
+from tests.support.naira import request_withdrawal
 from tests.support.responses import get_error
-
-
-def delete_account(customer, pin=None, **forfeited_amounts):
-    balances = [{"assetCode": code, "amount": amount} for code, amount in forfeited_amounts.items()]
-    body = {"pin": pin or customer.pin, "forfeitedBalances": balances}
-    return customer.request("DELETE", "/v1/me", json=body)
+from tests.support.users import delete_account
 
 
 def list_blockers(customer):
@@ -56,27 +54,21 @@ def test_forfeit_is_recorded_as_send(create_customer, environment):
 
 def test_loan_application_blocks_deletion(create_customer):
     customer = create_customer(kyc_tier=1)
-    customer.post_payment("/v1/loans", {"principalNgn": "20000", "tenorDays": 30})
+    request_loan(customer)
 
     assert get_error(delete_account(customer)) == (409, "account_not_empty")
 
 
 def test_active_investment_is_listed_as_blocker(create_customer):
     customer = create_customer(USD="10")
-    plan = customer.get("/v1/investment-plans").json()["items"][0]
-    customer.post_payment(
-        "/v1/investments", {"planId": plan["id"], "principal": "10", "currency": "USD"}
-    )
+    request_investment(customer, "10", "Starter")
 
     assert list_blockers(customer) == ["active_investment"]
 
 
 def test_pending_withdrawal_is_listed_as_blocker(create_customer):
     customer = create_customer(NGN="5000")
-    account = customer.post("/v1/bank-accounts", {"bankCode": "058", "accountNumber": "0123456789"})
-    customer.post_payment(
-        "/v1/withdrawals", {"bankAccountId": account.json()["id"], "amount": "5000"}
-    )
+    request_withdrawal(customer, "5000")
 
     assert list_blockers(customer) == ["pending_transaction"]
 

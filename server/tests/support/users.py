@@ -16,3 +16,9 @@ def renew_session(environment, customer):
 def mark_user_deleted(environment, customer):
     with environment.dependencies.begin_write() as uow:
         lock_user(uow, customer.id).deleted_at = uow.now
+
+
+def delete_account(customer, pin=None, **forfeited_amounts):
+    balances = [{"assetCode": code, "amount": amount} for code, amount in forfeited_amounts.items()]
+    body = {"pin": pin or customer.pin, "forfeitedBalances": balances}
+    return customer.request("DELETE", "/v1/me", json=body)
