@@ -10,9 +10,8 @@ from dev.routes.staff import create_login, get_login
 class Staff:
     """A new staff member in a browser of their own."""
 
-    def __init__(self, client):
-        # The console's cookie is sent only over HTTPS.
-        self.browser = TestClient(client.app, base_url="https://testserver", follow_redirects=False)
+    def __init__(self, client, base_url="http://testserver"):
+        self.browser = TestClient(client.app, base_url=base_url, follow_redirects=False)
         self.environment = client.app.state.environment
         self.email = create_login(self.environment).email
 

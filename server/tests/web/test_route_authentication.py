@@ -58,7 +58,7 @@ def test_only_public_routes_accept_a_missing_token(client, routes):
 
 def test_customer_token_opens_no_console_page(client, routes, create_customer):
     token = create_customer().access_token
-    headers = {"Authorization": f"Bearer {token}", "Cookie": f"__Host-canji-staff={token}"}
+    headers = {"Authorization": f"Bearer {token}", "Cookie": f"canji-staff={token}"}
     console_routes = {route for route in routes if " /admin/" in route} - PUBLIC_ROUTES
 
     assert "POST /admin/flagged" in console_routes
@@ -66,7 +66,7 @@ def test_customer_token_opens_no_console_page(client, routes, create_customer):
 
 
 def test_staff_token_opens_no_customer_route(client, routes):
-    token = create_signed_in_staff(client).browser.cookies["__Host-canji-staff"]
+    token = create_signed_in_staff(client).browser.cookies["canji-staff"]
     headers = {"Authorization": f"Bearer {token}"}
 
     assert list_accessible_routes(client, routes, headers) == PUBLIC_ROUTES

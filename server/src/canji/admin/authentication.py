@@ -6,23 +6,47 @@ a keyed digest of the cookie, so the sign-in form is protected like every other.
 
 import hmac
 from typing import Annotated
+from urllib.parse import urlsplit
 
-from fastapi import Cookie, Depends, Request, Response
+from fastapi import Depends, Request, Response
 
 from canji.core.errors import ApiError, ErrorCode
+from canji.core.settings import Settings
 from canji.dependencies import AppDependencies, Dependencies
 from canji.staff.models import StaffMember
 from canji.staff.sessions import authenticate_staff_token
 
 CONSOLE_PATH = "/admin"
+COOKIE_NAME = "canji-staff"
 # Browsers accept a cookie with this prefix only from a secure origin, and never from a subdomain.
-COOKIE_NAME = "__Host-canji-staff"
-
-CookieToken = Annotated[str, Cookie(alias=COOKIE_NAME, default_factory=str)]
+SECURE_COOKIE_NAME = f"__Host-{COOKIE_NAME}"
 
 
-def set_token_cookie(response: Response, token: str) -> None:
-    response.set_cookie(COOKIE_NAME, token, secure=True, httponly=True, samesite="lax")
+def _is_cookie_secure(settings: Settings) -> bool:
+    """False only if public_url is on http://localhost, where Safari drops a Secure cookie."""
+    url = urlsplit(settings.public_url)
+    return (url.scheme, url.hostname) != ("http", "localhost")
+
+
+def _get_cookie_name(settings: Settings) -> str:
+    return SECURE_COOKIE_NAME if _is_cookie_secure(settings) else COOKIE_NAME
+
+
+async def get_cookie_token(request: Request, dependencies: AppDependencies) -> str:
+    return request.cookies.get(_get_cookie_name(dependencies.settings), "")
+
+
+CookieToken = Annotated[str, Depends(get_cookie_token)]
+
+
+def set_token_cookie(response: Response, settings: Settings, token: str) -> None:
+    response.set_cookie(
+        _get_cookie_name(settings),
+        token,
+        secure=_is_cookie_secure(settings),
+        httponly=True,
+        samesite="lax",
+    )
 
 
 def compute_csrf_token(dependencies: Dependencies, cookie_token: str) -> str:

@@ -32,7 +32,7 @@ NextPath = Annotated[str, Query(alias="next", pattern=f"^{CONSOLE_PATH}/")]
 def render_sign_in(cookie_token: CookieToken, dependencies: AppDependencies) -> Response:
     cookie_token = cookie_token or secrets.token_urlsafe()
     response = _render_form(dependencies, cookie_token)
-    set_token_cookie(response, cookie_token)
+    set_token_cookie(response, dependencies.settings, cookie_token)
     return response
 
 
@@ -55,7 +55,7 @@ async def sign_in_staff(
     except ApiError as error:
         return _render_form(dependencies, cookie_token, form.get("email", ""), error)
     response = RedirectResponse(next_path, status.HTTP_303_SEE_OTHER)
-    set_token_cookie(response, session_token)
+    set_token_cookie(response, dependencies.settings, session_token)
     return response
 
 
