@@ -3,6 +3,7 @@ import re
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import event
 
 from canji.admin.queues import QUEUES
 from canji.support.service import create_ticket
@@ -15,6 +16,29 @@ def create_numbered_tickets(environment, customer, ticket_count):
     with environment.dependencies.begin_write() as uow:
         for index in range(ticket_count):
             create_ticket(uow, user_id=customer.id, subject=str(index), body="Help")
+
+
+def count_page_queries(environment, staff, path):
+    statements = []
+    engine = environment.dependencies.database.engine
+    event.listen(engine, "before_execute", lambda *arguments: statements.append(arguments))
+    staff.get(path).raise_for_status()
+    return len(statements)
+
+
+@pytest.mark.parametrize(
+    ("path", "create_item"),
+    [("/flagged", queue_items.create_held_withdrawal), ("/tickets", queue_items.create_ticket)],
+)
+def test_query_count_does_not_grow_with_row_count(
+    environment, staff, create_customer, path, create_item
+):
+    create_item(environment, create_customer(NGN="5000"))
+    expected_count = count_page_queries(environment, staff, path)
+
+    create_item(environment, create_customer(NGN="5000"))
+
+    assert count_page_queries(environment, staff, path) == expected_count > 0
 
 
 def test_queue_is_paged_oldest_first(environment, staff, customer):

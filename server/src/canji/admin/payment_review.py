@@ -4,10 +4,9 @@ from collections.abc import Mapping
 
 from sqlmodel import col, select
 
-from canji.admin.queue_page import QueueItem
 from canji.audit.service import AuditSubject
 from canji.core.money import format_amount
-from canji.core.pagination import PagedRow, RowT
+from canji.core.pagination import PagedRow
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.details import BillDetails, ChainDetails, WithdrawalDetails
 from canji.transactions.models import Transaction, TransactionStatus
@@ -16,12 +15,6 @@ from canji.users.models import User
 
 # Bounds the work for a customer with a long history.
 COMPARED_PAYMENT_COUNT = 100
-
-
-def load_payment_item(uow: UnitOfWork, row: RowT) -> QueueItem[RowT]:
-    """Load a hold or an operation, whose id is its transaction's."""
-    transaction = uow.session.get_one(Transaction, row.id)
-    return QueueItem(row, uow.session.get_one(User, transaction.user_id), transaction)
 
 
 def load_payment_details(uow: UnitOfWork, row: PagedRow) -> Mapping[str, object]:

@@ -1,6 +1,6 @@
 """The page of a queue: its tabs, one page of rows and the selected row's side panel."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Generic
 
@@ -14,7 +14,7 @@ from canji.admin.search import resolve_search
 from canji.audit.service import list_subject_records
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.pagination import Page, PageRequest, RowT
-from canji.core.rows import get_row
+from canji.core.rows import get_row, load_rows_by_id
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction
 from canji.users.models import User
@@ -24,18 +24,17 @@ from canji.users.models import User
 class QueueItem(Generic[RowT]):
     row: RowT
     customer: User | None
-    transaction: Transaction | None = None
+    transaction: Transaction | None
 
 
 def render_queue(
     context: PageContext,
     queue: Queue[RowT],
-    load_item: Callable[[UnitOfWork, RowT], QueueItem[RowT]],
     load_details: Callable[[UnitOfWork, RowT], Mapping[str, object]] | None = None,
 ) -> Response:
     """Render the template named after queue. Raises not_found for an unknown tab or selection.
 
-    load_item runs for each listed row, and load_details only for the row in the side panel.
+    load_details runs only for the row in the side panel.
     """
     with context.dependencies.begin_read() as uow:
         tab = _get_tab(queue, context.query.tab or _get_default_tab_name(uow, queue))
@@ -48,7 +47,7 @@ def render_queue(
         panel_values: dict[str, object] = {"selected": None}
         if selected_row is not None:
             panel_values = {
-                "selected": load_item(uow, selected_row),
+                "selected": _load_items(uow, queue, [selected_row])[0],
                 "decisions": list_subject_records(uow, selected_row.id),
                 **(load_details(uow, selected_row) if load_details else {}),
             }
@@ -58,10 +57,25 @@ def render_queue(
             f"queues/{queue.name}.html",
             queue=queue,
             tab=tab,
-            items=[load_item(uow, row) for row in page.items],
+            items=_load_items(uow, queue, page.items),
             next_cursor=page.next_cursor,
             **panel_values,
         )
+
+
+def _load_items(uow: UnitOfWork, queue: Queue[RowT], rows: Sequence[RowT]) -> list[QueueItem[RowT]]:
+    """Add the customer and the transaction to each of rows, with one query per table."""
+    transactions_by_id = load_rows_by_id(uow, Transaction, map(queue.get_transaction_id, rows))
+    transactions = [transactions_by_id.get(queue.get_transaction_id(row)) for row in rows]
+    user_ids = [
+        transaction.user_id if transaction else queue.get_user_id(row)
+        for row, transaction in zip(rows, transactions, strict=True)
+    ]
+    customers_by_id = load_rows_by_id(uow, User, user_ids)
+    return [
+        QueueItem(row, customers_by_id.get(user_id), transaction)
+        for row, user_id, transaction in zip(rows, user_ids, transactions, strict=True)
+    ]
 
 
 def _get_default_tab_name(uow: UnitOfWork, queue: Queue[RowT]) -> str:

@@ -39,6 +39,9 @@ class Queue(Generic[RowT]):
     table: type[RowT]
     tabs: tuple[Tab, ...]
     match_search: Callable[[SearchMatch], ColumnElement[bool]]
+    # A row that has only a transaction belongs to that transaction's customer.
+    get_user_id: Callable[[RowT], UUID | None] = lambda _row: None
+    get_transaction_id: Callable[[RowT], UUID | None] = lambda _row: None
     timestamp_column: str = "created_at"
     minimum_age: timedelta | None = None
 
@@ -68,6 +71,7 @@ FLAGGED_QUEUE = Queue(
         Tab("rejected", col(RiskHold.status) == HoldStatus.REJECTED),
     ),
     match_search=lambda match: col(RiskHold.id).in_(_select_transaction_ids(match)),
+    get_transaction_id=lambda hold: hold.id,
 )
 
 LOAN_QUEUE = Queue(
@@ -81,6 +85,7 @@ LOAN_QUEUE = Queue(
         Tab("rejected", col(Loan.status) == LoanStatus.REJECTED),
     ),
     match_search=lambda match: col(Loan.user_id).in_(match.user_ids),
+    get_user_id=lambda loan: loan.user_id,
 )
 
 IS_PENDING_REMITTANCE = col(RemittanceTransfer.status) == RemittanceStatus.PENDING
@@ -100,6 +105,7 @@ REMITTANCE_QUEUE = Queue(
         if match.user_ids
         else col(RemittanceTransfer.paypal_ref) == match.text.upper()
     ),
+    get_user_id=lambda transfer: transfer.user_id,
 )
 
 TICKET_QUEUE = Queue(
@@ -111,6 +117,8 @@ TICKET_QUEUE = Queue(
         Tab("closed", col(SupportTicket.status) == TicketStatus.CLOSED),
     ),
     match_search=lambda match: col(SupportTicket.user_id).in_(match.user_ids),
+    get_user_id=lambda ticket: ticket.user_id,
+    get_transaction_id=lambda ticket: ticket.transaction_id,
     timestamp_column="opened_at",
 )
 
@@ -124,6 +132,7 @@ DOCUMENT_QUEUE = Queue(
         Tab("rejected", DOCUMENT_STATUS == IdentityDocumentStatus.REJECTED),
     ),
     match_search=lambda match: col(IdentityDocument.user_id).in_(match.user_ids),
+    get_user_id=lambda document: document.user_id,
 )
 
 PENDING_QUEUE = Queue(
@@ -134,6 +143,7 @@ PENDING_QUEUE = Queue(
         Tab("not_sent", col(Operation.state) == DispatchState.QUEUED, is_waiting=True),
     ),
     match_search=lambda match: col(Operation.id).in_(_select_transaction_ids(match)),
+    get_transaction_id=lambda operation: operation.id,
     minimum_age=timedelta(hours=1),
 )
 
@@ -145,6 +155,8 @@ SUSPENSE_QUEUE = Queue(
         for status in SuspenseStatus
     ),
     match_search=lambda match: col(SuspenseItem.user_id).in_(match.user_ids),
+    get_user_id=lambda item: item.user_id,
+    get_transaction_id=lambda item: item.transaction_id,
 )
 
 # In the order of the sidebar. Any, because each queue has its own row type.

@@ -6,6 +6,7 @@ from sqlmodel import col, select
 
 from canji.audit.models import AuditAction, AuditEntry
 from canji.core.pagination import Page, PageRequest, fetch_page
+from canji.core.rows import load_rows_by_id
 from canji.core.unit_of_work import UnitOfWork
 from canji.staff.models import StaffMember
 from canji.users.models import User
@@ -47,14 +48,17 @@ def list_audit_records(
     uow: UnitOfWork, *conditions: ColumnElement[bool], page: PageRequest
 ) -> Page[AuditRecord]:
     """Return a page of the entries that meet conditions, newest first."""
-
-    def build_record(entry: AuditEntry) -> AuditRecord:
-        staff_member = uow.session.get_one(StaffMember, entry.staff_member_id)
-        customer = uow.session.get_one(User, entry.user_id) if entry.user_id else None
-        return AuditRecord(entry, staff_member, customer)
-
     query = select(AuditEntry).where(*conditions)
-    return fetch_page(uow.session, query, table=AuditEntry, page=page, build_item=build_record)
+    entries = fetch_page(
+        uow.session, query, table=AuditEntry, page=page, build_item=lambda entry: entry
+    )
+    staff = load_rows_by_id(uow, StaffMember, (entry.staff_member_id for entry in entries.items))
+    customers = load_rows_by_id(uow, User, (entry.user_id for entry in entries.items))
+    records = [
+        AuditRecord(entry, staff[entry.staff_member_id], customers.get(entry.user_id))
+        for entry in entries.items
+    ]
+    return Page(items=records, next_cursor=entries.next_cursor)
 
 
 def list_subject_records(uow: UnitOfWork, subject_id: UUID) -> list[AuditRecord]:

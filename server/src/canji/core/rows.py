@@ -1,10 +1,19 @@
-from typing import TypeVar
+from collections.abc import Iterable
+from typing import Protocol, TypeVar
 from uuid import UUID
+
+from sqlmodel import col, select
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 
+
+class IdentifiedRow(Protocol):
+    id: UUID
+
+
 RowT = TypeVar("RowT")
+IdentifiedRowT = TypeVar("IdentifiedRowT", bound=IdentifiedRow)
 
 
 def get_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
@@ -13,6 +22,14 @@ def get_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
     if row is None:
         raise build_not_found_error(table, row_id)
     return row
+
+
+def load_rows_by_id(
+    uow: UnitOfWork, table: type[IdentifiedRowT], row_ids: Iterable[UUID | None]
+) -> dict[UUID | None, IdentifiedRowT]:
+    """Load the rows of row_ids in one query. None matches no row, so a nullable key can be used."""
+    rows = uow.session.exec(select(table).where(col(table.id).in_(set(row_ids) - {None})))
+    return {row.id: row for row in rows}
 
 
 def build_not_found_error(table: type, row_id: UUID) -> ApiError:

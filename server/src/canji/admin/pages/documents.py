@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
-from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queue_page import render_queue
 from canji.admin.queues import DOCUMENT_QUEUE
 from canji.admin.wording import get_label
 from canji.audit.models import AuditAction
@@ -15,7 +15,6 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.identity.documents import approve_document, reject_document
 from canji.identity.models import IdentityDocument, IdentityRecord
 from canji.uploads.models import Upload
-from canji.users.models import User
 
 router = APIRouter(prefix="/documents")
 
@@ -32,7 +31,7 @@ class DocumentRejection(RowDecision):
 
 @router.get("")
 def render_documents(context: CurrentPageContext) -> Response:
-    return render_queue(context, DOCUMENT_QUEUE, _load_item, _load_details)
+    return render_queue(context, DOCUMENT_QUEUE, _load_details)
 
 
 @router.post("")
@@ -40,10 +39,6 @@ def decide_document(context: CurrentPageContext) -> Response:
     if context.form.get("action") == AuditAction.APPROVE_DOCUMENT:
         return submit_decision(context, DocumentApproval, _apply_approval, render_documents)
     return submit_decision(context, DocumentRejection, _apply_rejection, render_documents)
-
-
-def _load_item(uow: UnitOfWork, document: IdentityDocument) -> QueueItem[IdentityDocument]:
-    return QueueItem(document, uow.session.get_one(User, document.user_id))
 
 
 def _load_details(uow: UnitOfWork, document: IdentityDocument) -> Mapping[str, object]:

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Response
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
-from canji.admin.payment_review import describe_payment, load_payment_details, load_payment_item
+from canji.admin.payment_review import describe_payment, load_payment_details
 from canji.admin.queue_page import render_queue
 from canji.admin.queues import FLAGGED_QUEUE
 from canji.audit.models import AuditAction
@@ -21,7 +21,7 @@ class HoldDecision(RowDecision):
 
 @router.get("")
 def render_flagged(context: CurrentPageContext) -> Response:
-    return render_queue(context, FLAGGED_QUEUE, load_payment_item, load_payment_details)
+    return render_queue(context, FLAGGED_QUEUE, load_payment_details)
 
 
 @router.post("")

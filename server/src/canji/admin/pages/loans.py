@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
-from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queue_page import render_queue
 from canji.admin.queues import LOAN_QUEUE
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject
@@ -34,7 +34,7 @@ class LoanRejection(RowDecision):
 
 @router.get("")
 def render_loans(context: CurrentPageContext) -> Response:
-    return render_queue(context, LOAN_QUEUE, _load_item, _load_details)
+    return render_queue(context, LOAN_QUEUE, _load_details)
 
 
 @router.post("")
@@ -42,10 +42,6 @@ def decide_loan(context: CurrentPageContext) -> Response:
     if context.form.get("action") == AuditAction.APPROVE_LOAN:
         return submit_decision(context, LoanApproval, _apply_approval, render_loans)
     return submit_decision(context, LoanRejection, _apply_rejection, render_loans)
-
-
-def _load_item(uow: UnitOfWork, loan: Loan) -> QueueItem[Loan]:
-    return QueueItem(loan, uow.session.get_one(User, loan.user_id))
 
 
 def _load_details(uow: UnitOfWork, loan: Loan) -> Mapping[str, object]:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
 from canji.admin.formatting import format_paypal_amount
-from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queue_page import render_queue
 from canji.admin.queues import REMITTANCE_QUEUE
 from canji.admin.search import find_customer_by_contact
 from canji.audit.models import AuditAction
@@ -15,7 +15,6 @@ from canji.core.schemas import Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.remittances.models import RemittanceTransfer
 from canji.remittances.service import match_remittance, release_remittance
-from canji.users.models import User
 
 router = APIRouter(prefix="/remittances")
 
@@ -31,7 +30,7 @@ class RemittanceRelease(RowDecision):
 
 @router.get("")
 def render_remittances(context: CurrentPageContext) -> Response:
-    return render_queue(context, REMITTANCE_QUEUE, _load_item)
+    return render_queue(context, REMITTANCE_QUEUE)
 
 
 @router.post("")
@@ -39,11 +38,6 @@ def decide_remittance(context: CurrentPageContext) -> Response:
     if context.form.get("action") == AuditAction.MATCH_REMITTANCE:
         return submit_decision(context, RemittanceMatch, _apply_match, render_remittances)
     return submit_decision(context, RemittanceRelease, _apply_release, render_remittances)
-
-
-def _load_item(uow: UnitOfWork, transfer: RemittanceTransfer) -> QueueItem[RemittanceTransfer]:
-    customer = uow.session.get_one(User, transfer.user_id) if transfer.user_id else None
-    return QueueItem(transfer, customer)
 
 
 def _apply_match(uow: UnitOfWork, match: RemittanceMatch) -> AuditSubject:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Response
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
-from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queue_page import render_queue
 from canji.admin.queues import SUSPENSE_QUEUE
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject
@@ -15,7 +15,6 @@ from canji.ledger.service import get_available_amount
 from canji.reconciliation.suspense_resolution import resolve_suspense_item
 from canji.suspense.models import SuspenseItem, SuspenseStatus
 from canji.transactions.models import Transaction
-from canji.users.models import User
 
 router = APIRouter(prefix="/suspense")
 
@@ -38,19 +37,12 @@ class SuspenseDecision(RowDecision):
 
 @router.get("")
 def render_suspense(context: CurrentPageContext) -> Response:
-    return render_queue(context, SUSPENSE_QUEUE, _load_item, _load_details)
+    return render_queue(context, SUSPENSE_QUEUE, _load_details)
 
 
 @router.post("")
 def decide_suspense_item(context: CurrentPageContext) -> Response:
     return submit_decision(context, SuspenseDecision, _apply_decision, render_suspense)
-
-
-def _load_item(uow: UnitOfWork, item: SuspenseItem) -> QueueItem[SuspenseItem]:
-    if item.user_id is None:
-        return QueueItem(item, customer=None)
-    transaction = uow.session.get_one(Transaction, item.transaction_id)
-    return QueueItem(item, uow.session.get_one(User, item.user_id), transaction)
 
 
 def _load_details(uow: UnitOfWork, item: SuspenseItem) -> Mapping[str, object]:

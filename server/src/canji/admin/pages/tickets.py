@@ -6,7 +6,7 @@ from pydantic import Field
 
 from canji.admin.context import CurrentPageContext
 from canji.admin.decisions import RowDecision, submit_decision
-from canji.admin.queue_page import QueueItem, render_queue
+from canji.admin.queue_page import render_queue
 from canji.admin.queues import TICKET_QUEUE
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject
@@ -15,9 +15,7 @@ from canji.core.schemas import MessageText
 from canji.core.unit_of_work import UnitOfWork
 from canji.support.models import MessageAuthor, SupportTicket
 from canji.support.service import answer_ticket, close_ticket, list_messages
-from canji.transactions.models import Transaction
 from canji.uploads.models import Upload
-from canji.users.models import User
 
 router = APIRouter(prefix="/tickets")
 
@@ -35,7 +33,7 @@ class TicketClosure(RowDecision):
 
 @router.get("")
 def render_tickets(context: CurrentPageContext) -> Response:
-    return render_queue(context, TICKET_QUEUE, _load_item, _load_details)
+    return render_queue(context, TICKET_QUEUE, _load_details)
 
 
 @router.post("")
@@ -43,12 +41,6 @@ def decide_ticket(context: CurrentPageContext) -> Response:
     if context.form.get("action") == AuditAction.ANSWER_TICKET:
         return submit_decision(context, TicketReply, _apply_reply, render_tickets)
     return submit_decision(context, TicketClosure, _apply_closure, render_tickets)
-
-
-def _load_item(uow: UnitOfWork, ticket: SupportTicket) -> QueueItem[SupportTicket]:
-    transaction_id = ticket.transaction_id
-    transaction = uow.session.get_one(Transaction, transaction_id) if transaction_id else None
-    return QueueItem(ticket, uow.session.get_one(User, ticket.user_id), transaction)
 
 
 def _load_details(uow: UnitOfWork, ticket: SupportTicket) -> Mapping[str, object]:
