@@ -10,7 +10,7 @@ type ApiRequest = {
   method?: string;
   body?: unknown;
   params?: Record<string, unknown>;
-  headers?: Record<string, string>;
+  headers?: Record<string, string | null | undefined>;
   responseType?: "arraybuffer";
   timeoutMs?: number;
 };

@@ -907,6 +907,9 @@ const injectedRtkApi = api
             url: `/v1/support/tickets`,
             method: "POST",
             body: queryArg.ticketRequest,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
           }),
           invalidatesTags: ["Support"],
         },
@@ -925,6 +928,9 @@ const injectedRtkApi = api
           url: `/v1/support/tickets/${encodeURIComponent(String(queryArg.ticketId))}/messages`,
           method: "POST",
           body: queryArg.ticketMessageRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
         }),
         invalidatesTags: ["Support"],
       }),
@@ -1449,6 +1455,7 @@ export type ListTicketsApiArg = {
 export type CreateTicketApiResponse =
   /** status 200 Successful Response */ TicketResponse;
 export type CreateTicketApiArg = {
+  "Idempotency-Key"?: string | null;
   ticketRequest: TicketRequest;
 };
 export type GetTicketApiResponse =
@@ -1460,6 +1467,7 @@ export type AddTicketMessageApiResponse =
   /** status 200 Successful Response */ TicketResponse;
 export type AddTicketMessageApiArg = {
   ticketId: string;
+  "Idempotency-Key"?: string | null;
   ticketMessageRequest: TicketMessageRequest;
 };
 export type CloseTicketApiResponse =

@@ -52,4 +52,6 @@ class TicketMessage(SQLModel, table=True):
     author: MessageAuthor = Field(sa_type=create_enum_type(MessageAuthor))
     body: str
     upload_id: UUID | None = Field(foreign_key="uploads.id", index=True)
+    # Identifies the request that sent the message, if that request had an idempotency key.
+    request_fingerprint: str | None = Field(default=None, index=True)
     created_at: datetime

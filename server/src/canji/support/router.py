@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Header
 from sqlmodel import select
 
 from canji.core.events import Topic
@@ -22,6 +23,8 @@ from canji.users.ownership import get_owned_row
 router = APIRouter(prefix="/support", tags=[Topic.SUPPORT])
 
 MESSAGE_RATE_LIMIT = "30/hour"
+
+IdempotencyKey = Annotated[UUID | None, Header(alias="Idempotency-Key")]
 
 
 def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> None:
@@ -50,9 +53,16 @@ def list_tickets(
 
 @router.post("/tickets", dependencies=[Depends(enforce_message_limit)])
 def create_ticket(
-    request: TicketRequest, user: CurrentUser, dependencies: AppDependencies
+    request: TicketRequest,
+    user: CurrentUser,
+    dependencies: AppDependencies,
+    idempotency_key: IdempotencyKey = None,
 ) -> TicketResponse:
+    """A repeat with the same Idempotency-Key and body returns the ticket of the first request."""
+    fingerprint = request.compute_fingerprint(idempotency_key)
     with dependencies.begin_write() as uow:
+        if ticket := service.find_ticket_by_fingerprint(uow, user.id, fingerprint):
+            return load_ticket_response(uow, ticket)
         ticket = service.create_ticket(
             uow,
             user_id=user.id,
@@ -60,6 +70,7 @@ def create_ticket(
             body=request.body,
             transaction_id=request.transaction_id,
             upload_id=request.upload_id,
+            fingerprint=fingerprint,
         )
         return load_ticket_response(uow, ticket)
 
@@ -73,11 +84,21 @@ def get_ticket(ticket_id: UUID, user: CurrentUser, dependencies: AppDependencies
 
 @router.post("/tickets/{ticket_id}/messages", dependencies=[Depends(enforce_message_limit)])
 def add_ticket_message(
-    ticket_id: UUID, request: TicketMessageRequest, user: CurrentUser, dependencies: AppDependencies
+    ticket_id: UUID,
+    request: TicketMessageRequest,
+    user: CurrentUser,
+    dependencies: AppDependencies,
+    idempotency_key: IdempotencyKey = None,
 ) -> TicketResponse:
+    """A repeat with the same Idempotency-Key and body adds no second message."""
+    fingerprint = request.compute_fingerprint(idempotency_key, ticket_id)
     with dependencies.begin_write() as uow:
+        if ticket := service.find_ticket_by_fingerprint(uow, user.id, fingerprint):
+            return load_ticket_response(uow, ticket)
         ticket = get_owned_row(uow, SupportTicket, ticket_id, user_id=user.id)
-        service.add_customer_message(uow, ticket, body=request.body, upload_id=request.upload_id)
+        service.add_customer_message(
+            uow, ticket, body=request.body, upload_id=request.upload_id, fingerprint=fingerprint
+        )
         return load_ticket_response(uow, ticket)
 
 

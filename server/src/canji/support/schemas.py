@@ -1,3 +1,4 @@
+import hashlib
 from datetime import datetime
 from uuid import UUID
 
@@ -20,6 +21,15 @@ class SupportContactResponse(ApiModel):
 class TicketMessageRequest(ApiModel):
     body: MessageText
     upload_id: UUID | None = None
+
+    def compute_fingerprint(
+        self, idempotency_key: UUID | None, ticket_id: UUID | None = None
+    ) -> str | None:
+        """Identify a retry. The fields are included, so an edited draft is a new message."""
+        if idempotency_key is None:
+            return None
+        text = f"{idempotency_key} {ticket_id} {self.model_dump_json()}"
+        return hashlib.sha256(text.encode()).hexdigest()
 
 
 class TicketRequest(TicketMessageRequest):

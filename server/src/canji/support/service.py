@@ -25,6 +25,21 @@ def list_messages(uow: UnitOfWork, ticket_id: UUID) -> Sequence[TicketMessage]:
     ).all()
 
 
+def find_ticket_by_fingerprint(
+    uow: UnitOfWork, user_id: UUID, fingerprint: str | None
+) -> SupportTicket | None:
+    """Return the ticket to which an earlier request with fingerprint added its message."""
+    if fingerprint is None:
+        return None
+    # The lock makes a retry wait until the original request has committed.
+    lock_user(uow, user_id)
+    return uow.session.exec(
+        select(SupportTicket)
+        .join(TicketMessage)
+        .where(TicketMessage.request_fingerprint == fingerprint, SupportTicket.user_id == user_id)
+    ).first()
+
+
 def create_ticket(
     uow: UnitOfWork,
     *,
@@ -33,6 +48,7 @@ def create_ticket(
     body: str,
     transaction_id: UUID | None = None,
     upload_id: UUID | None = None,
+    fingerprint: str | None = None,
 ) -> SupportTicket:
     """Open a ticket. Raises not_found for a transaction or upload that is not the user's."""
     if transaction_id is not None:
@@ -47,12 +63,17 @@ def create_ticket(
         updated_at=uow.now,
     )
     uow.insert_row(ticket)
-    _append_message(uow, ticket, MessageAuthor.CUSTOMER, body, upload_id)
+    _append_message(uow, ticket, MessageAuthor.CUSTOMER, body, upload_id, fingerprint)
     return ticket
 
 
 def add_customer_message(
-    uow: UnitOfWork, ticket: SupportTicket, *, body: str, upload_id: UUID | None = None
+    uow: UnitOfWork,
+    ticket: SupportTicket,
+    *,
+    body: str,
+    upload_id: UUID | None = None,
+    fingerprint: str | None = None,
 ) -> None:
     """Add a message and put ticket in the staff queue.
 
@@ -62,7 +83,7 @@ def add_customer_message(
     if ticket.status is TicketStatus.ANSWERED:
         ticket.status = TicketStatus.OPEN
         ticket.opened_at = uow.now
-    _append_message(uow, ticket, MessageAuthor.CUSTOMER, body, upload_id)
+    _append_message(uow, ticket, MessageAuthor.CUSTOMER, body, upload_id, fingerprint)
 
 
 def answer_ticket(
@@ -81,7 +102,7 @@ def answer_ticket(
             f"expected_message_count={expected_message_count}",
         )
     ticket.status = TicketStatus.ANSWERED
-    _append_message(uow, ticket, MessageAuthor.STAFF, body, upload_id=None)
+    _append_message(uow, ticket, MessageAuthor.STAFF, body)
     _notify_customer(uow, ticket, title="Support replied")
 
 
@@ -102,7 +123,12 @@ def _lock_unclosed_ticket(uow: UnitOfWork, ticket: SupportTicket) -> None:
 
 
 def _append_message(
-    uow: UnitOfWork, ticket: SupportTicket, author: MessageAuthor, body: str, upload_id: UUID | None
+    uow: UnitOfWork,
+    ticket: SupportTicket,
+    author: MessageAuthor,
+    body: str,
+    upload_id: UUID | None = None,
+    fingerprint: str | None = None,
 ) -> None:
     if upload_id is not None:
         attach_upload(uow, user_id=ticket.user_id, upload_id=upload_id)
@@ -113,6 +139,7 @@ def _append_message(
             author=author,
             body=body,
             upload_id=upload_id,
+            request_fingerprint=fingerprint,
             created_at=uow.now,
         )
     )
