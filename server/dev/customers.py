@@ -3,6 +3,7 @@ import random
 from uuid import UUID
 
 from canji.sessions.service import create_session
+from canji.users.legal_names import set_legal_name
 from canji.users.models import User
 from canji.users.service import lock_user
 from dev.environment import DevEnvironment
@@ -27,7 +28,6 @@ def create_customer(
         email_verified=True,
         phone=phone or f"+234803{subscriber_number}",
         phone_verified=True,
-        legal_name=legal_name if kyc_tier > 0 else None,
         base_currency_chosen=True,
         kyc_tier=kyc_tier,
         pin_hash=asyncio.run(dependencies.secret_hasher.hash_secret(TEST_PIN)),
@@ -35,6 +35,8 @@ def create_customer(
     )
     with dependencies.begin_write() as uow:
         uow.insert_row(user)
+        if kyc_tier > 0:
+            set_legal_name(uow, user, legal_name)
     return user
 
 

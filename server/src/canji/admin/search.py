@@ -13,6 +13,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.loans.models import Loan
 from canji.remittances.profiles import find_profile_by_handle
 from canji.transactions.models import Transaction
+from canji.users.legal_names import find_user_ids_by_name
 from canji.users.models import User
 from canji.users.service import find_customer_by_email, find_customer_by_phone
 
@@ -31,18 +32,17 @@ class SearchMatch:
 
 
 def resolve_search(uow: UnitOfWork, text: str) -> SearchMatch:
-    """Match a reference, a receive handle, a phone number or the start of an e-mail address."""
+    """Match a reference, a receive handle, a phone number, a name or the start of an e-mail."""
     if reference_match := _resolve_reference(uow, text):
         return reference_match
     if profile := find_profile_by_handle(uow, text):
         return SearchMatch(text, [profile.user_id])
 
-    if phone := _parse_phone(text):
-        condition = col(User.phone) == phone
-    else:
-        condition = col(User.email).between(text.lower(), text.lower() + EMAIL_RANGE_SUFFIX)
-    query = select(User.id).where(condition, User.phone_verified)
-    return SearchMatch(text, uow.session.exec(query.limit(MAX_MATCHED_USER_COUNT)).all())
+    user_ids = {
+        *_find_user_ids_by_contact(uow, text),
+        *find_user_ids_by_name(uow, text, limit=MAX_MATCHED_USER_COUNT),
+    }
+    return SearchMatch(text, list(user_ids))
 
 
 def find_customer_by_contact(uow: UnitOfWork, text: str) -> User | None:
@@ -50,6 +50,15 @@ def find_customer_by_contact(uow: UnitOfWork, text: str) -> User | None:
     if phone := _parse_phone(text):
         return find_customer_by_phone(uow, phone)
     return find_customer_by_email(uow, text.lower())
+
+
+def _find_user_ids_by_contact(uow: UnitOfWork, text: str) -> Sequence[UUID]:
+    if phone := _parse_phone(text):
+        condition = col(User.phone) == phone
+    else:
+        condition = col(User.email).between(text.lower(), text.lower() + EMAIL_RANGE_SUFFIX)
+    query = select(User.id).where(condition, User.phone_verified)
+    return uow.session.exec(query.limit(MAX_MATCHED_USER_COUNT)).all()
 
 
 def _parse_phone(text: str) -> str | None:

@@ -14,6 +14,7 @@ from canji.dependencies import Dependencies
 from canji.identity.models import IS_CURRENT_RECORD, IdentityRecord
 from canji.identity.tiers import require_upgradable_tier, upgrade_tier
 from canji.integrations.identity.protocol import IdentityClaim
+from canji.users.legal_names import set_legal_name
 from canji.users.models import User
 from canji.users.service import lock_user
 
@@ -45,7 +46,7 @@ def verify_identity(dependencies: Dependencies, user_id: UUID, claim: IdentityCl
         require_upgradable_tier(user, 1)
         _supersede_deleted_record(uow, digest)
         _insert_record(uow, user_id, claim, digest)
-        user.legal_name = registered_name
+        set_legal_name(uow, user, registered_name)
         upgrade_tier(uow, user, 1)
 
 

@@ -69,3 +69,12 @@ class User(SQLModel, table=True):
     @property
     def has_pin(self) -> bool:
         return self.pin_hash is not None
+
+
+class LegalNameWord(SQLModel, table=True):
+    """One word of User.legal_name, in lower case and without accents."""
+
+    __tablename__ = "legal_name_words"
+
+    word: str = Field(primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", primary_key=True)

@@ -1,7 +1,7 @@
 {# Import with context. #}
 {% from "macros/elements.html" import customer_link, empty_state, icon %}
 
-{% macro search_form(placeholder="Reference, e-mail or phone") %}
+{% macro search_form(placeholder="Name, contact or reference") %}
 <form class="search" role="search" action="{{ context.path }}">
   {% if context.query.tab %}<input type="hidden" name="tab" value="{{ context.query.tab }}" />{% endif %}
   {{ icon("search") }}
@@ -11,7 +11,7 @@
 {% endmacro %}
 
 {% macro no_matches() %}
-{% call empty_state("search", "No matches here", "Try a whole reference or phone number, or the start of an e-mail address.") %}
+{% call empty_state("search", "No matches here", "Try a whole first name, surname, phone number or reference, or the start of an e-mail address.") %}
 <a class="button" href="{{ context.build_url(search=None, cursor=None, selected=None) }}">Clear search</a>
 {% endcall %}
 {% endmacro %}

@@ -3,7 +3,7 @@
 
 {% block title %}Remittances{% endblock %}
 
-{% block header_action %}{{ lists.search_form("PayPal id, e-mail or phone") }}{% endblock %}
+{% block header_action %}{{ lists.search_form("Customer or PayPal id") }}{% endblock %}
 
 {% block columns %}<th>Sender</th><th>Customer</th><th class="numeric">Amount</th>{% endblock %}
 
