@@ -5,7 +5,8 @@ import {
 } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useEffect } from "react";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
@@ -40,6 +41,7 @@ export function NewTicketScreen({
     transactionId ? { transactionId } : skipToken,
   ).data;
   const attachment = useDocumentUpload(upload);
+  const [idempotencyKey] = useState(() => randomUUID());
   const [createTicket, { data: ticket, error }] = useCreateTicketMutation();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(createTicketSchema(useGetSupportContactQuery().data)),
@@ -50,6 +52,7 @@ export function NewTicketScreen({
 
   const sendRequest = handleSubmit((values) =>
     createTicket({
+      "Idempotency-Key": idempotencyKey,
       ticketRequest: {
         ...values,
         transactionId,

@@ -4,6 +4,8 @@ import {
   type TicketResponse,
 } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
@@ -24,6 +26,8 @@ import { createMessageSchema } from "./ticketForm";
 export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
   const navigation = useAppNavigation();
   const attachment = useDocumentUpload();
+  // One key per draft, so that sending it again after a lost reply adds no second message.
+  const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const [addMessage, { error }] = useAddTicketMessageMutation();
   const {
     control,
@@ -41,6 +45,7 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
   const sendReply = handleSubmit(async ({ body }) => {
     const { data } = await addMessage({
       ticketId: ticket.id,
+      "Idempotency-Key": idempotencyKey,
       ticketMessageRequest: { body, uploadId: attachment.upload?.id },
     });
     if (data) {
@@ -53,6 +58,7 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
   function clearDraft() {
     reset();
     attachment.clearUpload();
+    setIdempotencyKey(randomUUID());
   }
 
   // A reply that was being typed when staff closed the ticket moves to the new one.
