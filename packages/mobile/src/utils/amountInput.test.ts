@@ -23,18 +23,28 @@ describe("parseAmountText", () => {
     ["N5,000\n", "5000"],
     ["1.234,56", "1234.56"],
     [".5", "0.5"],
+    ["12 500,5", "12500.5"],
+    ["#5,000", "5000"],
+    ["\u200e₦ 5,000\u202c", "5000"],
   ])("reads %p as %p Naira", (text, expected) => {
     expect(parseAmountText(text, "NGN", 2)).toEqual({ amount: expected });
   });
 
-  it.each(["", "-5", "0x10", "1e3", "NaN", "5k", "1,2,3"])(
-    "rejects %p",
-    (text) => {
-      expect(parseAmountText(text, "NGN", 2)).toEqual({
-        error: "That isn’t an amount.",
-      });
-    },
-  );
+  it.each([
+    "",
+    "-5",
+    "0x10",
+    "1e3",
+    "NaN",
+    "5k",
+    "1,2,3",
+    "1000 2000",
+    "500\n600",
+  ])("rejects %p", (text) => {
+    expect(parseAmountText(text, "NGN", 2)).toEqual({
+      error: "That isn’t an amount.",
+    });
+  });
 
   it.each([
     ["1,234", "BTC", 8, /could mean two amounts/],

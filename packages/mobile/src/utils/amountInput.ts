@@ -5,6 +5,7 @@ import {
   type CurrencyCode,
 } from "./currencies";
 import { Decimal } from "./decimal";
+import { removeInvisibleMarks } from "./formatText";
 
 const MAX_INTEGER_DIGITS = 12;
 
@@ -38,9 +39,7 @@ export function parseAmountText(
   code: CurrencyCode,
   decimals: number,
 ): ParsedAmount {
-  const [, prefix = "", spelling = "", suffix = ""] =
-    /^([^\d.,]*)([\d.,]+)(\D*)$/.exec(text.replace(/\s/g, "").toUpperCase()) ??
-    [];
+  const [prefix = "", spelling = "", suffix = ""] = splitLabels(text);
   const foreignLabel = [prefix, suffix].find(
     (label) => !listLabels(code).includes(label),
   );
@@ -68,11 +67,19 @@ export function parseAmountText(
     : { amount };
 }
 
+/** Returns the text before the number, the number, and the text after it. */
+function splitLabels(text: string): string[] {
+  const visibleText = removeInvisibleMarks(text).toUpperCase();
+  const [, ...parts] =
+    /^([^\d.,]*)([\d.,][\d.,\s]*)(\D*)$/.exec(visibleText) ?? [];
+  return parts.map((part) => part.trim());
+}
+
 function listLabels(code: CurrencyCode): string[] {
   const symbol = isFiat(code)
     ? FIAT_CURRENCIES[code].symbol.trim().toUpperCase()
     : code;
-  return ["", code, symbol, ...(code === "NGN" ? ["N", "NAIRA"] : [])];
+  return ["", code, symbol, ...(code === "NGN" ? ["N", "#", "NAIRA"] : [])];
 }
 
 function isCurrencyLabel(label: string): boolean {
@@ -93,6 +100,9 @@ function normalizeSeparators(
     : /^[1-9]\d{0,2},\d{3}$/;
   if (ambiguousPattern.test(spelling)) {
     return null;
+  }
+  if (/^[1-9]\d{0,2}([ \u00a0\u202f]\d{3})+([.,]\d*)?$/.test(spelling)) {
+    return spelling.replace(/\s/g, "").replace(",", ".");
   }
   if (/^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(spelling)) {
     return spelling.replace(/,/g, "");

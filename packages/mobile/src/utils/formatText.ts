@@ -33,3 +33,8 @@ export function formatCount(
 export function joinParts(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Removes the zero-width and direction marks that chat apps put around a copied number. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, "");
+}

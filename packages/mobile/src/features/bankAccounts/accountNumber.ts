@@ -1,6 +1,8 @@
+import { removeInvisibleMarks } from "@/utils/formatText";
+
 export const ACCOUNT_NUMBER_LENGTH = 10;
-// Spaces, hyphens, and the invisible direction marks that chat apps put around a copied number.
-const SEPARATOR_PATTERN = /[\s\-\u200b-\u2015\u202a-\u202e\u2066-\u2069]/g;
+// Spaces, hyphens and dashes.
+const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015]/g;
 
 /** Empty text has neither. The error is text for the user. */
 type ParsedAccountNumber = { accountNumber?: string; error?: string };
@@ -11,7 +13,8 @@ export function parseAccountNumber(text: string): ParsedAccountNumber {
     return {};
   }
   const [digits = "", ...otherNumbers] =
-    text.replace(SEPARATOR_PATTERN, "").match(/\d+/g) ?? [];
+    removeInvisibleMarks(text).replace(SEPARATOR_PATTERN, "").match(/\d+/g) ??
+    [];
 
   if (otherNumbers.length > 0) {
     return { error: "Enter only the account number." };
