@@ -1,18 +1,27 @@
 import { useListTransactionsQuery, type AssetCode } from "@canji/api-client";
 
+import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
-import { Text } from "@/components/Text";
 import { TransactionRow } from "@/features/transactions/TransactionRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { ASSET_NAMES } from "@/utils/currencies";
 
+import { useQuickActions } from "./useQuickActions";
+
 const ROW_COUNT = 5;
 
-export function AssetActivity({ assetCode }: { assetCode: AssetCode }) {
+type AssetActivityProps = {
+  assetCode: AssetCode;
+  /** Disables the action of the empty state. */
+  disabled: boolean;
+};
+
+export function AssetActivity({ assetCode, disabled }: AssetActivityProps) {
   const navigation = useAppNavigation();
   const query = useListTransactionsQuery({ assetCode, limit: ROW_COUNT });
+  const [addFundsAction] = useQuickActions(assetCode);
   const seeAllAction = {
     label: "See all",
     onPress: () =>
@@ -32,7 +41,12 @@ export function AssetActivity({ assetCode }: { assetCode: AssetCode }) {
       >
         {({ items }) =>
           items.length === 0 ? (
-            <Text color="textMuted">{`Nothing yet. Your ${ASSET_NAMES[assetCode]} activity will show here.`}</Text>
+            <InlineEmptyState
+              symbol="pending"
+              title="Nothing yet"
+              message={`Your ${ASSET_NAMES[assetCode]} payments and trades will show here.`}
+              action={{ ...addFundsAction, disabled }}
+            />
           ) : (
             items.map((transaction) => (
               <TransactionRow key={transaction.id} transaction={transaction} />

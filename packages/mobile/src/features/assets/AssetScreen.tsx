@@ -9,15 +9,16 @@ import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/navigation/routes";
 import { ASSET_NAMES } from "@/utils/currencies";
 
-import { AssetActions } from "./AssetActions";
 import { AssetActivity } from "./AssetActivity";
 import { BalanceCard } from "./BalanceCard";
 import { PriceOverview } from "./PriceOverview";
+import { QuickActions } from "./QuickActions";
 
 export function AssetScreen({ route }: ScreenProps<"Asset">) {
   const { assetCode } = route.params;
   const isOnline = useIsOnline();
   const query = usePortfolio();
+  const isCurrent = isOnline && !query.error;
 
   return (
     <Screen
@@ -50,11 +51,8 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
                 <PriceOverview {...balanceProps} />
               )}
               <BalanceCard {...balanceProps} />
-              <AssetActions
-                assetCode={assetCode}
-                disabled={!isOnline || Boolean(query.error)}
-              />
-              <AssetActivity assetCode={assetCode} />
+              <QuickActions assetCode={assetCode} disabled={!isCurrent} />
+              <AssetActivity assetCode={assetCode} disabled={!isCurrent} />
             </>
           );
         }}

@@ -3,7 +3,8 @@ import { Divider } from "@ui-kitten/components";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
-import { AmountRow } from "@/components/DetailList";
+import { AmountRow, DetailList } from "@/components/DetailList";
+import { HeroCard } from "@/components/HeroCard";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { getTotalAmount } from "@/utils/balances";
@@ -16,37 +17,56 @@ export function BalanceCard({
   balance: BalanceResponse;
   baseCurrency: BaseCurrency;
 }) {
-  const { assetCode, available, locked, baseValue } = balance;
-  const isBaseCurrency = assetCode === baseCurrency;
+  const { assetCode, locked, baseValue } = balance;
+  const totalProps = { amount: getTotalAmount(balance), code: assetCode };
 
+  if (assetCode === baseCurrency) {
+    return (
+      <>
+        <HeroCard label="Your balance" {...totalProps} />
+        {isPositive(locked) && (
+          <DetailList>
+            <BalanceBreakdown balance={balance} />
+          </DetailList>
+        )}
+      </>
+    );
+  }
   return (
     <Card gap="md">
       <Column>
         <Row justify="space-between" gap="md">
           <Text variant="bodyStrong">Your balance</Text>
-          {baseValue !== null && !isBaseCurrency && (
+          {baseValue !== null && (
             <AmountText amount={baseValue} code={baseCurrency} />
           )}
         </Row>
         <AmountText
-          amount={getTotalAmount(balance)}
-          code={assetCode}
+          {...totalProps}
           precision="full"
-          variant={isBaseCurrency ? "display" : "caption"}
-          color={isBaseCurrency ? "text" : "textMuted"}
+          variant="caption"
+          color="textMuted"
         />
       </Column>
       {isPositive(locked) && (
         <>
           <Divider />
-          <AmountRow label="Available" amount={available} code={assetCode} />
-          <AmountRow
-            label="In pending payments"
-            amount={locked}
-            code={assetCode}
-          />
+          <BalanceBreakdown balance={balance} />
         </>
       )}
     </Card>
+  );
+}
+
+function BalanceBreakdown({
+  balance: { assetCode, available, locked },
+}: {
+  balance: BalanceResponse;
+}) {
+  return (
+    <>
+      <AmountRow label="Available" amount={available} code={assetCode} />
+      <AmountRow label="Being sent" amount={locked} code={assetCode} />
+    </>
   );
 }

@@ -18,11 +18,13 @@ import { formatDate, formatTime } from "@/utils/formatDate";
 
 import { findNearestPoint, plotPoints } from "./chartGeometry";
 
-export const CHART_HEIGHT = 200;
+type PriceChartProps = {
+  history: PriceHistoryResponse;
+  period: ChartPeriod;
+  height: number;
+};
 
-type PriceChartProps = { history: PriceHistoryResponse; period: ChartPeriod };
-
-export function PriceChart({ history, period }: PriceChartProps) {
+export function PriceChart({ history, period, height }: PriceChartProps) {
   const colors = useColors();
   const { width } = useWindowDimensions();
   const [touchX, setTouchX] = useState<number | null>(null);
@@ -39,7 +41,7 @@ export function PriceChart({ history, period }: PriceChartProps) {
   const points = plotPoints(history.points, {
     width,
     top: 40,
-    bottom: CHART_HEIGHT - 24,
+    bottom: height - 24,
   });
   const linePath = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join("L")}`;
   const cursor = touchX === null ? undefined : findNearestPoint(points, touchX);
@@ -47,14 +49,14 @@ export function PriceChart({ history, period }: PriceChartProps) {
   return (
     <GestureDetector gesture={scrubGesture}>
       <View accessible role="img" aria-label="Price chart" style={styles.chart}>
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg width={width} height={height}>
           <Defs>
             <LinearGradient id="area" x1={0} y1={0} x2={0} y2={1}>
               <Stop offset={0} stopColor={colors.link} stopOpacity={0.2} />
               <Stop offset={1} stopColor={colors.link} stopOpacity={0} />
             </LinearGradient>
           </Defs>
-          <Path d={`${linePath}V${CHART_HEIGHT}H0Z`} fill="url(#area)" />
+          <Path d={`${linePath}V${height}H0Z`} fill="url(#area)" />
           <Path
             d={linePath}
             fill="none"
@@ -68,7 +70,7 @@ export function PriceChart({ history, period }: PriceChartProps) {
                 x1={cursor.x}
                 x2={cursor.x}
                 y1={28}
-                y2={CHART_HEIGHT}
+                y2={height}
                 stroke={colors.textMuted}
                 strokeDasharray={[2, 4]}
               />

@@ -8,6 +8,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
+import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
@@ -15,11 +16,12 @@ import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { Decimal } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 
-import { CHART_HEIGHT, PriceChart } from "./PriceChart";
+import { PriceChart } from "./PriceChart";
 
 const PERIOD_SEGMENTS = [
   { value: "24h", label: "24 hours" },
@@ -41,28 +43,30 @@ export function PriceOverview({
   } = useGetPriceHistoryQuery({ assetCode: balance.assetCode, period });
   const conversion = useBaseConversion(balance);
   const isStale = !useIsOnline() || balance.priceStale;
+  const chartHeight = useIsCompactHeight() ? 170 : 200;
 
   function renderChart() {
     if (history && history.points.length > 1) {
-      return <PriceChart history={history} period={period} />;
+      return (
+        <PriceChart history={history} period={period} height={chartHeight} />
+      );
     }
     if (!history && !error) {
-      return <Skeleton height={CHART_HEIGHT} color="surface" />;
+      return <Skeleton height={chartHeight} color="surface" />;
     }
     return (
-      <Column
-        align="center"
-        justify="center"
+      <Card
+        isOutlined
         gap="md"
-        style={styles.chartMessage}
+        style={[styles.chartMessage, { minHeight: chartHeight }]}
       >
-        <Text color="textMuted">
+        <Text color="textMuted" align="center">
           {history
             ? "There isn’t enough history for a chart yet."
             : "We couldn’t load the chart."}
         </Text>
         {!history && <TextButton label="Try again" onPress={refetch} />}
-      </Column>
+      </Card>
     );
   }
 
@@ -120,5 +124,5 @@ function ChangeTag({
 
 const styles = StyleSheet.create({
   tagRow: { minHeight: 22 },
-  chartMessage: { height: CHART_HEIGHT },
+  chartMessage: { alignItems: "center", justifyContent: "center" },
 });

@@ -1,4 +1,5 @@
 import type { BalanceResponse, PortfolioResponse } from "@canji/api-client";
+import { memo } from "react";
 
 import { AmountText } from "@/components/AmountText";
 import { AssetIcon } from "@/components/AssetIcon";
@@ -20,7 +21,7 @@ export function isHeld({ available, locked }: BalanceResponse): boolean {
 }
 
 /** Naira, then the other held assets by value. */
-export function Holdings(props: AssetListProps) {
+export const Holdings = memo(function Holdings(props: AssetListProps) {
   const { balances } = props.portfolio;
   const nairaBalances = balances.filter(
     (balance) => balance.assetCode === "NGN",
@@ -36,10 +37,10 @@ export function Holdings(props: AssetListProps) {
       ))}
     </Section>
   );
-}
+});
 
 /** The coins that the user does not hold, so that each one's chart is within reach. */
-export function CoinPrices(props: AssetListProps) {
+export const CoinPrices = memo(function CoinPrices(props: AssetListProps) {
   const balances = props.portfolio.balances.filter(
     (balance) =>
       isCoin(balance.assetCode) && balance.enabled && !isHeld(balance),
@@ -56,7 +57,7 @@ export function CoinPrices(props: AssetListProps) {
       ))}
     </Section>
   );
-}
+});
 
 function AssetListRow({
   balance,

@@ -2,11 +2,12 @@ import type { PortfolioResponse } from "@canji/api-client";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { OverdueLoanBanner } from "@/features/loans/OverdueLoanBanner";
+import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { UnresolvedPaymentBanner } from "@/features/payments/UnresolvedPaymentBanner";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import { useAppSelector } from "@/store/hooks";
+import { selectHasUnresolvedPayment } from "@/store/paymentSlice";
 
 type HomeBannersProps = {
   portfolio: PortfolioResponse | undefined;
@@ -19,16 +20,13 @@ export function HomeBanners({
   hasRefreshFailed,
   onRetry,
 }: HomeBannersProps) {
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const isFrozen = useProfile().status === "frozen";
-  const hasUnresolvedPayment = useAppSelector(
-    (state) => state.payment.unresolvedPayment !== null,
-  );
+  const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
 
   return (
     <>
-      <OfflineBanner message="Prices delayed. Payments are paused until you reconnect." />
+      <OfflineBanner message="Prices are delayed and payments are paused." />
       {isOnline && portfolio && hasRefreshFailed && (
         <Banner
           tone="warning"
@@ -46,18 +44,7 @@ export function HomeBanners({
           message="Values may be out of date, and trading may be paused."
         />
       )}
-      {isFrozen && (
-        <Banner
-          tone="danger"
-          icon="lock"
-          title="Your account is frozen."
-          message="You can receive money but not spend it."
-          action={{
-            label: "Contact support",
-            onPress: () => navigation.navigate("NewTicket"),
-          }}
-        />
-      )}
+      {isFrozen && <FrozenAccountBanner />}
       <OverdueLoanBanner />
       {hasUnresolvedPayment && <UnresolvedPaymentBanner />}
     </>

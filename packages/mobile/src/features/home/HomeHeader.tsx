@@ -1,5 +1,5 @@
 import type { PortfolioResponse } from "@canji/api-client";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Monogram } from "@/components/Badge";
@@ -21,7 +21,10 @@ type HomeHeaderProps = {
   isCurrent: boolean;
 };
 
-export function HomeHeader({ portfolio, isCurrent }: HomeHeaderProps) {
+export const HomeHeader = memo(function HomeHeader({
+  portfolio,
+  isCurrent,
+}: HomeHeaderProps) {
   const navigation = useAppNavigation();
   const profile = useProfile();
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
@@ -29,14 +32,9 @@ export function HomeHeader({ portfolio, isCurrent }: HomeHeaderProps) {
   return (
     <Column gap="lg" style={styles.header}>
       <RingMotif
-        size={280}
-        color={brandColors.onHeaderMuted}
-        style={styles.topMotif}
-      />
-      <RingMotif
         size={240}
         color={brandColors.onHeaderMuted}
-        style={styles.bottomMotif}
+        style={styles.motif}
       />
       <Row justify="space-between">
         <Touchable
@@ -83,7 +81,7 @@ export function HomeHeader({ portfolio, isCurrent }: HomeHeaderProps) {
       />
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {
@@ -92,7 +90,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.edge + radii.sheet,
     overflow: "hidden",
   },
-  topMotif: { top: -115, right: -115 },
-  bottomMotif: { bottom: -100, left: -110 },
+  motif: { bottom: -100, left: -110 },
   avatar: { padding: 2 },
 });

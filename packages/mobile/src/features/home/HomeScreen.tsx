@@ -5,39 +5,34 @@ import { StatusBar } from "expo-status-bar";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
-import { Section } from "@/components/Section";
-import { TransactionRow } from "@/features/transactions/TransactionRow";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { QuickActions } from "@/features/assets/QuickActions";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { useAppSelector } from "@/store/hooks";
 import { RECENT_TRANSACTIONS_QUERY } from "@/store/walletCacheSlice";
+import { RingMotif } from "@/svgs/RingMotif";
 import { radii, spacing, useColors } from "@/theme";
 
 import { CoinPrices, Holdings, isHeld } from "./AssetLists";
+import { EmptyWallet } from "./EmptyWallet";
 import { HomeBanners } from "./HomeBanners";
 import { HomeHeader } from "./HomeHeader";
 import { HomeTiles } from "./HomeTiles";
-import { QuickActions } from "./QuickActions";
+import { RecentActivity } from "./RecentActivity";
 
 const ACTIVITY_POLL_INTERVAL_MS = 60_000;
 
+/** Its sections are memoized, because each change of focus or of a query's status renders it. */
 export function HomeScreen() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const portfolio = usePortfolio();
   const transactionsQuery = useListTransactionsQuery(
     RECENT_TRANSACTIONS_QUERY,
     useFallbackPolling(ACTIVITY_POLL_INTERVAL_MS),
-  );
-  const transactions = useAppSelector(
-    (state) => state.walletCache.recentTransactions,
   );
   const isCurrent = useIsOnline() && !portfolio.error;
 
@@ -53,6 +48,7 @@ export function HomeScreen() {
       ]}
     >
       {isFocused && <StatusBar style="light" />}
+      <RingMotif size={300} color={colors.onHeaderMuted} style={styles.motif} />
       <Layout style={styles.overscrollFill} />
       <ScrollView
         contentContainerStyle={styles.content}
@@ -73,37 +69,12 @@ export function HomeScreen() {
               data.balances.some(isHeld) ? (
                 <Holdings portfolio={data} isCurrent={isCurrent} />
               ) : (
-                <EmptyState
-                  symbol="naira"
-                  title="Fund your wallet to get started."
-                  message="Add Naira by bank transfer or USSD."
-                  action={{
-                    label: "Fund wallet",
-                    disabled: !isCurrent,
-                    onPress: () => navigation.navigate("Fund"),
-                  }}
-                />
+                <EmptyWallet disabled={!isCurrent} />
               )
             }
           </QueryView>
           <HomeTiles disabled={!isCurrent} />
-          {transactions && transactions.length > 0 && (
-            <Section
-              title="Recent activity"
-              action={{
-                label: "See all",
-                onPress: () =>
-                  navigation.navigate("Tabs", { screen: "Activity" }),
-              }}
-            >
-              {transactions.map((transaction) => (
-                <TransactionRow
-                  key={transaction.id}
-                  transaction={transaction}
-                />
-              ))}
-            </Section>
-          )}
+          <RecentActivity />
           {portfolio.data && (
             <CoinPrices portfolio={portfolio.data} isCurrent={isCurrent} />
           )}
@@ -114,7 +85,9 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, overflow: "hidden" },
+  // Outside the scroll view, which would clip it at the status bar.
+  motif: { top: -85, right: -120 },
   // Shows under the panel when iOS bounces past the end.
   overscrollFill: {
     position: "absolute",

@@ -1,9 +1,15 @@
+import { memo } from "react";
+
 import { Row } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
 import { BorrowTile } from "@/features/loans/BorrowTile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
-export function HomeTiles({ disabled }: { disabled: boolean }) {
+export const HomeTiles = memo(function HomeTiles({
+  disabled,
+}: {
+  disabled: boolean;
+}) {
   const navigation = useAppNavigation();
   return (
     <Row gap="md">
@@ -18,4 +24,4 @@ export function HomeTiles({ disabled }: { disabled: boolean }) {
       <BorrowTile disabled={disabled} />
     </Row>
   );
-}
+});

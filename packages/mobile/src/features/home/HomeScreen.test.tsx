@@ -1,0 +1,38 @@
+import { screen } from "@testing-library/react-native";
+import { pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+
+import { Text } from "@/components/Text";
+
+jest.mock("@/components/Text", () => ({
+  Text: jest.fn(jest.requireActual("@/components/Text").Text),
+}));
+
+const SECTION_TEXTS = [
+  "Total balance",
+  "Receive",
+  "Your assets",
+  "From abroad",
+  "Recent activity",
+  "Coin prices",
+];
+
+function listRenderedSections() {
+  const texts = jest.mocked(Text).mock.calls.map(([props]) => props.children);
+  return SECTION_TEXTS.filter((text) => texts.includes(text));
+}
+
+it("re-renders no section when another screen opens", async () => {
+  await openWallet(
+    { balances: { BTC: "0.01" } },
+    { liveUpdates: { openSocket: () => () => {} } },
+  );
+  await screen.findByText("Recent activity");
+  expect(listRenderedSections()).toEqual(SECTION_TEXTS);
+  jest.mocked(Text).mockClear();
+
+  await pressControl("Swap");
+  await screen.findByText("Review swap");
+
+  expect(listRenderedSections()).toEqual([]);
+});
