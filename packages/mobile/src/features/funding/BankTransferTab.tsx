@@ -55,6 +55,7 @@ export function BankTransferTab({
       <QueryView
         query={accountQuery}
         subject="your account number"
+        isInline
         skeleton={<VirtualAccountSkeleton />}
       >
         {(account) => <VirtualAccountCard account={account} />}

@@ -43,6 +43,12 @@ it("dials the default bank’s code with its hash sign escaped", async () => {
   );
 });
 
+it("offers no receipt for an unpaid code", async () => {
+  await requestUssdCode();
+
+  expect(screen.queryByRole("button", { name: "Share receipt" })).toBeNull();
+});
+
 it("stops offering the code once it is paid", async () => {
   const customer = await requestUssdCode();
 

@@ -7,6 +7,7 @@ import {
   type UssdTermsResponse,
 } from "@canji/api-client";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
@@ -15,11 +16,11 @@ import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Screen } from "@/components/Screen";
-import { SelectField } from "@/components/SelectField";
 import { Column, Row } from "@/components/Stack";
 import { BankMonogram } from "@/features/bankAccounts/BankMonogram";
 import { usePaymentNavigation } from "@/features/payments/usePaymentNavigation";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
@@ -44,6 +45,7 @@ export function UssdTab({
   const navigation = useAppNavigation();
   const { openOutcome } = usePaymentNavigation();
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
   const terms = useGetUssdTermsQuery().data;
   const defaultBank = useDefaultUssdBank();
   const bank = selectedBank ?? defaultBank;
@@ -93,14 +95,14 @@ export function UssdTab({
       }
     >
       {methodControl}
-      <SelectField
-        label="Pay from"
-        placeholder="Choose your bank"
-        value={bank?.name}
-        leading={bank && <BankMonogram bankName={bank.shortName} size={32} />}
-        onPress={openBankPicker}
-      />
-      <Column flex={1} justify="center" gap="sm">
+      <Column
+        justify="center"
+        gap={isCompact ? "xs" : "sm"}
+        style={styles.amount}
+      >
+        <Row justify="center">
+          <BankChip bank={bank} onPress={openBankPicker} />
+        </Row>
         <AmountInput
           label="Amount"
           text={amountText}
@@ -117,6 +119,23 @@ export function UssdTab({
         )}
       </Column>
     </Screen>
+  );
+}
+
+function BankChip({
+  bank,
+  onPress,
+}: {
+  bank: Bank | undefined;
+  onPress: () => void;
+}) {
+  return (
+    <Chip
+      label={bank ? `From ${bank.shortName}` : "From which bank?"}
+      leading={bank && <BankMonogram bankName={bank.shortName} size={26} />}
+      hasChevron
+      onPress={onPress}
+    />
   );
 }
 
@@ -157,3 +176,5 @@ function useDefaultUssdBank(): Bank | undefined {
   const bankCode = accounts?.find((account) => account.isDefault)?.bankCode;
   return banks?.find((bank) => bank.code === bankCode && bank.supportsUssd);
 }
+
+const styles = StyleSheet.create({ amount: { flexGrow: 1 } });

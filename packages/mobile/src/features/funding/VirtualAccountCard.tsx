@@ -84,6 +84,6 @@ function CardField({ label, value }: { label: string; value: string }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.edge },
-  fields: { columnGap: spacing.xl, rowGap: spacing.md },
+  fields: { columnGap: spacing.edge, rowGap: spacing.md },
   field: { flexShrink: 1 },
 });

@@ -27,8 +27,8 @@ export function NotificationSettingsScreen() {
         {({ items }) => (
           <>
             <Text color="textMuted">
-              Choose what alerts your phone. Everything still shows under the
-              bell on Home.
+              Choose what alerts your phone. The bell on Home still shows
+              everything.
             </Text>
             <MenuGroup>
               {items.map((preference) => (

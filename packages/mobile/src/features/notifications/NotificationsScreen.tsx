@@ -46,7 +46,7 @@ export function NotificationsScreen({
         emptyState={
           <EmptyState
             symbol="bell"
-            title="Nothing new yet"
+            title="No notifications yet"
             message="We’ll tell you here when money arrives, a payment finishes or support replies."
             action={{
               label: "Choose your alerts",

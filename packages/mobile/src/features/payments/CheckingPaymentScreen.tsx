@@ -15,6 +15,7 @@ import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
+import { Column } from "@/components/Stack";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -97,16 +98,19 @@ export function CheckingPaymentScreen({
       <EmptyState
         symbol="pending"
         title="Checking your payment"
-        message="The connection dropped before we got an answer. We’re finding out what happened."
-      />
-      {summary}
-      <OfflineBanner message="We’ll check as soon as you reconnect." />
-      {canRetry && (
-        <Banner
-          tone="info"
-          message="It hasn’t reached us yet. Sending it again is safe: you can’t be charged twice."
-        />
-      )}
+        message="The connection dropped before we got an answer."
+      >
+        <Column gap="md">
+          {summary}
+          <OfflineBanner message="We’ll check as soon as you reconnect." />
+          {canRetry && (
+            <Banner
+              tone="info"
+              message="It hasn’t reached us yet. Sending it again is safe: you can’t be charged twice."
+            />
+          )}
+        </Column>
+      </EmptyState>
       <ConfirmPaymentSheet
         isOpen={openSheet === "retry"}
         title="Send it again"

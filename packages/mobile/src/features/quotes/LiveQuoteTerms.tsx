@@ -1,10 +1,11 @@
 import { hasErrorCode } from "@canji/api-client";
+import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
@@ -20,8 +21,6 @@ export function LiveQuoteTerms({
 }: {
   liveQuote: LiveQuote;
 }) {
-  const gap = useIsCompactHeight() ? undefined : "sm";
-
   if (error) {
     return (
       <Banner
@@ -32,30 +31,21 @@ export function LiveQuoteTerms({
   }
   if (quote) {
     return (
-      <Column gap={gap} style={styles.terms}>
+      <TermsLayout countdown={<QuoteCountdown key={quote.id} quote={quote} />}>
         <QuoteTerms quote={quote} />
-        <DetailRow
-          label="Price held for"
-          value={<QuoteCountdown key={quote.id} quote={quote} />}
-        />
-      </Column>
+      </TermsLayout>
     );
   }
   if (isLoading) {
     return (
-      <Column
-        accessible
-        role="progressbar"
-        aria-label="Getting a quote"
-        gap={gap}
-        style={styles.terms}
-      >
-        <DetailRow label="Rate" value={<Skeleton width={170} height={14} />} />
-        <DetailRow label="Fee" value={<Skeleton width={84} height={14} />} />
-        <DetailRow
-          label="Price held for"
-          value={<Skeleton width={48} height={14} />}
-        />
+      <Column accessible role="progressbar" aria-label="Getting a quote">
+        <TermsLayout countdown={<Skeleton width={50} height={14} />}>
+          <DetailRow
+            label="Rate"
+            value={<Skeleton width={160} height={14} />}
+          />
+          <DetailRow label="Fee" value={<Skeleton width={84} height={14} />} />
+        </TermsLayout>
       </Column>
     );
   }
@@ -63,6 +53,24 @@ export function LiveQuoteTerms({
     <Text variant="caption" color="textMuted" align="center">
       Enter an amount to see the rate and fee.
     </Text>
+  );
+}
+
+/** At a compact height, `countdown` is beside the rows in `children` instead of under them. */
+function TermsLayout({
+  countdown,
+  children,
+}: PropsWithChildren<{ countdown: ReactNode }>) {
+  return useIsCompactHeight() ? (
+    <Row gap="md" style={styles.terms}>
+      <Column flex={1}>{children}</Column>
+      {countdown}
+    </Row>
+  ) : (
+    <Column gap="sm" style={styles.terms}>
+      {children}
+      <DetailRow label="Price held for" value={countdown} />
+    </Column>
   );
 }
 

@@ -10,27 +10,32 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
 
-// A longer amount goes under its label, where it shrinks less.
+// If either amount is longer, both go under their labels, where they shrink less.
 const MAX_INLINE_LENGTH = 16;
+
+type Leg = { label: string; amount: string; code: AssetCode };
 
 /** `children` are extra `DetailRow`s. */
 export function QuoteSummary({
   quote,
   children,
 }: PropsWithChildren<{ quote: QuoteResponse }>) {
+  const legs: Leg[] = [
+    { label: "You pay", amount: quote.fromAmount, code: quote.fromAsset },
+    { label: "You get", amount: quote.toAmount, code: quote.toAsset },
+  ];
+  const isStacked = legs.some(
+    ({ amount, code }) =>
+      formatAmount(amount, code, { precision: "full" }).length >
+      MAX_INLINE_LENGTH,
+  );
+
   return (
     <Card gap="md">
-      <Column gap="sm">
-        <QuoteLeg
-          label="You pay"
-          amount={quote.fromAmount}
-          code={quote.fromAsset}
-        />
-        <QuoteLeg
-          label="You get"
-          amount={quote.toAmount}
-          code={quote.toAsset}
-        />
+      <Column gap={isStacked ? "xs" : "sm"}>
+        {legs.map((leg) => (
+          <QuoteLeg key={leg.label} {...leg} isStacked={isStacked} />
+        ))}
       </Column>
       <Divider />
       <Column gap="sm">
@@ -62,15 +67,8 @@ function QuoteLeg({
   label,
   amount,
   code,
-}: {
-  label: string;
-  amount: string;
-  code: AssetCode;
-}) {
-  const isStacked =
-    formatAmount(amount, code, { precision: "full" }).length >
-    MAX_INLINE_LENGTH;
-
+  isStacked,
+}: Leg & { isStacked: boolean }) {
   return (
     <Row gap="md">
       <AssetIcon code={code} size={32} />

@@ -1,3 +1,4 @@
+import type { BalanceResponse } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { AmountInput } from "@/components/AmountInput";
@@ -32,8 +33,9 @@ export function TradeAmountCard({
   onPickAsset,
 }: TradeAmountCardProps) {
   const { form, setForm, baseCurrency } = trade;
-  const { assetCode, asset, available } = trade.balances[side];
-  const conversion = useBaseConversion(trade.balances[side]);
+  const balance = trade.balances[side];
+  const { assetCode, asset } = balance;
+  const conversion = useBaseConversion(balance);
   const isCompact = useIsCompactHeight();
   const isTyped = form.typedSide === side;
   const isInBase = isTyped && form.isTypedInBase;
@@ -55,29 +57,24 @@ export function TradeAmountCard({
     });
   }
 
+  const equivalent = conversion && assetCode !== baseCurrency && (
+    <EquivalentToggle
+      amount={equivalentText}
+      code={isInBase ? assetCode : baseCurrency}
+      onPress={() => startTyping(equivalentText, !isInBase)}
+    />
+  );
+
   return (
-    <Card style={isCompact ? styles.compactCard : styles.card}>
+    <Card
+      gap={isCompact ? undefined : "xs"}
+      style={isCompact && styles.compactCard}
+    >
       <Row justify="space-between" gap="sm">
         <Text variant="caption" color="textMuted">
           {LABELS[side]}
         </Text>
-        {side === "from" && (
-          <Text
-            variant="caption"
-            color="textMuted"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.available}
-          >
-            <AmountText
-              amount={available}
-              code={assetCode}
-              variant="caption"
-              color="textMuted"
-            />{" "}
-            available
-          </Text>
-        )}
+        {side === "from" ? <AvailableBalance balance={balance} /> : equivalent}
       </Row>
       <Row gap="sm">
         <Column flex={1}>
@@ -96,25 +93,38 @@ export function TradeAmountCard({
         <Chip
           label={assetCode}
           accessibilityLabel={`${LABELS[side]} in ${asset.name}. Change asset`}
-          leading={<AssetIcon code={assetCode} size={30} />}
+          leading={<AssetIcon code={assetCode} size={isCompact ? 26 : 30} />}
           background="surfaceRaised"
           hasChevron
           onPress={onPickAsset}
         />
       </Row>
-      {conversion && assetCode !== baseCurrency && (
-        <EquivalentToggle
-          amount={equivalentText}
-          code={isInBase ? assetCode : baseCurrency}
-          onPress={() => startTyping(equivalentText, !isInBase)}
-        />
-      )}
+      {side === "from" && equivalent}
     </Card>
   );
 }
 
+function AvailableBalance({ balance }: { balance: BalanceResponse }) {
+  return (
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.available}
+    >
+      <AmountText
+        amount={balance.available}
+        code={balance.assetCode}
+        variant="caption"
+        color="textMuted"
+      />{" "}
+      available
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.edge },
   compactCard: { paddingVertical: spacing.sm },
   available: { flexShrink: 1 },
 });

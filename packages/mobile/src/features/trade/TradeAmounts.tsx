@@ -1,12 +1,10 @@
 import type { BalanceResponse } from "@canji/api-client";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AssetSheet } from "@/components/AssetSheet";
-import { IconButton } from "@/components/IconButton";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { radii, useColors } from "@/theme";
 
+import { FlipButton } from "./FlipButton";
 import { TradeAmountCard } from "./TradeAmountCard";
 import { flipAssets, selectAsset, type TradeSide } from "./tradeForm";
 import type { Trade } from "./useTrade";
@@ -18,8 +16,6 @@ export function TradeAmounts({
   trade: Trade;
   balances: BalanceResponse[];
 }) {
-  const colors = useColors();
-  const isCompact = useIsCompactHeight();
   const { form, setForm } = trade;
   const [picker, setPicker] = useState<{ side: TradeSide; isOpen: boolean }>({
     side: "from",
@@ -33,21 +29,7 @@ export function TradeAmounts({
         side="from"
         onPickAsset={() => setPicker({ side: "from", isOpen: true })}
       />
-      <View
-        style={[
-          styles.flipButton,
-          isCompact && styles.compactFlipButton,
-          { backgroundColor: colors.background },
-        ]}
-      >
-        <IconButton
-          icon="swap"
-          label="Reverse direction"
-          color="ink"
-          background="accent"
-          onPress={() => setForm(flipAssets(form))}
-        />
-      </View>
+      <FlipButton onPress={() => setForm(flipAssets(form))} />
       <TradeAmountCard
         trade={trade}
         side="to"
@@ -66,16 +48,3 @@ export function TradeAmounts({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  flipButton: {
-    zIndex: 1,
-    alignSelf: "center",
-    marginVertical: -21,
-    padding: 2,
-    borderRadius: radii.pill,
-    transform: [{ rotate: "90deg" }],
-  },
-  // On compact cards it fits only between the equivalent amount and the asset chip.
-  compactFlipButton: { alignSelf: "flex-end", marginRight: 120 },
-});

@@ -88,6 +88,18 @@ it("disables Review when the amount exceeds the balance", async () => {
   ).toBeDisabled();
 });
 
+it("disables Review while the account is frozen", async () => {
+  const { customer } = await openWallet({ balances: { BTC: "0.01" } });
+  await pressControl("Sell");
+  await pressControl("Max");
+  await screen.findByLabelText("You get: 1,479,258.00 NGN");
+
+  await simulator.sendRequest("POST", "/v1/me/freeze", undefined, customer);
+
+  await screen.findByText("Your account is frozen.");
+  expect(screen.getByRole("button", { name: "Review sale" })).toBeDisabled();
+});
+
 it("ignores a quote that arrives after the quote for a later amount", async () => {
   const { customer, services } = await openWallet({ balances: { DASH: "10" } });
   let releaseFirstReply;

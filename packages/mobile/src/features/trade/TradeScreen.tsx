@@ -6,11 +6,14 @@ import { Button } from "@/components/Button";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useProfile } from "@/hooks/useProfile";
 import type { RootParamList, ScreenProps } from "@/navigation/routes";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
@@ -47,14 +50,33 @@ function TradeEntry({
   portfolio: PortfolioResponse;
 }) {
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
+  const isFrozen = useProfile().status === "frozen";
   const trade = useTrade(params, portfolio);
   const { form, setForm, liveQuote, hasEnoughFunds } = trade;
   const review = useQuoteReview(liveQuote);
 
+  /** Returns the reason why the trade cannot be reviewed. */
+  function renderRefusal() {
+    if (!isOnline) {
+      return <OfflineBanner />;
+    }
+    if (isFrozen) {
+      return <FrozenAccountBanner />;
+    }
+    if (!hasEnoughFunds) {
+      return <InsufficientFundsBanner assetCode={form.assets.from} />;
+    }
+    return liveQuote.error && <LiveQuoteTerms liveQuote={liveQuote} />;
+  }
+
+  const refusal = renderRefusal();
+  const hasRoomForShortcuts = !isCompact || !refusal;
+
   return (
     <Screen
       kind="close"
-      gap="md"
+      gap={isCompact ? "sm" : "md"}
       title={
         <SegmentedControl
           segments={TYPE_SEGMENTS}
@@ -64,7 +86,7 @@ function TradeEntry({
       }
       footer={
         <>
-          <BalanceShortcuts trade={trade} />
+          {hasRoomForShortcuts && <BalanceShortcuts trade={trade} />}
           <AmountKeypad
             text={form.text}
             decimals={trade.typedDecimals}
@@ -72,20 +94,14 @@ function TradeEntry({
           />
           <Button
             label={`Review ${TRADE_NOUNS[form.type]}`}
-            disabled={!isOnline || !liveQuote.quote || !hasEnoughFunds}
+            disabled={!liveQuote.quote || Boolean(refusal)}
             onPress={review.openReview}
           />
         </>
       }
     >
       <TradeAmounts trade={trade} balances={portfolio.balances} />
-      <OfflineBanner />
-      {isOnline &&
-        (hasEnoughFunds ? (
-          <LiveQuoteTerms liveQuote={liveQuote} />
-        ) : (
-          <InsufficientFundsBanner assetCode={form.assets.from} />
-        ))}
+      {refusal ?? <LiveQuoteTerms liveQuote={liveQuote} />}
       <ConfirmQuoteSheet
         title={`Confirm ${TRADE_NOUNS[form.type]}`}
         review={review}

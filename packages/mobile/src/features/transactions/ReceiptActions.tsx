@@ -5,6 +5,7 @@ import { Row } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useServices } from "@/hooks/useServices";
 
+import { isReturnedByBank } from "./describeBankOutcome";
 import { formatReceipt } from "./formatReceipt";
 
 type ReceiptActionsProps = {
@@ -17,16 +18,10 @@ export function ReceiptActions({
   offersWithdrawal,
 }: ReceiptActionsProps) {
   const navigation = useAppNavigation();
-  const { sharing } = useServices();
 
   return (
     <Row gap="sm" align="stretch">
-      <Button
-        label="Share receipt"
-        variant="secondary"
-        fillsRow
-        onPress={() => sharing.shareText(formatReceipt(transaction))}
-      />
+      <OutcomeButton transaction={transaction} />
       {offersWithdrawal ? (
         <Button
           label="Withdraw"
@@ -46,4 +41,43 @@ export function ReceiptActions({
       )}
     </Row>
   );
+}
+
+/** Offers another attempt after a bank's failure, or else a receipt if money has moved. */
+function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
+  const navigation = useAppNavigation();
+  const { sharing } = useServices();
+  const retryRoute = getRetryRoute(transaction);
+
+  if (retryRoute) {
+    return (
+      <Button
+        label="Try again"
+        variant="secondary"
+        fillsRow
+        onPress={() => navigation.popTo(retryRoute)}
+      />
+    );
+  }
+  if (transaction.type === "fund" && transaction.status === "pending") {
+    return null;
+  }
+  return (
+    <Button
+      label="Share receipt"
+      variant="secondary"
+      fillsRow
+      onPress={() => sharing.shareText(formatReceipt(transaction))}
+    />
+  );
+}
+
+function getRetryRoute(transaction: TransactionResponse) {
+  const { type, status } = transaction;
+  if (type === "fund" && status === "failed") {
+    return "Fund";
+  }
+  return type === "withdraw" && isReturnedByBank(transaction)
+    ? "Withdraw"
+    : undefined;
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AssetIcon } from "@/components/AssetIcon";
 import { Circle, IconBadge, Monogram } from "@/components/Badge";
 import { Icon, type IconName } from "@/components/Icon";
+import { BankMonogram } from "@/features/bankAccounts/BankMonogram";
 import { useColors } from "@/theme";
 
 export const BILL_ICONS = {
@@ -50,7 +51,7 @@ function SubjectBadge({
 }) {
   switch (details.kind) {
     case "withdrawal":
-      return <Monogram name={details.bankName} tone="warning" />;
+      return <BankMonogram bankName={details.bankName} />;
     case "transfer":
       return <Monogram name={counterparty} />;
     case "bill":

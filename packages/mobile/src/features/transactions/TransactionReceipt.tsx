@@ -14,6 +14,7 @@ import { describeOutcome } from "./describeOutcome";
 import { describeTransaction } from "./describeTransaction";
 import { listReceiptFields } from "./listReceiptFields";
 import { listTimelineSteps } from "./listTimelineSteps";
+import { ReferenceButton } from "./ReferenceButton";
 
 /** The body of both Result and the transaction detail view. */
 export function TransactionReceipt({
@@ -27,8 +28,11 @@ export function TransactionReceipt({
   });
   const steps = listTimelineSteps(transaction);
   const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;
-  // Once a payment is complete, its facts matter more than its progress.
+  // Once a payment is complete, its facts matter more than its reference and progress.
   const isCompleted = transaction.status === "completed";
+  const fields = listReceiptFields(transaction).filter(
+    ({ label }) => isCompleted || label !== "Reference",
+  );
 
   return (
     <>
@@ -39,6 +43,7 @@ export function TransactionReceipt({
         code={transaction.toAssetCode ?? transaction.assetCode}
         caption={describeTransaction(transaction).caption}
       />
+      {!isCompleted && <ReferenceButton reference={transaction.reference} />}
       {explanation !== undefined && (
         <Banner tone="info" message={explanation} />
       )}
@@ -48,7 +53,7 @@ export function TransactionReceipt({
       <SaveAddressLink transaction={transaction} />
       {!isCompleted && timeline}
       <DetailList>
-        {listReceiptFields(transaction).map((field) =>
+        {fields.map((field) =>
           "text" in field ? (
             <DetailRow
               key={field.label}

@@ -19,14 +19,25 @@ export function describeBankOutcome(
     : {};
 }
 
+/** False for a withdrawal that staff rejected before it was submitted. */
+export function isReturnedByBank({
+  status,
+  timeline,
+}: TransactionResponse): boolean {
+  return (
+    status === "reversed" && timeline.some(({ step }) => step === "submitted")
+  );
+}
+
 function describeWithdrawal(
-  { status, latestStep, timeline }: TransactionResponse,
+  transaction: TransactionResponse,
   { bankName, isDelayed, soldAssetCode }: WithdrawalDetails,
 ): BankOutcome {
+  const { status, latestStep, timeline } = transaction;
   if (status === "pending" && isDelayed) {
     return {
       heading: "Taking longer than usual",
-      explanation: `${bankName} hasn’t confirmed it yet. Your money is safe, so don’t send it again. We’ll keep checking, and if the bank can’t pay, it all comes back to your wallet.`,
+      explanation: `${bankName} hasn’t confirmed it yet. Your money is safe, so don’t send it again. If the bank can’t pay, it all comes back to your wallet.`,
     };
   }
   if (status === "pending" && latestStep !== "held") {
@@ -36,9 +47,8 @@ function describeWithdrawal(
     };
   }
 
-  const steps = timeline.map(({ step }) => step);
-  if (status === "reversed" && steps.includes("submitted")) {
-    const cause = steps.includes("completed")
+  if (isReturnedByBank(transaction)) {
+    const cause = timeline.some(({ step }) => step === "completed")
       ? `${bankName} confirmed this payment, then sent it back.`
       : `${bankName} couldn’t pay this account.`;
     const refund = soldAssetCode

@@ -35,6 +35,8 @@ export function describeTransaction(
 ): TransactionWording {
   const { details, isCredit, counterparty } = transaction;
   const assetName = ASSET_NAMES[transaction.assetCode];
+  // Under "Money returned", "to" would name the wrong recipient of the refund.
+  const preposition = transaction.status === "reversed" ? "meant for" : "to";
 
   switch (details.kind) {
     case "trade":
@@ -44,7 +46,7 @@ export function describeTransaction(
       return {
         title: `To ${account}`,
         completedHeading: "Withdrawal paid",
-        caption: `to ${details.accountName} · ${account}`,
+        caption: `${preposition} ${details.accountName} · ${account}`,
       };
     }
     case "funding":
@@ -66,7 +68,7 @@ export function describeTransaction(
         : {
             title: `Sent ${assetName}`,
             completedHeading: `${assetName} sent`,
-            caption: `to ${shortenIdentifier(details.address)}`,
+            caption: `${preposition} ${shortenIdentifier(details.address)}`,
           };
     case "transfer":
       return isCredit
@@ -78,7 +80,7 @@ export function describeTransaction(
         : {
             title: `To ${counterparty}`,
             completedHeading: "Money sent",
-            caption: `to ${counterparty} on Canji`,
+            caption: `${preposition} ${counterparty} on Canji`,
           };
     case "bill":
       return describeBill(details);

@@ -12,6 +12,15 @@ export type ReceiptField =
   | { label: string; text: string; isCopyable?: boolean }
   | { label: string; amount: string; code: AssetCode };
 
+type TransactionKind = TransactionSummary["details"]["kind"];
+
+const EXTERNAL_REF_LABELS: Partial<Record<TransactionKind, string>> = {
+  chain: "Transaction hash",
+  funding: "Session ID",
+  remittance: "PayPal ID",
+  withdrawal: "Session ID",
+};
+
 /** The facts of a transaction, for its Result, its detail view and its shared receipt. */
 export function listReceiptFields(
   transaction: TransactionSummary,
@@ -20,8 +29,19 @@ export function listReceiptFields(
     ...listKindFields(transaction),
     { label: "Date", text: formatDateTime(transaction.createdAt) },
     { label: "Reference", text: transaction.reference, isCopyable: true },
+    ...listExternalFields(transaction),
   ];
   return fields.filter((field) => !("text" in field) || field.text !== "");
+}
+
+function listExternalFields({
+  details,
+  externalRef,
+}: TransactionSummary): ReceiptField[] {
+  const label = EXTERNAL_REF_LABELS[details.kind];
+  return label && externalRef
+    ? [{ label, text: externalRef, isCopyable: true }]
+    : [];
 }
 
 function listKindFields({
@@ -31,14 +51,7 @@ function listKindFields({
   toAssetCode,
   fee,
   isCredit,
-  externalRef,
 }: TransactionSummary): ReceiptField[] {
-  const createExternalField = (label: string) => ({
-    label,
-    text: externalRef ?? "",
-    isCopyable: true,
-  });
-
   switch (details.kind) {
     case "trade":
       return [
@@ -63,26 +76,23 @@ function listKindFields({
               code: details.soldAssetCode,
             }
           : { label: "Fee", amount: fee, code },
-        createExternalField("Session ID"),
       ];
     case "funding":
       return [
         { label: "From", text: details.senderName ?? "" },
         { label: "Bank", text: details.bankName ?? "" },
-        createExternalField("Session ID"),
       ];
     case "chain":
       return [
         { label: "Network", text: NETWORK_NAMES[details.network] },
         { label: "Address", text: details.address, isCopyable: true },
         ...(isCredit ? [] : [{ label: "Network fee", amount: fee, code }]),
-        createExternalField("Transaction hash"),
       ];
     case "transfer":
       return [
         { label: "Address", text: details.address ?? "", isCopyable: true },
         { label: "Note", text: details.note ?? "" },
-        { label: "Fee", amount: fee, code },
+        ...(isCredit ? [] : [{ label: "Fee", amount: fee, code }]),
       ];
     case "bill":
       return [
@@ -107,7 +117,6 @@ function listKindFields({
               },
             ]
           : []),
-        createExternalField("PayPal ID"),
       ];
     case "investment":
       return [

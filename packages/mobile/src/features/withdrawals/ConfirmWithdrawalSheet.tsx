@@ -1,6 +1,8 @@
 import type { BankAccountResponse, WithdrawalRequest } from "@canji/api-client";
 
-import { AmountRow, DetailRow } from "@/components/DetailList";
+import { AmountRow } from "@/components/DetailList";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { BankMonogram } from "@/features/bankAccounts/BankMonogram";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { NoFeeRow, PaymentSummary } from "@/features/payments/PaymentSummary";
@@ -26,16 +28,6 @@ export function ConfirmWithdrawalSheet({
   amount: { amountNgn, isCashOut, getPayoutAmount },
   review,
 }: ConfirmWithdrawalSheetProps) {
-  const accountRows = (
-    <>
-      <DetailRow label="To" value={account.accountName} />
-      <DetailRow
-        label="Account"
-        value={joinParts(account.bankName, account.accountNumber)}
-      />
-    </>
-  );
-
   if (isCashOut) {
     return (
       <ConfirmQuoteSheet
@@ -46,7 +38,7 @@ export function ConfirmWithdrawalSheet({
         }
         renderDetails={(quote) => (
           <>
-            {accountRows}
+            <DestinationRow account={account} />
             {Decimal(quote.toAmount).gt(getPayoutAmount(quote)) && (
               <AmountRow
                 label="Sent to the bank"
@@ -72,10 +64,34 @@ export function ConfirmWithdrawalSheet({
         amount={amountNgn}
         code="NGN"
       >
-        {accountRows}
+        <DestinationRow account={account} />
         <NoFeeRow />
       </PaymentSummary>
     </ConfirmPaymentSheet>
+  );
+}
+
+/** Always two lines, so that a long name leaves room for the PIN pad. */
+function DestinationRow({ account }: { account: BankAccountResponse }) {
+  return (
+    <Row align="flex-start" gap="md">
+      <Text variant="caption" color="textMuted">
+        To
+      </Text>
+      <Column flex={1}>
+        <Text variant="label" align="right" numberOfLines={1}>
+          {account.accountName}
+        </Text>
+        <Text
+          variant="caption"
+          align="right"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {joinParts(account.bankName, account.accountNumber)}
+        </Text>
+      </Column>
+    </Row>
   );
 }
 

@@ -65,6 +65,22 @@ it("leads from a short coin balance to receiving that coin", async () => {
   expect(await screen.findByText("Receive Bitcoin instead")).toBeOnTheScreen();
 });
 
+it("reopens the form from a withdrawal that the bank returned", async () => {
+  const { customer } = await openWalletWithAccount({
+    balances: { NGN: "5000" },
+  });
+  await simulator.setRailMode("payouts", "fail");
+  await pressControl("Withdraw");
+  await typeAmount("2000");
+  await pressControl("Review withdrawal");
+  await enterPin(customer.pin);
+  await screen.findByText("meant for Adaeze Okafor · GTBank ··6789");
+
+  await pressControl("Try again");
+
+  expect(await screen.findByLabelText("Amount: 0 NGN")).toBeOnTheScreen();
+});
+
 it("pays a newly added account and keeps the typed amount", async () => {
   const { customer } = await openWalletWithAccount({
     balances: { NGN: "5000" },

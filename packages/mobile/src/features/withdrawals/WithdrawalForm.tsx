@@ -9,11 +9,10 @@ import { AmountKeypad } from "@/components/AmountKeypad";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
 import { TextButton } from "@/components/TextButton";
+import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
-import { RefusalBanner } from "@/features/payments/RefusalBanner";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -25,10 +24,10 @@ import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 
 import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
-import { DailyLimitCard } from "./DailyLimitCard";
 import { DestinationCard } from "./DestinationCard";
 import { useWithdrawalAmount } from "./useWithdrawalAmount";
 import { WithdrawalAmountField } from "./WithdrawalAmountField";
+import { WithdrawalTerms } from "./WithdrawalTerms";
 
 type WithdrawalFormProps = {
   portfolio: PortfolioResponse;
@@ -64,7 +63,7 @@ export function WithdrawalForm({
       return <OfflineBanner />;
     }
     if (isFrozen) {
-      return <RefusalBanner error={{ code: "account_frozen", details: {} }} />;
+      return <FrozenAccountBanner />;
     }
     if (exceedsLimit) {
       return <OverLimitBanner limit={limit} verb="withdraw" />;
@@ -125,15 +124,7 @@ export function WithdrawalForm({
         hasError={exceedsLimit || amount.exceedsBalance}
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
-      {refusal ??
-        (limit ? (
-          <DailyLimitCard limit={limit} amountNgn={amountNgn} />
-        ) : (
-          <Skeleton height={66} />
-        ))}
-      {!refusal && amount.isCashOut && amount.meetsMinimum && (
-        <LiveQuoteTerms liveQuote={liveQuote} />
-      )}
+      {refusal ?? <WithdrawalTerms amount={amount} limit={limit} />}
       {account && (
         <ConfirmWithdrawalSheet
           account={account}
