@@ -44,7 +44,7 @@ async function createCustomerWithHistory(simulator) {
   return customer;
 }
 
-test("activity", async ({ app, context, simulator }) => {
+test("activity", async ({ app, simulator }) => {
   await app.launchApp(await createCustomerWithHistory(simulator));
   await openActivityTab(app);
   await app.captureScreen("activity/filled");
@@ -56,8 +56,7 @@ test("activity", async ({ app, context, simulator }) => {
   await app.pressControl(/^Failed/, "radio");
   await app.captureScreen("activity/no-matches");
   await app.pressControl("Show everything");
-  await context.setOffline(true);
-  await app.captureScreen("activity/offline");
+  await app.captureOfflineScreen("activity/offline");
 });
 
 test("activity without data", async ({ app }) => {
@@ -84,6 +83,11 @@ test("extreme values", async ({ app, simulator }) => {
   await app.captureScreen("activity/extreme");
   await app.pressControl(/^From Oluwa/);
   await app.captureScreen("transaction/extreme");
+  await app.pressControl("Back");
+  await app.pressControl(/Home/, "tab");
+  await app.pressControl(/unread$/);
+  await app.getText("Wallet funded").waitFor();
+  await app.captureScreen("notifications/extreme");
 });
 
 test("transaction detail", async ({ app, simulator }) => {
@@ -98,12 +102,13 @@ test("transaction detail", async ({ app, simulator }) => {
   await app.pressControl("Back");
   await app.pressControl(/Pending$/);
   await app.captureScreen("transaction/pending");
+  await app.captureOfflineScreen("transaction/offline");
   await app.pressControl("Back");
   await app.pressControl(/Reversed$/);
   await app.captureScreen("transaction/reversed");
 });
 
-test("statement", async ({ app, context }) => {
+test("statement", async ({ app, page }) => {
   await app.openWallet({ balances: { NGN: "5000" } });
   await openActivityTab(app);
   await app.pressControl("Get a statement");
@@ -112,8 +117,11 @@ test("statement", async ({ app, context }) => {
   await app.pressControl("Get statement");
   await app.captureScreen("statement/invalid-date");
   await app.pressControl("Last month");
-  await context.setOffline(true);
-  await app.captureScreen("statement/offline");
+  await app.captureOfflineScreen("statement/offline");
+  await page.route(/\/v1\/statements/, (route) => route.abort());
+  await app.pressControl("Get statement");
+  await app.getText(/^We couldn’t reach Canji/).waitFor();
+  await app.captureScreen("statement/failed");
 });
 
 test("inbox", async ({ app, simulator }) => {
@@ -124,6 +132,7 @@ test("inbox", async ({ app, simulator }) => {
   await app.pressControl(/^Unread/);
   await app.pressControl("Back");
   await app.captureScreen("notifications/filled");
+  await app.captureOfflineScreen("notifications/offline");
 });
 
 test("empty inbox and choices", async ({ app, page }) => {
@@ -135,11 +144,18 @@ test("empty inbox and choices", async ({ app, page }) => {
     () => app.pressControl("Notifications"),
   );
   await app.captureScreen("notifications/empty");
-  await app.pressControl("Choose your alerts");
+  await captureLoadStates(
+    app,
+    "notifications/choices",
+    /\/v1\/notification-preferences$/,
+    () => app.pressControl("Choose your alerts"),
+  );
+  await app.getControl(/^Identity/, "switch").waitFor();
   await app.captureScreen("notifications/choices-off");
   await app.pressControl("Turn on alerts");
   await app.pressControl(/^Identity/, "switch");
   await app.captureScreen("notifications/choices");
+  await app.captureOfflineScreen("notifications/choices-offline");
   await page.route(/notification-preferences\//, (route) => route.abort());
   await app.pressControl(/^Loans/, "switch");
   await app.captureScreen("notifications/choice-failed");

@@ -6,7 +6,7 @@ const BALANCES = { NGN: "248500", BTC: "0.01", ETH: "0.12" };
 
 test.use(DEDICATED_SERVER);
 
-test("asset detail", async ({ app, context, page }) => {
+test("asset detail", async ({ app, page }) => {
   await app.openWallet({ balances: BALANCES });
   await app.pressControl(/^Naira/);
   await app.captureScreen("asset/naira");
@@ -25,8 +25,7 @@ test("asset detail", async ({ app, context, page }) => {
   await page.mouse.down();
   await app.captureScreen("asset/scrubbing");
   await page.mouse.up();
-  await context.setOffline(true);
-  await app.captureScreen("asset/offline");
+  await app.captureOfflineScreen("asset/offline");
 });
 
 test("delayed prices", async ({ app, simulator }) => {

@@ -12,16 +12,14 @@ const LONG_NAME =
   "Oluwadamilola Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
 const LONG_NAME_ACCOUNT = { bankCode: "068", accountNumber: "9999999999" };
 
-test("withdrawal form", async ({ app, simulator, context }) => {
+test("withdrawal form", async ({ app, simulator }) => {
   await openWalletWithAccount(app, simulator, { balances: BALANCES });
   await app.pressControl("Withdraw");
   await app.getText("Daily limit").waitFor();
   await app.captureScreen("withdraw/empty");
   await app.typeAmount("45000");
   await app.captureScreen("withdraw/filled");
-  await context.setOffline(true);
-  await app.captureScreen("withdraw/offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("withdraw/offline");
   await app.typeAmount("0");
   await app.captureScreen("withdraw/over-limit");
   await app.pressControl("Delete digit");
@@ -88,8 +86,13 @@ test("extreme withdrawal", async ({ app, simulator }) => {
   await app.pressControl(/^From Naira/);
   await app.pressControl(/^Ethereum/, "radio");
   await app.pressControl("Max");
+  await app.getText(/^Sells 0\.9199/).waitFor();
+  await app.captureScreen("cash-out/quote-extreme");
   await app.pressControl("Review withdrawal");
   await app.captureScreen("cash-out/extreme");
+  await app.enterPin(customer.pin);
+  await app.getText("Withdrawal paid").waitFor();
+  await app.captureScreen("cash-out/paid-extreme");
 });
 
 test("slow and returned withdrawal", async ({ app, simulator }) => {
@@ -120,6 +123,10 @@ test("held withdrawal", async ({ app, simulator }) => {
   await app.launchApp(customer);
   await withdrawNaira(app, customer, "20000");
   await app.captureScreen("withdrawal-result/held");
+  await app.pressControl("Back to Home");
+  await app.pressControl(/^Naira/);
+  await app.getText("Available").waitFor();
+  await app.captureScreen("asset/locked-funds");
 });
 
 test("frozen account", async ({ app, page, simulator }) => {
@@ -143,11 +150,15 @@ test("frozen account", async ({ app, page, simulator }) => {
   await app.getText("Paused").waitFor();
   await app.captureScreen("withdrawal-result/paused");
   await app.pressControl("Back to Home");
+  await app.captureScreen("home/frozen");
   await app.pressControl("Withdraw");
   await app.captureScreen("withdraw/frozen");
+  await app.pressControl("Back");
+  await app.pressControl("Sell");
+  await app.captureScreen("trade/frozen");
 });
 
-test("bank accounts", async ({ app, context, simulator }) => {
+test("bank accounts", async ({ app, simulator }) => {
   const customer = await app.openWallet();
   await captureLoadStates(
     app,
@@ -164,9 +175,7 @@ test("bank accounts", async ({ app, context, simulator }) => {
   await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
   await app.getText(LONG_NAME).waitFor();
   await app.captureScreen("bank-accounts/filled");
-  await context.setOffline(true);
-  await app.captureScreen("bank-accounts/offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("bank-accounts/offline");
   await app.pressControl(/^Oluwadamilola/);
   await app.captureScreen("bank-accounts/actions");
   await app.pressControl("Remove");
@@ -181,7 +190,9 @@ test("add bank account", async ({ app, page, simulator }) => {
   const numberField = app.getControl("Account number", "textbox");
   await numberField.fill("08035550142");
   await app.captureScreen("add-bank-account/phone-number");
-  await app.pressControl(/^Bank:/);
+  await captureLoadStates(app, "add-bank-account/banks", /\/v1\/banks$/, () =>
+    app.pressControl(/^Bank:/),
+  );
   await app.getControl("Access Bank").waitFor();
   await app.captureScreen("add-bank-account/banks");
   await page.getByLabel("Search banks").fill("barclays");
@@ -200,6 +211,10 @@ test("add bank account", async ({ app, page, simulator }) => {
   await app.getText("Account found").waitFor();
   await app.pressControl("Use as my default account", "switch");
   await app.captureScreen("add-bank-account/found");
+  await app.captureOfflineScreen("add-bank-account/offline");
+  await numberField.fill(LONG_NAME_ACCOUNT.accountNumber);
+  await app.getText(LONG_NAME.toUpperCase()).waitFor();
+  await app.captureScreen("add-bank-account/extreme");
   await app.pressControl("Back");
   await app.captureScreen("add-bank-account/discard");
 });
@@ -230,16 +245,17 @@ test("fund", async ({ app, simulator }) => {
   await app.captureScreen("fund/bank-transfer");
 });
 
-test("fund without a connection", async ({ app, context }) => {
+test("fund without a connection", async ({ app }) => {
   await app.openWallet();
   await captureLoadStates(app, "fund/account", /\/v1\/virtual-account/, () =>
     app.pressControl("Fund"),
   );
   await app.getControl("Copy").waitFor();
-  await context.setOffline(true);
-  await app.captureScreen("fund/offline");
+  await app.captureOfflineScreen("fund/offline");
   await app.pressControl("USSD", "tab");
-  await app.captureScreen("fund/ussd-offline");
+  await app.getText(/with no fee from Canji/).waitFor();
+  await app.captureScreen("fund/ussd-empty");
+  await app.captureOfflineScreen("fund/ussd-offline");
 });
 
 test("expired USSD request", async ({ app, simulator }) => {

@@ -26,6 +26,37 @@ test("trade", async ({ app, page }) => {
   await app.enterPin(customer.pin);
   await app.getText("Swap complete").waitFor();
   await app.captureScreen("trade/result");
+  await app.captureOfflineScreen("trade/result-offline");
+});
+
+test("swap between coins", async ({ app, page }) => {
+  const customer = await app.openWallet({ balances: BALANCES });
+  await app.pressControl("Swap");
+  await app.pressControl(/^You get in/);
+  await app.pressControl(/^Ethereum/, "radio");
+  await app.pressControl("Max");
+  await app.getControl(/seconds left/, "timer").waitFor();
+  await app.captureScreen("trade/between-coins");
+  await page.route(/\/v1\/transactions\//, (route) => route.abort());
+  await app.pressControl("Review swap");
+  await app.enterPin(customer.pin);
+  await app.getControl("Load details").waitFor();
+  await app.captureScreen("trade/result-failed");
+});
+
+test("quote without a reply", async ({ app, page }) => {
+  await app.openWallet({ balances: BALANCES });
+  const heldRoute = new Promise((resolve) =>
+    page.route(/\/v1\/quotes$/, resolve),
+  );
+  await app.pressControl("Sell");
+  await app.pressControl("Max");
+  await app.captureScreen("trade/quote-loading");
+  // With the date fixed, the retry is never due.
+  await page.clock.setFixedTime(await page.evaluate(() => Date.now()));
+  await (await heldRoute).abort();
+  await app.getText(/^We couldn’t reach Canji/).waitFor();
+  await app.captureScreen("trade/quote-failed");
 });
 
 test("lost request", async ({ app, page }) => {
@@ -37,16 +68,18 @@ test("lost request", async ({ app, page }) => {
   await app.enterPin(customer.pin);
   await app.getControl("Send it again").waitFor();
   await app.captureScreen("trade/checking");
+  await app.captureOfflineScreen("trade/checking-offline");
+  await app.pressControl("Don’t send it");
+  await app.captureScreen("trade/stop-checking");
 });
 
-test("offline trade", async ({ app, context }) => {
+test("offline trade", async ({ app }) => {
   await app.openWallet({ balances: BALANCES });
   await app.pressControl("Buy");
   await app.typeAmount("50000");
   await app.getControl(/seconds left/, "timer").waitFor();
   await app.captureScreen("trade/buy");
-  await context.setOffline(true);
-  await app.captureScreen("trade/offline");
+  await app.captureOfflineScreen("trade/offline");
 });
 
 test("locked PIN", async ({ app, simulator }) => {

@@ -10,7 +10,7 @@ const BALANCES = {
   DASH: "2.5",
 };
 
-test("home", async ({ app, context }) => {
+test("home", async ({ app }) => {
   await app.openWallet({ kycTier: 1, balances: BALANCES });
   await app.captureScreen("home/filled");
   await app.getText("Coin prices").scrollIntoViewIfNeeded();
@@ -18,9 +18,7 @@ test("home", async ({ app, context }) => {
   await app.pressControl("Hide balances");
   await app.captureScreen("home/hidden");
   await app.pressControl("Show balances");
-  await context.setOffline(true);
-  await app.captureScreen("home/offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("home/offline");
   await app.pressControl("Base currency: NGN");
   await app.captureScreen("home/base-currency");
 });
@@ -34,17 +32,39 @@ test("home without data", async ({ app, simulator }) => {
   await app.captureScreen("home/empty");
 });
 
+test("home from its cache", async ({ app, page }) => {
+  await app.openWallet({ balances: BALANCES });
+  await page.waitForFunction(() =>
+    localStorage.getItem("persist:canji")?.includes("totalValue"),
+  );
+  await page.route(/\/v1\/portfolio/, (route) => route.abort());
+  await page.reload();
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("home/unreachable");
+});
+
 test("extreme amounts", async ({ app }) => {
-  await app.openWallet({
+  const customer = await app.openWallet({
     balances: { NGN: "999999999.99", ETH: "1.019919999999999999" },
   });
   await app.captureScreen("home/extreme");
+  await app.pressControl(/^Naira/);
+  await app.getText("Your balance").waitFor();
+  await app.captureScreen("asset/extreme-naira");
+  await app.pressControl("Back");
+  await app.pressControl(/^Ethereum/);
+  await app.getText("Your balance").waitFor();
+  await app.captureScreen("asset/extreme-coin");
+  await app.pressControl("Back");
   await app.pressControl("Swap");
   await app.pressControl("Max");
   await app.getControl(/seconds left/, "timer").waitFor();
   await app.captureScreen("trade/extreme");
   await app.pressControl("Review swap");
   await app.captureScreen("trade/confirm-extreme");
+  await app.enterPin(customer.pin);
+  await app.getText("Swap complete").waitFor();
+  await app.captureScreen("trade/result-extreme");
 });
 
 test("crash", async ({ app, page, pageProblems }) => {
