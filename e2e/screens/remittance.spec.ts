@@ -24,23 +24,32 @@ test("remittance without transfers", async ({ app }) => {
   );
   await app.getText(/^Nothing yet/).waitFor();
   await app.captureScreen("remittance/empty");
+  await app.captureOfflineScreen("remittance/empty-offline");
 });
 
-test("remittance transfers", async ({ app, context, simulator }) => {
+test("remittance transfers", async ({ app, simulator }) => {
   const { userId } = await app.openWallet({ kycTier: 1 });
   const sendPayment = (payment) =>
     simulator.sendRequest("POST", "/dev/paypal/payments", {
       userId,
       ...payment,
     });
-  await app.pressControl(/^From abroad/);
+  await captureLoadStates(app, "remittance/list", /\/v1\/remittances/, () =>
+    app.pressControl(/^From abroad/),
+  );
   await app.pressControl("Convert to Naira", "tab");
   await app.captureScreen("remittance/converting");
   await sendPayment({ senderName: "Kemi Adéyẹmí", amount: "200" });
   await app.pressControl("Keep as dollars", "tab");
-  await app.pressControl(/^Kemi/);
+  await captureLoadStates(
+    app,
+    "remittance/transfer",
+    /\/v1\/remittances\//,
+    () => app.pressControl(/^Kemi/),
+  );
   await app.getText("They sent").waitFor();
   await app.captureScreen("remittance/transfer-converted");
+  await app.captureOfflineScreen("remittance/transfer-offline");
   await app.pressControl("Back");
 
   for (const [name, payment] of Object.entries(PAYMENTS)) {
@@ -58,14 +67,16 @@ test("remittance transfers", async ({ app, context, simulator }) => {
     await app.pressControl("Back");
   }
   await app.captureScreen("remittance/filled");
-  await context.setOffline(true);
-  await app.captureScreen("remittance/offline");
+  await app.captureOfflineScreen("remittance/offline");
   await app.pressControl("How it works");
   await app.captureScreen("remittance/instructions");
 });
 
 test("pay page", async ({ page, simulator }) => {
-  const customer = await simulator.createCustomer({ kycTier: 1 });
+  const customer = await simulator.createCustomer({
+    kycTier: 1,
+    legalName: LONG_NAME,
+  });
   const { payUrl, handle } = await simulator.sendRequest(
     "GET",
     "/v1/remittance-profile",

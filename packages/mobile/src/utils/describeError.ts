@@ -5,7 +5,7 @@ import {
 } from "@canji/api-client";
 
 import { describeInvalidAddress } from "./describeInvalidAddress";
-import { formatAmount } from "./formatAmount";
+import { formatCompactAmount } from "./formatAmount";
 import { formatTime } from "./formatDate";
 import { formatCount } from "./formatText";
 
@@ -98,9 +98,7 @@ export function describeError(error: unknown): string {
 }
 
 function formatLimit({ limit, assetCode }: ErrorDetails): string {
-  return formatAmount(limit ?? "0", assetCode ?? "NGN", {
-    precision: "compact",
-  });
+  return formatCompactAmount(limit ?? "0", assetCode ?? "NGN");
 }
 
 function formatAttemptsLeft({ attemptsLeft }: ErrorDetails): string {

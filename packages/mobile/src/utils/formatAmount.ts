@@ -47,9 +47,16 @@ export function formatAmount(
   return `${sign}${groupDigits(digits)} ${code}`;
 }
 
-/** A Naira limit or price in a sentence: "₦50,000". */
+/** A limit or price in a sentence: "₦50,000", "$10". */
+export function formatCompactAmount(
+  amount: string,
+  code: CurrencyCode,
+): string {
+  return formatAmount(amount, code, { precision: "compact" });
+}
+
 export function formatNaira(amount: string): string {
-  return formatAmount(amount, "NGN", { precision: "compact" });
+  return formatCompactAmount(amount, "NGN");
 }
 
 export function formatPercent(

@@ -4,32 +4,30 @@ import { IconBadge } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatCompactAmount } from "@/utils/formatAmount";
 
 export function RemittanceInstructions({
   profile: { holdThresholdUsd, holdWindowDays, holdHours },
 }: {
   profile: RemittanceProfileResponse;
 }) {
-  const threshold = formatAmount(holdThresholdUsd, "USD", {
-    precision: "compact",
-  });
+  const threshold = formatCompactAmount(holdThresholdUsd, "USD");
   return (
     <Column gap="md">
       <Instruction
         icon="share"
         title="Share your link"
-        message="They need to open it. Money sent straight from the PayPal app can’t find you."
+        message="They must pay through it, not straight from the PayPal app."
       />
       <Instruction
         icon="globe"
         title="They pay in dollars"
-        message="PayPal takes its fee from what they send."
+        message="PayPal takes its fee out of the amount that they send."
       />
       <Instruction
         icon="download"
         title="It lands in your wallet"
-        message={`Past ${threshold} in ${holdWindowDays} days, we hold a payment for up to ${holdHours} hours first.`}
+        message={`If you get more than ${threshold} in ${holdWindowDays} days, we first hold it for up to ${holdHours} hours.`}
       />
     </Column>
   );

@@ -39,7 +39,7 @@ export function RemittanceScreen() {
     <Screen title={TITLE}>
       <QueryView
         query={query}
-        subject="your receive handle"
+        subject="your link"
         skeleton={
           <>
             <Skeleton height={210} />
@@ -77,7 +77,7 @@ function RemittanceOverview({
     >
       <PagedList
         query={transfers}
-        subject="your transfers"
+        subject="your payments"
         header={
           <Column gap="lg" style={styles.spaced}>
             <HandleCard profile={profile} />
@@ -92,7 +92,7 @@ function RemittanceOverview({
         renderItem={(transfer) => <RemittanceRow transfer={transfer} />}
         emptyState={
           <Card isOutlined gap="md" style={styles.spaced}>
-            <Text color="textMuted">Nothing yet. Here’s how it works.</Text>
+            <Text variant="bodyStrong">Nothing yet. Here’s how it works.</Text>
             <RemittanceInstructions profile={profile} />
           </Card>
         }

@@ -57,9 +57,9 @@ function describePending({ pendingReason }: RemittanceResponse) {
 
 function describeHold({ heldUntil }: RemittanceResponse): string {
   const deadline = heldUntil
-    ? `by ${formatTime(heldUntil)} on ${formatDate(heldUntil)}`
+    ? `by ${formatDate(heldUntil)}, ${formatTime(heldUntil)}`
     : "soon";
-  return `We hold larger amounts for a short time, because senders can dispute PayPal payments. It’s yours to use ${deadline}.`;
+  return `It’s yours to use ${deadline}. We hold larger amounts for a short time, because senders can dispute PayPal payments.`;
 }
 
 function describeCredit({
