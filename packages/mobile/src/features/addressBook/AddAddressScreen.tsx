@@ -12,7 +12,6 @@ import { Screen } from "@/components/Screen";
 import { AddressField } from "@/features/addresses/AddressField";
 import { getDefaultCoin, getNetwork } from "@/features/addresses/coins";
 import { NetworkField } from "@/features/addresses/NetworkField";
-import { useAddressCheck } from "@/features/addresses/useAddressCheck";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance } from "@/hooks/usePortfolio";
@@ -20,6 +19,7 @@ import { useToast } from "@/hooks/useToast";
 import type { RootParamList, ScreenProps } from "@/navigation/routes";
 
 import { LabelField, useLabelForm } from "./LabelField";
+import { useNewAddressCheck } from "./useNewAddressCheck";
 
 export function AddAddressScreen({ route }: ScreenProps<"AddAddress">) {
   return (
@@ -42,10 +42,10 @@ function AddAddressForm({
   const [assetCode, setAssetCode] = useState(initialAsset);
   const [address, setAddress] = useState(initialAddress);
   const coin = getBalance(portfolio, assetCode);
-  const check = useAddressCheck(coin, address);
   const { control, handleSubmit, formState } = useLabelForm("");
   const [createEntry, { isLoading, isSuccess, error }] =
     useCreateAddressBookEntryMutation();
+  const check = useNewAddressCheck(coin, address, isLoading || isSuccess);
   const hasChanges = formState.isDirty || address !== initialAddress;
   const saveEntry = handleSubmit(({ label }) =>
     createEntry({

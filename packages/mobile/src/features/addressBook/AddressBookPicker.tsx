@@ -56,7 +56,7 @@ export function AddressBookPicker({
       >
         <QueryView
           query={{ ...query, data }}
-          subject="your address book"
+          subject="your addresses"
           skeleton={<ListSkeleton rowCount={3} />}
         >
           {(entries) =>

@@ -28,7 +28,7 @@ export function AddressBookScreen({ navigation }: ScreenProps<"AddressBook">) {
       footer={query.data?.items.length ? <Button {...addAction} /> : undefined}
     >
       <OfflineBanner message="You can change your addresses when you reconnect." />
-      <QueryView query={query} subject="your address book">
+      <QueryView query={query} subject="your addresses">
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState

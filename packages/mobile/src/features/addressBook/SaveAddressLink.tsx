@@ -6,6 +6,8 @@ import {
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
+import { findEntry } from "./findEntry";
+
 /** Shows only for a send to an address that is not in the address book. */
 export function SaveAddressLink({
   transaction: { type, status, assetCode, details },
@@ -18,11 +20,8 @@ export function SaveAddressLink({
   const { data } = useListAddressBookEntriesQuery(undefined, {
     skip: !address,
   });
-  const isUnsaved = data?.items.every(
-    (entry) => entry.address !== address || entry.assetCode !== assetCode,
-  );
 
-  return address && isUnsaved ? (
+  return address && data && !findEntry(data.items, assetCode, address) ? (
     <MenuGroup>
       <MenuRow
         icon="book"

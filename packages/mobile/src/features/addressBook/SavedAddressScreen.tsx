@@ -44,9 +44,10 @@ export function SavedAddressScreen({
 
   useEffect(() => {
     if (isDeleted) {
+      showToast("Address deleted");
       navigation.goBack();
     }
-  }, [isDeleted, navigation]);
+  }, [isDeleted, navigation, showToast]);
 
   return (
     <Screen

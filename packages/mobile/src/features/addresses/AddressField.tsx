@@ -2,6 +2,7 @@ import { getStringAsync } from "expo-clipboard";
 import type { PropsWithChildren } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
+import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Stack";
@@ -28,7 +29,7 @@ type AddressFieldProps = {
 export function AddressField({
   label,
   text,
-  check: { networkName, result, errorMessage, isChecking, retryCheck },
+  check,
   onChangeText,
   children,
 }: PropsWithChildren<AddressFieldProps>) {
@@ -49,9 +50,9 @@ export function AddressField({
       <Column gap="sm">
         <TextField
           label={label}
-          placeholder={`Paste or type the ${networkName} address`}
+          placeholder={`Paste or type the ${check.networkName} address`}
           value={text}
-          error={errorMessage}
+          error={check.refusalMessage}
           multiline
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
@@ -66,38 +67,21 @@ export function AddressField({
           trailing={
             text !== "" && (
               <ClearButton
-                isChecking={isChecking}
+                isChecking={check.isChecking}
                 onPress={() => onChangeText("")}
               />
             )
           }
           onChangeText={onChangeText}
         />
-        {result && !result.lookalikeLabel && (
-          <AcceptedCaption
-            message={
-              result.savedLabel
-                ? `Saved as “${result.savedLabel}”`
-                : `Valid ${networkName} address`
-            }
-          />
-        )}
+        <CheckOutcome check={check} />
       </Column>
-      <LookalikeBanner result={result} />
       <Row gap="sm" wraps>
-        {retryCheck && (
-          <Chip
-            label="Check again"
-            color="link"
-            background="linkBackground"
-            onPress={retryCheck}
-          />
-        )}
         <Chip label="Paste" icon="clipboard" onPress={pasteAddress} />
         <Chip label="Scan" icon="camera" onPress={scan.openCamera} />
         {children}
       </Row>
-      <QrScanner scan={scan} hasAddress={result !== undefined} />
+      <QrScanner scan={scan} hasAddress={check.result !== undefined} />
     </Column>
   );
 }
@@ -122,6 +106,33 @@ function ClearButton({
         <Icon name="closeCircleFilled" size={20} color="textMuted" />
       )}
     </Touchable>
+  );
+}
+
+function CheckOutcome({
+  check: { networkName, result, requestError, retryCheck },
+}: {
+  check: AddressCheck;
+}) {
+  if (!result) {
+    return (
+      <ErrorBanner
+        error={requestError}
+        action={{ label: "Try again", onPress: retryCheck }}
+      />
+    );
+  }
+  if (result.lookalikeLabel) {
+    return <LookalikeBanner result={result} />;
+  }
+  return (
+    <AcceptedCaption
+      message={
+        result.savedLabel
+          ? `Saved as “${result.savedLabel}”`
+          : `Valid ${networkName} address`
+      }
+    />
   );
 }
 

@@ -2,12 +2,8 @@ import type { ParsedAddressResponse } from "@canji/api-client";
 
 import { Banner } from "@/components/Banner";
 
-export function LookalikeBanner({
-  result,
-}: {
-  result: ParsedAddressResponse | undefined;
-}) {
-  return result?.lookalikeLabel ? (
+export function LookalikeBanner({ result }: { result: ParsedAddressResponse }) {
+  return result.lookalikeLabel ? (
     <Banner
       tone="warning"
       title={`This isn’t “${result.lookalikeLabel}”.`}

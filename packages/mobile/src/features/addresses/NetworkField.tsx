@@ -3,10 +3,15 @@ import type {
   BalanceResponse,
   PortfolioResponse,
 } from "@canji/api-client";
+import { useState } from "react";
 
-import { AssetField } from "@/components/AssetField";
+import { AssetIcon } from "@/components/AssetIcon";
+import { AssetSheet } from "@/components/AssetSheet";
+import { SelectField } from "@/components/SelectField";
 
 import { formatNetwork, listCoinBalances } from "./coins";
+
+const PICKER_TITLE = "Choose a coin";
 
 type NetworkFieldProps = {
   portfolio: PortfolioResponse;
@@ -16,14 +21,24 @@ type NetworkFieldProps = {
 
 /** Each coin is on one network, so choosing the coin chooses its network. */
 export function NetworkField({ portfolio, coin, onSelect }: NetworkFieldProps) {
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <AssetField
-      label="Network"
-      sheetTitle="Choose a coin"
-      text={formatNetwork(coin)}
-      balances={listCoinBalances(portfolio)}
-      value={coin.assetCode}
-      onSelect={onSelect}
-    />
+    <>
+      <SelectField
+        label="Network"
+        placeholder={PICKER_TITLE}
+        value={formatNetwork(coin)}
+        leading={<AssetIcon code={coin.assetCode} size={28} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <AssetSheet
+        title={PICKER_TITLE}
+        balances={listCoinBalances(portfolio)}
+        value={coin.assetCode}
+        isOpen={isOpen}
+        onSelect={onSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
   );
 }

@@ -28,8 +28,8 @@ export function getNetwork({ assetCode, asset }: BalanceResponse): Network {
   return asset.network;
 }
 
-/** Exchanges list Tether's networks by token standard, so its name includes that. */
+/** Exchanges list Tether's networks by token standard, so its name includes that, with a no-break hyphen. */
 export function formatNetwork(coin: BalanceResponse): string {
   const name = NETWORK_NAMES[getNetwork(coin)];
-  return coin.assetCode === "USDT" ? `${name} (ERC-20)` : name;
+  return coin.assetCode === "USDT" ? `${name} (ERC\u201120)` : name;
 }

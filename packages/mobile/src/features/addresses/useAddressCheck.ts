@@ -40,15 +40,21 @@ export function useAddressCheck(coin: BalanceResponse, text: string) {
   );
   // A failed background refetch must not close an open review. The send validates again.
   const error = currentData ? undefined : query.error;
+  const isRetryable = hasErrorCode(
+    error,
+    "unreachable",
+    "server_error",
+    "rate_limited",
+  );
 
   return {
     networkName: NETWORK_NAMES[network],
     result: currentData,
-    errorMessage: error && describeRefusal(error, network),
+    refusalMessage:
+      error && !isRetryable ? describeRefusal(error, network) : undefined,
+    requestError: isRetryable ? error : undefined,
     isChecking: !isEmpty && !currentData && !error,
-    retryCheck: hasErrorCode(error, "unreachable", "server_error")
-      ? refetch
-      : undefined,
+    retryCheck: refetch,
   };
 }
 

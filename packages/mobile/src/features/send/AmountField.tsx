@@ -11,14 +11,15 @@ import { isPositive } from "@/utils/decimal";
 import { AmountTextInput } from "./AmountTextInput";
 import type { AmountEntry } from "./useAmountEntry";
 
-/** An amount among text fields. It uses the system keyboard, as they do. */
-export function AmountField({
-  entry,
-  error,
-}: {
+type AmountFieldProps = {
   entry: AmountEntry;
+  /** The amount that Max enters. */
+  maximum: string;
   error: string | undefined;
-}) {
+};
+
+/** An amount among text fields. It uses the system keyboard, as they do. */
+export function AmountField({ entry, maximum, error }: AmountFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const { balance, baseValue, isInBase } = entry;
 
@@ -42,8 +43,8 @@ export function AmountField({
       <Chip
         label="Max"
         background={isFocused || error ? "surface" : "surfaceRaised"}
-        disabled={!isPositive(balance.available)}
-        onPress={() => entry.setAmount(balance.available)}
+        disabled={!isPositive(maximum)}
+        onPress={() => entry.setAmount(maximum)}
       />
     </Field>
   );

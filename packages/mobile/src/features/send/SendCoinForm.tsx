@@ -50,7 +50,11 @@ export function SendCoinForm(options: SendFormOptions) {
       >
         <AddressBookPicker coin={coin} onSelect={form.setAddressText} />
       </AddressField>
-      <AmountField entry={entry} error={form.amountError} />
+      <AmountField
+        entry={entry}
+        maximum={coin.available}
+        error={form.amountError}
+      />
       <Column gap="sm">
         <AmountRow label="Available" amount={coin.available} code={assetCode} />
         <AmountRow

@@ -1,27 +1,15 @@
-import {
-  useListAddressBookEntriesQuery,
-  useListRecentRecipientsQuery,
-  type AssetCode,
-  type PortfolioResponse,
-} from "@canji/api-client";
+import type { AssetCode, PortfolioResponse } from "@canji/api-client";
 
-import { Monogram } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
-import { EmptyState } from "@/components/EmptyState";
-import { ListRow } from "@/components/ListRow";
 import { MenuGroup, MenuRow } from "@/components/Menu";
-import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Section } from "@/components/Section";
-import { ListSkeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
-import { AddressBookRow } from "@/features/addressBook/AddressBookRow";
 import { getDefaultCoin } from "@/features/addresses/coins";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { formatPhone } from "@/utils/phone";
 
-const SAVED_ADDRESS_COUNT = 3;
+import { RecentRecipients } from "./RecentRecipients";
+import { SavedAddresses } from "./SavedAddresses";
 
 export function SendMenu({
   portfolio,
@@ -66,69 +54,5 @@ export function SendMenu({
       <RecentRecipients assetCode={assetCode} />
       <SavedAddresses />
     </Screen>
-  );
-}
-
-function RecentRecipients({ assetCode }: { assetCode?: AssetCode }) {
-  const navigation = useAppNavigation();
-  const query = useListRecentRecipientsQuery();
-  return (
-    <QueryView
-      query={query}
-      subject="your recent people"
-      skeleton={<ListSkeleton rowCount={3} />}
-    >
-      {({ items }) =>
-        items.length === 0 ? (
-          <EmptyState
-            symbol="person"
-            title="Pay a friend in seconds"
-            message="All you need is their phone number. People you pay will show here."
-          />
-        ) : (
-          <Section title="Recent people">
-            {items.map(({ phone, displayName, hasVerifiedName }) => (
-              <ListRow
-                key={phone}
-                leading={<Monogram name={displayName} />}
-                title={hasVerifiedName ? displayName : formatPhone(phone)}
-                subtitle={hasVerifiedName ? formatPhone(phone) : "On Canji"}
-                hasChevron
-                onPress={() =>
-                  navigation.navigate("Transfer", { assetCode, phone })
-                }
-              />
-            ))}
-          </Section>
-        )
-      }
-    </QueryView>
-  );
-}
-
-function SavedAddresses() {
-  const navigation = useAppNavigation();
-  const entries = useListAddressBookEntriesQuery().data?.items ?? [];
-  if (entries.length === 0) {
-    return null;
-  }
-  return (
-    <Section
-      title="Saved addresses"
-      action={{
-        label: "See all",
-        onPress: () => navigation.navigate("AddressBook"),
-      }}
-    >
-      {entries.slice(0, SAVED_ADDRESS_COUNT).map((entry) => (
-        <AddressBookRow
-          key={entry.id}
-          entry={entry}
-          onPress={({ assetCode, address }) =>
-            navigation.push("Send", { assetCode, address })
-          }
-        />
-      ))}
-    </Section>
   );
 }

@@ -1,13 +1,19 @@
-import { hasErrorCode, useListRecentRecipientsQuery } from "@canji/api-client";
-import { ScrollView } from "react-native";
+import {
+  hasErrorCode,
+  useListRecentRecipientsQuery,
+  type RecipientResponse,
+} from "@canji/api-client";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { Monogram } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
-import { Column, Row } from "@/components/Stack";
+import { Column } from "@/components/Stack";
 import { VerifiedName } from "@/components/VerifiedName";
+import { spacing } from "@/theme";
 import { describeError } from "@/utils/describeError";
+import { formatPhone } from "@/utils/phone";
 
 import type { TransferForm } from "./useTransferForm";
 
@@ -38,20 +44,26 @@ export function RecipientField({ form }: { form: TransferForm }) {
           action={{ label: "Try again", onPress: retryLookup }}
         />
       )}
-      {recipient && (
-        <VerifiedName
-          label={
-            recipient.hasVerifiedName
-              ? "On Canji as"
-              : "On Canji, with no verified name yet"
-          }
-          name={recipient.displayName}
-        />
-      )}
+      {recipient && <RecipientName recipient={recipient} />}
       {form.phoneText === "" && (
         <RecentRecipientChips onSelect={form.selectPhone} />
       )}
     </Column>
+  );
+}
+
+function RecipientName({
+  recipient: { phone, displayName, hasVerifiedName },
+}: {
+  recipient: RecipientResponse;
+}) {
+  return hasVerifiedName ? (
+    <VerifiedName label="On Canji as" name={displayName} />
+  ) : (
+    <VerifiedName
+      label="On Canji, with no verified name yet"
+      name={formatPhone(phone)}
+    />
   );
 }
 
@@ -69,17 +81,23 @@ function RecentRecipientChips({
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.chipScroller}
+      contentContainerStyle={styles.chips}
     >
-      <Row gap="sm">
-        {recipients.map(({ phone, displayName }) => (
-          <Chip
-            key={phone}
-            label={displayName}
-            leading={<Monogram name={displayName} size={34} />}
-            onPress={() => onSelect(phone)}
-          />
-        ))}
-      </Row>
+      {recipients.map(({ phone, displayName }) => (
+        <Chip
+          key={phone}
+          label={displayName}
+          leading={<Monogram name={displayName} size={34} />}
+          onPress={() => onSelect(phone)}
+        />
+      ))}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  // The chips scroll to the edges of the screen.
+  chipScroller: { marginHorizontal: -spacing.edge },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.edge },
+});

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { AssetField } from "@/components/AssetField";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
@@ -8,7 +7,8 @@ import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
+import { SourcePicker } from "@/components/SourcePicker";
+import { Column, Row } from "@/components/Stack";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
 import { NoFeeRow } from "@/features/payments/PaymentSummary";
 import { AmountField } from "@/features/send/AmountField";
@@ -20,9 +20,11 @@ import { ConfirmTransferSheet } from "./ConfirmTransferSheet";
 import { RecipientField } from "./RecipientField";
 import { useTransferForm, type TransferFormOptions } from "./useTransferForm";
 
+const TITLE = "Send to a Canji user";
+
 export function TransferScreen({ route }: ScreenProps<"Transfer">) {
   return (
-    <PortfolioGate title="Send to a Canji user">
+    <PortfolioGate title={TITLE}>
       {(portfolio) => (
         <TransferContent portfolio={portfolio} {...route.params} />
       )}
@@ -35,11 +37,10 @@ function TransferContent(options: TransferFormOptions) {
   const form = useTransferForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
   const { entry, limit, lookup } = form;
-  const { assetCode, asset, available } = entry.balance;
 
   return (
     <Screen
-      title="Send to a Canji user"
+      title={TITLE}
       footer={
         <Button
           label="Review payment"
@@ -50,15 +51,17 @@ function TransferContent(options: TransferFormOptions) {
     >
       <OfflineBanner />
       <RecipientField form={form} />
-      <AssetField
-        label="Pay with"
-        sheetTitle="Pay with"
-        text={asset.name}
-        balances={options.portfolio.balances}
-        value={assetCode}
-        onSelect={form.setAssetCode}
-      />
-      <AmountField entry={entry} error={entry.error} />
+      <Column gap="sm">
+        <AmountField entry={entry} maximum={form.maximum} error={entry.error} />
+        <Row>
+          <SourcePicker
+            sheetTitle="Pay with"
+            source={entry.balance}
+            balances={options.portfolio.balances}
+            onSelect={form.setAssetCode}
+          />
+        </Row>
+      </Column>
       {limit && form.exceedsLimit && (
         <OverLimitBanner limit={limit} verb="send" />
       )}
@@ -71,7 +74,6 @@ function TransferContent(options: TransferFormOptions) {
         enterKeyHint="done"
       />
       <Column gap="sm">
-        <AmountRow label="Available" amount={available} code={assetCode} />
         {limit && (
           <AmountRow
             label="Daily limit left"

@@ -7,9 +7,10 @@ import * as z from "zod/mini";
 import { useDailyLimit } from "@/features/payments/useDailyLimit";
 import { useAmountEntry } from "@/features/send/useAmountEntry";
 import { getBalance } from "@/hooks/usePortfolio";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { isPositive } from "@/utils/decimal";
 import { formatPhone, normalizePhone } from "@/utils/phone";
 
+import { exceedsDailyLimit, getMaximumAmount } from "./transferLimit";
 import { useRecipientLookup } from "./useRecipientLookup";
 
 const transferSchema = z.object({
@@ -18,7 +19,7 @@ const transferSchema = z.object({
     .check(
       z.refine(
         (text) => text === "" || normalizePhone(text) !== null,
-        "Enter a full phone number, like 0803 123 4567.",
+        "Enter their full phone number.",
       ),
     ),
   note: z.string(),
@@ -51,12 +52,7 @@ export function useTransferForm({
   const lookup = useRecipientLookup(phoneText);
 
   const limit = useDailyLimit().data;
-  // The server values any other asset in Naira, and refuses it on the review sheet.
-  const exceedsLimit =
-    assetCode === "NGN" &&
-    limit !== undefined &&
-    !entry.error &&
-    Decimal(entry.amount).gt(limit.remainingNgn);
+  const exceedsLimit = !entry.error && exceedsDailyLimit(entry, limit);
 
   return {
     control,
@@ -70,6 +66,7 @@ export function useTransferForm({
     entry,
     note: note.trim(),
     limit,
+    maximum: getMaximumAmount(entry.balance, limit),
     exceedsLimit,
     hasChanges: formState.isDirty || entry.text !== "",
     isValid:
