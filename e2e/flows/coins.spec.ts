@@ -116,7 +116,7 @@ test("a deposit shows its confirmations until it is credited", async ({
   const depositPath = await createUnconfirmedDeposit(simulator, customer);
   await app.pressControl("Receive");
   await expect(app.getText("0 of 3")).toBeVisible();
-  await app.pressControl(/^Received Bitcoin/);
+  await app.pressControl(/^0\.004 BTC is on its way/);
 
   await simulator.sendRequest("PUT", `${depositPath}/confirmations`, {
     confirmationCount: 3,

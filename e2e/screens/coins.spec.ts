@@ -11,6 +11,8 @@ import { captureLoadStates } from "../support/loadStates";
 
 const LONG_NAME =
   "Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ọládipúpọ̀ Nwachukwu-Eze";
+const LONG_NOTE =
+  "For the generator repair last week, and the diesel that you bought on Sunday. Thank you, and greet Mama and the children for me.";
 const LOOKALIKE_ADDRESS = "0x6e34a91f07b2d5c8e4f6013a7b9c2d4e5f60138f";
 
 async function saveAddresses(simulator: Simulator, customer: Customer) {
@@ -38,20 +40,31 @@ async function saveAddresses(simulator: Simulator, customer: Customer) {
   }
 }
 
-test("send form", async ({ app, context }) => {
-  await app.openWallet({ balances: { BTC: "0.01" } });
-  await app.pressControl("Send");
+test("send menu without data", async ({ app }) => {
+  await app.openWallet();
+  await captureLoadStates(app, "send/menu", /\/v1\/recipients/, () =>
+    app.pressControl("Send"),
+  );
   await app.getText("Pay a friend in seconds").waitFor();
   await app.captureScreen("send/menu-empty");
-  await app.pressControl(/^Any wallet/);
+  await app.captureOfflineScreen("send/menu-offline");
+});
+
+test("send form", async ({ app, page }) => {
+  await app.openWallet({ balances: { BTC: "0.01" } });
+  await openSendForm(app);
   await app.captureScreen("send/empty");
   await app.pressControl("Address book");
   await app.captureScreen("send/address-book-empty");
   await app.pressControl("Add address");
   await app.pressControl("Back");
+  await page.route(/addresses\/parse/, (route) => route.abort(), { times: 1 });
   await app.fillField("To", ETHEREUM_ADDRESS);
   await app.fillField("Amount in BTC", "0.002");
   await app.dismissKeyboard();
+  await app.getControl("Try again").waitFor();
+  await app.captureScreen("send/check-failed");
+  await app.pressControl("Try again");
   await app.getText(/^That’s an Ethereum address/).waitFor();
   await app.captureScreen("send/wrong-address");
   await app.fillField("To", BITCOIN_ADDRESS);
@@ -64,8 +77,7 @@ test("send form", async ({ app, context }) => {
   await app.dismissKeyboard();
   await app.captureScreen("send/insufficient");
   await app.pressControl("Max");
-  await context.setOffline(true);
-  await app.captureScreen("send/offline");
+  await app.captureOfflineScreen("send/offline");
 });
 
 test("QR scanner", async ({ app, page }) => {
@@ -121,18 +133,18 @@ test("failed send", async ({ app, simulator }) => {
   await app.captureScreen("send/returned");
 });
 
-test("receive", async ({ app, context }) => {
-  await app.openWallet();
+test("receive", async ({ app }) => {
+  await app.openWallet({ balances: { ETH: "1.019919999999999999" } });
   await captureLoadStates(app, "receive/address", /deposit-addresses/, () =>
     app.pressControl("Receive"),
   );
   await app.getText("Your Bitcoin address").waitFor();
   await app.captureScreen("receive/bitcoin");
   await app.pressControl(/Change coin$/);
+  await app.captureScreen("receive/coins");
   await app.pressControl(/^Tether/, "radio");
   await app.getText("Your Tether address").waitFor();
-  await context.setOffline(true);
-  await app.captureScreen("receive/tether-offline");
+  await app.captureOfflineScreen("receive/tether-offline");
 });
 
 test("deposit", async ({ app, simulator }) => {
@@ -142,9 +154,9 @@ test("deposit", async ({ app, simulator }) => {
     confirmationCount: 1,
   });
   await app.pressControl("Receive");
-  await app.getText("1 of 3").scrollIntoViewIfNeeded();
+  await app.getText("1 of 3").waitFor();
   await app.captureScreen("receive/pending-deposit");
-  await app.pressControl(/^Received Bitcoin/);
+  await app.pressControl(/is on its way/);
   await app.getText("Seen on the Bitcoin network").waitFor();
   await app.captureScreen("receive/deposit-detail");
   await simulator.sendRequest("POST", `${depositPath}/drop`);
@@ -171,7 +183,9 @@ test("transfer", async ({ app, simulator }) => {
   await app.captureScreen("transfer/menu");
   await app.pressControl(/^Canji user/);
   await app.captureScreen("transfer/empty");
-  await app.fillField("Their phone number", "0812 123 4567");
+  await captureLoadStates(app, "transfer/lookup", /recipients\/lookup/, () =>
+    app.fillField("Their phone number", "0812 123 4567"),
+  );
   await app.fillField("Amount in NGN", "999999999.99");
   await app.dismissKeyboard();
   await app.getText("Nobody on Canji has that number.").waitFor();
@@ -182,14 +196,29 @@ test("transfer", async ({ app, simulator }) => {
   await app.getText("On Canji as").waitFor();
   await app.captureScreen("transfer/over-limit");
   await app.fillField("Amount in NGN", "12500");
-  await app.dismissKeyboard();
   await app.fillField("Note (optional)", "Fuel for the gen");
+  await app.dismissKeyboard();
   await app.captureScreen("transfer/filled");
+  await app.captureOfflineScreen("transfer/offline");
   await app.pressControl("Review payment");
   await app.captureScreen("transfer/review");
   await app.enterPin(customer.pin);
   await app.getText("Money sent").waitFor();
   await app.captureScreen("transfer/completed");
+});
+
+test("coin transfer to a user without a name", async ({ app, simulator }) => {
+  const { phone } = await simulator.createCustomer();
+  await app.openWallet({ balances: { ETH: "0.009919999999999999" } });
+  await openSendForm(app);
+  await app.pressControl("Send to a Canji user by phone");
+  await app.fillField("Their phone number", phone);
+  await app.fillField("Note (optional)", LONG_NOTE);
+  await app.pressControl("Max");
+  await app.getText(/^On Canji, with no/).waitFor();
+  await app.captureScreen("transfer/extreme");
+  await app.pressControl("Review payment");
+  await app.captureScreen("transfer/review-extreme");
 });
 
 test("address book", async ({ app, simulator }) => {
@@ -199,17 +228,19 @@ test("address book", async ({ app, simulator }) => {
   await app.getText("Saved addresses").waitFor();
   await app.pressControl("See all");
   await app.captureScreen("address-book/filled");
+  await app.captureOfflineScreen("address-book/offline");
   await app.pressControl("Add address");
   await app.captureScreen("address-book/add");
+  await app.captureOfflineScreen("address-book/add-offline");
   await app.fillField("Address", BITCOIN_ADDRESS);
   await app.fillField("Name", "Savings");
-  await app.pressControl("Save address");
-  await app.getText("You’ve already saved this.").waitFor();
+  await app.getText(/^You’ve already saved this/).waitFor();
   await app.captureScreen("address-book/duplicate");
   await app.pressControl("Back");
   await app.pressControl("Discard");
-  await app.pressControl(/^Emeka/);
+  await app.pressControl(/^Olúwa/);
   await app.captureScreen("address-book/entry");
+  await app.captureOfflineScreen("address-book/entry-offline");
   await app.pressControl("Delete address");
   await app.captureScreen("address-book/delete");
 });

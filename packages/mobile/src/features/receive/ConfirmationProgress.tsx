@@ -1,15 +1,15 @@
 import type { TransactionSummary } from "@canji/api-client";
+import type { PropsWithChildren } from "react";
 
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import { ProgressBar } from "@/components/ProgressBar";
 
-/** Shows only for a pending coin deposit. */
+/** Shows only for a pending coin deposit. `children` go above the count. */
 export function ConfirmationProgress({
   transaction: { details, status },
-}: {
-  transaction: TransactionSummary;
-}) {
+  children,
+}: PropsWithChildren<{ transaction: TransactionSummary }>) {
   if (
     status !== "pending" ||
     details.kind !== "chain" ||
@@ -22,6 +22,7 @@ export function ConfirmationProgress({
 
   return (
     <Card isOutlined gap="sm">
+      {children}
       <DetailRow
         label="Confirmations"
         value={

@@ -1,47 +1,50 @@
 import {
   useListTransactionsQuery,
-  type BalanceResponse,
+  type AssetCode,
+  type TransactionSummary,
 } from "@canji/api-client";
 
-import { Section } from "@/components/Section";
-import { Column } from "@/components/Stack";
+import { AmountText } from "@/components/AmountText";
+import { Icon } from "@/components/Icon";
+import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { TransactionRow } from "@/features/transactions/TransactionRow";
+import { Touchable } from "@/components/Touchable";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 
 import { ConfirmationProgress } from "./ConfirmationProgress";
 
 const POLL_INTERVAL_MS = 15_000;
 
-/** The unconfirmed deposits of `coin`, or how long one takes if there are none. */
-export function PendingDeposits({
-  coin: { assetCode, asset },
-}: {
-  coin: BalanceResponse;
-}) {
+export function PendingDeposits({ assetCode }: { assetCode: AssetCode }) {
   const { currentData } = useListTransactionsQuery(
     { type: ["receive"], status: "pending", assetCode },
     useFallbackPolling(POLL_INTERVAL_MS),
   );
+  return currentData?.items.map((deposit) => (
+    <PendingDepositCard key={deposit.id} deposit={deposit} />
+  ));
+}
 
-  if (!currentData?.items.length) {
-    const condition = asset.depositConfirmations
-      ? `after ${asset.depositConfirmations} network confirmations`
-      : "once the network makes them final";
-    return (
-      <Text variant="caption" color="textMuted" align="center">
-        {`This address is always yours. Coins reach your balance ${condition}.`}
-      </Text>
-    );
-  }
+function PendingDepositCard({ deposit }: { deposit: TransactionSummary }) {
+  const navigation = useAppNavigation();
+  const { id, amount, assetCode } = deposit;
+
   return (
-    <Section title="On its way">
-      {currentData.items.map((transaction) => (
-        <Column key={transaction.id}>
-          <TransactionRow transaction={transaction} />
-          <ConfirmationProgress transaction={transaction} />
-        </Column>
-      ))}
-    </Section>
+    <Touchable
+      onPress={() => navigation.navigate("Transaction", { transactionId: id })}
+    >
+      <ConfirmationProgress transaction={deposit}>
+        <Row gap="sm">
+          <Icon name="clockFilled" size={20} color="warning" />
+          <Column flex={1}>
+            <Text variant="bodyStrong">
+              <AmountText amount={amount} code={assetCode} /> is on its way
+            </Text>
+          </Column>
+          <Icon name="chevronRight" size={20} color="textMuted" />
+        </Row>
+      </ConfirmationProgress>
+    </Touchable>
   );
 }

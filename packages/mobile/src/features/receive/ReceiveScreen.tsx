@@ -1,6 +1,7 @@
 import {
   useGetDepositAddressQuery,
   type AssetCode,
+  type BalanceResponse,
   type PortfolioResponse,
 } from "@canji/api-client";
 import { useState } from "react";
@@ -14,8 +15,10 @@ import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import { formatNetwork, listCoinBalances } from "@/features/addresses/coins";
 import { useCopyText } from "@/hooks/useCopyText";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
@@ -46,43 +49,36 @@ function ReceiveContent({
   portfolio: PortfolioResponse;
   initialAsset: AssetCode;
 }) {
+  const isCompact = useIsCompactHeight();
   const [assetCode, setAssetCode] = useState(initialAsset);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const coin = getBalance(portfolio, assetCode);
   // `data` would show the previous coin's address while this one's loads.
   const { currentData, ...query } = useGetDepositAddressQuery({ assetCode });
-  const warning = `Send only ${assetCode} on the ${formatNetwork(coin)} network to this address. Anything else may be lost.`;
+  const coinChip = (
+    <Chip
+      label={isCompact ? `Receive ${coin.asset.name}` : coin.asset.name}
+      accessibilityLabel={`Receive ${coin.asset.name}. Change coin`}
+      leading={<AssetIcon code={assetCode} size={32} />}
+      hasChevron
+      onPress={() => setIsPickerOpen(true)}
+    />
+  );
 
   return (
     <Screen
-      title="Receive"
+      // On a short phone, a row for the chip would push the network warning out of view.
+      title={isCompact ? coinChip : "Receive"}
       footer={currentData && <AddressActions address={currentData.address} />}
     >
-      <Row justify="center">
-        <Chip
-          label={coin.asset.name}
-          accessibilityLabel={`Receive ${coin.asset.name}. Change coin`}
-          leading={<AssetIcon code={assetCode} size={32} />}
-          hasChevron
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Row>
+      {!isCompact && <Row justify="center">{coinChip}</Row>}
+      <PendingDeposits assetCode={assetCode} />
       <QueryView
         query={{ ...query, data: currentData }}
         subject="your address"
         skeleton={<DepositAddressSkeleton />}
       >
-        {({ address }) => (
-          <>
-            <DepositAddressCard
-              label={`Your ${coin.asset.name} address`}
-              address={address}
-            />
-            <Banner tone="warning" message={warning} />
-            <OfflineBanner message="This address still works." />
-            <PendingDeposits coin={coin} />
-          </>
-        )}
+        {({ address }) => <DepositInstructions coin={coin} address={address} />}
       </QueryView>
       <AssetSheet
         title="Coin to receive"
@@ -93,6 +89,33 @@ function ReceiveContent({
         onClose={() => setIsPickerOpen(false)}
       />
     </Screen>
+  );
+}
+
+function DepositInstructions({
+  coin,
+  address,
+}: {
+  coin: BalanceResponse;
+  address: string;
+}) {
+  const { name, depositConfirmations } = coin.asset;
+  const creditCondition = depositConfirmations
+    ? `after ${depositConfirmations} network confirmations`
+    : "once the network makes them final";
+
+  return (
+    <>
+      <DepositAddressCard label={`Your ${name} address`} address={address} />
+      <Banner
+        tone="warning"
+        message={`Send only ${coin.assetCode} on the ${formatNetwork(coin)} network to this address. Anything else may be lost.`}
+      />
+      <OfflineBanner message="This address still works." />
+      <Text variant="caption" color="textMuted" align="center">
+        {`This address is always yours. Coins reach your balance ${creditCondition}.`}
+      </Text>
+    </>
   );
 }
 
