@@ -24,7 +24,7 @@ const PAID_BILLS = [
   },
 ];
 
-test("bills tab", async ({ app, context, simulator }) => {
+test("bills tab", async ({ app, simulator }) => {
   const customer = await app.openWallet(FUNDED);
   await captureLoadStates(app, "bills/tab", /\/v1\/recent-bills/, () =>
     openBillsTab(app),
@@ -36,8 +36,7 @@ test("bills tab", async ({ app, context, simulator }) => {
   }
   await app.getText("Meter ··4471").waitFor();
   await app.captureScreen("bills/tab-filled");
-  await context.setOffline(true);
-  await app.captureScreen("bills/tab-offline");
+  await app.captureOfflineScreen("bills/tab-offline");
 });
 
 test("airtime", async ({ app, simulator }) => {
@@ -55,6 +54,7 @@ test("airtime", async ({ app, simulator }) => {
   await app.captureScreen("bills/airtime-not-enough");
   await app.pressControl("₦500", "radio");
   await app.captureScreen("bills/airtime-filled");
+  await app.captureOfflineScreen("bills/airtime-offline");
   await simulator.setRailMode("bills", "fail");
   await confirmBill(app, customer.pin);
   await app.getText("Money returned").waitFor();
@@ -67,7 +67,9 @@ test("plans", async ({ app, simulator }) => {
   await app.pressControl(/^Data/);
   await app.getControl("My number").waitFor();
   await app.captureScreen("bills/data-empty");
-  await app.pressControl("My number");
+  await captureLoadStates(app, "bills/plans", /\/v1\/bill-plans/, () =>
+    app.pressControl("My number"),
+  );
   await app.pressControl(/^10 GB/, "radio");
   await app.captureScreen("bills/data-filled");
   await app.pressControl("Back");

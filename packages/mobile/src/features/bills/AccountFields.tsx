@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Monogram } from "@/components/Badge";
 import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
+import { OptionGrid } from "@/components/OptionGrid";
 import { OptionSheet } from "@/components/OptionSheet";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectField } from "@/components/SelectField";
@@ -14,7 +15,6 @@ import { formatNationalPhone } from "@/utils/phone";
 import { parseCustomerRef } from "./billForm";
 import { CUSTOMER_REF_LABELS } from "./billWording";
 import { CustomerField } from "./CustomerField";
-import { OptionGrid } from "./OptionGrid";
 import type { BillForm } from "./useBillForm";
 
 const METER_TYPE_SEGMENTS = [

@@ -3,12 +3,12 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import { Field } from "@/components/Field";
+import { OptionGrid } from "@/components/OptionGrid";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { AmountTextInput } from "@/features/send/AmountTextInput";
 import { formatNaira } from "@/utils/formatAmount";
 
-import { OptionGrid } from "./OptionGrid";
 import type { BillForm } from "./useBillForm";
 
 const AIRTIME_PRESETS = ["100", "200", "500", "1000", "2000", "5000"];
@@ -32,18 +32,17 @@ export function BillAmountField({
   });
   const presets =
     category === "airtime" ? AIRTIME_PRESETS : ELECTRICITY_PRESETS;
+  const range =
+    maximum === null
+      ? `${formatNaira(minimum)} or more`
+      : `${formatNaira(minimum)} to ${formatNaira(maximum)}`;
 
   return (
-    <Column gap="lg">
+    <Column gap="md">
       <Field
-        label="Amount"
+        label={`Amount (${range})`}
         error={fieldState.error?.message}
         isFocused={isFocused}
-        hint={
-          maximum === null
-            ? `${formatNaira(minimum)} or more`
-            : `${formatNaira(minimum)} to ${formatNaira(maximum)}`
-        }
       >
         <Column flex={1}>
           <AmountTextInput
@@ -56,7 +55,8 @@ export function BillAmountField({
         </Column>
       </Field>
       <OptionGrid
-        label="Or pick an amount"
+        label="Common amounts"
+        isLabelHidden
         columnCount={3}
         options={presets.map((amount) => ({ code: amount }))}
         selectedCode={form.amount}

@@ -1,4 +1,4 @@
-import { useListRecentBillsQuery, type BillCategory } from "@canji/api-client";
+import { useListRecentBillsQuery } from "@canji/api-client";
 
 import { OfflineBanner } from "@/components/Banner";
 import { InlineEmptyState } from "@/components/EmptyState";
@@ -6,13 +6,9 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
-import { Tile } from "@/components/Tile";
-import { BILL_ICONS } from "@/features/transactions/TransactionIcon";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-import { CATEGORY_TITLES } from "./billWording";
+import { CategoryTiles } from "./CategoryTiles";
 import { QuickTopUp } from "./QuickTopUp";
 import { RecentBillRow } from "./RecentBillRow";
 
@@ -57,44 +53,5 @@ export function BillsScreen() {
         }
       </QueryView>
     </Screen>
-  );
-}
-
-function CategoryTiles({ disabled }: { disabled: boolean }) {
-  const navigation = useAppNavigation();
-  const getTileProps = (category: BillCategory) => ({
-    icon: BILL_ICONS[category],
-    title: CATEGORY_TITLES[category],
-    disabled,
-    onPress: () => navigation.navigate("PayBill", { category }),
-  });
-
-  return (
-    <Column gap="md">
-      <Row gap="md">
-        <Tile
-          {...getTileProps("airtime")}
-          subtitle="Any network"
-          background="accentBackground"
-        />
-        <Tile
-          {...getTileProps("data")}
-          subtitle="Daily to monthly"
-          background="linkBackground"
-        />
-      </Row>
-      <Row gap="md">
-        <Tile
-          {...getTileProps("electricity")}
-          subtitle="Prepaid, postpaid"
-          background="successBackground"
-        />
-        <Tile
-          {...getTileProps("tv")}
-          subtitle="DStv, GOtv, more"
-          background="infoBackground"
-        />
-      </Row>
-    </Column>
   );
 }

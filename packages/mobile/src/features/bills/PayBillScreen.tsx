@@ -5,7 +5,7 @@ import {
 } from "@canji/api-client";
 import { useState } from "react";
 
-import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
@@ -24,6 +24,7 @@ import { AccountFields } from "./AccountFields";
 import { BillAmountField } from "./BillAmountField";
 import { CATEGORY_TITLES } from "./billWording";
 import { ConfirmBillSheet } from "./ConfirmBillSheet";
+import { PlanChangeBanner } from "./PlanChangeBanner";
 import { PlanPicker } from "./PlanPicker";
 import { useBillForm, type Bill } from "./useBillForm";
 
@@ -62,7 +63,14 @@ function BillEntry({ params, providerPage }: BillEntryProps) {
       title={CATEGORY_TITLES[category]}
       footer={
         <>
-          <ErrorBanner error={review?.planError} />
+          {review?.planError &&
+            review.bill.plan?.code === form.values.planCode && (
+              <PlanChangeBanner
+                error={review.planError}
+                reviewedPrice={review.bill.amount}
+                currentPlan={form.plan}
+              />
+            )}
           <ReviewFooter
             amount={form.amount}
             bill={form.bill}

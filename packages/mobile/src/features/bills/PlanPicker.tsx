@@ -1,12 +1,15 @@
+import type { BillPlanResponse } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
 import { AmountText } from "@/components/AmountText";
 import { InlineEmptyState } from "@/components/EmptyState";
+import { OptionGrid } from "@/components/OptionGrid";
 import { QueryView } from "@/components/QueryView";
 import { Skeleton } from "@/components/Skeleton";
-import { Row } from "@/components/Stack";
+import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/utils/formatText";
 
-import { OptionGrid } from "./OptionGrid";
 import type { BillForm } from "./useBillForm";
 
 export function PlanPicker({ form }: { form: BillForm }) {
@@ -16,7 +19,7 @@ export function PlanPicker({ form }: { form: BillForm }) {
       <InlineEmptyState
         symbol="search"
         title="Plans will show here"
-        message="Choose from the list above to see today’s prices."
+        message="Choose a provider to see today’s prices."
       />
     );
   }
@@ -43,24 +46,7 @@ export function PlanPicker({ form }: { form: BillForm }) {
             options={items}
             selectedCode={values.planCode}
             onSelect={(code) => setValue("planCode", code)}
-            renderOption={({ name, priceNgn, validityDays }) => (
-              <>
-                <Text variant="bodyStrong" align="center">
-                  {name}
-                </Text>
-                <AmountText
-                  amount={priceNgn}
-                  code="NGN"
-                  variant="labelStrong"
-                  color="link"
-                  precision="compact"
-                  isAlwaysVisible
-                />
-                <Text variant="caption" color="textMuted">
-                  {formatCount(validityDays, "day")}
-                </Text>
-              </>
-            )}
+            renderOption={(plan) => <PlanOption plan={plan} />}
           />
         )
       }
@@ -68,19 +54,49 @@ export function PlanPicker({ form }: { form: BillForm }) {
   );
 }
 
-function PlanSkeleton() {
+function PlanOption({
+  plan: { name, priceNgn, validityDays },
+}: {
+  plan: BillPlanResponse;
+}) {
   return (
-    <Row
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      justify="space-between"
-      gap="sm"
-      wraps
-    >
-      {Array.from({ length: 6 }, (_, index) => (
-        <Skeleton key={index} width="31%" height={96} />
-      ))}
-    </Row>
+    <>
+      <Column justify="center" style={styles.name}>
+        <Text variant="bodyStrong" align="center">
+          {name}
+        </Text>
+      </Column>
+      <Column align="center">
+        <AmountText
+          amount={priceNgn}
+          code="NGN"
+          variant="labelStrong"
+          color="link"
+          precision="compact"
+          isAlwaysVisible
+        />
+        <Text variant="caption" color="textMuted">
+          {formatCount(validityDays, "day")}
+        </Text>
+      </Column>
+    </>
   );
 }
+
+function PlanSkeleton() {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+      <Skeleton width={48} height={14} />
+      <Row justify="space-between" gap="sm" wraps>
+        {Array.from({ length: 6 }, (_, index) => (
+          <Skeleton key={index} width="31%" height={92} />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The prices of a row stay level when one of its names wraps.
+  name: { flexGrow: 1 },
+});

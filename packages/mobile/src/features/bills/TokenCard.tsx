@@ -3,10 +3,9 @@ import type { BillToken, TransactionSummary } from "@canji/api-client";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { FittedText } from "@/components/FittedText";
-import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
 import { useCopyText } from "@/hooks/useCopyText";
 
 import { formatToken } from "./billWording";
@@ -72,20 +71,19 @@ function TokenList({ tokens }: { tokens: BillToken[] }) {
         Enter these {tokens.length} tokens in this order
       </Text>
       {tokens.map(({ label, value }) => (
-        <Row key={value} gap="sm">
-          <Column flex={1}>
+        <Column key={value}>
+          <Row justify="space-between" gap="sm" wraps>
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
-            <TokenDigits value={value} align="left" />
-          </Column>
-          <IconButton
-            icon="copy"
-            label={`Copy ${label.toLowerCase()}`}
-            background="surfaceRaised"
-            onPress={() => copyText(label, value)}
-          />
-        </Row>
+            <TextButton
+              label="Copy"
+              accessibilityLabel={`Copy ${label.toLowerCase()}`}
+              onPress={() => copyText(label, value)}
+            />
+          </Row>
+          <TokenDigits value={value} align="left" />
+        </Column>
       ))}
     </Column>
   );
@@ -99,12 +97,13 @@ function TokenDigits({
   align: "left" | "center";
 }) {
   return (
-    <FittedText
-      text={formatToken(value)}
-      variant="amount"
+    <Text
+      variant="heading"
       align={align}
       // A screen reader would otherwise read each group as a number in the thousands.
-      accessibilityLabel={value.split("").join(" ")}
-    />
+      aria-label={value.split("").join(" ")}
+    >
+      {formatToken(value)}
+    </Text>
   );
 }

@@ -53,7 +53,7 @@ export function createBillSchema(
         z.refine(
           (text) => text === "" || parseCustomerRef(category, text) !== null,
           isPhoneCategory(category)
-            ? "Enter a Nigerian mobile number, like 0803 123 4567."
+            ? "Enter a full Nigerian mobile number."
             : "Enter the whole number. It has 10 or more digits.",
         ),
       ),

@@ -95,6 +95,7 @@ export function useBillForm(
     provider,
     lookup,
     plansQuery,
+    plan,
     amount,
     bill,
   };

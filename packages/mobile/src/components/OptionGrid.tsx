@@ -1,27 +1,32 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
-import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { radii, spacing, useColors } from "@/theme";
 
+import { Icon } from "./Icon";
+import { Column, Row } from "./Stack";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
 const LARGE_TEXT_COLUMN_COUNT = 2;
 
-type OptionGridProps<Option> = {
+type GridOption = { code: string | number };
+
+type OptionGridProps<Option extends GridOption> = {
   label: string;
+  isLabelHidden?: boolean;
   columnCount: number;
   options: Option[];
-  selectedCode: string | undefined;
-  onSelect: (code: string) => void;
+  selectedCode: Option["code"] | undefined;
+  onSelect: (code: Option["code"]) => void;
   renderOption: (option: Option, index: number) => ReactNode;
 };
 
 /** Radio buttons drawn as cards. */
-export function OptionGrid<Option extends { code: string }>({
+export function OptionGrid<Option extends GridOption>({
   label,
+  isLabelHidden,
   columnCount,
   options,
   selectedCode,
@@ -37,9 +42,11 @@ export function OptionGrid<Option extends { code: string }>({
 
   return (
     <Column gap="sm">
-      <Text variant="label" color="textMuted">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" color="textMuted">
+          {label}
+        </Text>
+      )}
       <Row
         role="radiogroup"
         aria-label={label}
@@ -96,7 +103,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.md,
     borderRadius: radii.field,
     borderWidth: 1.5,
