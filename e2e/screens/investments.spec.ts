@@ -13,9 +13,29 @@ test("invest tab without investments", async ({ app }) => {
   );
   await app.getText("Plans").waitFor();
   await app.captureScreen("investments/tab-empty");
-  await app.pressControl("History");
+  await captureLoadStates(app, "investments/history", /\/v1\/investments/, () =>
+    app.pressControl("History"),
+  );
   await app.getText("No investments yet").waitFor();
   await app.captureScreen("investments/history-empty");
+});
+
+test("closed plans", async ({ app, page }) => {
+  await app.openWallet();
+  await openInvestTab(app);
+  await app.getText("Plans").waitFor();
+  await page.route(/\/v1\/investment-plans/, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { items: [], nextCursor: null },
+    }),
+  );
+  await app.pressControl(/^Steady/);
+  await app.getText("This plan has closed").waitFor();
+  await app.captureScreen("investments/form-plan-closed");
+  await app.pressControl("See other plans");
+  await app.getText("No plans are open right now").waitFor();
+  await app.captureScreen("investments/tab-no-plans");
 });
 
 test("new investment", async ({ app }) => {
@@ -24,13 +44,15 @@ test("new investment", async ({ app }) => {
   });
   await openInvestTab(app);
   await app.pressControl(/^Steady/);
+  await app.captureScreen("investments/form-empty");
   await app.typeAmount("5");
   await app.captureScreen("investments/form-below-minimum");
   await app.typeAmount("000");
   await app.captureScreen("investments/form-not-enough");
   await app.pressControl("Delete digit");
   await app.captureScreen("investments/form-filled");
-  await app.pressControl("Invest in USD");
+  await app.captureOfflineScreen("investments/form-offline");
+  await app.pressControl(/^From US Dollar/);
   await app.pressControl(/^Naira/, "radio");
   await app.pressControl("Max");
   await app.captureScreen("investments/form-extreme");
@@ -53,9 +75,16 @@ test("new investment", async ({ app }) => {
   await app.enterPin(customer.pin);
   await app.getText("Investment started").waitFor();
   await app.captureScreen("investments/result");
+  await app.pressControl("Back to Home");
+  await openInvestTab(app);
+  await app.getText("My investments").waitFor();
+  await app.captureScreen("investments/tab-extreme");
+  await app.pressControl(/^Steady · /);
+  await app.getText("Worth today").waitFor();
+  await app.captureScreen("investments/detail-extreme");
 });
 
-test("investment lifecycle", async ({ app, simulator, context }) => {
+test("investment lifecycle", async ({ app, simulator }) => {
   const customer = await simulator.createCustomer({ balances: { USD: "600" } });
   const { items: plans } = await simulator.sendRequest(
     "GET",
@@ -77,19 +106,24 @@ test("investment lifecycle", async ({ app, simulator, context }) => {
   await openInvestTab(app);
   await app.getText("My investments").waitFor();
   await app.captureScreen("investments/tab-filled");
-  await context.setOffline(true);
-  await app.captureScreen("investments/tab-offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("investments/tab-offline");
   await app.pressControl("History");
   await app.getText("Paid out").waitFor();
   await app.captureScreen("investments/history");
-  await app.pressControl(/^Starter · /);
+  await app.captureOfflineScreen("investments/history-offline");
+  await captureLoadStates(
+    app,
+    "investments/detail",
+    /\/v1\/investments\//,
+    () => app.pressControl(/^Starter · /),
+  );
   await app.getText("Interest paid").waitFor();
   await app.captureScreen("investments/detail-matured");
   await app.pressControl("Back");
   await app.pressControl(/^Steady · /);
   await app.getText("Worth today").waitFor();
   await app.captureScreen("investments/detail-active");
+  await app.captureOfflineScreen("investments/detail-offline");
   await app.pressControl("Withdraw early");
   await app.captureScreen("investments/withdraw");
   await app.enterPin(customer.pin);

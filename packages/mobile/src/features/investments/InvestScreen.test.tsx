@@ -71,6 +71,22 @@ it("shows the interest given up before an early withdrawal", async () => {
   expect(await simulator.getAvailable(customer, "USD")).toBe("500.00");
 });
 
+it("leads from a finished investment to its plan", async () => {
+  const customer = await openWalletWithInvestment();
+  await openInvestTab();
+  await pressControl(/^Steady · /);
+  await pressControl("Withdraw early");
+  await enterPin(customer.pin);
+  await pressControl("Back to Home");
+  await openInvestTab();
+  await pressControl("History");
+  await pressControl(/^Steady · /);
+
+  await pressControl("Invest again");
+
+  expect(await screen.findByText("Minimum $50")).toBeOnTheScreen();
+});
+
 it("hides investment amounts while balances are hidden", async () => {
   await openWalletWithInvestment();
 

@@ -6,12 +6,12 @@ import {
 } from "@canji/api-client";
 
 import { OfflineBanner } from "@/components/Banner";
-import { Chip } from "@/components/Chip";
 import { HERO_CARD_HEIGHT } from "@/components/HeroCard";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton, Skeleton } from "@/components/Skeleton";
+import { TextButton } from "@/components/TextButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { EarningsCard } from "./EarningsCard";
@@ -31,10 +31,9 @@ export function InvestScreen() {
       title="Invest"
       onRefresh={query.refetch}
       headerAction={
-        <Chip
-          icon="fileText"
+        <TextButton
           label="History"
-          onPress={() => navigation.navigate("Investments")}
+          onPress={() => navigation.navigate("InvestmentHistory")}
         />
       }
     >
@@ -54,7 +53,7 @@ export function InvestScreen() {
             ) : (
               <StartInvestingCard plans={plans} />
             )}
-            <PlanList plans={plans} />
+            <PlanList plans={plans} onRefresh={query.refetch} />
           </>
         )}
       </QueryView>
@@ -88,7 +87,7 @@ function ActiveInvestments({ page }: { page: PageInvestmentResponse }) {
   const navigation = useAppNavigation();
   const seeAllAction = {
     label: "See all",
-    onPress: () => navigation.navigate("Investments"),
+    onPress: () => navigation.navigate("InvestmentHistory"),
   };
 
   return (

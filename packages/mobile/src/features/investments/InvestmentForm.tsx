@@ -6,25 +6,27 @@ import type {
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
+import { AmountRow, DetailRow } from "@/components/DetailList";
+import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { TotalRow } from "@/components/TotalRow";
+import { TextButton } from "@/components/TextButton";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { formatPercent } from "@/utils/formatAmount";
-import { formatDate } from "@/utils/formatDate";
+import { isPositive } from "@/utils/decimal";
 import { formatCount, joinParts } from "@/utils/formatText";
 
-import {
-  buildInvestmentPayment,
-  calculatePayout,
-  type InvestmentOrder,
-} from "./investmentOrder";
+import { buildInvestmentPayment } from "./investmentOrder";
+import { PayoutCard } from "./PayoutCard";
+import { PlanRow } from "./PlanRow";
 import { PrincipalField } from "./PrincipalField";
-import { useInvestmentForm } from "./useInvestmentForm";
+import {
+  useInvestmentForm,
+  type InvestmentFormState,
+} from "./useInvestmentForm";
 
 type InvestmentFormProps = {
   plan: InvestmentPlanResponse;
@@ -33,13 +35,20 @@ type InvestmentFormProps = {
 
 export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
   const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
   const form = useInvestmentForm(plan, portfolio);
-  const reviewedOrder = form.review.order;
 
   return (
     <Screen
-      title={joinParts(plan.name, formatCount(plan.termDays, "day"))}
-      gap="md"
+      title={isCompact ? describePlan(plan) : "New investment"}
+      gap={isCompact ? "sm" : "lg"}
+      headerAction={
+        <TextButton
+          label="Max"
+          disabled={!isPositive(form.maximum)}
+          onPress={() => form.setText(form.maximum)}
+        />
+      }
       footer={
         <>
           <AmountKeypad
@@ -55,78 +64,55 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
         </>
       }
     >
-      <PrincipalField form={form} portfolio={portfolio} />
-      <OfflineBanner />
-      <ErrorBanner error={form.planChangeError} />
-      {form.hasEnoughFunds ? (
-        <PayoutPreview order={form.order} />
-      ) : (
-        <InsufficientFundsBanner assetCode={form.order.currency} />
+      {!isCompact && (
+        <MenuGroup>
+          <PlanRow plan={plan} />
+        </MenuGroup>
       )}
-      <ConfirmPaymentSheet
-        title="Confirm investment"
-        isOpen={form.review.isOpen}
-        payment={buildInvestmentPayment(reviewedOrder)}
-        onClose={form.closeReview}
-        onRefused={form.handleRefusal}
-      >
-        <OrderSummary order={reviewedOrder} />
-      </ConfirmPaymentSheet>
+      <PrincipalField form={form} portfolio={portfolio} />
+      {isOnline ? <PayoutPreview form={form} /> : <OfflineBanner />}
+      <ConfirmInvestmentSheet form={form} />
     </Screen>
   );
 }
 
-function PayoutPreview({ order }: { order: InvestmentOrder }) {
-  return (
+function PayoutPreview({ form }: { form: InvestmentFormState }) {
+  return form.hasEnoughFunds ? (
     <>
-      <DetailList>
-        <PayoutRows order={order} />
-      </DetailList>
+      <ErrorBanner error={form.planChangeError} />
+      <PayoutCard order={form.order} />
       <Text variant="caption" color="textMuted" align="center">
         You can withdraw early, without the interest.
       </Text>
     </>
+  ) : (
+    <InsufficientFundsBanner assetCode={form.order.currency} />
   );
 }
 
-function OrderSummary({ order }: { order: InvestmentOrder }) {
-  const { plan, principal, currency } = order;
+function ConfirmInvestmentSheet({ form }: { form: InvestmentFormState }) {
+  const { order, isOpen } = form.review;
   return (
-    <DetailList>
-      <DetailRow
-        label="Plan"
-        value={joinParts(plan.name, formatCount(plan.termDays, "day"))}
-      />
-      <AmountRow
-        label="You invest"
-        amount={principal}
-        code={currency}
-        isAlwaysVisible
-      />
-      <PayoutRows order={order} />
-    </DetailList>
+    <ConfirmPaymentSheet
+      title="Confirm investment"
+      isOpen={isOpen}
+      payment={buildInvestmentPayment(order)}
+      onClose={form.closeReview}
+      onRefused={form.handleRefusal}
+    >
+      <PayoutCard order={order}>
+        <DetailRow label="Plan" value={describePlan(order.plan)} />
+        <AmountRow
+          label="You invest"
+          amount={order.principal}
+          code={order.currency}
+          isAlwaysVisible
+        />
+      </PayoutCard>
+    </ConfirmPaymentSheet>
   );
 }
 
-function PayoutRows({ order }: { order: InvestmentOrder }) {
-  const { plan, currency } = order;
-  const { interest, total } = calculatePayout(order);
-  return (
-    <>
-      <AmountRow
-        label={`Interest (${formatPercent(plan.annualRatePct)} a year)`}
-        amount={interest}
-        code={currency}
-        color="success"
-        isSigned
-        isAlwaysVisible
-      />
-      <TotalRow
-        label={`You get on ${formatDate(plan.maturesAt)}`}
-        amount={total}
-        code={currency}
-        isAlwaysVisible
-      />
-    </>
-  );
+function describePlan({ name, termDays }: InvestmentPlanResponse): string {
+  return joinParts(name, formatCount(termDays, "day"));
 }

@@ -137,8 +137,16 @@ function InvestmentActions({ investment }: InvestmentProps) {
         fillsRow
         onPress={() => navigation.navigate("Transaction", { transactionId })}
       />
-      {investment.status === "active" && (
+      {investment.status === "active" ? (
         <EarlyWithdrawalButton investment={investment} />
+      ) : (
+        <Button
+          label="Invest again"
+          fillsRow
+          onPress={() =>
+            navigation.navigate("NewInvestment", { planId: investment.planId })
+          }
+        />
       )}
     </Row>
   );

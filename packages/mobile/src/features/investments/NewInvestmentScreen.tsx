@@ -20,13 +20,13 @@ export function NewInvestmentScreen({
 
   if (plan) {
     return (
-      <PortfolioGate title="Invest">
+      <PortfolioGate title="New investment">
         {(portfolio) => <InvestmentForm plan={plan} portfolio={portfolio} />}
       </PortfolioGate>
     );
   }
   return (
-    <Screen title="Invest">
+    <Screen title="New investment">
       <QueryView query={plans} subject="this plan">
         {() => (
           <EmptyState
@@ -35,7 +35,7 @@ export function NewInvestmentScreen({
             message="It no longer takes new money. Nothing left your wallet."
             action={{
               label: "See other plans",
-              onPress: () => navigation.goBack(),
+              onPress: () => navigation.popTo("Tabs", { screen: "Invest" }),
             }}
           />
         )}

@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
 import { Decimal } from "@/utils/decimal";
-import { formatAmount, formatPercent } from "@/utils/formatAmount";
+import { formatCompactAmount, formatPercent } from "@/utils/formatAmount";
 
 /** Leads the tab while the user has no active investment. */
 export function StartInvestingCard({
@@ -24,9 +24,7 @@ export function StartInvestingCard({
   const highestRate = plans
     .map((plan) => plan.annualRatePct)
     .reduce((highest, rate) => (Decimal(rate).gt(highest) ? rate : highest));
-  const minimum = formatAmount(shortestPlan.minUsd, "USD", {
-    precision: "compact",
-  });
+  const minimum = formatCompactAmount(shortestPlan.minUsd, "USD");
 
   return (
     <Card background="header" hasMotif gap="lg" style={styles.card}>
@@ -35,8 +33,7 @@ export function StartInvestingCard({
           {`Earn up to ${formatPercent(highestRate)}\u00A0a\u00A0year`}
         </Text>
         <Text color="onHeaderMuted">
-          Put dollars or Naira away for a fixed time. You see your payout before
-          you start.
+          Put dollars or Naira away, and know your payout before you start.
         </Text>
       </Column>
       <Button

@@ -7,8 +7,7 @@ import {
 import { useState } from "react";
 
 import { getBalance } from "@/hooks/usePortfolio";
-import { isPositive, parseKeypadText } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
 
 import { chooseInitialCurrency, getMinimum } from "./investmentOrder";
 
@@ -39,8 +38,8 @@ export function useInvestmentForm(
     setText,
     setCurrency,
     order,
-    available,
-    formattedMinimum: formatAmount(minimum, currency, { precision: "compact" }),
+    minimum,
+    maximum: Decimal(available).toFixed(),
     isBelowMinimum,
     hasEnoughFunds,
     isValid: isPositive(text) && !isBelowMinimum && hasEnoughFunds,

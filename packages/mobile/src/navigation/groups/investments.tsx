@@ -1,12 +1,12 @@
+import { InvestmentHistoryScreen } from "@/features/investments/InvestmentHistoryScreen";
 import { InvestmentResultScreen } from "@/features/investments/InvestmentResultScreen";
 import { InvestmentScreen } from "@/features/investments/InvestmentScreen";
-import { InvestmentsScreen } from "@/features/investments/InvestmentsScreen";
 import { NewInvestmentScreen } from "@/features/investments/NewInvestmentScreen";
 
 import { RootStack } from "../RootStack";
 
 export type InvestmentsParamList = {
-  Investments: undefined;
+  InvestmentHistory: undefined;
   NewInvestment: { planId: string };
   Investment: { investmentId: string };
   InvestmentResult: { investmentId: string };
@@ -14,7 +14,10 @@ export type InvestmentsParamList = {
 
 export const investmentsScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Investments" component={InvestmentsScreen} />
+    <RootStack.Screen
+      name="InvestmentHistory"
+      component={InvestmentHistoryScreen}
+    />
     <RootStack.Screen name="NewInvestment" component={NewInvestmentScreen} />
     <RootStack.Screen name="Investment" component={InvestmentScreen} />
     <RootStack.Screen

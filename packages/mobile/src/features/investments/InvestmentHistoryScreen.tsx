@@ -7,7 +7,9 @@ import type { ScreenProps } from "@/navigation/routes";
 
 import { InvestmentCard } from "./InvestmentCard";
 
-export function InvestmentsScreen({ navigation }: ScreenProps<"Investments">) {
+export function InvestmentHistoryScreen({
+  navigation,
+}: ScreenProps<"InvestmentHistory">) {
   const query = pagedLists.investments.useInfiniteQuery();
 
   return (
