@@ -1,9 +1,19 @@
+import type { Simulator } from "@canji/test-server";
+
 import { relaunchAfterDays } from "../support/clock";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 import { decideLoan } from "../support/loans";
 
-const APPLICATION = { principalNgn: "20000", tenorDays: 30 };
+async function createBorrower(simulator: Simulator, balances = {}) {
+  const customer = await simulator.createCustomer({ kycTier: 1, balances });
+  const loan = await simulator.sendPayment(customer, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+  await decideLoan(simulator, customer, "approve");
+  return { customer, loanId: loan.id };
+}
 
 test("loan offer for an unverified user", async ({ app }) => {
   await captureLoadStates(
@@ -17,23 +27,24 @@ test("loan offer for an unverified user", async ({ app }) => {
   );
   await app.getText("Verify your identity to borrow").waitFor();
   await app.captureScreen("loans/ineligible-unverified");
-  await app.pressControl("History");
+  await captureLoadStates(app, "loans/history", /\/v1\/loans/, () =>
+    app.pressControl("History"),
+  );
   await app.getText("No loans yet").waitFor();
   await app.captureScreen("loans/history-empty");
 });
 
-test("loan application", async ({ app, simulator, context }) => {
+test("loan application", async ({ app, simulator }) => {
   const customer = await app.openWallet({ kycTier: 1 });
   await app.pressControl(/^Borrow/);
+  await app.getText("Pay back in").waitFor();
   await app.captureScreen("loans/apply-empty");
   await app.typeAmount("200000");
   await app.captureScreen("loans/apply-over-limit");
   await app.pressControl("Delete digit");
   await app.pressControl("Continue");
   await app.captureScreen("loans/apply-review");
-  await context.setOffline(true);
-  await app.captureScreen("loans/apply-offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("loans/apply-offline");
   await app.pressControl("Apply for ₦20,000");
   await app.captureScreen("loans/apply-confirm");
   await app.enterPin(customer.pin);
@@ -54,20 +65,24 @@ test("loan application", async ({ app, simulator, context }) => {
 });
 
 test("loan repayment", async ({ app, simulator }) => {
-  const customer = await simulator.createCustomer({ kycTier: 1 });
-  await simulator.sendPayment(customer, "/v1/loans", APPLICATION);
-  await decideLoan(simulator, customer, "approve");
+  const { customer } = await createBorrower(simulator);
   await app.launchApp(customer);
   await app.pressControl(/^Borrow/);
   await app.getText(/^None yet/).waitFor();
   await app.captureScreen("loans/loan-active");
-  await app.pressControl("Repay");
+  await app.captureOfflineScreen("loans/loan-offline");
+  await captureLoadStates(app, "loans/repay", /\/v1\/loans\//, () =>
+    app.pressControl("Repay"),
+  );
+  await app.getText("You owe").waitFor();
+  await app.captureScreen("loans/repay-empty");
   await app.pressControl("Pay in full");
   await app.captureScreen("loans/repay-not-enough");
   await app.typeAmount("0");
   await app.captureScreen("loans/repay-too-much");
   await app.pressControl("Half");
   await app.captureScreen("loans/repay-filled");
+  await app.captureOfflineScreen("loans/repay-offline");
   await app.pressControl("Review repayment");
   await app.captureScreen("loans/repay-confirm");
   await app.enterPin(customer.pin);
@@ -75,12 +90,40 @@ test("loan repayment", async ({ app, simulator }) => {
   await app.captureScreen("loans/repay-result");
 });
 
+test("partly repaid loan", async ({ app, simulator }) => {
+  const { customer, loanId } = await createBorrower(simulator, {
+    NGN: "999992000.49",
+  });
+  for (const amount of ["5000", "2500.50", "3000", "1500"]) {
+    await simulator.sendPayment(customer, "/v1/loan-repayments", {
+      loanId,
+      amount,
+    });
+  }
+  await app.launchApp(customer);
+  await app.pressControl(/^Borrow/);
+  await app.getText("Repayments").waitFor();
+  await app.captureScreen("loans/loan-partly-repaid");
+  await captureLoadStates(app, "loans/repayments", /loan-repayments/, () =>
+    app.pressControl("See all"),
+  );
+  await app.getText("−₦5,000.00").waitFor();
+  await app.captureScreen("loans/repayments");
+  await app.captureOfflineScreen("loans/repayments-offline");
+  await app.pressControl("Back");
+  await app.pressControl("History");
+  await app.getText("Active").waitFor();
+  await app.captureOfflineScreen("loans/history-offline");
+  await app.pressControl("Back");
+  await app.pressControl("Repay");
+  await app.pressControl("Pay in full");
+  await app.captureScreen("loans/repay-extreme");
+});
+
 test("overdue loan", async ({ app, simulator }) => {
-  const customer = await simulator.createCustomer({ kycTier: 1 });
+  const { customer } = await createBorrower(simulator);
   const depositNaira = (amount: string) =>
     simulator.depositFunds(customer, amount);
-  await simulator.sendPayment(customer, "/v1/loans", APPLICATION);
-  await decideLoan(simulator, customer, "approve");
   await relaunchAfterDays(app, simulator, customer, 32);
   await app.getControl(/^Borrow.*overdue/).waitFor();
   await app.captureScreen("loans/home-overdue");
@@ -96,7 +139,9 @@ test("overdue loan", async ({ app, simulator }) => {
   await app.pressControl("History");
   await app.getText("Repaid").waitFor();
   await app.captureScreen("loans/history");
-  await app.pressControl(/^30-day loan/);
+  await captureLoadStates(app, "loans/loan", /\/v1\/loans\//, () =>
+    app.pressControl(/^30-day loan/),
+  );
   await app.getText("Loan repaid").waitFor();
   await app.captureScreen("loans/loan-repaid");
 });

@@ -1,9 +1,17 @@
+import type { ReactNode } from "react";
+
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Text } from "./Text";
 
 /** The line under an `AmountInput`: its bounds, or the one that the amount violates. */
-export function AmountHint({ hint, error }: { hint: string; error?: string }) {
+export function AmountHint({
+  hint,
+  error,
+}: {
+  hint: ReactNode;
+  error?: string;
+}) {
   useAnnouncement(error);
   return (
     <Text

@@ -2,15 +2,23 @@ import type { LoanRequest } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
+import { DetailRow } from "@/components/DetailList";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNaira } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
 import { formatCount } from "@/utils/formatText";
 
-import { type LoanCost } from "./loanApplication";
+import type { LoanCost } from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
-export function ApplyButton({ cost }: { cost: LoanCost }) {
+export function ApplyButton({
+  cost,
+  dueAt,
+}: {
+  cost: LoanCost;
+  dueAt: string;
+}) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
   const { principalNgn, tenorDays } = cost;
@@ -33,7 +41,9 @@ export function ApplyButton({ cost }: { cost: LoanCost }) {
           description: `${formatNaira(principalNgn)} loan application`,
         }}
       >
-        <LoanCostCard cost={cost} isOffer />
+        <LoanCostCard cost={cost} isOffer>
+          <DetailRow label="Due, if approved today" value={formatDate(dueAt)} />
+        </LoanCostCard>
       </ConfirmPaymentSheet>
     </>
   );

@@ -41,6 +41,20 @@ it("disables Continue above the limit", async () => {
   expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
+it("returns from the offer to the typed amount with Back", async () => {
+  await openWallet({ kycTier: 1 });
+  await pressControl(/^Borrow/);
+  await pressControl("₦25,000");
+  await pressControl("Continue");
+
+  await pressControl("Back");
+
+  expect(
+    screen.getByLabelText("Amount to borrow: 25,000 NGN"),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeEnabled();
+});
+
 it("offers a higher limit on Home after a full repayment", async () => {
   const customer = await openWalletWithLoan("approve");
   await pressControl(/^Borrow/);

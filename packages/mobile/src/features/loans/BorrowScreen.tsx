@@ -6,7 +6,7 @@ import type { ScreenProps } from "@/navigation/routes";
 
 import { IneligibleState } from "./IneligibleState";
 import { LoanApplicationForm } from "./LoanApplicationForm";
-import { LoanView } from "./LoanScreen";
+import { LoanView } from "./LoanView";
 import { useLoanEligibility } from "./useLoanQueries";
 
 /** Shows the active loan, the application form, or why the user cannot apply. */

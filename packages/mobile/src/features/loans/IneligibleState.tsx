@@ -1,12 +1,11 @@
 import type { LoanEligibilityResponse } from "@canji/api-client";
 
-import { DetailList, DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
-import { Section } from "@/components/Section";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { formatNaira, formatPercent } from "@/utils/formatAmount";
+import { formatNaira } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
-import { formatCount } from "@/utils/formatText";
+
+import { LoanTermList } from "./LoanTermList";
 
 type IneligibleStateProps = { eligibility: LoanEligibilityResponse };
 
@@ -14,17 +13,7 @@ export function IneligibleState({ eligibility }: IneligibleStateProps) {
   return (
     <>
       <IneligibilityNotice eligibility={eligibility} />
-      <Section title="What a loan costs">
-        <DetailList>
-          {eligibility.terms.map(({ tenorDays, ratePct, yearlyRatePct }) => (
-            <DetailRow
-              key={tenorDays}
-              label={formatCount(tenorDays, "day")}
-              value={`${formatPercent(ratePct)} flat (${formatPercent(yearlyRatePct)} a year)`}
-            />
-          ))}
-        </DetailList>
-      </Section>
+      <LoanTermList terms={eligibility.terms} />
     </>
   );
 }
@@ -55,7 +44,7 @@ function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
     <EmptyState
       symbol="person"
       title="Verify your identity to borrow"
-      message={`Add your BVN or NIN, and you can apply for up to ${formatNaira(initialLimitNgn)} with no collateral.`}
+      message={`Add your BVN or NIN to apply for up to ${formatNaira(initialLimitNgn)}, with no collateral.`}
       action={{
         label: "Verify my identity",
         onPress: () => navigation.navigate("VerifyIdentity"),

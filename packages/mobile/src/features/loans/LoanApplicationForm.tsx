@@ -6,26 +6,23 @@ import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { AmountRow, DetailList } from "@/components/DetailList";
 import { Screen } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
-import { StatusTimeline } from "@/components/StatusTimeline";
-import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { isPositive, parseKeypadText } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
-import { formatDate } from "@/utils/formatDate";
 
+import { AmountShortcuts } from "./AmountShortcuts";
 import { ApplyButton } from "./ApplyButton";
 import {
   calculateLoanCost,
   getTerm,
+  listPrincipalShortcuts,
   validatePrincipal,
-  type LoanCost,
 } from "./loanApplication";
-import { LoanCostCard } from "./LoanCostCard";
+import { OfferDetails, OfferPreview } from "./LoanOffer";
 import { TenorPicker } from "./TenorPicker";
 
 type LoanApplicationFormProps = {
@@ -38,6 +35,7 @@ export function LoanApplicationForm({
   headerAction,
 }: LoanApplicationFormProps) {
   const { terms, defaultTenorDays } = eligibility;
+  const isCompact = useIsCompactHeight();
   const [text, setText] = useState("");
   const [tenorDays, setTenorDays] = useState(defaultTenorDays);
   const [isEditing, setIsEditing] = useState(true);
@@ -47,6 +45,13 @@ export function LoanApplicationForm({
 
   const keypad = (
     <>
+      {!isPositive(text) && (
+        <AmountShortcuts
+          shortcuts={listPrincipalShortcuts(eligibility)}
+          text={text}
+          onChangeText={setText}
+        />
+      )}
       <AmountKeypad
         text={text}
         decimals={FIAT_DECIMALS}
@@ -62,8 +67,12 @@ export function LoanApplicationForm({
   return (
     <Screen
       title="Borrow"
+      gap={isCompact ? "sm" : "lg"}
+      onBack={isEditing ? undefined : () => setIsEditing(true)}
       headerAction={headerAction}
-      footer={isEditing ? keypad : <ApplyButton cost={cost} />}
+      footer={
+        isEditing ? keypad : <ApplyButton cost={cost} dueAt={term.dueAt} />
+      }
     >
       <PrincipalInput
         text={text}
@@ -76,8 +85,11 @@ export function LoanApplicationForm({
       />
       <OfflineBanner message="You can apply when you reconnect." />
       <TenorPicker terms={terms} value={tenorDays} onChange={setTenorDays} />
-      <OfferCost cost={cost} isEditing={isEditing} />
-      {!isEditing && <OfferSchedule cost={cost} dueAt={term.dueAt} />}
+      {isEditing ? (
+        <OfferPreview cost={cost} term={term} />
+      ) : (
+        <OfferDetails cost={cost} term={term} />
+      )}
     </Screen>
   );
 }
@@ -110,7 +122,7 @@ function PrincipalInput({
         code="NGN"
         decimals={FIAT_DECIMALS}
         isActive={isEditing}
-        hasError={Decimal(text || 0).gt(limitNgn)}
+        hasError={parseKeypadText(text).gt(limitNgn)}
         onPress={() => onEdit(text)}
         onPaste={onEdit}
       />
@@ -123,53 +135,5 @@ function PrincipalInput({
         error={validatePrincipal(text, eligibility)}
       />
     </Column>
-  );
-}
-
-/** Above the keypad of a short phone, only the total fits. */
-function OfferCost({
-  cost,
-  isEditing,
-}: {
-  cost: LoanCost;
-  isEditing: boolean;
-}) {
-  return useIsCompactHeight() && isEditing ? (
-    <DetailList>
-      <AmountRow
-        label="You pay back"
-        amount={cost.totalNgn}
-        code="NGN"
-        variant="bodyStrong"
-        isAlwaysVisible
-      />
-    </DetailList>
-  ) : (
-    <LoanCostCard cost={cost} isOffer />
-  );
-}
-
-function OfferSchedule({ cost, dueAt }: { cost: LoanCost; dueAt: string }) {
-  return (
-    <>
-      <StatusTimeline
-        steps={[
-          {
-            label: `${formatNaira(cost.principalNgn)} to your wallet`,
-            state: "current",
-            time: "On approval",
-          },
-          {
-            label: `${formatNaira(cost.totalNgn)} due`,
-            state: "upcoming",
-            time: formatDate(dueAt),
-          },
-        ]}
-      />
-      <Text variant="caption" color="textMuted">
-        The days count from approval. Pay early or in parts at no extra cost. If
-        you’re late, money you add goes to the loan first.
-      </Text>
-    </>
   );
 }

@@ -3,17 +3,18 @@ import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
-import { ProgressBar } from "@/components/ProgressBar";
 import { Row } from "@/components/Stack";
 import { StatusTag, type StatusTagProps } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
-import { Decimal } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
+
+import { isRepayable } from "./loanRepayment";
+import { RepaymentProgress } from "./RepaymentProgress";
 
 const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
   applied: { label: "Being reviewed", tone: "warning" },
@@ -26,7 +27,7 @@ const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
 
 export function LoanCard({ loan }: { loan: LoanResponse }) {
   const navigation = useAppNavigation();
-  const { id, status, tenorDays, ratePct, outstanding, totalNgn } = loan;
+  const { id, status, tenorDays, ratePct } = loan;
 
   return (
     <Touchable
@@ -43,12 +44,7 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
           </Text>
           <AmountText amount={loan.principalNgn} code="NGN" />
         </Row>
-        {(status === "disbursed" || status === "overdue") && (
-          <ProgressBar
-            label="Amount repaid"
-            fraction={1 - Decimal(outstanding).div(totalNgn).toNumber()}
-          />
-        )}
+        {isRepayable(loan) && <RepaymentProgress loan={loan} />}
         <Row justify="space-between" gap="xs" wraps>
           <Text variant="caption" color="textMuted">
             {describePeriod(loan)}

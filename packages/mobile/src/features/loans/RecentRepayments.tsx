@@ -28,6 +28,7 @@ export function RecentRepayments({ loanId }: { loanId: string }) {
       <QueryView
         query={query}
         subject="your repayments"
+        isInline
         skeleton={<ListSkeleton rowCount={1} />}
       >
         {({ items }) =>

@@ -12,6 +12,8 @@ import {
 } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
+import type { AmountShortcut } from "./AmountShortcuts";
+
 /** The fields that an application shares with a `LoanResponse`. */
 export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
   principalNgn: string;
@@ -62,4 +64,13 @@ export function validatePrincipal(
   return Decimal(text).gt(limitNgn)
     ? `That’s over your limit of ${formatNaira(limitNgn)}.`
     : undefined;
+}
+
+export function listPrincipalShortcuts({
+  minimumNgn,
+  limitNgn,
+}: LoanEligibilityResponse): AmountShortcut[] {
+  return [minimumNgn, Decimal(limitNgn).div(2), limitNgn]
+    .map((amount) => truncateDecimal(amount, FIAT_DECIMALS))
+    .map((text) => ({ label: formatNaira(text), text }));
 }

@@ -1,6 +1,5 @@
-import type { LoanRepaymentRequest } from "@canji/api-client";
+import type { LoanResponse } from "@canji/api-client";
 
-import type { Payment } from "@/store/paymentSlice";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import {
   Decimal,
@@ -8,19 +7,27 @@ import {
   parseKeypadText,
   truncateDecimal,
 } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
 
-export type RepaymentBounds = { outstanding: string; available: string };
+import type { AmountShortcut } from "./AmountShortcuts";
+
+export type Repayment = ReturnType<typeof evaluateRepayment>;
+
+export function isRepayable({ status }: LoanResponse): boolean {
+  return status === "disbursed" || status === "overdue";
+}
 
 /** Checks keypad `text` against what is owed and what the wallet holds. */
 export function evaluateRepayment(
   text: string,
-  { outstanding, available }: RepaymentBounds,
+  loan: LoanResponse,
+  available: string,
 ) {
+  const { outstanding } = loan;
   const amount = parseKeypadText(text);
   const exceedsOutstanding = amount.gt(outstanding);
   const exceedsAvailable = !exceedsOutstanding && amount.gt(available);
   return {
+    loan,
     amount: amount.toFixed(),
     outstandingAfter: exceedsOutstanding
       ? "0"
@@ -31,10 +38,10 @@ export function evaluateRepayment(
   };
 }
 
-export function listRepaymentShortcuts({
-  outstanding,
-  available,
-}: RepaymentBounds) {
+export function listRepaymentShortcuts(
+  { outstanding }: LoanResponse,
+  available: string,
+): AmountShortcut[] {
   const isBalanceShort =
     isPositive(available) && Decimal(available).lt(outstanding);
   return [
@@ -49,11 +56,10 @@ export function listRepaymentShortcuts({
   ];
 }
 
-export function buildRepaymentPayment(loanId: string, amount: string): Payment {
+export function calculateRepaidShare({ totalNgn, outstanding }: LoanResponse) {
+  const amount = Decimal(totalNgn).minus(outstanding);
   return {
-    path: "/v1/loan-repayments",
-    body: { loanId, amount } satisfies Omit<LoanRepaymentRequest, "pin">,
-    resourceType: "transaction",
-    description: `${formatAmount(amount, "NGN")} towards your loan`,
+    amount: amount.toFixed(),
+    fraction: amount.div(totalNgn).toNumber(),
   };
 }

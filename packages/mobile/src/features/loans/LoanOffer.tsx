@@ -1,0 +1,77 @@
+import type { LoanTermResponse } from "@canji/api-client";
+
+import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
+import { StatusTimeline } from "@/components/StatusTimeline";
+import { Text } from "@/components/Text";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { isPositive } from "@/utils/decimal";
+import { formatNaira, formatPercent } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
+
+import type { LoanCost } from "./loanApplication";
+import { LoanCostCard } from "./LoanCostCard";
+
+type OfferProps = { cost: LoanCost; term: LoanTermResponse };
+
+/** As much of the offer as fits above the keypad. */
+export function OfferPreview({ cost, term }: OfferProps) {
+  const hasPrincipal = isPositive(cost.principalNgn);
+
+  if (useIsCompactHeight()) {
+    return hasPrincipal ? (
+      <DetailList>
+        <AmountRow
+          label={`You pay back by ${formatDate(term.dueAt)}`}
+          amount={cost.totalNgn}
+          code="NGN"
+          variant="bodyStrong"
+          isAlwaysVisible
+        />
+      </DetailList>
+    ) : null;
+  }
+  return hasPrincipal ? (
+    <LoanCostCard cost={cost} isOffer />
+  ) : (
+    <DetailList>
+      <DetailRow
+        label="Interest"
+        value={`${formatPercent(term.ratePct)} flat`}
+      />
+      <DetailRow
+        label="As a yearly rate"
+        value={formatPercent(term.yearlyRatePct)}
+      />
+      <DetailRow
+        label="Due, if approved today"
+        value={formatDate(term.dueAt)}
+      />
+    </DetailList>
+  );
+}
+
+export function OfferDetails({ cost, term }: OfferProps) {
+  return (
+    <>
+      <LoanCostCard cost={cost} isOffer />
+      <StatusTimeline
+        steps={[
+          {
+            label: `${formatNaira(cost.principalNgn)} to your wallet`,
+            state: "current",
+            time: "On approval",
+          },
+          {
+            label: `${formatNaira(cost.totalNgn)} due`,
+            state: "upcoming",
+            time: formatDate(term.dueAt),
+          },
+        ]}
+      />
+      <Text variant="caption" color="textMuted">
+        The days count from approval. Pay early or in parts at no extra cost. If
+        you’re late, money you add goes to the loan first.
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import type { LoanResponse } from "@canji/api-client";
+import type { ReactNode } from "react";
+
+import { OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { DetailList, DetailRow } from "@/components/DetailList";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { formatDate } from "@/utils/formatDate";
+
+import { LoanCostCard } from "./LoanCostCard";
+import { LoanHeader } from "./LoanHeader";
+import { isRepayable } from "./loanRepayment";
+import { LoanSchedule } from "./LoanSchedule";
+import { RecentRepayments } from "./RecentRepayments";
+import { RepaymentProgress } from "./RepaymentProgress";
+
+type LoanViewProps = {
+  loan: LoanResponse;
+  updatedAt: number | undefined;
+  onRefresh: () => unknown;
+  headerAction?: ReactNode;
+};
+
+export function LoanView({ loan, updatedAt, ...screenProps }: LoanViewProps) {
+  return (
+    <Screen
+      title="Your loan"
+      footer={<LoanActions loan={loan} />}
+      {...screenProps}
+    >
+      <OfflineBanner updatedAt={updatedAt} />
+      <LoanHeader loan={loan} />
+      <LoanDetails loan={loan} />
+    </Screen>
+  );
+}
+
+function LoanDetails({ loan }: { loan: LoanResponse }) {
+  const { id, reference, status, createdAt, disbursedAt } = loan;
+  const referenceRow = (
+    <DetailRow label="Reference" value={reference} copyText={reference} />
+  );
+
+  return status === "rejected" ? (
+    <DetailList>
+      <DetailRow label="Applied on" value={formatDate(createdAt)} />
+      {referenceRow}
+    </DetailList>
+  ) : (
+    <>
+      {isRepayable(loan) && (
+        <Card isOutlined>
+          <RepaymentProgress loan={loan} />
+        </Card>
+      )}
+      <LoanSchedule loan={loan} />
+      {disbursedAt !== null && <RecentRepayments loanId={id} />}
+      <LoanCostCard cost={loan}>{referenceRow}</LoanCostCard>
+    </>
+  );
+}
+
+function LoanActions({ loan }: { loan: LoanResponse }) {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const openOffer = () => navigation.popTo("Loans");
+
+  switch (loan.status) {
+    case "applied":
+    case "approved":
+      return (
+        <Button
+          label="Back to Home"
+          onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
+        />
+      );
+    case "disbursed":
+    case "overdue":
+      return (
+        <Button
+          label="Repay"
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("RepayLoan", { loanId: loan.id })}
+        />
+      );
+    case "rejected":
+      return (
+        <Row gap="sm" align="stretch">
+          <Button
+            label="Get help"
+            variant="secondary"
+            fillsRow
+            onPress={() => navigation.navigate("NewTicket")}
+          />
+          <Button label="Apply again" fillsRow onPress={openOffer} />
+        </Row>
+      );
+    case "repaid":
+      return <Button label="See what you can borrow" onPress={openOffer} />;
+  }
+}
