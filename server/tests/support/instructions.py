@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import event
 
 requires_sqlite = pytest.mark.skipif(
-    "config.getoption('--postgres-url')", reason="counts SQLite instructions"
+    "config.getoption('--postgres-url')", reason="tests behaviour particular to SQLite"
 )
 
 
