@@ -1,10 +1,14 @@
-from alembic.autogenerate import compare_metadata
-from alembic.migration import MigrationContext
-from sqlmodel import SQLModel
+from io import StringIO
+
+from alembic import command
+
+from dev.schema import create_alembic_config
 
 
 def test_migrations_match_models(environment):
-    with environment.dependencies.database.engine.connect() as connection:
-        differences = compare_metadata(MigrationContext.configure(connection), SQLModel.metadata)
+    config = create_alembic_config(environment.dependencies.database)
+    config.stdout = StringIO()
 
-    assert differences == []
+    command.check(config)
+
+    assert config.stdout.getvalue() == "No new upgrade operations detected.\n"

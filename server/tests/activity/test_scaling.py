@@ -1,13 +1,12 @@
-from datetime import timedelta
 from functools import partial
-from uuid import uuid4
 
-from sqlmodel import insert, select
+from sqlmodel import select
 
 from canji.activity.service import TransactionFilters, list_transactions
 from canji.core.pagination import PageRequest
 from canji.transactions.models import Transaction
 from tests.support.instructions import count_instructions, requires_sqlite
+from tests.support.transactions import insert_older_copies
 
 FILTERS = [
     TransactionFilters(),
@@ -20,20 +19,6 @@ FILTERS = [
     TransactionFilters(status="failed"),
     TransactionFilters(search="cj 0000 0000 01"),
 ]
-
-
-def insert_older_copies(environment, transaction, indexes):
-    rows = [
-        {
-            **dict(transaction),
-            "id": uuid4(),
-            "reference": f"CJ-0000-{index // 100:04}-{index % 100:02}",
-            "created_at": transaction.created_at - timedelta(minutes=index),
-        }
-        for index in indexes
-    ]
-    with environment.dependencies.begin_write() as uow:
-        uow.session.connection().execute(insert(Transaction), rows)
 
 
 def measure_first_and_deep_pages(environment, user_id, row_count):

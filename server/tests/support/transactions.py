@@ -1,4 +1,8 @@
+from datetime import timedelta
 from decimal import Decimal
+from uuid import uuid4
+
+from sqlmodel import insert
 
 from canji.core.assets import AssetCode
 from canji.ledger.models import LedgerAccount
@@ -29,3 +33,19 @@ def record_pending_withdrawal(environment, customer, amount="1000", name="Ada Ob
         lock_user(uow, customer.id)
         record_pending_transaction(uow, transaction)
     return transaction
+
+
+def insert_older_copies(environment, transaction, indexes, **columns):
+    """Copy transaction once per index, that many minutes earlier, without ledger entries."""
+    rows = [
+        {
+            **dict(transaction),
+            "id": uuid4(),
+            "reference": f"CJ-0000-{index // 100:04}-{index % 100:02}",
+            "created_at": transaction.created_at - timedelta(minutes=index),
+            **columns,
+        }
+        for index in indexes
+    ]
+    with environment.dependencies.begin_write() as uow:
+        uow.session.connection().execute(insert(Transaction), rows)

@@ -35,7 +35,7 @@ async def list_transactions(
     filters = service.TransactionFilters(
         types=frozenset(types or ()), asset_code=asset_code, status=status, search=search
     )
-    run_read = dependencies.run_long_read if search else dependencies.run_read
+    run_read = dependencies.run_long_read if filters.can_scan_history else dependencies.run_read
     return await run_read(
         lambda uow: service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
     )

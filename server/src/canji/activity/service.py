@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel import bindparam, col, select, union_all
 
+from canji.activity.search_index import IS_CANDIDATE, find_index_terms
 from canji.core.assets import AssetCode
 from canji.core.columns import ColumnQuery, ColumnRow, select_columns
 from canji.core.identifiers import parse_reference
@@ -24,6 +25,15 @@ class TransactionFilters:
     search: str | None = None
     reference: str | None = None
 
+    @property
+    def search_text(self) -> str:
+        return normalize_search_text(self.search) if self.search else ""
+
+    @property
+    def can_scan_history(self) -> bool:
+        """Whether no index covers the filters, so that one page can read every transaction."""
+        return bool(self.search or (self.status and (self.types or self.asset_code)))
+
 
 def list_transactions(
     uow: UnitOfWork, *, user_id: UUID, filters: TransactionFilters, page: PageRequest
@@ -32,7 +42,9 @@ def list_transactions(
     # A whole reference is found through its index, and any other text as a substring.
     if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
         filters = replace(filters, search=None, reference=reference)
-    rows = uow.fetch_columns(_build_page_query(filters, page), user_id=user_id)
+    index_terms = find_index_terms(uow, user_id, filters.search_text)
+    query = _build_page_query(filters, page, uses_search_index=index_terms is not None)
+    rows = uow.fetch_columns(query, user_id=user_id, index_terms=index_terms)
     return build_page(rows, page=page, build_item=_build_summary)
 
 
@@ -48,7 +60,9 @@ def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
 
 
 @lru_cache
-def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQuery:
+def _build_page_query(
+    filters: TransactionFilters, page: PageRequest, *, uses_search_index: bool
+) -> ColumnQuery:
     """Cached, because all users request the same first pages. user_id is a parameter."""
     query = select_columns(Transaction, SUMMARY_COLUMN_NAMES)
     query = query.where(Transaction.user_id == bindparam("user_id"))
@@ -56,8 +70,10 @@ def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQ
         query = query.where(Transaction.status == filters.status)
     if filters.reference:
         query = query.where(Transaction.reference == filters.reference)
-    if search_text := normalize_search_text(filters.search or ""):
+    if search_text := filters.search_text:
         query = query.where(col(Transaction.search_text).contains(search_text, autoescape=True))
+    if uses_search_index:
+        query = query.where(IS_CANDIDATE)
     query = _merge_queries(_split_query(query, filters), page)
     return restrict_to_page(query, table=Transaction, page=page)
 
