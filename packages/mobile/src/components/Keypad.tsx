@@ -1,6 +1,7 @@
 import { selectionAsync } from "expo-haptics";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import useLatestCallback from "use-latest-callback";
 
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { radii, sizes, spacing, useColors } from "@/theme";
@@ -21,6 +22,7 @@ const KEY_LABELS: Record<string, string> = {
 };
 
 type KeypadProps = {
+  /** `key` is a digit, "." or "backspace", or "clear" for a long press on backspace. */
   onKeyPress: (key: string) => void;
   /** Replaces the decimal point key. */
   cornerContent?: ReactNode;
@@ -32,11 +34,55 @@ export function Keypad({
   onKeyPress,
   cornerContent,
   shape = "flat",
-  disabled,
+  disabled = false,
 }: KeypadProps) {
+  // A stable callback lets the keys skip the render that each press causes.
+  const handleKeyPress = useLatestCallback((key: string) => {
+    void selectionAsync();
+    onKeyPress(key);
+  });
+  const isRound = shape === "round";
+
+  return (
+    <View style={isRound && styles.roundKeypad}>
+      {KEY_ROWS.map((keys) => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map((key) => (
+            <View key={key} style={styles.cell}>
+              {key === "." && cornerContent !== undefined ? (
+                cornerContent
+              ) : (
+                <Key
+                  value={key}
+                  isRound={isRound}
+                  disabled={disabled}
+                  onKeyPress={handleKeyPress}
+                />
+              )}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type KeyProps = {
+  value: string;
+  isRound: boolean;
+  disabled: boolean;
+  onKeyPress: (key: string) => void;
+};
+
+const Key = memo(function Key({
+  value,
+  isRound,
+  disabled,
+  onKeyPress,
+}: KeyProps) {
   const colors = useColors();
   const isCompact = useIsCompactHeight();
-  const isRound = shape === "round";
+  const isBackspace = value === "backspace";
   const diameter = isCompact ? 60 : 72;
   const keyStyle = isRound
     ? {
@@ -47,44 +93,24 @@ export function Keypad({
       }
     : [styles.flatKey, { height: isCompact ? sizes.touchTarget : 52 }];
 
-  function renderKey(key: string) {
-    return (
-      <Touchable
-        aria-label={KEY_LABELS[key] ?? key}
-        disabled={disabled}
-        style={[styles.key, keyStyle, disabled && styles.dimmed]}
-        onPress={() => {
-          void selectionAsync();
-          onKeyPress(key);
-        }}
-      >
-        {key === "backspace" ? (
-          <Icon name="backspace" size={26} />
-        ) : (
-          <Text variant="amount" allowFontScaling={false} style={styles.digit}>
-            {key}
-          </Text>
-        )}
-      </Touchable>
-    );
-  }
-
   return (
-    <View style={isRound && styles.roundKeypad}>
-      {KEY_ROWS.map((keys) => (
-        <View key={keys[0]} style={styles.row}>
-          {keys.map((key) => (
-            <View key={key} style={styles.cell}>
-              {key === "." && cornerContent !== undefined
-                ? cornerContent
-                : renderKey(key)}
-            </View>
-          ))}
-        </View>
-      ))}
-    </View>
+    <Touchable
+      aria-label={KEY_LABELS[value] ?? value}
+      disabled={disabled}
+      style={[styles.key, keyStyle, disabled && styles.dimmed]}
+      onPress={() => onKeyPress(value)}
+      onLongPress={isBackspace ? () => onKeyPress("clear") : undefined}
+    >
+      {isBackspace ? (
+        <Icon name="backspace" size={26} />
+      ) : (
+        <Text variant="amount" allowFontScaling={false} style={styles.digit}>
+          {value}
+        </Text>
+      )}
+    </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   roundKeypad: { width: 300, alignSelf: "center", gap: spacing.md },

@@ -62,6 +62,9 @@ export function PinPad({
   }, [error, shakeOffset]);
 
   function handleKeyPress(key: string) {
+    if (key === "clear") {
+      return setPin("");
+    }
     const nextPin = key === "backspace" ? pin.slice(0, -1) : pin + key;
     const isComplete = nextPin.length === PIN_LENGTH;
     setPin(isComplete ? "" : nextPin);

@@ -9,12 +9,15 @@ import { removeInvisibleMarks } from "./formatText";
 
 const MAX_INTEGER_DIGITS = 12;
 
-/** Returns the amount text after one key: a digit, "." or "backspace". */
+/** Returns the amount text after one key: a digit, ".", "backspace" or "clear". */
 export function applyAmountKey(
   text: string,
   key: string,
   decimals: number,
 ): string {
+  if (key === "clear") {
+    return "";
+  }
   if (key === "backspace") {
     return text.slice(0, -1);
   }

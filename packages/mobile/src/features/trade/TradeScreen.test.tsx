@@ -73,6 +73,16 @@ it("pastes a formatted amount on a long press", async () => {
   expect(await screen.findByLabelText("You pay: 2,500 NGN")).toBeOnTheScreen();
 });
 
+it("clears the amount on a long press of Delete", async () => {
+  await openWallet({ balances: { ETH: "0.019919999999999999" } });
+  await pressControl("Sell");
+  await pressControl("Max");
+
+  fireEvent(screen.getByLabelText("Delete digit"), "longPress");
+
+  expect(await screen.findByLabelText("You pay: 0 ETH")).toBeOnTheScreen();
+});
+
 it("disables Review when the amount exceeds the balance", async () => {
   await openWallet({ balances: { NGN: "5000" } });
 
