@@ -1,3 +1,4 @@
+import { sendWithdrawal } from "../support/activity";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 import {
@@ -28,6 +29,19 @@ test("withdrawal form", async ({ app, simulator }) => {
   await app.pressControl(/^Adaeze/, "radio");
   await app.pressControl("Review withdrawal");
   await app.captureScreen("withdraw/confirm");
+});
+
+test("withdrawal after one from another phone", async ({ app, simulator }) => {
+  const customer = await openWalletWithAccount(app, simulator, {
+    balances: { NGN: "10000" },
+  });
+  await app.pressControl("Withdraw");
+  await app.typeAmount("8000");
+  await app.pressControl("Review withdrawal");
+  await sendWithdrawal(simulator, customer, "7900");
+  await app.enterPin(customer.pin);
+  await app.getText(/^You don’t have enough/).waitFor();
+  await app.captureScreen("withdraw/refused");
 });
 
 test("withdrawal form without data", async ({ app }) => {

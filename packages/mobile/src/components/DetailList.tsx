@@ -13,6 +13,8 @@ import { Touchable } from "./Touchable";
 
 // Longer text, such as a coin address or a hash, goes under its label.
 const MAX_INLINE_LENGTH = 33;
+// An identifier has wider characters than prose, and shares its line with the copy icon.
+const MAX_INLINE_COPYABLE_LENGTH = 20;
 
 /** A card of `DetailRow`s. */
 export function DetailList({ children }: PropsWithChildren) {
@@ -29,9 +31,11 @@ type DetailRowProps = {
 export function DetailRow({ label, value, copyText }: DetailRowProps) {
   const copyToClipboard = useCopyText();
   const { fontScale } = useWindowDimensions();
+  const maxInlineLength =
+    copyText === undefined ? MAX_INLINE_LENGTH : MAX_INLINE_COPYABLE_LENGTH;
   const isStacked =
     useIsLargeText() ||
-    (typeof value === "string" && value.length * fontScale > MAX_INLINE_LENGTH);
+    (typeof value === "string" && value.length * fontScale > maxInlineLength);
   const valueStyle = [
     styles.value,
     isStacked ? styles.stackedValue : styles.inlineValue,

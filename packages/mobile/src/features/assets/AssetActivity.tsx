@@ -44,8 +44,12 @@ export function AssetActivity({ assetCode, disabled }: AssetActivityProps) {
             <InlineEmptyState
               symbol="pending"
               title="Nothing yet"
-              message={`Your ${ASSET_NAMES[assetCode]} payments and trades will show here.`}
-              action={{ ...addFundsAction, disabled }}
+              message="Your payments and trades will show here."
+              action={{
+                label: `${addFundsAction.label} ${ASSET_NAMES[assetCode]}`,
+                disabled,
+                onPress: addFundsAction.onPress,
+              }}
             />
           ) : (
             items.map((transaction) => (

@@ -66,7 +66,7 @@ function BalanceBreakdown({
   return (
     <>
       <AmountRow label="Available" amount={available} code={assetCode} />
-      <AmountRow label="Being sent" amount={locked} code={assetCode} />
+      <AmountRow label="In pending payments" amount={locked} code={assetCode} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function HomeBanners({
 
   return (
     <>
-      <OfflineBanner message="Prices are delayed and payments are paused." />
+      <OfflineBanner message="Prices delayed. Payments are paused for now." />
       {isOnline && portfolio && hasRefreshFailed && (
         <Banner
           tone="warning"

@@ -1,12 +1,13 @@
 import type { QuoteResponse } from "@canji/api-client";
 
-import { Banner, ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { Decimal } from "@/utils/decimal";
 
+import { QuoteErrorBanner } from "./QuoteErrorBanner";
 import { QuoteSummary } from "./QuoteSummary";
 import type { LiveQuote } from "./useLiveQuote";
 
@@ -23,7 +24,7 @@ export function ExpiredQuoteNotice({
   onAccept,
   onCancel,
 }: ExpiredQuoteNoticeProps) {
-  const { quote, error, isLoading } = liveQuote;
+  const { quote, isLoading } = liveQuote;
   const explanation = `Prices are held for ${expiredQuote.expiresInSeconds} seconds. Nothing left your wallet.`;
 
   return (
@@ -38,7 +39,7 @@ export function ExpiredQuoteNotice({
         }
       />
       <OfflineBanner />
-      <ErrorBanner error={error} />
+      <QuoteErrorBanner liveQuote={liveQuote} />
       {isLoading && <Skeleton height={202} />}
       {quote && (
         <QuoteSummary quote={quote}>

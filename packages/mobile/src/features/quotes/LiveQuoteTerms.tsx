@@ -1,38 +1,27 @@
-import { hasErrorCode } from "@canji/api-client";
 import type { PropsWithChildren, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { Banner } from "@/components/Banner";
 import { DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
-import { describeError } from "@/utils/describeError";
 
 import { QuoteCountdown } from "./QuoteCountdown";
 import { QuoteTerms } from "./QuoteSummary";
 import type { LiveQuote } from "./useLiveQuote";
 
-/** The rate, fee and countdown under an amount, or why there is no quote. */
+/** The rate, fee and countdown under an amount. */
 export function LiveQuoteTerms({
-  liveQuote: { quote, error, isLoading },
+  liveQuote: { quote, isLoading },
 }: {
   liveQuote: LiveQuote;
 }) {
-  if (error) {
-    return (
-      <Banner
-        tone={hasErrorCode(error, "prices_stale") ? "warning" : "danger"}
-        message={describeError(error)}
-      />
-    );
-  }
   if (quote) {
     return (
       <TermsLayout countdown={<QuoteCountdown key={quote.id} quote={quote} />}>
-        <QuoteTerms quote={quote} />
+        <QuoteTerms quote={quote} precision="list" />
       </TermsLayout>
     );
   }

@@ -40,13 +40,19 @@ export function QuoteSummary({
       <Divider />
       <Column gap="sm">
         {children}
-        <QuoteTerms quote={quote} />
+        <QuoteTerms quote={quote} precision="full" />
       </Column>
     </Card>
   );
 }
 
-export function QuoteTerms({ quote }: { quote: QuoteResponse }) {
+export function QuoteTerms({
+  quote,
+  precision,
+}: {
+  quote: QuoteResponse;
+  precision: "list" | "full";
+}) {
   return (
     <>
       <DetailRow
@@ -57,6 +63,7 @@ export function QuoteTerms({ quote }: { quote: QuoteResponse }) {
         label={`Fee (${formatPercent(quote.feePct)})`}
         amount={quote.feeAmount}
         code={quote.toAsset}
+        precision={precision}
         isAlwaysVisible
       />
     </>

@@ -10,6 +10,7 @@ import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
+import { QuoteErrorBanner } from "@/features/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -67,7 +68,7 @@ function TradeEntry({
     if (!hasEnoughFunds) {
       return <InsufficientFundsBanner assetCode={form.assets.from} />;
     }
-    return liveQuote.error && <LiveQuoteTerms liveQuote={liveQuote} />;
+    return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
   }
 
   const refusal = renderRefusal();

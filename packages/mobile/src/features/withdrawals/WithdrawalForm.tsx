@@ -13,7 +13,7 @@ import { TextButton } from "@/components/TextButton";
 import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
-import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
+import { QuoteErrorBanner } from "@/features/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -71,7 +71,7 @@ export function WithdrawalForm({
     if (amount.exceedsBalance) {
       return <InsufficientFundsBanner assetCode={sourceAsset} />;
     }
-    return liveQuote.error && <LiveQuoteTerms liveQuote={liveQuote} />;
+    return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
   }
 
   const refusal = renderRefusal();

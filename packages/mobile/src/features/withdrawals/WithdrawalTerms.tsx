@@ -37,4 +37,6 @@ export function WithdrawalTerms({ amount, limit }: WithdrawalTermsProps) {
   );
 }
 
-const styles = StyleSheet.create({ compactCard: { padding: spacing.md } });
+const styles = StyleSheet.create({
+  compactCard: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+});
