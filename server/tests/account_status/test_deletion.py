@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -8,6 +9,8 @@ from canji.transactions.models import Transaction, TransactionType
 from tests.support.investments import request_investment
 from tests.support.loans import request_loan
 from tests.support.naira import request_withdrawal
+from tests.support.queue_items import create_suspense_debt
+from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import get_error
 from tests.support.users import delete_account
 
@@ -44,6 +47,13 @@ def test_forfeit_limit_applies_to_total_of_all_assets(create_customer):
     assert customer.get("/v1/me/deletion-check").json()["canForfeit"] is False
 
 
+def test_coins_cannot_be_forfeited_at_stale_price(create_customer, environment):
+    customer = create_customer(BTC="0.000001")
+    environment.clock.advance_time(timedelta(minutes=6))
+
+    assert get_error(delete_account(customer, BTC="0.000001")) == (409, "account_not_empty")
+
+
 def test_forfeit_is_recorded_as_send(create_customer, environment):
     delete_account(create_customer(NGN="999.99"), NGN="999.99")
 
@@ -71,6 +81,20 @@ def test_pending_withdrawal_is_listed_as_blocker(create_customer):
     request_withdrawal(customer, "5000")
 
     assert list_blockers(customer) == ["pending_transaction"]
+
+
+def test_debt_in_suspense_is_listed_as_blocker(create_customer, environment):
+    customer = create_customer(NGN="5000")
+    create_suspense_debt(environment, customer)
+
+    assert list_blockers(customer) == ["open_suspense_item"]
+
+
+def test_unsettled_remittance_is_listed_as_blocker(client, create_customer, environment):
+    customer = create_customer()
+    PayPalDriver(client, environment).send_payment(get_handle(customer), name="PENDING")
+
+    assert list_blockers(customer) == ["pending_remittance"]
 
 
 def test_deposit_after_deletion_goes_to_suspense(client, create_customer, environment):

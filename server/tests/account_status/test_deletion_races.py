@@ -9,6 +9,7 @@ from canji.transactions import service as transaction_service
 from tests.support.coins import list_platform_entries
 from tests.support.naira import list_suspense_items
 from tests.support.responses import get_error
+from tests.support.transfers import send_transfer
 from tests.support.users import delete_account
 
 # Long enough for a request that takes no lock to finish.
@@ -38,8 +39,7 @@ def sender(create_customer):
 
 @pytest.fixture
 def request_transfer(sender, customer):
-    body = {"recipientPhone": customer.phone, "assetCode": "NGN", "amount": "500"}
-    return partial(sender.post_payment, "/v1/transfers", body)
+    return partial(send_transfer, sender, customer.phone, "500")
 
 
 @pytest.fixture

@@ -7,6 +7,7 @@ from tests.support.assets import pause_asset
 from tests.support.coins import send_coins
 from tests.support.responses import get_error
 from tests.support.trades import create_confirm_path, request_quote
+from tests.support.transfers import send_transfer
 
 ASSET_DISABLED = (422, "asset_disabled")
 
@@ -45,10 +46,11 @@ def test_send_refuses_paused_asset(customer, environment):
 
 
 def test_transfer_refuses_paused_asset(customer, create_customer, environment):
-    body = {"recipientPhone": create_customer().phone, "assetCode": "ETH", "amount": "0.001"}
     pause_asset(environment, "ETH")
 
-    assert get_error(customer.post_payment("/v1/transfers", body)) == ASSET_DISABLED
+    response = send_transfer(customer, create_customer().phone, "0.001", "ETH")
+
+    assert get_error(response) == ASSET_DISABLED
 
 
 def test_pause_hides_deposit_address_of_that_asset_only(customer, environment):

@@ -61,6 +61,12 @@ def test_ported_number_is_sent_to_chosen_network(customer, environment):
     assert environment.biller.orders.find_value(transaction["reference"]).provider_code == "glo"
 
 
+def test_plan_price_is_rounded_up_to_kobo(customer, environment):
+    environment.biller.price_overrides.set_value("gotv-max", Decimal("8500.001"))
+
+    assert post_bill(customer, TV).json()["amount"] == "8500.01"
+
+
 def test_plan_price_and_customer_name_come_from_provider(customer):
     transaction = post_bill(customer, TV, customerName="Someone Else").json()
 

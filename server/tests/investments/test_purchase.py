@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.investments import create_investment_path, get_plan, request_investment
+from tests.support.prices import refresh_price
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 
 
@@ -23,6 +24,14 @@ def test_purchase_validates_principal(create_customer, principal, currency, expe
     customer = create_customer(USD="100", NGN="20000")
 
     assert get_error(request_investment(customer, principal, "Starter", currency)) == expected
+
+
+def test_naira_minimum_is_rounded_up(create_customer, environment):
+    refresh_price(environment, "NGN", "1550.0001")
+
+    response = request_investment(create_customer(NGN="20000"), "15500", "Starter", "NGN")
+
+    assert get_error(response) == (422, "below_minimum")
 
 
 def test_purchase_debits_principal_and_states_payout(create_customer):

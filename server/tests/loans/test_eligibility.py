@@ -2,10 +2,8 @@ from datetime import timedelta
 from decimal import Decimal
 
 import pytest
-from sqlmodel import select
 
 from canji.loans.terms import calculate_limit
-from canji.remittances.models import RemittanceTransfer
 from tests.support.identity import request_verification
 from tests.support.loans import (
     create_disbursed_loan,
@@ -13,8 +11,9 @@ from tests.support.loans import (
     request_loan,
     request_repayment,
 )
+from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import get_error
-from tests.support.users import freeze_user, renew_session
+from tests.support.users import delete_account, freeze_user, renew_session
 
 
 def test_tier_0_user_must_verify_identity(create_customer):
@@ -61,11 +60,13 @@ def test_late_repayment_blocks_loans_for_90_days(create_customer, environment, d
 
 
 @pytest.mark.parametrize(("age_days", "expected"), [(89, "recent_chargeback"), (90, None)])
-def test_chargeback_blocks_loans_for_90_days(create_customer, environment, age_days, expected):
-    customer = create_customer(kyc_tier=1, USD="50")
-    with environment.dependencies.begin_write() as uow:
-        transfer = uow.session.exec(select(RemittanceTransfer)).one()
-        transfer.charged_back_at = uow.now - timedelta(days=age_days)
+def test_chargeback_blocks_loans_for_90_days(
+    client, create_customer, environment, age_days, expected
+):
+    customer, paypal = create_customer(kyc_tier=1), PayPalDriver(client, environment)
+    paypal.send_event(paypal.send_payment(get_handle(customer)), "REVERSED")
+    environment.clock.advance_time(timedelta(days=age_days))
+    renew_session(environment, customer)
 
     assert get_eligibility(customer)["ineligibilityReason"] == expected
 
@@ -76,7 +77,7 @@ def test_late_repayment_follows_identity_to_new_account(create_customer, environ
     loan_id = create_disbursed_loan(former_customer, tenor_days=14)
     environment.advance_clock(timedelta(days=15))
     request_repayment(former_customer, loan_id, "20400")
-    former_customer.request("DELETE", "/v1/me", json={"pin": former_customer.pin})
+    delete_account(former_customer)
     customer = create_customer()
 
     request_verification(customer)

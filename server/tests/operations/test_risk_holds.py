@@ -10,6 +10,8 @@ from canji.operations.models import RiskHold
 from canji.operations.service import reject_operation, release_operation
 from canji.users.service import lock_user
 from dev.fakes.rail import RailMode, RailName
+from tests.support.bills import AIRTIME, post_bill
+from tests.support.coins import send_coins
 from tests.support.naira import (
     get_naira_balance,
     list_notification_titles,
@@ -19,6 +21,7 @@ from tests.support.naira import (
     run_payout_job,
 )
 from tests.support.responses import run_in_parallel
+from tests.support.transfers import send_transfer
 
 
 def record_credential_change(environment, customer, field_name, age):
@@ -88,6 +91,23 @@ def test_11th_payment_within_an_hour_is_held(environment, customer, delay_second
 
     reasons = [find_hold_reason(environment, response) for response in responses[-2:]]
     assert reasons == [None, expected_reason]
+
+
+def test_hourly_count_includes_every_kind_of_payment(environment, create_customer):
+    customer = create_customer(NGN="10000", ETH="1")
+    send_coins(customer, "0.005")
+    send_transfer(customer, create_customer().phone)
+    for _ in range(8):
+        post_bill(customer, AIRTIME)
+
+    assert find_hold_reason(environment, request_withdrawal(customer, "1000")) == "high_frequency"
+
+
+@pytest.mark.parametrize(("amount", "expected_reason"), [("1.46", None), ("1.47", "large_amount")])
+def test_coin_send_is_valued_at_its_price(environment, create_customer, amount, expected_reason):
+    response = send_coins(create_customer(ETH="2"), amount)
+
+    assert find_hold_reason(environment, response) == expected_reason
 
 
 def test_price_feed_outage_does_not_stop_withdrawals(environment, customer):

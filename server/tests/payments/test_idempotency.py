@@ -51,6 +51,15 @@ def test_key_of_same_route_with_different_amount_is_rejected(create_customer):
     assert get_error(response) == (409, "idempotency_key_reused")
 
 
+def test_key_of_another_user_does_not_affect_request(customer, create_customer):
+    other_customer = create_customer(BTC="0.01")
+    other_customer.post_payment(create_confirm_path(other_customer), idempotency_key=KEY)
+
+    customer.post_payment(create_confirm_path(customer), idempotency_key=KEY)
+
+    assert customer.get_available("BTC") == "0.19000000"
+
+
 def test_refusal_does_not_consume_key(customer):
     path = create_confirm_path(customer)
     customer.post_payment(path, {"pin": "9999"}, idempotency_key=KEY)

@@ -1,5 +1,6 @@
 from tests.support.naira import request_withdrawal
 from tests.support.trades import request_quote
+from tests.support.transfers import send_transfer
 
 KEY = "5b0c1f0e-7a52-4c1d-9f43-2e8d6a7b9c10"
 
@@ -16,9 +17,8 @@ def test_both_transactions_of_cash_out_have_request_key(create_customer):
 
 def test_recipient_of_transfer_does_not_see_request_key(create_customer):
     sender, recipient = create_customer(NGN="500"), create_customer()
-    body = {"recipientPhone": recipient.phone, "assetCode": "NGN", "amount": "500"}
 
-    sender.post_payment("/v1/transfers", body, idempotency_key=KEY)
+    send_transfer(sender, recipient.phone, "500", idempotency_key=KEY)
 
     [credit] = recipient.list_transactions()
     assert credit["idempotencyKey"] == credit["id"]

@@ -1,16 +1,11 @@
 from datetime import timedelta
-from decimal import Decimal
 
 import pytest
 
 from dev.fakes.rail import RailMode, RailName
+from tests.support.prices import refresh_price
 from tests.support.responses import get_error
 from tests.support.trades import create_confirm_path, request_quote
-
-
-def refresh_btc_price(environment, value, after_seconds=60):
-    environment.price_feed.overrides.set_value("BTC", Decimal(value))
-    environment.advance_clock(timedelta(seconds=after_seconds))
 
 
 def request_btc_quote(customer):
@@ -18,20 +13,20 @@ def request_btc_quote(customer):
 
 
 def test_refresh_accepts_move_of_20_percent(create_customer, environment):
-    refresh_btc_price(environment, "115680")
+    refresh_price(environment, "BTC", "115680")
 
     assert request_btc_quote(create_customer()).json()["rate"] == "115680"
 
 
 @pytest.mark.parametrize("value", ["0", "-1"])
 def test_refresh_discards_non_positive_price(create_customer, environment, value):
-    refresh_btc_price(environment, value)
+    refresh_price(environment, "BTC", value)
 
     assert request_btc_quote(create_customer()).json()["rate"] == "96400"
 
 
 def test_large_move_pauses_quotes(create_customer, environment):
-    refresh_btc_price(environment, "50000")
+    refresh_price(environment, "BTC", "50000")
 
     assert get_error(request_btc_quote(create_customer())) == (503, "prices_stale")
 
@@ -41,14 +36,21 @@ def test_large_move_pauses_confirm_of_open_quote(create_customer, environment):
     environment.clock.advance_time(timedelta(seconds=50))
     path = create_confirm_path(customer)
 
-    refresh_btc_price(environment, "50000", after_seconds=10)
+    refresh_price(environment, "BTC", "50000", after_seconds=10)
 
     assert get_error(customer.post_payment(path)) == (503, "prices_stale")
 
 
+def test_different_large_move_does_not_confirm_first(create_customer, environment):
+    refresh_price(environment, "BTC", "50000")
+    refresh_price(environment, "BTC", "5000")
+
+    assert get_error(request_btc_quote(create_customer())) == (503, "prices_stale")
+
+
 def test_large_move_is_accepted_when_repeated(create_customer, environment):
-    refresh_btc_price(environment, "50000")
-    refresh_btc_price(environment, "50100")
+    refresh_price(environment, "BTC", "50000")
+    refresh_price(environment, "BTC", "50100")
 
     assert request_btc_quote(create_customer()).json()["rate"] == "50100"
 

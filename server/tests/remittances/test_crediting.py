@@ -86,6 +86,15 @@ def test_preference_converts_at_ordinary_quote(paypal, customer, handle):
     assert (customer.get_available("USD"), customer.get_available("NGN")) == ("0.00", "306900.00")
 
 
+def test_conversion_omits_amount_refunded_during_hold(paypal, customer, handle, environment):
+    enable_conversion(customer)
+    paypal.send_event(paypal.send_payment(handle, "500", is_fee_waived=True), "REFUNDED", "100")
+
+    environment.advance_clock(timedelta(hours=72))
+
+    assert (customer.get_available("USD"), customer.get_available("NGN")) == ("0.00", "613800.00")
+
+
 def test_stale_rate_keeps_dollars_and_says_so(paypal, customer, handle, environment):
     enable_conversion(customer)
     environment.clock.advance_time(timedelta(minutes=3))

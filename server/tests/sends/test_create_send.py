@@ -4,8 +4,10 @@ from uuid import uuid4
 
 import pytest
 
+from dev.fakes.rail import RailMode, RailName
 from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, send_coins
 from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.transfers import send_transfer
 
 
 def test_send_locks_exactly_amount_without_fee(create_customer):
@@ -73,6 +75,24 @@ def test_parallel_sends_stop_at_daily_count(create_customer):
 
     refusals = [get_error(response) for response in responses if response.is_error]
     assert refusals == [(422, "send_count_exceeded")]
+
+
+def test_reversed_sends_do_not_use_daily_count(create_customer, environment):
+    customer = create_customer(ETH="1")
+    environment.rails[RailName.CHAINS].set_mode(RailMode.FAIL)
+    for _ in range(10):
+        send_coins(customer, "0.005")
+    environment.run_due_jobs()
+
+    assert send_coins(customer, "0.005").status_code == 200
+
+
+def test_transfers_do_not_use_daily_count(create_customer):
+    sender, recipient = create_customer(ETH="1"), create_customer()
+    for _ in range(10):
+        send_transfer(sender, recipient.phone, "0.0001", "ETH").raise_for_status()
+
+    assert send_coins(sender, "0.005").status_code == 200
 
 
 def test_daily_count_resets_at_lagos_midnight(create_customer, environment):

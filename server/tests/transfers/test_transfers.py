@@ -11,12 +11,8 @@ from canji.transfers.jobs import dispatch_transfers
 from canji.users.service import lock_user
 from tests.support.coins import list_transaction_notifications
 from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.transfers import send_transfer
 from tests.support.users import mark_user_deleted
-
-
-def send_transfer(sender, phone, amount="1000", asset_code="NGN", note=None, **options):
-    body = {"recipientPhone": phone, "assetCode": asset_code, "amount": amount, "note": note}
-    return sender.post_payment("/v1/transfers", body, **options)
 
 
 def look_up_recipient(customer, phone):
