@@ -5,7 +5,10 @@ import pytest
 
 from tests.support.naira import list_suspense_items, request_withdrawal
 from tests.support.notifications import list_notifications
+from tests.support.prices import refresh_price
+from tests.support.queue_items import get_suspense_item_id
 from tests.support.remittances import enable_conversion, get_handle
+from tests.support.staff import create_signed_in_staff
 from tests.support.trades import execute_swap
 
 
@@ -13,11 +16,6 @@ def get_wallet_state(customer):
     """Return the available Naira and dollars, and the account's status."""
     status = customer.get("/v1/me").json()["status"]
     return customer.get_available("NGN"), customer.get_available("USD"), status
-
-
-def set_naira_rate(environment, rate):
-    environment.price_feed.overrides.set_value("NGN", Decimal(rate))
-    environment.advance_clock(timedelta(minutes=1))
 
 
 @pytest.fixture
@@ -31,7 +29,7 @@ def converted_capture_id(paypal, customer, handle):
 def test_reversal_undoes_conversion_whatever_the_rate_is_now(
     paypal, customer, environment, converted_capture_id, later_rate
 ):
-    set_naira_rate(environment, later_rate)
+    refresh_price(environment, "NGN", later_rate)
 
     paypal.send_event(converted_capture_id, "REVERSED")
 
@@ -39,7 +37,7 @@ def test_reversal_undoes_conversion_whatever_the_rate_is_now(
 
 
 def test_partial_refunds_undo_conversion_that_was_rounded(paypal, customer, handle, environment):
-    set_naira_rate(environment, "1550.37")
+    refresh_price(environment, "NGN", "1550.37")
     enable_conversion(customer)
     capture_id = paypal.send_payment(handle)
 
@@ -52,7 +50,7 @@ def test_partial_refunds_undo_conversion_that_was_rounded(paypal, customer, hand
 def test_reversal_uses_lowest_rate_of_manual_conversions(paypal, customer, handle, environment):
     capture_id = paypal.send_payment(handle, "100", is_fee_waived=True)
     execute_swap(customer, "50", "USD")
-    set_naira_rate(environment, "1650")
+    refresh_price(environment, "NGN", "1650")
     execute_swap(customer, "10", "USD")
 
     paypal.send_event(capture_id, "REVERSED")
@@ -63,7 +61,7 @@ def test_reversal_uses_lowest_rate_of_manual_conversions(paypal, customer, handl
 def test_reversal_without_later_conversion_uses_market_rate(paypal, create_customer, environment):
     customer = create_customer(NGN="200000", USD="10")
     execute_swap(customer, "10", "USD")
-    set_naira_rate(environment, "1650")
+    refresh_price(environment, "NGN", "1650")
     capture_id = paypal.send_payment(get_handle(customer), "100", is_fee_waived=True)
     execute_swap(customer, "100", "USD", "BTC")
 
@@ -90,6 +88,24 @@ def test_only_spent_naira_becomes_shortfall(paypal, customer, environment, conve
 
     assert get_wallet_state(customer) == ("4.94", "0.00", "frozen")
     assert list_suspense_items(environment) == [("chargeback_shortfall", "-6.52")]
+
+
+@pytest.mark.parametrize(
+    ("deposit_amount", "expected"), [("10000", (303, "0.00")), ("9999.99", (422, "10004.93"))]
+)
+def test_staff_recover_whole_shortfall_from_later_naira_or_take_nothing(
+    paypal, client, customer, environment, converted_capture_id, deposit_amount, expected
+):
+    request_withdrawal(customer, "10000")
+    paypal.send_event(converted_capture_id, "REVERSED")
+    environment.bank_rail.receive_deposit(customer.id, Decimal(deposit_amount))
+    environment.run_due_jobs()
+
+    response = create_signed_in_staff(client).post_decision(
+        "/suspense", "recover_suspense", get_suspense_item_id(environment)
+    )
+
+    assert (response.status_code, customer.get_available("NGN")) == expected
 
 
 def test_notification_states_naira_taken(paypal, customer, converted_capture_id):

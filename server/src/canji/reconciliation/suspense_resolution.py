@@ -8,7 +8,8 @@ from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
 from canji.ledger.service import Movement, post_movements
-from canji.suspense.models import SuspenseItem, SuspenseStatus
+from canji.remittances.buyback import buy_back_dollars
+from canji.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
 from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import Transaction, TransactionType
 from canji.transactions.service import notify_transaction, record_completed_transaction
@@ -55,6 +56,9 @@ def resolve_suspense_item(
 
 def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
     original = uow.session.get_one(Transaction, item.transaction_id)
+    if item.reason is SuspenseReason.CHARGEBACK_SHORTFALL:
+        # The frozen user can add Naira, but cannot swap it.
+        buy_back_dollars(uow, original, -item.amount)
     recovery = Transaction(
         user_id=original.user_id,
         type=TransactionType.SEND,
