@@ -7,6 +7,7 @@ import pytest
 from canji.statements.csv_format import DESCRIPTION_BY_TYPE
 from canji.transactions.models import TransactionType
 from canji.transactions.service import lock_transaction, reverse_debit
+from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import get_error
 from tests.support.trades import execute_swap
 from tests.support.transactions import record_pending_withdrawal
@@ -43,6 +44,15 @@ def test_statement_covers_whole_lagos_days(environment, create_customer):
         ("2027-01-09 23:59:59", "Withdrawal", "", "500.00", "6500.00"),
         ("2027-01-09", "Closing balance", "", "", "6500.00"),
     ]
+
+
+def test_partial_chargeback_is_not_described_as_send(client, environment, create_customer):
+    customer, paypal = create_customer(), PayPalDriver(client, environment)
+    paypal.send_event(paypal.send_payment(get_handle(customer)), "REFUNDED", "30")
+
+    rows = read_columns(request_statement(customer, asset_code="USD"), *AMOUNT_COLUMNS)
+
+    assert rows[2] == ("Taken back by PayPal", "", "30.00", "65.30")
 
 
 def test_trade_appears_under_both_assets(create_customer):

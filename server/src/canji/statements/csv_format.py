@@ -7,6 +7,7 @@ from canji.core.clock import LAGOS_TIME_ZONE
 from canji.core.money import format_decimal, round_down
 from canji.ledger.models import LedgerEntry
 from canji.statements.service import AssetStatement, Statement
+from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import Transaction, TransactionType
 
 TIME_COLUMN = "Date (Lagos time)"
@@ -38,6 +39,11 @@ DESCRIPTION_BY_TYPE = {
     TransactionType.LOAN_REPAY: "Loan repayment",
 }
 
+DESCRIPTION_BY_ADJUSTMENT_REASON = {
+    "chargeback": "Taken back by PayPal",
+    "forfeit": "Balance given up",
+    "recovery": "Balance correction",
+}
 # Without it, Excel reads the file in the system's legacy encoding.
 BYTE_ORDER_MARK = "\ufeff"
 FORMULA_PREFIXES = ("=", "+", "-", "@")
@@ -82,6 +88,8 @@ def _generate_rows(statement: Statement, asset: AssetStatement) -> Iterator[dict
 def _describe_entry(entry: LedgerEntry, transaction: Transaction | None) -> str:
     if transaction is None:
         return "Balance correction"
+    if isinstance(transaction.details, AdjustmentDetails):
+        return DESCRIPTION_BY_ADJUSTMENT_REASON[transaction.details.reason]
     description = DESCRIPTION_BY_TYPE[transaction.type]
     if transaction.to_asset_code:
         return f"{description}: {transaction.asset_code} to {transaction.to_asset_code}"
