@@ -10,6 +10,7 @@ from canji.core.errors import ApiError, ErrorCode
 LABELS: dict[str, str] = {
     AuditAction.RELEASE_TRANSACTION: "Released payment",
     AuditAction.REJECT_TRANSACTION: "Rejected payment",
+    AuditAction.RECORD_RESTORED_PAYMENT: "Recorded as already paid",
     AuditAction.REQUERY_OPERATION: "Asked provider again",
     AuditAction.APPROVE_LOAN: "Approved loan",
     AuditAction.REJECT_LOAN: "Rejected loan",
@@ -47,6 +48,7 @@ LABELS: dict[str, str] = {
     "received": "Held",
     "recent_email_change": "E-mail changed",
     "recent_pin_reset": "PIN reset",
+    "restored_backup": "May already be paid",
     "credit_after_deletion": "Paid to a deleted account",
     "success_after_reversal": "Paid after a reversal",
     "voters_card": "Voter’s card",

@@ -12,6 +12,7 @@ from canji.core.identifiers import generate_id
 class AuditAction(StrEnum):
     RELEASE_TRANSACTION = auto()
     REJECT_TRANSACTION = auto()
+    RECORD_RESTORED_PAYMENT = auto()
     REQUERY_OPERATION = auto()
     APPROVE_LOAN = auto()
     REJECT_LOAN = auto()

@@ -55,6 +55,7 @@ class RiskReason(StrEnum):
     RECENT_PIN_RESET = auto()
     RECENT_EMAIL_CHANGE = auto()
     HIGH_FREQUENCY = auto()
+    RESTORED_BACKUP = auto()
 
 
 class HoldStatus(StrEnum):

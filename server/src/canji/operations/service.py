@@ -53,18 +53,22 @@ def start_operation(uow: UnitOfWork, user: User, transaction: Transaction, rail:
 
 def release_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     """Queue a held operation. Raises not_found, and state_conflict unless it is held."""
-    transaction, operation = _lock_operation(uow, transaction_id, DispatchState.HELD)
+    transaction, operation = lock_operation(uow, transaction_id, DispatchState.HELD)
     uow.session.get_one(RiskHold, transaction_id).status = HoldStatus.RELEASED
     record_step(uow, transaction, TransactionStep.RELEASED)
     _queue_operation(uow, operation)
+    if _is_signed_send(transaction, operation):
+        operation.state = DispatchState.SUBMITTED
     return transaction
 
 
 def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     """Reverse an unsubmitted operation. Raises not_found, and state_conflict once submitted."""
-    transaction, operation = _lock_operation(
+    transaction, operation = lock_operation(
         uow, transaction_id, DispatchState.HELD, DispatchState.QUEUED
     )
+    if _is_signed_send(transaction, operation):
+        raise ApiError(ErrorCode.STATE_CONFLICT, f"transaction_id={transaction_id} is signed")
     if operation.state is DispatchState.HELD:
         uow.session.get_one(RiskHold, transaction_id).status = HoldStatus.REJECTED
     finish_operation(operation)
@@ -82,13 +86,13 @@ def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
 
 def reject_held_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     """Like reject_operation, but also raises state_conflict if the hold was already released."""
-    _lock_operation(uow, transaction_id, DispatchState.HELD)
+    lock_operation(uow, transaction_id, DispatchState.HELD)
     return reject_operation(uow, transaction_id)
 
 
 def requery_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     """Make the next status query due now. Raises not_found, and state_conflict unless submitted."""
-    transaction, operation = _lock_operation(uow, transaction_id, DispatchState.SUBMITTED)
+    transaction, operation = lock_operation(uow, transaction_id, DispatchState.SUBMITTED)
     operation.due_at = uow.now
     uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
     return transaction
@@ -99,15 +103,10 @@ def finish_operation(operation: Operation) -> None:
     operation.due_at = None
 
 
-def _queue_operation(uow: UnitOfWork, operation: Operation) -> None:
-    operation.state = DispatchState.QUEUED
-    operation.due_at = uow.now
-    uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
-
-
-def _lock_operation(
+def lock_operation(
     uow: UnitOfWork, transaction_id: UUID, *expected_states: DispatchState
 ) -> tuple[Transaction, Operation]:
+    """Raises not_found, and state_conflict unless the operation is in one of expected_states."""
     transaction = lock_transaction(uow, transaction_id)
     operation = uow.session.get(Operation, transaction_id, populate_existing=True)
     if operation is None or operation.state not in expected_states:
@@ -116,3 +115,14 @@ def _lock_operation(
             f"transaction_id={transaction_id} is not in state={'|'.join(expected_states)}",
         )
     return transaction, operation
+
+
+def _queue_operation(uow: UnitOfWork, operation: Operation) -> None:
+    operation.state = DispatchState.QUEUED
+    operation.due_at = uow.now
+    uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
+
+
+def _is_signed_send(transaction: Transaction, operation: Operation) -> bool:
+    """A restore can hold a send whose bytes were broadcast, and so can still be mined."""
+    return operation.rail is Rail.CHAINS and transaction.external_ref is not None

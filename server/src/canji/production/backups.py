@@ -8,13 +8,11 @@ from tempfile import TemporaryDirectory
 
 from sqlalchemy import make_url
 from sqlalchemy.exc import DatabaseError
-from sqlmodel import col, select
 
+from canji.core.clock import SystemClock
 from canji.core.database import Database
-from canji.operations.models import DispatchState, Operation, Rail
 from canji.reconciliation.ledger_check import check_ledger
-from canji.sends.models import SigningResult
-from canji.transactions.models import Transaction
+from canji.sends.restores import hold_unfinished_sends
 
 # More deposit addresses than can have been issued between a backup and its restore.
 SKIPPED_ADDRESS_INDEX_COUNT = 1_000_000
@@ -41,7 +39,7 @@ def create_backup(database_path: Path, backup_path: Path) -> None:
 def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
     """Create the database from a backup whose ledger is consistent. Raises BackupError.
 
-    Returns the references of its unsigned sends, which may have been paid since the backup.
+    Returns the references of the sends that it held, which may have been paid since the backup.
     """
     with _stage_file(database_path) as staged_path:
         _copy_database(backup_path, staged_path)
@@ -50,7 +48,7 @@ def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
                 if violations := check_ledger(database):
                     raise BackupError(f"path={backup_path} fails the ledger check: {violations[0]}")
                 _skip_address_indexes(database)
-                return _list_unsigned_sends(database)
+                return hold_unfinished_sends(database, SystemClock().get_time())
         except DatabaseError as error:
             raise BackupError(f"path={backup_path} is not a Canji database: {error.orig}") from None
 
@@ -95,17 +93,3 @@ def _skip_address_indexes(database: Database) -> None:
             "SELECT 'deposit_addresses', coalesce(max(id), 0) + ? FROM deposit_addresses",
             (SKIPPED_ADDRESS_INDEX_COUNT,),
         )
-
-
-def _list_unsigned_sends(database: Database) -> Sequence[str]:
-    with database.open_read_session() as session:
-        return session.exec(
-            select(Transaction.reference)
-            .join(Operation)
-            .outerjoin(SigningResult)
-            .where(
-                Operation.rail == Rail.CHAINS,
-                Operation.state != DispatchState.FINISHED,
-                col(SigningResult.id).is_(None),
-            )
-        ).all()

@@ -1,16 +1,19 @@
 """The `canji database` and `canji ethereum` commands."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import Iterable, Iterator
+from contextlib import closing, contextmanager
 from pathlib import Path
 
 import typer
 
+from canji.core.clock import SystemClock
+from canji.core.database import Database
 from canji.core.settings import DatabaseSettings, load_settings
 from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
 from canji.production.backups import BackupError, create_backup, get_sqlite_path, restore_backup
+from canji.sends.restores import hold_unfinished_sends
 
-database_app = typer.Typer(no_args_is_help=True, help="Back up and restore the SQLite database.")
+database_app = typer.Typer(no_args_is_help=True, help="Back up and restore the database.")
 ethereum_app = typer.Typer(no_args_is_help=True, help="Manage the Ethereum wallet.")
 
 
@@ -26,10 +29,16 @@ def back_up_database(backup_path: Path) -> None:
 def restore_database(backup_path: Path) -> None:
     """Create the database from a backup. Stop every process and move the old files away first."""
     with _exit_on_refusal():
-        unsigned_references = restore_backup(backup_path, _get_database_path())
+        held_references = restore_backup(backup_path, _get_database_path())
     typer.echo(f"Restored {backup_path}.")
-    for reference in unsigned_references:
-        typer.echo(f"Before starting a worker, check whether send {reference} was already paid.")
+    _print_held_sends(held_references)
+
+
+@database_app.command("hold-sends")
+def hold_sends() -> None:
+    """Hold unfinished sends for staff after restoring PostgreSQL. Stop every process first."""
+    with closing(Database(load_settings(DatabaseSettings).database_url)) as database:
+        _print_held_sends(hold_unfinished_sends(database, SystemClock().get_time()))
 
 
 @ethereum_app.command("create-key")
@@ -40,6 +49,11 @@ def create_signing_key(key_path: Path) -> None:
     keys = EthereumKeys.load_signing_key(key_path)
     typer.echo(f"ETHEREUM_XPUB={keys.xpub}")
     typer.echo(f"Hot wallet: {keys.derive_address(HOT_WALLET_PATH)}")
+
+
+def _print_held_sends(references: Iterable[str]) -> None:
+    for reference in references:
+        typer.echo(f"Held send {reference}, which may have been paid. Decide it under Flagged.")
 
 
 def _get_database_path() -> Path:

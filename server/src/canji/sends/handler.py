@@ -62,13 +62,7 @@ class SendHandler:
         self, uow: UnitOfWork, transaction: Transaction, result: SendResult
     ) -> None:
         _post_send_fee(uow, transaction, result)
-        amount = format_amount(transaction.amount, transaction.asset_code)
-        notify_transaction(
-            uow,
-            transaction,
-            title=f"{ASSETS[transaction.asset_code].name} sent",
-            body=f"The network has confirmed your send of {amount}.",
-        )
+        notify_send_completion(uow, transaction)
 
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: SendResult
@@ -117,6 +111,16 @@ class SendHandler:
             if result is not None and result.transaction_hash == signed.transaction_hash:
                 uow.session.delete(result)
                 locked_transaction.external_ref = None
+
+
+def notify_send_completion(uow: UnitOfWork, transaction: Transaction) -> None:
+    amount = format_amount(transaction.amount, transaction.asset_code)
+    notify_transaction(
+        uow,
+        transaction,
+        title=f"{ASSETS[transaction.asset_code].name} sent",
+        body=f"The network has confirmed your send of {amount}.",
+    )
 
 
 def _build_signed_transaction(

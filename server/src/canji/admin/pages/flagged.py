@@ -9,14 +9,21 @@ from canji.admin.queue_page import render_queue
 from canji.admin.queues import FLAGGED_QUEUE
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject
+from canji.core.schemas import Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.operations.service import reject_held_operation, release_operation
+from canji.sends.restores import record_restored_payment
 
 router = APIRouter(prefix="/flagged")
 
 
 class HoldDecision(RowDecision):
     action: Literal[AuditAction.RELEASE_TRANSACTION, AuditAction.REJECT_TRANSACTION]
+
+
+class RestoredPayment(RowDecision):
+    action: Literal[AuditAction.RECORD_RESTORED_PAYMENT]
+    transaction_hash: Label
 
 
 @router.get("")
@@ -26,6 +33,8 @@ def render_flagged(context: CurrentPageContext) -> Response:
 
 @router.post("")
 def decide_hold(context: CurrentPageContext) -> Response:
+    if context.form.get("action") == AuditAction.RECORD_RESTORED_PAYMENT:
+        return submit_decision(context, RestoredPayment, _apply_payment, render_flagged)
     return submit_decision(context, HoldDecision, _apply_decision, render_flagged)
 
 
@@ -33,3 +42,9 @@ def _apply_decision(uow: UnitOfWork, decision: HoldDecision) -> AuditSubject:
     if decision.action is AuditAction.RELEASE_TRANSACTION:
         return describe_payment(release_operation(uow, decision.subject_id))
     return describe_payment(reject_held_operation(uow, decision.subject_id))
+
+
+def _apply_payment(uow: UnitOfWork, payment: RestoredPayment) -> AuditSubject:
+    return describe_payment(
+        record_restored_payment(uow, payment.subject_id, transaction_hash=payment.transaction_hash)
+    )

@@ -23,11 +23,25 @@
   {{ panel.fact("Earlier payments to it", earlier_payment_count) }}
 </dl>
 {% call transactions.transaction_timeline(selected.transaction, events) %}
-{% if hold.reason in CHANGE_COLUMNS %}
-{{ panel.timeline_step(hold.reason | label, customer[CHANGE_COLUMNS[hold.reason]]) }}
+{# A restore replaces the reason of an earlier hold, so it shows every change. #}
+{% for reason, column in CHANGE_COLUMNS.items() if customer[column] and hold.reason in (reason, "restored_backup") %}
+{{ panel.timeline_step(reason | label, customer[column]) }}
+{% endfor %}
+{% endcall %}
+{% if hold.status == "waiting" and hold.reason == "restored_backup" %}
+<p class="muted">This send was unfinished in the restored backup. Search the workers’ “Send signed” log lines for its reference. Release or reject it only if none of their hashes is on the chain or in the mempool.</p>
+{% call forms.decision_form(hold.id) %}
+{% call(attributes) forms.field("transaction_hash", "If it was paid, the confirmed hash") %}
+<input {{ attributes }} value="{{ context.form.get('transaction_hash', '') }}" autocomplete="off" />
+{% endcall %}
+{{ forms.note_field() }}
+{% if selected.transaction.external_ref %}
+{{ forms.action_buttons(record_restored_payment="Paid", release_transaction="Release") }}
+{% else %}
+{{ forms.action_buttons(reject_transaction="Reject", record_restored_payment="Paid", release_transaction="Release") }}
 {% endif %}
 {% endcall %}
-{% if hold.status == "waiting" %}
+{% elif hold.status == "waiting" %}
 {{ forms.note_form(hold.id, reject_transaction="Reject", release_transaction="Release") }}
 {% endif %}
 {% endblock %}

@@ -1,0 +1,113 @@
+from datetime import timedelta
+from unittest.mock import Mock
+
+import pytest
+from typer.testing import CliRunner
+
+from canji.integrations.chains.protocol import SendState, SendStatus
+from canji.production.commands import database_app
+from tests.support.coins import send_coins
+from tests.support.staff import create_signed_in_staff
+
+HASH_DIGITS = "ab" * 32
+
+
+@pytest.fixture
+def customer(create_customer):
+    return create_customer(ETH="2")
+
+
+@pytest.fixture
+def staff(client):
+    return create_signed_in_staff(client)
+
+
+def hold_sends(database_url):
+    result = CliRunner().invoke(database_app, ["hold-sends"], env={"DATABASE_URL": database_url})
+    assert result.exit_code == 0
+
+
+@pytest.fixture
+def unsigned_send_id(customer, database_url):
+    send_id = send_coins(customer).json()["id"]
+    hold_sends(database_url)
+    return send_id
+
+
+@pytest.fixture
+def signed_send_id(client, customer, environment, database_url):
+    client.put("/dev/rails/chains", json={"mode": "timeout"})
+    send_id = send_coins(customer).json()["id"]
+    environment.run_due_jobs()
+    client.put("/dev/rails/chains", json={"mode": "succeed"})
+    hold_sends(database_url)
+    return send_id
+
+
+def record_payment(staff, send_id, transaction_hash=HASH_DIGITS):
+    return staff.post_decision(
+        "/flagged", "record_restored_payment", send_id, transaction_hash=transaction_hash
+    )
+
+
+def test_recorded_payment_completes_without_broadcast(
+    staff, customer, environment, unsigned_send_id
+):
+    record_payment(staff, unsigned_send_id, f" {HASH_DIGITS.upper()} ")
+    environment.run_due_jobs()
+
+    send = customer.get_transaction(unsigned_send_id)
+    assert (send["status"], send["externalRef"]) == ("completed", f"0x{HASH_DIGITS}")
+    assert environment.rails["chains"].list_operations() == []
+
+
+@pytest.mark.parametrize("transaction_hash", ["", "0xabc"])
+def test_recording_payment_requires_whole_hash(staff, unsigned_send_id, transaction_hash):
+    response = record_payment(staff, unsigned_send_id, transaction_hash)
+
+    assert 'name="transaction_hash" aria-invalid="true"' in response.text
+
+
+def test_send_under_risk_hold_cannot_be_recorded_as_paid(staff, customer):
+    send_id = send_coins(customer, "2").json()["id"]
+
+    assert record_payment(staff, send_id).status_code == 409
+
+
+@pytest.mark.parametrize("send_fixture", ["unsigned_send_id", "signed_send_id"])
+def test_released_send_completes(request, staff, customer, environment, send_fixture):
+    send_id = request.getfixturevalue(send_fixture)
+
+    staff.post_decision("/flagged", "release_transaction", send_id)
+    environment.run_due_jobs()
+
+    assert customer.get_transaction(send_id)["status"] == "completed"
+
+
+def test_conflicted_send_is_not_signed_again_while_held(customer, environment, signed_send_id):
+    signed_hash = customer.get_transaction(signed_send_id)["externalRef"]
+    conflict = SendStatus(SendState.CONFLICTED)
+    environment.chain_gateway.query_transaction = Mock(return_value=conflict)
+
+    environment.advance_clock(timedelta(hours=1))
+
+    assert customer.get_transaction(signed_send_id)["externalRef"] == signed_hash
+
+
+def test_signed_send_cannot_be_rejected_while_held(staff, signed_send_id):
+    assert staff.post_decision("/flagged", "reject_transaction", signed_send_id).status_code == 409
+
+
+def test_released_signed_send_is_with_its_provider(staff, signed_send_id):
+    staff.post_decision("/flagged", "release_transaction", signed_send_id)
+
+    assert staff.post_decision("/pending", "requery_operation", signed_send_id).status_code == 303
+
+
+def test_completed_send_is_not_held(customer, environment, database_url):
+    send_id = send_coins(customer).json()["id"]
+    environment.run_due_jobs()
+
+    hold_sends(database_url)
+
+    assert customer.get_transaction(send_id)["latestStep"] == "completed"
