@@ -1716,6 +1716,7 @@ export type TransactionSummary = {
   quoteId: string | null;
   counterparty: string | null;
   externalRef: string | null;
+  idempotencyKey: string;
   details:
     | ({
         kind: "adjustment";
@@ -1773,6 +1774,7 @@ export type TransactionResponse = {
   quoteId: string | null;
   counterparty: string | null;
   externalRef: string | null;
+  idempotencyKey: string;
   details:
     | ({
         kind: "adjustment";
@@ -2176,6 +2178,7 @@ export type LoanResponse = {
 export type IneligibilityReason =
   | "account_frozen"
   | "identity_unverified"
+  | "loan_on_another_account"
   | "recently_overdue"
   | "recent_chargeback";
 export type LoanTermResponse = {

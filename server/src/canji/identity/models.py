@@ -27,7 +27,7 @@ class IdentityRecord(SQLModel, table=True):
     )
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
-    date_of_birth: date
+    date_of_birth: date = Field(index=True)
     id_type: IdNumberType = Field(sa_type=create_enum_type(IdNumberType))
     id_number_digest: str = Field(index=True)
     id_number_last_digits: str

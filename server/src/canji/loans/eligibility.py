@@ -1,4 +1,4 @@
-"""Whether a user's account and history allow a loan. An active loan is checked separately."""
+"""Whether a user's account and history allow a loan. Their own active loan is checked apart."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -11,9 +11,9 @@ from sqlmodel import col, func, select
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
-from canji.identity.linked_accounts import list_linked_user_ids
-from canji.loans.models import LoanStatus
-from canji.loans.service import select_loans
+from canji.identity.linked_accounts import list_linked_user_ids, list_matching_user_ids
+from canji.loans.models import Loan, LoanStatus
+from canji.loans.service import find_active_loan, select_loans
 from canji.loans.terms import INELIGIBILITY_PERIOD, calculate_limit
 from canji.remittances.models import RemittanceTransfer
 from canji.users.models import User, UserStatus
@@ -22,6 +22,7 @@ from canji.users.models import User, UserStatus
 class IneligibilityReason(StrEnum):
     ACCOUNT_FROZEN = auto()
     IDENTITY_UNVERIFIED = auto()
+    LOAN_ON_ANOTHER_ACCOUNT = auto()
     RECENTLY_OVERDUE = auto()
     RECENT_CHARGEBACK = auto()
 
@@ -37,28 +38,20 @@ class Eligibility:
 
 def assess_eligibility(uow: UnitOfWork, user: User) -> Eligibility:
     # History follows the person, so that deleting an account does not erase an incident.
-    user_ids = list_linked_user_ids(uow, user.id)
-    loans = [loan for user_id in user_ids for loan in uow.session.exec(select_loans(user_id))]
-    repaid_loans = [loan for loan in loans if loan.status is LoanStatus.REPAID]
-    late_loans = [loan for loan in repaid_loans if loan.is_repaid_late]
-    limit_ngn = calculate_limit(user.kyc_tier, len(repaid_loans) - len(late_loans))
-
+    linked_ids = list_linked_user_ids(uow, user.id)
+    on_time_count = sum(not loan.is_repaid_late for loan in _list_repaid_loans(uow, linked_ids))
+    limit_ngn = calculate_limit(user.kyc_tier, on_time_count)
     if user.status is UserStatus.FROZEN:
         return Eligibility(limit_ngn, IneligibilityReason.ACCOUNT_FROZEN)
     if user.kyc_tier == 0:
         return Eligibility(limit_ngn, IneligibilityReason.IDENTITY_UNVERIFIED)
 
-    incidents = [
-        *((loan.closed_at, IneligibilityReason.RECENTLY_OVERDUE) for loan in late_loans),
-        (_find_latest_chargeback_time(uow, user_ids), IneligibilityReason.RECENT_CHARGEBACK),
-    ]
-    recent_incidents = [
-        (occurred_at, reason)
-        for occurred_at, reason in incidents
-        if occurred_at is not None and uow.now - occurred_at < INELIGIBILITY_PERIOD
-    ]
-    if recent_incidents:
-        occurred_at, reason = max(recent_incidents)
+    # A match can be another person, so it can block a loan but never raises the limit.
+    matching_ids = list_matching_user_ids(uow, user.id)
+    if any(find_active_loan(uow, user_id) for user_id in matching_ids):
+        return Eligibility(limit_ngn, IneligibilityReason.LOAN_ON_ANOTHER_ACCOUNT)
+    if incidents := _list_recent_incidents(uow, [*linked_ids, *matching_ids]):
+        occurred_at, reason = max(incidents)
         return Eligibility(limit_ngn, reason, eligible_at=occurred_at + INELIGIBILITY_PERIOD)
     return Eligibility(limit_ngn)
 
@@ -77,6 +70,26 @@ def require_eligibility(uow: UnitOfWork, user: User, principal_ngn: Decimal) -> 
             asset_code=AssetCode.NGN,
             limit=eligibility.limit_ngn,
         )
+
+
+def _list_repaid_loans(uow: UnitOfWork, user_ids: list[UUID]) -> list[Loan]:
+    loans = (loan for user_id in user_ids for loan in uow.session.exec(select_loans(user_id)))
+    return [loan for loan in loans if loan.status is LoanStatus.REPAID]
+
+
+def _list_recent_incidents(
+    uow: UnitOfWork, user_ids: list[UUID]
+) -> list[tuple[datetime, IneligibilityReason]]:
+    late_loans = [loan for loan in _list_repaid_loans(uow, user_ids) if loan.is_repaid_late]
+    incidents = [
+        *((loan.closed_at, IneligibilityReason.RECENTLY_OVERDUE) for loan in late_loans),
+        (_find_latest_chargeback_time(uow, user_ids), IneligibilityReason.RECENT_CHARGEBACK),
+    ]
+    return [
+        (occurred_at, reason)
+        for occurred_at, reason in incidents
+        if occurred_at is not None and uow.now - occurred_at < INELIGIBILITY_PERIOD
+    ]
 
 
 def _find_latest_chargeback_time(uow: UnitOfWork, user_ids: list[UUID]) -> datetime | None:

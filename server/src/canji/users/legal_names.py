@@ -20,13 +20,13 @@ def set_legal_name(uow: UnitOfWork, user: User, legal_name: str) -> None:
     """Name a user who has no legal name yet."""
     user.legal_name = legal_name
     uow.session.add_all(
-        LegalNameWord(word=word, user_id=user.id) for word in _split_words(legal_name)
+        LegalNameWord(word=word, user_id=user.id) for word in split_name_words(legal_name)
     )
 
 
 def find_user_ids_by_name(uow: UnitOfWork, text: str, *, limit: int) -> Sequence[UUID]:
     """Return the newest users whose legal name has every word of text, in any order."""
-    words = _split_words(text)
+    words = split_name_words(text)
     user_id = col(LegalNameWord.user_id)
     return uow.session.exec(
         select(user_id)
@@ -38,7 +38,7 @@ def find_user_ids_by_name(uow: UnitOfWork, text: str, *, limit: int) -> Sequence
     ).all()
 
 
-def _split_words(name: str) -> set[str]:
+def split_name_words(name: str) -> set[str]:
     """Return the words of name in lower case and without accents."""
     text = unicodedata.normalize("NFKD", name).casefold().translate(PLAIN_LETTER_BY_HOOKED_LETTER)
     return set(re.findall(r"\w+", IGNORED_CHARACTER_PATTERN.sub("", text)))
