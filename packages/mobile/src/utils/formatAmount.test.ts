@@ -1,4 +1,4 @@
-import { formatAmount, formatRate } from "./formatAmount";
+import { formatAmount, formatInputText, formatRate } from "./formatAmount";
 
 it.each([
   ["999999999999999.999", "NGN", {}, "₦999,999,999,999,999.99"],
@@ -27,3 +27,12 @@ it.each([
     expect(formatRate(rate, fromAsset, toAsset)).toBe("1 ETH = ₦5,301,000.00");
   },
 );
+
+it.each([
+  ["8599.5", "NGN", "8599.50"],
+  ["20600.00", "NGN", "20600"],
+  ["4299.755", "USD", "4299.75"],
+  ["0.01000000", "BTC", "0.01"],
+])("formats %s %s as the input text %s", (amount, code, expected) => {
+  expect(formatInputText(amount, code)).toBe(expected);
+});

@@ -59,6 +59,16 @@ export function formatNaira(amount: string): string {
   return formatCompactAmount(amount, "NGN");
 }
 
+/** The text of an amount input that is filled for the user: "8599.50", "20600", "0.01". */
+export function formatInputText(
+  amount: Big.BigSource,
+  code: CurrencyCode,
+): string {
+  return isFiat(code)
+    ? Decimal(amount).toFixed(FIAT_DECIMALS).replace(/\.00$/, "")
+    : Decimal(amount).toFixed();
+}
+
 export function formatPercent(
   percent: string,
   { isSigned = false } = {},

@@ -11,6 +11,7 @@ import { parseAmountText, type ParsedAmount } from "@/utils/amountInput";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal } from "@/utils/decimal";
 import { describeError } from "@/utils/describeError";
+import { formatInputText } from "@/utils/formatAmount";
 import { normalizePhone } from "@/utils/phone";
 
 import { formatCustomerRef, isPhoneCategory } from "./billWording";
@@ -34,7 +35,7 @@ export function getDefaultValues(
     customerRef: bill ? formatCustomerRef(bill) : "",
     meterType: bill?.meterType ?? "prepaid",
     planCode: bill?.planCode ?? "",
-    amount: bill ? Decimal(bill.amountNgn).toFixed() : "",
+    amount: bill ? formatInputText(bill.amountNgn, "NGN") : "",
   };
 }
 

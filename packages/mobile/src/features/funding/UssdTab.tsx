@@ -12,6 +12,7 @@ import { StyleSheet } from "react-native";
 import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
+import { AmountShortcuts } from "@/components/AmountShortcuts";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
@@ -27,7 +28,10 @@ import { Decimal, isPositive } from "@/utils/decimal";
 import { describeError } from "@/utils/describeError";
 import { formatNaira } from "@/utils/formatAmount";
 
-const PRESET_AMOUNTS_NGN = ["2000", "5000", "10000", "20000"];
+const SHORTCUTS = ["2000", "5000", "10000", "20000"].map((text) => ({
+  label: formatNaira(text),
+  text,
+}));
 
 type UssdTabProps = {
   methodControl: ReactNode;
@@ -79,7 +83,11 @@ export function UssdTab({
       gap="md"
       footer={
         <>
-          <PresetAmounts amountText={amountText} onSelect={changeAmount} />
+          <AmountShortcuts
+            shortcuts={SHORTCUTS}
+            text={amountText}
+            onChangeText={changeAmount}
+          />
           <AmountKeypad
             text={amountText}
             decimals={FIAT_DECIMALS}
@@ -136,28 +144,6 @@ function BankChip({
       hasChevron
       onPress={onPress}
     />
-  );
-}
-
-function PresetAmounts({
-  amountText,
-  onSelect,
-}: {
-  amountText: string;
-  onSelect: (amount: string) => void;
-}) {
-  return (
-    <Row gap="sm">
-      {PRESET_AMOUNTS_NGN.map((amount) => (
-        <Chip
-          key={amount}
-          label={formatNaira(amount)}
-          isSelected={amount === amountText}
-          fillsRow
-          onPress={() => onSelect(amount)}
-        />
-      ))}
-    </Row>
   );
 }
 

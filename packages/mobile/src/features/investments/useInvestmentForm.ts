@@ -7,7 +7,8 @@ import {
 import { useState } from "react";
 
 import { getBalance } from "@/hooks/usePortfolio";
-import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
+import { isPositive, parseKeypadText } from "@/utils/decimal";
+import { formatInputText } from "@/utils/formatAmount";
 
 import { chooseInitialCurrency, getMinimum } from "./investmentOrder";
 
@@ -35,11 +36,14 @@ export function useInvestmentForm(
 
   return {
     text,
-    setText,
+    setText: (nextText: string) => {
+      setPlanChangeError(undefined);
+      setText(nextText);
+    },
     setCurrency,
     order,
     minimum,
-    maximum: Decimal(available).toFixed(),
+    maximum: formatInputText(available, currency),
     isBelowMinimum,
     hasEnoughFunds,
     isValid: isPositive(text) && !isBelowMinimum && hasEnoughFunds,

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from "react";
 import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
+import { AmountShortcuts } from "@/components/AmountShortcuts";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
@@ -14,7 +15,6 @@ import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive, parseKeypadText } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
-import { AmountShortcuts } from "./AmountShortcuts";
 import { ApplyButton } from "./ApplyButton";
 import {
   calculateLoanCost,

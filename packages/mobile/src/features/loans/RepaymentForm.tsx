@@ -4,6 +4,7 @@ import { useState } from "react";
 import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
+import { AmountShortcuts } from "@/components/AmountShortcuts";
 import { AmountText } from "@/components/AmountText";
 import { IconBadge } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
@@ -21,7 +22,6 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { formatDate } from "@/utils/formatDate";
 
-import { AmountShortcuts } from "./AmountShortcuts";
 import { ConfirmRepaymentSheet } from "./ConfirmRepaymentSheet";
 import {
   calculateRepaidShare,

@@ -3,6 +3,7 @@ import type {
   LoanTermResponse,
 } from "@canji/api-client";
 
+import type { AmountShortcut } from "@/components/AmountShortcuts";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import {
   Decimal,
@@ -10,9 +11,7 @@ import {
   parseKeypadText,
   truncateDecimal,
 } from "@/utils/decimal";
-import { formatNaira } from "@/utils/formatAmount";
-
-import type { AmountShortcut } from "./AmountShortcuts";
+import { formatInputText, formatNaira } from "@/utils/formatAmount";
 
 /** The fields that an application shares with a `LoanResponse`. */
 export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
@@ -71,6 +70,6 @@ export function listPrincipalShortcuts({
   limitNgn,
 }: LoanEligibilityResponse): AmountShortcut[] {
   return [minimumNgn, Decimal(limitNgn).div(2), limitNgn]
-    .map((amount) => truncateDecimal(amount, FIAT_DECIMALS))
+    .map((amount) => formatInputText(amount, "NGN"))
     .map((text) => ({ label: formatNaira(text), text }));
 }

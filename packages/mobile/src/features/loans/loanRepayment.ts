@@ -1,14 +1,8 @@
 import type { LoanResponse } from "@canji/api-client";
 
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import {
-  Decimal,
-  isPositive,
-  parseKeypadText,
-  truncateDecimal,
-} from "@/utils/decimal";
-
-import type { AmountShortcut } from "./AmountShortcuts";
+import type { AmountShortcut } from "@/components/AmountShortcuts";
+import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
+import { formatInputText } from "@/utils/formatAmount";
 
 export type Repayment = ReturnType<typeof evaluateRepayment>;
 
@@ -45,15 +39,13 @@ export function listRepaymentShortcuts(
   const isBalanceShort =
     isPositive(available) && Decimal(available).lt(outstanding);
   return [
-    {
-      label: "Half",
-      text: truncateDecimal(Decimal(outstanding).div(2), FIAT_DECIMALS),
-    },
-    ...(isBalanceShort
-      ? [{ label: "My balance", text: Decimal(available).toFixed() }]
-      : []),
-    { label: "Pay in full", text: Decimal(outstanding).toFixed() },
-  ];
+    { label: "Half", amount: Decimal(outstanding).div(2) },
+    ...(isBalanceShort ? [{ label: "My balance", amount: available }] : []),
+    { label: "Pay in full", amount: outstanding },
+  ].map(({ label, amount }) => ({
+    label,
+    text: formatInputText(amount, "NGN"),
+  }));
 }
 
 export function calculateRepaidShare({ totalNgn, outstanding }: LoanResponse) {

@@ -5,6 +5,7 @@ import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { parseAmountText } from "@/utils/amountInput";
 import { FIAT_DECIMALS, type CurrencyCode } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
+import { formatInputText } from "@/utils/formatAmount";
 
 type AmountState = {
   text: string;
@@ -57,7 +58,9 @@ export function useAmountEntry(
   }
 
   function toggleUnit() {
-    const nextText = isInBase ? amount : (baseValue ?? "");
+    const nextText = isInBase
+      ? formatInputText(amount, assetCode)
+      : formatInputText(baseValue ?? 0, baseCurrency);
     setState({
       text: isPositive(amount) ? nextText : "",
       isInBase: !isInBase,
@@ -66,7 +69,7 @@ export function useAmountEntry(
   }
 
   function setAmount(assetAmount: string) {
-    const digits = Decimal(assetAmount).toFixed();
+    const digits = formatInputText(assetAmount, assetCode);
     setState({ text: digits, isInBase: false, amount: digits });
   }
 

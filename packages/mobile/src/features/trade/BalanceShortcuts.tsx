@@ -1,7 +1,6 @@
-import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Stack";
-import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
-import { LIST_DECIMALS } from "@/utils/formatAmount";
+import { AmountShortcuts } from "@/components/AmountShortcuts";
+import { Decimal, truncateDecimal } from "@/utils/decimal";
+import { formatInputText, LIST_DECIMALS } from "@/utils/formatAmount";
 
 import type { Trade } from "./useTrade";
 
@@ -12,31 +11,27 @@ export function BalanceShortcuts({
 }: {
   trade: Trade;
 }) {
-  const available = Decimal(balances.from.available);
-  const decimals = Math.min(balances.from.asset.decimals, LIST_DECIMALS);
+  const { assetCode, asset, available } = balances.from;
+  const decimals = Math.min(asset.decimals, LIST_DECIMALS);
   const shortcuts = [
     ...PERCENTAGES.map((percent) => ({
       label: `${percent}%`,
-      text: truncateDecimal(available.times(percent).div(100), decimals),
+      text: formatInputText(
+        truncateDecimal(Decimal(available).times(percent).div(100), decimals),
+        assetCode,
+      ),
     })),
-    { label: "Max", text: available.toFixed() },
+    { label: "Max", text: formatInputText(available, assetCode) },
   ];
   const isTypingSource = form.typedSide === "from" && !form.isTypedInBase;
 
   return (
-    <Row gap="sm">
-      {shortcuts.map(({ label, text }) => (
-        <Chip
-          key={label}
-          label={label}
-          fillsRow
-          disabled={!isPositive(text)}
-          isSelected={isTypingSource && isPositive(text) && form.text === text}
-          onPress={() =>
-            setForm({ ...form, typedSide: "from", isTypedInBase: false, text })
-          }
-        />
-      ))}
-    </Row>
+    <AmountShortcuts
+      shortcuts={shortcuts}
+      text={isTypingSource ? form.text : ""}
+      onChangeText={(text) =>
+        setForm({ ...form, typedSide: "from", isTypedInBase: false, text })
+      }
+    />
   );
 }

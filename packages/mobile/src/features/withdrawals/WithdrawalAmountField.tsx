@@ -1,11 +1,7 @@
 import type { AssetCode, BalanceResponse } from "@canji/api-client";
-import { useState } from "react";
 
 import { AmountInput } from "@/components/AmountInput";
-import { AmountText } from "@/components/AmountText";
-import { AssetIcon } from "@/components/AssetIcon";
-import { AssetSheet } from "@/components/AssetSheet";
-import { Chip } from "@/components/Chip";
+import { SourcePicker } from "@/components/SourcePicker";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -34,24 +30,18 @@ export function WithdrawalAmountField({
   onSelectSource,
 }: WithdrawalAmountFieldProps) {
   const isCompact = useIsCompactHeight();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <Column align="center" gap={isCompact ? undefined : "sm"}>
-      <Chip
-        leading={<AssetIcon code={source.assetCode} size={24} />}
-        label={
-          <>
-            {`From ${source.asset.name} · `}
-            <AmountText
-              amount={source.available}
-              code={source.assetCode}
-              variant="labelStrong"
-            />
-          </>
-        }
-        hasChevron
-        onPress={() => setIsSheetOpen(true)}
+      <SourcePicker
+        sheetTitle="Withdraw from"
+        source={source}
+        balances={balances.filter(
+          ({ assetCode, available }) =>
+            ["NGN", source.assetCode].includes(assetCode) ||
+            isPositive(available),
+        )}
+        onSelect={onSelectSource}
       />
       <AmountInput
         label="Amount"
@@ -64,18 +54,6 @@ export function WithdrawalAmountField({
       <Text variant="caption" color="textMuted" align="center">
         {describeCost(amount, minimumNgn)}
       </Text>
-      <AssetSheet
-        title="Withdraw from"
-        balances={balances.filter(
-          ({ assetCode, available }) =>
-            ["NGN", source.assetCode].includes(assetCode) ||
-            isPositive(available),
-        )}
-        value={source.assetCode}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        onSelect={onSelectSource}
-      />
     </Column>
   );
 }

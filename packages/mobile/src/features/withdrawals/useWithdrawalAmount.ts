@@ -9,6 +9,7 @@ import { useState } from "react";
 import { useLiveQuote } from "@/features/quotes/useLiveQuote";
 import { isCoin } from "@/utils/currencies";
 import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
+import { formatInputText } from "@/utils/formatAmount";
 
 type WithdrawalEntry = {
   /** Keypad text, in Naira. */
@@ -62,7 +63,10 @@ export function useWithdrawalAmount(
     const isBalanceLower =
       !isCashOut && Decimal(available).lt(remainingLimitNgn);
     const maximum = isBalanceLower ? available : remainingLimitNgn;
-    setEntry({ text: Decimal(maximum).toFixed(), maximumAsset: assetCode });
+    setEntry({
+      text: formatInputText(maximum, "NGN"),
+      maximumAsset: assetCode,
+    });
   }
 
   return {

@@ -1,5 +1,7 @@
-import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Stack";
+import { isPositive } from "@/utils/decimal";
+
+import { Chip } from "./Chip";
+import { Row } from "./Stack";
 
 export type AmountShortcut = { label: string; text: string };
 
@@ -21,7 +23,8 @@ export function AmountShortcuts({
         <Chip
           key={shortcut.label}
           label={shortcut.label}
-          isSelected={text === shortcut.text}
+          disabled={!isPositive(shortcut.text)}
+          isSelected={isPositive(text) && text === shortcut.text}
           fillsRow
           onPress={() => onChangeText(shortcut.text)}
         />
