@@ -37,6 +37,9 @@ test("bills tab", async ({ app, simulator }) => {
   await app.getText("Meter ··4471").waitFor();
   await app.captureScreen("bills/tab-filled");
   await app.captureOfflineScreen("bills/tab-offline");
+  await simulator.sendRequest("POST", "/v1/me/freeze", undefined, customer);
+  await app.getControl("Contact support").waitFor();
+  await app.captureScreen("bills/tab-frozen");
 });
 
 test("airtime", async ({ app, simulator }) => {

@@ -1,19 +1,19 @@
 import { useListRecentBillsQuery } from "@canji/api-client";
 
-import { OfflineBanner } from "@/components/Banner";
 import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 
 import { CategoryTiles } from "./CategoryTiles";
 import { QuickTopUp } from "./QuickTopUp";
 import { RecentBillRow } from "./RecentBillRow";
 
 export function BillsScreen() {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const recentBills = useListRecentBillsQuery();
 
   return (
@@ -23,9 +23,9 @@ export function BillsScreen() {
       gap="edge"
       onRefresh={recentBills.refetch}
     >
-      <OfflineBanner />
-      <CategoryTiles disabled={!isOnline} />
-      <QuickTopUp disabled={!isOnline} />
+      <PaymentsPausedBanner />
+      <CategoryTiles disabled={!canPay} />
+      <QuickTopUp disabled={!canPay} />
       <QueryView
         query={recentBills}
         subject="your recent bills"
@@ -39,7 +39,7 @@ export function BillsScreen() {
                 <RecentBillRow
                   key={`${bill.category} ${bill.providerCode} ${bill.customerRef}`}
                   bill={bill}
-                  disabled={!isOnline}
+                  disabled={!canPay}
                 />
               ))}
             </Section>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { enterPin, fillField, pressControl } from "@testing/actions";
-import { openWallet } from "@testing/renderApp";
+import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
 async function openBillForm(categoryName: RegExp) {
@@ -93,4 +93,17 @@ it("pays a recent postpaid bill again", async () => {
   await screen.findByText("Electricity paid");
   expect(screen.queryByText("Your token")).not.toBeOnTheScreen();
   expect(await simulator.getAvailable(customer, "NGN")).toBe("16000.00");
+});
+
+it("disables the categories of a frozen account and says why", async () => {
+  const customer = await simulator.createCustomer();
+  await simulator.sendRequest("POST", "/v1/me/freeze", undefined, customer);
+  await renderApp(customer);
+
+  fireEvent.press(await screen.findByText("Pay bills"));
+
+  expect(
+    await screen.findByRole("button", { name: /^Airtime/ }),
+  ).toBeDisabled();
+  expect(screen.getByText("Your account is frozen.")).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import {
 } from "@canji/api-client";
 import { useState } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
@@ -14,7 +13,8 @@ import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
-import { useIsOnline } from "@/hooks/useIsOnline";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { RootParamList, ScreenProps } from "@/navigation/routes";
 import { sizes } from "@/theme";
@@ -79,7 +79,7 @@ function BillEntry({ params, providerPage }: BillEntryProps) {
         </>
       }
     >
-      <OfflineBanner />
+      <PaymentsPausedBanner />
       <AccountFields category={category} form={form} />
       {bounds ? (
         <BillAmountField category={category} bounds={bounds} form={form} />
@@ -113,7 +113,7 @@ type ReviewFooterProps = {
 };
 
 function ReviewFooter({ amount, bill, onReview }: ReviewFooterProps) {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const portfolio = usePortfolio().data;
   const available = portfolio && getBalance(portfolio, "NGN").available;
   const hasEnoughFunds =
@@ -127,7 +127,7 @@ function ReviewFooter({ amount, bill, onReview }: ReviewFooterProps) {
       ) : null}
       <Button
         label="Review payment"
-        disabled={!isOnline || !bill || !hasEnoughFunds}
+        disabled={!canPay || !bill || !hasEnoughFunds}
         onPress={() => bill && onReview(bill)}
       />
     </>

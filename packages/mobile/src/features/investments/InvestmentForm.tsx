@@ -4,7 +4,7 @@ import type {
 } from "@canji/api-client";
 
 import { AmountKeypad } from "@/components/AmountKeypad";
-import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { MenuGroup } from "@/components/Menu";
@@ -13,8 +13,9 @@ import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { ConfirmPaymentSheet } from "@/features/payments/ConfirmPaymentSheet";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatCount, joinParts } from "@/utils/formatText";
@@ -34,14 +35,14 @@ type InvestmentFormProps = {
 };
 
 export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const isCompact = useIsCompactHeight();
   const form = useInvestmentForm(plan, portfolio);
 
   return (
     <Screen
       title={isCompact ? describePlan(plan) : "New investment"}
-      gap={isCompact ? "sm" : "lg"}
+      gap={isCompact ? "md" : "edge"}
       headerAction={
         <TextButton
           label="Max"
@@ -58,7 +59,7 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
           />
           <Button
             label="Review investment"
-            disabled={!isOnline || !form.isValid}
+            disabled={!canPay || !form.isValid}
             onPress={form.openReview}
           />
         </>
@@ -70,16 +71,18 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
         </MenuGroup>
       )}
       <PrincipalField form={form} portfolio={portfolio} />
-      {isOnline ? <PayoutPreview form={form} /> : <OfflineBanner />}
+      {canPay ? <PayoutPreview form={form} /> : <PaymentsPausedBanner />}
       <ConfirmInvestmentSheet form={form} />
     </Screen>
   );
 }
 
 function PayoutPreview({ form }: { form: InvestmentFormState }) {
+  if (form.planChangeError) {
+    return <ErrorBanner error={form.planChangeError} />;
+  }
   return form.hasEnoughFunds ? (
     <>
-      <ErrorBanner error={form.planChangeError} />
       <PayoutCard order={form.order} />
       <Text variant="caption" color="textMuted" align="center">
         You can withdraw early, without the interest.

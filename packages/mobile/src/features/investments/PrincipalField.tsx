@@ -4,7 +4,6 @@ import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { SourcePicker } from "@/components/SourcePicker";
 import { Column } from "@/components/Stack";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { formatCompactAmount } from "@/utils/formatAmount";
@@ -17,12 +16,11 @@ type PrincipalFieldProps = {
 };
 
 export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
-  const isCompact = useIsCompactHeight();
   const { currency } = form.order;
   const minimum = formatCompactAmount(form.minimum, currency);
 
   return (
-    <Column align="center" gap={isCompact ? undefined : "sm"}>
+    <Column align="center" gap="sm">
       <SourcePicker
         sheetTitle="Invest in"
         source={getBalance(portfolio, currency)}

@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
@@ -10,8 +9,9 @@ import { Column } from "@/components/Stack";
 import { AddressBookPicker } from "@/features/addressBook/AddressBookPicker";
 import { AddressField } from "@/features/addresses/AddressField";
 import { NetworkField } from "@/features/addresses/NetworkField";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { AmountField } from "./AmountField";
 import { ConfirmSendSheet, NetworkFeeRow } from "./ConfirmSendSheet";
@@ -19,7 +19,7 @@ import { useSendForm, type SendFormOptions } from "./useSendForm";
 
 export function SendCoinForm(options: SendFormOptions) {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const form = useSendForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
   const { coin, entry, addressCheck } = form;
@@ -31,12 +31,12 @@ export function SendCoinForm(options: SendFormOptions) {
       footer={
         <Button
           label="Confirm"
-          disabled={!isOnline || !form.isValid}
+          disabled={!canPay || !form.isValid}
           onPress={() => setIsReviewing(true)}
         />
       }
     >
-      <OfflineBanner />
+      <PaymentsPausedBanner />
       <NetworkField
         portfolio={options.portfolio}
         coin={coin}

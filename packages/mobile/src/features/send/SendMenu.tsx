@@ -1,11 +1,11 @@
 import type { AssetCode, PortfolioResponse } from "@canji/api-client";
 
-import { OfflineBanner } from "@/components/Banner";
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { Column, Row } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
 import { getDefaultCoin } from "@/features/addresses/coins";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { RecentRecipients } from "./RecentRecipients";
@@ -21,7 +21,7 @@ export function SendMenu({
   const navigation = useAppNavigation();
   return (
     <Screen title="Send" gap="edge">
-      <OfflineBanner />
+      <PaymentsPausedBanner />
       <Column gap="md">
         <Row gap="md">
           <Tile

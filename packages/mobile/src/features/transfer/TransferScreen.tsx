@@ -1,6 +1,5 @@
 import { useState } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
@@ -10,9 +9,10 @@ import { Screen } from "@/components/Screen";
 import { SourcePicker } from "@/components/SourcePicker";
 import { Column, Row } from "@/components/Stack";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
 import { NoFeeRow } from "@/features/payments/PaymentSummary";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { AmountField } from "@/features/send/AmountField";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/navigation/routes";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
@@ -33,7 +33,7 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">) {
 }
 
 function TransferContent(options: TransferFormOptions) {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const form = useTransferForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
   const { entry, limit, lookup } = form;
@@ -44,12 +44,12 @@ function TransferContent(options: TransferFormOptions) {
       footer={
         <Button
           label="Review payment"
-          disabled={!isOnline || !form.isValid}
+          disabled={!canPay || !form.isValid}
           onPress={() => setIsReviewing(true)}
         />
       }
     >
-      <OfflineBanner />
+      <PaymentsPausedBanner />
       <RecipientField form={form} />
       <Column gap="sm">
         <AmountField entry={entry} maximum={form.maximum} error={entry.error} />
