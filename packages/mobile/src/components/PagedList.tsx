@@ -32,6 +32,8 @@ type PagedListProps<Item> = {
   emptyState: ReactElement;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
+  /** For items that are not `ListRow`s. */
+  skeleton?: ReactElement;
 };
 
 /** A cursor-paged list with all of its states. Its `Screen` needs `scrolls={false}`. */
@@ -41,6 +43,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyState,
   header,
+  skeleton,
 }: PagedListProps<Item>) {
   const { currentData, error, isFetching, hasNextPage } = query;
   const scrollProps = useScrollProps(query.refetch);
@@ -51,15 +54,26 @@ export function PagedList<Item extends { id: string }>({
 
   if (!items?.length) {
     return (
-      <ScrollView
-        {...scrollProps}
-        contentContainerStyle={[scrollProps.contentContainerStyle, styles.grow]}
-      >
-        {header}
-        <QueryView query={{ ...query, data: items }} subject={subject}>
-          {() => emptyState}
-        </QueryView>
-      </ScrollView>
+      <>
+        {items && <StaleListBanner error={error} onRetry={query.refetch} />}
+        <ScrollView
+          {...scrollProps}
+          contentContainerStyle={[
+            scrollProps.contentContainerStyle,
+            styles.grow,
+          ]}
+        >
+          {header}
+          <QueryView
+            query={{ ...query, data: items }}
+            subject={subject}
+            skeleton={skeleton}
+            isInline={header !== undefined}
+          >
+            {() => emptyState}
+          </QueryView>
+        </ScrollView>
+      </>
     );
   }
   const canLoadMore = hasNextPage && !error;

@@ -22,7 +22,11 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="tablist"
-      style={[styles.track, { backgroundColor: colors.surface }]}
+      style={[
+        styles.track,
+        { backgroundColor: colors.surface },
+        disabled && styles.dimmed,
+      ]}
     >
       {segments.map((segment) => {
         const isSelected = segment.value === value;
@@ -73,4 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  dimmed: { opacity: 0.5 },
 });

@@ -63,6 +63,16 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   );
 }
 
+export function CardListSkeleton({ cardHeight }: { cardHeight: number }) {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+      <Skeleton height={cardHeight} />
+      <Skeleton height={cardHeight} />
+      <Skeleton height={cardHeight} />
+    </Column>
+  );
+}
+
 export function ResultSkeleton() {
   return (
     <Column

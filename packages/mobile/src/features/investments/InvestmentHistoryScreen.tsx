@@ -3,6 +3,7 @@ import { pagedLists } from "@canji/api-client";
 import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
+import { CardListSkeleton } from "@/components/Skeleton";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { InvestmentCard } from "./InvestmentCard";
@@ -17,6 +18,7 @@ export function InvestmentHistoryScreen({
       <PagedList
         query={query}
         subject="your investments"
+        skeleton={<CardListSkeleton cardHeight={102} />}
         renderItem={(investment) => <InvestmentCard investment={investment} />}
         emptyState={
           <EmptyState

@@ -18,7 +18,7 @@ export function PlanList({ plans, onRefresh }: PlanListProps) {
     <EmptyState
       symbol="pending"
       title="No plans are open right now"
-      message="Investments you’ve already made keep earning."
+      message="Money you’ve already invested keeps earning until it pays out."
       action={{ label: "Check again", onPress: onRefresh }}
     />
   ) : (

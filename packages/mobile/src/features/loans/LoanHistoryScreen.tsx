@@ -3,6 +3,7 @@ import { pagedLists } from "@canji/api-client";
 import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
+import { CardListSkeleton } from "@/components/Skeleton";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { LoanCard } from "./LoanCard";
@@ -15,6 +16,7 @@ export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">) {
       <PagedList
         query={query}
         subject="your loans"
+        skeleton={<CardListSkeleton cardHeight={90} />}
         renderItem={(loan) => <LoanCard loan={loan} />}
         emptyState={
           <EmptyState

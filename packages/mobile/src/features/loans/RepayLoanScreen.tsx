@@ -1,7 +1,7 @@
-import { HeroScreenSkeleton } from "@/components/HeroCard";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { CardListSkeleton } from "@/components/Skeleton";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -26,7 +26,7 @@ export function RepayLoanScreen({ route }: ScreenProps<"RepayLoan">) {
       <QueryView
         query={query}
         subject="your loan"
-        skeleton={<HeroScreenSkeleton />}
+        skeleton={<CardListSkeleton cardHeight={70} />}
       />
     </Screen>
   );

@@ -21,6 +21,7 @@ import { formatDateTime } from "@/utils/formatDate";
 
 import { describeRemittance } from "./describeRemittance";
 import { getConvertibleAmount, getDisplayAmount } from "./remittanceAmounts";
+import { RemittanceTimeline } from "./RemittanceTimeline";
 
 type TransferProps = { transfer: RemittanceResponse };
 
@@ -37,7 +38,7 @@ export function RemittanceTransferScreen({
       onRefresh={query.refetch}
       footer={query.data && <TransferActions transfer={query.data} />}
     >
-      <OfflineBanner />
+      <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
       <QueryView
         query={query}
         subject="this payment"
@@ -64,6 +65,7 @@ function TransferDetails({ transfer }: TransferProps) {
         caption={`from ${transfer.senderName}`}
       />
       <Banner tone="info" message={explanation} />
+      <RemittanceTimeline transfer={transfer} />
       <DetailList>
         <AmountRow
           label="They sent"

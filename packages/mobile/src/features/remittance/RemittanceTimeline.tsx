@@ -1,0 +1,33 @@
+import type { RemittanceResponse } from "@canji/api-client";
+
+import { StatusTimeline } from "@/components/StatusTimeline";
+import { formatDate, formatRecentTime } from "@/utils/formatDate";
+
+/** Shows only while `transfer` is on its way to the wallet. */
+export function RemittanceTimeline({
+  transfer: { status, pendingReason, createdAt, heldUntil },
+}: {
+  transfer: RemittanceResponse;
+}) {
+  const isClearing = status === "pending" && pendingReason !== "not_usd";
+  if (!isClearing && status !== "received") {
+    return null;
+  }
+  return (
+    <StatusTimeline
+      steps={[
+        {
+          label: "Sent with PayPal",
+          state: "done",
+          time: formatRecentTime(createdAt),
+        },
+        { label: "Cleared by PayPal", state: isClearing ? "current" : "done" },
+        {
+          label: "Added to your wallet",
+          state: "upcoming",
+          time: heldUntil ? `By ${formatDate(heldUntil)}` : undefined,
+        },
+      ]}
+    />
+  );
+}
