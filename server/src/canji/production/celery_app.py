@@ -9,8 +9,8 @@ from canji.production.background_sender import REDIS_TIMEOUT_SECONDS, Background
 from canji.production.structured_logging import configure_logging
 
 QUEUE_NAME = "canji:jobs"
-# A worker spends milliseconds of CPU on each request, so a burst of payments could flood it.
-MIN_SEND_INTERVAL_SECONDS = 0.05
+# Between two requests for one job. Each costs the sender and a worker milliseconds of CPU.
+MIN_SEND_INTERVAL_SECONDS = 0.25
 
 
 def create_celery_app(redis_url: str) -> Celery:
@@ -39,6 +39,7 @@ class CeleryJobQueue:
     def __init__(self, app: Celery) -> None:
         self._app = app
         self._unsent_names: set[str] = set()
+        self._next_send_times: dict[str, float] = {}
         self._sender = BackgroundSender("job-requests", self._send_task)
 
     def enqueue_job(self, name: JobName) -> None:
@@ -51,6 +52,7 @@ class CeleryJobQueue:
         self._sender.close()
 
     def _send_task(self, name: str) -> None:
+        time.sleep(max(0, self._next_send_times.get(name, 0) - time.monotonic()))
+        self._next_send_times[name] = time.monotonic() + MIN_SEND_INTERVAL_SECONDS
         self._unsent_names.discard(name)
         self._app.send_task(name)
-        time.sleep(MIN_SEND_INTERVAL_SECONDS)
