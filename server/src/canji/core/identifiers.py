@@ -1,5 +1,6 @@
 import re
 import secrets
+from itertools import islice
 from uuid import UUID
 
 from uuid_utils.compat import uuid7
@@ -18,10 +19,9 @@ def generate_id() -> UUID:
 
 def generate_reference(group_lengths: tuple[int, ...] = REFERENCE_GROUP_LENGTHS) -> str:
     """Return a random reference such as CJ-7K2M-9XQ4-TD."""
-    groups = [
-        "".join(secrets.choice(REFERENCE_ALPHABET) for _ in range(length))
-        for length in group_lengths
-    ]
+    # One system call, where secrets.choice makes two per character. 32 divides 256 evenly.
+    characters = (REFERENCE_ALPHABET[byte % 32] for byte in secrets.token_bytes(sum(group_lengths)))
+    groups = ["".join(islice(characters, length)) for length in group_lengths]
     return "-".join([REFERENCE_PREFIX, *groups])
 
 

@@ -21,6 +21,8 @@ from canji.core.money import ZERO, round_down, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import USER_ACCOUNTS, Balance, LedgerAccount, LedgerEntry
 
+AccountChanges = dict[tuple[LedgerAccount, AssetCode], Decimal]
+
 
 @dataclass(frozen=True)
 class Movement:
@@ -59,9 +61,13 @@ def post_movements(
     Raises insufficient_funds, and validation_failed for excess decimals.
     """
     changes = _sum_changes(movements)
-    for (account, asset_code), change in changes.items():
-        if account in USER_ACCOUNTS:
-            _update_balance(uow, user_id, account, asset_code, change)
+    user_changes = {
+        (account, asset_code): change
+        for (account, asset_code), change in changes.items()
+        if account in USER_ACCOUNTS
+    }
+    if user_changes:
+        _update_balances(uow, user_id, user_changes)
 
     posting_id = generate_id()
     entries = [
@@ -86,16 +92,12 @@ def list_balances(uow: UnitOfWork, user_id: UUID) -> list[BalanceRow]:
 
 
 def get_available_amount(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> Decimal:
-    balance = _find_balance(uow, user_id, asset_code)
-    return ZERO if balance is None else balance.available
+    balances = list_balances(uow, user_id)
+    return next((row.available for row in balances if row.asset_code == asset_code), ZERO)
 
 
-def _find_balance(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> BalanceRow | None:
-    return next((row for row in list_balances(uow, user_id) if row.asset_code == asset_code), None)
-
-
-def _sum_changes(movements: Sequence[Movement]) -> dict[tuple[LedgerAccount, AssetCode], Decimal]:
-    changes: dict[tuple[LedgerAccount, AssetCode], Decimal] = defaultdict(Decimal)
+def _sum_changes(movements: Sequence[Movement]) -> AccountChanges:
+    changes: AccountChanges = defaultdict(Decimal)
     for movement in movements:
         if movement.amount < 0:
             raise ValueError(f"movement has negative amount={movement.amount}")
@@ -105,38 +107,43 @@ def _sum_changes(movements: Sequence[Movement]) -> dict[tuple[LedgerAccount, Ass
     return {key: change for key, change in changes.items() if change != 0}
 
 
-def _update_balance(
-    uow: UnitOfWork,
-    user_id: UUID | None,
-    account: LedgerAccount,
-    asset_code: AssetCode,
-    change: Decimal,
-) -> None:
+def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChanges) -> None:
     if user_id is None or user_id not in uow.locked_user_ids:
-        raise RuntimeError(f"user_id={user_id} must be locked before posting to account={account}")
+        raise RuntimeError(f"user_id={user_id} must be locked before posting to its accounts")
 
-    balance = _find_balance(uow, user_id, asset_code)
-    if balance is None:
-        zero = round_down(ZERO, asset_code)
-        balance = BalanceRow(asset_code, available=zero, locked=zero)
-        uow.insert_columns(Balance, {"user_id": user_id, **balance._asdict()})
+    balances = {balance.asset_code: balance for balance in list_balances(uow, user_id)}
+    for (account, asset_code), change in changes.items():
+        balance = balances.get(asset_code) or _insert_empty_balance(uow, user_id, asset_code)
+        balances[asset_code] = _apply_change(balance, account, change)
 
-    available, locked = balance.available, balance.locked
+    changed_codes = {asset_code for _, asset_code in changes}
+    updates = [
+        {"owner_id": user_id, "code": asset_code, "available": available, "locked": locked}
+        for asset_code, available, locked in balances.values()
+        if asset_code in changed_codes
+    ]
+    uow.session.connection().execute(BALANCE_UPDATE, updates)
+    uow.publish_topics(user_id, Topic.PORTFOLIO)
+
+
+def _insert_empty_balance(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> BalanceRow:
+    zero = round_down(ZERO, asset_code)
+    balance = BalanceRow(asset_code, available=zero, locked=zero)
+    uow.insert_columns(Balance, {"user_id": user_id, **balance._asdict()})
+    return balance
+
+
+def _apply_change(balance: BalanceRow, account: LedgerAccount, change: Decimal) -> BalanceRow:
+    asset_code, available, locked = balance
     if account is LedgerAccount.LOCKED:
         if locked + change < 0:
             raise RuntimeError(f"change={change} exceeds locked={locked} {asset_code}")
-        locked += change
-    else:
-        if available + change < 0:
-            raise ApiError(
-                ErrorCode.INSUFFICIENT_FUNDS,
-                f"amount={-change:f} exceeds available={available:f} {asset_code}",
-                asset_code=asset_code,
-                limit=available,
-            )
-        available += change
-    uow.session.connection().execute(
-        BALANCE_UPDATE,
-        {"owner_id": user_id, "code": asset_code, "available": available, "locked": locked},
-    )
-    uow.publish_topics(user_id, Topic.PORTFOLIO)
+        return BalanceRow(asset_code, available, locked + change)
+    if available + change < 0:
+        raise ApiError(
+            ErrorCode.INSUFFICIENT_FUNDS,
+            f"amount={-change:f} exceeds available={available:f} {asset_code}",
+            asset_code=asset_code,
+            limit=available,
+        )
+    return BalanceRow(asset_code, available + change, locked)

@@ -60,8 +60,10 @@ def record_pin_attempt(uow: UnitOfWork, user: User, attempt: PinAttempt) -> ApiE
     """
     require_usable_pin(uow, user)
     if attempt.matched_pin_hash is not None and attempt.matched_pin_hash == user.pin_hash:
-        user.failed_pin_attempt_count = 0
-        user.pin_locked_until = None
+        # Assigning even an equal value would make every payment flush the user.
+        if user.failed_pin_attempt_count or user.pin_locked_until:
+            user.failed_pin_attempt_count = 0
+            user.pin_locked_until = None
         return None
 
     user.failed_pin_attempt_count += 1

@@ -23,9 +23,8 @@ class QuoteStatus(StrEnum):
     EXPIRED = auto()
 
 
-class Quote(SQLModel, table=True):
-    __tablename__ = "quotes"
-    __table_args__ = (Index("ix_quotes_unused", "is_used", "expires_at"),)
+class QuoteRow(SQLModel):
+    """A quote's columns without ORM state, so that a trade needs no flush to write them."""
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
@@ -45,3 +44,8 @@ class Quote(SQLModel, table=True):
         if self.is_used:
             return QuoteStatus.USED
         return QuoteStatus.OPEN if now < self.expires_at else QuoteStatus.EXPIRED
+
+
+class Quote(QuoteRow, table=True):
+    __tablename__ = "quotes"
+    __table_args__ = (Index("ix_quotes_unused", "is_used", "expires_at"),)

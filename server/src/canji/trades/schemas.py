@@ -7,7 +7,7 @@ from pydantic import model_validator
 from canji.core.assets import AssetCode
 from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
 from canji.passkeys.schemas import PasskeyAssertion
-from canji.trades.models import Quote, QuoteStatus, TradeType
+from canji.trades.models import QuoteRow, QuoteStatus, TradeType
 from canji.trades.pricing import SPREAD_PCT
 
 
@@ -50,7 +50,7 @@ class QuoteResponse(ApiModel):
     expires_in_seconds: int
 
 
-def build_quote_response(quote: Quote, now: datetime) -> QuoteResponse:
+def build_quote_response(quote: QuoteRow, now: datetime) -> QuoteResponse:
     return QuoteResponse(
         **quote.model_dump(),
         fee_pct=SPREAD_PCT,

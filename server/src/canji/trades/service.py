@@ -2,26 +2,34 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
+from sqlmodel import bindparam, col, update
+
 from canji.assets.service import require_enabled_assets
 from canji.core.amount_bounds import enforce_maximum
 from canji.core.assets import AssetCode, is_fiat
+from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, round_up, validate_precision
+from canji.core.rows import build_not_found_error
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
-from canji.ledger.service import Movement, get_available_amount, post_movements
+from canji.ledger.service import Movement, get_available_amount
 from canji.prices.rates import RateTable, load_price_snapshot
-from canji.trades.models import Quote, QuoteStatus, TradeType
+from canji.trades.models import Quote, QuoteRow, QuoteStatus, TradeType
 from canji.trades.pricing import SPREAD_PCT, calculate_cost, calculate_proceeds
 from canji.transactions.details import TradeDetails
 from canji.transactions.models import Transaction, TransactionType
-from canji.transactions.service import notify_transaction, record_completed_transaction
+from canji.transactions.service import notify_transaction, record_trade
 from canji.users.models import User
-from canji.users.ownership import get_owned_row
 
 QUOTE_LIFETIME = timedelta(seconds=30)
 MIN_TRADE_VALUE_NGN = Decimal(100)
 MAX_TRADE_VALUE_USD = Decimal(50_000)
+
+QUOTE_QUERY = select_columns(Quote, QuoteRow.model_fields).where(
+    Quote.id == bindparam("quote_id"), Quote.user_id == bindparam("user_id")
+)
+QUOTE_UPDATE = update(Quote).where(col(Quote.id) == bindparam("quote_id"))
 
 NOTIFICATION_TITLES = {
     TradeType.BUY: "Purchase complete",
@@ -39,7 +47,7 @@ def create_quote(
     to_asset: AssetCode,
     from_amount: Decimal | None = None,
     to_amount: Decimal | None = None,
-) -> Quote:
+) -> QuoteRow:
     """Price a trade from exactly one of from_amount and to_amount. A quote needs no funds.
 
     Raises validation_failed, asset_disabled, prices_stale, below_minimum and above_maximum.
@@ -59,7 +67,7 @@ def create_quote(
         raise ApiError(ErrorCode.VALIDATION_FAILED, message)
 
     proceeds = calculate_proceeds(from_amount, rate, to_asset)
-    quote = Quote(
+    quote = QuoteRow(
         user_id=user_id,
         type=trade_type,
         from_asset=from_asset,
@@ -71,13 +79,16 @@ def create_quote(
         expires_at=uow.now + QUOTE_LIFETIME,
     )
     _validate_bounds(uow, quote, snapshot.rates)
-    uow.insert_row(quote)
+    uow.insert_columns(Quote, dict(quote))
     return quote
 
 
-def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> Quote:
-    """Raises not_found, quote_used and quote_expired."""
-    quote = get_owned_row(uow, Quote, quote_id, user_id=user_id)
+def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> QuoteRow:
+    """Raises quote_used, quote_expired, and not_found, also for another user's quote."""
+    rows = uow.fetch_columns(QUOTE_QUERY, quote_id=quote_id, user_id=user_id)
+    if not rows:
+        raise build_not_found_error(Quote, quote_id)
+    quote = QuoteRow(**rows[0]._asdict())
     match quote.get_status(uow.now):
         case QuoteStatus.USED:
             raise ApiError(ErrorCode.QUOTE_USED, f"quote_id={quote_id} has status=used")
@@ -96,7 +107,7 @@ def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction
     quote = get_open_quote(uow, user_id=user.id, quote_id=quote_id)
     require_enabled_assets(uow, quote.from_asset, quote.to_asset)
     load_price_snapshot(uow).require_confirmed_prices(quote.from_asset, quote.to_asset)
-    quote.is_used = True
+    uow.session.connection().execute(QUOTE_UPDATE, {"quote_id": quote.id, "is_used": True})
 
     transaction = Transaction(
         user_id=user.id,
@@ -110,13 +121,12 @@ def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction
         to_amount=quote.to_amount,
         fee=quote.fee_amount,
     )
-    record_completed_transaction(uow, transaction)
     trading = LedgerAccount.TRADING
     proceeds = [
         Movement(quote.to_asset, quote.to_amount, trading, LedgerAccount.AVAILABLE),
         Movement(quote.to_asset, quote.fee_amount, trading, LedgerAccount.FEE_REVENUE),
     ]
-    post_movements(uow, proceeds, user_id=user.id, transaction_id=transaction.id)
+    record_trade(uow, transaction, proceeds)
 
     paid = format_amount(quote.from_amount, quote.from_asset)
     received = format_amount(quote.to_amount, quote.to_asset)
@@ -144,7 +154,7 @@ def _validate_pair(trade_type: TradeType, from_asset: AssetCode, to_asset: Asset
         )
 
 
-def _validate_bounds(uow: UnitOfWork, quote: Quote, rates: RateTable) -> None:
+def _validate_bounds(uow: UnitOfWork, quote: QuoteRow, rates: RateTable) -> None:
     value_usd = rates.convert_amount(quote.from_amount, quote.from_asset, AssetCode.USD)
     enforce_maximum(round_up(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
 

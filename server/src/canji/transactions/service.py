@@ -1,5 +1,6 @@
 """The status changes of a transaction, each with its posting. The user must be locked."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import select
@@ -63,6 +64,15 @@ def record_completed_transaction(uow: UnitOfWork, transaction: Transaction) -> N
         _post_amount(uow, transaction, LedgerAccount.AVAILABLE, transaction.platform_account)
 
 
+def record_trade(uow: UnitOfWork, transaction: Transaction, proceeds: Sequence[Movement]) -> None:
+    """Insert the debit transaction as completed, with its amount and proceeds in one posting.
+
+    Raises insufficient_funds, and validation_failed for excess decimals.
+    """
+    _insert_transaction(uow, transaction, TransactionStatus.COMPLETED, TransactionStep.COMPLETED)
+    _post_amount(uow, transaction, LedgerAccount.AVAILABLE, transaction.platform_account, *proceeds)
+
+
 def complete_transaction(uow: UnitOfWork, transaction: Transaction) -> None:
     """Complete a pending transaction: pay out a debit's locked amount, or post a credit."""
     _require_status(transaction, TransactionStatus.PENDING)
@@ -100,9 +110,7 @@ def record_step(uow: UnitOfWork, transaction: Transaction, step: TransactionStep
     """Append step to the timeline of transaction."""
     transaction.latest_step = step
     transaction.updated_at = uow.now
-    event = {"transaction_id": transaction.id, "step": step, "created_at": uow.now}
-    uow.insert_columns(TransactionEvent, event)
-    uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
+    _insert_event(uow, transaction, step)
 
 
 def notify_transaction(uow: UnitOfWork, transaction: Transaction, *, title: str, body: str) -> None:
@@ -128,7 +136,13 @@ def _insert_transaction(
     transaction.latest_step = step
     transaction.created_at = transaction.updated_at = uow.now
     uow.insert_row(transaction)
-    record_step(uow, transaction, step)
+    _insert_event(uow, transaction, step)
+
+
+def _insert_event(uow: UnitOfWork, transaction: Transaction, step: TransactionStep) -> None:
+    event = {"transaction_id": transaction.id, "step": step, "created_at": uow.now}
+    uow.insert_columns(TransactionEvent, event)
+    uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
 
 
 def _require_status(transaction: Transaction, *statuses: TransactionStatus) -> None:
@@ -152,7 +166,12 @@ def _credit_user(uow: UnitOfWork, transaction: Transaction) -> None:
 
 
 def _post_amount(
-    uow: UnitOfWork, transaction: Transaction, source: LedgerAccount, destination: LedgerAccount
+    uow: UnitOfWork,
+    transaction: Transaction,
+    source: LedgerAccount,
+    destination: LedgerAccount,
+    *other_movements: Movement,
 ) -> None:
     movement = Movement(transaction.asset_code, transaction.amount, source, destination)
-    post_movements(uow, [movement], user_id=transaction.user_id, transaction_id=transaction.id)
+    movements = [movement, *other_movements]
+    post_movements(uow, movements, user_id=transaction.user_id, transaction_id=transaction.id)
