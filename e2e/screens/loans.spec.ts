@@ -1,3 +1,5 @@
+import { randomInt, randomUUID } from "node:crypto";
+
 import type { Simulator } from "@canji/test-server";
 
 import { relaunchAfterDays } from "../support/clock";
@@ -13,6 +15,23 @@ async function createBorrower(simulator: Simulator, balances = {}) {
   });
   await decideLoan(simulator, customer, "approve");
   return { customer, loanId: loan.id };
+}
+
+async function createVerifiedCustomer(
+  simulator: Simulator,
+  legalName: string,
+  idType: "bvn" | "nin",
+) {
+  const customer = await simulator.createCustomer();
+  const idNumber = String(randomInt(1e10, 1e11));
+  const claim = { legalName, dateOfBirth: "1990-06-01", idType, idNumber };
+  await simulator.sendRequest(
+    "POST",
+    "/v1/identity/verification",
+    claim,
+    customer,
+  );
+  return customer;
 }
 
 test("loan offer for an unverified user", async ({ app }) => {
@@ -62,6 +81,24 @@ test("loan application", async ({ app, simulator }) => {
   await app.pressControl("Apply again");
   await app.getText("What a loan costs").waitFor();
   await app.captureScreen("loans/ineligible-frozen");
+});
+
+test("loan offer for a borrower's second account", async ({
+  app,
+  simulator,
+}) => {
+  const legalName = `Amina ${randomUUID()}`;
+  const borrower = await createVerifiedCustomer(simulator, legalName, "bvn");
+  await simulator.sendPayment(borrower, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+  await app.launchApp(
+    await createVerifiedCustomer(simulator, legalName, "nin"),
+  );
+  await app.pressControl(/^Borrow/);
+  await app.getText("One loan at a time").waitFor();
+  await app.captureScreen("loans/ineligible-other-account");
 });
 
 test("loan repayment", async ({ app, simulator }) => {

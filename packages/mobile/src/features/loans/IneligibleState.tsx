@@ -40,6 +40,16 @@ function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
       />
     );
   }
+  if (ineligibilityReason === "loan_on_another_account") {
+    return (
+      <EmptyState
+        symbol="pending"
+        title="One loan at a time"
+        message="Another account with your details has a loan or an application open."
+        action={{ ...supportAction, variant: "secondary" }}
+      />
+    );
+  }
   return ineligibilityReason === "identity_unverified" ? (
     <EmptyState
       symbol="person"
