@@ -17,6 +17,7 @@ import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/navigation/routes";
+import { maxFontScales } from "@/theme";
 
 import { FilterPicker } from "./FilterPicker";
 import { listPeriods, statementSchema } from "./statementForm";
@@ -74,7 +75,11 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
       <Row gap="md" align="flex-start">
         {DATE_FIELDS.map((field) => (
           <Column key={field.name} flex={1}>
-            <FormDateField {...field} control={control} />
+            <FormDateField
+              {...field}
+              control={control}
+              maxFontSizeMultiplier={maxFontScales.inline}
+            />
           </Column>
         ))}
       </Row>

@@ -35,7 +35,7 @@ export function BalanceCard({
   return (
     <Card gap="md">
       <Column>
-        <Row justify="space-between" gap="md">
+        <Row justify="space-between" gap="xs" wraps>
           <Text variant="bodyStrong">Your balance</Text>
           {baseValue !== null && (
             <AmountText amount={baseValue} code={baseCurrency} />

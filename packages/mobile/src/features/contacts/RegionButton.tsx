@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { spacing, useColors } from "@/theme";
+import { maxFontScales, spacing, useColors } from "@/theme";
 
 import { getRegion } from "./regions";
 
@@ -21,7 +21,7 @@ export function RegionButton({ region, onPress }: RegionButtonProps) {
     >
       <Text
         variant="bodyStrong"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScales.inline}
       >{`${region} ${callingCode}`}</Text>
       <Icon name="chevronDown" size={18} />
       <View style={[styles.divider, { backgroundColor: colors.border }]} />

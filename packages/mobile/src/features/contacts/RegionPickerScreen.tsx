@@ -48,7 +48,7 @@ export function RegionPickerScreen({
             subtitle={item.callingCode}
             leading={<Monogram name={item.code} />}
             isChecked={item.code === region}
-            trailing={
+            accessory={
               item.code === region && (
                 <Icon name="checkCircleFilled" color="link" />
               )

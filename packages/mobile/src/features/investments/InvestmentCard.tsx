@@ -30,7 +30,7 @@ export function InvestmentCard({
     >
       <Card isOutlined gap="md">
         <Row justify="space-between" gap="xs" wraps>
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong">
             {joinParts(planName, `${formatPercent(annualRatePct)} a year`)}
           </Text>
           <AmountText

@@ -7,6 +7,7 @@ import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { TransactionIcon } from "@/features/transactions/TransactionIcon";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { spacing, useColors } from "@/theme";
 import { formatTime } from "@/utils/formatDate";
 
@@ -26,6 +27,12 @@ export function NotificationRow({
   const title = useMaskedText(notification.title);
   const body = useMaskedText(notification.body);
   const time = formatTime(createdAt);
+  const isLargeText = useIsLargeText();
+  const timeText = (
+    <Text variant="caption" color="textMuted">
+      {time}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -42,19 +49,17 @@ export function NotificationRow({
         <Row gap="sm">
           <Text
             variant={isRead ? "bodyMedium" : "bodyStrong"}
-            numberOfLines={2}
             style={styles.title}
           >
             {title}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {time}
-          </Text>
+          {!isLargeText && timeText}
           {!isRead && <Circle size={8} backgroundColor={colors.link} />}
         </Row>
         <Text variant="caption" color="textMuted">
           {body}
         </Text>
+        {isLargeText && timeText}
       </Column>
     </Touchable>
   );

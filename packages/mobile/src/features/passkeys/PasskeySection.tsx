@@ -118,7 +118,7 @@ function PasskeyRow({
           lastUsedAt && `Used ${formatDate(lastUsedAt)}`,
         )}
         subtitleLineCount={2}
-        trailing={
+        accessory={
           <IconButton
             icon="trash"
             label={`Remove passkey from ${deviceName}`}

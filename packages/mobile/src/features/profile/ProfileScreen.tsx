@@ -14,6 +14,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
+import { maxFontScales } from "@/theme";
 import { formatDate } from "@/utils/formatDate";
 import { formatPhone } from "@/utils/phone";
 
@@ -28,7 +29,11 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
         <Row gap="lg">
           <Monogram name={legalName} tone="accent" size={64} />
           <Column flex={1} gap="xs">
-            <Text variant="button" color="white">
+            <Text
+              variant="button"
+              color="white"
+              maxFontSizeMultiplier={maxFontScales.prominent}
+            >
               {legalName ?? formatPhone(phone)}
             </Text>
             <Text

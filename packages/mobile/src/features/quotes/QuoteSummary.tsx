@@ -8,6 +8,7 @@ import { Card } from "@/components/Card";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { Column, Row } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
 
 // If either amount is longer, both go under their labels, where they shrink less.
@@ -24,11 +25,12 @@ export function QuoteSummary({
     { label: "You pay", amount: quote.fromAmount, code: quote.fromAsset },
     { label: "You get", amount: quote.toAmount, code: quote.toAsset },
   ];
-  const isStacked = legs.some(
+  const hasLongAmount = legs.some(
     ({ amount, code }) =>
       formatAmount(amount, code, { precision: "full" }).length >
       MAX_INLINE_LENGTH,
   );
+  const isStacked = useIsLargeText() || hasLongAmount;
 
   return (
     <Card gap="md">

@@ -9,6 +9,7 @@ import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { getAccountRowProps } from "@/features/bankAccounts/getAccountRowProps";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 type DestinationCardProps = {
   accounts: BankAccountResponse[];
@@ -23,16 +24,21 @@ export function DestinationCard({
 }: DestinationCardProps) {
   const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // With large text, a line for "Change" would push the amount under the keypad.
+  const isLargeText = useIsLargeText();
 
   return (
     <MenuGroup>
       {account ? (
         <ListRow
           {...getAccountRowProps(account)}
+          hasChevron={isLargeText}
           trailing={
-            <Text variant="labelStrong" color="link">
-              Change
-            </Text>
+            !isLargeText && (
+              <Text variant="labelStrong" color="link">
+                Change
+              </Text>
+            )
           }
           onPress={() => setIsSheetOpen(true)}
         />
