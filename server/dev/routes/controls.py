@@ -6,6 +6,7 @@ from pydantic import Field
 
 from canji.core.schemas import ApiModel, DecimalString
 from canji.reconciliation.ledger_check import check_ledger
+from canji.sends.restores import hold_unfinished_sends
 from dev.environment import AppEnvironment
 from dev.fakes.rail import RailMode, RailName
 
@@ -62,6 +63,12 @@ def update_price(code: str, body: PriceUpdate, environment: AppEnvironment) -> P
     """Set what the fake feed reports from the next refresh on."""
     environment.price_feed.overrides.set_value(code, body.value)
     return body
+
+
+@router.post("/sends/hold")
+def hold_sends(environment: AppEnvironment) -> list[str]:
+    """Hold the unfinished sends as a restore does, and return their references."""
+    return hold_unfinished_sends(environment.dependencies.database, environment.clock.get_time())
 
 
 @router.get("/ledger/check")

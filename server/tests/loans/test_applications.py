@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.loans import get_loan, request_loan, request_repayment
+from tests.support.loans import get_eligibility, get_loan, request_loan, request_repayment
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 
 
@@ -99,6 +99,14 @@ def test_rejection_shows_reason_and_allows_new_application(create_customer, clie
 
     assert get_loan(customer, loan_id)["rejectionReason"] == "The account is too new."
     assert request_loan(customer).status_code == 200
+
+
+def test_rejected_application_does_not_raise_limit(create_customer, client):
+    customer = create_customer(kyc_tier=1)
+
+    reject_loan(client, request_loan(customer).json()["id"])
+
+    assert get_eligibility(customer)["limitNgn"] == "50000.00"
 
 
 def test_approved_loan_cannot_be_rejected(create_customer, client):

@@ -29,16 +29,17 @@
 {% endfor %}
 {% endcall %}
 {% if hold.status == "waiting" and hold.reason == "restored_backup" %}
-<p class="muted">This send was unfinished in the restored backup. Search the workers’ “Send signed” log lines for its reference. Release or reject it only if none of their hashes is on the chain or in the mempool.</p>
+<p class="muted">A backup was restored. Find this reference in the “Send signed” log lines. Release or reject it only if the network has none of their hashes.</p>
 {% call forms.decision_form(hold.id) %}
 {% call(attributes) forms.field("transaction_hash", "If it was paid, the confirmed hash") %}
 <input {{ attributes }} value="{{ context.form.get('transaction_hash', '') }}" autocomplete="off" />
 {% endcall %}
 {{ forms.note_field() }}
+{{ forms.action_buttons(record_restored_payment="Record as paid") }}
 {% if selected.transaction.external_ref %}
-{{ forms.action_buttons(record_restored_payment="Paid", release_transaction="Release") }}
+{{ forms.action_buttons(style="", release_transaction="Release") }}
 {% else %}
-{{ forms.action_buttons(reject_transaction="Reject", record_restored_payment="Paid", release_transaction="Release") }}
+{{ forms.action_buttons(style="", reject_transaction="Reject", release_transaction="Release") }}
 {% endif %}
 {% endcall %}
 {% elif hold.status == "waiting" %}
