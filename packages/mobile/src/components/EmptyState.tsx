@@ -2,6 +2,7 @@ import type { PropsWithChildren } from "react";
 import { StyleSheet } from "react-native";
 
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
 import { spacing } from "@/theme";
 
@@ -54,10 +55,12 @@ export function InlineEmptyState({
   message,
   action,
 }: EmptyStateProps) {
+  const isLargeText = useIsLargeText();
+
   return (
     <Card isOutlined>
       <Row gap="lg">
-        <CoinIllustration symbol={symbol} size={72} />
+        {!isLargeText && <CoinIllustration symbol={symbol} size={72} />}
         <Column flex={1} align="flex-start" gap="xs">
           <Text role="heading" variant="bodyStrong">
             {title}

@@ -54,7 +54,8 @@ export function ScreenHeader({
           <Text
             role="heading"
             variant="button"
-            numberOfLines={1}
+            align="center"
+            numberOfLines={2}
             maxFontSizeMultiplier={maxFontScales.inline}
           >
             {title}

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { sizes, spacing, type ColorName } from "@/theme";
+import { maxFontScales, sizes, spacing, type ColorName } from "@/theme";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -32,6 +32,7 @@ export function TextButton({
       <Text
         variant="labelStrong"
         color={disabled ? "textMuted" : color}
+        maxFontSizeMultiplier={maxFontScales.prominent}
         style={isUnderlined && styles.underlined}
       >
         {label}
