@@ -53,7 +53,7 @@ class SendHandler:
 
         status = self._gateway.query_transaction(signed)
         if status.state is SendState.CONFLICTED:
-            self._discard_signing_result(transaction, signed)
+            self._discard_signing_result(transaction, signed, cancellation_fee=status.fee)
             return SendResult(ProviderStatus.NOT_FOUND)
         provider_status = PROVIDER_STATUS_BY_STATE[status.state]
         return SendResult(provider_status, signed.transaction_hash, status.fee)
@@ -103,7 +103,9 @@ class SendHandler:
             uow.insert_row(result)
             return result
 
-    def _discard_signing_result(self, transaction: Transaction, signed: SignedTransaction) -> None:
+    def _discard_signing_result(
+        self, transaction: Transaction, signed: SignedTransaction, *, cancellation_fee: Decimal
+    ) -> None:
         with self._dependencies.begin_write() as uow:
             locked_transaction = lock_transaction(uow, transaction.id)
             result = uow.session.get(SigningResult, transaction.id)
@@ -111,6 +113,9 @@ class SendHandler:
             if result is not None and result.transaction_hash == signed.transaction_hash:
                 uow.session.delete(result)
                 locked_transaction.external_ref = None
+                post_network_fee(
+                    uow, signed.network, cancellation_fee, transaction_id=transaction.id
+                )
 
 
 def notify_send_completion(uow: UnitOfWork, transaction: Transaction) -> None:

@@ -62,6 +62,14 @@ class AnvilNode:
     def mine_until_final(self):
         self.mine_blocks(FINALITY_BLOCK_COUNT)
 
+    def set_base_fee(self, fee_gwei):
+        """Mine a block with this base fee. Each later block lowers it by up to an eighth."""
+        self.set_next_base_fee(fee_gwei)
+        self.mine_blocks(1)
+
+    def set_next_base_fee(self, fee_gwei):
+        self.call_method("anvil_setNextBlockBaseFeePerGas", hex(fee_gwei * 10**9))
+
     def close(self):
         self._client.close()
 

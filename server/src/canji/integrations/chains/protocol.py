@@ -63,7 +63,7 @@ class SignedTransaction:
 
 
 class SendState(StrEnum):
-    # The node does not have the transaction: broadcast the same bytes again.
+    # The node lacks the transaction, or the cancellation that it needs: broadcast it again.
     NOT_FOUND = auto()
     PENDING = auto()
     # Final, and the recipient was paid.
@@ -77,7 +77,7 @@ class SendState(StrEnum):
 @dataclass(frozen=True)
 class SendStatus:
     state: SendState
-    # In NATIVE_ASSET_BY_NETWORK[network]. Zero unless state is CONFIRMED or REVERTED.
+    # In NATIVE_ASSET_BY_NETWORK[network], once state is final. For CONFLICTED, a cancellation's.
     fee: Decimal = ZERO
 
 
@@ -123,7 +123,11 @@ class ChainGateway(Protocol):
         """
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
-        """Offer transaction to the network. Safe to repeat; query_transaction gives the outcome."""
+        """Offer transaction to the network. Safe to repeat; query_transaction gives the outcome.
+
+        If its fee has become too low, a wallet may offer a cancellation instead, which pays nobody
+        and makes transaction CONFLICTED.
+        """
 
     def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
         """Return the current state of a persisted transaction."""

@@ -34,6 +34,10 @@ class Receipt(NodeModel):
     gas_used: HexInteger
     effective_gas_price: HexInteger
 
+    @property
+    def fee(self) -> Decimal:
+        return convert_from_base_units(self.gas_used * self.effective_gas_price, AssetCode.ETH)
+
 
 def convert_to_base_units(amount: Decimal, asset_code: AssetCode) -> int:
     return int(amount.scaleb(ASSETS[asset_code].decimals))

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 
 from eth_account import Account
+from eth_account.typed_transactions.typed_transaction import TypedTransaction
+from hexbytes import HexBytes
 
 from canji.core.assets import AssetCode, Network
 from canji.integrations.chains.ethereum.keys import EthereumKeys
@@ -36,6 +38,19 @@ class UnsignedTransfer:
 
 class CallOutcome(NodeModel):
     error: str | None = None
+
+
+class TransactionFields(NodeModel):
+    sender: str
+    nonce: int
+    max_fee_per_gas: int
+    max_priority_fee_per_gas: int
+
+
+def decode_transaction(transaction: SignedTransaction) -> TransactionFields:
+    fields = TypedTransaction.from_bytes(HexBytes(transaction.payload)).as_dict()
+    sender = Account.recover_transaction(transaction.payload)
+    return TransactionFields.model_validate({**fields, "sender": sender})
 
 
 @dataclass(frozen=True)
@@ -72,10 +87,14 @@ class EthereumSigner:
         """Sign with the node's next nonce. Raises ProviderError if the sender lacks the ETH."""
         sender = self.keys.derive_address(transfer.sender_path)
         self._require_balance(sender, AssetCode.ETH, transfer.value + transfer.max_fee)
+        return self.sign_with_nonce(transfer, self.node.get_next_nonce(sender, "pending"))
+
+    def sign_with_nonce(self, transfer: UnsignedTransfer, nonce: int) -> SignedTransaction:
+        """Signing is deterministic (RFC 6979): equal arguments give equal bytes."""
         signed = Account.sign_transaction(
             {
                 "chainId": self.node.chain_id,
-                "nonce": self.node.get_next_nonce(sender, "pending"),
+                "nonce": nonce,
                 "to": transfer.to,
                 "value": transfer.value,
                 "data": transfer.data,

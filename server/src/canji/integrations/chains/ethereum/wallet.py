@@ -2,20 +2,26 @@
 
 from dataclasses import replace
 from decimal import Decimal
+from itertools import chain
 
-from eth_account import Account
-from eth_account.typed_transactions.typed_transaction import TypedTransaction
 from hexbytes import HexBytes
 
 from canji.core.assets import AssetCode
+from canji.core.money import ZERO
+from canji.integrations.chains.ethereum.cancellations import sign_cancellations
 from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, get_deposit_path
 from canji.integrations.chains.ethereum.node import (
     EthereumNode,
+    Receipt,
     convert_from_base_units,
     convert_to_base_units,
 )
 from canji.integrations.chains.ethereum.scanner import EthereumScanner
-from canji.integrations.chains.ethereum.signer import EthereumSigner, UnsignedTransfer
+from canji.integrations.chains.ethereum.signer import (
+    EthereumSigner,
+    UnsignedTransfer,
+    decode_transaction,
+)
 from canji.integrations.chains.protocol import SendState, SendStatus, SignedTransaction
 from canji.integrations.chains.rpc_client import RpcError
 from canji.integrations.provider import ProviderError
@@ -58,31 +64,52 @@ class EthereumWallet:
         return self._sign_hot_wallet_transfer(AssetCode.ETH, address, top_up_amount)
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
+        """Broadcast transaction, or its cancellation if it no longer pays the base fee."""
+        candidate = self._select_candidate(transaction)
         try:
             self._node.client.call_method(
-                "eth_sendRawTransaction", HexBytes(transaction.payload).to_0x_hex(), result_type=str
+                "eth_sendRawTransaction", HexBytes(candidate.payload).to_0x_hex(), result_type=str
             )
         except RpcError:
             # Each client words "already known" and "nonce too low" differently.
-            if not self._node.has_transaction(transaction.transaction_hash):
+            if not self._node.has_transaction(candidate.transaction_hash):
                 raise
 
     def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
         self._node.verify_chain()
         # Finality is read before the receipt, so a block in between cannot look like a conflict.
         finalized_number = self._node.get_block("finalized").number
-        sender = Account.recover_transaction(transaction.payload)
-        next_final_nonce = self._node.get_next_nonce(sender, "finalized")
+        fields = decode_transaction(transaction)
+        is_nonce_final = fields.nonce < self._node.get_next_nonce(fields.sender, "finalized")
 
         receipt = self._node.find_receipt(transaction.transaction_hash)
         if receipt is not None and receipt.block_number <= finalized_number:
-            fee = receipt.gas_used * receipt.effective_gas_price
             state = SendState.CONFIRMED if receipt.status == 1 else SendState.REVERTED
-            return SendStatus(state, convert_from_base_units(fee, AssetCode.ETH))
-        if receipt is not None or self._node.has_transaction(transaction.transaction_hash):
+            return SendStatus(state, receipt.fee)
+        if receipt is not None:
             return SendStatus(SendState.PENDING)
-        nonce = TypedTransaction.from_bytes(HexBytes(transaction.payload)).as_dict()["nonce"]
-        return SendStatus(SendState.CONFLICTED if nonce < next_final_nonce else SendState.NOT_FOUND)
+
+        cancellation = self._find_cancellation_receipt(transaction)
+        if is_nonce_final and not self._node.has_transaction(transaction.transaction_hash):
+            return SendStatus(SendState.CONFLICTED, cancellation.fee if cancellation else ZERO)
+        candidate = self._select_candidate(transaction)
+        if cancellation or self._node.has_transaction(candidate.transaction_hash):
+            return SendStatus(SendState.PENDING)
+        return SendStatus(SendState.NOT_FOUND)
+
+    def _select_candidate(self, transaction: SignedTransaction) -> SignedTransaction:
+        """Return the cheapest of transaction and its cancellations that pays the base fee."""
+        base_fee = self._node.get_block("latest").base_fee_per_gas
+        for candidate in chain([transaction], sign_cancellations(self._signer, transaction)):
+            if decode_transaction(candidate).max_fee_per_gas >= base_fee:
+                return candidate
+        return transaction
+
+    def _find_cancellation_receipt(self, transaction: SignedTransaction) -> Receipt | None:
+        for cancellation in sign_cancellations(self._signer, transaction):
+            if receipt := self._node.find_receipt(cancellation.transaction_hash):
+                return receipt
+        return None
 
     def _sign_hot_wallet_transfer(
         self, asset_code: AssetCode, recipient: str, base_units: int

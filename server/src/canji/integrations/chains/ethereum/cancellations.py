@@ -1,0 +1,42 @@
+"""Frees the nonce of a hot wallet transaction whose fee has become too low.
+
+A cancellation has the same nonce, a higher fee and no value. It pays nobody, so whichever of the
+two is mined, nobody is paid twice. It is derived from the stored transaction alone, so any worker
+can sign it again to find its receipt.
+"""
+
+from collections.abc import Iterator
+
+from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH
+from canji.integrations.chains.ethereum.signer import (
+    EthereumSigner,
+    UnsignedTransfer,
+    decode_transaction,
+)
+from canji.integrations.chains.protocol import SignedTransaction
+
+# Of both fees of the transaction. A node accepts a replacement that raises each by 10%.
+FEE_MULTIPLIERS = (2, 4, 8, 16)
+# A plain transfer's 21,000, and the cost of the data.
+CANCELLATION_GAS = 25_000
+
+
+def sign_cancellations(
+    signer: EthereumSigner, transaction: SignedTransaction
+) -> Iterator[SignedTransaction]:
+    """Yield each cancellation, cheapest first. A sweep has none, because it blocks no send."""
+    fields = decode_transaction(transaction)
+    if fields.sender != signer.keys.derive_address(HOT_WALLET_PATH):
+        return
+    for multiplier in FEE_MULTIPLIERS:
+        cancellation = UnsignedTransfer(
+            sender_path=HOT_WALLET_PATH,
+            to=fields.sender,
+            value=0,
+            # Two transactions with one nonce must not share a cancellation and both post its fee.
+            data=transaction.transaction_hash,
+            gas=CANCELLATION_GAS,
+            max_fee_per_gas=fields.max_fee_per_gas * multiplier,
+            priority_fee_per_gas=fields.max_priority_fee_per_gas * multiplier,
+        )
+        yield signer.sign_with_nonce(cancellation, fields.nonce)
