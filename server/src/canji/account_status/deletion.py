@@ -24,14 +24,14 @@ from canji.suspense.models import SuspenseItem, SuspenseStatus
 from canji.transactions.details import AdjustmentDetails
 from canji.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.transactions.service import record_completed_transaction
-from canji.users.models import User, UserStatus
+from canji.users.models import User, UserRow, UserStatus
 from canji.users.service import require_active_user
 
 FORFEIT_LIMIT_NGN = Decimal("1000.00")
 UNFINISHED_REMITTANCE_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
 
 
-def check_deletion(uow: UnitOfWork, user: User) -> DeletionCheckResponse:
+def check_deletion(uow: UnitOfWork, user: UserRow) -> DeletionCheckResponse:
     """Return what prevents the deletion of user. Locked funds imply a pending transaction."""
     balances = [
         RemainingBalance(asset_code=balance.asset_code, amount=balance.available)
@@ -80,7 +80,7 @@ def delete_account(
     revoke_sessions(uow, user_id=user.id)
 
 
-def _list_blockers(uow: UnitOfWork, user: User) -> list[DeletionBlocker]:
+def _list_blockers(uow: UnitOfWork, user: UserRow) -> list[DeletionBlocker]:
     is_present_by_blocker = {
         DeletionBlocker.FROZEN: user.status is UserStatus.FROZEN,
         DeletionBlocker.ACTIVE_LOAN: find_active_loan(uow, user.id) is not None,

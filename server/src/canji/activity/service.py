@@ -2,19 +2,21 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 from uuid import UUID
 
+from pydantic_core import from_json
 from sqlmodel import bindparam, col, select, union_all
 
 from canji.activity.search_index import IS_CANDIDATE, find_index_terms
 from canji.core.assets import AssetCode
-from canji.core.columns import ColumnQuery, ColumnRow, select_columns
+from canji.core.columns import ColumnQuery, ColumnRow, select_undecoded_columns
 from canji.core.identifiers import parse_reference
 from canji.core.pagination import Page, PageRequest, build_page, restrict_to_page
 from canji.core.unit_of_work import UnitOfWork
-from canji.transactions.models import Transaction, TransactionStatus, TransactionType
+from canji.transactions.models import CREDIT_TYPES, Transaction, TransactionStatus, TransactionType
 from canji.transactions.schemas import TransactionSummary
 from canji.transactions.search import normalize_search_text
 
 SUMMARY_COLUMN_NAMES = [name for name in TransactionSummary.model_fields if name != "is_credit"]
+SUMMARY_QUERY = select_undecoded_columns(Transaction, SUMMARY_COLUMN_NAMES)
 
 
 @dataclass(frozen=True)
@@ -64,8 +66,7 @@ def _build_page_query(
     filters: TransactionFilters, page: PageRequest, *, uses_search_index: bool
 ) -> ColumnQuery:
     """Cached, because all users request the same first pages. user_id is a parameter."""
-    query = select_columns(Transaction, SUMMARY_COLUMN_NAMES)
-    query = query.where(Transaction.user_id == bindparam("user_id"))
+    query = SUMMARY_QUERY.where(Transaction.user_id == bindparam("user_id"))
     if filters.status:
         query = query.where(Transaction.status == filters.status)
     if filters.reference:
@@ -100,9 +101,10 @@ def _merge_queries(queries: list[ColumnQuery], page: PageRequest) -> ColumnQuery
         for query in queries
     ]
     is_on_any_page = col(Transaction.id).in_(union_all(*page_id_queries))
-    return select_columns(Transaction, SUMMARY_COLUMN_NAMES).where(is_on_any_page)
+    return SUMMARY_QUERY.where(is_on_any_page)
 
 
 def _build_summary(row: ColumnRow) -> TransactionSummary:
-    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True), is_credit=row.type.is_credit)
+    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True))
+    fields.update(details=from_json(fields["details"]), is_credit=fields["type"] in CREDIT_TYPES)
     return TransactionSummary.model_validate(fields)

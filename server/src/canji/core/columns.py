@@ -5,9 +5,10 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BigInteger, Dialect, Enum, Integer, Row, String, TypeDecorator
+from sqlalchemy import BigInteger, Dialect, Enum, Integer, Row, String, TypeDecorator, type_coerce
 from sqlalchemy.orm import class_mapper
-from sqlmodel import SQLModel
+from sqlalchemy.types import NullType
+from sqlmodel import SQLModel, UTCDateTime
 from sqlmodel.sql.expression import Select
 
 from canji.core.money import format_decimal
@@ -55,3 +56,15 @@ def select_columns(table: type[SQLModel], names: Iterable[str]) -> ColumnQuery:
     """Select plain rows, which load in about half the time of table's ORM objects."""
     columns = class_mapper(table).columns
     return Select(*(columns[name] for name in names))
+
+
+def select_undecoded_columns(table: type[SQLModel], names: Iterable[str]) -> ColumnQuery:
+    """Select the driver's own values, which a Pydantic model parses faster than column types do.
+
+    Timestamps are still decoded, because SQLite stores them without their time zone.
+    """
+    columns = [
+        column if isinstance(column.type, UTCDateTime) else type_coerce(column, NullType())
+        for column in select_columns(table, names).selected_columns
+    ]
+    return Select(*columns)

@@ -10,14 +10,14 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction, TransactionStatus
-from canji.users.models import User
+from canji.users.models import User, UserRow
 
 
-def get_daily_limit(uow: UnitOfWork, user: User) -> Decimal:
+def get_daily_limit(uow: UnitOfWork, user: UserRow) -> Decimal:
     return uow.settings.daily_limits_ngn[user.kyc_tier]
 
 
-def get_remaining_daily_limit(uow: UnitOfWork, user: User) -> Decimal:
+def get_remaining_daily_limit(uow: UnitOfWork, user: UserRow) -> Decimal:
     """Return the limit less the limit_value_ngn of today's unreversed transactions."""
     values = uow.session.exec(
         select(col(Transaction.limit_value_ngn)).where(

@@ -3,13 +3,13 @@ import logging
 from canji.dependencies import Dependencies
 from canji.funding.models import VirtualAccount
 from canji.integrations.provider import ProviderError
-from canji.users.models import User
+from canji.users.models import UserRow
 from canji.users.service import lock_user
 
 logger = logging.getLogger(__name__)
 
 
-def ensure_virtual_account(dependencies: Dependencies, user: User) -> VirtualAccount:
+def ensure_virtual_account(dependencies: Dependencies, user: UserRow) -> VirtualAccount:
     """Return the account of user, opened on first use and renamed once they have a legal name.
 
     Raises ProviderError only if user has no account yet.

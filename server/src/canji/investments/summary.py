@@ -5,10 +5,10 @@ from canji.investments.models import InvestmentStatus
 from canji.investments.schemas import InvestmentSummaryResponse
 from canji.investments.service import select_investments
 from canji.prices.rates import load_price_snapshot
-from canji.users.models import User
+from canji.users.models import UserRow
 
 
-def summarize_investments(uow: UnitOfWork, user: User) -> InvestmentSummaryResponse:
+def summarize_investments(uow: UnitOfWork, user: UserRow) -> InvestmentSummaryResponse:
     """Total the user's active investments. Raises prices_stale for a missing price."""
     investments = uow.session.exec(select_investments(user.id, InvestmentStatus.ACTIVE)).all()
     currencies = {BaseCurrency(investment.currency) for investment in investments}

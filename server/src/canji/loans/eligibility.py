@@ -16,7 +16,7 @@ from canji.loans.models import Loan, LoanStatus
 from canji.loans.service import find_active_loan, select_loans
 from canji.loans.terms import INELIGIBILITY_PERIOD, calculate_limit
 from canji.remittances.models import RemittanceTransfer
-from canji.users.models import User, UserStatus
+from canji.users.models import User, UserRow, UserStatus
 
 
 class IneligibilityReason(StrEnum):
@@ -36,7 +36,7 @@ class Eligibility:
     eligible_at: datetime | None = None
 
 
-def assess_eligibility(uow: UnitOfWork, user: User) -> Eligibility:
+def assess_eligibility(uow: UnitOfWork, user: UserRow) -> Eligibility:
     # History follows the person, so that deleting an account does not erase an incident.
     linked_ids = list_linked_user_ids(uow, user.id)
     on_time_count = sum(not loan.is_repaid_late for loan in _list_repaid_loans(uow, linked_ids))

@@ -11,7 +11,7 @@ from fastapi import Depends, Header, Request
 from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies, Dependencies
 from canji.sessions.authentication import CurrentUser
-from canji.users.models import User
+from canji.users.models import UserRow
 
 CREDENTIAL_FIELDS = {"pin", "passkey_assertion"}
 
@@ -19,7 +19,7 @@ CREDENTIAL_FIELDS = {"pin", "passkey_assertion"}
 @dataclass(frozen=True)
 class DebitRequest:
     dependencies: Dependencies
-    user: User
+    user: UserRow
     idempotency_key: UUID
     path: str
 

@@ -16,7 +16,7 @@ from canji.passkeys.schemas import PasskeyAssertion, PasskeyRequestOptions
 from canji.pin_resets.schemas import PinResetRequest, PinResetResponse
 from canji.pins import changes
 from canji.sessions.authentication import CurrentSession, CurrentUser
-from canji.users.models import User
+from canji.users.models import User, UserRow
 from canji.users.service import lock_user
 
 PASSKEY_PURPOSE = "pin-reset"
@@ -89,7 +89,7 @@ async def reset_pin(
     )
 
 
-def _store_sms_code(uow: UnitOfWork, issuer: CodeIssuer, user: User) -> OneTimeCode:
+def _store_sms_code(uow: UnitOfWork, issuer: CodeIssuer, user: UserRow) -> OneTimeCode:
     return issuer.store_code(
         uow, CodePurpose.PIN_RESET_SMS, user_id=user.id, destination=user.phone
     )

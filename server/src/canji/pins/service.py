@@ -16,7 +16,7 @@ from canji.notifications.models import NotificationCategory
 from canji.notifications.service import notify_user
 from canji.pins.models import PinLockout
 from canji.sessions.service import revoke_sessions
-from canji.users.models import User
+from canji.users.models import User, UserRow
 from canji.users.service import lock_user
 
 MAX_FAILED_ATTEMPT_COUNT = 5
@@ -35,7 +35,7 @@ class PinAttempt:
     matched_pin_hash: str | None
 
 
-async def verify_pin(secret_hasher: SecretHasher, user: User, pin: str) -> PinAttempt:
+async def verify_pin(secret_hasher: SecretHasher, user: UserRow, pin: str) -> PinAttempt:
     """Compare pin with the hash. Only record_pin_attempt may reveal the result."""
     is_match = user.pin_hash is not None and await secret_hasher.verify_secret(pin, user.pin_hash)
     return PinAttempt(user.pin_hash if is_match else None)
@@ -82,7 +82,7 @@ def record_pin_attempt(uow: UnitOfWork, user: User, attempt: PinAttempt) -> ApiE
 
 async def execute_with_pin(
     dependencies: Dependencies,
-    user: User,
+    user: UserRow,
     pin: str,
     write_change: Callable[[UnitOfWork, User], ResultT],
 ) -> ResultT:

@@ -9,10 +9,10 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.service import BalanceRow, list_balances
 from canji.portfolio.schemas import AssetResponse, BalanceResponse, PortfolioResponse
 from canji.prices.rates import PriceSnapshot, RateTable, calculate_change_pct, load_price_snapshot
-from canji.users.models import User
+from canji.users.models import UserRow
 
 
-def get_portfolio(uow: UnitOfWork, user: User) -> PortfolioResponse:
+def get_portfolio(uow: UnitOfWork, user: UserRow) -> PortfolioResponse:
     """Return every asset's balance, available plus locked, valued in the base currency."""
     base_currency = user.base_currency
     snapshot = load_price_snapshot(uow)

@@ -17,7 +17,7 @@ from canji.remittances.schemas import (
 )
 from canji.sessions.authentication import CurrentUser
 from canji.trades.pricing import SPREAD_PCT
-from canji.users.models import User
+from canji.users.models import UserRow
 from canji.users.ownership import get_owned_row
 from canji.users.tier_limits import HOLD_THRESHOLDS_USD
 
@@ -71,7 +71,7 @@ def get_remittance(
 
 
 def _build_profile_response(
-    settings: Settings, user: User, profile: RemittanceProfile
+    settings: Settings, user: UserRow, profile: RemittanceProfile
 ) -> RemittanceProfileResponse:
     return RemittanceProfileResponse(
         handle=profile.handle,

@@ -1,14 +1,17 @@
-"""FastAPI dependencies that identify the caller."""
+"""FastAPI dependencies that identify the caller.
+
+They call each other directly, because FastAPI resolves a nested dependency on every request.
+"""
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from canji.core.errors import ApiError, ErrorCode
-from canji.dependencies import AppDependencies
+from canji.dependencies import get_dependencies
 from canji.sessions.service import AuthenticatedSession, authenticate_token
-from canji.users.models import User
+from canji.users.models import UserRow
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -16,10 +19,11 @@ BearerCredentials = Annotated[
 
 
 async def get_current_session(
-    credentials: BearerCredentials, dependencies: AppDependencies
+    request: Request, credentials: BearerCredentials
 ) -> AuthenticatedSession:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "Authorization header has no bearer token")
+    dependencies = await get_dependencies(request)
     return await dependencies.run_read(lambda uow: authenticate_token(uow, credentials.credentials))
 
 
@@ -27,12 +31,12 @@ async def get_current_session(
 CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]
 
 
-async def get_current_user(current_session: CurrentSession) -> User:
-    user = current_session.user
+async def get_current_user(request: Request, credentials: BearerCredentials) -> UserRow:
+    user = (await get_current_session(request, credentials)).user
     if not (user.phone_verified and user.has_pin):
         raise ApiError(ErrorCode.ONBOARDING_INCOMPLETE, "route needs a verified phone and a PIN")
     return user
 
 
 # A caller with a verified phone and a PIN.
-CurrentUser = Annotated[User, Depends(get_current_user)]
+CurrentUser = Annotated[UserRow, Depends(get_current_user)]

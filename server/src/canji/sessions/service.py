@@ -7,21 +7,22 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import bindparam, col, delete, select
+from sqlmodel import bindparam, col, delete
 
+from canji.core.columns import select_undecoded_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.sessions.models import UserSession
-from canji.users.models import User
+from canji.users.models import User, UserRow
 
 SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 10_000
 
 SESSION_USER_QUERY = (
-    select(User)
-    .join(UserSession)
+    select_undecoded_columns(User, UserRow.model_fields)
+    .join_from(User, UserSession)
     .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
 )
 
@@ -29,8 +30,8 @@ SESSION_USER_QUERY = (
 @dataclass(frozen=True)
 class AuthenticatedSession:
     id: UUID
-    # A detached copy. Use lock_user before deciding on or changing its fields.
-    user: User
+    # Use lock_user before deciding on or changing its fields.
+    user: UserRow
 
 
 def create_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> str:
@@ -50,11 +51,10 @@ def create_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> str:
 def authenticate_token(uow: UnitOfWork, access_token: str) -> AuthenticatedSession:
     """Raises unauthenticated for an invalid token or a revoked or expired session."""
     session_id = _decode_session_id(access_token, uow.settings.session_secret)
-    parameters = {"session_id": session_id, "now": uow.now}
-    user = uow.session.exec(SESSION_USER_QUERY, params=parameters).first()
-    if user is None:
+    rows = uow.fetch_columns(SESSION_USER_QUERY, session_id=session_id, now=uow.now)
+    if not rows:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
-    return AuthenticatedSession(session_id, user)
+    return AuthenticatedSession(session_id, UserRow(**rows[0]._asdict()))
 
 
 def revoke_session(uow: UnitOfWork, *, user_id: UUID, session_id: UUID) -> None:

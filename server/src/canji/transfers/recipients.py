@@ -9,14 +9,14 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.transfers.models import RecentRecipient
-from canji.users.models import User
+from canji.users.models import User, UserRow
 from canji.users.service import find_customer_by_phone
 
 LOOKUP_RATE_LIMIT = "60/hour"
 MAX_RECENT_RECIPIENT_COUNT = 10
 
 
-def resolve_recipient(dependencies: Dependencies, sender: User, phone: str) -> User:
+def resolve_recipient(dependencies: Dependencies, sender: UserRow, phone: str) -> User:
     """Return the customer with the E.164 number phone.
 
     A number that sender has never paid counts toward a rate limit, which slows the enumeration of

@@ -29,19 +29,8 @@ def _create_customer_index(column_name: str) -> Index:
     )
 
 
-class User(SQLModel, table=True):
-    __tablename__ = "users"
-    __table_args__ = (
-        _create_customer_index("phone"),
-        _create_customer_index("email"),
-        Index(
-            "ix_users_registration",
-            "created_at",
-            sqlite_where=IS_REGISTRATION,
-            postgresql_where=IS_REGISTRATION,
-        ),
-        Index("ix_users_created_at", "created_at", "id"),
-    )
+class UserRow(SQLModel):
+    """A user's columns without ORM state. A function that only reads them takes this type."""
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     # None after staff detach an unverified address.
@@ -69,6 +58,21 @@ class User(SQLModel, table=True):
     @property
     def has_pin(self) -> bool:
         return self.pin_hash is not None
+
+
+class User(UserRow, table=True):
+    __tablename__ = "users"
+    __table_args__ = (
+        _create_customer_index("phone"),
+        _create_customer_index("email"),
+        Index(
+            "ix_users_registration",
+            "created_at",
+            sqlite_where=IS_REGISTRATION,
+            postgresql_where=IS_REGISTRATION,
+        ),
+        Index("ix_users_created_at", "created_at", "id"),
+    )
 
 
 class LegalNameWord(SQLModel, table=True):
