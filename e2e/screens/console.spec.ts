@@ -2,10 +2,8 @@ import { generateContacts } from "../support/accounts";
 import { ETHEREUM_ADDRESS } from "../support/coins";
 import { expect, test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
+import { LONG_NAME } from "../support/longValues";
 import { saveBankAccount } from "../support/naira";
-
-const LONG_NAME =
-  "Olúwadámilọ́lá Chukwuemeka Abdulrahman Ògúnbánjọ-Nwachukwu Jr";
 
 test.use(DEDICATED_SERVER);
 
@@ -174,7 +172,10 @@ test("console with an unverified e-mail", async ({ staff, simulator }) => {
   await staff.captureScreen("customer-email-detached");
 });
 
-test("console customers, plans and reconciliation", async ({ staff }) => {
+test("console customers, plans and reconciliation", async ({
+  staff,
+  simulator,
+}) => {
   await staff.openSection("Customers");
   await staff.captureScreen("customers");
   await staff.submitSearch("nobody");
@@ -182,7 +183,7 @@ test("console customers, plans and reconciliation", async ({ staff }) => {
   await staff.submitSearch("tunde@");
   await staff.openLink("tunde@example.com");
   await staff.captureScreen("customer-empty");
-  await staff.openPath("/customers?search=adaeze@");
+  await staff.openPath("/customers?search=okafor");
   await staff.openLink("adaeze@example.com");
   await staff.captureScreen("customer");
   await staff.openLink("Withdrawal");
@@ -203,6 +204,22 @@ test("console customers, plans and reconciliation", async ({ staff }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await staff.captureScreen("reconciliation-accounts");
+
+  await simulator.sendRequest("PUT", "/dev/ledger/reports", {
+    violations: [
+      "user_id=019b9f4e-6c1a-7d20-9a53-2f1c8e7b4a10 asset_code=NGN available=20000.01 differs from entries=20000.00",
+    ],
+  });
+  await staff.openSection("Overview");
+  await staff.captureScreen("overview-unbalanced");
+  await staff.openLink("Unbalanced");
+  await staff.captureScreen("reconciliation-unbalanced");
+
+  await simulator.sendRequest("DELETE", "/dev/ledger/reports");
+  await staff.openSection("Overview");
+  await staff.captureScreen("overview-unchecked");
+  await staff.openLink("Unchecked");
+  await staff.captureScreen("reconciliation-missing");
 });
 
 test("console refusals", async ({ staff }) => {
@@ -251,4 +268,12 @@ test("console suspense without an open account", async ({
   await staff.openPath(`/suspense?search=${customer.email}`);
   await expect(staff.page.getByText("₦25,000.00").first()).toBeVisible();
   await staff.captureScreen("suspense-deleted-account");
+
+  await simulator.sendRequest("POST", "/dev/bank-transfers/unknown-customer", {
+    amount: "999999999.99",
+    senderName: LONG_NAME,
+  });
+  await staff.openSection("Suspense");
+  await staff.openLink("Not a customer");
+  await staff.captureScreen("suspense-unknown-customer");
 });

@@ -1,5 +1,5 @@
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import APIRouter
 
@@ -21,6 +21,11 @@ class BankTransferRequest(ApiModel):
     sender_name: Label
 
 
+class UnknownCustomerTransfer(ApiModel):
+    amount: PositiveAmount
+    sender_name: Label
+
+
 class UssdPayment(ApiModel):
     # Defaults to the requested amount.
     amount: PositiveAmount | None = None
@@ -38,6 +43,18 @@ def create_unsettled_transfer(
         sender_name=body.sender_name,
     )
     return _deliver_deposit(environment, deposit)
+
+
+@router.post("/bank-transfers/unknown-customer")
+def create_unknown_customer_transfer(
+    body: UnknownCustomerTransfer, environment: AppEnvironment
+) -> IncomingDeposit:
+    """Record a settled transfer for a customer who does not exist. It goes to suspense."""
+    amount = validate_precision(body.amount, AssetCode.NGN)
+    deposit = environment.bank_rail.receive_deposit(uuid4(), amount, sender_name=body.sender_name)
+    with environment.dependencies.begin_write() as uow:
+        record_deposit(uow, deposit)
+    return deposit
 
 
 @router.post("/ussd-requests/{reference}/pay")

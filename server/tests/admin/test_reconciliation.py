@@ -53,6 +53,10 @@ def test_report_sums_liabilities_and_platform_accounts(environment, customer, cr
     assert ether.liability == Decimal("1.000000000000000001")
 
 
+def test_overview_says_that_ledger_is_unchecked_before_first_report(staff):
+    assert "Unchecked" in staff.get("/").text
+
+
 def test_violation_is_logged_and_shown_to_staff(client, environment, customer, caplog):
     overwrite_balances(environment, "20000.01")
     environment.advance_clock(timedelta(days=1))

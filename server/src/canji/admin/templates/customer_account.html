@@ -3,6 +3,7 @@
   <h2 class="user-text contact">{{ elements.contact(customer) }}</h2>
 </header>
 <dl class="facts">
+  {{ panel.fact("Legal name", customer.legal_name) }}
   {{ panel.fact("Phone", customer.phone | phone) }}
   {{ panel.fact("E-mail", "Detached" if not customer.email else "Verified" if customer.email_verified else "Not verified") }}
   {{ panel.fact("Tier", customer.kyc_tier) }}

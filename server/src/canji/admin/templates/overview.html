@@ -17,13 +17,12 @@
     </span>
   </a>
   {% endfor %}
-  {% if report %}
-  <a class="tile {{ 'danger' if report.violation_count else 'success' }}" href="{{ CONSOLE_PATH }}/reconciliation">
+  {% set ledger_state, ledger_tone = ("Unchecked", "warning") if not report else ("Unbalanced", "danger") if report.violation_count else ("Balanced", "success") %}
+  <a class="tile {{ ledger_tone }}" href="{{ CONSOLE_PATH }}/reconciliation">
     <span class="tile-label">{{ elements.icon("checkmark-square") }} Ledger</span>
-    <span class="tile-value">{{ "Unbalanced" if report.violation_count else "Balanced" }}</span>
-    <span>Checked {{ (now - report.created_at) | duration }} ago</span>
+    <span class="tile-value">{{ ledger_state }}</span>
+    <span>{{ "Checked " ~ (now - report.created_at) | duration ~ " ago" if report else "No report yet" }}</span>
   </a>
-  {% endif %}
 </div>
 
 <div class="section-header">

@@ -26,6 +26,6 @@
 {{ forms.note_form(operation.id, requery_operation="Ask the provider now") }}
 {% elif operation.state == "queued" %}
 <p class="muted">This hasn’t been sent, and won’t be while the account is frozen. Rejecting it returns the money to the wallet.</p>
-{{ forms.note_form(operation.id, reject_transaction="Reject") }}
+{{ forms.note_form(operation.id, style="danger", reject_transaction="Reject") }}
 {% endif %}
 {% endblock %}
