@@ -29,7 +29,7 @@ export async function decideDocument(
 
 export async function chooseFile(app: AppDriver, file: typeof PDF_FILE) {
   const fileChooser = app.page.waitForEvent("filechooser");
-  await app.pressControl(/^Choose a(nother)? file$/);
+  await app.pressControl(/^Choose a file|Change$/);
   await (await fileChooser).setFiles(file);
 }
 

@@ -8,7 +8,7 @@ export function DocumentChecklist() {
   const { legalName } = useProfile();
   const requirements = [
     `It’s in the name of ${legalName}`,
-    "All four corners show, and the text is sharp",
+    "It’s sharp, and all four corners show",
     "It hasn’t expired",
   ];
 

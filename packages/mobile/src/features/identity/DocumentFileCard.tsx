@@ -1,15 +1,14 @@
-import { StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { IconBadge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Column } from "@/components/Stack";
+import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { DocumentUpload } from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { sizes, spacing } from "@/theme";
+import { spacing, useColors } from "@/theme";
 
 export function DocumentFileCard({
   upload,
@@ -17,46 +16,54 @@ export function DocumentFileCard({
   isUploading,
   chooseDocument,
 }: DocumentUpload) {
+  const colors = useColors();
   const isOnline = useIsOnline();
+  const pressProps = { disabled: !isOnline, onPress: chooseDocument };
   useAnnouncement(upload && `${upload.fileName} is ready to send`);
+
+  function renderRow() {
+    if (isUploading) {
+      return (
+        <ListRow
+          leading={<IconBadge icon="arrowUp" />}
+          title="Uploading…"
+          trailing={<ActivityIndicator aria-hidden color={colors.link} />}
+        />
+      );
+    }
+    return upload ? (
+      <ListRow
+        {...pressProps}
+        leading={<IconBadge icon="check" tone="success" />}
+        title={upload.fileName}
+        subtitle="Ready to send"
+        trailing={
+          <Text variant="labelStrong" color="link">
+            Change
+          </Text>
+        }
+      />
+    ) : (
+      <ListRow
+        {...pressProps}
+        leading={
+          <IconBadge icon="plus" tone={isOnline ? "accent" : "neutral"} />
+        }
+        title="Choose a file"
+        subtitle="A photo or scan: JPEG, PNG or PDF"
+        subtitleLineCount={2}
+      />
+    );
+  }
 
   return (
     <>
-      <Card isOutlined gap="md" style={styles.card}>
-        <IconBadge
-          icon={upload ? "check" : "fileText"}
-          tone={upload ? "success" : "info"}
-          size={sizes.control}
-        />
-        <Column style={styles.labels}>
-          <Text
-            variant="bodyStrong"
-            align="center"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
-            {upload?.fileName ?? "A photo or scan"}
-          </Text>
-          <Text variant="caption" color="textMuted" align="center">
-            {upload ? "Ready to send" : "JPEG, PNG or PDF"}
-          </Text>
-        </Column>
-        <Button
-          label={upload ? "Choose another file" : "Choose a file"}
-          icon="attach"
-          variant="secondary"
-          size="small"
-          disabled={!isOnline}
-          isLoading={isUploading}
-          onPress={chooseDocument}
-        />
+      <Card isOutlined style={styles.card}>
+        {renderRow()}
       </Card>
       <ErrorBanner error={error} />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { alignItems: "center", paddingVertical: spacing.xl },
-  labels: { alignSelf: "stretch" },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });

@@ -8,10 +8,8 @@ import { Column, Row } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { isPositive } from "@/utils/decimal";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatAmount, formatNaira } from "@/utils/formatAmount";
 import { maskNumber } from "@/utils/formatText";
-
-const COMPACT_FORMAT = { precision: "compact" } as const;
 
 type TierCardProps = { tier: TierResponse; identity: IdentityResponse };
 
@@ -52,22 +50,21 @@ export function TierCard({ tier, identity }: TierCardProps) {
 }
 
 function TierLimits({ tier, identity }: TierCardProps) {
-  const dailyLimit = formatAmount(tier.dailyLimitNgn, "NGN", COMPACT_FORMAT);
-  const loanLimit = formatAmount(tier.maxLoanLimitNgn, "NGN", COMPACT_FORMAT);
-  const holdThreshold = formatAmount(
-    tier.remittanceHoldThresholdUsd,
-    "USD",
-    COMPACT_FORMAT,
-  );
+  const holdThreshold = formatAmount(tier.remittanceHoldThresholdUsd, "USD", {
+    precision: "compact",
+  });
 
   return (
     <Column gap="sm">
-      <DetailRow label="Withdrawals" value={`${dailyLimit} a day`} />
+      <DetailRow
+        label="Withdrawals"
+        value={`${formatNaira(tier.dailyLimitNgn)} a day`}
+      />
       <DetailRow
         label="Loan limit"
         value={
           isPositive(tier.maxLoanLimitNgn)
-            ? `Grows to ${loanLimit}`
+            ? `Grows to ${formatNaira(tier.maxLoanLimitNgn)}`
             : "No loans"
         }
       />

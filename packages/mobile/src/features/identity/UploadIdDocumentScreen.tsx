@@ -18,7 +18,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { DocumentChecklist } from "./DocumentChecklist";
 import { DocumentFileCard } from "./DocumentFileCard";
-import { StepOutcome } from "./StepOutcome";
+import { TierOutcome } from "./TierOutcome";
 
 const DOCUMENT_TYPES: Option<IdentityDocumentType>[] = [
   { value: "national_id", title: "National ID card or NIN slip" },
@@ -40,7 +40,8 @@ export function UploadIdDocumentScreen() {
 
   if (isSuccess || identity?.latestDocument?.status === "pending") {
     return (
-      <StepOutcome
+      <TierOutcome
+        kycTier={2}
         symbol="pending"
         title="We’ve got your ID"
         message="Our team will check it and tell you when you’re on Tier 2."

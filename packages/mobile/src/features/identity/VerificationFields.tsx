@@ -42,6 +42,17 @@ export function VerificationFields({ form }: VerificationFieldsProps) {
         onChange={(value) => setValue("idType", value)}
       />
       <FormTextField
+        {...ID_NUMBER_TEXTS[idType]}
+        control={control}
+        name="idNumber"
+        placeholder={`${ID_NUMBER_LENGTH} digits`}
+        autoComplete="off"
+        inputMode="numeric"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("legalName")}
+      />
+      <FormTextField
         control={control}
         name="legalName"
         label="Full name"
@@ -57,14 +68,7 @@ export function VerificationFields({ form }: VerificationFieldsProps) {
         control={control}
         name="dateOfBirth"
         label="Date of birth"
-      />
-      <FormTextField
-        {...ID_NUMBER_TEXTS[idType]}
-        control={control}
-        name="idNumber"
-        placeholder={`${ID_NUMBER_LENGTH} digits`}
-        autoComplete="off"
-        inputMode="numeric"
+        enterKeyHint="done"
       />
     </>
   );

@@ -10,13 +10,12 @@ import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { Screen } from "@/components/Screen";
-import { Text } from "@/components/Text";
 import { RefusalBanner } from "@/features/payments/RefusalBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import { describeError } from "@/utils/describeError";
 
-import { StepOutcome } from "./StepOutcome";
+import { TierOutcome } from "./TierOutcome";
 import { VerificationFields } from "./VerificationFields";
 import {
   verificationSchema,
@@ -64,7 +63,8 @@ export function VerifyIdentityScreen() {
   // The profile reloads after every attempt, so it also shows a success whose reply was lost.
   if (isSuccess || kycTier > 0) {
     return (
-      <StepOutcome
+      <TierOutcome
+        kycTier={1}
         symbol="success"
         title="You’re verified"
         message="Your daily limit is higher, and you can now apply for a loan."
@@ -89,14 +89,11 @@ export function VerifyIdentityScreen() {
         </>
       }
     >
-      <Text color="textMuted">
-        Use either number. It gives us no access to your bank accounts.
-      </Text>
       <VerificationFields form={form} />
       <Banner
         tone="info"
         icon="lock"
-        message="We never store the full number, and only its last 4 digits can be seen."
+        message="We get no access to your bank, and never store the full number."
       />
       <DiscardChangesSheet hasChanges={form.formState.isDirty} />
     </Screen>

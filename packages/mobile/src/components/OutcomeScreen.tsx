@@ -1,14 +1,21 @@
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
+import type { PropsWithChildren } from "react";
+
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { CoinSymbol } from "@/svgs/CoinIllustration";
 
-type StepOutcomeProps = { symbol: CoinSymbol; title: string; message: string };
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { Screen } from "./Screen";
 
-/** Replaces an identity form once the server has accepted it. */
-export function StepOutcome(props: StepOutcomeProps) {
+type OutcomeScreenProps = {
+  symbol: CoinSymbol;
+  title: string;
+  message: string;
+};
+
+/** Replaces a form that moves no money, once the server has accepted it. */
+export function OutcomeScreen(props: PropsWithChildren<OutcomeScreenProps>) {
   const navigation = useAppNavigation();
   useAnnouncement(props.title);
 
