@@ -8,17 +8,36 @@ import { useState } from "react";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { ToggleRow } from "@/components/Menu";
+import { IconList, type IconListItem } from "@/components/IconList";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { ResultSkeleton } from "@/components/Skeleton";
 import { PinPromptSheet } from "@/features/pins/PinPromptSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
 import { useAppDispatch } from "@/store/hooks";
 import { signedOut } from "@/store/sessionSlice";
-import { formatNaira } from "@/utils/formatAmount";
 
 import { DeletionObstacles } from "./DeletionObstacles";
+
+const EFFECTS: IconListItem[] = [
+  {
+    icon: "trash",
+    tone: "danger",
+    title: "It’s permanent",
+    subtitle: "Save any statement you need first",
+  },
+  {
+    icon: "logOut",
+    title: "You’ll be signed out",
+    subtitle: "On this and every other device",
+  },
+  {
+    icon: "fileText",
+    title: "We keep your records",
+    subtitle: "For as long as the law requires",
+  },
+];
 
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
@@ -65,32 +84,28 @@ export function DeleteAccountScreen() {
       }
     >
       <OfflineBanner message="Reconnect to continue." />
-      <QueryView query={query} subject="your account">
+      <QueryView
+        query={query}
+        subject="your account"
+        skeleton={<ResultSkeleton />}
+      >
         {(data) =>
           data.blockers.length + data.balances.length === 0 ? (
             <EmptyState
               symbol="person"
               title="Your account is ready to close"
-              message="You’ll be signed out everywhere. We keep your records for as long as the law requires."
-            />
-          ) : (
-            <EmptyState
-              symbol="pending"
-              title="Before you go"
-              message="We can close your account once it’s empty and nothing is in progress."
+              message="It’s empty, and nothing is in progress."
             >
-              <DeletionObstacles check={data} />
-              {data.blockers.length === 0 && data.canForfeit && (
-                <ToggleRow
-                  label="Give up what’s left"
-                  description={`It’s worth under ${formatNaira(data.forfeitLimitNgn)}. You won’t get it back.`}
-                  value={hasConsent}
-                  onChange={(isOn) =>
-                    setForfeitedBalances(isOn ? data.balances : undefined)
-                  }
-                />
-              )}
+              <IconList items={EFFECTS} />
             </EmptyState>
+          ) : (
+            <DeletionObstacles
+              check={data}
+              hasConsent={hasConsent}
+              onConsentChange={(isGiven) =>
+                setForfeitedBalances(isGiven ? data.balances : undefined)
+              }
+            />
           )
         }
       </QueryView>

@@ -1,13 +1,11 @@
 import { useFreezeAccountMutation } from "@canji/api-client";
 import { useState } from "react";
 
-import { IconBadge } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { EmptyState } from "@/components/EmptyState";
-import { ListRow } from "@/components/ListRow";
-import { MenuGroup } from "@/components/Menu";
+import { IconList, type IconListItem } from "@/components/IconList";
 import { Screen } from "@/components/Screen";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
@@ -23,7 +21,7 @@ const FROZEN_INTRO = {
   message: "No new payment can leave your wallet.",
 };
 
-const EFFECTS = [
+const EFFECTS: IconListItem[] = [
   {
     icon: "lock",
     tone: "danger",
@@ -42,7 +40,7 @@ const EFFECTS = [
     title: "Only we can unfreeze it",
     subtitle: "Write to support when you’re ready",
   },
-] as const;
+];
 
 export function FreezeAccountScreen({
   navigation,
@@ -59,7 +57,11 @@ export function FreezeAccountScreen({
         isFrozen ? (
           <Button
             label="Contact support"
-            onPress={() => navigation.navigate("NewTicket")}
+            onPress={() =>
+              navigation.navigate("NewTicket", {
+                subject: "Unfreeze my account",
+              })
+            }
           />
         ) : (
           <Button
@@ -71,19 +73,10 @@ export function FreezeAccountScreen({
         )
       }
     >
-      <EmptyState symbol="lock" {...(isFrozen ? FROZEN_INTRO : ACTIVE_INTRO)}>
-        <MenuGroup>
-          {EFFECTS.map(({ icon, tone, ...labels }) => (
-            <ListRow
-              key={icon}
-              {...labels}
-              subtitleLineCount={2}
-              leading={<IconBadge icon={icon} tone={tone} />}
-            />
-          ))}
-        </MenuGroup>
-      </EmptyState>
       <OfflineBanner message="Reconnect to continue." />
+      <EmptyState symbol="lock" {...(isFrozen ? FROZEN_INTRO : ACTIVE_INTRO)}>
+        <IconList items={EFFECTS} />
+      </EmptyState>
       <ConfirmActionSheet
         isOpen={isConfirming && !isFrozen}
         title="Freeze your account?"

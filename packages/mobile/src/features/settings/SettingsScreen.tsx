@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { Monogram } from "@/components/Badge";
+import { OfflineBanner } from "@/components/Banner";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup, MenuRow } from "@/components/Menu";
@@ -22,6 +23,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
 
   return (
     <Screen title="Settings" gap="md">
+      <OfflineBanner message="Some settings can’t be changed until you reconnect." />
       <ListRow
         leading={<Monogram name={legalName} tone="accent" />}
         title={legalName ?? formatPhone(phone)}
