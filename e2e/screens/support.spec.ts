@@ -6,7 +6,7 @@ import {
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 
-test("ticket", async ({ app, context, simulator }) => {
+test("ticket", async ({ app, simulator }) => {
   const customer = await app.openWallet({ balances: { NGN: "50000" } });
   await simulator.setRailMode("payouts", "pending");
   await sendWithdrawal(simulator, customer, "45000");
@@ -21,17 +21,18 @@ test("ticket", async ({ app, context, simulator }) => {
   );
   await attachReceipt(app);
   await app.captureScreen("support/new");
+  await app.captureOfflineScreen("support/new-offline");
   await app.pressControl("Send request");
+  await app.getText("Open").waitFor();
   await app.captureScreen("support/open");
   await answerLatestTicket(
     simulator,
     customer,
     "GTBank is slow today. Your money is safe, and it returns to your wallet if they can’t pay it.",
   );
+  await app.getText(/^GTBank is slow/).waitFor();
   await app.captureScreen("support/answered");
-  await context.setOffline(true);
-  await app.captureScreen("support/offline");
-  await context.setOffline(false);
+  await app.captureOfflineScreen("support/offline");
   await app.pressControl("Mark as solved");
   await app.captureScreen("support/close");
   await app.pressControl("Close request");
@@ -52,6 +53,7 @@ test("ticket list", async ({ app, simulator }) => {
   await captureLoadStates(app, "support/list", /\/tickets$/, () =>
     app.pressControl(/^Support/),
   );
+  await app.getText("How can we help?").waitFor();
   await app.captureScreen("support/list-empty");
   await createTicket(
     "I need a statement",
@@ -62,7 +64,27 @@ test("ticket list", async ({ app, simulator }) => {
     "My electricity token was refused by the meter this evening",
     "I typed it three times. The meter shows REJECT each time, and we have had no light since six.",
   );
+  await app.getText(/^My electricity token/).waitFor();
   await app.captureScreen("support/list");
-  await app.pressControl("E-mail us instead");
+  await app.captureOfflineScreen("support/list-offline");
+  await captureLoadStates(app, "support/ticket", /\/tickets\/[\w-]+$/, () =>
+    app.pressControl(/My electricity token/),
+  );
+  await app.getControl("Send reply").waitFor();
+  await app.page.route(/\/messages$/, (route) => route.abort());
+  await app.fillField("Your reply", "The meter number is 45028814417.");
+  await attachReceipt(app);
+  await app.pressControl("Send reply");
+  await app.getText(/^We couldn’t reach Canji/).waitFor();
+  await app.captureScreen("support/reply-failed");
+});
+
+test("contact sheet", async ({ app }) => {
+  await app.launchApp();
+  await app.pressControl("Sign in");
+  await captureLoadStates(app, "support/contact", /\/support\/contact$/, () =>
+    app.pressControl("Help"),
+  );
+  await app.getControl("Write an e-mail").waitFor();
   await app.captureScreen("support/contact");
 });

@@ -5,9 +5,11 @@ import { Button } from "@/components/Button";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { QueryView } from "@/components/QueryView";
 import { Sheet, type SheetProps } from "@/components/Sheet";
-import { ListSkeleton } from "@/components/Skeleton";
+import { Skeleton } from "@/components/Skeleton";
+import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCopyText } from "@/hooks/useCopyText";
+import { sizes } from "@/theme";
 
 /** Works without a session. */
 export function SupportContactSheet(
@@ -26,8 +28,8 @@ export function SupportContactSheet(
     <Sheet title="Contact support" {...props}>
       <QueryView
         query={query}
-        subject="our address"
-        skeleton={<ListSkeleton rowCount={3} />}
+        subject="our e-mail"
+        skeleton={<ContactSkeleton />}
       >
         {({ email }) => (
           <>
@@ -47,5 +49,17 @@ export function SupportContactSheet(
         )}
       </QueryView>
     </Sheet>
+  );
+}
+
+function ContactSkeleton() {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+      <Skeleton height={16} />
+      <Skeleton height={16} />
+      <Skeleton width="50%" height={16} />
+      <Skeleton height={sizes.control} />
+      <Skeleton height={sizes.control} />
+    </Column>
   );
 }

@@ -9,7 +9,7 @@ import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import type { ScreenProps } from "@/navigation/routes";
 
 import { ReplyComposer } from "./ReplyComposer";
-import { TicketThread } from "./TicketThread";
+import { TicketThread, TicketThreadSkeleton } from "./TicketThread";
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -30,7 +30,11 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">) {
       }
       footer={ticket && <ReplyComposer ticket={ticket} />}
     >
-      <QueryView query={query} subject="this request">
+      <QueryView
+        query={query}
+        subject="this request"
+        skeleton={<TicketThreadSkeleton />}
+      >
         {(data) => <TicketThread ticket={data} />}
       </QueryView>
     </Screen>

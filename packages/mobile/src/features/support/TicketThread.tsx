@@ -5,6 +5,7 @@ import { KeyboardChatScrollView } from "react-native-keyboard-controller";
 
 import { Card } from "@/components/Card";
 import { DayHeading } from "@/components/DayHeading";
+import { Skeleton } from "@/components/Skeleton";
 import { Column } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
@@ -18,7 +19,7 @@ import { SentAttachment } from "./SentAttachment";
 import { TICKET_STATUS_TAGS } from "./ticketStatus";
 
 const STATUS_NOTES = {
-  open: "Sent. We’ll notify you when we reply.",
+  open: "We’ll notify you when we reply.",
   answered: "We’ve replied. Write back if you need to.",
   closed: "This request is closed.",
 };
@@ -62,6 +63,23 @@ export function TicketThread({
         {STATUS_NOTES[status]}
       </Text>
     </KeyboardChatScrollView>
+  );
+}
+
+export function TicketThreadSkeleton() {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="xl">
+      <Column gap="sm">
+        <Skeleton width={64} height={22} />
+        <Skeleton width="70%" height={26} />
+      </Column>
+      <Column style={styles.ownMessage}>
+        <Skeleton height={68} />
+      </Column>
+      <Column style={styles.staffMessage}>
+        <Skeleton height={90} />
+      </Column>
+    </Column>
   );
 }
 
