@@ -129,7 +129,7 @@ test("falls back to e-mail and SMS codes without a passkey", async ({
 
   await app.pressControl("Sign in");
   await submitEmailCode(app, simulator, user.email);
-  await enterReceivedCode(app, simulator, "Now check your phone", user.phone);
+  await enterReceivedCode(app, simulator, "Check your phone", user.phone);
 
   await expect(app.getText(EMPTY_WALLET_TEXT)).toBeVisible();
 });

@@ -64,8 +64,12 @@ export async function enterNewPin(app: AppDriver, heading: string) {
 }
 
 /** Takes a new user from Welcome to Home. */
-export async function completeSignUp(app: AppDriver, simulator) {
-  const contacts = await submitSignUp(app);
+export async function completeSignUp(
+  app: AppDriver,
+  simulator,
+  contacts = generateContacts(),
+) {
+  await submitSignUp(app, contacts);
   await app.pressControl("Continue");
   await enterReceivedCode(app, simulator, "Enter your code", contacts.phone);
   await enterNewPin(app, "Create your PIN");

@@ -118,7 +118,7 @@ export function CodeEntry({
           message="If it doesn’t arrive, send it again."
         />
       )}
-      <OfflineBanner message="Reconnect to check your code." />
+      <OfflineBanner message="Reconnect to continue." />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { SignUpContacts } from "@canji/api-client";
+import { hasErrorCode, type SignUpContacts } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   parsePhoneNumberFromString,
@@ -17,7 +17,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSubmission } from "@/hooks/useSubmission";
 import type { RootParamList } from "@/navigation/routes";
-import { normalizePhone } from "@/utils/phone";
+import { DEFAULT_REGION, normalizePhone } from "@/utils/phone";
 
 import { contactsSchema, describeContactError } from "./contactSchemas";
 import { EMAIL_INPUT_PROPS } from "./emailInputProps";
@@ -32,6 +32,8 @@ type ContactsFormProps = {
   defaultValues: SignUpContacts;
   /** Receives an E.164 phone number. Rejects with the API error. */
   onSubmit: (contacts: SignUpContacts) => Promise<unknown>;
+  /** Offered in place of `children` when the phone number already has an account. */
+  onSignIn?: () => void;
 };
 
 /** A screen that takes an e-mail address and a phone number. `children` follows the fields. */
@@ -42,6 +44,7 @@ export function ContactsForm({
   intro,
   defaultValues,
   onSubmit,
+  onSignIn,
   children,
 }: PropsWithChildren<ContactsFormProps>) {
   const navigation = useAppNavigation();
@@ -81,12 +84,16 @@ export function ContactsForm({
     <Screen
       title={headerTitle}
       footer={
-        <Button
-          label="Continue"
-          disabled={!isOnline}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {!error?.details.field && <ErrorBanner error={error} />}
+          <OfflineBanner message="Reconnect to continue." />
+          <Button
+            label="Continue"
+            disabled={!isOnline}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <ScreenIntro {...intro} />
@@ -106,6 +113,7 @@ export function ContactsForm({
         name="phone"
         label="Phone number"
         error={describeContactError(error, "phone")}
+        placeholder={region === DEFAULT_REGION ? "0803 123 4567" : undefined}
         inputMode="tel"
         autoComplete="tel"
         leading={
@@ -123,9 +131,16 @@ export function ContactsForm({
         onBlur={formatPhoneField}
         onSubmitEditing={() => void submitForm()}
       />
-      {!error?.details.field && <ErrorBanner error={error} />}
-      <OfflineBanner message="Reconnect to continue." />
-      {children}
+      {onSignIn && hasErrorCode(error, "phone_taken") ? (
+        <Button
+          label="Go to sign-in"
+          variant="secondary"
+          size="small"
+          onPress={onSignIn}
+        />
+      ) : (
+        children
+      )}
       <DiscardChangesSheet
         hasChanges={
           Boolean(dirtyFields.email || dirtyFields.phone) && !isSubmitting

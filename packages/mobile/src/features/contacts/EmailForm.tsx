@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
@@ -17,7 +17,9 @@ import { EMAIL_INPUT_PROPS } from "./emailInputProps";
 type EmailFormProps = {
   header: ScreenHeaderProps;
   label: string;
-  hint: string;
+  hint?: string;
+  /** Follows the field. */
+  notice?: ReactNode;
   submitLabel: string;
   confirmsDiscard?: boolean;
   /** Receives a trimmed, lower-case address. Can reject with the API error. */
@@ -27,6 +29,7 @@ type EmailFormProps = {
 /** A screen that takes one e-mail address. `children` precedes the field. */
 export function EmailForm({
   header,
+  notice,
   submitLabel,
   confirmsDiscard,
   onSubmit,
@@ -73,6 +76,7 @@ export function EmailForm({
         onChange={clearError}
         onSubmitEditing={() => void submitForm()}
       />
+      {notice}
       {confirmsDiscard && (
         <DiscardChangesSheet hasChanges={isDirty && !isSubmitSuccessful} />
       )}

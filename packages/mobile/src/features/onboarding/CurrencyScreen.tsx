@@ -2,7 +2,7 @@ import { useUpdateProfileMutation } from "@canji/api-client";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ErrorBanner } from "@/components/Banner";
+import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { Icon } from "@/components/Icon";
@@ -12,6 +12,7 @@ import { ScreenIntro } from "@/components/ScreenIntro";
 import { Column } from "@/components/Stack";
 import { BASE_CURRENCY_OPTIONS } from "@/features/baseCurrency/BaseCurrencySheet";
 import { useSignOut } from "@/features/sessions/useSignOut";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 import { radii, useColors } from "@/theme";
@@ -21,6 +22,7 @@ import { StepIndicator } from "./StepIndicator";
 export function CurrencyScreen({
   navigation,
 }: ScreenProps<"OnboardingCurrency">) {
+  const isOnline = useIsOnline();
   const signOut = useSignOut();
   const [baseCurrency, setBaseCurrency] = useState(useProfile().baseCurrency);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -40,8 +42,10 @@ export function CurrencyScreen({
       footer={
         <>
           <ErrorBanner error={error} />
+          <OfflineBanner message="Reconnect to continue." />
           <Button
             label="Continue"
+            disabled={!isOnline}
             isLoading={isLoading}
             onPress={saveCurrency}
           />

@@ -34,6 +34,16 @@ it("shows a taken phone number beside its field", async () => {
   ).toBeOnTheScreen();
 });
 
+it("leads to sign-in from a taken phone number", async () => {
+  const { phone } = await simulator.createCustomer();
+  await openSignUp();
+  await submitContacts("ada@example.com", phone);
+
+  await pressControl("Go to sign-in");
+
+  expect(await screen.findByText("Welcome back")).toBeOnTheScreen();
+});
+
 it("reads a national number in the picked region", async () => {
   await openSignUp();
   await pressControl(/^Country:/);

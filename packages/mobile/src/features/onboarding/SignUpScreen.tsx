@@ -16,7 +16,7 @@ import { DEFAULT_REGION } from "@/utils/phone";
 
 import { StepIndicator } from "./StepIndicator";
 
-export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
+export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { passkeys } = useServices();
@@ -28,18 +28,17 @@ export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
     const { accessToken, passkeyOptions } = await signUp({
       signUpRequest: { ...contacts, deviceName },
     }).unwrap();
-    const attestation =
-      (await passkeys.isSupported()) &&
-      (await passkeys.createCredential(passkeyOptions));
+    const attestation = (await passkeys.isSupported())
+      ? await passkeys.createCredential(passkeyOptions)
+      : null;
+    // Registering the passkey needs the session.
     dispatch(signedIn(accessToken));
-    const isPasskeySaved =
-      attestation &&
-      (
-        await registerPasskey({
+    const registration = attestation
+      ? await registerPasskey({
           passkeyRegistration: { attestation, deviceName },
         })
-      ).data;
-    if (!isPasskeySaved) {
+      : null;
+    if (!registration?.data) {
       showToast("No passkey was saved. You can sign in with an e-mail code.");
     }
   }
@@ -55,6 +54,7 @@ export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
       }}
       defaultValues={{ email: "", phone: "" }}
       onSubmit={createAccount}
+      onSignIn={() => navigation.navigate("SignIn")}
     >
       <Banner
         tone="info"

@@ -4,8 +4,8 @@ import { enterPin, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
-async function openChangePin() {
-  const { customer } = await openWallet();
+async function openChangePin(services = {}) {
+  const { customer } = await openWallet({}, services);
   await pressControl("Settings");
   await pressControl("Change PIN");
   return customer;
@@ -39,6 +39,17 @@ it("starts again when the two entries differ", async () => {
   expect(
     await screen.findByText("Those PINs didn’t match. Start again."),
   ).toBeOnTheScreen();
+});
+
+it("disables the keypad while offline", async () => {
+  const watchConnection = jest.fn(() => () => {});
+  await openChangePin({ network: { watchConnection } });
+  const [setIsOnline] = watchConnection.mock.lastCall;
+
+  setIsOnline(false);
+
+  await screen.findByText(/Reconnect to continue/);
+  expect(screen.getByRole("button", { name: "1" })).toBeDisabled();
 });
 
 it("resets a forgotten PIN with an e-mail code and an SMS code", async () => {

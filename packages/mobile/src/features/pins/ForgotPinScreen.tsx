@@ -5,11 +5,9 @@ import {
   type PasskeyAssertion,
 } from "@canji/api-client";
 
-import { IconBadge } from "@/components/Badge";
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { ListRow } from "@/components/ListRow";
-import { MenuGroup } from "@/components/Menu";
+import { IconList, type IconListItem } from "@/components/IconList";
 import { Screen } from "@/components/Screen";
 import { ScreenIntro } from "@/components/ScreenIntro";
 import { Column } from "@/components/Stack";
@@ -48,7 +46,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
       title="Forgotten PIN"
       footer={
         <>
-          <OfflineBanner message="Reconnect to reset your PIN." />
+          <OfflineBanner message="Reconnect to continue." />
           <ErrorBanner error={error} />
           <PasskeyPromptButton
             label="Use passkey"
@@ -72,34 +70,37 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
         {!isCompact && <CoinIllustration symbol="lock" />}
         <ScreenIntro
           title="Reset your PIN"
-          message="It takes three steps, and signs out your other devices."
+          message="This signs out your other devices."
           align="center"
         />
       </Column>
-      <MenuGroup>
-        <ListRow
-          leading={<IconBadge icon="shield" />}
-          title="Confirm it’s you"
-          subtitle="With a passkey or an e-mail code"
-          subtitleLineCount={2}
-        />
-        <ListRow
-          leading={<IconBadge icon="keypad" />}
-          title="Choose a new PIN"
-          subtitle="The old one stops working"
-          subtitleLineCount={2}
-        />
-        <ListRow
-          leading={<IconBadge icon="smartphone" />}
-          title="Enter an SMS code"
-          subtitle={`Sent to ${formatPhone(phone)}`}
-          subtitleLineCount={2}
-        />
-      </MenuGroup>
+      <IconList items={listSteps(phone)} />
       <TextButton
         label="Can’t do this? Contact support"
-        onPress={() => navigation.navigate("NewTicket")}
+        onPress={() =>
+          navigation.navigate("NewTicket", { subject: "I can’t reset my PIN" })
+        }
       />
     </Screen>
   );
+}
+
+function listSteps(phone: string): IconListItem[] {
+  return [
+    {
+      icon: "shield",
+      title: "Confirm it’s you",
+      subtitle: "With a passkey or an e-mail code",
+    },
+    {
+      icon: "keypad",
+      title: "Choose a new PIN",
+      subtitle: "The old one stops working",
+    },
+    {
+      icon: "smartphone",
+      title: "Enter an SMS code",
+      subtitle: `Sent to ${formatPhone(phone)}`,
+    },
+  ];
 }

@@ -1,12 +1,14 @@
 import type { ComponentProps } from "react";
 import { View } from "react-native";
 
+import { OfflineBanner } from "@/components/Banner";
 import { PinPad } from "@/components/PinPad";
 import { Screen } from "@/components/Screen";
 import type { ScreenHeaderProps } from "@/components/ScreenHeader";
 import { ScreenIntro } from "@/components/ScreenIntro";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { spacing } from "@/theme";
 
 export type PinStepText = {
@@ -20,8 +22,10 @@ export function PinStep({
   header,
   title,
   message,
+  disabled,
   ...pinPadProps
 }: PinStepText & ComponentProps<typeof PinPad>) {
+  const isOnline = useIsOnline();
   const paddingTop = useIsCompactHeight() ? 0 : spacing.xl;
   // The title changes between entries without a navigation that a screen reader would notice.
   useAnnouncement(title);
@@ -31,7 +35,8 @@ export function PinStep({
       <View style={{ paddingTop }}>
         <ScreenIntro title={title} message={message} align="center" />
       </View>
-      <PinPad shape="round" {...pinPadProps} />
+      <OfflineBanner message="Reconnect to continue." />
+      <PinPad shape="round" disabled={disabled || !isOnline} {...pinPadProps} />
     </Screen>
   );
 }

@@ -3,9 +3,7 @@ import {
   type CodeAttempt,
 } from "@canji/api-client";
 
-import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
-import { CodeEntry } from "@/features/codes/CodeEntry";
+import { CodeStep } from "@/features/codes/CodeStep";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -24,19 +22,16 @@ export function ResetPinEmailCodeScreen({
   }
 
   return (
-    <Screen title="Forgotten PIN">
-      <ScreenIntro
-        title="Check your e-mail"
-        message={`We sent ${delivery.digitCount} digits to ${email}.`}
-      />
-      <CodeEntry
-        initialDelivery={delivery}
-        onSubmit={submitCode}
-        secondaryAction={{
-          label: "Try another way",
-          onPress: () => navigation.replace("ForgotPin"),
-        }}
-      />
-    </Screen>
+    <CodeStep
+      header={{ title: "Forgotten PIN" }}
+      channel="email"
+      message={`We sent ${delivery.digitCount} digits to ${email}.`}
+      initialDelivery={delivery}
+      onSubmit={submitCode}
+      secondaryAction={{
+        label: "Try another way",
+        onPress: () => navigation.replace("ForgotPin"),
+      }}
+    />
   );
 }

@@ -2,12 +2,9 @@ import { useResetPinMutation, type PinResetResponse } from "@canji/api-client";
 import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
-import { CodeEntry } from "@/features/codes/CodeEntry";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { OutcomeScreen } from "@/components/OutcomeScreen";
+import { Column } from "@/components/Stack";
+import { CodeStep } from "@/features/codes/CodeStep";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatDateTime, formatTime } from "@/utils/formatDate";
@@ -16,14 +13,14 @@ import { formatPhone } from "@/utils/phone";
 import { NewPinEntry } from "./NewPinEntry";
 
 /** The steps share one screen, which keeps the new PIN out of the navigation state. */
-export function ResetPinScreen({ navigation, route }: ScreenProps<"ResetPin">) {
+export function ResetPinScreen({ route }: ScreenProps<"ResetPin">) {
   const { delivery } = route.params;
   const { phone } = useProfile();
   const [newPin, setNewPin] = useState<string>();
   const [resetPin, { data: result }] = useResetPinMutation();
 
   if (result) {
-    return <ResetPinResult {...result} onDone={() => navigation.goBack()} />;
+    return <ResetPinResult {...result} />;
   }
   if (newPin === undefined) {
     return (
@@ -36,51 +33,39 @@ export function ResetPinScreen({ navigation, route }: ScreenProps<"ResetPin">) {
     );
   }
   return (
-    <Screen title="Forgotten PIN">
-      <ScreenIntro
-        title="Check your phone"
-        message={`To save your new PIN, enter the ${delivery.digitCount} digits we sent to ${formatPhone(phone)}.`}
-      />
-      <CodeEntry
-        initialDelivery={delivery}
-        onSubmit={(attempt) =>
-          resetPin({ pinResetRequest: { ...attempt, newPin } }).unwrap()
-        }
-      />
-    </Screen>
+    <CodeStep
+      header={{ title: "Forgotten PIN" }}
+      channel="sms"
+      message={`To save your new PIN, enter the ${delivery.digitCount} digits we sent to ${formatPhone(phone)}.`}
+      initialDelivery={delivery}
+      onSubmit={(attempt) =>
+        resetPin({ pinResetRequest: { ...attempt, newPin } }).unwrap()
+      }
+    />
   );
 }
 
-function ResetPinResult({
-  lockedUntil,
-  reviewEndsAt,
-  onDone,
-}: PinResetResponse & { onDone: () => void }) {
-  const title = "Your new PIN is set";
-  useAnnouncement(title);
+function ResetPinResult({ lockedUntil, reviewEndsAt }: PinResetResponse) {
   return (
-    <Screen
-      hasHeader={false}
-      gap="sm"
-      footer={<Button label="Done" onPress={onDone} />}
+    <OutcomeScreen
+      symbol="success"
+      title="Your new PIN is set"
+      message="We’ve signed out your other devices."
     >
-      <EmptyState
-        symbol="success"
-        title={title}
-        message="We’ve signed out your other devices."
-      />
-      {lockedUntil && (
+      <Column gap="sm">
+        {lockedUntil && (
+          <Banner
+            tone="warning"
+            icon="lock"
+            message={`After too many wrong PINs, payments stay paused until ${formatTime(lockedUntil)}.`}
+          />
+        )}
         <Banner
-          tone="warning"
-          icon="lock"
-          message={`After too many wrong PINs, payments stay paused until ${formatTime(lockedUntil)}.`}
+          tone="info"
+          icon="shield"
+          message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}.`}
         />
-      )}
-      <Banner
-        tone="info"
-        icon="shield"
-        message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}.`}
-      />
-    </Screen>
+      </Column>
+    </OutcomeScreen>
   );
 }

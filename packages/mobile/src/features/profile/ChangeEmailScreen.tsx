@@ -2,7 +2,8 @@ import { useStartEmailChangeMutation } from "@canji/api-client";
 import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
-import { DetailList, DetailRow } from "@/components/DetailList";
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
 import { EmailForm } from "@/features/contacts/EmailForm";
 import { PinPromptSheet } from "@/features/pins/PinPromptSheet";
 import { useProfile } from "@/hooks/useProfile";
@@ -28,6 +29,13 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
       header={{ title }}
       label="New e-mail"
       hint="We’ll send it a code to check that it’s yours."
+      notice={
+        <Banner
+          tone="info"
+          icon="shield"
+          message="To keep your money safe, we review payments out of your wallet for a while after this change."
+        />
+      }
       submitLabel="Continue"
       confirmsDiscard
       onSubmit={(values) => {
@@ -36,15 +44,13 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
       }}
     >
       {currentEmail !== null && (
-        <DetailList>
-          <DetailRow label="Current" value={currentEmail} />
-        </DetailList>
+        <Card isOutlined gap="xs">
+          <Text variant="label" color="textMuted">
+            Current e-mail
+          </Text>
+          <Text variant="bodyStrong">{currentEmail}</Text>
+        </Card>
       )}
-      <Banner
-        tone="info"
-        icon="shield"
-        message="To keep your money safe, we review payments out of your wallet for a while after this change."
-      />
       <PinPromptSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

@@ -1,8 +1,6 @@
 import { useVerifyEmailMutation, type CodeAttempt } from "@canji/api-client";
 
-import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
-import { CodeEntry } from "@/features/codes/CodeEntry";
+import { CodeStep } from "@/features/codes/CodeStep";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -21,19 +19,16 @@ export function VerifyEmailScreen({
   }
 
   return (
-    <Screen title="Verify e-mail">
-      <ScreenIntro
-        title="Check your e-mail"
-        message={`We sent ${delivery.digitCount} digits to ${email}.`}
-      />
-      <CodeEntry
-        initialDelivery={delivery}
-        onSubmit={submitCode}
-        secondaryAction={{
-          label: "Use another address",
-          onPress: () => navigation.popTo("ChangeEmail"),
-        }}
-      />
-    </Screen>
+    <CodeStep
+      header={{ title: "Verify e-mail" }}
+      channel="email"
+      message={`We sent ${delivery.digitCount} digits to ${email}.`}
+      initialDelivery={delivery}
+      onSubmit={submitCode}
+      secondaryAction={{
+        label: "Use another address",
+        onPress: () => navigation.popTo("ChangeEmail"),
+      }}
+    />
   );
 }

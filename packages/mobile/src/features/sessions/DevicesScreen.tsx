@@ -3,6 +3,8 @@ import { useListPasskeysQuery, useListSessionsQuery } from "@canji/api-client";
 import { OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { Skeleton } from "@/components/Skeleton";
+import { Column } from "@/components/Stack";
 import { PasskeySection } from "@/features/passkeys/PasskeySection";
 
 import { SessionSection } from "./SessionSection";
@@ -24,16 +26,39 @@ export function DevicesScreen() {
       }
     >
       <OfflineBanner message="Reconnect to make changes." />
-      <QueryView query={passkeysQuery} subject="your passkeys">
+      <QueryView
+        query={passkeysQuery}
+        subject="your passkeys"
+        skeleton={
+          <>
+            <SectionSkeleton />
+            <SectionSkeleton />
+          </>
+        }
+      >
         {(passkeys) => (
           <>
             <PasskeySection items={passkeys.items} />
-            <QueryView query={sessionsQuery} subject="your devices">
+            <QueryView
+              query={sessionsQuery}
+              subject="your devices"
+              skeleton={<SectionSkeleton />}
+              isInline
+            >
               {(sessions) => <SessionSection items={sessions.items} />}
             </QueryView>
           </>
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+function SectionSkeleton() {
+  return (
+    <Column accessible role="progressbar" aria-label="Loading" gap="sm">
+      <Skeleton width={100} height={22} />
+      <Skeleton height={132} />
+    </Column>
   );
 }

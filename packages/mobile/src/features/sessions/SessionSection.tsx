@@ -68,12 +68,12 @@ export function SessionSection({ items }: { items: SessionResponse[] }) {
         title={
           target === "others"
             ? "Sign out your other devices?"
-            : `Sign out ${target.deviceName}?`
+            : "Sign out that device?"
         }
         message={
           target === "others"
             ? "Only this phone will stay signed in."
-            : `It signed in on ${formatDateTime(target.createdAt)}. If that wasn’t you, change your PIN too.`
+            : `${target.deviceName} signed in on ${formatDateTime(target.createdAt)}. If that wasn’t you, change your PIN too.`
         }
         confirmLabel="Sign out"
         isLoading={isSubmitting}
@@ -105,7 +105,6 @@ function SessionRow({
             label="Sign out"
             accessibilityLabel={`Sign out ${session.deviceName}`}
             color="danger"
-
             onPress={onSignOut}
           />
         )

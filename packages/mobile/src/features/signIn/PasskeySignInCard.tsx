@@ -8,12 +8,14 @@ import { Card } from "@/components/Card";
 import { Column } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PasskeyPromptButton } from "@/features/passkeys/PasskeyPromptButton";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useAppDispatch } from "@/store/hooks";
 import { signedIn } from "@/store/sessionSlice";
 import { getDeviceName } from "@/utils/deviceName";
 
 export function PasskeySignInCard() {
   const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const [createOptions] = useCreateSignInPasskeyOptionsMutation();
   const [signIn] = useSignInWithPasskeyMutation();
 
@@ -36,7 +38,7 @@ export function PasskeySignInCard() {
       </Column>
       <PasskeyPromptButton
         label="Sign in with passkey"
-        variant="accent"
+        variant={isOnline ? "accent" : "onHeader"}
         loadOptions={() => createOptions().unwrap()}
         onAssertion={submitAssertion}
       />

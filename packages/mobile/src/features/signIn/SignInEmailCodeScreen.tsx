@@ -3,9 +3,7 @@ import {
   type CodeAttempt,
 } from "@canji/api-client";
 
-import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
-import { CodeEntry } from "@/features/codes/CodeEntry";
+import { CodeStep } from "@/features/codes/CodeStep";
 import { SupportContactLink } from "@/features/support/SupportContactLink";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppDispatch } from "@/store/hooks";
@@ -32,19 +30,16 @@ export function SignInEmailCodeScreen({
   }
 
   return (
-    <Screen headerAction={<SupportContactLink label="Help" />}>
-      <ScreenIntro
-        title="Check your e-mail"
-        message={`If ${email} has a Canji account, we’ve sent it ${delivery.digitCount} digits.`}
-      />
-      <CodeEntry
-        initialDelivery={delivery}
-        onSubmit={submitCode}
-        secondaryAction={{
-          label: "Change e-mail",
-          onPress: () => navigation.goBack(),
-        }}
-      />
-    </Screen>
+    <CodeStep
+      header={{ headerAction: <SupportContactLink label="Help" /> }}
+      channel="email"
+      message={`We sent ${delivery.digitCount} digits to ${email}, if it has a Canji account.`}
+      initialDelivery={delivery}
+      onSubmit={submitCode}
+      secondaryAction={{
+        label: "Change e-mail",
+        onPress: () => navigation.goBack(),
+      }}
+    />
   );
 }

@@ -35,7 +35,6 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         headerAction: <SupportContactLink label="Help" />,
       }}
       label="E-mail"
-      hint="Use the address on your Canji account."
       submitLabel="E-mail me a code"
       onSubmit={requestCode}
     >
@@ -47,8 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
         <Banner
           tone="warning"
           icon="logOut"
-          title="You’ve been signed out."
-          message="Sign in to continue."
+          message="You’ve been signed out."
         />
       )}
       <PasskeySignInCard />

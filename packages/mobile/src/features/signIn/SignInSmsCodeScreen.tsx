@@ -3,9 +3,7 @@ import {
   type CodeAttempt,
 } from "@canji/api-client";
 
-import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
-import { CodeEntry } from "@/features/codes/CodeEntry";
+import { CodeStep } from "@/features/codes/CodeStep";
 import { SupportContactLink } from "@/features/support/SupportContactLink";
 import type { ScreenProps } from "@/navigation/routes";
 import { useAppDispatch } from "@/store/hooks";
@@ -25,12 +23,12 @@ export function SignInSmsCodeScreen({ route }: ScreenProps<"SignInSmsCode">) {
   }
 
   return (
-    <Screen headerAction={<SupportContactLink label="Help" />}>
-      <ScreenIntro
-        title="Now check your phone"
-        message={`Your e-mail isn’t verified yet, so we also sent ${delivery.digitCount} digits to your number ending in ${phoneSuffix}.`}
-      />
-      <CodeEntry initialDelivery={delivery} onSubmit={submitCode} />
-    </Screen>
+    <CodeStep
+      header={{ headerAction: <SupportContactLink label="Help" /> }}
+      channel="sms"
+      message={`Your e-mail isn’t verified yet, so we also sent ${delivery.digitCount} digits to your number ending in ${phoneSuffix}.`}
+      initialDelivery={delivery}
+      onSubmit={submitCode}
+    />
   );
 }
