@@ -72,6 +72,11 @@ test("profile of a new user", async ({ app, simulator }) => {
   await app.pressControl("Verify e-mail");
   await app.getText("Check your e-mail").waitFor();
   await app.captureScreen("profile/email-code");
+  await app.pressControl("Back");
+  await app.pressControl("Back");
+  await app.pressControl("Sign out");
+  await app.getText(/^Verify your e-mail in your profile first/).waitFor();
+  await app.captureScreen("settings/sign-out-unverified");
 });
 
 test("e-mail change", async ({ app }) => {

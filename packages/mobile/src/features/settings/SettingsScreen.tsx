@@ -1,12 +1,8 @@
-import { useState } from "react";
-
 import { Monogram } from "@/components/Badge";
 import { OfflineBanner } from "@/components/Banner";
-import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
-import { useSignOut } from "@/features/sessions/useSignOut";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatPhone } from "@/utils/phone";
@@ -14,12 +10,11 @@ import { formatPhone } from "@/utils/phone";
 import { AppearanceRow } from "./AppearanceRow";
 import { BiometricsRow } from "./BiometricsRow";
 import { IdentityCard } from "./IdentityCard";
+import { SignOutRow } from "./SignOutRow";
 import { WalletSettings } from "./WalletSettings";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { legalName, phone, status } = useProfile();
-  const signOut = useSignOut();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
     <Screen title="Settings" gap="md">
@@ -69,21 +64,8 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           label="Delete my account"
           onPress={() => navigation.navigate("DeleteAccount")}
         />
-        <MenuRow
-          icon="logOut"
-          label="Sign out"
-          isDestructive
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
+        <SignOutRow />
       </MenuGroup>
-      <ConfirmActionSheet
-        isOpen={isConfirmingSignOut}
-        title="Sign out?"
-        message="Your money stays in your account. You’ll need your passkey or an e-mail code to sign in again."
-        confirmLabel="Yes, sign out"
-        onConfirm={signOut}
-        onClose={() => setIsConfirmingSignOut(false)}
-      />
     </Screen>
   );
 }
