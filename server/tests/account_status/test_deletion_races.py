@@ -1,6 +1,7 @@
 """Each test pauses one side while it holds the user's lock, and starts the other."""
 
 from concurrent.futures import ThreadPoolExecutor, wait
+from decimal import Decimal
 from functools import partial
 
 import pytest
@@ -11,6 +12,7 @@ from tests.support.naira import list_suspense_items
 from tests.support.responses import get_error
 from tests.support.transfers import send_transfer
 from tests.support.users import delete_account
+from tests.support.webhooks import post_rail_webhook
 
 # Long enough for a request that takes no lock to finish.
 OVERLAP_TIMEOUT_SECONDS = 0.5
@@ -27,9 +29,9 @@ def request_deletion(customer):
 
 
 @pytest.fixture
-def request_deposit(client, customer):
-    body = {"userId": str(customer.id), "assetCode": "NGN", "amount": "500"}
-    return partial(client.post, "/dev/deposits", json=body)
+def request_deposit(client, customer, environment):
+    deposit = environment.bank_rail.receive_deposit(customer.id, Decimal(500))
+    return partial(post_rail_webhook, client, "/webhooks/deposits", {"depositId": deposit.id})
 
 
 @pytest.fixture

@@ -1,6 +1,8 @@
 from datetime import timedelta
+from unittest.mock import patch
 
-from sqlalchemy import MetaData, NullPool, create_engine
+import pytest
+from sqlalchemy import MetaData, NullPool, create_engine, inspect
 
 from tests.support.environment import migrate_url
 from tests.support.naira import get_naira_balance, request_withdrawal
@@ -28,6 +30,13 @@ def test_upgrade_keeps_every_row_and_value(released_database_url):
 
     assert len([rows for rows in released_rows.values() if rows]) == 51
     assert read_rows(engine, released_metadata) == released_rows
+
+
+def test_failed_upgrade_leaves_released_schema(released_database_url):
+    with patch("alembic.op.add_column", side_effect=MemoryError), pytest.raises(MemoryError):
+        migrate_url(released_database_url)
+
+    assert not inspect(create_engine(released_database_url, poolclass=NullPool)).has_table("assets")
 
 
 def test_portfolio_shows_stored_balances(customer):
