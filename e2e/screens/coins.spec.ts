@@ -209,7 +209,10 @@ test("transfer", async ({ app, simulator }) => {
 
 test("coin transfer to a user without a name", async ({ app, simulator }) => {
   const { phone } = await simulator.createCustomer();
-  await app.openWallet({ balances: { ETH: "0.009919999999999999" } });
+  await app.openWallet({
+    kycTier: 1,
+    balances: { ETH: "0.009919999999999999" },
+  });
   await openSendForm(app);
   await app.pressControl("Send to a Canji user by phone");
   await app.fillField("Their phone number", phone);
