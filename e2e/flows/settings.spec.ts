@@ -1,3 +1,4 @@
+import { completeSignUp } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 
 test("deletes an account after giving up a small balance", async ({ app }) => {
@@ -37,6 +38,21 @@ test("clears every cached value on sign-out", async ({ app, page }) => {
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(/420\.50|@example|accessToken/);
+});
+
+test("names an unverified e-mail before sign-out", async ({
+  app,
+  simulator,
+}) => {
+  await app.launchApp();
+  const { email } = await completeSignUp(app, simulator);
+  await app.pressControl("Settings");
+
+  await app.pressControl("Sign out");
+
+  await expect(
+    app.getText(/^Verify your e-mail in your profile/),
+  ).toContainText(email);
 });
 
 test("keeps the chosen appearance after a restart", async ({ app, page }) => {
