@@ -7,8 +7,7 @@ from functools import partial
 import pytest
 
 from canji.transactions import service as transaction_service
-from tests.support.coins import list_platform_entries
-from tests.support.naira import list_suspense_items
+from tests.support.ledger import list_platform_entries, list_suspense_items
 from tests.support.responses import get_error
 from tests.support.transfers import send_transfer
 from tests.support.users import delete_account

@@ -6,7 +6,7 @@ import pytest
 
 from canji.reconciliation.service import sum_ledger_entries
 from tests.support import queue_items
-from tests.support.naira import list_suspense_items
+from tests.support.ledger import list_suspense_items
 from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import run_in_parallel
 from tests.support.users import mark_user_deleted

@@ -7,7 +7,8 @@ from sqlmodel import select
 from canji.core.assets import AssetCode
 from canji.deposits.jobs import scan_deposits
 from canji.suspense.models import SuspenseItem
-from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, list_transaction_notifications
+from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address
+from tests.support.notifications import list_notification_bodies
 from tests.support.responses import run_in_parallel
 from tests.support.users import mark_user_deleted
 
@@ -55,7 +56,7 @@ def test_last_confirmation_credits_deposit(client, customer, deposit_path, envir
 
     [transaction] = customer.list_transactions(status="completed")
     assert customer.get_available("BTC") == "0.01000000"
-    assert list_transaction_notifications(environment, transaction) == [
+    assert list_notification_bodies(environment, transaction) == [
         "We’ll add 0.01 BTC once the network confirms it.",
         "0.01 BTC is now in your wallet.",
     ]

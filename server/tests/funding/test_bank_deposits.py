@@ -10,9 +10,9 @@ from canji.funding.deposits import record_deposit
 from canji.funding.jobs import poll_bank_deposits
 from dev.fakes.rail import RailMode
 from tests.support.accounts import create_registration, verify_phone
-from tests.support.coins import list_platform_entries
+from tests.support.ledger import list_platform_entries, list_suspense_items
 from tests.support.loans import create_disbursed_loan
-from tests.support.naira import list_notification_titles, list_suspense_items
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 from tests.support.users import freeze_user, mark_user_deleted
 from tests.support.webhooks import post_rail_webhook

@@ -13,7 +13,8 @@ from canji.deposits.models import DepositCursor, Sweep
 from canji.integrations.chains.node_gateway import NodeChainGateway
 from canji.integrations.provider import ProviderError
 from canji.ledger.models import LedgerAccount
-from tests.support.coins import get_deposit_address, list_platform_entries, send_coins
+from tests.support.coins import get_deposit_address, send_coins
+from tests.support.ledger import list_platform_entries
 
 pytestmark = pytest.mark.integration
 

@@ -2,8 +2,8 @@
 
 from datetime import timedelta
 
-from tests.support.coins import list_platform_entries
 from tests.support.investments import request_investment
+from tests.support.ledger import list_platform_entries
 from tests.support.loans import create_disbursed_loan
 from tests.support.trades import execute_swap
 

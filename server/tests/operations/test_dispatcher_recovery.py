@@ -10,15 +10,15 @@ from canji.users.models import UserStatus
 from canji.users.service import lock_user, set_user_status
 from canji.withdrawals.handler import PayoutHandler
 from dev.fakes.rail import RailMode
+from tests.support.ledger import list_suspense_items
 from tests.support.naira import (
     get_naira_balance,
-    list_notification_titles,
     list_payout_references,
     list_steps,
-    list_suspense_items,
     request_withdrawal,
     run_payout_job,
 )
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import run_in_parallel
 from tests.support.users import freeze_user
 

@@ -5,14 +5,9 @@ import pytest
 
 from canji.integrations.provider import ProviderStatus
 from dev.fakes.rail import RailMode
-from tests.support.naira import (
-    get_naira_balance,
-    list_notification_titles,
-    list_steps,
-    list_suspense_items,
-    post_payout_webhook,
-    run_payout_job,
-)
+from tests.support.ledger import list_suspense_items
+from tests.support.naira import get_naira_balance, list_steps, post_payout_webhook, run_payout_job
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import get_error, run_in_parallel
 
 pytestmark = pytest.mark.usefixtures("withdrawal")

@@ -4,7 +4,8 @@ from unittest.mock import patch
 from canji.integrations.provider import ProviderStatus
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, pay_bill
-from tests.support.naira import get_naira_balance, list_suspense_items
+from tests.support.ledger import list_suspense_items
+from tests.support.naira import get_naira_balance
 
 
 def test_returned_payout_is_refunded_without_webhook(

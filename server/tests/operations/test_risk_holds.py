@@ -14,12 +14,12 @@ from tests.support.bills import AIRTIME, post_bill
 from tests.support.coins import send_coins
 from tests.support.naira import (
     get_naira_balance,
-    list_notification_titles,
     list_payout_references,
     list_steps,
     request_withdrawal,
     run_payout_job,
 )
+from tests.support.notifications import list_notification_titles
 from tests.support.responses import run_in_parallel
 from tests.support.transfers import send_transfer
 

@@ -3,7 +3,8 @@ from decimal import Decimal
 
 import pytest
 
-from tests.support.naira import list_suspense_items, request_withdrawal
+from tests.support.ledger import list_suspense_items
+from tests.support.naira import request_withdrawal
 from tests.support.notifications import list_notifications
 from tests.support.prices import refresh_price
 from tests.support.queue_items import get_suspense_item_id

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from functools import partial
 
-from tests.support.naira import list_suspense_items
+from tests.support.ledger import list_suspense_items
 from tests.support.remittances import list_statuses
 from tests.support.responses import run_in_parallel
 from tests.support.trades import execute_swap

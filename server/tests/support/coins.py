@@ -1,12 +1,5 @@
 """Well-formed addresses that nobody has a key for, and requests that use them."""
 
-from uuid import UUID
-
-from sqlmodel import select
-
-from canji.ledger.models import LedgerEntry
-from canji.notifications.models import Notification
-
 BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz"
 ETHEREUM_ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F"
 
@@ -34,15 +27,3 @@ def send_coins(customer, amount="0.5", asset_code="ETH", address=ETHEREUM_ADDRES
 
 def get_deposit_address(customer, asset_code="BTC"):
     return customer.get(f"/v1/deposit-addresses/{asset_code}").json()["address"]
-
-
-def list_platform_entries(environment, account):
-    with environment.dependencies.begin_read() as uow:
-        entries = uow.session.exec(select(LedgerEntry).where(LedgerEntry.account == account))
-        return [f"{entry.amount.normalize():f} {entry.asset_code}" for entry in entries]
-
-
-def list_transaction_notifications(environment, transaction):
-    query = select(Notification.body).where(Notification.resource_id == UUID(transaction["id"]))
-    with environment.dependencies.begin_read() as uow:
-        return uow.session.exec(query.order_by(Notification.id)).all()

@@ -1,10 +1,5 @@
 from datetime import timedelta
-from uuid import UUID
 
-from sqlmodel import col, select
-
-from canji.notifications.models import Notification
-from canji.suspense.models import SuspenseItem
 from canji.withdrawals.jobs import dispatch_withdrawals
 from tests.support.webhooks import post_rail_webhook
 
@@ -29,12 +24,6 @@ def list_steps(customer, transaction):
     return [event["step"] for event in customer.get_transaction(transaction["id"])["timeline"]]
 
 
-def list_notification_titles(environment, transaction):
-    query = select(Notification.title).where(Notification.resource_id == UUID(transaction["id"]))
-    with environment.dependencies.begin_read() as uow:
-        return uow.session.exec(query.order_by(col(Notification.id))).all()
-
-
 def list_payout_references(environment):
     return [payout.reference for payout in environment.bank_rail.payouts.list_values()]
 
@@ -46,9 +35,3 @@ def run_payout_job(environment, *, after_seconds=0):
 
 def post_payout_webhook(client, withdrawal):
     return post_rail_webhook(client, "/webhooks/payouts", {"reference": withdrawal["reference"]})
-
-
-def list_suspense_items(environment):
-    with environment.dependencies.begin_read() as uow:
-        items = uow.session.exec(select(SuspenseItem).order_by(SuspenseItem.id))
-        return [(item.reason, str(item.amount)) for item in items]

@@ -1,4 +1,8 @@
-from canji.notifications.models import NotificationCategory
+from uuid import UUID
+
+from sqlmodel import select
+
+from canji.notifications.models import Notification, NotificationCategory
 from canji.notifications.service import notify_user
 
 
@@ -16,3 +20,17 @@ def send_notification(environment, customer, title="Paid", category="transaction
 
 def list_notifications(customer):
     return customer.get("/v1/notifications").json()["items"]
+
+
+def list_notification_titles(environment, transaction):
+    return _list_column_values(environment, transaction, Notification.title)
+
+
+def list_notification_bodies(environment, transaction):
+    return _list_column_values(environment, transaction, Notification.body)
+
+
+def _list_column_values(environment, transaction, column):
+    query = select(column).where(Notification.resource_id == UUID(transaction["id"]))
+    with environment.dependencies.begin_read() as uow:
+        return uow.session.exec(query.order_by(Notification.id)).all()

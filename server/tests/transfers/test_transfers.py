@@ -9,7 +9,7 @@ from canji.transactions.models import Transaction
 from canji.transfers.handler import TransferHandler
 from canji.transfers.jobs import dispatch_transfers
 from canji.users.service import lock_user
-from tests.support.coins import list_transaction_notifications
+from tests.support.notifications import list_notification_bodies
 from tests.support.responses import count_statuses, get_error, run_in_parallel
 from tests.support.transfers import send_transfer
 from tests.support.users import mark_user_deleted
@@ -55,7 +55,7 @@ def test_recipient_sees_sender_and_note(sender, recipient, environment):
 
     [credit] = recipient.list_transactions(type="receive")
     assert (credit["counterparty"], credit["details"]["note"]) == ("Adaeze O.", "For suya")
-    assert list_transaction_notifications(environment, credit) == [
+    assert list_notification_bodies(environment, credit) == [
         "₦1,000.00 from Adaeze O. is now in your wallet."
     ]
 
