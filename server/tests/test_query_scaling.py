@@ -14,6 +14,7 @@ from benchmarks.datasets import (
 )
 from benchmarks.latency import create_request_headers
 from benchmarks.timed_requests import list_console_requests, list_customer_requests
+from canji.admin.authentication import COOKIE_NAME
 from canji.prices.jobs import refresh_prices
 from dev.logins import REGULAR_CUSTOMER
 from tests.support.instructions import count_instructions, requires_sqlite
@@ -26,7 +27,7 @@ def count_instructions_by_request(app, database_path):
         with dependencies.begin_write() as uow:
             user_id = get_customer_id(uow, REGULAR_CUSTOMER)
             requests = [*list_customer_requests(uow, user_id), *list_console_requests(uow, user_id)]
-            client = TestClient(app, headers=create_request_headers(uow, user_id))
+            client = TestClient(app, headers=create_request_headers(uow, user_id, COOKIE_NAME))
 
         def send_request(request):
             headers = {"Idempotency-Key": str(uuid4())}
