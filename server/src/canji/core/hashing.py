@@ -7,6 +7,8 @@ from passlib.context import CryptContext
 from pydantic import SecretStr
 
 ARGON2_MEMORY_COST_KIB = 19_456
+# Each running hash takes its memory cost, and one process's Python cannot keep more threads busy.
+MAX_THREAD_COUNT = 4
 
 
 class SecretHasher:
@@ -24,8 +26,8 @@ class SecretHasher:
             argon2__time_cost=2,
             argon2__parallelism=1,
         )
-        # One thread per core bounds the memory that concurrent hashes take.
-        self._executor = ThreadPoolExecutor(os.cpu_count(), thread_name_prefix="argon2")
+        thread_count = min(os.cpu_count() or 1, MAX_THREAD_COUNT)
+        self._executor = ThreadPoolExecutor(thread_count, thread_name_prefix="argon2")
 
     def compute_digest(self, secret: str) -> str:
         """Return a deterministic keyed digest of secret, for unique indexes."""
