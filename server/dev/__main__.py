@@ -6,11 +6,9 @@ import logging
 import typer
 import uvicorn
 
-from canji.core.clock import SystemClock
 from canji.core.database import IN_MEMORY_URL
-from canji.core.hashing import SecretHasher
 from dev.app import create_dev_app
-from dev.environment import DevEnvironment
+from dev.environment import IN_MEMORY_PATH, DevEnvironment
 from dev.logins import describe_logins
 from dev.schema import SERVER_DIRECTORY, migrate_database
 from dev.seed.runner import seed_database
@@ -31,10 +29,7 @@ def main(
         IN_MEMORY_URL if in_memory else database_url, port=port, preview_url=preview_url
     )
     environment = DevEnvironment(
-        settings,
-        state_path=":memory:" if in_memory else _create_state_path(database_url),
-        base_clock=SystemClock(),
-        secret_hasher=SecretHasher(settings.hash_secret),
+        settings, state_path=IN_MEMORY_PATH if in_memory else _create_state_path(database_url)
     )
     migrate_database(environment.dependencies.database)
     seed_database(environment)

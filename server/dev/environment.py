@@ -3,9 +3,9 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 
-from canji.core.clock import Clock
+from canji.core.clock import Clock, SystemClock
 from canji.core.database import Database
-from canji.core.hashing import SecretHasher
+from canji.core.hashing import ARGON2_MEMORY_COST_KIB, SecretHasher
 from canji.core.local_event_bus import LocalEventBus
 from canji.core.rate_limiting import RateLimiter
 from canji.core.settings import Settings
@@ -25,15 +25,22 @@ from dev.fakes.sms import FakeSmsSender
 from dev.fakes.state_store import StateStore
 from dev.job_runner import JobRunner
 
+IN_MEMORY_PATH = ":memory:"
+
 
 class DevEnvironment:
     """The fakes, and the Dependencies built from them."""
 
     def __init__(
-        self, settings: Settings, *, state_path: str, base_clock: Clock, secret_hasher: SecretHasher
+        self,
+        settings: Settings,
+        *,
+        state_path: str = IN_MEMORY_PATH,
+        base_clock: Clock | None = None,
+        memory_cost_kib: int = ARGON2_MEMORY_COST_KIB,
     ) -> None:
         self.store = StateStore(state_path)
-        self.clock = OffsetClock(base_clock, self.store)
+        self.clock = OffsetClock(base_clock or SystemClock(), self.store)
         self.rails = {name: FakeRail(self.store, name) for name in RailName}
         self.job_runner = JobRunner()
 
@@ -55,7 +62,7 @@ class DevEnvironment:
             event_bus=LocalEventBus(),
             job_queue=self.job_runner,
             rate_limiter=RateLimiter("memory://"),
-            secret_hasher=secret_hasher,
+            secret_hasher=SecretHasher(settings.hash_secret, memory_cost_kib),
             bank_rail=self.bank_rail,
             biller=self.biller,
             chain_gateway=self.chain_gateway,

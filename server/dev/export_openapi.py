@@ -3,9 +3,7 @@
 import json
 
 from canji.app import create_app
-from canji.core.clock import SystemClock
 from canji.core.database import IN_MEMORY_URL
-from canji.core.hashing import SecretHasher
 from dev.environment import DevEnvironment
 from dev.schema import SERVER_DIRECTORY
 from dev.settings import create_dev_settings
@@ -13,12 +11,7 @@ from dev.settings import create_dev_settings
 
 def main() -> None:
     settings = create_dev_settings(IN_MEMORY_URL)
-    environment = DevEnvironment(
-        settings,
-        state_path=":memory:",
-        base_clock=SystemClock(),
-        secret_hasher=SecretHasher(settings.hash_secret),
-    )
+    environment = DevEnvironment(settings)
     document = create_app(environment.dependencies).openapi()
     (SERVER_DIRECTORY / "openapi.json").write_text(json.dumps(document, indent=2) + "\n")
 

@@ -2,7 +2,6 @@ from contextlib import closing
 from datetime import UTC, datetime
 
 from canji.core.database import Database
-from canji.core.hashing import SecretHasher
 from dev.environment import DevEnvironment
 from dev.schema import migrate_database
 from dev.settings import create_dev_settings
@@ -18,12 +17,7 @@ class FrozenClock:
 
 def create_test_environment(database_url):
     settings = create_dev_settings(database_url)
-    return DevEnvironment(
-        settings,
-        state_path=":memory:",
-        base_clock=FrozenClock(),
-        secret_hasher=SecretHasher(settings.hash_secret, memory_cost_kib=8),
-    )
+    return DevEnvironment(settings, base_clock=FrozenClock(), memory_cost_kib=8)
 
 
 def migrate_url(database_url):

@@ -1,8 +1,6 @@
 """The app of the process that stands for every provider on the rail contract."""
 
-from canji.core.clock import SystemClock
 from canji.core.database import IN_MEMORY_URL
-from canji.core.hashing import SecretHasher
 from dev.environment import DevEnvironment
 from dev.gateway.app import create_gateway_app
 from dev.routes import controls, messages
@@ -13,12 +11,7 @@ from dev.settings import create_dev_settings
 def create_app():
     """Return dev/gateway with /dev/rails, /dev/messages and /dev/bank-deposits added."""
     settings = create_dev_settings(IN_MEMORY_URL)
-    environment = DevEnvironment(
-        settings,
-        state_path=":memory:",
-        base_clock=SystemClock(),
-        secret_hasher=SecretHasher(settings.hash_secret),
-    )
+    environment = DevEnvironment(settings)
     app = create_gateway_app(environment)
     app.include_router(controls.router, prefix="/dev")
     app.include_router(messages.router, prefix="/dev")
