@@ -18,7 +18,7 @@
   <p id="error" role="alert">{{ error }}</p>
   <div class="estimate">
     <output id="estimate" for="amount">{% include "estimate.html" %}</output>
-    <p>Before PayPal’s fee, which comes out of what you send. They get dollars, and can convert them at the rate of the moment.</p>
+    <p>Before PayPal’s fee, which comes out of what you send. They get dollars, and can convert them to Naira.</p>
   </div>
   <button class="button">Continue to PayPal</button>
 </form>

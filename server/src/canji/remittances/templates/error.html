@@ -1,7 +1,13 @@
 {% extends "layout.html" %}
 {% from "parts.html" import render_coin, render_handle_form %}
 {% set is_not_found = code == "not_found" %}
-{% block title %}{{ "We couldn’t find that handle" if is_not_found else "We’re checking your payment" if is_return else "Too many tries" if code == "rate_limited" else "PayPal isn’t responding" }}{% endblock %}
+{% block title -%}
+{% if is_not_found %}We couldn’t find that handle
+{%- elif is_return %}We’re checking your payment
+{%- elif code == "rate_limited" %}Too many tries
+{%- else %}PayPal isn’t responding
+{%- endif %}
+{%- endblock %}
 {% block content %}
 {{ render_coin("search" if is_not_found else "pending") }}
 <h1>{{ self.title() }}</h1>

@@ -2,7 +2,12 @@
 {% from "parts.html" import render_coin %}
 {% set is_failed = transfer is none or transfer.status == "failed" %}
 {% set is_pending = not is_failed and transfer.status == "pending" %}
-{% block title %}{{ "Payment didn’t go through" if is_failed else "On its way" if is_pending else "Money sent" }}{% endblock %}
+{% block title -%}
+{% if is_failed %}Payment didn’t go through
+{%- elif is_pending %}On its way
+{%- else %}Money sent
+{%- endif %}
+{%- endblock %}
 {% block content %}
 {{ render_coin("failure" if is_failed else "pending" if is_pending else "success") }}
 <h1>{{ self.title() }}</h1>
