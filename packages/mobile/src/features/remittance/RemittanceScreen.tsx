@@ -79,7 +79,7 @@ function RemittanceOverview({
         query={transfers}
         subject="your payments"
         header={
-          <Column gap="lg" style={styles.spaced}>
+          <Column gap="lg" style={styles.header}>
             <HandleCard profile={profile} />
             {/* The key discards a pending choice once the server's value changes. */}
             <ConversionPreference
@@ -91,7 +91,7 @@ function RemittanceOverview({
         }
         renderItem={(transfer) => <RemittanceRow transfer={transfer} />}
         emptyState={
-          <Card isOutlined gap="md" style={styles.spaced}>
+          <Card isOutlined gap="md">
             <Text variant="bodyStrong">Nothing yet. Here’s how it works.</Text>
             <RemittanceInstructions profile={profile} />
           </Card>
@@ -113,4 +113,4 @@ function RemittanceOverview({
   );
 }
 
-const styles = StyleSheet.create({ spaced: { marginTop: spacing.sm } });
+const styles = StyleSheet.create({ header: { marginVertical: spacing.sm } });
