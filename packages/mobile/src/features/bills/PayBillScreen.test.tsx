@@ -30,6 +30,18 @@ it("opens a quick top-up with the amount and the user's number filled in", async
   expect(await findReviewButton(false)).toBeOnTheScreen();
 });
 
+it("adds no second Naira sign to a pasted amount", async () => {
+  const countNairaSigns = () =>
+    screen.queryAllByText("₦", { includeHiddenElements: true }).length;
+  await openBillForm(/^Airtime/);
+  await fillField("Amount", "2000");
+  const signCount = countNairaSigns();
+
+  await fillField("Amount", "₦2,000");
+
+  expect(countNairaSigns()).toBe(signCount - 1);
+});
+
 it("drops the checked name as soon as the number changes", async () => {
   await openBillForm(/^TV/);
   await pressControl("GOtv", "radio");

@@ -25,6 +25,8 @@ export function AmountTextInput({
   onFocusChange,
 }: AmountTextInputProps) {
   const text = groupAmountText(typedText);
+  // Pasted text can name its own currency, as in "₦2,000".
+  const showsUnit = /^[\d.,\s]*$/.test(text);
   const colors = useColors();
   const selectionColors = useSelectionColors();
   const { fontSize, onLayout } = useFittedFontSize("amount", text, ` ${code}`);
@@ -35,7 +37,7 @@ export function AmountTextInput({
 
   return (
     <Row onLayout={onLayout}>
-      {isFiat(code) && (
+      {showsUnit && isFiat(code) && (
         <Text
           aria-hidden
           variant="amount"
@@ -61,7 +63,7 @@ export function AmountTextInput({
         onFocus={() => onFocusChange(true)}
         onBlur={() => onFocusChange(false)}
       />
-      {!isFiat(code) && (
+      {showsUnit && !isFiat(code) && (
         <Text
           aria-hidden
           variant="bodyMedium"
