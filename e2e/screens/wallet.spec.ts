@@ -1,4 +1,5 @@
 import { openBillsTab } from "../support/bills";
+import { createUnconfirmedDeposit } from "../support/coins";
 import { expect, test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 
@@ -30,6 +31,13 @@ test("home without data", async ({ app, simulator }) => {
   });
   await app.getControl("Fund wallet").waitFor();
   await app.captureScreen("home/empty");
+});
+
+test("home before a first deposit arrives", async ({ app, simulator }) => {
+  await simulator.setRailMode("chains", "pending");
+  await createUnconfirmedDeposit(simulator, await app.openWallet());
+  await app.getText("Waiting for your money").waitFor();
+  await app.captureScreen("home/first-deposit-pending");
 });
 
 test("home from its cache", async ({ app, page }) => {

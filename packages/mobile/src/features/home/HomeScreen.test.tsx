@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { pressControl } from "@testing/actions";
-import { openWallet } from "@testing/renderApp";
+import { openWallet, renderApp } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
 
 import { Text } from "@/components/Text";
 
@@ -35,4 +36,19 @@ it("re-renders no section when another screen opens", async () => {
   await screen.findByText("Review swap");
 
   expect(listRenderedSections()).toEqual([]);
+});
+
+it("leads from an empty wallet to its pending deposit", async () => {
+  const customer = await simulator.createCustomer();
+  await simulator.sendRequest(
+    "POST",
+    "/v1/ussd-requests",
+    { bankCode: "058", amount: "5000" },
+    customer,
+  );
+  await renderApp(customer);
+
+  await pressControl("See progress");
+
+  expect(await screen.findByText("Dial to pay")).toBeOnTheScreen();
 });
