@@ -64,7 +64,7 @@ test("shows an approved loan in the open app", async ({
   await staff.submitSearch(customer.email);
   await staff.submitDecision("Approve", "Within the limit.");
 
-  await expect(app.getControl("Borrow ₦20,600 to repay")).toBeVisible();
+  await expect(app.getControl("Your loan ₦20,600 to repay")).toBeVisible();
   await expect(app.getText("+₦20,000.00")).toBeVisible();
 });
 

@@ -19,7 +19,7 @@ test("credits an approved ₦20,000 loan with ₦20,600 outstanding", async ({
 
   await expect(app.getText("Left to repay")).toBeVisible();
   await app.pressControl("Back");
-  await expect(app.getControl("Borrow ₦20,600 to repay")).toBeVisible();
+  await expect(app.getControl("Your loan ₦20,600 to repay")).toBeVisible();
   expect(await simulator.getAvailable(customer, "NGN")).toBe("20000.00");
 });
 

@@ -7,6 +7,8 @@ import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 import { decideLoan } from "../support/loans";
 
+const LOAN_TILE_NAME = /^(Borrow|Your loan) /;
+
 async function createBorrower(simulator: Simulator, balances = {}) {
   const customer = await simulator.createCustomer({ kycTier: 1, balances });
   const loan = await simulator.sendPayment(customer, "/v1/loans", {
@@ -41,7 +43,7 @@ test("loan offer for an unverified user", async ({ app }) => {
     /\/v1\/loan-eligibility/,
     async () => {
       await app.openWallet();
-      await app.pressControl(/^Borrow/);
+      await app.pressControl(LOAN_TILE_NAME);
     },
   );
   await app.getText("Verify your identity to borrow").waitFor();
@@ -55,7 +57,7 @@ test("loan offer for an unverified user", async ({ app }) => {
 
 test("loan application", async ({ app, simulator }) => {
   const customer = await app.openWallet({ kycTier: 1 });
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText("Pay back in").waitFor();
   await app.captureScreen("loans/apply-empty");
   await app.typeAmount("200000");
@@ -96,7 +98,7 @@ test("loan offer for a borrower's second account", async ({
   await app.launchApp(
     await createVerifiedCustomer(simulator, legalName, "nin"),
   );
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText("One loan at a time").waitFor();
   await app.captureScreen("loans/ineligible-other-account");
 });
@@ -104,7 +106,7 @@ test("loan offer for a borrower's second account", async ({
 test("loan repayment", async ({ app, simulator }) => {
   const { customer } = await createBorrower(simulator);
   await app.launchApp(customer);
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText(/^None yet/).waitFor();
   await app.captureScreen("loans/loan-active");
   await app.captureOfflineScreen("loans/loan-offline");
@@ -138,7 +140,7 @@ test("partly repaid loan", async ({ app, simulator }) => {
     });
   }
   await app.launchApp(customer);
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText("Repayments").waitFor();
   await app.captureScreen("loans/loan-partly-repaid");
   await captureLoadStates(app, "loans/repayments", /loan-repayments/, () =>
@@ -162,15 +164,15 @@ test("overdue loan", async ({ app, simulator }) => {
   const depositNaira = (amount: string) =>
     simulator.depositFunds(customer, amount);
   await relaunchAfterDays(app, simulator, customer, 32);
-  await app.getControl(/^Borrow.*overdue/).waitFor();
+  await app.getControl(/^Your loan.*overdue/).waitFor();
   await app.captureScreen("loans/home-overdue");
   await depositNaira("5000");
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText("₦15,600.00").waitFor();
   await app.captureScreen("loans/loan-overdue");
   await depositNaira("20000");
   await app.launchApp(customer);
-  await app.pressControl(/^Borrow/);
+  await app.pressControl(LOAN_TILE_NAME);
   await app.getText(/^You can borrow from/).waitFor();
   await app.captureScreen("loans/ineligible-late");
   await app.pressControl("History");

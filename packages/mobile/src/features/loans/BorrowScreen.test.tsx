@@ -57,7 +57,7 @@ it("returns from the offer to the typed amount with Back", async () => {
 
 it("offers a higher limit on Home after a full repayment", async () => {
   const customer = await openWalletWithLoan("approve");
-  await pressControl(/^Borrow/);
+  await pressControl(/^Your loan/);
   await pressControl("Repay");
 
   await pressControl("Pay in full");

@@ -15,7 +15,7 @@ export function BorrowTile({ disabled }: { disabled: boolean }) {
   return (
     <Tile
       icon="creditCard"
-      title="Borrow"
+      title={data?.activeLoan ? "Your loan" : "Borrow"}
       subtitle={data ? describeBorrowing(data) : "No collateral"}
       background={
         data?.activeLoan?.status === "overdue"
