@@ -7,7 +7,9 @@ down_revision = "0009"
 
 
 def upgrade() -> None:
-    op.create_index("ix_identity_records_date_of_birth", "identity_records", ["date_of_birth"])
+    op.create_index(
+        "ix_identity_records_date_of_birth", "identity_records", ["date_of_birth", "id_type"]
+    )
 
 
 def downgrade() -> None:

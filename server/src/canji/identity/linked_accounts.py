@@ -4,6 +4,7 @@ from sqlmodel import col, select
 
 from canji.core.unit_of_work import UnitOfWork
 from canji.identity.models import IdentityRecord
+from canji.integrations.identity.protocol import IdNumberType
 from canji.users.legal_names import split_name_words
 from canji.users.models import User
 
@@ -32,7 +33,7 @@ def list_matching_user_ids(uow: UnitOfWork, user_id: UUID) -> list[UUID]:
         .join(IdentityRecord)
         .where(
             IdentityRecord.date_of_birth == record.date_of_birth,
-            IdentityRecord.id_type != record.id_type,
+            col(IdentityRecord.id_type).in_(set(IdNumberType) - {record.id_type}),
         )
     )
     return [

@@ -24,10 +24,11 @@ class IdentityRecord(SQLModel, table=True):
             sqlite_where=IS_CURRENT_RECORD,
             postgresql_where=IS_CURRENT_RECORD,
         ),
+        Index("ix_identity_records_date_of_birth", "date_of_birth", "id_type"),
     )
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
-    date_of_birth: date = Field(index=True)
+    date_of_birth: date
     id_type: IdNumberType = Field(sa_type=create_enum_type(IdNumberType))
     id_number_digest: str = Field(index=True)
     id_number_last_digits: str
