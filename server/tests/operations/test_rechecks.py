@@ -1,7 +1,11 @@
 from datetime import timedelta
 from unittest.mock import patch
+from uuid import UUID
 
 from canji.integrations.provider import ProviderStatus
+from canji.operations.service import reject_operation
+from canji.transactions.models import Transaction
+from canji.withdrawals.handler import PayoutHandler
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, pay_bill
 from tests.support.ledger import list_suspense_items
@@ -34,6 +38,20 @@ def test_success_after_reversal_reaches_suspense_without_webhook(
     payout_rail.set_mode(RailMode.FAIL)
     environment.run_due_jobs()
     payout_rail.set_status(withdrawal["reference"], ProviderStatus.SUCCEEDED)
+
+    environment.advance_clock(timedelta(hours=1))
+
+    assert list_suspense_items(environment) == [("success_after_reversal", "-30000.00")]
+
+
+def test_rejected_payout_that_was_paid_before_a_restore_reaches_suspense(environment, withdrawal):
+    transaction_id = UUID(withdrawal["id"])
+    with environment.dependencies.begin_read() as uow:
+        transaction = uow.session.get_one(Transaction, transaction_id)
+    # A restored database has no record of this submission.
+    PayoutHandler(environment.bank_rail).submit_operation(transaction)
+    with environment.dependencies.begin_write() as uow:
+        reject_operation(uow, transaction_id)
 
     environment.advance_clock(timedelta(hours=1))
 

@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, or_, select
 
 from canji.core.events import Topic
 from canji.core.failure_isolation import isolate_failure
@@ -103,7 +103,7 @@ def refresh_operation(
             .where(
                 Transaction.reference == reference,
                 Operation.rail == handler.rail,
-                Operation.attempt_count > 0,
+                or_(Operation.attempt_count > 0, Operation.state == DispatchState.FINISHED),
             )
         ).first()
     if transaction is not None:

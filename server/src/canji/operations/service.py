@@ -8,6 +8,7 @@ from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.operations.models import DispatchState, HoldStatus, Operation, Rail, RiskHold
 from canji.operations.risk import find_risk_reason
+from canji.operations.scheduling import schedule_recheck
 from canji.transactions.models import Transaction, TransactionStep
 from canji.transactions.service import (
     lock_transaction,
@@ -72,6 +73,8 @@ def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     if operation.state is DispatchState.HELD:
         uow.session.get_one(RiskHold, transaction_id).status = HoldStatus.REJECTED
     finish_operation(operation)
+    # A restored database can lack the record of a submission that the provider paid.
+    schedule_recheck(operation, uow.now, finished_at=uow.now)
     record_step(uow, transaction, TransactionStep.REJECTED)
     reverse_debit(uow, transaction)
     amount = format_amount(transaction.amount, transaction.asset_code)
