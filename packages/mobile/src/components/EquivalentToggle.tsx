@@ -51,6 +51,7 @@ export function EquivalentToggle({
 
 const styles = StyleSheet.create({
   toggle: {
+    flexShrink: 1,
     maxWidth: "100%",
     alignSelf: "flex-start",
     flexDirection: "row",

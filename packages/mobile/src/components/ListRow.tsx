@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useIsLargeText } from "@/hooks/useIsLargeText";
-import { sizes, spacing } from "@/theme";
+import { maxFontScales, sizes, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
@@ -20,6 +20,8 @@ type ListRowProps = {
   hasChevron?: boolean;
   /** Makes the row a radio button. */
   isChecked?: boolean;
+  /** Limits large text, for a row that must leave room for a keypad. */
+  isCompact?: boolean;
   onPress?: () => unknown;
   disabled?: boolean;
 };
@@ -33,15 +35,21 @@ export function ListRow({
   accessory,
   hasChevron,
   isChecked,
+  isCompact = false,
   onPress,
   disabled,
 }: ListRowProps) {
-  const isLargeText = useIsLargeText();
+  const isLargeText = useIsLargeText() && !isCompact;
+  const maxFontScale = isCompact ? maxFontScales.inline : maxFontScales.body;
   const content = (
     <>
       {leading}
       <View style={styles.labels}>
-        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 1}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={isLargeText ? undefined : 1}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -49,6 +57,7 @@ export function ListRow({
             variant="caption"
             color="textMuted"
             numberOfLines={isLargeText ? undefined : subtitleLineCount}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {subtitle}
           </Text>

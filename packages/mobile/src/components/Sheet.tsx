@@ -20,6 +20,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { useModalScope } from "@/hooks/useModalScope";
 import {
   brandColors,
@@ -54,6 +55,7 @@ export function Sheet({
 }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
   const isVisible = useIsFocused() && isOpen;
+  const isLargeText = useIsLargeText();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -112,7 +114,7 @@ export function Sheet({
             { paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
-          <Row justify="space-between" gap="md">
+          <Row justify="space-between" gap="md" wraps={isLargeText}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>

@@ -28,6 +28,8 @@ export function TextField({
   const colors = useColors();
   const selectionColors = useSelectionColors();
   const [isFocused, setIsFocused] = useState(false);
+  const sharesLine =
+    !inputProps.multiline && (leading ?? trailing) !== undefined;
 
   return (
     <Field
@@ -41,9 +43,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         maxFontSizeMultiplier={
-          leading || trailing !== undefined
-            ? maxFontScales.inline
-            : maxFontScales.body
+          sharesLine ? maxFontScales.inline : maxFontScales.body
         }
         placeholderTextColor={colors.textMuted}
         {...selectionColors}

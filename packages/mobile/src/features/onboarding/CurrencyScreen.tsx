@@ -94,7 +94,7 @@ function CurrencyOption({ option, isChecked, onPress }: CurrencyOptionProps) {
       <ListRow
         {...option}
         isChecked={isChecked}
-        trailing={
+        accessory={
           isChecked && <Icon name="checkCircleFilled" size={24} color="link" />
         }
         onPress={onPress}

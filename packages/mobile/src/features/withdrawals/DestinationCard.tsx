@@ -9,7 +9,7 @@ import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { getAccountRowProps } from "@/features/bankAccounts/getAccountRowProps";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { maxFontScales } from "@/theme";
 
 type DestinationCardProps = {
   accounts: BankAccountResponse[];
@@ -24,21 +24,21 @@ export function DestinationCard({
 }: DestinationCardProps) {
   const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  // With large text, a line for "Change" would push the amount under the keypad.
-  const isLargeText = useIsLargeText();
 
   return (
     <MenuGroup>
       {account ? (
         <ListRow
           {...getAccountRowProps(account)}
-          hasChevron={isLargeText}
+          isCompact
           trailing={
-            !isLargeText && (
-              <Text variant="labelStrong" color="link">
-                Change
-              </Text>
-            )
+            <Text
+              variant="labelStrong"
+              color="link"
+              maxFontSizeMultiplier={maxFontScales.inline}
+            >
+              Change
+            </Text>
           }
           onPress={() => setIsSheetOpen(true)}
         />
