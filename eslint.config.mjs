@@ -71,6 +71,10 @@ export default defineConfig(
       ...typescriptConfigs.recommendedTypeChecked.at(-1).rules,
       "@typescript-eslint/no-non-null-assertion": "error",
       "@typescript-eslint/switch-exhaustiveness-check": "error",
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it; sort a copy." },
+      ],
       "no-restricted-globals": ["error", "__DEV__", "window", "document"],
     },
   },
