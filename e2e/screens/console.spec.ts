@@ -170,6 +170,14 @@ test("console with an unverified e-mail", async ({ staff, simulator }) => {
   await staff.captureScreen("customer-unverified-email");
   await staff.submitDecision("Detach e-mail", "Its owner wrote to us.");
   await staff.captureScreen("customer-email-detached");
+  await staff.submitDecision("Correct e-mail", "Confirmed by phone.", {
+    "The right address, if they can’t sign in": "ada@",
+  });
+  await staff.captureScreen("customer-email-refused");
+  await staff.submitDecision("Correct e-mail", "Confirmed by phone.", {
+    "The right address, if they can’t sign in": "ada.eze@example.com",
+  });
+  await staff.captureScreen("customer-email-corrected");
 });
 
 test("console customers, plans and reconciliation", async ({

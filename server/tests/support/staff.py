@@ -41,9 +41,9 @@ class Staff:
             **fields,
         )
 
-    def decide_customer(self, action, customer):
+    def decide_customer(self, action, customer, **fields):
         path = f"/customers/{customer.id}"
-        return self.post(path, action=action, subject_id=customer.id, note="Checked")
+        return self.post(path, action=action, subject_id=customer.id, note="Checked", **fields)
 
     def list_row_titles(self, path, **params):
         """Return the first cell of each row of the page's table."""

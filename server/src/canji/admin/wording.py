@@ -27,6 +27,7 @@ LABELS: dict[str, str] = {
     AuditAction.FREEZE_CUSTOMER: "Froze account",
     AuditAction.UNFREEZE_CUSTOMER: "Unfroze account",
     AuditAction.DETACH_EMAIL: "Detached e-mail",
+    AuditAction.CORRECT_EMAIL: "Corrected e-mail",
     AuditAction.CREATE_PLAN: "Created plan",
     AuditAction.UPDATE_PLAN: "Changed plan",
     AuditAction.PAUSE_ASSET: "Paused asset",
@@ -77,6 +78,7 @@ MESSAGE_BY_ERROR_CODE = {
     ErrorCode.CODE_INCORRECT: (
         "That e-mail, password or code isn’t right. Each code works only once."
     ),
+    ErrorCode.EMAIL_TAKEN: "That address is already on an account.",
     ErrorCode.INSUFFICIENT_FUNDS: "The customer’s balance doesn’t cover this. No money moved.",
     ErrorCode.LOAN_NOT_ELIGIBLE: "The customer is no longer eligible for this loan.",
     ErrorCode.NOT_FOUND: "That item doesn’t exist. Nothing changed.",

@@ -29,6 +29,7 @@ class AuditAction(StrEnum):
     FREEZE_CUSTOMER = auto()
     UNFREEZE_CUSTOMER = auto()
     DETACH_EMAIL = auto()
+    CORRECT_EMAIL = auto()
     CREATE_PLAN = auto()
     UPDATE_PLAN = auto()
     PAUSE_ASSET = auto()

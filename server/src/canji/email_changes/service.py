@@ -39,23 +39,22 @@ def set_verified_email(uow: UnitOfWork, user: User, email: str) -> None:
     """Give the locked user the address at which they received a code. Raises email_taken."""
     user.email_verified = True
     uow.publish_topics(user.id, Topic.PROFILE)
-    if email == user.email:
-        return
+    if email != user.email:
+        _change_email(uow, user, email)
 
-    user.email = email
-    user.email_changed_at = uow.now
-    try:
-        uow.session.flush()
-    except IntegrityError as error:
-        raise _build_email_taken_error() from error
-    revoke_codes(uow, user)
-    notify_user(
-        uow,
-        user.id,
-        category=NotificationCategory.SECURITY,
-        title="Your e-mail was changed",
-        body=f"It is now {email}. If this wasn’t you, freeze your account in Settings.",
-    )
+
+def correct_unverified_email(uow: UnitOfWork, user: User, email: str) -> None:
+    """Replace the mistyped or detached address of the locked user, for staff.
+
+    email is unverified too, so signing in with it also needs an SMS code. Raises email_taken, and
+    state_conflict if the user has verified an address or is deleted.
+    """
+    if user.email_verified or user.deleted_at is not None:
+        message = f"user_id={user.id} has a verified email or is deleted"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)
+    require_available_email(uow, email)
+    _change_email(uow, user, email)
+    uow.publish_topics(user.id, Topic.PROFILE)
 
 
 def detach_unverified_email(uow: UnitOfWork, user: User) -> None:
@@ -77,6 +76,23 @@ def detach_unverified_email(uow: UnitOfWork, user: User) -> None:
             "The address on your account belongs to someone else, so we removed it. "
             "Add your own in Settings so that you can always sign in."
         ),
+    )
+
+
+def _change_email(uow: UnitOfWork, user: User, email: str) -> None:
+    user.email = email
+    user.email_changed_at = uow.now
+    try:
+        uow.session.flush()
+    except IntegrityError as error:
+        raise _build_email_taken_error() from error
+    revoke_codes(uow, user)
+    notify_user(
+        uow,
+        user.id,
+        category=NotificationCategory.SECURITY,
+        title="Your e-mail was changed",
+        body=f"It is now {email}. If this wasn’t you, freeze your account in Settings.",
     )
 
 

@@ -13,10 +13,11 @@ from canji.admin.rows import fetch_rows
 from canji.admin.search import resolve_search
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject, list_subject_records
+from canji.core.contacts import Email
 from canji.core.pagination import PageRequest
 from canji.core.rows import get_row
 from canji.core.unit_of_work import UnitOfWork
-from canji.email_changes.service import detach_unverified_email
+from canji.email_changes.service import correct_unverified_email, detach_unverified_email
 from canji.ledger.service import list_balances
 from canji.transactions.models import Transaction
 from canji.transactions.schemas import load_transaction_response
@@ -31,6 +32,11 @@ class CustomerDecision(RowDecision):
     action: Literal[
         AuditAction.FREEZE_CUSTOMER, AuditAction.UNFREEZE_CUSTOMER, AuditAction.DETACH_EMAIL
     ]
+
+
+class EmailCorrection(RowDecision):
+    action: Literal[AuditAction.CORRECT_EMAIL]
+    email: Email
 
 
 @router.get("")
@@ -74,6 +80,8 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
 @router.post("/{user_id}")
 def decide_customer(user_id: UUID, context: CurrentPageContext) -> Response:
     render_current_page = partial(render_customer, user_id)
+    if context.form.get("action") == AuditAction.CORRECT_EMAIL:
+        return submit_decision(context, EmailCorrection, _apply_correction, render_current_page)
     return submit_decision(context, CustomerDecision, _apply_decision, render_current_page)
 
 
@@ -88,4 +96,11 @@ def _apply_decision(uow: UnitOfWork, decision: CustomerDecision) -> AuditSubject
             change_account_status(uow, user, UserStatus.ACTIVE)
         case AuditAction.DETACH_EMAIL:
             detach_unverified_email(uow, user)
+    return subject
+
+
+def _apply_correction(uow: UnitOfWork, correction: EmailCorrection) -> AuditSubject:
+    user = lock_user(uow, correction.subject_id)
+    subject = AuditSubject(user.id, user.id, f"{user.email or 'none'} to {correction.email}")
+    correct_unverified_email(uow, user, correction.email)
     return subject

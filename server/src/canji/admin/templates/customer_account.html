@@ -21,9 +21,16 @@
 {% else %}
 {{ forms.action_buttons(style="danger", freeze_customer="Freeze account") }}
 {% endif %}
-{% if customer.email and not customer.email_verified %}
-{{ forms.action_buttons(style="", detach_email="Detach e-mail") }}
-<p class="muted">Detach the address only if its real owner has reported it.</p>
+{% if not customer.email_verified %}
+{% call(attributes) forms.field("email", "The right address, if they can’t sign in") %}
+<input {{ attributes }} value="{{ context.form.get('email', '') }}" inputmode="email" autocomplete="off" />
+{% endcall %}
+{% if customer.email %}
+{{ forms.action_buttons(style="", detach_email="Detach e-mail", correct_email="Correct e-mail") }}
+{% else %}
+{{ forms.action_buttons(style="", correct_email="Correct e-mail") }}
+{% endif %}
+<p class="muted">Correct an address only once you’re sure who is asking. Detach one only if its real owner has reported it.</p>
 {% endif %}
 {% endcall %}
 {% endif %}
