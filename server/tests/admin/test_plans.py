@@ -16,14 +16,24 @@ def test_created_plan_is_offered_to_customers(staff, customer):
 
 
 @pytest.mark.parametrize(
-    ("field", "value"),
-    [("annualRatePct", "25.01"), ("annualRatePct", "NaN"), ("minUsd", "9.99"), ("termDays", "0")],
+    ("field", "value", "expected_message"),
+    [
+        ("annualRatePct", "25.01", "Enter 25 or less."),
+        ("annualRatePct", "6.125", "Use at most 2 decimal places."),
+        ("annualRatePct", "NaN", "Enter a number."),
+        ("minUsd", "9.99", "Enter 10 or more."),
+        ("minUsd", "$1,000", "Enter a number, without symbols or commas."),
+        ("termDays", "3651", "Enter 3,650 or less."),
+        ("termDays", "30 days", "Enter a whole number, without symbols or commas."),
+        ("name", "x" * 141, "Use at most 140 characters."),
+    ],
 )
-def test_term_outside_bounds_is_marked_invalid(staff, field, value):
+def test_term_outside_bounds_is_marked_invalid(staff, field, value, expected_message):
     response = staff.post("/plans", action="create_plan", note="New", **TERMS | {field: value})
 
     assert response.status_code == 422
     assert f'name="{field}" aria-invalid="true"' in response.text
+    assert expected_message in response.text
 
 
 def test_hidden_plan_is_not_offered(staff, customer):

@@ -10,6 +10,7 @@ from fastapi.responses import RedirectResponse
 from pydantic import BaseModel, ValidationError
 
 from canji.admin.context import PageContext
+from canji.admin.wording import describe_field_error
 from canji.audit.models import AuditAction
 from canji.audit.service import AuditSubject, record_audit_entry
 from canji.core.errors import ApiError, ErrorCode
@@ -42,9 +43,8 @@ def parse_form(form_type: type[FormT], form: dict[str, str]) -> FormT:
         first_error = error.errors()[0]
         raise ApiError(
             ErrorCode.VALIDATION_FAILED,
-            first_error["msg"],
+            describe_field_error(first_error),
             field=str(first_error["loc"][0]),
-            reason=first_error["type"],
         ) from error
 
 

@@ -2,6 +2,8 @@
 
 from datetime import timedelta
 
+from pydantic_core import ErrorDetails
+
 from canji.admin.formatting import format_duration
 from canji.audit.models import AuditAction
 from canji.core.errors import ApiError, ErrorCode
@@ -88,6 +90,19 @@ MESSAGE_BY_ERROR_CODE = {
     ),
 }
 
+# Keyed by Pydantic's error type, and formatted with the error's context.
+MESSAGE_BY_FIELD_ERROR = {
+    "decimal_max_places": "Use at most {decimal_places} decimal places.",
+    "decimal_parsing": "Enter a number, without symbols or commas.",
+    "finite_number": "Enter a number.",
+    "greater_than_equal": "Enter {ge:,} or more.",
+    "int_parsing": "Enter a whole number, without symbols or commas.",
+    "less_than_equal": "Enter {le:,} or less.",
+    "missing": "This is required.",
+    "string_too_long": "Use at most {max_length:,} characters.",
+    "string_too_short": "This is required.",
+}
+
 
 def get_label(value: str) -> str:
     return LABELS.get(value, value.replace("_", " ").capitalize())
@@ -101,6 +116,10 @@ def describe_error(error: ApiError) -> str:
     if error.code is ErrorCode.RATE_LIMITED:
         delay = timedelta(seconds=error.details["retry_after_seconds"])
         return f"Too many attempts. Try again in about {format_duration(delay)}."
-    if error.details.get("reason") in ("missing", "string_too_short"):
-        return "This is required."
     return MESSAGE_BY_ERROR_CODE.get(error.code, error.message)
+
+
+def describe_field_error(error: ErrorDetails) -> str:
+    if message := MESSAGE_BY_FIELD_ERROR.get(error["type"]):
+        return message.format_map(error.get("ctx", {}))
+    return "Enter a whole e-mail address." if error["loc"] == ("email",) else error["msg"]
