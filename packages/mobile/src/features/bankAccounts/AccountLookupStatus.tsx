@@ -1,5 +1,6 @@
 import { hasErrorCode, type ResolvedAccount } from "@canji/api-client";
-import { ActivityIndicator } from "react-native";
+import { useEffect } from "react";
+import { ActivityIndicator, Keyboard } from "react-native";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
@@ -23,6 +24,14 @@ export function AccountLookupStatus({
 }: AccountLookupStatusProps) {
   const colors = useColors();
   const retryAction = { label: "Try again", onPress: onRetry };
+  const hasResult = !isFetching && Boolean(account ?? error);
+
+  // On a small phone, the keyboard and the Save button above it would cover the result.
+  useEffect(() => {
+    if (hasResult) {
+      Keyboard.dismiss();
+    }
+  }, [hasResult]);
 
   if (account) {
     return (

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
@@ -23,6 +24,24 @@ it("clears a found name when the number is edited", async () => {
 
   expect(screen.queryByText("ADAEZE OKAFOR")).toBeNull();
   expect(screen.getByRole("button", { name: "Save account" })).toBeDisabled();
+});
+
+it("closes the keyboard to show the name on the account", async () => {
+  const dismissSpy = jest.spyOn(Keyboard, "dismiss");
+
+  await typeAccountNumber("0123456789");
+  await screen.findByText("ADAEZE OKAFOR");
+
+  await waitFor(() => expect(dismissSpy).toHaveBeenCalledTimes(1));
+});
+
+it("clears a refusal when the number is edited", async () => {
+  await typeAccountNumber("0000000000");
+  await screen.findByText(/^We couldn’t find that account/);
+
+  await typeAccountNumber("000000000");
+
+  expect(screen.queryByText(/^We couldn’t find that account/)).toBeNull();
 });
 
 it("tells a lookup outage from an unknown account", async () => {
