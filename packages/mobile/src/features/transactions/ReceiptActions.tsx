@@ -3,6 +3,7 @@ import type { TransactionResponse } from "@canji/api-client";
 import { Button } from "@/components/Button";
 import { Row } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
 
 import { isReturnedByBank } from "./describeBankOutcome";
@@ -18,6 +19,7 @@ export function ReceiptActions({
   offersWithdrawal,
 }: ReceiptActionsProps) {
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
 
   return (
     <Row gap="sm" align="stretch">
@@ -27,6 +29,7 @@ export function ReceiptActions({
           label="Withdraw"
           variant="secondary"
           fillsRow
+          disabled={!isOnline}
           onPress={() => navigation.replace("Withdraw")}
         />
       ) : (
@@ -46,6 +49,7 @@ export function ReceiptActions({
 /** Offers another attempt after a bank's failure, or else a receipt if money has moved. */
 function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
   const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
   const { sharing } = useServices();
   const retryRoute = getRetryRoute(transaction);
 
@@ -55,6 +59,7 @@ function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
         label="Try again"
         variant="secondary"
         fillsRow
+        disabled={!isOnline}
         onPress={() => navigation.popTo(retryRoute)}
       />
     );

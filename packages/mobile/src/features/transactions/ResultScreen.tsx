@@ -1,7 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { ReceiptPlaceholder } from "@/features/payments/ReceiptPlaceholder";
@@ -53,7 +52,6 @@ export function TransactionResult({
         </>
       }
     >
-      <OfflineBanner message="This status may be out of date." />
       {query.data ? (
         <TransactionReceipt transaction={query.data} />
       ) : (

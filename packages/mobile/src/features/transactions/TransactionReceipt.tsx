@@ -1,6 +1,6 @@
 import type { TransactionResponse } from "@canji/api-client";
 
-import { Banner } from "@/components/Banner";
+import { Banner, OfflineBanner } from "@/components/Banner";
 import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
@@ -36,6 +36,9 @@ export function TransactionReceipt({
 
   return (
     <>
+      {transaction.status === "pending" && (
+        <OfflineBanner message="We’ll update this status when you reconnect." />
+      )}
       <ResultHeader
         symbol={symbol}
         heading={heading}

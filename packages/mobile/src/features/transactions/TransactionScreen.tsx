@@ -1,4 +1,3 @@
-import { OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { ResultSkeleton } from "@/components/Skeleton";
@@ -25,7 +24,6 @@ export function TransactionScreen({ route }: ScreenProps<"Transaction">) {
       >
         {(transaction) => (
           <>
-            <OfflineBanner message="This status may be out of date." />
             <TransactionReceipt transaction={transaction} />
             <RelatedResourceLink details={transaction.details} />
           </>
