@@ -77,7 +77,10 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  tabHeader: { justifyContent: "space-between", paddingLeft: spacing.edge },
+  tabHeader: {
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.edge,
+  },
   title: { flex: 1, alignItems: "center" },
   action: { minWidth: sizes.touchTarget },
 });

@@ -101,13 +101,15 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
 function StatementSummary() {
   return (
     <Card background="header" hasMotif gap="sm">
-      <IconBadge icon="fileText" tone="accent" />
-      <Text role="heading" variant="heading" color="white">
-        Every kobo, in and out
-      </Text>
+      <Row gap="md" wraps>
+        <IconBadge icon="fileText" tone="accent" />
+        <Text role="heading" variant="heading" color="white">
+          Every kobo, in and out
+        </Text>
+      </Row>
       <Text variant="caption" color="onHeaderMuted">
-        A spreadsheet file (CSV) with your opening balance, each transaction and
-        your closing balance.
+        A CSV spreadsheet of each transaction, with your opening and closing
+        balances.
       </Text>
     </Card>
   );

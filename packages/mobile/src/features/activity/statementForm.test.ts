@@ -8,7 +8,12 @@ it("ends last month on its final day", () => {
 });
 
 it.each([
-  ["31/02/2024", "01/03/2024", "fromDate", "Enter a date like 31/01/2027."],
+  [
+    "31/02/2024",
+    "01/03/2024",
+    "fromDate",
+    "Enter a real date, like 31/01/2026.",
+  ],
   ["02/03/2024", "01/03/2024", "toDate", "This is before the first day."],
   ["01/03/2024", "01/03/2999", "toDate", "Enter today or an earlier date."],
 ])("rejects %s to %s", (fromDate, toDate, fieldName, message) => {

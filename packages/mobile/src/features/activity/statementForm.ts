@@ -11,7 +11,7 @@ import { parseDateText } from "@/utils/dateInput";
 const dateField = z.pipe(
   z.pipe(z.string(), z.transform(parseDateText)),
   z
-    .string("Enter a date like 31/01/2027.")
+    .string("Enter a real date, like 31/01/2026.")
     .check(
       z.refine(
         (date) => !isFuture(parseISO(date)),

@@ -95,7 +95,9 @@ export function UssdTab({
           />
           <Button
             label={bank ? "Get USSD code" : "Choose your bank"}
-            disabled={!isOnline || !isPositive(amountText)}
+            disabled={
+              !isOnline || (bank !== undefined && !isPositive(amountText))
+            }
             isLoading={isLoading}
             onPress={() => (bank ? requestCode(bank) : openBankPicker())}
           />
