@@ -88,7 +88,7 @@ it("pays a newly added account and keeps the typed amount", async () => {
   await pressControl("Withdraw");
   await typeAmount("2000");
 
-  await pressControl(/Change$/);
+  await pressControl(/GTBank · 0123456789/);
   await pressControl("Add another account");
   fireEvent.changeText(
     await screen.findByLabelText("Account number"),
