@@ -7,6 +7,15 @@ import { formatDate } from "@/utils/formatDate";
 
 import { LoanTermList } from "./LoanTermList";
 
+const WAIT_MESSAGES = {
+  loan_on_another_account:
+    "Another account with your details has a loan or an application open.",
+  recently_overdue:
+    "Your last loan was repaid late, so loans are paused until then.",
+  recent_chargeback:
+    "A PayPal payment to you was taken back, so loans are paused until then.",
+};
+
 type IneligibleStateProps = { eligibility: LoanEligibilityResponse };
 
 export function IneligibleState({ eligibility }: IneligibleStateProps) {
@@ -26,46 +35,44 @@ function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
     onPress: () => navigation.navigate("NewTicket"),
   };
 
-  if (eligibleAt !== null) {
-    const cause =
-      ineligibilityReason === "recently_overdue"
-        ? "Your last loan was repaid late"
-        : "A PayPal payment to you was taken back";
-    return (
-      <EmptyState
-        symbol="pending"
-        title={`You can borrow from ${formatDate(eligibleAt)}`}
-        message={`${cause}, so loans are paused until then.`}
-        action={{ ...supportAction, variant: "secondary" }}
-      />
-    );
+  switch (ineligibilityReason) {
+    case null:
+      return null;
+    case "identity_unverified":
+      return (
+        <EmptyState
+          symbol="person"
+          title="Verify your identity to borrow"
+          message={`Add your BVN or NIN to apply for up to ${formatNaira(initialLimitNgn)}, with no collateral.`}
+          action={{
+            label: "Verify my identity",
+            onPress: () => navigation.navigate("VerifyIdentity"),
+          }}
+        />
+      );
+    case "account_frozen":
+      return (
+        <EmptyState
+          symbol="lock"
+          title="Your account is frozen"
+          message="You can apply for a loan once support has unfrozen it."
+          action={supportAction}
+        />
+      );
+    case "loan_on_another_account":
+    case "recently_overdue":
+    case "recent_chargeback":
+      return (
+        <EmptyState
+          symbol="pending"
+          title={
+            eligibleAt
+              ? `You can borrow from ${formatDate(eligibleAt)}`
+              : "One loan at a time"
+          }
+          message={WAIT_MESSAGES[ineligibilityReason]}
+          action={{ ...supportAction, variant: "secondary" }}
+        />
+      );
   }
-  if (ineligibilityReason === "loan_on_another_account") {
-    return (
-      <EmptyState
-        symbol="pending"
-        title="One loan at a time"
-        message="Another account with your details has a loan or an application open."
-        action={{ ...supportAction, variant: "secondary" }}
-      />
-    );
-  }
-  return ineligibilityReason === "identity_unverified" ? (
-    <EmptyState
-      symbol="person"
-      title="Verify your identity to borrow"
-      message={`Add your BVN or NIN to apply for up to ${formatNaira(initialLimitNgn)}, with no collateral.`}
-      action={{
-        label: "Verify my identity",
-        onPress: () => navigation.navigate("VerifyIdentity"),
-      }}
-    />
-  ) : (
-    <EmptyState
-      symbol="lock"
-      title="Your account is frozen"
-      message="You can apply for a loan once support has unfrozen it."
-      action={supportAction}
-    />
-  );
 }
