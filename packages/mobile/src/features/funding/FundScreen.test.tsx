@@ -62,3 +62,12 @@ it("stops offering the code once it is paid", async () => {
   expect(await screen.findByText("Wallet funded")).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Dial" })).toBeNull();
 });
+
+it("returns to the USSD tab from an expired code", async () => {
+  await requestUssdCode();
+  await simulator.advanceClock(31 * 60);
+
+  await pressControl("Try again");
+
+  expect(await screen.findByRole("tab", { name: "USSD" })).toBeSelected();
+});

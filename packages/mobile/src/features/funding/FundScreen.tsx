@@ -12,7 +12,9 @@ const METHOD_SEGMENTS = [
 ] as const;
 
 export function FundScreen({ route }: ScreenProps<"Fund">) {
-  const [method, setMethod] = useState<"bankTransfer" | "ussd">("bankTransfer");
+  const [method, setMethod] = useState<"bankTransfer" | "ussd">(
+    route.params?.opensUssd ? "ussd" : "bankTransfer",
+  );
   // Held here so that it survives a switch of tabs.
   const [amountText, setAmountText] = useState("");
   const methodControl = (

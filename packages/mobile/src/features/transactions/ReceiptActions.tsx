@@ -48,19 +48,18 @@ export function ReceiptActions({
 
 /** Offers another attempt after a bank's failure, or else a receipt if money has moved. */
 function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
-  const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const { sharing } = useServices();
-  const retryRoute = getRetryRoute(transaction);
+  const retryPayment = useRetry(transaction);
 
-  if (retryRoute) {
+  if (retryPayment) {
     return (
       <Button
         label="Try again"
         variant="secondary"
         fillsRow
         disabled={!isOnline}
-        onPress={() => navigation.popTo(retryRoute)}
+        onPress={retryPayment}
       />
     );
   }
@@ -77,12 +76,15 @@ function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
   );
 }
 
-function getRetryRoute(transaction: TransactionResponse) {
-  const { type, status } = transaction;
-  if (type === "fund" && status === "failed") {
-    return "Fund";
+function useRetry(transaction: TransactionResponse) {
+  const navigation = useAppNavigation();
+  const { type, status, details } = transaction;
+
+  if (details.kind === "funding" && status === "failed") {
+    return () =>
+      navigation.popTo("Fund", { opensUssd: details.method === "ussd" });
   }
   return type === "withdraw" && isReturnedByBank(transaction)
-    ? "Withdraw"
+    ? () => navigation.popTo("Withdraw")
     : undefined;
 }

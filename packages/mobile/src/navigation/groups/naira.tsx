@@ -10,7 +10,7 @@ import { RootStack } from "../RootStack";
 
 export type NairaParamList = {
   /** `assetCode` is the asset that the user was short of. */
-  Fund: { assetCode?: AssetCode; bank?: Bank } | undefined;
+  Fund: { assetCode?: AssetCode; bank?: Bank; opensUssd?: boolean } | undefined;
   /** `bankAccount` is not an id, because a new account is not yet in the cached list. */
   Withdraw:
     { sourceAsset?: AssetCode; bankAccount?: BankAccountResponse } | undefined;
