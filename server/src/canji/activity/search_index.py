@@ -4,10 +4,11 @@ The index keeps outdated search texts and ignores the order of trigrams, so a ma
 candidate: the page query still compares the text.
 """
 
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import column, literal, table
-from sqlmodel import bindparam, col, select
+from sqlalchemy import column, table
+from sqlmodel import bindparam, col, func, select
 
 from canji.core.unit_of_work import UnitOfWork
 from canji.transactions.models import Transaction
@@ -31,14 +32,23 @@ IS_CANDIDATE = col(Transaction.created_at).in_(
     select(ENTRIES.c.created_at).where(ENTRIES.c.id.in_(MATCHING_ENTRY_IDS))
 )
 HISTORY = select(Transaction.user_id).where(Transaction.user_id == bindparam("user_id"))
-CAN_NARROW_QUERY = select(literal(True)).where(
-    HISTORY.offset(MIN_INDEXED_HISTORY_LENGTH - 1).exists(),
-    ~MATCHING_ENTRY_IDS.offset(MAX_CANDIDATE_COUNT).exists(),
-)
+# Has no row for a history that is not indexed.
+CANDIDATE_COUNT_QUERY = select(
+    select(func.count())
+    .select_from(MATCHING_ENTRY_IDS.limit(MAX_CANDIDATE_COUNT + 1).subquery())
+    .scalar_subquery()
+).where(HISTORY.offset(MIN_INDEXED_HISTORY_LENGTH - 1).exists())
 
 
-def find_index_terms(uow: UnitOfWork, user_id: UUID, search_text: str) -> str | None:
-    """Return the index_terms of IS_CANDIDATE, or None if the index cannot narrow the search."""
+@dataclass(frozen=True)
+class Candidates:
+    count: int
+    # The parameter of IS_CANDIDATE.
+    index_terms: str
+
+
+def find_candidates(uow: UnitOfWork, user_id: UUID, search_text: str) -> Candidates | None:
+    """Return None if the index cannot narrow the search."""
     if len(search_text) < TRIGRAM_LENGTH or uow.session.get_bind().dialect.name != "sqlite":
         return None
     index_terms = " ".join(
@@ -46,4 +56,5 @@ def find_index_terms(uow: UnitOfWork, user_id: UUID, search_text: str) -> str | 
         for start in range(len(search_text) - TRIGRAM_LENGTH + 1)
     )
     parameters = {"user_id": user_id, "index_terms": index_terms}
-    return index_terms if uow.session.connection().scalar(CAN_NARROW_QUERY, parameters) else None
+    count = uow.session.connection().scalar(CANDIDATE_COUNT_QUERY, parameters)
+    return None if count is None or count > MAX_CANDIDATE_COUNT else Candidates(count, index_terms)

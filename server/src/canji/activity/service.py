@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic_core import from_json
 from sqlmodel import bindparam, col, select, union_all
 
-from canji.activity.search_index import IS_CANDIDATE, find_index_terms
+from canji.activity.search_index import IS_CANDIDATE, find_candidates
 from canji.core.assets import AssetCode
 from canji.core.columns import ColumnQuery, ColumnRow, select_undecoded_columns
 from canji.core.identifiers import parse_reference
@@ -44,8 +44,11 @@ def list_transactions(
     # A whole reference is found through its index, and any other text as a substring.
     if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
         filters = replace(filters, search=None, reference=reference)
-    index_terms = find_index_terms(uow, user_id, filters.search_text)
-    query = _build_page_query(filters, page, uses_search_index=index_terms is not None)
+    candidates = find_candidates(uow, user_id, filters.search_text)
+    query = _build_page_query(filters, page, uses_search_index=candidates is not None)
+    if candidates and candidates.count == 0:
+        return Page(items=[])
+    index_terms = candidates.index_terms if candidates else None
     rows = uow.fetch_columns(query, user_id=user_id, index_terms=index_terms)
     return build_page(rows, page=page, build_item=_build_summary)
 
