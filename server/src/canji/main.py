@@ -12,6 +12,7 @@ from canji.app import create_app
 from canji.core.settings import load_settings
 from canji.production.celery_app import create_celery_app
 from canji.production.chains import load_public_keys
+from canji.production.request_pacing import RequestPacingMiddleware
 from canji.production.settings import ProductionSettings
 from canji.production.structured_logging import RequestLogMiddleware, configure_logging
 from canji.production.wiring import create_dependencies
@@ -33,10 +34,9 @@ def create_production_app() -> ASGIApp:
         with resources:
             yield
 
+    api = RequestPacingMiddleware(create_app(dependencies, lifespan=close_on_shutdown))
     # Outside FastAPI's own middleware, so that a 500 is also logged and carries its request id.
-    return CorrelationIdMiddleware(
-        RequestLogMiddleware(create_app(dependencies, lifespan=close_on_shutdown))
-    )
+    return CorrelationIdMiddleware(RequestLogMiddleware(api))
 
 
 app = create_production_app()
