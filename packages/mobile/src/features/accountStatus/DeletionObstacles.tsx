@@ -92,7 +92,7 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }) {
       icon: "creditCard",
       title: "A loan",
       subtitle: "Settle it first",
-      onPress: () => navigation.navigate("Loans"),
+      onPress: () => navigation.navigate("Borrow"),
     },
     active_investment: {
       icon: "trendingUp",

@@ -10,7 +10,7 @@ import { LoanView } from "./LoanView";
 import { useLoanEligibility } from "./useLoanQueries";
 
 /** Shows the active loan, the application form, or why the user cannot apply. */
-export function BorrowScreen({ navigation }: ScreenProps<"Loans">) {
+export function BorrowScreen({ navigation }: ScreenProps<"Borrow">) {
   const query = useLoanEligibility();
   const eligibility = query.data;
   const historyButton = (

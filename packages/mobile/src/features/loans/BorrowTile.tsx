@@ -23,7 +23,7 @@ export function BorrowTile({ disabled }: { disabled: boolean }) {
           : "linkBackground"
       }
       disabled={disabled}
-      onPress={() => navigation.navigate("Loans")}
+      onPress={() => navigation.navigate("Borrow")}
     />
   );
 }

@@ -67,7 +67,7 @@ function LoanDetails({ loan }: { loan: LoanResponse }) {
 function LoanActions({ loan }: { loan: LoanResponse }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  const openOffer = () => navigation.popTo("Loans");
+  const openOffer = () => navigation.popTo("Borrow");
 
   switch (loan.status) {
     case "applied":

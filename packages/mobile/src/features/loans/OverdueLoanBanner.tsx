@@ -15,7 +15,7 @@ export function OverdueLoanBanner() {
       message="Naira you add goes to it first."
       action={{
         label: "See my loan",
-        onPress: () => navigation.navigate("Loans"),
+        onPress: () => navigation.navigate("Borrow"),
       }}
     />
   ) : null;

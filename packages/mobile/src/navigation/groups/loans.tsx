@@ -7,7 +7,7 @@ import { RepayLoanScreen } from "@/features/loans/RepayLoanScreen";
 import { RootStack } from "../RootStack";
 
 export type LoansParamList = {
-  Loans: undefined;
+  Borrow: undefined;
   LoanHistory: undefined;
   Loan: { loanId: string; isNewApplication?: boolean };
   LoanRepayments: { loanId: string };
@@ -16,7 +16,7 @@ export type LoansParamList = {
 
 export const loansScreens = (
   <RootStack.Group>
-    <RootStack.Screen name="Loans" component={BorrowScreen} />
+    <RootStack.Screen name="Borrow" component={BorrowScreen} />
     <RootStack.Screen name="LoanHistory" component={LoanHistoryScreen} />
     <RootStack.Screen name="Loan" component={LoanScreen} />
     <RootStack.Screen name="LoanRepayments" component={LoanRepaymentsScreen} />
