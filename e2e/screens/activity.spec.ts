@@ -1,9 +1,9 @@
 import { openActivityTab, sendWithdrawal } from "../support/activity";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
+import { LONG_NAME } from "../support/longValues";
 
 const DAY_SECONDS = 24 * 60 * 60;
-const LONG_NAME = "Oluwafunmilayo Chukwuemeka Adébáyọ̀-Abdulrahman Nwachukwu Jr";
 
 async function executeTrade(simulator, customer, quoteRequest) {
   const quote = await simulator.sendRequest(
@@ -81,7 +81,7 @@ test("extreme values", async ({ app, simulator }) => {
   });
   await openActivityTab(app);
   await app.captureScreen("activity/extreme");
-  await app.pressControl(/^From Oluwa/);
+  await app.pressControl(/^From Olúwa/);
   await app.captureScreen("transaction/extreme");
   await app.pressControl("Back");
   await app.pressControl(/Home/, "tab");

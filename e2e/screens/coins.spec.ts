@@ -8,9 +8,8 @@ import {
 } from "../support/coins";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
+import { LONG_NAME } from "../support/longValues";
 
-const LONG_NAME =
-  "Olúwadámilọ́lá Chukwuemeka Abdulrahman-Ọládipúpọ̀ Nwachukwu-Eze";
 const LONG_NOTE =
   "For the generator repair last week, and the diesel that you bought on Sunday. Thank you, and greet Mama and the children for me.";
 const LOOKALIKE_ADDRESS = "0x6e34a91f07b2d5c8e4f6013a7b9c2d4e5f60138f";

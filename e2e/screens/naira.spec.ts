@@ -9,7 +9,8 @@ import {
 } from "../support/naira";
 
 const BALANCES = { NGN: "248500", BTC: "0.01", USD: "12" };
-const LONG_NAME =
+// What the fake name lookup returns for LONG_NAME_ACCOUNT.
+const LONG_ACCOUNT_NAME =
   "Oluwadamilola Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
 const LONG_NAME_ACCOUNT = { bankCode: "068", accountNumber: "9999999999" };
 
@@ -85,7 +86,7 @@ test("cash-out", async ({ app, simulator }) => {
 test("extreme withdrawal", async ({ app, simulator }) => {
   const customer = await simulator.createCustomer({
     kycTier: 2,
-    legalName: LONG_NAME,
+    legalName: LONG_ACCOUNT_NAME,
     balances: { NGN: "999999999.99", ETH: "0.919919999999999999" },
   });
   await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
@@ -187,7 +188,7 @@ test("bank accounts", async ({ app, simulator }) => {
   await app.captureScreen("bank-accounts/empty");
   await saveBankAccount(simulator, customer);
   await saveBankAccount(simulator, customer, LONG_NAME_ACCOUNT);
-  await app.getText(LONG_NAME).waitFor();
+  await app.getText(LONG_ACCOUNT_NAME).waitFor();
   await app.captureScreen("bank-accounts/filled");
   await app.captureOfflineScreen("bank-accounts/offline");
   await app.pressControl(/^Oluwadamilola/);
@@ -227,7 +228,7 @@ test("add bank account", async ({ app, page, simulator }) => {
   await app.captureScreen("add-bank-account/found");
   await app.captureOfflineScreen("add-bank-account/offline");
   await numberField.fill(LONG_NAME_ACCOUNT.accountNumber);
-  await app.getText(LONG_NAME.toUpperCase()).waitFor();
+  await app.getText(LONG_ACCOUNT_NAME.toUpperCase()).waitFor();
   await app.captureScreen("add-bank-account/extreme");
   await app.pressControl("Back");
   await app.captureScreen("add-bank-account/discard");

@@ -1,9 +1,8 @@
 import { captureVariants, PHONE_VIEWPORTS } from "../support/captureVariants";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
+import { LONG_NAME } from "../support/longValues";
 
-const LONG_NAME =
-  "Oluwadamilare Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr";
 const PAGE_VIEWPORTS = [...PHONE_VIEWPORTS, { width: 1280, height: 800 }];
 const PAYMENTS = {
   "taken-back": { senderName: "Tunde Bello", amount: "40" },

@@ -1,20 +1,18 @@
 import type { PortfolioResponse, QuoteResponse } from "@canji/api-client";
 
 import { AmountKeypad } from "@/components/AmountKeypad";
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { ConfirmQuoteSheet } from "@/features/quotes/ConfirmQuoteSheet";
 import { LiveQuoteTerms } from "@/features/quotes/LiveQuoteTerms";
 import { QuoteErrorBanner } from "@/features/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { useProfile } from "@/hooks/useProfile";
 import type { RootParamList, ScreenProps } from "@/navigation/routes";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
@@ -50,20 +48,16 @@ function TradeEntry({
   params: RootParamList["Trade"];
   portfolio: PortfolioResponse;
 }) {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const isCompact = useIsCompactHeight();
-  const isFrozen = useProfile().status === "frozen";
   const trade = useTrade(params, portfolio);
   const { form, setForm, liveQuote, hasEnoughFunds } = trade;
   const review = useQuoteReview(liveQuote);
 
   /** Returns the reason why the trade cannot be reviewed. */
   function renderRefusal() {
-    if (!isOnline) {
-      return <OfflineBanner />;
-    }
-    if (isFrozen) {
-      return <FrozenAccountBanner />;
+    if (!canPay) {
+      return <PaymentsPausedBanner />;
     }
     if (!hasEnoughFunds) {
       return <InsufficientFundsBanner assetCode={form.assets.from} />;

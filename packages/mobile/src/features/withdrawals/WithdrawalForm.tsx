@@ -6,19 +6,17 @@ import type {
 } from "@canji/api-client";
 
 import { AmountKeypad } from "@/components/AmountKeypad";
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
-import { FrozenAccountBanner } from "@/features/payments/FrozenAccountBanner";
 import { InsufficientFundsBanner } from "@/features/payments/InsufficientFundsBanner";
 import { OverLimitBanner } from "@/features/payments/OverLimitBanner";
+import { PaymentsPausedBanner } from "@/features/payments/PaymentsPausedBanner";
+import { useCanPay } from "@/features/payments/useCanPay";
 import { QuoteErrorBanner } from "@/features/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance } from "@/hooks/usePortfolio";
-import { useProfile } from "@/hooks/useProfile";
 import type { RootParamList } from "@/navigation/routes";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
@@ -47,9 +45,8 @@ export function WithdrawalForm({
   limit,
   onChange,
 }: WithdrawalFormProps) {
-  const isOnline = useIsOnline();
+  const canPay = useCanPay();
   const isCompact = useIsCompactHeight();
-  const isFrozen = useProfile().status === "frozen";
   const source = getBalance(portfolio, sourceAsset);
   const amount = useWithdrawalAmount(source, limit?.minimumWithdrawalNgn);
   const { amountNgn, liveQuote } = amount;
@@ -59,11 +56,8 @@ export function WithdrawalForm({
 
   /** Returns the reason why the withdrawal cannot be reviewed, in the server's order of checks. */
   function renderRefusal() {
-    if (!isOnline) {
-      return <OfflineBanner />;
-    }
-    if (isFrozen) {
-      return <FrozenAccountBanner />;
+    if (!canPay) {
+      return <PaymentsPausedBanner />;
     }
     if (exceedsLimit) {
       return <OverLimitBanner limit={limit} verb="withdraw" />;
