@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import ANY
 from unittest.mock import patch
 
 import pytest
@@ -79,6 +80,15 @@ def test_activity_lists_stored_transactions(customer):
         ("receive", "completed", "0.02000000"),
         ("fund", "completed", "100000.00"),
     ]
+
+
+def test_activity_rows_equal_their_receipts(customer):
+    rows = customer.list_transactions(limit=100)
+
+    receipts = [customer.get_transaction(row["id"]) for row in rows]
+
+    assert len(rows) == 23
+    assert [{**row, "timeline": ANY} for row in rows] == receipts
 
 
 def test_stored_pin_authorizes_payment(customer):

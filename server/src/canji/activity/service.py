@@ -45,6 +45,7 @@ def list_transactions(
     if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
         filters = replace(filters, search=None, reference=reference)
     candidates = find_candidates(uow, user_id, filters.search_text)
+    # Built first, because it also validates the cursor.
     query = _build_page_query(filters, page, uses_search_index=candidates is not None)
     if candidates and candidates.count == 0:
         return Page(items=[])
