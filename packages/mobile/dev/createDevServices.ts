@@ -12,7 +12,10 @@ import { nativeQrScanner } from "@/services/qrScanner";
 import { nativeScreenPrivacy } from "@/services/screenPrivacy";
 import type { Services } from "@/services/Services";
 import { nativeSharing } from "@/services/sharing";
-import { secureTokenStorage } from "@/services/tokenStorage";
+import {
+  secureRevocationStorage,
+  secureTokenStorage,
+} from "@/services/tokenStorage";
 
 import { browserAppearance } from "./standIns/appearance";
 import { browserBiometrics } from "./standIns/biometrics";
@@ -23,7 +26,10 @@ import { simulatedPushNotifications } from "./standIns/pushNotifications";
 import { browserQrScanner } from "./standIns/qrScanner";
 import { unavailableScreenPrivacy } from "./standIns/screenPrivacy";
 import { browserSharing } from "./standIns/sharing";
-import { plainTokenStorage } from "./standIns/tokenStorage";
+import {
+  plainRevocationStorage,
+  plainTokenStorage,
+} from "./standIns/tokenStorage";
 
 const API_PORT = 8000;
 
@@ -51,6 +57,7 @@ function createPhoneServices(): Services {
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
+    revocationStorage: secureRevocationStorage,
   };
 }
 
@@ -74,5 +81,6 @@ function createBrowserServices(): Services {
     screenPrivacy: unavailableScreenPrivacy,
     sharing: browserSharing,
     tokenStorage: plainTokenStorage,
+    revocationStorage: plainRevocationStorage,
   };
 }

@@ -8,7 +8,10 @@ import type { Services } from "@/services/Services";
 import { simulator } from "./simulator";
 import { unavailableBiometrics } from "../dev/standIns/biometrics";
 import { simulatedPushNotifications } from "../dev/standIns/pushNotifications";
-import { plainTokenStorage } from "../dev/standIns/tokenStorage";
+import {
+  plainRevocationStorage,
+  plainTokenStorage,
+} from "../dev/standIns/tokenStorage";
 
 export function createTestServices(): Services {
   const httpClient = createHttpClient(simulator.url);
@@ -38,6 +41,7 @@ export function createTestServices(): Services {
     screenPrivacy: { enableCover: jest.fn(), disableCover: jest.fn() },
     sharing: { shareText: jest.fn(), shareFile: jest.fn() },
     tokenStorage: plainTokenStorage,
+    revocationStorage: plainRevocationStorage,
   };
 }
 

@@ -2,10 +2,15 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import type { TokenStorage } from "@/services/tokenStorage";
 
-const STORAGE_KEY = "canji.accessToken";
+export const plainTokenStorage = createPlainStorage("canji.accessToken");
+export const plainRevocationStorage = createPlainStorage(
+  "canji.pendingRevocation",
+);
 
-export const plainTokenStorage: TokenStorage = {
-  loadToken: () => AsyncStorage.getItem(STORAGE_KEY),
-  saveToken: (token) => AsyncStorage.setItem(STORAGE_KEY, token),
-  deleteToken: () => AsyncStorage.removeItem(STORAGE_KEY),
-};
+function createPlainStorage(key: string): TokenStorage {
+  return {
+    loadToken: () => AsyncStorage.getItem(key),
+    saveToken: (token) => AsyncStorage.setItem(key, token),
+    deleteToken: () => AsyncStorage.removeItem(key),
+  };
+}

@@ -1,4 +1,5 @@
 import { RegionPickerScreen } from "@/features/contacts/RegionPickerScreen";
+import { useRetryRevocation } from "@/features/sessions/useSignOut";
 import { useAppSelector } from "@/store/hooks";
 import type { RootState } from "@/store/rootReducer";
 
@@ -16,6 +17,7 @@ const SCREENS_BY_STAGE = {
 export function AccessNavigator() {
   const stage = useAppSelector(selectStage);
   const initialRouteName = useAppSelector(selectInitialRouteName);
+  useRetryRevocation();
 
   // A navigator reads initialRouteName once, so each stage mounts its own.
   return (

@@ -30,4 +30,6 @@ export type Services = {
   screenPrivacy: ScreenPrivacy;
   sharing: Sharing;
   tokenStorage: TokenStorage;
+  /** Holds the token of a signed-out session until the server has revoked it. */
+  revocationStorage: TokenStorage;
 };

@@ -13,7 +13,7 @@ import { nativeQrScanner } from "./qrScanner";
 import { nativeScreenPrivacy } from "./screenPrivacy";
 import type { Services } from "./Services";
 import { nativeSharing } from "./sharing";
-import { secureTokenStorage } from "./tokenStorage";
+import { secureRevocationStorage, secureTokenStorage } from "./tokenStorage";
 
 export function createNativeServices(
   apiUrl: string,
@@ -34,5 +34,6 @@ export function createNativeServices(
     screenPrivacy: nativeScreenPrivacy,
     sharing: nativeSharing,
     tokenStorage: secureTokenStorage,
+    revocationStorage: secureRevocationStorage,
   };
 }

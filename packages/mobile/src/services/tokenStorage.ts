@@ -7,17 +7,20 @@ export type TokenStorage = {
   deleteToken: () => Promise<void>;
 };
 
-const STORAGE_KEY = "accessToken";
+export const secureTokenStorage = createSecureStorage("accessToken");
+export const secureRevocationStorage = createSecureStorage("pendingRevocation");
 
-export const secureTokenStorage: TokenStorage = {
-  async loadToken() {
-    // The iOS keychain survives an uninstall, which must end the session. AsyncStorage does not.
-    const isNewInstall = (await AsyncStorage.getAllKeys()).length === 0;
-    return isNewInstall ? null : SecureStore.getItemAsync(STORAGE_KEY);
-  },
-  saveToken: (token) =>
-    SecureStore.setItemAsync(STORAGE_KEY, token, {
-      keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
-    }),
-  deleteToken: () => SecureStore.deleteItemAsync(STORAGE_KEY),
-};
+function createSecureStorage(key: string): TokenStorage {
+  return {
+    async loadToken() {
+      // The iOS keychain survives an uninstall, which must end the session. AsyncStorage does not.
+      const isNewInstall = (await AsyncStorage.getAllKeys()).length === 0;
+      return isNewInstall ? null : SecureStore.getItemAsync(key);
+    },
+    saveToken: (token) =>
+      SecureStore.setItemAsync(key, token, {
+        keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+      }),
+    deleteToken: () => SecureStore.deleteItemAsync(key),
+  };
+}
