@@ -51,6 +51,7 @@ function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
   const isOnline = useIsOnline();
   const { sharing } = useServices();
   const retryPayment = useRetry(transaction);
+  const { status, isCredit } = transaction;
 
   if (retryPayment) {
     return (
@@ -63,7 +64,7 @@ function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
       />
     );
   }
-  if (transaction.type === "fund" && transaction.status === "pending") {
+  if (status === "failed" || (isCredit && status === "pending")) {
     return null;
   }
   return (
