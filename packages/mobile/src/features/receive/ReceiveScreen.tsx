@@ -99,14 +99,17 @@ function DepositInstructions({
   coin: BalanceResponse;
   address: string;
 }) {
-  const { name, depositConfirmations } = coin.asset;
+  const { depositConfirmations } = coin.asset;
   const creditCondition = depositConfirmations
     ? `after ${depositConfirmations} network confirmations`
     : "once the network makes them final";
 
   return (
     <>
-      <DepositAddressCard label={`Your ${name} address`} address={address} />
+      <DepositAddressCard
+        label={`Your ${coin.assetCode} address on ${formatNetwork(coin)}`}
+        address={address}
+      />
       <Banner
         tone="warning"
         message={`Send only ${coin.assetCode} on the ${formatNetwork(coin)} network to this address. Anything else may be lost.`}
