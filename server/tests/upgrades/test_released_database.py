@@ -1,6 +1,5 @@
 from datetime import timedelta
-from unittest.mock import ANY
-from unittest.mock import patch
+from unittest.mock import ANY, patch
 
 import pytest
 from sqlalchemy import MetaData, NullPool, create_engine, inspect
