@@ -28,7 +28,7 @@ export function SupportContactSheet(
     <Sheet title="Contact support" {...props}>
       <QueryView
         query={query}
-        subject="our e-mail"
+        subject="our address"
         skeleton={<ContactSkeleton />}
       >
         {({ email }) => (

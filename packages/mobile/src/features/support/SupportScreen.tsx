@@ -6,6 +6,7 @@ import { Card } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
+import { CardListSkeleton } from "@/components/Skeleton";
 import { Row } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
@@ -41,6 +42,7 @@ export function SupportScreen({ navigation }: ScreenProps<"Support">) {
       <PagedList
         query={query}
         subject="your requests"
+        skeleton={<CardListSkeleton cardHeight={120} />}
         renderItem={(ticket) => <TicketCard ticket={ticket} />}
         emptyState={
           <EmptyState
