@@ -2,7 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "ng.canji.wallet";
 // Both stores require a higher number for each upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const BRAND_COLOR = "#1D1A5C";
 const CAMERA_PERMISSIONS = {
   cameraPermission: "Canji uses the camera only to scan wallet QR codes.",
@@ -55,7 +55,7 @@ const config: ExpoConfig = {
   name: "Canji",
   slug: "canji",
   scheme: "canji",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["android", "ios"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
