@@ -7,8 +7,9 @@ from passlib.context import CryptContext
 from pydantic import SecretStr
 
 ARGON2_MEMORY_COST_KIB = 19_456
-# Each running hash takes its memory cost, and one process's Python cannot keep more threads busy.
-MAX_THREAD_COUNT = 4
+# One process cannot complete more payments than this many threads hash. More would only take
+# memory, and compete for a core with the thread that holds the GIL.
+MAX_THREAD_COUNT = 3
 
 
 class SecretHasher:
