@@ -137,12 +137,12 @@ test("receive", async ({ app }) => {
   await captureLoadStates(app, "receive/address", /deposit-addresses/, () =>
     app.pressControl("Receive"),
   );
-  await app.getText(/^Your BTC address/).waitFor();
+  await app.getText("Your Bitcoin address").waitFor();
   await app.captureScreen("receive/bitcoin");
   await app.pressControl(/Change coin$/);
   await app.captureScreen("receive/coins");
   await app.pressControl(/^Tether/, "radio");
-  await app.getText(/^Your USDT address/).waitFor();
+  await app.getText(/^Your Ethereum \(ERC/).waitFor();
   await app.captureOfflineScreen("receive/tether-offline");
 });
 

@@ -14,7 +14,7 @@ export function EmptyWallet({ disabled }: { disabled: boolean }) {
       <State
         symbol="pending"
         title="Waiting for your money"
-        message="It will show here as soon as it’s yours to use."
+        message="It will show here once it clears."
         action={{
           label: "See progress",
           onPress: () => navigation.navigate("Transaction", { transactionId }),

@@ -107,7 +107,7 @@ function DepositInstructions({
   return (
     <>
       <DepositAddressCard
-        label={`Your ${coin.assetCode} address on ${formatNetwork(coin)}`}
+        label={`Your ${formatNetwork(coin)} address`}
         address={address}
       />
       <Banner
