@@ -89,7 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.edge,
     paddingBottom: spacing.edge + radii.sheet,
     overflow: "hidden",
-    backgroundColor: brandColors.header,
   },
   motif: { bottom: -100, left: -110 },
   avatar: { padding: 2 },

@@ -88,13 +88,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
   // Outside the scroll view, which would clip it at the status bar.
   motif: { top: -85, right: -120 },
-  // Shows under the panel when iOS bounces past the end.
+  // Shows under the panel when iOS bounces past the end. If it were taller, it would also show
+  // through the transparent header at 200% text.
   overscrollFill: {
     position: "absolute",
     left: 0,
     right: 0,
     bottom: 0,
-    height: "40%",
+    height: "25%",
   },
   content: { flexGrow: 1 },
   panel: {
