@@ -71,6 +71,34 @@ test("remittance transfers", async ({ app, simulator }) => {
   await app.captureScreen("remittance/instructions");
 });
 
+test("chargeback paid from Naira", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  await simulator.sendRequest(
+    "PATCH",
+    "/v1/remittance-profile",
+    { convertToNgn: true },
+    customer,
+  );
+  const { captureId } = await simulator.sendRequest(
+    "POST",
+    "/dev/paypal/payments",
+    { userId: customer.userId, amount: "100" },
+  );
+  await simulator.sendRequest(
+    "POST",
+    `/dev/paypal/payments/${captureId}/events`,
+    { event: "reversed" },
+  );
+
+  await app.pressControl(/^Swapped NGN/);
+  await app.getText("Reference").waitFor();
+  await app.captureScreen("transaction/chargeback-swap");
+  await app.pressControl("Back");
+  await app.pressControl(/^Notifications/);
+  await app.getText("Payment taken back").waitFor();
+  await app.captureScreen("notifications/chargeback");
+});
+
 test("pay page", async ({ page, simulator }) => {
   const customer = await simulator.createCustomer({
     kycTier: 1,
