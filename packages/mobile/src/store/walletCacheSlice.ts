@@ -4,7 +4,8 @@ import {
   type TransactionSummary,
   type UserResponse,
 } from "@canji/api-client";
-import { createSlice, isAnyOf } from "@reduxjs/toolkit";
+import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
+import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { shallowEqual } from "react-redux";
 
 export const RECENT_TRANSACTIONS_QUERY = { limit: 5 };
@@ -47,7 +48,11 @@ export const walletCacheSlice = createSlice({
         if (
           shallowEqual(action.meta.arg.originalArgs, RECENT_TRANSACTIONS_QUERY)
         ) {
-          state.recentTransactions = action.payload.items;
+          // An unchanged transaction keeps its identity, so its row does not re-render.
+          state.recentTransactions = copyWithStructuralSharing(
+            current(state).recentTransactions,
+            action.payload.items,
+          );
         }
       }),
 });
