@@ -1,5 +1,6 @@
 from datetime import timedelta
 from decimal import Decimal
+from functools import partial
 
 import pytest
 
@@ -9,6 +10,7 @@ from tests.support.notifications import list_notifications
 from tests.support.prices import refresh_price
 from tests.support.queue_items import get_suspense_item_id
 from tests.support.remittances import enable_conversion, get_handle
+from tests.support.responses import run_in_parallel
 from tests.support.staff import create_signed_in_staff
 from tests.support.trades import execute_swap
 
@@ -115,3 +117,28 @@ def test_notification_states_naira_taken(paypal, customer, converted_capture_id)
     assert list_notifications(customer)[0]["body"] == (
         "PayPal returned $95.30 to Ngozi Eze. We converted ₦146,237.85 to dollars to pay it."
     )
+
+
+def test_parallel_deliveries_take_naira_once(paypal, create_customer):
+    customer = create_customer(NGN="200000")
+    enable_conversion(customer)
+    event = paypal.create_event(paypal.send_payment(get_handle(customer)), "REVERSED")
+
+    run_in_parallel([partial(paypal.post_event, event)] * 5)
+
+    assert get_wallet_state(customer) == ("200000.00", "0.00", "active")
+
+
+def test_reversal_and_withdrawal_cannot_spend_same_naira(paypal, customer, converted_capture_id):
+    run_in_parallel(
+        [
+            partial(paypal.send_event, converted_capture_id, "REVERSED"),
+            partial(request_withdrawal, customer, "15345"),
+        ]
+    )
+
+    withdrawal_count = len(customer.list_transactions(type="withdraw"))
+    assert (withdrawal_count, get_wallet_state(customer)) in [
+        (0, ("0.00", "0.00", "active")),
+        (1, ("0.00", "0.00", "frozen")),
+    ]

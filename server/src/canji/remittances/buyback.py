@@ -8,11 +8,11 @@ from canji.core.assets import AssetCode
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.ledger.models import LedgerAccount
-from canji.ledger.service import Movement, get_available_amount, post_movements
+from canji.ledger.service import Movement, get_available_amount
 from canji.prices.rates import RATE_CONTEXT, load_price_snapshot
 from canji.transactions.details import TradeDetails
 from canji.transactions.models import Transaction, TransactionType, get_details
-from canji.transactions.service import record_completed_transaction
+from canji.transactions.service import record_trade
 
 
 def buy_back_dollars(uow: UnitOfWork, credit: Transaction, required_usd: Decimal) -> Decimal:
@@ -40,9 +40,8 @@ def buy_back_dollars(uow: UnitOfWork, credit: Transaction, required_usd: Decimal
         to_asset_code=AssetCode.USD,
         to_amount=usd_amount,
     )
-    record_completed_transaction(uow, swap)
     proceeds = Movement(AssetCode.USD, usd_amount, LedgerAccount.TRADING, LedgerAccount.AVAILABLE)
-    post_movements(uow, [proceeds], user_id=swap.user_id, transaction_id=swap.id)
+    record_trade(uow, swap, [proceeds])
     return swap.amount
 
 
