@@ -21,6 +21,7 @@ def main(
     host: str = "127.0.0.1",
     port: int = API_PORT,
     in_memory: bool = False,
+    seed: bool = True,
     database_url: str = f"sqlite:///{DATA_DIRECTORY / 'canji.sqlite3'}",
     preview_url: str = PREVIEW_URL,
 ) -> None:
@@ -32,7 +33,9 @@ def main(
         settings, state_path=IN_MEMORY_PATH if in_memory else _create_state_path(database_url)
     )
     migrate_database(environment.dependencies.database)
-    seed_database(environment)
+    if seed:
+        seed_database(environment)
+    environment.run_due_jobs()
 
     addresses = [
         f"App preview: {preview_url}",

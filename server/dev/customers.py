@@ -2,10 +2,10 @@ import asyncio
 import random
 from uuid import UUID
 
-from canji.sessions.service import create_session
-from canji.users.legal_names import set_legal_name
-from canji.users.models import User
-from canji.users.service import lock_user
+from canji.accounts.sessions.service import create_session
+from canji.accounts.users.legal_names import set_legal_name
+from canji.accounts.users.models import User
+from canji.accounts.users.service import lock_user
 from dev.environment import DevEnvironment
 from dev.logins import TEST_PIN
 

@@ -35,6 +35,7 @@ class DevEnvironment:
         self,
         settings: Settings,
         *,
+        database: Database | None = None,
         state_path: str = IN_MEMORY_PATH,
         base_clock: Clock | None = None,
         memory_cost_kib: int = ARGON2_MEMORY_COST_KIB,
@@ -57,7 +58,7 @@ class DevEnvironment:
 
         self.dependencies = Dependencies(
             settings=settings,
-            database=Database(settings.database_url),
+            database=database or Database(settings.database_url),
             clock=self.clock,
             event_bus=LocalEventBus(),
             job_queue=self.job_runner,

@@ -1,8 +1,8 @@
 import asyncio
 
-from canji.staff.credentials import create_credentials, derive_totp
-from canji.staff.models import StaffMember
-from canji.staff.service import create_staff_member, find_staff_member
+from canji.back_office.staff.credentials import create_credentials, derive_totp
+from canji.back_office.staff.models import StaffMember
+from canji.back_office.staff.service import create_staff_member, find_staff_member
 from dev.environment import DevEnvironment
 from dev.logins import STAFF_PASSWORD
 

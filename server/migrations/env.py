@@ -7,7 +7,6 @@ from sqlmodel import SQLModel
 
 import canji.app
 import canji.schedule  # noqa: F401 - The routes and jobs import every table into the metadata.
-from canji.activity.search_index import SEARCH_INDEX_NAME
 from canji.core.database import Database
 from canji.core.settings import DatabaseSettings, load_settings
 
@@ -21,11 +20,6 @@ def render_item(kind: str, item: object, _context: AutogenContext) -> str | Lite
     return False
 
 
-def include_name(name: str | None, _kind: str, _parent_names: object) -> bool:
-    """Keep autogenerate from dropping the tables of the search index, which have no models."""
-    return name is None or not name.startswith(SEARCH_INDEX_NAME)
-
-
 database = context.config.attributes.get("database") or Database(
     load_settings(DatabaseSettings).database_url
 )
@@ -36,6 +30,5 @@ with database.open_write_session() as session:
         target_metadata=SQLModel.metadata,
         render_as_batch=True,
         render_item=render_item,
-        include_name=include_name,
     )
     context.run_migrations()

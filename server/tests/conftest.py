@@ -1,12 +1,14 @@
+import gc
 import shutil
-from contextlib import closing
+from contextlib import ExitStack, closing
+from pathlib import Path
 
 import pytest
 from fastapi.testclient import TestClient
 
-from canji.core.database import IN_MEMORY_URL
-from canji.prices.jobs import refresh_prices
-from canji.reconciliation.ledger_check import check_ledger
+from canji.back_office.reconciliation.ledger_check import check_ledger
+from canji.core.database import IN_MEMORY_URL, Database
+from canji.money.prices.jobs import refresh_prices
 from dev.app import create_dev_app
 from tests.support.customer import Customer
 from tests.support.environment import create_test_environment, migrate_url
@@ -18,6 +20,11 @@ def pytest_addoption(parser):
     parser.addoption(
         "--example-factor", type=int, default=1, help="multiply the number of generated examples"
     )
+
+
+def pytest_collection_finish():
+    # A full collection would otherwise scan every imported module, for about a second each time.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -40,24 +47,36 @@ def postgres_initial_rows(postgres_database_url):
     return read_all_rows(postgres_database_url)
 
 
+@pytest.fixture(scope="session")
+def shared_database_url(request, tmp_path_factory):
+    """SQLite uses a file, because in-memory mode hides races."""
+    if request.config.getoption("--postgres-url"):
+        return request.getfixturevalue("postgres_database_url")
+    return f"sqlite:///{tmp_path_factory.mktemp('database') / 'canji.sqlite3'}"
+
+
+@pytest.fixture(scope="session")
+def shared_database(shared_database_url):
+    """Tests share one engine, because a new one compiles every statement again."""
+    with closing(Database(shared_database_url)) as database:
+        yield database
+
+
 @pytest.fixture
-def reset_database(request, tmp_path):
-    """Call for the URL of a newly migrated database.
+def reset_database(request, shared_database, shared_database_url):
+    """Call for the URL of a newly migrated database."""
 
-    SQLite uses a file, because in-memory mode hides races.
-    """
-    if not request.config.getoption("--postgres-url"):
-        template_path = request.getfixturevalue("sqlite_template_path")
-        return lambda: f"sqlite:///{shutil.copy(template_path, tmp_path)}"
+    def restore_initial_state():
+        if shared_database.is_sqlite:
+            path = Path(shared_database.engine.url.database)
+            for stale_path in path.parent.iterdir():
+                stale_path.unlink()
+            shutil.copy(request.getfixturevalue("sqlite_template_path"), path)
+        else:
+            restore_rows(shared_database_url, request.getfixturevalue("postgres_initial_rows"))
+        return shared_database_url
 
-    url = request.getfixturevalue("postgres_database_url")
-    initial_rows = request.getfixturevalue("postgres_initial_rows")
-
-    def reset_postgres_database():
-        restore_rows(url, initial_rows)
-        return url
-
-    return reset_postgres_database
+    return restore_initial_state
 
 
 @pytest.fixture
@@ -66,8 +85,15 @@ def database_url(reset_database):
 
 
 @pytest.fixture
-def unchecked_environment(database_url):
-    with closing(create_test_environment(database_url)) as environment:
+def unchecked_environment(database_url, shared_database, shared_database_url):
+    with ExitStack() as stack:
+        if database_url == shared_database_url:
+            database = shared_database
+            stack.callback(database.close_connections)
+        else:
+            database = stack.enter_context(closing(Database(database_url)))
+        environment = create_test_environment(database_url, database)
+        stack.callback(environment.store.close)
         refresh_prices(environment.dependencies)
         yield environment
 

@@ -14,8 +14,8 @@ from benchmarks.datasets import (
 )
 from benchmarks.latency import create_request_headers
 from benchmarks.timed_requests import list_console_requests, list_customer_requests
-from canji.admin.authentication import COOKIE_NAME
-from canji.prices.jobs import refresh_prices
+from canji.back_office.console.authentication import COOKIE_NAME
+from canji.money.prices.jobs import refresh_prices
 from dev.logins import REGULAR_CUSTOMER
 from tests.support.instructions import count_instructions, requires_sqlite
 

@@ -8,7 +8,7 @@ from btclib import base58, bech32
 from btclib.b32 import power_of_2_base_conversion
 from eth_utils.address import to_checksum_address
 
-from canji.addresses.formats import BASE58_VERSIONS, Chain
+from canji.coins.addresses.formats import BASE58_VERSIONS, Chain
 from canji.core.assets import ASSETS, AssetCode, ChainType, Network, get_network
 from canji.integrations.chains.protocol import (
     AddressFilter,

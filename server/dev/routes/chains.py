@@ -5,13 +5,13 @@ from uuid import UUID
 from fastapi import APIRouter
 from pydantic import Field
 
+from canji.coins.deposits.addresses import assign_deposit_address
+from canji.coins.deposits.jobs import scan_deposits
+from canji.coins.deposits.service import record_deposit
 from canji.core.assets import AssetCode, get_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.schemas import ApiModel, PositiveAmount
-from canji.deposits.addresses import assign_deposit_address
-from canji.deposits.jobs import scan_deposits
-from canji.deposits.service import record_deposit
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.chains import get_final_confirmation_count

@@ -4,9 +4,9 @@ from typing import Annotated
 from fastapi import APIRouter
 from pydantic import Field
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
+from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.schemas import ApiModel, DecimalString
-from canji.reconciliation.ledger_check import check_ledger
-from canji.sends.restores import hold_unfinished_sends
 from dev.environment import AppEnvironment
 from dev.fakes.rail import RailMode, RailName
 

@@ -3,13 +3,13 @@ from uuid import UUID, uuid4
 
 from fastapi import APIRouter
 
+from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.schemas import ApiModel, Label, PositiveAmount
-from canji.funding.deposits import record_deposit
 from canji.integrations.banks.protocol import IncomingDeposit
-from canji.users.service import lock_user
+from canji.products.funding.deposits import record_deposit
 from dev.environment import AppEnvironment, DevEnvironment
 
 router = APIRouter()

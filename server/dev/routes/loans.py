@@ -5,10 +5,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from canji.core.schemas import ApiModel, Label
-from canji.identity import documents
-from canji.identity.schemas import IdentityDocumentResponse
-from canji.loans import applications
-from canji.loans.schemas import LoanResponse, build_loan_response
+from canji.money.identity import documents
+from canji.money.identity.schemas import IdentityDocumentResponse
+from canji.products.loans import applications
+from canji.products.loans.schemas import LoanResponse, build_loan_response
 from dev.environment import AppEnvironment
 
 router = APIRouter()

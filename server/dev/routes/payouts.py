@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from canji.core.errors import ApiError, ErrorCode
 from canji.integrations.banks.protocol import Payout
 from canji.integrations.provider import ProviderStatus
-from canji.withdrawals.webhooks import PayoutEvent, receive_payout_event
+from canji.products.withdrawals.webhooks import PayoutEvent, receive_payout_event
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.rail import RailName
 

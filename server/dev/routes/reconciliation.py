@@ -3,11 +3,11 @@
 from fastapi import APIRouter
 from sqlmodel import delete
 
+from canji.back_office.reconciliation.models import AccountTotal, ReconciliationReport
+from canji.back_office.reconciliation.service import record_report, sum_ledger_entries
 from canji.core.clock import get_lagos_date
 from canji.core.schemas import ApiModel
 from canji.core.unit_of_work import UnitOfWork
-from canji.reconciliation.models import AccountTotal, ReconciliationReport
-from canji.reconciliation.service import record_report, sum_ledger_entries
 from dev.environment import AppEnvironment
 
 router = APIRouter(prefix="/ledger/reports")

@@ -10,9 +10,9 @@ from fastapi.responses import RedirectResponse
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel, Label, PositiveAmount
 from canji.integrations.paypal.resources import EventType
-from canji.remittances.models import RemittanceStatus
-from canji.remittances.profiles import get_or_create_profile
-from canji.remittances.service import record_capture, release_remittance
+from canji.products.remittances.models import RemittanceStatus
+from canji.products.remittances.profiles import get_or_create_profile
+from canji.products.remittances.service import record_capture, release_remittance
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.paypal import FakeOrder
 from dev.fakes.paypal_events import JsonObject, build_approval_event, create_payment_event

@@ -1,10 +1,10 @@
 from functools import partial
 from uuid import UUID
 
-from canji.bills.lookups import validate_bill
-from canji.bills.schemas import BillPaymentRequest
-from canji.bills.service import create_bill_payment
-from canji.users.service import lock_user
+from canji.accounts.users.service import lock_user
+from canji.products.bills.lookups import validate_bill
+from canji.products.bills.schemas import BillPaymentRequest
+from canji.products.bills.service import create_bill_payment
 from dev.environment import DevEnvironment
 from dev.logins import REGULAR_CUSTOMER, TEST_PIN
 from dev.seed.steps import SeedStep

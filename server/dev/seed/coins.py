@@ -2,12 +2,12 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
-from canji.address_book.service import create_entry
+from canji.accounts.users.service import lock_user, lock_users
+from canji.coins.address_book.service import create_entry
+from canji.coins.deposits.destinations import resolve_destination
+from canji.coins.sends.service import create_send
 from canji.core.assets import AssetCode
-from canji.destinations.service import resolve_destination
-from canji.sends.service import create_send
-from canji.transfers.service import create_transfer
-from canji.users.service import lock_user, lock_users
+from canji.products.transfers.service import create_transfer
 from dev.customers import create_customer
 from dev.environment import DevEnvironment
 from dev.routes.chains import simulate_confirmed_deposit

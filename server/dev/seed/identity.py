@@ -2,8 +2,8 @@ from datetime import date
 from functools import partial
 from uuid import UUID
 
-from canji.identity.verification import verify_identity
 from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
+from canji.money.identity.verification import verify_identity
 from dev.customers import DEFAULT_LEGAL_NAME
 from dev.environment import DevEnvironment
 from dev.seed.steps import SeedStep

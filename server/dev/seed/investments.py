@@ -2,10 +2,10 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
+from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
-from canji.investments.plans import list_plans
-from canji.investments.service import create_investment
-from canji.users.service import lock_user
+from canji.products.investments.plans import list_plans
+from canji.products.investments.service import create_investment
 from dev.environment import DevEnvironment
 from dev.seed.steps import SeedStep
 

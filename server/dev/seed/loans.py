@@ -2,11 +2,11 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
+from canji.accounts.users.service import lock_user
 from canji.core.unit_of_work import UnitOfWork
-from canji.loans.applications import approve_loan, create_application
-from canji.loans.collection import repay_loan
-from canji.loans.service import select_loans
-from canji.users.service import lock_user
+from canji.products.loans.applications import approve_loan, create_application
+from canji.products.loans.collection import repay_loan
+from canji.products.loans.service import select_loans
 from dev.environment import DevEnvironment
 from dev.seed.steps import SeedStep
 

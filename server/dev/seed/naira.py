@@ -2,11 +2,11 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
-from canji.bank_accounts.service import resolve_bank_account, save_bank_account
-from canji.funding.ussd import create_ussd_request
-from canji.transactions.models import Transaction
-from canji.users.service import lock_user
-from canji.withdrawals.service import create_withdrawal
+from canji.accounts.users.service import lock_user
+from canji.money.transactions.models import Transaction
+from canji.products.bank_accounts.service import resolve_bank_account, save_bank_account
+from canji.products.funding.ussd import create_ussd_request
+from canji.products.withdrawals.service import create_withdrawal
 from dev.environment import DevEnvironment
 from dev.routes.funding import UssdPayment, pay_ussd_request, simulate_bank_transfer
 from dev.routes.payouts import reverse_payout

@@ -5,8 +5,8 @@ from decimal import Context, Decimal
 from sqlmodel import insert
 
 from canji.core.assets import is_fiat
-from canji.prices.history import SAMPLE_INTERVAL_MINUTES, get_sample_time
-from canji.prices.models import PriceSample
+from canji.money.prices.history import SAMPLE_INTERVAL_MINUTES, get_sample_time
+from canji.money.prices.models import PriceSample
 from dev.environment import DevEnvironment
 from dev.fakes.prices import FIXED_PRICES
 

@@ -2,8 +2,8 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
-from canji.remittances.profiles import get_or_create_profile
-from canji.remittances.service import record_capture
+from canji.products.remittances.profiles import get_or_create_profile
+from canji.products.remittances.service import record_capture
 from dev.environment import DevEnvironment
 from dev.seed.steps import SeedStep
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from sqlmodel import select
 
-from canji.users.models import User
+from canji.accounts.users.models import User
 from dev.customers import create_customer
 from dev.environment import DevEnvironment
 from dev.logins import NEW_CUSTOMER, REGULAR_CUSTOMER

@@ -6,23 +6,23 @@ from functools import partial
 from pathlib import Path
 from uuid import UUID
 
-from canji.bank_accounts.service import resolve_bank_account, save_bank_account
+from canji.accounts.uploads.service import store_upload
+from canji.accounts.users.models import UserStatus
+from canji.accounts.users.service import lock_user, set_user_status
+from canji.back_office.support.service import create_ticket
+from canji.coins.deposits.destinations import resolve_destination
+from canji.coins.sends.service import create_send
 from canji.core.assets import AssetCode
-from canji.destinations.service import resolve_destination
-from canji.identity.documents import submit_document
-from canji.identity.models import IdentityDocumentType
-from canji.identity.verification import verify_identity
 from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
-from canji.loans.applications import create_application
-from canji.remittances.profiles import get_or_create_profile
-from canji.remittances.service import record_capture
-from canji.sends.service import create_send
-from canji.support.service import create_ticket
-from canji.transactions.models import Transaction
-from canji.uploads.service import store_upload
-from canji.users.models import UserStatus
-from canji.users.service import lock_user, set_user_status
-from canji.withdrawals.service import create_withdrawal
+from canji.money.identity.documents import submit_document
+from canji.money.identity.models import IdentityDocumentType
+from canji.money.identity.verification import verify_identity
+from canji.money.transactions.models import Transaction
+from canji.products.bank_accounts.service import resolve_bank_account, save_bank_account
+from canji.products.loans.applications import create_application
+from canji.products.remittances.profiles import get_or_create_profile
+from canji.products.remittances.service import record_capture
+from canji.products.withdrawals.service import create_withdrawal
 from dev.customers import create_customer
 from dev.environment import DevEnvironment
 from dev.logins import STAFF_EMAIL

@@ -2,11 +2,11 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from canji.accounts.notifications.inbox import mark_all_notifications_read
+from canji.back_office.support import service
+from canji.back_office.support.models import MessageAuthor, SupportTicket
 from canji.core.unit_of_work import UnitOfWork
-from canji.notifications.inbox import mark_all_notifications_read
-from canji.support import service
-from canji.support.models import MessageAuthor, SupportTicket
-from canji.transactions.models import Transaction, TransactionType
+from canji.money.transactions.models import Transaction, TransactionType
 from dev.environment import DevEnvironment
 from dev.seed.steps import SeedStep
 

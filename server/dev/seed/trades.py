@@ -2,10 +2,10 @@ from decimal import Decimal
 from functools import partial
 from uuid import UUID
 
+from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
-from canji.trades.models import TradeType
-from canji.trades.service import confirm_quote, create_quote
-from canji.users.service import lock_user
+from canji.products.trades.models import TradeType
+from canji.products.trades.service import confirm_quote, create_quote
 from dev.environment import DevEnvironment
 from dev.routes.users import simulate_deposit
 from dev.seed.steps import SeedStep

@@ -4,10 +4,10 @@ from fastapi import APIRouter, Request, Response
 from fastapi.templating import Jinja2Templates
 from sqlmodel import col, select
 
+from canji.accounts.users.models import IS_CUSTOMER, User
 from canji.core.assets import AssetCode
 from canji.core.clock import LAGOS_TIME_ZONE
-from canji.loans.models import Loan, LoanStatus
-from canji.users.models import IS_CUSTOMER, User
+from canji.products.loans.models import Loan, LoanStatus
 from dev.environment import AppEnvironment
 from dev.fakes.prices import FIXED_PRICES
 from dev.fakes.rail import RailMode

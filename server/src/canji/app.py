@@ -7,7 +7,7 @@ from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
-from canji.admin.console import mount_console
+from canji.back_office.console.app import mount_console
 from canji.dependencies import Dependencies
 from canji.routes import API_ROUTERS, ROOT_ROUTERS
 from canji.web.body_limit import BodyLimitMiddleware

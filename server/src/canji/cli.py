@@ -8,6 +8,12 @@ from typing import Annotated
 import typer
 from pydantic import TypeAdapter
 
+from canji.back_office.staff.credentials import StaffCredentials, create_credentials, derive_totp
+from canji.back_office.staff.service import (
+    create_staff_member,
+    disable_staff_member,
+    reset_staff_member,
+)
 from canji.core.clock import SystemClock
 from canji.core.contacts import Email
 from canji.core.database import Database
@@ -17,8 +23,6 @@ from canji.core.schemas import Label
 from canji.core.settings import Settings, load_settings
 from canji.core.unit_of_work import UnitOfWork
 from canji.production.commands import database_app, ethereum_app
-from canji.staff.credentials import StaffCredentials, create_credentials, derive_totp
-from canji.staff.service import create_staff_member, disable_staff_member, reset_staff_member
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 staff_app = typer.Typer(no_args_is_help=True, help="Manage the accounts of the admin console.")
@@ -71,7 +75,7 @@ def disable_account(email: EmailArgument) -> None:
 
 @contextmanager
 def _begin_write() -> Iterator[UnitOfWork]:
-    """Yield a write transaction. A refusal becomes a message and exit code 1."""
+    """Yield a write transaction. An error becomes a message and exit code 1."""
     settings = load_settings(Settings)
     try:
         with (

@@ -69,19 +69,19 @@ class Dependencies:
             self.job_queue.enqueue_job(job_name)
 
     async def run_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
-        """Call function inside begin_read. It must read a bounded number of rows.
+        """Call function inside begin_read, off the event loop."""
+        return await _run_in_executor(self.database.read_executor, self.begin_read(), function)
+
+    async def run_bounded_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
+        """Like run_read, for authentication, the portfolio and Activity, which read few rows.
 
         On SQLite it runs on the event loop: a reader waits for no writer and no network, and a
         thread would cost more than the query.
         """
         if not self.database.is_sqlite:
-            return await self.run_long_read(function)
+            return await self.run_read(function)
         with self.begin_read() as uow:
             return function(uow)
-
-    async def run_long_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
-        """Call function inside begin_read, off the event loop."""
-        return await _run_in_executor(self.database.read_executor, self.begin_read(), function)
 
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""

@@ -9,22 +9,22 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
 
-from canji.bills.jobs import dispatch_bill_payments, recheck_bill_payments
+from canji.accounts.notifications.jobs import send_push_notifications
+from canji.back_office.pruning import prune_expired_rows
+from canji.back_office.reconciliation.jobs import reconcile_ledger
+from canji.coins.deposits.jobs import scan_deposits, sweep_deposits
+from canji.coins.sends.jobs import dispatch_sends
 from canji.core.job_queue import JobName
 from canji.dependencies import Dependencies
-from canji.deposits.jobs import scan_deposits, sweep_deposits
-from canji.funding.jobs import expire_ussd_requests, poll_bank_deposits
 from canji.integrations.provider import ProviderError
-from canji.investments.jobs import pay_matured_investments
-from canji.loans.jobs import process_due_loans
-from canji.notifications.jobs import send_push_notifications
-from canji.prices.jobs import refresh_prices
-from canji.pruning.jobs import prune_expired_rows
-from canji.reconciliation.jobs import reconcile_ledger
-from canji.remittances.jobs import release_held_remittances
-from canji.sends.jobs import dispatch_sends
-from canji.transfers.jobs import dispatch_transfers
-from canji.withdrawals.jobs import dispatch_withdrawals, recheck_withdrawals
+from canji.money.prices.jobs import refresh_prices
+from canji.products.bills.jobs import dispatch_bill_payments, recheck_bill_payments
+from canji.products.funding.jobs import expire_ussd_requests, poll_bank_deposits
+from canji.products.investments.jobs import pay_matured_investments
+from canji.products.loans.jobs import process_due_loans
+from canji.products.remittances.jobs import release_held_remittances
+from canji.products.transfers.jobs import dispatch_transfers
+from canji.products.withdrawals.jobs import dispatch_withdrawals, recheck_withdrawals
 
 logger = logging.getLogger(__name__)
 

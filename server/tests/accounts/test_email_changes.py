@@ -1,9 +1,9 @@
 import pytest
 
+from canji.accounts.contact_changes.service import detach_unverified_email
+from canji.accounts.users.models import User
+from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError
-from canji.email_changes.service import detach_unverified_email
-from canji.users.models import User
-from canji.users.service import lock_user
 from tests.support.accounts import (
     EMAIL,
     build_attempt,

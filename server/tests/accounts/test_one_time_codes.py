@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlmodel import select
 
-from canji.one_time_codes.models import OneTimeCode
+from canji.accounts.one_time_codes.models import OneTimeCode
 from dev.fakes.rail import RailMode, RailName
 from tests.support.accounts import (
     DEVICE,

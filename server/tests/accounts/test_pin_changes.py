@@ -1,6 +1,6 @@
 import pytest
 
-from canji.users.models import User
+from canji.accounts.users.models import User
 from tests.support.accounts import (
     build_attempt,
     create_registration,

@@ -2,8 +2,8 @@ from contextlib import ExitStack
 
 from sqlmodel import func, select
 
+from canji.accounts.users.models import User
 from canji.core.database import POOL_SIZE
-from canji.users.models import User
 from tests.support.instructions import requires_sqlite
 
 
@@ -22,4 +22,4 @@ async def test_read_on_event_loop_does_not_wait_for_pooled_connection(environmen
         for _ in range(POOL_SIZE):
             stack.enter_context(environment.dependencies.database.engine.connect())
 
-        assert await environment.dependencies.run_read(count_users) == 0
+        assert await environment.dependencies.run_bounded_read(count_users) == 0

@@ -7,8 +7,8 @@ from contextlib import closing
 
 import pytest
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.database import Database
-from canji.reconciliation.ledger_check import check_ledger
 from tests.integration.harness.deployment import run_deployment
 from tests.integration.harness.processes import wait_until
 from tests.integration.harness.workload import (

@@ -8,10 +8,10 @@ from decimal import Decimal
 import pytest
 from eth_account import Account
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.assets import AssetCode
 from canji.core.database import Database
 from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
-from canji.reconciliation.ledger_check import check_ledger
 from tests.integration.harness.customers import (
     request_withdrawal,
     sign_up_customer,

@@ -8,11 +8,11 @@ import pytest
 from eth_account import Account
 from sqlmodel import delete, select
 
+from canji.coins.deposits.models import DepositCursor, Sweep
 from canji.core.assets import AssetCode, Network
-from canji.deposits.models import DepositCursor, Sweep
 from canji.integrations.chains.node_gateway import NodeChainGateway
 from canji.integrations.provider import ProviderError
-from canji.ledger.models import LedgerAccount
+from canji.money.ledger.models import LedgerAccount
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.ledger import list_platform_entries
 

@@ -5,8 +5,8 @@ from contextlib import closing
 
 import pytest
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.database import Database
-from canji.reconciliation.ledger_check import check_ledger
 from tests.integration.harness.customers import (
     fund_naira,
     request_withdrawal,

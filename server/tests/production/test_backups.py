@@ -5,11 +5,11 @@ import pytest
 from sqlmodel import select, update
 from typer.testing import CliRunner
 
+from canji.coins.deposits.addresses import assign_deposit_address
+from canji.coins.deposits.models import DepositAddress
 from canji.core.assets import AssetCode, Network
-from canji.deposits.addresses import assign_deposit_address
-from canji.deposits.models import DepositAddress
-from canji.ledger.models import Balance
-from canji.ledger.service import get_available_amount
+from canji.money.ledger.models import Balance
+from canji.money.ledger.service import get_available_amount
 from canji.production.commands import database_app
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.dumps import load_sqlite_dump
@@ -73,7 +73,7 @@ def test_restored_send_is_not_broadcast(database_url, create_customer):
 
 
 def test_restore_holds_sends_in_backup_of_earlier_release(tmp_path):
-    load_sqlite_dump(tmp_path / "backup.sqlite3")
+    load_sqlite_dump(tmp_path / "backup.sqlite3", "1.0.0")
 
     result = run_command("restore", RESTORED_URL)
 

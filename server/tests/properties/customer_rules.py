@@ -7,8 +7,8 @@ from hypothesis import strategies as st
 from hypothesis.stateful import initialize, precondition, rule
 
 from canji.core.assets import Network
-from canji.investments.models import Investment, InvestmentStatus
-from canji.loans.models import IS_ACTIVE_LOAN, Loan
+from canji.products.investments.models import Investment, InvestmentStatus
+from canji.products.loans.models import IS_ACTIVE_LOAN, Loan
 from tests.properties.base_machine import (
     BaseMachine,
     asset_codes,

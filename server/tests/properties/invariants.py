@@ -3,13 +3,13 @@
 from collections import Counter, defaultdict
 from decimal import Decimal
 
+from canji.back_office.reconciliation.service import sum_ledger_entries
 from canji.integrations.chains.protocol import DepositState
 from canji.integrations.provider import ProviderStatus
-from canji.investments.models import Investment, InvestmentStatus
-from canji.ledger.models import LedgerAccount
-from canji.loans.models import Loan
-from canji.reconciliation.service import sum_ledger_entries
-from canji.suspense.models import SuspenseItem, SuspenseStatus
+from canji.money.ledger.models import LedgerAccount
+from canji.money.suspense.models import SuspenseItem, SuspenseStatus
+from canji.products.investments.models import Investment, InvestmentStatus
+from canji.products.loans.models import Loan
 from dev.fakes.rail import RailName
 from tests.properties.wallet import drop_zeros
 

@@ -5,13 +5,13 @@ from datetime import timedelta
 from hypothesis import strategies as st
 from hypothesis.stateful import precondition, rule
 
-from canji.loans.models import Loan, LoanStatus
-from canji.operations.models import DispatchState, Operation
-from canji.remittances.models import PendingReason, RemittanceTransfer
-from canji.staff.sessions import STAFF_SESSION_LIFETIME
-from canji.suspense.models import SuspenseItem, SuspenseStatus
-from canji.users.models import User, UserStatus
-from canji.users.service import lock_user
+from canji.accounts.users.models import User, UserStatus
+from canji.accounts.users.service import lock_user
+from canji.back_office.staff.sessions import STAFF_SESSION_LIFETIME
+from canji.money.operations.models import DispatchState, Operation
+from canji.money.suspense.models import SuspenseItem, SuspenseStatus
+from canji.products.loans.models import Loan, LoanStatus
+from canji.products.remittances.models import PendingReason, RemittanceTransfer
 from dev.fakes.rail import RailMode
 from tests.properties.base_machine import BaseMachine, customer_indexes
 from tests.support.staff import create_signed_in_staff

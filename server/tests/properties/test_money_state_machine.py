@@ -4,8 +4,8 @@ from fastapi.testclient import TestClient
 from hypothesis import settings
 from hypothesis.stateful import invariant, rule, run_state_machine_as_test
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.integrations.provider import ProviderError
-from canji.reconciliation.ledger_check import check_ledger
 from tests.properties import invariants
 from tests.properties.customer_rules import CustomerRules
 from tests.properties.provider_rules import ProviderRules

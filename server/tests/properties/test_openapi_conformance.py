@@ -49,7 +49,7 @@ EDGE_VALUES = [
 JSON_EDGE_VALUES = ["\ud800", None]
 
 # These need a one-time code, a signature, a file or an account in another state.
-REFUSED_OPERATION_IDS = {
+REJECTED_OPERATION_IDS = {
     "createPin",
     "createUpload",
     "deleteAccount",
@@ -132,6 +132,6 @@ def test_responses_conform_to_schema(operation, customer, create_customer, pytes
     send_generated_cases()
 
     is_any_accepted = any(response.status_code < 300 for response in responses)
-    assert is_any_accepted or get_operation_id(operation) in REFUSED_OPERATION_IDS, (
+    assert is_any_accepted or get_operation_id(operation) in REJECTED_OPERATION_IDS, (
         f"valid_requests.py lacks a value for this operation: response={responses[-1].text}"
     )

@@ -4,7 +4,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from decimal import Decimal
 
-from canji.ledger.service import list_balances
+from canji.money.ledger.service import list_balances
 
 
 @dataclass(frozen=True)

@@ -1,7 +1,7 @@
 from sqlmodel import select
 
-from canji.assets.models import Asset
-from canji.assets.service import set_asset_enabled
+from canji.money.assets.models import Asset
+from canji.money.assets.service import set_asset_enabled
 
 
 def get_asset_id(environment, asset_code):

@@ -13,8 +13,13 @@ class Customer:
         self.access_token = login["accessToken"]
 
     def request(self, method, path, headers=None, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}", **(headers or {})}
-        return self.client.request(method, path, headers=headers, **options)
+        default_headers = {
+            "Authorization": f"Bearer {self.access_token}",
+            "Idempotency-Key": str(uuid4()),
+        }
+        return self.client.request(
+            method, path, headers=default_headers | (headers or {}), **options
+        )
 
     def get(self, path, **params):
         return self.request("GET", path, params=params)

@@ -15,9 +15,9 @@ class FrozenClock:
         return START_TIME
 
 
-def create_test_environment(database_url):
+def create_test_environment(database_url, database=None):
     settings = create_dev_settings(database_url)
-    return DevEnvironment(settings, base_clock=FrozenClock(), memory_cost_kib=8)
+    return DevEnvironment(settings, database=database, base_clock=FrozenClock(), memory_cost_kib=8)
 
 
 def migrate_url(database_url):

@@ -1,7 +1,7 @@
 from sqlmodel import select
 
-from canji.ledger.models import LedgerEntry
-from canji.suspense.models import SuspenseItem
+from canji.money.ledger.models import LedgerEntry
+from canji.money.suspense.models import SuspenseItem
 
 
 def list_platform_entries(environment, account):

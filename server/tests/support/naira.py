@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from canji.withdrawals.jobs import dispatch_withdrawals
+from canji.products.withdrawals.jobs import dispatch_withdrawals
 from tests.support.webhooks import post_rail_webhook
 
 

@@ -2,8 +2,8 @@ from uuid import UUID
 
 from sqlmodel import select
 
-from canji.notifications.models import Notification, NotificationCategory
-from canji.notifications.service import notify_user
+from canji.accounts.notifications.models import Notification, NotificationCategory
+from canji.accounts.notifications.service import notify_user
 
 
 def send_notification(environment, customer, title="Paid", category="transaction", **fields):

@@ -4,9 +4,9 @@ from datetime import timedelta
 
 from sqlmodel import select
 
-from canji.remittances.models import RemittanceTransfer
-from canji.suspense.models import SuspenseItem
-from canji.users.service import lock_user
+from canji.accounts.users.service import lock_user
+from canji.money.suspense.models import SuspenseItem
+from canji.products.remittances.models import RemittanceTransfer
 from tests.support.loans import request_loan
 from tests.support.naira import request_withdrawal
 from tests.support.uploads import upload_file

@@ -4,7 +4,7 @@ from decimal import Decimal
 from sqlmodel import select
 
 from canji.integrations.paypal.resources import EventType
-from canji.remittances.models import RemittanceTransfer
+from canji.products.remittances.models import RemittanceTransfer
 from dev.fakes.paypal_events import create_payment_event
 
 

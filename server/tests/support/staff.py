@@ -3,7 +3,7 @@ import re
 from fastapi.testclient import TestClient
 from sqlmodel import select
 
-from canji.audit.models import AuditEntry
+from canji.back_office.audit.models import AuditEntry
 from dev.routes.staff import create_login, get_login
 
 

@@ -4,12 +4,12 @@ from uuid import uuid4
 
 from sqlmodel import insert
 
+from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
-from canji.ledger.models import LedgerAccount
-from canji.transactions.details import WithdrawalDetails
-from canji.transactions.models import Transaction, TransactionType
-from canji.transactions.service import record_pending_transaction
-from canji.users.service import lock_user
+from canji.money.ledger.models import LedgerAccount
+from canji.money.transactions.details import WithdrawalDetails
+from canji.money.transactions.models import Transaction, TransactionType
+from canji.money.transactions.service import record_pending_transaction
 
 
 def record_pending_withdrawal(environment, customer, amount="1000", name="Ada Obi", **fields):

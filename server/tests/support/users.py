@@ -1,5 +1,5 @@
-from canji.users.models import UserStatus
-from canji.users.service import lock_user, set_user_status
+from canji.accounts.users.models import UserStatus
+from canji.accounts.users.service import lock_user, set_user_status
 from dev.customers import create_access_token
 
 

@@ -1,7 +1,9 @@
 import pytest
 
+from canji.accounts.users.service import find_customer_by_phone
+from dev.customers import create_access_token
 from tests.support.customer import Customer
-from tests.support.dumps import load_postgres_dump, load_sqlite_dump
+from tests.support.dumps import RELEASES, load_postgres_dump, load_sqlite_dump
 from tests.support.environment import migrate_url
 from tests.support.postgres import create_temporary_database
 
@@ -19,16 +21,21 @@ RELEASED_LOGIN = {
 }
 
 
+@pytest.fixture(params=RELEASES)
+def release(request):
+    return request.param
+
+
 @pytest.fixture
-def released_database_url(pytestconfig, tmp_path):
-    """A database as release 1.0.0 left it, 10 minutes before START_TIME."""
+def released_database_url(pytestconfig, tmp_path, release):
+    """A database as release left it, about 10 minutes before START_TIME."""
     if server_url := pytestconfig.getoption("--postgres-url"):
         with create_temporary_database(server_url) as url:
-            load_postgres_dump(url)
+            load_postgres_dump(url, release)
             yield url
     else:
         path = tmp_path / "released.sqlite3"
-        load_sqlite_dump(path)
+        load_sqlite_dump(path, release)
         yield f"sqlite:///{path}"
 
 
@@ -41,3 +48,12 @@ def database_url(released_database_url):
 @pytest.fixture
 def customer(client):
     return Customer(client, RELEASED_LOGIN)
+
+
+@pytest.fixture
+def second_customer(client, environment):
+    """The customer whom the 1.1.0 dump adds."""
+    with environment.dependencies.begin_read() as uow:
+        user = find_customer_by_phone(uow, "+2348037654321")
+    login = {"userId": str(user.id), "email": user.email, "phone": user.phone, "pin": "2580"}
+    return Customer(client, {**login, "accessToken": create_access_token(environment, user.id)})

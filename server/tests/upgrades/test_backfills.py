@@ -1,6 +1,9 @@
+import pytest
+from sqlalchemy import NullPool, create_engine, text
 from sqlmodel import select
 
-from canji.deposits.models import DepositAddress
+from canji.coins.deposits.models import DepositAddress
+from tests.support.environment import migrate_url
 
 # The dumps' requests have this key prefix, followed by their sequence number.
 KEY_PREFIX = "00000000-0000-4000-8000-0000000000"
@@ -28,6 +31,7 @@ def test_transactions_get_the_key_of_their_request_or_else_their_id(customer):
     ]
 
 
+@pytest.mark.parametrize("release", ["1.0.0"])
 def test_deposit_addresses_get_the_native_asset_of_their_network(environment):
     query = select(DepositAddress.network, DepositAddress.asset_code).order_by(DepositAddress.id)
 
@@ -35,3 +39,22 @@ def test_deposit_addresses_get_the_native_asset_of_their_network(environment):
         rows = uow.session.exec(query).all()
 
     assert rows == [("bitcoin", "BTC"), ("ethereum", "ETH"), ("litecoin", "LTC")]
+
+
+@pytest.mark.parametrize("release", ["1.0.0"])
+@pytest.mark.parametrize(
+    ("legal_name", "expected_words"),
+    [
+        ("Olúwadámilọ́lá Adébáyọ̀-Okonkwo", {"oluwadamilola", "adebayo", "okonkwo"}),
+        ("Sa’adu Ɗanjuma", {"saadu", "danjuma"}),
+    ],
+)
+def test_stored_legal_names_are_indexed(released_database_url, legal_name, expected_words):
+    engine = create_engine(released_database_url, poolclass=NullPool)
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE users SET legal_name = :name"), {"name": legal_name})
+
+    migrate_url(released_database_url)
+
+    with engine.connect() as connection:
+        assert set(connection.scalars(text("SELECT word FROM legal_name_words"))) == expected_words

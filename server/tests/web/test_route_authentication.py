@@ -35,7 +35,7 @@ def routes(client):
     return list_routes(client.app.routes)
 
 
-def is_refused(route, response):
+def is_rejected(route, response):
     if " /admin/" in route:
         return response.headers.get("location", "").startswith("/admin/sign-in?next=")
     if " /webhooks/" in route:
@@ -48,7 +48,7 @@ def list_accessible_routes(client, routes, headers):
     return {
         route
         for route in routes
-        if not is_refused(route, client.request(*fill_route(route), **options))
+        if not is_rejected(route, client.request(*fill_route(route), **options))
     }
 
 

@@ -5,7 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import BigInteger, Dialect, Enum, Integer, Row, String, TypeDecorator, type_coerce
+from sqlalchemy import BigInteger, Dialect, Enum, Integer, String, TypeDecorator, type_coerce
 from sqlalchemy.orm import class_mapper
 from sqlalchemy.types import NullType
 from sqlmodel import SQLModel, UTCDateTime
@@ -26,7 +26,7 @@ SERIAL_ID_TYPE = BigInteger().with_variant(Integer(), "sqlite")
 
 # Any, because the columns are chosen by name.
 ColumnQuery = Select[*tuple[Any, ...]]
-ColumnRow = Row[*tuple[Any, ...]]
+ColumnValues = tuple[Any, ...]
 
 
 class DecimalText(TypeDecorator[Decimal]):

@@ -54,10 +54,13 @@ class Database:
             yield session
             session.commit()
 
+    def close_connections(self) -> None:
+        self.engine.dispose()
+
     def close(self) -> None:
         self.read_executor.shutdown()
         self.write_executor.shutdown()
-        self.engine.dispose()
+        self.close_connections()
 
 
 def _create_server_engine(url: str) -> Engine:

@@ -71,7 +71,7 @@ class ErrorCode(StrEnum):
 
 
 class ErrorValues(TypedDict, total=False):
-    """Values that a client needs to explain a refusal. Amounts are in asset_code."""
+    """Values that a client needs to explain an error. Amounts are in asset_code."""
 
     asset_code: str
     # The minimum, maximum, available balance or remaining limit that the request violated.

@@ -1,4 +1,4 @@
-"""Live events: hints that tell a user's open app which data to load again."""
+"""Live events tell a user's open app which data to load again."""
 
 from collections.abc import AsyncIterator
 from contextlib import AbstractAsyncContextManager

@@ -73,16 +73,13 @@ def fetch_page(
 ) -> Page[ItemT]:
     """Run one page of query. Raises validation_failed for a malformed cursor."""
     rows = session.exec(restrict_to_page(query, table=table, page=page)).all()
-    return build_page(rows, page=page, build_item=build_item)
+    items = [build_item(row) for row in rows[: page.limit]]
+    return Page(items=items, next_cursor=build_next_cursor(rows, page))
 
 
-def build_page(
-    rows: Sequence[RowT], *, page: PageRequest, build_item: Callable[[RowT], ItemT]
-) -> Page[ItemT]:
-    """Build the page from the rows of a query that restrict_to_page has limited."""
-    page_rows = rows[: page.limit]
-    next_cursor = _encode_cursor(page_rows[-1], page) if len(rows) > page.limit else None
-    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+def build_next_cursor(rows: Sequence[PagedRow], page: PageRequest) -> str | None:
+    """Return the cursor after page. rows is the result of a query from restrict_to_page."""
+    return _encode_cursor(rows[page.limit - 1], page) if len(rows) > page.limit else None
 
 
 def _encode_cursor(row: PagedRow, page: PageRequest) -> str:

@@ -16,8 +16,8 @@ RowT = TypeVar("RowT")
 IdentifiedRowT = TypeVar("IdentifiedRowT", bound=IdentifiedRow)
 
 
-def get_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
-    """Return a row whoever owns it. A customer's request uses get_owned_row. Raises not_found."""
+def get_unscoped_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
+    """Return a row whoever owns it. A customer's request uses get_row. Raises not_found."""
     row = uow.session.get(table, row_id)
     if row is None:
         raise build_not_found_error(table, row_id)

@@ -1,14 +1,10 @@
 from collections import defaultdict
-from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Insert
-from sqlmodel import Session, SQLModel, insert
+from sqlmodel import Session, SQLModel
 
-from canji.core.columns import ColumnQuery, ColumnRow
 from canji.core.events import Topic
 from canji.core.job_queue import JobName
 from canji.core.settings import Settings
@@ -16,7 +12,7 @@ from canji.core.settings import Settings
 
 @dataclass
 class UnitOfWork:
-    """One database transaction and the hints to send after its commit. Services never commit."""
+    """One database transaction, with the events and job requests to send after its commit."""
 
     session: Session
     settings: Settings
@@ -34,14 +30,6 @@ class UnitOfWork:
         self.session.add(row)
         self.session.flush()
 
-    def insert_columns(self, table: type[SQLModel], *rows: Mapping[str, object]) -> None:
-        """Insert one or more rows that the caller does not need as ORM objects."""
-        self.session.connection().execute(_build_insert(table), rows)
-
-    def fetch_columns(self, query: ColumnQuery, **parameters: object) -> Sequence[ColumnRow]:
-        """Run a query from select_columns. It bypasses the ORM, so it sees only flushed changes."""
-        return self.session.connection().execute(query, parameters).all()
-
     def publish_topics(self, user_id: UUID | None, *topics: Topic) -> None:
         """After the commit, tell user_id (or every user, if None) that topics changed."""
         self.topics_by_user_id[user_id].update(topics)
@@ -49,8 +37,3 @@ class UnitOfWork:
     def enqueue_job(self, name: JobName) -> None:
         """After the commit, ask for the job to run."""
         self.job_names.add(name)
-
-
-@cache
-def _build_insert(table: type[SQLModel]) -> Insert:
-    return insert(table)

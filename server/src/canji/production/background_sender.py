@@ -11,9 +11,9 @@ MAX_QUEUED_MESSAGES = 10_000
 
 
 class BackgroundSender:
-    """Sends hints on its own thread, so that a Redis outage cannot fail or delay the caller.
+    """Sends messages on its own thread, so that a Redis outage cannot fail or delay the caller.
 
-    A hint that cannot be sent is dropped: jobs also run on a schedule, and apps reload.
+    A message that cannot be sent is dropped: jobs also run on a schedule, and apps reload.
     """
 
     def __init__(self, name: str, send_message: Callable[[str], object]) -> None:
@@ -28,7 +28,7 @@ class BackgroundSender:
         try:
             self._messages.put_nowait(message)
         except queue.Full:
-            logger.warning("Hint dropped: sender=%s error=queue is full", self._name)
+            logger.warning("Message dropped: sender=%s error=queue is full", self._name)
 
     def close(self) -> None:
         """Wait briefly for the queued messages to be sent."""
@@ -41,4 +41,4 @@ class BackgroundSender:
             try:
                 self._send_message(message)
             except Exception as error:  # noqa: BLE001 - The thread must outlive any failed send.
-                logger.warning("Hint dropped: sender=%s error=%r", self._name, error)
+                logger.warning("Message dropped: sender=%s error=%r", self._name, error)

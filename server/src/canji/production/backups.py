@@ -9,10 +9,10 @@ from tempfile import TemporaryDirectory
 from sqlalchemy import make_url
 from sqlalchemy.exc import DatabaseError
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
+from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
 from canji.core.database import Database
-from canji.reconciliation.ledger_check import check_ledger
-from canji.sends.restores import hold_unfinished_sends
 
 # More deposit addresses than can have been issued between a backup and its restore.
 SKIPPED_ADDRESS_INDEX_COUNT = 1_000_000

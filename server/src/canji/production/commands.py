@@ -6,12 +6,12 @@ from pathlib import Path
 
 import typer
 
+from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
 from canji.core.database import Database
 from canji.core.settings import DatabaseSettings, load_settings
 from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
 from canji.production.backups import BackupError, create_backup, get_sqlite_path, restore_backup
-from canji.sends.restores import hold_unfinished_sends
 
 database_app = typer.Typer(no_args_is_help=True, help="Back up and restore the database.")
 ethereum_app = typer.Typer(no_args_is_help=True, help="Manage the Ethereum wallet.")
@@ -20,7 +20,7 @@ ethereum_app = typer.Typer(no_args_is_help=True, help="Manage the Ethereum walle
 @database_app.command("backup")
 def back_up_database(backup_path: Path) -> None:
     """Copy the database to a new file. The server can keep running."""
-    with _exit_on_refusal():
+    with _exit_on_error():
         create_backup(_get_database_path(), backup_path)
     typer.echo(f"Wrote {backup_path}.")
 
@@ -28,7 +28,7 @@ def back_up_database(backup_path: Path) -> None:
 @database_app.command("restore")
 def restore_database(backup_path: Path) -> None:
     """Create the database from a backup. Stop every process and move the old files away first."""
-    with _exit_on_refusal():
+    with _exit_on_error():
         held_references = restore_backup(backup_path, _get_database_path())
     typer.echo(f"Restored {backup_path}.")
     _print_held_sends(held_references)
@@ -44,7 +44,7 @@ def hold_sends() -> None:
 @ethereum_app.command("create-key")
 def create_signing_key(key_path: Path) -> None:
     """Write a new signing key to a file, and print its public settings."""
-    with _exit_on_refusal():
+    with _exit_on_error():
         create_key_file(key_path)
     keys = EthereumKeys.load_signing_key(key_path)
     typer.echo(f"ETHEREUM_XPUB={keys.xpub}")
@@ -61,7 +61,7 @@ def _get_database_path() -> Path:
 
 
 @contextmanager
-def _exit_on_refusal() -> Iterator[None]:
+def _exit_on_error() -> Iterator[None]:
     try:
         yield
     except (BackupError, OSError) as error:

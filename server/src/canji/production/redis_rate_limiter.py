@@ -7,7 +7,7 @@ from canji.core.rate_limiting import RateLimiter
 
 logger = logging.getLogger(__name__)
 
-# A request waits for its counter, so this is shorter than the timeout of a hint.
+# A request waits for its counter, so this is shorter than the timeout of a live event.
 COUNTER_TIMEOUT_SECONDS = 0.25
 RETRY_DELAY_SECONDS = 5
 

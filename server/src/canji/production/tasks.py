@@ -8,7 +8,7 @@ from redis.exceptions import LockError
 
 from canji.core.job_queue import JobName
 from canji.dependencies import Dependencies
-from canji.operations.dispatcher import LEASE_DURATION
+from canji.money.operations.dispatcher import LEASE_DURATION
 from canji.production.job_coalescer import JobCoalescer
 from canji.schedule import run_job
 

@@ -33,7 +33,7 @@ def create_dependencies(
     ethereum_keys: EthereumKeys | None,
     resources: ExitStack,
 ) -> Dependencies:
-    """Connects to nothing. Closing resources sends the queued hints and closes every client."""
+    """Connects to nothing. Closing resources sends the queued messages and closes every client."""
 
     def open_gateway(url: HttpUrl, api_key: SecretStr) -> GatewayClient:
         return resources.enter_context(closing(GatewayClient(str(url), api_key)))

@@ -2,8 +2,7 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from canji.uploads.service import MAX_UPLOAD_BYTES
-
+MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 MAX_JSON_BYTES = 64 * 1024
 # One file and the form's other fields.
 MAX_MULTIPART_BYTES = MAX_UPLOAD_BYTES + MAX_JSON_BYTES

@@ -1,4 +1,4 @@
-"""Renders every refusal as {code, message, details}."""
+"""Renders every error as {code, message, details}."""
 
 import logging
 from datetime import datetime

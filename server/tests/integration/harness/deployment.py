@@ -10,7 +10,7 @@ from sqlmodel import select
 from websockets.sync.client import connect
 
 from canji.core.database import Database
-from canji.prices.models import Price
+from canji.money.prices.models import Price
 from dev.gateway.app import GATEWAY_API_KEY
 from dev.schema import SERVER_DIRECTORY
 from tests.integration.harness.processes import TIMEOUT_SECONDS, Process, find_free_port, wait_until

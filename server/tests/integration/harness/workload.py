@@ -59,7 +59,7 @@ def create_operations(customer, recipient):
 
 
 def execute_operation(deployment, operation):
-    """Return once the API has acknowledged operation. Raises HTTPStatusError for a refusal."""
+    """Return once the API has acknowledged operation. Raises HTTPStatusError for an error."""
     customer, amount = operation.customer, operation.amount
     if operation.type == "fund":
         deposit_id = create_bank_deposit(deployment, customer, amount)

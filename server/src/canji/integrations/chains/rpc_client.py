@@ -37,7 +37,7 @@ class RpcClient:
         self._client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
 
     def call_method(self, method: str, *params: object, result_type: type[ResultT]) -> ResultT:
-        """Raises RpcError for a refusal, and ProviderError for a missing or unreadable result."""
+        """Raises RpcError for an error, and ProviderError for a missing or unreadable result."""
         result = self.find_result(method, *params, result_type=result_type)
         if result is None:
             raise ProviderError(f"{method}: result is null")
@@ -54,7 +54,7 @@ class RpcClient:
             # The cause is dropped because it can quote the URL, which holds the credentials.
             raise ProviderError(f"{method}: {type(error).__name__}") from None
 
-        # The HTTP status is not checked: Bitcoin Core sends a refusal with status 404 or 500.
+        # The HTTP status is not checked: Bitcoin Core sends an error with status 404 or 500.
         try:
             reply = RpcReply.model_validate(response.json(parse_float=Decimal))
             if reply.error is not None:

@@ -1,0 +1,100 @@
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+
+from canji.accounts.notifications.models import NotificationCategory
+from canji.accounts.notifications.service import notify_user
+from canji.accounts.one_time_codes.issuer import CodeIssuer
+from canji.accounts.one_time_codes.models import CodePurpose, OneTimeCode
+from canji.accounts.one_time_codes.schemas import CodeDelivery
+from canji.accounts.one_time_codes.service import revoke_codes
+from canji.accounts.users.models import User
+from canji.accounts.users.service import find_customer_by_email, lock_user
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.unit_of_work import UnitOfWork
+
+
+def require_available_email(uow: UnitOfWork, email: str) -> None:
+    """Raises email_taken."""
+    if find_customer_by_email(uow, email):
+        raise _build_email_taken_error()
+
+
+async def send_code_to_own_email(
+    issuer: CodeIssuer, user_id: UUID, purpose: CodePurpose
+) -> CodeDelivery:
+    """Raises rate_limited, or state_conflict if the address of user_id was detached."""
+
+    def store_code(uow: UnitOfWork) -> OneTimeCode:
+        email = lock_user(uow, user_id).email
+        if email is None:
+            raise ApiError(ErrorCode.STATE_CONFLICT, f"user_id={user_id} has no email")
+        return issuer.store_code(uow, purpose, user_id=user_id, destination=email)
+
+    return await issuer.deliver_code(await issuer.dependencies.run_write(store_code))
+
+
+def set_verified_email(uow: UnitOfWork, user: User, email: str) -> None:
+    """Give the locked user the address at which they received a code. Raises email_taken."""
+    user.email_verified = True
+    uow.publish_topics(user.id, Topic.PROFILE)
+    if email != user.email:
+        _change_email(uow, user, email)
+
+
+def correct_unverified_email(uow: UnitOfWork, user: User, email: str) -> None:
+    """Replace the mistyped or detached address of the locked user, for staff.
+
+    email is unverified too, so signing in with it also needs an SMS code. Raises email_taken, and
+    state_conflict if the user has verified an address or is deleted.
+    """
+    if user.email_verified or user.deleted_at is not None:
+        message = f"user_id={user.id} has a verified email or is deleted"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)
+    require_available_email(uow, email)
+    _change_email(uow, user, email)
+    uow.publish_topics(user.id, Topic.PROFILE)
+
+
+def detach_unverified_email(uow: UnitOfWork, user: User) -> None:
+    """Free the address of the locked user for its real owner.
+
+    Raises state_conflict if the address is verified or already detached.
+    """
+    if user.email is None or user.email_verified:
+        raise ApiError(ErrorCode.STATE_CONFLICT, f"user_id={user.id} has no unverified email")
+    user.email = None
+    revoke_codes(uow, user)
+    uow.publish_topics(user.id, Topic.PROFILE)
+    notify_user(
+        uow,
+        user.id,
+        category=NotificationCategory.SECURITY,
+        title="Add your e-mail address",
+        body=(
+            "The address on your account belongs to someone else, so we removed it. "
+            "Add your own in Settings so that you can always sign in."
+        ),
+    )
+
+
+def _change_email(uow: UnitOfWork, user: User, email: str) -> None:
+    user.email = email
+    user.email_changed_at = uow.now
+    try:
+        uow.session.flush()
+    except IntegrityError as error:
+        raise _build_email_taken_error() from error
+    revoke_codes(uow, user)
+    notify_user(
+        uow,
+        user.id,
+        category=NotificationCategory.SECURITY,
+        title="Your e-mail was changed",
+        body=f"It is now {email}. If this wasn’t you, freeze your account in Settings.",
+    )
+
+
+def _build_email_taken_error() -> ApiError:
+    return ApiError(ErrorCode.EMAIL_TAKEN, "email belongs to another user", field="email")

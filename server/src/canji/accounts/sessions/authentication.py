@@ -1,0 +1,44 @@
+"""FastAPI dependencies that identify the caller.
+
+They call each other directly, because FastAPI resolves a nested dependency on every request.
+"""
+
+from typing import Annotated
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from canji.accounts.sessions.service import AuthenticatedSession, authenticate_token
+from canji.accounts.users.models import UserSnapshot
+from canji.core.errors import ApiError, ErrorCode
+from canji.dependencies import get_dependencies
+
+BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
+
+
+async def get_current_session(
+    request: Request, credentials: BearerCredentials
+) -> AuthenticatedSession:
+    if credentials is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, "Authorization header has no bearer token")
+    dependencies = await get_dependencies(request)
+    return await dependencies.run_bounded_read(
+        lambda uow: authenticate_token(uow, credentials.credentials)
+    )
+
+
+# Any signed-in caller, including one who has not finished onboarding.
+CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]
+
+
+async def get_current_user(request: Request, credentials: BearerCredentials) -> UserSnapshot:
+    user = (await get_current_session(request, credentials)).user
+    if not (user.phone_verified and user.has_pin):
+        raise ApiError(ErrorCode.ONBOARDING_INCOMPLETE, "route needs a verified phone and a PIN")
+    return user
+
+
+# A caller with a verified phone and a PIN.
+CurrentUser = Annotated[UserSnapshot, Depends(get_current_user)]

@@ -1,0 +1,62 @@
+from datetime import datetime
+from uuid import UUID
+
+from fastapi import APIRouter, status
+from sqlmodel import select
+
+from canji.accounts.sessions import service
+from canji.accounts.sessions.authentication import CurrentSession
+from canji.accounts.sessions.models import UserSession
+from canji.core.events import Topic
+from canji.core.pagination import Page, RequestedPage, fetch_page
+from canji.core.schemas import ApiModel
+from canji.dependencies import AppDependencies
+
+router = APIRouter(prefix="/sessions", tags=[Topic.SESSIONS])
+
+
+class SessionResponse(ApiModel):
+    id: UUID
+    device_name: str
+    is_current: bool
+    created_at: datetime
+
+
+@router.get("")
+def list_sessions(
+    current_session: CurrentSession, page: RequestedPage, dependencies: AppDependencies
+) -> Page[SessionResponse]:
+    def build_item(row: UserSession) -> SessionResponse:
+        return SessionResponse(
+            id=row.id,
+            device_name=row.device_name,
+            is_current=row.id == current_session.id,
+            created_at=row.created_at,
+        )
+
+    with dependencies.begin_read() as uow:
+        query = select(UserSession).where(
+            UserSession.user_id == current_session.user.id, UserSession.expires_at > uow.now
+        )
+        return fetch_page(uow.session, query, table=UserSession, page=page, build_item=build_item)
+
+
+@router.delete("/current", status_code=status.HTTP_204_NO_CONTENT)
+def revoke_current_session(current_session: CurrentSession, dependencies: AppDependencies) -> None:
+    revoke_session(current_session.id, current_session, dependencies)
+
+
+@router.delete("/others", status_code=status.HTTP_204_NO_CONTENT)
+def revoke_other_sessions(current_session: CurrentSession, dependencies: AppDependencies) -> None:
+    with dependencies.begin_write() as uow:
+        service.revoke_sessions(
+            uow, user_id=current_session.user.id, except_session_id=current_session.id
+        )
+
+
+@router.delete("/{session_id}", status_code=status.HTTP_204_NO_CONTENT)
+def revoke_session(
+    session_id: UUID, current_session: CurrentSession, dependencies: AppDependencies
+) -> None:
+    with dependencies.begin_write() as uow:
+        service.revoke_session(uow, user_id=current_session.user.id, session_id=session_id)

@@ -1,0 +1,125 @@
+"""The words and colours that staff see for enum values and errors."""
+
+from datetime import timedelta
+
+from pydantic_core import ErrorDetails
+
+from canji.back_office.audit.models import AuditAction
+from canji.back_office.console.formatting import format_duration
+from canji.core.errors import ApiError, ErrorCode
+
+# A value that is not listed is shown with spaces for its underscores.
+LABELS: dict[str, str] = {
+    AuditAction.RELEASE_TRANSACTION: "Released payment",
+    AuditAction.REJECT_TRANSACTION: "Rejected payment",
+    AuditAction.RECORD_RESTORED_PAYMENT: "Recorded as already paid",
+    AuditAction.REQUERY_OPERATION: "Asked provider again",
+    AuditAction.APPROVE_LOAN: "Approved loan",
+    AuditAction.REJECT_LOAN: "Rejected loan",
+    AuditAction.MATCH_REMITTANCE: "Matched remittance",
+    AuditAction.RELEASE_REMITTANCE: "Released remittance",
+    AuditAction.ANSWER_TICKET: "Answered ticket",
+    AuditAction.CLOSE_TICKET: "Closed ticket",
+    AuditAction.APPROVE_DOCUMENT: "Approved document",
+    AuditAction.REJECT_DOCUMENT: "Rejected document",
+    AuditAction.RECOVER_SUSPENSE: "Recovered from balance",
+    AuditAction.WRITE_OFF_SUSPENSE: "Wrote off",
+    AuditAction.REFUND_SUSPENSE: "Recorded refund",
+    AuditAction.FORFEIT_SUSPENSE: "Kept as unclaimed",
+    AuditAction.FREEZE_CUSTOMER: "Froze account",
+    AuditAction.UNFREEZE_CUSTOMER: "Unfroze account",
+    AuditAction.DETACH_EMAIL: "Detached e-mail",
+    AuditAction.CORRECT_EMAIL: "Corrected e-mail",
+    AuditAction.CREATE_PLAN: "Created plan",
+    AuditAction.UPDATE_PLAN: "Changed plan",
+    AuditAction.PAUSE_ASSET: "Paused asset",
+    AuditAction.RESUME_ASSET: "Resumed asset",
+    "applied": "Waiting",
+    "disbursed": "Active",
+    "drivers_licence": "Driver’s licence",
+    "forfeited": "Unclaimed",
+    "fund": "Funding",
+    "high_frequency": "Many in one hour",
+    "invest": "Investment",
+    "invest_payout": "Investment payout",
+    "loan_disburse": "Loan",
+    "loan_repay": "Loan repayment",
+    "national_id": "National ID",
+    "not_usd": "Not in dollars",
+    "paypal_settlement": "PayPal settlement",
+    "receive": "Received",
+    "received": "Held",
+    "recent_email_change": "E-mail changed",
+    "recent_pin_reset": "PIN reset",
+    "restored_backup": "May already be paid",
+    "credit_after_deletion": "Paid to a deleted account",
+    "success_after_reversal": "Paid after a reversal",
+    "voters_card": "Voter’s card",
+    "with_paypal": "With PayPal",
+    "withdraw": "Withdrawal",
+}
+
+STATUSES_BY_TONE = {
+    "success": {
+        "active",
+        "answered",
+        "approved",
+        "completed",
+        "credited",
+        "disbursed",
+        "recovered",
+        "refunded",
+        "released",
+        "repaid",
+    },
+    "warning": {"applied", "open", "pending", "received", "waiting"},
+    "danger": {"failed", "frozen", "overdue", "rejected"},
+}
+
+MESSAGE_BY_ERROR_CODE = {
+    ErrorCode.CODE_INCORRECT: (
+        "That e-mail, password or code isn’t right. Each code works only once."
+    ),
+    ErrorCode.EMAIL_TAKEN: "That address is already on an account.",
+    ErrorCode.INSUFFICIENT_FUNDS: "The customer’s balance doesn’t cover this. No money moved.",
+    ErrorCode.LOAN_NOT_ELIGIBLE: "The customer is no longer eligible for this loan.",
+    ErrorCode.NOT_FOUND: "That item doesn’t exist. Nothing changed.",
+    ErrorCode.RECIPIENT_NOT_FOUND: "No customer has that e-mail address or phone number.",
+    ErrorCode.STATE_CONFLICT: (
+        "This changed while you had it open, so your decision wasn’t saved. Here is the latest."
+    ),
+}
+
+# Keyed by Pydantic's error type, and formatted with the error's context.
+MESSAGE_BY_FIELD_ERROR = {
+    "decimal_max_places": "Use at most {decimal_places} decimal places.",
+    "decimal_parsing": "Enter a number, without symbols or commas.",
+    "finite_number": "Enter a number.",
+    "greater_than_equal": "Enter {ge:,} or more.",
+    "int_parsing": "Enter a whole number, without symbols or commas.",
+    "less_than_equal": "Enter {le:,} or less.",
+    "missing": "This is required.",
+    "string_too_long": "Use at most {max_length:,} characters.",
+    "string_too_short": "This is required.",
+}
+
+
+def get_label(value: str) -> str:
+    return LABELS.get(value, value.replace("_", " ").capitalize())
+
+
+def get_tone(status: str) -> str:
+    return next((tone for tone, values in STATUSES_BY_TONE.items() if status in values), "neutral")
+
+
+def describe_error(error: ApiError) -> str:
+    if error.code is ErrorCode.RATE_LIMITED:
+        delay = timedelta(seconds=error.details["retry_after_seconds"])
+        return f"Too many attempts. Try again in about {format_duration(delay)}."
+    return MESSAGE_BY_ERROR_CODE.get(error.code, error.message)
+
+
+def describe_field_error(error: ErrorDetails) -> str:
+    if message := MESSAGE_BY_FIELD_ERROR.get(error["type"]):
+        return message.format_map(error.get("ctx", {}))
+    return "Enter a whole e-mail address." if error["loc"] == ("email",) else error["msg"]

@@ -1,0 +1,69 @@
+{# Import with context. After an error, each field shows what was typed and its own error. #}
+
+{% macro decision_form(subject_id, url=context.build_url(selected=subject_id)) %}
+<form class="decision stack" method="post" action="{{ url }}">
+  {# A disabled first button stops the Enter key from making a decision. #}
+  <button hidden disabled></button>
+  <input type="hidden" name="csrf_token" value="{{ context.csrf_token }}" />
+  {% if subject_id %}<input type="hidden" name="subject_id" value="{{ subject_id }}" />{% endif %}
+  {{ caller() }}
+</form>
+{% endmacro %}
+
+{# The caller renders the control with the attributes that it receives. #}
+{% macro field(name, label) %}
+{% set is_invalid = context.error and context.error.details.get("field") == name %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  {% if is_invalid %}
+  {{ caller({"id": name, "name": name, "aria-invalid": "true", "aria-describedby": "field-error"} | xmlattr) }}
+  <p id="field-error" class="field-error" role="alert">{{ context.error | error_text }}</p>
+  {% else %}
+  {{ caller({"id": name, "name": name} | xmlattr) }}
+  {% endif %}
+</div>
+{% endmacro %}
+
+{% macro input_field(name, label, value="") %}
+{% set extra_attributes = kwargs | xmlattr %}
+{% call(attributes) field(name, label) %}
+<input {{ attributes }} {{ extra_attributes }} value="{{ context.form.get(name, value) }}" autocomplete="off" required />
+{% endcall %}
+{% endmacro %}
+
+{# options maps each value to its label. #}
+{% macro select_field(name, label, options, value="") %}
+{% call(attributes) field(name, label) %}
+<select {{ attributes }}>
+  {% for option_value, option_label in options.items() %}
+  <option value="{{ option_value }}" {{ "selected" if option_value == context.form.get(name, value) }}>{{ option_label }}</option>
+  {% endfor %}
+</select>
+{% endcall %}
+{% endmacro %}
+
+{% macro text_field(name, label, max_length) %}
+{% call(attributes) field(name, label) %}
+<textarea {{ attributes }} maxlength="{{ max_length }}" placeholder="Required" required>{{ context.form.get(name, "") }}</textarea>
+{% endcall %}
+{% endmacro %}
+
+{% macro note_field() %}{{ text_field("note", "Note for the audit log", MAX_LABEL_LENGTH) }}{% endmacro %}
+
+{# Takes action=label arguments. style applies to the last button. #}
+{% macro action_buttons(style="primary") %}
+<div class="actions">
+  {% for action, label in kwargs.items() %}
+  <button class="button {{ style if loop.last }}" name="action" value="{{ action }}">{{ label }}</button>
+  {% endfor %}
+</div>
+{% endmacro %}
+
+{# A decision that needs only a note. Takes action=label arguments. #}
+{% macro note_form(subject_id) %}
+{% set buttons = action_buttons(**kwargs) %}
+{% call decision_form(subject_id) %}
+{{ note_field() }}
+{{ buttons }}
+{% endcall %}
+{% endmacro %}

@@ -1,0 +1,50 @@
+from collections.abc import Mapping
+
+from fastapi.responses import HTMLResponse
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from canji.back_office.console.authentication import CONSOLE_PATH
+from canji.back_office.console.formatting import (
+    format_date,
+    format_day,
+    format_duration,
+    format_paypal_amount,
+    format_phone,
+    format_timestamp,
+)
+from canji.back_office.console.labels import describe_error, get_label, get_tone
+from canji.back_office.console.queues import MAX_EXACT_COUNT
+from canji.core.assets import ASSETS
+from canji.core.money import format_amount
+from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH
+
+environment = Environment(
+    loader=PackageLoader("canji.back_office.console"),
+    autoescape=True,
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+environment.filters.update(
+    amount=format_amount,
+    date=format_date,
+    day=format_day,
+    duration=format_duration,
+    error_text=describe_error,
+    label=get_label,
+    paypal_amount=format_paypal_amount,
+    phone=format_phone,
+    timestamp=format_timestamp,
+    tone=get_tone,
+)
+environment.globals.update(
+    ASSETS=ASSETS,
+    CONSOLE_PATH=CONSOLE_PATH,
+    MAX_EXACT_COUNT=MAX_EXACT_COUNT,
+    MAX_LABEL_LENGTH=MAX_LABEL_LENGTH,
+    MAX_MESSAGE_LENGTH=MAX_MESSAGE_LENGTH,
+)
+
+
+def render_template(name: str, values: Mapping[str, object], status_code: int) -> HTMLResponse:
+    return HTMLResponse(environment.get_template(name).render(values), status_code)

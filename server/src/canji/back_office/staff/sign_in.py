@@ -1,0 +1,58 @@
+from pydantic import BaseModel
+from pyotp.exceptions import OTPVerificationError
+
+from canji.back_office.staff.credentials import derive_totp
+from canji.back_office.staff.models import StaffMember
+from canji.back_office.staff.service import find_staff_member, lock_staff_member
+from canji.back_office.staff.sessions import create_staff_session
+from canji.core.contacts import Email
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.hashing import SecretHasher
+from canji.core.unit_of_work import UnitOfWork
+from canji.dependencies import Dependencies
+
+# The 30-second steps on either side of the present whose codes are accepted, for clock drift.
+TOTP_VALID_WINDOW = 1
+
+
+class StaffSignIn(BaseModel):
+    email: Email
+    password: str
+    code: str
+
+
+async def sign_in_staff_member(dependencies: Dependencies, sign_in: StaffSignIn) -> str:
+    """Return a new session token. Raises code_incorrect, whichever credential is wrong."""
+    hasher = dependencies.secret_hasher
+    staff_member = await dependencies.run_read(lambda uow: find_staff_member(uow, sign_in.email))
+    if staff_member is None:
+        # Hashing takes as long as verifying, so the response time does not reveal the account.
+        await hasher.hash_secret(sign_in.password)
+        raise _build_credentials_error()
+    if not await hasher.verify_secret(sign_in.password, staff_member.password_hash):
+        raise _build_credentials_error()
+    return await dependencies.run_write(
+        lambda uow: _redeem_code(uow, hasher, staff_member, sign_in.code)
+    )
+
+
+def _redeem_code(
+    uow: UnitOfWork, hasher: SecretHasher, verified_member: StaffMember, code: str
+) -> str:
+    staff_member = lock_staff_member(uow, verified_member.email)
+    if not staff_member.is_active or staff_member.password_hash != verified_member.password_hash:
+        raise _build_credentials_error()
+    try:
+        timecode = derive_totp(hasher, staff_member.totp_seed).verify_and_get_timecode(
+            "".join(code.split()), for_time=uow.now, valid_window=TOTP_VALID_WINDOW
+        )
+    except OTPVerificationError as error:
+        raise _build_credentials_error() from error
+    if timecode <= staff_member.last_totp_timecode:
+        raise _build_credentials_error()
+    staff_member.last_totp_timecode = timecode
+    return create_staff_session(uow, staff_member.id)
+
+
+def _build_credentials_error() -> ApiError:
+    return ApiError(ErrorCode.CODE_INCORRECT, "email, password or code is incorrect")

@@ -1,0 +1,96 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import select
+
+from canji.accounts.users.ownership import get_row
+from canji.accounts.users.service import lock_user
+from canji.coins.address_book.models import AddressBookEntry
+from canji.coins.deposits.destinations import resolve_destination
+from canji.core.assets import AssetCode, get_network
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.pagination import MAX_PAGE_SIZE
+from canji.core.unit_of_work import UnitOfWork
+
+# The whole address book fits in one page.
+MAX_ENTRY_COUNT = MAX_PAGE_SIZE
+# Address poisoning imitates the characters that wallets show at each end of a shortened address.
+LOOKALIKE_CHARACTER_COUNT = 4
+
+
+@dataclass(frozen=True)
+class AddressBookMatch:
+    saved_label: str | None
+    lookalike_label: str | None
+
+
+def list_entries(uow: UnitOfWork, user_id: UUID) -> list[AddressBookEntry]:
+    """Return the entries of user_id, ordered by label."""
+    entries = uow.session.exec(select(AddressBookEntry).where(AddressBookEntry.user_id == user_id))
+    return sorted(entries, key=lambda entry: (entry.label.casefold(), entry.id))
+
+
+def create_entry(
+    uow: UnitOfWork, *, user_id: UUID, label: str, asset_code: AssetCode, address_text: str
+) -> AddressBookEntry:
+    """Raises address_invalid, own_address, already_exists and address_book_full."""
+    lock_user(uow, user_id)
+    address = resolve_destination(
+        uow, user_id=user_id, asset_code=asset_code, text=address_text
+    ).address
+    entries = list_entries(uow, user_id)
+    if any(entry.asset_code is asset_code and entry.address == address for entry in entries):
+        raise ApiError(ErrorCode.ALREADY_EXISTS, f"address={address} is saved for {asset_code}")
+    if len(entries) >= MAX_ENTRY_COUNT:
+        message = f"address book has max_entry_count={MAX_ENTRY_COUNT} entries"
+        raise ApiError(ErrorCode.ADDRESS_BOOK_FULL, message)
+
+    entry = AddressBookEntry(
+        user_id=user_id,
+        label=label,
+        asset_code=asset_code,
+        network=get_network(asset_code),
+        address=address,
+        created_at=uow.now,
+    )
+    uow.insert_row(entry)
+    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+    return entry
+
+
+def rename_entry(uow: UnitOfWork, *, user_id: UUID, entry_id: UUID, label: str) -> AddressBookEntry:
+    """Raises not_found, also for another user's entry."""
+    entry = _lock_entry(uow, user_id, entry_id)
+    entry.label = label
+    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+    return entry
+
+
+def delete_entry(uow: UnitOfWork, *, user_id: UUID, entry_id: UUID) -> None:
+    """Raises not_found, also for another user's entry."""
+    uow.session.delete(_lock_entry(uow, user_id, entry_id))
+    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+
+
+def match_saved_addresses(uow: UnitOfWork, *, user_id: UUID, address: str) -> AddressBookMatch:
+    """Compare a canonical address with the address book of user_id."""
+    entries = list_entries(uow, user_id)
+    saved_labels = (entry.label for entry in entries if entry.address == address)
+    lookalike_labels = (entry.label for entry in entries if _is_lookalike(entry.address, address))
+    return AddressBookMatch(next(saved_labels, None), next(lookalike_labels, None))
+
+
+def _is_lookalike(saved_address: str, address: str) -> bool:
+    return saved_address != address and _get_affixes(saved_address) == _get_affixes(address)
+
+
+def _get_affixes(address: str) -> tuple[str, str]:
+    # EIP-55 gives the same hex digits another letter case in another address.
+    address = address.lower()
+    return address[:LOOKALIKE_CHARACTER_COUNT], address[-LOOKALIKE_CHARACTER_COUNT:]
+
+
+def _lock_entry(uow: UnitOfWork, user_id: UUID, entry_id: UUID) -> AddressBookEntry:
+    lock_user(uow, user_id)
+    return get_row(uow, AddressBookEntry, entry_id, user_id=user_id)

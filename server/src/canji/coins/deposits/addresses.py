@@ -1,0 +1,82 @@
+"""Assigns and looks up customers' deposit addresses."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from canji.accounts.users.service import lock_user
+from canji.coins.deposits.models import DepositAddress
+from canji.core.assets import NATIVE_ASSET_BY_NETWORK, Network
+from canji.core.unit_of_work import UnitOfWork
+from canji.dependencies import Dependencies
+
+# Stays below the bound-parameter limits of SQLite and PostgreSQL.
+FILTER_BATCH_SIZE = 5_000
+
+
+def assign_deposit_address(
+    dependencies: Dependencies, user_id: UUID, network: Network
+) -> DepositAddress:
+    """Return the address of user_id, creating it on first use. Raises ProviderError."""
+    with dependencies.begin_read() as uow:
+        row = _find_user_address(uow, user_id, network)
+    if row is None:
+        with dependencies.begin_write() as uow:
+            row = _reserve_index(uow, user_id, network)
+    if row.address is not None:
+        return row
+
+    address = dependencies.chain_gateway.create_deposit_address(network, row.id)
+    with dependencies.begin_write() as uow:
+        lock_user(uow, user_id)
+        row = uow.session.get_one(DepositAddress, row.id)
+        # A concurrent request may already have stored its address and shown it to the user.
+        row.address = row.address or address
+        return row
+
+
+def find_deposit_address(uow: UnitOfWork, network: Network, address: str) -> DepositAddress | None:
+    return uow.session.exec(
+        select(DepositAddress).where(
+            DepositAddress.network == network, DepositAddress.address == address
+        )
+    ).first()
+
+
+def filter_deposit_addresses(
+    dependencies: Dependencies, network: Network, addresses: Collection[str]
+) -> list[str]:
+    """Return those of addresses that belong to a customer."""
+    candidates = list(addresses)
+    matches: set[str | None] = set()
+    with dependencies.begin_read() as uow:
+        for start in range(0, len(candidates), FILTER_BATCH_SIZE):
+            query = select(col(DepositAddress.address)).where(
+                DepositAddress.network == network,
+                col(DepositAddress.address).in_(candidates[start : start + FILTER_BATCH_SIZE]),
+            )
+            matches.update(uow.session.exec(query))
+    return [address for address in candidates if address in matches]
+
+
+def _find_user_address(uow: UnitOfWork, user_id: UUID, network: Network) -> DepositAddress | None:
+    return uow.session.exec(
+        select(DepositAddress).where(
+            DepositAddress.user_id == user_id, DepositAddress.network == network
+        )
+    ).first()
+
+
+def _reserve_index(uow: UnitOfWork, user_id: UUID, network: Network) -> DepositAddress:
+    lock_user(uow, user_id)
+    row = _find_user_address(uow, user_id, network)
+    if row is None:
+        row = DepositAddress(
+            user_id=user_id,
+            asset_code=NATIVE_ASSET_BY_NETWORK[network],
+            network=network,
+            created_at=uow.now,
+        )
+        uow.insert_row(row)
+    return row

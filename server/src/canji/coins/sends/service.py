@@ -1,0 +1,74 @@
+from decimal import Decimal
+
+from sqlmodel import col, func, select
+
+from canji.accounts.users.models import User
+from canji.coins.deposits.destinations import Destination
+from canji.core.amount_bounds import enforce_minimum
+from canji.core.assets import ASSETS, AssetCode, get_network
+from canji.core.clock import get_lagos_date, get_lagos_day_start
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import validate_precision
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.assets.service import require_enabled_assets
+from canji.money.ledger.models import LedgerAccount
+from canji.money.operations.models import Rail
+from canji.money.operations.service import start_operation
+from canji.money.transactions.details import ChainDetails
+from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
+from canji.products.transfers.service import create_transfer
+
+MAX_DAILY_SEND_COUNT = 10
+
+
+def create_send(
+    uow: UnitOfWork, user: User, *, asset_code: AssetCode, amount: Decimal, destination: Destination
+) -> Transaction:
+    """Pay an address: on its chain, or as a transfer if another, locked customer owns it.
+
+    Raises asset_disabled, validation_failed, below_minimum, send_count_exceeded,
+    insufficient_funds and whatever create_transfer raises.
+    """
+    require_enabled_assets(uow, asset_code)
+    amount = validate_precision(amount, asset_code)
+    if minimum := ASSETS[asset_code].minimum_send:
+        enforce_minimum(amount, minimum, asset_code)
+    if destination.recipient_id is not None:
+        return create_transfer(
+            uow,
+            user,
+            recipient_id=destination.recipient_id,
+            asset_code=asset_code,
+            amount=amount,
+            deposit_address=destination.address,
+        )
+
+    _enforce_daily_send_count(uow, user)
+    transaction = Transaction(
+        user_id=user.id,
+        type=TransactionType.SEND,
+        asset_code=asset_code,
+        amount=amount,
+        platform_account=LedgerAccount.CHAIN_SETTLEMENT,
+        counterparty=destination.address,
+        details=ChainDetails(network=get_network(asset_code), address=destination.address),
+    )
+    start_operation(uow, user, transaction, Rail.CHAINS)
+    return transaction
+
+
+def _enforce_daily_send_count(uow: UnitOfWork, user: User) -> None:
+    send_count = uow.session.exec(
+        select(func.count()).where(
+            Transaction.user_id == user.id,
+            Transaction.type == TransactionType.SEND,
+            Transaction.created_at >= get_lagos_day_start(get_lagos_date(uow.now)),
+            Transaction.platform_account == LedgerAccount.CHAIN_SETTLEMENT,
+            col(Transaction.status) != TransactionStatus.REVERSED,
+        )
+    ).one()
+    if send_count >= MAX_DAILY_SEND_COUNT:
+        raise ApiError(
+            ErrorCode.SEND_COUNT_EXCEEDED,
+            f"send_count={send_count} has reached max_daily_send_count={MAX_DAILY_SEND_COUNT}",
+        )

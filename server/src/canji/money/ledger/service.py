@@ -1,0 +1,141 @@
+"""The only code that changes a balance."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlmodel import bindparam, select
+
+from canji.core.assets import AssetCode
+from canji.core.columns import select_columns
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.identifiers import generate_id
+from canji.core.money import ZERO, round_down, validate_precision
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.models import USER_ACCOUNTS, Balance, LedgerAccount, LedgerEntry
+
+AccountChanges = dict[tuple[LedgerAccount, AssetCode], Decimal]
+
+
+@dataclass(frozen=True)
+class Movement:
+    """One debit and its equal credit, so that a posting of movements always sums to zero."""
+
+    asset_code: AssetCode
+    amount: Decimal
+    source: LedgerAccount
+    destination: LedgerAccount
+
+
+class BalanceSnapshot(NamedTuple):
+    asset_code: AssetCode
+    available: Decimal
+    locked: Decimal
+
+
+BALANCES_QUERY = select_columns(Balance, BalanceSnapshot._fields).where(
+    Balance.user_id == bindparam("user_id")
+)
+
+
+def post_movements(
+    uow: UnitOfWork,
+    movements: Sequence[Movement],
+    *,
+    user_id: UUID | None,
+    transaction_id: UUID | None,
+) -> None:
+    """Write movements as one posting. AVAILABLE and LOCKED are the accounts of user_id.
+
+    user_id must be locked, and is None for a posting between platform accounts.
+    Raises insufficient_funds, and validation_failed for excess decimals.
+    """
+    changes = _sum_changes(movements)
+    user_changes = {
+        (account, asset_code): change
+        for (account, asset_code), change in changes.items()
+        if account in USER_ACCOUNTS
+    }
+    if user_changes:
+        _update_balances(uow, user_id, user_changes)
+
+    posting_id = generate_id()
+    uow.session.add_all(
+        LedgerEntry(
+            posting_id=posting_id,
+            transaction_id=transaction_id,
+            user_id=user_id if account in USER_ACCOUNTS else None,
+            account=account,
+            asset_code=asset_code,
+            amount=change,
+            created_at=uow.now,
+        )
+        for (account, asset_code), change in changes.items()
+    )
+
+
+def list_balances(uow: UnitOfWork, user_id: UUID) -> list[BalanceSnapshot]:
+    """Return a balance for each asset that user_id has ever held."""
+    rows = uow.session.exec(BALANCES_QUERY, params={"user_id": user_id})
+    return [BalanceSnapshot(*row) for row in rows]
+
+
+def get_available_amount(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> Decimal:
+    balances = list_balances(uow, user_id)
+    return next((row.available for row in balances if row.asset_code == asset_code), ZERO)
+
+
+def _sum_changes(movements: Sequence[Movement]) -> AccountChanges:
+    changes: AccountChanges = defaultdict(Decimal)
+    for movement in movements:
+        if movement.amount < 0:
+            raise ValueError(f"movement has negative amount={movement.amount}")
+        amount = validate_precision(movement.amount, movement.asset_code)
+        changes[movement.source, movement.asset_code] -= amount
+        changes[movement.destination, movement.asset_code] += amount
+    return {key: change for key, change in changes.items() if change != 0}
+
+
+def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChanges) -> None:
+    if user_id is None or user_id not in uow.locked_user_ids:
+        raise RuntimeError(f"user_id={user_id} must be locked before posting to its accounts")
+
+    # The session can hold a balance that it read before the user was locked.
+    query = (
+        select(Balance).where(Balance.user_id == user_id).execution_options(populate_existing=True)
+    )
+    balances = {balance.asset_code: balance for balance in uow.session.exec(query)}
+    for (account, asset_code), change in changes.items():
+        if asset_code not in balances:
+            balances[asset_code] = _add_empty_balance(uow, user_id, asset_code)
+        _apply_change(balances[asset_code], account, change)
+    uow.publish_topics(user_id, Topic.PORTFOLIO)
+
+
+def _add_empty_balance(uow: UnitOfWork, user_id: UUID, asset_code: AssetCode) -> Balance:
+    zero = round_down(ZERO, asset_code)
+    balance = Balance(user_id=user_id, asset_code=asset_code, available=zero, locked=zero)
+    uow.session.add(balance)
+    return balance
+
+
+def _apply_change(balance: Balance, account: LedgerAccount, change: Decimal) -> None:
+    if account is LedgerAccount.LOCKED:
+        if balance.locked + change < 0:
+            raise RuntimeError(
+                f"change={change} exceeds locked={balance.locked} {balance.asset_code}"
+            )
+        balance.locked += change
+        return
+    if balance.available + change < 0:
+        raise ApiError(
+            ErrorCode.INSUFFICIENT_FUNDS,
+            f"amount={-change:f} exceeds available={balance.available:f} {balance.asset_code}",
+            asset_code=balance.asset_code,
+            limit=balance.available,
+        )
+    balance.available += change

@@ -1,0 +1,51 @@
+import logging
+from collections.abc import Mapping
+from datetime import timedelta
+from decimal import Decimal
+
+from sqlmodel import col, select
+
+from canji.core.assets import AssetCode, BaseCurrency
+from canji.core.events import Topic
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.prices.history import get_sample_time
+from canji.money.prices.models import Price, PriceSample
+
+logger = logging.getLogger(__name__)
+
+PRICED_CODES = sorted({code.value for code in (*AssetCode, *BaseCurrency)} - {"USD"})
+MAX_UNCONFIRMED_MOVE = Decimal("0.2")
+
+
+def store_prices(uow: UnitOfWork, values: Mapping[str, Decimal]) -> None:
+    """Apply one refresh from the price feed. A missing or non-positive value is discarded."""
+    query = select(Price).order_by(col(Price.code)).with_for_update()
+    prices = {price.code: price for price in uow.session.exec(query)}
+    for code in PRICED_CODES:
+        value = values.get(code)
+        if value is None or value <= 0:
+            logger.warning("Discarded price: code=%s value=%s", code, value)
+            continue
+        price = prices.get(code) or Price(code=code, value=value, updated_at=uow.now)
+        if _is_near(value, price.value) or _is_near(value, price.unconfirmed_value):
+            _accept_value(uow, price, value)
+        else:
+            price.unconfirmed_value = value
+    uow.publish_topics(None, Topic.PRICES, Topic.PORTFOLIO)
+
+
+def _is_near(value: Decimal, baseline: Decimal | None) -> bool:
+    return baseline is not None and abs(value - baseline) <= baseline * MAX_UNCONFIRMED_MOVE
+
+
+def _accept_value(uow: UnitOfWork, price: Price, value: Decimal) -> None:
+    sampled_at = get_sample_time(uow.now)
+    if uow.session.get(PriceSample, (price.code, sampled_at)) is None:
+        uow.session.add(PriceSample(code=price.code, sampled_at=sampled_at, value=value))
+    earlier_sample = uow.session.get(PriceSample, (price.code, sampled_at - timedelta(hours=24)))
+
+    price.value = value
+    price.value_24h_ago = earlier_sample.value if earlier_sample else None
+    price.unconfirmed_value = None
+    price.updated_at = uow.now
+    uow.session.add(price)

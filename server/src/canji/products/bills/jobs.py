@@ -1,0 +1,12 @@
+from canji.dependencies import Dependencies
+from canji.money.operations.dispatcher import dispatch_due_operations
+from canji.money.operations.rechecks import recheck_finished_operations
+from canji.products.bills.handler import BillHandler
+
+
+def dispatch_bill_payments(dependencies: Dependencies) -> None:
+    dispatch_due_operations(dependencies, BillHandler(dependencies))
+
+
+def recheck_bill_payments(dependencies: Dependencies) -> None:
+    recheck_finished_operations(dependencies, BillHandler(dependencies))

@@ -1,0 +1,155 @@
+"""Records the deposits that the bank rail reports, crediting each at most once."""
+
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import col, select
+
+from canji.accounts.users.models import User
+from canji.accounts.users.service import lock_user
+from canji.core.assets import AssetCode
+from canji.core.events import Topic
+from canji.core.money import format_amount, validate_precision
+from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.banks.protocol import IncomingDeposit
+from canji.integrations.provider import ProviderStatus
+from canji.money.ledger.models import LedgerAccount
+from canji.money.suspense.models import SuspenseItem, SuspenseReason
+from canji.money.suspense.service import post_suspense_item
+from canji.money.transactions.details import FundingDetails
+from canji.money.transactions.models import (
+    Transaction,
+    TransactionStatus,
+    TransactionType,
+    get_details,
+)
+from canji.money.transactions.service import (
+    complete_transaction,
+    fail_credit,
+    notify_transaction,
+    record_completed_transaction,
+    record_pending_transaction,
+)
+from canji.products.funding.models import BankDeposit
+from canji.products.loans.collection import repay_overdue_loan
+
+
+def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
+    """Bring the transaction of deposit up to date. A repeated or outdated report does nothing.
+
+    Raises validation_failed for an amount with excess decimals.
+    """
+    is_customer = _lock_customer(uow, deposit.customer_id)
+    if _is_in_suspense(uow, deposit):
+        return
+    if not is_customer:
+        if deposit.status is ProviderStatus.SUCCEEDED:
+            _post_to_suspense(uow, deposit)
+        return
+
+    if link := uow.session.get(BankDeposit, deposit.id):
+        transaction = uow.session.get_one(Transaction, link.transaction_id)
+    else:
+        transaction = _claim_ussd_request(uow, deposit) or _create_transaction(uow, deposit)
+        uow.session.add(BankDeposit(provider_id=deposit.id, transaction_id=transaction.id))
+
+    match deposit.status, transaction.status:
+        case ProviderStatus.SUCCEEDED, TransactionStatus.PENDING | TransactionStatus.FAILED:
+            _complete_deposit(uow, transaction, deposit)
+        case ProviderStatus.FAILED, TransactionStatus.PENDING:
+            _fail_deposit(uow, transaction)
+
+
+def _lock_customer(uow: UnitOfWork, user_id: UUID) -> bool:
+    """Return False if user_id is unknown or an unverified registration, which can be deleted."""
+    return uow.session.get(User, user_id) is not None and lock_user(uow, user_id).phone_verified
+
+
+def _is_in_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> bool:
+    query = select(SuspenseItem.id).where(SuspenseItem.bank_deposit_id == deposit.id)
+    return uow.session.exec(query).first() is not None
+
+
+def _post_to_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
+    item = SuspenseItem(
+        reason=SuspenseReason.UNKNOWN_CUSTOMER,
+        bank_deposit_id=deposit.id,
+        sender_name=deposit.sender_name,
+        asset_code=AssetCode.NGN,
+        amount=validate_precision(deposit.amount, AssetCode.NGN),
+        created_at=uow.now,
+    )
+    # With no user to lock, the unique index on bank_deposit_id decides between parallel reports.
+    with suppress(IntegrityError), uow.session.begin_nested():
+        post_suspense_item(uow, item, LedgerAccount.BANK_SETTLEMENT)
+
+
+def _claim_ussd_request(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction | None:
+    """Return the request that deposit pays, unless an earlier deposit has claimed it."""
+    if deposit.ussd_reference is None:
+        return None
+    request = uow.session.exec(
+        select(Transaction)
+        .outerjoin(BankDeposit)
+        .where(
+            Transaction.reference == deposit.ussd_reference,
+            Transaction.user_id == deposit.customer_id,
+            Transaction.type == TransactionType.FUND,
+            col(BankDeposit.provider_id).is_(None),
+        )
+    ).first()
+    if request is not None:
+        # A dialled request no longer expires, and its receipt must not invite a second payment.
+        bank_name = get_details(request, FundingDetails).bank_name
+        request.details = FundingDetails(
+            method="ussd", bank_name=bank_name, sender_name=deposit.sender_name
+        )
+        uow.publish_topics(request.user_id, Topic.TRANSACTIONS)
+    return request
+
+
+def _create_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction:
+    transaction = Transaction(
+        user_id=deposit.customer_id,
+        type=TransactionType.FUND,
+        asset_code=AssetCode.NGN,
+        amount=deposit.amount,
+        platform_account=LedgerAccount.BANK_SETTLEMENT,
+        counterparty=deposit.sender_name,
+        external_ref=deposit.session_id,
+        details=FundingDetails(
+            method="bank_transfer" if deposit.ussd_reference is None else "ussd",
+            bank_name=deposit.sender_bank_name,
+            sender_name=deposit.sender_name,
+        ),
+    )
+    if deposit.status is ProviderStatus.SUCCEEDED:
+        record_completed_transaction(uow, transaction)
+        _handle_credit(uow, transaction)
+    else:
+        record_pending_transaction(uow, transaction)
+    return transaction
+
+
+def _complete_deposit(uow: UnitOfWork, transaction: Transaction, deposit: IncomingDeposit) -> None:
+    # A failed credit has posted nothing, so money that arrives late can reopen it.
+    transaction.status = TransactionStatus.PENDING
+    transaction.amount = validate_precision(deposit.amount, AssetCode.NGN)
+    transaction.external_ref = deposit.session_id
+    complete_transaction(uow, transaction)
+    _handle_credit(uow, transaction)
+
+
+def _handle_credit(uow: UnitOfWork, transaction: Transaction) -> None:
+    amount = format_amount(transaction.amount, transaction.asset_code)
+    body = f"{amount} was added to your Naira balance."
+    notify_transaction(uow, transaction, title="Wallet funded", body=body)
+    repay_overdue_loan(uow, transaction)
+
+
+def _fail_deposit(uow: UnitOfWork, transaction: Transaction) -> None:
+    fail_credit(uow, transaction)
+    amount = format_amount(transaction.amount, transaction.asset_code)
+    body = f"The bank couldn’t complete the payment of {amount}. Nothing was added to your wallet."
+    notify_transaction(uow, transaction, title="Funding didn’t arrive", body=body)

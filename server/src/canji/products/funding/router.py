@@ -1,0 +1,51 @@
+from datetime import timedelta
+
+from fastapi import APIRouter
+
+from canji.accounts.sessions.authentication import CurrentUser
+from canji.core.events import Topic
+from canji.core.schemas import ApiModel, DecimalString, PositiveAmount
+from canji.dependencies import AppDependencies
+from canji.integrations.banks.protocol import RailIdentifier, VirtualAccountDetails
+from canji.money.transactions.schemas import TransactionResponse, load_transaction_response
+from canji.products.funding import ussd
+from canji.products.funding.virtual_accounts import ensure_virtual_account
+
+router = APIRouter()
+
+
+class UssdTermsResponse(ApiModel):
+    minimum_ngn: DecimalString
+    maximum_ngn: DecimalString
+    lifetime_minutes: int
+
+
+class UssdRequest(ApiModel):
+    bank_code: RailIdentifier
+    amount: PositiveAmount
+
+
+@router.get("/virtual-account", tags=[Topic.FUNDING, Topic.PROFILE])
+def get_virtual_account(user: CurrentUser, dependencies: AppDependencies) -> VirtualAccountDetails:
+    return VirtualAccountDetails.model_validate(ensure_virtual_account(dependencies, user))
+
+
+@router.get("/ussd-terms", tags=[Topic.FUNDING])
+async def get_ussd_terms(_user: CurrentUser) -> UssdTermsResponse:
+    return UssdTermsResponse(
+        minimum_ngn=ussd.MIN_USSD_AMOUNT_NGN,
+        maximum_ngn=ussd.MAX_USSD_AMOUNT_NGN,
+        lifetime_minutes=ussd.USSD_REQUEST_LIFETIME // timedelta(minutes=1),
+    )
+
+
+@router.post("/ussd-requests", tags=[Topic.TRANSACTIONS])
+def create_ussd_request(
+    body: UssdRequest, user: CurrentUser, dependencies: AppDependencies
+) -> TransactionResponse:
+    """Needs no idempotency key: a repeat returns the open request for that bank and amount."""
+    transaction = ussd.create_ussd_request(
+        dependencies, user_id=user.id, bank_code=body.bank_code, amount=body.amount
+    )
+    with dependencies.begin_read() as uow:
+        return load_transaction_response(uow, transaction.id)

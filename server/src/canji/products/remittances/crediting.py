@@ -1,0 +1,137 @@
+"""Holds, credits and converts a settled transfer. The transfer and its user must be locked."""
+
+from datetime import timedelta
+from decimal import Decimal
+from functools import partial
+from uuid import uuid5
+
+from sqlmodel import col, select
+
+from canji.accounts.users.models import User
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError
+from canji.core.money import ZERO, format_amount
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.models import LedgerAccount
+from canji.money.limits.tiers import HOLD_THRESHOLDS_USD, HOLD_WINDOW_DAYS
+from canji.money.payments.debits import DebitKey, apply_debit
+from canji.money.transactions.details import RemittanceDetails
+from canji.money.transactions.models import Transaction, TransactionType
+from canji.money.transactions.service import (
+    complete_transaction,
+    record_completed_transaction,
+    record_pending_transaction,
+)
+from canji.products.remittances.chargebacks import collect_refunds
+from canji.products.remittances.models import (
+    RemittanceProfile,
+    RemittanceStatus,
+    RemittanceTransfer,
+)
+from canji.products.remittances.notices import notify_recipient
+from canji.products.trades.models import TradeType
+from canji.products.trades.service import confirm_quote, create_quote
+
+HOLD_HOURS = 72
+
+
+def receive_transfer(
+    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, usd_amount: Decimal
+) -> None:
+    """Credit usd_amount, or hold it if it takes the user's recent total over the threshold."""
+    transaction = Transaction(
+        user_id=user.id,
+        type=TransactionType.REMITTANCE,
+        asset_code=AssetCode.USD,
+        amount=usd_amount,
+        platform_account=LedgerAccount.PAYPAL_SETTLEMENT,
+        counterparty=transfer.sender_name,
+        external_ref=transfer.paypal_ref,
+        details=RemittanceDetails.model_validate(transfer),
+    )
+    is_held = _sum_recent_transfers(uow, user) + usd_amount > HOLD_THRESHOLDS_USD[user.kyc_tier]
+    transfer.received_at = uow.now
+    if is_held:
+        record_pending_transaction(uow, transaction)
+        _hold_transfer(uow, user, transfer, transaction)
+    else:
+        record_completed_transaction(uow, transaction)
+        _finish_credit(uow, user, transfer, transaction)
+
+
+def release_hold(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
+    transaction = uow.session.get_one(Transaction, transfer.transaction_id)
+    complete_transaction(uow, transaction)
+    _finish_credit(uow, user, transfer, transaction)
+
+
+def _sum_recent_transfers(uow: UnitOfWork, user: User) -> Decimal:
+    usd_amounts = uow.session.exec(
+        select(col(RemittanceTransfer.usd_amount)).where(
+            RemittanceTransfer.user_id == user.id,
+            col(RemittanceTransfer.received_at) > uow.now - timedelta(days=HOLD_WINDOW_DAYS),
+        )
+    )
+    return sum(filter(None, usd_amounts), ZERO)
+
+
+def _hold_transfer(
+    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, transaction: Transaction
+) -> None:
+    transfer.status = RemittanceStatus.RECEIVED
+    transfer.transaction_id = transaction.id
+    transfer.held_until = uow.now + timedelta(hours=HOLD_HOURS)
+    amount = format_amount(transaction.amount, AssetCode.USD)
+    body = f"{amount} from {transfer.sender_name} will be yours to use within {HOLD_HOURS} hours."
+    notify_recipient(uow, user, transfer, title="Money from abroad is on hold", body=body)
+
+
+def _finish_credit(
+    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, transaction: Transaction
+) -> None:
+    transfer.status = RemittanceStatus.CREDITED
+    transfer.transaction_id = transaction.id
+    transfer.held_until = None
+    collect_refunds(uow, user, transfer)
+
+    body = (
+        f"You got {format_amount(transaction.amount, AssetCode.USD)} from {transfer.sender_name}."
+    )
+    profile = uow.session.get(RemittanceProfile, user.id)
+    if profile is not None and profile.convert_to_ngn:
+        transfer.convert_to_ngn = True
+        remaining_amount = transaction.amount - transfer.charged_back_amount
+        transfer.ngn_amount = _convert_to_ngn(uow, user, transfer, remaining_amount)
+        if transfer.ngn_amount is None:
+            body += " We couldn’t convert it to Naira, so it’s in your dollar balance."
+        else:
+            body += f" We converted it to {format_amount(transfer.ngn_amount, AssetCode.NGN)}."
+    notify_recipient(uow, user, transfer, title="Money from abroad", body=body)
+
+
+def _convert_to_ngn(
+    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, usd_amount: Decimal
+) -> Decimal | None:
+    """Swap usd_amount at an ordinary quote. Returns the Naira received, or None after an error."""
+    key = DebitKey(
+        user_id=user.id, idempotency_key=uuid5(transfer.id, "conversion"), fingerprint="conversion"
+    )
+    try:
+        # The savepoint lets the credit commit without the swap.
+        with uow.session.begin_nested():
+            swap_id = apply_debit(uow, key, partial(_swap_to_ngn, usd_amount=usd_amount))
+    except ApiError:
+        return None
+    return uow.session.get_one(Transaction, swap_id).to_amount
+
+
+def _swap_to_ngn(uow: UnitOfWork, user: User, *, usd_amount: Decimal) -> Transaction:
+    quote = create_quote(
+        uow,
+        user_id=user.id,
+        trade_type=TradeType.SWAP,
+        from_asset=AssetCode.USD,
+        to_asset=AssetCode.NGN,
+        from_amount=usd_amount,
+    )
+    return confirm_quote(uow, user, quote_id=quote.id)

@@ -1,0 +1,141 @@
+"""Moves a transfer between its states. They only advance, so events can repeat or reorder.
+
+Each function locks the transfer and then its user, because an unmatched transfer has no user to
+lock. Do not call one with a user already locked.
+"""
+
+from contextlib import suppress
+from uuid import UUID
+
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import select
+
+from canji.accounts.users.models import User
+from canji.accounts.users.service import lock_user
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.events import Topic
+from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.paypal.protocol import Capture, CaptureStatus, Refund
+from canji.products.remittances.chargebacks import collect_refunds, fail_transfer
+from canji.products.remittances.crediting import receive_transfer, release_hold
+from canji.products.remittances.models import (
+    PendingReason,
+    RemittanceRefund,
+    RemittanceStatus,
+    RemittanceTransfer,
+)
+from canji.products.remittances.profiles import find_profile_by_handle
+
+DEFAULT_SENDER_NAME = "PayPal sender"
+DENIED_STATUSES = (CaptureStatus.DECLINED, CaptureStatus.FAILED)
+SETTLED_STATUSES = (CaptureStatus.COMPLETED, CaptureStatus.PARTIALLY_REFUNDED)
+
+
+def record_capture(
+    uow: UnitOfWork, capture: Capture, refund: Refund | None = None
+) -> RemittanceTransfer:
+    """Apply PayPal's state of a capture, and a refund of it, each at most once."""
+    transfer = _lock_or_create_transfer(uow, capture)
+    is_settled_usd = capture.status in SETTLED_STATUSES and capture.currency == AssetCode.USD
+    if is_settled_usd and transfer.usd_amount is None:
+        transfer.usd_amount = capture.net_amount
+    if capture.status is CaptureStatus.REFUNDED:
+        transfer.refunded_amount = transfer.gross_amount
+    if refund is not None:
+        _record_refund(uow, transfer, refund)
+    _advance_transfer(uow, transfer, is_denied=capture.status in DENIED_STATUSES)
+    return transfer
+
+
+def match_remittance(uow: UnitOfWork, *, transfer_id: UUID, user_id: UUID) -> RemittanceTransfer:
+    """Give an unmatched payment to user_id. It is then credited or held like any other.
+
+    Raises not_found, and state_conflict unless the transfer is pending and unmatched.
+    """
+    transfer = lock_transfer(uow, transfer_id)
+    if transfer.pending_reason is not PendingReason.UNMATCHED:
+        raise ApiError(ErrorCode.STATE_CONFLICT, f"transfer_id={transfer_id} is not unmatched")
+    user = lock_user(uow, user_id)
+    if not user.phone_verified or user.deleted_at is not None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"user_id={user_id} is not a customer")
+    transfer.user_id = user.id
+    _advance_transfer(uow, transfer, is_denied=False)
+    return transfer
+
+
+def release_remittance(uow: UnitOfWork, *, transfer_id: UUID) -> RemittanceTransfer:
+    """Credit a held transfer. Raises not_found, and state_conflict unless it is held."""
+    transfer = lock_transfer(uow, transfer_id)
+    user = _lock_recipient(uow, transfer)
+    if user is None or transfer.status is not RemittanceStatus.RECEIVED:
+        message = f"transfer_id={transfer_id} has status={transfer.status}"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)
+    release_hold(uow, user, transfer)
+    return transfer
+
+
+def lock_transfer(uow: UnitOfWork, transfer_id: UUID) -> RemittanceTransfer:
+    """Lock and reread a transfer. Raises not_found."""
+    transfer = uow.session.get(
+        RemittanceTransfer, transfer_id, populate_existing=True, with_for_update={"key_share": True}
+    )
+    if transfer is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"transfer_id={transfer_id} does not exist")
+    return transfer
+
+
+def _advance_transfer(uow: UnitOfWork, transfer: RemittanceTransfer, *, is_denied: bool) -> None:
+    if transfer.status is RemittanceStatus.FAILED:
+        return
+    user = _lock_recipient(uow, transfer)
+    if is_denied or transfer.is_fully_refunded:
+        fail_transfer(uow, user, transfer)
+    elif user is not None and transfer.usd_amount is not None:
+        if transfer.status is RemittanceStatus.PENDING:
+            receive_transfer(uow, user, transfer, transfer.usd_amount)
+        elif transfer.status is RemittanceStatus.CREDITED:
+            collect_refunds(uow, user, transfer)
+
+
+def _record_refund(uow: UnitOfWork, transfer: RemittanceTransfer, refund: Refund) -> None:
+    if uow.session.get(RemittanceRefund, refund.id) is not None:
+        return
+    uow.insert_row(
+        RemittanceRefund(
+            paypal_ref=refund.id, transfer_id=transfer.id, amount=refund.amount, created_at=uow.now
+        )
+    )
+    transfer.refunded_amount = min(transfer.refunded_amount + refund.amount, transfer.gross_amount)
+
+
+def _lock_or_create_transfer(uow: UnitOfWork, capture: Capture) -> RemittanceTransfer:
+    query = (
+        select(RemittanceTransfer)
+        .where(RemittanceTransfer.paypal_ref == capture.id)
+        .with_for_update(key_share=True)
+    )
+    if existing_transfer := uow.session.exec(query).first():
+        return existing_transfer
+
+    profile = find_profile_by_handle(uow, capture.custom_id or "")
+    transfer = RemittanceTransfer(
+        user_id=profile.user_id if profile else None,
+        paypal_ref=capture.id,
+        custom_id=capture.custom_id,
+        sender_name=capture.payer_name or DEFAULT_SENDER_NAME,
+        currency=capture.currency,
+        gross_amount=capture.gross_amount,
+        created_at=uow.now,
+    )
+    # On PostgreSQL, a parallel delivery can insert the same paypal_ref first.
+    with suppress(IntegrityError), uow.session.begin_nested():
+        uow.insert_row(transfer)
+    return uow.session.exec(query).one()
+
+
+def _lock_recipient(uow: UnitOfWork, transfer: RemittanceTransfer) -> User | None:
+    if transfer.user_id is None:
+        return None
+    uow.publish_topics(transfer.user_id, Topic.REMITTANCES)
+    return lock_user(uow, transfer.user_id)

@@ -1,0 +1,66 @@
+"""Connects withdrawals to the operation dispatcher."""
+
+from dataclasses import dataclass
+
+from canji.core.events import Topic
+from canji.core.money import format_amount
+from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.banks.protocol import BankRail, Payout
+from canji.integrations.provider import ProviderResult
+from canji.money.operations.models import Rail
+from canji.money.transactions.details import WithdrawalDetails
+from canji.money.transactions.models import Transaction, get_details
+from canji.money.transactions.service import notify_transaction
+
+
+@dataclass(frozen=True)
+class PayoutHandler:
+    bank_rail: BankRail
+    rail: Rail = Rail.PAYOUTS
+
+    def submit_operation(self, transaction: Transaction) -> ProviderResult:
+        details = get_details(transaction, WithdrawalDetails)
+        payout = Payout(
+            reference=transaction.reference,
+            bank_code=details.bank_code,
+            account_number=details.account_number,
+            account_name=details.account_name,
+            amount=transaction.amount,
+        )
+        return self.bank_rail.submit_payout(payout)
+
+    def query_operation(self, transaction: Transaction) -> ProviderResult:
+        return self.bank_rail.query_payout(transaction.reference)
+
+    def record_completion(
+        self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
+    ) -> None:
+        details = get_details(transaction, WithdrawalDetails)
+        amount = format_amount(transaction.amount, transaction.asset_code)
+        body = f"{amount} was paid to {details.account_name} at {details.bank_name}."
+        notify_transaction(uow, transaction, title="Withdrawal paid", body=body)
+
+    def record_reversal(
+        self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
+    ) -> None:
+        details = get_details(transaction, WithdrawalDetails)
+        amount = format_amount(transaction.amount, transaction.asset_code)
+        body = f"{details.bank_name} couldn’t pay your withdrawal. {amount} is back in your wallet."
+        notify_transaction(uow, transaction, title="Withdrawal returned", body=body)
+
+
+def record_payout_delay(uow: UnitOfWork, transaction: Transaction) -> None:
+    """Mark the withdrawal as delayed and notify its user, once."""
+    details = get_details(transaction, WithdrawalDetails)
+    if details.is_delayed:
+        return
+    transaction.details = details.model_copy(update={"is_delayed": True})
+    uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
+    amount = format_amount(transaction.amount, transaction.asset_code)
+    notify_transaction(
+        uow,
+        transaction,
+        title="Your withdrawal is taking longer",
+        body=f"{details.bank_name} hasn’t confirmed your {amount} yet. "
+        "Your money is safe, and we’ll keep checking.",
+    )

@@ -1,0 +1,75 @@
+from decimal import Decimal
+from uuid import UUID
+
+from canji.accounts.users.models import User
+from canji.accounts.users.ownership import get_row
+from canji.core.amount_bounds import enforce_minimum
+from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import validate_precision
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.models import LedgerAccount
+from canji.money.limits.daily import enforce_daily_limit
+from canji.money.operations.models import Rail
+from canji.money.operations.service import start_operation
+from canji.money.transactions.details import WithdrawalDetails
+from canji.money.transactions.models import Transaction, TransactionType
+from canji.products.bank_accounts.models import BankAccount
+from canji.products.trades.service import confirm_quote, get_open_quote
+
+MIN_WITHDRAWAL_NGN = Decimal("1000.00")
+
+
+def create_withdrawal(
+    uow: UnitOfWork,
+    user: User,
+    *,
+    bank_account_id: UUID,
+    amount: Decimal,
+    quote_id: UUID | None = None,
+) -> Transaction:
+    """Lock amount of the locked user's Naira and queue its payout.
+
+    With quote_id this is a cash-out: the quote is executed first, in the same database transaction.
+    Raises not_found, validation_failed, below_minimum, daily_limit_exceeded, insufficient_funds and
+    whatever confirm_quote raises.
+    """
+    account = get_row(uow, BankAccount, bank_account_id, user_id=user.id)
+    amount = validate_precision(amount, AssetCode.NGN)
+    enforce_minimum(amount, MIN_WITHDRAWAL_NGN, AssetCode.NGN)
+    enforce_daily_limit(uow, user, amount)
+    trade = None if quote_id is None else _execute_cash_out_trade(uow, user, quote_id, amount)
+
+    transaction = Transaction(
+        user_id=user.id,
+        type=TransactionType.WITHDRAW,
+        asset_code=AssetCode.NGN,
+        amount=amount,
+        platform_account=LedgerAccount.BANK_SETTLEMENT,
+        counterparty=account.account_name,
+        limit_value_ngn=amount,
+        details=WithdrawalDetails(
+            bank_code=account.bank_code,
+            bank_name=account.bank_name,
+            account_number=account.account_number,
+            account_name=account.account_name,
+            sold_asset_code=trade.asset_code if trade else None,
+            sold_amount=trade.amount if trade else None,
+        ),
+    )
+    start_operation(uow, user, transaction, Rail.PAYOUTS)
+    return transaction
+
+
+def _execute_cash_out_trade(
+    uow: UnitOfWork, user: User, quote_id: UUID, amount: Decimal
+) -> Transaction:
+    quote = get_open_quote(uow, user_id=user.id, quote_id=quote_id)
+    if quote.to_asset is not AssetCode.NGN or quote.to_amount < amount:
+        raise ApiError(
+            ErrorCode.VALIDATION_FAILED,
+            f"quote to_amount={quote.to_amount:f} {quote.to_asset} "
+            f"does not cover amount={amount:f} NGN",
+            field="quoteId",
+        )
+    return confirm_quote(uow, user, quote_id=quote_id)

@@ -1,0 +1,109 @@
+from dataclasses import dataclass, replace
+from functools import lru_cache
+from uuid import UUID
+
+from pydantic_core import from_json
+from sqlmodel import bindparam, col, select, union_all
+
+from canji.core.assets import AssetCode
+from canji.core.columns import ColumnQuery, ColumnValues, select_undecoded_columns
+from canji.core.identifiers import parse_reference
+from canji.core.pagination import Page, PageRequest, build_next_cursor, restrict_to_page
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.transactions.models import (
+    CREDIT_TYPES,
+    Transaction,
+    TransactionStatus,
+    TransactionType,
+)
+from canji.money.transactions.schemas import TransactionSummary
+from canji.money.transactions.search import normalize_search_text
+
+SUMMARY_COLUMN_NAMES = [name for name in TransactionSummary.model_fields if name != "is_credit"]
+SUMMARY_QUERY = select_undecoded_columns(Transaction, SUMMARY_COLUMN_NAMES)
+
+
+@dataclass(frozen=True)
+class TransactionFilters:
+    types: frozenset[TransactionType] = frozenset()
+    asset_code: AssetCode | None = None
+    status: TransactionStatus | None = None
+    search: str | None = None
+    reference: str | None = None
+
+    @property
+    def search_text(self) -> str:
+        return normalize_search_text(self.search) if self.search else ""
+
+    @property
+    def can_scan_history(self) -> bool:
+        """Whether no index covers the filters, so that one page can read every transaction."""
+        return bool(self.search or (self.status and (self.types or self.asset_code)))
+
+
+def list_transactions(
+    uow: UnitOfWork, *, user_id: UUID, filters: TransactionFilters, page: PageRequest
+) -> Page[TransactionSummary]:
+    """Return a page of transactions, newest first. A trade matches either of its assets."""
+    # A whole reference is found through its index, and any other text as a substring.
+    if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
+        filters = replace(filters, search=None, reference=reference)
+    rows = uow.session.exec(_build_page_query(filters, page), params={"user_id": user_id})
+    summaries = [_build_summary(row) for row in rows]
+    return Page(items=summaries[: page.limit], next_cursor=build_next_cursor(summaries, page))
+
+
+def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
+    reference = parse_reference(search)
+    if reference is None:
+        return None
+    query = select(Transaction.reference).where(
+        Transaction.reference == reference,
+        Transaction.user_id == user_id,
+    )
+    return uow.session.exec(query).first()
+
+
+@lru_cache
+def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQuery:
+    """Cached, because all users request the same first pages. user_id is a parameter."""
+    query = SUMMARY_QUERY.where(Transaction.user_id == bindparam("user_id"))
+    if filters.status:
+        query = query.where(Transaction.status == filters.status)
+    if filters.reference:
+        query = query.where(Transaction.reference == filters.reference)
+    if search_text := filters.search_text:
+        query = query.where(col(Transaction.search_text).contains(search_text, autoescape=True))
+    query = _merge_queries(_split_query(query, filters), page)
+    return restrict_to_page(query, table=Transaction, page=page)
+
+
+def _split_query(query: ColumnQuery, filters: TransactionFilters) -> list[ColumnQuery]:
+    """Return a query per type and asset column. With OR or IN, no index is read in page order."""
+    queries = [query]
+    if filters.types:
+        queries = [query.where(Transaction.type == value) for value in filters.types]
+    if filters.asset_code:
+        queries = [
+            type_query.where(column == filters.asset_code)
+            for type_query in queries
+            for column in (Transaction.asset_code, Transaction.to_asset_code)
+        ]
+    return queries
+
+
+def _merge_queries(queries: list[ColumnQuery], page: PageRequest) -> ColumnQuery:
+    if len(queries) == 1:
+        return queries[0]
+    page_id_queries = [
+        select(restrict_to_page(query, table=Transaction, page=page).subquery().c.id)
+        for query in queries
+    ]
+    is_on_any_page = col(Transaction.id).in_(union_all(*page_id_queries))
+    return SUMMARY_QUERY.where(is_on_any_page)
+
+
+def _build_summary(row: ColumnValues) -> TransactionSummary:
+    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True))
+    fields.update(details=from_json(fields["details"]), is_credit=fields["type"] in CREDIT_TYPES)
+    return TransactionSummary.model_validate(fields)

@@ -1,7 +1,0 @@
-from canji.dependencies import Dependencies
-from canji.operations.dispatcher import dispatch_due_operations
-from canji.transfers.handler import TransferHandler
-
-
-def dispatch_transfers(dependencies: Dependencies) -> None:
-    dispatch_due_operations(dependencies, TransferHandler(dependencies))

@@ -1,6 +1,0 @@
-"""Limits indexed by kyc_tier. The daily limit is a setting."""
-
-from decimal import Decimal
-
-MAX_LOAN_LIMITS_NGN = (Decimal("0.00"), Decimal("200000.00"), Decimal("500000.00"))
-HOLD_THRESHOLDS_USD = (Decimal("200.00"), Decimal("1000.00"), Decimal("1000.00"))
