@@ -4,23 +4,34 @@ import prettierConfig from "eslint-config-prettier";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
 const APP_SOURCE = "packages/mobile/src";
-const TEST_FILES = ["**/*.test.{ts,tsx,android.tsx}"];
+const TEST_FILES = ["**/*.test.{ts,tsx,android.tsx,native.tsx}"];
 
-/** Lets `directories` import only types from the higher `layers`, and nothing from dev/. */
-function restrictImports(directories, layers) {
+/** Lowest first. The directories of one layer may import each other and the layers before it. */
+const LAYERS = [
+  ["routes", "services", "store", "theme", "utils"],
+  ["components", "hooks", "svgs"],
+  ["features/account"],
+  ["features/money"],
+  ["features/products"],
+  ["features/wallet"],
+  ["features/access"],
+  ["navigation", "providers"],
+];
+
+function restrictImports(directories, layerIndex) {
+  const higherDirectories = LAYERS.slice(layerIndex + 1).flat();
   const patterns = [
     { group: ["**/dev/**", "@testing/*"] },
-    ...layers.map((layer) => ({
-      group: [`@/${layer}/*`],
-      allowTypeImports: true,
+    { group: ["../*"], message: "Import another directory through @/." },
+    ...higherDirectories.map((directory) => ({
+      group: [`@/${directory}/*`],
+      message: `${directory} is a higher layer.`,
     })),
   ];
   return {
     files: directories.map((directory) => `${APP_SOURCE}/${directory}/**`),
     ignores: TEST_FILES,
-    rules: {
-      "@typescript-eslint/no-restricted-imports": ["error", { patterns }],
-    },
+    rules: { "no-restricted-imports": ["error", { patterns }] },
   };
 }
 
@@ -78,14 +89,5 @@ export default defineConfig(
       "no-restricted-globals": ["error", "__DEV__", "window", "document"],
     },
   },
-  restrictImports(["navigation"], []),
-  restrictImports(["features", "providers"], ["navigation"]),
-  restrictImports(
-    ["components", "hooks", "svgs"],
-    ["navigation", "features", "providers"],
-  ),
-  restrictImports(
-    ["services", "store", "theme", "utils"],
-    ["navigation", "features", "providers", "components", "hooks"],
-  ),
+  LAYERS.map(restrictImports),
 );

@@ -2,19 +2,21 @@ import { relaunchAfterDays } from "../support/clock";
 import { expect, test } from "../support/fixtures";
 import { openInvestTab } from "../support/investments";
 
-test("refuses $9 and starts an investment of $10", async ({
-  app,
-  simulator,
-}) => {
-  const customer = await app.openWallet({ balances: { USD: "50" } });
+test("refuses $9 for a plan with a minimum of $10", async ({ app }) => {
+  await app.openWallet({ balances: { USD: "50" } });
   await openInvestTab(app);
   await app.pressControl(/^Starter/);
 
   await app.typeAmount("9");
   await expect(app.getText("The minimum for this plan is $10.")).toBeVisible();
   await expect(app.getControl("Review investment")).toBeDisabled();
+});
 
-  await app.pressControl("Delete digit");
+test("starts an investment of $10", async ({ app, simulator }) => {
+  const customer = await app.openWallet({ balances: { USD: "50" } });
+  await openInvestTab(app);
+  await app.pressControl(/^Starter/);
+
   await app.typeAmount("10");
   await app.pressControl("Review investment");
   await app.enterPin(customer.pin);

@@ -21,7 +21,14 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ["ios", "android"].map(createProject),
+  projects: [
+    createProject("ios"),
+    // A screen test runs under both presets only if it covers a difference between the platforms.
+    {
+      ...createProject("android"),
+      testMatch: ["**/*.test.ts", "**/*.test.{android,native}.tsx"],
+    },
+  ],
   globalSetup: "<rootDir>/testing/globalSetup.ts",
   globalTeardown: "<rootDir>/testing/globalTeardown.ts",
   testTimeout: 120_000,

@@ -1455,7 +1455,7 @@ export type ListTicketsApiArg = {
 export type CreateTicketApiResponse =
   /** status 200 Successful Response */ TicketResponse;
 export type CreateTicketApiArg = {
-  "Idempotency-Key"?: string | null;
+  "Idempotency-Key": string;
   ticketRequest: TicketRequest;
 };
 export type GetTicketApiResponse =
@@ -1467,7 +1467,7 @@ export type AddTicketMessageApiResponse =
   /** status 200 Successful Response */ TicketResponse;
 export type AddTicketMessageApiArg = {
   ticketId: string;
-  "Idempotency-Key"?: string | null;
+  "Idempotency-Key": string;
   ticketMessageRequest: TicketMessageRequest;
 };
 export type CloseTicketApiResponse =

@@ -1,5 +1,5 @@
-import { RegionPickerScreen } from "@/features/contacts/RegionPickerScreen";
-import { useRetryRevocation } from "@/features/sessions/useSignOut";
+import { RegionPickerScreen } from "@/features/account/contacts/RegionPickerScreen";
+import { useRetryRevocation } from "@/features/account/sessions/useSignOut";
 import { useAppSelector } from "@/store/hooks";
 import type { RootState } from "@/store/rootReducer";
 

@@ -9,14 +9,14 @@ import { useEffect, useMemo } from "react";
 
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { AppLock } from "@/features/appLock/AppLock";
-import { useAppSwitcherCover } from "@/features/appLock/useAppSwitcherCover";
+import { AppLock } from "@/features/account/appLock/AppLock";
+import { useAppSwitcherCover } from "@/features/account/appLock/useAppSwitcherCover";
 import { SheetProvider } from "@/providers/SheetProvider";
+import type { RootParamList } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
 import { useColors } from "@/theme";
 
 import { AccessNavigator } from "./AccessNavigator";
-import type { RootParamList } from "./routes";
 import { WalletNavigator } from "./WalletNavigator";
 
 export function AppNavigation() {

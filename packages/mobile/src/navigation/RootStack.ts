@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import type { RootParamList } from "./routes";
+import type { RootParamList } from "@/routes";
 
 export const RootStack = createNativeStackNavigator<RootParamList>();

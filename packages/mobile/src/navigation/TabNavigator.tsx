@@ -5,19 +5,12 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/Icon";
-import type { ActivityFilters } from "@/features/activity/activityFilters";
-import { ActivityScreen } from "@/features/activity/ActivityScreen";
-import { BillsScreen } from "@/features/bills/BillsScreen";
-import { HomeScreen } from "@/features/home/HomeScreen";
-import { InvestScreen } from "@/features/investments/InvestScreen";
+import { BillsScreen } from "@/features/products/bills/BillsScreen";
+import { InvestScreen } from "@/features/products/investments/InvestScreen";
+import { ActivityScreen } from "@/features/wallet/activity/ActivityScreen";
+import { HomeScreen } from "@/features/wallet/home/HomeScreen";
+import type { TabParamList } from "@/routes/wallet";
 import { spacing, textVariants, useColors } from "@/theme";
-
-export type TabParamList = {
-  Home: undefined;
-  Bills: undefined;
-  Invest: undefined;
-  Activity: ActivityFilters | undefined;
-};
 
 const TAB_BAR_HEIGHT = 62;
 

@@ -1,6 +1,6 @@
-import { useLiveUpdates } from "@/features/liveUpdates/useLiveUpdates";
-import { usePushNotifications } from "@/features/notifications/usePushNotifications";
-import { useResumeUnresolvedPayment } from "@/features/payments/useResumeUnresolvedPayment";
+import { useLiveUpdates } from "@/features/account/sessions/useLiveUpdates";
+import { useResumeUnresolvedPayment } from "@/features/money/payments/useResumeUnresolvedPayment";
+import { usePushNotifications } from "@/features/wallet/notifications/usePushNotifications";
 
 import { activityScreens } from "./groups/activity";
 import { billsScreens } from "./groups/bills";

@@ -1,18 +1,8 @@
-import type { AssetCode } from "@canji/api-client";
-
-import { StatementScreen } from "@/features/activity/StatementScreen";
-import { NotificationSettingsScreen } from "@/features/notifications/NotificationSettingsScreen";
-import { NotificationsScreen } from "@/features/notifications/NotificationsScreen";
-import { TransactionScreen } from "@/features/transactions/TransactionScreen";
-
-import { RootStack } from "../RootStack";
-
-export type ActivityParamList = {
-  Transaction: { transactionId: string };
-  Statement: { assetCode?: AssetCode };
-  Notifications: undefined;
-  NotificationSettings: undefined;
-};
+import { TransactionScreen } from "@/features/money/transactions/TransactionScreen";
+import { StatementScreen } from "@/features/wallet/activity/StatementScreen";
+import { NotificationSettingsScreen } from "@/features/wallet/notifications/NotificationSettingsScreen";
+import { NotificationsScreen } from "@/features/wallet/notifications/NotificationsScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const activityScreens = (
   <RootStack.Group>

@@ -1,16 +1,5 @@
-import type { BillCategory, RecentBillResponse } from "@canji/api-client";
-
-import { PayBillScreen } from "@/features/bills/PayBillScreen";
-
-import { RootStack } from "../RootStack";
-
-export type BillsParamList = {
-  PayBill: {
-    category: BillCategory;
-    previousBill?: RecentBillResponse;
-    initialValues?: { customerRef: string; amount: string };
-  };
-};
+import { PayBillScreen } from "@/features/products/bills/PayBillScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const billsScreens = (
   <RootStack.Group>

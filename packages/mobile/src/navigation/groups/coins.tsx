@@ -1,22 +1,10 @@
-import type { AddressBookEntryResponse, AssetCode } from "@canji/api-client";
-
-import { AddAddressScreen } from "@/features/addressBook/AddAddressScreen";
-import { AddressBookScreen } from "@/features/addressBook/AddressBookScreen";
-import { SavedAddressScreen } from "@/features/addressBook/SavedAddressScreen";
-import { ReceiveScreen } from "@/features/receive/ReceiveScreen";
-import { SendScreen } from "@/features/send/SendScreen";
-import { TransferScreen } from "@/features/transfer/TransferScreen";
-
-import { RootStack } from "../RootStack";
-
-export type CoinsParamList = {
-  Send: { assetCode?: AssetCode; address?: string } | undefined;
-  Transfer: { assetCode?: AssetCode; phone?: string };
-  Receive: { assetCode?: AssetCode } | undefined;
-  AddressBook: undefined;
-  AddAddress: { assetCode?: AssetCode; address?: string } | undefined;
-  SavedAddress: { entry: AddressBookEntryResponse };
-};
+import { AddAddressScreen } from "@/features/money/addressBook/AddAddressScreen";
+import { AddressBookScreen } from "@/features/money/addressBook/AddressBookScreen";
+import { SavedAddressScreen } from "@/features/money/addressBook/SavedAddressScreen";
+import { ReceiveScreen } from "@/features/products/receive/ReceiveScreen";
+import { SendScreen } from "@/features/products/send/SendScreen";
+import { TransferScreen } from "@/features/products/transfer/TransferScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const coinsScreens = (
   <RootStack.Group>

@@ -1,14 +1,7 @@
-import { IdentityScreen } from "@/features/identity/IdentityScreen";
-import { UploadIdDocumentScreen } from "@/features/identity/UploadIdDocumentScreen";
-import { VerifyIdentityScreen } from "@/features/identity/VerifyIdentityScreen";
-
-import { RootStack } from "../RootStack";
-
-export type IdentityParamList = {
-  Identity: undefined;
-  VerifyIdentity: undefined;
-  UploadIdDocument: undefined;
-};
+import { IdentityScreen } from "@/features/wallet/identity/IdentityScreen";
+import { UploadIdDocumentScreen } from "@/features/wallet/identity/UploadIdDocumentScreen";
+import { VerifyIdentityScreen } from "@/features/wallet/identity/VerifyIdentityScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const identityScreens = (
   <RootStack.Group>

@@ -1,16 +1,8 @@
-import { InvestmentHistoryScreen } from "@/features/investments/InvestmentHistoryScreen";
-import { InvestmentResultScreen } from "@/features/investments/InvestmentResultScreen";
-import { InvestmentScreen } from "@/features/investments/InvestmentScreen";
-import { NewInvestmentScreen } from "@/features/investments/NewInvestmentScreen";
-
-import { RootStack } from "../RootStack";
-
-export type InvestmentsParamList = {
-  InvestmentHistory: undefined;
-  NewInvestment: { planId: string };
-  Investment: { investmentId: string };
-  InvestmentResult: { investmentId: string };
-};
+import { InvestmentHistoryScreen } from "@/features/products/investments/InvestmentHistoryScreen";
+import { InvestmentResultScreen } from "@/features/products/investments/InvestmentResultScreen";
+import { InvestmentScreen } from "@/features/products/investments/InvestmentScreen";
+import { NewInvestmentScreen } from "@/features/products/investments/NewInvestmentScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const investmentsScreens = (
   <RootStack.Group>

@@ -1,18 +1,9 @@
-import { BorrowScreen } from "@/features/loans/BorrowScreen";
-import { LoanHistoryScreen } from "@/features/loans/LoanHistoryScreen";
-import { LoanRepaymentsScreen } from "@/features/loans/LoanRepaymentsScreen";
-import { LoanScreen } from "@/features/loans/LoanScreen";
-import { RepayLoanScreen } from "@/features/loans/RepayLoanScreen";
-
-import { RootStack } from "../RootStack";
-
-export type LoansParamList = {
-  Borrow: undefined;
-  LoanHistory: undefined;
-  Loan: { loanId: string; isNewApplication?: boolean };
-  LoanRepayments: { loanId: string };
-  RepayLoan: { loanId: string };
-};
+import { BorrowScreen } from "@/features/products/loans/BorrowScreen";
+import { LoanHistoryScreen } from "@/features/products/loans/LoanHistoryScreen";
+import { LoanRepaymentsScreen } from "@/features/products/loans/LoanRepaymentsScreen";
+import { LoanScreen } from "@/features/products/loans/LoanScreen";
+import { RepayLoanScreen } from "@/features/products/loans/RepayLoanScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const loansScreens = (
   <RootStack.Group>

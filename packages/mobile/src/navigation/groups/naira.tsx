@@ -1,24 +1,9 @@
-import type { AssetCode, Bank, BankAccountResponse } from "@canji/api-client";
-
-import { AddBankAccountScreen } from "@/features/bankAccounts/AddBankAccountScreen";
-import { BankAccountsScreen } from "@/features/bankAccounts/BankAccountsScreen";
-import { BankPickerScreen } from "@/features/bankAccounts/BankPickerScreen";
-import { FundScreen } from "@/features/funding/FundScreen";
-import { WithdrawScreen } from "@/features/withdrawals/WithdrawScreen";
-
-import { RootStack } from "../RootStack";
-
-export type NairaParamList = {
-  /** `assetCode` is the asset that the user was short of. */
-  Fund: { assetCode?: AssetCode; bank?: Bank; opensUssd?: boolean } | undefined;
-  /** `bankAccount` is not an id, because a new account is not yet in the cached list. */
-  Withdraw:
-    { sourceAsset?: AssetCode; bankAccount?: BankAccountResponse } | undefined;
-  BankAccounts: undefined;
-  AddBankAccount: { isForWithdrawal?: boolean; bank?: Bank } | undefined;
-  /** Sets the `bank` parameter of `returnRoute`. */
-  BankPicker: { returnRoute: "AddBankAccount" | "Fund"; isUssdOnly?: boolean };
-};
+import { AddBankAccountScreen } from "@/features/money/bankAccounts/AddBankAccountScreen";
+import { BankAccountsScreen } from "@/features/money/bankAccounts/BankAccountsScreen";
+import { BankPickerScreen } from "@/features/money/bankAccounts/BankPickerScreen";
+import { FundScreen } from "@/features/products/funding/FundScreen";
+import { WithdrawScreen } from "@/features/products/withdrawals/WithdrawScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const nairaScreens = (
   <RootStack.Group>

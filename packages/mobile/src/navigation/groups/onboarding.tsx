@@ -1,22 +1,8 @@
-import type { CountryCode } from "libphonenumber-js";
-
-import { ChangeContactsScreen } from "@/features/onboarding/ChangeContactsScreen";
-import { CreatePinScreen } from "@/features/onboarding/CreatePinScreen";
-import { CurrencyScreen } from "@/features/onboarding/CurrencyScreen";
-import { PhoneCodeScreen } from "@/features/onboarding/PhoneCodeScreen";
-
-import { RootStack } from "../RootStack";
-
-export type OnboardingParamList = {
-  OnboardingCurrency: undefined;
-  PhoneCode: undefined;
-  ChangeContacts: { region: CountryCode } | undefined;
-  RegionPicker: {
-    returnRoute: "SignUp" | "ChangeContacts";
-    region: CountryCode;
-  };
-  CreatePin: undefined;
-};
+import { ChangeContactsScreen } from "@/features/access/onboarding/ChangeContactsScreen";
+import { CreatePinScreen } from "@/features/access/onboarding/CreatePinScreen";
+import { CurrencyScreen } from "@/features/access/onboarding/CurrencyScreen";
+import { PhoneCodeScreen } from "@/features/access/onboarding/PhoneCodeScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const registrationScreens = (
   <RootStack.Group>

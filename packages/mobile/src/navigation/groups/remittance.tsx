@@ -1,12 +1,6 @@
-import { RemittanceScreen } from "@/features/remittance/RemittanceScreen";
-import { RemittanceTransferScreen } from "@/features/remittance/RemittanceTransferScreen";
-
-import { RootStack } from "../RootStack";
-
-export type RemittanceParamList = {
-  Remittance: undefined;
-  RemittanceTransfer: { transferId: string };
-};
+import { RemittanceScreen } from "@/features/products/remittance/RemittanceScreen";
+import { RemittanceTransferScreen } from "@/features/products/remittance/RemittanceTransferScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const remittanceScreens = (
   <RootStack.Group>

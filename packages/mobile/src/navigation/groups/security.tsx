@@ -1,26 +1,12 @@
-import type { CodeDelivery } from "@canji/api-client";
-
-import { ChangePinScreen } from "@/features/pins/ChangePinScreen";
-import { ForgotPinScreen } from "@/features/pins/ForgotPinScreen";
-import { ResetPinEmailCodeScreen } from "@/features/pins/ResetPinEmailCodeScreen";
-import { ResetPinScreen } from "@/features/pins/ResetPinScreen";
-import { ChangeEmailScreen } from "@/features/profile/ChangeEmailScreen";
-import { ProfileScreen } from "@/features/profile/ProfileScreen";
-import { VerifyEmailScreen } from "@/features/profile/VerifyEmailScreen";
-import { DevicesScreen } from "@/features/sessions/DevicesScreen";
-
-import { RootStack } from "../RootStack";
-
-export type SecurityParamList = {
-  Profile: undefined;
-  ChangeEmail: undefined;
-  VerifyEmail: { email: string; delivery: CodeDelivery };
-  ChangePin: undefined;
-  ForgotPin: undefined;
-  ResetPinEmailCode: { delivery: CodeDelivery };
-  ResetPin: { delivery: CodeDelivery };
-  Devices: undefined;
-};
+import { ForgotPinScreen } from "@/features/account/pinResets/ForgotPinScreen";
+import { ResetPinEmailCodeScreen } from "@/features/account/pinResets/ResetPinEmailCodeScreen";
+import { ResetPinScreen } from "@/features/account/pinResets/ResetPinScreen";
+import { ChangePinScreen } from "@/features/account/pins/ChangePinScreen";
+import { ChangeEmailScreen } from "@/features/account/profile/ChangeEmailScreen";
+import { ProfileScreen } from "@/features/account/profile/ProfileScreen";
+import { VerifyEmailScreen } from "@/features/account/profile/VerifyEmailScreen";
+import { DevicesScreen } from "@/features/account/sessions/DevicesScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const securityScreens = (
   <RootStack.Group>

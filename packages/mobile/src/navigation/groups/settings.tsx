@@ -1,14 +1,7 @@
-import { DeleteAccountScreen } from "@/features/accountStatus/DeleteAccountScreen";
-import { FreezeAccountScreen } from "@/features/accountStatus/FreezeAccountScreen";
-import { SettingsScreen } from "@/features/settings/SettingsScreen";
-
-import { RootStack } from "../RootStack";
-
-export type SettingsParamList = {
-  Settings: undefined;
-  FreezeAccount: undefined;
-  DeleteAccount: undefined;
-};
+import { DeleteAccountScreen } from "@/features/account/accountStatus/DeleteAccountScreen";
+import { FreezeAccountScreen } from "@/features/account/accountStatus/FreezeAccountScreen";
+import { SettingsScreen } from "@/features/account/settings/SettingsScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const settingsScreens = (
   <RootStack.Group>

@@ -1,21 +1,9 @@
-import type { CodeDelivery, SmsChallenge } from "@canji/api-client";
-import type { CountryCode } from "libphonenumber-js";
-
-import { SignUpScreen } from "@/features/onboarding/SignUpScreen";
-import { SignInEmailCodeScreen } from "@/features/signIn/SignInEmailCodeScreen";
-import { SignInScreen } from "@/features/signIn/SignInScreen";
-import { SignInSmsCodeScreen } from "@/features/signIn/SignInSmsCodeScreen";
-import { WelcomeScreen } from "@/features/welcome/WelcomeScreen";
-
-import { RootStack } from "../RootStack";
-
-export type SignedOutParamList = {
-  Welcome: undefined;
-  SignUp: { region: CountryCode } | undefined;
-  SignIn: undefined;
-  SignInEmailCode: { email: string; delivery: CodeDelivery };
-  SignInSmsCode: SmsChallenge;
-};
+import { SignUpScreen } from "@/features/access/onboarding/SignUpScreen";
+import { SignInEmailCodeScreen } from "@/features/access/signIn/SignInEmailCodeScreen";
+import { SignInScreen } from "@/features/access/signIn/SignInScreen";
+import { SignInSmsCodeScreen } from "@/features/access/signIn/SignInSmsCodeScreen";
+import { WelcomeScreen } from "@/features/access/welcome/WelcomeScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const signedOutScreens = (
   <RootStack.Group>

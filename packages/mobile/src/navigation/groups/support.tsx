@@ -1,23 +1,7 @@
-import type { UploadResponse } from "@canji/api-client";
-
-import { NewTicketScreen } from "@/features/support/NewTicketScreen";
-import { SupportScreen } from "@/features/support/SupportScreen";
-import { TicketScreen } from "@/features/support/TicketScreen";
-
-import { RootStack } from "../RootStack";
-
-export type SupportParamList = {
-  Support: undefined;
-  NewTicket:
-    | {
-        transactionId?: string;
-        subject?: string;
-        body?: string;
-        upload?: UploadResponse;
-      }
-    | undefined;
-  Ticket: { ticketId: string };
-};
+import { NewTicketScreen } from "@/features/wallet/support/NewTicketScreen";
+import { SupportScreen } from "@/features/wallet/support/SupportScreen";
+import { TicketScreen } from "@/features/wallet/support/TicketScreen";
+import { RootStack } from "@/navigation/RootStack";
 
 export const supportScreens = (
   <RootStack.Group>

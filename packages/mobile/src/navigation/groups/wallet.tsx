@@ -1,21 +1,9 @@
-import type { AssetCode, TradeType } from "@canji/api-client";
-import type { NavigatorScreenParams } from "@react-navigation/native";
-
-import { AssetScreen } from "@/features/assets/AssetScreen";
-import { CheckingPaymentScreen } from "@/features/payments/CheckingPaymentScreen";
-import { TradeScreen } from "@/features/trade/TradeScreen";
-import { ResultScreen } from "@/features/transactions/ResultScreen";
-
-import { RootStack } from "../RootStack";
-import { TabNavigator, type TabParamList } from "../TabNavigator";
-
-export type WalletParamList = {
-  Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Asset: { assetCode: AssetCode };
-  Trade: { type: TradeType; assetCode?: AssetCode; amount?: string };
-  CheckingPayment: undefined;
-  Result: { transactionId: string };
-};
+import { CheckingPaymentScreen } from "@/features/money/payments/CheckingPaymentScreen";
+import { ResultScreen } from "@/features/money/transactions/ResultScreen";
+import { TradeScreen } from "@/features/products/trade/TradeScreen";
+import { AssetScreen } from "@/features/wallet/assets/AssetScreen";
+import { RootStack } from "@/navigation/RootStack";
+import { TabNavigator } from "@/navigation/TabNavigator";
 
 export const walletScreens = (
   <RootStack.Group>

@@ -1,0 +1,77 @@
+import {
+  hasErrorCode,
+  useEnsurePhoneCodeMutation,
+  useVerifyPhoneMutation,
+} from "@canji/api-client";
+import { useEffect } from "react";
+
+import { ErrorBanner } from "@/components/Banner";
+import { Screen } from "@/components/Screen";
+import { ScreenIntro } from "@/components/ScreenIntro";
+import { Skeleton } from "@/components/Skeleton";
+import { TextButton } from "@/components/TextButton";
+import { CodeEntry } from "@/features/account/codes/CodeEntry";
+import { SupportContactLink } from "@/features/wallet/support/SupportContactLink";
+import { useProfile } from "@/hooks/useProfile";
+import type { ScreenProps } from "@/routes";
+import { sizes } from "@/theme";
+import { formatPhone } from "@/utils/phone";
+
+import { StepIndicator } from "./StepIndicator";
+
+export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
+  const { email, phone } = useProfile();
+  const [ensurePhoneCode, codeRequest] = useEnsurePhoneCodeMutation();
+  const [verifyPhone] = useVerifyPhoneMutation();
+  const delivery = codeRequest.data;
+  const changeNumberAction = {
+    label: "Change number",
+    onPress: () => navigation.navigate("ChangeContacts"),
+  };
+
+  // Repeating the request after a change of contacts also remounts the entry without its error.
+  useEffect(() => {
+    void ensurePhoneCode();
+  }, [email, ensurePhoneCode, phone]);
+
+  return (
+    <Screen
+      title={<StepIndicator step="code" />}
+      headerAction={<SupportContactLink label="Help" />}
+      onBack={() => navigation.popTo("OnboardingCurrency")}
+    >
+      <ScreenIntro
+        title="Enter your code"
+        message={
+          delivery
+            ? `We sent ${delivery.digitCount} digits to ${formatPhone(phone)}.`
+            : `Your code goes to ${formatPhone(phone)}.`
+        }
+      />
+      {codeRequest.isLoading && <Skeleton height={sizes.row} />}
+      {codeRequest.isError && (
+        <>
+          <ErrorBanner
+            error={codeRequest.error}
+            action={{ label: "Try again", onPress: ensurePhoneCode }}
+          />
+          <TextButton {...changeNumberAction} />
+        </>
+      )}
+      {delivery && (
+        <CodeEntry
+          key={delivery.codeId}
+          initialDelivery={delivery}
+          onSubmit={(codeAttempt) => verifyPhone({ codeAttempt }).unwrap()}
+          onRestart={ensurePhoneCode}
+          secondaryAction={changeNumberAction}
+          getErrorAction={(error) =>
+            hasErrorCode(error, "email_taken")
+              ? { ...changeNumberAction, label: "Change e-mail" }
+              : undefined
+          }
+        />
+      )}
+    </Screen>
+  );
+}

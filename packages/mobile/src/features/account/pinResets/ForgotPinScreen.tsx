@@ -1,0 +1,106 @@
+import {
+  useCreatePinResetPasskeyOptionsMutation,
+  useSendPinResetEmailCodeMutation,
+  useStartPinResetWithPasskeyMutation,
+  type PasskeyAssertion,
+} from "@canji/api-client";
+
+import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { IconList, type IconListItem } from "@/components/IconList";
+import { Screen } from "@/components/Screen";
+import { ScreenIntro } from "@/components/ScreenIntro";
+import { Column } from "@/components/Stack";
+import { TextButton } from "@/components/TextButton";
+import { PasskeyPromptButton } from "@/features/account/passkeys/PasskeyPromptButton";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useProfile } from "@/hooks/useProfile";
+import type { ScreenProps } from "@/routes";
+import { CoinIllustration } from "@/svgs/CoinIllustration";
+import { formatPhone } from "@/utils/phone";
+
+export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
+  const { email, phone } = useProfile();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
+  const [createOptions] = useCreatePinResetPasskeyOptionsMutation();
+  const [startWithPasskey] = useStartPinResetWithPasskeyMutation();
+  const [sendEmailCode, { isLoading, error }] =
+    useSendPinResetEmailCodeMutation();
+
+  async function submitAssertion(passkeyAssertion: PasskeyAssertion) {
+    const delivery = await startWithPasskey({ passkeyAssertion }).unwrap();
+    navigation.replace("ResetPin", { delivery });
+  }
+
+  async function requestEmailCode() {
+    const { data: delivery } = await sendEmailCode();
+    if (delivery) {
+      navigation.replace("ResetPinEmailCode", { delivery });
+    }
+  }
+
+  return (
+    <Screen
+      title="Forgotten PIN"
+      footer={
+        <>
+          <OfflineBanner message="Reconnect to continue." />
+          <ErrorBanner error={error} />
+          <PasskeyPromptButton
+            label="Use passkey"
+            loadOptions={() => createOptions().unwrap()}
+            onAssertion={submitAssertion}
+          />
+          {email !== null && (
+            <Button
+              label="E-mail me a code"
+              icon="email"
+              variant="secondary"
+              disabled={!isOnline}
+              isLoading={isLoading}
+              onPress={requestEmailCode}
+            />
+          )}
+        </>
+      }
+    >
+      <Column align="center" gap="md">
+        {!isCompact && <CoinIllustration symbol="lock" />}
+        <ScreenIntro
+          title="Reset your PIN"
+          message="This signs out your other devices."
+          align="center"
+        />
+      </Column>
+      <IconList items={listSteps(phone)} />
+      <TextButton
+        label="Can’t do this? Contact support"
+        onPress={() =>
+          navigation.navigate("NewTicket", { subject: "I can’t reset my PIN" })
+        }
+      />
+    </Screen>
+  );
+}
+
+function listSteps(phone: string): IconListItem[] {
+  return [
+    {
+      icon: "shield",
+      title: "Confirm it’s you",
+      subtitle: "With a passkey or an e-mail code",
+    },
+    {
+      icon: "keypad",
+      title: "Choose a new PIN",
+      subtitle: "The old one stops working",
+    },
+    {
+      icon: "smartphone",
+      title: "Enter an SMS code",
+      subtitle: `Sent to ${formatPhone(phone)}`,
+    },
+  ];
+}

@@ -1,0 +1,70 @@
+import { useResetPinMutation, type PinResetResponse } from "@canji/api-client";
+import { useState } from "react";
+
+import { Banner } from "@/components/Banner";
+import { OutcomeScreen } from "@/components/OutcomeScreen";
+import { Column } from "@/components/Stack";
+import { CodeStep } from "@/features/account/codes/CodeStep";
+import { NewPinEntry } from "@/features/account/pins/NewPinEntry";
+import { useProfile } from "@/hooks/useProfile";
+import type { ScreenProps } from "@/routes";
+import { formatDateTime, formatTime } from "@/utils/formatDate";
+import { formatPhone } from "@/utils/phone";
+
+/** The steps share one screen, which keeps the new PIN out of the navigation state. */
+export function ResetPinScreen({ route }: ScreenProps<"ResetPin">) {
+  const { delivery } = route.params;
+  const { phone } = useProfile();
+  const [newPin, setNewPin] = useState<string>();
+  const [resetPin, { data: result }] = useResetPinMutation();
+
+  if (result) {
+    return <ResetPinResult {...result} />;
+  }
+  if (newPin === undefined) {
+    return (
+      <NewPinEntry
+        header={{ title: "Forgotten PIN" }}
+        title="Choose a new PIN"
+        message="Your SMS code is on its way."
+        onSubmit={setNewPin}
+      />
+    );
+  }
+  return (
+    <CodeStep
+      header={{ title: "Forgotten PIN" }}
+      channel="sms"
+      message={`To save your new PIN, enter the ${delivery.digitCount} digits we sent to ${formatPhone(phone)}.`}
+      initialDelivery={delivery}
+      onSubmit={(attempt) =>
+        resetPin({ pinResetRequest: { ...attempt, newPin } }).unwrap()
+      }
+    />
+  );
+}
+
+function ResetPinResult({ lockedUntil, reviewEndsAt }: PinResetResponse) {
+  return (
+    <OutcomeScreen
+      symbol="success"
+      title="Your new PIN is set"
+      message="We’ve signed out your other devices."
+    >
+      <Column gap="sm">
+        {lockedUntil && (
+          <Banner
+            tone="warning"
+            icon="lock"
+            message={`After too many wrong PINs, payments stay paused until ${formatTime(lockedUntil)}.`}
+          />
+        )}
+        <Banner
+          tone="info"
+          icon="shield"
+          message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}.`}
+        />
+      </Column>
+    </OutcomeScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useListBanksQuery, type Bank } from "@canji/api-client";
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { EmptyState } from "@/components/EmptyState";
+import { ListRow } from "@/components/ListRow";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SearchField } from "@/components/SearchField";
+import { Column } from "@/components/Stack";
+import type { ScreenProps } from "@/routes";
+import { spacing } from "@/theme";
+
+import { BankMonogram } from "./BankMonogram";
+
+export function BankPickerScreen({
+  navigation,
+  route,
+}: ScreenProps<"BankPicker">) {
+  const { returnRoute, isUssdOnly } = route.params;
+  const insets = useSafeAreaInsets();
+  const query = useListBanksQuery();
+  const [searchText, setSearchText] = useState("");
+  const banks = query.data?.items.filter(
+    (bank) =>
+      (bank.supportsUssd || !isUssdOnly) && matchesSearch(bank, searchText),
+  );
+
+  return (
+    <Screen kind="close" title="Choose a bank" scrolls={false}>
+      <Column flex={1} gap="sm" style={styles.content}>
+        <SearchField
+          label="Search banks"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <QueryView query={query} subject="the banks">
+          {() => (
+            <FlashList
+              data={banks}
+              keyExtractor={(bank) => bank.code}
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+              maintainVisibleContentPosition={{ disabled: true }}
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={{ paddingBottom: insets.bottom }}
+              renderItem={({ item: bank }) => (
+                <ListRow
+                  leading={<BankMonogram bankName={bank.shortName} />}
+                  title={bank.shortName}
+                  subtitle={
+                    bank.name === bank.shortName ? undefined : bank.name
+                  }
+                  onPress={() =>
+                    navigation.popTo(returnRoute, { bank }, { merge: true })
+                  }
+                />
+              )}
+              ListEmptyComponent={
+                <EmptyState
+                  symbol="search"
+                  title="No bank by that name"
+                  message={
+                    isUssdOnly
+                      ? "Check the spelling. If your bank has no USSD, use a bank transfer."
+                      : "Check the spelling, or try the first few letters."
+                  }
+                  action={{
+                    label: "Show all banks",
+                    onPress: () => setSearchText(""),
+                  }}
+                />
+              }
+            />
+          )}
+        </QueryView>
+      </Column>
+    </Screen>
+  );
+}
+
+/** Ignores case, spaces and punctuation, so "gt bank" finds GTBank. */
+function matchesSearch(bank: Bank, searchText: string): boolean {
+  const normalizeName = (name: string) =>
+    name.toLowerCase().replace(/[\s.()-]/g, "");
+  return [bank.name, bank.shortName].some((name) =>
+    normalizeName(name).includes(normalizeName(searchText)),
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.edge, paddingTop: spacing.sm },
+});

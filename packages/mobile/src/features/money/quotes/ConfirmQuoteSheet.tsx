@@ -1,0 +1,71 @@
+import { hasErrorCode, type QuoteResponse } from "@canji/api-client";
+import type { ReactNode } from "react";
+
+import {
+  ConfirmPaymentSheet,
+  type ConfirmPaymentSheetProps,
+} from "@/features/money/payments/ConfirmPaymentSheet";
+import type { Payment } from "@/store/paymentSlice";
+
+import { ExpiredQuoteNotice } from "./ExpiredQuoteNotice";
+import { QuoteCountdown } from "./QuoteCountdown";
+import { QuoteSummary } from "./QuoteSummary";
+import type { QuoteReview } from "./useQuoteReview";
+
+type ConfirmQuoteSheetProps = Pick<
+  ConfirmPaymentSheetProps,
+  "title" | "renderPasskeyButton"
+> & {
+  review: QuoteReview;
+  buildPayment: (quote: QuoteResponse) => Payment;
+  renderDetails?: (quote: QuoteResponse) => ReactNode;
+};
+
+/** Confirms a payment at a quote. Its numbers never change until the user accepts a new quote. */
+export function ConfirmQuoteSheet({
+  review,
+  buildPayment,
+  renderDetails,
+  ...sheetProps
+}: ConfirmQuoteSheetProps) {
+  const { liveQuote, reviewedQuote, isOpen, openReview, closeReview } = review;
+  if (!reviewedQuote) {
+    return null;
+  }
+
+  const isExpired = liveQuote.quote?.id !== reviewedQuote.id;
+  const expiryNotice = (
+    <ExpiredQuoteNotice
+      expiredQuote={reviewedQuote}
+      liveQuote={liveQuote}
+      onAccept={openReview}
+      onCancel={closeReview}
+    />
+  );
+
+  return (
+    <ConfirmPaymentSheet
+      {...sheetProps}
+      isOpen={isOpen}
+      titleAccessory={
+        liveQuote.quote && (
+          <QuoteCountdown key={liveQuote.quote.id} quote={liveQuote.quote} />
+        )
+      }
+      payment={buildPayment(reviewedQuote)}
+      interruption={
+        isExpired
+          ? { title: "Quote expired", content: expiryNotice }
+          : undefined
+      }
+      onRefused={(error) =>
+        hasErrorCode(error, "quote_expired") && liveQuote.renewQuote()
+      }
+      onClose={closeReview}
+    >
+      <QuoteSummary quote={reviewedQuote}>
+        {renderDetails?.(reviewedQuote)}
+      </QuoteSummary>
+    </ConfirmPaymentSheet>
+  );
+}

@@ -1,0 +1,62 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useEffect } from "react";
+
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { ReceiptPlaceholder } from "@/features/money/payments/ReceiptPlaceholder";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import type { ScreenProps } from "@/routes";
+
+import { ReceiptActions } from "./ReceiptActions";
+import { TransactionReceipt } from "./TransactionReceipt";
+import { useTransaction } from "./useTransaction";
+
+export function ResultScreen({ route }: ScreenProps<"Result">) {
+  return <TransactionResult transactionId={route.params.transactionId} />;
+}
+
+export function TransactionResult({
+  transactionId,
+}: {
+  transactionId: string;
+}) {
+  const navigation = useAppNavigation();
+  const query = useTransaction(transactionId);
+  const status = query.data?.status;
+
+  useEffect(() => {
+    if (status && status !== "pending") {
+      void notificationAsync(
+        status === "completed"
+          ? NotificationFeedbackType.Success
+          : NotificationFeedbackType.Error,
+      );
+    }
+  }, [status]);
+
+  return (
+    <Screen
+      hasHeader={false}
+      footer={
+        <>
+          {query.data && (
+            <ReceiptActions
+              transaction={query.data}
+              offersWithdrawal={query.data.toAssetCode === "NGN"}
+            />
+          )}
+          <Button
+            label="Back to Home"
+            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
+          />
+        </>
+      }
+    >
+      {query.data ? (
+        <TransactionReceipt transaction={query.data} />
+      ) : (
+        <ReceiptPlaceholder query={query} />
+      )}
+    </Screen>
+  );
+}

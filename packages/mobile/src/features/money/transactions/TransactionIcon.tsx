@@ -1,0 +1,85 @@
+import type { TransactionSummary } from "@canji/api-client";
+import { StyleSheet, View } from "react-native";
+
+import { AssetIcon } from "@/components/AssetIcon";
+import { Circle, IconBadge, Monogram } from "@/components/Badge";
+import { Icon, type IconName } from "@/components/Icon";
+import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
+import { useColors } from "@/theme";
+
+export const BILL_ICONS = {
+  airtime: "smartphone",
+  data: "wifi",
+  electricity: "flash",
+  tv: "tv",
+} satisfies Record<string, IconName>;
+
+const TRADE_ICONS = {
+  buy: "plus",
+  sell: "minus",
+  swap: "swap",
+} satisfies Record<string, IconName>;
+
+export function TransactionIcon({
+  transaction,
+}: {
+  transaction: TransactionSummary;
+}) {
+  const colors = useColors();
+  return (
+    <View>
+      <SubjectBadge transaction={transaction} />
+      <View style={styles.direction}>
+        <Circle size={20} backgroundColor={colors.background}>
+          <Circle size={16} backgroundColor={colors.text}>
+            <Icon
+              name={getDirectionIcon(transaction)}
+              size={11}
+              color="background"
+            />
+          </Circle>
+        </Circle>
+      </View>
+    </View>
+  );
+}
+
+function SubjectBadge({
+  transaction: { details, type, assetCode, toAssetCode, counterparty },
+}: {
+  transaction: TransactionSummary;
+}) {
+  switch (details.kind) {
+    case "withdrawal":
+      return <BankMonogram bankName={details.bankName} />;
+    case "transfer":
+      return <Monogram name={counterparty} />;
+    case "bill":
+      return <IconBadge icon={BILL_ICONS[details.category]} />;
+    case "investment":
+      return <IconBadge icon="trendingUp" />;
+    case "loan":
+      return <IconBadge icon="creditCard" />;
+    case "adjustment":
+    case "chain":
+    case "funding":
+    case "remittance":
+    case "trade":
+      return (
+        <AssetIcon
+          code={type === "buy" && toAssetCode ? toAssetCode : assetCode}
+        />
+      );
+  }
+}
+
+function getDirectionIcon({ type, isCredit }: TransactionSummary): IconName {
+  if (type === "buy" || type === "sell" || type === "swap") {
+    return TRADE_ICONS[type];
+  }
+  return isCredit ? "arrowDown" : "arrowUp";
+}
+
+const styles = StyleSheet.create({
+  direction: { position: "absolute", right: -4, bottom: -4 },
+});

@@ -1,0 +1,75 @@
+import type { TransactionResponse } from "@canji/api-client";
+
+import { Banner, OfflineBanner } from "@/components/Banner";
+import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
+import { ResultHeader } from "@/components/ResultHeader";
+import { StatusTimeline } from "@/components/StatusTimeline";
+import { SaveAddressLink } from "@/features/money/addressBook/SaveAddressLink";
+import { useProfile } from "@/hooks/useProfile";
+
+import { ConfirmationProgress } from "./ConfirmationProgress";
+import { describeOutcome } from "./describeOutcome";
+import { describeTransaction } from "./describeTransaction";
+import { listReceiptFields } from "./listReceiptFields";
+import { listTimelineSteps } from "./listTimelineSteps";
+import { ReferenceButton } from "./ReferenceButton";
+import { TokenCard } from "./TokenCard";
+import { UssdDialCard } from "./UssdDialCard";
+
+/** The body of both Result and the transaction detail view. */
+export function TransactionReceipt({
+  transaction,
+}: {
+  transaction: TransactionResponse;
+}) {
+  const isFrozen = useProfile().status === "frozen";
+  const { symbol, heading, explanation } = describeOutcome(transaction, {
+    isFrozen,
+  });
+  const steps = listTimelineSteps(transaction);
+  const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;
+  // Once a payment is complete, its facts matter more than its reference and progress.
+  const isCompleted = transaction.status === "completed";
+  const fields = listReceiptFields(transaction).filter(
+    ({ label }) => isCompleted || label !== "Reference",
+  );
+
+  return (
+    <>
+      {transaction.status === "pending" && (
+        <OfflineBanner message="We’ll update this status when you reconnect." />
+      )}
+      <ResultHeader
+        symbol={symbol}
+        heading={heading}
+        amount={transaction.toAmount ?? transaction.amount}
+        code={transaction.toAssetCode ?? transaction.assetCode}
+        caption={describeTransaction(transaction).caption}
+      />
+      {!isCompleted && <ReferenceButton reference={transaction.reference} />}
+      {explanation !== undefined && (
+        <Banner tone="info" message={explanation} />
+      )}
+      <TokenCard transaction={transaction} />
+      <UssdDialCard transaction={transaction} />
+      <ConfirmationProgress transaction={transaction} />
+      <SaveAddressLink transaction={transaction} />
+      {!isCompleted && timeline}
+      <DetailList>
+        {fields.map((field) =>
+          "text" in field ? (
+            <DetailRow
+              key={field.label}
+              label={field.label}
+              value={field.text}
+              copyText={field.isCopyable ? field.text : undefined}
+            />
+          ) : (
+            <AmountRow key={field.label} {...field} />
+          ),
+        )}
+      </DetailList>
+      {isCompleted && timeline}
+    </>
+  );
+}

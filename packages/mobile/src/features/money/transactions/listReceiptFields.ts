@@ -1,0 +1,143 @@
+import type { AssetCode, TransactionSummary } from "@canji/api-client";
+
+import { NETWORK_NAMES } from "@/utils/currencies";
+import { formatPercent, formatRate } from "@/utils/formatAmount";
+import { formatDate, formatDateTime } from "@/utils/formatDate";
+
+import { CUSTOMER_REF_LABELS, formatCustomerRef } from "./billLabels";
+
+export type ReceiptField =
+  | { label: string; text: string; isCopyable?: boolean }
+  | { label: string; amount: string; code: AssetCode };
+
+type TransactionKind = TransactionSummary["details"]["kind"];
+
+const EXTERNAL_REF_LABELS: Partial<Record<TransactionKind, string>> = {
+  chain: "Transaction hash",
+  funding: "Session ID",
+  remittance: "PayPal ID",
+  withdrawal: "Session ID",
+};
+
+/** The facts of a transaction, for its Result, its detail view and its shared receipt. */
+export function listReceiptFields(
+  transaction: TransactionSummary,
+): ReceiptField[] {
+  const fields: ReceiptField[] = [
+    ...listKindFields(transaction),
+    { label: "Date", text: formatDateTime(transaction.createdAt) },
+    { label: "Reference", text: transaction.reference, isCopyable: true },
+    ...listExternalFields(transaction),
+  ];
+  return fields.filter((field) => !("text" in field) || field.text !== "");
+}
+
+function listExternalFields({
+  details,
+  externalRef,
+}: TransactionSummary): ReceiptField[] {
+  const label = EXTERNAL_REF_LABELS[details.kind];
+  return label && externalRef
+    ? [{ label, text: externalRef, isCopyable: true }]
+    : [];
+}
+
+function listKindFields({
+  details,
+  amount,
+  assetCode: code,
+  toAssetCode,
+  fee,
+  isCredit,
+}: TransactionSummary): ReceiptField[] {
+  switch (details.kind) {
+    case "trade":
+      return [
+        { label: "You paid", amount, code },
+        {
+          label: "Rate",
+          text: formatRate(details.rate, code, toAssetCode ?? code),
+        },
+        {
+          label: `Fee (${formatPercent(details.feePct)})`,
+          amount: fee,
+          code: toAssetCode ?? code,
+        },
+      ];
+    case "withdrawal":
+      return [
+        { label: "Account number", text: details.accountNumber },
+        details.soldAmount && details.soldAssetCode
+          ? {
+              label: "Paid with",
+              amount: details.soldAmount,
+              code: details.soldAssetCode,
+            }
+          : { label: "Fee", amount: fee, code },
+      ];
+    case "funding":
+      return [
+        { label: "From", text: details.senderName ?? "" },
+        { label: "Bank", text: details.bankName ?? "" },
+      ];
+    case "chain":
+      return [
+        { label: "Network", text: NETWORK_NAMES[details.network] },
+        { label: "Address", text: details.address, isCopyable: true },
+        ...(isCredit ? [] : [{ label: "Network fee", amount: fee, code }]),
+      ];
+    case "transfer":
+      return [
+        { label: "Address", text: details.address ?? "", isCopyable: true },
+        { label: "Note", text: details.note ?? "" },
+        ...(isCredit ? [] : [{ label: "Fee", amount: fee, code }]),
+      ];
+    case "bill":
+      return [
+        { label: "Customer", text: details.customerName ?? "" },
+        {
+          label: CUSTOMER_REF_LABELS[details.category],
+          text: formatCustomerRef(details),
+        },
+        { label: "Plan", text: details.planName ?? "" },
+        { label: "Units", text: details.units ?? "" },
+      ];
+    case "remittance":
+      return [
+        { label: "They sent", amount: details.grossAmount, code },
+        { label: "PayPal’s fee", amount: details.paypalFee, code },
+        ...(details.shortfall
+          ? [
+              {
+                label: "Not covered by your balance",
+                amount: details.shortfall,
+                code,
+              },
+            ]
+          : []),
+      ];
+    case "investment":
+      return [
+        {
+          label: "Rate",
+          text: `${formatPercent(details.annualRatePct)} a year`,
+        },
+        {
+          label: isCredit ? "Interest earned" : "Interest at maturity",
+          amount: details.interest,
+          code,
+        },
+        {
+          label: "Pays out on",
+          text: isCredit ? "" : formatDate(details.maturesAt),
+        },
+      ];
+    case "loan":
+      return [
+        { label: "Left to repay", amount: details.outstandingAfter, code },
+        { label: "Loan due", text: formatDate(details.dueAt) },
+      ];
+    case "adjustment":
+      return [];
+  }
+}

@@ -1,0 +1,86 @@
+import type { ApiError, BillPaymentRequest } from "@canji/api-client";
+
+import { IconBadge } from "@/components/Badge";
+import { DetailRow } from "@/components/DetailList";
+import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import {
+  NoFeeRow,
+  PaymentSummary,
+} from "@/features/money/payments/PaymentSummary";
+import {
+  CUSTOMER_REF_LABELS,
+  describeBillProduct,
+  formatCustomerRef,
+} from "@/features/money/transactions/billLabels";
+import { BILL_ICONS } from "@/features/money/transactions/TransactionIcon";
+import type { Payment } from "@/store/paymentSlice";
+import { formatAmount } from "@/utils/formatAmount";
+
+import type { Bill } from "./useBillForm";
+
+type ConfirmBillSheetProps = {
+  bill: Bill;
+  isOpen: boolean;
+  onClose: () => void;
+  onPlanChanged: (error: ApiError) => void;
+};
+
+export function ConfirmBillSheet({
+  bill,
+  onPlanChanged,
+  ...sheetProps
+}: ConfirmBillSheetProps) {
+  const { account, providerName, customerName, plan, amount } = bill;
+  const { category, meterType } = account;
+  const product = describeBillProduct({
+    category,
+    providerName,
+    planName: plan?.name,
+  });
+
+  return (
+    <ConfirmPaymentSheet
+      {...sheetProps}
+      title="Confirm payment"
+      payment={buildBillPayment(bill, product)}
+      onRefused={(error) =>
+        error.code === "plan_changed" && onPlanChanged(error)
+      }
+    >
+      <PaymentSummary
+        leading={<IconBadge icon={BILL_ICONS[category]} />}
+        amount={amount}
+        code="NGN"
+        caption={
+          category === "electricity" ? `${product} ${meterType}` : product
+        }
+      >
+        {customerName !== null && (
+          <DetailRow label="Customer" value={customerName} />
+        )}
+        <DetailRow
+          label={CUSTOMER_REF_LABELS[category]}
+          value={formatCustomerRef(account)}
+        />
+        <NoFeeRow />
+      </PaymentSummary>
+    </ConfirmPaymentSheet>
+  );
+}
+
+function buildBillPayment(
+  { account, plan, amount }: Bill,
+  product: string,
+): Payment {
+  return {
+    path: "/v1/bill-payments",
+    body: {
+      ...account,
+      ...(plan
+        ? { planCode: plan.code, expectedPriceNgn: amount }
+        : { amountNgn: amount }),
+    } satisfies Omit<BillPaymentRequest, "pin">,
+    resourceType: "transaction",
+    description: `${formatAmount(amount, "NGN")} for ${product}`,
+  };
+}

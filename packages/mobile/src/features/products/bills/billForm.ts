@@ -1,0 +1,123 @@
+import type {
+  BillAmountBounds,
+  BillCategory,
+  BillProviderResponse,
+  MeterType,
+  RecentBillResponse,
+} from "@canji/api-client";
+import * as z from "zod/mini";
+
+import {
+  formatCustomerRef,
+  isPhoneCategory,
+} from "@/features/money/transactions/billLabels";
+import { parseAmountText, type ParsedAmount } from "@/utils/amountInput";
+import { FIAT_DECIMALS } from "@/utils/currencies";
+import { Decimal } from "@/utils/decimal";
+import { describeError } from "@/utils/describeError";
+import { formatInputText } from "@/utils/formatAmount";
+import { normalizePhone } from "@/utils/phone";
+
+const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
+
+export type BillFormValues = {
+  /** Empty until the user picks a provider. */
+  providerCode: string;
+  customerRef: string;
+  meterType: MeterType;
+  planCode: string;
+  amount: string;
+};
+
+export function getDefaultValues(
+  bill: RecentBillResponse | undefined,
+): BillFormValues {
+  return {
+    providerCode: "",
+    customerRef: bill ? formatCustomerRef(bill) : "",
+    meterType: bill?.meterType ?? "prepaid",
+    planCode: bill?.planCode ?? "",
+    amount: bill ? formatInputText(bill.amountNgn, "NGN") : "",
+  };
+}
+
+/** An empty field is not an error: it only keeps Review disabled. */
+export function createBillSchema(
+  category: BillCategory,
+  bounds: BillAmountBounds | null,
+) {
+  return z.object({
+    providerCode: z.string(),
+    meterType: z.enum(["prepaid", "postpaid"]),
+    planCode: z.string(),
+    customerRef: z
+      .string()
+      .check(
+        z.refine(
+          (text) => text === "" || parseCustomerRef(category, text) !== null,
+          isPhoneCategory(category)
+            ? "Enter a full Nigerian mobile number."
+            : "Enter the whole number. It has 10 or more digits.",
+        ),
+      ),
+    amount: z.string().check(
+      z.superRefine((text, context) => {
+        const result = bounds && text !== "" && parseBillAmount(text, bounds);
+        if (result && "error" in result) {
+          context.addIssue(result.error);
+        }
+      }),
+    ),
+  });
+}
+
+/** Returns an E.164 number or an account number without separators, or null if it is incomplete. */
+export function parseCustomerRef(
+  category: BillCategory,
+  text: string,
+): string | null {
+  if (isPhoneCategory(category)) {
+    const phone = normalizePhone(text);
+    return phone?.startsWith("+234") ? phone : null;
+  }
+  const accountNumber = text.toUpperCase().replace(/[^0-9A-Z/]/g, "");
+  return ACCOUNT_NUMBER_PATTERN.test(accountNumber) ? accountNumber : null;
+}
+
+export function parseBillAmount(
+  text: string,
+  { minimum, maximum }: BillAmountBounds,
+): ParsedAmount {
+  const result = parseAmountText(text, "NGN", FIAT_DECIMALS);
+  if ("error" in result) {
+    return result;
+  }
+  if (Decimal(result.amount).lt(minimum)) {
+    return {
+      error: describeError({
+        code: "below_minimum",
+        details: { limit: minimum },
+      }),
+    };
+  }
+  if (maximum !== null && Decimal(result.amount).gt(maximum)) {
+    return {
+      error: describeError({
+        code: "above_maximum",
+        details: { limit: maximum },
+      }),
+    };
+  }
+  return result;
+}
+
+/** Returns the network that issued a whole or partly typed number, which may since have ported. */
+export function findNetworkByPrefix(
+  networks: BillProviderResponse[],
+  phoneText: string,
+): BillProviderResponse | undefined {
+  const nationalDigits = phoneText.replace(/\D/g, "").replace(/^(234)?0?/, "0");
+  return networks.find(({ phonePrefixes }) =>
+    phonePrefixes.some((prefix) => nationalDigits.startsWith(prefix)),
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from "react";
+
+import { SegmentedControl } from "@/components/SegmentedControl";
+import type { ScreenProps } from "@/routes";
+
+import { BankTransferTab } from "./BankTransferTab";
+import { UssdTab } from "./UssdTab";
+
+const METHOD_SEGMENTS = [
+  { value: "bankTransfer", label: "Bank transfer" },
+  { value: "ussd", label: "USSD" },
+] as const;
+
+export function FundScreen({ route }: ScreenProps<"Fund">) {
+  const [method, setMethod] = useState<"bankTransfer" | "ussd">(
+    route.params?.opensUssd ? "ussd" : "bankTransfer",
+  );
+  // Held here so that it survives a switch of tabs.
+  const [amountText, setAmountText] = useState("");
+  const methodControl = (
+    <SegmentedControl
+      segments={METHOD_SEGMENTS}
+      value={method}
+      onChange={setMethod}
+    />
+  );
+
+  return method === "bankTransfer" ? (
+    <BankTransferTab
+      methodControl={methodControl}
+      assetCode={route.params?.assetCode ?? "NGN"}
+    />
+  ) : (
+    <UssdTab
+      methodControl={methodControl}
+      selectedBank={route.params?.bank}
+      amountText={amountText}
+      onChangeAmountText={setAmountText}
+    />
+  );
+}

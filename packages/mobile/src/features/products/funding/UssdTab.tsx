@@ -1,0 +1,168 @@
+import {
+  useCreateUssdRequestMutation,
+  useGetUssdTermsQuery,
+  useListBankAccountsQuery,
+  useListBanksQuery,
+  type Bank,
+  type UssdTermsResponse,
+} from "@canji/api-client";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
+import { AmountHint } from "@/components/AmountHint";
+import { AmountInput } from "@/components/AmountInput";
+import { AmountKeypad } from "@/components/AmountKeypad";
+import { AmountShortcuts } from "@/components/AmountShortcuts";
+import { OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
+import { Screen } from "@/components/Screen";
+import { Column, Row } from "@/components/Stack";
+import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
+import { usePaymentNavigation } from "@/features/money/payments/usePaymentNavigation";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { FIAT_DECIMALS } from "@/utils/currencies";
+import { Decimal, isPositive } from "@/utils/decimal";
+import { describeError } from "@/utils/describeError";
+import { formatNaira } from "@/utils/formatAmount";
+
+const SHORTCUTS = ["2000", "5000", "10000", "20000"].map((text) => ({
+  label: formatNaira(text),
+  text,
+}));
+
+type UssdTabProps = {
+  methodControl: ReactNode;
+  selectedBank: Bank | undefined;
+  amountText: string;
+  onChangeAmountText: (text: string) => void;
+};
+
+export function UssdTab({
+  methodControl,
+  selectedBank,
+  amountText,
+  onChangeAmountText,
+}: UssdTabProps) {
+  const navigation = useAppNavigation();
+  const { openOutcome } = usePaymentNavigation();
+  const isOnline = useIsOnline();
+  const isCompact = useIsCompactHeight();
+  const terms = useGetUssdTermsQuery().data;
+  const defaultBank = useDefaultUssdBank();
+  const bank = selectedBank ?? defaultBank;
+  const [createRequest, { isLoading, error, reset }] =
+    useCreateUssdRequestMutation();
+
+  function changeAmount(text: string) {
+    reset();
+    onChangeAmountText(text);
+  }
+
+  function openBankPicker() {
+    reset();
+    navigation.navigate("BankPicker", {
+      returnRoute: "Fund",
+      isUssdOnly: true,
+    });
+  }
+
+  async function requestCode({ code: bankCode }: Bank) {
+    const amount = Decimal(amountText).toFixed();
+    const { data } = await createRequest({ ussdRequest: { bankCode, amount } });
+    if (data) {
+      openOutcome({ resourceType: "transaction", resourceId: data.id });
+    }
+  }
+
+  return (
+    <Screen
+      title="Fund Naira"
+      gap="md"
+      footer={
+        <>
+          <AmountShortcuts
+            shortcuts={SHORTCUTS}
+            text={amountText}
+            onChangeText={changeAmount}
+          />
+          <AmountKeypad
+            text={amountText}
+            decimals={FIAT_DECIMALS}
+            onChangeText={changeAmount}
+          />
+          <Button
+            label={bank ? "Get USSD code" : "Choose your bank"}
+            disabled={
+              !isOnline || (bank !== undefined && !isPositive(amountText))
+            }
+            isLoading={isLoading}
+            onPress={() => (bank ? requestCode(bank) : openBankPicker())}
+          />
+        </>
+      }
+    >
+      {methodControl}
+      <Column
+        justify="center"
+        gap={isCompact ? "xs" : "sm"}
+        style={styles.amount}
+      >
+        <Row justify="center">
+          <BankChip bank={bank} onPress={openBankPicker} />
+        </Row>
+        <AmountInput
+          label="Amount"
+          text={amountText}
+          code="NGN"
+          decimals={FIAT_DECIMALS}
+          onPaste={changeAmount}
+        />
+        <OfflineBanner />
+        {isOnline && (
+          <AmountHint
+            hint={terms ? describeTerms(terms) : ""}
+            error={error ? describeError(error) : undefined}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+function BankChip({
+  bank,
+  onPress,
+}: {
+  bank: Bank | undefined;
+  onPress: () => void;
+}) {
+  return (
+    <Chip
+      label={bank ? `From ${bank.shortName}` : "From which bank?"}
+      leading={bank && <BankMonogram bankName={bank.shortName} size={26} />}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
+function describeTerms({
+  minimumNgn,
+  maximumNgn,
+  lifetimeMinutes,
+}: UssdTermsResponse): string {
+  return `${formatNaira(minimumNgn)} to ${formatNaira(maximumNgn)}, with no fee from Canji.\nYour code will work for ${lifetimeMinutes} minutes.`;
+}
+
+/** The bank of the user's default account, if it takes USSD payments. */
+function useDefaultUssdBank(): Bank | undefined {
+  const banks = useListBanksQuery().data?.items;
+  const accounts = useListBankAccountsQuery().data?.items;
+  const bankCode = accounts?.find((account) => account.isDefault)?.bankCode;
+  return banks?.find((bank) => bank.code === bankCode && bank.supportsUssd);
+}
+
+const styles = StyleSheet.create({ amount: { flexGrow: 1 } });

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+
+import { Card } from "@/components/Card";
+import { Skeleton } from "@/components/Skeleton";
+import { Column } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { AddressText } from "@/features/money/addresses/AddressText";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { RingMotif } from "@/svgs/RingMotif";
+import { brandColors, radii, spacing, useColors } from "@/theme";
+
+const QUIET_ZONE = spacing.edge;
+
+function useQrCodeSize(): number {
+  return useIsCompactHeight() ? 168 : 212;
+}
+
+export function DepositAddressCard({
+  label,
+  address,
+}: {
+  label: string;
+  address: string;
+}) {
+  const colors = useColors();
+  const size = useQrCodeSize();
+  return (
+    <Card background="accentBackground" gap="lg" style={styles.card}>
+      <RingMotif size={220} color={colors.warning} style={styles.topMotif} />
+      <RingMotif size={240} color={colors.warning} style={styles.sideMotif} />
+      {/* Scanners need dark modules on white in both colour schemes. */}
+      <View
+        accessible
+        role="img"
+        aria-label="Address QR code"
+        style={styles.code}
+      >
+        <QRCode value={address} size={size} color={brandColors.ink} />
+      </View>
+      <Column gap="xs">
+        <Text variant="label" color="textMuted" align="center">
+          {label}
+        </Text>
+        <AddressText address={address} align="center" />
+      </Column>
+    </Card>
+  );
+}
+
+export function DepositAddressSkeleton() {
+  const size = useQrCodeSize() + 2 * QUIET_ZONE;
+  return (
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      gap="lg"
+      style={styles.card}
+    >
+      <View style={{ width: size }}>
+        <Skeleton height={size} />
+      </View>
+      <Skeleton width={140} height={16} />
+      <Skeleton width="90%" height={36} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: "center",
+    padding: spacing.xl,
+    paddingBottom: spacing.edge,
+  },
+  code: {
+    padding: QUIET_ZONE,
+    borderRadius: radii.card,
+    backgroundColor: brandColors.white,
+  },
+  topMotif: { top: -90, left: -90 },
+  sideMotif: { top: 80, right: -110 },
+});

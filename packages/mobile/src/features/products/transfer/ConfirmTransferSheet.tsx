@@ -1,0 +1,55 @@
+import type { RecipientResponse, TransferRequest } from "@canji/api-client";
+
+import { DetailRow } from "@/components/DetailList";
+import type { SheetProps } from "@/components/Sheet";
+import type { AmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import { NoFeeRow } from "@/features/money/payments/PaymentSummary";
+import { ReviewCard } from "@/features/money/payments/ReviewCard";
+import type { Payment } from "@/store/paymentSlice";
+import { formatAmount } from "@/utils/formatAmount";
+import { formatPhone } from "@/utils/phone";
+
+type ConfirmTransferSheetProps = Omit<SheetProps, "title"> & {
+  entry: AmountEntry;
+  recipient: RecipientResponse;
+  note: string;
+};
+
+export function ConfirmTransferSheet({
+  entry,
+  recipient,
+  note,
+  ...sheetProps
+}: ConfirmTransferSheetProps) {
+  const { amount } = entry;
+  const { assetCode } = entry.balance;
+  const payment: Payment = {
+    path: "/v1/transfers",
+    body: {
+      recipientPhone: recipient.phone,
+      assetCode,
+      amount,
+      note,
+    } satisfies Omit<TransferRequest, "pin">,
+    resourceType: "transaction",
+    description: `${formatAmount(amount, assetCode)} to ${recipient.displayName}`,
+  };
+
+  return (
+    <ConfirmPaymentSheet
+      {...sheetProps}
+      title="Confirm payment"
+      payment={payment}
+    >
+      <ReviewCard entry={entry}>
+        {recipient.hasVerifiedName && (
+          <DetailRow label="To" value={recipient.displayName} />
+        )}
+        <DetailRow label="Phone number" value={formatPhone(recipient.phone)} />
+        {note !== "" && <DetailRow label="Note" value={note} />}
+        <NoFeeRow />
+      </ReviewCard>
+    </ConfirmPaymentSheet>
+  );
+}

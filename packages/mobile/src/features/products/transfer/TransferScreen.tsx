@@ -1,0 +1,99 @@
+import { useState } from "react";
+
+import { Button } from "@/components/Button";
+import { AmountRow } from "@/components/DetailList";
+import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
+import { FormTextField } from "@/components/FormTextField";
+import { PortfolioGate } from "@/components/PortfolioGate";
+import { Screen } from "@/components/Screen";
+import { SourcePicker } from "@/components/SourcePicker";
+import { Column, Row } from "@/components/Stack";
+import { AmountField } from "@/features/money/amounts/AmountField";
+import { OverLimitBanner } from "@/features/money/payments/OverLimitBanner";
+import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
+import { NoFeeRow } from "@/features/money/payments/PaymentSummary";
+import { useCanPay } from "@/features/money/payments/useCanPay";
+import type { ScreenProps } from "@/routes";
+import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
+
+import { ConfirmTransferSheet } from "./ConfirmTransferSheet";
+import { RecipientField } from "./RecipientField";
+import { useTransferForm, type TransferFormOptions } from "./useTransferForm";
+
+const TITLE = "Send to a Canji user";
+
+export function TransferScreen({ route }: ScreenProps<"Transfer">) {
+  return (
+    <PortfolioGate title={TITLE}>
+      {(portfolio) => (
+        <TransferContent portfolio={portfolio} {...route.params} />
+      )}
+    </PortfolioGate>
+  );
+}
+
+function TransferContent(options: TransferFormOptions) {
+  const canPay = useCanPay();
+  const form = useTransferForm(options);
+  const [isReviewing, setIsReviewing] = useState(false);
+  const { entry, limit, lookup } = form;
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Review payment"
+          disabled={!canPay || !form.isValid}
+          onPress={() => setIsReviewing(true)}
+        />
+      }
+    >
+      <PaymentsPausedBanner />
+      <RecipientField form={form} />
+      <Column gap="sm">
+        <AmountField entry={entry} maximum={form.maximum} error={entry.error} />
+        <Row>
+          <SourcePicker
+            sheetTitle="Pay with"
+            source={entry.balance}
+            balances={options.portfolio.balances}
+            onSelect={form.setAssetCode}
+          />
+        </Row>
+      </Column>
+      {limit && form.exceedsLimit && (
+        <OverLimitBanner limit={limit} verb="send" />
+      )}
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note (optional)"
+        placeholder="What’s it for?"
+        maxLength={MAX_LABEL_LENGTH}
+        enterKeyHint="done"
+      />
+      <Column gap="sm">
+        {limit && (
+          <AmountRow
+            label="Daily limit left"
+            amount={limit.remainingNgn}
+            code="NGN"
+            isAlwaysVisible
+          />
+        )}
+        <NoFeeRow />
+      </Column>
+      {lookup.recipient && (
+        <ConfirmTransferSheet
+          isOpen={isReviewing}
+          entry={entry}
+          recipient={lookup.recipient}
+          note={form.note}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
+      <DiscardChangesSheet hasChanges={form.hasChanges && !isReviewing} />
+    </Screen>
+  );
+}

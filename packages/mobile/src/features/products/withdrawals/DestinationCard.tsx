@@ -1,0 +1,70 @@
+import type { BankAccountResponse } from "@canji/api-client";
+import { useState } from "react";
+
+import { Button } from "@/components/Button";
+import { ListRow } from "@/components/ListRow";
+import { MenuGroup } from "@/components/Menu";
+import { OptionSheet } from "@/components/OptionSheet";
+import { ListSkeleton } from "@/components/Skeleton";
+import { Text } from "@/components/Text";
+import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { maxFontScales } from "@/theme";
+
+type DestinationCardProps = {
+  accounts: BankAccountResponse[];
+  account: BankAccountResponse | undefined;
+  onSelect: (bankAccountId: string) => void;
+};
+
+export function DestinationCard({
+  accounts,
+  account,
+  onSelect,
+}: DestinationCardProps) {
+  const navigation = useAppNavigation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <MenuGroup>
+      {account ? (
+        <ListRow
+          {...getAccountRowProps(account)}
+          isCompact
+          trailing={
+            <Text
+              variant="labelStrong"
+              color="link"
+              maxFontSizeMultiplier={maxFontScales.inline}
+            >
+              Change
+            </Text>
+          }
+          onPress={() => setIsSheetOpen(true)}
+        />
+      ) : (
+        <ListSkeleton rowCount={1} />
+      )}
+      <OptionSheet
+        title="Withdraw to"
+        options={accounts.map((option) => ({
+          value: option.id,
+          ...getAccountRowProps(option),
+        }))}
+        value={account?.id}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        onSelect={onSelect}
+      >
+        <Button
+          label="Add another account"
+          icon="plus"
+          variant="secondary"
+          onPress={() =>
+            navigation.navigate("AddBankAccount", { isForWithdrawal: true })
+          }
+        />
+      </OptionSheet>
+    </MenuGroup>
+  );
+}

@@ -1,0 +1,70 @@
+import { useListBankAccountsQuery } from "@canji/api-client";
+
+import { OfflineBanner } from "@/components/Banner";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { Screen } from "@/components/Screen";
+import { ListSkeleton } from "@/components/Skeleton";
+import { useDailyLimit } from "@/features/money/payments/useDailyLimit";
+import { usePortfolio } from "@/hooks/usePortfolio";
+import type { ScreenProps } from "@/routes";
+
+import { WithdrawalForm } from "./WithdrawalForm";
+
+export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
+  const { sourceAsset = "NGN", bankAccount } = route.params ?? {};
+  const portfolioQuery = usePortfolio();
+  const accountsQuery = useListBankAccountsQuery();
+  const limitQuery = useDailyLimit();
+  const accounts = accountsQuery.data?.items;
+  const failedQueries = [portfolioQuery, accountsQuery, limitQuery].filter(
+    (query) => query.error && !query.data,
+  );
+
+  if (failedQueries.length > 0) {
+    return (
+      <Screen title="Withdraw">
+        <ErrorState
+          subject="your accounts"
+          error={failedQueries[0]?.error}
+          isRetrying={failedQueries.some((query) => query.isFetching)}
+          onRetry={() => failedQueries.map((query) => query.refetch())}
+        />
+      </Screen>
+    );
+  }
+  if (accounts?.length === 0 && !bankAccount) {
+    return (
+      <Screen title="Withdraw">
+        <OfflineBanner />
+        <EmptyState
+          symbol="bank"
+          title="Where should we send it?"
+          message="Add any Nigerian bank account. Withdrawals are free, and most arrive within a minute."
+          action={{
+            label: "Add bank account",
+            onPress: () =>
+              navigation.navigate("AddBankAccount", { isForWithdrawal: true }),
+          }}
+        />
+      </Screen>
+    );
+  }
+  if (!portfolioQuery.data) {
+    return (
+      <Screen title="Withdraw">
+        <ListSkeleton rowCount={2} />
+      </Screen>
+    );
+  }
+  return (
+    <WithdrawalForm
+      portfolio={portfolioQuery.data}
+      sourceAsset={sourceAsset}
+      accounts={accounts ?? []}
+      account={bankAccount ?? accounts?.find(({ isDefault }) => isDefault)}
+      limit={limitQuery.data}
+      onChange={(params) => navigation.setParams(params)}
+    />
+  );
+}

@@ -1,0 +1,138 @@
+import { pagedLists, type TransactionSummary } from "@canji/api-client";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useDebounce } from "use-debounce";
+
+import { Chip } from "@/components/Chip";
+import { DayHeading } from "@/components/DayHeading";
+import { EmptyState } from "@/components/EmptyState";
+import { PagedList } from "@/components/PagedList";
+import { Screen } from "@/components/Screen";
+import { SearchField } from "@/components/SearchField";
+import { Column } from "@/components/Stack";
+import { TransactionRow } from "@/features/money/transactions/TransactionRow";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useFallbackPolling } from "@/hooks/useFallbackPolling";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import type { ActivityFilters, TabParamList } from "@/routes/wallet";
+import { spacing } from "@/theme";
+
+import { buildActivityQuery } from "./activityFilters";
+import { FilterBar } from "./FilterBar";
+
+const SEARCH_DEBOUNCE_MS = 300;
+const POLL_INTERVAL_MS = 60_000;
+
+/** The filters are the route's parameters, so that other screens can set them. */
+export function ActivityScreen({
+  navigation,
+  route: { params: filters = {} },
+}: BottomTabScreenProps<TabParamList, "Activity">) {
+  const [searchText, setSearchText] = useState("");
+  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const queryArgument = buildActivityQuery(filters, search);
+  const query = pagedLists.transactions.useInfiniteQuery(
+    queryArgument,
+    useFallbackPolling(POLL_INTERVAL_MS),
+  );
+  const isFiltered = Object.values(queryArgument).some(Boolean);
+  const isListEmpty = query.currentData
+    ? !query.currentData.pages[0]?.items.length
+    : query.isError;
+  const showsControls = isFiltered || !isListEmpty;
+
+  function clearFilters() {
+    setSearchText("");
+    navigation.replaceParams({});
+  }
+
+  return (
+    <Screen
+      kind="tab"
+      title="Activity"
+      scrolls={false}
+      headerAction={showsControls && <StatementButton {...filters} />}
+    >
+      {showsControls && (
+        <Column gap="md" style={styles.controls}>
+          <SearchField
+            label="Search name or reference"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <FilterBar
+            filters={filters}
+            onChange={(newFilters) => navigation.replaceParams(newFilters)}
+          />
+        </Column>
+      )}
+      <PagedList
+        // A new key returns the list to its top.
+        key={JSON.stringify(queryArgument)}
+        query={query}
+        subject="your activity"
+        renderItem={renderTransaction}
+        emptyState={
+          isFiltered ? <NoMatches onClear={clearFilters} /> : <NoActivity />
+        }
+      />
+    </Screen>
+  );
+}
+
+function renderTransaction(
+  transaction: TransactionSummary,
+  previousTransaction: TransactionSummary | undefined,
+) {
+  return (
+    <>
+      <DayHeading item={transaction} previousItem={previousTransaction} />
+      <TransactionRow transaction={transaction} isGroupedByDay />
+    </>
+  );
+}
+
+function StatementButton({ assetCode }: ActivityFilters) {
+  const navigation = useAppNavigation();
+  return (
+    <Chip
+      icon="download"
+      label="Statement"
+      accessibilityLabel="Get a statement"
+      onPress={() => navigation.navigate("Statement", { assetCode })}
+    />
+  );
+}
+
+function NoMatches({ onClear }: { onClear: () => void }) {
+  return (
+    <EmptyState
+      symbol="search"
+      title="Nothing matches"
+      message="Try another search or remove a filter."
+      action={{ label: "Show everything", onPress: onClear }}
+    />
+  );
+}
+
+function NoActivity() {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      symbol="pending"
+      title="No activity yet"
+      message="Your payments and trades show here."
+      action={{
+        label: "Fund wallet",
+        disabled: !isOnline,
+        onPress: () => navigation.navigate("Fund"),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.edge, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { AssetIcon } from "@/components/AssetIcon";
+import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
+import type { ScreenProps } from "@/routes";
+import { ASSET_NAMES } from "@/utils/currencies";
+
+import { AssetActivity } from "./AssetActivity";
+import { BalanceCard } from "./BalanceCard";
+import { PriceOverview } from "./PriceOverview";
+import { QuickActions } from "./QuickActions";
+
+export function AssetScreen({ route }: ScreenProps<"Asset">) {
+  const { assetCode } = route.params;
+  const isOnline = useIsOnline();
+  const query = usePortfolio();
+  const isCurrent = isOnline && !query.error;
+
+  return (
+    <Screen
+      title={
+        <Row gap="sm">
+          <AssetIcon code={assetCode} size={26} />
+          <Text role="heading" variant="button">
+            {ASSET_NAMES[assetCode]}
+          </Text>
+        </Row>
+      }
+      onRefresh={query.refetch}
+    >
+      <OfflineBanner updatedAt={query.updatedAt} />
+      {isOnline && query.data && (
+        <ErrorBanner
+          error={query.error}
+          action={{ label: "Try again", onPress: query.refetch }}
+        />
+      )}
+      <QueryView query={query} subject="this asset">
+        {(portfolio) => {
+          const balanceProps = {
+            balance: getBalance(portfolio, assetCode),
+            baseCurrency: portfolio.baseCurrency,
+          };
+          return (
+            <>
+              {assetCode !== portfolio.baseCurrency && (
+                <PriceOverview {...balanceProps} />
+              )}
+              <BalanceCard {...balanceProps} />
+              <QuickActions assetCode={assetCode} disabled={!isCurrent} />
+              <AssetActivity assetCode={assetCode} disabled={!isCurrent} />
+            </>
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { PortfolioResponse } from "@canji/api-client";
+
+import { Banner, OfflineBanner } from "@/components/Banner";
+import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBanner";
+import { UnresolvedPaymentBanner } from "@/features/money/payments/UnresolvedPaymentBanner";
+import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { useProfile } from "@/hooks/useProfile";
+import { useAppSelector } from "@/store/hooks";
+import { selectHasUnresolvedPayment } from "@/store/paymentSlice";
+
+type HomeBannersProps = {
+  portfolio: PortfolioResponse | undefined;
+  hasRefreshFailed: boolean;
+  onRetry: () => unknown;
+};
+
+export function HomeBanners({
+  portfolio,
+  hasRefreshFailed,
+  onRetry,
+}: HomeBannersProps) {
+  const isOnline = useIsOnline();
+  const isFrozen = useProfile().status === "frozen";
+  const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
+
+  return (
+    <>
+      <OfflineBanner message="Prices delayed. Payments are paused for now." />
+      {isOnline && portfolio && hasRefreshFailed && (
+        <Banner
+          tone="warning"
+          icon="wifiOff"
+          title="We can’t reach Canji."
+          message="Payments are paused until we reconnect."
+          action={{ label: "Try again", onPress: onRetry }}
+        />
+      )}
+      {isOnline && portfolio?.pricesStale && !hasRefreshFailed && (
+        <Banner
+          tone="warning"
+          icon="clock"
+          title="Prices delayed."
+          message="Values may be out of date, and trading may be paused."
+        />
+      )}
+      {isFrozen && <FrozenAccountBanner />}
+      <OverdueLoanBanner />
+      {hasUnresolvedPayment && <UnresolvedPaymentBanner />}
+    </>
+  );
+}

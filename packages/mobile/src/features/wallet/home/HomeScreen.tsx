@@ -1,0 +1,109 @@
+import { useListTransactionsQuery } from "@canji/api-client";
+import { useIsFocused } from "@react-navigation/native";
+import { Layout } from "@ui-kitten/components";
+import { StatusBar } from "expo-status-bar";
+import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { QueryView } from "@/components/QueryView";
+import { QuickActions } from "@/features/wallet/assets/QuickActions";
+import { useFallbackPolling } from "@/hooks/useFallbackPolling";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import { usePortfolio } from "@/hooks/usePortfolio";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { RECENT_TRANSACTIONS_QUERY } from "@/store/walletCacheSlice";
+import { RingMotif } from "@/svgs/RingMotif";
+import { radii, spacing, useColors } from "@/theme";
+
+import { CoinPrices, Holdings, isHeld } from "./AssetLists";
+import { EmptyWallet } from "./EmptyWallet";
+import { HomeBanners } from "./HomeBanners";
+import { HomeHeader } from "./HomeHeader";
+import { HomeTiles } from "./HomeTiles";
+import { RecentActivity } from "./RecentActivity";
+
+const ACTIVITY_POLL_INTERVAL_MS = 60_000;
+
+/** Its sections are memoized, because each change of focus or of a query's status renders it. */
+export function HomeScreen() {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const portfolio = usePortfolio();
+  const transactionsQuery = useListTransactionsQuery(
+    RECENT_TRANSACTIONS_QUERY,
+    useFallbackPolling(ACTIVITY_POLL_INTERVAL_MS),
+  );
+  const isCurrent = useIsOnline() && !portfolio.error;
+
+  const refreshHome = () =>
+    Promise.all([portfolio.refetch(), transactionsQuery.refetch()]);
+  const refreshProps = usePullToRefresh(refreshHome);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, backgroundColor: colors.header },
+      ]}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <RingMotif size={300} color={colors.onHeaderMuted} style={styles.motif} />
+      <Layout style={styles.overscrollFill} />
+      <ScrollView
+        contentContainerStyle={styles.content}
+        refreshControl={
+          <RefreshControl {...refreshProps} tintColor={colors.white} />
+        }
+      >
+        <HomeHeader portfolio={portfolio.data} isCurrent={isCurrent} />
+        <Layout style={styles.panel}>
+          <HomeBanners
+            portfolio={portfolio.data}
+            hasRefreshFailed={Boolean(portfolio.error)}
+            onRetry={refreshHome}
+          />
+          <QuickActions disabled={!isCurrent} />
+          <QueryView query={portfolio} subject="your balances" isInline>
+            {(data) =>
+              data.balances.some(isHeld) ? (
+                <Holdings portfolio={data} isCurrent={isCurrent} />
+              ) : (
+                <EmptyWallet disabled={!isCurrent} />
+              )
+            }
+          </QueryView>
+          <HomeTiles disabled={!isCurrent} />
+          <RecentActivity />
+          {portfolio.data && (
+            <CoinPrices portfolio={portfolio.data} isCurrent={isCurrent} />
+          )}
+        </Layout>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: "hidden" },
+  // Outside the scroll view, which would clip it at the status bar.
+  motif: { top: -85, right: -120 },
+  // Shows under the panel when iOS bounces past the end. If it were taller, it would also show
+  // through the transparent header at 200% text.
+  overscrollFill: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: "25%",
+  },
+  content: { flexGrow: 1 },
+  panel: {
+    flexGrow: 1,
+    gap: spacing.edge,
+    marginTop: -radii.sheet,
+    padding: spacing.edge,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+});

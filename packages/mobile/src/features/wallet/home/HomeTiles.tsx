@@ -1,0 +1,27 @@
+import { memo } from "react";
+
+import { Row } from "@/components/Stack";
+import { Tile } from "@/components/Tile";
+import { BorrowTile } from "@/features/products/loans/BorrowTile";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+export const HomeTiles = memo(function HomeTiles({
+  disabled,
+}: {
+  disabled: boolean;
+}) {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="md">
+      <Tile
+        icon="globe"
+        title="From abroad"
+        subtitle="Through PayPal"
+        background="accentBackground"
+        disabled={disabled}
+        onPress={() => navigation.navigate("Remittance")}
+      />
+      <BorrowTile disabled={disabled} />
+    </Row>
+  );
+});

@@ -1,0 +1,76 @@
+import type { InboxEntry } from "@canji/api-client";
+import { StyleSheet } from "react-native";
+
+import { useMaskedText } from "@/components/AmountText";
+import { Circle, IconBadge } from "@/components/Badge";
+import { Column, Row } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { TransactionIcon } from "@/features/money/transactions/TransactionIcon";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
+import { spacing, useColors } from "@/theme";
+import { formatTime } from "@/utils/formatDate";
+
+import { NOTIFICATION_CATEGORIES } from "./categories";
+
+type NotificationRowProps = {
+  notification: InboxEntry;
+  onPress: () => void;
+};
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: NotificationRowProps) {
+  const colors = useColors();
+  const { category, transaction, isRead, createdAt } = notification;
+  const title = useMaskedText(notification.title);
+  const body = useMaskedText(notification.body);
+  const time = formatTime(createdAt);
+  const isLargeText = useIsLargeText();
+  const timeText = (
+    <Text variant="caption" color="textMuted">
+      {time}
+    </Text>
+  );
+
+  return (
+    <Touchable
+      aria-label={`${isRead ? "" : "Unread. "}${title}, ${time}. ${body}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {transaction ? (
+        <TransactionIcon transaction={transaction} />
+      ) : (
+        <IconBadge icon={NOTIFICATION_CATEGORIES[category].icon} />
+      )}
+      <Column flex={1}>
+        <Row gap="sm">
+          <Text
+            variant={isRead ? "bodyMedium" : "bodyStrong"}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {!isLargeText && timeText}
+          {!isRead && <Circle size={8} backgroundColor={colors.link} />}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {body}
+        </Text>
+        {isLargeText && timeText}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+export type IdentityParamList = {
+  Identity: undefined;
+  VerifyIdentity: undefined;
+  UploadIdDocument: undefined;
+};

@@ -1,0 +1,4 @@
+export type RemittanceParamList = {
+  Remittance: undefined;
+  RemittanceTransfer: { transferId: string };
+};

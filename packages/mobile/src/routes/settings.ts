@@ -1,0 +1,5 @@
+export type SettingsParamList = {
+  Settings: undefined;
+  FreezeAccount: undefined;
+  DeleteAccount: undefined;
+};

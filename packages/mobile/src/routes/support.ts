@@ -1,0 +1,14 @@
+import type { UploadResponse } from "@canji/api-client";
+
+export type SupportParamList = {
+  Support: undefined;
+  NewTicket:
+    | {
+        transactionId?: string;
+        subject?: string;
+        body?: string;
+        upload?: UploadResponse;
+      }
+    | undefined;
+  Ticket: { ticketId: string };
+};
