@@ -1,7 +1,7 @@
 import { isPositive } from "@/utils/decimal";
 
 import { Chip } from "./Chip";
-import { Row } from "./Stack";
+import { HStack } from "./Stack";
 
 export type AmountShortcut = { label: string; text: string };
 
@@ -18,7 +18,7 @@ export function AmountShortcuts({
   onChangeText,
 }: AmountShortcutsProps) {
   return (
-    <Row gap="sm">
+    <HStack gap="sm">
       {shortcuts.map((shortcut) => (
         <Chip
           key={shortcut.label}
@@ -29,6 +29,6 @@ export function AmountShortcuts({
           onPress={() => onChangeText(shortcut.text)}
         />
       ))}
-    </Row>
+    </HStack>
   );
 }

@@ -7,7 +7,7 @@ import { describeError } from "@/utils/describeError";
 import { formatLastUpdated } from "@/utils/formatDate";
 
 import { Icon, type IconName } from "./Icon";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
@@ -50,7 +50,7 @@ export function Banner({
       ]}
     >
       <Icon name={icon} size={20} color={color} />
-      <Column flex={1} gap="xs" align="flex-start">
+      <VStack flex={1} gap="xs" align="flex-start">
         <Text variant="caption" {...textProps}>
           {title !== undefined && (
             <Text variant="labelStrong" {...textProps}>{`${title} `}</Text>
@@ -58,7 +58,7 @@ export function Banner({
           {message}
         </Text>
         {action && <TextButton {...action} color={color} isUnderlined />}
-      </Column>
+      </VStack>
     </View>
   );
 }

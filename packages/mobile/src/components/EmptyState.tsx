@@ -8,7 +8,7 @@ import { spacing } from "@/theme";
 
 import { Button, type ButtonProps } from "./Button";
 import { Card } from "./Card";
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
@@ -30,9 +30,9 @@ export function EmptyState({
   const isCompact = useIsCompactHeight();
 
   return (
-    <Column justify="center" gap={isCompact ? "lg" : "xl"} style={styles.state}>
-      <Column align="center" gap="lg">
-        <Column align="center" gap="sm">
+    <VStack justify="center" gap={isCompact ? "lg" : "xl"} style={styles.state}>
+      <VStack align="center" gap="lg">
+        <VStack align="center" gap="sm">
           <CoinIllustration symbol={symbol} size={isCompact ? 100 : 140} />
           <Text role="heading" variant="heading" align="center">
             {title}
@@ -40,11 +40,11 @@ export function EmptyState({
           <Text color="textMuted" align="center" style={styles.message}>
             {message}
           </Text>
-        </Column>
+        </VStack>
         {action && <Button size="small" {...action} />}
-      </Column>
+      </VStack>
       {children}
-    </Column>
+    </VStack>
   );
 }
 
@@ -59,9 +59,9 @@ export function InlineEmptyState({
 
   return (
     <Card isOutlined>
-      <Row gap="lg">
+      <HStack gap="lg">
         {!isLargeText && <CoinIllustration symbol={symbol} size={72} />}
-        <Column flex={1} align="flex-start" gap="xs">
+        <VStack flex={1} align="flex-start" gap="xs">
           <Text role="heading" variant="bodyStrong">
             {title}
           </Text>
@@ -75,8 +75,8 @@ export function InlineEmptyState({
               onPress={action.onPress}
             />
           )}
-        </Column>
-      </Row>
+        </VStack>
+      </HStack>
     </Card>
   );
 }

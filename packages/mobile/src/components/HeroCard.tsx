@@ -6,7 +6,7 @@ import { spacing } from "@/theme";
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { Card } from "./Card";
 import { Skeleton } from "./Skeleton";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 
 export const HERO_CARD_HEIGHT = 134;
@@ -31,11 +31,11 @@ export function HeroCard({
 /** The loading state of a screen that has a `HeroCard` above other cards. */
 export function HeroScreenSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="lg">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="lg">
       <Skeleton height={HERO_CARD_HEIGHT} />
       <Skeleton height={100} />
       <Skeleton height={180} />
-    </Column>
+    </VStack>
   );
 }
 

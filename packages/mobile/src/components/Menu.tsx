@@ -7,7 +7,7 @@ import { spacing } from "@/theme";
 
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -42,12 +42,12 @@ export function MenuRow({
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon name={icon} color={color} />
-      <Column flex={1}>
+      <VStack flex={1}>
         <Text variant="bodyMedium" color={color}>
           {label}
         </Text>
         {isLargeText && valueText}
-      </Column>
+      </VStack>
       {!isLargeText && valueText}
       {!isDestructive && <Icon name="chevronRight" color="textMuted" />}
     </Touchable>
@@ -80,14 +80,14 @@ export function ToggleRow({
       style={styles.row}
     >
       {icon && <Icon name={icon} />}
-      <Column flex={1}>
+      <VStack flex={1}>
         <Text variant="bodyMedium">{label}</Text>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
         )}
-      </Column>
+      </VStack>
       {/* The whole row is the control, so the toggle only shows its state. */}
       <View aria-hidden style={[styles.toggle, disabled && styles.dimmed]}>
         <Toggle checked={value} disabled />

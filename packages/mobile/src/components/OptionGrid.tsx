@@ -5,7 +5,7 @@ import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { radii, spacing, useColors } from "@/theme";
 
 import { Icon } from "./Icon";
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -41,13 +41,13 @@ export function OptionGrid<Option extends GridOption>({
   const widthPercent = 99.9 / fittedColumnCount;
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       {!isLabelHidden && (
         <Text variant="label" color="textMuted">
           {label}
         </Text>
       )}
-      <Row
+      <HStack
         role="radiogroup"
         aria-label={label}
         align="stretch"
@@ -90,8 +90,8 @@ export function OptionGrid<Option extends GridOption>({
             </View>
           );
         })}
-      </Row>
-    </Column>
+      </HStack>
+    </VStack>
   );
 }
 

@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { Icon } from "./Icon";
 import { ListRow } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 
 export type Option<Value> = {
   value: Value;
@@ -29,7 +29,7 @@ export function OptionSheet<Value extends string>({
 }: PropsWithChildren<OptionSheetProps<Value>>) {
   return (
     <Sheet {...sheetProps}>
-      <Column role="radiogroup">
+      <VStack role="radiogroup">
         {options.map(({ value: optionValue, ...rowProps }) => (
           <ListRow
             key={optionValue}
@@ -48,7 +48,7 @@ export function OptionSheet<Value extends string>({
             }}
           />
         ))}
-      </Column>
+      </VStack>
       {children}
     </Sheet>
   );

@@ -10,7 +10,7 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 
 type ResultHeaderProps = AmountTextProps & {
@@ -39,7 +39,7 @@ export function ResultHeader({
   }, [scale, symbol]);
 
   return (
-    <Column align="center" gap="sm">
+    <VStack align="center" gap="sm">
       <Animated.View style={settleStyle}>
         <CoinIllustration symbol={symbol} size={isCompact ? 100 : 140} />
       </Animated.View>
@@ -55,6 +55,6 @@ export function ResultHeader({
       <Text color="textMuted" align="center">
         {caption}
       </Text>
-    </Column>
+    </VStack>
   );
 }

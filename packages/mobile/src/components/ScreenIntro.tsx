@@ -1,4 +1,4 @@
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 
 export type ScreenIntroProps = {
@@ -10,13 +10,13 @@ export type ScreenIntroProps = {
 /** The large title and one-sentence instruction of a step. */
 export function ScreenIntro({ title, message, align }: ScreenIntroProps) {
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <Text role="heading" variant="title" align={align}>
         {title}
       </Text>
       <Text color="textMuted" align={align}>
         {message}
       </Text>
-    </Column>
+    </VStack>
   );
 }

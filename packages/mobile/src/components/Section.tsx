@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
@@ -15,14 +15,14 @@ export function Section({
   children,
 }: PropsWithChildren<SectionProps>) {
   return (
-    <Column gap="xs">
-      <Row justify="space-between" gap="md" wraps>
+    <VStack gap="xs">
+      <HStack justify="space-between" gap="md" wraps>
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {action && <TextButton {...action} />}
-      </Row>
-      <Column>{children}</Column>
-    </Column>
+      </HStack>
+      <VStack>{children}</VStack>
+    </VStack>
   );
 }

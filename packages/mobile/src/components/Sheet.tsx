@@ -30,7 +30,7 @@ import {
   useColors,
 } from "@/theme";
 
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -103,7 +103,7 @@ export function Sheet({
       }}
     >
       <BottomSheetScrollView>
-        <Column
+        <VStack
           role="dialog"
           aria-modal
           aria-label={title}
@@ -114,14 +114,14 @@ export function Sheet({
             { paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
-          <Row justify="space-between" gap="md" wraps={isLargeText}>
+          <HStack justify="space-between" gap="md" wraps={isLargeText}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
             {titleAccessory}
-          </Row>
+          </HStack>
           {children}
-        </Column>
+        </VStack>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -9,7 +9,7 @@ import Animated, {
 
 import { radii, sizes, useColors, type ColorName } from "@/theme";
 
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 
 const PULSE_DURATION_MS = 800;
 
@@ -48,34 +48,34 @@ export function Skeleton({
 
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return (
-    <Column accessible role="progressbar" aria-label="Loading">
+    <VStack accessible role="progressbar" aria-label="Loading">
       {Array.from({ length: rowCount }, (_, index) => (
-        <Row key={index} gap="md" style={styles.row}>
+        <HStack key={index} gap="md" style={styles.row}>
           <Skeleton width={sizes.badge} height={sizes.badge} />
-          <Column flex={1} gap="sm">
+          <VStack flex={1} gap="sm">
             <Skeleton width="60%" height={14} />
             <Skeleton width="35%" height={12} />
-          </Column>
+          </VStack>
           <Skeleton width={84} height={14} />
-        </Row>
+        </HStack>
       ))}
-    </Column>
+    </VStack>
   );
 }
 
 export function CardListSkeleton({ cardHeight }: { cardHeight: number }) {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
       <Skeleton height={cardHeight} />
       <Skeleton height={cardHeight} />
       <Skeleton height={cardHeight} />
-    </Column>
+    </VStack>
   );
 }
 
 export function ResultSkeleton() {
   return (
-    <Column
+    <VStack
       accessible
       role="progressbar"
       aria-label="Loading"
@@ -86,7 +86,7 @@ export function ResultSkeleton() {
       <Skeleton width={150} height={22} />
       <Skeleton width={240} height={44} />
       <Skeleton height={170} />
-    </Column>
+    </VStack>
   );
 }
 

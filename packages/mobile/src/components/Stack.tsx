@@ -9,7 +9,7 @@ type StackProps = ViewProps & {
   flex?: number;
 };
 
-export function Column({
+export function VStack({
   gap,
   align,
   justify,
@@ -26,7 +26,7 @@ export function Column({
   return <View style={[layout, style]} {...props} />;
 }
 
-export function Row({
+export function HStack({
   align = "center",
   wraps = false,
   style,
@@ -34,7 +34,7 @@ export function Row({
 }: StackProps & { wraps?: boolean }) {
   const flexWrap = wraps ? "wrap" : "nowrap";
   return (
-    <Column
+    <VStack
       align={align}
       style={[{ flexDirection: "row", flexWrap }, style]}
       {...props}

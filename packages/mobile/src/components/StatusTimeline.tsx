@@ -6,7 +6,7 @@ import { spacing, useColors, type ColorName } from "@/theme";
 
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
-import { Row } from "./Stack";
+import { HStack } from "./Stack";
 import { Text } from "./Text";
 
 const STEP_MARKS = {
@@ -34,7 +34,7 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
               style={[styles.connector, { backgroundColor: colors.border }]}
             />
           )}
-          <Row accessible gap="md">
+          <HStack accessible gap="md">
             {/* A collapsed view would lose its label. */}
             <View
               collapsable={false}
@@ -60,7 +60,7 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
                 </Text>
               )}
             </View>
-          </Row>
+          </HStack>
         </View>
       ))}
     </Card>

@@ -6,7 +6,7 @@ import type { ColorName } from "@/theme";
 import { IconBadge } from "./Badge";
 import { Card } from "./Card";
 import type { IconName } from "./Icon";
-import { Column } from "./Stack";
+import { VStack } from "./Stack";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -36,14 +36,14 @@ export function Tile({
     >
       <Card background={background} hasMotif gap="edge" style={styles.card}>
         <IconBadge icon={icon} tone="raised" />
-        <Column>
+        <VStack>
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
           <Text variant="caption" color="textMuted">
             {subtitle}
           </Text>
-        </Column>
+        </VStack>
       </Card>
     </Touchable>
   );

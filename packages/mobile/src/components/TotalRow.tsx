@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 
 /** The emphasized last row of a `DetailList`, below a divider. */
@@ -16,24 +16,24 @@ export function TotalRow({
     return (
       <>
         <Divider />
-        <Column>
+        <VStack>
           <Text variant="bodyStrong">{label}</Text>
           <AmountText variant="amount" {...amountProps} />
-        </Column>
+        </VStack>
       </>
     );
   }
   return (
     <>
       <Divider />
-      <Row gap="md">
+      <HStack gap="md">
         <Text variant="bodyStrong" style={styles.label}>
           {label}
         </Text>
-        <Column flex={1}>
+        <VStack flex={1}>
           <AmountText variant="heading" align="right" {...amountProps} />
-        </Column>
-      </Row>
+        </VStack>
+      </HStack>
     </>
   );
 }

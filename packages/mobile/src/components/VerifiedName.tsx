@@ -2,7 +2,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 
 import { Card } from "./Card";
 import { Icon } from "./Icon";
-import { Column, Row } from "./Stack";
+import { VStack, HStack } from "./Stack";
 import { Text } from "./Text";
 
 /** The name that a lookup found for an account, meter or smartcard number. */
@@ -10,17 +10,17 @@ export function VerifiedName({ label, name }: { label: string; name: string }) {
   useAnnouncement(`${label}: ${name}`);
   return (
     <Card background="successBackground">
-      <Row gap="sm" align="flex-start">
+      <HStack gap="sm" align="flex-start">
         <Icon name="checkCircle" size={20} color="success" />
-        <Column flex={1}>
+        <VStack flex={1}>
           <Text variant="caption" color="success">
             {label}
           </Text>
           <Text variant="bodyStrong" color="success">
             {name}
           </Text>
-        </Column>
-      </Row>
+        </VStack>
+      </HStack>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { ScreenIntro } from "@/components/ScreenIntro";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { BASE_CURRENCY_OPTIONS } from "@/features/account/baseCurrency/BaseCurrencySheet";
 import { useSignOut } from "@/features/account/sessions/useSignOut";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -56,7 +56,7 @@ export function CurrencyScreen({
         title="Choose your currency"
         message="Your code is on its way. Meanwhile, pick how you’d like to see your money."
       />
-      <Column role="radiogroup" aria-label="Base currency" gap="sm">
+      <VStack role="radiogroup" aria-label="Base currency" gap="sm">
         {BASE_CURRENCY_OPTIONS.map((option) => (
           <CurrencyOption
             key={option.value}
@@ -65,7 +65,7 @@ export function CurrencyScreen({
             onPress={() => setBaseCurrency(option.value)}
           />
         ))}
-      </Column>
+      </VStack>
       <ConfirmActionSheet
         isOpen={isLeaving}
         onClose={() => setIsLeaving(false)}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { useColors } from "@/theme";
 
 const STEPS = ["contacts", "currency", "code", "pin"] as const;
@@ -9,7 +9,7 @@ export function StepIndicator({ step }: { step: (typeof STEPS)[number] }) {
   const colors = useColors();
   const stepIndex = STEPS.indexOf(step);
   return (
-    <Row
+    <HStack
       accessible
       role="progressbar"
       aria-label={`Step ${stepIndex + 1} of ${STEPS.length}`}
@@ -27,7 +27,7 @@ export function StepIndicator({ step }: { step: (typeof STEPS)[number] }) {
           ]}
         />
       ))}
-    </Row>
+    </HStack>
   );
 }
 

@@ -5,7 +5,7 @@ import {
 } from "@canji/api-client";
 
 import { Card } from "@/components/Card";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { PasskeyPromptButton } from "@/features/account/passkeys/PasskeyPromptButton";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -28,14 +28,14 @@ export function PasskeySignInCard() {
 
   return (
     <Card background="header" hasMotif gap="lg">
-      <Column gap="xs">
+      <VStack gap="xs">
         <Text variant="heading" color="white">
           The quickest way in
         </Text>
         <Text variant="caption" color="onHeaderMuted">
           Your fingerprint, face or screen lock.
         </Text>
-      </Column>
+      </VStack>
       <PasskeyPromptButton
         label="Sign in with passkey"
         variant={isOnline ? "accent" : "onHeader"}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/Banner";
 import { ScreenIntro } from "@/components/ScreenIntro";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { EmailForm } from "@/features/account/contacts/EmailForm";
 import { SupportContactLink } from "@/features/wallet/support/SupportContactLink";
@@ -60,13 +60,13 @@ function MethodDivider() {
     <View style={[styles.line, { backgroundColor: useColors().border }]} />
   );
   return (
-    <Row gap="md" style={styles.divider}>
+    <HStack gap="md" style={styles.divider}>
       {line}
       <Text variant="label" color="textMuted">
         or use a code
       </Text>
       {line}
-    </Row>
+    </HStack>
   );
 }
 

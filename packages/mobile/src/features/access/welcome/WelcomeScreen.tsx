@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import type { ScreenProps } from "@/routes";
@@ -38,15 +38,15 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.content, padding]}
       >
-        <Row gap="sm" justify="center">
+        <HStack gap="sm" justify="center">
           <Logo size={36} />
           <Text variant="amount" color="ink">
             canji
           </Text>
-        </Row>
-        <Column align="center" justify="space-evenly" style={styles.hero}>
+        </HStack>
+        <VStack align="center" justify="space-evenly" style={styles.hero}>
           <WelcomeIllustration size={illustrationSize} />
-          <Column gap="md">
+          <VStack gap="md">
             <Text
               role="heading"
               variant="display"
@@ -59,9 +59,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             <Text color="ink" align="center" style={styles.tagline}>
               Buy, swap, cash out and pay your bills from one wallet.
             </Text>
-          </Column>
-        </Column>
-        <Column gap="sm">
+          </VStack>
+        </VStack>
+        <VStack gap="sm">
           <Button
             label="Create account"
             variant="brand"
@@ -72,7 +72,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
             variant="brandOutline"
             onPress={() => navigation.navigate("SignIn")}
           />
-        </Column>
+        </VStack>
       </ScrollView>
     </LinearGradient>
   );

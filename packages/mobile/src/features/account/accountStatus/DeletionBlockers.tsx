@@ -13,7 +13,7 @@ import { EmptyState } from "@/components/EmptyState";
 import type { IconName } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup, ToggleRow } from "@/components/Menu";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
 import { ASSET_NAMES } from "@/utils/currencies";
@@ -39,7 +39,7 @@ export function DeletionBlockers({
       title="Before you go"
       message="We can close your account once it’s empty and nothing is in progress."
     >
-      <Column gap="md">
+      <VStack gap="md">
         <MenuGroup>
           {check.blockers.map((blocker) => (
             <BlockerRow key={blocker} blocker={blocker} />
@@ -58,7 +58,7 @@ export function DeletionBlockers({
             />
           </Card>
         )}
-      </Column>
+      </VStack>
     </EmptyState>
   );
 }

@@ -3,7 +3,7 @@ import { BackHandler, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Button } from "@/components/Button";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSignOut } from "@/features/account/sessions/useSignOut";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
@@ -30,7 +30,7 @@ export function LockScreen({
         color={brandColors.onHeaderMuted}
         style={styles.motif}
       />
-      <Column flex={1} align="center" justify="center" gap="sm">
+      <VStack flex={1} align="center" justify="center" gap="sm">
         <Logo size={140} />
         {!isChecking && (
           <>
@@ -42,12 +42,12 @@ export function LockScreen({
             </Text>
           </>
         )}
-      </Column>
+      </VStack>
       {!isChecking && (
-        <Column gap="sm">
+        <VStack gap="sm">
           <Button label="Unlock" variant="accent" onPress={onUnlock} />
           <Button label="Sign out" variant="onHeader" onPress={signOut} />
-        </Column>
+        </VStack>
       )}
     </SafeAreaView>
   );

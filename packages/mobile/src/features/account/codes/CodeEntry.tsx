@@ -14,7 +14,7 @@ import {
   OfflineBanner,
   type BannerProps,
 } from "@/components/Banner";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSubmission } from "@/hooks/useSubmission";
@@ -95,7 +95,7 @@ export function CodeEntry({
         onChange={handleChange}
         hasError={hasErrorCode(error, "code_incorrect", "code_expired")}
       />
-      <Row justify="space-between" gap="xl" wraps>
+      <HStack justify="space-between" gap="xl" wraps>
         <ResendButton
           key={codeId}
           delaySeconds={delivery.resendInSeconds}
@@ -103,7 +103,7 @@ export function CodeEntry({
           onPress={replaceCode}
         />
         {secondaryAction && <TextButton {...secondaryAction} />}
-      </Row>
+      </HStack>
       {isSubmitting && (
         <Banner tone="info" icon="clock" message="Checking your code…" />
       )}

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { radii, useColors } from "@/theme";
 
@@ -42,9 +42,9 @@ export function CodeInput({
 
   return (
     <View>
-      <Row aria-hidden gap="sm" align="stretch">
+      <HStack aria-hidden gap="sm" align="stretch">
         {Array.from({ length: digitCount }, (_, index) => renderCell(index))}
-      </Row>
+      </HStack>
       {/* maxLength is not set, because it would truncate a pasted "481 902". */}
       <TextInput
         aria-label={`${digitCount}-digit code`}

@@ -10,7 +10,7 @@ import { Button } from "@/components/Button";
 import { IconList, type IconListItem } from "@/components/IconList";
 import { Screen } from "@/components/Screen";
 import { ScreenIntro } from "@/components/ScreenIntro";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
 import { PasskeyPromptButton } from "@/features/account/passkeys/PasskeyPromptButton";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -66,14 +66,14 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
         </>
       }
     >
-      <Column align="center" gap="md">
+      <VStack align="center" gap="md">
         {!isCompact && <CoinIllustration symbol="lock" />}
         <ScreenIntro
           title="Reset your PIN"
           message="This signs out your other devices."
           align="center"
         />
-      </Column>
+      </VStack>
       <IconList items={listSteps(phone)} />
       <TextButton
         label="Can’t do this? Contact support"

@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { OutcomeScreen } from "@/components/OutcomeScreen";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { CodeStep } from "@/features/account/codes/CodeStep";
 import { NewPinEntry } from "@/features/account/pins/NewPinEntry";
 import { useProfile } from "@/hooks/useProfile";
@@ -51,7 +51,7 @@ function ResetPinResult({ lockedUntil, reviewEndsAt }: PinResetResponse) {
       title="Your new PIN is set"
       message="We’ve signed out your other devices."
     >
-      <Column gap="sm">
+      <VStack gap="sm">
         {lockedUntil && (
           <Banner
             tone="warning"
@@ -64,7 +64,7 @@ function ResetPinResult({ lockedUntil, reviewEndsAt }: PinResetResponse) {
           icon="shield"
           message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}.`}
         />
-      </Column>
+      </VStack>
     </OutcomeScreen>
   );
 }

@@ -7,7 +7,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -26,9 +26,9 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
     <Screen title="Profile">
       <OfflineBanner message="Reconnect to make changes." />
       <Card background="header" hasMotif>
-        <Row gap="lg">
+        <HStack gap="lg">
           <Monogram name={legalName} tone="accent" size={64} />
-          <Column flex={1} gap="xs">
+          <VStack flex={1} gap="xs">
             <Text
               variant="button"
               color="white"
@@ -40,8 +40,8 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
               variant="caption"
               color="onHeaderMuted"
             >{`With Canji since ${formatDate(createdAt)}`}</Text>
-          </Column>
-        </Row>
+          </VStack>
+        </HStack>
       </Card>
       <ContactCard label="Phone number" value={formatPhone(phone)} isVerified />
       <ContactCard
@@ -80,8 +80,8 @@ function ContactCard({
 }: PropsWithChildren<ContactCardProps>) {
   return (
     <Card isOutlined gap="md">
-      <Column gap="xs">
-        <Row justify="space-between" wraps>
+      <VStack gap="xs">
+        <HStack justify="space-between" wraps>
           <Text variant="label" color="textMuted">
             {label}
           </Text>
@@ -90,9 +90,9 @@ function ContactCard({
           ) : (
             <StatusTag label="Not verified" tone="warning" />
           )}
-        </Row>
+        </HStack>
         <Text variant="bodyStrong">{value}</Text>
-      </Column>
+      </VStack>
       {children}
     </Card>
   );

@@ -4,7 +4,7 @@ import { OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { PasskeySection } from "@/features/account/passkeys/PasskeySection";
 
 import { SessionSection } from "./SessionSection";
@@ -56,9 +56,9 @@ export function DevicesScreen() {
 
 function SectionSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="sm">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="sm">
       <Skeleton width={100} height={22} />
       <Skeleton height={132} />
-    </Column>
+    </VStack>
   );
 }

@@ -11,7 +11,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Sheet } from "@/components/Sheet";
 import { ListSkeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { AddressBookRow } from "./AddressBookRow";
@@ -72,7 +72,7 @@ export function AddressBookPicker({
                 }}
               />
             ) : (
-              <Column>
+              <VStack>
                 {entries.map((entry) => (
                   <AddressBookRow
                     key={entry.id}
@@ -80,7 +80,7 @@ export function AddressBookPicker({
                     onPress={selectEntry}
                   />
                 ))}
-              </Column>
+              </VStack>
             )
           }
         </QueryView>

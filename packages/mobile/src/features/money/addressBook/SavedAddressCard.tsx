@@ -3,7 +3,7 @@ import type { AddressBookEntryResponse } from "@canji/api-client";
 import { AssetIcon } from "@/components/AssetIcon";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -17,21 +17,21 @@ export function SavedAddressCard({
   const copyText = useCopyText();
   return (
     <Card background="accentBackground" hasMotif>
-      <Column align="center" gap="md">
+      <VStack align="center" gap="md">
         <AssetIcon code={assetCode} size={56} />
-        <Column gap="xs">
+        <VStack gap="xs">
           <Text variant="label" color="textMuted" align="center">
             {`${assetCode} on the ${NETWORK_NAMES[network]} network`}
           </Text>
           <AddressText address={address} align="center" />
-        </Column>
+        </VStack>
         <Chip
           label="Copy address"
           icon="copy"
           background="surfaceRaised"
           onPress={() => copyText("Address", address)}
         />
-      </Column>
+      </VStack>
     </Card>
   );
 }

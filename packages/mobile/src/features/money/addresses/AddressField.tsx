@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { Touchable } from "@/components/Touchable";
@@ -46,8 +46,8 @@ export function AddressField({
   }
 
   return (
-    <Column gap="md">
-      <Column gap="sm">
+    <VStack gap="md">
+      <VStack gap="sm">
         <TextField
           label={label}
           placeholder={`Paste or type the ${check.networkName} address`}
@@ -75,14 +75,14 @@ export function AddressField({
           onChangeText={onChangeText}
         />
         <CheckOutcome check={check} />
-      </Column>
-      <Row gap="sm" wraps>
+      </VStack>
+      <HStack gap="sm" wraps>
         <Chip label="Paste" icon="clipboard" onPress={pasteAddress} />
         <Chip label="Scan" icon="camera" onPress={scan.openCamera} />
         {children}
-      </Row>
+      </HStack>
       <QrScanner scan={scan} hasAddress={check.result !== undefined} />
-    </Column>
+    </VStack>
   );
 }
 
@@ -139,7 +139,7 @@ function CheckOutcome({
 function AcceptedCaption({ message }: { message: string }) {
   useAnnouncement(message);
   return (
-    <Row gap="xs">
+    <HStack gap="xs">
       <Icon name="checkCircle" size={16} color="success" />
       <Text
         variant="caption"
@@ -149,7 +149,7 @@ function AcceptedCaption({ message }: { message: string }) {
       >
         {message}
       </Text>
-    </Row>
+    </HStack>
   );
 }
 

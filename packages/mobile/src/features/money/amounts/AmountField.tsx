@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Chip } from "@/components/Chip";
 import { EquivalentToggle } from "@/components/EquivalentToggle";
 import { Field } from "@/components/Field";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { spacing } from "@/theme";
 import { isPositive } from "@/utils/decimal";
 
@@ -25,7 +25,7 @@ export function AmountField({ entry, maximum, error }: AmountFieldProps) {
 
   return (
     <Field label="Amount" error={error} isFocused={isFocused}>
-      <Column flex={1} style={baseValue !== undefined && styles.withEquivalent}>
+      <VStack flex={1} style={baseValue !== undefined && styles.withEquivalent}>
         <AmountTextInput
           text={entry.text}
           code={entry.code}
@@ -39,7 +39,7 @@ export function AmountField({ entry, maximum, error }: AmountFieldProps) {
             onPress={entry.toggleUnit}
           />
         )}
-      </Column>
+      </VStack>
       <Chip
         label="Max"
         background={isFocused || error ? "surface" : "surfaceRaised"}

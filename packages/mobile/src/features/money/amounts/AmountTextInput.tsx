@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput } from "react-native";
 
 import { estimateWidth, useFittedFontSize } from "@/components/FittedText";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSelectionColors } from "@/hooks/useSelectionColors";
 import { fontFamilies, sizes, useColors } from "@/theme";
@@ -36,7 +36,7 @@ export function AmountTextInput({
   };
 
   return (
-    <Row onLayout={onLayout}>
+    <HStack onLayout={onLayout}>
       {showsUnit && isFiat(code) && (
         <Text
           aria-hidden
@@ -74,7 +74,7 @@ export function AmountTextInput({
           {code}
         </Text>
       )}
-    </Row>
+    </HStack>
   );
 }
 

@@ -4,7 +4,7 @@ import { ActivityIndicator, Keyboard } from "react-native";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { VerifiedName } from "@/components/VerifiedName";
 import { useColors } from "@/theme";
@@ -44,10 +44,10 @@ export function AccountLookupStatus({
   if (isFetching) {
     return (
       <Card>
-        <Row gap="sm">
+        <HStack gap="sm">
           <ActivityIndicator aria-hidden color={colors.textMuted} />
           <Text color="textMuted">Checking with the bank…</Text>
-        </Row>
+        </HStack>
       </Card>
     );
   }

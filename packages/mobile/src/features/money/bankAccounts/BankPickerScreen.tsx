@@ -9,7 +9,7 @@ import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import type { ScreenProps } from "@/routes";
 import { spacing } from "@/theme";
 
@@ -30,7 +30,7 @@ export function BankPickerScreen({
 
   return (
     <Screen kind="close" title="Choose a bank" scrolls={false}>
-      <Column flex={1} gap="sm" style={styles.content}>
+      <VStack flex={1} gap="sm" style={styles.content}>
         <SearchField
           label="Search banks"
           value={searchText}
@@ -76,7 +76,7 @@ export function BankPickerScreen({
             />
           )}
         </QueryView>
-      </Column>
+      </VStack>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/routes";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -100,7 +100,7 @@ export function CheckingPaymentScreen({
         title="Checking your payment"
         message="The connection dropped before we got an answer."
       >
-        <Column gap="md">
+        <VStack gap="md">
           {summary}
           <OfflineBanner message="We’ll check as soon as you reconnect." />
           {canRetry && (
@@ -109,7 +109,7 @@ export function CheckingPaymentScreen({
               message="It hasn’t reached us yet. Sending it again is safe: you can’t be charged twice."
             />
           )}
-        </Column>
+        </VStack>
       </EmptyState>
       <ConfirmPaymentSheet
         isOpen={openSheet === "retry"}

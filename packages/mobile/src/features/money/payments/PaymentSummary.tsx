@@ -5,7 +5,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 
@@ -26,9 +26,9 @@ export function PaymentSummary({
 }: PropsWithChildren<PaymentSummaryProps>) {
   return (
     <Card gap="md">
-      <Row gap="md">
+      <HStack gap="md">
         {leading}
-        <Column flex={1}>
+        <VStack flex={1}>
           <AmountText
             amount={amount}
             code={code}
@@ -41,10 +41,10 @@ export function PaymentSummary({
               {caption}
             </Text>
           )}
-        </Column>
-      </Row>
+        </VStack>
+      </HStack>
       <Divider />
-      <Column gap="sm">{children}</Column>
+      <VStack gap="sm">{children}</VStack>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Decimal } from "@/utils/decimal";
 
 import { QuoteErrorBanner } from "./QuoteErrorBanner";
@@ -46,10 +46,10 @@ export function ExpiredQuoteNotice({
           <QuoteChangeRow previous={expiredQuote} current={quote} />
         </QuoteSummary>
       )}
-      <Column gap="sm">
+      <VStack gap="sm">
         <Button label="Accept new quote" disabled={!quote} onPress={onAccept} />
         <Button label="Cancel" variant="secondary" onPress={onCancel} />
-      </Column>
+      </VStack>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
@@ -27,7 +27,7 @@ export function LiveQuoteTerms({
   }
   if (isLoading) {
     return (
-      <Column accessible role="progressbar" aria-label="Getting a quote">
+      <VStack accessible role="progressbar" aria-label="Getting a quote">
         <TermsLayout countdown={<Skeleton width={50} height={14} />}>
           <DetailRow
             label="Rate"
@@ -35,7 +35,7 @@ export function LiveQuoteTerms({
           />
           <DetailRow label="Fee" value={<Skeleton width={84} height={14} />} />
         </TermsLayout>
-      </Column>
+      </VStack>
     );
   }
   return (
@@ -51,15 +51,15 @@ function TermsLayout({
   children,
 }: PropsWithChildren<{ countdown: ReactNode }>) {
   return useIsCompactHeight() ? (
-    <Row gap="md" style={styles.terms}>
-      <Column flex={1}>{children}</Column>
+    <HStack gap="md" style={styles.terms}>
+      <VStack flex={1}>{children}</VStack>
       {countdown}
-    </Row>
+    </HStack>
   ) : (
-    <Column gap="sm" style={styles.terms}>
+    <VStack gap="sm" style={styles.terms}>
       {children}
       <DetailRow label="Price held for" value={countdown} />
-    </Column>
+    </VStack>
   );
 }
 

@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSecondsLeft } from "@/hooks/useSecondsLeft";
 import { useColors } from "@/theme";
@@ -37,7 +37,7 @@ export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
   }, [elapsedFraction, progress]);
 
   return (
-    <Row
+    <HStack
       accessible
       role="timer"
       aria-label={`${secondsLeft} seconds left`}
@@ -66,7 +66,7 @@ export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
         align="right"
         style={styles.seconds}
       >{`${secondsLeft}s`}</Text>
-    </Row>
+    </HStack>
   );
 }
 

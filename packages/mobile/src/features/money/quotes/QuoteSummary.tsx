@@ -6,7 +6,7 @@ import { AmountText } from "@/components/AmountText";
 import { AssetIcon } from "@/components/AssetIcon";
 import { Card } from "@/components/Card";
 import { AmountRow, DetailRow } from "@/components/DetailList";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
@@ -34,16 +34,16 @@ export function QuoteSummary({
 
   return (
     <Card gap="md">
-      <Column gap={isStacked ? "xs" : "sm"}>
+      <VStack gap={isStacked ? "xs" : "sm"}>
         {legs.map((leg) => (
           <QuoteLeg key={leg.label} {...leg} isStacked={isStacked} />
         ))}
-      </Column>
+      </VStack>
       <Divider />
-      <Column gap="sm">
+      <VStack gap="sm">
         {children}
         <QuoteTerms quote={quote} precision="full" />
-      </Column>
+      </VStack>
     </Card>
   );
 }
@@ -79,10 +79,10 @@ function QuoteLeg({
   isStacked,
 }: Leg & { isStacked: boolean }) {
   return (
-    <Row gap="md">
+    <HStack gap="md">
       <AssetIcon code={code} size={32} />
       {!isStacked && <Text color="textMuted">{label}</Text>}
-      <Column flex={1}>
+      <VStack flex={1}>
         {isStacked && (
           <Text variant="caption" color="textMuted">
             {label}
@@ -96,7 +96,7 @@ function QuoteLeg({
           align={isStacked ? "left" : "right"}
           isAlwaysVisible
         />
-      </Column>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }

@@ -1,7 +1,7 @@
 import type { TransactionResponse } from "@canji/api-client";
 
 import { Button } from "@/components/Button";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
@@ -22,7 +22,7 @@ export function ReceiptActions({
   const isOnline = useIsOnline();
 
   return (
-    <Row gap="sm" align="stretch">
+    <HStack gap="sm" align="stretch">
       <OutcomeButton transaction={transaction} />
       {offersWithdrawal ? (
         <Button
@@ -42,7 +42,7 @@ export function ReceiptActions({
           }
         />
       )}
-    </Row>
+    </HStack>
   );
 }
 

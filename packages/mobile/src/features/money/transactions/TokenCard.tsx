@@ -3,7 +3,7 @@ import type { BillToken, TransactionSummary } from "@canji/api-client";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -48,7 +48,7 @@ export function TokenCard({
 function SingleToken({ token }: { token: BillToken }) {
   const copyText = useCopyText();
   return (
-    <Column align="center" gap="sm">
+    <VStack align="center" gap="sm">
       <Text variant="caption" color="textMuted">
         Your token
       </Text>
@@ -59,20 +59,20 @@ function SingleToken({ token }: { token: BillToken }) {
         background="surfaceRaised"
         onPress={() => copyText("Token", token.value)}
       />
-    </Column>
+    </VStack>
   );
 }
 
 function TokenList({ tokens }: { tokens: BillToken[] }) {
   const copyText = useCopyText();
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <Text variant="labelStrong">
         Enter these {tokens.length} tokens in this order
       </Text>
       {tokens.map(({ label, value }) => (
-        <Column key={value}>
-          <Row justify="space-between" gap="sm" wraps>
+        <VStack key={value}>
+          <HStack justify="space-between" gap="sm" wraps>
             <Text variant="caption" color="textMuted">
               {label}
             </Text>
@@ -81,11 +81,11 @@ function TokenList({ tokens }: { tokens: BillToken[] }) {
               accessibilityLabel={`Copy ${label.toLowerCase()}`}
               onPress={() => copyText(label, value)}
             />
-          </Row>
+          </HStack>
           <TokenDigits value={value} align="left" />
-        </Column>
+        </VStack>
       ))}
-    </Column>
+    </VStack>
   );
 }
 

@@ -5,7 +5,7 @@ import { Linking } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FittedText } from "@/components/FittedText";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useToast } from "@/hooks/useToast";
@@ -38,7 +38,7 @@ export function UssdDialCard({
 
   return (
     <Card background="header" hasMotif gap="lg">
-      <Column gap="xs">
+      <VStack gap="xs">
         <FittedText
           text={dialString}
           accessibilityLabel={Array.from(dialString).join(" ")}
@@ -48,8 +48,8 @@ export function UssdDialCard({
         <Text variant="caption" color="onHeaderMuted">
           {`Dial before ${formatTime(expiresAt)}, from the phone number that ${bankName} has for you.`}
         </Text>
-      </Column>
-      <Row gap="sm" align="stretch">
+      </VStack>
+      <HStack gap="sm" align="stretch">
         <Button
           label="Dial"
           icon="phoneCall"
@@ -66,7 +66,7 @@ export function UssdDialCard({
           fillsRow
           onPress={() => copyText("Code", dialString)}
         />
-      </Row>
+      </HStack>
     </Card>
   );
 }

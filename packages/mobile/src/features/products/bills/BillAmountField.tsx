@@ -4,7 +4,7 @@ import { useController } from "react-hook-form";
 
 import { Field } from "@/components/Field";
 import { OptionGrid } from "@/components/OptionGrid";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { AmountTextInput } from "@/features/money/amounts/AmountTextInput";
 import { formatNaira } from "@/utils/formatAmount";
@@ -38,13 +38,13 @@ export function BillAmountField({
       : `${formatNaira(minimum)} to ${formatNaira(maximum)}`;
 
   return (
-    <Column gap="md">
+    <VStack gap="md">
       <Field
         label={`Amount (${range})`}
         error={fieldState.error?.message}
         isFocused={isFocused}
       >
-        <Column flex={1}>
+        <VStack flex={1}>
           <AmountTextInput
             text={field.value}
             code="NGN"
@@ -52,7 +52,7 @@ export function BillAmountField({
             onChangeText={field.onChange}
             onFocusChange={setIsFocused}
           />
-        </Column>
+        </VStack>
       </Field>
       <OptionGrid
         label="Common amounts"
@@ -67,6 +67,6 @@ export function BillAmountField({
           <Text variant="bodyStrong">{formatNaira(code)}</Text>
         )}
       />
-    </Column>
+    </VStack>
   );
 }

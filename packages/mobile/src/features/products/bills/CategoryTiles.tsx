@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { IconBadge } from "@/components/Badge";
 import { Card } from "@/components/Card";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Tile } from "@/components/Tile";
 import { Touchable } from "@/components/Touchable";
@@ -44,21 +44,21 @@ export function CategoryTiles({ disabled }: { disabled: boolean }) {
   });
 
   return isCompact ? (
-    <Row gap="sm" wraps>
+    <HStack gap="sm" wraps>
       {CATEGORY_ROWS.flat().map((category) => (
         <CompactTile key={category} {...getTileProps(category)} />
       ))}
-    </Row>
+    </HStack>
   ) : (
-    <Column gap="md">
+    <VStack gap="md">
       {CATEGORY_ROWS.map((categories, rowIndex) => (
-        <Row key={rowIndex} gap="md">
+        <HStack key={rowIndex} gap="md">
           {categories.map((category) => (
             <Tile key={category} {...getTileProps(category)} />
           ))}
-        </Row>
+        </HStack>
       ))}
-    </Column>
+    </VStack>
   );
 }
 

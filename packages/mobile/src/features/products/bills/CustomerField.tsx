@@ -3,7 +3,7 @@ import { ActivityIndicator } from "react-native";
 
 import { ErrorBanner } from "@/components/Banner";
 import { FormTextField } from "@/components/FormTextField";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import type { TextFieldProps } from "@/components/TextField";
 import { VerifiedName } from "@/components/VerifiedName";
 import { useColors } from "@/theme";
@@ -24,7 +24,7 @@ export function CustomerField({
     : "Choose a provider, and we’ll check the name.";
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <FormTextField
         {...fieldProps}
         control={form.control}
@@ -51,6 +51,6 @@ export function CustomerField({
           action={{ label: "Try again", onPress: retryLookup }}
         />
       )}
-    </Column>
+    </VStack>
   );
 }

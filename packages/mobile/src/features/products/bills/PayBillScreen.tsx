@@ -11,7 +11,7 @@ import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
 import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
 import { useCanPay } from "@/features/money/payments/useCanPay";
@@ -136,13 +136,13 @@ function ReviewFooter({ amount, bill, onReview }: ReviewFooterProps) {
 
 function FormSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="xl">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="xl">
       {[0, 1, 2].map((index) => (
-        <Column key={index} gap="sm">
+        <VStack key={index} gap="sm">
           <Skeleton width={110} height={14} />
           <Skeleton height={sizes.control} />
-        </Column>
+        </VStack>
       ))}
-    </Column>
+    </VStack>
   );
 }

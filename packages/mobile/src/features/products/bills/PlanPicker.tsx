@@ -6,7 +6,7 @@ import { InlineEmptyState } from "@/components/EmptyState";
 import { OptionGrid } from "@/components/OptionGrid";
 import { QueryView } from "@/components/QueryView";
 import { Skeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/utils/formatText";
 
@@ -61,12 +61,12 @@ function PlanOption({
 }) {
   return (
     <>
-      <Column justify="center" style={styles.name}>
+      <VStack justify="center" style={styles.name}>
         <Text variant="bodyStrong" align="center">
           {name}
         </Text>
-      </Column>
-      <Column align="center">
+      </VStack>
+      <VStack align="center">
         <AmountText
           amount={priceNgn}
           code="NGN"
@@ -78,21 +78,21 @@ function PlanOption({
         <Text variant="caption" color="textMuted">
           {formatCount(validityDays, "day")}
         </Text>
-      </Column>
+      </VStack>
     </>
   );
 }
 
 function PlanSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
       <Skeleton width={48} height={14} />
-      <Row justify="space-between" gap="sm" wraps>
+      <HStack justify="space-between" gap="sm" wraps>
         {Array.from({ length: 6 }, (_, index) => (
           <Skeleton key={index} width="31%" height={92} />
         ))}
-      </Row>
-    </Column>
+      </HStack>
+    </VStack>
   );
 }
 

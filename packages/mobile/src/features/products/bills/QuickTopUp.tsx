@@ -1,6 +1,6 @@
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatCustomerRef } from "@/features/money/transactions/billLabels";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -25,15 +25,15 @@ export function QuickTopUp({ disabled }: { disabled: boolean }) {
 
   return (
     <Card gap="md">
-      <Row justify="space-between" gap="xs" wraps>
+      <HStack justify="space-between" gap="xs" wraps>
         <Text role="heading" variant="bodyStrong">
           Top up my line
         </Text>
         <Text variant="caption" color="textMuted">
           {customerRef}
         </Text>
-      </Row>
-      <Row gap="sm">
+      </HStack>
+      <HStack gap="sm">
         {AMOUNTS.map((amount) => (
           <Chip
             key={amount}
@@ -50,7 +50,7 @@ export function QuickTopUp({ disabled }: { disabled: boolean }) {
             }
           />
         ))}
-      </Row>
+      </HStack>
     </Card>
   );
 }

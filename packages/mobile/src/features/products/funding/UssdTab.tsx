@@ -17,7 +17,7 @@ import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Screen } from "@/components/Screen";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 import { usePaymentNavigation } from "@/features/money/payments/usePaymentNavigation";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -105,14 +105,14 @@ export function UssdTab({
       }
     >
       {methodControl}
-      <Column
+      <VStack
         justify="center"
         gap={isCompact ? "xs" : "sm"}
         style={styles.amount}
       >
-        <Row justify="center">
+        <HStack justify="center">
           <BankChip bank={bank} onPress={openBankPicker} />
-        </Row>
+        </HStack>
         <AmountInput
           label="Amount"
           text={amountText}
@@ -127,7 +127,7 @@ export function UssdTab({
             error={error ? describeError(error) : undefined}
           />
         )}
-      </Column>
+      </VStack>
     </Screen>
   );
 }

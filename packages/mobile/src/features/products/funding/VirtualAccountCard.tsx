@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FittedText } from "@/components/FittedText";
 import { Skeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { groupAccountNumber } from "@/features/money/bankAccounts/accountNumber";
 import { useCopyText } from "@/hooks/useCopyText";
@@ -24,7 +24,7 @@ export function VirtualAccountCard({
   return (
     <>
       <Card background="header" hasMotif gap="xl" style={styles.card}>
-        <Column gap="xs">
+        <VStack gap="xs">
           <Text variant="caption" color="onHeaderMuted">
             Account number
           </Text>
@@ -34,13 +34,13 @@ export function VirtualAccountCard({
             variant="display"
             color="white"
           />
-        </Column>
-        <Row align="flex-start" wraps style={styles.fields}>
+        </VStack>
+        <HStack align="flex-start" wraps style={styles.fields}>
           <CardField label="Bank" value={bankName} />
           <CardField label="Name" value={accountName} />
-        </Row>
+        </HStack>
       </Card>
-      <Row gap="sm" align="stretch">
+      <HStack gap="sm" align="stretch">
         <Button
           label="Copy"
           icon="copy"
@@ -55,30 +55,30 @@ export function VirtualAccountCard({
           fillsRow
           onPress={() => sharing.shareText(shareMessage)}
         />
-      </Row>
+      </HStack>
     </>
   );
 }
 
 export function VirtualAccountSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="lg">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="lg">
       <Skeleton height={176} />
       <Skeleton height={sizes.control} />
-    </Column>
+    </VStack>
   );
 }
 
 function CardField({ label, value }: { label: string; value: string }) {
   return (
-    <Column style={styles.field}>
+    <VStack style={styles.field}>
       <Text variant="caption" color="onHeaderMuted">
         {label}
       </Text>
       <Text variant="bodyStrong" color="white">
         {value}
       </Text>
-    </Column>
+    </VStack>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -29,7 +29,7 @@ export function InvestmentCard({
       style={styles.item}
     >
       <Card isOutlined gap="md">
-        <Row justify="space-between" gap="xs" wraps>
+        <HStack justify="space-between" gap="xs" wraps>
           <Text variant="bodyStrong">
             {joinParts(planName, `${formatPercent(annualRatePct)} a year`)}
           </Text>
@@ -37,11 +37,11 @@ export function InvestmentCard({
             amount={investment.accruedValue}
             code={investment.currency}
           />
-        </Row>
+        </HStack>
         {closedAt === null ? (
           <TermProgress investment={investment} />
         ) : (
-          <Row justify="space-between" gap="xs" wraps>
+          <HStack justify="space-between" gap="xs" wraps>
             <Text variant="caption" color="textMuted">
               {`${formatDate(startAt)} to ${formatDate(closedAt)}`}
             </Text>
@@ -50,7 +50,7 @@ export function InvestmentCard({
             ) : (
               <StatusTag label="Withdrawn early" tone="neutral" />
             )}
-          </Row>
+          </HStack>
         )}
       </Card>
     </Touchable>

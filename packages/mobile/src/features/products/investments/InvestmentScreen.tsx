@@ -11,7 +11,7 @@ import { HeroScreenSkeleton } from "@/components/HeroCard";
 import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { StatusTimeline, type TimelineStep } from "@/components/StatusTimeline";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/routes";
@@ -130,7 +130,7 @@ function InvestmentActions({ investment }: InvestmentProps) {
     investment.payoutTransactionId ?? investment.transactionId;
 
   return (
-    <Row gap="sm" align="stretch">
+    <HStack gap="sm" align="stretch">
       <Button
         label="View receipt"
         variant="secondary"
@@ -148,7 +148,7 @@ function InvestmentActions({ investment }: InvestmentProps) {
           }
         />
       )}
-    </Row>
+    </HStack>
   );
 }
 

@@ -3,7 +3,7 @@ import type { PortfolioResponse } from "@canji/api-client";
 import { AmountHint } from "@/components/AmountHint";
 import { AmountInput } from "@/components/AmountInput";
 import { SourcePicker } from "@/components/SourcePicker";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { getBalance } from "@/hooks/usePortfolio";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { formatCompactAmount } from "@/utils/formatAmount";
@@ -20,7 +20,7 @@ export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
   const minimum = formatCompactAmount(form.minimum, currency);
 
   return (
-    <Column align="center" gap="sm">
+    <VStack align="center" gap="sm">
       <SourcePicker
         sheetTitle="Invest in"
         source={getBalance(portfolio, currency)}
@@ -43,6 +43,6 @@ export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
             : undefined
         }
       />
-    </Column>
+    </VStack>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
@@ -28,14 +28,14 @@ export function StartInvestingCard({
 
   return (
     <Card background="header" hasMotif gap="lg" style={styles.card}>
-      <Column gap="sm">
+      <VStack gap="sm">
         <Text variant="title" color="white">
           {`Earn up to ${formatPercent(highestRate)}\u00A0a\u00A0year`}
         </Text>
         <Text color="onHeaderMuted">
           Put dollars or Naira away, and know your payout before you start.
         </Text>
-      </Column>
+      </VStack>
       <Button
         label={`Start from ${minimum}`}
         variant="accent"

@@ -2,7 +2,7 @@ import type { InvestmentResponse } from "@canji/api-client";
 
 import { AmountText } from "@/components/AmountText";
 import { ProgressBar } from "@/components/ProgressBar";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatDate } from "@/utils/formatDate";
 
@@ -15,9 +15,9 @@ export function TermProgress({
     investment;
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <ProgressBar label="Time invested" fraction={elapsedDays / termDays} />
-      <Row justify="space-between" gap="xs" wraps>
+      <HStack justify="space-between" gap="xs" wraps>
         <Text variant="caption" color="textMuted">
           {`Day ${elapsedDays} of ${termDays}`}
         </Text>
@@ -30,7 +30,7 @@ export function TermProgress({
           />{" "}
           on {formatDate(maturesAt)}
         </Text>
-      </Row>
-    </Column>
+      </HStack>
+    </VStack>
   );
 }

@@ -8,7 +8,7 @@ import { AmountShortcuts } from "@/components/AmountShortcuts";
 import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
@@ -111,7 +111,7 @@ function PrincipalInput({
   const { limitNgn, minimumNgn } = eligibility;
 
   return (
-    <Column align="center" gap="xs">
+    <VStack align="center" gap="xs">
       <StatusTag
         label={`Up to ${formatNaira(limitNgn)} · no collateral`}
         tone="success"
@@ -134,6 +134,6 @@ function PrincipalInput({
         }
         error={validatePrincipal(text, eligibility)}
       />
-    </Column>
+    </VStack>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { StatusTag, type StatusTagProps } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -35,7 +35,7 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
       style={styles.item}
     >
       <Card isOutlined gap="md">
-        <Row justify="space-between" gap="xs" wraps>
+        <HStack justify="space-between" gap="xs" wraps>
           <Text variant="bodyStrong">
             {joinParts(
               `${tenorDays}-day loan`,
@@ -43,14 +43,14 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
             )}
           </Text>
           <AmountText amount={loan.principalNgn} code="NGN" />
-        </Row>
+        </HStack>
         {isRepayable(loan) && <RepaymentProgress loan={loan} />}
-        <Row justify="space-between" gap="xs" wraps>
+        <HStack justify="space-between" gap="xs" wraps>
           <Text variant="caption" color="textMuted">
             {describePeriod(loan)}
           </Text>
           <StatusTag {...STATUS_TAGS[status]} />
-        </Row>
+        </HStack>
       </Card>
     </Touchable>
   );

@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatDate } from "@/utils/formatDate";
@@ -89,7 +89,7 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
       );
     case "rejected":
       return (
-        <Row gap="sm" align="stretch">
+        <HStack gap="sm" align="stretch">
           <Button
             label="Get help"
             variant="secondary"
@@ -97,7 +97,7 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
             onPress={() => navigation.navigate("NewTicket")}
           />
           <Button label="Apply again" fillsRow onPress={openOffer} />
-        </Row>
+        </HStack>
       );
     case "repaid":
       return <Button label="See what you can borrow" onPress={openOffer} />;

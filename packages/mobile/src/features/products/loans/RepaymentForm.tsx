@@ -15,7 +15,7 @@ import { ListRow } from "@/components/ListRow";
 import { MenuGroup } from "@/components/Menu";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Screen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -66,7 +66,7 @@ export function RepaymentForm({ loan, available }: RepaymentFormProps) {
       }
     >
       <DebtCard loan={loan} />
-      <Column gap="xs">
+      <VStack gap="xs">
         <AmountInput
           label="Amount to repay"
           text={text}
@@ -76,7 +76,7 @@ export function RepaymentForm({ loan, available }: RepaymentFormProps) {
           onPaste={setText}
         />
         <BalanceHint available={available} repayment={repayment} />
-      </Column>
+      </VStack>
       {isOnline ? (
         <RepaymentPreview repayment={repayment} />
       ) : (

@@ -2,7 +2,7 @@ import type { LoanResponse } from "@canji/api-client";
 
 import { AmountText } from "@/components/AmountText";
 import { ProgressBar } from "@/components/ProgressBar";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 
 import { calculateRepaidShare } from "./loanRepayment";
@@ -12,9 +12,9 @@ export function RepaymentProgress({ loan }: { loan: LoanResponse }) {
   const amountProps = { code: "NGN", precision: "compact" } as const;
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <ProgressBar label="Amount repaid" fraction={fraction} />
-      <Row justify="space-between" gap="xs" wraps>
+      <HStack justify="space-between" gap="xs" wraps>
         <Text variant="label">
           <AmountText {...amountProps} amount={amount} variant="label" /> repaid
         </Text>
@@ -27,7 +27,7 @@ export function RepaymentProgress({ loan }: { loan: LoanResponse }) {
             color="textMuted"
           />
         </Text>
-      </Row>
-    </Column>
+      </HStack>
+    </VStack>
   );
 }

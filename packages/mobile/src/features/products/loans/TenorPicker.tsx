@@ -1,7 +1,7 @@
 import type { LoanTermResponse } from "@canji/api-client";
 
 import { OptionGrid } from "@/components/OptionGrid";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatCount } from "@/utils/formatText";
@@ -21,14 +21,14 @@ export function TenorPicker({ terms, value, onChange }: TenorPickerProps) {
       selectedCode={value}
       onSelect={onChange}
       renderOption={({ tenorDays, ratePct }) => (
-        <Column align="center">
+        <VStack align="center">
           <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit>
             {formatCount(tenorDays, "day")}
           </Text>
           <Text variant="caption" color="textMuted">
             {formatPercent(ratePct)}
           </Text>
-        </Column>
+        </VStack>
       )}
     />
   );

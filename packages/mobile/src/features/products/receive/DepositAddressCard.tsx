@@ -3,7 +3,7 @@ import QRCode from "react-native-qrcode-svg";
 
 import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -38,12 +38,12 @@ export function DepositAddressCard({
       >
         <QRCode value={address} size={size} color={brandColors.ink} />
       </View>
-      <Column gap="xs">
+      <VStack gap="xs">
         <Text variant="label" color="textMuted" align="center">
           {label}
         </Text>
         <AddressText address={address} align="center" />
-      </Column>
+      </VStack>
     </Card>
   );
 }

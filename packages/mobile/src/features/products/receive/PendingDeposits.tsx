@@ -6,7 +6,7 @@ import {
 
 import { AmountText } from "@/components/AmountText";
 import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ConfirmationProgress } from "@/features/money/transactions/ConfirmationProgress";
@@ -34,15 +34,15 @@ function PendingDepositCard({ deposit }: { deposit: TransactionSummary }) {
       onPress={() => navigation.navigate("Transaction", { transactionId: id })}
     >
       <ConfirmationProgress transaction={deposit}>
-        <Row gap="sm">
+        <HStack gap="sm">
           <Icon name="clockFilled" size={20} color="warning" />
-          <Column flex={1}>
+          <VStack flex={1}>
             <Text variant="bodyStrong">
               <AmountText amount={amount} code={assetCode} /> is on its way
             </Text>
-          </Column>
+          </VStack>
           <Icon name="chevronRight" size={20} color="textMuted" />
-        </Row>
+        </HStack>
       </ConfirmationProgress>
     </Touchable>
   );

@@ -14,7 +14,7 @@ import { Chip } from "@/components/Chip";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import {
   formatNetwork,
@@ -74,7 +74,7 @@ function ReceiveContent({
       title={isCompact ? coinChip : "Receive"}
       footer={currentData && <AddressActions address={currentData.address} />}
     >
-      {!isCompact && <Row justify="center">{coinChip}</Row>}
+      {!isCompact && <HStack justify="center">{coinChip}</HStack>}
       <PendingDeposits assetCode={assetCode} />
       <QueryView
         query={{ ...query, data: currentData }}
@@ -129,7 +129,7 @@ function AddressActions({ address }: { address: string }) {
   const copyText = useCopyText();
   const { sharing } = useServices();
   return (
-    <Row gap="sm" align="stretch">
+    <HStack gap="sm" align="stretch">
       {/* The message is the address alone, so that the sender can paste all of it. */}
       <Button
         label="Share"
@@ -144,6 +144,6 @@ function AddressActions({ address }: { address: string }) {
         fillsRow
         onPress={() => copyText("Address", address)}
       />
-    </Row>
+    </HStack>
   );
 }

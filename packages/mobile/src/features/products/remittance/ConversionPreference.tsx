@@ -5,7 +5,7 @@ import {
 
 import { ErrorBanner } from "@/components/Banner";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatPercent } from "@/utils/formatAmount";
@@ -28,7 +28,7 @@ export function ConversionPreference({
     originalArgs && !error ? originalArgs.remittanceProfileUpdate : profile;
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <Text variant="label" color="textMuted">
         When dollars arrive
       </Text>
@@ -49,6 +49,6 @@ export function ConversionPreference({
         </Text>
       )}
       <ErrorBanner error={error} />
-    </Column>
+    </VStack>
   );
 }

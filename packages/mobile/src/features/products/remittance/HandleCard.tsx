@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FittedText } from "@/components/FittedText";
 import { IconButton } from "@/components/IconButton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useServices } from "@/hooks/useServices";
@@ -21,7 +21,7 @@ export function HandleCard({
 
   return (
     <Card background="accentBackground" hasMotif gap="md" style={styles.card}>
-      <Column gap="xs">
+      <VStack gap="xs">
         <Text variant="caption" color="textMuted">
           Your receive handle
         </Text>
@@ -30,8 +30,8 @@ export function HandleCard({
           Share your link. Friends and family pay with PayPal, and it lands in
           your wallet.
         </Text>
-      </Column>
-      <Row gap="sm">
+      </VStack>
+      <HStack gap="sm">
         <Button
           label="Share my link"
           icon="share"
@@ -49,7 +49,7 @@ export function HandleCard({
           background="surfaceRaised"
           onPress={() => copyText("Link", payUrl)}
         />
-      </Row>
+      </HStack>
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { RemittanceProfileResponse } from "@canji/api-client";
 
 import { IconBadge } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatCompactAmount } from "@/utils/formatAmount";
 
@@ -13,7 +13,7 @@ export function RemittanceInstructions({
 }) {
   const threshold = formatCompactAmount(holdThresholdUsd, "USD");
   return (
-    <Column gap="md">
+    <VStack gap="md">
       <Instruction
         icon="share"
         title="Share your link"
@@ -29,7 +29,7 @@ export function RemittanceInstructions({
         title="It lands in your wallet"
         message={`If you get more than ${threshold} in ${holdWindowDays} days, we first hold it for up to ${holdHours} hours.`}
       />
-    </Column>
+    </VStack>
   );
 }
 
@@ -43,14 +43,14 @@ function Instruction({
   message: string;
 }) {
   return (
-    <Row accessible gap="md" align="flex-start">
+    <HStack accessible gap="md" align="flex-start">
       <IconBadge icon={icon} />
-      <Column flex={1}>
+      <VStack flex={1}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textMuted">
           {message}
         </Text>
-      </Column>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }

@@ -15,7 +15,7 @@ import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Sheet } from "@/components/Sheet";
 import { ListSkeleton, Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { spacing } from "@/theme";
@@ -79,7 +79,7 @@ function RemittanceOverview({
         query={transfers}
         subject="your payments"
         header={
-          <Column gap="lg" style={styles.header}>
+          <VStack gap="lg" style={styles.header}>
             <HandleCard profile={profile} />
             {/* The key discards a pending choice once the server's value changes. */}
             <ConversionPreference
@@ -87,7 +87,7 @@ function RemittanceOverview({
               profile={profile}
             />
             <Section title="Incoming" />
-          </Column>
+          </VStack>
         }
         renderItem={(transfer) => <RemittanceRow transfer={transfer} />}
         emptyState={

@@ -11,7 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { ResultHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { ResultSkeleton } from "@/components/Skeleton";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance } from "@/hooks/usePortfolio";
@@ -104,7 +104,7 @@ function TransferActions({ transfer }: TransferProps) {
     : null;
 
   return (
-    <Row gap="sm" align="stretch">
+    <HStack gap="sm" align="stretch">
       <Button
         label="Get help"
         variant="secondary"
@@ -130,6 +130,6 @@ function TransferActions({ transfer }: TransferProps) {
           }
         />
       )}
-    </Row>
+    </HStack>
   );
 }

@@ -6,7 +6,7 @@ import type {
 
 import { DetailRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
@@ -52,12 +52,12 @@ export function ConfirmSendSheet({
       payment={payment}
     >
       <ReviewCard entry={entry}>
-        <Column>
+        <VStack>
           <Text variant="caption" color="textMuted" numberOfLines={1}>
             {savedLabel ? `To ${savedLabel}` : "To this address"}
           </Text>
           <AddressText address={address} />
-        </Column>
+        </VStack>
         <DetailRow label="Network" value={formatNetwork(coin)} />
         <NetworkFeeRow assetCode={assetCode} />
       </ReviewCard>

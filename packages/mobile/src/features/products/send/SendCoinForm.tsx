@@ -5,7 +5,7 @@ import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { AddressBookPicker } from "@/features/money/addressBook/AddressBookPicker";
 import { AddressField } from "@/features/money/addresses/AddressField";
 import { NetworkField } from "@/features/money/addresses/NetworkField";
@@ -55,7 +55,7 @@ export function SendCoinForm(options: SendFormOptions) {
         maximum={coin.available}
         error={form.amountError}
       />
-      <Column gap="sm">
+      <VStack gap="sm">
         <AmountRow label="Available" amount={coin.available} code={assetCode} />
         <AmountRow
           label="Minimum"
@@ -64,7 +64,7 @@ export function SendCoinForm(options: SendFormOptions) {
           isAlwaysVisible
         />
         <NetworkFeeRow assetCode={assetCode} />
-      </Column>
+      </VStack>
       {form.addressText === "" && (
         <MenuGroup>
           <MenuRow

@@ -2,7 +2,7 @@ import type { AssetCode, PortfolioResponse } from "@canji/api-client";
 
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
 import { getDefaultCoin } from "@/features/money/addresses/coins";
 import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
@@ -22,8 +22,8 @@ export function SendMenu({
   return (
     <Screen title="Send" gap="edge">
       <PaymentsPausedBanner />
-      <Column gap="md">
-        <Row gap="md">
+      <VStack gap="md">
+        <HStack gap="md">
           <Tile
             icon="people"
             title="Canji user"
@@ -40,7 +40,7 @@ export function SendMenu({
               navigation.push("Send", { assetCode: getDefaultCoin(portfolio) })
             }
           />
-        </Row>
+        </HStack>
         <MenuGroup>
           <MenuRow
             icon="creditCard"
@@ -50,7 +50,7 @@ export function SendMenu({
             }
           />
         </MenuGroup>
-      </Column>
+      </VStack>
       <RecentRecipients assetCode={assetCode} />
       <SavedAddresses />
     </Screen>

@@ -7,7 +7,7 @@ import { AssetIcon } from "@/components/AssetIcon";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { EquivalentToggle } from "@/components/EquivalentToggle";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -70,14 +70,14 @@ export function TradeAmountCard({
       gap={isCompact ? undefined : "xs"}
       style={isCompact && styles.compactCard}
     >
-      <Row justify="space-between" gap="sm">
+      <HStack justify="space-between" gap="sm">
         <Text variant="caption" color="textMuted">
           {LABELS[side]}
         </Text>
         {side === "from" ? <AvailableBalance balance={balance} /> : equivalent}
-      </Row>
-      <Row gap="sm">
-        <Column flex={1}>
+      </HStack>
+      <HStack gap="sm">
+        <VStack flex={1}>
           <AmountInput
             label={LABELS[side]}
             variant="amount"
@@ -89,7 +89,7 @@ export function TradeAmountCard({
             onPress={() => !isTyped && startTyping("", false)}
             onPaste={(text) => startTyping(text, isInBase)}
           />
-        </Column>
+        </VStack>
         <Chip
           label={assetCode}
           accessibilityLabel={`${LABELS[side]} in ${asset.name}. Change asset`}
@@ -98,7 +98,7 @@ export function TradeAmountCard({
           hasChevron
           onPress={onPickAsset}
         />
-      </Row>
+      </HStack>
       {side === "from" && equivalent}
     </Card>
   );

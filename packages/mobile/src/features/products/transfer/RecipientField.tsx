@@ -9,7 +9,7 @@ import { Monogram } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { VerifiedName } from "@/components/VerifiedName";
 import { spacing } from "@/theme";
 import { describeError } from "@/utils/describeError";
@@ -27,7 +27,7 @@ export function RecipientField({ form }: { form: TransferForm }) {
   );
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <FormTextField
         control={form.control}
         name="phoneText"
@@ -48,7 +48,7 @@ export function RecipientField({ form }: { form: TransferForm }) {
       {form.phoneText === "" && (
         <RecentRecipientChips onSelect={form.selectPhone} />
       )}
-    </Column>
+    </VStack>
   );
 }
 

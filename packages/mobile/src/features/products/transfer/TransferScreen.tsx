@@ -7,7 +7,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SourcePicker } from "@/components/SourcePicker";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { AmountField } from "@/features/money/amounts/AmountField";
 import { OverLimitBanner } from "@/features/money/payments/OverLimitBanner";
 import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
@@ -51,17 +51,17 @@ function TransferContent(options: TransferFormOptions) {
     >
       <PaymentsPausedBanner />
       <RecipientField form={form} />
-      <Column gap="sm">
+      <VStack gap="sm">
         <AmountField entry={entry} maximum={form.maximum} error={entry.error} />
-        <Row>
+        <HStack>
           <SourcePicker
             sheetTitle="Pay with"
             source={entry.balance}
             balances={options.portfolio.balances}
             onSelect={form.setAssetCode}
           />
-        </Row>
-      </Column>
+        </HStack>
+      </VStack>
       {limit && form.exceedsLimit && (
         <OverLimitBanner limit={limit} verb="send" />
       )}
@@ -73,7 +73,7 @@ function TransferContent(options: TransferFormOptions) {
         maxLength={MAX_LABEL_LENGTH}
         enterKeyHint="done"
       />
-      <Column gap="sm">
+      <VStack gap="sm">
         {limit && (
           <AmountRow
             label="Daily limit left"
@@ -83,7 +83,7 @@ function TransferContent(options: TransferFormOptions) {
           />
         )}
         <NoFeeRow />
-      </Column>
+      </VStack>
       {lookup.recipient && (
         <ConfirmTransferSheet
           isOpen={isReviewing}

@@ -1,7 +1,7 @@
 import type { BankAccountResponse, WithdrawalRequest } from "@canji/api-client";
 
 import { AmountRow } from "@/components/DetailList";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
@@ -77,11 +77,11 @@ export function ConfirmWithdrawalSheet({
 /** Always two lines, so that a long name leaves room for the PIN pad. */
 function DestinationRow({ account }: { account: BankAccountResponse }) {
   return (
-    <Row align="flex-start" gap="md">
+    <HStack align="flex-start" gap="md">
       <Text variant="caption" color="textMuted">
         To
       </Text>
-      <Column flex={1}>
+      <VStack flex={1}>
         <Text variant="label" align="right" numberOfLines={1}>
           {account.accountName}
         </Text>
@@ -93,8 +93,8 @@ function DestinationRow({ account }: { account: BankAccountResponse }) {
         >
           {joinParts(account.bankName, account.accountNumber)}
         </Text>
-      </Column>
-    </Row>
+      </VStack>
+    </HStack>
   );
 }
 

@@ -2,7 +2,7 @@ import type { AssetCode, BalanceResponse } from "@canji/api-client";
 
 import { AmountInput } from "@/components/AmountInput";
 import { SourcePicker } from "@/components/SourcePicker";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
@@ -32,7 +32,7 @@ export function WithdrawalAmountField({
   const isCompact = useIsCompactHeight();
 
   return (
-    <Column align="center" gap={isCompact ? undefined : "sm"}>
+    <VStack align="center" gap={isCompact ? undefined : "sm"}>
       <SourcePicker
         sheetTitle="Withdraw from"
         source={source}
@@ -54,7 +54,7 @@ export function WithdrawalAmountField({
       <Text variant="caption" color="textMuted" align="center">
         {describeCost(amount, minimumNgn)}
       </Text>
-    </Column>
+    </VStack>
   );
 }
 

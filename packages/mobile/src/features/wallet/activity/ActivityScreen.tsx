@@ -10,7 +10,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
@@ -55,7 +55,7 @@ export function ActivityScreen({
       headerAction={showsControls && <StatementButton {...filters} />}
     >
       {showsControls && (
-        <Column gap="md" style={styles.controls}>
+        <VStack gap="md" style={styles.controls}>
           <SearchField
             label="Search name or reference"
             value={searchText}
@@ -65,7 +65,7 @@ export function ActivityScreen({
             filters={filters}
             onChange={(newFilters) => navigation.replaceParams(newFilters)}
           />
-        </Column>
+        </VStack>
       )}
       <PagedList
         // A new key returns the list to its top.

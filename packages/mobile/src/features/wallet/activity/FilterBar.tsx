@@ -3,7 +3,7 @@ import type { TransactionStatus } from "@canji/api-client";
 import { IconBadge } from "@/components/Badge";
 import { Chip } from "@/components/Chip";
 import type { Option } from "@/components/OptionSheet";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import type { ActivityFilters } from "@/routes/wallet";
 
 import { TYPE_FILTERS } from "./activityFilters";
@@ -51,7 +51,7 @@ type FilterBarProps = {
 export function FilterBar({ filters, onChange }: FilterBarProps) {
   const assetOptions = useAssetOptions();
   return (
-    <Row gap="sm" wraps>
+    <HStack gap="sm" wraps>
       <FilterChip
         label="Type"
         allTitle="All types"
@@ -73,7 +73,7 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
         value={filters.status}
         onChange={(status) => onChange({ ...filters, status })}
       />
-    </Row>
+    </HStack>
   );
 }
 

@@ -12,7 +12,7 @@ import { Chip } from "@/components/Chip";
 import { FormDateField } from "@/components/FormDateField";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
@@ -72,18 +72,18 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
     >
       <StatementSummary />
       <AssetFilterField value={assetCode} onChange={setAssetCode} />
-      <Row gap="md" align="flex-start">
+      <HStack gap="md" align="flex-start">
         {DATE_FIELDS.map((field) => (
-          <Column key={field.name} flex={1}>
+          <VStack key={field.name} flex={1}>
             <FormDateField
               {...field}
               control={control}
               maxFontSizeMultiplier={maxFontScales.inline}
             />
-          </Column>
+          </VStack>
         ))}
-      </Row>
-      <Row gap="sm">
+      </HStack>
+      <HStack gap="sm">
         {periods.map(({ label, dates }) => (
           <Chip
             key={label}
@@ -93,7 +93,7 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
             onPress={() => reset(dates)}
           />
         ))}
-      </Row>
+      </HStack>
     </Screen>
   );
 }
@@ -101,12 +101,12 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
 function StatementSummary() {
   return (
     <Card background="header" hasMotif gap="sm">
-      <Row gap="md" wraps>
+      <HStack gap="md" wraps>
         <IconBadge icon="fileText" tone="accent" />
         <Text role="heading" variant="heading" color="white">
           Every kobo, in and out
         </Text>
-      </Row>
+      </HStack>
       <Text variant="caption" color="onHeaderMuted">
         A CSV spreadsheet of each transaction, with your opening and closing
         balances.

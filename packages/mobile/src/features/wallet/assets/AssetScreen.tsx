@@ -2,7 +2,7 @@ import { AssetIcon } from "@/components/AssetIcon";
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
@@ -23,12 +23,12 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
   return (
     <Screen
       title={
-        <Row gap="sm">
+        <HStack gap="sm">
           <AssetIcon code={assetCode} size={26} />
           <Text role="heading" variant="button">
             {ASSET_NAMES[assetCode]}
           </Text>
-        </Row>
+        </HStack>
       }
       onRefresh={query.refetch}
     >

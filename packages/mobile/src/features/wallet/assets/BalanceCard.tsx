@@ -5,7 +5,7 @@ import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { AmountRow, DetailList } from "@/components/DetailList";
 import { HeroCard } from "@/components/HeroCard";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { getTotalAmount } from "@/utils/balances";
 import { isPositive } from "@/utils/decimal";
@@ -34,20 +34,20 @@ export function BalanceCard({
   }
   return (
     <Card gap="md">
-      <Column>
-        <Row justify="space-between" gap="xs" wraps>
+      <VStack>
+        <HStack justify="space-between" gap="xs" wraps>
           <Text variant="bodyStrong">Your balance</Text>
           {baseValue !== null && (
             <AmountText amount={baseValue} code={baseCurrency} />
           )}
-        </Row>
+        </HStack>
         <AmountText
           {...totalProps}
           precision="full"
           variant="caption"
           color="textMuted"
         />
-      </Column>
+      </VStack>
       {isPositive(locked) && (
         <>
           <Divider />

@@ -11,7 +11,7 @@ import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
@@ -71,8 +71,8 @@ export function PriceOverview({
   }
 
   return (
-    <Column gap="sm">
-      <Column>
+    <VStack gap="sm">
+      <VStack>
         <Text
           variant="caption"
           color="textMuted"
@@ -87,7 +87,7 @@ export function PriceOverview({
             isAlwaysVisible
           />
         )}
-        <Row style={styles.tagRow}>
+        <HStack style={styles.tagRow}>
           {isStale ? (
             <StatusTag label="Prices delayed" tone="warning" icon="clock" />
           ) : (
@@ -95,15 +95,15 @@ export function PriceOverview({
               <ChangeTag changePct={history.changePct} period={period} />
             )
           )}
-        </Row>
-      </Column>
+        </HStack>
+      </VStack>
       {renderChart()}
       <SegmentedControl
         segments={PERIOD_SEGMENTS}
         value={period}
         onChange={setPeriod}
       />
-    </Column>
+    </VStack>
   );
 }
 

@@ -2,7 +2,7 @@ import type { AssetCode } from "@canji/api-client";
 import { memo } from "react";
 
 import { QuickAction } from "@/components/QuickAction";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 
 import { useQuickActions } from "./useQuickActions";
 
@@ -17,10 +17,10 @@ export const QuickActions = memo(function QuickActions({
   disabled,
 }: QuickActionsProps) {
   return (
-    <Row gap="xs">
+    <HStack gap="xs">
       {useQuickActions(assetCode).map((action) => (
         <QuickAction key={action.label} {...action} disabled={disabled} />
       ))}
-    </Row>
+    </HStack>
   );
 });

@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { Monogram } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Touchable } from "@/components/Touchable";
 import { BaseCurrencySheet } from "@/features/account/baseCurrency/BaseCurrencySheet";
 import { NotificationBell } from "@/features/wallet/notifications/NotificationBell";
@@ -30,13 +30,13 @@ export const HomeHeader = memo(function HomeHeader({
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
 
   return (
-    <Column gap="lg" style={styles.header}>
+    <VStack gap="lg" style={styles.header}>
       <RingMotif
         size={240}
         color={brandColors.onHeaderMuted}
         style={styles.motif}
       />
-      <Row justify="space-between">
+      <HStack justify="space-between">
         <Touchable
           aria-label="Settings"
           onPress={() => navigation.navigate("Settings")}
@@ -53,9 +53,9 @@ export const HomeHeader = memo(function HomeHeader({
           onPress={() => setIsPickingCurrency(true)}
         />
         <NotificationBell />
-      </Row>
+      </HStack>
       <TotalBalance portfolio={portfolio} isCurrent={isCurrent} />
-      <Row gap="md">
+      <HStack gap="md">
         <Button
           label="Fund"
           icon="plusCircle"
@@ -74,12 +74,12 @@ export const HomeHeader = memo(function HomeHeader({
           disabled={!isCurrent}
           onPress={() => navigation.navigate("Withdraw")}
         />
-      </Row>
+      </HStack>
       <BaseCurrencySheet
         isOpen={isPickingCurrency}
         onClose={() => setIsPickingCurrency(false)}
       />
-    </Column>
+    </VStack>
   );
 });
 

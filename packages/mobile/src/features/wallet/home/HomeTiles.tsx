@@ -1,6 +1,6 @@
 import { memo } from "react";
 
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
 import { BorrowTile } from "@/features/products/loans/BorrowTile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -12,7 +12,7 @@ export const HomeTiles = memo(function HomeTiles({
 }) {
   const navigation = useAppNavigation();
   return (
-    <Row gap="md">
+    <HStack gap="md">
       <Tile
         icon="globe"
         title="From abroad"
@@ -22,6 +22,6 @@ export const HomeTiles = memo(function HomeTiles({
         onPress={() => navigation.navigate("Remittance")}
       />
       <BorrowTile disabled={disabled} />
-    </Row>
+    </HStack>
   );
 });

@@ -3,7 +3,7 @@ import type { PortfolioResponse } from "@canji/api-client";
 import { AmountText } from "@/components/AmountText";
 import { Icon } from "@/components/Icon";
 import { Skeleton } from "@/components/Skeleton";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -25,7 +25,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
   );
 
   return (
-    <Column align="center" gap="xs">
+    <VStack align="center" gap="xs">
       <Touchable
         aria-label={areBalancesHidden ? "Show balances" : "Hide balances"}
         hitSlop={sizes.lineHitSlop}
@@ -35,7 +35,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
           )
         }
       >
-        <Row gap="sm">
+        <HStack gap="sm">
           <Text variant="caption" color="onHeaderMuted">
             Total balance
           </Text>
@@ -44,7 +44,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
             size={16}
             color="onHeaderMuted"
           />
-        </Row>
+        </HStack>
       </Touchable>
       {portfolio ? (
         <>
@@ -64,7 +64,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
       ) : (
         <BalancePlaceholder isLoading={isCurrent} />
       )}
-    </Column>
+    </VStack>
   );
 }
 

@@ -1,6 +1,6 @@
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useProfile } from "@/hooks/useProfile";
 
@@ -18,12 +18,12 @@ export function DocumentChecklist() {
         Before you send it
       </Text>
       {requirements.map((requirement) => (
-        <Row key={requirement} gap="sm" align="flex-start">
+        <HStack key={requirement} gap="sm" align="flex-start">
           <Icon name="checkCircle" size={20} color="success" />
-          <Column flex={1}>
+          <VStack flex={1}>
             <Text variant="caption">{requirement}</Text>
-          </Column>
-        </Row>
+          </VStack>
+        </HStack>
       ))}
     </Card>
   );

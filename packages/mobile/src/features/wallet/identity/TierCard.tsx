@@ -4,7 +4,7 @@ import { IconBadge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import type { IconName } from "@/components/Icon";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { isPositive } from "@/utils/decimal";
@@ -21,12 +21,12 @@ export function TierCard({ tier, identity }: TierCardProps) {
 
   return (
     <Card isOutlined={!isCurrent} gap="md">
-      <Row gap="md">
+      <HStack gap="md">
         <IconBadge
           icon={isReached ? "check" : icon}
           tone={isReached ? "success" : "info"}
         />
-        <Column flex={1}>
+        <VStack flex={1}>
           <Text
             role="heading"
             variant="bodyStrong"
@@ -34,14 +34,14 @@ export function TierCard({ tier, identity }: TierCardProps) {
           <Text variant="caption" color="textMuted">
             {description}
           </Text>
-        </Column>
+        </VStack>
         {isReached && (
           <StatusTag
             label={isCurrent ? "Your tier" : "Done"}
             tone={isCurrent ? "accent" : "success"}
           />
         )}
-      </Row>
+      </HStack>
       {tier.kycTier >= identity.kycTier && (
         <TierLimits tier={tier} identity={identity} />
       )}
@@ -55,7 +55,7 @@ function TierLimits({ tier, identity }: TierCardProps) {
   });
 
   return (
-    <Column gap="sm">
+    <VStack gap="sm">
       <DetailRow
         label="Withdrawals"
         value={`${formatNaira(tier.dailyLimitNgn)} a day`}
@@ -72,7 +72,7 @@ function TierLimits({ tier, identity }: TierCardProps) {
         label="PayPal with no hold"
         value={`${holdThreshold} in ${identity.remittanceHoldWindowDays} days`}
       />
-    </Column>
+    </VStack>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useMaskedText } from "@/components/AmountText";
 import { Circle, IconBadge } from "@/components/Badge";
-import { Column, Row } from "@/components/Stack";
+import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { TransactionIcon } from "@/features/money/transactions/TransactionIcon";
@@ -45,8 +45,8 @@ export function NotificationRow({
       ) : (
         <IconBadge icon={NOTIFICATION_CATEGORIES[category].icon} />
       )}
-      <Column flex={1}>
-        <Row gap="sm">
+      <VStack flex={1}>
+        <HStack gap="sm">
           <Text
             variant={isRead ? "bodyMedium" : "bodyStrong"}
             style={styles.title}
@@ -55,12 +55,12 @@ export function NotificationRow({
           </Text>
           {!isLargeText && timeText}
           {!isRead && <Circle size={8} backgroundColor={colors.link} />}
-        </Row>
+        </HStack>
         <Text variant="caption" color="textMuted">
           {body}
         </Text>
         {isLargeText && timeText}
-      </Column>
+      </VStack>
     </Touchable>
   );
 }

@@ -14,7 +14,7 @@ import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
 import { IconButton } from "@/components/IconButton";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDocumentUpload } from "@/hooks/useDocumentUpload";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -133,7 +133,7 @@ function ComposerActions({ isBusy, onAttach, onSend }: ComposerActionsProps) {
     return <ActivityIndicator aria-label="Sending" color={colors.link} />;
   }
   return (
-    <Row style={styles.actions}>
+    <HStack style={styles.actions}>
       <IconButton
         icon="attach"
         label="Attach a picture or PDF"
@@ -150,7 +150,7 @@ function ComposerActions({ isBusy, onAttach, onSend }: ComposerActionsProps) {
         disabled={!isOnline}
         onPress={onSend}
       />
-    </Row>
+    </HStack>
   );
 }
 

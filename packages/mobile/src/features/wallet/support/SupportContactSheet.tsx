@@ -6,7 +6,7 @@ import { DetailList, DetailRow } from "@/components/DetailList";
 import { QueryView } from "@/components/QueryView";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useCopyText } from "@/hooks/useCopyText";
 import { sizes } from "@/theme";
@@ -54,12 +54,12 @@ export function SupportContactSheet(
 
 function ContactSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="md">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
       <Skeleton height={16} />
       <Skeleton height={16} />
       <Skeleton width="50%" height={16} />
       <Skeleton height={sizes.control} />
       <Skeleton height={sizes.control} />
-    </Column>
+    </VStack>
   );
 }

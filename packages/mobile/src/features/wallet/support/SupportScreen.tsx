@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { CardListSkeleton } from "@/components/Skeleton";
-import { Row } from "@/components/Stack";
+import { HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -64,12 +64,12 @@ function TicketCard({ ticket }: { ticket: TicketSummary }) {
       style={styles.ticket}
     >
       <Card isOutlined gap="sm">
-        <Row justify="space-between">
+        <HStack justify="space-between">
           <StatusTag {...TICKET_STATUS_TAGS[ticket.status]} />
           <Text variant="caption" color="textMuted">
             {formatRecentTime(ticket.updatedAt)}
           </Text>
-        </Row>
+        </HStack>
         <View>
           <Text variant="bodyStrong" numberOfLines={1}>
             {ticket.subject}

@@ -6,7 +6,7 @@ import { KeyboardChatScrollView } from "react-native-keyboard-controller";
 import { Card } from "@/components/Card";
 import { DayHeading } from "@/components/DayHeading";
 import { Skeleton } from "@/components/Skeleton";
-import { Column } from "@/components/Stack";
+import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
@@ -42,12 +42,12 @@ export function TicketThread({
         scrollViewRef.current?.scrollToEnd({ animated: false })
       }
     >
-      <Column gap="sm" align="flex-start">
+      <VStack gap="sm" align="flex-start">
         <StatusTag {...TICKET_STATUS_TAGS[status]} />
         <Text role="heading" variant="heading" style={styles.wrapped}>
           {subject}
         </Text>
-      </Column>
+      </VStack>
       {transaction && <TransactionRow transaction={transaction} />}
       {messages.map((message, index) => (
         <Fragment key={message.sequenceNumber}>
@@ -68,18 +68,18 @@ export function TicketThread({
 
 export function TicketThreadSkeleton() {
   return (
-    <Column accessible role="progressbar" aria-label="Loading" gap="xl">
-      <Column gap="sm">
+    <VStack accessible role="progressbar" aria-label="Loading" gap="xl">
+      <VStack gap="sm">
         <Skeleton width={64} height={22} />
         <Skeleton width="70%" height={26} />
-      </Column>
-      <Column style={styles.ownMessage}>
+      </VStack>
+      <VStack style={styles.ownMessage}>
         <Skeleton height={68} />
-      </Column>
-      <Column style={styles.staffMessage}>
+      </VStack>
+      <VStack style={styles.staffMessage}>
         <Skeleton height={90} />
-      </Column>
-    </Column>
+      </VStack>
+    </VStack>
   );
 }
 
@@ -91,7 +91,7 @@ function MessageBubble({
 }: TicketMessageResponse) {
   const isOwn = author === "customer";
   return (
-    <Column gap="xs" style={isOwn ? styles.ownMessage : styles.staffMessage}>
+    <VStack gap="xs" style={isOwn ? styles.ownMessage : styles.staffMessage}>
       <Card
         background={isOwn ? "header" : "surface"}
         style={[
@@ -108,7 +108,7 @@ function MessageBubble({
       <Text variant="caption" color="textMuted">
         {joinParts(isOwn ? "You" : "Canji support", formatTime(createdAt))}
       </Text>
-    </Column>
+    </VStack>
   );
 }
 
