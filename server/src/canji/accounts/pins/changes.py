@@ -7,6 +7,7 @@ from canji.accounts.notifications.service import notify_user
 from canji.accounts.one_time_codes.service import revoke_codes
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import User
+from canji.accounts.users.service import revoke_standing_authorizations
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.hashing import SecretHasher
@@ -40,10 +41,11 @@ def create_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:
 
 
 def change_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:
-    """Replace the PIN, and revoke the codes that the previous one may have authorized."""
+    """Replace the PIN, and revoke whatever the previous one may have authorized."""
     user.pin_hash = pin_hash
     user.failed_pin_attempt_count = 0
     revoke_codes(uow, user)
+    revoke_standing_authorizations(uow, user)
     notify_user(
         uow,
         user.id,

@@ -51,6 +51,8 @@ class UserSnapshot(SQLModel):
     pin_hash: str | None = None
     failed_pin_attempt_count: int = 0
     pin_locked_until: datetime | None = None
+    # A standing instruction stores this value, and runs only while the two are equal.
+    authorization_version: int = 0
 
     pin_reset_at: datetime | None = None
     email_changed_at: datetime | None = None

@@ -59,4 +59,12 @@ def require_active_user(user: User) -> None:
 def set_user_status(uow: UnitOfWork, user: User, status: UserStatus) -> None:
     """Freeze or unfreeze a locked user."""
     user.status = status
+    if status is UserStatus.FROZEN:
+        revoke_standing_authorizations(uow, user)
     uow.publish_topics(user.id, Topic.PROFILE, Topic.LOANS)
+
+
+def revoke_standing_authorizations(uow: UnitOfWork, user: User) -> None:
+    """Suspend the locked user's standing instructions until each is authorized again."""
+    user.authorization_version += 1
+    uow.publish_topics(user.id, Topic.PROFILE)
