@@ -83,6 +83,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-secure-store",
+    // An app built with Xcode 27 does not launch without the scene life cycle.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-camera", { ...CAMERA_PERMISSIONS, recordAudioAndroid: false }],
     [
       "expo-image-picker",

@@ -92,6 +92,14 @@ describe("the generated native configuration", () => {
     ]);
   });
 
+  it("adopts the scene life cycle that Xcode 27 requires", () => {
+    const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+    expect(
+      UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+    ).toMatchObject([{ UISceneDelegateClassName: "EXExpoAppSceneDelegate" }]);
+  });
+
   it("requires HTTPS on iOS outside the local network", () => {
     expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsLocalNetworking: true,
