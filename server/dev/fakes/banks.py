@@ -11,10 +11,11 @@ from canji.integrations.banks.protocol import (
     UssdCharge,
     VirtualAccountDetails,
 )
-from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
+from dev.fakes.balance import FakeBalance
 from dev.fakes.bank_directory import BANKS, USSD_PREFIXES, find_holder_name
 from dev.fakes.context import FakeContext
-from dev.fakes.rail import RailName
+from dev.fakes.rail import DEBITED_STATUSES, RailName
 from dev.fakes.state_store import Collection
 
 DEPOSIT_PAGE_SIZE = 100
@@ -26,6 +27,8 @@ class FakeBankRail:
         self._payout_rail = context.rails[RailName.PAYOUTS]
         self._funding_rail = context.rails[RailName.FUNDING]
         self._lock = context.store.lock
+        self.balance = FakeBalance(context.store, "bank")
+        self._payout_rail.status_listeners.append(self._update_balance)
         self.payouts = Collection(context.store, "payouts", Payout)
         self.ussd_charges = Collection(context.store, "ussd_charges", UssdCharge)
         self.deposits = Collection(context.store, "bank_deposits", IncomingDeposit)
@@ -90,6 +93,11 @@ class FakeBankRail:
         ]
         return DepositChanges(deposits=deposits, cursor=str(end))
 
+    def fetch_balance(self) -> ProviderBalance:
+        self._payout_rail.require_reply()
+        self._funding_rail.require_reply()
+        return ProviderBalance(self.balance.get_amount())
+
     def receive_deposit(
         self,
         customer_id: UUID,
@@ -114,10 +122,19 @@ class FakeBankRail:
         self._store_deposit(deposit)
         return deposit
 
+    def _update_balance(
+        self, reference: str, previous_status: ProviderStatus, status: ProviderStatus
+    ) -> None:
+        if payout := self.payouts.find_value(reference):
+            sign = (previous_status in DEBITED_STATUSES) - (status in DEBITED_STATUSES)
+            self.balance.add_amount(sign * payout.amount)
+
     def _store_deposit(self, deposit: IncomingDeposit) -> None:
         with self._lock:
             self._funding_rail.set_status(deposit.id, deposit.status)
             self.deposits.set_value(deposit.id, deposit)
+            if deposit.status is ProviderStatus.SUCCEEDED:
+                self.balance.add_amount(deposit.amount)
             self._changes.set_value(str(self._change_count + 1), deposit.id)
             self._change_count += 1
             if deposit.status is ProviderStatus.PENDING:

@@ -14,10 +14,11 @@ from canji.integrations.billers.protocol import (
     MeterType,
     TokenKind,
 )
-from canji.integrations.provider import ProviderStatus
+from canji.integrations.provider import ProviderBalance, ProviderStatus
+from dev.fakes.balance import FakeBalance
 from dev.fakes.biller_catalogue import PROVIDERS, list_sample_plans
 from dev.fakes.context import FakeContext
-from dev.fakes.rail import RailName
+from dev.fakes.rail import DEBITED_STATUSES, RailName
 from dev.fakes.state_store import Collection
 
 TARIFF_NGN_PER_KWH = Decimal(225)
@@ -37,6 +38,8 @@ class FakeBiller:
     def __init__(self, context: FakeContext) -> None:
         self._payment_rail = context.rails[RailName.BILLS]
         self._lookup_rail = context.rails[RailName.BILL_LOOKUP]
+        self.balance = FakeBalance(context.store, "biller")
+        self._payment_rail.status_listeners.append(self._update_balance)
         self.orders = Collection(context.store, "bill_orders", BillOrder)
         # By plan code.
         self.price_overrides = Collection(context.store, "bill_plan_prices", Decimal)
@@ -66,6 +69,17 @@ class FakeBiller:
         status = self._payment_rail.query_operation(reference)
         order = self.orders.find_value(reference)
         return BillResult(status) if order is None else _build_result(order, status)
+
+    def fetch_balance(self) -> ProviderBalance:
+        self._payment_rail.require_reply()
+        return ProviderBalance(self.balance.get_amount())
+
+    def _update_balance(
+        self, reference: str, previous_status: ProviderStatus, status: ProviderStatus
+    ) -> None:
+        if order := self.orders.find_value(reference):
+            sign = (previous_status in DEBITED_STATUSES) - (status in DEBITED_STATUSES)
+            self.balance.add_amount(sign * order.amount_ngn)
 
 
 def _build_result(order: BillOrder, status: ProviderStatus) -> BillResult:

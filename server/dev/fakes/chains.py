@@ -1,7 +1,8 @@
 """Mainnet-format chains whose deposits the simulator scripts and whose sends follow the rail."""
 
 import secrets
-from dataclasses import replace
+from collections.abc import Iterable
+from dataclasses import dataclass, replace
 from decimal import Decimal
 
 from btclib import base58, bech32
@@ -9,9 +10,17 @@ from btclib.b32 import power_of_2_base_conversion
 from eth_utils.address import to_checksum_address
 
 from canji.coins.addresses.formats import BASE58_VERSIONS, Chain
-from canji.core.assets import ASSETS, AssetCode, ChainType, Network, get_network
+from canji.core.assets import (
+    ASSETS,
+    NATIVE_ASSET_BY_NETWORK,
+    AssetCode,
+    ChainType,
+    Network,
+    get_network,
+)
 from canji.integrations.chains.protocol import (
     AddressFilter,
+    ChainBalance,
     ChainDeposit,
     DepositScan,
     DepositState,
@@ -20,6 +29,7 @@ from canji.integrations.chains.protocol import (
     SignedTransaction,
 )
 from canji.integrations.provider import ProviderStatus
+from dev.fakes.balance import FakeBalance
 from dev.fakes.context import FakeContext
 from dev.fakes.rail import RailName
 from dev.fakes.state_store import Collection
@@ -42,6 +52,13 @@ SEND_STATE_BY_STATUS = {
 }
 
 
+@dataclass(frozen=True)
+class FakeSend:
+    network: Network
+    asset_code: AssetCode
+    amount: Decimal
+
+
 def get_final_confirmation_count(asset_code: AssetCode) -> int:
     return ASSETS[asset_code].deposit_confirmations or FINALIZED_CONFIRMATION_COUNT
 
@@ -52,6 +69,9 @@ class FakeChainGateway:
     def __init__(self, context: FakeContext) -> None:
         self._rail = context.rails[RailName.CHAINS]
         self._lock = context.store.lock
+        self._store = context.store
+        self._sends = Collection(context.store, "chain_sends", FakeSend)
+        self._rail.status_listeners.append(self._debit_final_send)
         self.deposits = Collection(context.store, "chain_deposits", ChainDeposit)
         # Each network logs the key of every deposit that changes. A cursor is a log length.
         self._log_entries = Collection(context.store, "chain_log_entries", str)
@@ -95,6 +115,7 @@ class FakeChainGateway:
         self, *, reference: str, asset_code: AssetCode, address: str, amount: Decimal
     ) -> SignedTransaction:
         network = get_network(asset_code)
+        self._sends.set_value(reference, FakeSend(network, asset_code, amount))
         return SignedTransaction(network, _generate_hash(network), payload=reference.encode())
 
     def sign_sweep(self, asset_code: AssetCode, index: int) -> SignedTransaction | None:
@@ -109,6 +130,19 @@ class FakeChainGateway:
         if state in (SendState.CONFIRMED, SendState.REVERTED):
             return SendStatus(state, NETWORK_FEES[transaction.network])
         return SendStatus(state)
+
+    def fetch_balances(
+        self, network: Network, deposit_addresses: Iterable[str]
+    ) -> dict[AssetCode, ChainBalance]:
+        self._rail.require_reply()
+        return {
+            asset.code: ChainBalance(self.get_balance(network, asset.code).get_amount())
+            for asset in ASSETS.values()
+            if asset.network is network
+        }
+
+    def get_balance(self, network: Network, asset_code: AssetCode) -> FakeBalance:
+        return FakeBalance(self._store, f"{network}:{asset_code}")
 
     def create_deposit(self, asset_code: AssetCode, address: str, amount: Decimal) -> ChainDeposit:
         """Put a payment to address in the mempool."""
@@ -136,10 +170,25 @@ class FakeChainGateway:
             replace(deposit, confirmation_count=0, state=DepositState.DROPPED)
         )
 
+    def _debit_final_send(
+        self, reference: str, previous_status: ProviderStatus, status: ProviderStatus
+    ) -> None:
+        send = self._sends.find_value(reference)
+        if send is None or status in (previous_status, ProviderStatus.PENDING):
+            return
+        fee_balance = self.get_balance(send.network, NATIVE_ASSET_BY_NETWORK[send.network])
+        fee_balance.add_amount(-NETWORK_FEES[send.network])
+        if status is ProviderStatus.SUCCEEDED:
+            self.get_balance(send.network, send.asset_code).add_amount(-send.amount)
+
     def _store_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         network = get_network(deposit.asset_code)
         with self._lock:
             log_length = self._log_lengths.find_value(network) or 0
+            previous = self.deposits.find_value(deposit.key)
+            was_final = previous is not None and previous.state is DepositState.FINAL
+            sign = (deposit.state is DepositState.FINAL) - was_final
+            self.get_balance(network, deposit.asset_code).add_amount(sign * deposit.amount)
             self.deposits.set_value(deposit.key, deposit)
             self._log_entries.set_value(f"{network}:{log_length}", deposit.key)
             self._log_lengths.set_value(network, log_length + 1)

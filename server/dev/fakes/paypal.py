@@ -15,7 +15,8 @@ from canji.integrations.paypal.protocol import (
     Refund,
     WebhookSignature,
 )
-from canji.integrations.provider import ProviderError
+from canji.integrations.provider import ProviderBalance, ProviderError
+from dev.fakes.balance import FakeBalance
 from dev.fakes.context import FakeContext
 from dev.fakes.rail import RailMode, RailName
 from dev.fakes.state_store import Collection
@@ -58,6 +59,13 @@ class FakePayment:
         is_settled = self.status not in (CaptureStatus.PENDING, CaptureStatus.DECLINED)
         return self.gross_amount - self.fee if is_settled else None
 
+    @property
+    def held_usd(self) -> Decimal:
+        """What the payment adds to the dollar balance. PayPal keeps its fee after a refund."""
+        if self.currency != "USD" or self.net_amount is None:
+            return ZERO
+        return self.net_amount - self.refunded_amount
+
     def build_capture(self) -> Capture:
         return Capture(
             id=self.id,
@@ -81,18 +89,19 @@ class FakePayPalGateway:
         self._clock = context.clock
         self._lock = context.store.lock
         self._rail = context.rails[RailName.PAYPAL]
+        self.balance = FakeBalance(context.store, "paypal")
         self.orders = Collection(context.store, "paypal_orders", FakeOrder)
         self.payments = Collection(context.store, "paypal_payments", FakePayment)
 
     def create_order(self, order: OrderRequest) -> str:
-        self._require_reply()
+        self._rail.require_reply()
         order_id = generate_paypal_id()
         self.orders.set_value(order_id, FakeOrder(order_id, order))
         return f"/dev/paypal/checkout/{order_id}"
 
     def capture_order(self, order_id: str) -> Capture | None:
         with self._lock:
-            self._require_reply()
+            self._rail.require_reply()
             order = self.orders.find_value(order_id)
             if order is None or order.payer_name is None:
                 return None
@@ -110,14 +119,18 @@ class FakePayPalGateway:
             return payment.build_capture()
 
     def fetch_capture(self, capture_id: str) -> Capture:
-        self._require_reply()
+        self._rail.require_reply()
         return self.get_payment(capture_id).build_capture()
 
     def verify_signature(self, signature: WebhookSignature, body: bytes) -> bool:
-        self._require_reply()
+        self._rail.require_reply()
         return signature.transmission_sig == _compute_signature(
             signature.transmission_id, signature.transmission_time, body
         )
+
+    def fetch_balance(self) -> ProviderBalance:
+        self._rail.require_reply()
+        return ProviderBalance(self.balance.get_amount())
 
     def approve_order(self, order: FakeOrder, payer_name: str) -> None:
         self.orders.set_value(order.id, replace(order, payer_name=payer_name))
@@ -144,7 +157,7 @@ class FakePayPalGateway:
             custom_id=custom_id,
             payer_name=payer_name,
         )
-        self.payments.set_value(payment.id, payment)
+        self._store_payment(payment)
         return payment
 
     def get_payment(self, capture_id: str) -> FakePayment:
@@ -154,7 +167,7 @@ class FakePayPalGateway:
         return payment
 
     def set_payment_status(self, capture_id: str, status: CaptureStatus) -> None:
-        self.payments.set_value(capture_id, replace(self.get_payment(capture_id), status=status))
+        self._store_payment(replace(self.get_payment(capture_id), status=status))
 
     def refund_payment(self, capture_id: str, amount: Decimal | None) -> Refund:
         """Refund amount, or all that remains if amount is None or exceeds it."""
@@ -166,7 +179,7 @@ class FakePayPalGateway:
             amount = validate_precision(amount, AssetCode.USD)
             status = CaptureStatus.PARTIALLY_REFUNDED
         payment = replace(payment, status=status, refunded_amount=payment.refunded_amount + amount)
-        self.payments.set_value(capture_id, payment)
+        self._store_payment(payment)
         return Refund(id=generate_paypal_id(), amount=amount)
 
     def build_webhook_headers(self, body: bytes) -> dict[str, str]:
@@ -181,9 +194,11 @@ class FakePayPalGateway:
             "PAYPAL-TRANSMISSION-TIME": transmission_time,
         }
 
-    def _require_reply(self) -> None:
-        if self._rail.get_mode() is RailMode.TIMEOUT:
-            raise ProviderError(f"rail={RailName.PAYPAL} has mode={RailMode.TIMEOUT}")
+    def _store_payment(self, payment: FakePayment) -> None:
+        with self._lock:
+            previous = self.payments.find_value(payment.id)
+            self.payments.set_value(payment.id, payment)
+            self.balance.add_amount(payment.held_usd - (previous.held_usd if previous else ZERO))
 
 
 def _compute_signature(transmission_id: str, transmission_time: str, body: bytes) -> str:

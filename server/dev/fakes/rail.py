@@ -1,5 +1,6 @@
 """The behaviour that fake providers share: a mode, and a record of received operations."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
@@ -37,6 +38,13 @@ STATUS_BY_MODE = {
 }
 
 
+# A bank or biller debits a payment when it accepts it, and returns the amount if it fails.
+DEBITED_STATUSES = (ProviderStatus.PENDING, ProviderStatus.SUCCEEDED)
+
+# Takes an operation's reference, its previous status and its new status.
+StatusListener = Callable[[str, ProviderStatus, ProviderStatus], None]
+
+
 @dataclass(frozen=True)
 class ReceivedOperation:
     reference: str
@@ -49,6 +57,7 @@ class FakeRail:
         self._lock = store.lock
         self._modes = Collection(store, "rail_modes", RailMode)
         self._operations = Collection(store, f"{name}_operations", ReceivedOperation)
+        self.status_listeners: list[StatusListener] = []
 
     def get_mode(self) -> RailMode:
         return self._modes.find_value(self._name) or RailMode.SUCCEED
@@ -60,6 +69,11 @@ class FakeRail:
         """For calls that move no money. Raises ProviderError in the fail and timeout modes."""
         if self.get_mode() in (RailMode.FAIL, RailMode.TIMEOUT):
             raise ProviderError(f"rail={self._name} has mode={self.get_mode()}")
+
+    def require_reply(self) -> None:
+        """Raises ProviderError in the timeout mode."""
+        if self.get_mode() is RailMode.TIMEOUT:
+            raise ProviderError(f"rail={self._name} has mode={RailMode.TIMEOUT}")
 
     def submit_operation(self, reference: str) -> ProviderStatus:
         """Receive reference, once. Raises ProviderError in the timeout mode."""
@@ -83,7 +97,12 @@ class FakeRail:
             return STATUS_BY_MODE[mode]
 
     def set_status(self, reference: str, status: ProviderStatus) -> None:
-        self._operations.set_value(reference, ReceivedOperation(reference, status))
+        with self._lock:
+            previous = self._operations.find_value(reference)
+            self._operations.set_value(reference, ReceivedOperation(reference, status))
+            previous_status = previous.status if previous else ProviderStatus.NOT_FOUND
+            for listener in self.status_listeners:
+                listener(reference, previous_status, status)
 
     def list_operations(self) -> list[ReceivedOperation]:
         return self._operations.list_values()

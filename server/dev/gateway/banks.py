@@ -17,6 +17,7 @@ from canji.integrations.banks.protocol import (
     UssdCharge,
     VirtualAccountDetails,
 )
+from canji.integrations.gateway_client import BalanceReply
 from dev.environment import AppEnvironment
 
 router = APIRouter()
@@ -65,3 +66,8 @@ def list_deposit_changes(environment: AppEnvironment, cursor: str | None = None)
 @router.get("/deposits/{deposit_id}")
 def find_deposit(deposit_id: str, environment: AppEnvironment) -> DepositReply:
     return DepositReply(deposit=environment.bank_rail.find_deposit(deposit_id))
+
+
+@router.get("/bank-balance")
+def fetch_bank_balance(environment: AppEnvironment) -> BalanceReply:
+    return BalanceReply.model_validate(environment.bank_rail.fetch_balance())

@@ -12,6 +12,7 @@ from canji.integrations.billers.http import (
     ProvidersReply,
 )
 from canji.integrations.billers.protocol import BillAccount, BillCategory, BillOrder
+from canji.integrations.gateway_client import BalanceReply
 from dev.environment import AppEnvironment
 
 router = APIRouter()
@@ -47,3 +48,8 @@ def submit_payment(body: OrderBody, environment: AppEnvironment) -> PaymentReply
 @router.get("/bill-payments/{reference}")
 def query_payment(reference: str, environment: AppEnvironment) -> PaymentReply:
     return PaymentReply.model_validate(environment.biller.query_payment(reference))
+
+
+@router.get("/biller-balance")
+def fetch_biller_balance(environment: AppEnvironment) -> BalanceReply:
+    return BalanceReply.model_validate(environment.biller.fetch_balance())

@@ -117,3 +117,17 @@ def test_deposit_reappears_in_feed_only_when_it_changes(bank_rail, environment):
 
     deposits = bank_rail.list_deposit_changes(cursor).deposits
     assert [deposit.status for deposit in deposits] == ["succeeded"]
+
+
+@pytest.mark.parametrize(
+    ("mode", "expected_amount"),
+    [(RailMode.SUCCEED, "0.01"), (RailMode.PENDING, "0.01"), (RailMode.FAIL, "1000000000")],
+)
+def test_balance_is_deposits_less_accepted_payouts(bank_rail, environment, mode, expected_amount):
+    balance_before = bank_rail.fetch_balance().amount
+    environment.bank_rail.receive_deposit(CUSTOMER_ID, Decimal(1_000_000_000))
+    environment.rails[RailName.PAYOUTS].set_mode(mode)
+
+    bank_rail.submit_payout(PAYOUT)
+
+    assert bank_rail.fetch_balance().amount - balance_before == Decimal(expected_amount)

@@ -72,3 +72,12 @@ def test_timeout_raises_provider_error(biller, environment):
 
     with pytest.raises(ProviderError):
         biller.submit_payment(ORDER)
+
+
+def test_repeated_payment_lowers_balance_once(biller):
+    balance_before = biller.fetch_balance().amount
+
+    biller.submit_payment(ORDER)
+    biller.submit_payment(ORDER)
+
+    assert balance_before - biller.fetch_balance().amount == Decimal(10_000)

@@ -22,7 +22,6 @@ PREDICTED_ACCOUNTS = (
     LedgerAccount.FEE_REVENUE,
     LedgerAccount.INVESTMENTS,
     LedgerAccount.LOANS,
-    LedgerAccount.PAYPAL_SETTLEMENT,
     LedgerAccount.SUSPENSE,
     LedgerAccount.TRANSFER_CLEARING,
 )
@@ -98,7 +97,3 @@ def _list_expected_amounts(machine):
         yield item.asset_code, LedgerAccount.SUSPENSE, item.amount
     for transaction in machine.list_transactions():
         yield transaction["toAssetCode"], LedgerAccount.FEE_REVENUE, Decimal(transaction["fee"])
-    for credit in machine.list_transactions(type="remittance", status="completed"):
-        payment = machine.environment.paypal_gateway.get_payment(credit["externalRef"])
-        kept_amount = max(payment.net_amount - payment.refunded_amount, 0)
-        yield "USD", LedgerAccount.PAYPAL_SETTLEMENT, -kept_amount

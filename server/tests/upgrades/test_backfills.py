@@ -3,7 +3,8 @@ from sqlalchemy import NullPool, create_engine, text
 from sqlmodel import select
 
 from canji.coins.deposits.models import DepositAddress
-from tests.support.environment import migrate_url
+from canji.money.ledger.models import LedgerEntry
+from tests.support.environment import START_TIME, migrate_url
 
 # The dumps' requests have this key prefix, followed by their sequence number.
 KEY_PREFIX = "00000000-0000-4000-8000-0000000000"
@@ -58,3 +59,16 @@ def test_stored_legal_names_are_indexed(released_database_url, legal_name, expec
 
     with engine.connect() as connection:
         assert set(connection.scalars(text("SELECT word FROM legal_name_words"))) == expected_words
+
+
+@pytest.mark.parametrize("release", ["1.1.0"])
+def test_only_chain_settlement_entries_get_the_network_of_their_asset(environment):
+    with environment.dependencies.begin_read() as uow:
+        entries = uow.session.exec(select(LedgerEntry).where(LedgerEntry.created_at < START_TIME))
+        keys = {(entry.account, entry.asset_code, entry.network) for entry in entries}
+
+    assert {key for key in keys if key[0] == "chain_settlement" or key[2]} == {
+        ("chain_settlement", "BTC", "bitcoin"),
+        ("chain_settlement", "ETH", "ethereum"),
+        ("chain_settlement", "USDT", "ethereum"),
+    }

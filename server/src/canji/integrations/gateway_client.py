@@ -1,13 +1,19 @@
 from typing import TypeVar
 
 import httpx
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import AwareDatetime, BaseModel, SecretStr, ValidationError
 
+from canji.core.schemas import ApiModel, DecimalString
 from canji.integrations.provider import ProviderError
 
 REQUEST_TIMEOUT_SECONDS = 10
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
+
+
+class BalanceReply(ApiModel):
+    amount: DecimalString
+    as_of: AwareDatetime | None = None
 
 
 class GatewayClient:

@@ -1,6 +1,8 @@
 """Types that every integration shares."""
 
 from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum, auto
 
 
@@ -25,3 +27,12 @@ class ProviderResult:
     status: ProviderStatus
     # The provider's own identifier: a bank session id or a chain transaction hash.
     external_ref: str | None = None
+
+
+@dataclass(frozen=True)
+class ProviderBalance:
+    """What a provider holds for the platform, less the payments that it has accepted."""
+
+    amount: Decimal
+    # Set if amount lags: it includes every change before this time.
+    as_of: datetime | None = None

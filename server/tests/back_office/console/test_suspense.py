@@ -11,6 +11,8 @@ from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import run_in_parallel
 from tests.support.users import mark_user_deleted
 
+UNRETURNED_FEE_TOTALS = {"paypal_settlement": Decimal("4.70"), "provider_charges": Decimal("-4.70")}
+
 
 def get_nonzero_totals(environment):
     with environment.dependencies.begin_read() as uow:
@@ -115,7 +117,7 @@ def test_refund_in_paypal_closes_item(environment, staff, paypal, late_capture_i
     paypal.send_event(late_capture_id, "REFUNDED")
 
     assert staff.list_row_titles("/suspense") == []
-    assert get_nonzero_totals(environment) == {}
+    assert get_nonzero_totals(environment) == UNRETURNED_FEE_TOTALS
 
 
 def test_partial_refund_in_paypal_reduces_item(environment, paypal, late_capture_id):
@@ -132,4 +134,4 @@ def test_recorded_refund_is_not_posted_again_by_its_webhook(
 
     paypal.send_event(late_capture_id, "REFUNDED")
 
-    assert get_nonzero_totals(environment) == {}
+    assert get_nonzero_totals(environment) == UNRETURNED_FEE_TOTALS

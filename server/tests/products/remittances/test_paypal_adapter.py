@@ -14,7 +14,7 @@ from canji.integrations.paypal.protocol import (
     OrderRequest,
     WebhookSignature,
 )
-from canji.integrations.provider import ProviderError
+from canji.integrations.provider import ProviderBalance, ProviderError
 from tests.support.environment import START_TIME
 
 ORDER_REQUEST = OrderRequest(
@@ -214,3 +214,17 @@ def test_verify_signature_raises_provider_error_in_outage(gateway, stub, status_
 def test_timeout_raises_provider_error(gateway):
     with pytest.raises(ProviderError, match="ReadTimeout"):
         gateway.capture_order("ORDER1")
+
+
+def test_balance_is_total_dollars_at_reported_time(gateway, stub):
+    balance = {
+        "currency": "USD",
+        "total_balance": {"currency_code": "USD", "value": "1000.00"},
+        "available_balance": {"currency_code": "USD", "value": "950.00"},
+        "withheld_balance": {"currency_code": "USD", "value": "50.00"},
+    }
+    stub.queue_response(200, {"balances": [balance], "as_of_time": "2027-01-08T07:00:00Z"})
+
+    assert gateway.fetch_balance() == ProviderBalance(
+        Decimal(1000), START_TIME - timedelta(hours=2)
+    )

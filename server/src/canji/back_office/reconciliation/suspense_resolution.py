@@ -80,5 +80,7 @@ def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
 def _post_amount(
     uow: UnitOfWork, item: SuspenseItem, source: LedgerAccount, destination: LedgerAccount
 ) -> None:
-    movement = Movement(item.asset_code, abs(item.amount), source, destination)
+    transaction = uow.session.get(Transaction, item.transaction_id) if item.transaction_id else None
+    network = transaction.network if transaction else None
+    movement = Movement(item.asset_code, abs(item.amount), source, destination, network)
     post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)

@@ -12,8 +12,8 @@ from canji.integrations.banks.protocol import (
     UssdCharge,
     VirtualAccountDetails,
 )
-from canji.integrations.gateway_client import GatewayClient
-from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.integrations.gateway_client import BalanceReply, GatewayClient
+from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
 
 class BanksReply(ApiModel):
@@ -87,3 +87,7 @@ class HttpBankRail:
     def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
         path = "/deposits" if cursor is None else f"/deposits?{urlencode({'cursor': cursor})}"
         return self.client.send_request("GET", path, reply_type=DepositChanges)
+
+    def fetch_balance(self) -> ProviderBalance:
+        reply = self.client.send_request("GET", "/bank-balance", reply_type=BalanceReply)
+        return ProviderBalance(reply.amount, reply.as_of)

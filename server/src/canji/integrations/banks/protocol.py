@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints
 
 from canji.core.schemas import ApiModel, DecimalString
-from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
 # Safe as a URL path segment.
 RailIdentifier = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,100}$")]
@@ -90,3 +90,6 @@ class BankRail(Protocol):
 
     def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
         """Return one page of the deposits that arrived or changed after cursor, oldest first."""
+
+    def fetch_balance(self) -> ProviderBalance:
+        """Return the Naira in the platform's accounts."""

@@ -12,8 +12,8 @@ from canji.integrations.billers.protocol import (
     MeterToken,
     MeterType,
 )
-from canji.integrations.gateway_client import GatewayClient
-from canji.integrations.provider import ProviderStatus
+from canji.integrations.gateway_client import BalanceReply, GatewayClient
+from canji.integrations.provider import ProviderBalance, ProviderStatus
 
 
 class ProviderEntry(ApiModel):
@@ -91,3 +91,7 @@ class HttpBiller:
     def query_payment(self, reference: str) -> BillResult:
         path = f"/bill-payments/{reference}"
         return BillResult(**dict(self.client.send_request("GET", path, reply_type=PaymentReply)))
+
+    def fetch_balance(self) -> ProviderBalance:
+        reply = self.client.send_request("GET", "/biller-balance", reply_type=BalanceReply)
+        return ProviderBalance(reply.amount, reply.as_of)

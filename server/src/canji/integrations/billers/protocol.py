@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Protocol
 
-from canji.integrations.provider import ProviderResult
+from canji.integrations.provider import ProviderBalance, ProviderResult
 
 
 class BillCategory(StrEnum):
@@ -86,3 +86,6 @@ class Biller(Protocol):
         """Pay at most once per order.reference."""
 
     def query_payment(self, reference: str) -> BillResult: ...
+
+    def fetch_balance(self) -> ProviderBalance:
+        """Return the Naira that remains prepaid."""

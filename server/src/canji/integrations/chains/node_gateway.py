@@ -8,6 +8,7 @@ from canji.integrations.chains.bitcoin.wallet import BitcoinWallet
 from canji.integrations.chains.ethereum.wallet import EthereumWallet
 from canji.integrations.chains.protocol import (
     AddressFilter,
+    ChainBalance,
     ChainDeposit,
     DepositScan,
     SendStatus,
@@ -57,6 +58,11 @@ class NodeChainGateway:
 
     def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
         return self._get_wallet(transaction.network).query_transaction(transaction)
+
+    def fetch_balances(
+        self, network: Network, deposit_addresses: Collection[str]
+    ) -> dict[AssetCode, ChainBalance]:
+        return self._get_wallet(network).holdings.fetch_balances(deposit_addresses)
 
     def _get_wallet(self, network: Network | None) -> Wallet:
         if network is None or network not in self.wallets:

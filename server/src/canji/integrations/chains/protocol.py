@@ -81,6 +81,15 @@ class SendStatus:
     fee: Decimal = ZERO
 
 
+@dataclass(frozen=True)
+class ChainBalance:
+    # What the platform's wallets hold in final blocks, less unconfirmed_outflow.
+    amount: Decimal
+    # Payments to other wallets that are not final, without their fees. A wallet that reads only
+    # final blocks leaves it zero.
+    unconfirmed_outflow: Decimal = ZERO
+
+
 class SendRejectedError(Exception):
     """The recipient cannot be paid, such as a contract that refuses ETH. Nothing was signed."""
 
@@ -131,3 +140,11 @@ class ChainGateway(Protocol):
 
     def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
         """Return the current state of a persisted transaction."""
+
+    def fetch_balances(
+        self, network: Network, deposit_addresses: Collection[str]
+    ) -> dict[AssetCode, ChainBalance]:
+        """Return the balance of every asset of network. Deposits and fees count once final.
+
+        deposit_addresses are those that have ever been paid, and so can hold unswept coins.
+        """

@@ -1,3 +1,5 @@
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from decimal import Decimal
 from typing import TypeVar
 
@@ -7,6 +9,8 @@ from pydantic import BaseModel, TypeAdapter
 from canji.integrations.provider import ProviderError
 
 REQUEST_TIMEOUT_SECONDS = 15
+# Erigon's default limit on the calls in one request.
+BATCH_SIZE = 100
 
 ResultT = TypeVar("ResultT")
 
@@ -29,6 +33,13 @@ class RpcReply(BaseModel):
     error: RpcErrorBody | None = None
 
 
+class BatchReply(RpcReply):
+    id: int
+
+
+BATCH_ADAPTER = TypeAdapter(list[BatchReply])
+
+
 class RpcClient:
     """A JSON-RPC client. Credentials in url become Basic authentication."""
 
@@ -47,7 +58,33 @@ class RpcClient:
         self, method: str, *params: object, result_type: type[ResultT]
     ) -> ResultT | None:
         """Like call_method, but a null result is None."""
-        body = {"jsonrpc": "2.0", "id": 1, "method": method, "params": params}
+        with self._send_request(method, _build_call(method, params, call_id=1)) as body:
+            result = _get_result(method, RpcReply.model_validate(body))
+            return None if result is None else TypeAdapter(result_type).validate_python(result)
+
+    def call_in_batches(
+        self, method: str, param_lists: Sequence[Sequence[object]], *, result_type: type[ResultT]
+    ) -> list[ResultT]:
+        """Like call_method for each of param_lists, with BATCH_SIZE calls in a request."""
+        adapter = TypeAdapter(result_type)
+        results = []
+        for start in range(0, len(param_lists), BATCH_SIZE):
+            call_ids = range(len(param_lists))[start : start + BATCH_SIZE]
+            calls = [_build_call(method, param_lists[index], call_id=index) for index in call_ids]
+            with self._send_request(method, calls) as body:
+                # A node may reply to the calls of a batch in any order.
+                replies = sorted(BATCH_ADAPTER.validate_python(body), key=lambda reply: reply.id)
+                if [reply.id for reply in replies] != list(call_ids):
+                    raise ValueError("reply ids differ from call ids")
+                results += [adapter.validate_python(_get_result(method, item)) for item in replies]
+        return results
+
+    def close(self) -> None:
+        self._client.close()
+
+    @contextmanager
+    def _send_request(self, method: str, body: object) -> Iterator[object]:
+        """Yield the reply's JSON. A ValueError while it is parsed becomes a ProviderError."""
         try:
             response = self._client.post(self._url, json=body)
         except httpx.HTTPError as error:
@@ -56,17 +93,19 @@ class RpcClient:
 
         # The HTTP status is not checked: Bitcoin Core sends an error with status 404 or 500.
         try:
-            reply = RpcReply.model_validate(response.json(parse_float=Decimal))
-            if reply.error is not None:
-                raise RpcError(method, reply.error.code, reply.error.message)
-            if "result" not in reply.model_fields_set:
-                raise ValueError("reply has neither result nor error")
-            if reply.result is None:
-                return None
-            return TypeAdapter(result_type).validate_python(reply.result)
+            yield response.json(parse_float=Decimal)
         except ValueError:
             message = f"{method}: unreadable reply with status={response.status_code}"
             raise ProviderError(message) from None
 
-    def close(self) -> None:
-        self._client.close()
+
+def _build_call(method: str, params: Sequence[object], *, call_id: int) -> dict[str, object]:
+    return {"jsonrpc": "2.0", "id": call_id, "method": method, "params": params}
+
+
+def _get_result(method: str, reply: RpcReply) -> object:
+    if reply.error is not None:
+        raise RpcError(method, reply.error.code, reply.error.message)
+    if "result" not in reply.model_fields_set:
+        raise ValueError("reply has neither result nor error")
+    return reply.result

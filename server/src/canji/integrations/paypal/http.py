@@ -8,13 +8,14 @@ from typing import Literal, TypeVar
 from urllib.parse import quote
 
 import httpx
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import AwareDatetime, BaseModel, SecretStr, ValidationError
 
 from canji.core.clock import Clock
+from canji.core.money import ZERO
 from canji.integrations.gateway_client import REQUEST_TIMEOUT_SECONDS
 from canji.integrations.paypal.protocol import Capture, OrderRequest, WebhookSignature
-from canji.integrations.paypal.resources import CaptureResource, OrderResource
-from canji.integrations.provider import ProviderError
+from canji.integrations.paypal.resources import CaptureResource, Money, OrderResource
+from canji.integrations.provider import ProviderBalance, ProviderError
 
 logger = logging.getLogger(__name__)
 
@@ -31,6 +32,15 @@ class TokenReply(BaseModel):
 
 class VerificationReply(BaseModel):
     verification_status: Literal["SUCCESS", "FAILURE"]
+
+
+class CurrencyBalance(BaseModel):
+    total_balance: Money
+
+
+class BalancesReply(BaseModel):
+    balances: list[CurrencyBalance]
+    as_of_time: AwareDatetime
 
 
 class ErrorDetail(BaseModel):
@@ -106,6 +116,13 @@ class HttpPayPalGateway:
         if response.status_code == httpx.codes.BAD_REQUEST:
             return False
         return _parse_reply(response, VerificationReply).verification_status == "SUCCESS"
+
+    def fetch_balance(self) -> ProviderBalance:
+        response = self._send_request("GET", "/v1/reporting/balances?currency_code=USD")
+        reply = _parse_reply(response, BalancesReply)
+        totals = [balance.total_balance for balance in reply.balances]
+        amount = sum((total.value for total in totals if total.currency_code == "USD"), ZERO)
+        return ProviderBalance(amount, reply.as_of_time)
 
     def close(self) -> None:
         self._client.close()

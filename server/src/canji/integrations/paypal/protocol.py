@@ -3,6 +3,8 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Protocol
 
+from canji.integrations.provider import ProviderBalance
+
 
 class CaptureStatus(StrEnum):
     COMPLETED = "COMPLETED"
@@ -69,3 +71,6 @@ class PayPalGateway(Protocol):
 
     def verify_signature(self, signature: WebhookSignature, body: bytes) -> bool:
         """Return whether PayPal signed body, which must be exactly one JSON object."""
+
+    def fetch_balance(self) -> ProviderBalance:
+        """Return the account's dollars, withheld ones included. as_of lags by up to 3 hours."""

@@ -1,12 +1,13 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.core.columns import SERIAL_ID_TYPE, DecimalText, create_enum_type
 
 
@@ -20,10 +21,13 @@ class LedgerAccount(StrEnum):
     BILLER_SETTLEMENT = auto()
     CHAIN_SETTLEMENT = auto()
     PAYPAL_SETTLEMENT = auto()
+    COLD_STORAGE = auto()
+    CAPITAL = auto()
     TRANSFER_CLEARING = auto()
     TRADING = auto()
     FEE_REVENUE = auto()
     NETWORK_FEES = auto()
+    PROVIDER_CHARGES = auto()
     INVESTMENTS = auto()
     INTEREST = auto()
     LOANS = auto()
@@ -33,6 +37,14 @@ class LedgerAccount(StrEnum):
 
 
 USER_ACCOUNTS = (LedgerAccount.AVAILABLE, LedgerAccount.LOCKED)
+
+
+class AccountKey(NamedTuple):
+    """An account in one asset. A user account stands for that of every user."""
+
+    account: LedgerAccount
+    asset_code: AssetCode
+    network: Network | None = None
 
 
 class LedgerEntry(SQLModel, table=True):
@@ -47,6 +59,8 @@ class LedgerEntry(SQLModel, table=True):
     user_id: UUID | None = Field(foreign_key="users.id")
     account: LedgerAccount = Field(sa_type=create_enum_type(LedgerAccount))
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
+    # Set only for account=chain_settlement.
+    network: Network | None = Field(default=None, sa_type=create_enum_type(Network))
     amount: Decimal = Field(sa_type=DecimalText)
     created_at: datetime
 

@@ -16,5 +16,6 @@ def post_network_fee(
         fee,
         LedgerAccount.NETWORK_FEES,
         LedgerAccount.CHAIN_SETTLEMENT,
+        network,
     )
     post_movements(uow, [movement], user_id=None, transaction_id=transaction_id)

@@ -9,16 +9,16 @@ from uuid import UUID
 
 from sqlmodel import bindparam, select
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.identifiers import generate_id
 from canji.core.money import ZERO, round_down, validate_precision
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.ledger.models import USER_ACCOUNTS, Balance, LedgerAccount, LedgerEntry
+from canji.money.ledger.models import USER_ACCOUNTS, AccountKey, Balance, LedgerAccount, LedgerEntry
 
-AccountChanges = dict[tuple[LedgerAccount, AssetCode], Decimal]
+AccountChanges = dict[AccountKey, Decimal]
 
 
 @dataclass(frozen=True)
@@ -29,6 +29,15 @@ class Movement:
     amount: Decimal
     source: LedgerAccount
     destination: LedgerAccount
+    # Required if source or destination is CHAIN_SETTLEMENT.
+    network: Network | None = None
+
+    def build_key(self, account: LedgerAccount) -> AccountKey:
+        if account is not LedgerAccount.CHAIN_SETTLEMENT:
+            return AccountKey(account, self.asset_code)
+        if self.network is None:
+            raise ValueError(f"movement of asset_code={self.asset_code} has no network")
+        return AccountKey(account, self.asset_code, self.network)
 
 
 class BalanceSnapshot(NamedTuple):
@@ -55,11 +64,7 @@ def post_movements(
     Raises insufficient_funds, and validation_failed for excess decimals.
     """
     changes = _sum_changes(movements)
-    user_changes = {
-        (account, asset_code): change
-        for (account, asset_code), change in changes.items()
-        if account in USER_ACCOUNTS
-    }
+    user_changes = {key: change for key, change in changes.items() if key.account in USER_ACCOUNTS}
     if user_changes:
         _update_balances(uow, user_id, user_changes)
 
@@ -71,10 +76,11 @@ def post_movements(
             user_id=user_id if account in USER_ACCOUNTS else None,
             account=account,
             asset_code=asset_code,
+            network=network,
             amount=change,
             created_at=uow.now,
         )
-        for (account, asset_code), change in changes.items()
+        for (account, asset_code, network), change in changes.items()
     )
 
 
@@ -95,8 +101,8 @@ def _sum_changes(movements: Sequence[Movement]) -> AccountChanges:
         if movement.amount < 0:
             raise ValueError(f"movement has negative amount={movement.amount}")
         amount = validate_precision(movement.amount, movement.asset_code)
-        changes[movement.source, movement.asset_code] -= amount
-        changes[movement.destination, movement.asset_code] += amount
+        changes[movement.build_key(movement.source)] -= amount
+        changes[movement.build_key(movement.destination)] += amount
     return {key: change for key, change in changes.items() if change != 0}
 
 
@@ -109,7 +115,7 @@ def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChan
         select(Balance).where(Balance.user_id == user_id).execution_options(populate_existing=True)
     )
     balances = {balance.asset_code: balance for balance in uow.session.exec(query)}
-    for (account, asset_code), change in changes.items():
+    for (account, asset_code, _), change in changes.items():
         if asset_code not in balances:
             balances[asset_code] = _add_empty_balance(uow, user_id, asset_code)
         _apply_change(balances[asset_code], account, change)

@@ -245,4 +245,4 @@ def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:
             amount=-transaction.amount,
             created_at=uow.now,
         )
-        post_suspense_item(uow, item, transaction.platform_account)
+        post_suspense_item(uow, item, transaction.platform_account, transaction.network)

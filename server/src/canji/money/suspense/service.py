@@ -2,19 +2,25 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from canji.core.assets import Network
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 
 
-def post_suspense_item(uow: UnitOfWork, item: SuspenseItem, counter_account: LedgerAccount) -> None:
+def post_suspense_item(
+    uow: UnitOfWork,
+    item: SuspenseItem,
+    counter_account: LedgerAccount,
+    network: Network | None = None,
+) -> None:
     """Queue item for staff and post its amount between counter_account and SUSPENSE."""
     uow.insert_row(item)
-    if item.amount > 0:
-        movement = Movement(item.asset_code, item.amount, counter_account, LedgerAccount.SUSPENSE)
-    else:
-        movement = Movement(item.asset_code, -item.amount, LedgerAccount.SUSPENSE, counter_account)
+    source, destination = counter_account, LedgerAccount.SUSPENSE
+    if item.amount < 0:
+        source, destination = destination, source
+    movement = Movement(item.asset_code, abs(item.amount), source, destination, network)
     post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)
 
 

@@ -7,12 +7,12 @@ from uuid import UUID
 from sqlalchemy import Index, event
 from sqlmodel import Field, SQLModel
 
-from canji.core.assets import ASSETS, AssetCode
+from canji.core.assets import ASSETS, AssetCode, Network
 from canji.core.columns import SERIAL_ID_TYPE, DecimalText, create_enum_type
 from canji.core.identifiers import generate_id, generate_reference
 from canji.core.money import ZERO
 from canji.money.ledger.models import LedgerAccount
-from canji.money.transactions.details import DetailsJson, TransactionDetails
+from canji.money.transactions.details import ChainDetails, DetailsJson, TransactionDetails
 from canji.money.transactions.search import build_search_text
 
 DetailsT = TypeVar("DetailsT")
@@ -121,6 +121,11 @@ class Transaction(SQLModel, table=True):
     @property
     def is_credit(self) -> bool:
         return self.type.is_credit
+
+    @property
+    def network(self) -> Network | None:
+        """The network of an on-chain deposit or send."""
+        return self.details.network if isinstance(self.details, ChainDetails) else None
 
 
 @event.listens_for(Transaction, "before_insert")

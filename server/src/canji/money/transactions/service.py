@@ -139,7 +139,7 @@ def _credit_user(uow: UnitOfWork, transaction: Transaction) -> None:
         amount=transaction.amount,
         created_at=uow.now,
     )
-    post_suspense_item(uow, item, transaction.platform_account)
+    post_suspense_item(uow, item, transaction.platform_account, transaction.network)
 
 
 def _post_amount(
@@ -149,6 +149,8 @@ def _post_amount(
     destination: LedgerAccount,
     *other_movements: Movement,
 ) -> None:
-    movement = Movement(transaction.asset_code, transaction.amount, source, destination)
+    movement = Movement(
+        transaction.asset_code, transaction.amount, source, destination, transaction.network
+    )
     movements = [movement, *other_movements]
     post_movements(uow, movements, user_id=transaction.user_id, transaction_id=transaction.id)

@@ -73,6 +73,8 @@ class RemittanceTransfer(SQLModel, table=True):
 
     transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
     created_at: datetime
+    # When usd_amount was set. None for a transfer that settled before release 2.0.0.
+    settled_at: datetime | None = None
     received_at: datetime | None = None
     # Set only while status is received.
     held_until: datetime | None = Field(default=None, index=True)

@@ -5,6 +5,7 @@ lock. Do not call one with a user already locked.
 """
 
 from contextlib import suppress
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -15,8 +16,11 @@ from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
+from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.paypal.protocol import Capture, CaptureStatus, Refund
+from canji.money.ledger.holdings import PAYPAL_HOLDING
+from canji.money.ledger.provider_charges import post_provider_charge
 from canji.products.remittances.chargebacks import collect_refunds, fail_transfer
 from canji.products.remittances.crediting import receive_transfer, release_hold
 from canji.products.remittances.models import (
@@ -40,10 +44,13 @@ def record_capture(
     is_settled_usd = capture.status in SETTLED_STATUSES and capture.currency == AssetCode.USD
     if is_settled_usd and transfer.usd_amount is None:
         transfer.usd_amount = capture.net_amount
+        transfer.settled_at = uow.now
+    previous_refunded_amount = transfer.refunded_amount
     if capture.status is CaptureStatus.REFUNDED:
         transfer.refunded_amount = transfer.gross_amount
     if refund is not None:
         _record_refund(uow, transfer, refund)
+    _post_unreturned_fee(uow, transfer, capture, previous_refunded_amount)
     _advance_transfer(uow, transfer, is_denied=capture.status in DENIED_STATUSES)
     return transfer
 
@@ -107,6 +114,19 @@ def _record_refund(uow: UnitOfWork, transfer: RemittanceTransfer, refund: Refund
         )
     )
     transfer.refunded_amount = min(transfer.refunded_amount + refund.amount, transfer.gross_amount)
+
+
+def _post_unreturned_fee(
+    uow: UnitOfWork,
+    transfer: RemittanceTransfer,
+    capture: Capture,
+    previous_refunded_amount: Decimal,
+) -> None:
+    """PayPal keeps its fee, so the platform pays the part of the refunds above the net amount."""
+    net_amount = transfer.usd_amount or capture.net_amount
+    if capture.currency == AssetCode.USD and net_amount is not None:
+        fee = max(transfer.refunded_amount - max(previous_refunded_amount, net_amount), ZERO)
+        post_provider_charge(uow, PAYPAL_HOLDING, fee, transaction_id=transfer.transaction_id)
 
 
 def _lock_or_create_transfer(uow: UnitOfWork, capture: Capture) -> RemittanceTransfer:

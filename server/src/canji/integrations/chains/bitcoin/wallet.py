@@ -6,6 +6,7 @@ from pydantic import BaseModel
 
 from canji.core.assets import ASSETS, NATIVE_ASSET_BY_NETWORK, AssetCode, ChainType, Network
 from canji.core.money import format_decimal
+from canji.integrations.chains.bitcoin.holdings import BitcoinHoldings
 from canji.integrations.chains.bitcoin.node import (
     RPC_INVALID_ADDRESS_OR_KEY,
     RPC_VERIFY_ALREADY_IN_CHAIN,
@@ -41,6 +42,7 @@ class BitcoinWallet:
         self._node = BitcoinNode(client, chain_type)
         self._tracker = BitcoinSendTracker(self._node, asset.deposit_confirmations)
         self.scanner = BitcoinScanner(self._node, asset.code, asset.deposit_confirmations)
+        self.holdings = BitcoinHoldings(self._node, asset.code, asset.deposit_confirmations)
 
     def create_deposit_address(self, index: int) -> str:
         self._node.verify_chain()

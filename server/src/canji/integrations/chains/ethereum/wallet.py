@@ -9,6 +9,7 @@ from hexbytes import HexBytes
 from canji.core.assets import AssetCode
 from canji.core.money import ZERO
 from canji.integrations.chains.ethereum.cancellations import sign_cancellations
+from canji.integrations.chains.ethereum.holdings import EthereumHoldings
 from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, get_deposit_path
 from canji.integrations.chains.ethereum.node import (
     EthereumNode,
@@ -39,6 +40,7 @@ class EthereumWallet:
         self._signer = EthereumSigner(node, keys)
         self._hot_wallet_address = keys.derive_address(HOT_WALLET_PATH)
         self.scanner = EthereumScanner(node, self._hot_wallet_address, start_block)
+        self.holdings = EthereumHoldings(node, self._hot_wallet_address)
 
     def create_deposit_address(self, index: int) -> str:
         return self._keys.derive_address(get_deposit_path(index))

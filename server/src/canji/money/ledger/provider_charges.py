@@ -1,0 +1,21 @@
+from decimal import Decimal
+from uuid import UUID
+
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.models import AccountKey, LedgerAccount
+from canji.money.ledger.service import Movement, post_movements
+
+
+def post_provider_charge(
+    uow: UnitOfWork, holding: AccountKey, amount: Decimal, *, transaction_id: UUID | None
+) -> None:
+    """Post amount, which the provider took from holding at the platform's expense.
+
+    A negative amount is a charge that the provider returned, and zero posts nothing. Call this in
+    the commit that records the provider's report, so that a repeated report posts nothing.
+    """
+    source, destination = LedgerAccount.PROVIDER_CHARGES, holding.account
+    if amount < 0:
+        source, destination = destination, source
+    movement = Movement(holding.asset_code, abs(amount), source, destination, holding.network)
+    post_movements(uow, [movement], user_id=None, transaction_id=transaction_id)
