@@ -26,7 +26,22 @@ class BaseCurrency(StrEnum):
     KES = "KES"
 
 
+class FeeAssetCode(StrEnum):
+    """A coin that only pays a network's fees. No customer holds it, and it has no price."""
+
+    BNB = "BNB"
+    TRX = "TRX"
+
+
 CurrencyCode = AssetCode | BaseCurrency
+LedgerAssetCode = AssetCode | FeeAssetCode
+# Anything that an amount can be in.
+UnitCode = CurrencyCode | FeeAssetCode
+
+LEDGER_ASSET_CODES: dict[str, LedgerAssetCode] = {
+    **AssetCode.__members__,
+    **FeeAssetCode.__members__,
+}
 
 
 class AssetKind(StrEnum):
@@ -67,6 +82,7 @@ class AssetDefinition:
 
 
 FIAT_DECIMALS = 2
+FEE_ASSET_DECIMALS: dict[str, int] = {FeeAssetCode.BNB: 18, FeeAssetCode.TRX: 6}
 FIAT_SYMBOLS = {"NGN": "₦", "USD": "$", "GBP": "£", "EUR": "€", "GHS": "GH₵", "KES": "KSh "}
 
 ASSETS = {
@@ -99,8 +115,10 @@ def is_fiat(code: str) -> bool:
     return code in FIAT_SYMBOLS
 
 
-def get_decimals(code: CurrencyCode) -> int:
-    return FIAT_DECIMALS if is_fiat(code) else ASSETS[AssetCode(code)].decimals
+def get_decimals(code: UnitCode) -> int:
+    if is_fiat(code):
+        return FIAT_DECIMALS
+    return FEE_ASSET_DECIMALS.get(code) or ASSETS[AssetCode(code)].decimals
 
 
 def get_network(asset_code: AssetCode) -> Network:

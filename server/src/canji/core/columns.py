@@ -11,6 +11,7 @@ from sqlalchemy.types import NullType
 from sqlmodel import SQLModel, UTCDateTime
 from sqlmodel.sql.expression import Select
 
+from canji.core.assets import LEDGER_ASSET_CODES, LedgerAssetCode
 from canji.core.money import format_decimal
 
 # Alembic can alter a constraint on SQLite only if it has a name.
@@ -23,6 +24,8 @@ SQLModel.metadata.naming_convention = {
 
 # SQLite auto-increments only a column declared as INTEGER.
 SERIAL_ID_TYPE = BigInteger().with_variant(Integer(), "sqlite")
+
+ENUM_LENGTH = 40
 
 # Any, because the columns are chosen by name.
 ColumnQuery = Select[*tuple[Any, ...]]
@@ -42,12 +45,25 @@ class DecimalText(TypeDecorator[Decimal]):
         return None if value is None else Decimal(value)
 
 
+class LedgerAssetText(TypeDecorator[LedgerAssetCode]):
+    """A member of either enum of LedgerAssetCode, stored as create_enum_type stores one."""
+
+    impl = String(ENUM_LENGTH)
+    cache_ok = True
+
+    def process_bind_param(self, value: LedgerAssetCode | None, dialect: Dialect) -> str | None:
+        return None if value is None else str(value)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> LedgerAssetCode | None:
+        return None if value is None else LEDGER_ASSET_CODES[value]
+
+
 def create_enum_type(enum_class: type[StrEnum]) -> Enum:
     """Store the values of enum_class as text, so that a new member needs no migration."""
     return Enum(
         enum_class,
         native_enum=False,
-        length=40,
+        length=ENUM_LENGTH,
         values_callable=lambda members: [member.value for member in members],
     )
 

@@ -4,7 +4,7 @@ import decimal
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
 from functools import cache
 
-from canji.core.assets import FIAT_SYMBOLS, CurrencyCode, get_decimals, is_fiat
+from canji.core.assets import FIAT_SYMBOLS, UnitCode, get_decimals, is_fiat
 from canji.core.errors import ApiError, ErrorCode
 
 # The default of 28 digits misrounds an 18-decimal amount times a rate. New threads copy
@@ -17,21 +17,21 @@ ZERO = Decimal(0)
 
 
 @cache
-def get_smallest_unit(code: CurrencyCode) -> Decimal:
+def get_smallest_unit(code: UnitCode) -> Decimal:
     return Decimal(1).scaleb(-get_decimals(code))
 
 
-def round_down(amount: Decimal, code: CurrencyCode) -> Decimal:
+def round_down(amount: Decimal, code: UnitCode) -> Decimal:
     """Round toward zero to the decimals of code."""
     return amount.quantize(get_smallest_unit(code), ROUND_DOWN)
 
 
-def round_up(amount: Decimal, code: CurrencyCode) -> Decimal:
+def round_up(amount: Decimal, code: UnitCode) -> Decimal:
     """Round away from zero to the decimals of code."""
     return amount.quantize(get_smallest_unit(code), ROUND_UP)
 
 
-def validate_precision(amount: Decimal, code: CurrencyCode) -> Decimal:
+def validate_precision(amount: Decimal, code: UnitCode) -> Decimal:
     """Return amount at the scale of code. Raises validation_failed for excess decimals."""
     scaled_amount = round_down(amount, code)
     if scaled_amount != amount:
@@ -47,7 +47,7 @@ def format_decimal(value: Decimal) -> str:
     return format(value, "zf")
 
 
-def format_amount(amount: Decimal, code: CurrencyCode) -> str:
+def format_amount(amount: Decimal, code: UnitCode) -> str:
     """Format amount for text that users read: "₦1,500.00" or "0.01 BTC"."""
     sign = "−" if amount < 0 else ""
     magnitude = round_down(abs(amount), code)
