@@ -42,6 +42,7 @@ const injectedRtkApi = api
             assetCode: queryArg.assetCode,
             status: queryArg.status,
             search: queryArg.search,
+            excludeDust: queryArg.excludeDust,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -741,7 +742,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.addressParseRequest,
         }),
-        providesTags: ["AddressBook"],
+        providesTags: ["AddressBook", "Transactions"],
       }),
       createSend: build.mutation<CreateSendApiResponse, CreateSendApiArg>({
         query: (queryArg) => ({
@@ -1033,6 +1034,7 @@ export type ListTransactionsApiArg = {
   assetCode?: AssetCode | null;
   status?: TransactionStatus | null;
   search?: string | null;
+  excludeDust?: boolean;
   cursor?: string | null;
   limit?: number;
 };
@@ -2359,7 +2361,11 @@ export type PageRemittanceResponse = {
 export type ParsedAddressResponse = {
   address: string;
   amount: string | null;
+  hasChecksum: boolean;
+  isKnown: boolean;
+  wasPaid: boolean;
   savedLabel: string | null;
+  lookalikeAddress: string | null;
   lookalikeLabel: string | null;
 };
 export type AddressParseRequest = {

@@ -20,6 +20,11 @@ def parse_address(customer, text, asset_code="BTC"):
     return customer.post("/v1/addresses/parse", {**select_coin(asset_code), "addressOrUri": text})
 
 
+def save_address(customer, label="Ledger", address=ETHEREUM_ADDRESS, asset_code="ETH"):
+    body = {**select_coin(asset_code), "label": label, "address": address}
+    return customer.post("/v1/address-book", body)
+
+
 def send_coins(customer, amount="0.5", asset_code="ETH", address=ETHEREUM_ADDRESS, **options):
     body = {**select_coin(asset_code), "address": address, "amount": amount}
     return customer.post_payment("/v1/sends", body, **options)

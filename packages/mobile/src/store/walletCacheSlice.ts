@@ -8,7 +8,7 @@ import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { shallowEqual } from "react-redux";
 
-export const RECENT_TRANSACTIONS_QUERY = { limit: 5 };
+export const RECENT_TRANSACTIONS_QUERY = { limit: 5, excludeDust: true };
 
 type WalletCache = {
   profile?: UserResponse;

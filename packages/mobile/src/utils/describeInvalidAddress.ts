@@ -13,6 +13,8 @@ const MESSAGES_BY_REASON: Record<string, string> = {
   lightning:
     "That’s a Lightning invoice. Ask for a regular Bitcoin address instead.",
   missing_address: "That request has no address in it.",
+  multiple_addresses:
+    "That text has more than one address. Paste only the one you want.",
   token_contract:
     "That’s Tether’s own contract, not a wallet. Coins sent there are lost.",
   unsupported_address_type:

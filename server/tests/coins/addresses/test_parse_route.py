@@ -1,6 +1,11 @@
 import pytest
 
-from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, parse_address
+from tests.support.coins import (
+    BITCOIN_ADDRESS,
+    ETHEREUM_ADDRESS,
+    get_deposit_address,
+    parse_address,
+)
 from tests.support.responses import get_error
 from tests.support.users import mark_user_deleted
 
@@ -11,9 +16,26 @@ def test_parse_returns_amount_in_plain_digits(create_customer):
     assert response.json() == {
         "address": BITCOIN_ADDRESS,
         "amount": "0.00000001",
+        "hasChecksum": True,
+        "isKnown": False,
+        "wasPaid": False,
         "savedLabel": None,
+        "lookalikeAddress": None,
         "lookalikeLabel": None,
     }
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (ETHEREUM_ADDRESS, True),
+        (f"{ETHEREUM_ADDRESS[:20]}\u200b {ETHEREUM_ADDRESS[20:]}", True),
+        (ETHEREUM_ADDRESS.lower(), False),
+        (f"ETHEREUM:{ETHEREUM_ADDRESS.upper()}", False),
+    ],
+)
+def test_parse_reports_whether_input_has_checksum(create_customer, text, expected):
+    assert parse_address(create_customer(), text, "ETH").json()["hasChecksum"] is expected
 
 
 def test_parse_refuses_own_address_in_upper_case_uri(create_customer):

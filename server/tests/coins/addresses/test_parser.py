@@ -60,6 +60,13 @@ def test_accepts_mainnet_address(asset_code, address):
         ("ETH", ETHEREUM_ADDRESS.lower(), ETHEREUM_ADDRESS),
         ("ETH", f"ETHEREUM:{ETHEREUM_ADDRESS.upper()}", ETHEREUM_ADDRESS),
         ("USDT", f"ethereum:{ETHEREUM_ADDRESS}@1", ETHEREUM_ADDRESS),
+        ("BTC", f"{BITCOIN_ADDRESS[:30]}\n{BITCOIN_ADDRESS[30:]}", BITCOIN_ADDRESS),
+        ("USDT", f"My USDT address: {ETHEREUM_ADDRESS} thanks", ETHEREUM_ADDRESS),
+        ("USDT", f"USDT:{ETHEREUM_ADDRESS}", ETHEREUM_ADDRESS),
+        ("USDT", f"Token {MAINNET_USDT_CONTRACT}, to “{ETHEREUM_ADDRESS}”.", ETHEREUM_ADDRESS),
+        ("ETH", f"{ETHEREUM_ADDRESS} I repeat {ETHEREUM_ADDRESS.lower()}", ETHEREUM_ADDRESS),
+        ("ETH", f"Bitcoin: {BITCOIN_ADDRESS}\nEthereum: {ETHEREUM_ADDRESS}", ETHEREUM_ADDRESS),
+        ("DASH", f"[09/01, 10:42] Ada: *{DASH_ADDRESS}*🙏 https://dash.org", DASH_ADDRESS),
     ],
 )
 def test_normalizes_spelling(asset_code, text, expected):
@@ -74,6 +81,11 @@ def test_normalizes_spelling(asset_code, text, expected):
         ("LTC", f"litecoin:{LITECOIN_ADDRESS}?amount=0.00000001", "0.00000001"),
         ("ETH", f"ethereum:pay-{ETHEREUM_ADDRESS}@1?value=1.5e+18", "1.5"),
         ("ETH", f"ethereum:{ETHEREUM_ADDRESS}?value=19919999999999999", "0.019919999999999999"),
+        ("ETH", f"ethereum:{ETHEREUM_ADDRESS}?amount=0.05", "0.05"),
+        ("ETH", f"ethereum:{ETHEREUM_ADDRESS}?amount=0.05&value=5e16", "0.05"),
+        ("BTC", f"Pay here: bitcoin:{BITCOIN_ADDRESS}?amount=0.25, thanks", "0.25"),
+        ("BTC", f"bitcoin:{BITCOIN_ADDRESS}?label=Ada N Obi&amount=0.25", "0.25"),
+        ("BTC", f"{BITCOIN_ADDRESS} or bitcoin:{BITCOIN_ADDRESS}?amount=0.25", "0.25"),
     ],
 )
 def test_reads_requested_amount(asset_code, uri, expected):
@@ -119,6 +131,19 @@ def test_usdt_transfer_uri_pays_payee_and_not_contract():
         ("ETH", f"ethereum:{ETHEREUM_ADDRESS}@137", "unsupported_chain_id"),
         ("USDT", USDT_TRANSFER_URI.replace("transfer", "approve"), "contract_call"),
         ("USDT", USDT_TRANSFER_URI.replace("0xdAC", "0xabc"), "contract_call"),
+        ("USDT", f"Use {USDT_TRANSFER_URI.replace('0xdAC', '0xabc')} please", "contract_call"),
+        ("ETH", f"ethereum:{ETHEREUM_ADDRESS}?amount=0.05&value=1e18", "invalid_amount"),
+        ("USDT", f"ethereum:{ETHEREUM_ADDRESS}?amount=50", "invalid_amount"),
+        ("USDT", f"{USDT_TRANSFER_URI}&amount=50", "invalid_amount"),
+        ("BTC", f"bitcoin:{BITCOIN_ADDRESS}?value=1", "invalid_amount"),
+        ("ETH", f"Old: {ETHEREUM_ADDRESS} new: {LOCAL_USDT_CONTRACT}", "multiple_addresses"),
+        ("BTC", f"Send to: {BITCOIN_ADDRESS.replace('hay', 'hey')} thanks", "invalid_checksum"),
+        ("ETH", f"My address: {ETHEREUM_ADDRESS[:20]}", "invalid_format"),
+        ("ETH", f"Paid: {ETHEREUM_ADDRESS.lower()}{'ab' * 12}", "invalid_format"),
+        ("ETH", f"See https://example.com/token/{ETHEREUM_ADDRESS}", "invalid_format"),
+        ("ETH", f"https://example.com/?token={ETHEREUM_ADDRESS}", "unsupported_scheme"),
+        ("ETH", f"polygon:{ETHEREUM_ADDRESS}", "unsupported_scheme"),
+        ("ETH", f"{ETHEREUM_ADDRESS}.eth", "unsupported_address_type"),
     ],
 )
 def test_error_names_cause(asset_code, text, reason):

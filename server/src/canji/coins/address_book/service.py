@@ -1,4 +1,3 @@
-from dataclasses import dataclass
 from uuid import UUID
 
 from sqlmodel import select
@@ -15,14 +14,6 @@ from canji.core.unit_of_work import UnitOfWork
 
 # The whole address book fits in one page.
 MAX_ENTRY_COUNT = MAX_PAGE_SIZE
-# Address poisoning imitates the characters that wallets show at each end of a shortened address.
-LOOKALIKE_CHARACTER_COUNT = 4
-
-
-@dataclass(frozen=True)
-class AddressBookMatch:
-    saved_label: str | None
-    lookalike_label: str | None
 
 
 def list_entries(uow: UnitOfWork, user_id: UUID) -> list[AddressBookEntry]:
@@ -71,24 +62,6 @@ def delete_entry(uow: UnitOfWork, *, user_id: UUID, entry_id: UUID) -> None:
     """Raises not_found, also for another user's entry."""
     uow.session.delete(_lock_entry(uow, user_id, entry_id))
     uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
-
-
-def match_saved_addresses(uow: UnitOfWork, *, user_id: UUID, address: str) -> AddressBookMatch:
-    """Compare a canonical address with the address book of user_id."""
-    entries = list_entries(uow, user_id)
-    saved_labels = (entry.label for entry in entries if entry.address == address)
-    lookalike_labels = (entry.label for entry in entries if _is_lookalike(entry.address, address))
-    return AddressBookMatch(next(saved_labels, None), next(lookalike_labels, None))
-
-
-def _is_lookalike(saved_address: str, address: str) -> bool:
-    return saved_address != address and _get_affixes(saved_address) == _get_affixes(address)
-
-
-def _get_affixes(address: str) -> tuple[str, str]:
-    # EIP-55 gives the same hex digits another letter case in another address.
-    address = address.lower()
-    return address[:LOOKALIKE_CHARACTER_COUNT], address[-LOOKALIKE_CHARACTER_COUNT:]
 
 
 def _lock_entry(uow: UnitOfWork, user_id: UUID, entry_id: UUID) -> AddressBookEntry:

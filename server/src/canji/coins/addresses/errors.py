@@ -14,6 +14,7 @@ class InvalidAddressReason(StrEnum):
     INVALID_FORMAT = auto()
     LIGHTNING = auto()
     MISSING_ADDRESS = auto()
+    MULTIPLE_ADDRESSES = auto()
     TOKEN_CONTRACT = auto()
     UNSUPPORTED_ADDRESS_TYPE = auto()
     UNSUPPORTED_CHAIN_ID = auto()

@@ -70,6 +70,13 @@ def normalize_address(text: str, chain: Chain) -> str:
     raise InvalidAddressError(InvalidAddressReason.INVALID_FORMAT)
 
 
+def contains_checksum(text: str, address: str) -> bool:
+    """Whether text spells the canonical address in a form in which a typo would be detected."""
+    if not ETHEREUM_PATTERN.fullmatch(address):
+        return True
+    return is_checksum_formatted_address(address) and address[2:] in re.sub(r"\W", "", text)
+
+
 def _normalize_ethereum_address(text: str, chain: Chain) -> str:
     _require_chain(chain, [Chain(Network.ETHEREUM, chain.type)])
     address = f"0x{text[2:]}"

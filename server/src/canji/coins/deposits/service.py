@@ -4,6 +4,7 @@ from sqlmodel import select
 
 from canji.accounts.users.service import lock_user
 from canji.coins.deposits.addresses import find_deposit_address
+from canji.coins.deposits.dust import is_dust
 from canji.coins.deposits.models import Deposit, DepositAddress
 from canji.coins.deposits.sweeps import request_sweep
 from canji.core.assets import ASSETS, Network, get_network
@@ -71,6 +72,7 @@ def _open_deposit(uow: UnitOfWork, deposit_address: DepositAddress, report: Chai
         platform_account=LedgerAccount.CHAIN_SETTLEMENT,
         details=_build_details(report),
         external_ref=report.transaction_hash,
+        is_dust=is_dust(uow, report.amount, report.asset_code),
     )
     record_pending_transaction(uow, transaction)
     uow.session.merge(
@@ -101,6 +103,8 @@ def _apply_state(uow: UnitOfWork, transaction: Transaction, state: DepositState)
         complete_transaction(uow, transaction)
     elif state is DepositState.DROPPED:
         fail_credit(uow, transaction)
+    if transaction.is_dust:
+        return
     title, body = NOTIFICATIONS[state]
     notify_transaction(
         uow,

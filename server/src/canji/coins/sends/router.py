@@ -3,7 +3,8 @@ from functools import partial
 from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentUser
-from canji.coins.address_book.service import match_saved_addresses
+from canji.coins.address_book.known_addresses import match_known_addresses
+from canji.coins.addresses.formats import contains_checksum
 from canji.coins.deposits.destinations import resolve_destination
 from canji.coins.sends import service
 from canji.coins.sends.schemas import AddressParseRequest, ParsedAddressResponse, SendRequest
@@ -16,7 +17,7 @@ from canji.money.transactions.schemas import TransactionResponse
 router = APIRouter()
 
 
-@router.post("/addresses/parse", tags=[Topic.ADDRESS_BOOK])
+@router.post("/addresses/parse", tags=[Topic.ADDRESS_BOOK, Topic.TRANSACTIONS])
 def parse_address(
     body: AddressParseRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> ParsedAddressResponse:
@@ -25,11 +26,17 @@ def parse_address(
         destination = resolve_destination(
             uow, user_id=user.id, asset_code=body.asset_code, text=body.address_or_uri
         )
-        match = match_saved_addresses(uow, user_id=user.id, address=destination.address)
+        match = match_known_addresses(
+            uow, user_id=user.id, asset_code=body.asset_code, address=destination.address
+        )
     return ParsedAddressResponse(
         address=destination.address,
         amount=destination.requested_amount,
+        has_checksum=contains_checksum(body.address_or_uri, destination.address),
+        is_known=match.is_known,
+        was_paid=match.was_paid,
         saved_label=match.saved_label,
+        lookalike_address=match.lookalike_address,
         lookalike_label=match.lookalike_label,
     )
 

@@ -9,9 +9,16 @@ class AddressParseRequest(CoinSelection):
 class ParsedAddressResponse(ApiModel):
     address: str
     amount: DecimalString | None
-    # The label of this address in the caller's address book.
+    # False for a hex address in one letter case, in which a typo cannot be detected.
+    has_checksum: bool
+    # Whether the caller has saved this address, for any coin, or paid it.
+    is_known: bool
+    # Whether one of the caller's completed sends went to this address.
+    was_paid: bool
+    # The label under which the caller saved this address for this coin.
     saved_label: str | None
-    # The label of a saved address that starts and ends like this one but differs in between.
+    # The saved or paid address that this unknown one resembles, and its label if it is saved.
+    lookalike_address: str | None
     lookalike_label: str | None
 
 

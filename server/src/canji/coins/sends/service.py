@@ -13,6 +13,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import require_enabled_assets
 from canji.money.ledger.models import LedgerAccount
 from canji.money.operations.models import Rail
+from canji.money.operations.risk import calculate_usd_value
 from canji.money.operations.service import start_operation
 from canji.money.transactions.details import ChainDetails
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
@@ -52,6 +53,7 @@ def create_send(
         platform_account=LedgerAccount.CHAIN_SETTLEMENT,
         counterparty=destination.address,
         details=ChainDetails(network=get_network(asset_code), address=destination.address),
+        send_value_usd=calculate_usd_value(uow, amount, asset_code),
     )
     start_operation(uow, user, transaction, Rail.CHAINS)
     return transaction

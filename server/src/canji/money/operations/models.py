@@ -52,6 +52,7 @@ class Operation(SQLModel, table=True):
 
 class RiskReason(StrEnum):
     LARGE_AMOUNT = auto()
+    LARGE_SEND_TOTAL = auto()
     RECENT_PIN_RESET = auto()
     RECENT_EMAIL_CHANGE = auto()
     HIGH_FREQUENCY = auto()

@@ -99,6 +99,10 @@ class Transaction(SQLModel, table=True):
     search_text: str = ""
     # The Naira value that counts toward the daily limit.
     limit_value_ngn: Decimal | None = Field(default=None, sa_type=DecimalText)
+    # The value of an external send when it was requested.
+    send_value_usd: Decimal | None = Field(default=None, sa_type=DecimalText)
+    # True for a coin deposit too small to notify the user of or to show on Home.
+    is_dust: bool = False
 
     # Set for trades. fee is in to_asset_code.
     quote_id: UUID | None = Field(default=None, foreign_key="quotes.id", unique=True)

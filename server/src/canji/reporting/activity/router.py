@@ -31,9 +31,14 @@ async def list_transactions(
     asset_code: Annotated[AssetCode | None, Query(alias="assetCode")] = None,
     status: TransactionStatus | None = None,
     search: Annotated[str | None, Query(max_length=MAX_LABEL_LENGTH)] = None,
+    exclude_dust: Annotated[bool, Query(alias="excludeDust")] = False,
 ) -> Page[TransactionSummary]:
     filters = service.TransactionFilters(
-        types=frozenset(types or ()), asset_code=asset_code, status=status, search=search
+        types=frozenset(types or ()),
+        asset_code=asset_code,
+        status=status,
+        search=search,
+        exclude_dust=exclude_dust,
     )
     run_read = dependencies.run_read if filters.can_scan_history else dependencies.run_bounded_read
     return await run_read(

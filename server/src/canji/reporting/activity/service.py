@@ -30,6 +30,7 @@ class TransactionFilters:
     status: TransactionStatus | None = None
     search: str | None = None
     reference: str | None = None
+    exclude_dust: bool = False
 
     @property
     def search_text(self) -> str:
@@ -70,6 +71,8 @@ def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQ
     query = SUMMARY_QUERY.where(Transaction.user_id == bindparam("user_id"))
     if filters.status:
         query = query.where(Transaction.status == filters.status)
+    if filters.exclude_dust:
+        query = query.where(~col(Transaction.is_dust))
     if filters.reference:
         query = query.where(Transaction.reference == filters.reference)
     if search_text := filters.search_text:
