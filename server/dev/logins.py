@@ -4,6 +4,8 @@ from dataclasses import dataclass
 
 TEST_PIN = "2580"
 STAFF_EMAIL = "ops@example.com"
+SECOND_STAFF_EMAIL = "approver@example.com"
+ADMIN_NAME_BY_EMAIL = {STAFF_EMAIL: "Kemi Adebayo", SECOND_STAFF_EMAIL: "Sani Garba"}
 STAFF_PASSWORD = "marigold-indigo"
 
 
@@ -23,5 +25,8 @@ def describe_logins() -> list[str]:
         f"{login.description}: {login.email}, PIN {TEST_PIN}"
         for login in (REGULAR_CUSTOMER, NEW_CUSTOMER)
     ]
-    staff_line = f"Staff: {STAFF_EMAIL}, password {STAFF_PASSWORD}, code on the simulator page"
-    return [*customer_lines, staff_line]
+    admin_lines = [
+        f"Admin: {email}, password {STAFF_PASSWORD}, code on the simulator page"
+        for email in ADMIN_NAME_BY_EMAIL
+    ]
+    return [*customer_lines, *admin_lines]

@@ -2,6 +2,7 @@ import secrets
 
 from fastapi import APIRouter
 
+from canji.back_office.staff.roles import StaffRole
 from canji.core.contacts import Email
 from canji.core.schemas import ApiModel
 from dev.environment import AppEnvironment
@@ -18,10 +19,12 @@ class StaffLoginResponse(ApiModel):
 
 
 @router.post("")
-def create_login(environment: AppEnvironment) -> StaffLoginResponse:
+def create_login(
+    environment: AppEnvironment, role: StaffRole = StaffRole.ADMIN
+) -> StaffLoginResponse:
     """Create a staff member. Each test needs its own, because a code works only once."""
     email = f"staff-{secrets.token_hex(4)}@example.com"
-    create_staff_login(environment, email=email, name="Yetunde Balogun")
+    create_staff_login(environment, email=email, name="Yetunde Balogun", role=role)
     return get_login(environment, email)
 
 

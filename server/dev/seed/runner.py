@@ -21,6 +21,7 @@ from dev.seed import (
     trades,
 )
 from dev.seed.prices import seed_price_history
+from dev.staff import ensure_admin_logins
 
 ACCOUNT_AGE = timedelta(days=70)
 STEP_SOURCES = (
@@ -46,6 +47,7 @@ def seed_database(environment: DevEnvironment) -> None:
         seed_price_history(environment)
         _replay_history(environment)
         create_customer(environment, email=NEW_CUSTOMER.email, phone=NEW_CUSTOMER.phone)
+    ensure_admin_logins(environment)
     environment.run_due_jobs()
 
 

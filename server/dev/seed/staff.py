@@ -1,4 +1,4 @@
-"""The staff login, and other customers whose requests wait in the console's queues."""
+"""The staff logins, and other customers whose requests wait in the console's queues."""
 
 from datetime import date, timedelta
 from decimal import Decimal
@@ -6,9 +6,15 @@ from functools import partial
 from pathlib import Path
 from uuid import UUID
 
+from sqlmodel import select
+
 from canji.accounts.uploads.service import store_upload
 from canji.accounts.users.models import UserStatus
 from canji.accounts.users.service import lock_user, set_user_status
+from canji.back_office.approvals.service import create_approval_request
+from canji.back_office.audit.models import AuditAction
+from canji.back_office.console.pages.suspense import describe_suspense_item
+from canji.back_office.staff.service import lock_staff_member
 from canji.back_office.support.service import create_ticket
 from canji.coins.deposits.destinations import resolve_destination
 from canji.coins.sends.service import create_send
@@ -17,6 +23,7 @@ from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
 from canji.money.identity.documents import submit_document
 from canji.money.identity.models import IdentityDocumentType
 from canji.money.identity.verification import verify_identity
+from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.transactions.models import Transaction
 from canji.products.bank_accounts.service import resolve_bank_account, save_bank_account
 from canji.products.loans.applications import create_application
@@ -25,12 +32,12 @@ from canji.products.remittances.service import record_capture
 from canji.products.withdrawals.service import create_withdrawal
 from dev.customers import create_customer
 from dev.environment import DevEnvironment
-from dev.logins import STAFF_EMAIL
+from dev.logins import SECOND_STAFF_EMAIL
 from dev.routes.payouts import complete_payout, reverse_payout
 from dev.routes.users import simulate_deposit
 from dev.seed.coins import BITCOIN_ADDRESS
 from dev.seed.steps import SeedStep
-from dev.staff import create_staff_login
+from dev.staff import ensure_admin_logins
 
 KUDA_BANK_CODE = "50211"
 SPECIMEN_ID_PATH = Path(__file__).with_name("specimen_id.png")
@@ -44,7 +51,7 @@ STOLEN_PHONE_TEXT = (
 
 
 def list_steps(environment: DevEnvironment, _user_id: UUID) -> list[SeedStep]:
-    create_staff_login(environment, email=STAFF_EMAIL, name="Kemi Adebayo")
+    ensure_admin_logins(environment)
     chinedu = OtherCustomer(environment, "Chinedu Eze", "2004571190")
     fatima = OtherCustomer(environment, "Fatima Bello", "2017340526")
     ngozi = OtherCustomer(environment, "Ngozi Obi", "2029186073")
@@ -56,6 +63,7 @@ def list_steps(environment: DevEnvironment, _user_id: UUID) -> list[SeedStep]:
             0.6, partial(ngozi.open_ticket, "PayPal money hasn’t arrived", MISSING_MONEY_TEXT)
         ),
         SeedStep(0.4, partial(chinedu.receive_remittance, "Obinna Eze", "1400")),
+        SeedStep(0.3, partial(_request_write_off, environment)),
         SeedStep(0.2, ngozi.submit_id_document),
         SeedStep(0.13, ibrahim.freeze_before_payout),
         SeedStep(0.12, partial(ibrahim.open_ticket, "My phone was stolen", STOLEN_PHONE_TEXT)),
@@ -145,6 +153,21 @@ class OtherCustomer:
             user = lock_user(uow, self._id)
             account = save_bank_account(uow, user, self._bank_account, is_default=True)
             return create_withdrawal(uow, user, bank_account_id=account.id, amount=Decimal(amount))
+
+
+def _request_write_off(environment: DevEnvironment) -> None:
+    action = AuditAction.WRITE_OFF_SUSPENSE
+    query = select(SuspenseItem).where(SuspenseItem.reason == SuspenseReason.SUCCESS_AFTER_REVERSAL)
+    note = "Our own reversal caused this, and he has not answered two e-mails."
+    with environment.dependencies.begin_write() as uow:
+        item = uow.session.exec(query).one()
+        create_approval_request(
+            uow,
+            requester_id=lock_staff_member(uow, SECOND_STAFF_EMAIL).id,
+            action=action,
+            form={"action": action, "subject_id": str(item.id), "note": note},
+            subject=describe_suspense_item(uow, item),
+        )
 
 
 def _receive_payment(

@@ -11,7 +11,7 @@ from canji.products.loans.models import Loan, LoanStatus
 from dev.environment import AppEnvironment
 from dev.fakes.prices import FIXED_PRICES
 from dev.fakes.rail import RailMode
-from dev.logins import STAFF_EMAIL, describe_logins
+from dev.logins import ADMIN_NAME_BY_EMAIL, describe_logins
 from dev.staff import find_totp_code
 
 router = APIRouter()
@@ -34,7 +34,7 @@ def render_simulator(request: Request, environment: AppEnvironment) -> Response:
         "customers": customers,
         "loan_applications": loan_applications,
         "logins": describe_logins(),
-        "staff_code": find_totp_code(environment, STAFF_EMAIL),
+        "staff_codes": {email: find_totp_code(environment, email) for email in ADMIN_NAME_BY_EMAIL},
         "asset_codes": list(AssetCode),
         "price_codes": list(FIXED_PRICES),
         "rail_modes": list(RailMode),

@@ -8,8 +8,13 @@ from typing import Annotated
 import typer
 from pydantic import TypeAdapter
 
+from canji.back_office.audit.models import AuditAction
+from canji.back_office.audit.service import describe_staff_member, record_audit_entry
 from canji.back_office.staff.credentials import StaffCredentials, create_credentials, derive_totp
+from canji.back_office.staff.models import StaffMember
+from canji.back_office.staff.roles import StaffRole
 from canji.back_office.staff.service import (
+    change_staff_role,
     create_staff_member,
     disable_staff_member,
     reset_staff_member,
@@ -44,13 +49,18 @@ NameOption = Annotated[str, typer.Option(parser=parse_name, metavar="NAME", prom
 
 
 @staff_app.command("create")
-def create_account(email: EmailArgument, name: NameOption) -> None:
+def create_account(
+    email: EmailArgument, name: NameOption, role: Annotated[StaffRole, typer.Option(prompt=True)]
+) -> None:
     """Create an account and print the key for its authenticator app."""
     password = _prompt_for_password()
     with _begin_write() as uow:
         hasher = SecretHasher(uow.settings.hash_secret)
         credentials = asyncio.run(create_credentials(hasher, password))
-        create_staff_member(uow, email=email, name=name, credentials=credentials)
+        member = create_staff_member(
+            uow, email=email, name=name, role=role, credentials=credentials
+        )
+        _audit_command(uow, AuditAction.CREATE_STAFF, member)
     _print_totp_key(hasher, email, credentials)
 
 
@@ -61,7 +71,8 @@ def reset_account(email: EmailArgument) -> None:
     with _begin_write() as uow:
         hasher = SecretHasher(uow.settings.hash_secret)
         credentials = asyncio.run(create_credentials(hasher, password))
-        reset_staff_member(uow, email=email, credentials=credentials)
+        member = reset_staff_member(uow, email=email, credentials=credentials)
+        _audit_command(uow, AuditAction.RESET_STAFF, member)
     _print_totp_key(hasher, email, credentials)
 
 
@@ -69,8 +80,22 @@ def reset_account(email: EmailArgument) -> None:
 def disable_account(email: EmailArgument) -> None:
     """Sign an account out everywhere and stop it from signing in."""
     with _begin_write() as uow:
-        disable_staff_member(uow, email)
+        _audit_command(uow, AuditAction.DISABLE_STAFF, disable_staff_member(uow, email))
     typer.echo(f"Disabled {email}.")
+
+
+@staff_app.command("set-role")
+def set_role(email: EmailArgument, role: StaffRole) -> None:
+    """Change an account's role without a second approver."""
+    with _begin_write() as uow:
+        member = change_staff_role(uow, email=email, role=role)
+        _audit_command(uow, AuditAction.CHANGE_ROLE, member)
+    typer.echo(f"{email} now has the {role} role.")
+
+
+def _audit_command(uow: UnitOfWork, action: AuditAction, member: StaffMember) -> None:
+    subject = describe_staff_member(member)
+    record_audit_entry(uow, staff_member_id=None, action=action, subject=subject)
 
 
 @contextmanager

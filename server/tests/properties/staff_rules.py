@@ -7,6 +7,7 @@ from hypothesis.stateful import precondition, rule
 
 from canji.accounts.users.models import User, UserStatus
 from canji.accounts.users.service import lock_user
+from canji.back_office.approvals.models import ApprovalRequest, ApprovalStatus
 from canji.back_office.staff.sessions import STAFF_SESSION_LIFETIME
 from canji.money.operations.models import DispatchState, Operation
 from canji.money.suspense.models import SuspenseItem, SuspenseStatus
@@ -14,7 +15,7 @@ from canji.products.loans.models import Loan, LoanStatus
 from canji.products.remittances.models import PendingReason, RemittanceTransfer
 from dev.fakes.rail import RailMode
 from tests.properties.base_machine import BaseMachine, customer_indexes
-from tests.support.staff import create_signed_in_staff
+from tests.support.staff import approve_latest_request, create_signed_in_staff
 
 
 class StaffRules(BaseMachine):
@@ -29,11 +30,13 @@ class StaffRules(BaseMachine):
         return self.staff
 
     def submit_decision(self, path, action, subject_id, **fields):
-        """Submit the form twice, as a double click would."""
+        """Submit the form twice, as a double click would, then give any second approval."""
         staff = self.sign_in_staff()
         self.record_outcome(action, staff.post_decision(path, action, subject_id, **fields))
         repeated_response = staff.post_decision(path, action, subject_id, **fields)
         assert repeated_response.is_client_error or action == "requery_operation"
+        if self.list_rows(ApprovalRequest, ApprovalRequest.status == ApprovalStatus.WAITING):
+            assert approve_latest_request(self.client).is_redirect
 
     @rule(index=customer_indexes)
     def record_pin_reset(self, index):

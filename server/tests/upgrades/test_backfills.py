@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import NullPool, create_engine, text
 from sqlmodel import select
 
+from canji.back_office.staff.models import StaffMember
 from canji.coins.deposits.models import DepositAddress
 from canji.money.ledger.models import LedgerEntry
 from tests.support.environment import START_TIME, migrate_url
@@ -72,3 +73,8 @@ def test_only_chain_settlement_entries_get_the_network_of_their_asset(environmen
         ("chain_settlement", "ETH", "ethereum"),
         ("chain_settlement", "USDT", "ethereum"),
     }
+
+
+def test_existing_staff_become_admins(environment):
+    with environment.dependencies.begin_read() as uow:
+        assert set(uow.session.exec(select(StaffMember.role))) == {"admin"}

@@ -1,13 +1,18 @@
 <section>
   <h2>Admin console</h2>
   <p>
-    <a href="/admin/">Sign in</a> with the staff login and the authenticator code
-    <strong id="staff-code">{{ staff_code }}</strong>. It changes every 30 seconds and works once.
+    <a href="/admin/">Sign in</a> with an admin login and its authenticator code, which changes
+    every 30 seconds and works once. One admin approves what the other requests.
   </p>
+  {% for email, code in staff_codes.items() %}
+  <p>{{ email }}: <strong data-staff-email="{{ email }}" {% if loop.first %}id="staff-code"{% endif %}>{{ code }}</strong></p>
+  {% endfor %}
   <script type="module">
-    setInterval(async () => {
-      const response = await fetch("/dev/staff");
-      document.getElementById("staff-code").textContent = (await response.json()).code;
-    }, 5000);
+    for (const element of document.querySelectorAll("[data-staff-email]")) {
+      setInterval(async () => {
+        const response = await fetch(`/dev/staff?email=${element.dataset.staffEmail}`);
+        element.textContent = (await response.json()).code;
+      }, 5000);
+    }
   </script>
 </section>

@@ -1,6 +1,6 @@
 from tests.support import queue_items
 from tests.support.accounts import complete_sign_up
-from tests.support.staff import list_audit_entries
+from tests.support.staff import approve_latest_request, list_audit_entries
 
 
 def test_customer_page_shows_available_and_locked_balances(environment, staff, customer):
@@ -35,9 +35,10 @@ def test_detach_removes_unverified_email_and_logs_it(client, environment, staff)
     customer = complete_sign_up(client, email="ada@example.com", phone="+2348031234567")
 
     staff.decide_customer("detach_email", customer)
+    approve_latest_request(client)
 
     assert staff.list_row_titles("/customers") == ["+234 803 123 4567"]
-    assert list_audit_entries(environment)[0].subject_description == "ada@example.com"
+    assert list_audit_entries(environment)[1].subject_description == "ada@example.com"
 
 
 def test_detach_refuses_verified_email(staff, customer):

@@ -21,7 +21,7 @@ CONFLICTING_DECISIONS = [
     ("/remittances", queue_items.create_held_remittance, ["release_remittance"] * 2),
     ("/tickets", queue_items.create_ticket, ["answer_ticket"] * 2),
     ("/tickets", queue_items.create_ticket, ["close_ticket"] * 2),
-    ("/suspense", queue_items.create_suspense_debt, ["recover_suspense", "write_off_suspense"]),
+    ("/suspense", queue_items.create_suspense_debt, ["recover_suspense"] * 2),
 ]
 
 

@@ -8,7 +8,7 @@ from tests.support.accounts import (
     load_customer,
 )
 from tests.support.naira import request_withdrawal
-from tests.support.staff import list_audit_entries
+from tests.support.staff import approve_latest_request, list_audit_entries
 
 CORRECT_EMAIL = "ada@example.com"
 
@@ -19,7 +19,8 @@ def unverified_customer(client):
 
 
 def correct_email(staff, customer, email=CORRECT_EMAIL):
-    return staff.decide_customer("correct_email", customer, email=email)
+    response = staff.decide_customer("correct_email", customer, email=email)
+    return approve_latest_request(customer.client) if response.is_redirect else response
 
 
 def test_corrected_address_signs_in_with_an_sms_code(client, staff, unverified_customer):
@@ -34,6 +35,7 @@ def test_corrected_address_signs_in_with_an_sms_code(client, staff, unverified_c
 
 def test_detached_address_can_be_replaced(staff, unverified_customer):
     staff.decide_customer("detach_email", unverified_customer)
+    approve_latest_request(unverified_customer.client)
 
     correct_email(staff, unverified_customer)
 
@@ -52,7 +54,7 @@ def test_correction_holds_the_next_withdrawal(client, staff, unverified_customer
 def test_audit_entry_names_both_addresses(environment, staff, unverified_customer):
     correct_email(staff, unverified_customer)
 
-    entry = list_audit_entries(environment)[0]
+    entry = list_audit_entries(environment)[1]
     assert entry.subject_description == "aad@example.com to ada@example.com"
 
 

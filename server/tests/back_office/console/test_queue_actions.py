@@ -4,7 +4,7 @@ import pytest
 
 from tests.support import queue_items
 from tests.support.loans import get_loan
-from tests.support.staff import list_audit_entries
+from tests.support.staff import approve_latest_request, list_audit_entries
 from tests.support.users import freeze_user
 
 
@@ -112,6 +112,7 @@ def test_release_credits_held_remittance(environment, staff, customer):
     transfer_id = queue_items.create_held_remittance(environment, customer)
 
     staff.post_decision("/remittances", "release_remittance", transfer_id)
+    approve_latest_request(customer.client)
 
     assert [row["status"] for row in customer.list_transactions(type="remittance")] == ["completed"]
 

@@ -27,7 +27,11 @@ def seeded_staff(client, environment):
 
 
 def test_every_queue_has_a_waiting_item(seeded_staff):
-    assert seeded_staff.get("/").text.count('class="badge"') == 7
+    assert seeded_staff.get("/").text.count('class="badge"') == 8
+
+
+def test_printed_admin_approves_the_other_admins_request(seeded_staff):
+    assert seeded_staff.review_request().status_code == 303
 
 
 def test_every_link_leads_to_a_page(seeded_staff):

@@ -116,3 +116,26 @@ def test_sign_out_revokes_session(staff):
     staff.post("/sign-out")
 
     assert staff.get("/").status_code == 303
+
+
+async def test_disconnect_during_sign_in_body_is_a_client_error(client):
+    messages = iter([{"type": "http.request", "body": b"email=", "more_body": True}])
+    sent_messages = []
+
+    async def receive_message():
+        return next(messages, {"type": "http.disconnect"})
+
+    async def send_message(message):
+        sent_messages.append(message)
+
+    scope = {
+        "type": "http",
+        "method": "POST",
+        "path": "/admin/sign-in",
+        "query_string": b"",
+        "client": ("127.0.0.1", 50000),
+        "headers": [(b"content-type", b"application/x-www-form-urlencoded")],
+    }
+    await client.app(scope, receive_message, send_message)
+
+    assert sent_messages[0]["status"] == 400

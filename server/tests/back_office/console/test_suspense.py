@@ -9,6 +9,7 @@ from tests.support import queue_items
 from tests.support.ledger import list_suspense_items
 from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import run_in_parallel
+from tests.support.staff import approve_latest_request
 from tests.support.users import mark_user_deleted
 
 UNRETURNED_FEE_TOTALS = {"paypal_settlement": Decimal("4.70"), "provider_charges": Decimal("-4.70")}
@@ -50,21 +51,21 @@ def late_capture_id(environment, create_customer, paypal):
     return paypal.send_payment(handle)
 
 
-@pytest.mark.parametrize(
-    ("action", "expected_totals"),
-    [
-        ("recover_suspense", {"available": 15000, "bank_settlement": -15000}),
-        (
-            "write_off_suspense",
-            {"available": 20000, "bank_settlement": -15000, "write_offs": -5000},
-        ),
-    ],
-)
-def test_debt_resolution_clears_suspense(environment, staff, customer, action, expected_totals):
+def test_recovery_clears_suspense(environment, staff, customer):
     item_id = queue_items.create_suspense_debt(environment, customer)
 
-    staff.post_decision("/suspense", action, item_id)
+    staff.post_decision("/suspense", "recover_suspense", item_id)
 
+    assert get_nonzero_totals(environment) == {"available": 15000, "bank_settlement": -15000}
+
+
+def test_approved_write_off_clears_suspense(client, environment, staff, customer):
+    item_id = queue_items.create_suspense_debt(environment, customer)
+
+    staff.post_decision("/suspense", "write_off_suspense", item_id)
+    approve_latest_request(client)
+
+    expected_totals = {"available": 20000, "bank_settlement": -15000, "write_offs": -5000}
     assert get_nonzero_totals(environment) == expected_totals
 
 

@@ -7,7 +7,7 @@ from typer.testing import CliRunner
 from canji.integrations.chains.protocol import SendState, SendStatus
 from canji.production.commands import database_app
 from tests.support.coins import send_coins
-from tests.support.staff import create_signed_in_staff
+from tests.support.staff import approve_latest_request, create_signed_in_staff
 
 HASH_DIGITS = "ab" * 32
 
@@ -79,6 +79,7 @@ def test_released_send_completes(request, staff, customer, environment, send_fix
     send_id = request.getfixturevalue(send_fixture)
 
     staff.post_decision("/flagged", "release_transaction", send_id)
+    approve_latest_request(staff.browser)
     environment.run_due_jobs()
 
     assert customer.get_transaction(send_id)["status"] == "completed"
@@ -100,6 +101,7 @@ def test_signed_send_cannot_be_rejected_while_held(staff, signed_send_id):
 
 def test_released_signed_send_is_with_its_provider(staff, signed_send_id):
     staff.post_decision("/flagged", "release_transaction", signed_send_id)
+    approve_latest_request(staff.browser)
 
     assert staff.post_decision("/pending", "requery_operation", signed_send_id).status_code == 303
 

@@ -35,9 +35,32 @@ class AuditAction(StrEnum):
     PAUSE_ASSET = auto()
     RESUME_ASSET = auto()
 
+    REQUEST_APPROVAL = auto()
+    GRANT_APPROVAL = auto()
+    DECLINE_APPROVAL = auto()
+
+    CREATE_STAFF = auto()
+    RESET_STAFF = auto()
+    DISABLE_STAFF = auto()
+    CHANGE_ROLE = auto()
+
+    SIGN_IN = auto()
+    VIEW_CUSTOMER = auto()
+    VIEW_DOCUMENT = auto()
+    EXPORT_TRANSACTIONS = auto()
+
+
+# The actions that change nothing.
+ACCESS_ACTIONS = (
+    AuditAction.SIGN_IN,
+    AuditAction.VIEW_CUSTOMER,
+    AuditAction.VIEW_DOCUMENT,
+    AuditAction.EXPORT_TRANSACTIONS,
+)
+
 
 class AuditEntry(SQLModel, table=True):
-    """One staff decision. Database triggers refuse to update or delete a row."""
+    """One decision or access. Database triggers refuse to update or delete a row."""
 
     __tablename__ = "audit_entries"
     __table_args__ = (
@@ -47,7 +70,8 @@ class AuditEntry(SQLModel, table=True):
     )
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    staff_member_id: UUID = Field(foreign_key="staff_members.id")
+    # None for a `canji staff` command.
+    staff_member_id: UUID | None = Field(foreign_key="staff_members.id")
     action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
     # The id of the decided row, in the table that action implies.
     subject_id: UUID = Field(index=True)

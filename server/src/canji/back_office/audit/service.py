@@ -5,11 +5,13 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 
 from canji.accounts.users.models import User
-from canji.back_office.audit.models import AuditAction, AuditEntry
+from canji.back_office.audit.models import ACCESS_ACTIONS, AuditAction, AuditEntry
 from canji.back_office.staff.models import StaffMember
 from canji.core.pagination import Page, PageRequest, fetch_page
 from canji.core.rows import load_rows_by_id
 from canji.core.unit_of_work import UnitOfWork
+
+IS_DECISION: ColumnElement[bool] = col(AuditEntry.action).not_in(ACCESS_ACTIONS)
 
 
 @dataclass(frozen=True)
@@ -24,12 +26,21 @@ class AuditSubject:
 @dataclass(frozen=True)
 class AuditRecord:
     entry: AuditEntry
-    staff_member: StaffMember
+    staff_member: StaffMember | None
     customer: User | None
 
 
+def describe_staff_member(staff_member: StaffMember) -> AuditSubject:
+    return AuditSubject(staff_member.id, None, f"{staff_member.email}, {staff_member.role}")
+
+
 def record_audit_entry(
-    uow: UnitOfWork, *, staff_member_id: UUID, action: AuditAction, subject: AuditSubject, note: str
+    uow: UnitOfWork,
+    *,
+    staff_member_id: UUID | None,
+    action: AuditAction,
+    subject: AuditSubject,
+    note: str = "",
 ) -> AuditEntry:
     entry = AuditEntry(
         staff_member_id=staff_member_id,
@@ -55,13 +66,13 @@ def list_audit_records(
     staff = load_rows_by_id(uow, StaffMember, (entry.staff_member_id for entry in entries.items))
     customers = load_rows_by_id(uow, User, (entry.user_id for entry in entries.items))
     records = [
-        AuditRecord(entry, staff[entry.staff_member_id], customers.get(entry.user_id))
+        AuditRecord(entry, staff.get(entry.staff_member_id), customers.get(entry.user_id))
         for entry in entries.items
     ]
     return Page(items=records, next_cursor=entries.next_cursor)
 
 
 def list_subject_records(uow: UnitOfWork, subject_id: UUID) -> list[AuditRecord]:
-    """Return the latest entries about subject_id, newest first."""
+    """Return the latest decisions about subject_id, newest first."""
     condition = col(AuditEntry.subject_id) == subject_id
-    return list_audit_records(uow, condition, page=PageRequest()).items
+    return list_audit_records(uow, condition, IS_DECISION, page=PageRequest()).items

@@ -1,11 +1,14 @@
 from collections.abc import Awaitable, Callable
 
-from fastapi import Depends, FastAPI, Request, Response
+from fastapi import APIRouter, Depends, FastAPI, Request, Response
 from fastapi.staticfiles import StaticFiles
 
-from canji.back_office.console.authentication import CONSOLE_PATH, get_current_staff_member
+from canji.back_office.console.actions import AnyAction
+from canji.back_office.console.authentication import CONSOLE_PATH, CurrentStaffMember
 from canji.back_office.console.error_pages import register_error_pages
+from canji.back_office.console.navigation import SECTIONS
 from canji.back_office.console.pages import (
+    approvals,
     assets,
     audit_log,
     customers,
@@ -18,12 +21,16 @@ from canji.back_office.console.pages import (
     reconciliation,
     remittances,
     sign_in,
+    staff,
     suspense,
     tickets,
     uploads,
 )
+from canji.back_office.staff.roles import require_access
 
-STAFF_ROUTERS = (
+# The prefix of each router starts with the name of its section.
+SECTION_ROUTERS = (
+    approvals.router,
     assets.router,
     audit_log.router,
     customers.router,
@@ -35,9 +42,23 @@ STAFF_ROUTERS = (
     plans.router,
     reconciliation.router,
     remittances.router,
+    staff.router,
     suspense.router,
     tickets.router,
-    uploads.router,
+)
+
+ACTIONS: tuple[AnyAction, ...] = (
+    *assets.ACTIONS,
+    *customers.ACTIONS,
+    *documents.ACTIONS,
+    *flagged.ACTIONS,
+    *loans.ACTIONS,
+    *pending.ACTIONS,
+    *plans.ACTIONS,
+    *remittances.ACTIONS,
+    *staff.ACTIONS,
+    *suspense.ACTIONS,
+    *tickets.ACTIONS,
 )
 
 SECURITY_HEADERS = {
@@ -56,14 +77,25 @@ def mount_console(app: FastAPI) -> None:
     """Serve the admin console as a sub-application with its own error pages and headers."""
     console = FastAPI(openapi_url=None)
     console.state = app.state
+    console.state.console_actions = ACTIONS
     console.middleware("http")(_add_security_headers)
     register_error_pages(console)
 
     console.mount("/static", StaticFiles(packages=[("canji.back_office.console", "static")]))
     console.include_router(sign_in.router)
-    for router in STAFF_ROUTERS:
-        console.include_router(router, dependencies=[Depends(get_current_staff_member)])
+    console.include_router(uploads.router)
+    for router in SECTION_ROUTERS:
+        _include_section_router(console, router)
     app.mount(CONSOLE_PATH, console)
+
+
+def _include_section_router(console: FastAPI, router: APIRouter) -> None:
+    section = SECTIONS[router.prefix.removeprefix("/").partition("/")[0]]
+
+    async def require_section_access(staff_member: CurrentStaffMember) -> None:
+        require_access(staff_member.role, section.roles)
+
+    console.include_router(router, dependencies=[Depends(require_section_access)])
 
 
 async def _add_security_headers(

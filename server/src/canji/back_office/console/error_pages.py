@@ -4,9 +4,11 @@ from fastapi import FastAPI, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import RedirectResponse
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from canji.back_office.console.authentication import CONSOLE_PATH
 from canji.back_office.console.templating import render_template
+from canji.back_office.staff.roles import AccessDeniedError
 from canji.core.errors import ApiError, ErrorCode
 
 
@@ -17,6 +19,14 @@ def register_error_pages(console: FastAPI) -> None:
             return _render_error_page(error.code.http_status)
         query_string = urlencode({"next": request.url.replace(scheme="", netloc="")})
         return RedirectResponse(f"{CONSOLE_PATH}/sign-in?{query_string}", status.HTTP_303_SEE_OTHER)
+
+    @console.exception_handler(AccessDeniedError)
+    async def handle_access_denial(_request: Request, _error: Exception) -> Response:
+        return render_template("access_denied.html", {}, status.HTTP_403_FORBIDDEN)
+
+    @console.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: Exception) -> Response:
+        return Response(status_code=status.HTTP_400_BAD_REQUEST)
 
     @console.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, _error: Exception) -> Response:

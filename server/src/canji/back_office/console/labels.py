@@ -34,6 +34,17 @@ LABELS: dict[str, str] = {
     AuditAction.UPDATE_PLAN: "Changed plan",
     AuditAction.PAUSE_ASSET: "Paused asset",
     AuditAction.RESUME_ASSET: "Resumed asset",
+    AuditAction.REQUEST_APPROVAL: "Sent for a second approval",
+    AuditAction.GRANT_APPROVAL: "Gave the second approval",
+    AuditAction.DECLINE_APPROVAL: "Declined request",
+    AuditAction.CREATE_STAFF: "Created staff account",
+    AuditAction.RESET_STAFF: "Reset staff sign-in",
+    AuditAction.DISABLE_STAFF: "Disabled staff account",
+    AuditAction.CHANGE_ROLE: "Changed role",
+    AuditAction.SIGN_IN: "Signed in",
+    AuditAction.VIEW_CUSTOMER: "Viewed customer",
+    AuditAction.VIEW_DOCUMENT: "Viewed document",
+    AuditAction.EXPORT_TRANSACTIONS: "Exported transactions",
     "applied": "Waiting",
     "disbursed": "Active",
     "drivers_licence": "Driver’s licence",
@@ -73,7 +84,7 @@ STATUSES_BY_TONE = {
         "repaid",
     },
     "warning": {"applied", "open", "pending", "received", "waiting"},
-    "danger": {"failed", "frozen", "overdue", "rejected"},
+    "danger": {"declined", "failed", "frozen", "overdue", "rejected"},
 }
 
 MESSAGE_BY_ERROR_CODE = {
@@ -84,10 +95,21 @@ MESSAGE_BY_ERROR_CODE = {
     ErrorCode.INSUFFICIENT_FUNDS: "The customer’s balance doesn’t cover this. No money moved.",
     ErrorCode.LOAN_NOT_ELIGIBLE: "The customer is no longer eligible for this loan.",
     ErrorCode.NOT_FOUND: "That item doesn’t exist. Nothing changed.",
+    ErrorCode.PROVIDER_UNAVAILABLE: "The provider didn’t answer. Nothing changed, so try again.",
     ErrorCode.RECIPIENT_NOT_FOUND: "No customer has that e-mail address or phone number.",
     ErrorCode.STATE_CONFLICT: (
         "This changed while you had it open, so your decision wasn’t saved. Here is the latest."
     ),
+}
+
+# An error's reason is more specific than its code.
+MESSAGE_BY_ERROR_REASON = {
+    "already_requested": "This is already waiting in Approvals.",
+    "last_admin": "This is the only active admin. Make someone else an admin first.",
+    "requester_not_permitted": (
+        "The person who asked can no longer make this decision. Nothing changed, so decline it."
+    ),
+    "unchanged_role": "They already have this role.",
 }
 
 # Keyed by Pydantic's error type, and formatted with the error's context.
@@ -104,8 +126,12 @@ MESSAGE_BY_FIELD_ERROR = {
 }
 
 
+def format_identifier(value: str) -> str:
+    return value.replace("_", " ").replace("email", "e-mail").capitalize()
+
+
 def get_label(value: str) -> str:
-    return LABELS.get(value, value.replace("_", " ").capitalize())
+    return LABELS.get(value, format_identifier(value))
 
 
 def get_tone(status: str) -> str:
@@ -116,6 +142,8 @@ def describe_error(error: ApiError) -> str:
     if error.code is ErrorCode.RATE_LIMITED:
         delay = timedelta(seconds=error.details["retry_after_seconds"])
         return f"Too many attempts. Try again in about {format_duration(delay)}."
+    if message := MESSAGE_BY_ERROR_REASON.get(error.details.get("reason", "")):
+        return message
     return MESSAGE_BY_ERROR_CODE.get(error.code, error.message)
 
 

@@ -15,7 +15,11 @@ def render_page(
     layout_values = {
         "context": context,
         "now": uow.now,
-        "backlogs": {queue.name: measure_backlog(uow, queue) for queue in QUEUES},
+        "backlogs": {
+            queue.name: measure_backlog(uow, queue)
+            for queue in QUEUES
+            if context.can_open(queue.name)
+        },
         "recorded_entry": uow.session.get(AuditEntry, recorded_id) if recorded_id else None,
     }
     status_code = context.error.code.http_status if context.error else status.HTTP_200_OK

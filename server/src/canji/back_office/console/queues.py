@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
+from canji.back_office.approvals.models import ApprovalRequest, ApprovalStatus
 from canji.back_office.console.search import SearchMatch
 from canji.back_office.support.models import SupportTicket, TicketStatus
 from canji.core.pagination import RowT
@@ -61,6 +62,19 @@ def _select_transaction_ids(match: SearchMatch) -> SelectOfScalar[UUID]:
     query = select(Transaction.id).where(col(Transaction.user_id).in_(match.user_ids))
     return query.where(Transaction.id == match.transaction_id) if match.transaction_id else query
 
+
+APPROVAL_STATUS = col(ApprovalRequest.status)
+APPROVAL_QUEUE = Queue(
+    "approvals",
+    ApprovalRequest,
+    tabs=(
+        Tab("waiting", APPROVAL_STATUS == ApprovalStatus.WAITING, is_waiting=True),
+        Tab("approved", APPROVAL_STATUS == ApprovalStatus.APPROVED),
+        Tab("declined", APPROVAL_STATUS == ApprovalStatus.DECLINED),
+    ),
+    match_search=lambda match: col(ApprovalRequest.user_id).in_(match.user_ids),
+    get_user_id=lambda request: request.user_id,
+)
 
 FLAGGED_QUEUE = Queue(
     "flagged",
@@ -161,6 +175,7 @@ SUSPENSE_QUEUE = Queue(
 
 # In the order of the sidebar. Any, because each queue has its own row type.
 QUEUES: tuple[Queue[Any], ...] = (
+    APPROVAL_QUEUE,
     FLAGGED_QUEUE,
     LOAN_QUEUE,
     REMITTANCE_QUEUE,

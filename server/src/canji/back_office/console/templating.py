@@ -3,6 +3,7 @@ from collections.abc import Mapping
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
+from canji.back_office.approvals.service import LARGE_PAYOUT_NGN
 from canji.back_office.console.authentication import CONSOLE_PATH
 from canji.back_office.console.formatting import (
     format_date,
@@ -12,7 +13,8 @@ from canji.back_office.console.formatting import (
     format_phone,
     format_timestamp,
 )
-from canji.back_office.console.labels import describe_error, get_label, get_tone
+from canji.back_office.console.labels import describe_error, format_identifier, get_label, get_tone
+from canji.back_office.console.navigation import SECTIONS, SECTIONS_BY_GROUP
 from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.core.assets import ASSETS
 from canji.core.money import format_amount
@@ -31,6 +33,7 @@ environment.filters.update(
     day=format_day,
     duration=format_duration,
     error_text=describe_error,
+    identifier=format_identifier,
     label=get_label,
     paypal_amount=format_paypal_amount,
     phone=format_phone,
@@ -40,9 +43,12 @@ environment.filters.update(
 environment.globals.update(
     ASSETS=ASSETS,
     CONSOLE_PATH=CONSOLE_PATH,
+    LARGE_PAYOUT_NGN=LARGE_PAYOUT_NGN,
     MAX_EXACT_COUNT=MAX_EXACT_COUNT,
     MAX_LABEL_LENGTH=MAX_LABEL_LENGTH,
     MAX_MESSAGE_LENGTH=MAX_MESSAGE_LENGTH,
+    SECTIONS=SECTIONS,
+    SECTIONS_BY_GROUP=SECTIONS_BY_GROUP,
 )
 
 

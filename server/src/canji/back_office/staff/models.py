@@ -3,6 +3,8 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
+from canji.back_office.staff.roles import StaffRole
+from canji.core.columns import create_enum_type
 from canji.core.identifiers import generate_id
 
 
@@ -14,6 +16,7 @@ class StaffMember(SQLModel, table=True):
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     email: str = Field(unique=True)
     name: str
+    role: StaffRole = Field(sa_type=create_enum_type(StaffRole))
     password_hash: str
     # The TOTP secret is a keyed digest of this value, so the database alone yields no codes.
     totp_seed: str

@@ -21,8 +21,8 @@ class StaffSignIn(BaseModel):
     code: str
 
 
-async def sign_in_staff_member(dependencies: Dependencies, sign_in: StaffSignIn) -> str:
-    """Return a new session token. Raises code_incorrect, whichever credential is wrong."""
+async def verify_staff_password(dependencies: Dependencies, sign_in: StaffSignIn) -> StaffMember:
+    """Raises code_incorrect, whichever credential is wrong."""
     hasher = dependencies.secret_hasher
     staff_member = await dependencies.run_read(lambda uow: find_staff_member(uow, sign_in.email))
     if staff_member is None:
@@ -31,14 +31,13 @@ async def sign_in_staff_member(dependencies: Dependencies, sign_in: StaffSignIn)
         raise _build_credentials_error()
     if not await hasher.verify_secret(sign_in.password, staff_member.password_hash):
         raise _build_credentials_error()
-    return await dependencies.run_write(
-        lambda uow: _redeem_code(uow, hasher, staff_member, sign_in.code)
-    )
+    return staff_member
 
 
-def _redeem_code(
+def redeem_totp_code(
     uow: UnitOfWork, hasher: SecretHasher, verified_member: StaffMember, code: str
 ) -> str:
+    """Return a new session token. Raises code_incorrect."""
     staff_member = lock_staff_member(uow, verified_member.email)
     if not staff_member.is_active or staff_member.password_hash != verified_member.password_hash:
         raise _build_credentials_error()

@@ -3,7 +3,7 @@ from sqlalchemy import ColumnElement
 from sqlmodel import col
 
 from canji.back_office.audit.models import AuditEntry
-from canji.back_office.audit.service import list_audit_records
+from canji.back_office.audit.service import IS_DECISION, list_audit_records
 from canji.back_office.console.context import CurrentPageContext
 from canji.back_office.console.layout import render_page
 from canji.back_office.console.search import resolve_search
@@ -18,7 +18,9 @@ router = APIRouter(prefix="/audit-log")
 def render_audit_log(context: CurrentPageContext) -> Response:
     search = context.query.search
     with context.dependencies.begin_read() as uow:
-        conditions = [_match_search(uow, search)] if search else []
+        conditions = [~IS_DECISION if context.query.tab == "access" else IS_DECISION]
+        if search:
+            conditions.append(_match_search(uow, search))
         page = list_audit_records(uow, *conditions, page=PageRequest(context.query.cursor))
         return render_page(context, uow, "audit_log.html", page=page)
 

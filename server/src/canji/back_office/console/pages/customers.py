@@ -1,5 +1,4 @@
 from functools import partial
-from typing import Literal
 from uuid import UUID
 
 from fastapi import APIRouter, Response
@@ -12,11 +11,17 @@ from canji.accounts.users.service import lock_user
 from canji.back_office.account_status.staff_changes import change_account_status
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject, list_subject_records
+from canji.back_office.console.actions import Action, RowDecision
 from canji.back_office.console.context import CurrentPageContext
-from canji.back_office.console.decisions import RowDecision, submit_decision
+from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.layout import render_page
 from canji.back_office.console.rows import fetch_rows
 from canji.back_office.console.search import resolve_search
+from canji.back_office.staff.roles import (
+    ALL_ROLES,
+    SUPPORT_AND_COMPLIANCE,
+    StaffRole,
+)
 from canji.core.contacts import Email
 from canji.core.pagination import PageRequest
 from canji.core.rows import get_unscoped_row
@@ -28,14 +33,7 @@ from canji.money.transactions.schemas import load_transaction_response
 router = APIRouter(prefix="/customers")
 
 
-class CustomerDecision(RowDecision):
-    action: Literal[
-        AuditAction.FREEZE_CUSTOMER, AuditAction.UNFREEZE_CUSTOMER, AuditAction.DETACH_EMAIL
-    ]
-
-
 class EmailCorrection(RowDecision):
-    action: Literal[AuditAction.CORRECT_EMAIL]
     email: Email
 
 
@@ -57,6 +55,9 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
     """The side panel shows the selected transaction, or else the account."""
     transaction_id = context.query.selected
     history_page = PageRequest(context.query.cursor)
+    with context.dependencies.begin_write() as uow:
+        customer = get_unscoped_row(uow, User, user_id)
+        context.record_action(uow, AuditAction.VIEW_CUSTOMER, _describe_customer(customer))
     with context.dependencies.begin_read() as uow:
         balances = list_balances(uow, user_id)
         transaction = None
@@ -67,7 +68,7 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
             context,
             uow,
             "customer.html",
-            customer=get_unscoped_row(uow, User, user_id),
+            customer=customer,
             balances={row.asset_code: row for row in balances if row.available or row.locked},
             page=fetch_rows(
                 uow, Transaction, col(Transaction.user_id) == user_id, page=history_page
@@ -79,16 +80,17 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
 
 @router.post("/{user_id}")
 def decide_customer(user_id: UUID, context: CurrentPageContext) -> Response:
-    render_current_page = partial(render_customer, user_id)
-    if context.form.get("action") == AuditAction.CORRECT_EMAIL:
-        return submit_decision(context, EmailCorrection, _apply_correction, render_current_page)
-    return submit_decision(context, CustomerDecision, _apply_decision, render_current_page)
+    return submit_decision(context, ACTIONS, partial(render_customer, user_id))
 
 
-def _apply_decision(uow: UnitOfWork, decision: CustomerDecision) -> AuditSubject:
+def _describe_customer(user: User) -> AuditSubject:
+    return AuditSubject(user.id, user.id, user.email or user.phone)
+
+
+def _apply_decision(uow: UnitOfWork, decision: RowDecision) -> AuditSubject:
     user = lock_user(uow, decision.subject_id)
     # Built first, so that the audit log keeps a detached address.
-    subject = AuditSubject(user.id, user.id, user.email or user.phone)
+    subject = _describe_customer(user)
     match decision.action:
         case AuditAction.FREEZE_CUSTOMER:
             change_account_status(uow, user, UserStatus.FROZEN)
@@ -104,3 +106,35 @@ def _apply_correction(uow: UnitOfWork, correction: EmailCorrection) -> AuditSubj
     subject = AuditSubject(user.id, user.id, f"{user.email or 'none'} to {correction.email}")
     correct_unverified_email(uow, user, correction.email)
     return subject
+
+
+ACTIONS = (
+    Action(
+        AuditAction.FREEZE_CUSTOMER,
+        RowDecision,
+        _apply_decision,
+        roles=ALL_ROLES,
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.UNFREEZE_CUSTOMER,
+        RowDecision,
+        _apply_decision,
+        roles={StaffRole.COMPLIANCE},
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.DETACH_EMAIL,
+        RowDecision,
+        _apply_decision,
+        roles=SUPPORT_AND_COMPLIANCE,
+        needs_approval=True,
+    ),
+    Action(
+        AuditAction.CORRECT_EMAIL,
+        EmailCorrection,
+        _apply_correction,
+        roles=SUPPORT_AND_COMPLIANCE,
+        needs_approval=True,
+    ),
+)

@@ -1,16 +1,17 @@
 from collections.abc import Mapping
-from typing import Literal
 
 from fastapi import APIRouter, Response
 
 from canji.accounts.uploads.models import Upload
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject
+from canji.back_office.console.actions import Action, RowDecision
 from canji.back_office.console.context import CurrentPageContext
-from canji.back_office.console.decisions import RowDecision, submit_decision
+from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.labels import get_label
 from canji.back_office.console.queue_page import render_queue
 from canji.back_office.console.queues import DOCUMENT_QUEUE
+from canji.back_office.staff.roles import StaffRole
 from canji.core.schemas import Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.identity.documents import approve_document, reject_document
@@ -19,12 +20,7 @@ from canji.money.identity.models import IdentityDocument, IdentityRecord
 router = APIRouter(prefix="/documents")
 
 
-class DocumentApproval(RowDecision):
-    action: Literal[AuditAction.APPROVE_DOCUMENT]
-
-
 class DocumentRejection(RowDecision):
-    action: Literal[AuditAction.REJECT_DOCUMENT]
     # Shown to the customer, unlike note.
     reason: Label
 
@@ -36,9 +32,7 @@ def render_documents(context: CurrentPageContext) -> Response:
 
 @router.post("")
 def decide_document(context: CurrentPageContext) -> Response:
-    if context.form.get("action") == AuditAction.APPROVE_DOCUMENT:
-        return submit_decision(context, DocumentApproval, _apply_approval, render_documents)
-    return submit_decision(context, DocumentRejection, _apply_rejection, render_documents)
+    return submit_decision(context, ACTIONS, render_documents)
 
 
 def _load_details(uow: UnitOfWork, document: IdentityDocument) -> Mapping[str, object]:
@@ -48,7 +42,7 @@ def _load_details(uow: UnitOfWork, document: IdentityDocument) -> Mapping[str, o
     }
 
 
-def _apply_approval(uow: UnitOfWork, approval: DocumentApproval) -> AuditSubject:
+def _apply_approval(uow: UnitOfWork, approval: RowDecision) -> AuditSubject:
     return _describe_document(approve_document(uow, approval.subject_id))
 
 
@@ -58,3 +52,21 @@ def _apply_rejection(uow: UnitOfWork, rejection: DocumentRejection) -> AuditSubj
 
 def _describe_document(document: IdentityDocument) -> AuditSubject:
     return AuditSubject(document.id, document.user_id, get_label(document.document_type))
+
+
+ACTIONS = (
+    Action(
+        AuditAction.APPROVE_DOCUMENT,
+        RowDecision,
+        _apply_approval,
+        roles={StaffRole.COMPLIANCE},
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.REJECT_DOCUMENT,
+        DocumentRejection,
+        _apply_rejection,
+        roles={StaffRole.COMPLIANCE},
+        needs_approval=False,
+    ),
+)

@@ -1,28 +1,26 @@
-from typing import Literal
-
 from fastapi import APIRouter, Response
 
+from canji.back_office.approvals.service import is_large_payout
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject
+from canji.back_office.console.actions import Action, RowDecision
 from canji.back_office.console.context import CurrentPageContext
-from canji.back_office.console.decisions import RowDecision, submit_decision
+from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.payment_review import describe_payment, load_payment_details
 from canji.back_office.console.queue_page import render_queue
 from canji.back_office.console.queues import FLAGGED_QUEUE
+from canji.back_office.staff.roles import FINANCE_AND_COMPLIANCE, StaffRole
 from canji.coins.sends.restores import record_restored_payment
+from canji.core.rows import get_unscoped_row
 from canji.core.schemas import Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.operations.service import reject_held_operation, release_operation
+from canji.money.transactions.models import Transaction
 
 router = APIRouter(prefix="/flagged")
 
 
-class HoldDecision(RowDecision):
-    action: Literal[AuditAction.RELEASE_TRANSACTION, AuditAction.REJECT_TRANSACTION]
-
-
 class RestoredPayment(RowDecision):
-    action: Literal[AuditAction.RECORD_RESTORED_PAYMENT]
     transaction_hash: Label
 
 
@@ -33,12 +31,10 @@ def render_flagged(context: CurrentPageContext) -> Response:
 
 @router.post("")
 def decide_hold(context: CurrentPageContext) -> Response:
-    if context.form.get("action") == AuditAction.RECORD_RESTORED_PAYMENT:
-        return submit_decision(context, RestoredPayment, _apply_payment, render_flagged)
-    return submit_decision(context, HoldDecision, _apply_decision, render_flagged)
+    return submit_decision(context, ACTIONS, render_flagged)
 
 
-def _apply_decision(uow: UnitOfWork, decision: HoldDecision) -> AuditSubject:
+def _apply_decision(uow: UnitOfWork, decision: RowDecision) -> AuditSubject:
     if decision.action is AuditAction.RELEASE_TRANSACTION:
         return describe_payment(release_operation(uow, decision.subject_id))
     return describe_payment(reject_held_operation(uow, decision.subject_id))
@@ -48,3 +44,33 @@ def _apply_payment(uow: UnitOfWork, payment: RestoredPayment) -> AuditSubject:
     return describe_payment(
         record_restored_payment(uow, payment.subject_id, transaction_hash=payment.transaction_hash)
     )
+
+
+def _is_large_payment(uow: UnitOfWork, decision: RowDecision) -> bool:
+    transaction = get_unscoped_row(uow, Transaction, decision.subject_id)
+    return is_large_payout(uow, transaction.amount, transaction.asset_code)
+
+
+ACTIONS = (
+    Action(
+        AuditAction.RELEASE_TRANSACTION,
+        RowDecision,
+        _apply_decision,
+        roles={StaffRole.COMPLIANCE},
+        needs_approval=_is_large_payment,
+    ),
+    Action(
+        AuditAction.REJECT_TRANSACTION,
+        RowDecision,
+        _apply_decision,
+        roles=FINANCE_AND_COMPLIANCE,
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.RECORD_RESTORED_PAYMENT,
+        RestoredPayment,
+        _apply_payment,
+        roles={StaffRole.FINANCE},
+        needs_approval=False,
+    ),
+)

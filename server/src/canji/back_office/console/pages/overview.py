@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Response
 
-from canji.back_office.audit.service import list_audit_records
+from canji.back_office.audit.service import IS_DECISION, list_audit_records
 from canji.back_office.console.context import CurrentPageContext
 from canji.back_office.console.layout import render_page
 from canji.back_office.reconciliation.service import find_latest_report
@@ -14,6 +14,7 @@ RECENT_DECISION_COUNT = 5
 @router.get("/")
 def render_overview(context: CurrentPageContext) -> Response:
     with context.dependencies.begin_read() as uow:
-        records = list_audit_records(uow, page=PageRequest(limit=RECENT_DECISION_COUNT)).items
+        page = PageRequest(limit=RECENT_DECISION_COUNT)
+        records = list_audit_records(uow, IS_DECISION, page=page).items
         report = find_latest_report(uow)
         return render_page(context, uow, "overview.html", report=report, records=records)

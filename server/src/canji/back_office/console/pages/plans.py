@@ -1,13 +1,12 @@
-from functools import partial
-from typing import Literal
-
 from fastapi import APIRouter, Response
 
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject, list_subject_records
+from canji.back_office.console.actions import Action, Decision, RowDecision
 from canji.back_office.console.context import CurrentPageContext
-from canji.back_office.console.decisions import Decision, RowDecision, parse_form, submit_decision
+from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.layout import render_page
+from canji.back_office.staff.roles import StaffRole
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
@@ -25,12 +24,12 @@ from canji.products.investments.plans import (
 router = APIRouter(prefix="/plans")
 
 
-class PlanCreation(Decision):
-    action: Literal[AuditAction.CREATE_PLAN]
+class PlanCreation(Decision, PlanTerms):
+    def get_terms(self) -> PlanTerms:
+        return PlanTerms.model_validate(self.model_dump())
 
 
-class PlanUpdate(RowDecision):
-    action: Literal[AuditAction.UPDATE_PLAN]
+class PlanUpdate(RowDecision, PlanCreation):
     # The version that the form was filled from.
     version: int
 
@@ -52,21 +51,18 @@ def render_plans(context: CurrentPageContext) -> Response:
 
 @router.post("")
 def save_plan(context: CurrentPageContext) -> Response:
-    if context.form.get("action") == AuditAction.CREATE_PLAN:
-        apply_creation = partial(_apply_creation, context.form)
-        return submit_decision(context, PlanCreation, apply_creation, render_plans)
-    return submit_decision(context, PlanUpdate, partial(_apply_update, context.form), render_plans)
+    return submit_decision(context, ACTIONS, render_plans)
 
 
-def _apply_creation(form: dict[str, str], uow: UnitOfWork, _creation: PlanCreation) -> AuditSubject:
-    return _describe_plan(create_plan(uow, parse_form(PlanTerms, form)))
+def _apply_creation(uow: UnitOfWork, creation: PlanCreation) -> AuditSubject:
+    return _describe_plan(create_plan(uow, creation.get_terms()))
 
 
-def _apply_update(form: dict[str, str], uow: UnitOfWork, update: PlanUpdate) -> AuditSubject:
+def _apply_update(uow: UnitOfWork, update: PlanUpdate) -> AuditSubject:
     plan = lock_plan(uow, update.subject_id)
     if plan.version != update.version:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"plan_id={plan.id} has version={plan.version}")
-    return _describe_plan(update_plan(uow, plan.id, parse_form(PlanTerms, form)))
+    return _describe_plan(update_plan(uow, plan.id, update.get_terms()))
 
 
 def _describe_plan(plan: InvestmentPlan) -> AuditSubject:
@@ -74,3 +70,21 @@ def _describe_plan(plan: InvestmentPlan) -> AuditSubject:
     minimum = format_amount(plan.min_usd, AssetCode.USD)
     terms = f"{plan.annual_rate_pct:f}% a year, {plan.term_days} days, from {minimum}"
     return AuditSubject(plan.id, None, f"{plan.name}: {terms}{'' if plan.active else ', hidden'}")
+
+
+ACTIONS = (
+    Action(
+        AuditAction.CREATE_PLAN,
+        PlanCreation,
+        _apply_creation,
+        roles={StaffRole.FINANCE},
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.UPDATE_PLAN,
+        PlanUpdate,
+        _apply_update,
+        roles={StaffRole.FINANCE},
+        needs_approval=False,
+    ),
+)

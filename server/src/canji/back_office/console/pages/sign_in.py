@@ -5,6 +5,8 @@ from fastapi import APIRouter, Query, Response, status
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import RedirectResponse
 
+from canji.back_office.audit.models import AuditAction
+from canji.back_office.audit.service import describe_staff_member, record_audit_entry
 from canji.back_office.console.authentication import (
     CONSOLE_PATH,
     CookieToken,
@@ -15,8 +17,9 @@ from canji.back_office.console.authentication import (
 from canji.back_office.console.decisions import parse_form
 from canji.back_office.console.templating import render_template
 from canji.back_office.staff.sessions import revoke_staff_token
-from canji.back_office.staff.sign_in import StaffSignIn, sign_in_staff_member
+from canji.back_office.staff.sign_in import StaffSignIn, redeem_totp_code, verify_staff_password
 from canji.core.errors import ApiError
+from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies, Dependencies
 from canji.web.client_address import CLIENT_ADDRESS_LIMIT
 
@@ -51,7 +54,7 @@ async def sign_in_staff(
             scope="staff_email",
             key=sign_in.email,
         )
-        session_token = await sign_in_staff_member(dependencies, sign_in)
+        session_token = await _start_session(dependencies, sign_in)
     except ApiError as error:
         return _render_form(dependencies, cookie_token, form.get("email", ""), error)
     response = RedirectResponse(next_path, status.HTTP_303_SEE_OTHER)
@@ -66,6 +69,20 @@ def sign_out_staff(
     with dependencies.begin_write() as uow:
         revoke_staff_token(uow, cookie_token)
     return RedirectResponse(f"{CONSOLE_PATH}/sign-in", status.HTTP_303_SEE_OTHER)
+
+
+async def _start_session(dependencies: Dependencies, sign_in: StaffSignIn) -> str:
+    staff_member = await verify_staff_password(dependencies, sign_in)
+
+    def create_audited_session(uow: UnitOfWork) -> str:
+        token = redeem_totp_code(uow, dependencies.secret_hasher, staff_member, sign_in.code)
+        subject = describe_staff_member(staff_member)
+        record_audit_entry(
+            uow, staff_member_id=staff_member.id, action=AuditAction.SIGN_IN, subject=subject
+        )
+        return token
+
+    return await dependencies.run_write(create_audited_session)
 
 
 def _render_form(

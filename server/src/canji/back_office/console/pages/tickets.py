@@ -1,5 +1,4 @@
 from collections.abc import Mapping
-from typing import Literal
 
 from fastapi import APIRouter, Response
 from pydantic import Field
@@ -7,10 +6,14 @@ from pydantic import Field
 from canji.accounts.uploads.models import Upload
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject
+from canji.back_office.console.actions import Action, RowDecision
 from canji.back_office.console.context import CurrentPageContext
-from canji.back_office.console.decisions import RowDecision, submit_decision
+from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.queue_page import render_queue
 from canji.back_office.console.queues import TICKET_QUEUE
+from canji.back_office.staff.roles import (
+    SUPPORT_AND_COMPLIANCE,
+)
 from canji.back_office.support.models import MessageAuthor, SupportTicket
 from canji.back_office.support.service import answer_ticket, close_ticket, list_messages
 from canji.core.rows import get_unscoped_row
@@ -21,14 +24,9 @@ router = APIRouter(prefix="/tickets")
 
 
 class TicketReply(RowDecision):
-    action: Literal[AuditAction.ANSWER_TICKET]
     # The reply to the customer, which is also the audit entry's note.
     note: MessageText = Field(alias="reply")
     message_count: int
-
-
-class TicketClosure(RowDecision):
-    action: Literal[AuditAction.CLOSE_TICKET]
 
 
 @router.get("")
@@ -38,9 +36,7 @@ def render_tickets(context: CurrentPageContext) -> Response:
 
 @router.post("")
 def decide_ticket(context: CurrentPageContext) -> Response:
-    if context.form.get("action") == AuditAction.ANSWER_TICKET:
-        return submit_decision(context, TicketReply, _apply_reply, render_tickets)
-    return submit_decision(context, TicketClosure, _apply_closure, render_tickets)
+    return submit_decision(context, ACTIONS, render_tickets)
 
 
 def _load_details(uow: UnitOfWork, ticket: SupportTicket) -> Mapping[str, object]:
@@ -58,7 +54,25 @@ def _apply_reply(uow: UnitOfWork, reply: TicketReply) -> AuditSubject:
     return AuditSubject(ticket.id, ticket.user_id, ticket.subject)
 
 
-def _apply_closure(uow: UnitOfWork, closure: TicketClosure) -> AuditSubject:
+def _apply_closure(uow: UnitOfWork, closure: RowDecision) -> AuditSubject:
     ticket = get_unscoped_row(uow, SupportTicket, closure.subject_id)
     close_ticket(uow, ticket, closed_by=MessageAuthor.STAFF)
     return AuditSubject(ticket.id, ticket.user_id, ticket.subject)
+
+
+ACTIONS = (
+    Action(
+        AuditAction.ANSWER_TICKET,
+        TicketReply,
+        _apply_reply,
+        roles=SUPPORT_AND_COMPLIANCE,
+        needs_approval=False,
+    ),
+    Action(
+        AuditAction.CLOSE_TICKET,
+        RowDecision,
+        _apply_closure,
+        roles=SUPPORT_AND_COMPLIANCE,
+        needs_approval=False,
+    ),
+)

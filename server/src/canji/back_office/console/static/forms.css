@@ -73,6 +73,10 @@ textarea {
   gap: 12px;
 }
 
+.actions:not(:has(*)) {
+  display: none;
+}
+
 .actions .button {
   flex: 1;
 }

@@ -132,8 +132,8 @@ ul {
   --color-link: var(--color-on-header-muted);
   display: flex;
   flex-direction: column;
-  gap: 20px;
-  padding: 20px 12px 12px;
+  gap: 8px;
+  padding: 16px 12px 8px;
   background: var(--color-header) url("rings.svg") no-repeat left -74px bottom -84px / 288px;
   color: var(--color-white);
 }
@@ -151,11 +151,20 @@ ul {
   height: 2em;
 }
 
+.sidebar nav p {
+  padding: 12px 12px 4px;
+  font-size: 0.75rem;
+}
+
+.sidebar :is(nav p, small) {
+  color: var(--color-on-header-muted);
+}
+
 .sidebar nav a {
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 44px;
+  min-height: 36px;
   padding: 0 12px;
   border-radius: 12px;
 }
@@ -240,9 +249,19 @@ ul {
     gap: 4px;
   }
 
-  .sidebar nav,
+  .sidebar nav div,
   .page-header {
     display: flex;
     flex-wrap: wrap;
+  }
+
+  .sidebar nav p {
+    width: 100%;
+  }
+}
+
+@media (pointer: coarse) {
+  .sidebar nav a {
+    min-height: 44px;
   }
 }

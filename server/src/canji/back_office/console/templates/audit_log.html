@@ -6,6 +6,11 @@
 {% block header_action %}{{ lists.search_form() }}{% endblock %}
 
 {% block content %}
+{% set is_access = context.query.tab == "access" %}
+<nav class="chips" aria-label="Kind">
+  <a href="{{ context.build_url(tab=None, cursor=None) }}" {% if not is_access %}aria-current="page"{% endif %}>Decisions</a>
+  <a href="{{ context.build_url(tab='access', cursor=None) }}" {% if is_access %}aria-current="page"{% endif %}>Sign-ins, views and exports</a>
+</nav>
 {% if page.items %}
 {{ lists.audit_table(page.items) }}
 {% elif context.query.search %}

@@ -7,23 +7,28 @@
 {% import "macros/transactions.html" as transactions with context %}
 
 {% block body %}
-<div class="console">
+<div class="console" data-staff-member-id="{{ context.staff_member.id }}">
   <a class="skip-link button primary" href="#main">Skip to content</a>
   <header class="sidebar">
     <p class="brand"><img src="/static/logo.svg" alt="" /> canji ops</p>
     <nav aria-label="Sections">
-      {% for name, (label, icon_name) in elements.SECTIONS.items() %}
-      <a href="{{ CONSOLE_PATH }}/{{ name }}" {% if name == section %}aria-current="page"{% endif %}>
-        {{ elements.icon(icon_name) }} {{ label }}
-        {% if name in backlogs and backlogs[name].total_count %}
-        <span class="badge">{{ elements.count(backlogs[name].total_count) }}</span>
-        {% endif %}
-      </a>
+      {% for group, sections in SECTIONS_BY_GROUP.items() %}
+      <div {% if group %}role="group" aria-label="{{ group }}"{% endif %}>
+        {% if group %}<p aria-hidden="true">{{ group }}</p>{% endif %}
+        {% for item in sections if context.can_open(item.name) %}
+        <a href="{{ CONSOLE_PATH }}/{{ item.name }}" {% if item.name == section %}aria-current="page"{% endif %}>
+          {{ elements.icon(item.icon_name) }} {{ item.label }}
+          {% if item.name in backlogs and backlogs[item.name].total_count %}
+          <span class="badge">{{ elements.count(backlogs[item.name].total_count) }}</span>
+          {% endif %}
+        </a>
+        {% endfor %}
+      </div>
       {% endfor %}
     </nav>
     <form class="session" method="post" action="{{ CONSOLE_PATH }}/sign-out">
       <input type="hidden" name="csrf_token" value="{{ context.csrf_token }}" />
-      <span class="truncated">{{ context.staff_member.name }}</span>
+      <span class="truncated">{{ context.staff_member.name }}<small>{{ context.staff_member.role | label }}</small></span>
       <button aria-label="Sign out" title="Sign out">{{ elements.icon("log-out") }}</button>
     </form>
   </header>
@@ -34,7 +39,7 @@
       {% block header_action %}{% endblock %}
     </div>
     {% if recorded_entry %}
-    {{ elements.banner("success", recorded_entry.action | label ~ ": " ~ recorded_entry.subject_description) }}
+    {{ elements.banner("warning" if recorded_entry.action == "request_approval" else "success", recorded_entry.action | label ~ ": " ~ recorded_entry.subject_description) }}
     {% endif %}
     {% block content required %}{% endblock %}
   </main>
@@ -42,8 +47,9 @@
   {% set panel_content %}{% block panel %}{% endblock %}{% endset %}
   {% if panel_content | trim %}
   <aside class="panel stack" aria-label="Details">
-    {% if context.error and "field" not in context.error.details %}
-    {{ elements.banner("danger", context.error | error_text) }}
+    {# An error that no field of the panel shows. #}
+    {% if context.error and 'id="field-error"' not in panel_content %}
+    {% block error %}{{ elements.banner("danger", context.error | error_text) }}{% endblock %}
     {% endif %}
     {{ panel_content }}
   </aside>

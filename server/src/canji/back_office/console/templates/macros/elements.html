@@ -1,20 +1,3 @@
-{# The sidebar's label and icon for each path segment. #}
-{% set SECTIONS = {
-  "": ("Overview", "grid"),
-  "flagged": ("Flagged", "flag"),
-  "loans": ("Loans", "credit-card"),
-  "remittances": ("Remittances", "globe-2"),
-  "tickets": ("Tickets", "message-circle"),
-  "documents": ("Documents", "person-done"),
-  "pending": ("Long pending", "clock"),
-  "suspense": ("Suspense", "inbox"),
-  "customers": ("Customers", "people"),
-  "assets": ("Assets", "layers"),
-  "plans": ("Plans", "trending-up"),
-  "reconciliation": ("Reconciliation", "checkmark-square"),
-  "audit-log": ("Audit log", "file-text"),
-} %}
-
 {% macro icon(name) %}{% include "icons/" ~ name ~ ".svg" %}{% endmacro %}
 
 {% macro count(value) %}{{ value if value <= MAX_EXACT_COUNT else MAX_EXACT_COUNT ~ "+" }}{% endmacro %}
@@ -26,6 +9,8 @@
 {% macro account_tag(customer) %}{{ status_tag("deleted" if customer.deleted_at else customer.status) }}{% endmacro %}
 
 {% macro contact(customer) %}{{ customer.email or customer.phone | phone }}{% endmacro %}
+
+{% macro actor(record) %}{{ record.staff_member.name if record.staff_member else "Command line" }}{% endmacro %}
 
 {% macro customer_link(customer) %}
 <a class="truncated" href="{{ CONSOLE_PATH }}/customers/{{ customer.id }}" title="{{ contact(customer) }}">{{ contact(customer) }}</a>

@@ -1,13 +1,19 @@
 {# Import with context. After an error, each field shows what was typed and its own error. #}
 
+{# A form is left out if the staff member's role leaves it no button. #}
 {% macro decision_form(subject_id, url=context.build_url(selected=subject_id)) %}
+{% set content = caller() %}
+{% if 'name="action"' in content %}
 <form class="decision stack" method="post" action="{{ url }}">
   {# A disabled first button stops the Enter key from making a decision. #}
   <button hidden disabled></button>
   <input type="hidden" name="csrf_token" value="{{ context.csrf_token }}" />
   {% if subject_id %}<input type="hidden" name="subject_id" value="{{ subject_id }}" />{% endif %}
-  {{ caller() }}
+  {{ content }}
 </form>
+{% else %}
+<p class="muted">The {{ context.staff_member.role }} role can see this, but can’t change it.</p>
+{% endif %}
 {% endmacro %}
 
 {# The caller renders the control with the attributes that it receives. #}
@@ -50,11 +56,15 @@
 
 {% macro note_field() %}{{ text_field("note", "Note for the audit log", MAX_LABEL_LENGTH) }}{% endmacro %}
 
-{# Takes action=label arguments. style applies to the last button. #}
+{% macro action_button(action, label, style="") %}
+<button class="button {{ style }}" name="action" value="{{ action }}">{{ label }}</button>
+{% endmacro %}
+
+{# Takes action=label arguments. style applies to the last. Leaves out what the role cannot do. #}
 {% macro action_buttons(style="primary") %}
 <div class="actions">
   {% for action, label in kwargs.items() %}
-  <button class="button {{ style if loop.last }}" name="action" value="{{ action }}">{{ label }}</button>
+  {{ action_button(action, label, style if loop.last else "") if context.can_submit(action) }}
   {% endfor %}
 </div>
 {% endmacro %}

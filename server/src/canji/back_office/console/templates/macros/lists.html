@@ -1,5 +1,5 @@
 {# Import with context. #}
-{% from "macros/elements.html" import customer_link, empty_state, icon %}
+{% from "macros/elements.html" import actor, customer_link, empty_state, icon %}
 
 {% macro search_form(placeholder="Name, contact or reference") %}
 <form class="search" role="search" action="{{ context.path }}">
@@ -39,7 +39,7 @@
 {% macro audit_table(records) %}
 <table class="audit wrapping">
   <thead>
-    <tr><th>Decision</th><th>Note</th><th>Customer</th><th>By</th></tr>
+    <tr><th>Action</th><th>Note</th><th>Customer</th><th>By</th></tr>
   </thead>
   <tbody>
     {% for record in records %}
@@ -47,7 +47,7 @@
       <td><strong>{{ record.entry.action | label }}</strong><small>{{ record.entry.subject_description }}</small></td>
       <td>{{ record.entry.note }}</td>
       <td>{{ customer_link(record.customer) if record.customer }}</td>
-      <td>{{ record.staff_member.name }}<small>{{ record.entry.created_at | timestamp }}</small></td>
+      <td>{{ actor(record) }}<small>{{ record.entry.created_at | timestamp }}</small></td>
     </tr>
     {% endfor %}
   </tbody>

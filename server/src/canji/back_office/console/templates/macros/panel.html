@@ -1,5 +1,5 @@
 {# The parts of the side panel. Import with context. #}
-{% from "macros/elements.html" import account_tag, customer_link, icon %}
+{% from "macros/elements.html" import account_tag, actor, customer_link, icon %}
 
 {% macro summary(caption, headline, description) %}
 <header class="summary">
@@ -38,12 +38,16 @@
 </a>
 {% endmacro %}
 
+{% macro decision_record(title, note, staff_name, timestamp) %}
+<div class="outlined decision-record">
+  <strong>{{ title }}</strong>
+  {% if note %}<p>{{ note }}</p>{% endif %}
+  <small>{{ staff_name }} · {{ timestamp | timestamp }}</small>
+</div>
+{% endmacro %}
+
 {% macro decision_history(records) %}
 {% for record in records %}
-<div class="outlined decision-record">
-  <strong>{{ record.entry.action | label }}</strong>
-  <p>{{ record.entry.note }}</p>
-  <small>{{ record.staff_member.name }} · {{ record.entry.created_at | timestamp }}</small>
-</div>
+{{ decision_record(record.entry.action | label, record.entry.note, actor(record), record.entry.created_at) }}
 {% endfor %}
 {% endmacro %}

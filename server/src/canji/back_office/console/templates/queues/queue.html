@@ -37,7 +37,7 @@
 {% elif tab.is_waiting %}
 {{ elements.empty_state("checkmark", "Nothing is waiting", empty_text) }}
 {% else %}
-{{ elements.empty_state(elements.SECTIONS[section][1], "Nothing here yet", empty_text) }}
+{{ elements.empty_state(SECTIONS[section].icon_name, "Nothing here yet", empty_text) }}
 {% endif %}
 {{ lists.pager(next_cursor) }}
 {% endblock %}
