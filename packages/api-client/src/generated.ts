@@ -10,6 +10,7 @@ export const addTagTypes = [
   "Prices",
   "Investments",
   "AddressBook",
+  "AppVersion",
   "Banks",
   "BankAccounts",
   "Billers",
@@ -181,6 +182,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["AddressBook"],
       }),
+      getAppVersion: build.query<GetAppVersionApiResponse, GetAppVersionApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/app-version`,
+            params: {
+              installedVersion: queryArg.installedVersion,
+            },
+          }),
+          providesTags: ["AppVersion"],
+        },
+      ),
       listBanks: build.query<ListBanksApiResponse, ListBanksApiArg>({
         query: () => ({ url: `/v1/banks` }),
         providesTags: ["Banks"],
@@ -1102,6 +1114,11 @@ export type DeleteAddressBookEntryApiResponse = unknown;
 export type DeleteAddressBookEntryApiArg = {
   entryId: string;
 };
+export type GetAppVersionApiResponse =
+  /** status 200 Successful Response */ AppVersionResponse;
+export type GetAppVersionApiArg = {
+  installedVersion: string;
+};
 export type ListBanksApiResponse =
   /** status 200 Successful Response */ PageBank;
 export type ListBanksApiArg = void;
@@ -1941,6 +1958,12 @@ export type AddressBookEntryRequest = {
 export type AddressBookEntryUpdate = {
   label: string;
 };
+export type AppVersionResponse = {
+  minimumVersion: string;
+  isUpdateRequired: boolean;
+  appStoreUrl: string;
+  playStoreUrl: string;
+};
 export type Bank = {
   code: string;
   name: string;
@@ -2545,6 +2568,8 @@ export const {
   useCreateAddressBookEntryMutation,
   useRenameAddressBookEntryMutation,
   useDeleteAddressBookEntryMutation,
+  useGetAppVersionQuery,
+  useLazyGetAppVersionQuery,
   useListBanksQuery,
   useLazyListBanksQuery,
   useResolveBankAccountQuery,

@@ -17,6 +17,7 @@ import {
   secureTokenStorage,
 } from "@/services/tokenStorage";
 
+import packageJson from "../package.json";
 import { browserAppearance } from "./standIns/appearance";
 import { browserBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
@@ -44,6 +45,7 @@ function createPhoneServices(): Services {
   const apiUrl = `http://${metroHost}:${API_PORT}`;
   return {
     httpClient: createHttpClient(apiUrl),
+    appVersion: packageJson.version,
     appearance: nativeAppearance,
     biometrics: nativeBiometrics,
     crashReporter: consoleCrashReporter,
@@ -68,6 +70,7 @@ function createBrowserServices(): Services {
     `http://${location.hostname}:${API_PORT}`;
   return {
     httpClient: createHttpClient(apiUrl),
+    appVersion: packageJson.version,
     appearance: browserAppearance,
     biometrics: browserBiometrics,
     crashReporter: consoleCrashReporter,

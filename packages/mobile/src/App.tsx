@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { UpdateGate } from "@/features/account/appUpdate/UpdateGate";
 import { ServicesContext } from "@/hooks/useServices";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import { CrashBoundary } from "@/providers/CrashBoundary";
@@ -27,7 +28,11 @@ export function App({ services }: { services: Services }) {
               <ThemeProvider>
                 <ToastProvider>
                   <CrashBoundary>
-                    {(areFontsLoaded || fontError) && <AppNavigation />}
+                    {(areFontsLoaded || fontError) && (
+                      <UpdateGate>
+                        <AppNavigation />
+                      </UpdateGate>
+                    )}
                   </CrashBoundary>
                 </ToastProvider>
               </ThemeProvider>

@@ -20,6 +20,7 @@ export function createTestServices(): Services {
 
   return {
     httpClient,
+    appVersion: "2.0.0",
     appearance: { setColorScheme: jest.fn() },
     biometrics: unavailableBiometrics,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },

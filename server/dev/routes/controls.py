@@ -6,7 +6,9 @@ from pydantic import Field
 
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.coins.sends.restores import hold_unfinished_sends
+from canji.core.events import LiveEvent, Topic
 from canji.core.schemas import ApiModel, DecimalString
+from canji.core.settings import APP_VERSION_PATTERN
 from dev.environment import AppEnvironment
 from dev.fakes.rail import RailMode, RailName
 
@@ -33,6 +35,10 @@ class ClockResponse(ApiModel):
 
 class PriceUpdate(ApiModel):
     value: DecimalString
+
+
+class MinimumVersionUpdate(ApiModel):
+    version: Annotated[str, Field(pattern=APP_VERSION_PATTERN)]
 
 
 class LedgerCheckResponse(ApiModel):
@@ -63,6 +69,13 @@ def update_price(code: str, body: PriceUpdate, environment: AppEnvironment) -> P
     """Set what the fake feed reports from the next refresh on."""
     environment.price_feed.overrides.set_value(code, body.value)
     return body
+
+
+@router.put("/minimum-app-version")
+def update_minimum_app_version(body: MinimumVersionUpdate, environment: AppEnvironment) -> None:
+    dependencies = environment.dependencies
+    dependencies.settings.minimum_app_version = body.version
+    dependencies.event_bus.publish_event(None, LiveEvent(topics=[Topic.APP_VERSION]))
 
 
 @router.post("/sends/hold")

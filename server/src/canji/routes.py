@@ -1,3 +1,4 @@
+from canji.accounts.app_version import router as app_version_router
 from canji.accounts.contact_changes.router import router as email_changes_router
 from canji.accounts.notifications.live_updates import router as live_updates_router
 from canji.accounts.notifications.router import router as notifications_router
@@ -45,6 +46,7 @@ API_ROUTERS = (
     trades_router,
     account_status_router,
     address_book_router,
+    app_version_router,
     bank_accounts_router,
     bills_router,
     deposits_router,

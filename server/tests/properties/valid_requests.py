@@ -33,6 +33,7 @@ VALUES_BY_FIELD = {
     "fromDate": "2027-01-01",
     "idNumber": "22212345678",
     "idType": "bvn",
+    "installedVersion": "2.0.0",
     "isPushEnabled": True,
     "label": "Ledger",
     "legalName": "Adaeze Okafor",

@@ -7,7 +7,7 @@ import {
   type ColorName,
   type TextVariant,
 } from "@/theme";
-import { ASSET_NAMES, isFiat, type CurrencyCode } from "@/utils/currencies";
+import { isFiat, type CurrencyCode } from "@/utils/currencies";
 import { formatAmount, type AmountFormat } from "@/utils/formatAmount";
 
 import { FittedText } from "./FittedText";
@@ -17,10 +17,8 @@ const HIDDEN_AMOUNT = "••••";
 // The bullets of the display font touch unless they are spaced.
 const HIDDEN_DISPLAY_AMOUNT = "• • • •";
 // An amount as the server writes it: "₦1,500.00" or "0.01 BTC".
-const AMOUNT_PATTERN = new RegExp(
-  String.raw`[₦$][\d,.]*\d|\b\d[\d,.]* (${Object.keys(ASSET_NAMES).join("|")})\b`,
-  "g",
-);
+const AMOUNT_PATTERN =
+  /[₦$£€₵][\d,.]*\d|KSh [\d,.]*\d|\b\d[\d,.]* [A-Z]{3,5}\b/g;
 
 export type AmountTextProps = AmountFormat & {
   amount: string;

@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { brandColors, currencyColors, sizes } from "@/theme";
 import { isFiat, type CoinCode, type CurrencyCode } from "@/utils/currencies";
 
-import { Circle } from "./Badge";
+import { Circle, Monogram } from "./Badge";
 import { Text } from "./Text";
 
 const COIN_MARKS: Record<CoinCode, number> = {
@@ -51,13 +51,15 @@ export function AssetIcon({
     );
   }
   if (!isFiat(code)) {
-    return (
+    return code in COIN_MARKS ? (
       <View aria-hidden>
         <Image
           source={COIN_MARKS[code]}
           style={{ width: size, height: size }}
         />
       </View>
+    ) : (
+      <Monogram name={code} size={size} />
     );
   }
   return (

@@ -8,6 +8,7 @@ import Animated, {
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
+import { formatUnknownValue } from "@/utils/formatText";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { VStack } from "./Stack";
@@ -18,6 +19,23 @@ type ResultHeaderProps = AmountTextProps & {
   heading: string;
   caption: string;
 };
+
+export const UPDATE_FOR_DETAILS = "Update Canji to see the details.";
+
+/** The header of a status that only a newer server knows. */
+export function UnknownStatusHeader({
+  status,
+  ...amountProps
+}: AmountTextProps & { status: string }) {
+  return (
+    <ResultHeader
+      {...amountProps}
+      symbol="update"
+      heading={formatUnknownValue(status)}
+      caption={UPDATE_FOR_DETAILS}
+    />
+  );
+}
 
 /** The coin, heading and amount at the top of an outcome. */
 export function ResultHeader({

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing, tones, useColors, type Tone } from "@/theme";
+import { formatUnknownValue } from "@/utils/formatText";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -18,6 +19,11 @@ export function StatusTag({ label, tone, icon }: StatusTagProps) {
       </Text>
     </View>
   );
+}
+
+/** The tag of a status that only a newer server knows. */
+export function describeUnknownStatus(status: string): StatusTagProps {
+  return { label: formatUnknownValue(status), tone: "neutral" };
 }
 
 const styles = StyleSheet.create({

@@ -17,6 +17,8 @@ import type { TokenStorage } from "./tokenStorage";
 /** Everything that an entry point builds and passes to the app. */
 export type Services = {
   httpClient: HttpClient;
+  /** The installed version, such as "2.0.0". */
+  appVersion: string;
   appearance: Appearance;
   biometrics: Biometrics;
   crashReporter: CrashReporter;

@@ -1,4 +1,5 @@
 import { createHttpClient } from "@canji/api-client";
+import { nativeApplicationVersion } from "expo-application";
 
 import { nativeAppearance } from "./appearance";
 import { nativeBiometrics } from "./biometrics";
@@ -21,6 +22,7 @@ export function createNativeServices(
 ): Services {
   return {
     httpClient: createHttpClient(apiUrl),
+    appVersion: nativeApplicationVersion ?? "0.0.0", // The value is null only in a browser.
     appearance: nativeAppearance,
     biometrics: nativeBiometrics,
     crashReporter: startBugsnag(bugsnagApiKey),

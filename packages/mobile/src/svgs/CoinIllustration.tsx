@@ -18,6 +18,7 @@ export const COIN_SYMBOLS = {
     glyphPath: "M-8-19L-19-8-8 3M-19-8H6a13 13 0 0 1 0 26H-4",
   },
   retry: { fill: "#B0A9FF", glyphPath: "M18 5A18 18 0 1 1 12-13M15-23V-11H3" },
+  update: { fill: "#FFC247", glyphPath: "M0 9V-20M-13-7L0-20 13-7M-15 20H15" },
   search: {
     fill: "#8FD3FF",
     glyphPath: "M10-4A14 14 0 1 1-18-4 14 14 0 1 1 10-4M7 7L19 19",

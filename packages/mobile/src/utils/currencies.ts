@@ -1,5 +1,7 @@
 import type { AssetCode, BaseCurrency, Network } from "@canji/api-client";
 
+import { formatUnknownValue } from "./formatText";
+
 export type CurrencyCode = AssetCode | BaseCurrency;
 export type CoinCode = Exclude<AssetCode, BaseCurrency>;
 
@@ -42,6 +44,15 @@ export const NETWORK_NAMES: Record<Network, string> = {
   dash: "Dash",
   litecoin: "Litecoin",
 };
+
+/** An asset that only a newer server knows is named by its code. */
+export function getAssetName(assetCode: AssetCode): string {
+  return ASSET_NAMES[assetCode] ?? assetCode;
+}
+
+export function getNetworkName(network: Network): string {
+  return NETWORK_NAMES[network] ?? formatUnknownValue(network);
+}
 
 export function isFiat(code: CurrencyCode): code is BaseCurrency {
   return code in FIAT_CURRENCIES;

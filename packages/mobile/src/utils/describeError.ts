@@ -89,11 +89,14 @@ const MESSAGES: Record<
     "Something you entered isn’t right. Check it and try again.",
 };
 
+const UNKNOWN_CODE_MESSAGE =
+  "We couldn’t do that. Update Canji to see why, or contact support.";
+
 /** The only place that turns an API error into the user's words. */
 export function describeError(error: unknown): string {
   const { code, details } = toApiError(error);
   // A newer server can send a code that this build does not know.
-  const message = code in MESSAGES ? MESSAGES[code] : MESSAGES.server_error;
+  const message = MESSAGES[code] ?? UNKNOWN_CODE_MESSAGE;
   return typeof message === "string" ? message : message(details);
 }
 

@@ -1,6 +1,6 @@
 import type { ErrorDetails } from "@canji/api-client";
 
-import { ASSET_NAMES } from "./currencies";
+import { getAssetName } from "./currencies";
 
 const MESSAGES_BY_REASON: Record<string, string> = {
   closed_account: "That address belongs to a closed Canji account.",
@@ -35,10 +35,10 @@ export function describeInvalidAddress({
   assetCode,
 }: ErrorDetails): string {
   if (assetCode && reason === "wrong_network") {
-    return `That’s ${assetCode === "ETH" ? "an" : "a"} ${ASSET_NAMES[assetCode]} address.`;
+    return `That’s ${assetCode === "ETH" ? "an" : "a"} ${getAssetName(assetCode)} address.`;
   }
   if (assetCode && reason === "wrong_asset") {
-    return `That request asks for ${assetCode}. Choose ${ASSET_NAMES[assetCode]} to pay it.`;
+    return `That request asks for ${assetCode}. Choose ${getAssetName(assetCode)} to pay it.`;
   }
   return MESSAGES_BY_REASON[reason ?? ""] ?? "That isn’t a complete address.";
 }

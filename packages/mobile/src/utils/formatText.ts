@@ -38,3 +38,9 @@ export function joinParts(...parts: (string | null | undefined)[]): string {
 export function removeInvisibleMarks(text: string): string {
   return text.replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, "");
 }
+
+/** Labels an enum value that a newer server sent: "on_hold" gives "On hold". */
+export function formatUnknownValue(value: string): string {
+  const words = value.replaceAll("_", " ");
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}

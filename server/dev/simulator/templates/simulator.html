@@ -61,6 +61,14 @@
         </form>
         {% endfor %}
       </section>
+      <section>
+        <h2>App version</h2>
+        <form data-method="PUT" data-path="/dev/minimum-app-version">
+          <label>Minimum <input name="version" value="{{ environment.dependencies.settings.minimum_app_version }}" /></label>
+          <button>Set minimum</button>
+          <output></output>
+        </form>
+      </section>
       {% include "naira.html" %}
       {% include "chains.html" %}
       {% include "remittances.html" %}

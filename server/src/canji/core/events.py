@@ -14,6 +14,7 @@ class Topic(StrEnum):
 
     ADDRESSES = "Addresses"
     ADDRESS_BOOK = "AddressBook"
+    APP_VERSION = "AppVersion"
     AUTHENTICATION = "Authentication"
     BANK_ACCOUNTS = "BankAccounts"
     BANKS = "Banks"

@@ -7,6 +7,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
 
+APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
+
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
@@ -32,6 +34,11 @@ class Settings(DatabaseSettings):
     # SHA-256 of each signing certificate, as colon-separated hex.
     android_certificate_fingerprints: tuple[str, ...] = ()
     support_email: str
+    # An older app shows "Update Canji", with a link to its store, in place of every screen.
+    minimum_app_version: str = Field(default="1.1.0", pattern=APP_VERSION_PATTERN)
+    app_store_url: str = Field(
+        default="https://apps.apple.com/ng/search?term=Canji", pattern=r"^https://"
+    )
     # Not offered by this deployment, whatever staff set in the console.
     disabled_assets: frozenset[AssetCode] = frozenset()
     # Addresses are accepted only in the formats of this chain.

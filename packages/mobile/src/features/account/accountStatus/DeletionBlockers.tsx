@@ -16,7 +16,7 @@ import { MenuGroup, ToggleRow } from "@/components/Menu";
 import { VStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
-import { ASSET_NAMES } from "@/utils/currencies";
+import { getAssetName } from "@/utils/currencies";
 import { Decimal } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
@@ -113,7 +113,11 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }) {
       onPress: () => navigation.navigate("Remittance"),
     },
   };
-  const { icon, ...rowProps } = descriptions[blocker];
+  const { icon, ...rowProps } = descriptions[blocker] ?? {
+    icon: "clock",
+    title: "Something is in progress",
+    ...contactSupport,
+  };
 
   return (
     <ListRow {...rowProps} leading={<IconBadge icon={icon} />} hasChevron />
@@ -128,7 +132,7 @@ function BalanceRow({ assetCode, amount }: RemainingBalance) {
   return (
     <ListRow
       leading={<AssetIcon code={assetCode} />}
-      title={`${ASSET_NAMES[assetCode]} balance`}
+      title={`${getAssetName(assetCode)} balance`}
       subtitle={
         <AmountText
           amount={amount}

@@ -7,7 +7,7 @@ import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
 import { useCopyText } from "@/hooks/useCopyText";
-import { NETWORK_NAMES } from "@/utils/currencies";
+import { getNetworkName } from "@/utils/currencies";
 
 export function SavedAddressCard({
   entry: { assetCode, network, address },
@@ -21,7 +21,7 @@ export function SavedAddressCard({
         <AssetIcon code={assetCode} size={56} />
         <VStack gap="xs">
           <Text variant="label" color="textMuted" align="center">
-            {`${assetCode} on the ${NETWORK_NAMES[network]} network`}
+            {`${assetCode} on the ${getNetworkName(network)} network`}
           </Text>
           <AddressText address={address} align="center" />
         </VStack>

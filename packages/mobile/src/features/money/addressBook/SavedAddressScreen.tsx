@@ -8,7 +8,7 @@ import { Screen } from "@/components/Screen";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/routes";
-import { ASSET_NAMES } from "@/utils/currencies";
+import { getAssetName } from "@/utils/currencies";
 
 import { DeleteAddressButton } from "./DeleteAddressButton";
 import { LabelField, useLabelForm } from "./LabelField";
@@ -38,7 +38,7 @@ export function SavedAddressScreen({
   const mainAction = formState.isDirty
     ? { label: "Save name", isLoading, onPress: saveLabel }
     : {
-        label: `Send ${ASSET_NAMES[assetCode]}`,
+        label: `Send ${getAssetName(assetCode)}`,
         onPress: () => navigation.push("Send", { assetCode, address }),
       };
 

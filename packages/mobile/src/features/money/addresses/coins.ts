@@ -5,13 +5,13 @@ import type {
   PortfolioResponse,
 } from "@canji/api-client";
 
-import { isCoin, NETWORK_NAMES } from "@/utils/currencies";
+import { getNetworkName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 
 export function listCoinBalances(
   portfolio: PortfolioResponse,
 ): BalanceResponse[] {
-  return portfolio.balances.filter(({ assetCode }) => isCoin(assetCode));
+  return portfolio.balances.filter(({ asset }) => asset.network !== null);
 }
 
 /** The first enabled coin that the user holds, or else the first enabled coin. */
@@ -30,6 +30,6 @@ export function getNetwork({ assetCode, asset }: BalanceResponse): Network {
 
 /** Exchanges list Tether's networks by token standard, so its name includes that, with a no-break hyphen. */
 export function formatNetwork(coin: BalanceResponse): string {
-  const name = NETWORK_NAMES[getNetwork(coin)];
+  const name = getNetworkName(getNetwork(coin));
   return coin.assetCode === "USDT" ? `${name} (ERC\u201120)` : name;
 }

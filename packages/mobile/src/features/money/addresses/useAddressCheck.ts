@@ -7,7 +7,7 @@ import {
 } from "@canji/api-client";
 import { useDebounce } from "use-debounce";
 
-import { NETWORK_NAMES } from "@/utils/currencies";
+import { getNetworkName } from "@/utils/currencies";
 import { describeError } from "@/utils/describeError";
 
 import { getNetwork } from "./coins";
@@ -48,7 +48,7 @@ export function useAddressCheck(coin: BalanceResponse, text: string) {
   );
 
   return {
-    networkName: NETWORK_NAMES[network],
+    networkName: getNetworkName(network),
     result: currentData,
     refusalMessage:
       error && !isRetryable ? describeRefusal(error, network) : undefined,

@@ -55,7 +55,7 @@ function SubjectBadge({
     case "transfer":
       return <Monogram name={counterparty} />;
     case "bill":
-      return <IconBadge icon={BILL_ICONS[details.category]} />;
+      return <IconBadge icon={BILL_ICONS[details.category] ?? "fileText"} />;
     case "investment":
       return <IconBadge icon="trendingUp" />;
     case "loan":
@@ -65,6 +65,7 @@ function SubjectBadge({
     case "funding":
     case "remittance":
     case "trade":
+    default:
       return (
         <AssetIcon
           code={type === "buy" && toAssetCode ? toAssetCode : assetCode}

@@ -46,6 +46,8 @@ export function describeBillAccount({
       return `Meter ${maskNumber(customerRef)}`;
     case "tv":
       return `Smartcard ${maskNumber(customerRef)}`;
+    default:
+      return maskNumber(customerRef);
   }
 }
 

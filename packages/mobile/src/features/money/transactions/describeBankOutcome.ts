@@ -6,7 +6,7 @@ import type {
 
 type BankOutcome = { heading?: string; explanation?: string };
 
-/** What a withdrawal or a funding says in place of the general wording of its status. */
+/** Returns the labels that replace the general ones of the status, for a withdrawal or a funding. */
 export function describeBankOutcome(
   transaction: TransactionResponse,
 ): BankOutcome {

@@ -3,7 +3,9 @@ import type {
   TransactionSummary,
 } from "@canji/api-client";
 
+import { UPDATE_FOR_DETAILS } from "@/components/ResultHeader";
 import type { CoinSymbol } from "@/svgs/CoinIllustration";
+import { formatUnknownValue } from "@/utils/formatText";
 
 import { describeBankOutcome } from "./describeBankOutcome";
 import { describeTransaction } from "./describeTransaction";
@@ -73,5 +75,11 @@ function describeStatusOutcome(transaction: TransactionSummary): Outcome {
             explanation:
               "This payment didn’t go through. The full amount is back in your wallet.",
           };
+    default:
+      return {
+        symbol: "update",
+        heading: formatUnknownValue(transaction.status),
+        explanation: UPDATE_FOR_DETAILS,
+      };
   }
 }

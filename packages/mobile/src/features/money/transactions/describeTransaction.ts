@@ -1,15 +1,18 @@
 import type { BillDetails, TransactionSummary } from "@canji/api-client";
 
-import type { StatusTagProps } from "@/components/StatusTag";
-import { ASSET_NAMES } from "@/utils/currencies";
+import {
+  describeUnknownStatus,
+  type StatusTagProps,
+} from "@/components/StatusTag";
+import { getAssetName } from "@/utils/currencies";
 import { joinParts, maskNumber, shortenIdentifier } from "@/utils/formatText";
 
 import { describeBillAccount, isPhoneCategory } from "./billLabels";
 
-export type TransactionWording = {
-  /** The title of its row in a list. */
+export type TransactionLabels = {
+  /** The title of the transaction's row in a list. */
   title: string;
-  /** The heading of its Result once completed. */
+  /** The heading of the receipt once the transaction is completed. */
   completedHeading: string;
   /** The line under the amount. */
   caption: string;
@@ -30,9 +33,9 @@ const BILL_HEADINGS = {
 
 export function describeTransaction(
   transaction: TransactionSummary,
-): TransactionWording {
+): TransactionLabels {
   const { details, isCredit, counterparty } = transaction;
-  const assetName = ASSET_NAMES[transaction.assetCode];
+  const assetName = getAssetName(transaction.assetCode);
   // Under "Money returned", "to" would name the wrong recipient of the refund.
   const preposition = transaction.status === "reversed" ? "meant for" : "to";
 
@@ -115,12 +118,33 @@ export function describeTransaction(
               : "towards your loan",
           };
     case "adjustment":
-      return {
-        title: ADJUSTMENT_TITLES[details.reason],
-        completedHeading: ADJUSTMENT_TITLES[details.reason],
-        caption: `from your ${assetName} balance`,
-      };
+      return describeBalanceChange(
+        transaction,
+        ADJUSTMENT_TITLES[details.reason],
+      );
+    default:
+      return describeBalanceChange(transaction);
   }
+}
+
+/** Uses only the fields that every transaction has, so it also labels a kind from a newer server. */
+function describeBalanceChange(
+  { isCredit, assetCode, toAssetCode }: TransactionSummary,
+  title = getGenericTitle(isCredit, toAssetCode !== null),
+): TransactionLabels {
+  const preposition = isCredit || toAssetCode ? "to" : "from";
+  return {
+    title,
+    completedHeading: title,
+    caption: `${preposition} your ${getAssetName(toAssetCode ?? assetCode)} balance`,
+  };
+}
+
+function getGenericTitle(isCredit: boolean, isConversion: boolean): string {
+  if (isConversion) {
+    return "Conversion";
+  }
+  return isCredit ? "Money in" : "Money out";
 }
 
 export function describeStatus({
@@ -139,6 +163,8 @@ export function describeStatus({
       return { label: "Failed", tone: "danger" };
     case "reversed":
       return { label: "Reversed", tone: "info" };
+    default:
+      return describeUnknownStatus(status);
   }
 }
 
@@ -146,8 +172,8 @@ function describeTrade({
   type,
   assetCode,
   toAssetCode,
-}: TransactionSummary): TransactionWording {
-  const targetName = ASSET_NAMES[toAssetCode ?? assetCode];
+}: TransactionSummary): TransactionLabels {
+  const targetName = getAssetName(toAssetCode ?? assetCode);
   const caption = `added to your ${targetName} balance`;
   if (type === "buy") {
     return {
@@ -158,7 +184,7 @@ function describeTrade({
   }
   if (type === "sell") {
     return {
-      title: `Sold ${ASSET_NAMES[assetCode]}`,
+      title: `Sold ${getAssetName(assetCode)}`,
       completedHeading: "Sale complete",
       caption,
     };
@@ -170,13 +196,13 @@ function describeTrade({
   };
 }
 
-function describeBill(details: BillDetails): TransactionWording {
+function describeBill(details: BillDetails): TransactionLabels {
   const { category, providerName } = details;
   return {
     title: isPhoneCategory(category)
       ? `${providerName} ${category}`
       : providerName,
-    completedHeading: BILL_HEADINGS[category],
+    completedHeading: BILL_HEADINGS[category] ?? "Bill paid",
     caption: joinParts(providerName, describeBillAccount(details)),
   };
 }

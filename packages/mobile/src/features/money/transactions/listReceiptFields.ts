@@ -1,6 +1,6 @@
 import type { AssetCode, TransactionSummary } from "@canji/api-client";
 
-import { NETWORK_NAMES } from "@/utils/currencies";
+import { getNetworkName } from "@/utils/currencies";
 import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
 
@@ -82,7 +82,7 @@ function listKindFields({
       ];
     case "chain":
       return [
-        { label: "Network", text: NETWORK_NAMES[details.network] },
+        { label: "Network", text: getNetworkName(details.network) },
         { label: "Address", text: details.address, isCopyable: true },
         ...(isCredit ? [] : [{ label: "Network fee", amount: fee, code }]),
       ];
@@ -138,6 +138,7 @@ function listKindFields({
         { label: "Loan due", text: formatDate(details.dueAt) },
       ];
     case "adjustment":
+    default:
       return [];
   }
 }

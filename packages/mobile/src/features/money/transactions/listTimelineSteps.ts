@@ -1,8 +1,9 @@
 import type { TransactionResponse, TransactionStep } from "@canji/api-client";
 
 import type { TimelineStep } from "@/components/StatusTimeline";
-import { NETWORK_NAMES } from "@/utils/currencies";
+import { getNetworkName } from "@/utils/currencies";
 import { formatRecentTime } from "@/utils/formatDate";
+import { formatUnknownValue } from "@/utils/formatText";
 
 type StepLabels = Record<TransactionStep, string>;
 
@@ -33,7 +34,7 @@ export function listTimelineSteps(
   }
 
   const steps = timeline.map(({ step, createdAt }) => ({
-    label: labels[step],
+    label: labels[step] ?? formatUnknownValue(step),
     state: getState(step),
     time: formatRecentTime(createdAt),
   }));
@@ -79,7 +80,7 @@ function getKindLabels({
         reversed: "Taken back by PayPal",
       };
     case "chain": {
-      const network = `the ${NETWORK_NAMES[details.network]} network`;
+      const network = `the ${getNetworkName(details.network)} network`;
       return isCredit
         ? { created: `Seen on ${network}`, completed: "Added to your wallet" }
         : { submitted: `Sent to ${network}`, completed: "Confirmed" };
@@ -89,6 +90,7 @@ function getKindLabels({
     case "loan":
     case "trade":
     case "transfer":
+    default:
       return {};
   }
 }

@@ -17,6 +17,10 @@ type RecentBillRowProps = { bill: RecentBillResponse; disabled: boolean };
 
 export function RecentBillRow({ bill, disabled }: RecentBillRowProps) {
   const navigation = useAppNavigation();
+  // This version has no form for a category that only a newer server knows.
+  if (!(bill.category in BILL_ICONS)) {
+    return null;
+  }
   return (
     <ListRow
       leading={

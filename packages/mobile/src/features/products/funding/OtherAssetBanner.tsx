@@ -2,7 +2,7 @@ import type { AssetCode } from "@canji/api-client";
 
 import { Banner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { ASSET_NAMES } from "@/utils/currencies";
+import { getAssetName } from "@/utils/currencies";
 
 /** For a user who came here short of an asset that a bank transfer does not add. */
 export function OtherAssetBanner({
@@ -11,7 +11,7 @@ export function OtherAssetBanner({
   assetCode: Exclude<AssetCode, "NGN">;
 }) {
   const navigation = useAppNavigation();
-  const assetName = assetCode === "USD" ? "dollars" : ASSET_NAMES[assetCode];
+  const assetName = assetCode === "USD" ? "dollars" : getAssetName(assetCode);
   return (
     <Banner
       tone="info"

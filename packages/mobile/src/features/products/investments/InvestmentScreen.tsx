@@ -9,7 +9,7 @@ import { Card } from "@/components/Card";
 import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { HeroScreenSkeleton } from "@/components/HeroCard";
 import { QueryView } from "@/components/QueryView";
-import { ResultHeader } from "@/components/ResultHeader";
+import { ResultHeader, UnknownStatusHeader } from "@/components/ResultHeader";
 import { Screen } from "@/components/Screen";
 import { HStack } from "@/components/Stack";
 import { StatusTimeline, type TimelineStep } from "@/components/StatusTimeline";
@@ -17,7 +17,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/routes";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
-import { formatCount } from "@/utils/formatText";
+import { formatCount, formatUnknownValue } from "@/utils/formatText";
 
 import { EarlyWithdrawalButton } from "./EarlyWithdrawalButton";
 import { EarningsCard } from "./EarningsCard";
@@ -89,6 +89,8 @@ function InvestmentHeader({ investment }: InvestmentProps) {
           caption="Your money, without interest"
         />
       );
+    default:
+      return <UnknownStatusHeader {...payout} status={investment.status} />;
   }
 }
 
@@ -161,7 +163,7 @@ function listInvestmentSteps({
   return [
     { label: "Started", state: "done", time: formatDate(startAt) },
     {
-      label: PAYOUT_LABELS[status],
+      label: PAYOUT_LABELS[status] ?? formatUnknownValue(status),
       state: closedAt ? "done" : "upcoming",
       time: formatDate(closedAt ?? maturesAt),
     },

@@ -1,6 +1,7 @@
 import type { LoanEligibilityResponse } from "@canji/api-client";
 
 import { EmptyState } from "@/components/EmptyState";
+import { UPDATE_FOR_DETAILS } from "@/components/ResultHeader";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatNaira } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
@@ -72,6 +73,15 @@ function IneligibilityNotice({ eligibility }: IneligibleStateProps) {
           }
           message={WAIT_MESSAGES[ineligibilityReason]}
           action={{ ...supportAction, variant: "secondary" }}
+        />
+      );
+    default:
+      return (
+        <EmptyState
+          symbol="update"
+          title="You can’t borrow right now"
+          message={UPDATE_FOR_DETAILS}
+          action={supportAction}
         />
       );
   }

@@ -4,7 +4,11 @@ import { StyleSheet } from "react-native";
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { HStack } from "@/components/Stack";
-import { StatusTag, type StatusTagProps } from "@/components/StatusTag";
+import {
+  describeUnknownStatus,
+  StatusTag,
+  type StatusTagProps,
+} from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -49,7 +53,9 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
           <Text variant="caption" color="textMuted">
             {describePeriod(loan)}
           </Text>
-          <StatusTag {...STATUS_TAGS[status]} />
+          <StatusTag
+            {...(STATUS_TAGS[status] ?? describeUnknownStatus(status))}
+          />
         </HStack>
       </Card>
     </Touchable>

@@ -2,7 +2,7 @@ import type { LoanResponse } from "@canji/api-client";
 
 import { Banner } from "@/components/Banner";
 import { HeroCard } from "@/components/HeroCard";
-import { ResultHeader } from "@/components/ResultHeader";
+import { ResultHeader, UnknownStatusHeader } from "@/components/ResultHeader";
 import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatDate, formatTime } from "@/utils/formatDate";
@@ -50,6 +50,14 @@ export function LoanHeader({ loan }: { loan: LoanResponse }) {
               ? "Paid in full, after the due date."
               : "Paid in full and on time. Thank you."
           }
+        />
+      );
+    default:
+      return (
+        <UnknownStatusHeader
+          status={loan.status}
+          amount={loan.principalNgn}
+          code="NGN"
         />
       );
   }

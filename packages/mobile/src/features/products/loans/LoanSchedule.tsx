@@ -31,7 +31,7 @@ export function LoanSchedule({ loan }: { loan: LoanResponse }) {
           disbursedAt && !closedAt ? loan.outstanding : loan.totalNgn,
           {
             label: status === "repaid" || status === "overdue" ? status : "due",
-            state: REPAYMENT_STATES[status],
+            state: REPAYMENT_STATES[status] ?? "upcoming",
             time: endTime
               ? formatDate(endTime)
               : `${formatCount(tenorDays, "day")} later`,

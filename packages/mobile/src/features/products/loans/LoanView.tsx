@@ -101,5 +101,7 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
       );
     case "repaid":
       return <Button label="See what you can borrow" onPress={openOffer} />;
+    default:
+      return null;
   }
 }

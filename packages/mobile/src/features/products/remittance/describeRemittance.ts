@@ -1,11 +1,15 @@
 import type { RemittanceResponse } from "@canji/api-client";
 
-import type { StatusTagProps } from "@/components/StatusTag";
+import { UPDATE_FOR_DETAILS } from "@/components/ResultHeader";
+import {
+  describeUnknownStatus,
+  type StatusTagProps,
+} from "@/components/StatusTag";
 import type { CoinSymbol } from "@/svgs/CoinIllustration";
 import { isPositive } from "@/utils/decimal";
 import { formatDate, formatTime } from "@/utils/formatDate";
 
-type RemittanceWording = {
+type RemittanceLabels = {
   tag: StatusTagProps;
   symbol: CoinSymbol;
   heading: string;
@@ -14,7 +18,7 @@ type RemittanceWording = {
 
 export function describeRemittance(
   transfer: RemittanceResponse,
-): RemittanceWording {
+): RemittanceLabels {
   switch (transfer.status) {
     case "pending":
       return {
@@ -38,6 +42,15 @@ export function describeRemittance(
       };
     case "failed":
       return describeFailure(transfer);
+    default: {
+      const tag = describeUnknownStatus(transfer.status);
+      return {
+        tag,
+        symbol: "update",
+        heading: tag.label,
+        explanation: UPDATE_FOR_DETAILS,
+      };
+    }
   }
 }
 
@@ -80,7 +93,7 @@ function describeCredit({
 
 function describeFailure({
   chargedBackAmount,
-}: RemittanceResponse): RemittanceWording {
+}: RemittanceResponse): RemittanceLabels {
   return isPositive(chargedBackAmount)
     ? {
         tag: { label: "Taken back", tone: "danger" },

@@ -6,7 +6,7 @@ import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { ASSET_NAMES } from "@/utils/currencies";
+import { getAssetName } from "@/utils/currencies";
 
 import { useQuickActions } from "./useQuickActions";
 
@@ -46,7 +46,7 @@ export function AssetActivity({ assetCode, disabled }: AssetActivityProps) {
               title="Nothing yet"
               message="Your payments and trades will show here."
               action={{
-                label: `${addFundsAction.label} ${ASSET_NAMES[assetCode]}`,
+                label: `${addFundsAction.label} ${getAssetName(assetCode)}`,
                 disabled,
                 onPress: addFundsAction.onPress,
               }}

@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
-import { ASSET_NAMES } from "@/utils/currencies";
+import { getAssetName } from "@/utils/currencies";
 
 import { AssetActivity } from "./AssetActivity";
 import { BalanceCard } from "./BalanceCard";
@@ -26,7 +26,7 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
         <HStack gap="sm">
           <AssetIcon code={assetCode} size={26} />
           <Text role="heading" variant="button">
-            {ASSET_NAMES[assetCode]}
+            {getAssetName(assetCode)}
           </Text>
         </HStack>
       }

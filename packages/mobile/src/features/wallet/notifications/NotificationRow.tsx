@@ -11,7 +11,7 @@ import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { spacing, useColors } from "@/theme";
 import { formatTime } from "@/utils/formatDate";
 
-import { NOTIFICATION_CATEGORIES } from "./categories";
+import { describeCategory } from "./categories";
 
 type NotificationRowProps = {
   notification: InboxEntry;
@@ -43,7 +43,7 @@ export function NotificationRow({
       {transaction ? (
         <TransactionIcon transaction={transaction} />
       ) : (
-        <IconBadge icon={NOTIFICATION_CATEGORIES[category].icon} />
+        <IconBadge icon={describeCategory(category).icon} />
       )}
       <VStack flex={1}>
         <HStack gap="sm">

@@ -13,7 +13,7 @@ import { Text } from "@/components/Text";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useAppSelector } from "@/store/hooks";
 
-import { NOTIFICATION_CATEGORIES } from "./categories";
+import { describeCategory } from "./categories";
 import { useRequestPushPermission } from "./useRequestPushPermission";
 
 export function NotificationSettingsScreen() {
@@ -61,7 +61,7 @@ function PreferenceRow({
   return (
     <>
       <ToggleRow
-        {...NOTIFICATION_CATEGORIES[category]}
+        {...describeCategory(category)}
         value={pendingChoice ?? isPushEnabled}
         disabled={isRequired || !isOnline}
         onChange={(value) =>

@@ -1,11 +1,11 @@
 import type { NotificationCategory } from "@canji/api-client";
 
 import type { IconName } from "@/components/Icon";
+import { formatUnknownValue } from "@/utils/formatText";
 
-export const NOTIFICATION_CATEGORIES: Record<
-  NotificationCategory,
-  { icon: IconName; label: string; description: string }
-> = {
+type CategoryLabels = { icon: IconName; label: string; description?: string };
+
+const CATEGORY_LABELS: Record<NotificationCategory, CategoryLabels> = {
   transaction: {
     icon: "swap",
     label: "Payments",
@@ -37,3 +37,14 @@ export const NOTIFICATION_CATEGORIES: Record<
     description: "Always on, for your safety",
   },
 };
+
+export function describeCategory(
+  category: NotificationCategory,
+): CategoryLabels {
+  return (
+    CATEGORY_LABELS[category] ?? {
+      icon: "bell",
+      label: formatUnknownValue(category),
+    }
+  );
+}

@@ -17,7 +17,7 @@ import { spacing } from "@/theme";
 import { formatRecentTime } from "@/utils/formatDate";
 
 import { SupportContactLink } from "./SupportContactLink";
-import { TICKET_STATUS_TAGS } from "./ticketStatus";
+import { describeTicketStatus } from "./ticketStatus";
 
 export function SupportScreen({ navigation }: ScreenProps<"Support">) {
   const query = pagedLists.tickets.useInfiniteQuery();
@@ -65,7 +65,7 @@ function TicketCard({ ticket }: { ticket: TicketSummary }) {
     >
       <Card isOutlined gap="sm">
         <HStack justify="space-between">
-          <StatusTag {...TICKET_STATUS_TAGS[ticket.status]} />
+          <StatusTag {...describeTicketStatus(ticket.status)} />
           <Text variant="caption" color="textMuted">
             {formatRecentTime(ticket.updatedAt)}
           </Text>

@@ -16,7 +16,7 @@ import { formatTime } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
 
 import { SentAttachment } from "./SentAttachment";
-import { TICKET_STATUS_TAGS } from "./ticketStatus";
+import { describeTicketStatus } from "./ticketStatus";
 
 const STATUS_NOTES = {
   open: "We’ll notify you when we reply.",
@@ -43,7 +43,7 @@ export function TicketThread({
       }
     >
       <VStack gap="sm" align="flex-start">
-        <StatusTag {...TICKET_STATUS_TAGS[status]} />
+        <StatusTag {...describeTicketStatus(status)} />
         <Text role="heading" variant="heading" style={styles.wrapped}>
           {subject}
         </Text>
