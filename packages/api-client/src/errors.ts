@@ -1,6 +1,6 @@
 import type { ErrorCode, ErrorDetails } from "./generated";
 
-/** `unreachable` and `server_error` are not refusals: the request may have taken effect. */
+/** After `unreachable` or `server_error`, the request may still have taken effect. */
 export type ApiErrorCode = ErrorCode | "unreachable" | "server_error";
 
 export type ApiError = { code: ApiErrorCode; details: ErrorDetails };

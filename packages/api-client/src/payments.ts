@@ -1,11 +1,35 @@
-import { api, type PasskeyAssertion, type ResourceType } from "./generated";
+import {
+  api,
+  type BillPaymentRequest,
+  type InvestmentRequest,
+  type InvestmentWithdrawalRequest,
+  type LoanRepaymentRequest,
+  type LoanRequest,
+  type PasskeyAssertion,
+  type QuoteConfirmation,
+  type ResourceType,
+  type SendRequest,
+  type TransferRequest,
+  type WithdrawalRequest,
+} from "./generated";
+
+type Post<Path, Body, Resource extends ResourceType = "transaction"> = {
+  path: Path;
+  body: Omit<Body, "pin" | "passkeyAssertion">;
+  resourceType: Resource;
+};
 
 /** A money POST without its credential, as plain data that can be stored and sent again. */
-export type PaymentRequest = {
-  path: string;
-  body: object;
-  resourceType: ResourceType;
-};
+export type PaymentRequest =
+  | Post<"/v1/bill-payments", BillPaymentRequest>
+  | Post<"/v1/investments", InvestmentRequest, "investment">
+  | Post<`/v1/investments/${string}/withdraw`, InvestmentWithdrawalRequest>
+  | Post<"/v1/loan-repayments", LoanRepaymentRequest>
+  | Post<"/v1/loans", LoanRequest, "loan">
+  | Post<`/v1/quotes/${string}/confirm`, QuoteConfirmation>
+  | Post<"/v1/sends", SendRequest>
+  | Post<"/v1/transfers", TransferRequest>
+  | Post<"/v1/withdrawals", WithdrawalRequest>;
 
 export type PaymentCredential =
   { pin: string } | { passkeyAssertion: PasskeyAssertion };

@@ -9,7 +9,7 @@ import { Text } from "./Text";
 export type FieldProps = {
   label: string;
   isLabelHidden?: boolean;
-  hint?: string;
+  helperText?: string;
   error?: string;
 };
 
@@ -17,13 +17,13 @@ export type FieldProps = {
 export function Field({
   label,
   isLabelHidden,
-  hint,
+  helperText,
   error,
   isFocused,
   children,
 }: PropsWithChildren<FieldProps & { isFocused?: boolean }>) {
   const colors = useColors();
-  const message = error ?? hint;
+  const message = error ?? helperText;
   const restingBorder = isFocused ? colors.link : colors.surface;
   useAnnouncement(error);
 

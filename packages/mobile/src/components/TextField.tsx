@@ -16,7 +16,7 @@ export type TextFieldProps = FieldProps &
 export function TextField({
   label,
   isLabelHidden,
-  hint,
+  helperText,
   error,
   leading,
   trailing,
@@ -35,7 +35,7 @@ export function TextField({
     <Field
       label={label}
       isLabelHidden={isLabelHidden}
-      hint={hint}
+      helperText={helperText}
       error={error}
       isFocused={isFocused}
     >

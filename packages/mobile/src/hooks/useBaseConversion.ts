@@ -1,15 +1,12 @@
 import type { BalanceResponse } from "@canji/api-client";
 
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import { parseKeypadText, truncateDecimal } from "@/utils/decimal";
-import { LIST_DECIMALS } from "@/utils/formatAmount";
+import { Decimal } from "@/utils/decimal";
 
 import { useServices } from "./useServices";
 
 export type BaseConversion = {
   price: string;
   convertToBase: (assetAmount: string) => string;
-  convertFromBase: (baseAmount: string) => string;
 };
 
 /** Mid-market estimates between an asset and the base currency, or null without a price. */
@@ -22,12 +19,6 @@ export function useBaseConversion(
   }
   return {
     price,
-    convertToBase: (assetAmount) =>
-      truncateDecimal(parseKeypadText(assetAmount).times(price), FIAT_DECIMALS),
-    convertFromBase: (baseAmount) =>
-      truncateDecimal(
-        parseKeypadText(baseAmount).div(price),
-        Math.min(balance.asset.decimals, LIST_DECIMALS),
-      ),
+    convertToBase: (assetAmount) => Decimal(assetAmount).times(price).toFixed(),
   };
 }

@@ -5,7 +5,12 @@ export type NairaParamList = {
   Fund: { assetCode?: AssetCode; bank?: Bank; opensUssd?: boolean } | undefined;
   /** `bankAccount` is not an id, because a new account is not yet in the cached list. */
   Withdraw:
-    { sourceAsset?: AssetCode; bankAccount?: BankAccountResponse } | undefined;
+    | {
+        sourceAsset?: AssetCode;
+        bankAccount?: BankAccountResponse;
+        amount?: string;
+      }
+    | undefined;
   BankAccounts: undefined;
   AddBankAccount: { isForWithdrawal?: boolean; bank?: Bank } | undefined;
   /** Sets the `bank` parameter of `returnRoute`. */

@@ -14,7 +14,7 @@ type SocketHandlers = {
   getSubscription: () => { accessToken: string; dataAgeMs: number | null };
   /** The first call of each connection confirms the subscription. */
   onEvent: (topics: string[]) => void;
-  /** The socket reconnects by itself, unless the server refused the access token. */
+  /** The socket reconnects by itself, unless the server rejected the access token. */
   onClose: (isUnauthenticated: boolean) => void;
 };
 

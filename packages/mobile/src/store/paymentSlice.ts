@@ -12,7 +12,7 @@ const initialState: { unresolvedPayment: SentPayment | null } = {
   unresolvedPayment: null,
 };
 
-/** The payment that the server has neither accepted nor refused. It never holds a credential. */
+/** The payment that the server has neither accepted nor rejected. It never holds a credential. */
 export const paymentSlice = createSlice({
   name: "payment",
   initialState,

@@ -1,10 +1,17 @@
 import {
   api,
+  hasErrorCode,
+  toApiError,
   type PortfolioResponse,
   type TransactionSummary,
   type UserResponse,
 } from "@canji/api-client";
-import { createSlice, current, isAnyOf } from "@reduxjs/toolkit";
+import {
+  createSlice,
+  current,
+  isAnyOf,
+  isRejectedWithValue,
+} from "@reduxjs/toolkit";
 import { copyWithStructuralSharing } from "@reduxjs/toolkit/query";
 import { shallowEqual } from "react-redux";
 
@@ -39,6 +46,16 @@ export const walletCacheSlice = createSlice({
     builder
       .addMatcher(isProfileReply, (state, action) => {
         state.profile = action.payload;
+      })
+      .addMatcher(isRejectedWithValue, (state, action) => {
+        const { lockedUntil } = toApiError(action.payload).details;
+        if (
+          state.profile &&
+          lockedUntil &&
+          hasErrorCode(action.payload, "pin_incorrect", "pin_locked")
+        ) {
+          state.profile.pinLockedUntil = lockedUntil;
+        }
       })
       .addMatcher(getPortfolio.matchFulfilled, (state, action) => {
         state.portfolio = action.payload;

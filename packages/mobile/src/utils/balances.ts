@@ -1,6 +1,6 @@
 import type { BalanceResponse } from "@canji/api-client";
 
-import { Decimal } from "./decimal";
+import { Decimal, isPositive } from "./decimal";
 
 export function getTotalAmount({ available, locked }: BalanceResponse): string {
   return Decimal(available).plus(locked).toFixed();
@@ -12,4 +12,13 @@ export function compareBaseValues(
   right: BalanceResponse,
 ): number {
   return Decimal(right.baseValue ?? 0).cmp(left.baseValue ?? 0);
+}
+
+/** Returns the most valuable balance that has something to spend and is not paused. */
+export function findLargestHolding(
+  balances: BalanceResponse[],
+): BalanceResponse | undefined {
+  return balances
+    .filter(({ enabled, available }) => enabled && isPositive(available))
+    .sort(compareBaseValues)[0];
 }

@@ -1,5 +1,7 @@
 import Big from "big.js";
 
+const QUOTIENT_DIGITS = 15;
+
 /** Exact arithmetic on amount strings. Division and `toFixed` truncate. */
 export const Decimal = Big();
 Decimal.DP = 36;
@@ -11,6 +13,11 @@ export function truncateDecimal(
   decimals: number,
 ): string {
   return Decimal(value).round(decimals).toFixed();
+}
+
+/** A rate has 18 significant digits, so the later digits of a quotient are rounding error. */
+export function divideByRate(value: Big.BigSource, rate: string): Big {
+  return Decimal(value).div(rate).prec(QUOTIENT_DIGITS, Big.roundHalfUp);
 }
 
 /** Keypad text can be empty or end in a point. */

@@ -1,6 +1,6 @@
 // Formats from strings and never with Intl, because Hermes converts decimal strings to doubles.
 import type { AssetCode } from "@canji/api-client";
-import Big from "big.js";
+import type Big from "big.js";
 
 import {
   FIAT_CURRENCIES,
@@ -8,11 +8,10 @@ import {
   isFiat,
   type CurrencyCode,
 } from "./currencies";
-import { Decimal, truncateDecimal } from "./decimal";
+import { Decimal, divideByRate, truncateDecimal } from "./decimal";
 
 export const LIST_DECIMALS = 8;
 const MAX_DECIMALS = 18;
-const INVERSE_RATE_DIGITS = 15;
 
 export type AmountFormat = {
   /** `list` shows at most 8 decimals, `full` all of them, and `compact` drops a fiat ".00". */
@@ -85,11 +84,7 @@ export function formatRate(
   if (Decimal(rate).gte(1)) {
     return `1 ${fromAsset} = ${formatAmount(rate, toAsset)}`;
   }
-  // The rate has 18 significant digits, so the last digits of its inverse are rounding error.
-  const inverse = Decimal(1)
-    .div(rate)
-    .prec(INVERSE_RATE_DIGITS, Big.roundHalfUp)
-    .toFixed();
+  const inverse = divideByRate(1, rate).toFixed();
   return `1 ${toAsset} = ${formatAmount(inverse, fromAsset)}`;
 }
 

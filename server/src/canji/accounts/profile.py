@@ -16,8 +16,14 @@ class ProfileUpdate(ApiModel):
 
 
 @router.get("/me")
-async def get_profile(current_session: CurrentSession) -> UserResponse:
-    return UserResponse.model_validate(current_session.user)
+async def get_profile(
+    current_session: CurrentSession, dependencies: AppDependencies
+) -> UserResponse:
+    """Return the caller's profile. pinLockedUntil is null once a lockout has ended."""
+    profile = UserResponse.model_validate(current_session.user)
+    if profile.pin_locked_until and profile.pin_locked_until <= dependencies.clock.get_time():
+        profile.pin_locked_until = None
+    return profile
 
 
 @router.patch("/me", tags=[Topic.PORTFOLIO, Topic.PRICES, Topic.INVESTMENTS])

@@ -17,7 +17,7 @@ import { EMAIL_INPUT_PROPS } from "./emailInputProps";
 type EmailFormProps = {
   header: ScreenHeaderProps;
   label: string;
-  hint?: string;
+  helperText?: string;
   /** Follows the field. */
   notice?: ReactNode;
   submitLabel: string;

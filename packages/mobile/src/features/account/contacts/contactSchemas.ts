@@ -30,7 +30,7 @@ export const contactsSchema = z
     }),
   );
 
-/** Describes the server's refusal if it concerns `field`. Its checks are stricter than the app's. */
+/** Describes the server's error if it concerns `field`. Its checks are stricter than the app's. */
 export function describeContactError(
   error: ApiError | undefined,
   field: keyof typeof INVALID_MESSAGES,

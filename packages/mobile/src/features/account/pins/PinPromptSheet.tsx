@@ -9,7 +9,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePinCheck } from "./usePinCheck";
 
 type PinPromptProps = {
-  /** Sends the request with `unwrap()`, so that a refusal rejects. The caller closes the sheet. */
+  /** Sends the request with `unwrap()`, so that an API error rejects. The caller closes the sheet. */
   onSubmit: (pin: string) => Promise<unknown>;
 };
 

@@ -28,7 +28,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
     <EmailForm
       header={{ title }}
       label="New e-mail"
-      hint="We’ll send it a code to check that it’s yours."
+      helperText="We’ll send it a code to check that it’s yours."
       notice={
         <Banner
           tone="info"

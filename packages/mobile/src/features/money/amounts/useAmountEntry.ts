@@ -1,93 +1,70 @@
-import type { BalanceResponse, BaseCurrency } from "@canji/api-client";
+import type { AssetCode, PortfolioResponse } from "@canji/api-client";
 import { useState } from "react";
 
-import { useBaseConversion } from "@/hooks/useBaseConversion";
-import { parseAmountText } from "@/utils/amountInput";
-import { FIAT_DECIMALS, type CurrencyCode } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
-import { formatInputText } from "@/utils/formatAmount";
+import { getBalance } from "@/hooks/usePortfolio";
+import { useServices } from "@/hooks/useServices";
+import { isPositive } from "@/utils/decimal";
 
-type AmountState = {
-  text: string;
-  isInBase: boolean;
-  /** In the asset, at the price of the last edit, so that a price refresh never changes it. */
-  amount: string;
-  parseError?: string;
+import {
+  convertToBase,
+  createAmountState,
+  getTypedUnit,
+  parseAmountState,
+  type AmountContext,
+} from "./amountState";
+
+type AmountEntryOptions = {
+  initialAmount?: string;
+  /** Makes a value typed in the base currency worth at least that value, instead of at most. */
+  roundsUp?: boolean;
 };
-
-const EMPTY_STATE: AmountState = { text: "", isInBase: false, amount: "0" };
 
 export type AmountEntry = ReturnType<typeof useAmountEntry>;
 
-/** An amount of `balance`, typed in the asset or the base currency. Each asset keeps its own. */
+/**
+ * The amount of every payment form, typed in `assetCode` or in the base currency.
+ * It reads as empty while `assetCode` is not the asset that it was typed for.
+ */
 export function useAmountEntry(
-  balance: BalanceResponse,
-  baseCurrency: BaseCurrency,
+  portfolio: PortfolioResponse,
+  assetCode: AssetCode,
+  { initialAmount = "0", roundsUp = false }: AmountEntryOptions = {},
 ) {
-  const { assetCode, asset, available } = balance;
-  const conversion = useBaseConversion(balance);
-  const [states, setStates] = useState<Record<string, AmountState>>({});
-  const { text, isInBase, amount, parseError } =
-    states[assetCode] ?? EMPTY_STATE;
-  const setState = (state: AmountState) =>
-    setStates({ ...states, [assetCode]: state });
-  const code: CurrencyCode = isInBase ? baseCurrency : assetCode;
-  const baseValue =
-    assetCode === baseCurrency ? undefined : conversion?.convertToBase(amount);
+  const { priceSource } = useServices();
 
-  function changeText(nextText: string) {
-    const isBlank = /^\s*[.,]?$/.test(nextText);
-    const result = parseAmountText(
-      isBlank ? "0" : nextText,
-      code,
-      isInBase ? FIAT_DECIMALS : asset.decimals,
+  function getContext(code: AssetCode): AmountContext {
+    const balance = getBalance(portfolio, code);
+    const price = priceSource.getPrice(balance);
+    return { balance, baseCurrency: portfolio.baseCurrency, price, roundsUp };
+  }
+
+  const context = getContext(assetCode);
+  const [latestState, setState] = useState(() =>
+    createAmountState(initialAmount, false, context),
+  );
+  const state =
+    latestState.assetCode === assetCode
+      ? latestState
+      : createAmountState("0", false, context);
+
+  /** `unit.assetCode` is for a form that changes its asset in the same event. */
+  function setAmount(amount: string, unit = { assetCode, isInBase: false }) {
+    setState(
+      createAmountState(amount, unit.isInBase, getContext(unit.assetCode)),
     );
-    if ("error" in result) {
-      setState({
-        text: nextText,
-        isInBase,
-        amount: "0",
-        parseError: result.error,
-      });
-    } else {
-      const assetAmount = isInBase
-        ? (conversion?.convertFromBase(result.amount) ?? "0")
-        : result.amount;
-      setState({ text: nextText, isInBase, amount: assetAmount });
-    }
   }
-
-  function toggleUnit() {
-    const nextText = isInBase
-      ? formatInputText(amount, assetCode)
-      : formatInputText(baseValue ?? 0, baseCurrency);
-    setState({
-      text: isPositive(amount) ? nextText : "",
-      isInBase: !isInBase,
-      amount,
-    });
-  }
-
-  function setAmount(assetAmount: string) {
-    const digits = formatInputText(assetAmount, assetCode);
-    setState({ text: digits, isInBase: false, amount: digits });
-  }
-
-  const fundsError = Decimal(amount).gt(available)
-    ? `That’s more than your ${asset.name} balance.`
-    : undefined;
 
   return {
-    balance,
-    baseCurrency,
-    text,
-    code,
-    isInBase,
-    amount,
-    baseValue,
-    error: parseError ?? fundsError,
-    changeText,
-    toggleUnit,
+    ...state,
+    ...getTypedUnit(context, state.isInBase),
+    balance: context.balance,
+    baseCurrency: context.baseCurrency,
+    baseValue: convertToBase(state.amount, context),
+    hasAmount: isPositive(state.amount),
+    changeText: (text: string) =>
+      setState(parseAmountState(text, state.isInBase, context)),
     setAmount,
+    toggleUnit: () =>
+      setAmount(state.amount, { assetCode, isInBase: !state.isInBase }),
   };
 }

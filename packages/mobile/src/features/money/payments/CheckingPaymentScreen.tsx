@@ -39,9 +39,9 @@ export function CheckingPaymentScreen({
     useAppSelector((state) => state.payment.unresolvedPayment),
   );
   const [openSheet, setOpenSheet] = useState<"retry" | "discard" | null>(null);
-  const [refusal, setRefusal] = useState<ApiError>();
+  const [failure, setFailure] = useState<ApiError>();
   const lookup = useGetPaymentQuery(
-    payment && !refusal
+    payment && !failure
       ? { idempotencyKey: payment.idempotencyKey }
       : skipToken,
     {
@@ -64,13 +64,13 @@ export function CheckingPaymentScreen({
       onPress={() => navigation.popToTop()}
     />
   );
-  if (!payment || refusal) {
+  if (!payment || failure) {
     return (
       <Screen hasHeader={false} footer={homeButton}>
         <EmptyState
           symbol="failure"
           title="This payment didn’t go through"
-          message={describeError(refusal)}
+          message={describeError(failure)}
         />
       </Screen>
     );
@@ -115,8 +115,8 @@ export function CheckingPaymentScreen({
         isOpen={openSheet === "retry"}
         title="Send it again"
         payment={payment}
-        onRefused={(error) =>
-          setRefusal(isInconclusiveError(error) ? undefined : error)
+        onError={(error) =>
+          setFailure(isInconclusiveError(error) ? undefined : error)
         }
         onClose={() => setOpenSheet(null)}
       >

@@ -1,11 +1,9 @@
 import type { ApiError, PasskeyAssertion } from "@canji/api-client";
 import type { PropsWithChildren, ReactNode } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
 import { PinPad } from "@/components/PinPad";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useAppSelector } from "@/store/hooks";
 import {
   selectHasUnresolvedPayment,
@@ -15,15 +13,22 @@ import {
 import { describeError } from "@/utils/describeError";
 
 import { BiometricGate } from "./BiometricGate";
+import { PaymentBlockerBanner } from "./PaymentBlockerBanner";
 import { PaymentErrorBanner } from "./PaymentErrorBanner";
 import { isCredentialError } from "./sendPayment";
 import { UnresolvedPaymentBanner } from "./UnresolvedPaymentBanner";
+import {
+  usePaymentBlocker,
+  type PaymentRequirements,
+} from "./usePaymentBlocker";
 import { usePaymentSubmission } from "./usePaymentSubmission";
 
 export type ConfirmPaymentSheetProps = SheetProps & {
   /** A `SentPayment` is the retry of the unresolved payment. */
   payment: Payment | SentPayment;
-  onRefused?: (error: ApiError) => void;
+  /** The sheet checks these for as long as it is open. */
+  requirements?: PaymentRequirements;
+  onError?: (error: ApiError) => void;
   /** Replaces the summary and the PIN pad, unless the payment is already in flight. */
   interruption?: { title: string; content: ReactNode };
   renderPasskeyButton?: (props: {
@@ -35,7 +40,8 @@ export type ConfirmPaymentSheetProps = SheetProps & {
 /** Authorizes and sends every payment, then opens its outcome. `children` is the summary. */
 export function ConfirmPaymentSheet({
   payment,
-  onRefused,
+  requirements,
+  onError,
   interruption,
   renderPasskeyButton,
   title,
@@ -44,20 +50,20 @@ export function ConfirmPaymentSheet({
   ...sheetProps
 }: PropsWithChildren<ConfirmPaymentSheetProps>) {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const blocker = usePaymentBlocker(requirements);
   const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
   const isRetry = "idempotencyKey" in payment;
-  const { submitPayment, isSubmitting, getRefusal, clearRefusal } =
-    usePaymentSubmission(onRefused);
-  const error = getRefusal(payment);
+  const { submitPayment, isSubmitting, getError, clearError } =
+    usePaymentSubmission(onError);
+  const error = getError(payment);
   const activeInterruption = isSubmitting ? undefined : interruption;
 
   function renderAuthorization() {
     if (!isSubmitting && hasUnresolvedPayment && !isRetry) {
       return <UnresolvedPaymentBanner />;
     }
-    if (!isSubmitting && !isOnline) {
-      return <OfflineBanner />;
+    if (!isSubmitting && blocker) {
+      return <PaymentBlockerBanner blocker={blocker} />;
     }
     return (
       <>
@@ -67,13 +73,12 @@ export function ConfirmPaymentSheet({
             prompt="Enter your PIN"
             error={isCredentialError(error) ? describeError(error) : undefined}
             isSubmitting={isSubmitting}
-            disabled={Boolean(error?.details.lockedUntil)}
             onComplete={(pin) => submitPayment(payment, { pin })}
             onForgotPin={() => navigation.navigate("ForgotPin")}
           />
         </BiometricGate>
         {renderPasskeyButton?.({
-          disabled: isSubmitting || Boolean(error?.details.lockedUntil),
+          disabled: isSubmitting,
           onAssertion: (passkeyAssertion) =>
             submitPayment(payment, { passkeyAssertion }),
         })}
@@ -87,7 +92,7 @@ export function ConfirmPaymentSheet({
       title={activeInterruption?.title ?? title}
       isDismissible={!isSubmitting}
       onClose={() => {
-        clearRefusal();
+        clearError();
         onClose();
       }}
     >

@@ -3,7 +3,7 @@ import { hasErrorCode, toApiError } from "@canji/api-client";
 import { ErrorBanner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
-/** An `ErrorBanner` that also offers the way out of the refusal. */
+/** An `ErrorBanner` with the action that resolves the error, if there is one. */
 export function PaymentErrorBanner({ error }: { error: unknown }) {
   const navigation = useAppNavigation();
 

@@ -18,7 +18,7 @@ import {
 
 export type PaymentOutcome =
   | { status: "accepted"; resourceId: string }
-  | { status: "refused"; error: ApiError }
+  | { status: "rejected"; error: ApiError }
   | { status: "unknown" }
   /** The payment left the store while the request was in flight, so its outcome is already shown. */
   | { status: "superseded" };
@@ -27,7 +27,7 @@ export function isCredentialError(error: unknown): boolean {
   return hasErrorCode(error, "pin_incorrect", "pin_locked", "passkey_invalid");
 }
 
-/** True for a refusal of a retry that the first request, which can still arrive, may not get. */
+/** True if `error` on a retry does not prove that the first request, still in transit, will fail. */
 export function isInconclusiveError(error: ApiError): boolean {
   return (
     isCredentialError(error) ||
@@ -69,6 +69,6 @@ export function sendPayment(
     if (!(isRetry && isInconclusiveError(error))) {
       dispatch(paymentDiscarded());
     }
-    return { status: "refused", error };
+    return { status: "rejected", error };
   };
 }

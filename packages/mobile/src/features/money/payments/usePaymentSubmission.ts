@@ -8,11 +8,11 @@ import type { Payment, SentPayment } from "@/store/paymentSlice";
 import { sendPayment } from "./sendPayment";
 import { usePaymentNavigation } from "./usePaymentNavigation";
 
-export function usePaymentSubmission(onRefused?: (error: ApiError) => void) {
+export function usePaymentSubmission(onError?: (error: ApiError) => void) {
   const dispatch = useAppDispatch();
   const { openOutcome, openCheckingPayment } = usePaymentNavigation();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const [refusal, setRefusal] = useState<{
+  const [failure, setFailure] = useState<{
     request: string;
     error: ApiError;
   }>();
@@ -29,7 +29,7 @@ export function usePaymentSubmission(onRefused?: (error: ApiError) => void) {
     }
     isInFlightRef.current = true;
     setIsSubmitting(true);
-    setRefusal(undefined);
+    setFailure(undefined);
 
     const request = serializeRequest(payment);
     const idempotencyKey = keyByRequestRef.current.get(request) ?? randomUUID();
@@ -48,22 +48,25 @@ export function usePaymentSubmission(onRefused?: (error: ApiError) => void) {
         return openCheckingPayment();
       case "superseded":
         return;
-      case "refused":
+      case "rejected":
         isInFlightRef.current = false;
         setIsSubmitting(false);
-        setRefusal({ request, error: outcome.error });
-        return onRefused?.(outcome.error);
+        // A lockout is shown from the profile, which also reports its end.
+        if (!outcome.error.details.lockedUntil) {
+          setFailure({ request, error: outcome.error });
+        }
+        return onError?.(outcome.error);
     }
   }
 
   return {
     submitPayment,
     isSubmitting,
-    getRefusal: (payment: Payment) =>
-      refusal?.request === serializeRequest(payment)
-        ? refusal.error
+    getError: (payment: Payment) =>
+      failure?.request === serializeRequest(payment)
+        ? failure.error
         : undefined,
-    clearRefusal: () => setRefusal(undefined),
+    clearError: () => setFailure(undefined),
   };
 }
 

@@ -14,7 +14,7 @@ import type { QuoteReview } from "./useQuoteReview";
 
 type ConfirmQuoteSheetProps = Pick<
   ConfirmPaymentSheetProps,
-  "title" | "renderPasskeyButton"
+  "title" | "requirements" | "renderPasskeyButton"
 > & {
   review: QuoteReview;
   buildPayment: (quote: QuoteResponse) => Payment;
@@ -58,7 +58,7 @@ export function ConfirmQuoteSheet({
           ? { title: "Quote expired", content: expiryNotice }
           : undefined
       }
-      onRefused={(error) =>
+      onError={(error) =>
         hasErrorCode(error, "quote_expired") && liveQuote.renewQuote()
       }
       onClose={closeReview}

@@ -8,6 +8,7 @@ import {
 } from "@canji/api-client";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useDebounce } from "use-debounce";
 
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -43,6 +44,7 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
   const isOnline = useIsOnline();
   const [latestResult, setLatestResult] = useState<QuoteResult>();
   const requestKey = JSON.stringify(request);
+  const [debouncedKey] = useDebounce(requestKey, DEBOUNCE_MS);
   const result =
     latestResult?.requestKey === requestKey ? latestResult : undefined;
   const isLoading =
@@ -57,6 +59,7 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
       if (!request) {
         return undefined;
       }
+      const requestTime = Date.now();
       const { data, error } = await dispatch(
         api.endpoints.createQuote.initiate(
           { quoteRequest: request },
@@ -64,7 +67,8 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
         ),
       );
       if (data) {
-        const deadline = Date.now() + data.expiresInSeconds * 1000;
+        // The quote's lifetime started at some time after `requestTime`, however slow the reply.
+        const deadline = requestTime + data.expiresInSeconds * 1000;
         return {
           requestKey,
           quote: { ...data, deadline },
@@ -86,22 +90,17 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
   );
 
   useEffect(() => {
-    if (!isLoading) {
+    if (!isLoading || debouncedKey !== requestKey) {
       return;
     }
     let isCurrent = true;
-    const timer = setTimeout(
-      () =>
-        void fetchResult().then(
-          (nextResult) => isCurrent && setLatestResult(nextResult),
-        ),
-      DEBOUNCE_MS,
+    void fetchResult().then(
+      (nextResult) => isCurrent && setLatestResult(nextResult),
     );
     return () => {
       isCurrent = false;
-      clearTimeout(timer);
     };
-  }, [isLoading, requestKey]);
+  }, [isLoading, debouncedKey, requestKey]);
 
   // Compares the time instead of setting one timeout, because timers pause in the background.
   useEffect(() => {

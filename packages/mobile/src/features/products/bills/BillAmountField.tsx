@@ -1,6 +1,6 @@
 import type { BillAmountBounds, BillCategory } from "@canji/api-client";
 import { useState } from "react";
-import { useController } from "react-hook-form";
+import { useDebounce } from "use-debounce";
 
 import { Field } from "@/components/Field";
 import { OptionGrid } from "@/components/OptionGrid";
@@ -9,7 +9,7 @@ import { Text } from "@/components/Text";
 import { AmountTextInput } from "@/features/money/amounts/AmountTextInput";
 import { formatNaira } from "@/utils/formatAmount";
 
-import type { BillForm } from "./useBillForm";
+import { ERROR_DELAY_MS, type BillForm } from "./useBillForm";
 
 const AIRTIME_PRESETS = ["100", "200", "500", "1000", "2000", "5000"];
 const ELECTRICITY_PRESETS = ["1000", "2000", "5000", "10000", "20000", "50000"];
@@ -23,13 +23,13 @@ type BillAmountFieldProps = {
 export function BillAmountField({
   category,
   bounds: { minimum, maximum },
-  form,
+  form: { entry, amountError },
 }: BillAmountFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const { field, fieldState } = useController({
-    control: form.control,
-    name: "amount",
-  });
+  const [debouncedText] = useDebounce(entry.text, ERROR_DELAY_MS);
+  // The footer shows a lack of funds, as it does for a plan.
+  const showsError =
+    debouncedText === entry.text && amountError?.code !== "insufficient_funds";
   const presets =
     category === "airtime" ? AIRTIME_PRESETS : ELECTRICITY_PRESETS;
   const range =
@@ -41,15 +41,15 @@ export function BillAmountField({
     <VStack gap="md">
       <Field
         label={`Amount (${range})`}
-        error={fieldState.error?.message}
+        error={showsError ? amountError?.message : undefined}
         isFocused={isFocused}
       >
         <VStack flex={1}>
           <AmountTextInput
-            text={field.value}
+            text={entry.text}
             code="NGN"
             accessibilityLabel="Amount"
-            onChangeText={field.onChange}
+            onChangeText={entry.changeText}
             onFocusChange={setIsFocused}
           />
         </VStack>
@@ -59,10 +59,8 @@ export function BillAmountField({
         isLabelHidden
         columnCount={3}
         options={presets.map((amount) => ({ code: amount }))}
-        selectedCode={form.amount}
-        onSelect={(amount) =>
-          form.setValue("amount", amount, { shouldValidate: true })
-        }
+        selectedCode={entry.amount}
+        onSelect={(amount) => entry.setAmount(amount)}
         renderOption={({ code }) => (
           <Text variant="bodyStrong">{formatNaira(code)}</Text>
         )}

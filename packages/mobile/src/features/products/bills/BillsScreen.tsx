@@ -5,15 +5,16 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 
 import { CategoryTiles } from "./CategoryTiles";
 import { QuickTopUp } from "./QuickTopUp";
 import { RecentBillRow } from "./RecentBillRow";
 
 export function BillsScreen() {
-  const canPay = useCanPay();
+  const blocker = usePaymentBlocker();
+  const isBlocked = blocker !== undefined;
   const recentBills = useListRecentBillsQuery();
 
   return (
@@ -23,9 +24,9 @@ export function BillsScreen() {
       gap="edge"
       onRefresh={recentBills.refetch}
     >
-      <PaymentsPausedBanner />
-      <CategoryTiles disabled={!canPay} />
-      <QuickTopUp disabled={!canPay} />
+      <PaymentBlockerBanner blocker={blocker} />
+      <CategoryTiles disabled={isBlocked} />
+      <QuickTopUp disabled={isBlocked} />
       <QueryView
         query={recentBills}
         subject="your recent bills"
@@ -39,7 +40,7 @@ export function BillsScreen() {
                 <RecentBillRow
                   key={`${bill.category} ${bill.providerCode} ${bill.customerRef}`}
                   bill={bill}
-                  disabled={!canPay}
+                  disabled={isBlocked}
                 />
               ))}
             </Section>

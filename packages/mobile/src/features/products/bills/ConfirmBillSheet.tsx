@@ -1,4 +1,4 @@
-import type { ApiError, BillPaymentRequest } from "@canji/api-client";
+import type { ApiError } from "@canji/api-client";
 
 import { IconBadge } from "@/components/Badge";
 import { DetailRow } from "@/components/DetailList";
@@ -43,9 +43,7 @@ export function ConfirmBillSheet({
       {...sheetProps}
       title="Confirm payment"
       payment={buildBillPayment(bill, product)}
-      onRefused={(error) =>
-        error.code === "plan_changed" && onPlanChanged(error)
-      }
+      onError={(error) => error.code === "plan_changed" && onPlanChanged(error)}
     >
       <PaymentSummary
         leading={<IconBadge icon={BILL_ICONS[category]} />}
@@ -79,7 +77,7 @@ function buildBillPayment(
       ...(plan
         ? { planCode: plan.code, expectedPriceNgn: amount }
         : { amountNgn: amount }),
-    } satisfies Omit<BillPaymentRequest, "pin">,
+    },
     resourceType: "transaction",
     description: `${formatAmount(amount, "NGN")} for ${product}`,
   };

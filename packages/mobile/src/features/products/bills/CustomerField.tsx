@@ -19,7 +19,7 @@ export function CustomerField({
   const colors = useColors();
   const { customerName, error, isLoading, retryLookup } = form.lookup;
   const isNotFound = hasErrorCode(error, "bill_customer_not_found");
-  const hint = form.provider
+  const helperText = form.provider
     ? "We’ll check the name before you pay."
     : "Choose a provider, and we’ll check the name.";
 
@@ -31,7 +31,7 @@ export function CustomerField({
         name="customerRef"
         autoCapitalize="characters"
         autoCorrect={false}
-        hint={customerName || error ? undefined : hint}
+        helperText={customerName || error ? undefined : helperText}
         error={isNotFound ? describeError(error) : undefined}
         trailing={
           isLoading && (

@@ -2,24 +2,24 @@ import {
   useListBillProvidersQuery,
   type ApiError,
   type BillProviderPage,
+  type PortfolioResponse,
 } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { AmountRow } from "@/components/DetailList";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
+import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
-import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { CATEGORY_TITLES } from "@/features/money/transactions/billLabels";
-import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { RootParamList, ScreenProps } from "@/routes";
 import { sizes } from "@/theme";
-import { Decimal } from "@/utils/decimal";
 
 import { AccountFields } from "./AccountFields";
 import { BillAmountField } from "./BillAmountField";
@@ -30,11 +30,21 @@ import { useBillForm, type Bill } from "./useBillForm";
 
 export function PayBillScreen({ route: { params } }: ScreenProps<"PayBill">) {
   const query = useListBillProvidersQuery({ category: params.category });
+  const providerPage = query.data;
+  const title = CATEGORY_TITLES[params.category];
 
-  return query.data ? (
-    <BillEntry params={params} providerPage={query.data} />
+  return providerPage ? (
+    <PortfolioGate title={title}>
+      {(portfolio) => (
+        <BillEntry
+          params={params}
+          providerPage={providerPage}
+          portfolio={portfolio}
+        />
+      )}
+    </PortfolioGate>
   ) : (
-    <Screen title={CATEGORY_TITLES[params.category]}>
+    <Screen title={title}>
       <QueryView
         query={query}
         subject="the providers"
@@ -47,14 +57,17 @@ export function PayBillScreen({ route: { params } }: ScreenProps<"PayBill">) {
 type BillEntryProps = {
   params: RootParamList["PayBill"];
   providerPage: BillProviderPage;
+  portfolio: PortfolioResponse;
 };
 
-/** A copy of the bill, so that a refetched price cannot change the open sheet. */
+/** A review holds a copy of the bill, so that a refetched price cannot change the open sheet. */
 type Review = { bill: Bill; isOpen: boolean; planError?: ApiError };
 
-function BillEntry({ params, providerPage }: BillEntryProps) {
+function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
   const { category } = params;
-  const form = useBillForm(params, providerPage);
+  const form = useBillForm(params, providerPage, portfolio);
+  const { bill, amountError } = form;
+  const blocker = usePaymentBlocker();
   const [review, setReview] = useState<Review>();
   const bounds = providerPage.amountBoundsNgn;
 
@@ -71,15 +84,23 @@ function BillEntry({ params, providerPage }: BillEntryProps) {
                 currentPlan={form.plan}
               />
             )}
-          <ReviewFooter
-            amount={form.amount}
-            bill={form.bill}
-            onReview={(bill) => setReview({ bill, isOpen: true })}
+          {amountError?.code === "insufficient_funds" && (
+            <AmountErrorBanner error={amountError} />
+          )}
+          <AmountRow
+            label="Available"
+            amount={form.entry.balance.available}
+            code="NGN"
+          />
+          <Button
+            label="Review payment"
+            disabled={blocker !== undefined || !bill}
+            onPress={() => bill && setReview({ bill, isOpen: true })}
           />
         </>
       }
     >
-      <PaymentsPausedBanner />
+      <PaymentBlockerBanner blocker={blocker} />
       <AccountFields category={category} form={form} />
       {bounds ? (
         <BillAmountField category={category} bounds={bounds} form={form} />
@@ -103,34 +124,6 @@ function BillEntry({ params, providerPage }: BillEntryProps) {
         hasChanges={form.isCustomerEdited && !review?.isOpen}
       />
     </Screen>
-  );
-}
-
-type ReviewFooterProps = {
-  amount: string | undefined;
-  bill: Bill | null;
-  onReview: (bill: Bill) => void;
-};
-
-function ReviewFooter({ amount, bill, onReview }: ReviewFooterProps) {
-  const canPay = useCanPay();
-  const portfolio = usePortfolio().data;
-  const available = portfolio && getBalance(portfolio, "NGN").available;
-  const hasEnoughFunds =
-    !available || !amount || Decimal(amount).lte(available);
-
-  return (
-    <>
-      {!hasEnoughFunds && <InsufficientFundsBanner assetCode="NGN" />}
-      {available ? (
-        <AmountRow label="Available" amount={available} code="NGN" />
-      ) : null}
-      <Button
-        label="Review payment"
-        disabled={!canPay || !bill || !hasEnoughFunds}
-        onPress={() => bill && onReview(bill)}
-      />
-    </>
   );
 }
 

@@ -10,7 +10,7 @@ type PlanChangeBannerProps = {
   currentPlan: BillPlanResponse | undefined;
 };
 
-/** Explains a `plan_changed` refusal, with the new price once the plans have reloaded. */
+/** Explains a `plan_changed` error, with the new price once the plans have reloaded. */
 export function PlanChangeBanner({
   error,
   reviewedPrice,

@@ -1,5 +1,4 @@
 import type {
-  BillAmountBounds,
   BillCategory,
   BillProviderResponse,
   MeterType,
@@ -11,11 +10,6 @@ import {
   formatCustomerRef,
   isPhoneCategory,
 } from "@/features/money/transactions/billLabels";
-import { parseAmountText, type ParsedAmount } from "@/utils/amountInput";
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal } from "@/utils/decimal";
-import { describeError } from "@/utils/describeError";
-import { formatInputText } from "@/utils/formatAmount";
 import { normalizePhone } from "@/utils/phone";
 
 const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
@@ -26,7 +20,6 @@ export type BillFormValues = {
   customerRef: string;
   meterType: MeterType;
   planCode: string;
-  amount: string;
 };
 
 export function getDefaultValues(
@@ -37,15 +30,11 @@ export function getDefaultValues(
     customerRef: bill ? formatCustomerRef(bill) : "",
     meterType: bill?.meterType ?? "prepaid",
     planCode: bill?.planCode ?? "",
-    amount: bill ? formatInputText(bill.amountNgn, "NGN") : "",
   };
 }
 
 /** An empty field is not an error: it only keeps Review disabled. */
-export function createBillSchema(
-  category: BillCategory,
-  bounds: BillAmountBounds | null,
-) {
+export function createBillSchema(category: BillCategory) {
   return z.object({
     providerCode: z.string(),
     meterType: z.enum(["prepaid", "postpaid"]),
@@ -60,14 +49,6 @@ export function createBillSchema(
             : "Enter the whole number. It has 10 or more digits.",
         ),
       ),
-    amount: z.string().check(
-      z.superRefine((text, context) => {
-        const result = bounds && text !== "" && parseBillAmount(text, bounds);
-        if (result && "error" in result) {
-          context.addIssue(result.error);
-        }
-      }),
-    ),
   });
 }
 
@@ -82,33 +63,6 @@ export function parseCustomerRef(
   }
   const accountNumber = text.toUpperCase().replace(/[^0-9A-Z/]/g, "");
   return ACCOUNT_NUMBER_PATTERN.test(accountNumber) ? accountNumber : null;
-}
-
-export function parseBillAmount(
-  text: string,
-  { minimum, maximum }: BillAmountBounds,
-): ParsedAmount {
-  const result = parseAmountText(text, "NGN", FIAT_DECIMALS);
-  if ("error" in result) {
-    return result;
-  }
-  if (Decimal(result.amount).lt(minimum)) {
-    return {
-      error: describeError({
-        code: "below_minimum",
-        details: { limit: minimum },
-      }),
-    };
-  }
-  if (maximum !== null && Decimal(result.amount).gt(maximum)) {
-    return {
-      error: describeError({
-        code: "above_maximum",
-        details: { limit: maximum },
-      }),
-    };
-  }
-  return result;
 }
 
 /** Returns the network that issued a whole or partly typed number, which may since have ported. */

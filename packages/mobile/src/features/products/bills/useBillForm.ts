@@ -3,25 +3,28 @@ import {
   type BillPlanResponse,
   type BillProviderPage,
   type GetBillCustomerApiArg,
+  type PortfolioResponse,
 } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { useForm, useWatch } from "react-hook-form";
 
+import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { isPhoneCategory } from "@/features/money/transactions/billLabels";
 import type { RootParamList } from "@/routes";
+import { isPositive } from "@/utils/decimal";
 
 import {
   createBillSchema,
   findNetworkByPrefix,
   getDefaultValues,
-  parseBillAmount,
   parseCustomerRef,
 } from "./billForm";
 import { useCustomerLookup } from "./useCustomerLookup";
 
-// Long enough that "5" on the way to "500" is not reported as too little.
-const ERROR_DELAY_MS = 1_200;
+// An error waits for a pause in typing, so that "5" on the way to "500" is not reported.
+export const ERROR_DELAY_MS = 1_200;
 
 /** A bill whose every field is valid and whose customer the provider knows. */
 export type Bill = {
@@ -37,12 +40,16 @@ export type BillForm = ReturnType<typeof useBillForm>;
 export function useBillForm(
   { category, previousBill, initialValues }: RootParamList["PayBill"],
   { items: providers, amountBoundsNgn: bounds }: BillProviderPage,
+  portfolio: PortfolioResponse,
 ) {
   const isPhone = isPhoneCategory(category);
-  const defaultValues = { ...getDefaultValues(previousBill), ...initialValues };
+  const defaultValues = {
+    ...getDefaultValues(previousBill),
+    ...(initialValues && { customerRef: initialValues.customerRef }),
+  };
   const { control, setValue } = useForm({
     defaultValues,
-    resolver: zodResolver(createBillSchema(category, bounds)),
+    resolver: zodResolver(createBillSchema(category)),
     mode: "onChange",
     delayError: ERROR_DELAY_MS,
   });
@@ -74,15 +81,22 @@ export function useBillForm(
   const plan = plansQuery.currentData?.items.find(
     ({ code }) => code === values.planCode,
   );
-  const typedAmount = bounds && parseBillAmount(values.amount, bounds);
-  const amount =
-    typedAmount && "amount" in typedAmount
-      ? typedAmount.amount
-      : plan?.priceNgn;
+  const entry = useAmountEntry(portfolio, "NGN", {
+    initialAmount: initialValues?.amount ?? previousBill?.amountNgn,
+  });
+  const amount = bounds ? entry.amount : (plan?.priceNgn ?? "0");
+  const amountError = validateAmount(
+    { ...entry, amount },
+    { ...bounds, source: entry.balance },
+  );
 
   const { customerName } = lookup;
   const bill: Bill | null =
-    provider && account && amount && (isPhone || customerName)
+    provider &&
+    account &&
+    isPositive(amount) &&
+    !amountError &&
+    (isPhone || customerName)
       ? { account, providerName: provider.name, customerName, plan, amount }
       : null;
 
@@ -96,7 +110,8 @@ export function useBillForm(
     lookup,
     plansQuery,
     plan,
-    amount,
+    entry,
+    amountError,
     bill,
   };
 }

@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { AmountHint } from "@/components/AmountHint";
+import { AmountCaption } from "@/components/AmountCaption";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { AmountShortcuts } from "@/components/AmountShortcuts";
@@ -122,8 +122,8 @@ export function UssdTab({
         />
         <OfflineBanner />
         {isOnline && (
-          <AmountHint
-            hint={terms ? describeTerms(terms) : ""}
+          <AmountCaption
+            helperText={terms ? describeTerms(terms) : ""}
             error={error ? describeError(error) : undefined}
           />
         )}

@@ -11,12 +11,11 @@ import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
+import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
-import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatCount, joinParts } from "@/utils/formatText";
 
@@ -35,9 +34,10 @@ type InvestmentFormProps = {
 };
 
 export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
-  const canPay = useCanPay();
+  const blocker = usePaymentBlocker();
   const isCompact = useIsCompactHeight();
   const form = useInvestmentForm(plan, portfolio);
+  const { entry } = form;
 
   return (
     <Screen
@@ -46,20 +46,20 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
       headerAction={
         <TextButton
           label="Max"
-          disabled={!isPositive(form.maximum)}
-          onPress={() => form.setText(form.maximum)}
+          disabled={!isPositive(entry.balance.available)}
+          onPress={() => entry.setAmount(entry.balance.available)}
         />
       }
       footer={
         <>
           <AmountKeypad
-            text={form.text}
-            decimals={FIAT_DECIMALS}
-            onChangeText={form.setText}
+            text={entry.text}
+            decimals={entry.decimals}
+            onChangeText={entry.changeText}
           />
           <Button
             label="Review investment"
-            disabled={!canPay || !form.isValid}
+            disabled={blocker !== undefined || !form.isValid}
             onPress={form.openReview}
           />
         </>
@@ -71,7 +71,11 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
         </MenuGroup>
       )}
       <PrincipalField form={form} portfolio={portfolio} />
-      {canPay ? <PayoutPreview form={form} /> : <PaymentsPausedBanner />}
+      {blocker ? (
+        <PaymentBlockerBanner blocker={blocker} />
+      ) : (
+        <PayoutPreview form={form} />
+      )}
       <ConfirmInvestmentSheet form={form} />
     </Screen>
   );
@@ -81,15 +85,16 @@ function PayoutPreview({ form }: { form: InvestmentFormState }) {
   if (form.planChangeError) {
     return <ErrorBanner error={form.planChangeError} />;
   }
-  return form.hasEnoughFunds ? (
+  if (form.amountError?.code === "insufficient_funds") {
+    return <AmountErrorBanner error={form.amountError} />;
+  }
+  return (
     <>
       <PayoutCard order={form.order} />
       <Text variant="caption" color="textMuted" align="center">
         You can withdraw early, without the interest.
       </Text>
     </>
-  ) : (
-    <InsufficientFundsBanner assetCode={form.order.currency} />
   );
 }
 
@@ -101,7 +106,7 @@ function ConfirmInvestmentSheet({ form }: { form: InvestmentFormState }) {
       isOpen={isOpen}
       payment={buildInvestmentPayment(order)}
       onClose={form.closeReview}
-      onRefused={form.handleRefusal}
+      onError={form.handleError}
     >
       <PayoutCard order={order}>
         <DetailRow label="Plan" value={describePlan(order.plan)} />

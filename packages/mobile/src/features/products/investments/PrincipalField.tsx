@@ -1,11 +1,10 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
-import { AmountHint } from "@/components/AmountHint";
+import { AmountCaption } from "@/components/AmountCaption";
 import { AmountInput } from "@/components/AmountInput";
 import { SourcePicker } from "@/components/SourcePicker";
 import { VStack } from "@/components/Stack";
 import { getBalance } from "@/hooks/usePortfolio";
-import { FIAT_DECIMALS } from "@/utils/currencies";
 import { formatCompactAmount } from "@/utils/formatAmount";
 
 import type { InvestmentFormState } from "./useInvestmentForm";
@@ -16,6 +15,7 @@ type PrincipalFieldProps = {
 };
 
 export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
+  const { entry, amountError } = form;
   const { currency } = form.order;
   const minimum = formatCompactAmount(form.minimum, currency);
 
@@ -23,23 +23,23 @@ export function PrincipalField({ form, portfolio }: PrincipalFieldProps) {
     <VStack align="center" gap="sm">
       <SourcePicker
         sheetTitle="Invest in"
-        source={getBalance(portfolio, currency)}
+        source={entry.balance}
         balances={[getBalance(portfolio, "USD"), getBalance(portfolio, "NGN")]}
         onSelect={(code) => form.setCurrency(code === "NGN" ? "NGN" : "USD")}
       />
       <AmountInput
         label="Amount to invest"
-        text={form.text}
+        text={entry.text}
         code={currency}
-        decimals={FIAT_DECIMALS}
-        hasError={!form.hasEnoughFunds}
-        onPaste={form.setText}
+        decimals={entry.decimals}
+        hasError={amountError?.code === "insufficient_funds"}
+        onPaste={entry.changeText}
       />
-      <AmountHint
-        hint={`Minimum ${minimum}`}
+      <AmountCaption
+        helperText={`Minimum ${minimum}`}
         error={
-          form.isBelowMinimum
-            ? `The minimum for this plan is ${minimum}.`
+          amountError?.code === "below_minimum"
+            ? amountError.message
             : undefined
         }
       />

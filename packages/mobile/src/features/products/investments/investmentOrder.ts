@@ -6,6 +6,7 @@ import type {
 
 import { getBalance } from "@/hooks/usePortfolio";
 import type { Payment } from "@/store/paymentSlice";
+import { findLargestHolding } from "@/utils/balances";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, truncateDecimal } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
@@ -28,16 +29,17 @@ export function getMinimum(
   return currency === "USD" ? plan.minUsd : (plan.minNgn ?? "0");
 }
 
-/** Prefers dollars, unless only the Naira balance reaches the plan's minimum. */
+/** Prefers dollars if they reach the plan's minimum, and otherwise the more valuable balance. */
 export function chooseInitialCurrency(
   plan: InvestmentPlanResponse,
   portfolio: PortfolioResponse,
 ): InvestmentCurrency {
-  const reachesMinimum = (currency: InvestmentCurrency) =>
-    Decimal(getBalance(portfolio, currency).available).gte(
-      getMinimum(plan, currency),
-    );
-  return !reachesMinimum("USD") && reachesMinimum("NGN") ? "NGN" : "USD";
+  const dollars = getBalance(portfolio, "USD");
+  if (Decimal(dollars.available).gte(plan.minUsd)) {
+    return "USD";
+  }
+  const naira = getBalance(portfolio, "NGN");
+  return findLargestHolding([dollars, naira]) === naira ? "NGN" : "USD";
 }
 
 /** Simple interest over the term, rounded down once, as the server pays it. */
@@ -64,7 +66,7 @@ export function buildInvestmentPayment({
       planVersion: plan.version,
       principal,
       currency,
-    } satisfies Omit<InvestmentRequest, "pin">,
+    },
     resourceType: "investment",
     description: `${formatAmount(principal, currency)} into ${plan.name}`,
   };

@@ -6,9 +6,9 @@ import {
 } from "@canji/api-client";
 import { useState } from "react";
 
-import { getBalance } from "@/hooks/usePortfolio";
-import { isPositive, parseKeypadText } from "@/utils/decimal";
-import { formatInputText } from "@/utils/formatAmount";
+import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { validateAmount } from "@/features/money/amounts/validateAmount";
+import { formatCompactAmount } from "@/utils/formatAmount";
 
 import { chooseInitialCurrency, getMinimum } from "./investmentOrder";
 
@@ -16,45 +16,43 @@ export function useInvestmentForm(
   plan: InvestmentPlanResponse,
   portfolio: PortfolioResponse,
 ) {
-  const [text, setText] = useState("");
   const [currency, setCurrency] = useState(() =>
     chooseInitialCurrency(plan, portfolio),
   );
-  const principal = parseKeypadText(text);
-  const order = { plan, currency, principal: principal.toFixed() };
+  const entry = useAmountEntry(portfolio, currency);
+  const order = { plan, currency, principal: entry.amount };
 
-  // A copy of the order, so that a plan that reloads cannot change the open sheet.
+  // The review holds a copy of the order, so that a plan that reloads cannot change the open sheet.
   const [review, setReview] = useState({ order, isOpen: false });
   const [planChangeError, setPlanChangeError] = useState<ApiError>();
   const closeReview = () =>
     setReview((current) => ({ ...current, isOpen: false }));
 
-  const { available } = getBalance(portfolio, currency);
   const minimum = getMinimum(plan, currency);
-  const isBelowMinimum = isPositive(text) && principal.lt(minimum);
-  const hasEnoughFunds = principal.lte(available);
+  const amountError = validateAmount(entry, {
+    minimum,
+    messages: {
+      below_minimum: `The minimum for this plan is ${formatCompactAmount(minimum, currency)}.`,
+    },
+    source: entry.balance,
+  });
 
   return {
-    text,
-    setText: (nextText: string) => {
-      setPlanChangeError(undefined);
-      setText(nextText);
-    },
+    entry,
     setCurrency,
     order,
     minimum,
-    maximum: formatInputText(available, currency),
-    isBelowMinimum,
-    hasEnoughFunds,
-    isValid: isPositive(text) && !isBelowMinimum && hasEnoughFunds,
+    amountError,
+    isValid: entry.hasAmount && !amountError,
     review,
-    planChangeError,
+    planChangeError:
+      order.principal === review.order.principal ? planChangeError : undefined,
     closeReview,
     openReview: () => {
       setPlanChangeError(undefined);
       setReview({ order, isOpen: true });
     },
-    handleRefusal: (error: ApiError) => {
+    handleError: (error: ApiError) => {
       if (hasErrorCode(error, "plan_changed")) {
         setPlanChangeError(error);
         closeReview();

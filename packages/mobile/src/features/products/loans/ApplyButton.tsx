@@ -1,4 +1,3 @@
-import type { LoanRequest } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
@@ -36,7 +35,7 @@ export function ApplyButton({
         onClose={() => setIsConfirming(false)}
         payment={{
           path: "/v1/loans",
-          body: { principalNgn, tenorDays } satisfies Omit<LoanRequest, "pin">,
+          body: { principalNgn, tenorDays },
           resourceType: "loan",
           description: `${formatNaira(principalNgn)} loan application`,
         }}

@@ -1,5 +1,3 @@
-import type { LoanRepaymentRequest } from "@canji/api-client";
-
 import { IconBadge } from "@/components/Badge";
 import { AmountRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
@@ -11,7 +9,7 @@ import {
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 
-import type { Repayment } from "./loanRepayment";
+import { getRepaymentRequirements, type Repayment } from "./loanRepayment";
 
 export function ConfirmRepaymentSheet({
   repayment: { loan, amount, outstandingAfter },
@@ -19,10 +17,7 @@ export function ConfirmRepaymentSheet({
 }: Omit<SheetProps, "title"> & { repayment: Repayment }) {
   const payment: Payment = {
     path: "/v1/loan-repayments",
-    body: { loanId: loan.id, amount } satisfies Omit<
-      LoanRepaymentRequest,
-      "pin"
-    >,
+    body: { loanId: loan.id, amount },
     resourceType: "transaction",
     description: `${formatAmount(amount, "NGN")} towards your loan`,
   };
@@ -32,6 +27,7 @@ export function ConfirmRepaymentSheet({
       {...sheetProps}
       title="Confirm repayment"
       payment={payment}
+      requirements={getRepaymentRequirements(loan)}
     >
       <PaymentSummary
         leading={<IconBadge icon="creditCard" />}

@@ -1,7 +1,7 @@
 import type { LoanEligibilityResponse } from "@canji/api-client";
 import { useState, type ReactNode } from "react";
 
-import { AmountHint } from "@/components/AmountHint";
+import { AmountCaption } from "@/components/AmountCaption";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { AmountShortcuts } from "@/components/AmountShortcuts";
@@ -126,8 +126,8 @@ function PrincipalInput({
         onPress={() => onEdit(text)}
         onPaste={onEdit}
       />
-      <AmountHint
-        hint={
+      <AmountCaption
+        helperText={
           isEditing
             ? `Minimum ${formatNaira(minimumNgn)}`
             : "Tap the amount to change it"

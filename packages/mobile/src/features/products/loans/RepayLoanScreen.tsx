@@ -2,7 +2,6 @@ import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { CardListSkeleton } from "@/components/Skeleton";
-import { getBalance } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
 
 import { REPAYMENT_TITLE, RepaymentForm } from "./RepaymentForm";
@@ -14,12 +13,7 @@ export function RepayLoanScreen({ route }: ScreenProps<"RepayLoan">) {
 
   return loan ? (
     <PortfolioGate title={REPAYMENT_TITLE}>
-      {(portfolio) => (
-        <RepaymentForm
-          loan={loan}
-          available={getBalance(portfolio, "NGN").available}
-        />
-      )}
+      {(portfolio) => <RepaymentForm loan={loan} portfolio={portfolio} />}
     </PortfolioGate>
   ) : (
     <Screen title={REPAYMENT_TITLE}>

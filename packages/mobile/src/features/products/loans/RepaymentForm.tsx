@@ -1,13 +1,12 @@
-import type { LoanResponse } from "@canji/api-client";
+import type { LoanResponse, PortfolioResponse } from "@canji/api-client";
 import { useState } from "react";
 
-import { AmountHint } from "@/components/AmountHint";
+import { AmountCaption } from "@/components/AmountCaption";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { AmountShortcuts } from "@/components/AmountShortcuts";
 import { AmountText } from "@/components/AmountText";
 import { IconBadge } from "@/components/Badge";
-import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { AmountRow } from "@/components/DetailList";
@@ -16,30 +15,33 @@ import { MenuGroup } from "@/components/Menu";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
-import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
+import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { FIAT_DECIMALS } from "@/utils/currencies";
 import { formatDate } from "@/utils/formatDate";
 
 import { ConfirmRepaymentSheet } from "./ConfirmRepaymentSheet";
 import {
   calculateRepaidShare,
   evaluateRepayment,
+  getRepaymentRequirements,
   listRepaymentShortcuts,
   type Repayment,
 } from "./loanRepayment";
 
 export const REPAYMENT_TITLE = "Repay your loan";
 
-type RepaymentFormProps = { loan: LoanResponse; available: string };
+type RepaymentFormProps = { loan: LoanResponse; portfolio: PortfolioResponse };
 
-export function RepaymentForm({ loan, available }: RepaymentFormProps) {
-  const isOnline = useIsOnline();
+export function RepaymentForm({ loan, portfolio }: RepaymentFormProps) {
+  const blocker = usePaymentBlocker(getRepaymentRequirements(loan));
   const isCompact = useIsCompactHeight();
-  const [text, setText] = useState("");
+  const entry = useAmountEntry(portfolio, "NGN");
+  const { available } = entry.balance;
   const [isConfirming, setIsConfirming] = useState(false);
-  const repayment = evaluateRepayment(text, loan, available);
+  const repayment = evaluateRepayment(entry, loan);
 
   return (
     <Screen
@@ -49,17 +51,17 @@ export function RepaymentForm({ loan, available }: RepaymentFormProps) {
         <>
           <AmountShortcuts
             shortcuts={listRepaymentShortcuts(loan, available)}
-            text={text}
-            onChangeText={setText}
+            text={entry.text}
+            onChangeText={entry.changeText}
           />
           <AmountKeypad
-            text={text}
-            decimals={FIAT_DECIMALS}
-            onChangeText={setText}
+            text={entry.text}
+            decimals={entry.decimals}
+            onChangeText={entry.changeText}
           />
           <Button
             label="Review repayment"
-            disabled={!isOnline || !repayment.isValid}
+            disabled={!entry.hasAmount || Boolean(blocker ?? repayment.error)}
             onPress={() => setIsConfirming(true)}
           />
         </>
@@ -69,18 +71,18 @@ export function RepaymentForm({ loan, available }: RepaymentFormProps) {
       <VStack gap="xs">
         <AmountInput
           label="Amount to repay"
-          text={text}
+          text={entry.text}
           code="NGN"
-          decimals={FIAT_DECIMALS}
-          hasError={repayment.exceedsOutstanding || repayment.exceedsAvailable}
-          onPaste={setText}
+          decimals={entry.decimals}
+          hasError={repayment.error !== undefined}
+          onPaste={entry.changeText}
         />
-        <BalanceHint available={available} repayment={repayment} />
+        <BalanceCaption available={available} repayment={repayment} />
       </VStack>
-      {isOnline ? (
-        <RepaymentPreview repayment={repayment} />
+      {blocker ? (
+        <PaymentBlockerBanner blocker={blocker} />
       ) : (
-        <OfflineBanner />
+        <RepaymentPreview repayment={repayment} />
       )}
       <ConfirmRepaymentSheet
         repayment={repayment}
@@ -113,16 +115,16 @@ function DebtCard({
   );
 }
 
-function BalanceHint({
+function BalanceCaption({
   available,
-  repayment: { exceedsOutstanding },
+  repayment: { error },
 }: {
   available: string;
   repayment: Repayment;
 }) {
   return (
-    <AmountHint
-      hint={
+    <AmountCaption
+      helperText={
         <>
           <AmountText
             amount={available}
@@ -133,13 +135,13 @@ function BalanceHint({
           available
         </>
       }
-      error={exceedsOutstanding ? "That’s more than you owe." : undefined}
+      error={error?.code === "above_maximum" ? error.message : undefined}
     />
   );
 }
 
 function RepaymentPreview({
-  repayment: { loan, outstandingAfter, exceedsAvailable },
+  repayment: { loan, outstandingAfter, error },
 }: {
   repayment: Repayment;
 }) {
@@ -148,8 +150,8 @@ function RepaymentPreview({
     outstanding: outstandingAfter,
   });
 
-  return exceedsAvailable ? (
-    <InsufficientFundsBanner assetCode="NGN" />
+  return error?.code === "insufficient_funds" ? (
+    <AmountErrorBanner error={error} />
   ) : (
     <Card isOutlined gap="sm">
       <AmountRow label="Left after this" amount={outstandingAfter} code="NGN" />

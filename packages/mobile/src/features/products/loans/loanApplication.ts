@@ -4,13 +4,9 @@ import type {
 } from "@canji/api-client";
 
 import type { AmountShortcut } from "@/components/AmountShortcuts";
+import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import {
-  Decimal,
-  isPositive,
-  parseKeypadText,
-  truncateDecimal,
-} from "@/utils/decimal";
+import { Decimal, parseKeypadText, truncateDecimal } from "@/utils/decimal";
 import { formatInputText, formatNaira } from "@/utils/formatAmount";
 
 /** The fields that an application shares with a `LoanResponse`. */
@@ -54,15 +50,17 @@ export function validatePrincipal(
   text: string,
   { minimumNgn, limitNgn }: LoanEligibilityResponse,
 ): string | undefined {
-  if (!isPositive(text)) {
-    return undefined;
-  }
-  if (Decimal(text).lt(minimumNgn)) {
-    return `The smallest loan is ${formatNaira(minimumNgn)}.`;
-  }
-  return Decimal(text).gt(limitNgn)
-    ? `That’s over your limit of ${formatNaira(limitNgn)}.`
-    : undefined;
+  return validateAmount(
+    { amount: parseKeypadText(text).toFixed(), assetCode: "NGN" },
+    {
+      minimum: minimumNgn,
+      maximum: limitNgn,
+      messages: {
+        below_minimum: `The smallest loan is ${formatNaira(minimumNgn)}.`,
+        above_maximum: `That’s over your limit of ${formatNaira(limitNgn)}.`,
+      },
+    },
+  )?.message;
 }
 
 export function listPrincipalShortcuts({

@@ -1,7 +1,10 @@
 import type { LoanResponse } from "@canji/api-client";
 
 import type { AmountShortcut } from "@/components/AmountShortcuts";
-import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
+import type { AmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { validateAmount } from "@/features/money/amounts/validateAmount";
+import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
+import { Decimal, isPositive } from "@/utils/decimal";
 import { formatInputText } from "@/utils/formatAmount";
 
 export type Repayment = ReturnType<typeof evaluateRepayment>;
@@ -10,25 +13,29 @@ export function isRepayable({ status }: LoanResponse): boolean {
   return status === "disbursed" || status === "overdue";
 }
 
-/** Checks keypad `text` against what is owed and what the wallet holds. */
-export function evaluateRepayment(
-  text: string,
+export function getRepaymentRequirements(
   loan: LoanResponse,
-  available: string,
-) {
-  const { outstanding } = loan;
-  const amount = parseKeypadText(text);
-  const exceedsOutstanding = amount.gt(outstanding);
-  const exceedsAvailable = !exceedsOutstanding && amount.gt(available);
+): PaymentRequirements {
+  return {
+    allowsFrozen: true,
+    unavailableMessage: isRepayable(loan)
+      ? undefined
+      : "This loan is already repaid. You owe nothing.",
+  };
+}
+
+/** Checks `entry` against what is owed and what the wallet holds. */
+export function evaluateRepayment(entry: AmountEntry, loan: LoanResponse) {
+  const remainder = Decimal(loan.outstanding).minus(entry.amount);
   return {
     loan,
-    amount: amount.toFixed(),
-    outstandingAfter: exceedsOutstanding
-      ? "0"
-      : Decimal(outstanding).minus(amount).toFixed(),
-    exceedsOutstanding,
-    exceedsAvailable,
-    isValid: amount.gt(0) && !exceedsOutstanding && !exceedsAvailable,
+    amount: entry.amount,
+    outstandingAfter: remainder.gt(0) ? remainder.toFixed() : "0",
+    error: validateAmount(entry, {
+      maximum: loan.outstanding,
+      messages: { above_maximum: "That’s more than you owe." },
+      source: entry.balance,
+    }),
   };
 }
 

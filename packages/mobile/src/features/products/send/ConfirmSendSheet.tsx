@@ -1,8 +1,4 @@
-import type {
-  AssetCode,
-  ParsedAddressResponse,
-  SendRequest,
-} from "@canji/api-client";
+import type { AssetCode, ParsedAddressResponse } from "@canji/api-client";
 
 import { DetailRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
@@ -39,7 +35,7 @@ export function ConfirmSendSheet({
       network: getNetwork(coin),
       address,
       amount,
-    } satisfies Omit<SendRequest, "pin">,
+    },
     resourceType: "transaction",
     description: `${formatAmount(amount, assetCode)} to ${savedLabel ?? shortenIdentifier(address)}`,
   };
@@ -50,6 +46,7 @@ export function ConfirmSendSheet({
       title="Confirm send"
       titleAccessory={<StatusTag label="Can’t be undone" tone="warning" />}
       payment={payment}
+      requirements={{ assetCodes: [assetCode] }}
     >
       <ReviewCard entry={entry}>
         <VStack>

@@ -10,8 +10,8 @@ import { AddressBookPicker } from "@/features/money/addressBook/AddressBookPicke
 import { AddressField } from "@/features/money/addresses/AddressField";
 import { NetworkField } from "@/features/money/addresses/NetworkField";
 import { AmountField } from "@/features/money/amounts/AmountField";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { ConfirmSendSheet, NetworkFeeRow } from "./ConfirmSendSheet";
@@ -19,11 +19,11 @@ import { useSendForm, type SendFormOptions } from "./useSendForm";
 
 export function SendCoinForm(options: SendFormOptions) {
   const navigation = useAppNavigation();
-  const canPay = useCanPay();
   const form = useSendForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
   const { coin, entry, addressCheck } = form;
   const { assetCode } = coin;
+  const blocker = usePaymentBlocker({ assetCodes: [assetCode] });
 
   return (
     <Screen
@@ -31,12 +31,12 @@ export function SendCoinForm(options: SendFormOptions) {
       footer={
         <Button
           label="Confirm"
-          disabled={!canPay || !form.isValid}
+          disabled={blocker !== undefined || !form.isValid}
           onPress={() => setIsReviewing(true)}
         />
       }
     >
-      <PaymentsPausedBanner />
+      <PaymentBlockerBanner blocker={blocker} />
       <NetworkField
         portfolio={options.portfolio}
         coin={coin}
@@ -52,7 +52,7 @@ export function SendCoinForm(options: SendFormOptions) {
       </AddressField>
       <AmountField
         entry={entry}
-        maximum={coin.available}
+        maximum={form.maximum}
         error={form.amountError}
       />
       <VStack gap="sm">

@@ -5,7 +5,8 @@ import { Screen } from "@/components/Screen";
 import { VStack, HStack } from "@/components/Stack";
 import { Tile } from "@/components/Tile";
 import { getDefaultCoin } from "@/features/money/addresses/coins";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 import { RecentRecipients } from "./RecentRecipients";
@@ -19,9 +20,10 @@ export function SendMenu({
   assetCode?: AssetCode;
 }) {
   const navigation = useAppNavigation();
+  const blocker = usePaymentBlocker();
   return (
     <Screen title="Send" gap="edge">
-      <PaymentsPausedBanner />
+      <PaymentBlockerBanner blocker={blocker} />
       <VStack gap="md">
         <HStack gap="md">
           <Tile

@@ -7,7 +7,7 @@ import { SendMenu } from "./SendMenu";
 
 /** A coin opens its address form. Anything else first asks where the money goes. */
 export function SendScreen({ route }: ScreenProps<"Send">) {
-  const { assetCode, address = "" } = route.params ?? {};
+  const { assetCode, address = "", amount } = route.params ?? {};
   return (
     <PortfolioGate title="Send">
       {(portfolio) =>
@@ -16,6 +16,7 @@ export function SendScreen({ route }: ScreenProps<"Send">) {
             portfolio={portfolio}
             initialAsset={assetCode}
             initialAddress={address}
+            initialAmount={amount}
           />
         ) : (
           <SendMenu portfolio={portfolio} assetCode={assetCode} />

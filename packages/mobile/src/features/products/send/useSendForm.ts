@@ -3,26 +3,31 @@ import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAddressCheck } from "@/features/money/addresses/useAddressCheck";
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import {
+  getMaximumAmount,
+  validateAmount,
+} from "@/features/money/amounts/validateAmount";
 import { getBalance } from "@/hooks/usePortfolio";
-import { Decimal, isPositive } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
 
 export type SendFormOptions = {
   portfolio: PortfolioResponse;
   initialAsset: AssetCode;
   initialAddress: string;
+  initialAmount?: string;
 };
 
 export function useSendForm({
   portfolio,
   initialAsset,
   initialAddress,
+  initialAmount,
 }: SendFormOptions) {
   const [assetCode, setAssetCode] = useState(initialAsset);
   const [addressText, setAddressText] = useState(initialAddress);
   const coin = getBalance(portfolio, assetCode);
   const addressCheck = useAddressCheck(coin, addressText);
-  const entry = useAmountEntry(coin, portfolio.baseCurrency);
+  const entry = useAmountEntry(portfolio, assetCode, { initialAmount });
 
   const requestedAmount = addressCheck.result?.amount;
   const applyRequestedAmount = useEffectEvent(entry.setAmount);
@@ -33,12 +38,13 @@ export function useSendForm({
   }, [requestedAmount]);
 
   const minimum = coin.asset.minimumSend ?? "0";
-  const hasAmount = isPositive(entry.amount);
-  const minimumError =
-    hasAmount && Decimal(entry.amount).lt(minimum)
-      ? `The least you can send is ${formatAmount(minimum, assetCode)}.`
-      : undefined;
-  const amountError = entry.error ?? minimumError;
+  const amountError = validateAmount(entry, {
+    minimum,
+    messages: {
+      below_minimum: `The least you can send is ${formatAmount(minimum, assetCode)}.`,
+    },
+    source: coin,
+  });
 
   return {
     coin,
@@ -48,8 +54,10 @@ export function useSendForm({
     addressCheck,
     entry,
     minimum,
+    maximum: getMaximumAmount(coin),
     amountError,
     hasChanges: addressText !== initialAddress || entry.text !== "",
-    isValid: addressCheck.result !== undefined && hasAmount && !amountError,
+    isValid:
+      addressCheck.result !== undefined && entry.hasAmount && !amountError,
   };
 }

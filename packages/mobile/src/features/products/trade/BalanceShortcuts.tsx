@@ -7,7 +7,7 @@ import type { Trade } from "./useTrade";
 const PERCENTAGES = [25, 50, 75];
 
 export function BalanceShortcuts({
-  trade: { form, setForm, balances },
+  trade: { form, entry, enterAmount, balances },
 }: {
   trade: Trade;
 }) {
@@ -23,15 +23,16 @@ export function BalanceShortcuts({
     })),
     { label: "Max", text: formatInputText(available, assetCode) },
   ];
-  const isTypingSource = form.typedSide === "from" && !form.isTypedInBase;
 
   return (
     <AmountShortcuts
       shortcuts={shortcuts}
-      text={isTypingSource ? form.text : ""}
-      onChangeText={(text) =>
-        setForm({ ...form, typedSide: "from", isTypedInBase: false, text })
+      text={
+        form.typedSide === "from"
+          ? formatInputText(entry.amount, assetCode)
+          : ""
       }
+      onChangeText={(text) => enterAmount("from", text)}
     />
   );
 }

@@ -32,36 +32,26 @@ export function TradeAmountCard({
   side,
   onPickAsset,
 }: TradeAmountCardProps) {
-  const { form, setForm, baseCurrency } = trade;
+  const { form, entry, enterAmount } = trade;
+  const { baseCurrency } = entry;
   const balance = trade.balances[side];
   const { assetCode, asset } = balance;
   const conversion = useBaseConversion(balance);
   const isCompact = useIsCompactHeight();
   const isTyped = form.typedSide === side;
-  const isInBase = isTyped && form.isTypedInBase;
+  const isInBase = isTyped && entry.isInBase;
 
   const amount = trade.amounts[side];
   const assetText = isFiat(assetCode)
     ? amount
     : truncateDecimal(amount, LIST_DECIMALS);
   const quotedText = isPositive(amount) ? assetText : "";
-  const baseText = conversion?.convertToBase(amount) ?? "0";
-  const equivalentText = isInBase ? assetText : baseText;
-
-  function startTyping(text: string, isTypedInBase: boolean) {
-    setForm({
-      ...form,
-      typedSide: side,
-      isTypedInBase,
-      text: isPositive(text) ? text : "",
-    });
-  }
 
   const equivalent = conversion && assetCode !== baseCurrency && (
     <EquivalentToggle
-      amount={equivalentText}
+      amount={isInBase ? amount : conversion.convertToBase(amount)}
       code={isInBase ? assetCode : baseCurrency}
-      onPress={() => startTyping(equivalentText, !isInBase)}
+      onPress={() => enterAmount(side, amount, !isInBase)}
     />
   );
 
@@ -81,13 +71,15 @@ export function TradeAmountCard({
           <AmountInput
             label={LABELS[side]}
             variant="amount"
-            text={isTyped ? form.text : quotedText}
+            text={isTyped ? entry.text : quotedText}
             code={isInBase ? baseCurrency : assetCode}
             decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
             isActive={isTyped}
-            hasError={side === "from" && !trade.hasEnoughFunds}
-            onPress={() => !isTyped && startTyping("", false)}
-            onPaste={(text) => startTyping(text, isInBase)}
+            hasError={side === "from" && trade.amountError !== undefined}
+            onPress={() => !isTyped && enterAmount(side, "0")}
+            onPaste={
+              isTyped ? entry.changeText : (text) => enterAmount(side, text)
+            }
           />
         </VStack>
         <Chip

@@ -16,7 +16,7 @@ export function TradeAmounts({
   trade: Trade;
   balances: BalanceResponse[];
 }) {
-  const { form, setForm } = trade;
+  const { form, changeForm } = trade;
   const [picker, setPicker] = useState<{ side: TradeSide; isOpen: boolean }>({
     side: "from",
     isOpen: false,
@@ -29,7 +29,7 @@ export function TradeAmounts({
         side="from"
         onPickAsset={() => setPicker({ side: "from", isOpen: true })}
       />
-      <FlipButton onPress={() => setForm(flipAssets(form))} />
+      <FlipButton onPress={() => changeForm(flipAssets(form))} />
       <TradeAmountCard
         trade={trade}
         side="to"
@@ -41,7 +41,7 @@ export function TradeAmounts({
         balances={balances}
         value={form.assets[picker.side]}
         onSelect={(assetCode) =>
-          setForm(selectAsset(form, picker.side, assetCode))
+          changeForm(selectAsset(form, picker.side, assetCode))
         }
         onClose={() => setPicker({ ...picker, isOpen: false })}
       />

@@ -5,9 +5,9 @@ import { Button } from "@/components/Button";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { ConfirmQuoteSheet } from "@/features/money/quotes/ConfirmQuoteSheet";
 import { LiveQuoteTerms } from "@/features/money/quotes/LiveQuoteTerms";
 import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
@@ -48,25 +48,25 @@ function TradeEntry({
   params: RootParamList["Trade"];
   portfolio: PortfolioResponse;
 }) {
-  const canPay = useCanPay();
   const isCompact = useIsCompactHeight();
   const trade = useTrade(params, portfolio);
-  const { form, setForm, liveQuote, hasEnoughFunds } = trade;
+  const { form, changeForm, entry, amountError, liveQuote } = trade;
+  const requirements = { assetCodes: [form.assets.from, form.assets.to] };
+  const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
 
-  /** Returns the reason why the trade cannot be reviewed. */
-  function renderRefusal() {
-    if (!canPay) {
-      return <PaymentsPausedBanner />;
+  function renderErrorBanner() {
+    if (blocker) {
+      return <PaymentBlockerBanner blocker={blocker} />;
     }
-    if (!hasEnoughFunds) {
-      return <InsufficientFundsBanner assetCode={form.assets.from} />;
+    if (amountError) {
+      return <AmountErrorBanner error={amountError} />;
     }
     return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
   }
 
-  const refusal = renderRefusal();
-  const showsShortcuts = !isCompact || !refusal;
+  const errorBanner = renderErrorBanner();
+  const showsShortcuts = !isCompact || !errorBanner;
 
   return (
     <Screen
@@ -76,30 +76,33 @@ function TradeEntry({
         <SegmentedControl
           segments={TYPE_SEGMENTS}
           value={form.type}
-          onChange={(type) => setForm(changeType(form, type))}
+          onChange={(type) =>
+            changeForm(changeType(form, type, portfolio.balances))
+          }
         />
       }
       footer={
         <>
           {showsShortcuts && <BalanceShortcuts trade={trade} />}
           <AmountKeypad
-            text={form.text}
-            decimals={trade.typedDecimals}
-            onChangeText={(text) => setForm({ ...form, text })}
+            text={entry.text}
+            decimals={entry.decimals}
+            onChangeText={entry.changeText}
           />
           <Button
             label={`Review ${TRADE_NOUNS[form.type]}`}
-            disabled={!liveQuote.quote || Boolean(refusal)}
+            disabled={!liveQuote.quote || Boolean(errorBanner)}
             onPress={review.openReview}
           />
         </>
       }
     >
       <TradeAmounts trade={trade} balances={portfolio.balances} />
-      {refusal ?? <LiveQuoteTerms liveQuote={liveQuote} />}
+      {errorBanner ?? <LiveQuoteTerms liveQuote={liveQuote} />}
       <ConfirmQuoteSheet
         title={`Confirm ${TRADE_NOUNS[form.type]}`}
         review={review}
+        requirements={requirements}
         buildPayment={buildTradePayment}
         renderPasskeyButton={(props) =>
           review.reviewedQuote && (

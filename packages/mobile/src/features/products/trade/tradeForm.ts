@@ -1,8 +1,8 @@
 import type { AssetCode, BalanceResponse, TradeType } from "@canji/api-client";
 
-import { compareBaseValues } from "@/utils/balances";
+import type { RootParamList } from "@/routes";
+import { findLargestHolding } from "@/utils/balances";
 import { isCoin } from "@/utils/currencies";
-import { isPositive } from "@/utils/decimal";
 
 export type TradeSide = "from" | "to";
 
@@ -11,44 +11,35 @@ export type TradeForm = {
   assets: Record<TradeSide, AssetCode>;
   /** The side whose amount the user is typing. The quote supplies the other. */
   typedSide: TradeSide;
-  isTypedInBase: boolean;
-  text: string;
 };
 
-const EMPTY_AMOUNT = {
-  typedSide: "from",
-  isTypedInBase: false,
-  text: "",
-} as const;
-
-/** Starts on `assetCode`, or else on the most valuable holding other than Naira. */
+/** Starts on `assetCode`, or else on the most valuable tradable holding other than Naira. */
 export function createTradeForm(
-  {
-    type,
-    assetCode,
-    amount = "",
-  }: { type: TradeType; assetCode?: AssetCode; amount?: string },
+  { type, assetCode }: RootParamList["Trade"],
   balances: BalanceResponse[],
 ): TradeForm {
-  const [largestHolding] = balances
-    .filter(
-      (balance) => balance.assetCode !== "NGN" && isPositive(balance.available),
-    )
-    .filter((balance) => type === "swap" || isCoin(balance.assetCode))
-    .sort(compareBaseValues);
-  const source = assetCode ?? largestHolding?.assetCode ?? "NGN";
-  const assets = {
-    from: source,
-    to: source === "NGN" ? "BTC" : "NGN",
-  } as const;
-  return {
-    ...changeType({ ...EMPTY_AMOUNT, type: "swap", assets }, type),
-    text: amount,
-  };
+  const largestHolding = findLargestHolding(
+    balances.filter((balance) =>
+      type === "swap" ? balance.assetCode !== "NGN" : isCoin(balance.assetCode),
+    ),
+  );
+  const from = assetCode ?? largestHolding?.assetCode ?? "NGN";
+  const to = from === "NGN" ? getFirstEnabledCoin(balances) : "NGN";
+  return changeType(
+    { type: "swap", assets: { from, to }, typedSide: "from" },
+    type,
+    balances,
+  );
 }
 
-export function changeType(form: TradeForm, type: TradeType): TradeForm {
-  const coin = [form.assets.from, form.assets.to].find(isCoin) ?? "BTC";
+export function changeType(
+  form: TradeForm,
+  type: TradeType,
+  balances: BalanceResponse[],
+): TradeForm {
+  const coin =
+    [form.assets.from, form.assets.to].find(isCoin) ??
+    getFirstEnabledCoin(balances);
   switch (type) {
     case "buy":
       return replaceAssets({ ...form, type }, { from: "NGN", to: coin });
@@ -66,9 +57,7 @@ export function flipAssets(form: TradeForm): TradeForm {
     ...form,
     type: flippedTypes[form.type],
     assets: { from: form.assets.to, to: form.assets.from },
-    ...(form.text === ""
-      ? EMPTY_AMOUNT
-      : { typedSide: getOppositeSide(form.typedSide) }),
+    typedSide: getOppositeSide(form.typedSide),
   };
 }
 
@@ -96,7 +85,18 @@ function replaceAssets(
 ): TradeForm {
   const keepsTypedAsset =
     assets[form.typedSide] === form.assets[form.typedSide];
-  return { ...form, assets, ...(!keepsTypedAsset && EMPTY_AMOUNT) };
+  return {
+    ...form,
+    assets,
+    typedSide: keepsTypedAsset ? form.typedSide : "from",
+  };
+}
+
+function getFirstEnabledCoin(balances: BalanceResponse[]): AssetCode {
+  return (
+    balances.find(({ assetCode, enabled }) => enabled && isCoin(assetCode))
+      ?.assetCode ?? "BTC"
+  );
 }
 
 function getOppositeSide(side: TradeSide): TradeSide {

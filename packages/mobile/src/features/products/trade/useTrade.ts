@@ -1,14 +1,13 @@
 import type { PortfolioResponse } from "@canji/api-client";
 import { useState } from "react";
 
+import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { useLiveQuote } from "@/features/money/quotes/useLiveQuote";
-import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
 
-import { createTradeForm, type TradeForm } from "./tradeForm";
+import { createTradeForm, type TradeForm, type TradeSide } from "./tradeForm";
 
 export type Trade = ReturnType<typeof useTrade>;
 
@@ -16,51 +15,56 @@ export function useTrade(
   params: RootParamList["Trade"],
   portfolio: PortfolioResponse,
 ) {
-  // A base-currency value converts at the prices of the last edit, so a refresh keeps the quote.
-  const [{ form, editedPortfolio }, setState] = useState(() => ({
-    form: createTradeForm(params, portfolio.balances),
-    editedPortfolio: portfolio,
-  }));
-  const typedBalance = getBalance(editedPortfolio, form.assets[form.typedSide]);
-  const conversion = useBaseConversion(typedBalance);
-  const typedAmount = form.isTypedInBase
-    ? (conversion?.convertFromBase(form.text) ?? "0")
-    : parseKeypadText(form.text).toFixed();
+  const [form, setForm] = useState(() =>
+    createTradeForm(params, portfolio.balances),
+  );
+  const { type, assets, typedSide } = form;
+  // Rounding up keeps a typed ₦100 from falling below the minimum of ₦100.
+  const entry = useAmountEntry(portfolio, assets[typedSide], {
+    initialAmount: params.amount,
+    roundsUp: true,
+  });
+  const balances = {
+    from: getBalance(portfolio, assets.from),
+    to: getBalance(portfolio, assets.to),
+  };
 
   const liveQuote = useLiveQuote(
-    isPositive(typedAmount)
+    entry.hasAmount && balances.from.enabled && balances.to.enabled
       ? {
-          type: form.type,
-          fromAsset: form.assets.from,
-          toAsset: form.assets.to,
-          ...(form.typedSide === "from"
-            ? { fromAmount: typedAmount }
-            : { toAmount: typedAmount }),
+          type,
+          fromAsset: assets.from,
+          toAsset: assets.to,
+          ...(typedSide === "from"
+            ? { fromAmount: entry.amount }
+            : { toAmount: entry.amount }),
         }
       : null,
   );
-
-  const balances = {
-    from: getBalance(portfolio, form.assets.from),
-    to: getBalance(portfolio, form.assets.to),
-  };
   const amounts = {
     from: liveQuote.quote?.fromAmount ?? "0",
     to: liveQuote.quote?.toAmount ?? "0",
-    [form.typedSide]: typedAmount,
+    [typedSide]: entry.amount,
   };
+
+  /** Moves the keypad to `side`, and fills that side with `amount` of its asset. */
+  function enterAmount(side: TradeSide, amount: string, isInBase = false) {
+    setForm({ ...form, typedSide: side });
+    entry.setAmount(amount, { assetCode: assets[side], isInBase });
+  }
 
   return {
     form,
-    setForm: (nextForm: TradeForm) =>
-      setState({ form: nextForm, editedPortfolio: portfolio }),
-    baseCurrency: editedPortfolio.baseCurrency,
+    changeForm: (nextForm: TradeForm) =>
+      setForm(entry.hasAmount ? nextForm : { ...nextForm, typedSide: "from" }),
+    entry,
+    enterAmount,
     balances,
     amounts,
-    typedDecimals: form.isTypedInBase
-      ? FIAT_DECIMALS
-      : typedBalance.asset.decimals,
-    hasEnoughFunds: Decimal(amounts.from).lte(balances.from.available),
+    amountError: validateAmount(entry, {
+      source: balances.from,
+      cost: amounts.from,
+    }),
     liveQuote,
   };
 }

@@ -1,4 +1,4 @@
-import type { RecipientResponse, TransferRequest } from "@canji/api-client";
+import type { RecipientResponse } from "@canji/api-client";
 
 import { DetailRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
@@ -31,7 +31,7 @@ export function ConfirmTransferSheet({
       assetCode,
       amount,
       note,
-    } satisfies Omit<TransferRequest, "pin">,
+    },
     resourceType: "transaction",
     description: `${formatAmount(amount, assetCode)} to ${recipient.displayName}`,
   };
@@ -41,6 +41,7 @@ export function ConfirmTransferSheet({
       {...sheetProps}
       title="Confirm payment"
       payment={payment}
+      requirements={{ assetCodes: [assetCode] }}
     >
       <ReviewCard entry={entry}>
         {recipient.hasVerifiedName && (

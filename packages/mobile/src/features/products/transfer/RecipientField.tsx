@@ -19,7 +19,7 @@ import type { TransferForm } from "./useTransferForm";
 
 export function RecipientField({ form }: { form: TransferForm }) {
   const { recipient, error, isLoading, retryLookup } = form.lookup;
-  const isRefused = hasErrorCode(
+  const isFieldError = hasErrorCode(
     error,
     "own_phone",
     "recipient_not_found",
@@ -35,10 +35,10 @@ export function RecipientField({ form }: { form: TransferForm }) {
         placeholder="0803 123 4567"
         inputMode="tel"
         autoComplete="off"
-        hint={isLoading ? "Checking this number…" : undefined}
-        error={isRefused ? describeError(error) : undefined}
+        helperText={isLoading ? "Checking this number…" : undefined}
+        error={isFieldError ? describeError(error) : undefined}
       />
-      {!isRefused && (
+      {!isFieldError && (
         <ErrorBanner
           error={error}
           action={{ label: "Try again", onPress: retryLookup }}

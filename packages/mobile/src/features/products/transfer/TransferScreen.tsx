@@ -9,10 +9,9 @@ import { Screen } from "@/components/Screen";
 import { SourcePicker } from "@/components/SourcePicker";
 import { VStack, HStack } from "@/components/Stack";
 import { AmountField } from "@/features/money/amounts/AmountField";
-import { OverLimitBanner } from "@/features/money/payments/OverLimitBanner";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { NoFeeRow } from "@/features/money/payments/PaymentSummary";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import type { ScreenProps } from "@/routes";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
@@ -33,10 +32,10 @@ export function TransferScreen({ route }: ScreenProps<"Transfer">) {
 }
 
 function TransferContent(options: TransferFormOptions) {
-  const canPay = useCanPay();
   const form = useTransferForm(options);
   const [isReviewing, setIsReviewing] = useState(false);
   const { entry, limit, lookup } = form;
+  const blocker = usePaymentBlocker({ assetCodes: [entry.assetCode] });
 
   return (
     <Screen
@@ -44,15 +43,19 @@ function TransferContent(options: TransferFormOptions) {
       footer={
         <Button
           label="Review payment"
-          disabled={!canPay || !form.isValid}
+          disabled={blocker !== undefined || !form.isValid}
           onPress={() => setIsReviewing(true)}
         />
       }
     >
-      <PaymentsPausedBanner />
+      <PaymentBlockerBanner blocker={blocker} />
       <RecipientField form={form} />
       <VStack gap="sm">
-        <AmountField entry={entry} maximum={form.maximum} error={entry.error} />
+        <AmountField
+          entry={entry}
+          maximum={form.maximum}
+          error={form.amountError}
+        />
         <HStack>
           <SourcePicker
             sheetTitle="Pay with"
@@ -62,9 +65,6 @@ function TransferContent(options: TransferFormOptions) {
           />
         </HStack>
       </VStack>
-      {limit && form.exceedsLimit && (
-        <OverLimitBanner limit={limit} verb="send" />
-      )}
       <FormTextField
         control={form.control}
         name="note"

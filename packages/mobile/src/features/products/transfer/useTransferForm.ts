@@ -5,12 +5,13 @@ import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
-import { useDailyLimit } from "@/features/money/payments/useDailyLimit";
-import { getBalance } from "@/hooks/usePortfolio";
-import { isPositive } from "@/utils/decimal";
+import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
+import {
+  getMaximumAmount,
+  validateAmount,
+} from "@/features/money/amounts/validateAmount";
 import { formatPhone, normalizePhone } from "@/utils/phone";
 
-import { exceedsDailyLimit, getMaximumAmount } from "./transferLimit";
 import { useRecipientLookup } from "./useRecipientLookup";
 
 const transferSchema = z.object({
@@ -29,6 +30,8 @@ export type TransferFormOptions = {
   portfolio: PortfolioResponse;
   assetCode?: AssetCode;
   phone?: string;
+  amount?: string;
+  note?: string;
 };
 
 export type TransferForm = ReturnType<typeof useTransferForm>;
@@ -37,22 +40,24 @@ export function useTransferForm({
   portfolio,
   assetCode: initialAsset = "NGN",
   phone = "",
+  amount: initialAmount,
+  note: initialNote = "",
 }: TransferFormOptions) {
   const [assetCode, setAssetCode] = useState(initialAsset);
-  const entry = useAmountEntry(
-    getBalance(portfolio, assetCode),
-    portfolio.baseCurrency,
-  );
+  const entry = useAmountEntry(portfolio, assetCode, { initialAmount });
   const { control, setValue, formState } = useForm({
     resolver: zodResolver(transferSchema),
-    defaultValues: { phoneText: formatPhone(phone), note: "" },
+    defaultValues: { phoneText: formatPhone(phone), note: initialNote },
     mode: "onTouched",
   });
   const [phoneText, note] = useWatch({ control, name: ["phoneText", "note"] });
   const lookup = useRecipientLookup(phoneText);
 
-  const limit = useDailyLimit().data;
-  const exceedsLimit = !entry.error && exceedsDailyLimit(entry, limit);
+  const limit = useDailyLimit(assetCode).data;
+  const amountError = validateAmount(entry, {
+    source: entry.balance,
+    dailyLimit: limit,
+  });
 
   return {
     control,
@@ -67,12 +72,8 @@ export function useTransferForm({
     note: note.trim(),
     limit,
     maximum: getMaximumAmount(entry.balance, limit),
-    exceedsLimit,
+    amountError,
     hasChanges: formState.isDirty || entry.text !== "",
-    isValid:
-      lookup.recipient !== undefined &&
-      isPositive(entry.amount) &&
-      !entry.error &&
-      !exceedsLimit,
+    isValid: lookup.recipient !== undefined && entry.hasAmount && !amountError,
   };
 }

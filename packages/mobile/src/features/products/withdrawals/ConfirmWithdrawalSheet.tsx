@@ -1,4 +1,4 @@
-import type { BankAccountResponse, WithdrawalRequest } from "@canji/api-client";
+import type { BankAccountResponse } from "@canji/api-client";
 
 import { AmountRow } from "@/components/DetailList";
 import { VStack, HStack } from "@/components/Stack";
@@ -9,6 +9,7 @@ import {
   NoFeeRow,
   PaymentSummary,
 } from "@/features/money/payments/PaymentSummary";
+import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
 import { ConfirmQuoteSheet } from "@/features/money/quotes/ConfirmQuoteSheet";
 import type { QuoteReview } from "@/features/money/quotes/useQuoteReview";
 import type { Payment } from "@/store/paymentSlice";
@@ -24,17 +25,20 @@ type ConfirmWithdrawalSheetProps = {
   account: BankAccountResponse;
   amount: WithdrawalAmount;
   review: QuoteReview;
+  requirements: PaymentRequirements;
 };
 
 export function ConfirmWithdrawalSheet({
   account,
   amount: { amountNgn, isCashOut, getPayoutAmount },
   review,
+  requirements,
 }: ConfirmWithdrawalSheetProps) {
   if (isCashOut) {
     return (
       <ConfirmQuoteSheet
         title={TITLE}
+        requirements={requirements}
         review={review}
         buildPayment={(quote) =>
           buildPayment(account, getPayoutAmount(quote), quote.id)
@@ -58,6 +62,7 @@ export function ConfirmWithdrawalSheet({
   return (
     <ConfirmPaymentSheet
       title={TITLE}
+      requirements={requirements}
       payment={buildPayment(account, amountNgn)}
       isOpen={review.isOpen}
       onClose={review.closeReview}
@@ -105,10 +110,7 @@ function buildPayment(
 ): Payment {
   return {
     path: "/v1/withdrawals",
-    body: { bankAccountId: account.id, amount, quoteId } satisfies Omit<
-      WithdrawalRequest,
-      "pin"
-    >,
+    body: { bankAccountId: account.id, amount, quoteId },
     resourceType: "transaction",
     description: `${formatAmount(amount, "NGN")} to ${account.accountName}`,
   };

@@ -5,17 +5,17 @@ import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { Screen } from "@/components/Screen";
 import { ListSkeleton } from "@/components/Skeleton";
-import { useDailyLimit } from "@/features/money/payments/useDailyLimit";
+import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
 
 import { WithdrawalForm } from "./WithdrawalForm";
 
 export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
-  const { sourceAsset = "NGN", bankAccount } = route.params ?? {};
+  const { sourceAsset = "NGN", bankAccount, amount } = route.params ?? {};
   const portfolioQuery = usePortfolio();
   const accountsQuery = useListBankAccountsQuery();
-  const limitQuery = useDailyLimit();
+  const limitQuery = useDailyLimit("NGN");
   const accounts = accountsQuery.data?.items;
   const failedQueries = [portfolioQuery, accountsQuery, limitQuery].filter(
     (query) => query.error && !query.data,
@@ -61,6 +61,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
     <WithdrawalForm
       portfolio={portfolioQuery.data}
       sourceAsset={sourceAsset}
+      initialAmount={amount}
       accounts={accounts ?? []}
       account={bankAccount ?? accounts?.find(({ isDefault }) => isDefault)}
       limit={limitQuery.data}

@@ -17,7 +17,6 @@ type WithdrawalAmountFieldProps = {
   source: BalanceResponse;
   balances: BalanceResponse[];
   minimumNgn: string | undefined;
-  hasError: boolean;
   onSelectSource: (assetCode: AssetCode) => void;
 };
 
@@ -26,7 +25,6 @@ export function WithdrawalAmountField({
   source,
   balances,
   minimumNgn,
-  hasError,
   onSelectSource,
 }: WithdrawalAmountFieldProps) {
   const isCompact = useIsCompactHeight();
@@ -48,8 +46,8 @@ export function WithdrawalAmountField({
         text={amount.text}
         code="NGN"
         decimals={FIAT_DECIMALS}
-        hasError={hasError}
-        onPaste={amount.setText}
+        hasError={amount.error !== undefined}
+        onPaste={amount.changeText}
       />
       <Text variant="caption" color="textMuted" align="center">
         {describeCost(amount, minimumNgn)}

@@ -1,7 +1,6 @@
 import type {
   AssetCode,
   BankAccountResponse,
-  DailyLimitResponse,
   PortfolioResponse,
 } from "@canji/api-client";
 
@@ -9,10 +8,10 @@ import { AmountKeypad } from "@/components/AmountKeypad";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
-import { InsufficientFundsBanner } from "@/features/money/payments/InsufficientFundsBanner";
-import { OverLimitBanner } from "@/features/money/payments/OverLimitBanner";
-import { PaymentsPausedBanner } from "@/features/money/payments/PaymentsPausedBanner";
-import { useCanPay } from "@/features/money/payments/useCanPay";
+import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import type { DailyLimit } from "@/features/money/amounts/useDailyLimit";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/money/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -30,45 +29,47 @@ import { WithdrawalTerms } from "./WithdrawalTerms";
 type WithdrawalFormProps = {
   portfolio: PortfolioResponse;
   sourceAsset: AssetCode;
+  initialAmount: string | undefined;
   accounts: BankAccountResponse[];
   /** `account` and `limit` are undefined while they load. The keypad does not wait for them. */
   account: BankAccountResponse | undefined;
-  limit: DailyLimitResponse | undefined;
+  limit: DailyLimit | undefined;
   onChange: (params: RootParamList["Withdraw"]) => void;
 };
 
 export function WithdrawalForm({
   portfolio,
   sourceAsset,
+  initialAmount,
   accounts,
   account,
   limit,
   onChange,
 }: WithdrawalFormProps) {
-  const canPay = useCanPay();
   const isCompact = useIsCompactHeight();
   const source = getBalance(portfolio, sourceAsset);
-  const amount = useWithdrawalAmount(source, limit?.minimumWithdrawalNgn);
-  const { amountNgn, liveQuote } = amount;
+  const amount = useWithdrawalAmount({
+    portfolio,
+    source,
+    limit,
+    initialAmount,
+  });
+  const { liveQuote } = amount;
+  const requirements = { assetCodes: [sourceAsset] };
+  const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
-  const exceedsLimit =
-    limit !== undefined && Decimal(amountNgn).gt(limit.remainingNgn);
 
-  /** Returns the reason why the withdrawal cannot be reviewed, in the server's order of checks. */
-  function renderRefusal() {
-    if (!canPay) {
-      return <PaymentsPausedBanner />;
+  function renderErrorBanner() {
+    if (blocker) {
+      return <PaymentBlockerBanner blocker={blocker} />;
     }
-    if (exceedsLimit) {
-      return <OverLimitBanner limit={limit} verb="withdraw" />;
-    }
-    if (amount.exceedsBalance) {
-      return <InsufficientFundsBanner assetCode={sourceAsset} />;
+    if (amount.error) {
+      return <AmountErrorBanner error={amount.error} />;
     }
     return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
   }
 
-  const refusal = renderRefusal();
+  const errorBanner = renderErrorBanner();
   const isPriced = !amount.isCashOut || liveQuote.quote !== undefined;
 
   return (
@@ -80,7 +81,7 @@ export function WithdrawalForm({
           <TextButton
             label="Max"
             disabled={![source.available, limit.remainingNgn].every(isPositive)}
-            onPress={() => amount.enterMaximum(limit.remainingNgn)}
+            onPress={() => amount.enterMaximum(limit)}
           />
         )
       }
@@ -89,12 +90,15 @@ export function WithdrawalForm({
           <AmountKeypad
             text={amount.text}
             decimals={FIAT_DECIMALS}
-            onChangeText={amount.setText}
+            onChangeText={amount.changeText}
           />
           <Button
             label="Review withdrawal"
             disabled={
-              !account || !amount.meetsMinimum || !isPriced || Boolean(refusal)
+              !account ||
+              !amount.meetsMinimum ||
+              !isPriced ||
+              Boolean(errorBanner)
             }
             onPress={review.openReview}
           />
@@ -115,15 +119,15 @@ export function WithdrawalForm({
         source={source}
         balances={portfolio.balances}
         minimumNgn={limit?.minimumWithdrawalNgn}
-        hasError={exceedsLimit || amount.exceedsBalance}
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
-      {refusal ?? <WithdrawalTerms amount={amount} limit={limit} />}
+      {errorBanner ?? <WithdrawalTerms amount={amount} limit={limit} />}
       {account && (
         <ConfirmWithdrawalSheet
           account={account}
           amount={amount}
           review={review}
+          requirements={requirements}
         />
       )}
     </Screen>

@@ -1,40 +1,50 @@
 import type {
   AssetCode,
   BalanceResponse,
+  PortfolioResponse,
   QuoteRequest,
   QuoteResponse,
 } from "@canji/api-client";
 import { useState } from "react";
 
+import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import type { DailyLimit } from "@/features/money/amounts/useDailyLimit";
+import {
+  getMaximumAmount,
+  validateAmount,
+} from "@/features/money/amounts/validateAmount";
 import { useLiveQuote } from "@/features/money/quotes/useLiveQuote";
 import { isCoin } from "@/utils/currencies";
-import { Decimal, isPositive, parseKeypadText } from "@/utils/decimal";
-import { formatInputText } from "@/utils/formatAmount";
+import { Decimal, isPositive } from "@/utils/decimal";
 
-type WithdrawalEntry = {
-  /** Keypad text, in Naira. */
-  text: string;
-  /** The source for which Max was pressed. Any edit clears it. */
-  maximumAsset?: AssetCode;
-  /** Set once a quote shows that the balance, not the daily limit, bounds Max. */
-  isWholeBalance?: boolean;
+type WithdrawalAmountOptions = {
+  portfolio: PortfolioResponse;
+  source: BalanceResponse;
+  limit: DailyLimit | undefined;
+  initialAmount: string | undefined;
 };
+
+/** A press of Max for a cash-out of `assetCode`. Any edit clears it. */
+type CashOutMaximum = { assetCode: AssetCode; bound: "limit" | "balance" };
 
 export type WithdrawalAmount = ReturnType<typeof useWithdrawalAmount>;
 
 /** The Naira amount to withdraw and, unless `source` is Naira, the quote that pays for it. */
-export function useWithdrawalAmount(
-  source: BalanceResponse,
-  minimumNgn: string | undefined,
-) {
-  const { assetCode, available } = source;
-  const [entry, setEntry] = useState<WithdrawalEntry>({ text: "" });
+export function useWithdrawalAmount({
+  portfolio,
+  source,
+  limit,
+  initialAmount,
+}: WithdrawalAmountOptions) {
+  const { assetCode, available, enabled } = source;
+  const entry = useAmountEntry(portfolio, "NGN", { initialAmount });
+  const [maximum, setMaximum] = useState<CashOutMaximum>();
+  const bound = maximum?.assetCode === assetCode ? maximum.bound : undefined;
+  const sellsWholeBalance = bound === "balance" && isPositive(available);
   const isCashOut = assetCode !== "NGN";
-  const isMaximum = entry.maximumAsset === assetCode;
-  const sellsWholeBalance = isMaximum && entry.isWholeBalance === true;
-  const amountNgn = parseKeypadText(entry.text).toFixed();
   const meetsMinimum =
-    minimumNgn !== undefined && Decimal(amountNgn).gte(minimumNgn);
+    limit !== undefined &&
+    Decimal(entry.amount).gte(limit.minimumWithdrawalNgn);
 
   const quoteRequest: QuoteRequest = {
     type: isCoin(assetCode) ? "sell" : "swap",
@@ -42,44 +52,55 @@ export function useWithdrawalAmount(
     toAsset: "NGN",
     ...(sellsWholeBalance
       ? { fromAmount: available }
-      : { toAmount: amountNgn }),
+      : { toAmount: entry.amount }),
   };
   const needsQuote =
-    isCashOut && isPositive(available) && (meetsMinimum || sellsWholeBalance);
+    isCashOut && enabled && (meetsMinimum || sellsWholeBalance);
   const liveQuote = useLiveQuote(needsQuote ? quoteRequest : null);
   const { quote } = liveQuote;
-  const cost = isCashOut && needsQuote ? (quote?.fromAmount ?? 0) : amountNgn;
-  const exceedsBalance =
-    (meetsMinimum || !isCashOut) && Decimal(cost).gt(available);
+  const error = validateAmount(entry, {
+    dailyLimit: limit,
+    limitVerb: "withdraw",
+    source,
+    cost: isCashOut ? (quote?.fromAmount ?? "0") : undefined,
+  });
 
-  if (quote && isMaximum && exceedsBalance) {
-    setEntry({ ...entry, isWholeBalance: true });
-  } else if (quote && sellsWholeBalance && entry.text !== quote.toAmount) {
-    setEntry({ ...entry, text: quote.toAmount });
+  if (bound === "limit" && error?.code === "insufficient_funds") {
+    setMaximum({ assetCode, bound: "balance" });
+  } else if (
+    quote &&
+    sellsWholeBalance &&
+    !Decimal(entry.amount).eq(quote.toAmount)
+  ) {
+    entry.setAmount(quote.toAmount);
   }
 
   /** A cash-out first tries the whole limit, because only a quote can tell what it costs. */
-  function enterMaximum(remainingLimitNgn: string) {
-    const isBalanceLower =
-      !isCashOut && Decimal(available).lt(remainingLimitNgn);
-    const maximum = isBalanceLower ? available : remainingLimitNgn;
-    setEntry({
-      text: formatInputText(maximum, "NGN"),
-      maximumAsset: assetCode,
-    });
+  function enterMaximum(dailyLimit: DailyLimit) {
+    setMaximum(isCashOut ? { assetCode, bound: "limit" } : undefined);
+    entry.setAmount(
+      isCashOut
+        ? dailyLimit.remainingNgn
+        : getMaximumAmount(source, dailyLimit),
+    );
+  }
+
+  function changeText(text: string) {
+    setMaximum(undefined);
+    entry.changeText(text);
   }
 
   return {
     text: entry.text,
-    setText: (text: string) => setEntry({ text }),
+    changeText,
     enterMaximum,
-    amountNgn,
+    amountNgn: entry.amount,
     /** A typed amount is paid exactly, and the quote's rounding remainder stays in the wallet. */
     getPayoutAmount: (reviewedQuote: QuoteResponse) =>
-      sellsWholeBalance ? reviewedQuote.toAmount : amountNgn,
+      sellsWholeBalance ? reviewedQuote.toAmount : entry.amount,
     isCashOut,
     meetsMinimum,
-    exceedsBalance,
+    error,
     liveQuote,
   };
 }

@@ -18,11 +18,11 @@ const ID_TYPE_SEGMENTS = [
 const ID_NUMBER_TEXTS = {
   bvn: {
     label: "Bank Verification Number",
-    hint: "Dial *565*0# from your linked SIM to get it.",
+    helperText: "Dial *565*0# from your linked SIM to get it.",
   },
   nin: {
     label: "National Identification Number",
-    hint: "Dial *346# from your linked SIM to get it.",
+    helperText: "Dial *346# from your linked SIM to get it.",
   },
 };
 

@@ -98,7 +98,7 @@ export function NewTicketScreen({
         name="body"
         label="Message"
         placeholder="Tell us what happened and when."
-        hint="Never share your PIN or a code, even with us."
+        helperText="Never share your PIN or a code, even with us."
         multiline
         style={styles.message}
       />

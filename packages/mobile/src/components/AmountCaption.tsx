@@ -5,11 +5,11 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { Text } from "./Text";
 
 /** The line under an `AmountInput`: its bounds, or the one that the amount violates. */
-export function AmountHint({
-  hint,
+export function AmountCaption({
+  helperText,
   error,
 }: {
-  hint: ReactNode;
+  helperText: ReactNode;
   error?: string;
 }) {
   useAnnouncement(error);
@@ -19,7 +19,7 @@ export function AmountHint({
       color={error ? "danger" : "textMuted"}
       align="center"
     >
-      {error ?? hint}
+      {error ?? helperText}
     </Text>
   );
 }
