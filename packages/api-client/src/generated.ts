@@ -6,6 +6,7 @@ export const addTagTypes = [
   "Quotes",
   "Profile",
   "Loans",
+  "Sessions",
   "Remittances",
   "Prices",
   "Investments",
@@ -14,12 +15,11 @@ export const addTagTypes = [
   "Banks",
   "BankAccounts",
   "Billers",
-  "Addresses",
   "Authentication",
+  "Addresses",
   "Funding",
   "Identity",
   "Passkeys",
-  "Sessions",
   "Support",
 ] as const;
 const injectedRtkApi = api
@@ -108,7 +108,7 @@ const injectedRtkApi = api
         FreezeAccountApiArg
       >({
         query: () => ({ url: `/v1/me/freeze`, method: "POST" }),
-        invalidatesTags: ["Profile", "Loans"],
+        invalidatesTags: ["Profile", "Loans", "Sessions"],
       }),
       checkAccountDeletion: build.query<
         CheckAccountDeletionApiResponse,
@@ -308,15 +308,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/recent-bills` }),
         providesTags: ["Transactions"],
       }),
-      getDepositAddress: build.query<
-        GetDepositAddressApiResponse,
-        GetDepositAddressApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/v1/deposit-addresses/${encodeURIComponent(String(queryArg.assetCode))}`,
-        }),
-        providesTags: ["Addresses"],
-      }),
       sendEmailVerificationCode: build.mutation<
         SendEmailVerificationCodeApiResponse,
         SendEmailVerificationCodeApiArg
@@ -342,6 +333,48 @@ const injectedRtkApi = api
           body: queryArg.codeAttempt,
         }),
         invalidatesTags: ["Authentication", "Profile"],
+      }),
+      startPhoneChange: build.mutation<
+        StartPhoneChangeApiResponse,
+        StartPhoneChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/phone/change`,
+          method: "POST",
+          body: queryArg.phoneChangeRequest,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      sendNewPhoneCode: build.mutation<
+        SendNewPhoneCodeApiResponse,
+        SendNewPhoneCodeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/phone/code`,
+          method: "POST",
+          body: queryArg.codeAttempt,
+        }),
+        invalidatesTags: ["Authentication"],
+      }),
+      verifyNewPhone: build.mutation<
+        VerifyNewPhoneApiResponse,
+        VerifyNewPhoneApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/phone/verification`,
+          method: "POST",
+          body: queryArg.codeAttempt,
+        }),
+        invalidatesTags: ["Authentication", "Profile"],
+      }),
+      getDepositAddress: build.query<
+        GetDepositAddressApiResponse,
+        GetDepositAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/deposit-addresses/${encodeURIComponent(String(queryArg.assetCode))}`,
+        }),
+        providesTags: ["Addresses"],
       }),
       getVirtualAccount: build.query<
         GetVirtualAccountApiResponse,
@@ -577,7 +610,7 @@ const injectedRtkApi = api
       }),
       listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
         query: () => ({ url: `/v1/passkeys` }),
-        providesTags: ["Passkeys"],
+        providesTags: ["Passkeys", "Sessions"],
       }),
       registerPasskey: build.mutation<
         RegisterPasskeyApiResponse,
@@ -597,9 +630,20 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/passkeys/options`,
           method: "POST",
-          body: queryArg.pinRequest,
+          body: queryArg.passkeyOptionsRequest,
         }),
         invalidatesTags: ["Passkeys"],
+      }),
+      removeLostPasskeys: build.mutation<
+        RemoveLostPasskeysApiResponse,
+        RemoveLostPasskeysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/passkeys/lost`,
+          method: "POST",
+          body: queryArg.lostPasskeysRequest,
+        }),
+        invalidatesTags: ["Passkeys", "Sessions"],
       }),
       removePasskey: build.mutation<
         RemovePasskeyApiResponse,
@@ -660,7 +704,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.pinResetRequest,
         }),
-        invalidatesTags: ["Authentication", "Sessions"],
+        invalidatesTags: ["Authentication", "Profile", "Sessions"],
       }),
       validateNewPin: build.mutation<
         ValidateNewPinApiResponse,
@@ -788,7 +832,13 @@ const injectedRtkApi = api
         RevokeOtherSessionsApiResponse,
         RevokeOtherSessionsApiArg
       >({
-        query: () => ({ url: `/v1/sessions/others`, method: "DELETE" }),
+        query: (queryArg) => ({
+          url: `/v1/sessions/others`,
+          method: "DELETE",
+          params: {
+            isLost: queryArg.isLost,
+          },
+        }),
         invalidatesTags: ["Sessions"],
       }),
       revokeSession: build.mutation<
@@ -798,6 +848,9 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
           method: "DELETE",
+          params: {
+            isLost: queryArg.isLost,
+          },
         }),
         invalidatesTags: ["Sessions"],
       }),
@@ -860,6 +913,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication"],
       }),
+      cancelSignUp: build.mutation<CancelSignUpApiResponse, CancelSignUpApiArg>(
+        {
+          query: () => ({ url: `/v1/sign-up`, method: "DELETE" }),
+          invalidatesTags: ["Authentication"],
+        },
+      ),
       changeSignUpContacts: build.mutation<
         ChangeSignUpContactsApiResponse,
         ChangeSignUpContactsApiArg
@@ -1173,11 +1232,6 @@ export type CreateBillPaymentApiArg = {
 export type ListRecentBillsApiResponse =
   /** status 200 Successful Response */ PageRecentBillResponse;
 export type ListRecentBillsApiArg = void;
-export type GetDepositAddressApiResponse =
-  /** status 200 Successful Response */ DepositAddressResponse;
-export type GetDepositAddressApiArg = {
-  assetCode: AssetCode;
-};
 export type SendEmailVerificationCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
 export type SendEmailVerificationCodeApiArg = void;
@@ -1190,6 +1244,26 @@ export type VerifyEmailApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type VerifyEmailApiArg = {
   codeAttempt: CodeAttempt;
+};
+export type StartPhoneChangeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type StartPhoneChangeApiArg = {
+  phoneChangeRequest: PhoneChangeRequest;
+};
+export type SendNewPhoneCodeApiResponse =
+  /** status 200 Successful Response */ CodeDelivery;
+export type SendNewPhoneCodeApiArg = {
+  codeAttempt: CodeAttempt;
+};
+export type VerifyNewPhoneApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type VerifyNewPhoneApiArg = {
+  codeAttempt: CodeAttempt;
+};
+export type GetDepositAddressApiResponse =
+  /** status 200 Successful Response */ DepositAddressResponse;
+export type GetDepositAddressApiArg = {
+  assetCode: AssetCode;
 };
 export type GetVirtualAccountApiResponse =
   /** status 200 Successful Response */ VirtualAccountDetails;
@@ -1316,7 +1390,11 @@ export type RegisterPasskeyApiArg = {
 export type CreatePasskeyOptionsApiResponse =
   /** status 200 Successful Response */ PasskeyCreationOptions;
 export type CreatePasskeyOptionsApiArg = {
-  pinRequest: PinRequest;
+  passkeyOptionsRequest: PasskeyOptionsRequest;
+};
+export type RemoveLostPasskeysApiResponse = unknown;
+export type RemoveLostPasskeysApiArg = {
+  lostPasskeysRequest: LostPasskeysRequest;
 };
 export type RemovePasskeyApiResponse = unknown;
 export type RemovePasskeyApiArg = {
@@ -1411,10 +1489,13 @@ export type ListSessionsApiArg = {
 export type RevokeCurrentSessionApiResponse = unknown;
 export type RevokeCurrentSessionApiArg = void;
 export type RevokeOtherSessionsApiResponse = unknown;
-export type RevokeOtherSessionsApiArg = void;
+export type RevokeOtherSessionsApiArg = {
+  isLost?: boolean;
+};
 export type RevokeSessionApiResponse = unknown;
 export type RevokeSessionApiArg = {
   sessionId: string;
+  isLost?: boolean;
 };
 export type CreateSignInPasskeyOptionsApiResponse =
   /** status 200 Successful Response */ PasskeyRequestOptions;
@@ -1444,6 +1525,8 @@ export type SignUpApiResponse =
 export type SignUpApiArg = {
   signUpRequest: SignUpRequest;
 };
+export type CancelSignUpApiResponse = unknown;
+export type CancelSignUpApiArg = void;
 export type ChangeSignUpContactsApiResponse =
   /** status 200 Successful Response */ UserResponse;
 export type ChangeSignUpContactsApiArg = {
@@ -1566,9 +1649,12 @@ export type ErrorCode =
   | "account_frozen"
   | "code_expired"
   | "code_incorrect"
+  | "contact_change_locked"
+  | "email_unverified"
   | "onboarding_incomplete"
   | "passkey_invalid"
   | "pin_incorrect"
+  | "pin_reset_required"
   | "signature_invalid"
   | "not_found"
   | "method_not_allowed"
@@ -1577,6 +1663,7 @@ export type ErrorCode =
   | "email_taken"
   | "idempotency_key_reused"
   | "identity_taken"
+  | "last_sign_in_method"
   | "loan_already_active"
   | "phone_taken"
   | "plan_changed"
@@ -1599,6 +1686,7 @@ export type ErrorCode =
   | "own_address"
   | "own_phone"
   | "pin_too_simple"
+  | "pin_unchanged"
   | "recipient_not_found"
   | "send_count_exceeded"
   | "underage"
@@ -1906,6 +1994,8 @@ export type UserResponse = {
   baseCurrencyChosen: boolean;
   hasPin: boolean;
   pinLockedUntil: string | null;
+  pinResetRequired: boolean;
+  contactsLockedUntil: string | null;
   kycTier: number;
   status: UserStatus;
   createdAt: string;
@@ -2051,16 +2141,11 @@ export type PageRecentBillResponse = {
   items: RecentBillResponse[];
   nextCursor: string | null;
 };
-export type DepositAddressResponse = {
-  assetCode: AssetCode;
-  network: Network;
-  address: string;
-  memo: string | null;
-};
 export type CodeDelivery = {
   codeId: string;
   digitCount: number;
   resendInSeconds: number;
+  expiresInSeconds: number;
   hasFailed: boolean;
 };
 export type EmailChangeRequest = {
@@ -2070,6 +2155,16 @@ export type EmailChangeRequest = {
 export type CodeAttempt = {
   codeId: string;
   code: string;
+};
+export type PhoneChangeRequest = {
+  pin: string;
+  phone: string;
+};
+export type DepositAddressResponse = {
+  assetCode: AssetCode;
+  network: Network;
+  address: string;
+  memo: string | null;
 };
 export type VirtualAccountDetails = {
   bankName: string;
@@ -2264,6 +2359,8 @@ export type PasskeyResponse = {
   deviceName: string;
   createdAt: string;
   lastUsedAt: string | null;
+  sessionIds: string[];
+  isOnOtherDevice: boolean;
 };
 export type PagePasskeyResponse = {
   items: PasskeyResponse[];
@@ -2310,6 +2407,14 @@ export type PasskeyCreationOptions = {
   excludeCredentials: CredentialDescriptor[];
   authenticatorSelection: AuthenticatorSelection;
   attestation: "none";
+};
+export type PasskeyOptionsRequest = {
+  pin: string;
+  replacedPasskeyIds?: string[] | null;
+};
+export type LostPasskeysRequest = {
+  pin: string;
+  passkeyIds: string[];
 };
 export type PinRequest = {
   pin: string;
@@ -2408,6 +2513,7 @@ export type SessionResponse = {
   deviceName: string;
   isCurrent: boolean;
   createdAt: string;
+  lastUsedAt: string;
 };
 export type PageSessionResponse = {
   items: SessionResponse[];
@@ -2588,11 +2694,14 @@ export const {
   useCreateBillPaymentMutation,
   useListRecentBillsQuery,
   useLazyListRecentBillsQuery,
-  useGetDepositAddressQuery,
-  useLazyGetDepositAddressQuery,
   useSendEmailVerificationCodeMutation,
   useStartEmailChangeMutation,
   useVerifyEmailMutation,
+  useStartPhoneChangeMutation,
+  useSendNewPhoneCodeMutation,
+  useVerifyNewPhoneMutation,
+  useGetDepositAddressQuery,
+  useLazyGetDepositAddressQuery,
   useGetVirtualAccountQuery,
   useLazyGetVirtualAccountQuery,
   useGetUssdTermsQuery,
@@ -2635,6 +2744,7 @@ export const {
   useLazyListPasskeysQuery,
   useRegisterPasskeyMutation,
   useCreatePasskeyOptionsMutation,
+  useRemoveLostPasskeysMutation,
   useRemovePasskeyMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
@@ -2670,6 +2780,7 @@ export const {
   useSignInWithEmailCodeMutation,
   useSignInWithSmsCodeMutation,
   useSignUpMutation,
+  useCancelSignUpMutation,
   useChangeSignUpContactsMutation,
   useEnsurePhoneCodeMutation,
   useVerifyPhoneMutation,

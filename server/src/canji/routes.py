@@ -1,5 +1,5 @@
 from canji.accounts.app_version import router as app_version_router
-from canji.accounts.contact_changes.router import router as email_changes_router
+from canji.accounts.contact_changes.router import router as contact_changes_router
 from canji.accounts.notifications.live_updates import router as live_updates_router
 from canji.accounts.notifications.router import router as notifications_router
 from canji.accounts.one_time_codes.router import router as one_time_codes_router
@@ -49,8 +49,8 @@ API_ROUTERS = (
     app_version_router,
     bank_accounts_router,
     bills_router,
+    contact_changes_router,
     deposits_router,
-    email_changes_router,
     funding_router,
     identity_router,
     investments_router,

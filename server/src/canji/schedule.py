@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from canji.accounts.notifications.jobs import send_push_notifications
+from canji.accounts.outbox.jobs import send_outbox_messages
 from canji.back_office.pruning import prune_expired_rows
 from canji.back_office.reconciliation.jobs import reconcile_ledger
 from canji.coins.deposits.jobs import scan_deposits, sweep_deposits
@@ -50,6 +51,7 @@ JOBS = {
     JobName.RELEASE_HELD_REMITTANCES: Job(release_held_remittances, timedelta(seconds=60)),
     JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),
     JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),
+    JobName.SEND_OUTBOX_MESSAGES: Job(send_outbox_messages, timedelta(seconds=60)),
     JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
     JobName.RECONCILE_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),
     JobName.PRUNE_EXPIRED_ROWS: Job(prune_expired_rows, timedelta(hours=1)),

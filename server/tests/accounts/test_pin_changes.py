@@ -71,6 +71,12 @@ def test_change_pin_replaces_pin(customer):
     assert [verify_pin(customer, pin).status_code for pin in ("2580", "7391")] == [403, 204]
 
 
+def test_change_pin_rejects_the_current_pin(customer):
+    response = customer.request("PUT", "/v1/pin", json={"pin": "2580", "newPin": "2580"})
+
+    assert get_error(response) == (422, "pin_unchanged")
+
+
 def test_change_pin_shares_attempt_counter_with_debits(customer):
     for _ in range(5):
         change_pin(customer, "9999")

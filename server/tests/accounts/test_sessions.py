@@ -2,18 +2,13 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import create_second_session
+from tests.support.accounts import create_second_session, get_session_id
 from tests.support.responses import get_error
 
 
 @pytest.fixture
 def customer(create_customer):
     return create_customer()
-
-
-def get_session_id(customer):
-    sessions = customer.get("/v1/sessions").json()["items"]
-    return next(session["id"] for session in sessions if session["isCurrent"])
 
 
 @pytest.mark.parametrize(
@@ -50,3 +45,30 @@ def test_session_expires_after_30_days(customer, environment, days, expected_sta
     environment.advance_clock(timedelta(days=days))
 
     assert customer.get("/v1/me").status_code == expected_status
+
+
+def get_status_after(environment, customer, **duration):
+    environment.clock.advance_time(timedelta(**duration))
+    return customer.get("/v1/me").status_code
+
+
+@pytest.mark.parametrize(("idle_days", "expected_status"), [(29, 200), (30, 401)])
+def test_expiry_is_counted_from_the_last_use(customer, environment, idle_days, expected_status):
+    get_status_after(environment, customer, days=20)
+
+    assert get_status_after(environment, customer, days=idle_days) == expected_status
+
+
+def test_session_in_use_ends_after_180_days(customer, environment):
+    statuses = [get_status_after(environment, customer, days=days) for days in [*[25] * 7, 4, 1]]
+
+    assert statuses == [*[200] * 8, 401]
+
+
+@pytest.mark.parametrize(
+    ("minutes", "expected"), [(59, "2027-01-08T09:00:00Z"), (60, "2027-01-08T10:00:00Z")]
+)
+def test_use_is_written_once_an_hour(customer, environment, minutes, expected):
+    environment.clock.advance_time(timedelta(minutes=minutes))
+
+    assert customer.get("/v1/sessions").json()["items"][0]["lastUsedAt"] == expected

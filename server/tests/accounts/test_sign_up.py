@@ -7,9 +7,11 @@ from tests.support.accounts import (
     PHONE,
     build_phone_attempt,
     complete_sign_up,
+    corrupt_attempt,
     create_registration,
     list_messages,
     load_customer,
+    request_passkey_sign_in,
     request_sign_up,
     verify_phone,
 )
@@ -39,10 +41,46 @@ def test_sign_up_rejects_invalid_contacts(client, contacts):
     assert get_error(request_sign_up(client, **contacts)) == (422, "validation_failed")
 
 
-def test_sign_up_rejects_verified_phone(client):
-    complete_sign_up(client)
+@pytest.mark.parametrize("phone", ["0201 234 5678", "0700 123 4567", "0800 123 4567"])
+def test_sign_up_rejects_number_that_is_not_mobile(client, phone):
+    assert "not a mobile number" in request_sign_up(client, phone=phone).json()["message"]
 
-    assert get_error(request_sign_up(client, "obi@example.com")) == (409, "phone_taken")
+
+def test_curly_apostrophe_is_stored_as_a_straight_one(client):
+    assert create_registration(client, "o’neil@example.com").email == "o'neil@example.com"
+
+
+def test_taken_phone_is_revealed_only_by_the_correct_code(client):
+    complete_sign_up(client)
+    registration = create_registration(client, "obi@example.com")
+    attempt = build_phone_attempt(registration)
+
+    assert get_error(verify_phone(registration, corrupt_attempt(attempt)))[1] == "code_incorrect"
+    assert get_error(verify_phone(registration, attempt)) == (409, "phone_taken")
+
+
+def test_correction_does_not_reveal_a_taken_phone(client, create_customer):
+    response = change_contacts(create_registration(client), phone=create_customer().phone)
+
+    assert response.status_code == 200
+
+
+def test_cancelled_registration_leaves_no_usable_passkey(client):
+    response = request_sign_up(client)
+    registration = load_customer(client, response)
+    authenticator = SoftwareAuthenticator()
+    attestation = authenticator.create_attestation(response.json()["passkeyOptions"])
+    submit_attestation(registration, attestation).raise_for_status()
+
+    registration.request("DELETE", "/v1/sign-up").raise_for_status()
+
+    assert get_error(request_passkey_sign_in(client, authenticator)) == (403, "passkey_invalid")
+
+
+def test_customer_cannot_cancel_sign_up(create_customer):
+    response = create_customer().request("DELETE", "/v1/sign-up")
+
+    assert get_error(response) == (409, "state_conflict")
 
 
 def test_taken_email_is_revealed_only_by_phone_verification(client):

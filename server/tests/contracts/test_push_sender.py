@@ -1,8 +1,10 @@
+from unittest.mock import Mock
+
 import pytest
 
 from canji.integrations.provider import ProviderError
 from canji.integrations.push.http import HttpPushSender
-from canji.integrations.push.protocol import PushMessage
+from canji.integrations.push.protocol import PushMessage, PushPlatform
 from dev.fakes.rail import RailMode, RailName
 
 
@@ -41,3 +43,18 @@ def test_send_messages_raises_provider_error_in_outage(push_sender, environment)
 
     with pytest.raises(ProviderError):
         push_sender.send_messages([create_message()])
+
+
+def test_gateway_receives_a_high_priority_android_notification():
+    client = Mock()
+    message = create_message().model_copy(update={"platform": PushPlatform.ANDROID})
+
+    HttpPushSender(client).send_messages([message])
+
+    [sent_message] = client.send_request.call_args.kwargs["body"].messages
+    assert sent_message.payload["message"] == {
+        "token": "phone-1",
+        "notification": {"title": "Paid", "body": "₦1,000.00 to Ọlá"},
+        "data": {"channelId": "account", "body": '{"category": "transaction"}'},
+        "android": {"priority": "high", "notification": {"channel_id": "account"}},
+    }

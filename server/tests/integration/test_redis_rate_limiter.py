@@ -30,6 +30,16 @@ def test_limiters_share_counters(create_limiter):
         count_request(create_limiter())
 
 
+def test_refund_frees_one_request_in_every_process(create_limiter):
+    count_request(create_limiter())
+
+    create_limiter().refund_request("1/hour", scope="test", key="user")
+
+    count_request(create_limiter())
+    with pytest.raises(ApiError, match="exceeds rate=1/hour"):
+        count_request(create_limiter())
+
+
 def test_limit_holds_within_process_while_redis_hangs(create_limiter, redis):
     limiter = create_limiter()
 

@@ -54,17 +54,20 @@ REJECTED_OPERATION_IDS = {
     "createUpload",
     "deleteAccount",
     "registerPasskey",
+    "removeLostPasskeys",
     "resendCode",
     "resetPin",
+    "sendNewPhoneCode",
     "signInWithEmailCode",
     "signInWithPasskey",
     "signInWithSmsCode",
     "startPinResetWithEmailCode",
     "startPinResetWithPasskey",
     "verifyEmail",
+    "verifyNewPhone",
     "verifyPhone",
 }
-SIGN_UP_OPERATION_IDS = {"changeSignUpContacts", "ensurePhoneCode", "verifyPhone"}
+SIGN_UP_OPERATION_IDS = {"cancelSignUp", "changeSignUpContacts", "ensurePhoneCode", "verifyPhone"}
 
 
 @pytest.fixture(autouse=True)

@@ -37,7 +37,7 @@ VALUES_BY_FIELD = {
     "isPushEnabled": True,
     "label": "Ledger",
     "legalName": "Adaeze Okafor",
-    "newPin": TEST_PIN,
+    "newPin": "7391",
     "period": "24h",
     "pin": TEST_PIN,
     "platform": "ios",

@@ -1,3 +1,4 @@
+from canji.accounts.users.models import User
 from dev.logins import TEST_PIN
 from tests.support.customer import Customer
 
@@ -72,3 +73,50 @@ def verify_pin(customer, pin):
 def lock_pin(customer):
     for _ in range(5):
         verify_pin(customer, "9999")
+
+
+def get_session_id(customer):
+    sessions = customer.get("/v1/sessions").json()["items"]
+    return next(session["id"] for session in sessions if session["isCurrent"])
+
+
+def get_authorization_version(environment, customer):
+    with environment.dependencies.begin_read() as uow:
+        return uow.session.get_one(User, customer.id).authorization_version
+
+
+def request_passkey_sign_in(client, authenticator, device_name="Tecno Spark"):
+    assertion = authenticator.create_assertion(client.post("/v1/sign-in/passkey-options").json())
+    body = {"passkeyAssertion": assertion, "deviceName": device_name}
+    return client.post("/v1/sign-in/passkey", json=body)
+
+
+def submit_code(customer, path, response, destination, **fields):
+    """POST the code that response announced and destination received."""
+    attempt = build_attempt(customer.client, response.raise_for_status().json(), destination)
+    return customer.post(path, {**attempt, **fields})
+
+
+def request_pin_reset_sms(customer):
+    response = customer.post("/v1/pin-reset/email-code")
+    return submit_code(customer, "/v1/pin-reset/email", response, customer.email)
+
+
+def request_pin_reset(customer, new_pin="7391"):
+    response = request_pin_reset_sms(customer)
+    return submit_code(customer, "/v1/pin-reset", response, customer.phone, newPin=new_pin)
+
+
+def request_email_change(customer, email):
+    response = customer.post("/v1/email/change", {"email": email, "pin": customer.pin})
+    return submit_code(customer, "/v1/email/verification", response, email)
+
+
+def request_new_phone_sms(customer, phone):
+    response = customer.post("/v1/phone/change", {"phone": phone, "pin": customer.pin})
+    return submit_code(customer, "/v1/phone/code", response, customer.email)
+
+
+def request_phone_change(customer, phone):
+    response = request_new_phone_sms(customer, phone)
+    return submit_code(customer, "/v1/phone/verification", response, phone)

@@ -47,7 +47,9 @@ function selectStage({ walletCache: { profile } }: RootState) {
 function selectInitialRouteName(state: RootState) {
   switch (selectStage(state)) {
     case "signedOut":
-      return state.session.wasRevoked ? "SignIn" : "Welcome";
+      return state.session.wasRevoked || state.session.isSignInRequested
+        ? "SignIn"
+        : "Welcome";
     case "registration":
       return state.walletCache.profile?.baseCurrencyChosen
         ? "PhoneCode"

@@ -6,12 +6,15 @@ type SessionState = {
   wasRevoked: boolean;
   /** True if the token came from storage at launch, not from a sign-in. */
   wasRestored: boolean;
+  /** True if the user left sign-up in order to sign in. */
+  isSignInRequested: boolean;
 };
 
 const initialState: SessionState = {
   accessToken: null,
   wasRevoked: false,
   wasRestored: false,
+  isSignInRequested: false,
 };
 
 export const sessionSlice = createSlice({
@@ -22,6 +25,9 @@ export const sessionSlice = createSlice({
       state.accessToken = action.payload;
       state.wasRestored = true;
     },
+    signInRequested(state) {
+      state.isSignInRequested = true;
+    },
     signedIn: (_state, action: PayloadAction<string>) => ({
       ...initialState,
       accessToken: action.payload,
@@ -31,5 +37,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionRestored, sessionRevoked, signedIn, signedOut } =
-  sessionSlice.actions;
+export const {
+  sessionRestored,
+  sessionRevoked,
+  signedIn,
+  signedOut,
+  signInRequested,
+} = sessionSlice.actions;

@@ -5,11 +5,14 @@ import {
 } from "@canji/api-client";
 
 import { describeInvalidAddress } from "./describeInvalidAddress";
+import { describePasskeyError } from "./describePasskeyError";
 import { formatCompactAmount } from "./formatAmount";
-import { formatTime } from "./formatDate";
+import { formatDateTime, formatTime, formatWaitTime } from "./formatDate";
 import { formatCount } from "./formatText";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
+const CODE_EXHAUSTED_MESSAGE =
+  "Too many wrong tries, so that code no longer works. Ask for a new one.";
 
 const MESSAGES: Record<
   ApiErrorCode,
@@ -32,12 +35,21 @@ const MESSAGES: Record<
     `That’s less than the minimum of ${formatLimit(details)}.`,
   bill_customer_not_found:
     "The provider doesn’t know that number. Check it and try again.",
-  code_expired: "That code no longer works. Ask for a new one.",
+  code_expired: ({ attemptsLeft }) =>
+    attemptsLeft === 0
+      ? CODE_EXHAUSTED_MESSAGE
+      : "That code no longer works. Ask for a new one.",
   code_incorrect: (details) =>
-    `That code isn’t right.${formatAttemptsLeft(details)}`,
+    details.attemptsLeft === 0
+      ? CODE_EXHAUSTED_MESSAGE
+      : `That code isn’t right.${formatAttemptsLeft(details)}`,
+  contact_change_locked: ({ lockedUntil }) =>
+    `Your PIN was reset recently, so your e-mail and number can’t change until ${lockedUntil ? formatDateTime(lockedUntil) : "tomorrow"}.`,
   daily_limit_exceeded: (details) =>
     `That’s over your daily limit. You have ${formatLimit(details)} left today.`,
   email_taken: "Another account uses that e-mail address.",
+  email_unverified:
+    "Verify your e-mail first. We send it a code to confirm this.",
   file_type_unsupported: "Choose a JPEG, PNG or PDF file.",
   idempotency_key_reused:
     "This payment was already sent. Check Activity before you try again.",
@@ -46,6 +58,8 @@ const MESSAGES: Record<
     "That number is linked to another account. Contact support if it’s yours.",
   insufficient_funds:
     "You don’t have enough for this. Nothing left your wallet.",
+  last_sign_in_method:
+    "That would leave you no way to sign in. Verify your e-mail first.",
   loan_already_active: "You can have one loan at a time.",
   loan_not_eligible: "You can’t take this loan right now.",
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
@@ -54,7 +68,7 @@ const MESSAGES: Record<
   own_address:
     "That’s your own Canji address. Enter the address you’re sending to.",
   own_phone: "That’s your own number.",
-  passkey_invalid: "We couldn’t check that passkey. Try again.",
+  passkey_invalid: describePasskeyError,
   payload_too_large: ({ limit }) =>
     limit
       ? `That’s too large to send. Files can be up to ${Number(limit) / BYTES_PER_MEGABYTE} MB.`
@@ -65,8 +79,11 @@ const MESSAGES: Record<
       ? describePinLockout(details)
       : `Wrong PIN.${formatAttemptsLeft(details)}`,
   pin_locked: describePinLockout,
+  pin_reset_required:
+    "To protect you, your old PIN no longer works. Reset it to continue.",
   pin_too_simple:
     "That PIN is easy to guess. Avoid repeats and runs like 1234.",
+  pin_unchanged: "That’s your current PIN. Choose a different one.",
   plan_changed:
     "This plan has just changed. Nothing left your wallet. Check it and try again.",
   prices_stale: "Trading is paused while we check prices. We’ll keep trying.",
@@ -75,7 +92,7 @@ const MESSAGES: Record<
   quote_used:
     "That quote was already used. Check Activity before you try again.",
   rate_limited: (details) =>
-    `Too many tries. Try again in ${formatRetryDelay(details)}.`,
+    `Too many tries. Try again in ${formatWaitTime(details.retryAfterSeconds ?? 60)}.`,
   recipient_not_found: "Nobody on Canji has that number.",
   send_count_exceeded:
     "You’ve made all of today’s sends. You can send again tomorrow.",
@@ -108,13 +125,6 @@ function formatAttemptsLeft({ attemptsLeft }: ErrorDetails): string {
   return attemptsLeft
     ? ` ${formatCount(attemptsLeft, "try", "tries")} left.`
     : "";
-}
-
-function formatRetryDelay({ retryAfterSeconds }: ErrorDetails): string {
-  const seconds = retryAfterSeconds ?? 60;
-  return seconds < 60
-    ? formatCount(seconds, "second")
-    : formatCount(Math.ceil(seconds / 60), "minute");
 }
 
 function describePinLockout({ lockedUntil }: ErrorDetails): string {

@@ -3,6 +3,8 @@ import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
 
+import { formatCount } from "./formatText";
+
 type Timestamp = string | number | Date;
 
 /** "9:41 am", with a no-break space. */
@@ -46,4 +48,15 @@ export function formatDay(timestamp: Timestamp): string {
 export function formatLastUpdated(timestamp: Timestamp): string {
   const day = isToday(timestamp) ? "today" : formatDate(timestamp);
   return `Last updated ${day}, ${formatTime(timestamp)}`;
+}
+
+/** "45 seconds", "5 minutes" or "24 hours". It rounds up, so that a retry is never too early. */
+export function formatWaitTime(seconds: number): string {
+  if (seconds < 60) {
+    return formatCount(seconds, "second");
+  }
+  const minutes = Math.ceil(seconds / 60);
+  return minutes < 60
+    ? formatCount(minutes, "minute")
+    : formatCount(Math.ceil(minutes / 60), "hour");
 }

@@ -10,7 +10,7 @@ from sqlmodel import SQLModel, and_, col, delete, exists, false, select
 from canji.accounts.one_time_codes.models import OneTimeCode
 from canji.accounts.passkeys.models import PasskeyChallenge
 from canji.accounts.sessions.models import UserSession
-from canji.accounts.sessions.service import SESSION_LIFETIME
+from canji.accounts.sessions.service import SESSION_IDLE_TIMEOUT
 from canji.accounts.uploads.models import Upload
 from canji.accounts.users.models import IS_REGISTRATION, User
 from canji.core.failure_isolation import isolate_failure
@@ -38,7 +38,7 @@ def prune_expired_rows(dependencies: Dependencies) -> None:
     is_expired_session = col(UserSession.expires_at) < cutoff
     is_abandoned_registration = and_(
         IS_REGISTRATION,
-        col(User.created_at) < now - SESSION_LIFETIME,
+        col(User.created_at) < now - SESSION_IDLE_TIMEOUT,
         ~exists().where(col(UserSession.user_id) == User.id),
     )
 

@@ -1,11 +1,18 @@
 """Normalization of phone numbers and e-mail addresses as users type or paste them."""
 
+import re
 from typing import Annotated
 
 import phonenumbers
+from phonenumbers import PhoneNumberType
 from pydantic import AfterValidator, EmailStr, StringConstraints
 
 DEFAULT_PHONE_REGION = "NG"
+NIGERIA_CALLING_CODE = "+234"
+# Some numbering plans, such as North America's, do not distinguish mobile numbers.
+MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
+# What smart punctuation types for an apostrophe.
+CURLY_APOSTROPHE_PATTERN = re.compile("[\u2018\u2019\u02bc]")
 
 
 def normalize_phone(text: str) -> str:
@@ -19,5 +26,19 @@ def normalize_phone(text: str) -> str:
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
-Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_phone)]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+def normalize_mobile_phone(text: str) -> str:
+    """Like normalize_phone, but also raises ValueError for a landline or a service number."""
+    phone = normalize_phone(text)
+    if phonenumbers.number_type(phonenumbers.parse(phone)) not in MOBILE_TYPES:
+        raise ValueError("phone is not a mobile number")
+    return phone
+
+
+def normalize_email(text: str) -> str:
+    return CURLY_APOSTROPHE_PATTERN.sub("'", text).lower()
+
+
+PhoneText = Annotated[str, StringConstraints(max_length=40)]
+Phone = Annotated[PhoneText, AfterValidator(normalize_phone)]
+MobilePhone = Annotated[PhoneText, AfterValidator(normalize_mobile_phone)]
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]

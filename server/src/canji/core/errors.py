@@ -21,9 +21,12 @@ class ErrorCode(StrEnum):
     ACCOUNT_FROZEN = "account_frozen", 403
     CODE_EXPIRED = "code_expired", 403
     CODE_INCORRECT = "code_incorrect", 403
+    CONTACT_CHANGE_LOCKED = "contact_change_locked", 403
+    EMAIL_UNVERIFIED = "email_unverified", 403
     ONBOARDING_INCOMPLETE = "onboarding_incomplete", 403
     PASSKEY_INVALID = "passkey_invalid", 403
     PIN_INCORRECT = "pin_incorrect", 403
+    PIN_RESET_REQUIRED = "pin_reset_required", 403
     SIGNATURE_INVALID = "signature_invalid", 403
 
     NOT_FOUND = "not_found", 404
@@ -34,6 +37,7 @@ class ErrorCode(StrEnum):
     EMAIL_TAKEN = "email_taken", 409
     IDEMPOTENCY_KEY_REUSED = "idempotency_key_reused", 409
     IDENTITY_TAKEN = "identity_taken", 409
+    LAST_SIGN_IN_METHOD = "last_sign_in_method", 409
     LOAN_ALREADY_ACTIVE = "loan_already_active", 409
     PHONE_TAKEN = "phone_taken", 409
     PLAN_CHANGED = "plan_changed", 409
@@ -58,6 +62,7 @@ class ErrorCode(StrEnum):
     OWN_ADDRESS = "own_address", 422
     OWN_PHONE = "own_phone", 422
     PIN_TOO_SIMPLE = "pin_too_simple", 422
+    PIN_UNCHANGED = "pin_unchanged", 422
     RECIPIENT_NOT_FOUND = "recipient_not_found", 422
     SEND_COUNT_EXCEEDED = "send_count_exceeded", 422
     UNDERAGE = "underage", 422

@@ -18,6 +18,7 @@ class JobName(StrEnum):
     REFRESH_PRICES = auto()
     RELEASE_HELD_REMITTANCES = auto()
     SCAN_DEPOSITS = auto()
+    SEND_OUTBOX_MESSAGES = auto()
     SEND_PUSH_NOTIFICATIONS = auto()
     SWEEP_DEPOSITS = auto()
 

@@ -52,6 +52,8 @@ class Settings(DatabaseSettings):
     )
     # Applies to each unauthenticated route. Mobile carriers put many users behind one address.
     client_address_rate_limit: str = "120/hour"
+    # Shared by every sign-up with a number outside Nigeria. It bounds the cost of SMS pumping.
+    foreign_sign_up_codes_per_hour: int = Field(default=50, ge=1)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -1,5 +1,7 @@
 import logging
 import time
+from collections.abc import Callable
+from functools import partial
 
 from redis import RedisError
 
@@ -25,11 +27,21 @@ class RedisRateLimiter(RateLimiter):
         self._retry_time = 0.0
 
     def enforce_limit(self, rate: str, *, scope: str, key: str) -> None:
-        if time.monotonic() >= self._retry_time:
-            try:
-                super().enforce_limit(rate, scope=scope, key=key)
-                return
-            except RedisError as error:
-                logger.warning("Counting requests in this process only: error=%r", error)
-                self._retry_time = time.monotonic() + RETRY_DELAY_SECONDS
-        self._local_limiter.enforce_limit(rate, scope=scope, key=key)
+        if not self._update_redis(partial(super().enforce_limit, rate, scope=scope, key=key)):
+            self._local_limiter.enforce_limit(rate, scope=scope, key=key)
+
+    def refund_request(self, rate: str, *, scope: str, key: str) -> None:
+        if not self._update_redis(partial(super().refund_request, rate, scope=scope, key=key)):
+            self._local_limiter.refund_request(rate, scope=scope, key=key)
+
+    def _update_redis(self, update_counter: Callable[[], None]) -> bool:
+        """Return False if Redis is unavailable."""
+        if time.monotonic() < self._retry_time:
+            return False
+        try:
+            update_counter()
+        except RedisError as error:
+            logger.warning("Counting requests in this process only: error=%r", error)
+            self._retry_time = time.monotonic() + RETRY_DELAY_SECONDS
+            return False
+        return True

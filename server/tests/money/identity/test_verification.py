@@ -84,3 +84,13 @@ def test_eleventh_check_in_a_day_is_rate_limited(create_customer):
         request_verification(customer, idNumber="00000000000")
 
     assert get_error(request_verification(customer)) == (429, "rate_limited")
+
+
+def test_provider_outage_uses_no_attempts(create_customer, environment):
+    customer = create_customer()
+    environment.rails[RailName.IDENTITY].set_mode(RailMode.TIMEOUT)
+    for _ in range(11):
+        request_verification(customer)
+    environment.rails[RailName.IDENTITY].set_mode(RailMode.SUCCEED)
+
+    assert request_verification(customer).status_code == 200

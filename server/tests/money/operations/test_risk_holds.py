@@ -70,6 +70,8 @@ def test_value_of_5000_usd_is_held(environment, create_customer, amount, expecte
         ("pin_reset_at", 86_400, None),
         ("email_changed_at", 86_399, "recent_email_change"),
         ("email_changed_at", 86_400, None),
+        ("phone_changed_at", 86_399, "recent_phone_change"),
+        ("phone_changed_at", 86_400, None),
     ],
 )
 def test_payment_within_24_hours_of_credential_change_is_held(

@@ -11,7 +11,12 @@ from canji.integrations.provider import ProviderError
 
 logger = logging.getLogger(__name__)
 
-SMS_PURPOSES = {CodePurpose.PHONE_VERIFICATION, CodePurpose.SIGN_IN_SMS, CodePurpose.PIN_RESET_SMS}
+SMS_PURPOSES = {
+    CodePurpose.PHONE_VERIFICATION,
+    CodePurpose.SIGN_IN_SMS,
+    CodePurpose.PIN_RESET_SMS,
+    CodePurpose.PHONE_CHANGE_SMS,
+}
 ACTION_BY_PURPOSE = {
     CodePurpose.PHONE_VERIFICATION: "verify your phone number",
     CodePurpose.EMAIL_VERIFICATION: "verify your e-mail address",
@@ -19,6 +24,8 @@ ACTION_BY_PURPOSE = {
     CodePurpose.SIGN_IN_SMS: "sign in",
     CodePurpose.PIN_RESET_EMAIL: "reset your PIN",
     CodePurpose.PIN_RESET_SMS: "reset your PIN",
+    CodePurpose.PHONE_CHANGE_EMAIL: "change your phone number",
+    CodePurpose.PHONE_CHANGE_SMS: "verify your new phone number",
 }
 
 

@@ -14,6 +14,8 @@ class CodePurpose(StrEnum):
     SIGN_IN_SMS = auto()
     PIN_RESET_EMAIL = auto()
     PIN_RESET_SMS = auto()
+    PHONE_CHANGE_EMAIL = auto()
+    PHONE_CHANGE_SMS = auto()
 
 
 class OneTimeCode(SQLModel, table=True):
@@ -27,6 +29,8 @@ class OneTimeCode(SQLModel, table=True):
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
     # An E.164 number or an e-mail address.
     destination: str
+    # For phone_change_email: the number that receives the next code.
+    requested_phone: str | None = None
     # Parallel requests for one destination compute the same number, so only one is stored.
     sequence_number: int
     code_hash: str

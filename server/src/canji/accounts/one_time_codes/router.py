@@ -27,8 +27,10 @@ async def resend_code(
     def replace_code(uow: UnitOfWork) -> OneTimeCode:
         code, _user = lock_open_code(uow, body.code_id)
         code.is_closed = True
-        return issuer.store_code(
+        replacement = issuer.store_code(
             uow, code.purpose, user_id=code.user_id, destination=code.destination
         )
+        replacement.requested_phone = code.requested_phone
+        return replacement
 
     return await issuer.deliver_code(await dependencies.run_write(replace_code))

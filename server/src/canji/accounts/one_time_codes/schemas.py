@@ -12,6 +12,7 @@ class CodeDelivery(ApiModel):
     code_id: UUID
     digit_count: int = CODE_DIGIT_COUNT
     resend_in_seconds: int
+    expires_in_seconds: int
     has_failed: bool
 
 

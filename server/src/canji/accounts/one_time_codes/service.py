@@ -1,46 +1,41 @@
-"""Storage and send limits of one-time codes."""
+"""Storage of one-time codes."""
 
 import math
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select, update
+from sqlmodel import col, func, select, update
 
 from canji.accounts.one_time_codes.models import CodePurpose, OneTimeCode
 from canji.accounts.one_time_codes.schemas import CodeDelivery
+from canji.accounts.one_time_codes.send_limits import RESEND_INTERVAL, find_earliest_send_time
 from canji.accounts.users.models import User
 from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 
 CODE_LIFETIME_MINUTES = 10
-RESEND_INTERVAL = timedelta(seconds=30)
-MAX_SEND_COUNT = 5
-# An older code counts towards no limit and cannot be resent, so its row can be deleted.
-SEND_COUNT_WINDOW = timedelta(hours=1)
+MAX_RESEND_AGE = timedelta(hours=1)
 
 
 def create_code(
     uow: UnitOfWork, *, purpose: CodePurpose, user_id: UUID | None, destination: str, code_hash: str
 ) -> OneTimeCode:
     """Store a code. Raises rate_limited."""
-    latest_codes = uow.session.exec(
-        select(OneTimeCode)
-        .where(OneTimeCode.destination == destination)
-        .order_by(col(OneTimeCode.sequence_number).desc())
-        .limit(MAX_SEND_COUNT)
-    ).all()
+    # Read before the limits, so that a parallel request is either counted or takes this number.
+    last_sequence_number = uow.session.exec(
+        select(func.max(OneTimeCode.sequence_number)).where(OneTimeCode.destination == destination)
+    ).one()
     code = OneTimeCode(
         purpose=purpose,
         user_id=user_id,
         destination=destination,
-        sequence_number=latest_codes[0].sequence_number + 1 if latest_codes else 1,
+        sequence_number=(last_sequence_number or 0) + 1,
         code_hash=code_hash,
         created_at=uow.now,
     )
-    delay = _compute_earliest_send_time(code, latest_codes) - uow.now
+    delay = find_earliest_send_time(uow, code) - uow.now
     if delay > timedelta():
         raise _build_rate_limit_error(delay)
     try:
@@ -53,7 +48,7 @@ def create_code(
 def get_open_code(uow: UnitOfWork, code_id: UUID) -> OneTimeCode:
     """Return a code that can be resent, though it may have expired. Raises code_expired."""
     code = uow.session.get(OneTimeCode, code_id)
-    if code is None or code.is_closed or uow.now >= code.created_at + SEND_COUNT_WINDOW:
+    if code is None or code.is_closed or uow.now >= code.created_at + MAX_RESEND_AGE:
         raise ApiError(ErrorCode.CODE_EXPIRED, "code_id is unknown, closed or too old")
     return code
 
@@ -78,26 +73,18 @@ def revoke_codes(uow: UnitOfWork, user: User) -> None:
 
 
 def build_code_delivery(code: OneTimeCode, now: datetime) -> CodeDelivery:
-    resend_delay = code.created_at + RESEND_INTERVAL - now
+    def count_seconds_left(duration: timedelta) -> int:
+        return max(0, math.ceil((code.created_at + duration - now).total_seconds()))
+
     return CodeDelivery(
         code_id=code.id,
-        resend_in_seconds=max(0, math.ceil(resend_delay.total_seconds())),
+        resend_in_seconds=count_seconds_left(RESEND_INTERVAL),
+        expires_in_seconds=count_seconds_left(timedelta(minutes=CODE_LIFETIME_MINUTES)),
         has_failed=code.has_delivery_failed,
     )
 
 
-def _compute_earliest_send_time(code: OneTimeCode, latest_codes: Sequence[OneTimeCode]) -> datetime:
-    send_times = [
-        earlier_code.created_at + RESEND_INTERVAL
-        for earlier_code in latest_codes
-        if (earlier_code.purpose, earlier_code.user_id) == (code.purpose, code.user_id)
-    ]
-    if len(latest_codes) == MAX_SEND_COUNT:
-        send_times.append(latest_codes[-1].created_at + SEND_COUNT_WINDOW)
-    return max(send_times, default=code.created_at)
-
-
 def _build_rate_limit_error(delay: timedelta) -> ApiError:
     seconds = math.ceil(delay.total_seconds())
-    message = f"destination can receive another code after retry_after_seconds={seconds}"
+    message = f"another code can be sent after retry_after_seconds={seconds}"
     return ApiError(ErrorCode.RATE_LIMITED, message, retry_after_seconds=seconds)

@@ -36,8 +36,10 @@ async def execute_with_code(
 
     def write_if_correct(uow: UnitOfWork) -> ResultT | ApiError:
         code, user = lock_open_code(uow, attempt.code_id)
-        if has_expired(code, uow.now) or code.failed_attempt_count >= MAX_ATTEMPT_COUNT:
-            raise ApiError(ErrorCode.CODE_EXPIRED, "code has expired or has no attempts left")
+        if code.failed_attempt_count >= MAX_ATTEMPT_COUNT:
+            raise ApiError(ErrorCode.CODE_EXPIRED, "code has attempts_left=0", attempts_left=0)
+        if has_expired(code, uow.now):
+            raise ApiError(ErrorCode.CODE_EXPIRED, "code has expired")
         if user is None or not is_match:
             return _record_failed_attempt(code)
         code.is_closed = True

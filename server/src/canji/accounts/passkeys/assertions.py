@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlmodel import select
@@ -10,6 +11,7 @@ from canji.accounts.passkeys.challenges import (
     consume_challenge,
     create_challenge,
 )
+from canji.accounts.passkeys.devices import list_passkeys, record_passkey_use
 from canji.accounts.passkeys.models import Passkey
 from canji.accounts.passkeys.schemas import (
     CredentialDescriptor,
@@ -20,9 +22,14 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 
 
-def list_credentials(uow: UnitOfWork, user_id: UUID) -> list[CredentialDescriptor]:
-    query = select(Passkey.credential_id).where(Passkey.user_id == user_id)
-    return [CredentialDescriptor(id=credential_id) for credential_id in uow.session.exec(query)]
+def list_credentials(
+    uow: UnitOfWork, user_id: UUID, *, except_passkey_ids: Collection[UUID] = ()
+) -> list[CredentialDescriptor]:
+    return [
+        CredentialDescriptor(id=passkey.credential_id)
+        for passkey in list_passkeys(uow, user_id)
+        if passkey.id not in except_passkey_ids
+    ]
 
 
 def create_request_options(
@@ -38,6 +45,14 @@ def create_request_options(
     )
 
 
+def verify_session_assertion(
+    uow: UnitOfWork, assertion: PasskeyAssertion, *, user_id: UUID, session_id: UUID, purpose: str
+) -> None:
+    """Verify a signed-in user's assertion. Raises passkey_invalid and unauthenticated."""
+    passkey = verify_assertion(uow, assertion, user_id=user_id, purpose=purpose)
+    record_passkey_use(uow, passkey, session_id)
+
+
 def verify_assertion(
     uow: UnitOfWork, assertion: PasskeyAssertion, *, user_id: UUID | None, purpose: str
 ) -> Passkey:
@@ -47,7 +62,7 @@ def verify_assertion(
     )
     passkey = uow.session.exec(select(Passkey).where(Passkey.credential_id == assertion.id)).first()
     if passkey is None or user_id not in (None, passkey.user_id):
-        raise ApiError(ErrorCode.PASSKEY_INVALID, "credential id is not registered")
+        raise build_unregistered_passkey_error()
     try:
         verification = verify_authentication_response(
             credential=assertion.model_dump(by_alias=True),
@@ -63,3 +78,8 @@ def verify_assertion(
     passkey.sign_count = verification.new_sign_count
     passkey.last_used_at = uow.now
     return passkey
+
+
+def build_unregistered_passkey_error() -> ApiError:
+    message = "credential id is not registered"
+    return ApiError(ErrorCode.PASSKEY_INVALID, message, reason="not_registered")

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlmodel import BigInteger, Field, SQLModel
 
+from canji.core.columns import SERIAL_ID_TYPE
 from canji.core.identifiers import generate_id
 
 
@@ -18,6 +19,18 @@ class Passkey(SQLModel, table=True):
     device_name: str
     created_at: datetime
     last_used_at: datetime | None = None
+
+
+class PasskeyUse(SQLModel, table=True):
+    """Records that a session created a passkey or signed with it."""
+
+    __tablename__ = "passkey_uses"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=SERIAL_ID_TYPE)
+    passkey_id: UUID = Field(foreign_key="passkeys.id", ondelete="CASCADE", index=True)
+    # None once the session has ended. Only device_name then identifies the device.
+    session_id: UUID | None = Field(foreign_key="user_sessions.id", ondelete="SET NULL", index=True)
+    device_name: str
 
 
 class PasskeyChallenge(SQLModel, table=True):

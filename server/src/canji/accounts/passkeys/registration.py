@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
@@ -14,6 +15,7 @@ from canji.accounts.passkeys.challenges import (
     consume_challenge,
     create_challenge,
 )
+from canji.accounts.passkeys.devices import record_passkey_use
 from canji.accounts.passkeys.models import Passkey
 from canji.accounts.passkeys.schemas import (
     CredentialParameters,
@@ -23,7 +25,7 @@ from canji.accounts.passkeys.schemas import (
     RelyingParty,
 )
 from canji.accounts.users.models import User
-from canji.accounts.users.ownership import get_row
+from canji.accounts.users.service import require_active_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
@@ -35,8 +37,11 @@ KEY_ALGORITHMS = [
 ]
 
 
-def create_creation_options(uow: UnitOfWork, user: User) -> PasskeyCreationOptions:
-    """Start a registration. Its challenge is the permission to add one passkey."""
+def create_creation_options(
+    uow: UnitOfWork, user: User, *, replaced_passkey_ids: Collection[UUID] = ()
+) -> PasskeyCreationOptions:
+    """Start a registration, whose challenge permits one new passkey. Raises account_frozen."""
+    require_active_user(user)
     challenge = create_challenge(uow, user_id=user.id, purpose=REGISTRATION_PURPOSE)
     account_name = user.email or user.phone
     return PasskeyCreationOptions(
@@ -49,14 +54,20 @@ def create_creation_options(uow: UnitOfWork, user: User) -> PasskeyCreationOptio
         ),
         pub_key_cred_params=[CredentialParameters(alg=algorithm) for algorithm in KEY_ALGORITHMS],
         timeout=PROMPT_TIMEOUT_MS,
-        exclude_credentials=list_credentials(uow, user.id),
+        exclude_credentials=list_credentials(uow, user.id, except_passkey_ids=replaced_passkey_ids),
     )
 
 
 def register_passkey(
-    uow: UnitOfWork, user: User, attestation: PasskeyAttestation, *, device_name: str
+    uow: UnitOfWork,
+    user: User,
+    attestation: PasskeyAttestation,
+    *,
+    session_id: UUID,
+    device_name: str,
 ) -> Passkey:
-    """Store the passkey of attestation for the locked user. Raises passkey_invalid."""
+    """Store a passkey for the locked user. Raises account_frozen and passkey_invalid."""
+    require_active_user(user)
     challenge = consume_challenge(
         uow,
         client_data_json=attestation.response.client_data_json,
@@ -89,20 +100,14 @@ def register_passkey(
         uow.insert_row(passkey)
     except IntegrityError as error:
         raise ApiError(ErrorCode.PASSKEY_INVALID, "credential id is already registered") from error
+    record_passkey_use(uow, passkey, session_id)
     # The passkey that sign-up creates, before there is a PIN, needs no warning.
     if user.has_pin:
-        _notify_passkey_change(uow, passkey, "added")
+        notify_passkey_change(uow, passkey, "added")
     return passkey
 
 
-def remove_passkey(uow: UnitOfWork, user: User, *, passkey_id: UUID) -> None:
-    """Delete a passkey of the locked user. Raises not_found."""
-    passkey = get_row(uow, Passkey, passkey_id, user_id=user.id)
-    uow.session.delete(passkey)
-    _notify_passkey_change(uow, passkey, "removed")
-
-
-def _notify_passkey_change(uow: UnitOfWork, passkey: Passkey, verb: str) -> None:
+def notify_passkey_change(uow: UnitOfWork, passkey: Passkey, verb: str) -> None:
     uow.publish_topics(passkey.user_id, Topic.PASSKEYS)
     notify_user(
         uow,

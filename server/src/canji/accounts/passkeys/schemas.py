@@ -6,12 +6,13 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from canji.core.schemas import ApiModel, Label
+from canji.core.schemas import ApiModel, Label, Pin
 
 # WebAuthn's limit of 1,023 bytes, in base64url.
 MAX_CREDENTIAL_ID_LENGTH = 1_364
 
 Base64Url = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_=-]*$")]
+PasskeyIds = Annotated[list[UUID], Field(min_length=1, max_length=1_000)]
 
 
 class CredentialDescriptor(ApiModel):
@@ -97,3 +98,18 @@ class PasskeyResponse(ApiModel):
     device_name: str
     created_at: datetime
     last_used_at: datetime | None
+    # The signed-in devices on which it was created or used.
+    session_ids: list[UUID]
+    # Whether any session but the caller's, even an ended one, created or used it.
+    is_on_other_device: bool
+
+
+class PasskeyOptionsRequest(ApiModel):
+    pin: Pin
+    # These are about to be removed, so a device that holds one may create another.
+    replaced_passkey_ids: PasskeyIds | None = None
+
+
+class LostPasskeysRequest(ApiModel):
+    pin: Pin
+    passkey_ids: PasskeyIds

@@ -7,7 +7,7 @@ from canji.accounts.notifications.service import notify_user
 from canji.accounts.one_time_codes.service import revoke_codes
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import User
-from canji.accounts.users.service import revoke_standing_authorizations
+from canji.accounts.users.service import require_active_user, revoke_standing_authorizations
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.hashing import SecretHasher
@@ -24,6 +24,10 @@ def require_strong_pin(pin: str) -> None:
         raise ApiError(ErrorCode.PIN_TOO_SIMPLE, message, field="newPin")
 
 
+def build_unchanged_pin_error() -> ApiError:
+    return ApiError(ErrorCode.PIN_UNCHANGED, "new_pin equals the current PIN", field="newPin")
+
+
 async def hash_new_pin(secret_hasher: SecretHasher, pin: str) -> str:
     """Raises pin_too_simple."""
     require_strong_pin(pin)
@@ -31,7 +35,8 @@ async def hash_new_pin(secret_hasher: SecretHasher, pin: str) -> str:
 
 
 def create_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:
-    """Raises onboarding_incomplete before phone verification, and state_conflict after a PIN."""
+    """Raises account_frozen, onboarding_incomplete, and state_conflict if there is a PIN."""
+    require_active_user(user)
     if not user.phone_verified:
         raise ApiError(ErrorCode.ONBOARDING_INCOMPLETE, "a PIN needs phone_verified=true")
     if user.has_pin:
@@ -41,7 +46,8 @@ def create_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:
 
 
 def change_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:
-    """Replace the PIN, and revoke whatever the previous one may have authorized."""
+    """Replace the PIN, and revoke whatever the previous one authorized. Raises account_frozen."""
+    require_active_user(user)
     user.pin_hash = pin_hash
     user.failed_pin_attempt_count = 0
     revoke_codes(uow, user)
@@ -59,4 +65,5 @@ def reset_pin(uow: UnitOfWork, user: User, *, pin_hash: str, session_id: UUID) -
     """Replace a forgotten PIN and revoke every session but session_id. A lockout continues."""
     change_pin(uow, user, pin_hash=pin_hash)
     user.pin_reset_at = uow.now
+    user.pin_reset_required = False
     revoke_sessions(uow, user_id=user.id, except_session_id=session_id)

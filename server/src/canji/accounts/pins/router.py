@@ -45,6 +45,8 @@ async def create_pin(
 async def change_pin(
     body: PinChangeRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> None:
+    if body.new_pin == body.pin:
+        raise changes.build_unchanged_pin_error()
     pin_hash = await changes.hash_new_pin(dependencies.secret_hasher, body.new_pin)
     await execute_with_pin(
         dependencies, user, body.pin, partial(changes.change_pin, pin_hash=pin_hash)

@@ -42,8 +42,10 @@ async def verify_pin(secret_hasher: SecretHasher, user: UserSnapshot, pin: str) 
 
 
 def require_usable_pin(uow: UnitOfWork, user: User) -> None:
-    """Raises pin_locked, or unauthenticated if the account was deleted during the request."""
+    """Raises pin_reset_required, pin_locked, or unauthenticated for a deleted account."""
     require_undeleted_user(user)
+    if user.pin_reset_required:
+        raise ApiError(ErrorCode.PIN_RESET_REQUIRED, f"user_id={user.id} must reset the PIN")
     if user.pin_locked_until is not None and uow.now < user.pin_locked_until:
         raise ApiError(
             ErrorCode.PIN_LOCKED,

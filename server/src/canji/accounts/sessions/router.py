@@ -1,12 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Query, status
 from sqlmodel import select
 
 from canji.accounts.sessions import service
 from canji.accounts.sessions.authentication import CurrentSession
 from canji.accounts.sessions.models import UserSession
+from canji.accounts.users.service import lock_user, revoke_standing_authorizations
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.core.schemas import ApiModel
@@ -14,12 +16,16 @@ from canji.dependencies import AppDependencies
 
 router = APIRouter(prefix="/sessions", tags=[Topic.SESSIONS])
 
+# Whoever has a lost device may have set up a standing instruction with it.
+IsLost = Annotated[bool, Query(alias="isLost")]
+
 
 class SessionResponse(ApiModel):
     id: UUID
     device_name: str
     is_current: bool
     created_at: datetime
+    last_used_at: datetime
 
 
 @router.get("")
@@ -32,6 +38,7 @@ def list_sessions(
             device_name=row.device_name,
             is_current=row.id == current_session.id,
             created_at=row.created_at,
+            last_used_at=row.last_used_at,
         )
 
     with dependencies.begin_read() as uow:
@@ -43,20 +50,31 @@ def list_sessions(
 
 @router.delete("/current", status_code=status.HTTP_204_NO_CONTENT)
 def revoke_current_session(current_session: CurrentSession, dependencies: AppDependencies) -> None:
-    revoke_session(current_session.id, current_session, dependencies)
+    with dependencies.begin_write() as uow:
+        service.revoke_session(uow, user_id=current_session.user.id, session_id=current_session.id)
 
 
 @router.delete("/others", status_code=status.HTTP_204_NO_CONTENT)
-def revoke_other_sessions(current_session: CurrentSession, dependencies: AppDependencies) -> None:
+def revoke_other_sessions(
+    current_session: CurrentSession, dependencies: AppDependencies, *, is_lost: IsLost = False
+) -> None:
     with dependencies.begin_write() as uow:
-        service.revoke_sessions(
-            uow, user_id=current_session.user.id, except_session_id=current_session.id
-        )
+        user = lock_user(uow, current_session.user.id)
+        service.revoke_sessions(uow, user_id=user.id, except_session_id=current_session.id)
+        if is_lost:
+            revoke_standing_authorizations(uow, user)
 
 
 @router.delete("/{session_id}", status_code=status.HTTP_204_NO_CONTENT)
 def revoke_session(
-    session_id: UUID, current_session: CurrentSession, dependencies: AppDependencies
+    session_id: UUID,
+    current_session: CurrentSession,
+    dependencies: AppDependencies,
+    *,
+    is_lost: IsLost = False,
 ) -> None:
     with dependencies.begin_write() as uow:
-        service.revoke_session(uow, user_id=current_session.user.id, session_id=session_id)
+        user = lock_user(uow, current_session.user.id)
+        service.revoke_session(uow, user_id=user.id, session_id=session_id)
+        if is_lost:
+            revoke_standing_authorizations(uow, user)

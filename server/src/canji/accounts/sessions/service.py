@@ -1,5 +1,6 @@
 """An access token is a JWT that names a session row. Deleting the row revokes the token."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import cache, lru_cache
@@ -7,22 +8,27 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlmodel import bindparam, col, delete
+from sqlmodel import bindparam, col, delete, select
+from sqlmodel.sql.expression import Select
 
 from canji.accounts.sessions.models import UserSession
 from canji.accounts.users.models import User, UserSnapshot
-from canji.core.columns import select_undecoded_columns
+from canji.core.columns import ColumnQuery, select_undecoded_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 
-SESSION_LIFETIME = timedelta(days=30)
+SESSION_IDLE_TIMEOUT = timedelta(days=30)
+MAX_SESSION_LIFETIME = timedelta(days=180)
+# A session's use is written at most this often, so that authentication is otherwise a read.
+LAST_USE_RESOLUTION = timedelta(hours=1)
 JWT_ALGORITHM = "HS256"
 DECODED_TOKEN_CACHE_SIZE = 10_000
 
 USER_COLUMN_NAMES = list(UserSnapshot.model_fields)
-SESSION_USER_QUERY = (
-    select_undecoded_columns(User, USER_COLUMN_NAMES)
+USER_COLUMNS = select_undecoded_columns(User, USER_COLUMN_NAMES).selected_columns
+SESSION_USER_QUERY: ColumnQuery = (
+    Select(*USER_COLUMNS, col(UserSession.last_used_at))
     .join_from(User, UserSession)
     .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
 )
@@ -33,19 +39,29 @@ class AuthenticatedSession:
     id: UUID
     # Use lock_user before deciding on or changing its fields.
     user: UserSnapshot
+    is_renewal_due: bool
 
 
 def create_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> str:
     """Start a session and return its access token."""
+    return encode_access_token(uow, insert_session(uow, user_id=user_id, device_name=device_name))
+
+
+def insert_session(uow: UnitOfWork, *, user_id: UUID, device_name: str) -> UserSession:
     user_session = UserSession(
         user_id=user_id,
         device_name=device_name,
         created_at=uow.now,
-        expires_at=uow.now + SESSION_LIFETIME,
+        last_used_at=uow.now,
+        expires_at=uow.now + SESSION_IDLE_TIMEOUT,
     )
     uow.insert_row(user_session)
     uow.publish_topics(user_id, Topic.SESSIONS)
-    claims = {"sub": str(user_id), "sid": str(user_session.id)}
+    return user_session
+
+
+def encode_access_token(uow: UnitOfWork, user_session: UserSession) -> str:
+    claims = {"sub": str(user_session.user_id), "sid": str(user_session.id)}
     return jwt.encode(claims, _load_key(uow.settings.session_secret), JWT_ALGORITHM)
 
 
@@ -56,8 +72,36 @@ def authenticate_token(uow: UnitOfWork, access_token: str) -> AuthenticatedSessi
     row = uow.session.exec(SESSION_USER_QUERY, params=parameters).first()
     if row is None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, "session is revoked or expired")
-    user = UserSnapshot(**dict(zip(USER_COLUMN_NAMES, row, strict=True)))
-    return AuthenticatedSession(session_id, user)
+    *user_values, last_used_at = row
+    user = UserSnapshot(**dict(zip(USER_COLUMN_NAMES, user_values, strict=True)))
+    is_renewal_due = uow.now - last_used_at >= LAST_USE_RESOLUTION
+    return AuthenticatedSession(session_id, user, is_renewal_due)
+
+
+def list_sessions(uow: UnitOfWork, user_id: UUID) -> Sequence[UserSession]:
+    """Return the unexpired sessions of user_id, newest first."""
+    return uow.session.exec(
+        select(UserSession)
+        .where(UserSession.user_id == user_id, UserSession.expires_at > uow.now)
+        .order_by(col(UserSession.id).desc())
+    ).all()
+
+
+def lock_session(uow: UnitOfWork, session_id: UUID) -> UserSession:
+    """Raises unauthenticated if the session was revoked during the request."""
+    user_session = uow.session.get(UserSession, session_id, with_for_update=True)
+    if user_session is None:
+        raise ApiError(ErrorCode.UNAUTHENTICATED, f"session_id={session_id} is revoked")
+    return user_session
+
+
+def renew_session(uow: UnitOfWork, session_id: UUID) -> None:
+    """Record a use of the session and postpone its expiry. Raises unauthenticated."""
+    user_session = lock_session(uow, session_id)
+    user_session.last_used_at = uow.now
+    user_session.expires_at = min(
+        uow.now + SESSION_IDLE_TIMEOUT, user_session.created_at + MAX_SESSION_LIFETIME
+    )
 
 
 def revoke_session(uow: UnitOfWork, *, user_id: UUID, session_id: UUID) -> None:

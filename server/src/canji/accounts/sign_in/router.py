@@ -13,7 +13,7 @@ from canji.accounts.sign_in.schemas import (
     SignInResponse,
     SmsChallenge,
 )
-from canji.accounts.sign_in.service import PASSKEY_PURPOSE, authenticate_passkey, sign_in_user
+from canji.accounts.sign_in.service import PASSKEY_PURPOSE, sign_in_passkey_owner, sign_in_user
 from canji.accounts.users.models import User
 from canji.accounts.users.service import find_customer_by_email
 from canji.core.events import Topic
@@ -39,8 +39,7 @@ def sign_in_with_passkey(
     body: PasskeySignInRequest, dependencies: AppDependencies
 ) -> SignInResponse:
     with dependencies.begin_write() as uow:
-        user = authenticate_passkey(uow, body.passkey_assertion)
-        return sign_in_user(uow, user, device_name=body.device_name)
+        return sign_in_passkey_owner(uow, body.passkey_assertion, device_name=body.device_name)
 
 
 @router.post("/email-code")

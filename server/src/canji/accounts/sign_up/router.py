@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from canji.accounts.one_time_codes.issuer import CodeIssuer, RequestCodeIssuer
 from canji.accounts.one_time_codes.models import CodePurpose, OneTimeCode
@@ -12,7 +12,7 @@ from canji.accounts.sessions.service import create_session
 from canji.accounts.sign_up import service
 from canji.accounts.users.models import User
 from canji.accounts.users.schemas import UserResponse
-from canji.core.contacts import Email, Phone
+from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel, Label
 from canji.core.unit_of_work import UnitOfWork
@@ -23,7 +23,7 @@ router = APIRouter(prefix="/sign-up", tags=[Topic.AUTHENTICATION])
 
 class SignUpContacts(ApiModel):
     email: Email
-    phone: Phone
+    phone: MobilePhone
 
 
 class SignUpRequest(SignUpContacts):
@@ -49,6 +49,13 @@ async def sign_up(
     code, response = await dependencies.run_write(register_user)
     await issuer.deliver_code(code)
     return response
+
+
+@router.delete("", status_code=status.HTTP_204_NO_CONTENT)
+def cancel_sign_up(current_session: CurrentSession, dependencies: AppDependencies) -> None:
+    """Delete the registration, so that its passkey cannot be mistaken for the real account's."""
+    with dependencies.begin_write() as uow:
+        uow.session.delete(service.lock_registration(uow, current_session.user.id))
 
 
 @router.put("/contacts", tags=[Topic.PROFILE])

@@ -5,18 +5,17 @@ from uuid import UUID
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, delete, not_, or_, select
 
-from canji.accounts.contact_changes.service import require_available_email
+from canji.accounts.contact_changes.service import require_available_email, require_available_phone
 from canji.accounts.one_time_codes.models import OneTimeCode
 from canji.accounts.one_time_codes.service import has_expired, revoke_codes
 from canji.accounts.users.models import User
-from canji.accounts.users.service import find_customer_by_phone, lock_user
+from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 
 
 def create_registration(uow: UnitOfWork, *, email: str, phone: str) -> User:
-    """Raises phone_taken. A taken e-mail is revealed only after the phone code is accepted."""
-    _require_available_phone(uow, phone)
+    """A taken phone or e-mail is revealed only after the phone code is accepted."""
     user = User(email=email, phone=phone, created_at=uow.now)
     uow.insert_row(user)
     return user
@@ -31,8 +30,7 @@ def lock_registration(uow: UnitOfWork, user_id: UUID) -> User:
 
 
 def change_contacts(uow: UnitOfWork, user: User, *, email: str, phone: str) -> None:
-    """Correct a locked registration. Raises phone_taken."""
-    _require_available_phone(uow, phone)
+    """Correct a locked registration."""
     if phone != user.phone:
         revoke_codes(uow, user)
     user.email = email
@@ -52,7 +50,7 @@ def complete_registration(uow: UnitOfWork, user: User) -> None:
 
     Raises phone_taken and email_taken, or state_conflict if a parallel request took either.
     """
-    _require_available_phone(uow, user.phone)
+    require_available_phone(uow, user.phone)
     if user.email is not None:
         require_available_email(uow, user.email)
     user.phone_verified = True
@@ -69,8 +67,3 @@ def complete_registration(uow: UnitOfWork, user: User) -> None:
         .with_for_update(skip_locked=True)
     )
     uow.session.exec(delete(User).where(col(User.id).in_(competitor_ids)))
-
-
-def _require_available_phone(uow: UnitOfWork, phone: str) -> None:
-    if find_customer_by_phone(uow, phone):
-        raise ApiError(ErrorCode.PHONE_TAKEN, "phone belongs to another user", field="phone")

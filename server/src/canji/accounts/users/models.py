@@ -21,6 +21,12 @@ class UserStatus(StrEnum):
     FROZEN = auto()
 
 
+class FreezeInitiator(StrEnum):
+    CUSTOMER = auto()
+    STAFF = auto()
+    SYSTEM = auto()
+
+
 def _create_customer_index(column_name: str) -> Index:
     return Index(
         f"uq_users_customer_{column_name}",
@@ -47,21 +53,34 @@ class UserSnapshot(SQLModel):
     base_currency_chosen: bool = False
     kyc_tier: int = 0
     status: UserStatus = Field(default=UserStatus.ACTIVE, sa_type=create_enum_type(UserStatus))
+    # Both describe the latest freeze, and stay after it ends.
+    frozen_at: datetime | None = None
+    frozen_by: FreezeInitiator | None = Field(
+        default=None, sa_type=create_enum_type(FreezeInitiator)
+    )
 
     pin_hash: str | None = None
     failed_pin_attempt_count: int = 0
     pin_locked_until: datetime | None = None
+    # Set by staff. The stored PIN authorizes nothing until the reset flow replaces it.
+    pin_reset_required: bool = False
     # A standing instruction stores this value, and runs only while the two are equal.
     authorization_version: int = 0
 
     pin_reset_at: datetime | None = None
     email_changed_at: datetime | None = None
+    phone_changed_at: datetime | None = None
     created_at: datetime
     deleted_at: datetime | None = None
 
     @property
     def has_pin(self) -> bool:
         return self.pin_hash is not None
+
+    @property
+    def contacts_locked_until(self) -> datetime | None:
+        """After a PIN reset, no contact can change until this time, which can be in the past."""
+        return self.pin_reset_at + CREDENTIAL_CHANGE_WINDOW if self.pin_reset_at else None
 
 
 class User(UserSnapshot, table=True):

@@ -17,6 +17,8 @@ class UserResponse(ApiModel):
     base_currency_chosen: bool
     has_pin: bool
     pin_locked_until: datetime | None
+    pin_reset_required: bool
+    contacts_locked_until: datetime | None
     kyc_tier: int
     status: UserStatus
     created_at: datetime

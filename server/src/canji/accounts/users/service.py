@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlmodel import bindparam, col, select
 
-from canji.accounts.users.models import IS_CUSTOMER, User, UserStatus
+from canji.accounts.users.models import IS_CUSTOMER, FreezeInitiator, User, UserSnapshot, UserStatus
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
@@ -50,16 +50,26 @@ def require_undeleted_user(user: User) -> None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, f"user_id={user.id} is deleted")
 
 
-def require_active_user(user: User) -> None:
+def require_active_user(user: UserSnapshot) -> None:
     """Raises account_frozen."""
     if user.status is UserStatus.FROZEN:
         raise ApiError(ErrorCode.ACCOUNT_FROZEN, f"user_id={user.id} has status=frozen")
 
 
-def set_user_status(uow: UnitOfWork, user: User, status: UserStatus) -> None:
-    """Freeze or unfreeze a locked user."""
+def set_user_status(
+    uow: UnitOfWork,
+    user: User,
+    status: UserStatus,
+    *,
+    initiator: FreezeInitiator = FreezeInitiator.SYSTEM,
+) -> None:
+    """Freeze or unfreeze a locked user. A repeated freeze keeps the record of the first."""
+    if user.status is status:
+        return
     user.status = status
     if status is UserStatus.FROZEN:
+        user.frozen_at = uow.now
+        user.frozen_by = initiator
         revoke_standing_authorizations(uow, user)
     uow.publish_topics(user.id, Topic.PROFILE, Topic.LOANS)
 

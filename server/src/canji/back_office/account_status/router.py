@@ -5,8 +5,9 @@ from fastapi import APIRouter, status
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.accounts.pins.service import execute_with_pin
-from canji.accounts.sessions.authentication import CurrentUser
-from canji.accounts.users.models import UserStatus
+from canji.accounts.sessions.authentication import CurrentUser, OnboardedSession
+from canji.accounts.sessions.service import revoke_sessions
+from canji.accounts.users.models import FreezeInitiator, UserStatus
 from canji.accounts.users.schemas import UserResponse
 from canji.accounts.users.service import lock_user, set_user_status
 from canji.back_office.account_status import deletion
@@ -17,13 +18,14 @@ from canji.dependencies import AppDependencies
 router = APIRouter()
 
 
-@router.post("/me/freeze", tags=[Topic.PROFILE, Topic.LOANS])
-def freeze_account(user: CurrentUser, dependencies: AppDependencies) -> UserResponse:
-    """Needs no PIN, so that it works during a lockout. Only staff can unfreeze."""
+@router.post("/me/freeze", tags=[Topic.PROFILE, Topic.LOANS, Topic.SESSIONS])
+def freeze_account(session: OnboardedSession, dependencies: AppDependencies) -> UserResponse:
+    """Also ends the other sessions. It needs no PIN, so that it works during a lockout."""
     with dependencies.begin_write() as uow:
-        locked_user = lock_user(uow, user.id)
-        if locked_user.status is UserStatus.ACTIVE:
-            set_user_status(uow, locked_user, UserStatus.FROZEN)
+        user = lock_user(uow, session.user.id)
+        revoke_sessions(uow, user_id=user.id, except_session_id=session.id)
+        if user.status is UserStatus.ACTIVE:
+            set_user_status(uow, user, UserStatus.FROZEN, initiator=FreezeInitiator.CUSTOMER)
             notify_user(
                 uow,
                 user.id,
@@ -31,7 +33,7 @@ def freeze_account(user: CurrentUser, dependencies: AppDependencies) -> UserResp
                 title="You froze your account",
                 body="No money can leave your wallet. Contact support to unfreeze it.",
             )
-        return UserResponse.model_validate(locked_user)
+        return UserResponse.model_validate(user)
 
 
 @router.get(

@@ -1,6 +1,6 @@
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
-from canji.accounts.users.models import User, UserStatus
+from canji.accounts.users.models import FreezeInitiator, User, UserStatus
 from canji.accounts.users.service import set_user_status
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
@@ -22,6 +22,6 @@ def change_account_status(uow: UnitOfWork, user: User, status: UserStatus) -> No
     if user.status is status or user.deleted_at is not None:
         message = f"user_id={user.id} is deleted or already has status={status}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)
-    set_user_status(uow, user, status)
+    set_user_status(uow, user, status, initiator=FreezeInitiator.STAFF)
     title, body = NOTICE_BY_STATUS[status]
     notify_user(uow, user.id, category=NotificationCategory.SECURITY, title=title, body=body)

@@ -61,6 +61,7 @@ LABELS: dict[str, str] = {
     "receive": "Received",
     "received": "Held",
     "recent_email_change": "E-mail changed",
+    "recent_phone_change": "Phone changed",
     "recent_pin_reset": "PIN reset",
     "restored_backup": "May already be paid",
     "credit_after_deletion": "Paid to a deleted account",

@@ -1,13 +1,20 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from pydantic import JsonValue
+
 from canji.core.schemas import ApiModel
 from canji.integrations.gateway_client import GatewayClient
+from canji.integrations.push.payloads import build_payload
 from canji.integrations.push.protocol import PushMessage
 
 
+class GatewayPushMessage(PushMessage):
+    payload: dict[str, JsonValue]
+
+
 class PushBatch(ApiModel):
-    messages: Sequence[PushMessage]
+    messages: Sequence[GatewayPushMessage]
 
 
 class PushReply(ApiModel):
@@ -19,7 +26,11 @@ class HttpPushSender:
     client: GatewayClient
 
     def send_messages(self, messages: Sequence[PushMessage]) -> set[str]:
-        reply = self.client.send_request(
-            "POST", "/push-messages", body=PushBatch(messages=messages), reply_type=PushReply
+        batch = PushBatch(
+            messages=[
+                GatewayPushMessage(**message.model_dump(), payload=build_payload(message))
+                for message in messages
+            ]
         )
+        reply = self.client.send_request("POST", "/push-messages", body=batch, reply_type=PushReply)
         return reply.invalid_device_tokens

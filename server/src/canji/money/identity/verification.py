@@ -34,8 +34,10 @@ def verify_identity(dependencies: Dependencies, user_id: UUID, claim: IdentityCl
         require_upgradable_tier(uow.session.get_one(User, user_id), 1)
         _enforce_minimum_age(claim.date_of_birth, get_lagos_date(uow.now))
 
-    dependencies.rate_limiter.enforce_limit(CHECK_RATE_LIMIT, scope="identity", key=str(user_id))
-    registered_name = dependencies.identity_verifier.verify_identity(claim)
+    with dependencies.rate_limiter.count_attempt(
+        CHECK_RATE_LIMIT, scope="identity", key=str(user_id)
+    ):
+        registered_name = dependencies.identity_verifier.verify_identity(claim)
     if registered_name is None:
         message = f"claim does not match a record of id_type={claim.id_type}"
         raise ApiError(ErrorCode.IDENTITY_MISMATCH, message)

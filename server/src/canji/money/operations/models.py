@@ -55,6 +55,7 @@ class RiskReason(StrEnum):
     LARGE_SEND_TOTAL = auto()
     RECENT_PIN_RESET = auto()
     RECENT_EMAIL_CHANGE = auto()
+    RECENT_PHONE_CHANGE = auto()
     HIGH_FREQUENCY = auto()
     RESTORED_BACKUP = auto()
 

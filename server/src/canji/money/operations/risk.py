@@ -42,6 +42,8 @@ def find_risk_reason(uow: UnitOfWork, user: User, transaction: Transaction) -> R
         return RiskReason.RECENT_PIN_RESET
     if _is_recent(uow, user.email_changed_at):
         return RiskReason.RECENT_EMAIL_CHANGE
+    if _is_recent(uow, user.phone_changed_at):
+        return RiskReason.RECENT_PHONE_CHANGE
 
     earlier_payment_count = uow.session.exec(
         select(func.count()).where(

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Request
 
-from canji.accounts.sessions.authentication import CurrentUser
+from canji.accounts.sessions.authentication import OnboardedSession
 from canji.accounts.users.models import UserSnapshot
 from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies, Dependencies
@@ -21,6 +21,7 @@ CREDENTIAL_FIELDS = {"pin", "passkey_assertion"}
 class DebitRequest:
     dependencies: Dependencies
     user: UserSnapshot
+    session_id: UUID
     idempotency_key: UUID
     path: str
 
@@ -37,11 +38,11 @@ class DebitRequest:
 
 async def get_debit_request(
     request: Request,
-    user: CurrentUser,
+    session: OnboardedSession,
     dependencies: AppDependencies,
     idempotency_key: Annotated[UUID, Header(alias="Idempotency-Key")],
 ) -> DebitRequest:
-    return DebitRequest(dependencies, user, idempotency_key, request.url.path)
+    return DebitRequest(dependencies, session.user, session.id, idempotency_key, request.url.path)
 
 
 CurrentDebit = Annotated[DebitRequest, Depends(get_debit_request)]

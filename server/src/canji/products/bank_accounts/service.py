@@ -25,10 +25,10 @@ def resolve_bank_account(
     dependencies: Dependencies, *, user_id: UUID, bank_code: str, account_number: str
 ) -> ResolvedAccount:
     """Ask the bank for the holder. Raises rate_limited, bank_account_not_found, ProviderError."""
-    dependencies.rate_limiter.enforce_limit(
+    with dependencies.rate_limiter.count_attempt(
         LOOKUP_RATE_LIMIT, scope="bank_account_lookup", key=str(user_id)
-    )
-    account = dependencies.bank_rail.resolve_account(bank_code, account_number)
+    ):
+        account = dependencies.bank_rail.resolve_account(bank_code, account_number)
     if account is None:
         raise ApiError(
             ErrorCode.BANK_ACCOUNT_NOT_FOUND,

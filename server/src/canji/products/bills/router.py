@@ -56,11 +56,11 @@ def list_bill_plans(
 def get_bill_customer(
     query: Annotated[BillAccountRequest, Query()], user: CurrentUser, dependencies: AppDependencies
 ) -> BillCustomerResponse:
-    dependencies.rate_limiter.enforce_limit(
+    with dependencies.rate_limiter.count_attempt(
         CUSTOMER_LOOKUP_RATE_LIMIT, scope="bill_customer_lookup", key=str(user.id)
-    )
-    lookups.get_provider(dependencies.biller, query.category, query.provider_code)
-    customer_name = lookups.get_customer_name(dependencies.biller, query.build_account())
+    ):
+        lookups.get_provider(dependencies.biller, query.category, query.provider_code)
+        customer_name = lookups.get_customer_name(dependencies.biller, query.build_account())
     return BillCustomerResponse(customer_ref=query.customer_ref, customer_name=customer_name)
 
 

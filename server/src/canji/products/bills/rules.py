@@ -6,13 +6,12 @@ from decimal import Decimal
 
 from canji.core.amount_bounds import enforce_maximum, enforce_minimum
 from canji.core.assets import AssetCode
-from canji.core.contacts import normalize_phone
+from canji.core.contacts import NIGERIA_CALLING_CODE, normalize_mobile_phone
 from canji.core.money import validate_precision
 from canji.integrations.billers.protocol import BillCategory
 
 # The customer is a phone number, which has no name to look up.
 PHONE_CATEGORIES = (BillCategory.AIRTIME, BillCategory.DATA)
-NIGERIA_CALLING_CODE = "+234"
 # A postpaid account id can have letters and slashes.
 ACCOUNT_NUMBER_PATTERN = re.compile(r"[0-9A-Z/]{1,30}")
 
@@ -33,7 +32,7 @@ AMOUNT_BOUNDS_NGN = {
 def normalize_customer_ref(category: BillCategory, text: str) -> str:
     """Return an E.164 number, or an account number without separators. Raises ValueError."""
     if category in PHONE_CATEGORIES:
-        phone = normalize_phone(text)
+        phone = normalize_mobile_phone(text)
         if not phone.startswith(NIGERIA_CALLING_CODE):
             raise ValueError("phone is not a Nigerian number")
         return phone

@@ -46,10 +46,16 @@ def create_ussd_request(
     enforce_minimum(amount, MIN_USSD_AMOUNT_NGN, AssetCode.NGN)
     enforce_maximum(amount, MAX_USSD_AMOUNT_NGN, AssetCode.NGN)
     amount = validate_precision(amount, AssetCode.NGN)
-    dependencies.rate_limiter.enforce_limit(
+    with dependencies.rate_limiter.count_attempt(
         USSD_REQUEST_RATE_LIMIT, scope="ussd_request", key=str(user_id)
-    )
-    bank = _get_ussd_bank(dependencies.bank_rail, bank_code)
+    ):
+        bank = _get_ussd_bank(dependencies.bank_rail, bank_code)
+        return _find_or_create_request(dependencies, user_id, bank, amount)
+
+
+def _find_or_create_request(
+    dependencies: Dependencies, user_id: UUID, bank: Bank, amount: Decimal
+) -> Transaction:
     with dependencies.begin_read() as uow:
         if open_request := _find_open_request(uow, user_id, bank, amount):
             return open_request

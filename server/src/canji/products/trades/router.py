@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from canji.accounts.passkeys.assertions import create_request_options, verify_assertion
+from canji.accounts.passkeys.assertions import create_request_options, verify_session_assertion
 from canji.accounts.passkeys.schemas import PasskeyRequestOptions
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.core.events import Topic
@@ -59,7 +59,7 @@ async def confirm_quote(
     return await execute_debit(
         debit,
         body,
-        credential=_bind_credential(body, quote_id),
+        credential=_bind_credential(body, quote_id, debit.session_id),
         write_debit=partial(service.confirm_quote, quote_id=quote_id),
         output=TRANSACTION_OUTPUT,
     )
@@ -69,9 +69,11 @@ def _get_purpose(quote_id: UUID) -> str:
     return f"quote:{quote_id}"
 
 
-def _bind_credential(body: QuoteConfirmation, quote_id: UUID) -> str | Authorizer:
+def _bind_credential(body: QuoteConfirmation, quote_id: UUID, session_id: UUID) -> str | Authorizer:
     credential = body.get_credential()
     if isinstance(credential, str):
         return credential
     purpose = _get_purpose(quote_id)
-    return lambda uow, user: verify_assertion(uow, credential, user_id=user.id, purpose=purpose)
+    return lambda uow, user: verify_session_assertion(
+        uow, credential, user_id=user.id, session_id=session_id, purpose=purpose
+    )

@@ -1,7 +1,9 @@
 import {
   hasErrorCode,
+  useCancelSignUpMutation,
   useEnsurePhoneCodeMutation,
   useVerifyPhoneMutation,
+  type ApiError,
 } from "@canji/api-client";
 import { useEffect } from "react";
 
@@ -11,9 +13,12 @@ import { ScreenIntro } from "@/components/ScreenIntro";
 import { Skeleton } from "@/components/Skeleton";
 import { TextButton } from "@/components/TextButton";
 import { CodeEntry } from "@/features/account/codes/CodeEntry";
+import { useSignOut } from "@/features/account/sessions/useSignOut";
 import { SupportContactLink } from "@/features/wallet/support/SupportContactLink";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
+import { useAppDispatch } from "@/store/hooks";
+import { signInRequested } from "@/store/sessionSlice";
 import { sizes } from "@/theme";
 import { formatPhone } from "@/utils/phone";
 
@@ -21,6 +26,9 @@ import { StepIndicator } from "./StepIndicator";
 
 export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
   const { email, phone } = useProfile();
+  const dispatch = useAppDispatch();
+  const signOut = useSignOut();
+  const [cancelSignUp] = useCancelSignUpMutation();
   const [ensurePhoneCode, codeRequest] = useEnsurePhoneCodeMutation();
   const [verifyPhone] = useVerifyPhoneMutation();
   const delivery = codeRequest.data;
@@ -28,6 +36,21 @@ export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
     label: "Change number",
     onPress: () => navigation.navigate("ChangeContacts"),
   };
+
+  async function switchToSignIn() {
+    await cancelSignUp();
+    signOut();
+    dispatch(signInRequested());
+  }
+
+  function getErrorAction(error: ApiError) {
+    if (hasErrorCode(error, "phone_taken")) {
+      return { label: "Go to sign-in", onPress: switchToSignIn };
+    }
+    return hasErrorCode(error, "email_taken")
+      ? { ...changeNumberAction, label: "Change e-mail" }
+      : undefined;
+  }
 
   // Repeating the request after a change of contacts also remounts the entry without its error.
   useEffect(() => {
@@ -65,11 +88,7 @@ export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
           onSubmit={(codeAttempt) => verifyPhone({ codeAttempt }).unwrap()}
           onRestart={ensurePhoneCode}
           secondaryAction={changeNumberAction}
-          getErrorAction={(error) =>
-            hasErrorCode(error, "email_taken")
-              ? { ...changeNumberAction, label: "Change e-mail" }
-              : undefined
-          }
+          getErrorAction={getErrorAction}
         />
       )}
     </Screen>

@@ -16,7 +16,7 @@ import { DEFAULT_REGION } from "@/utils/phone";
 
 import { StepIndicator } from "./StepIndicator";
 
-export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
+export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { passkeys } = useServices();
@@ -54,7 +54,6 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">) {
       }}
       defaultValues={{ email: "", phone: "" }}
       onSubmit={createAccount}
-      onSignIn={() => navigation.navigate("SignIn")}
     >
       <Banner
         tone="info"

@@ -1,4 +1,4 @@
-import { hasErrorCode, type SignUpContacts } from "@canji/api-client";
+import type { SignUpContacts } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   parsePhoneNumberFromString,
@@ -32,8 +32,6 @@ type ContactsFormProps = {
   defaultValues: SignUpContacts;
   /** Receives an E.164 phone number. Rejects with the API error. */
   onSubmit: (contacts: SignUpContacts) => Promise<unknown>;
-  /** Offered in place of `children` when the phone number already has an account. */
-  onSignIn?: () => void;
 };
 
 /** A screen that takes an e-mail address and a phone number. `children` follows the fields. */
@@ -44,7 +42,6 @@ export function ContactsForm({
   intro,
   defaultValues,
   onSubmit,
-  onSignIn,
   children,
 }: PropsWithChildren<ContactsFormProps>) {
   const navigation = useAppNavigation();
@@ -131,16 +128,7 @@ export function ContactsForm({
         onBlur={formatPhoneField}
         onSubmitEditing={() => void submitForm()}
       />
-      {onSignIn && hasErrorCode(error, "phone_taken") ? (
-        <Button
-          label="Go to sign-in"
-          variant="secondary"
-          size="small"
-          onPress={onSignIn}
-        />
-      ) : (
-        children
-      )}
+      {children}
       <DiscardChangesSheet
         hasChanges={
           Boolean(dirtyFields.email || dirtyFields.phone) && !isSubmitting

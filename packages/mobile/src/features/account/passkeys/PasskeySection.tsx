@@ -37,7 +37,9 @@ export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
   }
 
   async function addPasskey(pin: string) {
-    const options = await createOptions({ pinRequest: { pin } }).unwrap();
+    const options = await createOptions({
+      passkeyOptionsRequest: { pin },
+    }).unwrap();
     const attestation = await passkeys.createCredential(options);
     if (attestation) {
       await registerPasskey({

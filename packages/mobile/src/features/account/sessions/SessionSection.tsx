@@ -25,7 +25,7 @@ export function SessionSection({ items }: { items: SessionResponse[] }) {
     async () => {
       await (
         target === "others"
-          ? revokeOtherSessions()
+          ? revokeOtherSessions({})
           : revokeSession({ sessionId: target.id })
       ).unwrap();
       setIsConfirming(false);

@@ -1,7 +1,7 @@
 {% extends "queues/queue.html" %}
 {% set empty_text = "Payments that the risk rules hold appear here, with their money locked until you decide." %}
 {# The customer's column that holds the time of each reason's change. #}
-{% set CHANGE_COLUMNS = {"recent_pin_reset": "pin_reset_at", "recent_email_change": "email_changed_at"} %}
+{% set CHANGE_COLUMNS = {"recent_pin_reset": "pin_reset_at", "recent_email_change": "email_changed_at", "recent_phone_change": "phone_changed_at"} %}
 
 {% block title %}Flagged transactions{% endblock %}
 
