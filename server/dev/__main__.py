@@ -13,6 +13,7 @@ from dev.logins import describe_logins
 from dev.schema import SERVER_DIRECTORY, migrate_database
 from dev.seed.runner import seed_database
 from dev.settings import API_PORT, PREVIEW_URL, create_dev_settings
+from dev.treasury import open_treasury
 
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 
@@ -35,6 +36,7 @@ def main(
     migrate_database(environment.dependencies.database)
     if seed:
         seed_database(environment)
+    open_treasury(environment)
     environment.run_due_jobs()
 
     addresses = [

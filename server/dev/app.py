@@ -16,6 +16,7 @@ from dev.routes import (
     remittances,
     staff,
     tickets,
+    treasury,
     users,
 )
 from dev.simulator import page
@@ -34,6 +35,7 @@ DEV_ROUTERS = (
     remittances.router,
     staff.router,
     tickets.router,
+    treasury.router,
     users.router,
 )
 

@@ -10,8 +10,9 @@ from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.database import IN_MEMORY_URL, Database
 from canji.money.prices.jobs import refresh_prices
 from dev.app import create_dev_app
+from dev.treasury import add_capital_to_fakes
 from tests.support.customer import Customer
-from tests.support.environment import create_test_environment, migrate_url
+from tests.support.environment import create_test_environment, migrate_url, record_test_capital
 from tests.support.postgres import create_temporary_database, read_all_rows, restore_rows
 
 
@@ -31,6 +32,7 @@ def pytest_collection_finish():
 def sqlite_template_path(tmp_path_factory):
     path = tmp_path_factory.mktemp("template") / "canji.sqlite3"
     migrate_url(f"sqlite:///{path}")
+    record_test_capital(f"sqlite:///{path}")
     return path
 
 
@@ -38,12 +40,13 @@ def sqlite_template_path(tmp_path_factory):
 def postgres_database_url(pytestconfig):
     with create_temporary_database(pytestconfig.getoption("--postgres-url")) as url:
         migrate_url(url)
+        record_test_capital(url)
         yield url
 
 
 @pytest.fixture(scope="session")
 def postgres_initial_rows(postgres_database_url):
-    """The rows that the migrations insert."""
+    """The rows that the migrations and record_test_capital insert."""
     return read_all_rows(postgres_database_url)
 
 
@@ -64,7 +67,7 @@ def shared_database(shared_database_url):
 
 @pytest.fixture
 def reset_database(request, shared_database, shared_database_url):
-    """Call for the URL of a newly migrated database."""
+    """Call for the URL of a newly migrated database with ample inventory."""
 
     def restore_initial_state():
         if shared_database.is_sqlite:
@@ -91,9 +94,11 @@ def unchecked_environment(database_url, shared_database, shared_database_url):
             database = shared_database
             stack.callback(database.close_connections)
         else:
+            record_test_capital(database_url)
             database = stack.enter_context(closing(Database(database_url)))
         environment = create_test_environment(database_url, database)
         stack.callback(environment.store.close)
+        add_capital_to_fakes(environment)
         refresh_prices(environment.dependencies)
         yield environment
 

@@ -15,6 +15,7 @@ from canji.core.assets import (
     NATIVE_ASSET_BY_NETWORK,
     AssetCode,
     ChainType,
+    LedgerAssetCode,
     Network,
     get_network,
 )
@@ -141,7 +142,7 @@ class FakeChainGateway:
             if asset.network is network
         }
 
-    def get_balance(self, network: Network, asset_code: AssetCode) -> FakeBalance:
+    def get_balance(self, network: Network, asset_code: LedgerAssetCode) -> FakeBalance:
         return FakeBalance(self._store, f"{network}:{asset_code}")
 
     def create_deposit(self, asset_code: AssetCode, address: str, amount: Decimal) -> ChainDeposit:

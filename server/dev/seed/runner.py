@@ -22,6 +22,7 @@ from dev.seed import (
 )
 from dev.seed.prices import seed_price_history
 from dev.staff import ensure_admin_logins
+from dev.treasury import open_treasury
 
 ACCOUNT_AGE = timedelta(days=70)
 STEP_SOURCES = (
@@ -53,6 +54,7 @@ def seed_database(environment: DevEnvironment) -> None:
 
 def _replay_history(environment: DevEnvironment) -> None:
     environment.clock.set_offset(-ACCOUNT_AGE)
+    open_treasury(environment)
     user = create_customer(environment, email=REGULAR_CUSTOMER.email, phone=REGULAR_CUSTOMER.phone)
     steps = [step for list_steps in STEP_SOURCES for step in list_steps(environment, user.id)]
     for step in sorted(steps, key=lambda step: -step.days_ago):

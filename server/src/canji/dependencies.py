@@ -58,6 +58,12 @@ class Dependencies:
             yield UnitOfWork(session, self.settings, self.clock.get_time())
 
     @contextmanager
+    def begin_snapshot(self) -> Iterator[UnitOfWork]:
+        """Like begin_read, but every query sees the same committed state."""
+        with self.database.open_snapshot_session() as session:
+            yield UnitOfWork(session, self.settings, self.clock.get_time())
+
+    @contextmanager
     def begin_write(self) -> Iterator[UnitOfWork]:
         """Commit on exit, then send the live events and job requests. Call no provider inside."""
         with self.database.open_write_session() as session:

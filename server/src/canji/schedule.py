@@ -13,6 +13,7 @@ from canji.accounts.notifications.jobs import send_push_notifications
 from canji.accounts.outbox.jobs import send_outbox_messages
 from canji.back_office.pruning import prune_expired_rows
 from canji.back_office.reconciliation.jobs import reconcile_ledger
+from canji.back_office.treasury.jobs import reconcile_holdings, refresh_inventory
 from canji.coins.deposits.jobs import scan_deposits, sweep_deposits
 from canji.coins.sends.jobs import dispatch_sends
 from canji.core.job_queue import JobName
@@ -53,6 +54,8 @@ JOBS = {
     JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),
     JobName.SEND_OUTBOX_MESSAGES: Job(send_outbox_messages, timedelta(seconds=60)),
     JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
+    JobName.REFRESH_INVENTORY: Job(refresh_inventory, timedelta(seconds=60)),
+    JobName.RECONCILE_HOLDINGS: Job(reconcile_holdings, timedelta(minutes=5)),
     JobName.RECONCILE_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),
     JobName.PRUNE_EXPIRED_ROWS: Job(prune_expired_rows, timedelta(hours=1)),
 }

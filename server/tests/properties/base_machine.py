@@ -8,6 +8,7 @@ from sqlmodel import select
 from canji.core.assets import AssetCode
 from canji.core.money import get_smallest_unit, round_down
 from dev.fakes.prices import FIXED_PRICES
+from dev.treasury import add_capital_to_fakes
 from tests.properties.wallet import load_wallet
 from tests.support.customer import Customer
 from tests.support.investments import request_investment
@@ -40,6 +41,7 @@ class BaseMachine(RuleBasedStateMachine):
         self.client = client
         self.environment = client.app.state.environment = environment
         client.app.state.dependencies = environment.dependencies
+        add_capital_to_fakes(environment)
         environment.run_due_jobs()
 
         self.customers = [self._create_customer(kyc_tier) for kyc_tier in (1, 2)]

@@ -12,6 +12,7 @@ from tests.properties.provider_rules import ProviderRules
 from tests.properties.settings import create_settings
 from tests.properties.staff_rules import StaffRules
 from tests.support.environment import create_test_environment
+from tests.support.treasury import list_differences
 
 EXAMPLE_COUNT = 14
 STEP_COUNT = 40
@@ -23,6 +24,7 @@ class MoneyMachine(CustomerRules, ProviderRules, StaffRules):
         self.wallets = self.load_wallets()
 
         assert check_ledger(self.environment.dependencies.database) == []
+        assert list_differences(self.environment.dependencies) == {}
         for wallet in self.wallets:
             assert wallet.balances == wallet.calculate_implied_balances()
         invariants.assert_paid_operations_are_completed(self)

@@ -71,6 +71,7 @@ class ErrorCode(StrEnum):
     PIN_LOCKED = "pin_locked", 423
     RATE_LIMITED = "rate_limited", 429
 
+    LIQUIDITY_UNAVAILABLE = "liquidity_unavailable", 503
     PRICES_STALE = "prices_stale", 503
     PROVIDER_UNAVAILABLE = "provider_unavailable", 503
 
@@ -81,6 +82,8 @@ class ErrorValues(TypedDict, total=False):
     asset_code: str
     # The minimum, maximum, available balance or remaining limit that the request violated.
     limit: Decimal
+    # The largest fromAmount whose trade receives no more than limit, in the asset that is paid.
+    max_from_amount: Decimal
     attempts_left: int
     locked_until: datetime
     retry_after_seconds: int

@@ -27,6 +27,7 @@ class ErrorDetails(ApiModel):
 
     asset_code: AssetCode | None = None
     limit: DecimalString | None = None
+    max_from_amount: DecimalString | None = None
     attempts_left: int | None = None
     locked_until: datetime | None = None
     retry_after_seconds: int | None = None

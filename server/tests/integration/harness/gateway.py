@@ -6,12 +6,14 @@ from dev.gateway.app import create_gateway_app
 from dev.routes import controls, messages
 from dev.routes.funding import BankTransferRequest
 from dev.settings import create_dev_settings
+from dev.treasury import add_capital_to_fakes
 
 
 def create_app():
     """Return dev/gateway with /dev/rails, /dev/messages and /dev/bank-deposits added."""
     settings = create_dev_settings(IN_MEMORY_URL)
     environment = DevEnvironment(settings)
+    add_capital_to_fakes(environment)
     app = create_gateway_app(environment)
     app.include_router(controls.router, prefix="/dev")
     app.include_router(messages.router, prefix="/dev")

@@ -42,7 +42,8 @@ def sum_ledger_entries(uow: UnitOfWork) -> LedgerTotals:
     entries = uow.session.exec(query.execution_options(yield_per=BATCH_SIZE))
     totals: LedgerTotals = defaultdict(Decimal)
     for asset_code, account, amount in entries:
-        totals[asset_code, account] += amount
+        if isinstance(asset_code, AssetCode):
+            totals[asset_code, account] += amount
     return totals
 
 

@@ -45,7 +45,7 @@ class Deposit(SQLModel, table=True):
     __tablename__ = "deposits"
 
     key: str = Field(primary_key=True)
-    deposit_address_id: int = Field(foreign_key="deposit_addresses.id")
+    deposit_address_id: int = Field(foreign_key="deposit_addresses.id", index=True)
     # A failed transaction stays failed, so a dropped deposit that reappears gets a new one.
     transaction_id: UUID = Field(foreign_key="transactions.id")
     transaction_hash: str

@@ -1,14 +1,14 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum, auto
-from typing import NamedTuple
+from typing import NamedTuple, Self
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import BigInteger, Dialect, Index, String, TypeDecorator
 from sqlmodel import Field, SQLModel
 
-from canji.core.assets import AssetCode, Network
-from canji.core.columns import SERIAL_ID_TYPE, DecimalText, create_enum_type
+from canji.core.assets import LEDGER_ASSET_CODES, AssetCode, LedgerAssetCode, Network
+from canji.core.columns import SERIAL_ID_TYPE, DecimalText, LedgerAssetText, create_enum_type
 
 
 class LedgerAccount(StrEnum):
@@ -37,14 +37,47 @@ class LedgerAccount(StrEnum):
 
 
 USER_ACCOUNTS = (LedgerAccount.AVAILABLE, LedgerAccount.LOCKED)
+# Income is positive and expenses are negative.
+REVENUE_ACCOUNTS = (
+    LedgerAccount.FEE_REVENUE,
+    LedgerAccount.INTEREST,
+    LedgerAccount.FORFEITS,
+    LedgerAccount.NETWORK_FEES,
+    LedgerAccount.PROVIDER_CHARGES,
+    LedgerAccount.WRITE_OFFS,
+)
+# The accounts that are neither holdings nor owed to anyone. They total what the platform has spare.
+INVENTORY_ACCOUNTS = frozenset(
+    {*REVENUE_ACCOUNTS, LedgerAccount.CAPITAL, LedgerAccount.TRADING, LedgerAccount.LOANS}
+)
 
 
 class AccountKey(NamedTuple):
     """An account in one asset. A user account stands for that of every user."""
 
     account: LedgerAccount
-    asset_code: AssetCode
+    asset_code: LedgerAssetCode
     network: Network | None = None
+
+    def __str__(self) -> str:
+        return ":".join(filter(None, self))
+
+    @classmethod
+    def parse_text(cls, text: str) -> Self:
+        """The inverse of str: "chain_settlement:USDT:ethereum" or "bank_settlement:NGN"."""
+        account, asset_code, *network = text.split(":")
+        return cls(LedgerAccount(account), LEDGER_ASSET_CODES[asset_code], *map(Network, network))
+
+
+class AccountKeyText(TypeDecorator[AccountKey]):
+    impl = String
+    cache_ok = True
+
+    def process_bind_param(self, value: AccountKey | None, dialect: Dialect) -> str | None:
+        return None if value is None else str(value)
+
+    def process_result_value(self, value: str | None, dialect: Dialect) -> AccountKey | None:
+        return None if value is None else AccountKey.parse_text(value)
 
 
 class LedgerEntry(SQLModel, table=True):
@@ -58,7 +91,7 @@ class LedgerEntry(SQLModel, table=True):
     transaction_id: UUID | None = Field(foreign_key="transactions.id")
     user_id: UUID | None = Field(foreign_key="users.id")
     account: LedgerAccount = Field(sa_type=create_enum_type(LedgerAccount))
-    asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
+    asset_code: LedgerAssetCode = Field(sa_type=LedgerAssetText)
     # Set only for account=chain_settlement.
     network: Network | None = Field(default=None, sa_type=create_enum_type(Network))
     amount: Decimal = Field(sa_type=DecimalText)
@@ -72,3 +105,50 @@ class Balance(SQLModel, table=True):
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode), primary_key=True)
     available: Decimal = Field(sa_type=DecimalText)
     locked: Decimal = Field(sa_type=DecimalText)
+
+
+class InventoryChange(SQLModel, table=True):
+    """What a posting added to INVENTORY_ACCOUNTS, or the sum of several such rows."""
+
+    __tablename__ = "inventory_changes"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=SERIAL_ID_TYPE)
+    asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode), index=True)
+    amount: Decimal = Field(sa_type=DecimalText)
+
+
+class LedgerCheckpoint(SQLModel, table=True):
+    """One row. The stored totals include each entry up to last_entry_id that is in no LedgerGap."""
+
+    __tablename__ = "ledger_checkpoints"
+
+    id: int = Field(primary_key=True)
+    last_entry_id: int = Field(sa_type=BigInteger)
+
+
+class LedgerGap(SQLModel, table=True):
+    """Entry ids that the checkpoint passed while their transaction was open or rolled back."""
+
+    __tablename__ = "ledger_gaps"
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=SERIAL_ID_TYPE)
+    first_entry_id: int = Field(sa_type=BigInteger)
+    last_entry_id: int = Field(sa_type=BigInteger)
+    created_at: datetime
+
+
+class LedgerTotal(SQLModel, table=True):
+    __tablename__ = "ledger_totals"
+
+    key: AccountKey = Field(sa_type=AccountKeyText, primary_key=True)
+    amount: Decimal = Field(sa_type=DecimalText)
+
+
+class DailyRevenue(SQLModel, table=True):
+    """The checkpointed entries of one of REVENUE_ACCOUNTS on an Africa/Lagos day."""
+
+    __tablename__ = "daily_revenues"
+
+    day: date = Field(primary_key=True)
+    key: AccountKey = Field(sa_type=AccountKeyText, primary_key=True)
+    amount: Decimal = Field(sa_type=DecimalText)

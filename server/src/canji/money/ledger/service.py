@@ -7,16 +7,24 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import bindparam, select
+from sqlmodel import bindparam, insert, select
 
-from canji.core.assets import AssetCode, Network
+from canji.core.assets import AssetCode, LedgerAssetCode, Network
 from canji.core.columns import select_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.identifiers import generate_id
 from canji.core.money import ZERO, round_down, validate_precision
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.ledger.models import USER_ACCOUNTS, AccountKey, Balance, LedgerAccount, LedgerEntry
+from canji.money.ledger.models import (
+    INVENTORY_ACCOUNTS,
+    USER_ACCOUNTS,
+    AccountKey,
+    Balance,
+    InventoryChange,
+    LedgerAccount,
+    LedgerEntry,
+)
 
 AccountChanges = dict[AccountKey, Decimal]
 
@@ -25,7 +33,7 @@ AccountChanges = dict[AccountKey, Decimal]
 class Movement:
     """One debit and its equal credit, so that a posting of movements always sums to zero."""
 
-    asset_code: AssetCode
+    asset_code: LedgerAssetCode
     amount: Decimal
     source: LedgerAccount
     destination: LedgerAccount
@@ -49,6 +57,7 @@ class BalanceSnapshot(NamedTuple):
 BALANCES_QUERY = select_columns(Balance, BalanceSnapshot._fields).where(
     Balance.user_id == bindparam("user_id")
 )
+INSERT_INVENTORY_CHANGE = insert(InventoryChange)
 
 
 def post_movements(
@@ -82,6 +91,7 @@ def post_movements(
         )
         for (account, asset_code, network), change in changes.items()
     )
+    _record_inventory_changes(uow, changes)
 
 
 def list_balances(uow: UnitOfWork, user_id: UUID) -> list[BalanceSnapshot]:
@@ -106,6 +116,17 @@ def _sum_changes(movements: Sequence[Movement]) -> AccountChanges:
     return {key: change for key, change in changes.items() if change != 0}
 
 
+def _record_inventory_changes(uow: UnitOfWork, changes: AccountChanges) -> None:
+    amounts: dict[AssetCode, Decimal] = defaultdict(Decimal)
+    for (account, asset_code, _), change in changes.items():
+        if account in INVENTORY_ACCOUNTS and isinstance(asset_code, AssetCode):
+            amounts[asset_code] += change
+    if rows := [
+        {"asset_code": code, "amount": amount} for code, amount in amounts.items() if amount
+    ]:
+        uow.session.connection().execute(INSERT_INVENTORY_CHANGE, rows)
+
+
 def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChanges) -> None:
     if user_id is None or user_id not in uow.locked_user_ids:
         raise RuntimeError(f"user_id={user_id} must be locked before posting to its accounts")
@@ -115,10 +136,11 @@ def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChan
         select(Balance).where(Balance.user_id == user_id).execution_options(populate_existing=True)
     )
     balances = {balance.asset_code: balance for balance in uow.session.exec(query)}
-    for (account, asset_code, _), change in changes.items():
+    for key, change in changes.items():
+        asset_code = AssetCode(key.asset_code)
         if asset_code not in balances:
             balances[asset_code] = _add_empty_balance(uow, user_id, asset_code)
-        _apply_change(balances[asset_code], account, change)
+        _apply_change(balances[asset_code], key.account, change)
     uow.publish_topics(user_id, Topic.PORTFOLIO)
 
 

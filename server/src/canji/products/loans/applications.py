@@ -12,6 +12,7 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.money import format_amount, validate_precision
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.inventory.service import enforce_inventory
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
 from canji.money.transactions.models import TransactionType
@@ -55,7 +56,8 @@ def create_application(
 def approve_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
     """Check eligibility again, credit the principal and start the tenor.
 
-    Raises not_found, loan_not_eligible, and state_conflict if the decision was already made.
+    Raises not_found, loan_not_eligible, liquidity_unavailable, and state_conflict if the decision
+    was already made.
     """
     loan = _lock_application(uow, loan_id)
     require_eligibility(uow, uow.session.get_one(User, loan.user_id), loan.principal_ngn)
@@ -76,6 +78,7 @@ def approve_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
     principal = format_amount(loan.principal_ngn, AssetCode.NGN)
     body = f"{principal} is in your wallet. {describe_amount_due(loan)}"
     notify_borrower(uow, loan, title="Your loan is approved", body=body)
+    enforce_inventory(uow, AssetCode.NGN, loan.principal_ngn)
     return loan
 
 

@@ -10,6 +10,7 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, round_up, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import require_enabled_assets
+from canji.money.inventory.service import build_liquidity_error, get_inventory, lock_inventory
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, get_available_amount
 from canji.money.prices.rates import RateTable, load_price_snapshot
@@ -17,7 +18,12 @@ from canji.money.transactions.details import TradeDetails
 from canji.money.transactions.models import Transaction, TransactionType
 from canji.money.transactions.service import notify_transaction, record_trade
 from canji.products.trades.models import Quote, QuoteStatus, TradeType
-from canji.products.trades.pricing import SPREAD_PCT, calculate_cost, calculate_proceeds
+from canji.products.trades.pricing import (
+    SPREAD_PCT,
+    calculate_cost,
+    calculate_max_cost,
+    calculate_proceeds,
+)
 
 QUOTE_LIFETIME = timedelta(seconds=30)
 MIN_TRADE_VALUE_NGN = Decimal(100)
@@ -42,7 +48,8 @@ def create_quote(
 ) -> Quote:
     """Price a trade from exactly one of from_amount and to_amount. A quote needs no funds.
 
-    Raises validation_failed, asset_disabled, prices_stale, below_minimum and above_maximum.
+    Raises validation_failed, asset_disabled, prices_stale, below_minimum, above_maximum and
+    liquidity_unavailable.
     """
     _validate_pair(trade_type, from_asset, to_asset)
     require_enabled_assets(uow, from_asset, to_asset)
@@ -71,6 +78,12 @@ def create_quote(
         expires_at=uow.now + QUOTE_LIFETIME,
     )
     _validate_bounds(uow, quote, snapshot.rates)
+    inventory = get_inventory(uow, to_asset)
+    if to_amount is not None and to_amount <= inventory < quote.to_amount:
+        # Only the rounding up of from_amount exceeds the inventory, so that part joins the fee.
+        quote.fee_amount += quote.to_amount - inventory
+        quote.to_amount = validate_precision(inventory, to_asset)
+    _validate_inventory(quote, inventory, snapshot.rates)
     uow.insert_row(quote)
     return quote
 
@@ -90,12 +103,13 @@ def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> Quote:
 def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction:
     """Execute a quote of the locked user as one completed transaction.
 
-    Raises not_found, quote_used, quote_expired, asset_disabled, prices_stale and
-    insufficient_funds.
+    Raises not_found, quote_used, quote_expired, asset_disabled, prices_stale,
+    insufficient_funds and liquidity_unavailable.
     """
     quote = get_open_quote(uow, user_id=user.id, quote_id=quote_id)
     require_enabled_assets(uow, quote.from_asset, quote.to_asset)
-    load_price_snapshot(uow).require_confirmed_prices(quote.from_asset, quote.to_asset)
+    snapshot = load_price_snapshot(uow)
+    snapshot.require_confirmed_prices(quote.from_asset, quote.to_asset)
     quote.is_used = True
 
     transaction = Transaction(
@@ -125,6 +139,9 @@ def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction
         title=NOTIFICATION_TITLES[quote.type],
         body=f"You paid {paid} and got {received}.",
     )
+    # This is last, because trades into one asset wait for each other from here to their commit.
+    inventory = lock_inventory(uow, quote.to_asset, quote.to_amount)
+    _validate_inventory(quote, inventory, snapshot.rates)
     return transaction
 
 
@@ -159,3 +176,15 @@ def _validate_bounds(uow: UnitOfWork, quote: Quote, rates: RateTable) -> None:
             asset_code=AssetCode.NGN,
             limit=MIN_TRADE_VALUE_NGN,
         )
+
+
+def _validate_inventory(quote: Quote, inventory: Decimal, rates: RateTable) -> None:
+    """The error has max_from_amount unless the inventory is too small for any trade."""
+    if quote.to_amount <= inventory:
+        return
+    error = build_liquidity_error(quote.to_asset, quote.to_amount, inventory)
+    max_from_amount = calculate_max_cost(inventory, quote.rate, quote.from_asset, quote.to_asset)
+    value_ngn = rates.convert_amount(max_from_amount, quote.from_asset, AssetCode.NGN)
+    if inventory > 0 and value_ngn >= MIN_TRADE_VALUE_NGN:
+        error.details["max_from_amount"] = max_from_amount
+    raise error

@@ -1,0 +1,94 @@
+"""Asks a node which unposted payments its balance includes.
+
+Allowing for every pending send or deposit would hide a shortfall of up to their total.
+"""
+
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlmodel import col, select
+
+from canji.back_office.treasury.expectations import Expectation
+from canji.coins.deposits.models import DepositAddress, Sweep
+from canji.coins.deposits.service import list_pending_deposits
+from canji.coins.sends.models import SigningResult
+from canji.core.assets import NATIVE_ASSET_BY_NETWORK, LedgerAssetCode, Network
+from canji.core.money import ZERO
+from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.chains.protocol import (
+    ChainDeposit,
+    ChainGateway,
+    DepositState,
+    SendState,
+    SignedTransaction,
+)
+from canji.money.transactions.models import Transaction, TransactionStatus
+
+
+@dataclass(frozen=True)
+class UnpostedPayments:
+    """What can have changed one asset's balance on one network without an entry."""
+
+    # Each send and sweep step, with what it pays of the asset to other wallets.
+    outgoing: list[tuple[SignedTransaction, Decimal]]
+    incoming: list[ChainDeposit]
+    is_fee_asset: bool
+
+
+def load_unposted_payments(
+    uow: UnitOfWork, network: Network, asset_code: LedgerAssetCode
+) -> UnpostedPayments:
+    sends = uow.session.exec(
+        select(Transaction, SigningResult)
+        .join(SigningResult)
+        .where(Transaction.status == TransactionStatus.PENDING)
+    ).all()
+    sweeps = uow.session.exec(
+        select(Sweep)
+        .join(DepositAddress)
+        .where(DepositAddress.network == network, col(Sweep.payload).is_not(None))
+    )
+    steps: list[tuple[SigningResult | Sweep, Decimal]] = [(sweep, ZERO) for sweep in sweeps]
+    steps += [
+        (result, send.amount if send.asset_code == asset_code else ZERO)
+        for send, result in sends
+        if send.network is network
+    ]
+    deposits = list_pending_deposits(uow, network)
+    return UnpostedPayments(
+        outgoing=[
+            (SignedTransaction(network, step.transaction_hash, step.payload), amount)
+            for step, amount in steps
+            if step.transaction_hash is not None and step.payload is not None
+        ],
+        incoming=[deposit for deposit in deposits if deposit.asset_code == asset_code],
+        is_fee_asset=asset_code == NATIVE_ASSET_BY_NETWORK[network],
+    )
+
+
+def allow_outgoing_payments(
+    gateway: ChainGateway,
+    payments: UnpostedPayments,
+    expectation: Expectation,
+    unconfirmed_outflow: Decimal,
+) -> None:
+    """A payment that is not final now was not final in the balance. Raises ProviderError."""
+    unconfirmed_amount = ZERO
+    for transaction, amount in payments.outgoing:
+        status = gateway.query_transaction(transaction)
+        if payments.is_fee_asset:
+            expectation.allow_change(-status.fee)
+        if status.state is SendState.CONFIRMED:
+            expectation.allow_change(-amount)
+        elif status.state is SendState.PENDING:
+            unconfirmed_amount += amount
+    expectation.allow_change(-min(unconfirmed_amount, unconfirmed_outflow))
+
+
+def allow_incoming_payments(
+    gateway: ChainGateway, payments: UnpostedPayments, expectation: Expectation
+) -> None:
+    """Raises ProviderError."""
+    for deposit in payments.incoming:
+        if gateway.recheck_deposit(deposit).state is DepositState.FINAL:
+            expectation.allow_change(deposit.amount)

@@ -1,0 +1,129 @@
+"""The range in which each provider's balance agrees with the ledger.
+
+Money moves at a provider before it is posted, and the ledger is read after the provider. So an
+entry from before the provider's answer is in that answer; a later entry, or a payment that is not
+yet posted, may or may not be.
+"""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+
+from sqlmodel import col, select
+
+from canji.back_office.treasury.models import TreasuryMovement
+from canji.core.money import ZERO
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.holdings import (
+    BANK_HOLDING,
+    BILLER_HOLDING,
+    HOLDING_ACCOUNTS,
+    PAYPAL_HOLDING,
+)
+from canji.money.ledger.models import AccountKey, LedgerEntry
+from canji.money.ledger.totals import ENTRIES_QUERY, EntrySnapshot, load_totals
+from canji.money.operations.models import DispatchState, Operation, Rail
+from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
+from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
+
+HOLDING_BY_RAIL = {Rail.PAYOUTS: BANK_HOLDING, Rail.BILLS: BILLER_HOLDING}
+UNCREDITED_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
+
+
+@dataclass
+class Expectation:
+    minimum: Decimal
+    maximum: Decimal
+    # Treasury movements that the ledger has and that may not have arrived.
+    awaited_amount: Decimal = ZERO
+
+    def allow_change(self, change: Decimal) -> None:
+        """Accept a balance that differs from the ledger by change."""
+        self.minimum += min(change, ZERO)
+        self.maximum += max(change, ZERO)
+
+
+Expectations = dict[AccountKey, Expectation]
+
+
+def load_expectations(uow: UnitOfWork, as_of_times: Mapping[AccountKey, datetime]) -> Expectations:
+    """Cover each holding of as_of_times, less its chain payments. uow must be a snapshot."""
+    totals = load_totals(uow.session)
+    expectations = {key: Expectation(-totals[key], -totals[key]) for key in as_of_times}
+    for holding, change in [*_list_recent_changes(uow, as_of_times), *_list_naira_in_flight(uow)]:
+        if holding in expectations:
+            expectations[holding].allow_change(change)
+
+    if paypal := expectations.get(PAYPAL_HOLDING):
+        for amount, settled_at in list_uncredited_remittances(uow):
+            paypal.maximum += amount
+            if settled_at is None or settled_at <= as_of_times[PAYPAL_HOLDING]:
+                paypal.minimum += amount
+
+    for movement in list_awaited_movements(uow):
+        if movement.destination in expectations:
+            expectations[movement.destination].awaited_amount += movement.destination_amount
+    return expectations
+
+
+def list_uncredited_remittances(uow: UnitOfWork) -> list[tuple[Decimal, datetime | None]]:
+    """Return the dollars and settlement time of each payment that is at PayPal but not posted."""
+    rows = uow.session.exec(
+        select(
+            col(RemittanceTransfer.usd_amount),
+            col(RemittanceTransfer.refunded_amount),
+            col(RemittanceTransfer.settled_at),
+        ).where(col(RemittanceTransfer.status).in_(UNCREDITED_STATUSES))
+    )
+    return [(net - refunded, settled_at) for net, refunded, settled_at in rows if net is not None]
+
+
+def list_awaited_movements(uow: UnitOfWork) -> list[TreasuryMovement]:
+    query = select(TreasuryMovement).where(col(TreasuryMovement.arrival_deadline) > uow.now)
+    return list(uow.session.exec(query))
+
+
+def _list_recent_changes(
+    uow: UnitOfWork, as_of_times: Mapping[AccountKey, datetime]
+) -> list[tuple[AccountKey, Decimal]]:
+    """A holding is minus its total, so a balance that lacks an entry differs by its amount."""
+    if not as_of_times:
+        return []
+    query = ENTRIES_QUERY.where(
+        # The first two conditions select ix_ledger_entries_user.
+        col(LedgerEntry.user_id).is_(None),
+        col(LedgerEntry.asset_code).in_({holding.asset_code for holding in as_of_times}),
+        col(LedgerEntry.created_at) > min(as_of_times.values()),
+        col(LedgerEntry.account).in_(HOLDING_ACCOUNTS),
+    )
+    return [
+        (entry.key, entry.amount)
+        for entry in map(EntrySnapshot._make, uow.session.exec(query))
+        if entry.key in as_of_times and entry.created_at > as_of_times[entry.key]
+    ]
+
+
+def _list_naira_in_flight(uow: UnitOfWork) -> list[tuple[AccountKey, Decimal]]:
+    submitted_payments = uow.session.exec(
+        select(col(Operation.rail), col(Transaction.amount))
+        .select_from(Operation)
+        .join(Transaction)
+        .where(Operation.state == DispatchState.SUBMITTED)
+    ).all()
+    # The bank gives a deposit its external_ref when it announces it.
+    announced_deposits = uow.session.exec(
+        select(col(Transaction.amount)).where(
+            Transaction.status == TransactionStatus.PENDING,
+            Transaction.type == TransactionType.FUND,
+            col(Transaction.external_ref).is_not(None),
+        )
+    )
+    return [
+        *(
+            (HOLDING_BY_RAIL[rail], -amount)
+            for rail, amount in submitted_payments
+            if rail in HOLDING_BY_RAIL
+        ),
+        *((BANK_HOLDING, amount) for amount in announced_deposits),
+    ]

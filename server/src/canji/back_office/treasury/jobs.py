@@ -1,0 +1,36 @@
+from canji.back_office.treasury.comparison import compare_holdings
+from canji.back_office.treasury.positions import calculate_positions
+from canji.back_office.treasury.readings import store_readings
+from canji.dependencies import Dependencies
+from canji.money.inventory.service import calculate_base, store_base
+from canji.money.ledger.holdings import list_provider_holdings
+from canji.money.ledger.totals import advance_checkpoint, load_totals
+
+
+def refresh_inventory(dependencies: Dependencies) -> None:
+    """Derive each inventory anew, which adds what no posting records: interest and suspense."""
+    update_checkpoint(dependencies)
+    with dependencies.begin_snapshot() as uow:
+        positions = calculate_positions(uow, load_totals(uow.session))
+        bases = {
+            code: calculate_base(uow, code, item.inventory) for code, item in positions.items()
+        }
+    with dependencies.begin_write() as uow:
+        for asset_code, amount in bases.items():
+            store_base(uow, asset_code, amount)
+
+
+def reconcile_holdings(dependencies: Dependencies) -> None:
+    """Take one reading of every provider."""
+    update_checkpoint(dependencies)
+    holdings = list_provider_holdings(dependencies.chain_gateway.networks)
+    comparisons = compare_holdings(dependencies)
+    with dependencies.begin_write() as uow:
+        store_readings(uow, holdings, comparisons)
+
+
+def update_checkpoint(dependencies: Dependencies) -> None:
+    has_more_entries = True
+    while has_more_entries:
+        with dependencies.begin_write() as uow:
+            has_more_entries = advance_checkpoint(uow)

@@ -1,0 +1,75 @@
+"""What the ledger says is held and owed of each asset."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from decimal import Decimal
+
+from sqlmodel import col, select
+
+from canji.core.assets import AssetCode
+from canji.core.money import ZERO
+from canji.core.unit_of_work import UnitOfWork
+from canji.money.ledger.holdings import HOLDING_ACCOUNTS
+from canji.money.ledger.models import USER_ACCOUNTS, LedgerAccount
+from canji.money.ledger.totals import AccountTotals
+from canji.money.suspense.models import SuspenseItem, SuspenseStatus
+from canji.products.investments.models import Investment, InvestmentStatus
+
+BATCH_SIZE = 2_000
+WALLET_ACCOUNTS = (*USER_ACCOUNTS, LedgerAccount.TRANSFER_CLEARING)
+
+
+@dataclass(frozen=True, kw_only=True)
+class LedgerPosition:
+    """Unpaid loans and debts in suspense are not holdings, so they appear nowhere here."""
+
+    holdings: Decimal
+    wallets: Decimal
+    invested_principal: Decimal
+    accrued_interest: Decimal
+    suspense: Decimal
+
+    @property
+    def owed(self) -> Decimal:
+        return self.wallets + self.invested_principal + self.accrued_interest + self.suspense
+
+    @property
+    def inventory(self) -> Decimal:
+        return self.holdings - self.owed
+
+
+def calculate_positions(uow: UnitOfWork, totals: AccountTotals) -> dict[AssetCode, LedgerPosition]:
+    """totals must come from the snapshot uow."""
+
+    def sum_accounts(asset_code: AssetCode, accounts: Iterable[LedgerAccount]) -> Decimal:
+        keys = [key for key in totals if key.asset_code == asset_code and key.account in accounts]
+        return sum((totals[key] for key in keys), ZERO)
+
+    accrued_interest, suspense = _sum_accrued_interest(uow), _sum_suspense_credits(uow)
+    return {
+        code: LedgerPosition(
+            holdings=-sum_accounts(code, HOLDING_ACCOUNTS),
+            wallets=sum_accounts(code, WALLET_ACCOUNTS),
+            invested_principal=sum_accounts(code, [LedgerAccount.INVESTMENTS]),
+            accrued_interest=accrued_interest[code],
+            suspense=suspense[code],
+        )
+        for code in AssetCode
+    }
+
+
+def _sum_accrued_interest(uow: UnitOfWork) -> defaultdict[AssetCode, Decimal]:
+    amounts: defaultdict[AssetCode, Decimal] = defaultdict(Decimal)
+    query = select(Investment).where(Investment.status == InvestmentStatus.ACTIVE)
+    for investment in uow.session.exec(query.execution_options(yield_per=BATCH_SIZE)):
+        amounts[investment.currency] += investment.calculate_accrued_interest(uow.now)
+    return amounts
+
+
+def _sum_suspense_credits(uow: UnitOfWork) -> defaultdict[AssetCode, Decimal]:
+    amounts: defaultdict[AssetCode, Decimal] = defaultdict(Decimal)
+    query = select(col(SuspenseItem.asset_code), col(SuspenseItem.amount))
+    for code, amount in uow.session.exec(query.where(SuspenseItem.status == SuspenseStatus.OPEN)):
+        amounts[code] += max(amount, ZERO)
+    return amounts
