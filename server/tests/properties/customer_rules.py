@@ -1,6 +1,7 @@
 """What customers do: every money POST, with retries."""
 
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID, uuid4
 
 from hypothesis import strategies as st
@@ -22,6 +23,7 @@ from tests.support.customer import Customer
 from tests.support.investments import get_plan
 from tests.support.naira import save_bank_account
 from tests.support.trades import request_quote
+from tests.support.treasury import read_treasury, set_inventory
 
 trade_pairs = st.one_of(
     st.tuples(st.just("NGN"), coin_codes, st.just("buy")),
@@ -90,6 +92,13 @@ class CustomerRules(BaseMachine):
         if quote := self.create_quote(data, index, *pair):
             path = f"/v1/quotes/{quote['id']}/confirm"
             self.submit_payment("trade", self.customers[index], path, {})
+
+    @rule(data=st.data(), index=customer_indexes, pair=trade_pairs)
+    def execute_trade_with_low_inventory(self, data, index, pair):
+        to_asset = pair[1]
+        set_inventory(self.client, **{to_asset: self.draw_amount(data, index, to_asset)})
+        self.execute_trade(data, index, pair)
+        assert Decimal(read_treasury(self.client, to_asset)["inventory"]) >= 0
 
     @rule(data=st.data(), index=customer_indexes)
     def withdraw_naira(self, data, index):

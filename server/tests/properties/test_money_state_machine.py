@@ -24,7 +24,8 @@ class MoneyMachine(CustomerRules, ProviderRules, StaffRules):
         self.wallets = self.load_wallets()
 
         assert check_ledger(self.environment.dependencies.database) == []
-        assert list_differences(self.environment.dependencies) == {}
+        # A deposit that no scan has seen yet is a surplus.
+        assert min(list_differences(self.environment.dependencies).values(), default=0) >= 0
         for wallet in self.wallets:
             assert wallet.balances == wallet.calculate_implied_balances()
         invariants.assert_paid_operations_are_completed(self)
@@ -38,6 +39,7 @@ class MoneyMachine(CustomerRules, ProviderRules, StaffRules):
         self.wallets = self.load_wallets()
 
         assert self.list_transactions(isCredit=False, status="pending") == []
+        assert list_differences(self.environment.dependencies) == {}
         assert invariants.count_credited_deposits(self) == invariants.count_settled_deposits(self)
 
 

@@ -4,20 +4,14 @@ from uuid import uuid4
 
 import pytest
 
-from canji.back_office.reconciliation.service import sum_ledger_entries
 from tests.support import queue_items
-from tests.support.ledger import list_suspense_items
+from tests.support.ledger import get_nonzero_totals, list_suspense_items
 from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.responses import run_in_parallel
 from tests.support.staff import approve_latest_request
 from tests.support.users import mark_user_deleted
 
 UNRETURNED_FEE_TOTALS = {"paypal_settlement": Decimal("4.70"), "provider_charges": Decimal("-4.70")}
-
-
-def get_nonzero_totals(environment):
-    with environment.dependencies.begin_read() as uow:
-        return {account: total for (_, account), total in sum_ledger_entries(uow).items() if total}
 
 
 @pytest.fixture
