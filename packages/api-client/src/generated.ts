@@ -1693,11 +1693,13 @@ export type ErrorCode =
   | "validation_failed"
   | "pin_locked"
   | "rate_limited"
+  | "liquidity_unavailable"
   | "prices_stale"
   | "provider_unavailable";
 export type ErrorDetails = {
   assetCode?: AssetCode | null;
   limit?: string | null;
+  maxFromAmount?: string | null;
   attemptsLeft?: number | null;
   lockedUntil?: string | null;
   retryAfterSeconds?: number | null;

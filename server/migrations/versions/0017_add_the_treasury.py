@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0016"
-down_revision = "0015"
+revision = "0017"
+down_revision = "0016"
 
 ASSET_CODES = ("NGN", "USD", "BTC", "ETH", "USDT", "DASH", "LTC")
 SERIAL_ID_TYPE = sa.BigInteger().with_variant(sa.Integer(), "sqlite")
