@@ -60,6 +60,10 @@ const MESSAGES: Record<
     "You don’t have enough for this. Nothing left your wallet.",
   last_sign_in_method:
     "That would leave you no way to sign in. Verify your e-mail first.",
+  liquidity_unavailable: (details) =>
+    details.maxFromAmount
+      ? `Only ${formatLimit(details)} is available right now.`
+      : `We have no ${details.assetCode === "NGN" ? "Naira" : details.assetCode} available for trades right now. Try again later.`,
   loan_already_active: "You can have one loan at a time.",
   loan_not_eligible: "You can’t take this loan right now.",
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
