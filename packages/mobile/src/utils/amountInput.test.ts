@@ -49,6 +49,9 @@ describe("parseAmountText", () => {
   it.each([
     ["1,234", "BTC", 8, /could mean two amounts/],
     ["1.000", "NGN", 2, /could mean two amounts/],
+    ["5,0000", "NGN", 2, /could mean two amounts/],
+    ["5000,000", "NGN", 2, /could mean two amounts/],
+    ["5,0000", "USDT", 6, /could mean two amounts/],
     ["$20", "NGN", 2, /isn’t in NGN/],
     ["0.123456789", "BTC", 8, /at most 8 decimal places/],
   ])("names the cause for %p in %s", (text, code, decimals, expected) => {

@@ -53,7 +53,7 @@ export function parseAmountText(
   const digits = normalizeSeparators(spelling, code);
   if (digits === null) {
     return {
-      error: `“${spelling}” could mean two amounts. Type it with a point for decimals.`,
+      error: `“${spelling}” could mean two amounts. Type only digits, with a point for decimals.`,
     };
   }
   if (foreignLabel !== undefined || !/^(\d+\.?\d*|\.\d+)$/.test(digits)) {
@@ -99,8 +99,8 @@ function normalizeSeparators(
   code: CurrencyCode,
 ): string | null {
   const ambiguousPattern = isFiat(code)
-    ? /^[1-9]\d{0,2}\.\d{3}$/
-    : /^[1-9]\d{0,2},\d{3}$/;
+    ? /^([1-9]\d{0,2}\.\d{3}|\d+,\d{4,}|\d{4,},\d{3})$/
+    : /^([1-9]\d{0,2},\d{3}|[1-9]\d*,0{3,})$/;
   if (ambiguousPattern.test(spelling)) {
     return null;
   }

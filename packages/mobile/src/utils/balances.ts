@@ -1,6 +1,7 @@
-import type { BalanceResponse } from "@canji/api-client";
+import type { BalanceResponse, PortfolioResponse } from "@canji/api-client";
 
-import { Decimal, isPositive } from "./decimal";
+import { Decimal, isPositive, truncateDecimal } from "./decimal";
+import { LIST_DECIMALS } from "./formatAmount";
 
 export function getTotalAmount({ available, locked }: BalanceResponse): string {
   return Decimal(available).plus(locked).toFixed();
@@ -21,4 +22,33 @@ export function findLargestHolding(
   return balances
     .filter(({ enabled, available }) => enabled && isPositive(available))
     .sort(compareBaseValues)[0];
+}
+
+/** False for a remainder too small for a list to show, which is also too small to trade. */
+export function isHeld(balance: BalanceResponse): boolean {
+  return isPositive(truncateDecimal(getTotalAmount(balance), LIST_DECIMALS));
+}
+
+/** The server rounds `baseValue` down, so this recomputes a value that it rounded to zero. */
+export function getDisplayedValue(balance: BalanceResponse): string | null {
+  const { baseValue, price } = balance;
+  return baseValue && price && !isPositive(baseValue)
+    ? Decimal(getTotalAmount(balance)).times(price).toFixed()
+    : baseValue;
+}
+
+/** Returns `totalValue`, recomputed if the server rounded it to zero. */
+export function getDisplayedTotal({
+  totalValue,
+  balances,
+}: PortfolioResponse): string {
+  return isPositive(totalValue)
+    ? totalValue
+    : balances
+        .filter(isHeld)
+        .reduce(
+          (sum, balance) => sum.plus(getDisplayedValue(balance) ?? 0),
+          Decimal(0),
+        )
+        .toFixed();
 }

@@ -26,24 +26,29 @@ export function groupDigits(digits: string): string {
   );
 }
 
-/** Truncates and never rounds up: "₦1,500.00", "0.01 BTC". */
+/** Truncates, never rounds up, and shows only zero as zero: "₦1,500.00", "0.01 BTC", "<$0.01". */
 export function formatAmount(
   amount: string,
   code: CurrencyCode,
   { precision = "list", isSigned = false }: AmountFormat = {},
 ): string {
-  const magnitude = Decimal(amount).abs();
-  const sign = getSign(amount, isSigned);
+  const coinDecimals = precision === "full" ? MAX_DECIMALS : LIST_DECIMALS;
+  const decimals = isFiat(code) ? FIAT_DECIMALS : coinDecimals;
+  const isTiny = isBelowPrecision(amount, decimals);
+  const magnitude = Decimal(isTiny ? `1e-${decimals}` : amount).abs();
+  const prefix = getSign(amount, isSigned) + (isTiny ? "<" : "");
   if (isFiat(code)) {
     const digits = groupDigits(magnitude.toFixed(FIAT_DECIMALS));
-    const text = `${sign}${FIAT_CURRENCIES[code].symbol}${digits}`;
+    const text = `${prefix}${FIAT_CURRENCIES[code].symbol}${digits}`;
     return precision === "compact" ? text.replace(/\.00$/, "") : text;
   }
-  const digits = truncateDecimal(
-    magnitude,
-    precision === "full" ? MAX_DECIMALS : LIST_DECIMALS,
-  );
-  return `${sign}${groupDigits(digits)} ${code}`;
+  const digits = truncateDecimal(magnitude, decimals);
+  return `${prefix}${groupDigits(digits)} ${code}`;
+}
+
+/** True if `amount` is not zero, but truncates to zero at `decimals`. */
+function isBelowPrecision(amount: string, decimals: number): boolean {
+  return !Decimal(amount).eq(0) && Decimal(amount).round(decimals).eq(0);
 }
 
 /** A limit or price in a sentence: "₦50,000", "$10". */

@@ -21,7 +21,7 @@ export function LiveQuoteTerms({
   if (quote) {
     return (
       <TermsLayout countdown={<QuoteCountdown key={quote.id} quote={quote} />}>
-        <QuoteTerms quote={quote} precision="list" />
+        <QuoteTerms quote={quote} />
       </TermsLayout>
     );
   }

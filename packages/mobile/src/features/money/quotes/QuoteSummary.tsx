@@ -5,9 +5,10 @@ import type { PropsWithChildren } from "react";
 import { AmountText } from "@/components/AmountText";
 import { AssetIcon } from "@/components/AssetIcon";
 import { Card } from "@/components/Card";
-import { AmountRow, DetailRow } from "@/components/DetailList";
+import { DetailRow } from "@/components/DetailList";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useFeeFormatter } from "@/hooks/useFeeFormatter";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
 
@@ -42,31 +43,23 @@ export function QuoteSummary({
       <Divider />
       <VStack gap="sm">
         {children}
-        <QuoteTerms quote={quote} precision="full" />
+        <QuoteTerms quote={quote} />
       </VStack>
     </Card>
   );
 }
 
-export function QuoteTerms({
-  quote,
-  precision,
-}: {
-  quote: QuoteResponse;
-  precision: "list" | "full";
-}) {
+export function QuoteTerms({ quote }: { quote: QuoteResponse }) {
+  const formatFee = useFeeFormatter();
   return (
     <>
       <DetailRow
         label="Rate"
         value={formatRate(quote.rate, quote.fromAsset, quote.toAsset)}
       />
-      <AmountRow
+      <DetailRow
         label={`Fee (${formatPercent(quote.feePct)})`}
-        amount={quote.feeAmount}
-        code={quote.toAsset}
-        precision={precision}
-        isAlwaysVisible
+        value={formatFee(quote)}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { AmountRow, DetailList } from "@/components/DetailList";
 import { HeroCard } from "@/components/HeroCard";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { getTotalAmount } from "@/utils/balances";
+import { getDisplayedValue, getTotalAmount } from "@/utils/balances";
 import { isPositive } from "@/utils/decimal";
 
 export function BalanceCard({
@@ -17,7 +17,8 @@ export function BalanceCard({
   balance: BalanceResponse;
   baseCurrency: BaseCurrency;
 }) {
-  const { assetCode, locked, baseValue } = balance;
+  const { assetCode, locked } = balance;
+  const baseValue = getDisplayedValue(balance);
   const totalProps = { amount: getTotalAmount(balance), code: assetCode };
 
   if (assetCode === baseCurrency) {

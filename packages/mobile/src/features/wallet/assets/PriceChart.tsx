@@ -1,4 +1,4 @@
-import type { ChartPeriod, PriceHistoryResponse } from "@canji/api-client";
+import type { ChartPeriod, PricePoint } from "@canji/api-client";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -14,17 +14,19 @@ import Svg, {
 import { AmountText } from "@/components/AmountText";
 import { Text } from "@/components/Text";
 import { radii, spacing, useColors } from "@/theme";
+import type { CurrencyCode } from "@/utils/currencies";
 import { formatDate, formatTime } from "@/utils/formatDate";
 
 import { findNearestPoint, plotPoints } from "./chartGeometry";
 
 type PriceChartProps = {
-  history: PriceHistoryResponse;
+  prices: PricePoint[];
+  code: CurrencyCode;
   period: ChartPeriod;
   height: number;
 };
 
-export function PriceChart({ history, period, height }: PriceChartProps) {
+export function PriceChart({ prices, code, period, height }: PriceChartProps) {
   const colors = useColors();
   const { width } = useWindowDimensions();
   const [touchX, setTouchX] = useState<number | null>(null);
@@ -38,7 +40,7 @@ export function PriceChart({ history, period, height }: PriceChartProps) {
       .onFinalize(() => setTouchX(null)),
   );
 
-  const points = plotPoints(history.points, {
+  const points = plotPoints(prices, {
     width,
     top: 40,
     bottom: height - 24,
@@ -93,7 +95,7 @@ export function PriceChart({ history, period, height }: PriceChartProps) {
               <Text variant="tag" color="background">
                 <AmountText
                   amount={cursor.price}
-                  code={history.baseCurrency}
+                  code={code}
                   variant="tag"
                   color="background"
                   isAlwaysVisible

@@ -3,25 +3,25 @@ import {
   type BalanceResponse,
   type BaseCurrency,
   type ChartPeriod,
+  type PricePoint,
 } from "@canji/api-client";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Skeleton } from "@/components/Skeleton";
-import { VStack, HStack } from "@/components/Stack";
-import { StatusTag } from "@/components/StatusTag";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { Decimal } from "@/utils/decimal";
-import { formatPercent } from "@/utils/formatAmount";
+import { isFiat } from "@/utils/currencies";
+import { Decimal, divideByRate } from "@/utils/decimal";
 
 import { PriceChart } from "./PriceChart";
+import { PriceHeader } from "./PriceHeader";
 
 const PERIOD_SEGMENTS = [
   { value: "24h", label: "24 hours" },
@@ -35,20 +35,28 @@ export function PriceOverview({
   balance: BalanceResponse;
   baseCurrency: BaseCurrency;
 }) {
+  const { assetCode } = balance;
   const [period, setPeriod] = useState<ChartPeriod>("24h");
   const {
     currentData: history,
     error,
     refetch,
-  } = useGetPriceHistoryQuery({ assetCode: balance.assetCode, period });
-  const conversion = useBaseConversion(balance);
+  } = useGetPriceHistoryQuery({ assetCode, period });
+  const price = useBaseConversion(balance)?.price;
+  // Two currencies are quoted as the stronger in the weaker, which never rounds to zero.
+  const isInverted = isFiat(assetCode) && Decimal(price ?? 1).lt(1);
   const isStale = !useIsOnline() || balance.priceStale;
   const chartHeight = useIsCompactHeight() ? 170 : 200;
 
   function renderChart() {
     if (history && history.points.length > 1) {
       return (
-        <PriceChart history={history} period={period} height={chartHeight} />
+        <PriceChart
+          prices={isInverted ? history.points.map(invertPrice) : history.points}
+          code={isInverted ? assetCode : history.baseCurrency}
+          period={period}
+          height={chartHeight}
+        />
       );
     }
     if (!history && !error) {
@@ -72,31 +80,15 @@ export function PriceOverview({
 
   return (
     <VStack gap="sm">
-      <VStack>
-        <Text
-          variant="caption"
-          color="textMuted"
-        >{`${balance.assetCode} price`}</Text>
-        {conversion && (
-          <AmountText
-            amount={conversion.price}
-            code={baseCurrency}
-            variant="display"
-            precision="compact"
-            color={isStale ? "textMuted" : "text"}
-            isAlwaysVisible
-          />
-        )}
-        <HStack style={styles.tagRow}>
-          {isStale ? (
-            <StatusTag label="Prices delayed" tone="warning" icon="clock" />
-          ) : (
-            history?.changePct && (
-              <ChangeTag changePct={history.changePct} period={period} />
-            )
-          )}
-        </HStack>
-      </VStack>
+      <PriceHeader
+        assetCode={assetCode}
+        baseCurrency={baseCurrency}
+        price={price}
+        isInverted={isInverted}
+        isStale={isStale}
+        changePct={history?.changePct}
+        period={period}
+      />
       {renderChart()}
       <SegmentedControl
         segments={PERIOD_SEGMENTS}
@@ -107,22 +99,10 @@ export function PriceOverview({
   );
 }
 
-function ChangeTag({
-  changePct,
-  period,
-}: {
-  changePct: string;
-  period: ChartPeriod;
-}) {
-  const label = `${formatPercent(changePct)} in ${period === "24h" ? "24h" : "7 days"}`;
-  return Decimal(changePct).lt(0) ? (
-    <StatusTag label={label} tone="danger" icon="trendingDown" />
-  ) : (
-    <StatusTag label={label} tone="success" icon="trendingUp" />
-  );
+function invertPrice(point: PricePoint): PricePoint {
+  return { ...point, price: divideByRate(1, point.price).toFixed() };
 }
 
 const styles = StyleSheet.create({
-  tagRow: { minHeight: 22 },
   chartMessage: { alignItems: "center", justifyContent: "center" },
 });

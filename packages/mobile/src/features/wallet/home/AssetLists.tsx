@@ -9,16 +9,17 @@ import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import type { ColorName } from "@/theme";
-import { compareBaseValues, getTotalAmount } from "@/utils/balances";
+import {
+  compareBaseValues,
+  getDisplayedValue,
+  getTotalAmount,
+  isHeld,
+} from "@/utils/balances";
 import { isCoin } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 
 type AssetListProps = { portfolio: PortfolioResponse; isCurrent: boolean };
-
-export function isHeld({ available, locked }: BalanceResponse): boolean {
-  return isPositive(available) || isPositive(locked);
-}
 
 /** Naira, then the other held assets by value. */
 export const Holdings = memo(function Holdings(props: AssetListProps) {
@@ -70,7 +71,7 @@ function AssetListRow({
   const { assetCode, dailyChangePct } = balance;
   const isBaseCurrency = assetCode === baseCurrency;
   const isStale = !isBaseCurrency && (balance.priceStale || !isCurrent);
-  const value = showsPrice ? conversion?.price : balance.baseValue;
+  const value = showsPrice ? conversion?.price : getDisplayedValue(balance);
   const quantity = (
     <AmountText
       amount={getTotalAmount(balance)}

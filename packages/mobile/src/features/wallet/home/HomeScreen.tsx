@@ -14,8 +14,9 @@ import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { RECENT_TRANSACTIONS_QUERY } from "@/store/walletCacheSlice";
 import { RingMotif } from "@/svgs/RingMotif";
 import { radii, spacing, useColors } from "@/theme";
+import { isHeld } from "@/utils/balances";
 
-import { CoinPrices, Holdings, isHeld } from "./AssetLists";
+import { CoinPrices, Holdings } from "./AssetLists";
 import { EmptyWallet } from "./EmptyWallet";
 import { HomeBanners } from "./HomeBanners";
 import { HomeHeader } from "./HomeHeader";

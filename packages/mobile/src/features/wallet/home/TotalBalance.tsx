@@ -9,6 +9,7 @@ import { Touchable } from "@/components/Touchable";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { preferencesChanged } from "@/store/preferencesSlice";
 import { sizes } from "@/theme";
+import { getDisplayedTotal, isHeld } from "@/utils/balances";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 import { formatLastUpdated } from "@/utils/formatDate";
@@ -49,7 +50,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
       {portfolio ? (
         <>
           <AmountText
-            amount={portfolio.totalValue}
+            amount={getDisplayedTotal(portfolio)}
             code={portfolio.baseCurrency}
             variant="display"
             align="center"
@@ -96,8 +97,7 @@ function BalanceNote({
   const updatedAt = useAppSelector(
     (state) => state.walletCache.portfolioUpdatedAt,
   );
-  const { baseCurrency, totalValue, dailyChange, dailyChangePct, pricesStale } =
-    portfolio;
+  const { baseCurrency, dailyChange, dailyChangePct, pricesStale } = portfolio;
 
   if (!isCurrent && updatedAt) {
     return formatLastUpdated(updatedAt);
@@ -110,7 +110,7 @@ function BalanceNote({
     dailyChangePct === null ||
     Decimal(dailyChange).eq(0)
   ) {
-    return isPositive(totalValue)
+    return portfolio.balances.some(isHeld)
       ? "Across all your assets"
       : "Welcome to Canji";
   }
