@@ -85,9 +85,10 @@ test("shows a matched remittance in the open app", async ({
 
   await staff.openSection("Remittances");
   await staff.submitSearch(captureId);
-  await staff.submitDecision("Match to customer", "She sent us the receipt.", {
+  await staff.submitForm("Find customer", {
     "Customer’s e-mail or phone": customer.email,
   });
+  await staff.submitDecision("Confirm", "She sent us the receipt.");
 
   await expect(app.getText("+$95.30")).toBeVisible();
 });

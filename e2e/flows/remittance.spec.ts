@@ -62,3 +62,25 @@ test("converts a credited transfer at a quote", async ({ app, simulator }) => {
   await expect(app.getText("Swap complete")).toBeVisible();
   expect(await simulator.getAvailable(customer, "NGN")).toBe("146237.85");
 });
+
+test("the pay page keeps the amount on Back from PayPal", async ({
+  page,
+  simulator,
+}) => {
+  const customer = await simulator.createCustomer();
+  const { payUrl } = await simulator.sendRequest(
+    "GET",
+    "/v1/remittance-profile",
+    undefined,
+    customer,
+  );
+  await page.goto(payUrl);
+  await page.getByRole("textbox").fill("200");
+  await page.getByRole("button", { name: "Continue to PayPal" }).click();
+  await page.getByRole("button", { name: "Approve" }).waitFor();
+
+  await page.goBack();
+
+  await expect(page.getByRole("textbox")).toHaveValue("200");
+  await expect(page.getByText(/^\$200.00 is about/)).toBeVisible();
+});

@@ -65,14 +65,18 @@ test("console queues and decisions", async ({ staff }) => {
   await staff.openPath("/remittances?tab=unmatched");
   await staff.openLink("Grace Obi");
   const note = "Sender and amount match her ticket.";
-  await staff.submitDecision("Match to customer", note, {
+  await staff.submitForm("Find customer", {
     "Customer’s e-mail or phone": "ngozi@example.com",
   });
   await staff.captureScreen("remittance-no-customer");
-  await staff.submitDecision("Match to customer", note, {
+  await staff.submitForm("Find customer", {
     "Customer’s e-mail or phone": "ngozi.obi@example.com",
   });
+  await staff.captureScreen("remittance-confirm-customer");
+  await staff.submitDecision("Confirm", note);
   await staff.captureScreen("remittance-matched");
+  await staff.openSection("Disputes");
+  await staff.captureScreen("disputes");
 
   await staff.openPath("/flagged?search=fatima");
   await staff.submitDecision("Release", "Called her. It is her own account.");

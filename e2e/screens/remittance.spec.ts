@@ -71,6 +71,33 @@ test("remittance transfers", async ({ app, simulator }) => {
   await app.captureScreen("remittance/instructions");
 });
 
+test("refunded and disputed payments", async ({ app, simulator }) => {
+  const { userId } = await app.openWallet();
+  await app.pressControl(/^From abroad/);
+
+  for (const [name, senderName, amount, event] of [
+    ["disputed", "Tunde Bello", "40", { event: "disputed" }],
+    ["part-refunded", "Ngozi Eze", "300", { event: "refunded", amount: "200" }],
+    ["under-review", "Daniel Brooks", "3000", { event: "disputed" }],
+  ]) {
+    const { captureId } = await simulator.sendRequest(
+      "POST",
+      "/dev/paypal/payments",
+      { userId, senderName, amount },
+    );
+    await simulator.sendRequest(
+      "POST",
+      `/dev/paypal/payments/${captureId}/events`,
+      event,
+    );
+    await app.pressControl(new RegExp(`^${senderName}`));
+    await app.getText("They sent").waitFor();
+    await app.captureScreen(`remittance/transfer-${name}`);
+    await app.pressControl("Back");
+  }
+  await app.captureScreen("remittance/list-under-review");
+});
+
 test("chargeback paid from Naira", async ({ app, simulator }) => {
   const customer = await app.openWallet();
   await simulator.sendRequest(

@@ -789,7 +789,7 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/v1/remittances/${encodeURIComponent(String(queryArg.transferId))}`,
           }),
-          providesTags: ["Remittances"],
+          providesTags: ["Remittances", "Transactions"],
         },
       ),
       parseAddress: build.query<ParseAddressApiResponse, ParseAddressApiArg>({
@@ -1465,7 +1465,7 @@ export type ListRemittancesApiArg = {
   limit?: number;
 };
 export type GetRemittanceApiResponse =
-  /** status 200 Successful Response */ RemittanceResponse;
+  /** status 200 Successful Response */ RemittanceDetailResponse;
 export type GetRemittanceApiArg = {
   transferId: string;
 };
@@ -1788,6 +1788,7 @@ export type RemittanceDetails = {
   kind: "remittance";
   grossAmount: string;
   paypalFee: string;
+  refundedAmount: string;
   shortfall: string | null;
 };
 export type TradeDetails = {
@@ -2466,6 +2467,7 @@ export type RemittanceProfileUpdate = {
 };
 export type RemittanceStatus = "pending" | "received" | "credited" | "failed";
 export type PendingReason = "unmatched" | "not_usd" | "unsettled";
+export type DisputeStatus = "open" | "lost" | "closed" | "won";
 export type RemittanceResponse = {
   id: string;
   status: RemittanceStatus;
@@ -2477,16 +2479,41 @@ export type RemittanceResponse = {
   refundedAmount: string;
   paypalFee: string | null;
   usdAmount: string | null;
+  remainingAmount: string;
   chargedBackAmount: string;
   convertToNgn: boolean;
   ngnAmount: string | null;
   heldUntil: string | null;
+  isUnderReview: boolean;
+  disputeStatus: DisputeStatus | null;
   transactionId: string | null;
   createdAt: string;
 };
 export type PageRemittanceResponse = {
   items: RemittanceResponse[];
   nextCursor: string | null;
+};
+export type RemittanceDetailResponse = {
+  id: string;
+  status: RemittanceStatus;
+  pendingReason: PendingReason | null;
+  senderName: string;
+  paypalRef: string;
+  currency: string;
+  grossAmount: string;
+  refundedAmount: string;
+  paypalFee: string | null;
+  usdAmount: string | null;
+  remainingAmount: string;
+  chargedBackAmount: string;
+  convertToNgn: boolean;
+  ngnAmount: string | null;
+  heldUntil: string | null;
+  isUnderReview: boolean;
+  disputeStatus: DisputeStatus | null;
+  transactionId: string | null;
+  createdAt: string;
+  convertibleAmount: string;
 };
 export type ParsedAddressResponse = {
   address: string;

@@ -3,6 +3,7 @@ import random
 import string
 import zlib
 from dataclasses import dataclass, replace
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
@@ -11,6 +12,10 @@ from canji.core.money import ZERO, round_up, validate_precision
 from canji.integrations.paypal.protocol import (
     Capture,
     CaptureStatus,
+    CreatedOrder,
+    Dispute,
+    DisputeStatus,
+    Order,
     OrderRequest,
     Refund,
     WebhookSignature,
@@ -24,6 +29,8 @@ from dev.fakes.state_store import Collection
 # Sample pricing. The real fee depends on the operator's PayPal account.
 FEE_FRACTION = Decimal("0.044")
 FIXED_FEE = Decimal("0.30")
+LOST_DISPUTE_FEE = Decimal("15.00")
+DISPUTE_RESPONSE_PERIOD = timedelta(days=10)
 SIGNING_KEY = b"dev-paypal-signing-key"
 
 CAPTURE_STATUS_BY_MODE = {
@@ -53,6 +60,9 @@ class FakePayment:
     custom_id: str | None
     payer_name: str
     refunded_amount: Decimal = ZERO
+    refunds: tuple[Refund, ...] = ()
+    # A disputed capture reads as pending, but its money stays in the total balance.
+    is_disputed: bool = False
 
     @property
     def net_amount(self) -> Decimal | None:
@@ -69,12 +79,13 @@ class FakePayment:
     def build_capture(self) -> Capture:
         return Capture(
             id=self.id,
-            status=self.status,
+            status=CaptureStatus.PENDING if self.is_disputed else self.status,
             currency=self.currency,
             gross_amount=self.gross_amount,
-            net_amount=self.net_amount,
+            net_amount=None if self.is_disputed else self.net_amount,
             custom_id=self.custom_id,
             payer_name=self.payer_name,
+            refunds=self.refunds,
         )
 
 
@@ -89,15 +100,27 @@ class FakePayPalGateway:
         self._clock = context.clock
         self._lock = context.store.lock
         self._rail = context.rails[RailName.PAYPAL]
+        self.disputes = Collection(context.store, "paypal_disputes", Dispute)
         self.balance = FakeBalance(context.store, "paypal")
         self.orders = Collection(context.store, "paypal_orders", FakeOrder)
         self.payments = Collection(context.store, "paypal_payments", FakePayment)
 
-    def create_order(self, order: OrderRequest) -> str:
+    def create_order(self, order: OrderRequest) -> CreatedOrder:
         self._rail.require_reply()
         order_id = generate_paypal_id()
         self.orders.set_value(order_id, FakeOrder(order_id, order))
-        return f"/dev/paypal/checkout/{order_id}"
+        return CreatedOrder(id=order_id, approval_url=f"/dev/paypal/checkout/{order_id}")
+
+    def fetch_order(self, order_id: str) -> Order | None:
+        self._rail.require_reply()
+        order = self.orders.find_value(order_id)
+        if order is None:
+            return None
+        return Order(
+            custom_id=order.request.custom_id,
+            is_approved=order.payer_name is not None,
+            is_captured=order.capture_id is not None,
+        )
 
     def capture_order(self, order_id: str) -> Capture | None:
         with self._lock:
@@ -121,6 +144,17 @@ class FakePayPalGateway:
     def fetch_capture(self, capture_id: str) -> Capture:
         self._rail.require_reply()
         return self.get_payment(capture_id).build_capture()
+
+    def list_dispute_ids(self, capture_id: str) -> list[str]:
+        self._rail.require_reply()
+        return [item.id for item in self.disputes.list_values() if capture_id in item.capture_ids]
+
+    def fetch_dispute(self, dispute_id: str) -> Dispute:
+        self._rail.require_reply()
+        dispute = self.disputes.find_value(dispute_id)
+        if dispute is None:
+            raise ProviderError(f"dispute_id={dispute_id} does not exist")
+        return dispute
 
     def verify_signature(self, signature: WebhookSignature, body: bytes) -> bool:
         self._rail.require_reply()
@@ -178,9 +212,36 @@ class FakePayPalGateway:
         else:
             amount = validate_precision(amount, AssetCode.USD)
             status = CaptureStatus.PARTIALLY_REFUNDED
+        refund = Refund(id=generate_paypal_id(), amount=amount)
         payment = replace(payment, status=status, refunded_amount=payment.refunded_amount + amount)
-        self._store_payment(payment)
-        return Refund(id=generate_paypal_id(), amount=amount)
+        self._store_payment(replace(payment, refunds=(*payment.refunds, refund)))
+        return refund
+
+    def set_dispute_status(
+        self, capture_id: str, status: DisputeStatus, amount: Decimal | None = None
+    ) -> Dispute:
+        """Open or resolve the one dispute of a capture. A loss refunds amount and costs a fee."""
+        payment = self.get_payment(capture_id)
+        is_open = status is DisputeStatus.OPEN
+        self._store_payment(replace(payment, is_disputed=is_open))
+        now = self._clock.get_time()
+        dispute_id = f"PP-D-{capture_id[:9]}"
+        dispute = self.disputes.find_value(dispute_id) or Dispute(
+            id=dispute_id,
+            capture_ids=(capture_id,),
+            status=status,
+            reason="unauthorised",
+            amount=amount or payment.gross_amount,
+            response_due_at=now + DISPUTE_RESPONSE_PERIOD,
+            updated_at=now,
+        )
+        dispute = replace(dispute, status=status, updated_at=now)
+        if status is DisputeStatus.LOST and dispute.fee_usd is None:
+            refund = self.refund_payment(capture_id, amount or dispute.amount)
+            self.balance.add_amount(-LOST_DISPUTE_FEE)
+            dispute = replace(dispute, fee_usd=LOST_DISPUTE_FEE, settlement_usd=refund.amount)
+        self.disputes.set_value(dispute_id, dispute)
+        return dispute
 
     def build_webhook_headers(self, body: bytes) -> dict[str, str]:
         transmission_id = str(uuid4())

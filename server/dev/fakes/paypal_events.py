@@ -3,7 +3,7 @@
 from datetime import datetime
 from decimal import Decimal
 
-from canji.integrations.paypal.protocol import CaptureStatus, Refund
+from canji.integrations.paypal.protocol import CaptureStatus, Dispute, DisputeStatus, Refund
 from canji.integrations.paypal.resources import EventType
 from dev.fakes.paypal import FakeOrder, FakePayment, FakePayPalGateway, generate_paypal_id
 
@@ -15,6 +15,11 @@ CAPTURE_STATUS_BY_EVENT_TYPE = {
     EventType.CAPTURE_PENDING: CaptureStatus.PENDING,
     EventType.CAPTURE_DECLINED: CaptureStatus.DECLINED,
     EventType.CAPTURE_DENIED: CaptureStatus.DECLINED,
+}
+OUTCOME_CODE_BY_STATUS = {
+    DisputeStatus.CLOSED: "RESOLVED_WITH_PAYOUT",
+    DisputeStatus.LOST: "RESOLVED_BUYER_FAVOUR",
+    DisputeStatus.WON: "RESOLVED_SELLER_FAVOUR",
 }
 
 
@@ -51,6 +56,35 @@ def build_approval_event(order: FakeOrder, now: datetime) -> JsonObject:
         "links": [_build_link("self", f"/v2/checkout/orders/{order.id}")],
     }
     return _build_event(EventType.ORDER_APPROVED, "checkout-order", resource, now)
+
+
+def build_dispute_event(dispute: Dispute, now: datetime) -> JsonObject:
+    resource: JsonObject = {
+        "dispute_id": dispute.id,
+        "disputed_transactions": [{"seller_transaction_id": dispute.capture_ids[0]}],
+        "reason": dispute.reason.upper(),
+    }
+    if dispute.amount is not None:
+        resource["dispute_amount"] = _build_money(dispute.amount, "USD")
+    if dispute.status is DisputeStatus.OPEN:
+        resource["status"] = "WAITING_FOR_SELLER_RESPONSE"
+        resource["seller_response_due_date"] = f"{dispute.response_due_at:%Y-%m-%dT%H:%M:%SZ}"
+        return _build_event(EventType.DISPUTE_CREATED, "dispute", resource, now)
+
+    resource["status"] = "RESOLVED"
+    resource["dispute_outcome"] = {"outcome_code": OUTCOME_CODE_BY_STATUS[dispute.status]}
+    if dispute.fee_usd is not None and dispute.settlement_usd is not None:
+        debits = {"DISPUTE_FEE": dispute.fee_usd, "DISPUTE_SETTLEMENT": dispute.settlement_usd}
+        resource["fund_movements"] = [
+            {
+                "party": "SELLER",
+                "type": "DEBIT",
+                "reason": reason,
+                "amount": _build_money(amount, "USD"),
+            }
+            for reason, amount in debits.items()
+        ]
+    return _build_event(EventType.DISPUTE_RESOLVED, "dispute", resource, now)
 
 
 def build_capture_resource(payment: FakePayment) -> JsonObject:
@@ -101,7 +135,7 @@ def _build_event(
     event_type: EventType, resource_type: str, resource: JsonObject, now: datetime
 ) -> JsonObject:
     event_id = f"WH-{generate_paypal_id()}-{generate_paypal_id()}"
-    timestamp = f"{now:%Y-%m-%dT%H:%M:%SZ}"
+    timestamp = f"{now:%Y-%m-%dT%H:%M:%S.%fZ}"
     return {
         "id": event_id,
         "event_version": "1.0",

@@ -9,18 +9,30 @@ from fastapi.responses import RedirectResponse
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel, Label, PositiveAmount
+from canji.integrations.paypal.protocol import DisputeStatus
 from canji.integrations.paypal.resources import EventType
 from canji.products.remittances.models import RemittanceStatus
 from canji.products.remittances.profiles import get_or_create_profile
 from canji.products.remittances.service import record_capture, release_remittance
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.paypal import FakeOrder
-from dev.fakes.paypal_events import JsonObject, build_approval_event, create_payment_event
+from dev.fakes.paypal_events import (
+    JsonObject,
+    build_approval_event,
+    build_dispute_event,
+    create_payment_event,
+)
 from dev.simulator.page import templates
 
 router = APIRouter(prefix="/paypal")
 
 DEFAULT_PAYER_NAME = "Chidi Okafor"
+
+DISPUTE_STATUS_BY_EVENT = {
+    "disputed": DisputeStatus.OPEN,
+    "dispute_lost": DisputeStatus.LOST,
+    "dispute_won": DisputeStatus.WON,
+}
 
 CaptureOutcome = Literal["completed", "pending", "declined", "denied"]
 
@@ -36,9 +48,13 @@ class PaymentRequest(ApiModel):
 
 
 class EventRequest(ApiModel):
-    event: CaptureOutcome | Literal["refunded", "reversed"]
-    # The amount of a refund or reversal. Empty for the whole payment.
+    event: (
+        CaptureOutcome | Literal["refunded", "reversed", "disputed", "dispute_lost", "dispute_won"]
+    )
+    # The amount of a refund, reversal or dispute. Empty for the whole payment.
     amount: PositiveAmount | Literal[""] = ""
+    # A lost event changes the payment at the fake, but never reaches the webhook route.
+    webhook: Literal["delivered", "lost"] = "delivered"
 
 
 class DeliveryResponse(ApiModel):
@@ -65,14 +81,18 @@ async def create_payment(
 async def create_event(
     capture_id: str, body: EventRequest, request: Request, environment: AppEnvironment
 ) -> DeliveryResponse:
-    """Settle, deny, refund or reverse a payment and deliver the event to the webhook route."""
-    event = create_payment_event(
-        environment.paypal_gateway,
-        capture_id,
-        EventType(f"PAYMENT.CAPTURE.{body.event.upper()}"),
-        now=environment.clock.get_time(),
-        refund_amount=body.amount or None,
-    )
+    """Settle, deny, refund, reverse or dispute a payment, and deliver the event."""
+    gateway, now = environment.paypal_gateway, environment.clock.get_time()
+    amount = body.amount or None
+    if dispute_status := DISPUTE_STATUS_BY_EVENT.get(body.event):
+        event = build_dispute_event(
+            gateway.set_dispute_status(capture_id, dispute_status, amount), now
+        )
+    else:
+        event_type = EventType(f"PAYMENT.CAPTURE.{body.event.upper()}")
+        event = create_payment_event(gateway, capture_id, event_type, now=now, refund_amount=amount)
+    if body.webhook == "lost":
+        return DeliveryResponse(capture_id=capture_id)
     response = await _deliver_event(request, environment, event)
     if not response.is_success:
         message = f"the webhook route replied with status={response.status_code}"

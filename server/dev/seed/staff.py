@@ -20,6 +20,7 @@ from canji.coins.deposits.destinations import resolve_destination
 from canji.coins.sends.service import create_send
 from canji.core.assets import AssetCode
 from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
+from canji.integrations.paypal.protocol import DisputeStatus
 from canji.money.identity.documents import submit_document
 from canji.money.identity.models import IdentityDocumentType
 from canji.money.identity.verification import verify_identity
@@ -63,6 +64,7 @@ def list_steps(environment: DevEnvironment, _user_id: UUID) -> list[SeedStep]:
             0.6, partial(ngozi.open_ticket, "PayPal money hasn’t arrived", MISSING_MONEY_TEXT)
         ),
         SeedStep(0.4, partial(chinedu.receive_remittance, "Obinna Eze", "1400")),
+        SeedStep(0.3, partial(chinedu.receive_disputed_remittance, "Daniel Brooks", "650")),
         SeedStep(0.3, partial(_request_write_off, environment)),
         SeedStep(0.2, ngozi.submit_id_document),
         SeedStep(0.13, ibrahim.freeze_before_payout),
@@ -125,6 +127,15 @@ class OtherCustomer:
         self._environment.run_due_jobs()
         reverse_payout(reference, self._environment)
         complete_payout(reference, self._environment)
+
+    def receive_disputed_remittance(self, sender_name: str, amount: str) -> None:
+        self.receive_remittance(sender_name, amount)
+        gateway = self._environment.paypal_gateway
+        capture_id = gateway.payments.list_values()[-1].id
+        dispute = gateway.set_dispute_status(capture_id, DisputeStatus.OPEN)
+        capture = gateway.get_payment(capture_id).build_capture()
+        with self._environment.dependencies.begin_write() as uow:
+            record_capture(uow, capture, disputes=[dispute])
 
     def receive_remittance(self, sender_name: str, amount: str) -> None:
         with self._dependencies.begin_write() as uow:

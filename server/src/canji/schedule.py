@@ -24,7 +24,11 @@ from canji.products.bills.jobs import dispatch_bill_payments, recheck_bill_payme
 from canji.products.funding.jobs import expire_ussd_requests, poll_bank_deposits
 from canji.products.investments.jobs import pay_matured_investments
 from canji.products.loans.jobs import process_due_loans
-from canji.products.remittances.jobs import release_held_remittances
+from canji.products.remittances.jobs import (
+    poll_paypal_captures,
+    poll_paypal_orders,
+    release_held_remittances,
+)
 from canji.products.transfers.jobs import dispatch_transfers
 from canji.products.withdrawals.jobs import dispatch_withdrawals, recheck_withdrawals
 
@@ -49,6 +53,8 @@ JOBS = {
     JobName.SWEEP_DEPOSITS: Job(sweep_deposits, timedelta(minutes=10)),
     JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),
     JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
+    JobName.POLL_PAYPAL_ORDERS: Job(poll_paypal_orders, timedelta(seconds=60)),
+    JobName.POLL_PAYPAL_CAPTURES: Job(poll_paypal_captures, timedelta(seconds=60)),
     JobName.RELEASE_HELD_REMITTANCES: Job(release_held_remittances, timedelta(seconds=60)),
     JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),
     JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),

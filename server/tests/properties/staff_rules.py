@@ -88,8 +88,8 @@ class StaffRules(BaseMachine):
     def decide_remittance(self, data, index):
         transfer = self.draw_item(data, self.list_waiting_remittances())
         action = "release_remittance" if transfer.held_until else "match_remittance"
-        contact = self.customers[index].phone
-        self.submit_decision("/remittances", action, transfer.id, contact=contact)
+        customer_id = self.customers[index].id
+        self.submit_decision("/remittances", action, transfer.id, customer_id=customer_id)
 
     def list_open_suspense_items(self):
         return self.list_rows(SuspenseItem, SuspenseItem.status == SuspenseStatus.OPEN)

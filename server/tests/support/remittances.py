@@ -43,6 +43,11 @@ class PayPalDriver:
         self.send_event(capture_id, name)
         return capture_id
 
+    def simulate_event(self, capture_id, event, **fields):
+        """Change a payment through the simulator. With webhook="lost", no event is delivered."""
+        path = f"/dev/paypal/payments/{capture_id}/events"
+        self.client.post(path, json={"event": event, **fields}).raise_for_status()
+
     def load_transfer(self, capture_id):
         query = select(RemittanceTransfer).where(RemittanceTransfer.paypal_ref == capture_id)
         with self.environment.dependencies.begin_read() as uow:

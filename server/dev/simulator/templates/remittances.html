@@ -24,7 +24,8 @@
         {% endfor %}
       </select>
     </label>
-    {{ select_field("Next event", "event", ["completed", "denied", "refunded", "reversed"]) }}
+    {{ select_field("Next event", "event", ["completed", "denied", "refunded", "reversed", "disputed", "dispute_won", "dispute_lost"]) }}
+    {{ select_field("Webhook", "webhook", ["delivered", "lost"]) }}
     <label>Part to return <input name="amount" placeholder="All" inputmode="decimal" /></label>
     <button>Send event</button>
     <output></output>

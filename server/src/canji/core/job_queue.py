@@ -10,6 +10,8 @@ class JobName(StrEnum):
     EXPIRE_USSD_REQUESTS = auto()
     PAY_MATURED_INVESTMENTS = auto()
     POLL_BANK_DEPOSITS = auto()
+    POLL_PAYPAL_CAPTURES = auto()
+    POLL_PAYPAL_ORDERS = auto()
     PROCESS_DUE_LOANS = auto()
     PRUNE_EXPIRED_ROWS = auto()
     RECHECK_BILL_PAYMENTS = auto()

@@ -28,7 +28,7 @@ CONFLICTING_DECISIONS = [
 @pytest.fixture
 def form_fields(customer):
     """The extra fields of every form. Each form ignores those of the others."""
-    return {"reason": "Not now", "contact": customer.email, "reply": "On it", "message_count": 1}
+    return {"reason": "Not now", "customer_id": customer.id, "reply": "On it", "message_count": 1}
 
 
 @pytest.mark.parametrize(("path", "create_item", "actions"), CONFLICTING_DECISIONS)

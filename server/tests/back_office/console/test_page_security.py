@@ -25,7 +25,7 @@ def test_markup_in_sender_name_is_text(environment, staff, customer):
     queue_page = staff.get("/remittances")
 
     redirect = staff.post_decision(
-        "/remittances", "match_remittance", transfer_id, contact=customer.email
+        "/remittances", "match_remittance", transfer_id, customer_id=customer.id
     )
 
     assert_markup_is_text(queue_page)

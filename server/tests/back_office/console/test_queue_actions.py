@@ -90,11 +90,21 @@ def test_document_decision_sets_tier(environment, staff, customer, action, expec
     "format_contact",
     [lambda customer: f" {customer.email.upper()}", lambda customer: f"0{customer.phone[4:]}"],
 )
-def test_match_credits_remittance_to_customer(environment, staff, customer, format_contact):
+def test_typed_contact_only_shows_the_customer(environment, staff, customer, format_contact):
     transfer_id = queue_items.create_unmatched_remittance(environment, customer)
 
     contact = format_contact(customer)
-    staff.post_decision("/remittances", "match_remittance", transfer_id, contact=contact)
+    page = staff.post_decision("/remittances", "match_remittance", transfer_id, contact=contact)
+
+    assert customer.get("/v1/me").json()["legalName"] in page.text
+    assert f'name="customer_id" value="{customer.id}"' in page.text
+    assert customer.list_transactions(type="remittance") == []
+
+
+def test_confirmed_match_credits_remittance(environment, staff, customer):
+    transfer_id = queue_items.create_unmatched_remittance(environment, customer)
+
+    staff.post_decision("/remittances", "match_remittance", transfer_id, customer_id=customer.id)
 
     assert [row["status"] for row in customer.list_transactions(type="remittance")] == ["completed"]
 

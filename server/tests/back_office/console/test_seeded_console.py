@@ -27,7 +27,7 @@ def seeded_staff(client, environment):
 
 
 def test_every_queue_has_a_waiting_item(seeded_staff):
-    assert seeded_staff.get("/").text.count('class="badge"') == 8
+    assert seeded_staff.get("/").text.count('class="badge"') == 9
 
 
 def test_printed_admin_approves_the_other_admins_request(seeded_staff):

@@ -1,8 +1,12 @@
 from datetime import timedelta
 from functools import partial
 
+import pytest
+
 from tests.support.ledger import list_suspense_items
-from tests.support.remittances import list_statuses
+from tests.support.loans import get_eligibility
+from tests.support.notifications import list_notifications
+from tests.support.remittances import get_handle, list_statuses, list_transfers
 from tests.support.responses import run_in_parallel
 from tests.support.trades import execute_swap
 from tests.support.users import mark_user_deleted
@@ -113,3 +117,73 @@ def test_payment_to_deleted_account_goes_to_suspense(paypal, customer, handle, e
     paypal.send_payment(handle)
 
     assert list_suspense_items(environment) == [("credit_after_deletion", "95.30")]
+
+
+def test_partial_refund_reduces_held_amount_everywhere(paypal, customer, handle):
+    paypal.send_event(paypal.send_payment(handle, "300"), "REFUNDED", "200")
+
+    assert list_transfers(customer)[0]["remainingAmount"] == "86.50"
+    assert [row["amount"] for row in customer.list_transactions()] == ["86.50"]
+    assert list_notifications(customer)[0]["body"] == (
+        "PayPal returned $200.00 to Ngozi Eze. $86.50 is still on hold for you."
+    )
+
+
+def test_release_notice_names_amount_after_refund(paypal, customer, handle, environment):
+    paypal.send_event(paypal.send_payment(handle, "300"), "REFUNDED", "200")
+
+    environment.advance_clock(timedelta(hours=72))
+
+    assert list_notifications(customer)[0]["body"] == "You got $86.50 from Ngozi Eze."
+
+
+@pytest.mark.parametrize(("amount", "expected_balance"), [("50", "36.50"), (None, "0.00")])
+def test_refund_after_release_takes_only_its_own_amount(
+    paypal, customer, handle, environment, amount, expected_balance
+):
+    capture_id = paypal.send_payment(handle, "300")
+    paypal.send_event(capture_id, "REFUNDED", "200")
+    environment.advance_clock(timedelta(hours=72))
+
+    paypal.send_event(capture_id, "REFUNDED", amount)
+
+    assert customer.get_available("USD") == expected_balance
+    assert list_suspense_items(environment) == []
+
+
+def test_chargeback_notice_names_dollars_and_naira(paypal, customer, handle):
+    capture_id = paypal.send_payment(handle)
+    execute_swap(customer, "60", "USD", "NGN")
+
+    paypal.send_event(capture_id, "REVERSED")
+
+    assert list_notifications(customer)[0]["body"] == (
+        "PayPal returned $95.30 to Ngozi Eze. "
+        "We took $35.30 from your dollar balance and converted ₦92,070.00 to dollars to pay it."
+    )
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_status"), [("REFUNDED", "credited"), ("REVERSED", "received")]
+)
+def test_only_refund_restores_hold_allowance(paypal, handle, name, expected_status):
+    paypal.send_event(paypal.send_payment(handle, "150"), name)
+
+    assert paypal.load_transfer(paypal.send_payment(handle, "150")).status == expected_status
+
+
+@pytest.mark.parametrize(
+    ("event", "amount", "expected_reason"),
+    [
+        ("refunded", "1", None),
+        ("refunded", "", None),
+        ("reversed", "1", "recent_chargeback"),
+        ("dispute_lost", "", "recent_chargeback"),
+    ],
+)
+def test_only_chargeback_blocks_loans(paypal, create_customer, event, amount, expected_reason):
+    customer = create_customer(kyc_tier=1)
+
+    paypal.simulate_event(paypal.send_payment(get_handle(customer)), event, amount=amount)
+
+    assert get_eligibility(customer)["ineligibilityReason"] == expected_reason

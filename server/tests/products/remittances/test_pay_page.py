@@ -15,19 +15,6 @@ def post_amount(client, handle, amount):
     return client.post(f"/pay/{handle}", data={"amount": amount}, follow_redirects=False)
 
 
-@pytest.fixture
-def order(client, paypal, handle):
-    post_amount(client, handle, "100")
-    [order] = paypal.gateway.orders.list_values()
-    return order
-
-
-@pytest.fixture
-def return_url(paypal, order):
-    paypal.gateway.approve_order(order, "Ngozi Eze")
-    return f"{order.request.return_url}?token={order.id}"
-
-
 @pytest.mark.parametrize(
     ("text", "expected_amount"),
     [
@@ -134,3 +121,42 @@ def test_outage_before_order_says_nothing_was_charged(client, handle, environmen
     environment.rails[RailName.PAYPAL].set_mode(RailMode.TIMEOUT)
 
     assert "You haven’t been charged." in post_amount(client, handle, "100").text
+
+
+def test_outage_before_order_keeps_amount(client, handle, environment):
+    environment.rails[RailName.PAYPAL].set_mode(RailMode.TIMEOUT)
+
+    assert 'value="100"' in post_amount(client, handle, "100").text
+
+
+def test_cancellation_leads_back_to_amount(client, handle, order):
+    form_path = f"/pay/{handle}?amount=100.00"
+
+    assert f'href="{form_path}"' in client.get(order.request.cancel_url).text
+    assert 'value="100.00"' in client.get(form_path).text
+
+
+@pytest.mark.parametrize(
+    "template",
+    [
+        "https://canji.example/pay/{}",
+        "canji.example/pay/{}/?from=chat",
+        "Pay me at https://canji.example/pay/{}. Thanks!",
+    ],
+)
+def test_pasted_link_opens_its_handle(client, handle, template):
+    response = client.get("/pay", params={"handle": template.format(handle.lower())})
+
+    assert response.url.path == f"/pay/{handle}"
+
+
+def test_order_of_deleted_recipient_is_never_captured(
+    client, paypal, customer, order, return_url, environment
+):
+    mark_user_deleted(environment, customer)
+
+    environment.advance_clock(timedelta(minutes=1))
+    paypal.post_event(build_approval_event(order, environment.clock.get_time())).raise_for_status()
+
+    assert "closed, so the money stays with you" in client.get(return_url).text
+    assert paypal.gateway.payments.list_values() == []

@@ -114,7 +114,7 @@ def create_order(gateway, stub):
 
 
 def test_create_order_sends_handle_and_returns_approval_url(gateway, stub):
-    approval_url = create_order(gateway, stub)
+    approval_url = create_order(gateway, stub).approval_url
 
     [purchase_unit] = json.loads(stub.requests[0].content)["purchase_units"]
     assert purchase_unit["custom_id"] == "CJ-8F3K-2QWM"
@@ -228,3 +228,86 @@ def test_balance_is_total_dollars_at_reported_time(gateway, stub):
     assert gateway.fetch_balance() == ProviderBalance(
         Decimal(1000), START_TIME - timedelta(hours=2)
     )
+
+
+def test_fetch_capture_lists_refunds_that_were_not_cancelled(gateway, stub):
+    refunds = [
+        {"id": status, "status": status, "amount": {"currency_code": "USD", "value": "30.00"}}
+        for status in ("COMPLETED", "CANCELLED")
+    ]
+    stub.queue_response(200, CAPTURE_BODY)
+    stub.queue_response(
+        200, {"id": "ORDER1", "purchase_units": [{"payments": {"refunds": refunds}}]}
+    )
+
+    assert [refund.id for refund in gateway.fetch_capture("CAPTURE1").refunds] == ["COMPLETED"]
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_flags"),
+    [
+        ("PAYER_ACTION_REQUIRED", (False, False)),
+        ("APPROVED", (True, False)),
+        ("COMPLETED", (True, True)),
+    ],
+)
+def test_fetch_order_reads_status(gateway, stub, status, expected_flags):
+    stub.queue_response(200, {"id": "ORDER1", "status": status})
+
+    order = gateway.fetch_order("ORDER1")
+
+    assert (order.is_approved, order.is_captured) == expected_flags
+
+
+def test_list_dispute_ids_filters_by_capture(gateway, stub):
+    stub.queue_response(200, {"items": [{"dispute_id": "PP-D-1"}]})
+
+    assert gateway.list_dispute_ids("CAPTURE1") == ["PP-D-1"]
+    assert stub.requests[0].url.params["disputed_transaction_id"] == "CAPTURE1"
+
+
+def test_forbidden_dispute_list_is_not_an_empty_list(gateway, stub):
+    stub.queue_response(403, {"name": "NOT_AUTHORIZED"})
+
+    with pytest.raises(ProviderError):
+        gateway.list_dispute_ids("CAPTURE1")
+
+
+@pytest.mark.parametrize(
+    ("status", "outcome_code", "expected_status"),
+    [
+        ("UNDER_REVIEW", "RESOLVED_SELLER_FAVOUR", "open"),
+        ("OTHER", "NONE", "open"),
+        ("RESOLVED", "RESOLVED_SELLER_FAVOUR", "won"),
+        ("RESOLVED", "CANCELED_BY_BUYER", "won"),
+        ("RESOLVED", "RESOLVED_BUYER_FAVOUR", "lost"),
+        ("RESOLVED", "RESOLVED_WITH_PAYOUT", "closed"),
+    ],
+)
+def test_fetch_dispute_reads_outcome(gateway, stub, status, outcome_code, expected_status):
+    outcome = {"outcome_code": outcome_code}
+    stub.queue_response(200, {"dispute_id": "PP-D-1", "status": status, "dispute_outcome": outcome})
+
+    assert gateway.fetch_dispute("PP-D-1").status == expected_status
+
+
+def test_fetch_dispute_nets_fund_movements_of_seller(gateway, stub):
+    movements = [
+        {
+            "party": party,
+            "type": direction,
+            "reason": reason,
+            "amount": {"currency_code": "USD", "value": value},
+        }
+        for party, direction, reason, value in [
+            ("SELLER", "DEBIT", "DISPUTE_SETTLEMENT", "100.00"),
+            ("BUYER", "CREDIT", "DISPUTE_SETTLEMENT", "100.00"),
+            ("SELLER", "DEBIT", "CHARGEBACK_FEE", "20.00"),
+            ("SELLER", "CREDIT", "REVERSED_TRANSACTION_FEE", "4.40"),
+        ]
+    ]
+    stub.queue_response(200, {"dispute_id": "PP-D-1", "fund_movements": movements})
+
+    dispute = gateway.fetch_dispute("PP-D-1")
+
+    assert (dispute.settlement_usd, dispute.fee_usd) == (Decimal("100.00"), Decimal("15.60"))

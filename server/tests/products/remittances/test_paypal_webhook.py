@@ -54,7 +54,7 @@ def test_malformed_event_is_refused(client, paypal, body):
 
 
 def test_other_event_type_is_acknowledged(paypal):
-    event = {"event_type": "CUSTOMER.DISPUTE.CREATED", "resource": {"dispute_id": "PP-D-1"}}
+    event = {"event_type": "INVOICING.INVOICE.PAID", "resource": {"id": "INV2-1"}}
 
     assert paypal.post_event(event).status_code == 204
 

@@ -55,6 +55,8 @@ LABELS: dict[str, str] = {
     "invest_payout": "Investment payout",
     "loan_disburse": "Loan",
     "loan_repay": "Loan repayment",
+    "merchandise_or_service_not_as_described": "Not as described",
+    "merchandise_or_service_not_received": "Not received",
     "national_id": "National ID",
     "not_usd": "Not in dollars",
     "paypal_settlement": "PayPal settlement",
@@ -83,9 +85,10 @@ STATUSES_BY_TONE = {
         "refunded",
         "released",
         "repaid",
+        "won",
     },
     "warning": {"applied", "open", "pending", "received", "waiting"},
-    "danger": {"declined", "failed", "frozen", "overdue", "rejected"},
+    "danger": {"declined", "failed", "frozen", "lost", "overdue", "rejected"},
 }
 
 MESSAGE_BY_ERROR_CODE = {
@@ -106,6 +109,7 @@ MESSAGE_BY_ERROR_CODE = {
 # An error's reason is more specific than its code.
 MESSAGE_BY_ERROR_REASON = {
     "already_requested": "This is already waiting in Approvals.",
+    "blocked_by_paypal": "PayPal has put this payment under review. No money moved.",
     "last_admin": "This is the only active admin. Make someone else an admin first.",
     "requester_not_permitted": (
         "The person who asked can no longer make this decision. Nothing changed, so decline it."

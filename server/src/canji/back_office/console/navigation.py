@@ -22,6 +22,7 @@ SECTIONS_BY_GROUP = {
         Section("flagged", "Flagged", "flag", ALL_ROLES),
         Section("loans", "Loans", "credit-card", ALL_ROLES),
         Section("remittances", "Remittances", "globe-2", ALL_ROLES),
+        Section("disputes", "Disputes", "alert-circle", ALL_ROLES),
         Section("tickets", "Tickets", "message-circle", ALL_ROLES),
         Section("documents", "Documents", "person-done", {StaffRole.COMPLIANCE}),
         Section("pending", "Long pending", "clock", ALL_ROLES),

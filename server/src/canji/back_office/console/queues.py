@@ -15,12 +15,17 @@ from canji.back_office.console.search import SearchMatch
 from canji.back_office.support.models import SupportTicket, TicketStatus
 from canji.core.pagination import RowT
 from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.paypal.protocol import DisputeStatus
 from canji.money.identity.models import IdentityDocument, IdentityDocumentStatus
 from canji.money.operations.models import DispatchState, HoldStatus, Operation, RiskHold
 from canji.money.suspense.models import SuspenseItem, SuspenseStatus
 from canji.money.transactions.models import Transaction
 from canji.products.loans.models import Loan, LoanStatus
-from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
+from canji.products.remittances.models import (
+    RemittanceDispute,
+    RemittanceStatus,
+    RemittanceTransfer,
+)
 
 # Counting stops here, so that the sidebar costs the same however long a queue is.
 MAX_EXACT_COUNT = 99
@@ -122,6 +127,23 @@ REMITTANCE_QUEUE = Queue(
     get_user_id=lambda transfer: transfer.user_id,
 )
 
+DISPUTE_QUEUE = Queue(
+    "disputes",
+    RemittanceDispute,
+    tabs=tuple(
+        Tab(
+            status, col(RemittanceDispute.status) == status, is_waiting=status is DisputeStatus.OPEN
+        )
+        for status in DisputeStatus
+    ),
+    match_search=lambda match: (
+        col(RemittanceDispute.user_id).in_(match.user_ids)
+        if match.user_ids
+        else col(RemittanceDispute.paypal_ref) == match.text.upper()
+    ),
+    get_user_id=lambda dispute: dispute.user_id,
+)
+
 TICKET_QUEUE = Queue(
     "tickets",
     SupportTicket,
@@ -179,6 +201,7 @@ QUEUES: tuple[Queue[Any], ...] = (
     FLAGGED_QUEUE,
     LOAN_QUEUE,
     REMITTANCE_QUEUE,
+    DISPUTE_QUEUE,
     TICKET_QUEUE,
     DOCUMENT_QUEUE,
     PENDING_QUEUE,

@@ -1,11 +1,11 @@
-"""PayPal's REST API: OAuth, Orders v2, Payments v2 and webhook verification."""
+"""PayPal's REST API: OAuth, Orders v2, Payments v2, Disputes v1 and webhook verification."""
 
 import json
 import logging
 from dataclasses import asdict, dataclass
 from datetime import datetime, timedelta
 from typing import Literal, TypeVar
-from urllib.parse import quote
+from urllib.parse import quote, urlencode
 
 import httpx
 from pydantic import AwareDatetime, BaseModel, SecretStr, ValidationError
@@ -13,13 +13,28 @@ from pydantic import AwareDatetime, BaseModel, SecretStr, ValidationError
 from canji.core.clock import Clock
 from canji.core.money import ZERO
 from canji.integrations.gateway_client import REQUEST_TIMEOUT_SECONDS
-from canji.integrations.paypal.protocol import Capture, OrderRequest, WebhookSignature
-from canji.integrations.paypal.resources import CaptureResource, Money, OrderResource
+from canji.integrations.paypal.protocol import (
+    Capture,
+    CreatedOrder,
+    Dispute,
+    Order,
+    OrderRequest,
+    WebhookSignature,
+)
+from canji.integrations.paypal.resources import (
+    CaptureResource,
+    DisputeResource,
+    DisputeSummary,
+    Money,
+    OrderResource,
+)
 from canji.integrations.provider import ProviderBalance, ProviderError
 
 logger = logging.getLogger(__name__)
 
 ORDERS_PATH = "/v2/checkout/orders"
+DISPUTES_PATH = "/v1/customer/disputes"
+MAX_DISPUTE_PAGE_SIZE = 50
 TOKEN_RENEWAL_MARGIN = timedelta(minutes=1)
 
 ReplyT = TypeVar("ReplyT", bound=BaseModel)
@@ -41,6 +56,11 @@ class CurrencyBalance(BaseModel):
 class BalancesReply(BaseModel):
     balances: list[CurrencyBalance]
     as_of_time: AwareDatetime
+
+
+class DisputeListReply(BaseModel):
+    # PayPal omits an empty list.
+    items: list[DisputeSummary] = []
 
 
 class ErrorDetail(BaseModel):
@@ -76,13 +96,18 @@ class HttpPayPalGateway:
         self._clock = clock
         self._access_token: AccessToken | None = None
 
-    def create_order(self, order: OrderRequest) -> str:
+    def create_order(self, order: OrderRequest) -> CreatedOrder:
         content = json.dumps(_build_order_body(order)).encode()
         response = self._send_request("POST", ORDERS_PATH, content, request_id=order.invoice_id)
-        approval_url = _parse_reply(response, OrderResource).find_link("payer-action", "approve")
+        resource = _parse_reply(response, OrderResource)
+        approval_url = resource.find_link("payer-action", "approve")
         if approval_url is None:
             raise ProviderError(f"order with invoice_id={order.invoice_id} has no approval link")
-        return approval_url
+        return CreatedOrder(id=resource.id, approval_url=approval_url)
+
+    def fetch_order(self, order_id: str) -> Order | None:
+        resource = self._fetch_order_resource(order_id)
+        return resource.build_order() if resource else None
 
     def capture_order(self, order_id: str) -> Capture | None:
         path = f"{ORDERS_PATH}/{quote(order_id, safe='')}/capture"
@@ -94,19 +119,27 @@ class HttpPayPalGateway:
             if "ORDER_ALREADY_CAPTURED" not in issues:
                 logger.warning("Capture refused: order_id=%s issues=%s", order_id, issues)
                 return None
-            order = self._fetch_order(order_id)
+            order = self._fetch_order_resource(order_id)
         else:
             order = _parse_reply(response, OrderResource)
         if order is None or order.capture is None:
             raise ProviderError(f"order_id={order_id} was captured but lists no capture")
-        return order.capture.build_capture(order.payer_name)
+        return order.capture.build_capture(order)
 
     def fetch_capture(self, capture_id: str) -> Capture:
         response = self._send_request("GET", f"/v2/payments/captures/{quote(capture_id, safe='')}")
         capture = _parse_reply(response, CaptureResource)
-        # Only the order has the payer's name.
-        order = self._fetch_order(capture.order_id) if capture.order_id else None
-        return capture.build_capture(order.payer_name if order else None)
+        order = self._fetch_order_resource(capture.order_id) if capture.order_id else None
+        return capture.build_capture(order)
+
+    def list_dispute_ids(self, capture_id: str) -> list[str]:
+        query = {"disputed_transaction_id": capture_id, "page_size": MAX_DISPUTE_PAGE_SIZE}
+        response = self._send_request("GET", f"{DISPUTES_PATH}?{urlencode(query)}")
+        return [item.dispute_id for item in _parse_reply(response, DisputeListReply).items]
+
+    def fetch_dispute(self, dispute_id: str) -> Dispute:
+        response = self._send_request("GET", f"{DISPUTES_PATH}/{quote(dispute_id, safe='')}")
+        return _parse_reply(response, DisputeResource).build_dispute()
 
     def verify_signature(self, signature: WebhookSignature, body: bytes) -> bool:
         fields = json.dumps({**asdict(signature), "webhook_id": self._webhook_id}).encode()
@@ -127,7 +160,7 @@ class HttpPayPalGateway:
     def close(self) -> None:
         self._client.close()
 
-    def _fetch_order(self, order_id: str) -> OrderResource | None:
+    def _fetch_order_resource(self, order_id: str) -> OrderResource | None:
         response = self._send_request("GET", f"{ORDERS_PATH}/{quote(order_id, safe='')}")
         if response.status_code == httpx.codes.NOT_FOUND:
             return None

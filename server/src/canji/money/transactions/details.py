@@ -12,6 +12,7 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import Dialect, Text, TypeDecorator
 
 from canji.core.assets import AssetCode, Network
+from canji.core.money import ZERO
 from canji.core.schemas import ApiModel, DecimalString
 
 
@@ -80,6 +81,8 @@ class RemittanceDetails(ApiModel):
     kind: Literal["remittance"] = "remittance"
     gross_amount: DecimalString
     paypal_fee: DecimalString
+    # What PayPal returned to the sender before the credit. The transaction's amount excludes it.
+    refunded_amount: DecimalString = ZERO
     # Set for a reversal that the balance did not cover: the part of amount that was not debited.
     shortfall: DecimalString | None = None
 

@@ -48,7 +48,8 @@ def fail_transfer(uow: UnitOfWork, user: User | None, transfer: RemittanceTransf
 
 def collect_refunds(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
     """Take back the partial refunds of a credited transfer that are not yet taken back."""
-    uncollected_amount = transfer.refunded_amount - transfer.charged_back_amount
+    credit = uow.session.get_one(Transaction, transfer.transaction_id)
+    uncollected_amount = credit.amount - transfer.charged_back_amount - transfer.remaining_amount
     if uncollected_amount > 0:
         _charge_back_amount(uow, user, transfer, uncollected_amount)
 
@@ -58,7 +59,6 @@ def _charge_back_amount(
 ) -> None:
     credit = uow.session.get_one(Transaction, transfer.transaction_id)
     transfer.charged_back_amount += amount
-    transfer.charged_back_at = uow.now
     item = find_suspense_item(uow, credit.id, SuspenseReason.CREDIT_AFTER_DELETION)
     # An item with status=refunded needs nothing: staff have already posted this refund.
     if item is None or item.status is SuspenseStatus.FORFEITED:
@@ -82,6 +82,7 @@ def _debit_suspense_item(
 def _debit_user(
     uow: UnitOfWork, user: User, transfer: RemittanceTransfer, credit: Transaction, amount: Decimal
 ) -> None:
+    dollars_taken = min(amount, get_available_amount(uow, user.id, AssetCode.USD))
     converted_ngn = buy_back_dollars(uow, credit, amount)
     debit_amount = min(amount, get_available_amount(uow, user.id, AssetCode.USD))
     if amount == credit.amount:
@@ -91,17 +92,24 @@ def _debit_user(
     uow.publish_topics(user.id, Topic.LOANS)
 
     body = f"PayPal returned {format_amount(amount, AssetCode.USD)} to {transfer.sender_name}."
-    if converted_ngn:
-        body += f" We converted {format_amount(converted_ngn, AssetCode.NGN)} to dollars to pay it."
+    body += _describe_sources(dollars_taken, converted_ngn)
     if shortfall := amount - debit_amount:
         _record_shortfall(uow, user, credit, shortfall)
         body += (
             f" Your wallet was {format_amount(shortfall, AssetCode.USD)} short, so your"
             " account is frozen. Contact support to settle it."
         )
-    elif not converted_ngn:
-        body += " We took it from your dollar balance."
     notify_recipient(uow, user, transfer, title="Payment taken back", body=body)
+
+
+def _describe_sources(amount_usd: Decimal, amount_ngn: Decimal) -> str:
+    """Return the sentence that names what left each balance, with a leading space."""
+    actions = []
+    if amount_usd:
+        actions.append(f"took {format_amount(amount_usd, AssetCode.USD)} from your dollar balance")
+    if amount_ngn:
+        actions.append(f"converted {format_amount(amount_ngn, AssetCode.NGN)} to dollars")
+    return f" We {' and '.join(actions)} to pay it." if actions else ""
 
 
 def _reverse_credit(uow: UnitOfWork, credit: Transaction, debit_amount: Decimal) -> None:

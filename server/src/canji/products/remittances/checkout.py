@@ -1,18 +1,12 @@
-"""The sender's side of a payment: the amount, its Naira estimate and the PayPal order."""
+"""The sender's side of a payment: the amount and its Naira estimate."""
 
 import re
 from dataclasses import dataclass
 from decimal import Decimal
 
 from canji.core.assets import AssetCode
-from canji.core.identifiers import generate_reference
 from canji.core.unit_of_work import UnitOfWork
-from canji.dependencies import Dependencies
-from canji.integrations.paypal.protocol import OrderRequest
 from canji.money.prices.rates import load_price_snapshot
-from canji.products.remittances.models import RemittanceTransfer
-from canji.products.remittances.profiles import get_pay_url
-from canji.products.remittances.service import record_capture
 from canji.products.trades.pricing import calculate_proceeds
 
 MIN_AMOUNT_USD = Decimal(1)
@@ -50,25 +44,3 @@ def estimate_conversion(uow: UnitOfWork, amount_usd: Decimal) -> Estimate | None
         return None
     rate = snapshot.rates.get_rate(AssetCode.USD, AssetCode.NGN)
     return Estimate(amount_usd, calculate_proceeds(amount_usd, rate, AssetCode.NGN).to_amount)
-
-
-def create_order(dependencies: Dependencies, handle: str, amount_usd: Decimal) -> str:
-    """Return the PayPal URL at which the sender approves the payment. Raises ProviderError."""
-    pay_url = get_pay_url(dependencies.settings, handle)
-    order = OrderRequest(
-        amount_usd=amount_usd,
-        custom_id=handle,
-        invoice_id=generate_reference(),
-        return_url=f"{pay_url}/return",
-        cancel_url=f"{pay_url}/cancel",
-    )
-    return dependencies.paypal_gateway.create_order(order)
-
-
-def capture_order(dependencies: Dependencies, order_id: str) -> RemittanceTransfer | None:
-    """Collect an approved order. None if PayPal took no money. Raises ProviderError."""
-    capture = dependencies.paypal_gateway.capture_order(order_id)
-    if capture is None:
-        return None
-    with dependencies.begin_write() as uow:
-        return record_capture(uow, capture)

@@ -10,6 +10,7 @@ from sqlmodel import col, select
 from canji.accounts.users.models import User
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError
+from canji.core.events import Topic
 from canji.core.money import ZERO, format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
@@ -22,7 +23,6 @@ from canji.money.transactions.service import (
     record_completed_transaction,
     record_pending_transaction,
 )
-from canji.products.remittances.chargebacks import collect_refunds
 from canji.products.remittances.models import (
     RemittanceProfile,
     RemittanceStatus,
@@ -35,10 +35,9 @@ from canji.products.trades.service import confirm_quote, create_quote
 HOLD_HOURS = 72
 
 
-def receive_transfer(
-    uow: UnitOfWork, user: User, transfer: RemittanceTransfer, usd_amount: Decimal
-) -> None:
-    """Credit usd_amount, or hold it if it takes the user's recent total over the threshold."""
+def receive_transfer(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
+    """Credit transfer, or hold it if it is under review or takes the user over the threshold."""
+    usd_amount = transfer.remaining_amount
     transaction = Transaction(
         user_id=user.id,
         type=TransactionType.REMITTANCE,
@@ -49,9 +48,9 @@ def receive_transfer(
         external_ref=transfer.paypal_ref,
         details=RemittanceDetails.model_validate(transfer),
     )
-    is_held = _sum_recent_transfers(uow, user) + usd_amount > HOLD_THRESHOLDS_USD[user.kyc_tier]
+    is_large = _sum_recent_transfers(uow, user) + usd_amount > HOLD_THRESHOLDS_USD[user.kyc_tier]
     transfer.received_at = uow.now
-    if is_held:
+    if is_large or transfer.is_under_review:
         record_pending_transaction(uow, transaction)
         _hold_transfer(uow, user, transfer, transaction)
     else:
@@ -59,20 +58,48 @@ def receive_transfer(
         _finish_credit(uow, user, transfer, transaction)
 
 
+def deduct_refunds_from_hold(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
+    """Reduce the pending credit of a held transfer, which has no ledger entries yet."""
+    transaction = uow.session.get_one(Transaction, transfer.transaction_id)
+    deduction = transaction.amount - transfer.remaining_amount
+    if deduction == 0:
+        return
+    transaction.amount = transfer.remaining_amount
+    transaction.details = RemittanceDetails.model_validate(transfer)
+    uow.publish_topics(user.id, Topic.TRANSACTIONS)
+    body = (
+        f"PayPal returned {format_amount(deduction, AssetCode.USD)} to {transfer.sender_name}. "
+        f"{format_amount(transaction.amount, AssetCode.USD)} is still on hold for you."
+    )
+    notify_recipient(uow, user, transfer, title="Part of a payment was returned", body=body)
+
+
+def notify_review(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
+    amount = format_amount(transfer.remaining_amount, AssetCode.USD)
+    body = f"{amount} from {transfer.sender_name} stays on hold until the review ends."
+    notify_recipient(uow, user, transfer, title="A PayPal payment is being reviewed", body=body)
+
+
 def release_hold(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
+    deduct_refunds_from_hold(uow, user, transfer)
     transaction = uow.session.get_one(Transaction, transfer.transaction_id)
     complete_transaction(uow, transaction)
     _finish_credit(uow, user, transfer, transaction)
 
 
 def _sum_recent_transfers(uow: UnitOfWork, user: User) -> Decimal:
-    usd_amounts = uow.session.exec(
-        select(col(RemittanceTransfer.usd_amount)).where(
+    """Refunded money does not count. A chargeback does, or it would restore the allowance."""
+    transfers = uow.session.exec(
+        select(RemittanceTransfer).where(
             RemittanceTransfer.user_id == user.id,
             col(RemittanceTransfer.received_at) > uow.now - timedelta(days=HOLD_WINDOW_DAYS),
         )
     )
-    return sum(filter(None, usd_amounts), ZERO)
+    amounts = (
+        transfer.usd_amount if transfer.charged_back_at else transfer.remaining_amount
+        for transfer in transfers
+    )
+    return sum(filter(None, amounts), ZERO)
 
 
 def _hold_transfer(
@@ -81,6 +108,9 @@ def _hold_transfer(
     transfer.status = RemittanceStatus.RECEIVED
     transfer.transaction_id = transaction.id
     transfer.held_until = uow.now + timedelta(hours=HOLD_HOURS)
+    if transfer.is_under_review:
+        notify_review(uow, user, transfer)
+        return
     amount = format_amount(transaction.amount, AssetCode.USD)
     body = f"{amount} from {transfer.sender_name} will be yours to use within {HOLD_HOURS} hours."
     notify_recipient(uow, user, transfer, title="Money from abroad is on hold", body=body)
@@ -92,7 +122,6 @@ def _finish_credit(
     transfer.status = RemittanceStatus.CREDITED
     transfer.transaction_id = transaction.id
     transfer.held_until = None
-    collect_refunds(uow, user, transfer)
 
     body = (
         f"You got {format_amount(transaction.amount, AssetCode.USD)} from {transfer.sender_name}."
@@ -100,8 +129,7 @@ def _finish_credit(
     profile = uow.session.get(RemittanceProfile, user.id)
     if profile is not None and profile.convert_to_ngn:
         transfer.convert_to_ngn = True
-        remaining_amount = transaction.amount - transfer.charged_back_amount
-        transfer.ngn_amount = _convert_to_ngn(uow, user, transfer, remaining_amount)
+        transfer.ngn_amount = _convert_to_ngn(uow, user, transfer, transaction.amount)
         if transfer.ngn_amount is None:
             body += " We couldn’t convert it to Naira, so it’s in your dollar balance."
         else:

@@ -6,13 +6,11 @@ from pydantic import BaseModel
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.dependencies import Dependencies
-from canji.integrations.paypal.protocol import CaptureStatus, Refund
-from canji.integrations.paypal.resources import EventType, RefundResource, Resource
+from canji.integrations.paypal.protocol import CaptureStatus
+from canji.integrations.paypal.resources import DisputeResource, EventType, RefundResource, Resource
 from canji.integrations.provider import ProviderError
-from canji.products.remittances.checkout import capture_order
+from canji.products.remittances.orders import capture_order
 from canji.products.remittances.service import record_capture
-
-VOID_REFUND_STATUSES = ("CANCELLED", "FAILED")
 
 
 class WebhookEvent(BaseModel):
@@ -36,7 +34,9 @@ def process_event(dependencies: Dependencies, event: WebhookEvent) -> None:
         ):
             _process_capture_event(dependencies, event)
         case EventType.CAPTURE_REFUNDED | EventType.CAPTURE_REVERSED:
-            _process_refund(dependencies, RefundResource.model_validate(event.resource))
+            _process_refund_event(dependencies, event)
+        case EventType.DISPUTE_CREATED | EventType.DISPUTE_UPDATED | EventType.DISPUTE_RESOLVED:
+            _process_dispute_event(dependencies, event)
 
 
 def _process_capture_event(dependencies: Dependencies, event: WebhookEvent) -> None:
@@ -48,14 +48,22 @@ def _process_capture_event(dependencies: Dependencies, event: WebhookEvent) -> N
         record_capture(uow, capture)
 
 
-def _process_refund(dependencies: Dependencies, resource: RefundResource) -> None:
-    if resource.status in VOID_REFUND_STATUSES:
+def _process_refund_event(dependencies: Dependencies, event: WebhookEvent) -> None:
+    resource = RefundResource.model_validate(event.resource)
+    if resource.is_void:
         return
     capture_url = resource.find_link("up")
     if capture_url is None:
         raise ApiError(ErrorCode.VALIDATION_FAILED, f"refund_id={resource.id} has no rel=up link")
     capture = dependencies.paypal_gateway.fetch_capture(capture_url.rpartition("/")[2])
-    # The schema of an amount allows a sign, and a refund never adds money.
-    refund = Refund(id=resource.id, amount=abs(resource.amount.value))
+    refund = resource.build_refund(is_reversal=event.event_type == EventType.CAPTURE_REVERSED)
     with dependencies.begin_write() as uow:
         record_capture(uow, capture, refund)
+
+
+def _process_dispute_event(dependencies: Dependencies, event: WebhookEvent) -> None:
+    dispute = DisputeResource.model_validate(event.resource).build_dispute()
+    for capture_id in dispute.capture_ids:
+        capture = dependencies.paypal_gateway.fetch_capture(capture_id)
+        with dependencies.begin_write() as uow:
+            record_capture(uow, capture, disputes=[dispute])

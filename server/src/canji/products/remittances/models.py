@@ -3,19 +3,20 @@ from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from canji.core.assets import AssetCode
 from canji.core.columns import DecimalText, create_enum_type
 from canji.core.identifiers import generate_id
 from canji.core.money import ZERO
+from canji.integrations.paypal.protocol import DisputeStatus
 
 
 class RemittanceStatus(StrEnum):
     # See PendingReason.
     PENDING = auto()
-    # Settled, and held against chargebacks until held_until.
+    # Settled, and held against chargebacks until held_until, or for as long as it is under review.
     RECEIVED = auto()
     CREDITED = auto()
     # Denied, or taken back in full.
@@ -78,7 +79,32 @@ class RemittanceTransfer(SQLModel, table=True):
     received_at: datetime | None = None
     # Set only while status is received.
     held_until: datetime | None = Field(default=None, index=True)
+    # When PayPal first reversed money that was credited. A refund by the operator does not set it.
     charged_back_at: datetime | None = None
+
+    # True while a capture that had settled reads as pending again.
+    is_withheld: bool = False
+    # The most restrictive status among the capture's disputes.
+    dispute_status: DisputeStatus | None = Field(
+        default=None, sa_type=create_enum_type(DisputeStatus)
+    )
+    # When the capture is next read from PayPal. None once it can no longer change.
+    poll_at: datetime | None = Field(default=None, index=True)
+
+    @property
+    def is_release_blocked(self) -> bool:
+        """Whether PayPal is still deciding, so that not even staff can credit the transfer."""
+        return self.is_withheld or self.dispute_status is DisputeStatus.OPEN
+
+    @property
+    def is_under_review(self) -> bool:
+        """Whether a hold continues past held_until."""
+        return self.is_withheld or self.dispute_status not in (None, DisputeStatus.WON)
+
+    @property
+    def remaining_amount(self) -> Decimal:
+        """The part of usd_amount that refunds leave for the user."""
+        return max((self.usd_amount or ZERO) - self.refunded_amount, ZERO)
 
     @property
     def pending_reason(self) -> PendingReason | None:
@@ -101,6 +127,10 @@ class RemittanceTransfer(SQLModel, table=True):
             self.gross_amount if self.usd_amount is None else self.usd_amount
         )
 
+    def raise_refunded_amount(self, total: Decimal) -> None:
+        """Record that PayPal has returned at least total. refunded_amount never decreases."""
+        self.refunded_amount = max(self.refunded_amount, min(total, self.gross_amount))
+
 
 class RemittanceRefund(SQLModel, table=True):
     """A refund or reversal that RemittanceTransfer.refunded_amount already includes."""
@@ -108,6 +138,41 @@ class RemittanceRefund(SQLModel, table=True):
     __tablename__ = "remittance_refunds"
 
     paypal_ref: str = Field(primary_key=True)
-    transfer_id: UUID = Field(foreign_key="remittance_transfers.id")
+    transfer_id: UUID = Field(foreign_key="remittance_transfers.id", index=True)
     amount: Decimal = Field(sa_type=DecimalText)
+    created_at: datetime
+
+
+class RemittanceOrder(SQLModel, table=True):
+    """A PayPal order that is polled until it is captured, declined or abandoned."""
+
+    __tablename__ = "remittance_orders"
+
+    paypal_ref: str = Field(primary_key=True)
+    created_at: datetime
+    poll_at: datetime = Field(index=True)
+
+
+class RemittanceDispute(SQLModel, table=True):
+    """The latest known state of a Dispute, for one of the transfers that it names."""
+
+    __tablename__ = "remittance_disputes"
+    __table_args__ = (
+        UniqueConstraint("transfer_id", "paypal_ref"),
+        Index("ix_remittance_disputes_queue", "status", "created_at", "id"),
+    )
+
+    id: UUID = Field(default_factory=generate_id, primary_key=True)
+    paypal_ref: str = Field(index=True)
+    transfer_id: UUID = Field(foreign_key="remittance_transfers.id")
+    user_id: UUID | None = Field(foreign_key="users.id", index=True)
+    status: DisputeStatus = Field(sa_type=create_enum_type(DisputeStatus))
+    reason: str
+    currency: str
+    amount: Decimal = Field(sa_type=DecimalText)
+    # The fees that the ledger already includes.
+    fee_usd: Decimal = Field(default=ZERO, sa_type=DecimalText)
+    response_due_at: datetime | None
+    # PayPal's update_time, which orders its reports.
+    reported_at: datetime | None
     created_at: datetime

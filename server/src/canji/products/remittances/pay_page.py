@@ -1,5 +1,6 @@
 """The public page from which a sender continues to PayPal with a user's handle attached."""
 
+import logging
 import re
 from dataclasses import dataclass
 from decimal import Decimal
@@ -14,10 +15,13 @@ from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
 from canji.dependencies import AppDependencies, Dependencies
-from canji.products.remittances import checkout
+from canji.integrations.provider import ProviderError
+from canji.products.remittances import checkout, orders
 from canji.products.remittances.page_rendering import PageRoute, render_page
 from canji.products.remittances.profiles import find_profile_by_handle
 from canji.web.client_address import CLIENT_ADDRESS_LIMIT
+
+logger = logging.getLogger(__name__)
 
 router = APIRouter(prefix="/pay", route_class=PageRoute, dependencies=[CLIENT_ADDRESS_LIMIT])
 
@@ -27,20 +31,29 @@ ORDER_ID_PATTERN = re.compile(r"[A-Z0-9]{1,36}")
 @dataclass(frozen=True)
 class Recipient:
     handle: str
-    name: str
+    # None for a deleted account.
+    name: str | None
 
 
-def get_recipient(handle: str, dependencies: AppDependencies) -> Recipient:
-    """Raises not_found, also for the handle of a deleted account."""
+def load_recipient(handle: str, dependencies: AppDependencies) -> Recipient:
+    """Raises not_found."""
     with dependencies.begin_read() as uow:
         profile = find_profile_by_handle(uow, handle)
         user = uow.session.get_one(User, profile.user_id) if profile else None
-    if profile is None or user is None or user.deleted_at is not None:
+    if profile is None or user is None:
         raise ApiError(ErrorCode.NOT_FOUND, "handle does not exist")
-    return Recipient(profile.handle, get_display_name(user))
+    return Recipient(profile.handle, None if user.deleted_at else get_display_name(user))
 
 
-RequestedRecipient = Annotated[Recipient, Depends(get_recipient)]
+def load_payable_recipient(handle: str, dependencies: AppDependencies) -> Recipient:
+    """Raises not_found, also for the handle of a deleted account."""
+    recipient = load_recipient(handle, dependencies)
+    if recipient.name is None:
+        raise ApiError(ErrorCode.NOT_FOUND, "handle belongs to a deleted account")
+    return recipient
+
+
+RequestedRecipient = Annotated[Recipient, Depends(load_payable_recipient)]
 
 
 @router.get("")
@@ -49,7 +62,7 @@ def render_handle_form(
 ) -> Response:
     if handle is None:
         return render_page(request, "handle.html")
-    recipient = get_recipient(handle, dependencies)
+    recipient = load_payable_recipient(handle, dependencies)
     return RedirectResponse(f"/pay/{recipient.handle}", status.HTTP_303_SEE_OTHER)
 
 
@@ -61,10 +74,12 @@ def render_estimate(request: Request, dependencies: AppDependencies, amount: str
 
 @router.get("/{handle}")
 def render_amount_form(
-    request: Request, recipient: RequestedRecipient, dependencies: AppDependencies
+    request: Request, recipient: RequestedRecipient, dependencies: AppDependencies, amount: str = ""
 ) -> Response:
-    estimate = _load_estimate(dependencies, "")
-    return render_page(request, "amount.html", recipient=recipient, estimate=estimate)
+    estimate = _load_estimate(dependencies, amount)
+    return render_page(
+        request, "amount.html", recipient=recipient, estimate=estimate, amount=amount
+    )
 
 
 @router.post("/{handle}")
@@ -76,35 +91,46 @@ def start_checkout(
 ) -> Response:
     amount_usd = checkout.parse_dollar_amount(amount)
     error = _describe_amount_error(amount_usd)
-    if amount_usd is None or error is not None:
-        return render_page(
-            request,
-            "amount.html",
-            status.HTTP_422_UNPROCESSABLE_CONTENT,
-            recipient=recipient,
-            estimate=_load_estimate(dependencies, ""),
-            amount=amount,
-            error=error,
-        )
-    approval_url = checkout.create_order(dependencies, recipient.handle, amount_usd)
-    return RedirectResponse(approval_url, status.HTTP_303_SEE_OTHER)
+    status_code = status.HTTP_422_UNPROCESSABLE_CONTENT
+    if amount_usd is not None and error is None:
+        try:
+            approval_url = orders.create_order(dependencies, recipient.handle, amount_usd)
+            return RedirectResponse(approval_url, status.HTTP_303_SEE_OTHER)
+        except ProviderError as provider_error:
+            logger.warning("PayPal call failed: %s", provider_error)
+            status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+            error = "PayPal isn’t responding. You haven’t been charged. Try again a little later."
+    return render_page(
+        request,
+        "amount.html",
+        status_code,
+        recipient=recipient,
+        estimate=_load_estimate(dependencies, ""),
+        amount=amount,
+        error=error,
+    )
 
 
 @router.get("/{handle}/return")
 def finish_checkout(
-    request: Request, recipient: RequestedRecipient, dependencies: AppDependencies, token: str = ""
+    request: Request,
+    recipient: Annotated[Recipient, Depends(load_recipient)],
+    dependencies: AppDependencies,
+    token: str = "",
 ) -> Response:
     """PayPal sends the sender here after approval. token is the order id."""
     is_order_id = ORDER_ID_PATTERN.fullmatch(token) is not None
-    transfer = checkout.capture_order(dependencies, token) if is_order_id else None
+    transfer = orders.capture_order(dependencies, token) if is_order_id else None
     if transfer is not None and transfer.custom_id != recipient.handle:
         raise ApiError(ErrorCode.NOT_FOUND, f"order_id={token} is for another handle")
     return render_page(request, "outcome.html", recipient=recipient, transfer=transfer)
 
 
 @router.get("/{handle}/cancel")
-def render_cancellation(request: Request, recipient: RequestedRecipient) -> Response:
-    return render_page(request, "cancelled.html", recipient=recipient)
+def render_cancellation(
+    request: Request, recipient: RequestedRecipient, amount: str = ""
+) -> Response:
+    return render_page(request, "cancelled.html", recipient=recipient, amount=amount)
 
 
 def _load_estimate(dependencies: Dependencies, text: str) -> checkout.Estimate | None:

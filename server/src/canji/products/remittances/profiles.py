@@ -1,5 +1,6 @@
 """A user's receive handle and conversion preference."""
 
+import re
 from uuid import UUID
 
 from sqlmodel import select
@@ -11,6 +12,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.products.remittances.models import RemittanceProfile
 
 HANDLE_GROUP_LENGTHS = (4, 4)
+EMBEDDED_HANDLE_PATTERN = re.compile(r"\bCJ-\w{4}-\w{4}(?![\w-])", re.IGNORECASE)
 
 
 def get_or_create_profile(uow: UnitOfWork, user_id: UUID) -> RemittanceProfile:
@@ -24,7 +26,10 @@ def get_or_create_profile(uow: UnitOfWork, user_id: UUID) -> RemittanceProfile:
 
 
 def find_profile_by_handle(uow: UnitOfWork, text: str) -> RemittanceProfile | None:
-    """Match text to a handle without regard to case, spaces or hyphens."""
+    """Match a handle, or a link or message with one, without regard to case, spaces or hyphens."""
+    embedded_handles = set(EMBEDDED_HANDLE_PATTERN.findall(text.upper()))
+    if len(embedded_handles) == 1:
+        text = embedded_handles.pop()
     handle = parse_reference(text, HANDLE_GROUP_LENGTHS)
     if handle is None:
         return None

@@ -11,10 +11,12 @@ from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.core.settings import Settings
 from canji.dependencies import AppDependencies
 from canji.money.limits.tiers import HOLD_THRESHOLDS_USD, HOLD_WINDOW_DAYS
+from canji.products.remittances.conversions import calculate_convertible_amount
 from canji.products.remittances.crediting import HOLD_HOURS
 from canji.products.remittances.models import RemittanceProfile, RemittanceTransfer
 from canji.products.remittances.profiles import get_or_create_profile, get_pay_url
 from canji.products.remittances.schemas import (
+    RemittanceDetailResponse,
     RemittanceProfileResponse,
     RemittanceProfileUpdate,
     RemittanceResponse,
@@ -61,13 +63,16 @@ def list_remittances(
         )
 
 
-@router.get("/remittances/{transfer_id}")
+@router.get("/remittances/{transfer_id}", tags=[Topic.TRANSACTIONS])
 def get_remittance(
     transfer_id: UUID, user: CurrentUser, dependencies: AppDependencies
-) -> RemittanceResponse:
+) -> RemittanceDetailResponse:
     with dependencies.begin_read() as uow:
         transfer = get_row(uow, RemittanceTransfer, transfer_id, user_id=user.id)
-    return RemittanceResponse.model_validate(transfer)
+        return RemittanceDetailResponse(
+            **dict(RemittanceResponse.model_validate(transfer)),
+            convertible_amount=calculate_convertible_amount(uow, transfer),
+        )
 
 
 def _build_profile_response(

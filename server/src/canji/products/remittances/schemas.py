@@ -2,6 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from canji.core.schemas import ApiModel, DecimalString
+from canji.integrations.paypal.protocol import DisputeStatus
 from canji.products.remittances.models import PendingReason, RemittanceStatus
 
 
@@ -29,9 +30,16 @@ class RemittanceResponse(ApiModel):
     refunded_amount: DecimalString
     paypal_fee: DecimalString | None
     usd_amount: DecimalString | None
+    remaining_amount: DecimalString
     charged_back_amount: DecimalString
     convert_to_ngn: bool
     ngn_amount: DecimalString | None
     held_until: datetime | None
+    is_under_review: bool
+    dispute_status: DisputeStatus | None
     transaction_id: UUID | None
     created_at: datetime
+
+
+class RemittanceDetailResponse(RemittanceResponse):
+    convertible_amount: DecimalString

@@ -1,6 +1,7 @@
 import type { AssetCode, TransactionSummary } from "@canji/api-client";
 
 import { getNetworkName } from "@/utils/currencies";
+import { isPositive } from "@/utils/decimal";
 import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
 
@@ -106,6 +107,15 @@ function listKindFields({
       return [
         { label: "They sent", amount: details.grossAmount, code },
         { label: "PayPal’s fee", amount: details.paypalFee, code },
+        ...(isPositive(details.refundedAmount)
+          ? [
+              {
+                label: "Returned to sender",
+                amount: details.refundedAmount,
+                code,
+              },
+            ]
+          : []),
         ...(details.shortfall
           ? [
               {

@@ -5,7 +5,7 @@ import { formatDate, formatRecentTime } from "@/utils/formatDate";
 
 /** Shows only while `transfer` is on its way to the wallet. */
 export function RemittanceTimeline({
-  transfer: { status, pendingReason, createdAt, heldUntil },
+  transfer: { status, pendingReason, createdAt, heldUntil, isUnderReview },
 }: {
   transfer: RemittanceResponse;
 }) {
@@ -21,11 +21,19 @@ export function RemittanceTimeline({
           state: "done",
           time: formatRecentTime(createdAt),
         },
-        { label: "Cleared by PayPal", state: isClearing ? "current" : "done" },
+        isUnderReview
+          ? { label: "Being reviewed", state: "current" }
+          : {
+              label: "Cleared by PayPal",
+              state: isClearing ? "current" : "done",
+            },
         {
           label: "Added to your wallet",
           state: "upcoming",
-          time: heldUntil ? `By ${formatDate(heldUntil)}` : undefined,
+          time:
+            heldUntil && !isUnderReview
+              ? `By ${formatDate(heldUntil)}`
+              : undefined,
         },
       ]}
     />

@@ -1,7 +1,6 @@
 import {
-  useGetPortfolioQuery,
   useGetRemittanceQuery,
-  type RemittanceResponse,
+  type RemittanceDetailResponse,
 } from "@canji/api-client";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
@@ -14,16 +13,15 @@ import { ResultSkeleton } from "@/components/Skeleton";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { getBalance } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
 import { isPositive } from "@/utils/decimal";
 import { formatDateTime } from "@/utils/formatDate";
 
 import { describeRemittance } from "./describeRemittance";
-import { getConvertibleAmount, getDisplayAmount } from "./remittanceAmounts";
+import { getDisplayAmount } from "./remittanceAmounts";
 import { RemittanceTimeline } from "./RemittanceTimeline";
 
-type TransferProps = { transfer: RemittanceResponse };
+type TransferProps = { transfer: RemittanceDetailResponse };
 
 export function RemittanceTransferScreen({
   route,
@@ -95,13 +93,7 @@ function TransferDetails({ transfer }: TransferProps) {
 function TransferActions({ transfer }: TransferProps) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
-  // A cached balance can predate this transfer's credit.
-  const { data: portfolio = null } = useGetPortfolioQuery(undefined, {
-    refetchOnMountOrArgChange: true,
-  });
-  const amount = portfolio
-    ? getConvertibleAmount(transfer, getBalance(portfolio, "USD").available)
-    : null;
+  const amount = transfer.convertibleAmount;
 
   return (
     <HStack gap="sm" align="stretch">
@@ -115,7 +107,7 @@ function TransferActions({ transfer }: TransferProps) {
           })
         }
       />
-      {amount !== null && (
+      {isPositive(amount) && (
         <Button
           label="Convert"
           icon="swap"

@@ -19,6 +19,10 @@ type RemittanceLabels = {
 export function describeRemittance(
   transfer: RemittanceResponse,
 ): RemittanceLabels {
+  const isUncredited = ["pending", "received"].includes(transfer.status);
+  if (isUncredited && transfer.isUnderReview) {
+    return describeReview(transfer);
+  }
   switch (transfer.status) {
     case "pending":
       return {
@@ -54,6 +58,20 @@ export function describeRemittance(
   }
 }
 
+function describeReview({
+  disputeStatus,
+}: RemittanceResponse): RemittanceLabels {
+  const cause = disputeStatus
+    ? "The sender disputed this payment with PayPal."
+    : "PayPal is checking this payment again.";
+  return {
+    tag: { label: "Being reviewed", tone: "warning" },
+    symbol: "lock",
+    heading: "Being reviewed",
+    explanation: `${cause} It stays on hold until the review ends, and may go back to them. We’ll tell you either way.`,
+  };
+}
+
 function describePending({ pendingReason }: RemittanceResponse) {
   return pendingReason === "not_usd"
     ? {
@@ -68,19 +86,29 @@ function describePending({ pendingReason }: RemittanceResponse) {
       };
 }
 
-function describeHold({ heldUntil }: RemittanceResponse): string {
+function describeHold({
+  heldUntil,
+  refundedAmount,
+}: RemittanceResponse): string {
   const deadline = heldUntil
     ? `by ${formatDate(heldUntil)}, ${formatTime(heldUntil)}`
     : "soon";
+  if (isPositive(refundedAmount)) {
+    return `PayPal returned part of this payment to the sender. The rest is yours to use ${deadline}.`;
+  }
   return `It’s yours to use ${deadline}. We hold larger amounts for a short time, because senders can dispute PayPal payments.`;
 }
 
 function describeCredit({
-  chargedBackAmount,
+  disputeStatus,
+  refundedAmount,
   convertToNgn,
   ngnAmount,
 }: RemittanceResponse): string {
-  if (isPositive(chargedBackAmount)) {
+  if (disputeStatus === "open") {
+    return "The sender has disputed this payment. If PayPal returns it to them, we’ll take it from your wallet.";
+  }
+  if (isPositive(refundedAmount)) {
     return "PayPal returned part of this payment to the sender. The rest is yours.";
   }
   if (ngnAmount !== null) {
@@ -88,7 +116,7 @@ function describeCredit({
   }
   return convertToNgn
     ? "We couldn’t convert it when it arrived, so we added it to your dollar balance."
-    : "We added it to your dollar balance. Convert it whenever you like.";
+    : "We added it to your dollar balance.";
 }
 
 function describeFailure({

@@ -13,7 +13,7 @@
   <label for="amount">You send, in US dollars</label>
   <div class="field amount">
     <span aria-hidden="true">$</span>
-    <input id="amount" name="amount" value="{{ amount }}" placeholder="0" inputmode="decimal" autocomplete="off" required aria-invalid="{{ 'true' if error else 'false' }}" aria-describedby="error estimate" />
+    <input id="amount" name="amount" value="{{ amount }}" placeholder="0" inputmode="decimal" required aria-invalid="{{ 'true' if error else 'false' }}" aria-describedby="error estimate" />
   </div>
   <p id="error" role="alert">{{ error }}</p>
   <div class="estimate">

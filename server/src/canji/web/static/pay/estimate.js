@@ -24,6 +24,12 @@ async function updateEstimate() {
   }
 }
 
+// The page is never cached, so Back loads it again from this history entry's address.
+amountInput.form.addEventListener("submit", () => {
+  const query = new URLSearchParams({ amount: amountInput.value });
+  history.replaceState(null, "", `?${query}`);
+});
+
 amountInput.addEventListener("input", () => {
   amountInput.ariaInvalid = "false";
   document.getElementById("error").textContent = "";

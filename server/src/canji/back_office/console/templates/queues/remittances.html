@@ -1,4 +1,5 @@
 {% extends "queues/queue.html" %}
+{% from "macros/customer_confirmation.html" import customer_confirmation with context %}
 {% set empty_text = "PayPal payments that name no customer, or are held against chargebacks, wait here for you." %}
 
 {% block title %}Remittances{% endblock %}
@@ -10,7 +11,8 @@
 {% block row_title %}{{ item.row.sender_name }}{% endblock %}
 
 {% block cells %}
-<td class="fill">{{ elements.contact(item.customer) if item.customer else elements.tag("Unknown reference" if item.row.custom_id else "No reference", "warning") }}</td>
+<td class="fill">{{ elements.contact(item.customer) if item.customer else elements.tag("Unknown reference" if item.row.custom_id else "No reference", "warning") }}
+  {{ elements.tag("Under review", "danger") if item.row.is_under_review and item.row.status == "received" }}</td>
 <td class="numeric"><strong>{{ item.row.gross_amount | paypal_amount(item.row.currency) }}</strong></td>
 {% endblock %}
 
@@ -29,19 +31,23 @@
   {{ panel.fact("After the fee", transfer.usd_amount | amount("USD")) }}
   {% endif %}
   {{ panel.fact("Returned to sender", transfer.refunded_amount | paypal_amount(transfer.currency) if transfer.refunded_amount) }}
-  {{ panel.fact("Held until", transfer.held_until | timestamp if transfer.held_until) }}
+  {{ panel.fact("Held until", transfer.held_until | timestamp if transfer.held_until and not transfer.is_under_review) }}
+  {% for dispute in disputes %}
+  <div><dt>Dispute</dt><dd><a href="{{ CONSOLE_PATH }}/disputes?tab={{ dispute.status }}&amp;selected={{ dispute.id }}">{{ dispute.paypal_ref }}</a> {{ elements.status_tag(dispute.status) }}</dd></div>
+  {% endfor %}
 </dl>
 {% if transfer.status == "pending" and transfer.currency != "USD" %}
 {{ elements.banner("warning", "Only dollars can be credited. Refund this payment in PayPal.") }}
 {% endif %}
-{% if transfer.pending_reason == "unmatched" %}
-{% call forms.decision_form(transfer.id) %}
-{{ forms.input_field("contact", "Customer’s e-mail or phone", maxlength=MAX_LABEL_LENGTH) }}
-{{ forms.note_field() }}
-{{ forms.action_buttons(match_remittance="Match to customer") }}
-{% endcall %}
-<p class="muted">If nobody claims it, refund it in PayPal. It then leaves this queue.</p>
+{% if transfer.is_release_blocked and transfer.status in ("pending", "received") %}
+{{ elements.banner("warning", "PayPal is reviewing this payment, so nobody can credit it yet.") }}
+{% elif transfer.pending_reason == "unmatched" %}
+{{ customer_confirmation(transfer.id, "match_remittance", candidate, "They get this payment, and that can’t be undone.") }}
+{% if not candidate %}<p class="muted">If nobody claims it, refund it in PayPal. It then leaves this queue.</p>{% endif %}
 {% elif transfer.status == "received" %}
+{% if transfer.is_under_review %}
+{{ elements.banner("warning", "We didn’t win the dispute, so this hold won’t end by itself. Release it only if PayPal shows that we keep " ~ transfer.remaining_amount | amount("USD") ~ ".") }}
+{% endif %}
 {{ forms.note_form(transfer.id, release_remittance="Release now") }}
 {% endif %}
 {% endblock %}
