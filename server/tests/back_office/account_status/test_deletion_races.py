@@ -1,6 +1,6 @@
 """Each test pauses one side while it holds the user's lock, and starts the other."""
 
-from concurrent.futures import ThreadPoolExecutor, wait
+from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
 from functools import partial
 
@@ -8,13 +8,11 @@ import pytest
 
 from canji.money.transactions import service as transaction_service
 from tests.support.ledger import list_platform_entries, list_suspense_items
+from tests.support.locks import watch_lock_requests
 from tests.support.responses import get_error
 from tests.support.transfers import send_transfer
 from tests.support.users import delete_account
 from tests.support.webhooks import post_rail_webhook
-
-# Long enough for a request that takes no lock to finish.
-OVERLAP_TIMEOUT_SECONDS = 0.5
 
 
 @pytest.fixture
@@ -44,7 +42,7 @@ def request_transfer(sender, customer):
 
 
 @pytest.fixture
-def overlap_requests(monkeypatch):
+def overlap_requests(monkeypatch, environment):
     """Call with two requests. The second starts just before the first writes to the ledger."""
 
     def run_requests(send_first, send_second):
@@ -52,8 +50,11 @@ def overlap_requests(monkeypatch):
 
         def start_second_then_post(*args, **kwargs):
             monkeypatch.undo()
-            futures.append(executor.submit(send_second))
-            wait(futures, OVERLAP_TIMEOUT_SECONDS)
+            with watch_lock_requests(environment.dependencies.database) as can_continue:
+                futures.append(executor.submit(send_second))
+                # A request that wrongly takes no lock finishes instead.
+                futures[0].add_done_callback(lambda _future: can_continue.set())
+                can_continue.wait()
             transaction_service.post_movements(*args, **kwargs)
 
         monkeypatch.setattr(transaction_service, "post_movements", start_second_then_post)
