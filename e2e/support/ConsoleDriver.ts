@@ -7,6 +7,8 @@ export const DESKTOP_VIEWPORT = { width: 1360, height: 860 };
 
 /** Drives the admin console the way a staff member would. */
 export class ConsoleDriver {
+  private email = "";
+
   constructor(
     readonly page: Page,
     private readonly simulator: Simulator,
@@ -17,12 +19,28 @@ export class ConsoleDriver {
   }
 
   /** Signs in as a new staff member, because an authenticator code works only once. */
-  async signIn(overrides: { password?: string } = {}) {
+  async signIn({
+    password,
+    role = "admin",
+  }: { password?: string; role?: string } = {}) {
     await this.openPath("/sign-in");
-    const login = await this.simulator.sendRequest("POST", "/dev/staff");
+    const login = await this.simulator.sendRequest(
+      "POST",
+      `/dev/staff?role=${role}`,
+    );
+    this.email = login.email;
+    await this.submitSignIn(password);
+  }
+
+  /** Fills the open sign-in form for the staff member of the last `signIn`. */
+  async submitSignIn(password?: string) {
+    const login = await this.simulator.sendRequest(
+      "GET",
+      `/dev/staff?email=${this.email}`,
+    );
     await this.submitForm("Sign in", {
       "Work e-mail": login.email,
-      Password: overrides.password ?? login.password,
+      Password: password ?? login.password,
       "Authenticator code": login.code,
     });
   }

@@ -21,6 +21,7 @@ export const addTagTypes = [
   "Identity",
   "Passkeys",
   "Support",
+  "Pauses",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -1013,6 +1014,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Support"],
       }),
+      getPauses: build.query<GetPausesApiResponse, GetPausesApiArg>({
+        query: () => ({ url: `/v1/pauses` }),
+        providesTags: ["Pauses"],
+      }),
       lookUpRecipient: build.query<
         LookUpRecipientApiResponse,
         LookUpRecipientApiArg
@@ -1577,6 +1582,9 @@ export type CloseTicketApiResponse =
 export type CloseTicketApiArg = {
   ticketId: string;
 };
+export type GetPausesApiResponse =
+  /** status 200 Successful Response */ PausesResponse;
+export type GetPausesApiArg = void;
 export type LookUpRecipientApiResponse =
   /** status 200 Successful Response */ RecipientResponse;
 export type LookUpRecipientApiArg = {
@@ -1687,6 +1695,7 @@ export type ErrorCode =
   | "own_phone"
   | "pin_too_simple"
   | "pin_unchanged"
+  | "rail_paused"
   | "recipient_not_found"
   | "send_count_exceeded"
   | "underage"
@@ -2641,6 +2650,11 @@ export type TicketMessageRequest = {
   body: string;
   uploadId?: string | null;
 };
+export type ProductSwitch = "withdrawals" | "funding" | "loans";
+export type PausesResponse = {
+  rails: (ProductSwitch | BillCategory | Network)[];
+  assetCodes: AssetCode[];
+};
 export type RecipientResponse = {
   phone: string;
   displayName: string;
@@ -2823,6 +2837,8 @@ export const {
   useLazyGetTicketQuery,
   useAddTicketMessageMutation,
   useCloseTicketMutation,
+  useGetPausesQuery,
+  useLazyGetPausesQuery,
   useLookUpRecipientQuery,
   useLazyLookUpRecipientQuery,
   useListRecentRecipientsQuery,

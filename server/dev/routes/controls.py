@@ -6,9 +6,13 @@ from pydantic import Field
 
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.coins.sends.restores import hold_unfinished_sends
+from canji.core.assets import AssetCode
 from canji.core.events import LiveEvent, Topic
 from canji.core.schemas import ApiModel, DecimalString
 from canji.core.settings import APP_VERSION_PATTERN
+from canji.money.assets.service import pause_asset_for_shortfall, resume_asset_after_shortfall
+from canji.money.switches.models import RailSwitch
+from canji.money.switches.service import pause_rail, resume_rail
 from dev.environment import AppEnvironment
 from dev.fakes.rail import RailMode, RailName
 
@@ -23,6 +27,10 @@ class RailUpdate(ApiModel):
 
 class RailResponse(RailUpdate):
     references: list[str]
+
+
+class PauseUpdate(ApiModel):
+    paused: bool
 
 
 class ClockAdvance(ApiModel):
@@ -56,6 +64,23 @@ def get_rail(rail_name: RailName, environment: AppEnvironment) -> RailResponse:
 def update_rail(rail_name: RailName, body: RailUpdate, environment: AppEnvironment) -> RailResponse:
     environment.rails[rail_name].set_mode(body.mode)
     return get_rail(rail_name, environment)
+
+
+@router.put("/pauses/{target}")
+def update_pause(
+    target: RailSwitch | AssetCode, body: PauseUpdate, environment: AppEnvironment
+) -> PauseUpdate:
+    """Pause a rail as staff do, or an asset as a shortfall does."""
+    with environment.dependencies.begin_write() as uow:
+        if isinstance(target, AssetCode):
+            change_asset = (
+                pause_asset_for_shortfall if body.paused else resume_asset_after_shortfall
+            )
+            change_asset(uow, target)
+        else:
+            change_rail = pause_rail if body.paused else resume_rail
+            change_rail(uow, target)
+    return body
 
 
 @router.post("/clock/advance")

@@ -7,6 +7,7 @@ from sqlmodel import col, select
 from canji.accounts.users.models import IS_CUSTOMER, User
 from canji.core.assets import AssetCode
 from canji.core.clock import LAGOS_TIME_ZONE
+from canji.money.switches.models import RAIL_SWITCHES
 from canji.products.loans.models import Loan, LoanStatus
 from dev.environment import AppEnvironment
 from dev.fakes.prices import FIXED_PRICES
@@ -37,6 +38,7 @@ def render_simulator(request: Request, environment: AppEnvironment) -> Response:
         "staff_codes": {email: find_totp_code(environment, email) for email in ADMIN_NAME_BY_EMAIL},
         "asset_codes": list(AssetCode),
         "price_codes": list(FIXED_PRICES),
+        "pause_targets": [*RAIL_SWITCHES, *AssetCode],
         "rail_modes": list(RailMode),
     }
     return templates.TemplateResponse(request, "simulator.html", context)

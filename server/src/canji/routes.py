@@ -20,6 +20,7 @@ from canji.coins.sends.router import router as sends_router
 from canji.money.identity.router import router as identity_router
 from canji.money.payments.router import router as payments_router
 from canji.money.prices.router import router as prices_router
+from canji.money.switches.router import router as switches_router
 from canji.products.bank_accounts.router import router as bank_accounts_router
 from canji.products.bills.router import router as bills_router
 from canji.products.bills.webhooks import router as bill_webhook_router
@@ -71,6 +72,7 @@ API_ROUTERS = (
     sign_up_router,
     statements_router,
     support_router,
+    switches_router,
     transfers_router,
     uploads_router,
     withdrawals_router,

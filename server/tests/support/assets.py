@@ -13,3 +13,8 @@ def pause_asset(environment, asset_code):
     asset_id = get_asset_id(environment, asset_code)
     with environment.dependencies.begin_write() as uow:
         set_asset_enabled(uow, asset_id, enabled=False)
+
+
+def set_pause(client, target, *, paused=True):
+    """target is a rail switch, or the code of an asset with a shortfall."""
+    client.put(f"/dev/pauses/{target}", json={"paused": paused}).raise_for_status()

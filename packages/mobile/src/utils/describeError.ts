@@ -95,6 +95,7 @@ const MESSAGES: Record<
   quote_expired: "That quote has expired. Nothing left your wallet.",
   quote_used:
     "That quote was already used. Check Activity before you try again.",
+  rail_paused: "This is paused for now. Nothing left your wallet.",
   rate_limited: (details) =>
     `Too many tries. Try again in ${formatWaitTime(details.retryAfterSeconds ?? 60)}.`,
   recipient_not_found: "Nobody on Canji has that number.",

@@ -60,6 +60,12 @@
           <output></output>
         </form>
         {% endfor %}
+        <form data-method="PUT" data-path="/dev/pauses/{target}">
+          {{ select_field("Rail, or asset with a shortfall", "target", pause_targets) }}
+          {{ select_field("Paused", "paused", ["yes", "no"]) }}
+          <button>Set pause</button>
+          <output></output>
+        </form>
       </section>
       <section>
         <h2>App version</h2>

@@ -63,6 +63,7 @@ class ErrorCode(StrEnum):
     OWN_PHONE = "own_phone", 422
     PIN_TOO_SIMPLE = "pin_too_simple", 422
     PIN_UNCHANGED = "pin_unchanged", 422
+    RAIL_PAUSED = "rail_paused", 422
     RECIPIENT_NOT_FOUND = "recipient_not_found", 422
     SEND_COUNT_EXCEEDED = "send_count_exceeded", 422
     UNDERAGE = "underage", 422

@@ -25,6 +25,7 @@ class Topic(StrEnum):
     LOANS = "Loans"
     NOTIFICATIONS = "Notifications"
     PASSKEYS = "Passkeys"
+    PAUSES = "Pauses"
     PORTFOLIO = "Portfolio"
     PRICES = "Prices"
     PROFILE = "Profile"

@@ -1,7 +1,9 @@
+import re
+
 import pytest
 
 from canji.core.assets import AssetCode
-from tests.support.assets import get_asset_id, pause_asset
+from tests.support.assets import get_asset_id, pause_asset, set_pause
 from tests.support.staff import list_audit_entries
 
 
@@ -46,3 +48,27 @@ def test_resume_does_not_override_disabled_assets_setting(staff, customer, envir
 
     assert customer.get_balance("BTC")["enabled"] is False
     assert "can’t be enabled here" in staff.get("/assets", selected=bitcoin_id).text
+
+
+def test_only_its_resolution_ends_a_shortfall_pause(client, staff, customer, bitcoin_id):
+    set_pause(client, "BTC")
+
+    states = []
+    for action in ("pause_asset", "resume_asset", "resolve_shortfall"):
+        staff.post_decision("/assets", action, bitcoin_id)
+        states.append(customer.get_balance("BTC")["enabled"])
+
+    assert states == [False, False, True]
+
+
+def test_rail_is_paused_and_resumed_once(staff, customer):
+    withdrawals_id = re.search(
+        r'name="subject_id" value="(.+?)"', staff.get("/assets", tab="rails").text
+    )[1]
+
+    results = []
+    for action in ("pause_rail", "pause_rail", "resume_rail", "resume_rail"):
+        response = staff.post_decision("/assets", action, withdrawals_id)
+        results.append((response.status_code, customer.get("/v1/pauses").json()["rails"]))
+
+    assert results == [(303, ["withdrawals"]), (409, ["withdrawals"]), (303, []), (409, [])]

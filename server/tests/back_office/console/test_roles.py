@@ -15,6 +15,9 @@ CUSTOMER_PATH = "/customers/{customer_id}"
 EXPECTED_ACTION_ROLES = [
     ("/assets", "pause_asset", "compliance finance"),
     ("/assets", "resume_asset", "finance"),
+    ("/assets", "resolve_shortfall", "finance"),
+    ("/assets", "pause_rail", "compliance finance"),
+    ("/assets", "resume_rail", "finance"),
     (CUSTOMER_PATH, "freeze_customer", "support compliance finance"),
     (CUSTOMER_PATH, "unfreeze_customer", "compliance"),
     (CUSTOMER_PATH, "detach_email", "support compliance"),

@@ -34,6 +34,9 @@ class AuditAction(StrEnum):
     UPDATE_PLAN = auto()
     PAUSE_ASSET = auto()
     RESUME_ASSET = auto()
+    RESOLVE_SHORTFALL = auto()
+    PAUSE_RAIL = auto()
+    RESUME_RAIL = auto()
 
     REQUEST_APPROVAL = auto()
     GRANT_APPROVAL = auto()

@@ -25,6 +25,7 @@ from canji.back_office.console.pages import (
     staff,
     suspense,
     tickets,
+    transactions,
     uploads,
 )
 from canji.back_office.staff.roles import require_access
@@ -47,6 +48,7 @@ SECTION_ROUTERS = (
     staff.router,
     suspense.router,
     tickets.router,
+    transactions.router,
 )
 
 ACTIONS: tuple[AnyAction, ...] = (

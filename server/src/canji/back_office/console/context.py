@@ -5,7 +5,7 @@ from urllib.parse import urlencode
 from uuid import UUID
 
 from fastapi import Depends, Query, Request
-from pydantic import BaseModel, StringConstraints
+from pydantic import BaseModel, ConfigDict, StringConstraints
 
 from canji.back_office.audit.models import AuditAction, AuditEntry
 from canji.back_office.audit.service import AuditSubject, record_audit_entry
@@ -29,6 +29,9 @@ QueryText = Annotated[
 
 
 class PageQuery(BaseModel):
+    # A page's own filters are extra fields, which build_url keeps.
+    model_config = ConfigDict(extra="allow")
+
     tab: QueryText = ""
     search: QueryText = ""
     cursor: QueryText = ""

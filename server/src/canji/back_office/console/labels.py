@@ -34,6 +34,9 @@ LABELS: dict[str, str] = {
     AuditAction.UPDATE_PLAN: "Changed plan",
     AuditAction.PAUSE_ASSET: "Paused asset",
     AuditAction.RESUME_ASSET: "Resumed asset",
+    AuditAction.RESOLVE_SHORTFALL: "Resumed after a shortfall",
+    AuditAction.PAUSE_RAIL: "Paused rail",
+    AuditAction.RESUME_RAIL: "Resumed rail",
     AuditAction.REQUEST_APPROVAL: "Sent for a second approval",
     AuditAction.GRANT_APPROVAL: "Gave the second approval",
     AuditAction.DECLINE_APPROVAL: "Declined request",
@@ -46,6 +49,7 @@ LABELS: dict[str, str] = {
     AuditAction.VIEW_DOCUMENT: "Viewed document",
     AuditAction.EXPORT_TRANSACTIONS: "Exported transactions",
     "applied": "Waiting",
+    "bsc": "BNB Smart Chain",
     "disbursed": "Active",
     "drivers_licence": "Driver’s licence",
     "forfeited": "Unclaimed",
@@ -68,6 +72,7 @@ LABELS: dict[str, str] = {
     "restored_backup": "May already be paid",
     "credit_after_deletion": "Paid to a deleted account",
     "success_after_reversal": "Paid after a reversal",
+    "tv": "TV",
     "voters_card": "Voter’s card",
     "with_paypal": "With PayPal",
     "withdraw": "Withdrawal",
@@ -100,6 +105,7 @@ MESSAGE_BY_ERROR_CODE = {
     ErrorCode.LOAN_NOT_ELIGIBLE: "The customer is no longer eligible for this loan.",
     ErrorCode.NOT_FOUND: "That item doesn’t exist. Nothing changed.",
     ErrorCode.PROVIDER_UNAVAILABLE: "The provider didn’t answer. Nothing changed, so try again.",
+    ErrorCode.RAIL_PAUSED: "This is paused under Assets and rails. Nothing changed.",
     ErrorCode.RECIPIENT_NOT_FOUND: "No customer has that e-mail address or phone number.",
     ErrorCode.STATE_CONFLICT: (
         "This changed while you had it open, so your decision wasn’t saved. Here is the latest."
@@ -119,6 +125,7 @@ MESSAGE_BY_ERROR_REASON = {
 
 # Keyed by Pydantic's error type, and formatted with the error's context.
 MESSAGE_BY_FIELD_ERROR = {
+    "date_from_datetime_parsing": "Enter a date.",
     "decimal_max_places": "Use at most {decimal_places} decimal places.",
     "decimal_parsing": "Enter a number, without symbols or commas.",
     "finite_number": "Enter a number.",

@@ -30,8 +30,9 @@ SECTIONS_BY_GROUP = {
     ),
     "Money": (
         Section("reconciliation", "Reconciliation", "book", FINANCE_AND_COMPLIANCE),
+        Section("transactions", "Transactions", "swap", ALL_ROLES),
+        Section("assets", "Assets and rails", "toggle-right", ALL_ROLES),
         Section("plans", "Plans", "trending-up", ALL_ROLES),
-        Section("assets", "Assets", "toggle-right", ALL_ROLES),
     ),
     "People": (
         Section("customers", "Customers", "people", ALL_ROLES),

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
@@ -7,7 +8,7 @@ from canji.core.columns import create_enum_type
 
 
 class Asset(SQLModel, table=True):
-    """A migration inserts one row per AssetDefinition. Only enabled changes afterwards."""
+    """A migration inserts one row per AssetDefinition. Only its pauses change afterwards."""
 
     __tablename__ = "assets"
 
@@ -18,3 +19,5 @@ class Asset(SQLModel, table=True):
     network: Network | None = Field(sa_type=create_enum_type(Network))
     # Switched by staff. The disabled_assets setting overrides True.
     enabled: bool
+    # Set while reconciliation has paused the asset, which also overrides enabled.
+    shortfall_paused_at: datetime | None = None

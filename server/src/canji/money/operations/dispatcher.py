@@ -21,6 +21,7 @@ from canji.money.operations.scheduling import schedule_recheck, schedule_retry
 from canji.money.operations.service import finish_operation
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import find_suspense_item, post_suspense_item
+from canji.money.switches.service import load_pauses
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionStep
 from canji.money.transactions.service import (
     complete_transaction,
@@ -63,7 +64,8 @@ class OperationHandler(Protocol[ResultT]):
 class Lease:
     transaction: Transaction
     attempt_number: int
-    is_user_active: bool
+    # False during a freeze or a pause, when the provider is only queried.
+    can_submit: bool
 
 
 def dispatch_due_operations(
@@ -78,11 +80,7 @@ def dispatch_due_operations(
     attempt that raises is repeated when its lease expires.
     """
     with dependencies.begin_read() as uow:
-        operation_ids = uow.session.exec(
-            select(Operation.id)
-            .where(Operation.rail == handler.rail, col(Operation.due_at) <= uow.now)
-            .order_by(col(Operation.due_at), col(Operation.id))
-        ).all()
+        operation_ids = _list_due_operation_ids(uow, handler.rail)
 
     for operation_id in operation_ids:
         with isolate_failure(f"operation_id={operation_id}"):
@@ -108,6 +106,22 @@ def refresh_operation(
         ).first()
     if transaction is not None:
         _commit_result(dependencies, handler, transaction, handler.query_operation(transaction))
+
+
+def _list_due_operation_ids(uow: UnitOfWork, rail: Rail) -> list[UUID]:
+    """Omit the unsubmitted operations of a pause. They stay due, and so keep their order."""
+    pauses = load_pauses(uow)
+    rows = uow.session.exec(
+        select(Transaction, Operation.state)
+        .join(Operation)
+        .where(Operation.rail == rail, col(Operation.due_at) <= uow.now)
+        .order_by(col(Operation.due_at), col(Operation.id))
+    )
+    return [
+        transaction.id
+        for transaction, state in rows
+        if state is not DispatchState.QUEUED or not pauses.is_payment_paused(transaction)
+    ]
 
 
 def _attempt_operation(
@@ -141,23 +155,24 @@ def _acquire_lease(uow: UnitOfWork, operation_id: UUID) -> Lease | None:
 
     operation.due_at = uow.now + LEASE_DURATION
     is_user_active = uow.session.get_one(User, transaction.user_id).status is UserStatus.ACTIVE
+    can_submit = is_user_active and not load_pauses(uow).is_payment_paused(transaction)
     if operation.state is DispatchState.QUEUED:
-        if not is_user_active:
+        if not can_submit:
             return None
         operation.state = DispatchState.SUBMITTED
     if operation.attempt_count == 0:
         record_step(uow, transaction, TransactionStep.SUBMITTED)
-    if is_user_active:
+    if can_submit:
         operation.last_submitted_at = uow.now
     operation.attempt_count += 1
-    return Lease(transaction, operation.attempt_count, is_user_active)
+    return Lease(transaction, operation.attempt_count, can_submit)
 
 
 def _call_provider(handler: OperationHandler[ResultT], lease: Lease) -> ResultT:
     """Submit on the first attempt, and again only if the provider has no record of it."""
     if lease.attempt_number > 1:
         result = handler.query_operation(lease.transaction)
-        if result.status is not ProviderStatus.NOT_FOUND or not lease.is_user_active:
+        if result.status is not ProviderStatus.NOT_FOUND or not lease.can_submit:
             return result
     return handler.submit_operation(lease.transaction)
 

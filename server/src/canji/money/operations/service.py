@@ -11,6 +11,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.operations.models import DispatchState, HoldStatus, Operation, Rail, RiskHold
 from canji.money.operations.risk import find_risk_reason
 from canji.money.operations.scheduling import schedule_recheck
+from canji.money.switches.service import require_unpaused_payment
 from canji.money.transactions.models import Transaction, TransactionStep
 from canji.money.transactions.service import (
     notify_transaction,
@@ -30,8 +31,9 @@ JOB_NAME_BY_RAIL = {
 def start_operation(uow: UnitOfWork, user: User, transaction: Transaction, rail: Rail) -> None:
     """Record transaction as a pending debit, then queue it on rail or hold it for review.
 
-    Raises insufficient_funds, and validation_failed for excess decimals.
+    Raises rail_paused, asset_disabled, insufficient_funds and validation_failed.
     """
+    require_unpaused_payment(uow, transaction)
     record_pending_transaction(uow, transaction)
     operation = Operation(
         id=transaction.id, rail=rail, state=DispatchState.HELD, due_at=None, created_at=uow.now

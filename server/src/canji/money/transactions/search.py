@@ -21,6 +21,8 @@ SEARCHABLE_DETAIL_FIELDS = {
     "sender_name",
 }
 
+DESTINATION_FIELDS = ("address", "account_number", "customer_ref")
+
 # Unicode categories: control characters, accents, underscores, hyphens and spaces.
 IGNORED_CATEGORY_PREFIXES = ("C", "M", "Pc", "Pd", "Z")
 
@@ -39,3 +41,9 @@ def build_search_text(texts: Iterable[str | None], details: TransactionDetails) 
     """Put each value on its own line. A normalized query has no line break to match across two."""
     detail_texts = details.model_dump(include=SEARCHABLE_DETAIL_FIELDS).values()
     return "\n".join(normalize_search_text(text) for text in (*texts, *detail_texts) if text)
+
+
+def find_destination(details: TransactionDetails) -> str | None:
+    """Return the address, bank account number or biller's customer number of details."""
+    destinations = (getattr(details, name, None) for name in DESTINATION_FIELDS)
+    return next(filter(None, destinations), None)

@@ -8,7 +8,7 @@ class VirtualAccount(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
     bank_name: str
-    account_number: str
+    account_number: str = Field(index=True)
     account_name: str
     # The name that was last sent to the provider, which derives account_name from it.
     holder_name: str

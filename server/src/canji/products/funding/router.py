@@ -1,12 +1,14 @@
 from datetime import timedelta
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel, DecimalString, PositiveAmount
 from canji.dependencies import AppDependencies
 from canji.integrations.banks.protocol import RailIdentifier, VirtualAccountDetails
+from canji.money.switches.models import ProductSwitch
+from canji.money.switches.service import require_open_rail
 from canji.money.transactions.schemas import TransactionResponse, load_transaction_response
 from canji.products.funding import ussd
 from canji.products.funding.virtual_accounts import ensure_virtual_account
@@ -25,7 +27,16 @@ class UssdRequest(ApiModel):
     amount: PositiveAmount
 
 
-@router.get("/virtual-account", tags=[Topic.FUNDING, Topic.PROFILE])
+def require_open_funding(_user: CurrentUser, dependencies: AppDependencies) -> None:
+    """Raises rail_paused. Money that arrives during a pause is still credited."""
+    with dependencies.begin_read() as uow:
+        require_open_rail(uow, ProductSwitch.FUNDING)
+
+
+OPEN_FUNDING = Depends(require_open_funding)
+
+
+@router.get("/virtual-account", tags=[Topic.FUNDING, Topic.PROFILE], dependencies=[OPEN_FUNDING])
 def get_virtual_account(user: CurrentUser, dependencies: AppDependencies) -> VirtualAccountDetails:
     return VirtualAccountDetails.model_validate(ensure_virtual_account(dependencies, user))
 
@@ -39,7 +50,7 @@ async def get_ussd_terms(_user: CurrentUser) -> UssdTermsResponse:
     )
 
 
-@router.post("/ussd-requests", tags=[Topic.TRANSACTIONS])
+@router.post("/ussd-requests", tags=[Topic.TRANSACTIONS], dependencies=[OPEN_FUNDING])
 def create_ussd_request(
     body: UssdRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> TransactionResponse:

@@ -14,6 +14,7 @@ from canji.core.events import Topic
 from canji.core.money import format_amount, validate_precision
 from canji.core.rows import get_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.assets.service import require_no_shortfall
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
 from canji.money.prices.rates import load_price_snapshot
@@ -47,9 +48,10 @@ def create_investment(
 ) -> Investment:
     """Debit principal from the locked user. plan_version is the version that the user reviewed.
 
-    Raises not_found, plan_changed, validation_failed, below_minimum, prices_stale and
-    insufficient_funds.
+    Raises not_found, plan_changed, validation_failed, below_minimum, prices_stale,
+    asset_disabled and insufficient_funds.
     """
+    require_no_shortfall(uow, currency)
     plan = get_unscoped_row(uow, InvestmentPlan, plan_id)
     _require_unchanged_plan(plan, plan_version)
     principal = validate_precision(principal, currency)

@@ -15,6 +15,8 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.inventory.service import enforce_inventory
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
+from canji.money.switches.models import ProductSwitch
+from canji.money.switches.service import require_open_rail
 from canji.money.transactions.models import TransactionType
 from canji.products.loans.eligibility import require_eligibility
 from canji.products.loans.models import Loan, LoanStatus
@@ -32,8 +34,9 @@ def create_application(
 ) -> Loan:
     """Record the locked user's application. No money moves until it is approved.
 
-    Raises validation_failed, below_minimum, loan_already_active and loan_not_eligible.
+    Raises rail_paused, validation_failed, below_minimum, loan_already_active and loan_not_eligible.
     """
+    require_open_rail(uow, ProductSwitch.LOANS)
     principal_ngn = validate_precision(principal_ngn, AssetCode.NGN)
     _validate_terms(principal_ngn, tenor_days)
     if active_loan := find_active_loan(uow, user.id):
@@ -56,10 +59,11 @@ def create_application(
 def approve_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
     """Check eligibility again, credit the principal and start the tenor.
 
-    Raises not_found, loan_not_eligible, liquidity_unavailable, and state_conflict if the decision
-    was already made.
+    Raises not_found, loan_not_eligible, liquidity_unavailable, rail_paused, and state_conflict if
+    the decision was already made.
     """
     loan = _lock_application(uow, loan_id)
+    require_open_rail(uow, ProductSwitch.LOANS)
     require_eligibility(uow, uow.session.get_one(User, loan.user_id), loan.principal_ngn)
 
     loan.status = LoanStatus.DISBURSED

@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from canji.core.clock import LAGOS_TIME_ZONE
 from canji.core.money import format_decimal, round_down
+from canji.core.spreadsheets import BYTE_ORDER_MARK, escape_formula
 from canji.money.ledger.models import LedgerEntry
 from canji.money.transactions.details import AdjustmentDetails
 from canji.money.transactions.models import Transaction, TransactionType
@@ -44,9 +45,6 @@ DESCRIPTION_BY_ADJUSTMENT_REASON = {
     "forfeit": "Balance given up",
     "recovery": "Balance correction",
 }
-# Without it, Excel reads the file in the system's legacy encoding.
-BYTE_ORDER_MARK = "\ufeff"
-FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
 def format_statement(statement: Statement) -> str:
@@ -78,7 +76,7 @@ def _generate_rows(statement: Statement, asset: AssetStatement) -> Iterator[dict
         row = create_row(time, _describe_entry(entry, transaction), balance)
         row["Money in" if entry.amount > 0 else "Money out"] = format_number(abs(entry.amount))
         if transaction:
-            row["Counterparty"] = _escape_formula(transaction.counterparty or "")
+            row["Counterparty"] = escape_formula(transaction.counterparty or "")
             row["Reference"] = transaction.reference
             row["Status"] = transaction.status.capitalize()
         yield row
@@ -95,8 +93,3 @@ def _describe_entry(entry: LedgerEntry, transaction: Transaction | None) -> str:
         return f"{description}: {transaction.asset_code} to {transaction.to_asset_code}"
     is_reversal = (entry.amount > 0) != transaction.is_credit
     return f"Reversal: {description}" if is_reversal else description
-
-
-def _escape_formula(text: str) -> str:
-    """Prefix an apostrophe to text that a spreadsheet would evaluate."""
-    return f"'{text}" if text.lstrip().startswith(FORMULA_PREFIXES) else text

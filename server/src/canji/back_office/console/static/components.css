@@ -86,6 +86,10 @@ td.fill {
   text-overflow: ellipsis;
 }
 
+td.fill.narrow {
+  width: 22%;
+}
+
 table.wrapping {
   white-space: normal;
   overflow-wrap: break-word;

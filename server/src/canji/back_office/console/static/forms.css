@@ -65,7 +65,50 @@ textarea {
 }
 
 .search input {
+  text-overflow: ellipsis;
   padding-left: 44px;
+}
+
+.header-actions {
+  display: flex;
+  flex: 1;
+  justify-content: flex-end;
+  gap: 20px;
+}
+
+.header-actions .search {
+  flex-basis: 25rem;
+}
+
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 12px 8px;
+}
+
+.filters .field {
+  flex: 1 1 7rem;
+}
+
+.filters .field:has([type="date"]) {
+  flex: 0 0 9rem;
+}
+
+.filters :is(input, select) {
+  height: 44px;
+  padding: 0 12px;
+}
+
+.filters select {
+  padding-right: 0;
+}
+
+/* The margin is the height of a field's label. */
+.filters > :is(.button, .icon-link) {
+  height: 44px;
+  margin-top: calc(1.225rem + 6px);
+  padding-block: 0;
 }
 
 .actions {

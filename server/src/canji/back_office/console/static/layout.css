@@ -134,7 +134,7 @@ ul {
   flex-direction: column;
   gap: 8px;
   padding: 16px 12px 8px;
-  background: var(--color-header) url("rings.svg") no-repeat left -74px bottom -84px / 288px;
+  background: var(--color-header);
   color: var(--color-white);
 }
 
@@ -242,7 +242,6 @@ ul {
     width: auto;
     height: auto;
     border: 0;
-    background-image: none;
   }
 
   .sidebar {

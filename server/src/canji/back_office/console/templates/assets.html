@@ -4,14 +4,17 @@
 {% macro state_tag(asset) %}
 {% if asset.code in disabled_codes %}
 {{ elements.tag("Off in settings", "neutral") }}
+{% elif asset.shortfall_paused_at %}
+{{ elements.tag("Paused for a shortfall", "danger") }}
 {% else %}
 {{ elements.tag("Enabled", "success") if asset.enabled else elements.tag("Paused", "warning") }}
 {% endif %}
 {% endmacro %}
 
-{% block title %}Assets{% endblock %}
+{% block title %}Assets and rails{% endblock %}
 
 {% block content %}
+{% include "pause_tabs.html" %}
 <table>
   <thead>
     <tr><th>Asset</th><th>Code</th><th>Kind</th><th>Network</th><th class="numeric">Decimals</th><th>In the app</th></tr>
@@ -40,14 +43,18 @@
   {{ panel.fact("Deposits wait for", definition.deposit_confirmations ~ " confirmations" if definition.deposit_confirmations else "A finalized block") }}
   {% endif %}
 </dl>
-{% if selected.code in disabled_codes %}
+{% if selected.shortfall_paused_at %}
+{{ elements.banner("danger", "Paused since " ~ selected.shortfall_paused_at | timestamp(now) ~ ", because a provider held less than the ledger says.") }}
+<p class="muted">Customers can’t trade, transfer, invest or pay it out, and accepted payments wait. Find the cause first: if the shortfall remains, it pauses again.</p>
+{{ forms.note_form(selected.id, resolve_shortfall="Mark as resolved") }}
+{% elif selected.code in disabled_codes %}
 <p class="muted">The server’s DISABLED_ASSETS setting lists this asset, so it can’t be enabled here.</p>
 {% else %}
 <p class="muted">
   {% if selected.network %}
-  While it is paused, customers can’t trade, send or transfer it, or see their deposit address. Deposits and sends already under way still finish.
+  While it is paused, customers can’t trade, send or transfer it, or see their deposit address. Deposits and accepted sends still finish; to hold the sends, pause the network under Rails.
   {% else %}
-  While it is paused, customers can’t trade it or transfer it to each other. Funding, withdrawals, bills, investments and loans carry on.
+  While it is paused, customers can’t trade it or transfer it to each other. Investments carry on, and so do funding, withdrawals, bills and loans unless you pause them under Rails.
   {% endif %}
 </p>
 {{ forms.note_form(selected.id, pause_asset="Pause " ~ definition.name) if selected.enabled else forms.note_form(selected.id, resume_asset="Resume " ~ definition.name) }}

@@ -8,8 +8,8 @@
 {% block content %}
 {% set is_access = context.query.tab == "access" %}
 <nav class="chips" aria-label="Kind">
-  <a href="{{ context.build_url(tab=None, cursor=None) }}" {% if not is_access %}aria-current="page"{% endif %}>Decisions</a>
-  <a href="{{ context.build_url(tab='access', cursor=None) }}" {% if is_access %}aria-current="page"{% endif %}>Sign-ins, views and exports</a>
+  {{ lists.tab_link(None, "Decisions", not is_access) }}
+  {{ lists.tab_link("access", "Sign-ins, views and exports", is_access) }}
 </nav>
 {% if page.items %}
 {{ lists.audit_table(page.items) }}

@@ -1,6 +1,6 @@
 {% extends "standalone.html" %}
 {% set heading, explanation = {
-  403: ("This form has expired", "Nothing changed. Go back, reload the page and try again."),
+  403: ("This form has expired", "Nothing changed. Open it again to find what you typed."),
   404: ("Page not found", "Nothing in the console has this address."),
   413: ("That’s too long", "Nothing changed. Go back and shorten what you wrote."),
   429: ("Too many attempts", "Sign-in is paused for your network. Try again within the hour."),
@@ -10,5 +10,6 @@
 
 {% block content %}
 <p class="muted">{{ explanation }}</p>
-<a class="button primary" href="{{ CONSOLE_PATH }}/">Go to the overview</a>
+{% if status_code == 403 %}<a class="button primary" href="">Open the form again</a>{% endif %}
+<a class="button {{ 'primary' if status_code != 403 }}" href="{{ CONSOLE_PATH }}/">Go to the overview</a>
 {% endblock %}

@@ -7,7 +7,7 @@
 {% import "macros/transactions.html" as transactions with context %}
 
 {% block body %}
-<div class="console" data-staff-member-id="{{ context.staff_member.id }}">
+<div class="console" data-staff-member-id="{{ context.staff_member.id }}" data-has-error="{{ 'true' if context.error }}">
   <a class="skip-link button primary" href="#main">Skip to content</a>
   <header class="sidebar">
     <p class="brand"><img src="/static/logo.svg" alt="" /> canji ops</p>
@@ -51,8 +51,10 @@
     {% if context.error and 'id="field-error"' not in panel_content %}
     {% block error %}{{ elements.banner("danger", context.error | error_text) }}{% endblock %}
     {% endif %}
+    <div id="draft-notice" hidden>{{ elements.banner("warning", "This wasn’t sent, because your sign-in had expired. We kept what you typed: check it and send it again.") }}</div>
     {{ panel_content }}
   </aside>
   {% endif %}
 </div>
+<script type="module" src="{{ CONSOLE_PATH }}/static/drafts.js"></script>
 {% endblock %}

@@ -30,10 +30,10 @@
 </div>
 {% endmacro %}
 
-{% macro input_field(name, label, value="") %}
+{% macro input_field(name, label, value="", is_required=true) %}
 {% set extra_attributes = kwargs | xmlattr %}
 {% call(attributes) field(name, label) %}
-<input {{ attributes }} {{ extra_attributes }} value="{{ context.form.get(name, value) }}" autocomplete="off" required />
+<input {{ attributes }} {{ extra_attributes }} value="{{ context.form.get(name, value) }}" autocomplete="off" {{ "required" if is_required }} />
 {% endcall %}
 {% endmacro %}
 

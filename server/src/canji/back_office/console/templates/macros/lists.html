@@ -3,11 +3,17 @@
 
 {% macro search_form(placeholder="Name, contact or reference") %}
 <form class="search" role="search" action="{{ context.path }}">
-  {% if context.query.tab %}<input type="hidden" name="tab" value="{{ context.query.tab }}" />{% endif %}
+  {% for name, value in context.query if value and name not in ("search", "cursor", "selected", "recorded") %}
+  <input type="hidden" name="{{ name }}" value="{{ value }}" />
+  {% endfor %}
   {{ icon("search") }}
   <input type="search" name="search" value="{{ context.query.search }}" maxlength="{{ MAX_LABEL_LENGTH }}"
     placeholder="{{ placeholder }}" aria-label="Search" />
 </form>
+{% endmacro %}
+
+{% macro tab_link(name, label, is_current) %}
+<a href="{{ context.build_url(tab=name, cursor=None, selected=None) }}" {% if is_current %}aria-current="page"{% endif %}>{{ label }}</a>
 {% endmacro %}
 
 {% macro no_matches() %}

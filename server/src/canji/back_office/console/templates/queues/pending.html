@@ -25,7 +25,7 @@
 <p class="muted">The provider may have paid this, so only its answer can complete or reverse it. Chase it with the reference.</p>
 {{ forms.note_form(operation.id, requery_operation="Ask the provider now") }}
 {% elif operation.state == "queued" %}
-<p class="muted">This hasn’t been sent, and won’t be while the account is frozen. Rejecting it returns the money to the wallet.</p>
+<p class="muted">This hasn’t been sent, and won’t be while the account is frozen or its rail or asset is paused. Rejecting it returns the money to the wallet.</p>
 {{ forms.note_form(operation.id, style="danger", reject_transaction="Reject") }}
 {% endif %}
 {% endblock %}

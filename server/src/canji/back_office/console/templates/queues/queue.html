@@ -8,10 +8,7 @@
 <nav class="chips" aria-label="Status">
   {% for option in queue.tabs %}
   {% set row_count = backlogs[queue.name].tab_counts.get(option.name) %}
-  <a href="{{ context.build_url(tab=option.name, cursor=None, selected=None) }}"
-    {% if option.name == tab.name %}aria-current="page"{% endif %}>
-    {{ option.name | label }} {{ elements.count(row_count) if row_count }}
-  </a>
+  {{ lists.tab_link(option.name, option.name | label ~ (" " ~ elements.count(row_count) if row_count), option.name == tab.name) }}
   {% endfor %}
 </nav>
 
