@@ -8,6 +8,7 @@ export const addTagTypes = [
   "Loans",
   "Sessions",
   "Remittances",
+  "Instructions",
   "Prices",
   "Investments",
   "AddressBook",
@@ -116,7 +117,13 @@ const injectedRtkApi = api
         CheckAccountDeletionApiArg
       >({
         query: () => ({ url: `/v1/me/deletion-check` }),
-        providesTags: ["Profile", "Transactions", "Loans", "Remittances"],
+        providesTags: [
+          "Profile",
+          "Transactions",
+          "Loans",
+          "Remittances",
+          "Instructions",
+        ],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/v1/me` }),
@@ -309,6 +316,30 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/recent-bills` }),
         providesTags: ["Transactions"],
       }),
+      saveCashOutRule: build.mutation<
+        SaveCashOutRuleApiResponse,
+        SaveCashOutRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/cash-out-rules`,
+          method: "POST",
+          body: queryArg.cashOutRuleRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      stopCashOutRule: build.mutation<
+        StopCashOutRuleApiResponse,
+        StopCashOutRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/cash-out-rules/${encodeURIComponent(String(queryArg.ruleId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
       sendEmailVerificationCode: build.mutation<
         SendEmailVerificationCodeApiResponse,
         SendEmailVerificationCodeApiArg
@@ -424,6 +455,63 @@ const injectedRtkApi = api
           body: queryArg.identityDocumentRequest,
         }),
         invalidatesTags: ["Identity"],
+      }),
+      getInstructionOverview: build.query<
+        GetInstructionOverviewApiResponse,
+        GetInstructionOverviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/instructions`,
+          params: {
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: [
+          "Instructions",
+          "Transactions",
+          "Profile",
+          "BankAccounts",
+        ],
+      }),
+      listEndedInstructions: build.query<
+        ListEndedInstructionsApiResponse,
+        ListEndedInstructionsApiArg
+      >({
+        query: () => ({ url: `/v1/ended-instructions` }),
+        providesTags: ["Instructions"],
+      }),
+      approveInstructions: build.mutation<
+        ApproveInstructionsApiResponse,
+        ApproveInstructionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/instructions/approval`,
+          method: "POST",
+          body: queryArg.instructionApprovalRequest,
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      getInstruction: build.query<
+        GetInstructionApiResponse,
+        GetInstructionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/instructions/${encodeURIComponent(String(queryArg.instructionId))}`,
+        }),
+        providesTags: ["Instructions", "Profile", "BankAccounts"],
+      }),
+      listInstructionEvents: build.query<
+        ListInstructionEventsApiResponse,
+        ListInstructionEventsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/instructions/${encodeURIComponent(String(queryArg.instructionId))}/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Instructions", "Transactions"],
       }),
       listInvestmentPlans: build.query<
         ListInvestmentPlansApiResponse,
@@ -609,6 +697,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication"],
       }),
+      previewOrder: build.query<PreviewOrderApiResponse, PreviewOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/order-preview`,
+          params: {
+            assetCode: queryArg.assetCode,
+            currency: queryArg.currency,
+            condition: queryArg.condition,
+            triggerPrice: queryArg.triggerPrice,
+            type: queryArg["type"],
+            fromAmount: queryArg.fromAmount,
+          },
+        }),
+        providesTags: ["Prices"],
+      }),
+      placeOrder: build.mutation<PlaceOrderApiResponse, PlaceOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders`,
+          method: "POST",
+          body: queryArg.orderRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+        }),
+        providesTags: ["Instructions"],
+      }),
+      cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Instructions", "Portfolio"],
+      }),
+      editOrder: build.mutation<EditOrderApiResponse, EditOrderApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/orders/${encodeURIComponent(String(queryArg.orderId))}/edit`,
+          method: "POST",
+          body: queryArg.orderRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
       listPasskeys: build.query<ListPasskeysApiResponse, ListPasskeysApiArg>({
         query: () => ({ url: `/v1/passkeys` }),
         providesTags: ["Passkeys", "Sessions"],
@@ -742,6 +879,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication", "Profile"],
       }),
+      createPriceAlert: build.mutation<
+        CreatePriceAlertApiResponse,
+        CreatePriceAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/price-alerts`,
+          method: "POST",
+          body: queryArg.triggerRequest,
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      getPriceAlert: build.query<GetPriceAlertApiResponse, GetPriceAlertApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/price-alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+          }),
+          providesTags: ["Instructions"],
+        },
+      ),
+      cancelPriceAlert: build.mutation<
+        CancelPriceAlertApiResponse,
+        CancelPriceAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/price-alerts/${encodeURIComponent(String(queryArg.alertId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
       getPriceHistory: build.query<
         GetPriceHistoryApiResponse,
         GetPriceHistoryApiArg
@@ -793,6 +959,88 @@ const injectedRtkApi = api
           providesTags: ["Remittances", "Transactions"],
         },
       ),
+      createSchedule: build.mutation<
+        CreateScheduleApiResponse,
+        CreateScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/schedules`,
+          method: "POST",
+          body: queryArg.scheduleRequest,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      getSchedule: build.query<GetScheduleApiResponse, GetScheduleApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}`,
+        }),
+        providesTags: ["Instructions"],
+      }),
+      stopSchedule: build.mutation<StopScheduleApiResponse, StopScheduleApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Instructions"],
+        },
+      ),
+      editSchedule: build.mutation<EditScheduleApiResponse, EditScheduleApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}/edit`,
+            method: "POST",
+            body: queryArg.scheduleRequest,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["Instructions"],
+        },
+      ),
+      skipScheduleOccurrence: build.mutation<
+        SkipScheduleOccurrenceApiResponse,
+        SkipScheduleOccurrenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}/skip`,
+          method: "POST",
+          body: queryArg.skipRequest,
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      pauseSchedule: build.mutation<
+        PauseScheduleApiResponse,
+        PauseScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}/pause`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      resumeSchedule: build.mutation<
+        ResumeScheduleApiResponse,
+        ResumeScheduleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/schedules/${encodeURIComponent(String(queryArg.scheduleId))}/resume`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Instructions"],
+      }),
+      getRepeatablePayment: build.query<
+        GetRepeatablePaymentApiResponse,
+        GetRepeatablePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}/repeatable-payment`,
+        }),
+        providesTags: ["Instructions", "BankAccounts"],
+      }),
       parseAddress: build.query<ParseAddressApiResponse, ParseAddressApiArg>({
         query: (queryArg) => ({
           url: `/v1/addresses/parse`,
@@ -1237,6 +1485,17 @@ export type CreateBillPaymentApiArg = {
 export type ListRecentBillsApiResponse =
   /** status 200 Successful Response */ PageRecentBillResponse;
 export type ListRecentBillsApiArg = void;
+export type SaveCashOutRuleApiResponse =
+  /** status 200 Successful Response */ CashOutRuleResponse;
+export type SaveCashOutRuleApiArg = {
+  "Idempotency-Key": string;
+  cashOutRuleRequest: CashOutRuleRequest;
+};
+export type StopCashOutRuleApiResponse =
+  /** status 200 Successful Response */ CashOutRuleResponse;
+export type StopCashOutRuleApiArg = {
+  ruleId: string;
+};
 export type SendEmailVerificationCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
 export type SendEmailVerificationCodeApiArg = void;
@@ -1293,6 +1552,38 @@ export type SubmitIdentityDocumentApiResponse =
   /** status 200 Successful Response */ IdentityDocumentResponse;
 export type SubmitIdentityDocumentApiArg = {
   identityDocumentRequest: IdentityDocumentRequest;
+};
+export type GetInstructionOverviewApiResponse =
+  /** status 200 Successful Response */ InstructionOverview;
+export type GetInstructionOverviewApiArg = {
+  limit?: number;
+};
+export type ListEndedInstructionsApiResponse =
+  /** status 200 Successful Response */ PageAnnotatedUnionOrderResponseScheduleResponseCashOutRuleResponseFieldInfoAnnotationNoneTypeRequiredTrueDiscriminatorKind;
+export type ListEndedInstructionsApiArg = void;
+export type ApproveInstructionsApiResponse = unknown;
+export type ApproveInstructionsApiArg = {
+  instructionApprovalRequest: InstructionApprovalRequest;
+};
+export type GetInstructionApiResponse =
+  | /** status 200 Successful Response */ ({
+      kind: "order";
+    } & OrderResponse)
+  | ({
+      kind: "schedule";
+    } & ScheduleResponse)
+  | ({
+      kind: "cash_out_rule";
+    } & CashOutRuleResponse);
+export type GetInstructionApiArg = {
+  instructionId: string;
+};
+export type ListInstructionEventsApiResponse =
+  /** status 200 Successful Response */ PageInstructionEventResponse;
+export type ListInstructionEventsApiArg = {
+  instructionId: string;
+  cursor?: string | null;
+  limit?: number;
 };
 export type ListInvestmentPlansApiResponse =
   /** status 200 Successful Response */ PageInvestmentPlanResponse;
@@ -1384,6 +1675,39 @@ export type ResendCodeApiResponse =
 export type ResendCodeApiArg = {
   codeResendRequest: CodeResendRequest;
 };
+export type PreviewOrderApiResponse =
+  /** status 200 Successful Response */ OrderPreview;
+export type PreviewOrderApiArg = {
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  condition: PriceCondition;
+  triggerPrice: string;
+  type: OrderType;
+  fromAmount: string;
+};
+export type PlaceOrderApiResponse =
+  /** status 200 Successful Response */ OrderResponse;
+export type PlaceOrderApiArg = {
+  "Idempotency-Key": string;
+  orderRequest: OrderRequest;
+};
+export type GetOrderApiResponse =
+  /** status 200 Successful Response */ OrderResponse;
+export type GetOrderApiArg = {
+  orderId: string;
+};
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ OrderResponse;
+export type CancelOrderApiArg = {
+  orderId: string;
+};
+export type EditOrderApiResponse =
+  /** status 200 Successful Response */ OrderResponse;
+export type EditOrderApiArg = {
+  orderId: string;
+  "Idempotency-Key": string;
+  orderRequest: OrderRequest;
+};
 export type ListPasskeysApiResponse =
   /** status 200 Successful Response */ PagePasskeyResponse;
 export type ListPasskeysApiArg = void;
@@ -1449,6 +1773,21 @@ export type CreatePinApiResponse =
 export type CreatePinApiArg = {
   newPinRequest: NewPinRequest;
 };
+export type CreatePriceAlertApiResponse =
+  /** status 200 Successful Response */ PriceAlertResponse;
+export type CreatePriceAlertApiArg = {
+  triggerRequest: TriggerRequest;
+};
+export type GetPriceAlertApiResponse =
+  /** status 200 Successful Response */ PriceAlertResponse;
+export type GetPriceAlertApiArg = {
+  alertId: string;
+};
+export type CancelPriceAlertApiResponse =
+  /** status 200 Successful Response */ PriceAlertResponse;
+export type CancelPriceAlertApiArg = {
+  alertId: string;
+};
 export type GetPriceHistoryApiResponse =
   /** status 200 Successful Response */ PriceHistoryResponse;
 export type GetPriceHistoryApiArg = {
@@ -1473,6 +1812,50 @@ export type GetRemittanceApiResponse =
   /** status 200 Successful Response */ RemittanceDetailResponse;
 export type GetRemittanceApiArg = {
   transferId: string;
+};
+export type CreateScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type CreateScheduleApiArg = {
+  "Idempotency-Key": string;
+  scheduleRequest: ScheduleRequest;
+};
+export type GetScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type GetScheduleApiArg = {
+  scheduleId: string;
+};
+export type StopScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type StopScheduleApiArg = {
+  scheduleId: string;
+};
+export type EditScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type EditScheduleApiArg = {
+  scheduleId: string;
+  "Idempotency-Key": string;
+  scheduleRequest: ScheduleRequest;
+};
+export type SkipScheduleOccurrenceApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type SkipScheduleOccurrenceApiArg = {
+  scheduleId: string;
+  skipRequest: SkipRequest;
+};
+export type PauseScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type PauseScheduleApiArg = {
+  scheduleId: string;
+};
+export type ResumeScheduleApiResponse =
+  /** status 200 Successful Response */ ScheduleResponse;
+export type ResumeScheduleApiArg = {
+  scheduleId: string;
+};
+export type GetRepeatablePaymentApiResponse =
+  /** status 200 Successful Response */ RepeatablePaymentResponse;
+export type GetRepeatablePaymentApiArg = {
+  transactionId: string;
 };
 export type ParseAddressApiResponse =
   /** status 200 Successful Response */ ParsedAddressResponse;
@@ -1689,8 +2072,10 @@ export type ErrorCode =
   | "daily_limit_exceeded"
   | "file_type_unsupported"
   | "identity_mismatch"
+  | "instruction_limit_reached"
   | "insufficient_funds"
   | "loan_not_eligible"
+  | "order_already_triggered"
   | "own_address"
   | "own_phone"
   | "pin_too_simple"
@@ -1930,7 +2315,14 @@ export type TransactionResponse = {
   timeline: TimelineEvent[];
 };
 export type NotificationCategory =
-  "transaction" | "remittance" | "loan" | "support" | "identity" | "security";
+  | "transaction"
+  | "instruction"
+  | "price_alert"
+  | "remittance"
+  | "loan"
+  | "support"
+  | "identity"
+  | "security";
 export type InboxEntry = {
   id: string;
   category: NotificationCategory;
@@ -2016,6 +2408,7 @@ export type DeletionBlocker =
   | "frozen"
   | "active_loan"
   | "active_investment"
+  | "open_order"
   | "pending_transaction"
   | "pending_remittance"
   | "open_suspense_item";
@@ -2028,6 +2421,7 @@ export type DeletionCheckResponse = {
   balances: RemainingBalance[];
   canForfeit: boolean;
   forfeitLimitNgn: string;
+  recurringInstructionCount: number;
 };
 export type ForfeitedBalance = {
   assetCode: AssetCode;
@@ -2153,6 +2547,40 @@ export type PageRecentBillResponse = {
   items: RecentBillResponse[];
   nextCursor: string | null;
 };
+export type BlockReason =
+  | "account_frozen"
+  | "approval_required"
+  | "pin_locked"
+  | "above_maximum"
+  | "below_minimum"
+  | "daily_limit_exceeded"
+  | "insufficient_funds"
+  | "liquidity_unavailable"
+  | "prices_stale"
+  | "rate_below_minimum"
+  | "service_unavailable"
+  | "bank_account_removed"
+  | "plan_removed"
+  | "price_increased"
+  | "recipient_not_found"
+  | "deadline_missed";
+export type CashOutRuleResponse = {
+  id: string;
+  blockReason: BlockReason | null;
+  createdAt: string;
+  endedAt: string | null;
+  kind: "cash_out_rule";
+  assetCode: AssetCode;
+  minimumRateNgn: string | null;
+  bankAccountId: string;
+  bankAccount: ResolvedAccount;
+};
+export type CashOutRuleRequest = {
+  assetCode: AssetCode;
+  bankAccountId: string;
+  minimumRateNgn?: string | null;
+  pin: string;
+};
 export type CodeDelivery = {
   codeId: string;
   digitCount: number;
@@ -2230,6 +2658,160 @@ export type IdentityVerificationRequest = {
 export type IdentityDocumentRequest = {
   documentType: IdentityDocumentType;
   uploadId: string;
+};
+export type ScheduleStatus = "active" | "paused" | "stopped";
+export type ScheduledBill = {
+  kind: "bill";
+  category: BillCategory;
+  providerCode: string;
+  providerName: string;
+  customerRef: string;
+  customerName: string | null;
+  meterType: MeterType | null;
+  planCode: string | null;
+  planName: string | null;
+  amountNgn: string;
+};
+export type ScheduledBuy = {
+  kind: "buy";
+  assetCode: AssetCode;
+  amountNgn: string;
+};
+export type ScheduledTransfer = {
+  kind: "transfer";
+  recipientPhone: string;
+  recipientName: string;
+  assetCode: AssetCode;
+  amount: string;
+  note: string | null;
+};
+export type ScheduledWithdrawal = {
+  kind: "withdrawal";
+  bankAccountId: string;
+  bankAccount: ResolvedAccount;
+  amountNgn: string;
+};
+export type Frequency = "daily" | "weekly" | "biweekly" | "monthly";
+export type ScheduleResponse = {
+  id: string;
+  blockReason: BlockReason | null;
+  createdAt: string;
+  endedAt: string | null;
+  kind: "schedule";
+  status: ScheduleStatus;
+  payment:
+    | ({
+        kind: "bill";
+      } & ScheduledBill)
+    | ({
+        kind: "buy";
+      } & ScheduledBuy)
+    | ({
+        kind: "transfer";
+      } & ScheduledTransfer)
+    | ({
+        kind: "withdrawal";
+      } & ScheduledWithdrawal);
+  frequency: Frequency;
+  startDate: string;
+  dayOfMonth: number;
+  nextRunDate: string | null;
+  nextRunAt: string | null;
+};
+export type PriceCondition = "at_or_below" | "at_or_above";
+export type OrderType = "buy" | "sell";
+export type OrderStatus = "open" | "filled" | "cancelled" | "expired";
+export type OrderResponse = {
+  id: string;
+  blockReason: BlockReason | null;
+  createdAt: string;
+  endedAt: string | null;
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  condition: PriceCondition;
+  triggerPrice: string;
+  kind: "order";
+  type: OrderType;
+  status: OrderStatus;
+  fromAsset: AssetCode;
+  toAsset: AssetCode;
+  fromAmount: string;
+  initialPrice: string;
+  expiresAt: string;
+  transactionId: string | null;
+};
+export type AlertStatus = "open" | "triggered" | "cancelled";
+export type PriceAlertResponse = {
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  condition: PriceCondition;
+  triggerPrice: string;
+  id: string;
+  status: AlertStatus;
+  createdAt: string;
+};
+export type Shortfall = {
+  assetCode: AssetCode;
+  amount: string;
+  runDate: string;
+};
+export type InstructionRules = {
+  maxOpenCount: number;
+  earliestRunDate: string;
+  tradeFeePct: string;
+  minimumTradeNgn: string;
+  maximumTradeUsd: string;
+};
+export type InstructionOverview = {
+  schedules: ScheduleResponse[];
+  orders: OrderResponse[];
+  cashOutRules: CashOutRuleResponse[];
+  priceAlerts: PriceAlertResponse[];
+  shortfalls: Shortfall[];
+  unapprovedCount: number;
+  rules: InstructionRules;
+};
+export type PageAnnotatedUnionOrderResponseScheduleResponseCashOutRuleResponseFieldInfoAnnotationNoneTypeRequiredTrueDiscriminatorKind =
+  {
+    items: (
+      | ({
+          kind: "cash_out_rule";
+        } & CashOutRuleResponse)
+      | ({
+          kind: "order";
+        } & OrderResponse)
+      | ({
+          kind: "schedule";
+        } & ScheduleResponse)
+    )[];
+    nextCursor: string | null;
+  };
+export type InstructionApprovalRequest = {
+  instructionIds: string[];
+  pin: string;
+};
+export type EventType =
+  | "created"
+  | "edited"
+  | "approved"
+  | "paused"
+  | "resumed"
+  | "executed"
+  | "blocked"
+  | "skipped"
+  | "stopped"
+  | "expired";
+export type InstructionEventResponse = {
+  id: string;
+  type: EventType;
+  reason: BlockReason | null;
+  runDate: string | null;
+  transaction: TransactionSummary | null;
+  createdAt: string;
+};
+export type PageInstructionEventResponse = {
+  items: InstructionEventResponse[];
+  nextCursor: string | null;
 };
 export type InvestmentPlanResponse = {
   id: string;
@@ -2366,6 +2948,22 @@ export type PushDeviceRequest = {
 export type CodeResendRequest = {
   codeId: string;
 };
+export type OrderPreview = {
+  toAmount: string;
+  feeAmount: string;
+  feePct: string;
+  currentPrice: string;
+};
+export type OrderRequest = {
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  condition: PriceCondition;
+  triggerPrice: string;
+  type: OrderType;
+  fromAmount: string;
+  durationDays?: 1 | 7 | 30 | 90;
+  pin: string;
+};
 export type PasskeyResponse = {
   id: string;
   deviceName: string;
@@ -2431,7 +3029,8 @@ export type LostPasskeysRequest = {
 export type PinRequest = {
   pin: string;
 };
-export type ResourceType = "transaction" | "investment" | "loan";
+export type ResourceType =
+  "transaction" | "investment" | "loan" | "instruction";
 export type PaymentResponse = {
   resourceType: ResourceType;
   resourceId: string;
@@ -2451,6 +3050,12 @@ export type NewPinRequest = {
 export type PinChangeRequest = {
   pin: string;
   newPin: string;
+};
+export type TriggerRequest = {
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  condition: PriceCondition;
+  triggerPrice: string;
 };
 export type PricePoint = {
   time: string;
@@ -2523,6 +3128,73 @@ export type RemittanceDetailResponse = {
   transactionId: string | null;
   createdAt: string;
   convertibleAmount: string;
+};
+export type ScheduledBillRequest = {
+  category: BillCategory;
+  providerCode: string;
+  customerRef: string;
+  meterType?: MeterType;
+  amountNgn?: string | null;
+  planCode?: string | null;
+  expectedPriceNgn?: string | null;
+  kind: "bill";
+};
+export type ScheduledBuyRequest = {
+  kind: "buy";
+  assetCode: AssetCode;
+  amountNgn: string;
+};
+export type ScheduledTransferRequest = {
+  recipientPhone: string;
+  assetCode: AssetCode;
+  amount: string;
+  note?: string | null;
+  kind: "transfer";
+};
+export type ScheduledWithdrawalRequest = {
+  kind: "withdrawal";
+  bankAccountId: string;
+  amountNgn: string;
+};
+export type ScheduleRequest = {
+  payment:
+    | ({
+        kind: "bill";
+      } & ScheduledBillRequest)
+    | ({
+        kind: "buy";
+      } & ScheduledBuyRequest)
+    | ({
+        kind: "transfer";
+      } & ScheduledTransferRequest)
+    | ({
+        kind: "withdrawal";
+      } & ScheduledWithdrawalRequest);
+  frequency: Frequency;
+  startDate: string;
+  dayOfMonth?: number | null;
+  pin: string;
+};
+export type SkipRequest = {
+  runDate: string;
+};
+export type RepeatablePaymentResponse = {
+  payment:
+    | (
+        | ({
+            kind: "bill";
+          } & ScheduledBill)
+        | ({
+            kind: "buy";
+          } & ScheduledBuy)
+        | ({
+            kind: "transfer";
+          } & ScheduledTransfer)
+        | ({
+            kind: "withdrawal";
+          } & ScheduledWithdrawal)
+      )
+    | null;
 };
 export type ParsedAddressResponse = {
   address: string;
@@ -2737,6 +3409,8 @@ export const {
   useCreateBillPaymentMutation,
   useListRecentBillsQuery,
   useLazyListRecentBillsQuery,
+  useSaveCashOutRuleMutation,
+  useStopCashOutRuleMutation,
   useSendEmailVerificationCodeMutation,
   useStartEmailChangeMutation,
   useVerifyEmailMutation,
@@ -2754,6 +3428,15 @@ export const {
   useLazyGetIdentityQuery,
   useVerifyIdentityMutation,
   useSubmitIdentityDocumentMutation,
+  useGetInstructionOverviewQuery,
+  useLazyGetInstructionOverviewQuery,
+  useListEndedInstructionsQuery,
+  useLazyListEndedInstructionsQuery,
+  useApproveInstructionsMutation,
+  useGetInstructionQuery,
+  useLazyGetInstructionQuery,
+  useListInstructionEventsQuery,
+  useLazyListInstructionEventsQuery,
   useListInvestmentPlansQuery,
   useLazyListInvestmentPlansQuery,
   useGetInvestmentSummaryQuery,
@@ -2783,6 +3466,13 @@ export const {
   useUpdateNotificationPreferenceMutation,
   useRegisterPushDeviceMutation,
   useResendCodeMutation,
+  usePreviewOrderQuery,
+  useLazyPreviewOrderQuery,
+  usePlaceOrderMutation,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  useCancelOrderMutation,
+  useEditOrderMutation,
   useListPasskeysQuery,
   useLazyListPasskeysQuery,
   useRegisterPasskeyMutation,
@@ -2800,6 +3490,10 @@ export const {
   useVerifyPinMutation,
   useChangePinMutation,
   useCreatePinMutation,
+  useCreatePriceAlertMutation,
+  useGetPriceAlertQuery,
+  useLazyGetPriceAlertQuery,
+  useCancelPriceAlertMutation,
   useGetPriceHistoryQuery,
   useLazyGetPriceHistoryQuery,
   useGetRemittanceProfileQuery,
@@ -2809,6 +3503,16 @@ export const {
   useLazyListRemittancesQuery,
   useGetRemittanceQuery,
   useLazyGetRemittanceQuery,
+  useCreateScheduleMutation,
+  useGetScheduleQuery,
+  useLazyGetScheduleQuery,
+  useStopScheduleMutation,
+  useEditScheduleMutation,
+  useSkipScheduleOccurrenceMutation,
+  usePauseScheduleMutation,
+  useResumeScheduleMutation,
+  useGetRepeatablePaymentQuery,
+  useLazyGetRepeatablePaymentQuery,
   useParseAddressQuery,
   useLazyParseAddressQuery,
   useCreateSendMutation,

@@ -9,6 +9,7 @@ from dev.customers import create_customer
 from dev.environment import DevEnvironment
 from dev.logins import NEW_CUSTOMER, REGULAR_CUSTOMER
 from dev.seed import (
+    automation,
     bills,
     coins,
     identity,
@@ -26,6 +27,7 @@ from dev.treasury import open_treasury
 
 ACCOUNT_AGE = timedelta(days=70)
 STEP_SOURCES = (
+    automation.list_steps,
     bills.list_steps,
     coins.list_steps,
     identity.list_steps,

@@ -12,6 +12,11 @@ from canji.accounts.sessions.router import router as sessions_router
 from canji.accounts.sign_in.router import router as sign_in_router
 from canji.accounts.sign_up.router import router as sign_up_router
 from canji.accounts.uploads.router import router as uploads_router
+from canji.automation.alerts.router import router as price_alerts_router
+from canji.automation.cash_outs.router import router as cash_out_rules_router
+from canji.automation.orders.router import router as orders_router
+from canji.automation.overview.router import router as instructions_router
+from canji.automation.schedules.router import router as schedules_router
 from canji.back_office.account_status.router import router as account_status_router
 from canji.back_office.support.router import router as support_router
 from canji.coins.address_book.router import router as address_book_router
@@ -50,22 +55,27 @@ API_ROUTERS = (
     app_version_router,
     bank_accounts_router,
     bills_router,
+    cash_out_rules_router,
     contact_changes_router,
     deposits_router,
     funding_router,
     identity_router,
+    instructions_router,
     investments_router,
     live_updates_router,
     loans_router,
     notifications_router,
     one_time_codes_router,
+    orders_router,
     passkeys_router,
     payments_router,
     pin_resets_router,
     pins_router,
+    price_alerts_router,
     prices_router,
     profile_router,
     remittances_router,
+    schedules_router,
     sends_router,
     sessions_router,
     sign_in_router,

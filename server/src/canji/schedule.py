@@ -11,6 +11,10 @@ from datetime import timedelta
 
 from canji.accounts.notifications.jobs import send_push_notifications
 from canji.accounts.outbox.jobs import send_outbox_messages
+from canji.automation.alerts.jobs import fire_price_alerts
+from canji.automation.cash_outs.jobs import run_cash_outs
+from canji.automation.orders.jobs import expire_orders, fill_orders
+from canji.automation.schedules.jobs import check_schedule_funds, run_schedules
 from canji.back_office.pruning import prune_expired_rows
 from canji.back_office.reconciliation.jobs import reconcile_ledger
 from canji.back_office.treasury.jobs import reconcile_holdings, refresh_inventory
@@ -59,6 +63,12 @@ JOBS = {
     JobName.PAY_MATURED_INVESTMENTS: Job(pay_matured_investments, timedelta(seconds=60)),
     JobName.PROCESS_DUE_LOANS: Job(process_due_loans, timedelta(seconds=60)),
     JobName.SEND_OUTBOX_MESSAGES: Job(send_outbox_messages, timedelta(seconds=60)),
+    JobName.FILL_ORDERS: Job(fill_orders, timedelta(seconds=60)),
+    JobName.EXPIRE_ORDERS: Job(expire_orders, timedelta(seconds=60)),
+    JobName.FIRE_PRICE_ALERTS: Job(fire_price_alerts, timedelta(seconds=60)),
+    JobName.RUN_CASH_OUTS: Job(run_cash_outs, timedelta(seconds=15)),
+    JobName.RUN_SCHEDULES: Job(run_schedules, timedelta(seconds=15)),
+    JobName.CHECK_SCHEDULE_FUNDS: Job(check_schedule_funds, timedelta(minutes=5)),
     JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
     JobName.REFRESH_INVENTORY: Job(refresh_inventory, timedelta(seconds=60)),
     JobName.RECONCILE_HOLDINGS: Job(reconcile_holdings, timedelta(minutes=5)),

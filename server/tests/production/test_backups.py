@@ -5,12 +5,15 @@ import pytest
 from sqlmodel import select, update
 from typer.testing import CliRunner
 
+from canji.accounts.users.models import User
+from canji.automation.overview.listing import get_overview
 from canji.coins.deposits.addresses import assign_deposit_address
 from canji.coins.deposits.models import DepositAddress
 from canji.core.assets import AssetCode, Network
 from canji.money.ledger.models import Balance
 from canji.money.ledger.service import get_available_amount
 from canji.production.commands import database_app
+from tests.support.automation import create_schedule
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.dumps import load_sqlite_dump
 from tests.support.environment import create_test_environment
@@ -46,6 +49,21 @@ def test_restore_recovers_balance_from_backup_of_open_database(database_url, cre
         restored.dependencies.begin_read() as uow,
     ):
         assert get_available_amount(uow, customer.id, AssetCode.NGN) == 5000
+
+
+def test_restored_instruction_waits_for_approval(database_url, create_customer):
+    customer = create_customer()
+    create_schedule(customer)
+    run_command("backup", database_url)
+
+    run_command("restore", RESTORED_URL)
+
+    with (
+        closing(create_test_environment(RESTORED_URL)) as restored,
+        restored.dependencies.begin_read() as uow,
+    ):
+        overview = get_overview(uow, uow.session.get_one(User, customer.id), limit=1)
+    assert overview.schedules[0].block_reason == "approval_required"
 
 
 def test_restore_skips_address_indexes_issued_after_backup(database_url, create_customer):

@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from decimal import Decimal
 
+from canji.automation.instructions.models import EventType, InstructionEvent
 from canji.back_office.reconciliation.service import sum_ledger_entries
 from canji.integrations.chains.protocol import DepositState
 from canji.integrations.provider import ProviderStatus
@@ -54,6 +55,12 @@ def assert_providers_received_debited_amounts(machine):
     debits = {(item["reference"], Decimal(item["amount"])) for item in machine.list_transactions()}
     assert {(payout.reference, payout.amount) for payout in payouts} <= debits
     assert {(order.reference, order.amount_ngn) for order in orders} <= debits
+
+
+def assert_occurrences_are_paid_once(machine):
+    events = machine.list_rows(InstructionEvent, InstructionEvent.type == EventType.EXECUTED)
+    occurrences = {(event.instruction_id, event.run_date, event.deposit_id) for event in events}
+    assert len(occurrences) == len({event.transaction_id for event in events}) == len(events)
 
 
 def count_settled_deposits(machine):

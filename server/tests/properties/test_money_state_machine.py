@@ -7,7 +7,7 @@ from hypothesis.stateful import invariant, rule, run_state_machine_as_test
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.integrations.provider import ProviderError
 from tests.properties import invariants
-from tests.properties.customer_rules import CustomerRules
+from tests.properties.automation_rules import AutomationRules
 from tests.properties.provider_rules import ProviderRules
 from tests.properties.settings import create_settings
 from tests.properties.staff_rules import StaffRules
@@ -18,7 +18,7 @@ EXAMPLE_COUNT = 14
 STEP_COUNT = 40
 
 
-class MoneyMachine(CustomerRules, ProviderRules, StaffRules):
+class MoneyMachine(AutomationRules, ProviderRules, StaffRules):
     @invariant()
     def check_money(self):
         self.wallets = self.load_wallets()
@@ -31,6 +31,7 @@ class MoneyMachine(CustomerRules, ProviderRules, StaffRules):
         invariants.assert_paid_operations_are_completed(self)
         invariants.assert_providers_received_debited_amounts(self)
         invariants.assert_platform_accounts_match_records(self)
+        invariants.assert_occurrences_are_paid_once(self)
         assert invariants.count_credited_deposits(self) <= invariants.count_settled_deposits(self)
 
     @rule()

@@ -2,6 +2,7 @@
 
 from dev.logins import TEST_PIN
 from tests.support.accounts import DEVICE, EMAIL, PHONE
+from tests.support.automation import BITCOIN_DIP, BUY_ORDER, DAILY_SCHEDULE
 from tests.support.bills import ELECTRICITY
 from tests.support.coins import BITCOIN_ADDRESS, select_coin
 from tests.support.investments import get_plan
@@ -9,6 +10,7 @@ from tests.support.resources import RESOURCE_FACTORIES
 
 CASE_ATTRIBUTE_BY_LOCATION = {"path": "path_parameters", "query": "query"}
 VALUES_BY_FIELD = {
+    **DAILY_SCHEDULE,
     **DEVICE,
     **ELECTRICITY,
     **select_coin("BTC"),
@@ -34,6 +36,7 @@ VALUES_BY_FIELD = {
     "idNumber": "22212345678",
     "idType": "bvn",
     "installedVersion": "2.0.0",
+    "instructionIds": [],
     "isPushEnabled": True,
     "label": "Ledger",
     "legalName": "Adaeze Okafor",
@@ -43,6 +46,7 @@ VALUES_BY_FIELD = {
     "platform": "ios",
     "principal": "20",
     "principalNgn": "20000",
+    "runDate": DAILY_SCHEDULE["startDate"],
     "subject": "Missing money",
     "tenorDays": 30,
     "toAsset": "BTC",
@@ -51,24 +55,33 @@ VALUES_BY_FIELD = {
 }
 VALUES_BY_OPERATION = {
     "changeSignUpContacts": {"phone": PHONE},
+    "createPriceAlert": BITCOIN_DIP,
     "createSend": {"amount": "0.001"},
     "createTransfer": {"assetCode": "NGN"},
+    "editOrder": BUY_ORDER,
     "listBillPlans": {"category": "tv", "providerCode": "gotv"},
     "listTransactions": {"type": "fund", "assetCode": "NGN"},
+    "placeOrder": BUY_ORDER,
+    "previewOrder": BUY_ORDER,
     "signUp": {"phone": PHONE},
     "updateNotificationPreference": {"category": "transaction"},
 }
 RESOURCE_KIND_BY_FIELD = {
+    "alert_id": "alert",
     "bankAccountId": "bank_account",
     "bank_account_id": "bank_account",
     "entry_id": "address",
     "idempotency_key": "payment",
+    "instruction_id": "schedule",
     "investment_id": "investment",
     "loanId": "loan",
     "loan_id": "loan",
     "notification_id": "notification",
+    "order_id": "order",
     "passkey_id": "passkey",
     "quote_id": "quote",
+    "rule_id": "cash_out_rule",
+    "schedule_id": "schedule",
     "session_id": "session",
     "ticket_id": "ticket",
     "transaction_id": "transaction",

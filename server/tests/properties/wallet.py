@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from canji.money.ledger.service import list_balances
+from tests.support.automation import get_overview
 
 
 @dataclass(frozen=True)
@@ -12,16 +13,20 @@ class Wallet:
     # Non-zero amounts, by asset code and "available" or "locked".
     balances: dict[tuple[str, str], Decimal]
     transactions: list[dict]
+    open_orders: list[dict]
 
     def get_available(self, asset_code):
         return self.balances.get((asset_code, "available"), Decimal(0))
 
     def calculate_implied_balances(self):
-        """Return the balances that the transaction list alone adds up to."""
+        """Return the balances that the transactions and open orders alone add up to."""
         totals = defaultdict(Decimal)
         for transaction in self.transactions:
             for asset_code, account, change in _list_changes(transaction):
                 totals[asset_code, account] += change
+        for order in self.open_orders:
+            totals[order["fromAsset"], "available"] -= Decimal(order["fromAmount"])
+            totals[order["fromAsset"], "locked"] += Decimal(order["fromAmount"])
         return drop_zeros(totals)
 
 
@@ -37,7 +42,7 @@ def load_wallet(environment, customer):
     while page["nextCursor"]:
         page = customer.get("/v1/transactions", limit=100, cursor=page["nextCursor"]).json()
         transactions += page["items"]
-    return Wallet(drop_zeros(balances), transactions)
+    return Wallet(drop_zeros(balances), transactions, get_overview(customer)["orders"])
 
 
 def drop_zeros(amounts):

@@ -3,6 +3,12 @@
 from uuid import uuid4
 
 from tests.support import queue_items
+from tests.support.automation import (
+    create_cash_out_rule,
+    create_schedule,
+    place_order,
+    request_alert,
+)
 from tests.support.coins import BITCOIN_ADDRESS, select_coin
 from tests.support.investments import request_investment
 from tests.support.loans import create_disbursed_loan
@@ -28,14 +34,18 @@ def create_payment(owner):
 
 RESOURCE_FACTORIES = {
     "address": create_address,
+    "alert": lambda owner: request_alert(owner).json()["id"],
     "bank_account": lambda owner: save_bank_account(owner).json()["id"],
+    "cash_out_rule": lambda owner: create_cash_out_rule(owner)["id"],
     "investment": lambda owner: request_investment(owner).json()["id"],
     "loan": create_disbursed_loan,
     "notification": lambda owner: get_first_id(owner, "/v1/notifications"),
+    "order": lambda owner: place_order(owner, fromAmount="1000")["id"],
     "passkey": lambda owner: get_first_id(owner, "/v1/passkeys"),
     "payment": create_payment,
     "quote": lambda owner: request_quote(owner, "USD", fromAmount="10").json()["id"],
     "remittance": lambda owner: get_first_id(owner, "/v1/remittances"),
+    "schedule": lambda owner: create_schedule(owner)["id"],
     "session": lambda owner: get_first_id(owner, "/v1/sessions"),
     "ticket": lambda owner: queue_items.create_ticket(None, owner),
     "transaction": lambda owner: get_first_id(owner, "/v1/transactions"),

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.authenticator import add_passkey
+from tests.support.automation import BUY_ORDER, DAILY_SCHEDULE
 from tests.support.resources import RESOURCE_FACTORIES
 from tests.support.responses import get_error
 from tests.support.routes import fill_route, list_routes
@@ -17,25 +18,41 @@ RESOURCE_ID = object()
 CASES = [
     ("address", "DELETE /v1/address-book/{entry_id}", {}),
     ("address", "PATCH /v1/address-book/{entry_id}", {"label": "Mine"}),
+    ("alert", "DELETE /v1/price-alerts/{alert_id}", {}),
+    ("alert", "GET /v1/price-alerts/{alert_id}", {}),
+    ("bank_account", "POST /v1/cash-out-rules", {"bankAccountId": RESOURCE_ID, "assetCode": "BTC"}),
     ("bank_account", "DELETE /v1/bank-accounts/{bank_account_id}", {}),
     ("bank_account", "POST /v1/withdrawals", {"bankAccountId": RESOURCE_ID, "amount": "1000"}),
     ("bank_account", "PUT /v1/bank-accounts/{bank_account_id}/default", {}),
+    ("cash_out_rule", "DELETE /v1/cash-out-rules/{rule_id}", {}),
+    ("cash_out_rule", "GET /v1/instructions/{instruction_id}", {}),
     ("investment", "GET /v1/investments/{investment_id}", {}),
     ("investment", "POST /v1/investments/{investment_id}/withdraw", {}),
     ("loan", "GET /v1/loan-repayments?loanId={loan_id}", {}),
     ("loan", "GET /v1/loans/{loan_id}", {}),
     ("loan", "POST /v1/loan-repayments", {"loanId": RESOURCE_ID, "amount": "1000"}),
     ("notification", "POST /v1/notifications/{notification_id}/read", {}),
+    ("order", "DELETE /v1/orders/{order_id}", {}),
+    ("order", "GET /v1/instructions/{instruction_id}/events", {}),
+    ("order", "GET /v1/orders/{order_id}", {}),
+    ("order", "POST /v1/orders/{order_id}/edit", BUY_ORDER | {"fromAmount": "2000"}),
     ("passkey", "DELETE /v1/passkeys/{passkey_id}", {}),
     ("payment", "GET /v1/payments/{idempotency_key}", {}),
     ("quote", "POST /v1/quotes/{quote_id}/confirm", {}),
     ("quote", "POST /v1/quotes/{quote_id}/passkey-options", {}),
     ("remittance", "GET /v1/remittances/{transfer_id}", {}),
+    ("schedule", "DELETE /v1/schedules/{schedule_id}", {}),
+    ("schedule", "GET /v1/schedules/{schedule_id}", {}),
+    ("schedule", "POST /v1/schedules/{schedule_id}/edit", DAILY_SCHEDULE),
+    ("schedule", "POST /v1/schedules/{schedule_id}/pause", {}),
+    ("schedule", "POST /v1/schedules/{schedule_id}/resume", {}),
+    ("schedule", "POST /v1/schedules/{schedule_id}/skip", {"runDate": "2027-01-09"}),
     ("session", "DELETE /v1/sessions/{session_id}", {}),
     ("ticket", "GET /v1/support/tickets/{ticket_id}", {}),
     ("ticket", "POST /v1/support/tickets/{ticket_id}/close", {}),
     ("ticket", "POST /v1/support/tickets/{ticket_id}/messages", {"body": "Hello"}),
     ("transaction", "GET /v1/transactions/{transaction_id}", {}),
+    ("transaction", "GET /v1/transactions/{transaction_id}/repeatable-payment", {}),
     (
         "transaction",
         "POST /v1/support/tickets",

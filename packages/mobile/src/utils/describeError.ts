@@ -56,6 +56,8 @@ const MESSAGES: Record<
   identity_mismatch: "Those details don’t match the record for that number.",
   identity_taken:
     "That number is linked to another account. Contact support if it’s yours.",
+  instruction_limit_reached: ({ limit }) =>
+    `You can have ${limit} of these at a time. Stop one in Coming up first.`,
   insufficient_funds:
     "You don’t have enough for this. Nothing left your wallet.",
   last_sign_in_method:
@@ -69,6 +71,7 @@ const MESSAGES: Record<
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
   not_found: "We couldn’t find that. It may have been removed.",
   onboarding_incomplete: "Finish setting up your account first.",
+  order_already_triggered: "The price is already there.",
   own_address:
     "That’s your own Canji address. Enter the address you’re sending to.",
   own_phone: "That’s your own number.",

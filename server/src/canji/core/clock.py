@@ -26,6 +26,11 @@ def get_lagos_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, LAGOS_TIME_ZONE).astimezone(UTC)
 
 
+def format_day(day: date) -> str:
+    """Return day without its year, such as "8 January"."""
+    return f"{day.day} {day:%B}"
+
+
 def format_time_of_day(timestamp: datetime) -> str:
     """Return the Africa/Lagos time of timestamp, such as "9:05 am"."""
     return f"{timestamp.astimezone(LAGOS_TIME_ZONE):%I:%M %p}".removeprefix("0").lower()

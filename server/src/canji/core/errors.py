@@ -57,8 +57,10 @@ class ErrorCode(StrEnum):
     DAILY_LIMIT_EXCEEDED = "daily_limit_exceeded", 422
     FILE_TYPE_UNSUPPORTED = "file_type_unsupported", 422
     IDENTITY_MISMATCH = "identity_mismatch", 422
+    INSTRUCTION_LIMIT_REACHED = "instruction_limit_reached", 422
     INSUFFICIENT_FUNDS = "insufficient_funds", 422
     LOAN_NOT_ELIGIBLE = "loan_not_eligible", 422
+    ORDER_ALREADY_TRIGGERED = "order_already_triggered", 422
     OWN_ADDRESS = "own_address", 422
     OWN_PHONE = "own_phone", 422
     PIN_TOO_SIMPLE = "pin_too_simple", 422

@@ -21,6 +21,7 @@ class Topic(StrEnum):
     BILLERS = "Billers"
     FUNDING = "Funding"
     IDENTITY = "Identity"
+    INSTRUCTIONS = "Instructions"
     INVESTMENTS = "Investments"
     LOANS = "Loans"
     NOTIFICATIONS = "Notifications"

@@ -3,11 +3,15 @@ from typing import Protocol
 
 
 class JobName(StrEnum):
+    CHECK_SCHEDULE_FUNDS = auto()
     DISPATCH_BILL_PAYMENTS = auto()
     DISPATCH_SENDS = auto()
     DISPATCH_TRANSFERS = auto()
     DISPATCH_WITHDRAWALS = auto()
+    EXPIRE_ORDERS = auto()
     EXPIRE_USSD_REQUESTS = auto()
+    FILL_ORDERS = auto()
+    FIRE_PRICE_ALERTS = auto()
     PAY_MATURED_INVESTMENTS = auto()
     POLL_BANK_DEPOSITS = auto()
     POLL_PAYPAL_CAPTURES = auto()
@@ -21,6 +25,8 @@ class JobName(StrEnum):
     REFRESH_INVENTORY = auto()
     REFRESH_PRICES = auto()
     RELEASE_HELD_REMITTANCES = auto()
+    RUN_CASH_OUTS = auto()
+    RUN_SCHEDULES = auto()
     SCAN_DEPOSITS = auto()
     SEND_OUTBOX_MESSAGES = auto()
     SEND_PUSH_NOTIFICATIONS = auto()

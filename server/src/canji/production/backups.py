@@ -9,6 +9,7 @@ from tempfile import TemporaryDirectory
 from sqlalchemy import make_url
 from sqlalchemy.exc import DatabaseError
 
+from canji.automation.overview.restores import suspend_restored_instructions
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
@@ -48,6 +49,7 @@ def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
                 if violations := check_ledger(database):
                     raise BackupError(f"path={backup_path} fails the ledger check: {violations[0]}")
                 _skip_address_indexes(database)
+                suspend_restored_instructions(database)
                 return hold_unfinished_sends(database, SystemClock().get_time())
         except DatabaseError as error:
             raise BackupError(f"path={backup_path} is not a Canji database: {error.orig}") from None

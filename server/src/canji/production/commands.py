@@ -6,6 +6,7 @@ from pathlib import Path
 
 import typer
 
+from canji.automation.overview.restores import suspend_restored_instructions
 from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
 from canji.core.database import Database
@@ -36,8 +37,9 @@ def restore_database(backup_path: Path) -> None:
 
 @database_app.command("hold-sends")
 def hold_sends() -> None:
-    """Hold unfinished sends for staff after restoring PostgreSQL. Stop every process first."""
+    """Hold sends and standing instructions after restoring PostgreSQL. Stop every process first."""
     with closing(Database(load_settings(DatabaseSettings).database_url)) as database:
+        suspend_restored_instructions(database)
         _print_held_sends(hold_unfinished_sends(database, SystemClock().get_time()))
 
 

@@ -14,6 +14,8 @@ class NotificationCategory(StrEnum):
     """Determines what resource_id names and which screen a tap opens."""
 
     TRANSACTION = auto()
+    INSTRUCTION = auto()
+    PRICE_ALERT = auto()
     REMITTANCE = auto()
     LOAN = auto()
     SUPPORT = auto()

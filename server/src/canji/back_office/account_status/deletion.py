@@ -7,6 +7,12 @@ from sqlmodel import col, exists, select
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import User, UserSnapshot, UserStatus
 from canji.accounts.users.service import require_active_user
+from canji.automation.instructions.service import list_open_instructions
+from canji.automation.orders.models import Order
+from canji.automation.overview.service import (
+    count_recurring_instructions,
+    stop_instructions_for_deletion,
+)
 from canji.back_office.account_status.schemas import (
     DeletionBlocker,
     DeletionCheckResponse,
@@ -32,7 +38,7 @@ UNFINISHED_REMITTANCE_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.REC
 
 
 def check_deletion(uow: UnitOfWork, user: UserSnapshot) -> DeletionCheckResponse:
-    """Return what prevents the deletion of user. Locked funds imply a pending transaction."""
+    """Return what prevents the deletion of user. Locked funds always have a blocker."""
     balances = [
         RemainingBalance(asset_code=balance.asset_code, amount=balance.available)
         for balance in list_balances(uow, user.id)
@@ -43,6 +49,7 @@ def check_deletion(uow: UnitOfWork, user: UserSnapshot) -> DeletionCheckResponse
         balances=balances,
         can_forfeit=_is_forfeitable(uow, balances),
         forfeit_limit_ngn=FORFEIT_LIMIT_NGN,
+        recurring_instruction_count=count_recurring_instructions(uow, user.id),
     )
 
 
@@ -76,6 +83,7 @@ def delete_account(
             details=AdjustmentDetails(reason="forfeit"),
         )
         record_completed_transaction(uow, forfeit)
+    stop_instructions_for_deletion(uow, user)
     user.deleted_at = uow.now
     revoke_sessions(uow, user_id=user.id)
 
@@ -85,6 +93,7 @@ def _list_blockers(uow: UnitOfWork, user: UserSnapshot) -> list[DeletionBlocker]
         DeletionBlocker.FROZEN: user.status is UserStatus.FROZEN,
         DeletionBlocker.ACTIVE_LOAN: find_active_loan(uow, user.id) is not None,
         DeletionBlocker.ACTIVE_INVESTMENT: has_active_investment(uow, user.id),
+        DeletionBlocker.OPEN_ORDER: bool(list_open_instructions(uow, Order, user.id)),
         DeletionBlocker.PENDING_TRANSACTION: _has_row(
             uow,
             col(Transaction.user_id) == user.id,

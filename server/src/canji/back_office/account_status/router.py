@@ -37,7 +37,8 @@ def freeze_account(session: OnboardedSession, dependencies: AppDependencies) -> 
 
 
 @router.get(
-    "/me/deletion-check", tags=[Topic.PROFILE, Topic.TRANSACTIONS, Topic.LOANS, Topic.REMITTANCES]
+    "/me/deletion-check",
+    tags=[Topic.PROFILE, Topic.TRANSACTIONS, Topic.LOANS, Topic.REMITTANCES, Topic.INSTRUCTIONS],
 )
 def check_account_deletion(
     user: CurrentUser, dependencies: AppDependencies

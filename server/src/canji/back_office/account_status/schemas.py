@@ -8,6 +8,7 @@ class DeletionBlocker(StrEnum):
     FROZEN = auto()
     ACTIVE_LOAN = auto()
     ACTIVE_INVESTMENT = auto()
+    OPEN_ORDER = auto()
     PENDING_TRANSACTION = auto()
     PENDING_REMITTANCE = auto()
     OPEN_SUSPENSE_ITEM = auto()
@@ -29,6 +30,8 @@ class DeletionCheckResponse(ApiModel):
     # Whether the balances are together worth less than forfeit_limit_ngn.
     can_forfeit: bool
     forfeit_limit_ngn: DecimalString
+    # The schedules and cash-out rules that the deletion stops.
+    recurring_instruction_count: int
 
 
 class AccountDeletionRequest(ApiModel):

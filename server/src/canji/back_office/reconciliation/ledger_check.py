@@ -6,9 +6,10 @@ from decimal import Decimal
 from itertools import groupby
 from operator import itemgetter
 
-from sqlalchemy import Executable, literal, select, union_all
+from sqlalchemy import Executable, inspect, literal, select, union_all
 from sqlmodel import Session, col
 
+from canji.automation.orders.models import Order, OrderStatus
 from canji.core.database import Database
 from canji.money.ledger.models import USER_ACCOUNTS, Balance, LedgerEntry
 from canji.money.transactions.models import CREDIT_TYPES, Transaction, TransactionStatus
@@ -20,7 +21,7 @@ def check_ledger(database: Database) -> list[str]:
     """Return a description of each violated invariant.
 
     Postings sum to zero per asset, balances equal their entries, no balance is negative, and
-    locked funds equal the pending debits.
+    locked funds equal the pending debits, which include open orders.
     """
     with database.open_snapshot_session() as session:
         return [*_check_postings(session), *_check_balances(session)]
@@ -74,9 +75,15 @@ def _stream_user_totals(session: Session) -> Iterator[tuple[str, dict[str, Decim
         col(Transaction.status) == TransactionStatus.PENDING,
         col(Transaction.type).not_in(CREDIT_TYPES),
     )
+    open_orders = select(
+        col(Order.user_id), col(Order.from_asset), literal("pending_debits"), col(Order.from_amount)
+    ).where(col(Order.status) == OrderStatus.OPEN)
+    # A restore also checks the backup of an earlier release, which has no orders table.
+    has_orders = inspect(session.connection()).has_table(Order.__tablename__)
     query: Executable = union_all(
         *entries,
         pending_debits,
+        *([open_orders] if has_orders else []),
         select(
             col(Balance.user_id),
             col(Balance.asset_code),

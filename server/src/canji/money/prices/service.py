@@ -7,6 +7,7 @@ from sqlmodel import col, select
 
 from canji.core.assets import AssetCode, BaseCurrency
 from canji.core.events import Topic
+from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.history import get_sample_time
 from canji.money.prices.models import Price, PriceSample
@@ -32,6 +33,8 @@ def store_prices(uow: UnitOfWork, values: Mapping[str, Decimal]) -> None:
         else:
             price.unconfirmed_value = value
     uow.publish_topics(None, Topic.PRICES, Topic.PORTFOLIO)
+    uow.enqueue_job(JobName.FILL_ORDERS)
+    uow.enqueue_job(JobName.FIRE_PRICE_ALERTS)
 
 
 def _is_near(value: Decimal, baseline: Decimal | None) -> bool:

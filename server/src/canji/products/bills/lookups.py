@@ -14,7 +14,7 @@ from canji.integrations.billers.protocol import (
     BillProvider,
 )
 from canji.products.bills.rules import PHONE_CATEGORIES, validate_amount
-from canji.products.bills.schemas import BillPaymentRequest
+from canji.products.bills.schemas import BillTerms
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,7 +54,7 @@ def get_customer_name(biller: Biller, account: BillAccount) -> str | None:
     return customer_name
 
 
-def validate_bill(biller: Biller, request: BillPaymentRequest) -> ValidatedBill:
+def validate_bill(biller: Biller, request: BillTerms) -> ValidatedBill:
     """Check request with the biller. The customer's name and a plan's price never come from it.
 
     Raises validation_failed, below_minimum, above_maximum, plan_changed and
@@ -77,9 +77,7 @@ def validate_bill(biller: Biller, request: BillPaymentRequest) -> ValidatedBill:
     )
 
 
-def _get_requested_plan(
-    biller: Biller, provider: BillProvider, request: BillPaymentRequest
-) -> BillPlan:
+def _get_requested_plan(biller: Biller, provider: BillProvider, request: BillTerms) -> BillPlan:
     plans = list_plans(biller, provider)
     plan = next((plan for plan in plans if plan.code == request.plan_code), None)
     price_ngn = plan.price_ngn if plan else None

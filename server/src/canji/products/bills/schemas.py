@@ -31,12 +31,11 @@ class BillAccountRequest(ApiModel):
         )
 
 
-class BillPaymentRequest(BillAccountRequest):
+class BillTerms(BillAccountRequest):
     amount_ngn: PositiveAmount | None = None
     plan_code: Label | None = None
     # The price of plan_code that the user reviewed. Any other current price is refused.
     expected_price_ngn: PositiveAmount | None = None
-    pin: Pin
 
     @model_validator(mode="after")
     def validate_amount_or_plan(self) -> Self:
@@ -46,6 +45,10 @@ class BillPaymentRequest(BillAccountRequest):
         elif self.plan_code is None or self.amount_ngn is not None:
             raise ValueError(f"category={self.category} takes planCode and no amountNgn")
         return self
+
+
+class BillPaymentRequest(BillTerms):
+    pin: Pin
 
 
 class BillAmountBounds(ApiModel):

@@ -16,14 +16,17 @@ class RecipientResponse(ApiModel):
     has_verified_name: bool
 
 
-class TransferRequest(ApiModel):
+class TransferTerms(ApiModel):
     recipient_phone: Phone
     asset_code: AssetCode
     amount: PositiveAmount
     note: Label | None = None
-    pin: Pin
 
     @field_validator("note", mode="before")
     @classmethod
     def discard_blank_note(cls, note: object) -> object:
         return None if isinstance(note, str) and not note.strip() else note
+
+
+class TransferRequest(TransferTerms):
+    pin: Pin

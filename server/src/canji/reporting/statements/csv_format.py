@@ -85,7 +85,7 @@ def _generate_rows(statement: Statement, asset: AssetStatement) -> Iterator[dict
 
 def _describe_entry(entry: LedgerEntry, transaction: Transaction | None) -> str:
     if transaction is None:
-        return "Balance correction"
+        return "Set aside for an order" if entry.amount < 0 else "Released from an order"
     if isinstance(transaction.details, AdjustmentDetails):
         return DESCRIPTION_BY_ADJUSTMENT_REASON[transaction.details.reason]
     description = DESCRIPTION_BY_TYPE[transaction.type]

@@ -100,6 +100,11 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }) {
       subtitle: "Wait for it, or withdraw early",
       onPress: () => navigation.popTo("Tabs", { screen: "Invest" }),
     },
+    open_order: {
+      icon: "trendingDown",
+      title: "An open order",
+      ...contactSupport,
+    },
     pending_transaction: {
       icon: "clock",
       title: "A pending payment",

@@ -11,6 +11,16 @@ const CATEGORY_LABELS: Record<NotificationCategory, CategoryLabels> = {
     label: "Payments",
     description: "Money in, out or returned",
   },
+  instruction: {
+    icon: "calendar",
+    label: "Orders and repeats",
+    description: "When one can’t go through",
+  },
+  price_alert: {
+    icon: "bell",
+    label: "Price alerts",
+    description: "Prices you’re waiting for",
+  },
   remittance: {
     icon: "globe",
     label: "Money from abroad",

@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+def customer(create_customer):
+    return create_customer(kyc_tier=1, NGN="250000", BTC="0.01")
