@@ -1,9 +1,18 @@
 from pydantic import SecretStr
 
+from canji.core.assets import Network
 from canji.core.settings import Settings
 
 API_PORT = 8000
 PREVIEW_URL = "http://localhost:8081"
+EXPLORER_URLS = {
+    Network.BITCOIN: "https://mempool.space/tx/{hash}",
+    Network.ETHEREUM: "https://etherscan.io/tx/{hash}",
+    Network.DASH: "https://blockchair.com/dash/transaction/{hash}",
+    Network.LITECOIN: "https://litecoinspace.org/tx/{hash}",
+    Network.TRON: "https://tronscan.org/#/transaction/{hash}",
+    Network.BSC: "https://bscscan.com/tx/{hash}",
+}
 
 
 def create_dev_settings(
@@ -17,5 +26,6 @@ def create_dev_settings(
         rail_webhook_secret=SecretStr("dev-webhook-secret-not-for-production"),
         passkey_rp_id="localhost",
         passkey_origins=[preview_url],
+        explorer_urls=EXPLORER_URLS,
         support_email="support@canji.example",
     )

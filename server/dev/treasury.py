@@ -9,7 +9,7 @@ from canji.back_office.treasury.expectations import load_expectations
 from canji.back_office.treasury.jobs import refresh_inventory
 from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.back_office.treasury.movements import list_opened_holdings, record_movement
-from canji.core.assets import AssetCode, Network
+from canji.core.assets import ASSETS, AssetCode, Network
 from canji.core.job_queue import JobName
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
@@ -45,7 +45,8 @@ CAPITAL_BY_ASSET = {
 
 def list_asset_holdings(asset_code: AssetCode) -> list[AccountKey]:
     """The first is the one that a simulated deposit arrives in by default."""
-    return [holding for holding in PROVIDER_HOLDINGS if holding.asset_code is asset_code]
+    holdings = [holding for holding in PROVIDER_HOLDINGS if holding.asset_code is asset_code]
+    return sorted(holdings, key=lambda key: key.network is not ASSETS[asset_code].default_network)
 
 
 def get_fake_balance(environment: DevEnvironment, holding: AccountKey) -> FakeBalance:

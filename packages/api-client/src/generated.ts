@@ -399,12 +399,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Authentication", "Profile"],
       }),
+      listNetworks: build.query<ListNetworksApiResponse, ListNetworksApiArg>({
+        query: () => ({ url: `/v1/networks` }),
+        providesTags: ["Addresses"],
+      }),
       getDepositAddress: build.query<
         GetDepositAddressApiResponse,
         GetDepositAddressApiArg
       >({
         query: (queryArg) => ({
           url: `/v1/deposit-addresses/${encodeURIComponent(String(queryArg.assetCode))}`,
+          params: {
+            network: queryArg.network,
+          },
         }),
         providesTags: ["Addresses"],
       }),
@@ -1049,6 +1056,21 @@ const injectedRtkApi = api
         }),
         providesTags: ["AddressBook", "Transactions"],
       }),
+      getSendAvailability: build.query<
+        GetSendAvailabilityApiResponse,
+        GetSendAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/send-availability`,
+          params: {
+            assetCode: queryArg.assetCode,
+            network: queryArg.network,
+            amount: queryArg.amount,
+            address: queryArg.address,
+          },
+        }),
+        providesTags: ["Addresses", "Transactions"],
+      }),
       createSend: build.mutation<CreateSendApiResponse, CreateSendApiArg>({
         query: (queryArg) => ({
           url: `/v1/sends`,
@@ -1524,10 +1546,14 @@ export type VerifyNewPhoneApiResponse =
 export type VerifyNewPhoneApiArg = {
   codeAttempt: CodeAttempt;
 };
+export type ListNetworksApiResponse =
+  /** status 200 Successful Response */ PageAssetNetworkResponse;
+export type ListNetworksApiArg = void;
 export type GetDepositAddressApiResponse =
   /** status 200 Successful Response */ DepositAddressResponse;
 export type GetDepositAddressApiArg = {
   assetCode: AssetCode;
+  network?: Network | null;
 };
 export type GetVirtualAccountApiResponse =
   /** status 200 Successful Response */ VirtualAccountDetails;
@@ -1862,6 +1888,14 @@ export type ParseAddressApiResponse =
 export type ParseAddressApiArg = {
   addressParseRequest: AddressParseRequest;
 };
+export type GetSendAvailabilityApiResponse =
+  /** status 200 Successful Response */ SendAvailabilityResponse;
+export type GetSendAvailabilityApiArg = {
+  assetCode: AssetCode;
+  network: Network;
+  amount: string;
+  address?: string | null;
+};
 export type CreateSendApiResponse =
   /** status 200 Successful Response */ TransactionResponse;
 export type CreateSendApiArg = {
@@ -2007,7 +2041,8 @@ export type GetDailyLimitApiArg = void;
 export type BaseCurrency = "NGN" | "USD" | "GBP" | "EUR" | "GHS" | "KES";
 export type AssetCode = "NGN" | "USD" | "BTC" | "ETH" | "USDT" | "DASH" | "LTC";
 export type AssetKind = "crypto" | "fiat";
-export type Network = "bitcoin" | "ethereum" | "dash" | "litecoin";
+export type Network =
+  "bitcoin" | "ethereum" | "dash" | "litecoin" | "tron" | "bsc";
 export type AssetResponse = {
   name: string;
   kind: AssetKind;
@@ -2076,6 +2111,7 @@ export type ErrorCode =
   | "insufficient_funds"
   | "loan_not_eligible"
   | "order_already_triggered"
+  | "network_unavailable"
   | "own_address"
   | "own_phone"
   | "pin_too_simple"
@@ -2099,6 +2135,7 @@ export type ErrorDetails = {
   retryAfterSeconds?: number | null;
   field?: string | null;
   reason?: string | null;
+  networks?: Network[] | null;
 };
 export type ErrorResponse = {
   code: ErrorCode;
@@ -2154,6 +2191,7 @@ export type ChainDetails = {
   address: string;
   confirmationCount: number | null;
   requiredConfirmationCount: number | null;
+  isFrozen: boolean;
 };
 export type FundingDetails = {
   kind: "funding";
@@ -2313,6 +2351,7 @@ export type TransactionResponse = {
   createdAt: string;
   updatedAt: string;
   timeline: TimelineEvent[];
+  explorerUrl: string | null;
 };
 export type NotificationCategory =
   | "transaction"
@@ -2599,6 +2638,23 @@ export type CodeAttempt = {
 export type PhoneChangeRequest = {
   pin: string;
   phone: string;
+};
+export type TokenStandard = "BEP-20" | "ERC-20" | "TRC-20";
+export type AssetNetworkResponse = {
+  assetCode: AssetCode;
+  network: Network;
+  name: string;
+  tokenStandard: TokenStandard | null;
+  contractAddress: string | null;
+  decimals: number;
+  minimumSend: string;
+  depositConfirmations: number | null;
+  arrivalMinutes: number;
+  enabled: boolean;
+};
+export type PageAssetNetworkResponse = {
+  items: AssetNetworkResponse[];
+  nextCursor: string | null;
 };
 export type DepositAddressResponse = {
   assetCode: AssetCode;
@@ -3197,6 +3253,8 @@ export type RepeatablePaymentResponse = {
     | null;
 };
 export type ParsedAddressResponse = {
+  network: Network | null;
+  networks: Network[];
   address: string;
   amount: string | null;
   hasChecksum: boolean;
@@ -3208,8 +3266,13 @@ export type ParsedAddressResponse = {
 };
 export type AddressParseRequest = {
   assetCode: AssetCode;
-  network: Network;
+  network?: Network | null;
   addressOrUri: string;
+};
+export type SendAvailabilityResponse = {
+  canSend: boolean;
+  isDelayed: boolean;
+  alternativeNetworks: Network[];
 };
 export type SendRequest = {
   assetCode: AssetCode;
@@ -3417,6 +3480,8 @@ export const {
   useStartPhoneChangeMutation,
   useSendNewPhoneCodeMutation,
   useVerifyNewPhoneMutation,
+  useListNetworksQuery,
+  useLazyListNetworksQuery,
   useGetDepositAddressQuery,
   useLazyGetDepositAddressQuery,
   useGetVirtualAccountQuery,
@@ -3515,6 +3580,8 @@ export const {
   useLazyGetRepeatablePaymentQuery,
   useParseAddressQuery,
   useLazyParseAddressQuery,
+  useGetSendAvailabilityQuery,
+  useLazyGetSendAvailabilityQuery,
   useCreateSendMutation,
   useListSessionsQuery,
   useLazyListSessionsQuery,

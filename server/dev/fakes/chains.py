@@ -11,18 +11,25 @@ from eth_utils.address import to_checksum_address
 
 from canji.coins.addresses.formats import BASE58_VERSIONS, Chain
 from canji.core.assets import (
-    ASSETS,
-    NATIVE_ASSET_BY_NETWORK,
     AssetCode,
     ChainType,
     LedgerAssetCode,
     Network,
-    get_network,
+    get_default_network,
 )
+from canji.core.networks import (
+    ASSET_NETWORKS,
+    EVM_CHAIN_IDS,
+    NETWORKS,
+    AssetNetwork,
+    list_held_asset_codes,
+)
+from canji.core.tron_addresses import encode_tron_address
 from canji.integrations.chains.protocol import (
     AddressFilter,
     ChainBalance,
     ChainDeposit,
+    ChainPayment,
     DepositScan,
     DepositState,
     SendState,
@@ -33,16 +40,18 @@ from canji.integrations.provider import ProviderStatus
 from dev.fakes.balance import FakeBalance
 from dev.fakes.context import FakeContext
 from dev.fakes.rail import RailName
-from dev.fakes.state_store import Collection
+from dev.fakes.state_store import Collection, StateStore
 
-# Ethereum finalizes a block after two epochs of 32 slots.
-FINALIZED_CONFIRMATION_COUNT = 64
+# The usual depth of the newest finalized block.
+FINALIZED_CONFIRMATION_COUNTS = {Network.ETHEREUM: 64, Network.BSC: 3, Network.TRON: 19}
 
 NETWORK_FEES = {
     Network.BITCOIN: Decimal("0.0000141"),
     Network.ETHEREUM: Decimal("0.000042"),
     Network.DASH: Decimal("0.00000226"),
     Network.LITECOIN: Decimal("0.0000141"),
+    Network.TRON: Decimal("6.7735"),
+    Network.BSC: Decimal("0.0000035"),
 }
 
 SEND_STATE_BY_STATUS = {
@@ -58,10 +67,12 @@ class FakeSend:
     network: Network
     asset_code: AssetCode
     amount: Decimal
+    address: str
 
 
-def get_final_confirmation_count(asset_code: AssetCode) -> int:
-    return ASSETS[asset_code].deposit_confirmations or FINALIZED_CONFIRMATION_COUNT
+def get_final_confirmation_count(deposit: ChainDeposit) -> int:
+    asset = ASSET_NETWORKS[deposit.asset_code, deposit.network]
+    return asset.deposit_confirmations or FINALIZED_CONFIRMATION_COUNTS[deposit.network]
 
 
 class FakeChainGateway:
@@ -72,6 +83,9 @@ class FakeChainGateway:
         self._lock = context.store.lock
         self._store = context.store
         self._sends = Collection(context.store, "chain_sends", FakeSend)
+        self._references_by_hash = Collection(context.store, "chain_send_references", str)
+        self._clock = context.clock
+        _add_deposit_networks(context.store)
         self._rail.status_listeners.append(self._debit_final_send)
         self.deposits = Collection(context.store, "chain_deposits", ChainDeposit)
         # Each network logs the key of every deposit that changes. A cursor is a log length.
@@ -81,7 +95,9 @@ class FakeChainGateway:
     def create_deposit_address(self, network: Network, index: int) -> str:
         key_hash = secrets.token_bytes(20)
         match network:
-            case Network.ETHEREUM:
+            case Network.TRON:
+                return encode_tron_address(key_hash)
+            case Network.ETHEREUM | Network.BSC:
                 return to_checksum_address(key_hash)
             case Network.DASH:
                 version, _ = BASE58_VERSIONS[Chain(network, ChainType.MAIN)]
@@ -105,52 +121,66 @@ class FakeChainGateway:
         ]
         addresses = set(filter_addresses([deposit.address for deposit in deposits]))
         return DepositScan(
-            [deposit for deposit in deposits if deposit.address in addresses], str(log_length)
+            [deposit for deposit in deposits if deposit.address in addresses],
+            str(log_length),
+            self._clock.get_time(),
         )
 
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         self._rail.require_availability()
         return self.deposits.find_value(deposit.key) or replace(deposit, state=DepositState.DROPPED)
 
-    def sign_send(
-        self, *, reference: str, asset_code: AssetCode, address: str, amount: Decimal
-    ) -> SignedTransaction:
-        network = get_network(asset_code)
-        self._sends.set_value(reference, FakeSend(network, asset_code, amount))
-        return SignedTransaction(network, _generate_hash(network), payload=reference.encode())
+    def sign_send(self, *, reference: str, payment: ChainPayment) -> SignedTransaction:
+        network = payment.asset.network
+        transaction_hash = _generate_hash(network)
+        self._sends.set_value(reference, _build_send(payment))
+        self._references_by_hash.set_value(transaction_hash, reference)
+        return SignedTransaction(network, transaction_hash, payload=reference.encode())
 
-    def sign_sweep(self, asset_code: AssetCode, index: int) -> SignedTransaction | None:
+    def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
         """The fake's hot wallet holds every deposit already, as a Bitcoin Core wallet does."""
         return None
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
         self._rail.submit_operation(transaction.payload.decode())
 
-    def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
+    def query_transaction(
+        self, transaction: SignedTransaction, rival_hashes: Iterable[str] = ()
+    ) -> SendStatus:
         state = SEND_STATE_BY_STATUS[self._rail.query_operation(transaction.payload.decode())]
         if state in (SendState.CONFIRMED, SendState.REVERTED):
             return SendStatus(state, NETWORK_FEES[transaction.network])
         return SendStatus(state)
 
+    def find_payment_fee(self, payment: ChainPayment, transaction_hash: str) -> Decimal | None:
+        reference = self._references_by_hash.find_value(transaction_hash) or ""
+        is_paid = self._rail.query_operation(reference) is ProviderStatus.SUCCEEDED
+        is_match = self._sends.find_value(reference) == _build_send(payment)
+        return NETWORK_FEES[payment.asset.network] if is_paid and is_match else None
+
     def fetch_balances(
         self, network: Network, deposit_addresses: Iterable[str]
-    ) -> dict[AssetCode, ChainBalance]:
+    ) -> dict[LedgerAssetCode, ChainBalance]:
+        amounts = self.fetch_spendable_amounts(network)
+        return {code: ChainBalance(amount) for code, amount in amounts.items()}
+
+    def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
         self._rail.require_reply()
-        return {
-            asset.code: ChainBalance(self.get_balance(network, asset.code).get_amount())
-            for asset in ASSETS.values()
-            if asset.network is network
-        }
+        codes = list_held_asset_codes(network)
+        return {code: self.get_balance(network, code).get_amount() for code in codes}
 
     def get_balance(self, network: Network, asset_code: LedgerAssetCode) -> FakeBalance:
         return FakeBalance(self._store, f"{network}:{asset_code}")
 
-    def create_deposit(self, asset_code: AssetCode, address: str, amount: Decimal) -> ChainDeposit:
+    def create_deposit(
+        self, asset_code: AssetCode, network: Network, address: str, amount: Decimal
+    ) -> ChainDeposit:
         """Put a payment to address in the mempool."""
-        transaction_hash = _generate_hash(get_network(asset_code))
+        transaction_hash = _generate_hash(network)
         deposit = ChainDeposit(
             key=transaction_hash,
             asset_code=asset_code,
+            network=network,
             address=address,
             amount=amount,
             transaction_hash=transaction_hash,
@@ -160,7 +190,7 @@ class FakeChainGateway:
         return self._store_deposit(deposit)
 
     def mine_deposit(self, deposit: ChainDeposit, confirmation_count: int) -> ChainDeposit:
-        is_final = confirmation_count >= get_final_confirmation_count(deposit.asset_code)
+        is_final = confirmation_count >= get_final_confirmation_count(deposit)
         state = DepositState.FINAL if is_final else DepositState.PENDING
         return self._store_deposit(
             replace(deposit, confirmation_count=confirmation_count, state=state)
@@ -177,13 +207,13 @@ class FakeChainGateway:
         send = self._sends.find_value(reference)
         if send is None or status in (previous_status, ProviderStatus.PENDING):
             return
-        fee_balance = self.get_balance(send.network, NATIVE_ASSET_BY_NETWORK[send.network])
+        fee_balance = self.get_balance(send.network, NETWORKS[send.network].fee_asset_code)
         fee_balance.add_amount(-NETWORK_FEES[send.network])
         if status is ProviderStatus.SUCCEEDED:
             self.get_balance(send.network, send.asset_code).add_amount(-send.amount)
 
     def _store_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
-        network = get_network(deposit.asset_code)
+        network = deposit.network
         with self._lock:
             log_length = self._log_lengths.find_value(network) or 0
             previous = self.deposits.find_value(deposit.key)
@@ -196,6 +226,23 @@ class FakeChainGateway:
         return deposit
 
 
+def _build_send(payment: ChainPayment) -> FakeSend:
+    return FakeSend(
+        payment.asset.network, payment.asset.asset_code, payment.amount, payment.address
+    )
+
+
+def _add_deposit_networks(store: StateStore) -> None:
+    """Upgrade the state file of release 1.1.0, whose deposits name no network."""
+    for asset_code, _ in ASSET_NETWORKS:
+        store.execute_sql(
+            "UPDATE records SET value = json_insert(CAST(value AS TEXT), '$.network', ?) "
+            "WHERE name = 'chain_deposits' AND CAST(value AS TEXT) ->> 'asset_code' = ?",
+            get_default_network(asset_code),
+            asset_code,
+        )
+
+
 def _generate_hash(network: Network) -> str:
-    prefix = "0x" if network is Network.ETHEREUM else ""
+    prefix = "0x" if network in EVM_CHAIN_IDS else ""
     return prefix + secrets.token_hex(32)

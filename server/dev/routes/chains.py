@@ -8,7 +8,7 @@ from pydantic import Field
 from canji.coins.deposits.addresses import assign_deposit_address
 from canji.coins.deposits.jobs import scan_deposits
 from canji.coins.deposits.service import record_deposit
-from canji.core.assets import AssetCode, get_network
+from canji.core.assets import AssetCode, Network, get_default_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.schemas import ApiModel, PositiveAmount
@@ -23,6 +23,7 @@ class ChainDepositRequest(ApiModel):
     user_id: UUID
     asset_code: AssetCode
     amount: PositiveAmount
+    network: Network | None = None
 
 
 class ConfirmationUpdate(ApiModel):
@@ -38,7 +39,9 @@ class ChainDepositResponse(ConfirmationUpdate):
 def create_unconfirmed_deposit(
     body: ChainDepositRequest, environment: AppEnvironment
 ) -> ChainDepositResponse:
-    deposit = _pay_deposit_address(environment, body.user_id, body.asset_code, body.amount)
+    deposit = _pay_deposit_address(
+        environment, body.user_id, body.asset_code, body.amount, body.network
+    )
     return _scan_deposit(environment, deposit)
 
 
@@ -59,23 +62,33 @@ def drop_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDep
 
 
 def simulate_confirmed_deposit(
-    environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
+    environment: DevEnvironment,
+    user_id: UUID,
+    asset_code: AssetCode,
+    amount: Decimal,
+    network: Network | None = None,
 ) -> None:
     """Mine a deposit and credit it without a scan, so that the rail's mode does not matter."""
-    deposit = environment.chain_gateway.mine_deposit(
-        _pay_deposit_address(environment, user_id, asset_code, amount),
-        get_final_confirmation_count(asset_code),
-    )
+    deposit = _pay_deposit_address(environment, user_id, asset_code, amount, network)
+    deposit = environment.chain_gateway.mine_deposit(deposit, get_final_confirmation_count(deposit))
     with environment.dependencies.begin_write() as uow:
         record_deposit(uow, deposit)
 
 
 def _pay_deposit_address(
-    environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
+    environment: DevEnvironment,
+    user_id: UUID,
+    asset_code: AssetCode,
+    amount: Decimal,
+    network: Network | None,
 ) -> ChainDeposit:
     amount = validate_precision(amount, asset_code)
-    row = assign_deposit_address(environment.dependencies, user_id, get_network(asset_code))
-    return environment.chain_gateway.create_deposit(asset_code, row.get_address(), amount)
+    settings = environment.dependencies.settings
+    asset = settings.get_asset_network(asset_code, network or get_default_network(asset_code))
+    row = assign_deposit_address(environment.dependencies, user_id, asset.network)
+    return environment.chain_gateway.create_deposit(
+        asset_code, asset.network, row.get_address(), amount
+    )
 
 
 def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str) -> ChainDeposit:
@@ -88,5 +101,5 @@ def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str)
 
 
 def _scan_deposit(environment: DevEnvironment, deposit: ChainDeposit) -> ChainDepositResponse:
-    scan_deposits(environment.dependencies)
+    scan_deposits(environment.dependencies, deposit.network)
     return ChainDepositResponse.model_validate(deposit)

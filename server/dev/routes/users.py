@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter
 from pydantic import Field
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.core.schemas import ApiModel, Label, PositiveAmount
 from dev.customers import DEFAULT_LEGAL_NAME, create_access_token, create_customer
 from dev.environment import AppEnvironment, DevEnvironment
@@ -38,6 +38,8 @@ class DepositRequest(ApiModel):
     user_id: UUID
     asset_code: AssetCode
     amount: PositiveAmount
+    # For a coin. Without it, USDT arrives on Ethereum.
+    network: Network | None = None
 
 
 @router.post("/users")
@@ -61,12 +63,16 @@ def create_token(user_id: UUID, environment: AppEnvironment) -> TokenResponse:
 
 @router.post("/deposits")
 def create_deposit(body: DepositRequest, environment: AppEnvironment) -> DepositRequest:
-    simulate_deposit(environment, body.user_id, body.asset_code, body.amount)
+    simulate_deposit(environment, body.user_id, body.asset_code, body.amount, body.network)
     return body
 
 
 def simulate_deposit(
-    environment: DevEnvironment, user_id: UUID, asset_code: AssetCode, amount: Decimal
+    environment: DevEnvironment,
+    user_id: UUID,
+    asset_code: AssetCode,
+    amount: Decimal,
+    network: Network | None = None,
 ) -> None:
     """Credit amount through the rail that carries asset_code."""
     match asset_code:
@@ -75,4 +81,4 @@ def simulate_deposit(
         case AssetCode.USD:
             simulate_dollar_deposit(environment, user_id, amount)
         case _:
-            simulate_confirmed_deposit(environment, user_id, asset_code, amount)
+            simulate_confirmed_deposit(environment, user_id, asset_code, amount, network)

@@ -6,7 +6,7 @@ from canji.accounts.users.service import lock_user, lock_users
 from canji.coins.address_book.service import create_entry
 from canji.coins.deposits.destinations import resolve_destination
 from canji.coins.sends.service import create_send
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.products.transfers.service import create_transfer
 from dev.customers import create_customer
 from dev.environment import DevEnvironment
@@ -31,9 +31,17 @@ def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
     send_coins = partial(_save_and_pay_address, environment, user_id)
     transfer_naira = partial(_transfer_naira, environment)
     return [
-        SeedStep(41.3, partial(send_coins, "My Ledger", BITCOIN_ADDRESS, AssetCode.BTC, "0.0006")),
+        SeedStep(
+            41.3,
+            partial(
+                send_coins, "My Ledger", BITCOIN_ADDRESS, AssetCode.BTC, Network.BITCOIN, "0.0006"
+            ),
+        ),
         SeedStep(27.8, partial(deposit_coins, AssetCode.USDT, Decimal(180))),
-        SeedStep(22.4, partial(send_coins, "Emeka", ETHEREUM_ADDRESS, AssetCode.USDT, "45")),
+        SeedStep(
+            22.4,
+            partial(send_coins, "Emeka", ETHEREUM_ADDRESS, AssetCode.USDT, Network.ETHEREUM, "45"),
+        ),
         SeedStep(12.2, partial(transfer_naira, user_id, funke_id, "25000", "Aso ebi")),
         SeedStep(8.9, partial(transfer_naira, user_id, chidi_id, "12000", "Fuel for the gen")),
         SeedStep(2.7, partial(transfer_naira, funke_id, user_id, "7500", "My half of lunch")),
@@ -46,11 +54,21 @@ def _save_and_pay_address(
     label: str,
     address: str,
     asset_code: AssetCode,
+    network: Network,
     amount: str,
 ) -> None:
     with environment.dependencies.begin_write() as uow:
-        create_entry(uow, user_id=user_id, label=label, asset_code=asset_code, address_text=address)
-        destination = resolve_destination(uow, user_id=user_id, asset_code=asset_code, text=address)
+        create_entry(
+            uow,
+            user_id=user_id,
+            label=label,
+            asset_code=asset_code,
+            network=network,
+            address_text=address,
+        )
+        destination = resolve_destination(
+            uow, user_id=user_id, asset_code=asset_code, network=network, text=address
+        )
         create_send(
             uow,
             lock_user(uow, user_id),

@@ -18,7 +18,7 @@ from canji.back_office.staff.service import lock_staff_member
 from canji.back_office.support.service import create_ticket
 from canji.coins.deposits.destinations import resolve_destination
 from canji.coins.sends.service import create_send
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, get_default_network
 from canji.integrations.identity.protocol import IdentityClaim, IdNumberType
 from canji.integrations.paypal.protocol import DisputeStatus
 from canji.money.identity.documents import submit_document
@@ -110,7 +110,11 @@ class OtherCustomer:
         simulate_deposit(self._environment, self._id, asset_code, Decimal(amount))
         with self._dependencies.begin_write() as uow:
             destination = resolve_destination(
-                uow, user_id=self._id, asset_code=asset_code, text=BITCOIN_ADDRESS
+                uow,
+                user_id=self._id,
+                asset_code=asset_code,
+                network=get_default_network(asset_code),
+                text=BITCOIN_ADDRESS,
             )
             user = lock_user(uow, self._id)
             create_send(

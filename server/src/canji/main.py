@@ -25,7 +25,7 @@ def create_production_app() -> ASGIApp:
     dependencies = create_dependencies(
         settings,
         celery_app=create_celery_app(settings.get_redis_url()),
-        ethereum_keys=load_public_keys(settings),
+        chain_keys=load_public_keys(settings),
         resources=resources,
     )
 

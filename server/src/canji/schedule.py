@@ -8,6 +8,7 @@ import logging
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 
 from canji.accounts.notifications.jobs import send_push_notifications
 from canji.accounts.outbox.jobs import send_outbox_messages
@@ -18,9 +19,10 @@ from canji.automation.schedules.jobs import check_schedule_funds, run_schedules
 from canji.back_office.pruning import prune_expired_rows
 from canji.back_office.reconciliation.jobs import reconcile_ledger
 from canji.back_office.treasury.jobs import reconcile_holdings, refresh_inventory
-from canji.coins.deposits.jobs import scan_deposits, sweep_deposits
-from canji.coins.sends.jobs import dispatch_sends
-from canji.core.job_queue import JobName
+from canji.coins.deposits.jobs import scan_deposits
+from canji.coins.sends.jobs import dispatch_transactions
+from canji.core.assets import Network
+from canji.core.job_queue import JobName, get_dispatch_job_name, get_scan_job_name
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
 from canji.money.prices.jobs import refresh_prices
@@ -48,13 +50,22 @@ class Job:
 JOBS = {
     JobName.REFRESH_PRICES: Job(refresh_prices, timedelta(seconds=60)),
     JobName.DISPATCH_WITHDRAWALS: Job(dispatch_withdrawals, timedelta(seconds=5)),
-    JobName.DISPATCH_SENDS: Job(dispatch_sends, timedelta(seconds=5)),
     JobName.DISPATCH_TRANSFERS: Job(dispatch_transfers, timedelta(seconds=5)),
     JobName.DISPATCH_BILL_PAYMENTS: Job(dispatch_bill_payments, timedelta(seconds=5)),
     JobName.RECHECK_WITHDRAWALS: Job(recheck_withdrawals, timedelta(minutes=5)),
     JobName.RECHECK_BILL_PAYMENTS: Job(recheck_bill_payments, timedelta(minutes=5)),
-    JobName.SCAN_DEPOSITS: Job(scan_deposits, timedelta(seconds=15)),
-    JobName.SWEEP_DEPOSITS: Job(sweep_deposits, timedelta(minutes=10)),
+    **{
+        get_scan_job_name(network): Job(
+            partial(scan_deposits, network=network), timedelta(seconds=15)
+        )
+        for network in Network
+    },
+    **{
+        get_dispatch_job_name(network): Job(
+            partial(dispatch_transactions, network=network), timedelta(seconds=5)
+        )
+        for network in Network
+    },
     JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),
     JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
     JobName.POLL_PAYPAL_ORDERS: Job(poll_paypal_orders, timedelta(seconds=60)),

@@ -31,7 +31,7 @@ def create_worker_app() -> Celery:
     )
     resources = ExitStack()
     dependencies = create_dependencies(
-        settings, celery_app=app, ethereum_keys=load_signing_keys(settings), resources=resources
+        settings, celery_app=app, chain_keys=load_signing_keys(settings), resources=resources
     )
     redis = Redis.from_url(settings.get_redis_url(), socket_timeout=REDIS_TIMEOUT_SECONDS)
     register_tasks(app, dependencies, resources.enter_context(redis))

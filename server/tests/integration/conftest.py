@@ -1,8 +1,9 @@
 import pytest
 
 from canji.core.assets import AssetCode
-from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
+from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.chains.ethereum.wallet import EthereumWallet
+from canji.integrations.chains.keys import HOT_WALLET_PATH
 from tests.integration.harness.ethereum import run_anvil_node
 from tests.integration.harness.litecoin import run_litecoin_node
 
@@ -21,7 +22,7 @@ def anvil(tmp_path_factory):
 
 @pytest.fixture
 def ethereum_keys(tmp_path):
-    create_key_file(tmp_path / "ethereum.key")
+    EthereumKeys.create_key_file(tmp_path / "ethereum.key")
     return EthereumKeys.load_signing_key(tmp_path / "ethereum.key")
 
 

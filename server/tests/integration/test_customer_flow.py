@@ -11,7 +11,8 @@ from eth_account import Account
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.assets import AssetCode
 from canji.core.database import Database
-from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
+from canji.integrations.chains.ethereum.keys import EthereumKeys
+from canji.integrations.chains.keys import HOT_WALLET_PATH
 from tests.integration.harness.customers import (
     request_withdrawal,
     sign_up_customer,
@@ -34,7 +35,7 @@ def directory(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def key_path(directory):
-    create_key_file(directory / "ethereum.key")
+    EthereumKeys.create_key_file(directory / "ethereum.key")
     return directory / "ethereum.key"
 
 

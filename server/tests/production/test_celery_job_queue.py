@@ -16,8 +16,8 @@ def test_unsent_request_covers_later_requests_for_same_job():
     job_queue = CeleryJobQueue(SimpleNamespace(send_task=send_task))
     job_queue.enqueue_job(JobName.REFRESH_PRICES)
     for _ in range(100):
-        job_queue.enqueue_job(JobName.DISPATCH_SENDS)
+        job_queue.enqueue_job(JobName.DISPATCH_TRON)
     is_unblocked.set()
     job_queue.close()
 
-    assert sent_names == ["refresh_prices", "dispatch_sends"]
+    assert sent_names == ["refresh_prices", "dispatch_tron"]

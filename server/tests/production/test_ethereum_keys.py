@@ -4,13 +4,14 @@ from eth_account import Account
 from eth_account.hdaccount import seed_from_mnemonic
 from typer.testing import CliRunner
 
-from canji.integrations.chains.ethereum.keys import ACCOUNT_PATH, EthereumKeys, get_deposit_path
+from canji.integrations.chains.ethereum.keys import EthereumKeys
+from canji.integrations.chains.keys import get_deposit_path
 from canji.production.commands import ethereum_app
 
 # The published mnemonic of Hardhat's and anvil's development accounts.
 TEST_MNEMONIC = "test test test test test test test test test test test junk"
 TEST_XPRV = bip32.derive(
-    bip32.rootxprv_from_seed(seed_from_mnemonic(TEST_MNEMONIC, "")), ACCOUNT_PATH
+    bip32.rootxprv_from_seed(seed_from_mnemonic(TEST_MNEMONIC, "")), EthereumKeys.ACCOUNT_PATH
 )
 
 

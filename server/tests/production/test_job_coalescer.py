@@ -15,7 +15,7 @@ def test_requests_during_run_cause_one_more_run():
         events.append("end")
 
     coalescer = JobCoalescer(run_job)
-    coalescer.request_run(JobName.DISPATCH_SENDS)
+    coalescer.request_run(JobName.DISPATCH_TRON)
 
     assert events == ["start", "end", "start", "end"]
 
@@ -28,4 +28,4 @@ def test_failed_job_can_run_again():
 
     for _ in range(2):
         with pytest.raises(RuntimeError):
-            coalescer.request_run(JobName.DISPATCH_SENDS)
+            coalescer.request_run(JobName.DISPATCH_TRON)

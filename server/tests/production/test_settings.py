@@ -3,7 +3,7 @@ import re
 import pytest
 
 from canji.core.settings import load_settings
-from canji.integrations.chains.ethereum.keys import EthereumKeys, create_key_file
+from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.production.chains import load_signing_keys
 from canji.production.settings import WorkerSettings
 from dev.schema import SERVER_DIRECTORY
@@ -30,7 +30,7 @@ def load_env_file(tmp_path, monkeypatch):
 
 @pytest.fixture
 def key_path(tmp_path):
-    create_key_file(tmp_path / "ethereum.key")
+    EthereumKeys.create_key_file(tmp_path / "ethereum.key")
     return tmp_path / "ethereum.key"
 
 
@@ -86,7 +86,7 @@ def test_private_key_is_refused_as_xpub(load_env_file, ethereum_settings, key_pa
 def test_worker_requires_private_key_of_xpub(
     load_env_file, ethereum_settings, tmp_path, file_name, expected_message
 ):
-    create_key_file(tmp_path / "other.key")
+    EthereumKeys.create_key_file(tmp_path / "other.key")
     settings = load_env_file(**ethereum_settings, ETHEREUM_KEY_FILE=file_name)
 
     with pytest.raises(SystemExit, match=expected_message):

@@ -91,7 +91,7 @@ def test_activity_rows_equal_their_receipts(customer):
     receipts = [customer.get_transaction(row["id"]) for row in rows]
 
     assert len(rows) == 23
-    assert [{**row, "timeline": ANY} for row in rows] == receipts
+    assert [{**row, "timeline": ANY, "explorerUrl": ANY} for row in rows] == receipts
 
 
 def test_stored_pin_authorizes_payment(customer):

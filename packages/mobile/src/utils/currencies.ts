@@ -43,6 +43,8 @@ export const NETWORK_NAMES: Record<Network, string> = {
   ethereum: "Ethereum",
   dash: "Dash",
   litecoin: "Litecoin",
+  tron: "Tron",
+  bsc: "BNB Smart Chain",
 };
 
 /** An asset that only a newer server knows is named by its code. */

@@ -69,6 +69,8 @@ const MESSAGES: Record<
   loan_already_active: "You can have one loan at a time.",
   loan_not_eligible: "You can’t take this loan right now.",
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
+  network_unavailable:
+    "That network isn’t available right now. Choose another.",
   not_found: "We couldn’t find that. It may have been removed.",
   onboarding_incomplete: "Finish setting up your account first.",
   order_already_triggered: "The price is already there.",

@@ -8,10 +8,18 @@
     <button>Send unconfirmed</button>
     <output></output>
   </form>
+  <form data-method="POST" data-path="/dev/chain-deposits" data-reload>
+    {{ customer_field(customers) }}
+    <input type="hidden" name="assetCode" value="USDT" />
+    {{ select_field("Tether on", "network", ["tron", "bsc", "ethereum"]) }}
+    <label>Amount <input name="amount" value="100" inputmode="decimal" /></label>
+    <button>Send Tether</button>
+    <output></output>
+  </form>
   {% for deposit in environment.chain_gateway.deposits.list_values() if deposit.state != "final" %}
-  <p>{{ "{:f}".format(deposit.amount.normalize()) }} {{ deposit.asset_code }} to {{ deposit.address[:12] }}…: {{ deposit.state }}</p>
+  <p>{{ "{:f}".format(deposit.amount.normalize()) }} {{ deposit.asset_code }} on {{ deposit.network }} to {{ deposit.address[:12] }}…: {{ deposit.state }}</p>
   <form data-method="PUT" data-path="/dev/chain-deposits/{{ deposit.transaction_hash }}/confirmations" data-reload>
-    <label>Confirmations (64 finalize Ethereum) <input name="confirmationCount" value="{{ deposit.confirmation_count + 1 }}" inputmode="numeric" /></label>
+    <label>Confirmations (64 finalize Ethereum, 19 Tron, 3 BSC) <input name="confirmationCount" value="{{ deposit.confirmation_count + 1 }}" inputmode="numeric" /></label>
     <button>Mine</button>
     <output></output>
   </form>

@@ -1,7 +1,6 @@
 """The assets that a wallet can hold and the currencies that it can be valued in."""
 
 from dataclasses import dataclass
-from decimal import Decimal
 from enum import StrEnum, auto
 
 from canji.core.errors import ApiError, ErrorCode
@@ -54,6 +53,8 @@ class Network(StrEnum):
     ETHEREUM = auto()
     DASH = auto()
     LITECOIN = auto()
+    TRON = auto()
+    BSC = auto()
 
 
 class ChainType(StrEnum):
@@ -71,14 +72,12 @@ class AssetDefinition:
     code: AssetCode
     name: str
     decimals: int
-    network: Network | None = None
-    minimum_send: Decimal | None = None
-    # None for fiat, and for networks where a deposit waits for a finalized block.
-    deposit_confirmations: int | None = None
+    # For a request that names no network. None for fiat. core/networks.py lists every network.
+    default_network: Network | None = None
 
     @property
     def kind(self) -> AssetKind:
-        return AssetKind.FIAT if self.network is None else AssetKind.CRYPTO
+        return AssetKind.FIAT if self.default_network is None else AssetKind.CRYPTO
 
 
 FIAT_DECIMALS = 2
@@ -90,25 +89,13 @@ ASSETS = {
     for asset in (
         AssetDefinition(AssetCode.NGN, "Naira", FIAT_DECIMALS),
         AssetDefinition(AssetCode.USD, "US Dollar", FIAT_DECIMALS),
-        AssetDefinition(AssetCode.BTC, "Bitcoin", 8, Network.BITCOIN, Decimal("0.0002"), 3),
-        AssetDefinition(AssetCode.ETH, "Ethereum", 18, Network.ETHEREUM, Decimal("0.005")),
-        AssetDefinition(AssetCode.USDT, "Tether", 6, Network.ETHEREUM, Decimal(20)),
-        AssetDefinition(AssetCode.DASH, "Dash", 8, Network.DASH, Decimal("0.1"), 6),
-        AssetDefinition(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN, Decimal("0.05"), 6),
+        AssetDefinition(AssetCode.BTC, "Bitcoin", 8, Network.BITCOIN),
+        AssetDefinition(AssetCode.ETH, "Ethereum", 18, Network.ETHEREUM),
+        AssetDefinition(AssetCode.USDT, "Tether", 6, Network.ETHEREUM),
+        AssetDefinition(AssetCode.DASH, "Dash", 8, Network.DASH),
+        AssetDefinition(AssetCode.LTC, "Litecoin", 8, Network.LITECOIN),
     )
 }
-
-# The asset in which each network charges its fees.
-NATIVE_ASSET_BY_NETWORK = {
-    Network.BITCOIN: AssetCode.BTC,
-    Network.ETHEREUM: AssetCode.ETH,
-    Network.DASH: AssetCode.DASH,
-    Network.LITECOIN: AssetCode.LTC,
-}
-
-# Mainnet, Sepolia and a local development node.
-ETHEREUM_CHAIN_IDS = {ChainType.MAIN: 1, ChainType.TEST: 11155111, ChainType.REGTEST: 31337}
-MAINNET_USDT_CONTRACT = "0xdAC17F958D2ee523a2206206994597C13D831ec7"
 
 
 def is_fiat(code: str) -> bool:
@@ -121,9 +108,9 @@ def get_decimals(code: UnitCode) -> int:
     return FEE_ASSET_DECIMALS.get(code) or ASSETS[AssetCode(code)].decimals
 
 
-def get_network(asset_code: AssetCode) -> Network:
+def get_default_network(asset_code: AssetCode) -> Network:
     """Raises validation_failed for a fiat asset."""
-    network = ASSETS[asset_code].network
+    network = ASSETS[asset_code].default_network
     if network is None:
         message = f"asset_code={asset_code} has no network"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="assetCode")

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -61,6 +62,7 @@ class ErrorCode(StrEnum):
     INSUFFICIENT_FUNDS = "insufficient_funds", 422
     LOAN_NOT_ELIGIBLE = "loan_not_eligible", 422
     ORDER_ALREADY_TRIGGERED = "order_already_triggered", 422
+    NETWORK_UNAVAILABLE = "network_unavailable", 422
     OWN_ADDRESS = "own_address", 422
     OWN_PHONE = "own_phone", 422
     PIN_TOO_SIMPLE = "pin_too_simple", 422
@@ -92,6 +94,8 @@ class ErrorValues(TypedDict, total=False):
     retry_after_seconds: int
     field: str
     reason: str
+    # The networks that can be used instead.
+    networks: Sequence[str]
 
 
 class ApiError(Exception):

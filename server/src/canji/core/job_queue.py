@@ -1,11 +1,12 @@
 from enum import StrEnum, auto
 from typing import Protocol
 
+from canji.core.assets import Network
+
 
 class JobName(StrEnum):
     CHECK_SCHEDULE_FUNDS = auto()
     DISPATCH_BILL_PAYMENTS = auto()
-    DISPATCH_SENDS = auto()
     DISPATCH_TRANSFERS = auto()
     DISPATCH_WITHDRAWALS = auto()
     EXPIRE_ORDERS = auto()
@@ -27,10 +28,30 @@ class JobName(StrEnum):
     RELEASE_HELD_REMITTANCES = auto()
     RUN_CASH_OUTS = auto()
     RUN_SCHEDULES = auto()
-    SCAN_DEPOSITS = auto()
     SEND_OUTBOX_MESSAGES = auto()
     SEND_PUSH_NOTIFICATIONS = auto()
-    SWEEP_DEPOSITS = auto()
+
+    # Each network has its own jobs, so that a node that hangs delays no other network.
+    DISPATCH_BITCOIN = auto()
+    DISPATCH_BSC = auto()
+    DISPATCH_DASH = auto()
+    DISPATCH_ETHEREUM = auto()
+    DISPATCH_LITECOIN = auto()
+    DISPATCH_TRON = auto()
+    SCAN_BITCOIN = auto()
+    SCAN_BSC = auto()
+    SCAN_DASH = auto()
+    SCAN_ETHEREUM = auto()
+    SCAN_LITECOIN = auto()
+    SCAN_TRON = auto()
+
+
+def get_dispatch_job_name(network: Network) -> JobName:
+    return JobName(f"dispatch_{network}")
+
+
+def get_scan_job_name(network: Network) -> JobName:
+    return JobName(f"scan_{network}")
 
 
 class JobQueue(Protocol):

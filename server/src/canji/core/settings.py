@@ -1,3 +1,4 @@
+from dataclasses import replace
 from decimal import Decimal
 from typing import Annotated, TypeVar
 
@@ -5,11 +6,17 @@ from eth_utils.address import to_checksum_address
 from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
-from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
+from canji.core.assets import AssetCode, ChainType, Network
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.networks import ASSET_NETWORKS, MAINNET_USDT_CONTRACTS, AssetNetwork
+from canji.core.tron_addresses import validate_tron_address
 
 APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+EthereumAddress = Annotated[str, AfterValidator(to_checksum_address)]
+TronAddress = Annotated[str, AfterValidator(validate_tron_address)]
+ExplorerUrl = Annotated[str, Field(pattern=r"^https://\S+\{hash\}\S*$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -41,9 +48,15 @@ class Settings(DatabaseSettings):
     )
     # Not offered by this deployment, whatever staff set in the console.
     disabled_assets: frozenset[AssetCode] = frozenset()
+    # Not offered either. The production settings add every network that has no node.
+    disabled_networks: frozenset[Network] = frozenset()
     # Addresses are accepted only in the formats of this chain.
     chain_type: ChainType = ChainType.MAIN
-    usdt_contract: Annotated[str, AfterValidator(to_checksum_address)] = MAINNET_USDT_CONTRACT
+    usdt_contract: EthereumAddress = MAINNET_USDT_CONTRACTS[Network.ETHEREUM]
+    bsc_usdt_contract: EthereumAddress = MAINNET_USDT_CONTRACTS[Network.BSC]
+    tron_usdt_contract: TronAddress = MAINNET_USDT_CONTRACTS[Network.TRON]
+    # The page of a transaction, which receipts link to. A network that is not listed has no link.
+    explorer_urls: dict[Network, ExplorerUrl] = {}
     # Indexed by kyc_tier.
     daily_limits_ngn: tuple[Decimal, Decimal, Decimal] = (
         Decimal("50000.00"),
@@ -54,6 +67,34 @@ class Settings(DatabaseSettings):
     client_address_rate_limit: str = "120/hour"
     # Shared by every sign-up with a number outside Nigeria. It bounds the cost of SMS pumping.
     foreign_sign_up_codes_per_hour: int = Field(default=50, ge=1)
+
+    def list_asset_networks(self, network: Network | None = None) -> list[AssetNetwork]:
+        """Return the assets of network, or of every network, enabled or not."""
+        return [self.get_asset_network(*key) for key in ASSET_NETWORKS if network in (None, key[1])]
+
+    def get_asset_network(self, asset_code: AssetCode, network: Network) -> AssetNetwork:
+        """Raises validation_failed unless network carries asset_code."""
+        definition = ASSET_NETWORKS.get((asset_code, network))
+        if definition is None:
+            message = f"asset_code={asset_code} is not on network={network}"
+            raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="network")
+        contracts = {
+            (AssetCode.USDT, Network.ETHEREUM): self.usdt_contract,
+            (AssetCode.USDT, Network.BSC): self.bsc_usdt_contract,
+            (AssetCode.USDT, Network.TRON): self.tron_usdt_contract,
+        }
+        return replace(
+            definition,
+            contract=contracts.get((asset_code, network)),
+            enabled=network not in self.disabled_networks,
+        )
+
+    def build_explorer_url(
+        self, network: Network | None, transaction_hash: str | None
+    ) -> str | None:
+        if network is None or network not in self.explorer_urls or transaction_hash is None:
+            return None
+        return self.explorer_urls[network].replace("{hash}", transaction_hash)
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -1,6 +1,8 @@
 """The Celery app that the API, the worker and beat share. A task is named after its JobName."""
 
+import ssl
 import time
+from urllib.parse import urlsplit
 
 from celery import Celery, signals
 
@@ -26,6 +28,9 @@ def create_celery_app(redis_url: str) -> Celery:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
     )
+    if urlsplit(redis_url).scheme == "rediss":
+        # Celery's own default for this scheme accepts any certificate.
+        app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED, "ssl_check_hostname": True}
     return app
 
 

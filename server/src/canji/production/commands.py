@@ -1,4 +1,4 @@
-"""The `canji database` and `canji ethereum` commands."""
+"""The `canji database`, `canji ethereum` and `canji tron` commands."""
 
 from collections.abc import Iterable, Iterator
 from contextlib import closing, contextmanager
@@ -11,11 +11,14 @@ from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
 from canji.core.database import Database
 from canji.core.settings import DatabaseSettings, load_settings
-from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH, EthereumKeys, create_key_file
+from canji.integrations.chains.ethereum.keys import EthereumKeys
+from canji.integrations.chains.keys import HOT_WALLET_PATH, AccountKeys
+from canji.integrations.chains.tron.keys import TronKeys
 from canji.production.backups import BackupError, create_backup, get_sqlite_path, restore_backup
 
 database_app = typer.Typer(no_args_is_help=True, help="Back up and restore the database.")
 ethereum_app = typer.Typer(no_args_is_help=True, help="Manage the Ethereum wallet.")
+tron_app = typer.Typer(no_args_is_help=True, help="Manage the Tron wallet.")
 
 
 @database_app.command("backup")
@@ -44,12 +47,21 @@ def hold_sends() -> None:
 
 
 @ethereum_app.command("create-key")
-def create_signing_key(key_path: Path) -> None:
-    """Write a new signing key to a file, and print its public settings."""
+def create_ethereum_key(key_path: Path) -> None:
+    """Write a new key for Ethereum and BNB Smart Chain, and print its public settings."""
+    _create_signing_key(EthereumKeys, key_path, "ETHEREUM_XPUB")
+
+
+@tron_app.command("create-key")
+def create_tron_key(key_path: Path) -> None:
+    """Write a new key for Tron, and print its public settings."""
+    _create_signing_key(TronKeys, key_path, "TRON_XPUB")
+
+
+def _create_signing_key(keys_class: type[AccountKeys], key_path: Path, setting_name: str) -> None:
     with _exit_on_error():
-        create_key_file(key_path)
-    keys = EthereumKeys.load_signing_key(key_path)
-    typer.echo(f"ETHEREUM_XPUB={keys.xpub}")
+        keys = keys_class.create_key_file(key_path)
+    typer.echo(f"{setting_name}={keys.xpub}")
     typer.echo(f"Hot wallet: {keys.derive_address(HOT_WALLET_PATH)}")
 
 

@@ -15,15 +15,19 @@ from pydantic import (
 from pydantic_settings import BaseSettings
 
 from canji.core.assets import ASSETS, Network
+from canji.core.networks import ASSET_NETWORKS
 from canji.core.settings import Settings
 from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.email.smtp import SmtpSecurity
 
+# A network has a node if the first of its settings is set. It then needs the others.
 SETTING_NAMES_BY_NETWORK = {
     Network.BITCOIN: ["bitcoin_rpc_url"],
     Network.DASH: ["dash_rpc_url"],
     Network.LITECOIN: ["litecoin_rpc_url"],
     Network.ETHEREUM: ["ethereum_rpc_url", "ethereum_xpub", "ethereum_start_block"],
+    Network.BSC: ["bsc_rpc_url", "ethereum_xpub", "bsc_start_block"],
+    Network.TRON: ["tron_rpc_url", "tron_solidity_rpc_url", "tron_xpub", "tron_start_block"],
 }
 
 ExtendedPublicKey = Annotated[
@@ -73,24 +77,39 @@ class ProductionSettings(Settings, BrokerSettings):
     ethereum_xpub: Secret[ExtendedPublicKey] | None = None
     # Where the first scan starts: a block from before any deposit address was issued.
     ethereum_start_block: NonNegativeInt | None = None
+    bsc_rpc_url: Secret[HttpUrl] | None = None
+    bsc_start_block: NonNegativeInt | None = None
+    tron_rpc_url: Secret[HttpUrl] | None = None
+    tron_solidity_rpc_url: Secret[HttpUrl] | None = None
+    tron_xpub: Secret[ExtendedPublicKey] | None = None
+    tron_start_block: NonNegativeInt | None = None
+
+    @model_validator(mode="after")
+    def disable_networks_without_nodes(self) -> Self:
+        for network, (url_name, *other_names) in SETTING_NAMES_BY_NETWORK.items():
+            missing_names = [name.upper() for name in other_names if getattr(self, name) is None]
+            if getattr(self, url_name) is None:
+                self.disabled_networks |= {network}
+            elif missing_names:
+                raise ValueError(f"{', '.join(missing_names)} must be set with {url_name.upper()}")
+        return self
 
     @model_validator(mode="after")
     def require_nodes_of_enabled_assets(self) -> Self:
-        enabled_networks = {ASSETS[code].network for code in ASSETS.keys() - self.disabled_assets}
-        missing_names = [
-            name.upper()
-            for network, names in SETTING_NAMES_BY_NETWORK.items()
-            if network in enabled_networks or any(getattr(self, name) for name in names)
-            for name in names
-            if getattr(self, name) is None
-        ]
-        if missing_names:
-            raise ValueError(
-                f"{', '.join(missing_names)} must be set, unless DISABLED_ASSETS lists every asset "
-                "of the network"
-            )
+        for asset_code in sorted(ASSETS.keys() - self.disabled_assets):
+            url_names = [
+                SETTING_NAMES_BY_NETWORK[network][0]
+                for code, network in ASSET_NETWORKS
+                if code is asset_code
+            ]
+            if url_names and not any(getattr(self, name) for name in url_names):
+                raise ValueError(
+                    f"{' or '.join(map(str.upper, url_names))} must be set, "
+                    f"unless DISABLED_ASSETS lists {asset_code}"
+                )
         return self
 
 
 class WorkerSettings(ProductionSettings):
     ethereum_key_file: FilePath | None = None
+    tron_key_file: FilePath | None = None

@@ -6,14 +6,15 @@ from celery import Celery
 from redis import Redis
 from redis.exceptions import LockError
 
-from canji.core.job_queue import JobName
+from canji.core.assets import Network
+from canji.core.job_queue import JobName, get_dispatch_job_name
 from canji.dependencies import Dependencies
 from canji.money.operations.dispatcher import LEASE_DURATION
 from canji.production.job_coalescer import JobCoalescer
 from canji.schedule import run_job
 
-SIGNING_JOB_NAMES = (JobName.DISPATCH_SENDS, JobName.SWEEP_DEPOSITS)
-SIGNING_LOCK_NAME = "canji:signing-lock"
+SIGNING_JOB_NAMES = {get_dispatch_job_name(network) for network in Network}
+SIGNING_LOCK_PREFIX = "canji:signing-lock"
 SIGNING_LOCK_WAIT_SECONDS = 10
 
 
@@ -37,7 +38,7 @@ def _run_job(dependencies: Dependencies, redis: Redis, name: JobName) -> None:
     # Workers that sign at once pick the same nonce or input. That is safe, but the loser waits for
     # finality before it signs again, so a lock serializes them. It may expire or stay taken.
     lock = redis.lock(
-        SIGNING_LOCK_NAME,
+        f"{SIGNING_LOCK_PREFIX}:{name}",
         timeout=LEASE_DURATION.total_seconds(),
         blocking_timeout=SIGNING_LOCK_WAIT_SECONDS,
     )

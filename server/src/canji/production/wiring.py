@@ -11,7 +11,6 @@ from canji.core.hashing import SecretHasher
 from canji.dependencies import Dependencies
 from canji.integrations.banks.http import HttpBankRail
 from canji.integrations.billers.http import HttpBiller
-from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.email.smtp import SmtpEmailSender
 from canji.integrations.gateway_client import GatewayClient
 from canji.integrations.identity.http import HttpIdentityVerifier
@@ -20,7 +19,7 @@ from canji.integrations.prices.http import HttpPriceFeed
 from canji.integrations.push.http import HttpPushSender
 from canji.integrations.sms.http import HttpSmsSender
 from canji.production.celery_app import CeleryJobQueue
-from canji.production.chains import create_chain_gateway
+from canji.production.chains import ChainKeys, create_chain_gateway
 from canji.production.redis_event_bus import RedisEventBus
 from canji.production.redis_rate_limiter import RedisRateLimiter
 from canji.production.settings import ProductionSettings
@@ -30,7 +29,7 @@ def create_dependencies(
     settings: ProductionSettings,
     *,
     celery_app: Celery,
-    ethereum_keys: EthereumKeys | None,
+    chain_keys: ChainKeys,
     resources: ExitStack,
 ) -> Dependencies:
     """Connects to nothing. Closing resources sends the queued messages and closes every client."""
@@ -48,7 +47,7 @@ def create_dependencies(
         secret_hasher=SecretHasher(settings.hash_secret),
         bank_rail=HttpBankRail(open_gateway(settings.bank_rail_url, settings.bank_rail_api_key)),
         biller=HttpBiller(open_gateway(settings.biller_url, settings.biller_api_key)),
-        chain_gateway=create_chain_gateway(settings, ethereum_keys, resources),
+        chain_gateway=create_chain_gateway(settings, chain_keys, resources),
         email_sender=_create_email_sender(settings),
         identity_verifier=HttpIdentityVerifier(
             open_gateway(settings.identity_url, settings.identity_api_key)

@@ -8,7 +8,7 @@ from fastapi.exceptions import RequestValidationError
 from pydantic import ConfigDict
 from starlette.exceptions import HTTPException
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel, DecimalString
 from canji.integrations.provider import ProviderError
@@ -33,6 +33,7 @@ class ErrorDetails(ApiModel):
     retry_after_seconds: int | None = None
     field: str | None = None
     reason: str | None = None
+    networks: list[Network] | None = None
 
 
 class ErrorResponse(ApiModel):

@@ -27,6 +27,7 @@ EXPECTED_ACTION_ROLES = [
     ("/flagged", "release_transaction", "compliance"),
     ("/flagged", "reject_transaction", "compliance finance"),
     ("/flagged", "record_restored_payment", "finance"),
+    ("/flagged", "record_send_conflict", "finance"),
     ("/loans", "approve_loan", "finance"),
     ("/loans", "reject_loan", "compliance finance"),
     ("/pending", "requery_operation", "support compliance finance"),

@@ -1,9 +1,9 @@
 import pytest
 
-from canji.coins.sends.jobs import dispatch_sends
 from dev.fakes.rail import RailMode, RailName
 from tests.support.coins import (
     ETHEREUM_ADDRESS,
+    dispatch_sends,
     get_deposit_address,
     parse_address,
     save_address,

@@ -14,6 +14,8 @@ def test_parse_returns_amount_in_plain_digits(create_customer):
     response = parse_address(create_customer(), f"bitcoin:{BITCOIN_ADDRESS}?amount=0.00000001")
 
     assert response.json() == {
+        "network": "bitcoin",
+        "networks": ["bitcoin"],
         "address": BITCOIN_ADDRESS,
         "amount": "0.00000001",
         "hasChecksum": True,

@@ -6,22 +6,26 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from canji.coins.addresses.errors import InvalidAddressError
-from canji.coins.addresses.parser import PaymentTarget, parse_payment_target
-from canji.core.assets import MAINNET_USDT_CONTRACT, AssetCode, ChainType
+from canji.coins.addresses.parser import parse_payment_target
+from canji.coins.addresses.uris import PaymentTarget
+from canji.core.assets import AssetCode, ChainType, Network
 from canji.core.database import IN_MEMORY_URL
 from dev.settings import create_dev_settings
-from tests.support.coins import BITCOIN_ADDRESS, ETHEREUM_ADDRESS
+from tests.support.coins import BITCOIN_ADDRESS, ETHEREUM_ADDRESS, NETWORKS, TRON_ADDRESS
 
 DASH_ADDRESS = "Xb5coGui9u9Q12csxCA3pQjCRVond5N4co"
 LITECOIN_ADDRESS = "ltc1qfw270kzncm302z5c0wl079kghlz62zvzw7wm73"
 LITECOIN_REGTEST_ADDRESS = "rltc1qhrvku9waaqw03kq95q60vm5jpzw6p27y4nfah7"
+MAINNET_USDT_CONTRACT = "0xdAC17F958D2ee523a2206206994597C13D831ec7"
 USDT_TRANSFER_URI = f"ethereum:{MAINNET_USDT_CONTRACT}/transfer?address={ETHEREUM_ADDRESS}"
 LOCAL_USDT_CONTRACT = "0x5FbDB2315678afecb367f032d93F642f64180aa3"
 SETTINGS = create_dev_settings(IN_MEMORY_URL)
 
 
 def parse_text(asset_code, text, **overrides):
-    return parse_payment_target(text, AssetCode(asset_code), SETTINGS.model_copy(update=overrides))
+    deployment = SETTINGS.model_copy(update=overrides)
+    asset = deployment.get_asset_network(AssetCode(asset_code), Network(NETWORKS[asset_code]))
+    return parse_payment_target(text, asset, deployment)
 
 
 def get_error_details(asset_code, text, **overrides):
@@ -111,7 +115,6 @@ def test_usdt_transfer_uri_pays_payee_and_not_contract():
         ("BTC", "mvzKvKugpWKSSEhFcuKkovUYWQ6zNGmtA8", "wrong_chain_type"),
         ("DASH", "ybq9DrsiB1oRJH1yWvWVnMzDyfoRSQRQdF", "wrong_chain_type"),
         ("LTC", LITECOIN_REGTEST_ADDRESS, "wrong_chain_type"),
-        ("USDT", "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig", "wrong_network"),
         (
             "BTC",
             "bc1zy4w83hayta0chpt9q2tyqx7ccajpncm6eu9yuxu7fmxrs869gxzqe3k2ks",
@@ -128,6 +131,7 @@ def test_usdt_transfer_uri_pays_payee_and_not_contract():
         ("ETH", f"ethereum:{ETHEREUM_ADDRESS}?value=9e99", "invalid_amount"),
         ("BTC", f"bitcoin:{BITCOIN_ADDRESS}?amount=1&amount=2", "unsupported_parameter"),
         ("BTC", f"bitcoin:{BITCOIN_ADDRESS}?req-pop=app", "unsupported_parameter"),
+        ("ETH", f"ethereum:{ETHEREUM_ADDRESS}@56", "unsupported_chain_id"),
         ("ETH", f"ethereum:{ETHEREUM_ADDRESS}@137", "unsupported_chain_id"),
         ("USDT", USDT_TRANSFER_URI.replace("transfer", "approve"), "contract_call"),
         ("USDT", USDT_TRANSFER_URI.replace("0xdAC", "0xabc"), "contract_call"),
@@ -156,6 +160,9 @@ def test_error_names_cause(asset_code, text, reason):
         ("BTC", ETHEREUM_ADDRESS, "wrong_network", "ETH"),
         ("BTC", f"dash:{DASH_ADDRESS}", "wrong_network", "DASH"),
         ("USDT", LITECOIN_ADDRESS, "wrong_network", "LTC"),
+        ("USDT", TRON_ADDRESS, "wrong_network", "USDT"),
+        ("USDT", f"ethereum:{ETHEREUM_ADDRESS}@56", "wrong_network", "USDT"),
+        ("BTC", TRON_ADDRESS, "wrong_network", "USDT"),
         ("LTC", "3QQVeDWDcp1DNtALnMAQZJKnRuzfvVdpqj", "wrong_network", "BTC"),
         ("ETH", USDT_TRANSFER_URI, "wrong_asset", "USDT"),
         ("USDT", f"ethereum:{ETHEREUM_ADDRESS}?value=1e18", "wrong_asset", "ETH"),

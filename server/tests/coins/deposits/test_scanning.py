@@ -5,7 +5,7 @@ import pytest
 from sqlmodel import select
 
 from canji.coins.deposits.jobs import scan_deposits
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.money.suspense.models import SuspenseItem
 from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address
 from tests.support.notifications import list_notification_bodies
@@ -33,7 +33,9 @@ def set_confirmations(client, deposit_path, confirmation_count):
 
 def mine_unscanned_deposit(environment, address, amount="0.01"):
     gateway = environment.chain_gateway
-    gateway.mine_deposit(gateway.create_deposit(AssetCode.BTC, address, Decimal(amount)), 3)
+    gateway.mine_deposit(
+        gateway.create_deposit(AssetCode.BTC, Network.BITCOIN, address, Decimal(amount)), 3
+    )
 
 
 def list_statuses(customer):
@@ -65,7 +67,7 @@ def test_last_confirmation_credits_deposit(client, customer, deposit_path, envir
 def test_parallel_scans_credit_once(customer, environment):
     mine_unscanned_deposit(environment, get_deposit_address(customer))
 
-    run_in_parallel([partial(scan_deposits, environment.dependencies)] * 4)
+    run_in_parallel([partial(scan_deposits, environment.dependencies, Network.BITCOIN)] * 4)
 
     assert list_statuses(customer) == ["completed"]
     assert customer.get_available("BTC") == "0.01000000"
@@ -102,9 +104,9 @@ def test_next_scan_retries_deposit_that_was_not_recorded(customer, environment, 
     mine_unscanned_deposit(environment, get_deposit_address(customer))
     with monkeypatch.context() as patch:
         patch.setattr("canji.coins.deposits.scanner.record_deposit", raise_database_error)
-        scan_deposits(environment.dependencies)
+        scan_deposits(environment.dependencies, Network.BITCOIN)
 
-    scan_deposits(environment.dependencies)
+    scan_deposits(environment.dependencies, Network.BITCOIN)
 
     assert customer.get_available("BTC") == "0.01000000"
 
@@ -113,7 +115,7 @@ def test_unrecordable_deposit_does_not_stop_later_ones(customer, environment):
     mine_unscanned_deposit(environment, get_deposit_address(customer), "0.000000001")
     mine_unscanned_deposit(environment, get_deposit_address(customer))
 
-    scan_deposits(environment.dependencies)
+    scan_deposits(environment.dependencies, Network.BITCOIN)
 
     assert customer.get_available("BTC") == "0.01000000"
 
@@ -122,7 +124,7 @@ def test_scan_ignores_zero_amounts_and_unknown_addresses(customer, environment):
     mine_unscanned_deposit(environment, get_deposit_address(customer), "0")
     mine_unscanned_deposit(environment, BITCOIN_ADDRESS)
 
-    scan_deposits(environment.dependencies)
+    scan_deposits(environment.dependencies, Network.BITCOIN)
 
     assert list_statuses(customer) == []
 
@@ -131,7 +133,7 @@ def test_deposit_after_deletion_goes_to_suspense(customer, environment):
     mine_unscanned_deposit(environment, get_deposit_address(customer))
     mark_user_deleted(environment, customer)
 
-    scan_deposits(environment.dependencies)
+    scan_deposits(environment.dependencies, Network.BITCOIN)
 
     with environment.dependencies.begin_read() as uow:
         item = uow.session.exec(select(SuspenseItem)).one()

@@ -5,12 +5,11 @@ from uuid import UUID
 import pytest
 
 from canji.accounts.users.ownership import lock_row
-from canji.coins.sends.jobs import dispatch_sends
 from canji.integrations.chains.protocol import SendRejectedError, SendState, SendStatus
 from canji.integrations.provider import ProviderError
 from canji.money.transactions.models import Transaction
 from canji.money.transactions.service import reverse_debit
-from tests.support.coins import send_coins
+from tests.support.coins import dispatch_sends, send_coins
 from tests.support.ledger import list_platform_entries
 from tests.support.notifications import list_notification_bodies
 

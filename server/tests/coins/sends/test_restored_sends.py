@@ -1,12 +1,16 @@
 from datetime import timedelta
+from decimal import Decimal
 from unittest.mock import Mock
 
 import pytest
 from typer.testing import CliRunner
 
-from canji.integrations.chains.protocol import SendState, SendStatus
+from canji.core.assets import AssetCode, Network
+from canji.core.networks import ASSET_NETWORKS
+from canji.integrations.chains.protocol import ChainPayment, SendState, SendStatus
 from canji.production.commands import database_app
-from tests.support.coins import send_coins
+from tests.support.coins import ETHEREUM_ADDRESS, send_coins
+from tests.support.ledger import list_platform_entries
 from tests.support.staff import approve_latest_request, create_signed_in_staff
 
 HASH_DIGITS = "ab" * 32
@@ -50,15 +54,57 @@ def record_payment(staff, send_id, transaction_hash=HASH_DIGITS):
     )
 
 
+def pay_after_backup(environment, amount="0.5"):
+    """Make a payment of which the restored database has no record, and return its hash."""
+    asset = ASSET_NETWORKS[AssetCode.ETH, Network.ETHEREUM]
+    payment = ChainPayment(asset, ETHEREUM_ADDRESS, Decimal(amount))
+    signed = environment.chain_gateway.sign_send(reference="lost", payment=payment)
+    environment.chain_gateway.broadcast_transaction(signed)
+    return signed.transaction_hash
+
+
 def test_recorded_payment_completes_without_broadcast(
     staff, customer, environment, unsigned_send_id
 ):
-    record_payment(staff, unsigned_send_id, f" {HASH_DIGITS.upper()} ")
+    transaction_hash = pay_after_backup(environment)
+
+    record_payment(staff, unsigned_send_id, f" {transaction_hash[2:].upper()} ")
     environment.run_due_jobs()
 
     send = customer.get_transaction(unsigned_send_id)
-    assert (send["status"], send["externalRef"]) == ("completed", f"0x{HASH_DIGITS}")
-    assert environment.rails["chains"].list_operations() == []
+    assert (send["status"], send["externalRef"]) == ("completed", transaction_hash)
+    assert [item.reference for item in environment.rails["chains"].list_operations()] == ["lost"]
+    assert list_platform_entries(environment, "network_fees") == ["-0.000042 ETH"]
+
+
+def test_hash_of_another_amount_is_not_recorded(staff, customer, environment, unsigned_send_id):
+    response = record_payment(staff, unsigned_send_id, pay_after_backup(environment, "0.4"))
+
+    assert "The node has no final transaction with this hash" in response.text
+    assert customer.get_transaction(unsigned_send_id)["status"] == "pending"
+
+
+def test_hash_of_an_equal_completed_send_is_not_recorded(
+    staff, customer, environment, database_url
+):
+    completed_id = send_coins(customer).json()["id"]
+    environment.run_due_jobs()
+    held_id = send_coins(customer).json()["id"]
+    hold_sends(database_url)
+
+    response = record_payment(staff, held_id, customer.get_transaction(completed_id)["externalRef"])
+
+    assert "This hash has already paid another send." in response.text
+
+
+def test_hash_is_not_recorded_while_node_is_silent(
+    staff, client, customer, environment, unsigned_send_id
+):
+    transaction_hash = pay_after_backup(environment)
+    client.put("/dev/rails/chains", json={"mode": "timeout"})
+
+    assert record_payment(staff, unsigned_send_id, transaction_hash).status_code == 503
+    assert customer.get_transaction(unsigned_send_id)["status"] == "pending"
 
 
 @pytest.mark.parametrize("transaction_hash", ["", "0xabc"])

@@ -21,7 +21,9 @@ def test_rows_agree_with_definitions(environment):
     with environment.dependencies.begin_read() as uow:
         rows = set(uow.session.exec(select(Asset.code, Asset.kind, Asset.decimals, Asset.network)))
 
-    assert rows == {(item.code, item.kind, item.decimals, item.network) for item in ASSETS.values()}
+    assert rows == {
+        (item.code, item.kind, item.decimals, item.default_network) for item in ASSETS.values()
+    }
 
 
 @pytest.mark.parametrize("asset_code", ["ETH", "NGN"])

@@ -4,11 +4,10 @@ from uuid import UUID
 
 import pytest
 
-from canji.coins.sends.jobs import dispatch_sends
 from canji.money.operations.service import reject_operation
 from canji.money.prices.models import Price
 from canji.money.transactions.models import Transaction
-from tests.support.coins import get_deposit_address, send_coins
+from tests.support.coins import dispatch_sends, get_deposit_address, send_coins
 from tests.support.responses import run_in_parallel
 
 

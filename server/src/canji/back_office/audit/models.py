@@ -13,6 +13,7 @@ class AuditAction(StrEnum):
     RELEASE_TRANSACTION = auto()
     REJECT_TRANSACTION = auto()
     RECORD_RESTORED_PAYMENT = auto()
+    RECORD_SEND_CONFLICT = auto()
     REQUERY_OPERATION = auto()
     APPROVE_LOAN = auto()
     REJECT_LOAN = auto()

@@ -29,11 +29,10 @@ def resolve_suspense_item(
     """Post resolution and close the item.
 
     Raises not_found, insufficient_funds for a recovery, and state_conflict if the item is resolved
-    or resolution does not suit the sign of its amount.
+    or resolution does not suit it.
     """
     item = lock_row(uow, SuspenseItem, item_id)
-    valid_resolutions = DEBT_RESOLUTIONS if item.amount < 0 else CREDIT_RESOLUTIONS
-    if item.status is not SuspenseStatus.OPEN or resolution not in valid_resolutions:
+    if item.status is not SuspenseStatus.OPEN or resolution not in _list_resolutions(item):
         raise ApiError(
             ErrorCode.STATE_CONFLICT,
             f"resolution={resolution} does not apply to item_id={item_id} "
@@ -52,6 +51,13 @@ def resolve_suspense_item(
             _post_amount(uow, item, LedgerAccount.SUSPENSE, LedgerAccount.FORFEITS)
     item.status = resolution
     return item
+
+
+def _list_resolutions(item: SuspenseItem) -> tuple[SuspenseStatus, ...]:
+    if item.reason is SuspenseReason.BLACKLISTED_ADDRESS:
+        # A forfeit would add coins that cannot be moved to the inventory.
+        return (SuspenseStatus.REFUNDED,)
+    return DEBT_RESOLUTIONS if item.amount < 0 else CREDIT_RESOLUTIONS
 
 
 def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:

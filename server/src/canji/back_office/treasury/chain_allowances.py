@@ -9,11 +9,12 @@ from decimal import Decimal
 from sqlmodel import col, select
 
 from canji.back_office.treasury.expectations import Expectation
-from canji.coins.deposits.models import DepositAddress, Sweep
+from canji.coins.deposits.models import Sweep
 from canji.coins.deposits.service import list_pending_deposits
 from canji.coins.sends.models import SigningResult
-from canji.core.assets import NATIVE_ASSET_BY_NETWORK, LedgerAssetCode, Network
+from canji.core.assets import LedgerAssetCode, Network
 from canji.core.money import ZERO
+from canji.core.networks import NETWORKS
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.chains.protocol import (
     ChainDeposit,
@@ -44,9 +45,7 @@ def load_unposted_payments(
         .where(Transaction.status == TransactionStatus.PENDING)
     ).all()
     sweeps = uow.session.exec(
-        select(Sweep)
-        .join(DepositAddress)
-        .where(DepositAddress.network == network, col(Sweep.payload).is_not(None))
+        select(Sweep).where(Sweep.network == network, col(Sweep.payload).is_not(None))
     )
     steps: list[tuple[SigningResult | Sweep, Decimal]] = [(sweep, ZERO) for sweep in sweeps]
     steps += [
@@ -62,7 +61,7 @@ def load_unposted_payments(
             if step.transaction_hash is not None and step.payload is not None
         ],
         incoming=[deposit for deposit in deposits if deposit.asset_code == asset_code],
-        is_fee_asset=asset_code == NATIVE_ASSET_BY_NETWORK[network],
+        is_fee_asset=asset_code == NETWORKS[network].fee_asset_code,
     )
 
 
@@ -78,7 +77,7 @@ def allow_outgoing_payments(
         status = gateway.query_transaction(transaction)
         if payments.is_fee_asset:
             expectation.allow_change(-status.fee)
-        if status.state is SendState.CONFIRMED:
+        if status.state in (SendState.CONFIRMED, SendState.UNDETERMINED):
             expectation.allow_change(-amount)
         elif status.state is SendState.PENDING:
             unconfirmed_amount += amount
@@ -90,5 +89,5 @@ def allow_incoming_payments(
 ) -> None:
     """Raises ProviderError."""
     for deposit in payments.incoming:
-        if gateway.recheck_deposit(deposit).state is DepositState.FINAL:
+        if gateway.recheck_deposit(deposit).state in (DepositState.FINAL, DepositState.FROZEN):
             expectation.allow_change(deposit.amount)

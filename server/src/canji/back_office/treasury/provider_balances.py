@@ -13,6 +13,7 @@ from canji.coins.deposits.models import Deposit, DepositAddress
 from canji.core.assets import Network
 from canji.core.failure_isolation import isolate_failure
 from canji.core.money import ZERO
+from canji.core.networks import get_address_network
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
 from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING, PAYPAL_HOLDING
@@ -68,7 +69,7 @@ def _fetch_network_balances(
     # The time precedes the query, so a first deposit that the query misses counts as in flight.
     with dependencies.begin_read() as uow:
         query = select(col(DepositAddress.address)).where(
-            DepositAddress.network == network,
+            DepositAddress.network == get_address_network(network),
             exists().where(col(Deposit.deposit_address_id) == DepositAddress.id),
         )
         addresses = [address for address in uow.session.exec(query) if address]

@@ -9,7 +9,7 @@ from rapidfuzz.distance import Levenshtein, Postfix, Prefix
 from sqlmodel import col, select
 
 from canji.coins.address_book.service import list_entries
-from canji.core.assets import AssetCode, is_fiat
+from canji.core.assets import AssetCode, Network, is_fiat
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.details import ChainDetails, TransferDetails
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
@@ -32,27 +32,39 @@ class AddressMatch:
 
 
 def match_known_addresses(
-    uow: UnitOfWork, *, user_id: UUID, asset_code: AssetCode, address: str
+    uow: UnitOfWork, *, user_id: UUID, asset_code: AssetCode, network: Network | None, address: str
 ) -> AddressMatch:
-    """Compare a canonical address with the known ones. A known address has no look-alike."""
+    """Compare a canonical address with the known ones. A known address has no look-alike.
+
+    If network is given, saved_label and was_paid count only that network.
+    """
     entries = list_entries(uow, user_id)
-    asset_labels = {row.address: row.label for row in entries if row.asset_code is asset_code}
+    asset_labels = {
+        row.address: row.label
+        for row in entries
+        if row.asset_code is asset_code and network in (None, row.network)
+    }
     all_labels = {row.address: row.label for row in entries} | asset_labels
-    paid_addresses = _load_paid_addresses(uow, user_id)
+    payees = _load_payees(uow, user_id)
+    paid_addresses = {paid_address for paid_address, _ in payees}
     known_addresses = [*all_labels, *sorted(paid_addresses)]
 
+    paid_networks = {
+        paid_network for paid_address, paid_network in payees if paid_address == address
+    }
     is_known = address in known_addresses
     lookalike_address = None if is_known else _find_lookalike(address, known_addresses)
     return AddressMatch(
         is_known=is_known,
-        was_paid=address in paid_addresses,
+        was_paid=bool(paid_networks & {network, None} if network else paid_networks),
         saved_label=asset_labels.get(address),
         lookalike_address=lookalike_address,
         lookalike_label=all_labels.get(lookalike_address) if lookalike_address else None,
     )
 
 
-def _load_paid_addresses(uow: UnitOfWork, user_id: UUID) -> set[str]:
+def _load_payees(uow: UnitOfWork, user_id: UUID) -> set[tuple[str, Network | None]]:
+    """A payment to another customer's address used no network."""
     query = select(col(Transaction.details)).where(
         Transaction.user_id == user_id,
         Transaction.type == TransactionType.SEND,
@@ -60,7 +72,7 @@ def _load_paid_addresses(uow: UnitOfWork, user_id: UUID) -> set[str]:
         Transaction.status == TransactionStatus.COMPLETED,
     )
     return {
-        details.address
+        (details.address, details.network if isinstance(details, ChainDetails) else None)
         for details in uow.session.exec(query.distinct())
         if isinstance(details, ChainDetails | TransferDetails) and details.address
     }

@@ -11,7 +11,7 @@ from canji.core.identifiers import generate_id
 
 class AddressBookEntry(SQLModel, table=True):
     __tablename__ = "address_book_entries"
-    __table_args__ = (UniqueConstraint("user_id", "asset_code", "address"),)
+    __table_args__ = (UniqueConstraint("user_id", "asset_code", "network", "address"),)
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")

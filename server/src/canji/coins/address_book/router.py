@@ -35,6 +35,7 @@ def create_address_book_entry(
             user_id=user.id,
             label=body.label,
             asset_code=body.asset_code,
+            network=body.network,
             address_text=body.address,
         )
     return AddressBookEntryResponse.model_validate(entry)

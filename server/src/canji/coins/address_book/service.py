@@ -6,7 +6,7 @@ from canji.accounts.users.ownership import get_row
 from canji.accounts.users.service import lock_user
 from canji.coins.address_book.models import AddressBookEntry
 from canji.coins.deposits.destinations import resolve_destination
-from canji.core.assets import AssetCode, get_network
+from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import MAX_PAGE_SIZE
@@ -23,16 +23,25 @@ def list_entries(uow: UnitOfWork, user_id: UUID) -> list[AddressBookEntry]:
 
 
 def create_entry(
-    uow: UnitOfWork, *, user_id: UUID, label: str, asset_code: AssetCode, address_text: str
+    uow: UnitOfWork,
+    *,
+    user_id: UUID,
+    label: str,
+    asset_code: AssetCode,
+    network: Network,
+    address_text: str,
 ) -> AddressBookEntry:
     """Raises address_invalid, own_address, already_exists and address_book_full."""
     lock_user(uow, user_id)
     address = resolve_destination(
-        uow, user_id=user_id, asset_code=asset_code, text=address_text
+        uow, user_id=user_id, asset_code=asset_code, network=network, text=address_text
     ).address
     entries = list_entries(uow, user_id)
-    if any(entry.asset_code is asset_code and entry.address == address for entry in entries):
-        raise ApiError(ErrorCode.ALREADY_EXISTS, f"address={address} is saved for {asset_code}")
+    if (asset_code, network, address) in {
+        (row.asset_code, row.network, row.address) for row in entries
+    }:
+        message = f"address={address} is saved for asset_code={asset_code} network={network}"
+        raise ApiError(ErrorCode.ALREADY_EXISTS, message)
     if len(entries) >= MAX_ENTRY_COUNT:
         message = f"address book has max_entry_count={MAX_ENTRY_COUNT} entries"
         raise ApiError(ErrorCode.ADDRESS_BOOK_FULL, message)
@@ -41,7 +50,7 @@ def create_entry(
         user_id=user_id,
         label=label,
         asset_code=asset_code,
-        network=get_network(asset_code),
+        network=network,
         address=address,
         created_at=uow.now,
     )

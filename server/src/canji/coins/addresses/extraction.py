@@ -11,9 +11,17 @@ WORD_PATTERN = r"(?<![0-9a-z/=])[0-9a-z]{26,}(?![0-9a-z/@]|\?\w|\.eth)"
 CANDIDATE_PATTERN = re.compile(f"{URI_PATTERN}|{WORD_PATTERN}", re.IGNORECASE)
 TRAILING_PUNCTUATION = ".,;!?)]>*_`\"'”’"
 
-LONE_URI_PATTERN = re.compile(r"([a-z]+):\S+", re.IGNORECASE)
+LONE_URI_PATTERN = re.compile(r"([a-z][a-z0-9]*):\S+", re.IGNORECASE)
 # Any other word before a colon is the scheme of another chain, which can share an address format.
-KNOWN_PREFIXES = {"address", "wallet", *Network, *(code.lower() for code in AssetCode)}
+KNOWN_PREFIXES = {
+    "address",
+    "wallet",
+    "bep20",
+    "erc20",
+    "trc20",
+    *Network,
+    *(code.lower() for code in AssetCode),
+}
 
 
 def extract_candidates(text: str) -> list[str]:

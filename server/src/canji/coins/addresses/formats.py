@@ -10,7 +10,9 @@ from btclib.exceptions import BTClibValueError
 from eth_utils.address import is_checksum_formatted_address, to_checksum_address
 
 from canji.coins.addresses.errors import InvalidAddressError, InvalidAddressReason
-from canji.core.assets import NATIVE_ASSET_BY_NETWORK, ChainType, Network
+from canji.core.assets import ChainType, Network
+from canji.core.networks import EVM_CHAIN_IDS, list_asset_codes
+from canji.core.tron_addresses import TRON_VERSION
 
 
 @dataclass(frozen=True)
@@ -21,7 +23,7 @@ class Chain:
 
 # The P2PKH and P2SH version bytes. Litecoin's legacy P2SH version (0x05) is left out, because such
 # an address cannot be told from a Bitcoin one.
-BASE58_VERSIONS = {
+BASE58_VERSIONS: dict[Chain, tuple[int, ...]] = {
     Chain(Network.BITCOIN, ChainType.MAIN): (0x00, 0x05),
     Chain(Network.BITCOIN, ChainType.TEST): (0x6F, 0xC4),
     Chain(Network.BITCOIN, ChainType.REGTEST): (0x6F, 0xC4),
@@ -31,6 +33,7 @@ BASE58_VERSIONS = {
     Chain(Network.LITECOIN, ChainType.MAIN): (0x30, 0x32),
     Chain(Network.LITECOIN, ChainType.TEST): (0x6F, 0x3A),
     Chain(Network.LITECOIN, ChainType.REGTEST): (0x6F, 0x3A),
+    **{Chain(Network.TRON, chain_type): (TRON_VERSION,) for chain_type in ChainType},
 }
 BASE58_PAYLOAD_LENGTH = 21
 
@@ -78,7 +81,7 @@ def contains_checksum(text: str, address: str) -> bool:
 
 
 def _normalize_ethereum_address(text: str, chain: Chain) -> str:
-    _require_chain(chain, [Chain(Network.ETHEREUM, chain.type)])
+    _require_chain(chain, [Chain(network, chain.type) for network in EVM_CHAIN_IDS])
     address = f"0x{text[2:]}"
     checksum_address = to_checksum_address(address)
     # An address in one letter case carries no checksum.
@@ -103,10 +106,12 @@ def _normalize_bech32_address(address: str, chain: Chain) -> str:
 
 def _validate_base58_address(address: str, chain: Chain) -> str:
     try:
-        version = base58.decode(address, BASE58_PAYLOAD_LENGTH)[0]
+        version, *key_hash = base58.decode(address, BASE58_PAYLOAD_LENGTH)
     except BTClibValueError as error:
         raise InvalidAddressError(InvalidAddressReason.INVALID_CHECKSUM) from error
     _require_chain(chain, [key for key, versions in BASE58_VERSIONS.items() if version in versions])
+    if not any(key_hash):
+        raise InvalidAddressError(InvalidAddressReason.ZERO_ADDRESS)
     return address
 
 
@@ -117,6 +122,6 @@ def _require_chain(expected: Chain, matching_chains: Collection[Chain]) -> None:
         raise InvalidAddressError(InvalidAddressReason.WRONG_NETWORK)
     for chain in matching_chains:
         if chain.type is expected.type:
-            detected_asset = NATIVE_ASSET_BY_NETWORK[chain.network]
+            detected_asset = list_asset_codes(chain.network)[0]
             raise InvalidAddressError(InvalidAddressReason.WRONG_NETWORK, detected_asset)
     raise InvalidAddressError(InvalidAddressReason.WRONG_CHAIN_TYPE)

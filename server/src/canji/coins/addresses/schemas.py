@@ -2,7 +2,8 @@ from typing import Annotated, Self
 
 from pydantic import StringConstraints, model_validator
 
-from canji.core.assets import ASSETS, AssetCode, Network
+from canji.core.assets import AssetCode, Network
+from canji.core.networks import ASSET_NETWORKS
 from canji.core.schemas import ApiModel
 
 # The capacity of the largest QR code.
@@ -17,6 +18,6 @@ class CoinSelection(ApiModel):
 
     @model_validator(mode="after")
     def validate_network(self) -> Self:
-        if ASSETS[self.asset_code].network is not self.network:
+        if (self.asset_code, self.network) not in ASSET_NETWORKS:
             raise ValueError(f"asset_code={self.asset_code} is not on network={self.network}")
         return self

@@ -7,7 +7,8 @@ from sqlmodel import col, select
 
 from canji.accounts.users.service import lock_user
 from canji.coins.deposits.models import DepositAddress
-from canji.core.assets import NATIVE_ASSET_BY_NETWORK, Network
+from canji.core.assets import Network
+from canji.core.networks import get_address_network, list_asset_codes
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 
@@ -19,6 +20,7 @@ def assign_deposit_address(
     dependencies: Dependencies, user_id: UUID, network: Network
 ) -> DepositAddress:
     """Return the address of user_id, creating it on first use. Raises ProviderError."""
+    network = get_address_network(network)
     with dependencies.begin_read() as uow:
         row = _find_user_address(uow, user_id, network)
     if row is None:
@@ -39,7 +41,8 @@ def assign_deposit_address(
 def find_deposit_address(uow: UnitOfWork, network: Network, address: str) -> DepositAddress | None:
     return uow.session.exec(
         select(DepositAddress).where(
-            DepositAddress.network == network, DepositAddress.address == address
+            DepositAddress.network == get_address_network(network),
+            DepositAddress.address == address,
         )
     ).first()
 
@@ -53,7 +56,7 @@ def filter_deposit_addresses(
     with dependencies.begin_read() as uow:
         for start in range(0, len(candidates), FILTER_BATCH_SIZE):
             query = select(col(DepositAddress.address)).where(
-                DepositAddress.network == network,
+                DepositAddress.network == get_address_network(network),
                 col(DepositAddress.address).in_(candidates[start : start + FILTER_BATCH_SIZE]),
             )
             matches.update(uow.session.exec(query))
@@ -74,7 +77,7 @@ def _reserve_index(uow: UnitOfWork, user_id: UUID, network: Network) -> DepositA
     if row is None:
         row = DepositAddress(
             user_id=user_id,
-            asset_code=NATIVE_ASSET_BY_NETWORK[network],
+            asset_code=list_asset_codes(network)[0],
             network=network,
             created_at=uow.now,
         )

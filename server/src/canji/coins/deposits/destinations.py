@@ -4,31 +4,43 @@ from uuid import UUID
 
 from canji.accounts.users.models import User
 from canji.coins.addresses.errors import InvalidAddressError, InvalidAddressReason
-from canji.coins.addresses.parser import parse_payment_target
+from canji.coins.addresses.parser import list_matching_networks, parse_payment_target
 from canji.coins.deposits.addresses import find_deposit_address
-from canji.core.assets import AssetCode, get_network
+from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.assets.networks import build_unoffered_error
 
 
 @dataclass(frozen=True)
 class Destination:
+    network: Network
     address: str
     requested_amount: Decimal | None
     # Set if address is another customer's deposit address.
     recipient_id: UUID | None
 
 
+def detect_networks(uow: UnitOfWork, asset_code: AssetCode, text: str) -> list[Network]:
+    """List the offered networks that text fits. Raises address_invalid and network_unavailable."""
+    assets = list_matching_networks(text, asset_code, uow.settings)
+    offered_networks = [asset.network for asset in assets if asset.enabled]
+    if not offered_networks:
+        raise build_unoffered_error(uow, assets[0])
+    return offered_networks
+
+
 def resolve_destination(
-    uow: UnitOfWork, *, user_id: UUID, asset_code: AssetCode, text: str
+    uow: UnitOfWork, *, user_id: UUID, asset_code: AssetCode, network: Network, text: str
 ) -> Destination:
     """Parse text as an address that user_id can pay. Raises address_invalid and own_address."""
-    target = parse_payment_target(text, asset_code, uow.settings)
-    deposit_address = find_deposit_address(uow, get_network(asset_code), target.address)
+    asset = uow.settings.get_asset_network(asset_code, network)
+    target = parse_payment_target(text, asset, uow.settings)
+    deposit_address = find_deposit_address(uow, network, target.address)
     if deposit_address is None:
-        return Destination(target.address, target.amount, recipient_id=None)
+        return Destination(network, target.address, target.amount, recipient_id=None)
     if deposit_address.user_id == user_id:
         raise ApiError(ErrorCode.OWN_ADDRESS, f"address is a deposit address of user_id={user_id}")
     if uow.session.get_one(User, deposit_address.user_id).deleted_at is not None:
         raise InvalidAddressError(InvalidAddressReason.CLOSED_ACCOUNT)
-    return Destination(target.address, target.amount, deposit_address.user_id)
+    return Destination(network, target.address, target.amount, deposit_address.user_id)

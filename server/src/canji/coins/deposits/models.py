@@ -6,11 +6,11 @@ from sqlmodel import Field, SQLModel
 
 from canji.core.assets import AssetCode, Network
 from canji.core.columns import create_enum_type
-from canji.integrations.chains.protocol import DepositState
+from canji.integrations.chains.protocol import DepositState, SignedTransaction
 
 
 class DepositAddress(SQLModel, table=True):
-    """A user's permanent address on a network."""
+    """A user's permanent address on a network. Ethereum's also serves BNB Smart Chain."""
 
     __tablename__ = "deposit_addresses"
     __table_args__ = (
@@ -23,7 +23,7 @@ class DepositAddress(SQLModel, table=True):
     # Assigned by the database. It is the index that the chain gateway derives the address from.
     id: int = Field(default=None, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
-    # The native asset of network. A token is paid to the same address.
+    # The first asset of network. Every other is paid to the same address.
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     network: Network = Field(sa_type=create_enum_type(Network))
     # None while the index is reserved and the gateway has not yet returned an address.
@@ -57,6 +57,8 @@ class DepositCursor(SQLModel, table=True):
 
     network: Network = Field(sa_type=create_enum_type(Network), primary_key=True)
     cursor: str
+    # Of the newest block that has been scanned.
+    block_time: datetime | None = None
 
 
 class Sweep(SQLModel, table=True):
@@ -68,9 +70,16 @@ class Sweep(SQLModel, table=True):
     __tablename__ = "sweeps"
 
     id: int = Field(foreign_key="deposit_addresses.id", primary_key=True)
+    network: Network = Field(sa_type=create_enum_type(Network), primary_key=True)
     # Grows with each deposit, so that one made while the balance is being read keeps the row.
     request_count: int = 1
     due_at: datetime = Field(index=True)
     # The step in flight, stored before its first broadcast.
     transaction_hash: str | None = None
     payload: bytes | None = None
+
+    @property
+    def step(self) -> SignedTransaction | None:
+        if self.transaction_hash is None or self.payload is None:
+            return None
+        return SignedTransaction(self.network, self.transaction_hash, self.payload)

@@ -5,6 +5,7 @@ from canji.coins.deposits.models import DepositCursor
 from canji.coins.deposits.service import list_pending_deposits, record_deposit
 from canji.core.assets import Network
 from canji.core.failure_isolation import isolate_failure
+from canji.core.job_queue import get_scan_job_name
 from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import ChainDeposit
 
@@ -26,9 +27,13 @@ def scan_network(dependencies: Dependencies, network: Network) -> None:
                 record_deposit(uow, deposit)
             recorded_count += 1
     # The cursor stays behind a deposit that was not recorded, so the next scan reports it again.
-    if recorded_count == len(scan.deposits) and scan.cursor != cursor:
+    if recorded_count == len(scan.deposits):
         with dependencies.begin_write() as uow:
-            uow.session.merge(DepositCursor(network=network, cursor=scan.cursor))
+            uow.session.merge(
+                DepositCursor(network=network, cursor=scan.cursor, block_time=scan.block_time)
+            )
+            if scan.has_backlog:
+                uow.enqueue_job(get_scan_job_name(network))
 
     scanned_keys = {deposit.key for deposit in scan.deposits}
     for deposit in pending_deposits:

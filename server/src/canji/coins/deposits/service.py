@@ -7,12 +7,15 @@ from canji.coins.deposits.addresses import find_deposit_address
 from canji.coins.deposits.dust import is_dust
 from canji.coins.deposits.models import Deposit, DepositAddress
 from canji.coins.deposits.sweeps import request_sweep
-from canji.core.assets import ASSETS, Network, get_network
+from canji.core.assets import ASSETS, Network
 from canji.core.events import Topic
 from canji.core.money import format_amount
+from canji.core.networks import ASSET_NETWORKS
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from canji.money.ledger.models import LedgerAccount
+from canji.money.suspense.models import SuspenseItem, SuspenseReason
+from canji.money.suspense.service import post_suspense_item
 from canji.money.transactions.details import ChainDetails
 from canji.money.transactions.models import Transaction, TransactionType, get_details
 from canji.money.transactions.service import (
@@ -30,26 +33,31 @@ NOTIFICATIONS = {
         "{name} didn’t arrive",
         "The network dropped a deposit of {amount}. Ask the sender to check their wallet.",
     ),
+    DepositState.FROZEN: (
+        "{name} deposit frozen",
+        "{name} has frozen your deposit address, so we can’t add {amount} to your wallet. "
+        "Don’t use this address again, and contact support.",
+    ),
 }
 
 
 def record_deposit(uow: UnitOfWork, report: ChainDeposit) -> None:
     """Apply one report of a deposit. However often it is reported, it is credited once."""
-    deposit_address = find_deposit_address(uow, get_network(report.asset_code), report.address)
+    deposit_address = find_deposit_address(uow, report.network, report.address)
     # Address poisoning uses token transfers of zero.
     if deposit_address is None or report.amount == 0:
         return
     lock_user(uow, deposit_address.user_id)
     deposit = uow.session.get(Deposit, report.key)
 
-    if deposit is not None and deposit.state is DepositState.FINAL:
+    if deposit is not None and deposit.state in (DepositState.FINAL, DepositState.FROZEN):
         return
     if deposit is not None and deposit.state is DepositState.PENDING:
         _update_pending_deposit(uow, deposit, report)
     elif report.state is not DepositState.DROPPED:
         _open_deposit(uow, deposit_address, report)
     if report.state is DepositState.FINAL:
-        request_sweep(uow, deposit_address.id)
+        request_sweep(uow, deposit_address.id, report.network)
 
 
 def list_pending_deposits(uow: UnitOfWork, network: Network) -> list[ChainDeposit]:
@@ -57,10 +65,13 @@ def list_pending_deposits(uow: UnitOfWork, network: Network) -> list[ChainDeposi
         select(Deposit, Transaction)
         .select_from(Deposit)
         .join(Transaction)
-        .join(DepositAddress)
-        .where(Deposit.state == DepositState.PENDING, DepositAddress.network == network)
+        .where(Deposit.state == DepositState.PENDING)
     )
-    return [_build_report(deposit, transaction) for deposit, transaction in rows]
+    return [
+        _build_report(deposit, transaction)
+        for deposit, transaction in rows
+        if transaction.network is network
+    ]
 
 
 def _open_deposit(uow: UnitOfWork, deposit_address: DepositAddress, report: ChainDeposit) -> None:
@@ -103,23 +114,37 @@ def _apply_state(uow: UnitOfWork, transaction: Transaction, state: DepositState)
         complete_transaction(uow, transaction)
     elif state is DepositState.DROPPED:
         fail_credit(uow, transaction)
+    elif state is DepositState.FROZEN:
+        _suspend_deposit(uow, transaction)
     if transaction.is_dust:
         return
-    title, body = NOTIFICATIONS[state]
-    notify_transaction(
-        uow,
-        transaction,
-        title=title.format(name=ASSETS[transaction.asset_code].name),
-        body=body.format(amount=format_amount(transaction.amount, transaction.asset_code)),
+    name = ASSETS[transaction.asset_code].name
+    amount = format_amount(transaction.amount, transaction.asset_code)
+    title, body = (text.format(name=name, amount=amount) for text in NOTIFICATIONS[state])
+    notify_transaction(uow, transaction, title=title, body=body)
+
+
+def _suspend_deposit(uow: UnitOfWork, transaction: Transaction) -> None:
+    fail_credit(uow, transaction)
+    item = SuspenseItem(
+        reason=SuspenseReason.BLACKLISTED_ADDRESS,
+        user_id=transaction.user_id,
+        transaction_id=transaction.id,
+        asset_code=transaction.asset_code,
+        amount=transaction.amount,
+        created_at=uow.now,
     )
+    post_suspense_item(uow, item, transaction.platform_account, transaction.network)
 
 
 def _build_details(report: ChainDeposit) -> ChainDetails:
+    asset = ASSET_NETWORKS[report.asset_code, report.network]
     return ChainDetails(
-        network=get_network(report.asset_code),
+        network=report.network,
         address=report.address,
         confirmation_count=report.confirmation_count,
-        required_confirmation_count=ASSETS[report.asset_code].deposit_confirmations,
+        required_confirmation_count=asset.deposit_confirmations,
+        is_frozen=report.state is DepositState.FROZEN,
     )
 
 
@@ -128,6 +153,7 @@ def _build_report(deposit: Deposit, transaction: Transaction) -> ChainDeposit:
     return ChainDeposit(
         key=deposit.key,
         asset_code=transaction.asset_code,
+        network=details.network,
         address=details.address,
         amount=transaction.amount,
         transaction_hash=deposit.transaction_hash,

@@ -1,7 +1,11 @@
+from canji.coins.deposits.sweeps import advance_due_sweeps
 from canji.coins.sends.handler import SendHandler
+from canji.core.assets import Network
 from canji.dependencies import Dependencies
 from canji.money.operations.dispatcher import dispatch_due_operations
 
 
-def dispatch_sends(dependencies: Dependencies) -> None:
-    dispatch_due_operations(dependencies, SendHandler(dependencies))
+def dispatch_transactions(dependencies: Dependencies, network: Network) -> None:
+    """Sends and sweeps share one job, because both can use the hot wallet's next nonce."""
+    dispatch_due_operations(dependencies, SendHandler(dependencies, network), network=network)
+    advance_due_sweeps(dependencies, network)

@@ -3,11 +3,14 @@ from uuid import UUID
 
 from sqlmodel import Field, SQLModel
 
+from canji.core.assets import Network
+from canji.integrations.chains.protocol import SignedTransaction
+
 
 class SigningResult(SQLModel, table=True):
     """The only bytes that may be broadcast for a send, stored before the first broadcast.
 
-    A row without a payload records that the gateway rejected the send. It stops a slower worker
+    A row without a hash records that the gateway rejected the send. It stops a slower worker
     from signing a send that is being reversed.
     """
 
@@ -18,3 +21,8 @@ class SigningResult(SQLModel, table=True):
     transaction_hash: str | None = Field(default=None, unique=True)
     payload: bytes | None = None
     created_at: datetime
+
+    def build_transaction(self, network: Network) -> SignedTransaction | None:
+        if self.transaction_hash is None or self.payload is None:
+            return None
+        return SignedTransaction(network, self.transaction_hash, self.payload)

@@ -1,12 +1,23 @@
+from typing import Annotated
+
+from pydantic import StringConstraints
+
 from canji.coins.addresses.schemas import AddressText, CoinSelection
+from canji.core.assets import AssetCode, Network
 from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
 
 
-class AddressParseRequest(CoinSelection):
+class AddressParseRequest(ApiModel):
+    asset_code: AssetCode
+    # Without it, the network is detected from the address or URI.
+    network: Network | None = None
     address_or_uri: AddressText
 
 
 class ParsedAddressResponse(ApiModel):
+    # Null if the address fits several networks. The user must then choose one of networks.
+    network: Network | None
+    networks: list[Network]
     address: str
     amount: DecimalString | None
     # False for a hex address in one letter case, in which a typo cannot be detected.
@@ -20,6 +31,20 @@ class ParsedAddressResponse(ApiModel):
     # The saved or paid address that this unknown one resembles, and its label if it is saved.
     lookalike_address: str | None
     lookalike_label: str | None
+
+
+class SendAvailabilityQuery(CoinSelection):
+    amount: PositiveAmount
+    # In canonical form. Another customer's address is paid without a hot wallet.
+    address: Annotated[str, StringConstraints(pattern=r"^[0-9A-Za-z]{1,100}$")] | None = None
+
+
+class SendAvailabilityResponse(ApiModel):
+    # False if the network cannot pay now and alternative_networks can.
+    can_send: bool
+    # True if no network can pay now. The send is accepted and waits.
+    is_delayed: bool
+    alternative_networks: list[Network]
 
 
 class SendRequest(CoinSelection):

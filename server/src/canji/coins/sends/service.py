@@ -5,12 +5,12 @@ from sqlmodel import col, func, select
 from canji.accounts.users.models import User
 from canji.coins.deposits.destinations import Destination
 from canji.core.amount_bounds import enforce_minimum
-from canji.core.assets import ASSETS, AssetCode, get_network
+from canji.core.assets import AssetCode
 from canji.core.clock import get_lagos_date, get_lagos_day_start
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.assets.service import require_enabled_assets
+from canji.money.assets.networks import get_offered_network
 from canji.money.ledger.models import LedgerAccount
 from canji.money.operations.models import Rail
 from canji.money.operations.risk import calculate_usd_value
@@ -27,13 +27,12 @@ def create_send(
 ) -> Transaction:
     """Pay an address: on its chain, or as a transfer if another, locked customer owns it.
 
-    Raises asset_disabled, validation_failed, below_minimum, send_count_exceeded,
-    insufficient_funds and whatever create_transfer raises.
+    Raises asset_disabled, network_unavailable, validation_failed, below_minimum,
+    send_count_exceeded, insufficient_funds and whatever create_transfer raises.
     """
-    require_enabled_assets(uow, asset_code)
+    asset = get_offered_network(uow, asset_code, destination.network)
     amount = validate_precision(amount, asset_code)
-    if minimum := ASSETS[asset_code].minimum_send:
-        enforce_minimum(amount, minimum, asset_code)
+    enforce_minimum(amount, asset.minimum_send, asset_code)
     if destination.recipient_id is not None:
         return create_transfer(
             uow,
@@ -52,7 +51,7 @@ def create_send(
         amount=amount,
         platform_account=LedgerAccount.CHAIN_SETTLEMENT,
         counterparty=destination.address,
-        details=ChainDetails(network=get_network(asset_code), address=destination.address),
+        details=ChainDetails(network=asset.network, address=destination.address),
         send_value_usd=calculate_usd_value(uow, amount, asset_code),
     )
     start_operation(uow, user, transaction, Rail.CHAINS)

@@ -3,22 +3,25 @@ from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from decimal import Decimal
 
-from canji.core.assets import ASSETS, AssetCode, Network
+from canji.core.assets import LedgerAssetCode, Network
+from canji.core.networks import AssetNetwork
 from canji.integrations.chains.bitcoin.wallet import BitcoinWallet
 from canji.integrations.chains.ethereum.wallet import EthereumWallet
 from canji.integrations.chains.protocol import (
     AddressFilter,
     ChainBalance,
     ChainDeposit,
+    ChainPayment,
     DepositScan,
     SendStatus,
     SignedTransaction,
 )
+from canji.integrations.chains.tron.wallet import TronWallet
 from canji.integrations.provider import ProviderError
 
 logger = logging.getLogger(__name__)
 
-Wallet = BitcoinWallet | EthereumWallet
+Wallet = BitcoinWallet | EthereumWallet | TronWallet
 
 
 @dataclass(frozen=True)
@@ -40,31 +43,39 @@ class NodeChainGateway:
         return self._get_wallet(network).scanner.scan_deposits(cursor, filter_addresses)
 
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
-        return self._get_wallet(ASSETS[deposit.asset_code].network).scanner.recheck_deposit(deposit)
+        return self._get_wallet(deposit.network).scanner.recheck_deposit(deposit)
 
-    def sign_send(
-        self, *, reference: str, asset_code: AssetCode, address: str, amount: Decimal
-    ) -> SignedTransaction:
-        signed = self._get_wallet(ASSETS[asset_code].network).sign_send(asset_code, address, amount)
+    def sign_send(self, *, reference: str, payment: ChainPayment) -> SignedTransaction:
+        signed = self._get_wallet(payment.asset.network).sign_send(payment)
         # After a restore from a backup, this line is the only link from a send to its transaction.
         logger.info("Send signed: reference=%s hash=%s", reference, signed.transaction_hash)
         return signed
 
-    def sign_sweep(self, asset_code: AssetCode, index: int) -> SignedTransaction | None:
-        return self._get_wallet(ASSETS[asset_code].network).sign_sweep(asset_code, index)
+    def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
+        return self._get_wallet(asset.network).sign_sweep(asset, index)
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
         self._get_wallet(transaction.network).broadcast_transaction(transaction)
 
-    def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
-        return self._get_wallet(transaction.network).query_transaction(transaction)
+    def query_transaction(
+        self, transaction: SignedTransaction, rival_hashes: Collection[str] = ()
+    ) -> SendStatus:
+        tracker = self._get_wallet(transaction.network).tracker
+        return tracker.query_transaction(transaction, rival_hashes)
+
+    def find_payment_fee(self, payment: ChainPayment, transaction_hash: str) -> Decimal | None:
+        tracker = self._get_wallet(payment.asset.network).tracker
+        return tracker.find_payment_fee(payment, transaction_hash)
 
     def fetch_balances(
         self, network: Network, deposit_addresses: Collection[str]
-    ) -> dict[AssetCode, ChainBalance]:
+    ) -> dict[LedgerAssetCode, ChainBalance]:
         return self._get_wallet(network).holdings.fetch_balances(deposit_addresses)
 
-    def _get_wallet(self, network: Network | None) -> Wallet:
-        if network is None or network not in self.wallets:
+    def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
+        return self._get_wallet(network).holdings.fetch_spendable_amounts()
+
+    def _get_wallet(self, network: Network) -> Wallet:
+        if network not in self.wallets:
             raise ProviderError(f"network={network} has no node")
         return self.wallets[network]

@@ -11,17 +11,21 @@ A transaction is sent in this order, so that no retry, crash or second worker ca
    transaction_hash must be unique: two equal payments signed at once can get the same bytes.
 3. Broadcast the stored bytes, and again whenever the state is NOT_FOUND.
 4. Delete the stored bytes and sign again only when their state is CONFLICTED. This is what resolves
-   two payments that were signed with the same nonce or input.
+   two payments that were signed with the same nonce or input. A missing record is never proof of
+   it: that state is UNDETERMINED.
 """
 
 from collections.abc import Callable, Collection
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Protocol
 
-from canji.core.assets import AssetCode, Network
+from canji.core.assets import AssetCode, LedgerAssetCode, Network, get_default_network
 from canji.core.money import ZERO
+from canji.core.networks import AssetNetwork
+from canji.integrations.provider import ProviderError
 
 # Returns those of the given addresses that are customers' deposit addresses.
 AddressFilter = Callable[[Collection[str]], Collection[str]]
@@ -34,6 +38,8 @@ class DepositState(StrEnum):
     # Replaced, evicted or reorganized away. If it is mined after all, a later scan reports it again
     # under the same key, and it must then be credited.
     DROPPED = auto()
+    # Final, but the token's issuer has blacklisted the address, so the amount cannot be moved.
+    FROZEN = auto()
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -41,6 +47,7 @@ class ChainDeposit:
     # Unique across networks. One key always has the same asset_code, address and amount.
     key: str
     asset_code: AssetCode
+    network: Network
     address: str
     amount: Decimal
     transaction_hash: str
@@ -53,6 +60,21 @@ class DepositScan:
     deposits: list[ChainDeposit]
     # Persist it only after every deposit is recorded.
     cursor: str
+    # Of the newest block that was read; on a network with finality, the newest final one.
+    block_time: datetime
+    # Whether final blocks are left for the next scan.
+    has_backlog: bool = False
+
+
+@dataclass(frozen=True)
+class ChainPayment:
+    asset: AssetNetwork
+    address: str
+    amount: Decimal
+
+    @property
+    def base_units(self) -> int:
+        return self.asset.convert_to_base_units(self.amount)
 
 
 @dataclass(frozen=True)
@@ -60,6 +82,11 @@ class SignedTransaction:
     network: Network
     transaction_hash: str
     payload: bytes
+    # The next two are set on signing only. They name the nonce or the inputs that it uses: of the
+    # transactions that share a key on one network, at most one is mined.
+    conflict_keys: tuple[str, ...] = ()
+    # The transactions that a wallet may broadcast instead of this one.
+    cancellation_hashes: tuple[str, ...] = ()
 
 
 class SendState(StrEnum):
@@ -70,15 +97,20 @@ class SendState(StrEnum):
     CONFIRMED = auto()
     # Final, but execution failed: the fee was paid and the amount did not move.
     REVERTED = auto()
-    # A final transaction used its nonce or an input, so these bytes can never be mined.
+    # These bytes were not mined and never can be: a known final transaction used their nonce or an
+    # input, or they have expired and are in none of the final blocks that could hold them.
     CONFLICTED = auto()
+    # These bytes cannot be mined now, but the node does not show whether the recipient was paid.
+    UNDETERMINED = auto()
 
 
 @dataclass(frozen=True)
 class SendStatus:
     state: SendState
-    # In NATIVE_ASSET_BY_NETWORK[network], once state is final. For CONFLICTED, a cancellation's.
+    # In the network's fee asset, once state is final. For CONFLICTED, a cancellation's.
     fee: Decimal = ZERO
+    # Set where a fee bump or a malleated copy can make the payment under another hash.
+    current_hash: str | None = None
 
 
 @dataclass(frozen=True)
@@ -92,6 +124,21 @@ class ChainBalance:
 
 class SendRejectedError(Exception):
     """The recipient cannot be paid, such as a contract that refuses ETH. Nothing was signed."""
+
+
+def build_deposit_key(asset: AssetNetwork, transaction_hash: str, output_id: str) -> str:
+    """Keys are stored, so their format cannot change: the default network is not named."""
+    is_default = asset.network is get_default_network(asset.asset_code)
+    prefix = asset.asset_code if is_default else f"{asset.asset_code}@{asset.network}"
+    return f"{prefix}:{transaction_hash}:{output_id}"
+
+
+def require_balance(balance: int, required: int, asset_code: LedgerAssetCode) -> None:
+    """Raises ProviderError if the sender's balance is below required. Both are in base units."""
+    if balance < required:
+        raise ProviderError(
+            f"sender has balance={balance} of required={required} base units of {asset_code}"
+        )
 
 
 class ChainGateway(Protocol):
@@ -108,7 +155,7 @@ class ChainGateway(Protocol):
     def scan_deposits(
         self, network: Network, cursor: str | None, filter_addresses: AddressFilter
     ) -> DepositScan:
-        """Return the PENDING and FINAL deposits since cursor, which is None on the first scan.
+        """Return the deposits since cursor, which is None on the first scan.
 
         A deposit can be reported many times, and is reported at least once after it is FINAL.
         Transfers from the platform's own wallets (change, sweeps, gas top-ups) are never reported.
@@ -117,18 +164,17 @@ class ChainGateway(Protocol):
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         """Return a PENDING deposit with its current state and confirmation_count."""
 
-    def sign_send(
-        self, *, reference: str, asset_code: AssetCode, address: str, amount: Decimal
-    ) -> SignedTransaction:
-        """Sign a payment of exactly amount; the platform pays the fee. Broadcasts nothing.
+    def sign_send(self, *, reference: str, payment: ChainPayment) -> SignedTransaction:
+        """Sign exactly payment.amount; the platform pays the fee. Broadcasts nothing.
 
         Raises SendRejectedError, and ProviderError if the hot wallet lacks the funds.
         """
 
-    def sign_sweep(self, asset_code: AssetCode, index: int) -> SignedTransaction | None:
+    def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
         """Sign the next step of moving the deposits at index to the hot wallet.
 
-        A step is a gas top-up or the sweep itself. Returns None if nothing is worth moving.
+        A step is a fee top-up or the sweep itself. Returns None if nothing is worth moving, or the
+        address is blacklisted. Raises SendRejectedError if the token refuses the transfer.
         """
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
@@ -138,12 +184,24 @@ class ChainGateway(Protocol):
         and makes transaction CONFLICTED.
         """
 
-    def query_transaction(self, transaction: SignedTransaction) -> SendStatus:
-        """Return the current state of a persisted transaction."""
+    def query_transaction(
+        self, transaction: SignedTransaction, rival_hashes: Collection[str] = ()
+    ) -> SendStatus:
+        """Return the current state of a persisted transaction.
+
+        rival_hashes are other payments that can have used its nonce or an input. Each is checked
+        on the chain.
+        """
+
+    def find_payment_fee(self, payment: ChainPayment, transaction_hash: str) -> Decimal | None:
+        """Return the fee if the hot wallet made payment in the final transaction_hash."""
+
+    def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
+        """Return what the hot wallet can send now, of every asset of network and its fee asset."""
 
     def fetch_balances(
         self, network: Network, deposit_addresses: Collection[str]
-    ) -> dict[AssetCode, ChainBalance]:
+    ) -> dict[LedgerAssetCode, ChainBalance]:
         """Return the balance of every asset of network. Deposits and fees count once final.
 
         deposit_addresses are those that have ever been paid, and so can hold unswept coins.

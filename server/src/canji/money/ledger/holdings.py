@@ -2,7 +2,8 @@
 
 from collections.abc import Iterable
 
-from canji.core.assets import ASSETS, AssetCode, Network
+from canji.core.assets import AssetCode, Network
+from canji.core.networks import list_held_asset_codes
 from canji.money.ledger.models import AccountKey, LedgerAccount
 
 HOLDING_ACCOUNTS = (
@@ -20,9 +21,8 @@ PAYPAL_HOLDING = AccountKey(LedgerAccount.PAYPAL_SETTLEMENT, AssetCode.USD)
 
 def list_network_holdings(network: Network) -> list[AccountKey]:
     return [
-        AccountKey(LedgerAccount.CHAIN_SETTLEMENT, asset.code, network)
-        for asset in ASSETS.values()
-        if asset.network is network
+        AccountKey(LedgerAccount.CHAIN_SETTLEMENT, code, network)
+        for code in list_held_asset_codes(network)
     ]
 
 

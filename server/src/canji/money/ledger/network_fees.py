@@ -1,7 +1,8 @@
 from decimal import Decimal
 from uuid import UUID
 
-from canji.core.assets import NATIVE_ASSET_BY_NETWORK, Network
+from canji.core.assets import Network
+from canji.core.networks import NETWORKS
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
@@ -10,9 +11,9 @@ from canji.money.ledger.service import Movement, post_movements
 def post_network_fee(
     uow: UnitOfWork, network: Network, fee: Decimal, *, transaction_id: UUID | None
 ) -> None:
-    """Post a fee that the platform paid, in the native asset of network."""
+    """Post a fee that the platform paid, in the fee asset of network."""
     movement = Movement(
-        NATIVE_ASSET_BY_NETWORK[network],
+        NETWORKS[network].fee_asset_code,
         fee,
         LedgerAccount.NETWORK_FEES,
         LedgerAccount.CHAIN_SETTLEMENT,

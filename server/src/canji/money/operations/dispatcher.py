@@ -11,6 +11,7 @@ from sqlmodel import col, or_, select
 
 from canji.accounts.users.models import User, UserStatus
 from canji.accounts.users.ownership import lock_row
+from canji.core.assets import Network
 from canji.core.events import Topic
 from canji.core.failure_isolation import isolate_failure
 from canji.core.unit_of_work import UnitOfWork
@@ -73,14 +74,15 @@ def dispatch_due_operations(
     handler: OperationHandler[ResultT],
     *,
     record_delay: DelayRecorder | None = None,
+    network: Network | None = None,
 ) -> None:
-    """Make one attempt at each due operation of handler.rail. Safe to run in parallel.
+    """Make one attempt at each due operation of handler.rail and network. Safe in parallel.
 
     record_delay is called after each inconclusive attempt from DELAYED_ATTEMPT_NUMBER on. An
     attempt that raises is repeated when its lease expires.
     """
     with dependencies.begin_read() as uow:
-        operation_ids = _list_due_operation_ids(uow, handler.rail)
+        operation_ids = _list_due_operation_ids(uow, handler.rail, network)
 
     for operation_id in operation_ids:
         with isolate_failure(f"operation_id={operation_id}"):
@@ -108,13 +110,14 @@ def refresh_operation(
         _commit_result(dependencies, handler, transaction, handler.query_operation(transaction))
 
 
-def _list_due_operation_ids(uow: UnitOfWork, rail: Rail) -> list[UUID]:
+def _list_due_operation_ids(uow: UnitOfWork, rail: Rail, network: Network | None) -> list[UUID]:
     """Omit the unsubmitted operations of a pause. They stay due, and so keep their order."""
     pauses = load_pauses(uow)
     rows = uow.session.exec(
         select(Transaction, Operation.state)
         .join(Operation)
-        .where(Operation.rail == rail, col(Operation.due_at) <= uow.now)
+        .where(Operation.rail == rail, Operation.network == network)
+        .where(col(Operation.due_at) <= uow.now)
         .order_by(col(Operation.due_at), col(Operation.id))
     )
     return [
@@ -226,7 +229,7 @@ def _schedule_retry(
     transaction = lock_row(uow, Transaction, lease.transaction.id)
     operation = uow.session.get_one(Operation, transaction.id)
     is_lease_superseded = operation.attempt_count != lease.attempt_number
-    if operation.state is DispatchState.FINISHED or is_lease_superseded:
+    if operation.state is not DispatchState.SUBMITTED or is_lease_superseded:
         return
 
     if result is not None and _was_never_received(operation, result, uow.now):

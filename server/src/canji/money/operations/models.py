@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
+from canji.core.assets import Network
 from canji.core.columns import create_enum_type
 
 
@@ -36,6 +37,8 @@ class Operation(SQLModel, table=True):
 
     id: UUID = Field(foreign_key="transactions.id", primary_key=True)
     rail: Rail = Field(sa_type=create_enum_type(Rail))
+    # Set for rail=chains.
+    network: Network | None = Field(default=None, sa_type=create_enum_type(Network))
     state: DispatchState = Field(sa_type=create_enum_type(DispatchState))
     attempt_count: int = 0
     # The backoff counts the attempts after this one.
@@ -58,6 +61,8 @@ class RiskReason(StrEnum):
     RECENT_PHONE_CHANGE = auto()
     HIGH_FREQUENCY = auto()
     RESTORED_BACKUP = auto()
+    # The node does not show whether a signed send was paid.
+    UNKNOWN_OUTCOME = auto()
 
 
 class HoldStatus(StrEnum):

@@ -5,7 +5,7 @@ from uuid import UUID
 from canji.accounts.users.models import User
 from canji.accounts.users.ownership import lock_row
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.job_queue import JobName
+from canji.core.job_queue import JobName, get_dispatch_job_name
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.operations.models import DispatchState, HoldStatus, Operation, Rail, RiskHold
@@ -22,7 +22,6 @@ from canji.money.transactions.service import (
 
 JOB_NAME_BY_RAIL = {
     Rail.PAYOUTS: JobName.DISPATCH_WITHDRAWALS,
-    Rail.CHAINS: JobName.DISPATCH_SENDS,
     Rail.BILLS: JobName.DISPATCH_BILL_PAYMENTS,
     Rail.TRANSFERS: JobName.DISPATCH_TRANSFERS,
 }
@@ -36,7 +35,12 @@ def start_operation(uow: UnitOfWork, user: User, transaction: Transaction, rail:
     require_unpaused_payment(uow, transaction)
     record_pending_transaction(uow, transaction)
     operation = Operation(
-        id=transaction.id, rail=rail, state=DispatchState.HELD, due_at=None, created_at=uow.now
+        id=transaction.id,
+        rail=rail,
+        network=transaction.network,
+        state=DispatchState.HELD,
+        due_at=None,
+        created_at=uow.now,
     )
     risk_reason = find_risk_reason(uow, user, transaction)
     if risk_reason is None:
@@ -99,8 +103,14 @@ def requery_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     """Make the next status query due now. Raises not_found, and state_conflict unless submitted."""
     transaction, operation = lock_operation(uow, transaction_id, DispatchState.SUBMITTED)
     operation.due_at = uow.now
-    uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
+    uow.enqueue_job(get_job_name(operation))
     return transaction
+
+
+def get_job_name(operation: Operation) -> JobName:
+    if operation.network is not None:
+        return get_dispatch_job_name(operation.network)
+    return JOB_NAME_BY_RAIL[operation.rail]
 
 
 def finish_operation(operation: Operation) -> None:
@@ -125,7 +135,7 @@ def lock_operation(
 def _queue_operation(uow: UnitOfWork, operation: Operation) -> None:
     operation.state = DispatchState.QUEUED
     operation.due_at = uow.now
-    uow.enqueue_job(JOB_NAME_BY_RAIL[operation.rail])
+    uow.enqueue_job(get_job_name(operation))
 
 
 def _is_signed_send(transaction: Transaction, operation: Operation) -> bool:

@@ -16,6 +16,7 @@ class SuspenseReason(StrEnum):
     SUCCESS_AFTER_REVERSAL = auto()
     CHARGEBACK_SHORTFALL = auto()
     UNKNOWN_CUSTOMER = auto()
+    BLACKLISTED_ADDRESS = auto()
 
 
 class SuspenseStatus(StrEnum):

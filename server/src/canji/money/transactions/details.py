@@ -51,6 +51,8 @@ class ChainDetails(ApiModel):
     address: str
     confirmation_count: int | None = None
     required_confirmation_count: int | None = None
+    # Set for a deposit that failed because the token's issuer has blacklisted address.
+    is_frozen: bool = False
 
 
 class TransferDetails(ApiModel):

@@ -44,14 +44,18 @@ class TimelineEvent(ApiModel):
 
 class TransactionResponse(TransactionSummary):
     timeline: list[TimelineEvent]
+    # The block explorer's page for external_ref, if the deployment names one for the network.
+    explorer_url: str | None
 
 
 def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> TransactionResponse:
-    summary = TransactionSummary.model_validate(uow.session.get_one(Transaction, transaction_id))
+    transaction = uow.session.get_one(Transaction, transaction_id)
+    summary = TransactionSummary.model_validate(transaction)
     events = uow.session.exec(
         select(TransactionEvent)
         .where(TransactionEvent.transaction_id == transaction_id)
         .order_by(col(TransactionEvent.id))
     )
     timeline = [TimelineEvent.model_validate(event) for event in events]
-    return TransactionResponse(**dict(summary), timeline=timeline)
+    explorer_url = uow.settings.build_explorer_url(transaction.network, transaction.external_ref)
+    return TransactionResponse(**dict(summary), timeline=timeline, explorer_url=explorer_url)

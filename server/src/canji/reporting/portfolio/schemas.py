@@ -6,6 +6,7 @@ class AssetResponse(ApiModel):
     name: str
     kind: AssetKind
     decimals: int
+    # These three describe the default network. GET /networks lists every network.
     network: Network | None
     minimum_send: DecimalString | None
     deposit_confirmations: int | None

@@ -5,6 +5,7 @@ from functools import cache
 from canji.accounts.users.models import UserSnapshot
 from canji.core.assets import ASSETS, BaseCurrency
 from canji.core.money import ZERO, round_down
+from canji.core.networks import ASSET_NETWORKS
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import AssetSnapshot, load_assets
 from canji.money.ledger.service import BalanceSnapshot, list_balances
@@ -89,12 +90,12 @@ def _build_balance(
 
 @cache
 def _build_asset_response(asset: AssetSnapshot) -> AssetResponse:
-    definition = ASSETS[asset.code]
+    default = ASSET_NETWORKS[asset.code, asset.network] if asset.network else None
     return AssetResponse(
-        name=definition.name,
+        name=ASSETS[asset.code].name,
         kind=asset.kind,
         decimals=asset.decimals,
         network=asset.network,
-        minimum_send=definition.minimum_send,
-        deposit_confirmations=definition.deposit_confirmations,
+        minimum_send=default.minimum_send if default else None,
+        deposit_confirmations=default.deposit_confirmations if default else None,
     )

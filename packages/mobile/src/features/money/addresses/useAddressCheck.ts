@@ -19,6 +19,8 @@ const FORMAT_HINTS: Record<Network, string> = {
   ethereum: "An Ethereum address starts with 0x and has 42 characters.",
   dash: "A Dash address starts with X or 7.",
   litecoin: "A Litecoin address starts with ltc1, L or M.",
+  tron: "A Tron address starts with T and has 34 characters.",
+  bsc: "A BNB Smart Chain address starts with 0x and has 42 characters.",
 };
 
 export type AddressCheck = ReturnType<typeof useAddressCheck>;

@@ -43,6 +43,7 @@ def render_assets(context: CurrentPageContext) -> Response:
             uow,
             "assets.html",
             assets=assets,
+            asset_networks=[item for item in uow.settings.list_asset_networks() if item.enabled],
             selected=selected,
             disabled_codes=uow.settings.disabled_assets,
             pause_times=load_pauses(uow).rail_times,

@@ -10,18 +10,45 @@ from canji.back_office.console.payment_review import describe_payment, load_paym
 from canji.back_office.console.queue_page import render_queue
 from canji.back_office.console.queues import FLAGGED_QUEUE
 from canji.back_office.staff.roles import FINANCE_AND_COMPLIANCE, StaffRole
-from canji.coins.sends.restores import record_restored_payment
+from canji.coins.sends.resolutions import (
+    ConflictProof,
+    PaymentProof,
+    record_conflict,
+    record_payment,
+    verify_conflict,
+    verify_payment,
+)
 from canji.core.rows import get_unscoped_row
 from canji.core.schemas import Label
 from canji.core.unit_of_work import UnitOfWork
+from canji.dependencies import Dependencies
 from canji.money.operations.service import reject_held_operation, release_operation
 from canji.money.transactions.models import Transaction
 
 router = APIRouter(prefix="/flagged")
 
 
-class RestoredPayment(RowDecision):
+class PaymentDecision(RowDecision):
     transaction_hash: Label
+    # A private attribute, which no form field can set.
+    _proof: PaymentProof
+
+    def verify_hash(self, dependencies: Dependencies) -> None:
+        self._proof = verify_payment(dependencies, self.subject_id, self.transaction_hash)
+
+    def record_proof(self, uow: UnitOfWork) -> AuditSubject:
+        return describe_payment(record_payment(uow, self.subject_id, self._proof))
+
+
+class ConflictDecision(RowDecision):
+    transaction_hash: Label
+    _proof: ConflictProof
+
+    def verify_hash(self, dependencies: Dependencies) -> None:
+        self._proof = verify_conflict(dependencies, self.subject_id, self.transaction_hash)
+
+    def record_proof(self, uow: UnitOfWork) -> AuditSubject:
+        return describe_payment(record_conflict(uow, self.subject_id, self._proof))
 
 
 @router.get("")
@@ -38,12 +65,6 @@ def _apply_decision(uow: UnitOfWork, decision: RowDecision) -> AuditSubject:
     if decision.action is AuditAction.RELEASE_TRANSACTION:
         return describe_payment(release_operation(uow, decision.subject_id))
     return describe_payment(reject_held_operation(uow, decision.subject_id))
-
-
-def _apply_payment(uow: UnitOfWork, payment: RestoredPayment) -> AuditSubject:
-    return describe_payment(
-        record_restored_payment(uow, payment.subject_id, transaction_hash=payment.transaction_hash)
-    )
 
 
 def _is_large_payment(uow: UnitOfWork, decision: RowDecision) -> bool:
@@ -68,9 +89,18 @@ ACTIONS = (
     ),
     Action(
         AuditAction.RECORD_RESTORED_PAYMENT,
-        RestoredPayment,
-        _apply_payment,
+        PaymentDecision,
+        lambda uow, decision: decision.record_proof(uow),
         roles={StaffRole.FINANCE},
         needs_approval=False,
+        prepare_decision=lambda dependencies, decision: decision.verify_hash(dependencies),
+    ),
+    Action(
+        AuditAction.RECORD_SEND_CONFLICT,
+        ConflictDecision,
+        lambda uow, decision: decision.record_proof(uow),
+        roles={StaffRole.FINANCE},
+        needs_approval=_is_large_payment,
+        prepare_decision=lambda dependencies, decision: decision.verify_hash(dependencies),
     ),
 )

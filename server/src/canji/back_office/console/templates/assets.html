@@ -24,7 +24,7 @@
     {% call lists.selectable_row(asset.id, selected.id, ASSETS[asset.code].name) %}
     <td class="muted">{{ asset.code }}</td>
     <td>{{ asset.kind | label }}</td>
-    <td>{{ asset.network | label if asset.network }}</td>
+    <td>{{ asset_networks | selectattr("asset_code", "eq", asset.code) | map(attribute="network") | map("label") | join(", ") }}</td>
     <td class="numeric">{{ asset.decimals }}</td>
     <td>{{ state_tag(asset) }}</td>
     {% endcall %}
@@ -35,13 +35,14 @@
 
 {% block panel %}
 {% set definition = ASSETS[selected.code] %}
-{{ panel.summary(selected.code, definition.name, selected.network | label ~ " network" if selected.network else "Fiat currency") }}
+{{ panel.summary(selected.code, definition.name, "Coin" if selected.network else "Fiat currency") }}
 <dl class="facts">
   {{ panel.fact("In the app", state_tag(selected)) }}
-  {% if selected.network %}
-  {{ panel.fact("Minimum send", definition.minimum_send | amount(selected.code)) }}
-  {{ panel.fact("Deposits wait for", definition.deposit_confirmations ~ " confirmations" if definition.deposit_confirmations else "A finalized block") }}
-  {% endif %}
+  {% for item in asset_networks if item.asset_code == selected.code %}
+  {{ panel.fact("Network", item.network | label) }}
+  {{ panel.fact("Minimum send", item.minimum_send | amount(selected.code)) }}
+  {{ panel.fact("Deposits wait for", item.deposit_confirmations ~ " confirmations" if item.deposit_confirmations else "A finalized block") }}
+  {% endfor %}
 </dl>
 {% if selected.shortfall_paused_at %}
 {{ elements.banner("danger", "Paused since " ~ selected.shortfall_paused_at | timestamp(now) ~ ", because a provider held less than the ledger says.") }}

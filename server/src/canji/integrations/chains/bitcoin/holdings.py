@@ -8,7 +8,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from decimal import Decimal
 
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, LedgerAssetCode
 from canji.core.money import ZERO
 from canji.integrations.chains.bitcoin.node import BitcoinNode, Outpoint, WalletEntry
 from canji.integrations.chains.protocol import ChainBalance
@@ -25,22 +25,24 @@ class BitcoinHoldings:
     asset_code: AssetCode
     required_confirmations: int
 
-    def fetch_balances(self, deposit_addresses: Collection[str]) -> dict[AssetCode, ChainBalance]:
+    def fetch_balances(
+        self, deposit_addresses: Collection[str]
+    ) -> dict[LedgerAssetCode, ChainBalance]:
         """The wallet knows its addresses. Raises ProviderError if a block arrives meanwhile."""
         self.node.verify_chain()
-        block_hash = self._get_best_block_hash()
+        block_hash = self.node.get_best_block_hash()
         # Outputs are listed before payments, so a payment made in between hides none of them.
         amounts = self._list_unspent_amounts()
         payments = self._list_unconfirmed_payments()
         for outpoint in self._list_reserved_outpoints(payments) - amounts.keys():
             amounts[outpoint] = self._get_final_amount(outpoint)
         outflow = self._sum_outflow(payments)
-        if self._get_best_block_hash() != block_hash:
+        if self.node.get_best_block_hash() != block_hash:
             raise ProviderError(f"block_hash={block_hash} was superseded during the balance read")
         return {self.asset_code: ChainBalance(sum(amounts.values(), ZERO) - outflow, outflow)}
 
-    def _get_best_block_hash(self) -> str:
-        return self.node.client.call_method("getbestblockhash", result_type=str)
+    def fetch_spendable_amounts(self) -> dict[LedgerAssetCode, Decimal]:
+        return {self.asset_code: self.node.client.call_method("getbalance", result_type=Decimal)}
 
     def _list_unspent_amounts(self) -> dict[Outpoint, Decimal]:
         outputs = self.node.client.call_method(
@@ -51,7 +53,7 @@ class BitcoinHoldings:
     def _list_unconfirmed_payments(self) -> list[WalletEntry]:
         """List every entry of the wallet's own transactions that are not final."""
         entries = self.node.list_recent_entries(self.required_confirmations - 1)
-        own_txids = {entry.txid for entry in entries if entry.category == "send"}
+        own_txids = {entry.txid for entry in entries if entry.is_outgoing}
         return [entry for entry in entries if entry.txid in own_txids and entry.confirmations >= 0]
 
     def _list_reserved_outpoints(self, payments: list[WalletEntry]) -> set[Outpoint]:

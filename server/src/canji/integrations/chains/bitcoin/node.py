@@ -1,6 +1,7 @@
 """Typed reads of the Bitcoin Core wallet RPC, which Dash Core and Litecoin Core also speak."""
 
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from typing import TypeVar
 
@@ -28,14 +29,31 @@ class ChainInfo(BaseModel):
     chain: str
 
 
-class WalletEntry(BaseModel):
-    txid: str
+class BlockHeader(BaseModel):
+    time: datetime
+
+
+class EntryDetails(BaseModel):
     category: str
     amount: Decimal
-    # Negative: a conflicting transaction has that many confirmations.
-    confirmations: int
     address: str | None = None
     vout: int | None = None
+
+    @property
+    def is_outgoing(self) -> bool:
+        """Dash reports a payment of mixed coins as "coinjoin"."""
+        return self.category in ("send", "coinjoin")
+
+    @property
+    def is_incoming_output(self) -> bool:
+        """Litecoin lists an MWEB peg-out twice: without a vout, and as the output that pays it."""
+        return self.amount > 0 and self.vout is not None
+
+
+class WalletEntry(EntryDetails):
+    txid: str
+    # Negative: a conflicting transaction has that many confirmations.
+    confirmations: int
 
 
 class WalletEntries(BaseModel):
@@ -44,11 +62,12 @@ class WalletEntries(BaseModel):
 
 
 class WalletTransaction(BaseModel):
+    txid: str
     hex: str
     confirmations: int
     # Negative, and present only if the wallet funded the transaction.
     fee: Decimal = ZERO
-    generated: bool = False
+    details: list[EntryDetails]
     walletconflicts: list[str]
     replaced_by_txid: str | None = None
 
@@ -87,6 +106,13 @@ class BitcoinNode:
         chain = self.client.call_method("getblockchaininfo", result_type=ChainInfo).chain
         if chain not in CHAIN_NAMES[self.chain_type]:
             raise ProviderError(f"node has chain={chain}, expected chain_type={self.chain_type}")
+
+    def get_best_block_hash(self) -> str:
+        return self.client.call_method("getbestblockhash", result_type=str)
+
+    def get_best_block_time(self) -> datetime:
+        block_hash = self.get_best_block_hash()
+        return self.client.call_method("getblockheader", block_hash, result_type=BlockHeader).time
 
     def list_entries(self, block_hash: str | None, depth: int = 1) -> WalletEntries:
         """List the entries after block_hash. lastblock is the block with depth confirmations."""

@@ -1,61 +1,72 @@
 from dataclasses import dataclass, replace
 
-from canji.core.assets import AssetCode
-from canji.integrations.chains.bitcoin.node import BitcoinNode
+from canji.core.networks import AssetNetwork
+from canji.integrations.chains.bitcoin.node import BitcoinNode, EntryDetails
 from canji.integrations.chains.protocol import (
     AddressFilter,
     ChainDeposit,
     DepositScan,
     DepositState,
+    build_deposit_key,
 )
 
-COINBASE_MATURITY = 100
+# A payment, a mature mining reward, a mature Litecoin MWEB peg-out and a Dash Platform withdrawal.
+# A deposit stays pending while it is "immature" or has a category that is not known here.
+SPENDABLE_CATEGORIES = ("receive", "generate", "hogex", "platform-transfer")
 
 
 @dataclass(frozen=True)
 class BitcoinScanner:
     node: BitcoinNode
-    asset_code: AssetCode
+    asset: AssetNetwork
     required_confirmations: int
 
     def scan_deposits(self, cursor: str | None, filter_addresses: AddressFilter) -> DepositScan:
         """The cursor is the hash of the newest block whose deposits are final."""
         self.node.verify_chain()
+        block_time = self.node.get_best_block_time()
         entries = self.node.list_entries(cursor, self.required_confirmations)
-        own_txids = {entry.txid for entry in entries.transactions if entry.category == "send"}
-        addresses = filter_addresses(
-            {entry.address for entry in entries.transactions if entry.address}
-        )
+        own_txids = {entry.txid for entry in entries.transactions if entry.is_outgoing}
+        outputs = [
+            entry
+            for entry in entries.transactions
+            if entry.is_incoming_output and entry.txid not in own_txids
+        ]
+        addresses = filter_addresses({entry.address for entry in outputs if entry.address})
         deposits = [
             ChainDeposit(
-                key=f"{self.asset_code}:{entry.txid}:{entry.vout}",
-                asset_code=self.asset_code,
+                key=self._build_key(entry.txid, entry),
+                asset_code=self.asset.asset_code,
+                network=self.asset.network,
                 address=entry.address,
                 amount=entry.amount,
                 transaction_hash=entry.txid,
                 confirmation_count=entry.confirmations,
-                state=self._get_state(
-                    entry.txid, entry.confirmations, is_coinbase=entry.category != "receive"
-                ),
+                state=self._get_state(entry.txid, entry.confirmations, entry.category),
             )
-            for entry in entries.transactions
+            for entry in outputs
             if entry.address is not None and entry.address in addresses
-            if entry.txid not in own_txids and entry.amount > 0
         ]
         return DepositScan(
             [deposit for deposit in deposits if deposit.state is not DepositState.DROPPED],
             entries.lastblock,
+            block_time,
         )
 
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
-        transaction = self.node.get_transaction(deposit.transaction_hash)
-        state = self._get_state(
-            deposit.transaction_hash, transaction.confirmations, is_coinbase=transaction.generated
-        )
+        txid = deposit.transaction_hash
+        transaction = self.node.get_transaction(txid)
+        state = DepositState.DROPPED
+        for entry in transaction.details:
+            if entry.is_incoming_output and self._build_key(txid, entry) == deposit.key:
+                state = self._get_state(txid, transaction.confirmations, entry.category)
         return replace(deposit, state=state, confirmation_count=max(transaction.confirmations, 0))
 
-    def _get_state(self, txid: str, confirmations: int, *, is_coinbase: bool) -> DepositState:
-        if confirmations >= (COINBASE_MATURITY if is_coinbase else self.required_confirmations):
+    def _build_key(self, txid: str, entry: EntryDetails) -> str:
+        return build_deposit_key(self.asset, txid, str(entry.vout))
+
+    def _get_state(self, txid: str, confirmations: int, category: str) -> DepositState:
+        if confirmations >= self.required_confirmations and category in SPENDABLE_CATEGORIES:
             return DepositState.FINAL
         if confirmations > 0 or self.node.is_in_mempool(txid):
             return DepositState.PENDING

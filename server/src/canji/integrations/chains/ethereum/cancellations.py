@@ -6,13 +6,15 @@ can sign it again to find its receipt.
 """
 
 from collections.abc import Iterator
+from itertools import chain
 
-from canji.integrations.chains.ethereum.keys import HOT_WALLET_PATH
 from canji.integrations.chains.ethereum.signer import (
+    Call,
     EthereumSigner,
     UnsignedTransfer,
     decode_transaction,
 )
+from canji.integrations.chains.keys import HOT_WALLET_PATH
 from canji.integrations.chains.protocol import SignedTransaction
 
 # Of both fees of the transaction. A node accepts a replacement that raises each by 10%.
@@ -31,12 +33,25 @@ def sign_cancellations(
     for multiplier in FEE_MULTIPLIERS:
         cancellation = UnsignedTransfer(
             sender_path=HOT_WALLET_PATH,
-            to=fields.sender,
-            value=0,
             # Two transactions with one nonce must not share a cancellation and both post its fee.
-            data=transaction.transaction_hash,
+            call=Call(fields.sender, value=0, data=transaction.transaction_hash),
             gas=CANCELLATION_GAS,
             max_fee_per_gas=fields.max_fee_per_gas * multiplier,
             priority_fee_per_gas=fields.max_priority_fee_per_gas * multiplier,
         )
         yield signer.sign_with_nonce(cancellation, fields.nonce)
+
+
+def select_candidate(signer: EthereumSigner, transaction: SignedTransaction) -> SignedTransaction:
+    """Return the cheapest of transaction and its cancellations that pays the current price.
+
+    That price is the base fee. Where the base fee is zero, it is the suggested priority fee.
+    """
+    node = signer.node
+    price = node.get_block("latest").base_fee_per_gas or node.get_quantity(
+        "eth_maxPriorityFeePerGas"
+    )
+    for candidate in chain([transaction], sign_cancellations(signer, transaction)):
+        if decode_transaction(candidate).max_fee_per_gas >= price:
+            return candidate
+    return transaction

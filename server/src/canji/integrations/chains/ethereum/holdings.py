@@ -2,15 +2,13 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from decimal import Decimal
 
-from canji.core.assets import AssetCode
-from canji.integrations.chains.ethereum.node import (
-    EthereumNode,
-    Quantity,
-    convert_from_base_units,
-    encode_call,
-)
+from canji.core.assets import LedgerAssetCode
+from canji.core.networks import NETWORKS
+from canji.integrations.chains.ethereum.node import EthereumNode, Quantity, build_token_call
 from canji.integrations.chains.protocol import ChainBalance
+from canji.integrations.chains.token_abi import encode_balance_query
 
 
 @dataclass(frozen=True)
@@ -18,25 +16,31 @@ class EthereumHoldings:
     node: EthereumNode
     hot_wallet_address: str
 
-    def fetch_balances(self, deposit_addresses: Collection[str]) -> dict[AssetCode, ChainBalance]:
+    def fetch_balances(
+        self, deposit_addresses: Collection[str]
+    ) -> dict[LedgerAssetCode, ChainBalance]:
         """Read every address at one finalized block number, so that no sweep counts twice."""
         self.node.verify_chain()
+        definition = NETWORKS[self.node.network]
         block = hex(self.node.get_block("finalized").number)
         addresses = [self.hot_wallet_address, *deposit_addresses]
-        coin_params = [(address, block) for address in addresses]
-        token_params = [(self._build_token_call(address), block) for address in addresses]
-        return {
-            AssetCode.ETH: self._sum_results(AssetCode.ETH, "eth_getBalance", coin_params),
-            AssetCode.USDT: self._sum_results(AssetCode.USDT, "eth_call", token_params),
-        }
+        wei_count = self._sum_results("eth_getBalance", [(address, block) for address in addresses])
+        balances = {definition.fee_asset_code: ChainBalance(definition.convert_fee(wei_count))}
+        for token in self.node.tokens:
+            calls = [build_token_call(token, encode_balance_query(owner)) for owner in addresses]
+            base_units = self._sum_results("eth_call", [(call, block) for call in calls])
+            balances[token.asset_code] = ChainBalance(token.convert_from_base_units(base_units))
+        return balances
 
-    def _build_token_call(self, address: str) -> dict[str, str]:
-        data = encode_call("balanceOf", ["address"], [address])
-        return {"to": self.node.usdt_contract, "data": data}
+    def fetch_spendable_amounts(self) -> dict[LedgerAssetCode, Decimal]:
+        definition = NETWORKS[self.node.network]
+        wei_count = self.node.get_coin_balance(self.hot_wallet_address)
+        amounts = {definition.fee_asset_code: definition.convert_fee(wei_count)}
+        for token in self.node.tokens:
+            base_units = self.node.get_spendable_balance(self.hot_wallet_address, token)
+            amounts[token.asset_code] = token.convert_from_base_units(base_units)
+        return amounts
 
-    def _sum_results(
-        self, asset_code: AssetCode, method: str, param_lists: Sequence[Sequence[object]]
-    ) -> ChainBalance:
+    def _sum_results(self, method: str, param_lists: Sequence[Sequence[object]]) -> int:
         results = self.node.client.call_in_batches(method, param_lists, result_type=Quantity)
-        base_units = sum(result.root for result in results)
-        return ChainBalance(convert_from_base_units(base_units, asset_code))
+        return sum(result.root for result in results)

@@ -1,62 +1,10 @@
-"""Derives the deposit addresses and the hot wallet from one BIP 32 account key."""
-
-import secrets
-from dataclasses import dataclass, field
-from pathlib import Path
-from typing import Self
-
-from btclib_wallet import bip32
-from eth_keys.datatypes import PublicKey
-
-ACCOUNT_PATH = "m/44'/60'/0'"
-# Relative to the account key.
-HOT_WALLET_PATH = "m/1/0"
-PRIVATE_KEY_BYTES = 32
+from canji.integrations.chains.keys import AccountKeys
 
 
-def get_deposit_path(index: int) -> str:
-    return f"m/0/{index}"
+class EthereumKeys(AccountKeys):
+    """BNB Smart Chain uses the same keys, so a customer has one address on both networks."""
 
-
-def create_key_file(path: Path) -> None:
-    """Write a new account key to a file that only its owner can read. Raises FileExistsError."""
-    path.touch(mode=0o600, exist_ok=False)
-    path.write_text(bip32.derive(bip32.rootxprv_from_seed(secrets.token_bytes(64)), ACCOUNT_PATH))
-
-
-@dataclass(frozen=True)
-class EthereumKeys:
-    xpub: str = field(repr=False)
-    # None in a process that does not sign.
-    xprv: str | None = field(default=None, repr=False)
-
-    @classmethod
-    def parse_public_key(cls, xpub: str) -> Self:
-        """Return keys that derive addresses and cannot sign. Raises ValueError."""
-        try:
-            bip32.pub_keyinfo_from_xpub(xpub)
-        except ValueError:
-            raise ValueError("value is not an extended public key") from None
-        return cls(xpub)
-
-    @classmethod
-    def load_signing_key(cls, path: Path) -> Self:
-        """Raises ValueError, without quoting the file, unless it holds an extended private key."""
-        try:
-            xprv = path.read_text().strip()
-            return cls(bip32.xpub_from_xprv(xprv), xprv)
-        except ValueError:
-            raise ValueError(f"path={path} does not hold an extended private key") from None
+    ACCOUNT_PATH = "m/44'/60'/0'"
 
     def derive_address(self, path: str) -> str:
-        public_key, _network = bip32.pub_keyinfo_from_xpub(bip32.derive(self.xpub, path))
-        return PublicKey.from_compressed_bytes(public_key).to_checksum_address()
-
-    def derive_private_key(self, path: str) -> bytes:
-        """Raises ValueError if only the public key is loaded."""
-        if self.xprv is None:
-            raise ValueError(f"path={path} has no private key in this process")
-        private_key, _network, _is_compressed = bip32.prv_keyinfo_from_xprv(
-            bip32.derive(self.xprv, path)
-        )
-        return private_key.to_bytes(PRIVATE_KEY_BYTES)
+        return self.derive_public_key(path).to_checksum_address()

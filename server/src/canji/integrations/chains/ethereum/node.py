@@ -1,21 +1,25 @@
-"""Typed reads of an Ethereum node's JSON-RPC."""
+"""Typed reads of the JSON-RPC of an Ethereum or BNB Smart Chain node."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from decimal import Decimal
 from typing import Annotated, Literal
 
-from eth_abi.abi import encode
-from eth_utils.abi import function_signature_to_4byte_selector
-from eth_utils.hexadecimal import encode_hex
-from pydantic import BaseModel, BeforeValidator, ConfigDict, RootModel
+from eth_utils.address import to_checksum_address
+from hexbytes import HexBytes
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field, RootModel
 from pydantic.alias_generators import to_camel
 
-from canji.core.assets import ASSETS, AssetCode
-from canji.integrations.chains.rpc_client import RpcClient
+from canji.core.assets import Network
+from canji.core.networks import AssetNetwork
+from canji.integrations.chains.rpc_client import RpcClient, RpcError
+from canji.integrations.chains.token_abi import encode_balance_query, encode_blacklist_query
 from canji.integrations.provider import ProviderError
+
+RPC_EXECUTION_REVERTED = 3
 
 BlockTag = Literal["finalized", "latest", "pending"]
 HexInteger = Annotated[int, BeforeValidator(lambda value: int(str(value), 16))]
+Address = Annotated[str, AfterValidator(to_checksum_address)]
 Quantity = RootModel[HexInteger]
 
 
@@ -25,7 +29,8 @@ class NodeModel(BaseModel):
 
 class Block(NodeModel):
     number: HexInteger
-    base_fee_per_gas: HexInteger
+    timestamp: HexInteger
+    base_fee_per_gas: HexInteger = 0
 
 
 class Receipt(NodeModel):
@@ -34,29 +39,30 @@ class Receipt(NodeModel):
     gas_used: HexInteger
     effective_gas_price: HexInteger
 
-    @property
-    def fee(self) -> Decimal:
-        return convert_from_base_units(self.gas_used * self.effective_gas_price, AssetCode.ETH)
+
+class NodeTransaction(NodeModel):
+    sender: Address = Field(alias="from")
+    nonce: HexInteger
+    # None for a contract creation.
+    to: Address | None = None
+    value: HexInteger
+    data: str = Field(alias="input")
 
 
-def convert_to_base_units(amount: Decimal, asset_code: AssetCode) -> int:
-    return int(amount.scaleb(ASSETS[asset_code].decimals))
-
-
-def convert_from_base_units(base_units: int, asset_code: AssetCode) -> Decimal:
-    return Decimal(base_units).scaleb(-ASSETS[asset_code].decimals)
-
-
-def encode_call(function_name: str, types: list[str], arguments: list[object]) -> str:
-    selector = function_signature_to_4byte_selector(f"{function_name}({','.join(types)})")
-    return encode_hex(selector + encode(types, arguments))
+def build_token_call(token: AssetNetwork, data: HexBytes) -> dict[str, str]:
+    return {"to": token.get_contract(), "data": data.to_0x_hex()}
 
 
 @dataclass(frozen=True)
 class EthereumNode:
     client: RpcClient
+    network: Network
     chain_id: int
-    usdt_contract: str
+    assets: Sequence[AssetNetwork]
+
+    @property
+    def tokens(self) -> list[AssetNetwork]:
+        return [asset for asset in self.assets if asset.contract is not None]
 
     def verify_chain(self) -> None:
         """Raises ProviderError if the node follows another chain, whose coins have no value."""
@@ -67,30 +73,49 @@ class EthereumNode:
     def get_quantity(self, method: str, *params: object) -> int:
         return self.client.call_method(method, *params, result_type=Quantity).root
 
-    def get_block(self, tag: BlockTag) -> Block:
+    def get_block(self, block: BlockTag | int) -> Block:
         include_transactions = False
+        parameter = hex(block) if isinstance(block, int) else block
         return self.client.call_method(
-            "eth_getBlockByNumber", tag, include_transactions, result_type=Block
+            "eth_getBlockByNumber", parameter, include_transactions, result_type=Block
         )
 
     def get_next_nonce(self, address: str, tag: BlockTag) -> int:
         return self.get_quantity("eth_getTransactionCount", address, tag)
 
-    def get_balance(self, address: str, asset_code: AssetCode) -> int:
-        """Return the balance at the latest block, in base units."""
-        if asset_code is AssetCode.ETH:
-            return self.get_quantity("eth_getBalance", address, "latest")
-        call = {"to": self.usdt_contract, "data": encode_call("balanceOf", ["address"], [address])}
-        return self.get_quantity("eth_call", call, "latest")
+    def get_coin_balance(self, address: str) -> int:
+        """Return the balance of the coin that pays fees, at the latest block, in wei."""
+        return self.get_quantity("eth_getBalance", address, "latest")
+
+    def get_spendable_balance(self, address: str, asset: AssetNetwork) -> int:
+        """Return what address can send at the latest block, in base units."""
+        if asset.contract is None:
+            return self.get_coin_balance(address)
+        if self.is_blacklisted(address, asset):
+            return 0
+        return self._call_token(asset, encode_balance_query(address))
+
+    def is_blacklisted(self, address: str, asset: AssetNetwork) -> bool:
+        if not asset.has_blacklist:
+            return False
+        try:
+            return self._call_token(asset, encode_blacklist_query(address)) != 0
+        except RpcError as error:
+            # Tether's getter never reverts, but the token of a test network can lack it.
+            if error.code != RPC_EXECUTION_REVERTED:
+                raise
+            return False
 
     def find_receipt(self, transaction_hash: str) -> Receipt | None:
         return self.client.find_result(
             "eth_getTransactionReceipt", transaction_hash, result_type=Receipt
         )
 
-    def has_transaction(self, transaction_hash: str) -> bool:
-        """Whether the transaction is mined or in the mempool."""
-        transaction = self.client.find_result(
-            "eth_getTransactionByHash", transaction_hash, result_type=object
+    def find_transaction(self, transaction_hash: str) -> NodeTransaction | None:
+        """Return a transaction that is mined or in the mempool."""
+        return self.client.find_result(
+            "eth_getTransactionByHash", transaction_hash, result_type=NodeTransaction
         )
-        return transaction is not None
+
+    def _call_token(self, token: AssetNetwork, data: HexBytes) -> int:
+        return self.get_quantity("eth_call", build_token_call(token, data), "latest")

@@ -1,8 +1,8 @@
-from collections import Counter
-from dataclasses import dataclass, replace
+from dataclasses import replace
+from datetime import UTC, datetime
 
-from canji.core.assets import AssetCode
-from canji.integrations.chains.ethereum.node import EthereumNode, convert_from_base_units
+from canji.core.assets import Network
+from canji.integrations.chains.ethereum.node import EthereumNode
 from canji.integrations.chains.ethereum.transfers import list_transfers
 from canji.integrations.chains.protocol import (
     AddressFilter,
@@ -10,21 +10,17 @@ from canji.integrations.chains.protocol import (
     DepositScan,
     DepositState,
 )
+from canji.integrations.chains.transfers import ChainHeights, DepositBuilder
 
-MAX_BLOCKS_PER_SCAN = 64
-
-
-@dataclass(frozen=True)
-class ChainHeights:
-    finalized: int
-    latest: int
+# About 13 minutes of Ethereum, whose blocks are each traced, and 4 of BNB Smart Chain.
+MAX_BLOCKS_PER_SCAN = {Network.ETHEREUM: 64, Network.BSC: 500}
 
 
-@dataclass(frozen=True)
 class EthereumScanner:
-    node: EthereumNode
-    hot_wallet_address: str
-    start_block: int
+    def __init__(self, node: EthereumNode, hot_wallet_address: str, start_block: int) -> None:
+        self._node = node
+        self._builder = DepositBuilder(hot_wallet_address, node.is_blacklisted)
+        self._start_block = start_block
 
     def scan_deposits(self, cursor: str | None, filter_addresses: AddressFilter) -> DepositScan:
         """Read each block when it is new, to show pending deposits, and again once finalized.
@@ -32,64 +28,52 @@ class EthereumScanner:
         Only the second read credits, so a reorganization between them is harmless. The cursor is
         "<next block to read as finalized>:<next block to read as new>".
         """
-        self.node.verify_chain()
+        self._node.verify_chain()
         heights = self._get_heights()
-        next_final, next_new = map(int, (cursor or f"{self.start_block}:0").split(":"))
-        final_numbers = range(next_final, heights.finalized + 1)[:MAX_BLOCKS_PER_SCAN]
+        max_block_count = MAX_BLOCKS_PER_SCAN[self._node.network]
+        next_final, next_new = map(int, (cursor or f"{self._start_block}:0").split(":"))
+        final_numbers = range(next_final, heights.finalized + 1)[:max_block_count]
         first_new = max(next_new, next_final, heights.finalized + 1)
-        new_numbers = range(first_new, heights.latest + 1)[:MAX_BLOCKS_PER_SCAN]
+        new_numbers = range(first_new, heights.latest + 1)[:max_block_count]
 
         deposits = [
-            deposit
-            for block_number in (*final_numbers, *new_numbers)
-            for deposit in self._list_deposits(block_number, heights, filter_addresses)
+            *self._list_deposits(final_numbers, heights, filter_addresses),
+            *self._list_deposits(new_numbers, heights, filter_addresses),
         ]
+        next_final += len(final_numbers)
+        last_block = self._node.get_block(min(next_final - 1, heights.finalized))
         return DepositScan(
-            deposits, f"{next_final + len(final_numbers)}:{first_new + len(new_numbers)}"
+            deposits,
+            cursor=f"{next_final}:{first_new + len(new_numbers)}",
+            block_time=datetime.fromtimestamp(last_block.timestamp, UTC),
+            has_backlog=next_final <= heights.finalized,
         )
 
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         heights = self._get_heights()
         dropped_deposit = replace(deposit, state=DepositState.DROPPED, confirmation_count=0)
-        receipt = self.node.find_receipt(deposit.transaction_hash)
+        receipt = self._node.find_receipt(deposit.transaction_hash)
         if receipt is None:
-            is_in_mempool = self.node.has_transaction(deposit.transaction_hash)
+            is_in_mempool = self._node.find_transaction(deposit.transaction_hash) is not None
             return replace(deposit, confirmation_count=0) if is_in_mempool else dropped_deposit
         if receipt.block_number > heights.finalized:
             confirmation_count = max(heights.latest - receipt.block_number + 1, 1)
             return replace(deposit, confirmation_count=confirmation_count)
 
         # In another block the same transaction can fail or pay another amount.
-        deposits = self._list_deposits(receipt.block_number, heights, lambda _: {deposit.address})
+        block_numbers = range(receipt.block_number, receipt.block_number + 1)
+        deposits = self._list_deposits(block_numbers, heights, lambda _: {deposit.address})
         return next((final for final in deposits if final.key == deposit.key), dropped_deposit)
 
     def _get_heights(self) -> ChainHeights:
         return ChainHeights(
-            self.node.get_block("finalized").number, self.node.get_block("latest").number
+            self._node.get_block("finalized").number, self._node.get_block("latest").number
         )
 
     def _list_deposits(
-        self, block_number: int, heights: ChainHeights, filter_addresses: AddressFilter
+        self, block_numbers: range, heights: ChainHeights, filter_addresses: AddressFilter
     ) -> list[ChainDeposit]:
-        transfers = list_transfers(self.node, block_number)
-        addresses = filter_addresses({transfer.recipient for transfer in transfers})
-        # A log index changes in a reorganization, so a deposit is a transaction's total instead.
-        totals = Counter[tuple[AssetCode, str, str]]()
-        for transfer in transfers:
-            if transfer.recipient in addresses and transfer.sender != self.hot_wallet_address:
-                group = (transfer.asset_code, transfer.transaction_hash, transfer.recipient)
-                totals[group] += transfer.base_units
-
-        is_final = block_number <= heights.finalized
-        return [
-            ChainDeposit(
-                key=f"{asset_code}:{transaction_hash}:{address}:{base_units}",
-                asset_code=asset_code,
-                address=address,
-                amount=convert_from_base_units(base_units, asset_code),
-                transaction_hash=transaction_hash,
-                confirmation_count=heights.latest - block_number + 1,
-                state=DepositState.FINAL if is_final else DepositState.PENDING,
-            )
-            for (asset_code, transaction_hash, address), base_units in totals.items()
-        ]
+        if not block_numbers:
+            return []
+        transfers = list_transfers(self._node, block_numbers)
+        return self._builder.build_deposits(transfers, heights, filter_addresses)

@@ -1,17 +1,18 @@
-"""Builds and signs EIP-1559 transfers of ETH and USDT."""
+"""Builds and signs EIP-1559 transfers of a network's coin and its tokens."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from eth_account import Account
 from eth_account.typed_transactions.typed_transaction import TypedTransaction
 from hexbytes import HexBytes
 
-from canji.core.assets import AssetCode, Network
+from canji.core.networks import NETWORKS, AssetNetwork
 from canji.integrations.chains.ethereum.keys import EthereumKeys
-from canji.integrations.chains.ethereum.node import EthereumNode, NodeModel, encode_call
-from canji.integrations.chains.protocol import SendRejectedError, SignedTransaction
+from canji.integrations.chains.ethereum.node import EthereumNode, NodeModel
+from canji.integrations.chains.protocol import SendRejectedError, SignedTransaction, require_balance
 from canji.integrations.chains.rpc_client import RpcError
-from canji.integrations.provider import ProviderError
+from canji.integrations.chains.token_abi import encode_transfer
 
 # The platform pays the fee, so this bounds what a recipient contract can make it spend.
 MAX_GAS = 300_000
@@ -19,14 +20,20 @@ MAX_GAS = 300_000
 GAS_MARGIN_PCT = 50
 # The transaction stays valid while the base fee is under this multiple of today's.
 BASE_FEE_MULTIPLIER = 3
+# Where the base fee is zero, as on BNB Smart Chain, the margin is in the priority fee.
+ZERO_BASE_FEE_PRIORITY_MULTIPLIER = 2
+
+
+class Call(NamedTuple):
+    to: str
+    value: int
+    data: str = "0x"
 
 
 @dataclass(frozen=True)
 class UnsignedTransfer:
     sender_path: str
-    to: str
-    value: int
-    data: str
+    call: Call
     gas: int
     max_fee_per_gas: int
     priority_fee_per_gas: int
@@ -47,6 +54,12 @@ class TransactionFields(NodeModel):
     max_priority_fee_per_gas: int
 
 
+def build_call(asset: AssetNetwork, recipient: str, base_units: int) -> Call:
+    if asset.contract is None:
+        return Call(recipient, base_units)
+    return Call(asset.contract, 0, encode_transfer(recipient, base_units).to_0x_hex())
+
+
 def decode_transaction(transaction: SignedTransaction) -> TransactionFields:
     fields = TypedTransaction.from_bytes(HexBytes(transaction.payload)).as_dict()
     sender = Account.recover_transaction(transaction.payload)
@@ -58,35 +71,27 @@ class EthereumSigner:
     node: EthereumNode
     keys: EthereumKeys
 
-    def build_transfer(
-        self, sender_path: str, asset_code: AssetCode, recipient: str, base_units: int
-    ) -> UnsignedTransfer:
-        """Raises SendRejectedError, and ProviderError if the sender lacks base_units."""
+    def build_transfer(self, sender_path: str, call: Call) -> UnsignedTransfer:
+        """Raises SendRejectedError, and ProviderError if the sender lacks call.value."""
         sender = self.keys.derive_address(sender_path)
-        self._require_balance(sender, asset_code, base_units)
-        if asset_code is AssetCode.ETH:
-            to, value, data = recipient, base_units, "0x"
-        else:
-            data = encode_call("transfer", ["address", "uint256"], [recipient, base_units])
-            to, value = self.node.usdt_contract, 0
-
-        gas = self._estimate_gas({"from": sender, "to": to, "value": hex(value), "data": data})
+        self._require_coins(sender, call.value)
+        gas = self._estimate_gas({**call._asdict(), "from": sender, "value": hex(call.value)})
         base_fee = self.node.get_block("latest").base_fee_per_gas
         priority_fee = self.node.get_quantity("eth_maxPriorityFeePerGas")
+        if base_fee == 0:
+            priority_fee *= ZERO_BASE_FEE_PRIORITY_MULTIPLIER
         return UnsignedTransfer(
             sender_path=sender_path,
-            to=to,
-            value=value,
-            data=data,
+            call=call,
             gas=gas * (100 + GAS_MARGIN_PCT) // 100,
             max_fee_per_gas=base_fee * BASE_FEE_MULTIPLIER + priority_fee,
             priority_fee_per_gas=priority_fee,
         )
 
     def sign_transfer(self, transfer: UnsignedTransfer) -> SignedTransaction:
-        """Sign with the node's next nonce. Raises ProviderError if the sender lacks the ETH."""
+        """Sign with the node's next nonce. Raises ProviderError if the sender lacks the fee."""
         sender = self.keys.derive_address(transfer.sender_path)
-        self._require_balance(sender, AssetCode.ETH, transfer.value + transfer.max_fee)
+        self._require_coins(sender, transfer.call.value + transfer.max_fee)
         return self.sign_with_nonce(transfer, self.node.get_next_nonce(sender, "pending"))
 
     def sign_with_nonce(self, transfer: UnsignedTransfer, nonce: int) -> SignedTransaction:
@@ -95,9 +100,7 @@ class EthereumSigner:
             {
                 "chainId": self.node.chain_id,
                 "nonce": nonce,
-                "to": transfer.to,
-                "value": transfer.value,
-                "data": transfer.data,
+                **transfer.call._asdict(),
                 "gas": transfer.gas,
                 "maxFeePerGas": transfer.max_fee_per_gas,
                 "maxPriorityFeePerGas": transfer.priority_fee_per_gas,
@@ -105,16 +108,15 @@ class EthereumSigner:
             self.keys.derive_private_key(transfer.sender_path),
         )
         return SignedTransaction(
-            Network.ETHEREUM, signed.hash.to_0x_hex(), bytes(signed.raw_transaction)
+            self.node.network,
+            signed.hash.to_0x_hex(),
+            bytes(signed.raw_transaction),
+            conflict_keys=(f"{self.keys.derive_address(transfer.sender_path)}:{nonce}",),
         )
 
-    def _require_balance(self, address: str, asset_code: AssetCode, base_units: int) -> None:
-        balance = self.node.get_balance(address, asset_code)
-        if balance < base_units:
-            raise ProviderError(
-                f"address={address} has balance={balance} of required={base_units} "
-                f"base units of {asset_code}"
-            )
+    def _require_coins(self, sender: str, wei_count: int) -> None:
+        fee_asset_code = NETWORKS[self.node.network].fee_asset_code
+        require_balance(self.node.get_coin_balance(sender), wei_count, fee_asset_code)
 
     def _estimate_gas(self, call: dict[str, str]) -> int:
         capped_call = {**call, "gas": hex(MAX_GAS)}

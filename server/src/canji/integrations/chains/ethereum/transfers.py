@@ -1,27 +1,17 @@
-"""Reads the ETH and USDT transfers of a block."""
+"""Reads the coin and token transfers of a range of blocks."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
 
-from eth_utils.abi import event_signature_to_log_topic
 from eth_utils.address import to_checksum_address
-from eth_utils.hexadecimal import encode_hex
 from pydantic import AliasChoices, Field
 
-from canji.core.assets import AssetCode
+from canji.core.networks import AssetNetwork
 from canji.integrations.chains.ethereum.node import EthereumNode, HexInteger, NodeModel
+from canji.integrations.chains.rpc_client import RpcError
+from canji.integrations.chains.token_abi import ADDRESS_HEX_LENGTH, TRANSFER_TOPIC
+from canji.integrations.chains.transfers import Transfer
 
-TRANSFER_TOPIC = encode_hex(event_signature_to_log_topic("Transfer(address,address,uint256)"))
-ADDRESS_HEX_LENGTH = 40
-
-
-@dataclass(frozen=True)
-class Transfer:
-    asset_code: AssetCode
-    transaction_hash: str
-    sender: str
-    recipient: str
-    base_units: int
+RPC_LIMIT_EXCEEDED = -32005
 
 
 class TraceAction(NodeModel):
@@ -45,19 +35,26 @@ class Trace(NodeModel):
 
 class TransferLog(NodeModel):
     transaction_hash: str
+    block_number: HexInteger
     topics: tuple[str, str, str]
     data: HexInteger
 
 
-def list_transfers(node: EthereumNode, block_number: int) -> list[Transfer]:
-    transfers = [
-        *_read_eth_transfers(node, block_number),
-        *_read_usdt_transfers(node, block_number),
-    ]
-    return [transfer for transfer in transfers if transfer.base_units > 0]
+def list_transfers(node: EthereumNode, block_numbers: range) -> list[Transfer]:
+    """A network whose own coin customers cannot hold is read from logs alone, with no trace."""
+    transfers: list[Transfer] = []
+    for asset in node.assets:
+        if asset.contract is not None:
+            transfers += _read_token_transfers(node, asset, block_numbers)
+            continue
+        for block_number in block_numbers:
+            transfers += _read_coin_transfers(node, asset, block_number)
+    return transfers
 
 
-def _read_eth_transfers(node: EthereumNode, block_number: int) -> Iterator[Transfer]:
+def _read_coin_transfers(
+    node: EthereumNode, coin: AssetNetwork, block_number: int
+) -> Iterator[Transfer]:
     """Traces include the ETH that contracts send, which a block's transactions do not show.
 
     trace_block is flat. The nested output of callTracer can exceed Python's recursion limit, so
@@ -78,23 +75,47 @@ def _read_eth_transfers(node: EthereumNode, block_number: int) -> Iterator[Trans
             continue
         if trace.transaction_hash and action.sender and action.recipient:
             yield Transfer(
-                AssetCode.ETH,
-                trace.transaction_hash,
-                to_checksum_address(action.sender),
-                to_checksum_address(action.recipient),
-                action.value,
+                asset=coin,
+                transaction_hash=trace.transaction_hash,
+                block_number=block_number,
+                sender=to_checksum_address(action.sender),
+                recipient=to_checksum_address(action.recipient),
+                base_units=action.value,
             )
 
 
-def _read_usdt_transfers(node: EthereumNode, block_number: int) -> Iterator[Transfer]:
-    log_filter = {
-        "fromBlock": hex(block_number),
-        "toBlock": hex(block_number),
-        "address": node.usdt_contract,
-        "topics": [TRANSFER_TOPIC],
-    }
-    for log in node.client.call_method("eth_getLogs", log_filter, result_type=list[TransferLog]):
+def _read_token_transfers(
+    node: EthereumNode, token: AssetNetwork, block_numbers: range
+) -> Iterator[Transfer]:
+    for log in _fetch_logs(node, token, block_numbers):
         sender, recipient = (
             to_checksum_address(topic[-ADDRESS_HEX_LENGTH:]) for topic in log.topics[1:]
         )
-        yield Transfer(AssetCode.USDT, log.transaction_hash, sender, recipient, log.data)
+        yield Transfer(
+            asset=token,
+            transaction_hash=log.transaction_hash,
+            block_number=log.block_number,
+            sender=sender,
+            recipient=recipient,
+            base_units=log.data,
+        )
+
+
+def _fetch_logs(node: EthereumNode, token: AssetNetwork, block_numbers: range) -> list[TransferLog]:
+    """Halve a range that is over the node's limit, which a retry of it would exceed again."""
+    log_filter = {
+        "fromBlock": hex(block_numbers[0]),
+        "toBlock": hex(block_numbers[-1]),
+        "address": token.contract,
+        "topics": [TRANSFER_TOPIC.to_0x_hex()],
+    }
+    try:
+        return node.client.call_method("eth_getLogs", log_filter, result_type=list[TransferLog])
+    except RpcError as error:
+        if error.code != RPC_LIMIT_EXCEEDED or len(block_numbers) == 1:
+            raise
+    middle_index = len(block_numbers) // 2
+    return [
+        *_fetch_logs(node, token, block_numbers[:middle_index]),
+        *_fetch_logs(node, token, block_numbers[middle_index:]),
+    ]

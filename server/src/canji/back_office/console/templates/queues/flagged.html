@@ -28,16 +28,20 @@
 {{ panel.timeline_step(reason | label, customer[column]) }}
 {% endfor %}
 {% endcall %}
-{% if hold.status == "waiting" and hold.reason == "restored_backup" %}
+{% if hold.status == "waiting" and hold.reason in ("restored_backup", "unknown_outcome") %}
+{% if hold.reason == "restored_backup" %}
 <p class="muted">A backup was restored. Find this reference in the “Send signed” log lines. Release or reject it only if the network has none of their hashes.</p>
+{% else %}
+<p class="muted">The node can’t show whether this was paid. Find it, or what replaced it, in a block explorer. Release only asks the node again.</p>
+{% endif %}
 {% call forms.decision_form(hold.id) %}
-{% call(attributes) forms.field("transaction_hash", "If it was paid, the confirmed hash") %}
+{% call(attributes) forms.field("transaction_hash", "Hash that paid or replaced it" if selected.transaction.external_ref else "Hash that paid it") %}
 <input {{ attributes }} value="{{ context.form.get('transaction_hash', '') }}" autocomplete="off" />
 {% endcall %}
 {{ forms.note_field() }}
 {{ forms.action_buttons(record_restored_payment="Record as paid") }}
 {% if selected.transaction.external_ref %}
-{{ forms.action_buttons(style="", release_transaction="Release") }}
+{{ forms.action_buttons(style="", record_send_conflict="Send again", release_transaction="Release") }}
 {% else %}
 {{ forms.action_buttons(style="", reject_transaction="Reject", release_transaction="Release") }}
 {% endif %}

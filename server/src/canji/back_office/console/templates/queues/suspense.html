@@ -1,6 +1,7 @@
 {% extends "queues/queue.html" %}
 {% set empty_text = "Money that moved at a provider but couldn’t be posted to a wallet appears here." %}
 {% set EXPLANATIONS = {
+  "blacklisted_address": "Tether has blacklisted the deposit address, so this can’t be moved or sold. Record the refund once Tether has destroyed it, or has lifted the listing and you have paid it back.",
   "chargeback_shortfall": "PayPal took a payment back, and the customer’s dollars and Naira didn’t cover it. The account was frozen; unfreeze it once this is settled.",
   "success_after_reversal": "The provider paid this after we had returned the money to the wallet, so the customer has it twice.",
   "credit_after_deletion": "This arrived after the account was deleted. Pay it back at the provider first, then record the refund here.",
@@ -39,6 +40,8 @@
 <p class="muted">{{ EXPLANATIONS[item.reason] }}</p>
 {% if item.amount < 0 %}
 {{ forms.note_form(item.id, write_off_suspense="Write off", recover_suspense="Recover") }}
+{% elif item.reason == "blacklisted_address" %}
+{{ forms.note_form(item.id, refund_suspense="Record refund") }}
 {% else %}
 {{ forms.note_form(item.id, forfeit_suspense="Unclaimed", refund_suspense="Record refund") }}
 {% endif %}
