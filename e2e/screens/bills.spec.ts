@@ -133,3 +133,14 @@ test("key-change tokens", async ({ app, simulator }) => {
   await app.getText("Credit token").waitFor();
   await app.captureScreen("bills/token-three");
 });
+
+test("TV renewal", async ({ app }) => {
+  await app.openWallet({ balances: { NGN: "40000" } });
+  await app.pressControl(/Pay bills/, "tab");
+  await app.pressControl(/^TV/);
+  await app.pressControl("DStv", "radio");
+  await app.fillField("Smartcard number", "7031642208");
+  await app.dismissKeyboard();
+  await app.pressControl(/^Renew current plan/, "radio");
+  await app.captureScreen("bills/tv-renewal");
+});

@@ -422,6 +422,17 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/virtual-account` }),
         providesTags: ["Funding", "Profile"],
       }),
+      openVirtualAccount: build.mutation<
+        OpenVirtualAccountApiResponse,
+        OpenVirtualAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/virtual-account`,
+          method: "POST",
+          body: queryArg.virtualAccountRequest,
+        }),
+        invalidatesTags: ["Funding"],
+      }),
       getUssdTerms: build.query<GetUssdTermsApiResponse, GetUssdTermsApiArg>({
         query: () => ({ url: `/v1/ussd-terms` }),
         providesTags: ["Funding"],
@@ -1556,8 +1567,13 @@ export type GetDepositAddressApiArg = {
   network?: Network | null;
 };
 export type GetVirtualAccountApiResponse =
-  /** status 200 Successful Response */ VirtualAccountDetails;
+  /** status 200 Successful Response */ VirtualAccountResponse;
 export type GetVirtualAccountApiArg = void;
+export type OpenVirtualAccountApiResponse =
+  /** status 200 Successful Response */ VirtualAccountResponse;
+export type OpenVirtualAccountApiArg = {
+  virtualAccountRequest: VirtualAccountRequest;
+};
 export type GetUssdTermsApiResponse =
   /** status 200 Successful Response */ UssdTermsResponse;
 export type GetUssdTermsApiArg = void;
@@ -2560,6 +2576,7 @@ export type PageBillPlanResponse = {
 export type BillCustomerResponse = {
   customerRef: string;
   customerName: string | null;
+  renewalPlan: BillPlanResponse | null;
 };
 export type MeterType = "prepaid" | "postpaid";
 export type BillPaymentRequest = {
@@ -2662,10 +2679,15 @@ export type DepositAddressResponse = {
   address: string;
   memo: string | null;
 };
-export type VirtualAccountDetails = {
-  bankName: string;
-  accountNumber: string;
-  accountName: string;
+export type VirtualAccountStatus = "active" | "pending" | "identity_required";
+export type VirtualAccountResponse = {
+  status: VirtualAccountStatus;
+  bankName: string | null;
+  accountNumber: string | null;
+  accountName: string | null;
+};
+export type VirtualAccountRequest = {
+  idNumber: string;
 };
 export type UssdTermsResponse = {
   minimumNgn: string;
@@ -3486,6 +3508,7 @@ export const {
   useLazyGetDepositAddressQuery,
   useGetVirtualAccountQuery,
   useLazyGetVirtualAccountQuery,
+  useOpenVirtualAccountMutation,
   useGetUssdTermsQuery,
   useLazyGetUssdTermsQuery,
   useCreateUssdRequestMutation,

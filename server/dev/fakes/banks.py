@@ -1,24 +1,44 @@
 import zlib
+from datetime import datetime
 from decimal import Decimal
 from uuid import UUID, uuid4
 
+from canji.core.schemas import ApiModel
 from canji.integrations.banks.protocol import (
+    AccountHolder,
     Bank,
-    DepositChanges,
+    DepositPage,
     IncomingDeposit,
     Payout,
     ResolvedAccount,
     UssdCharge,
     VirtualAccountDetails,
+    VirtualAccountResult,
+    VirtualAccountStatus,
 )
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 from dev.fakes.balance import FakeBalance
 from dev.fakes.bank_directory import BANKS, USSD_PREFIXES, find_holder_name
 from dev.fakes.context import FakeContext
+from dev.fakes.fees import FakeFees
 from dev.fakes.rail import DEBITED_STATUSES, RailName
 from dev.fakes.state_store import Collection
 
 DEPOSIT_PAGE_SIZE = 100
+
+
+class AccountPolicy(ApiModel):
+    """How the fake answers one customer's requests for a virtual account."""
+
+    requires_identity: bool = False
+    is_pending: bool = False
+
+
+class StoredUssdCharge(ApiModel):
+    reference: str
+    customer_id: UUID
+    amount: Decimal
+    email: str | None = None
 
 
 class FakeBankRail:
@@ -30,11 +50,15 @@ class FakeBankRail:
         self.balance = FakeBalance(context.store, "bank")
         self._payout_rail.status_listeners.append(self._update_balance)
         self.payouts = Collection(context.store, "payouts", Payout)
-        self.ussd_charges = Collection(context.store, "ussd_charges", UssdCharge)
+        self.ussd_charges = Collection(context.store, "ussd_charges", StoredUssdCharge)
         self.deposits = Collection(context.store, "bank_deposits", IncomingDeposit)
-        # The change feed: deposit ids, keyed by consecutive sequence numbers from 1.
-        self._changes = Collection(context.store, "bank_deposit_changes", str)
-        self._change_count = len(self._changes.list_values())
+        self.deposit_fees = FakeFees(context.store, "deposit")
+        self.payout_fees = FakeFees(context.store, "payout")
+        # The last request, with the identity of any earlier one, and the policy, by customer id.
+        self.holders = Collection(context.store, "account_holders", AccountHolder)
+        self.account_policies = Collection(context.store, "account_policies", AccountPolicy)
+        self._clock = context.clock
+        self._creation_times = Collection(context.store, "bank_deposit_times", tuple[str, datetime])
         self._pending_deposit_ids = {
             deposit.id
             for deposit in self.deposits.list_values()
@@ -58,40 +82,51 @@ class FakeBankRail:
 
     def submit_payout(self, payout: Payout) -> ProviderResult:
         self.payouts.set_value(payout.reference, payout)
+        self.payout_fees.assign_fee(payout.reference)
         status = self._payout_rail.submit_operation(payout.reference)
-        return _build_payout_result(payout.reference, status)
+        return self._build_payout_result(payout.reference, status)
 
     def query_payout(self, reference: str) -> ProviderResult:
-        return _build_payout_result(reference, self._payout_rail.query_operation(reference))
+        return self._build_payout_result(reference, self._payout_rail.query_operation(reference))
 
-    def assign_virtual_account(self, customer_id: UUID, holder_name: str) -> VirtualAccountDetails:
+    def assign_virtual_account(
+        self, customer_id: UUID, holder: AccountHolder
+    ) -> VirtualAccountResult:
         self._funding_rail.require_availability()
-        return VirtualAccountDetails(
+        key = str(customer_id)
+        with self._lock:
+            if holder.identity is None and (previous_holder := self.holders.find_value(key)):
+                holder = holder.model_copy(update={"identity": previous_holder.identity})
+            self.holders.set_value(key, holder)
+
+        policy = self.account_policies.find_value(key) or AccountPolicy()
+        if policy.requires_identity and holder.identity is None:
+            return VirtualAccountResult(status=VirtualAccountStatus.IDENTITY_REQUIRED)
+        if policy.is_pending:
+            return VirtualAccountResult(status=VirtualAccountStatus.PENDING)
+        account = VirtualAccountDetails(
             bank_name="Wema Bank",
-            account_number=f"9{_derive_digits(str(customer_id), 9)}",
-            account_name=f"Canji / {holder_name}",
+            account_number=f"9{_derive_digits(key, 9)}",
+            account_name=f"Canji / {holder.holder_name}",
         )
+        return VirtualAccountResult(status=VirtualAccountStatus.ACTIVE, account=account)
 
     def create_ussd_charge(self, charge: UssdCharge) -> str:
         self._funding_rail.require_availability()
-        self.ussd_charges.set_value(charge.reference, charge)
+        self.ussd_charges.set_value(charge.reference, StoredUssdCharge.model_validate(charge))
         return f"{USSD_PREFIXES[charge.bank_code]}*000*{_derive_digits(charge.reference, 6)}#"
 
     def find_deposit(self, deposit_id: str) -> IncomingDeposit | None:
         self._settle_pending_deposits()
         return self.deposits.find_value(deposit_id)
 
-    def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
+    def list_deposits(self, start: datetime, end: datetime, page_token: str | None) -> DepositPage:
         self._settle_pending_deposits()
-        start = int(cursor or 0)
-        end = min(start + DEPOSIT_PAGE_SIZE, self._change_count)
-        deposits = [
-            deposit
-            for sequence_number in range(start + 1, end + 1)
-            if (deposit_id := self._changes.find_value(str(sequence_number)))
-            and (deposit := self.deposits.find_value(deposit_id))
-        ]
-        return DepositChanges(deposits=deposits, cursor=str(end))
+        ids = [key for key, time in self._creation_times.list_values() if start <= time <= end]
+        offset = int(page_token or 0)
+        next_offset = offset + DEPOSIT_PAGE_SIZE
+        deposits = filter(None, map(self.deposits.find_value, ids[offset:next_offset]))
+        return DepositPage(list(deposits), str(next_offset) if next_offset < len(ids) else None)
 
     def fetch_balance(self) -> ProviderBalance:
         self._payout_rail.require_reply()
@@ -108,35 +143,41 @@ class FakeBankRail:
         ussd_reference: str | None = None,
     ) -> IncomingDeposit:
         """Accept money from outside. The funding rail's mode decides an unsettled deposit."""
-        deposit_id = uuid4().hex
+        deposit_id = f"DEP|{uuid4().hex}"
         deposit = IncomingDeposit(
             id=deposit_id,
             status=ProviderStatus.SUCCEEDED if is_settled else ProviderStatus.PENDING,
             customer_id=customer_id,
             amount=amount,
+            fee=min(self.deposit_fees.get_current_fee(), amount),
             ussd_reference=ussd_reference,
             sender_name=sender_name,
             sender_bank_name="GTBank",
             session_id=_derive_session_id(deposit_id),
         )
         self._store_deposit(deposit)
+        self._creation_times.set_value(deposit_id, (deposit_id, self._clock.get_time()))
         return deposit
+
+    def _build_payout_result(self, reference: str, status: ProviderStatus) -> ProviderResult:
+        if status is ProviderStatus.NOT_FOUND:
+            return ProviderResult(status)
+        fee = self.payout_fees.get_fee(reference) if status in DEBITED_STATUSES else None
+        return ProviderResult(status, _derive_session_id(reference), provider_fee=fee)
 
     def _update_balance(
         self, reference: str, previous_status: ProviderStatus, status: ProviderStatus
     ) -> None:
         if payout := self.payouts.find_value(reference):
             sign = (previous_status in DEBITED_STATUSES) - (status in DEBITED_STATUSES)
-            self.balance.add_amount(sign * payout.amount)
+            self.balance.add_amount(sign * (payout.amount + self.payout_fees.get_fee(reference)))
 
     def _store_deposit(self, deposit: IncomingDeposit) -> None:
         with self._lock:
             self._funding_rail.set_status(deposit.id, deposit.status)
             self.deposits.set_value(deposit.id, deposit)
             if deposit.status is ProviderStatus.SUCCEEDED:
-                self.balance.add_amount(deposit.amount)
-            self._changes.set_value(str(self._change_count + 1), deposit.id)
-            self._change_count += 1
+                self.balance.add_amount(deposit.amount - deposit.fee)
             if deposit.status is ProviderStatus.PENDING:
                 self._pending_deposit_ids.add(deposit.id)
             else:
@@ -149,11 +190,6 @@ class FakeBankRail:
                 status = self._funding_rail.query_operation(deposit_id)
                 if deposit is not None and status is not deposit.status:
                     self._store_deposit(deposit.model_copy(update={"status": status}))
-
-
-def _build_payout_result(reference: str, status: ProviderStatus) -> ProviderResult:
-    has_session = status is not ProviderStatus.NOT_FOUND
-    return ProviderResult(status, _derive_session_id(reference) if has_session else None)
 
 
 def _derive_session_id(seed: str) -> str:

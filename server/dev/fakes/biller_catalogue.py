@@ -98,6 +98,12 @@ PLAN_ROWS = {
     ],
 }
 
+# By provider code, the subscription that every smartcard has.
+RENEWAL_PLANS = {
+    "dstv": BillPlan("dstv-renewal", "Confam with ExtraView", Decimal(17_000), 30),
+    "gotv": BillPlan("gotv-renewal", "Jinja", Decimal(3_650), 30),
+}
+
 
 def list_sample_plans(category: BillCategory, provider_code: str) -> list[BillPlan]:
     return [

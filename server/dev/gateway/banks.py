@@ -1,21 +1,23 @@
+from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from canji.integrations.banks.http import (
     AccountLookupReply,
     AccountLookupRequest,
     BanksReply,
+    DepositPageReply,
     DepositReply,
     PayoutReply,
     UssdChargeReply,
-    VirtualAccountRequest,
 )
 from canji.integrations.banks.protocol import (
-    DepositChanges,
+    AccountHolder,
     Payout,
     UssdCharge,
-    VirtualAccountDetails,
+    VirtualAccountResult,
 )
 from canji.integrations.gateway_client import BalanceReply
 from dev.environment import AppEnvironment
@@ -37,20 +39,24 @@ def resolve_account(body: AccountLookupRequest, environment: AppEnvironment) -> 
 @router.post("/payouts")
 def submit_payout(payout: Payout, environment: AppEnvironment) -> PayoutReply:
     result = environment.bank_rail.submit_payout(payout)
-    return PayoutReply(status=result.status, session_id=result.external_ref)
+    return PayoutReply(
+        status=result.status, session_id=result.external_ref, fee=result.provider_fee
+    )
 
 
 @router.get("/payouts/{reference}")
 def query_payout(reference: str, environment: AppEnvironment) -> PayoutReply:
     result = environment.bank_rail.query_payout(reference)
-    return PayoutReply(status=result.status, session_id=result.external_ref)
+    return PayoutReply(
+        status=result.status, session_id=result.external_ref, fee=result.provider_fee
+    )
 
 
 @router.put("/virtual-accounts/{customer_id}")
 def assign_virtual_account(
-    customer_id: UUID, body: VirtualAccountRequest, environment: AppEnvironment
-) -> VirtualAccountDetails:
-    return environment.bank_rail.assign_virtual_account(customer_id, body.holder_name)
+    customer_id: UUID, holder: AccountHolder, environment: AppEnvironment
+) -> VirtualAccountResult:
+    return environment.bank_rail.assign_virtual_account(customer_id, holder)
 
 
 @router.post("/ussd-charges")
@@ -59,8 +65,17 @@ def create_ussd_charge(charge: UssdCharge, environment: AppEnvironment) -> UssdC
 
 
 @router.get("/deposits")
-def list_deposit_changes(environment: AppEnvironment, cursor: str | None = None) -> DepositChanges:
-    return environment.bank_rail.list_deposit_changes(cursor)
+def list_deposits(
+    environment: AppEnvironment,
+    start: Annotated[datetime, Query(alias="from")],
+    end: Annotated[datetime, Query(alias="to")],
+    page_token: Annotated[str | None, Query(alias="pageToken")] = None,
+) -> DepositPageReply:
+    page = environment.bank_rail.list_deposits(start, end, page_token)
+    return DepositPageReply(
+        deposits=[deposit.model_dump(mode="json", by_alias=True) for deposit in page.deposits],
+        next_page_token=page.next_page_token,
+    )
 
 
 @router.get("/deposits/{deposit_id}")

@@ -1,7 +1,9 @@
 from decimal import Decimal
+from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter
+from pydantic import Field
 
 from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
@@ -11,8 +13,11 @@ from canji.core.schemas import ApiModel, Label, PositiveAmount
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.products.funding.deposits import record_deposit
 from dev.environment import AppEnvironment, DevEnvironment
+from dev.fakes.banks import AccountPolicy
 
 router = APIRouter()
+
+NairaFee = Annotated[Decimal, Field(decimal_places=2)]
 
 
 class BankTransferRequest(ApiModel):
@@ -29,6 +34,27 @@ class UnknownCustomerTransfer(ApiModel):
 class UssdPayment(ApiModel):
     # Defaults to the requested amount.
     amount: PositiveAmount | None = None
+
+
+class ProviderFees(ApiModel):
+    deposit_fee: Annotated[NairaFee, Field(ge=0)]
+    payout_fee: NairaFee
+    # Negative for a commission.
+    bill_fee: NairaFee
+
+
+@router.put("/provider-fees")
+def update_provider_fees(body: ProviderFees, environment: AppEnvironment) -> None:
+    """Set the Naira that the fake bank and biller charge the platform for each new payment."""
+    environment.bank_rail.deposit_fees.set_current_fee(body.deposit_fee)
+    environment.bank_rail.payout_fees.set_current_fee(body.payout_fee)
+    environment.biller.fees.set_current_fee(body.bill_fee)
+
+
+@router.put("/virtual-accounts/{user_id}")
+def update_account_policy(user_id: UUID, body: AccountPolicy, environment: AppEnvironment) -> None:
+    """Set how the fake bank answers for a customer who has no virtual account yet."""
+    environment.bank_rail.account_policies.set_value(str(user_id), body)
 
 
 @router.post("/bank-transfers")

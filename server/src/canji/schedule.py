@@ -27,7 +27,11 @@ from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
 from canji.money.prices.jobs import refresh_prices
 from canji.products.bills.jobs import dispatch_bill_payments, recheck_bill_payments
-from canji.products.funding.jobs import expire_ussd_requests, poll_bank_deposits
+from canji.products.funding.jobs import (
+    expire_ussd_requests,
+    poll_bank_deposits,
+    recheck_bank_deposits,
+)
 from canji.products.investments.jobs import pay_matured_investments
 from canji.products.loans.jobs import process_due_loans
 from canji.products.remittances.jobs import (
@@ -67,6 +71,7 @@ JOBS = {
         for network in Network
     },
     JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),
+    JobName.RECHECK_BANK_DEPOSITS: Job(recheck_bank_deposits, timedelta(hours=1)),
     JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
     JobName.POLL_PAYPAL_ORDERS: Job(poll_paypal_orders, timedelta(seconds=60)),
     JobName.POLL_PAYPAL_CAPTURES: Job(poll_paypal_captures, timedelta(seconds=60)),

@@ -6,6 +6,7 @@ from canji.integrations.billers.http import HttpBiller
 from canji.integrations.billers.protocol import (
     BillAccount,
     BillCategory,
+    BillCustomer,
     BillOrder,
     BillPlan,
     BillProvider,
@@ -14,9 +15,12 @@ from canji.integrations.billers.protocol import (
 )
 from canji.integrations.provider import ProviderError, ProviderStatus
 from dev.fakes.rail import RailMode, RailName
+from tests.support.environment import START_TIME
 
 ORDER = BillOrder(
     reference="CJ-7K2M-9XQ4-TD",
+    created_at=START_TIME.replace(microsecond=123_456),
+    payer_phone="+2348031234567",
     category=BillCategory.ELECTRICITY,
     provider_code="ikedc",
     customer_ref="45028814333",
@@ -43,12 +47,29 @@ def test_list_plans_returns_prices(biller):
 
 
 @pytest.mark.parametrize(
-    ("customer_ref", "expected_name"), [("7031642208", "Adaeze Okafor"), ("0000000000", None)]
+    ("provider_code", "customer_ref", "expected"),
+    [
+        (
+            "gotv",
+            "7031642208",
+            BillCustomer("Adaeze Okafor", BillPlan("gotv-renewal", "Jinja", Decimal(3650), 30)),
+        ),
+        ("startimes", "7031642208", BillCustomer("Adaeze Okafor")),
+        ("gotv", "0000000000", None),
+    ],
 )
-def test_find_customer_name(biller, customer_ref, expected_name):
-    account = BillAccount(category=BillCategory.TV, provider_code="gotv", customer_ref=customer_ref)
+def test_find_customer(biller, provider_code, customer_ref, expected):
+    account = BillAccount(
+        category=BillCategory.TV, provider_code=provider_code, customer_ref=customer_ref
+    )
 
-    assert biller.find_customer_name(account) == expected_name
+    assert biller.find_customer(account) == expected
+
+
+def test_commission_is_a_negative_fee(biller, environment):
+    environment.biller.fees.set_current_fee(Decimal("-27.75"))
+
+    assert biller.submit_payment(ORDER).provider_fee == Decimal("-27.75")
 
 
 def test_submit_payment_returns_every_token(biller):
@@ -60,11 +81,17 @@ def test_submit_payment_returns_every_token(biller):
 def test_repeat_and_query_return_first_result(biller):
     result = biller.submit_payment(ORDER)
 
-    assert biller.submit_payment(ORDER) == biller.query_payment(ORDER.reference) == result
+    assert (
+        biller.submit_payment(ORDER)
+        == biller.query_payment(ORDER.reference, ORDER.created_at)
+        == result
+    )
 
 
 def test_query_payment_reports_unknown_reference(biller):
-    assert biller.query_payment(ORDER.reference).status is ProviderStatus.NOT_FOUND
+    assert (
+        biller.query_payment(ORDER.reference, ORDER.created_at).status is ProviderStatus.NOT_FOUND
+    )
 
 
 def test_timeout_raises_provider_error(biller, environment):

@@ -53,6 +53,7 @@ REJECTED_OPERATION_IDS = {
     "createPin",
     "createUpload",
     "deleteAccount",
+    "openVirtualAccount",
     "registerPasskey",
     "removeLostPasskeys",
     "resendCode",

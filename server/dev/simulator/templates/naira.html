@@ -33,4 +33,30 @@
     <button>Start a slow transfer</button>
     <output></output>
   </form>
+  <form data-method="PUT" data-path="/dev/virtual-accounts/{userId}">
+    {{ customer_field(customers) }}
+    <label>
+      A new account needs
+      <select name="requiresIdentity">
+        <option value="false">no identity</option>
+        <option value="true">a BVN or NIN</option>
+      </select>
+    </label>
+    <label>
+      The bank
+      <select name="isPending">
+        <option value="false">opens it</option>
+        <option value="true">keeps it pending</option>
+      </select>
+    </label>
+    <button>Set policy</button>
+    <output></output>
+  </form>
+  <form data-method="PUT" data-path="/dev/provider-fees">
+    <label>Deposit fee <input name="depositFee" value="{{ environment.bank_rail.deposit_fees.get_current_fee() }}" /></label>
+    <label>Payout fee <input name="payoutFee" value="{{ environment.bank_rail.payout_fees.get_current_fee() }}" /></label>
+    <label>Bill fee <input name="billFee" value="{{ environment.biller.fees.get_current_fee() }}" /></label>
+    <button>Set fees</button>
+    <output></output>
+  </form>
 </section>

@@ -19,6 +19,7 @@ class JobName(StrEnum):
     POLL_PAYPAL_ORDERS = auto()
     PROCESS_DUE_LOANS = auto()
     PRUNE_EXPIRED_ROWS = auto()
+    RECHECK_BANK_DEPOSITS = auto()
     RECHECK_BILL_PAYMENTS = auto()
     RECHECK_WITHDRAWALS = auto()
     RECONCILE_HOLDINGS = auto()

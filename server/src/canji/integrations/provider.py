@@ -1,6 +1,6 @@
 """Types that every integration shares."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
@@ -27,6 +27,9 @@ class ProviderResult:
     status: ProviderStatus
     # The provider's own identifier: a bank session id or a chain transaction hash.
     external_ref: str | None = None
+    # What the provider has charged the platform so far, beyond the payment's amount. It is
+    # negative for a commission, and None if the reply does not state it.
+    provider_fee: Decimal | None = field(default=None, kw_only=True)
 
 
 @dataclass(frozen=True)

@@ -30,6 +30,7 @@ def test_plans_have_price_and_validity(customer):
 
 def test_customer_lookup_returns_name(customer):
     assert customer.get("/v1/bill-customer", **METER).json() == {
+        "renewalPlan": None,
         "customerRef": "45028814471",
         "customerName": "Adaeze Okafor",
     }

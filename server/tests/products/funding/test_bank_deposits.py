@@ -1,7 +1,6 @@
 from datetime import timedelta
 from decimal import Decimal
 from functools import partial
-from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -49,38 +48,14 @@ def test_webhook_for_unknown_deposit_asks_for_redelivery(client):
     assert get_error(post_deposit_webhook(client, "unknown")) == (404, "not_found")
 
 
-def test_poll_credits_every_page_of_lost_webhooks(environment, customer):
-    for _ in range(3):
-        receive_deposit(environment, customer)
-
-    with patch("dev.fakes.banks.DEPOSIT_PAGE_SIZE", 2):
-        poll_bank_deposits(environment.dependencies)
-
-    assert customer.get_available("NGN") == "15000.00"
-
-
-def test_poll_resumes_after_recorded_deposits(environment, customer):
-    receive_deposit(environment, customer)
+def test_transfer_reported_under_a_second_id_is_credited_once(environment, customer):
+    deposit = receive_deposit(environment, customer)
     poll_bank_deposits(environment.dependencies)
 
-    with patch("canji.products.funding.jobs.record_deposit") as record_deposit_mock:
-        poll_bank_deposits(environment.dependencies)
+    with environment.dependencies.begin_write() as uow:
+        record_deposit(uow, deposit.model_copy(update={"id": deposit.id.replace("|", "_")}))
 
-    record_deposit_mock.assert_not_called()
-
-
-def test_poll_skips_failing_deposit_and_retries_it(environment, customer):
-    receive_deposit(environment, customer, "1000")
-    receive_deposit(environment, customer, "200")
-
-    with patch(
-        "canji.products.funding.deposits.repay_overdue_loan", side_effect=[KeyError("loan"), None]
-    ):
-        poll_bank_deposits(environment.dependencies)
-    assert customer.get_available("NGN") == "200.00"
-
-    poll_bank_deposits(environment.dependencies)
-    assert customer.get_available("NGN") == "1200.00"
+    assert customer.get_available("NGN") == "5000.00"
 
 
 def test_deposit_for_unknown_customer_goes_to_suspense_once(client, environment):

@@ -141,3 +141,10 @@ def test_request_dialled_after_job_listed_it_does_not_expire(environment, custom
         expire_ussd_request(uow, UUID(ussd_request["id"]))
 
     assert customer.get_transaction(ussd_request["id"])["status"] == "pending"
+
+
+def test_charge_carries_email_of_customer(customer, environment):
+    customer.post("/v1/ussd-requests", {"bankCode": "058", "amount": "5000"})
+
+    [charge] = environment.bank_rail.ussd_charges.list_values()
+    assert charge.email == customer.email

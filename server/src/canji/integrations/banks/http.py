@@ -1,16 +1,21 @@
 from dataclasses import dataclass
-from urllib.parse import urlencode
+from datetime import datetime
+from urllib.parse import quote, urlencode
 from uuid import UUID
 
-from canji.core.schemas import ApiModel
+from pydantic import JsonValue, ValidationError
+
+from canji.core.schemas import ApiModel, DecimalString
 from canji.integrations.banks.protocol import (
+    AccountHolder,
     Bank,
-    DepositChanges,
+    DepositId,
+    DepositPage,
     IncomingDeposit,
     Payout,
     ResolvedAccount,
     UssdCharge,
-    VirtualAccountDetails,
+    VirtualAccountResult,
 )
 from canji.integrations.gateway_client import BalanceReply, GatewayClient
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
@@ -32,10 +37,7 @@ class AccountLookupReply(ApiModel):
 class PayoutReply(ApiModel):
     status: ProviderStatus
     session_id: str | None = None
-
-
-class VirtualAccountRequest(ApiModel):
-    holder_name: str
+    fee: DecimalString | None = None
 
 
 class UssdChargeReply(ApiModel):
@@ -44,6 +46,16 @@ class UssdChargeReply(ApiModel):
 
 class DepositReply(ApiModel):
     deposit: IncomingDeposit | None
+
+
+class DepositPageReply(ApiModel):
+    # Each entry is validated on its own, so that one invalid deposit does not fail the page.
+    deposits: list[JsonValue]
+    next_page_token: str | None = None
+
+
+class IdentifiedEntry(ApiModel):
+    id: DepositId
 
 
 @dataclass(frozen=True)
@@ -61,18 +73,17 @@ class HttpBankRail:
 
     def submit_payout(self, payout: Payout) -> ProviderResult:
         reply = self.client.send_request("POST", "/payouts", body=payout, reply_type=PayoutReply)
-        return ProviderResult(reply.status, reply.session_id)
+        return ProviderResult(reply.status, reply.session_id, provider_fee=reply.fee)
 
     def query_payout(self, reference: str) -> ProviderResult:
         reply = self.client.send_request("GET", f"/payouts/{reference}", reply_type=PayoutReply)
-        return ProviderResult(reply.status, reply.session_id)
+        return ProviderResult(reply.status, reply.session_id, provider_fee=reply.fee)
 
-    def assign_virtual_account(self, customer_id: UUID, holder_name: str) -> VirtualAccountDetails:
+    def assign_virtual_account(
+        self, customer_id: UUID, holder: AccountHolder
+    ) -> VirtualAccountResult:
         return self.client.send_request(
-            "PUT",
-            f"/virtual-accounts/{customer_id}",
-            body=VirtualAccountRequest(holder_name=holder_name),
-            reply_type=VirtualAccountDetails,
+            "PUT", f"/virtual-accounts/{customer_id}", body=holder, reply_type=VirtualAccountResult
         )
 
     def create_ussd_charge(self, charge: UssdCharge) -> str:
@@ -81,13 +92,30 @@ class HttpBankRail:
         ).dial_string
 
     def find_deposit(self, deposit_id: str) -> IncomingDeposit | None:
-        path = f"/deposits/{deposit_id}"
+        path = f"/deposits/{quote(deposit_id)}"
         return self.client.send_request("GET", path, reply_type=DepositReply).deposit
 
-    def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
-        path = "/deposits" if cursor is None else f"/deposits?{urlencode({'cursor': cursor})}"
-        return self.client.send_request("GET", path, reply_type=DepositChanges)
+    def list_deposits(self, start: datetime, end: datetime, page_token: str | None) -> DepositPage:
+        query = {"from": start.isoformat(), "to": end.isoformat()}
+        if page_token is not None:
+            query["pageToken"] = page_token
+        path = f"/deposits?{urlencode(query)}"
+        reply = self.client.send_request("GET", path, reply_type=DepositPageReply)
+        deposits, invalid_ids = [], []
+        for entry in reply.deposits:
+            try:
+                deposits.append(IncomingDeposit.model_validate(entry))
+            except ValidationError:
+                invalid_ids.append(_find_entry_id(entry))
+        return DepositPage(deposits, reply.next_page_token, invalid_ids)
 
     def fetch_balance(self) -> ProviderBalance:
         reply = self.client.send_request("GET", "/bank-balance", reply_type=BalanceReply)
         return ProviderBalance(reply.amount, reply.as_of)
+
+
+def _find_entry_id(entry: JsonValue) -> str | None:
+    try:
+        return IdentifiedEntry.model_validate(entry).id
+    except ValidationError:
+        return None

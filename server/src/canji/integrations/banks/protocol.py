@@ -1,14 +1,19 @@
+from dataclasses import dataclass, field
 from datetime import datetime
-from typing import Annotated, Literal, Protocol
+from enum import StrEnum, auto
+from typing import Annotated, Literal, Protocol, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, model_validator
 
+from canji.core.money import ZERO
 from canji.core.schemas import ApiModel, DecimalString
+from canji.integrations.identity.protocol import IdNumberType
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
 # Safe as a URL path segment.
 RailIdentifier = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,100}$")]
+DepositId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-][A-Za-z0-9_|.:-]{0,99}$")]
 
 
 class Bank(ApiModel):
@@ -34,15 +39,50 @@ class Payout(ApiModel):
     amount: DecimalString
 
 
+class HolderIdentity(ApiModel):
+    id_type: IdNumberType
+    id_number: str = Field(repr=False)
+
+
+class AccountHolder(ApiModel):
+    # The name that senders see.
+    holder_name: str
+    # Both are None until the customer has a legal name.
+    first_name: str | None
+    last_name: str | None
+    email: str | None
+    phone: str
+    # Set only in the request in which the customer entered the number, which is never stored.
+    identity: HolderIdentity | None
+
+
+class VirtualAccountStatus(StrEnum):
+    ACTIVE = auto()
+    PENDING = auto()
+    IDENTITY_REQUIRED = auto()
+
+
 class VirtualAccountDetails(ApiModel):
     bank_name: str
     account_number: str
     account_name: str
 
 
+class VirtualAccountResult(ApiModel):
+    status: VirtualAccountStatus
+    account: VirtualAccountDetails | None = None
+
+    @model_validator(mode="after")
+    def validate_account(self) -> Self:
+        if (self.status is VirtualAccountStatus.ACTIVE) != (self.account is not None):
+            raise ValueError("account must be set exactly when status=active")
+        return self
+
+
 class UssdCharge(ApiModel):
     reference: str
     customer_id: UUID
+    email: str | None
     bank_code: str
     amount: DecimalString
     expires_at: datetime
@@ -51,20 +91,24 @@ class UssdCharge(ApiModel):
 class IncomingDeposit(ApiModel):
     """A transfer into a virtual account, or the payment of a USSD charge."""
 
-    id: RailIdentifier
+    id: DepositId
     status: Literal[ProviderStatus.PENDING, ProviderStatus.SUCCEEDED, ProviderStatus.FAILED]
     customer_id: UUID
     amount: Annotated[DecimalString, Field(gt=0)]
+    # The part of amount that the provider keeps. The customer is credited all of amount.
+    fee: Annotated[DecimalString, Field(ge=0)] = ZERO
     ussd_reference: str | None = None
     sender_name: str | None = None
     sender_bank_name: str | None = None
     session_id: str | None = None
 
 
-class DepositChanges(ApiModel):
+@dataclass(frozen=True)
+class DepositPage:
     deposits: list[IncomingDeposit]
-    # The position after the last of deposits.
-    cursor: str
+    next_page_token: str | None
+    # The id of each entry that is not a valid deposit, or None if its id is invalid too.
+    invalid_ids: list[str | None] = field(default_factory=list)
 
 
 class BankRail(Protocol):
@@ -80,7 +124,9 @@ class BankRail(Protocol):
 
     def query_payout(self, reference: str) -> ProviderResult: ...
 
-    def assign_virtual_account(self, customer_id: UUID, holder_name: str) -> VirtualAccountDetails:
+    def assign_virtual_account(
+        self, customer_id: UUID, holder: AccountHolder
+    ) -> VirtualAccountResult:
         """Open or rename the account of customer_id. Its number never changes."""
 
     def create_ussd_charge(self, charge: UssdCharge) -> str:
@@ -88,8 +134,8 @@ class BankRail(Protocol):
 
     def find_deposit(self, deposit_id: str) -> IncomingDeposit | None: ...
 
-    def list_deposit_changes(self, cursor: str | None) -> DepositChanges:
-        """Return one page of the deposits that arrived or changed after cursor, oldest first."""
+    def list_deposits(self, start: datetime, end: datetime, page_token: str | None) -> DepositPage:
+        """Return one page of the deposits created from start to end inclusive, in any order."""
 
     def fetch_balance(self) -> ProviderBalance:
         """Return the Naira in the platform's accounts."""

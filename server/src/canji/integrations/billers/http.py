@@ -1,10 +1,14 @@
 from dataclasses import dataclass
+from datetime import datetime
 from urllib.parse import urlencode
+
+from pydantic import Field
 
 from canji.core.schemas import ApiModel, DecimalString, Label, PositiveAmount
 from canji.integrations.billers.protocol import (
     BillAccount,
     BillCategory,
+    BillCustomer,
     BillOrder,
     BillPlan,
     BillProvider,
@@ -46,10 +50,13 @@ class AccountBody(ApiModel):
 
 class CustomerReply(ApiModel):
     customer_name: Label | None
+    renewal_plan: PlanEntry | None = None
 
 
 class OrderBody(AccountBody):
     reference: str
+    created_at: datetime
+    payer_phone: str
     amount_ngn: DecimalString
     plan_code: str | None
 
@@ -57,6 +64,7 @@ class OrderBody(AccountBody):
 class PaymentReply(ApiModel):
     status: ProviderStatus
     external_ref: str | None = None
+    provider_fee: DecimalString | None = Field(default=None, alias="fee")
     tokens: tuple[MeterToken, ...] = ()
     units: str | None = None
 
@@ -75,11 +83,15 @@ class HttpBiller:
         reply = self.client.send_request("GET", f"/bill-plans?{query}", reply_type=PlansReply)
         return [BillPlan(**dict(entry)) for entry in reply.plans]
 
-    def find_customer_name(self, account: BillAccount) -> str | None:
+    def find_customer(self, account: BillAccount) -> BillCustomer | None:
         body = AccountBody.model_validate(account)
-        return self.client.send_request(
+        reply = self.client.send_request(
             "POST", "/bill-customer-lookups", reply_type=CustomerReply, body=body
-        ).customer_name
+        )
+        if reply.customer_name is None:
+            return None
+        renewal_plan = BillPlan(**dict(reply.renewal_plan)) if reply.renewal_plan else None
+        return BillCustomer(reply.customer_name, renewal_plan)
 
     def submit_payment(self, order: BillOrder) -> BillResult:
         body = OrderBody.model_validate(order)
@@ -88,8 +100,8 @@ class HttpBiller:
         )
         return BillResult(**dict(reply))
 
-    def query_payment(self, reference: str) -> BillResult:
-        path = f"/bill-payments/{reference}"
+    def query_payment(self, reference: str, created_at: datetime) -> BillResult:
+        path = f"/bill-payments/{reference}?{urlencode({'createdAt': created_at.isoformat()})}"
         return BillResult(**dict(self.client.send_request("GET", path, reply_type=PaymentReply)))
 
     def fetch_balance(self) -> ProviderBalance:

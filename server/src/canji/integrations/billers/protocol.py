@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
 from typing import Protocol
@@ -42,6 +43,13 @@ class BillPlan:
     validity_days: int
 
 
+@dataclass(frozen=True)
+class BillCustomer:
+    name: str
+    # The subscription that a smartcard has now, at its price for this customer.
+    renewal_plan: BillPlan | None = None
+
+
 @dataclass(frozen=True, kw_only=True)
 class BillAccount:
     category: BillCategory
@@ -55,6 +63,9 @@ class BillAccount:
 @dataclass(frozen=True, kw_only=True)
 class BillOrder(BillAccount):
     reference: str
+    # The same on every attempt, because a provider's request id can include it.
+    created_at: datetime
+    payer_phone: str
     amount_ngn: Decimal
     plan_code: str | None = None
 
@@ -79,13 +90,13 @@ class Biller(Protocol):
     def list_plans(self, category: BillCategory, provider_code: str) -> list[BillPlan]:
         """Return the current plans of a TV or data provider."""
 
-    def find_customer_name(self, account: BillAccount) -> str | None:
+    def find_customer(self, account: BillAccount) -> BillCustomer | None:
         """Return the owner of a meter or smartcard, or None if the provider does not know it."""
 
     def submit_payment(self, order: BillOrder) -> BillResult:
         """Pay at most once per order.reference."""
 
-    def query_payment(self, reference: str) -> BillResult: ...
+    def query_payment(self, reference: str, created_at: datetime) -> BillResult: ...
 
     def fetch_balance(self) -> ProviderBalance:
         """Return the Naira that remains prepaid."""

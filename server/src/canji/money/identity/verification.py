@@ -14,13 +14,16 @@ from canji.core.clock import get_lagos_date
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
+from canji.integrations.banks.protocol import HolderIdentity
 from canji.integrations.identity.protocol import IdentityClaim
+from canji.money.identity.account_holders import request_virtual_account
 from canji.money.identity.models import IS_CURRENT_RECORD, IdentityRecord
 from canji.money.identity.tiers import require_upgradable_tier, upgrade_tier
 
 MIN_AGE_YEARS = 18
 # Bounds the guesses at another person's date of birth, and the provider's fees.
 CHECK_RATE_LIMIT = "10/day"
+CONFIRMATION_RATE_LIMIT = "10/hour"
 STORED_DIGIT_COUNT = 4
 
 
@@ -42,7 +45,8 @@ def verify_identity(dependencies: Dependencies, user_id: UUID, claim: IdentityCl
         message = f"claim does not match a record of id_type={claim.id_type}"
         raise ApiError(ErrorCode.IDENTITY_MISMATCH, message)
 
-    digest = dependencies.secret_hasher.compute_digest(f"{claim.id_type}:{claim.id_number}")
+    identity = HolderIdentity.model_validate(claim)
+    digest = _compute_digest(dependencies, identity)
     with dependencies.begin_write() as uow:
         user = lock_user(uow, user_id)
         require_upgradable_tier(user, 1)
@@ -50,6 +54,30 @@ def verify_identity(dependencies: Dependencies, user_id: UUID, claim: IdentityCl
         _insert_record(uow, user_id, claim, digest)
         set_legal_name(uow, user, registered_name)
         upgrade_tier(uow, user, 1)
+    request_virtual_account(dependencies.bank_rail, user, identity)
+
+
+def confirm_id_number(dependencies: Dependencies, user_id: UUID, id_number: str) -> HolderIdentity:
+    """Check that id_number is the BVN or NIN with which user_id was verified.
+
+    Raises state_conflict for an unverified user, rate_limited and identity_mismatch.
+    """
+    with dependencies.begin_read() as uow:
+        record = uow.session.get(IdentityRecord, user_id)
+    if record is None:
+        raise ApiError(ErrorCode.STATE_CONFLICT, f"user_id={user_id} has no identity record")
+    dependencies.rate_limiter.enforce_limit(
+        CONFIRMATION_RATE_LIMIT, scope="id_number_confirmation", key=str(user_id)
+    )
+    identity = HolderIdentity(id_type=record.id_type, id_number=id_number)
+    if _compute_digest(dependencies, identity) != record.id_number_digest:
+        message = f"id_number is not the verified number of id_type={record.id_type}"
+        raise ApiError(ErrorCode.IDENTITY_MISMATCH, message, field="idNumber")
+    return identity
+
+
+def _compute_digest(dependencies: Dependencies, identity: HolderIdentity) -> str:
+    return dependencies.secret_hasher.compute_digest(f"{identity.id_type}:{identity.id_number}")
 
 
 def _enforce_minimum_age(date_of_birth: date, today: date) -> None:

@@ -18,6 +18,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError, ProviderResult, ProviderStatus
 from canji.money.operations.models import DispatchState, Operation, Rail
+from canji.money.operations.provider_fees import record_provider_fee
 from canji.money.operations.scheduling import schedule_recheck, schedule_retry
 from canji.money.operations.service import finish_operation
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
@@ -205,6 +206,7 @@ def _apply_result(
     if result.external_ref not in (None, transaction.external_ref):
         transaction.external_ref = result.external_ref
         uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
+    record_provider_fee(uow, transaction, result)
 
     match result.status, transaction.status:
         case ProviderStatus.SUCCEEDED, TransactionStatus.PENDING:

@@ -1,4 +1,5 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -6,7 +7,8 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from canji.core.assets import Network
-from canji.core.columns import create_enum_type
+from canji.core.columns import DecimalText, create_enum_type
+from canji.core.money import ZERO
 
 
 class Rail(StrEnum):
@@ -50,6 +52,8 @@ class Operation(SQLModel, table=True):
     last_submitted_at: datetime | None = None
     # When the provider is next asked whether the result of a finished operation has changed.
     recheck_at: datetime | None = None
+    # The total that has been posted as the provider's charge.
+    provider_fee: Decimal = Field(default=ZERO, sa_type=DecimalText)
     created_at: datetime
 
 

@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 
 from sqlmodel import select
 
+from canji.accounts.users.models import User
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
@@ -39,8 +40,11 @@ class BillHandler:
     def submit_operation(self, transaction: Transaction) -> BillResult:
         with self.dependencies.begin_read() as uow:
             payment = _get_payment(uow, transaction)
+            payer_phone = uow.session.get_one(User, transaction.user_id).phone
         order = BillOrder(
             reference=transaction.reference,
+            created_at=transaction.created_at,
+            payer_phone=payer_phone,
             category=payment.category,
             provider_code=payment.provider_code,
             customer_ref=payment.customer_ref,
@@ -51,7 +55,9 @@ class BillHandler:
         return _normalize_result(transaction, self.dependencies.biller.submit_payment(order))
 
     def query_operation(self, transaction: Transaction) -> BillResult:
-        result = self.dependencies.biller.query_payment(transaction.reference)
+        result = self.dependencies.biller.query_payment(
+            transaction.reference, transaction.created_at
+        )
         return _normalize_result(transaction, result)
 
     def record_completion(

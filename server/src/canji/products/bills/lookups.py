@@ -9,6 +9,7 @@ from canji.core.money import round_up
 from canji.integrations.billers.protocol import (
     BillAccount,
     BillCategory,
+    BillCustomer,
     Biller,
     BillPlan,
     BillProvider,
@@ -37,21 +38,20 @@ def get_provider(biller: Biller, category: BillCategory, provider_code: str) -> 
 
 def list_plans(biller: Biller, provider: BillProvider) -> list[BillPlan]:
     """Return the provider's plans, priced in whole kobo."""
-    return [
-        replace(plan, price_ngn=round_up(plan.price_ngn, AssetCode.NGN))
-        for plan in biller.list_plans(provider.category, provider.code)
-    ]
+    return [_round_price(plan) for plan in biller.list_plans(provider.category, provider.code)]
 
 
-def get_customer_name(biller: Biller, account: BillAccount) -> str | None:
+def get_customer(biller: Biller, account: BillAccount) -> BillCustomer | None:
     """Return the owner of account, or None for a phone. Raises bill_customer_not_found."""
     if account.category in PHONE_CATEGORIES:
         return None
-    customer_name = biller.find_customer_name(account)
-    if customer_name is None:
+    customer = biller.find_customer(account)
+    if customer is None:
         message = f"provider_code={account.provider_code} has no such customer_ref"
         raise ApiError(ErrorCode.BILL_CUSTOMER_NOT_FOUND, message, field="customerRef")
-    return customer_name
+    return replace(
+        customer, renewal_plan=customer.renewal_plan and _round_price(customer.renewal_plan)
+    )
 
 
 def validate_bill(biller: Biller, request: BillTerms) -> ValidatedBill:
@@ -61,24 +61,32 @@ def validate_bill(biller: Biller, request: BillTerms) -> ValidatedBill:
     bill_customer_not_found.
     """
     provider = get_provider(biller, request.category, request.provider_code)
+    account = request.build_account()
+    customer = get_customer(biller, account)
     if request.amount_ngn is None:
-        plan = _get_requested_plan(biller, provider, request)
+        plan = _get_requested_plan(biller, provider, customer, request)
         amount_ngn = plan.price_ngn
     else:
         plan = None
         amount_ngn = validate_amount(request.category, request.amount_ngn)
-    account = request.build_account()
     return ValidatedBill(
         account=account,
         provider_name=provider.name,
-        customer_name=get_customer_name(biller, account),
+        customer_name=customer.name if customer else None,
         plan=plan,
         amount_ngn=amount_ngn,
     )
 
 
-def _get_requested_plan(biller: Biller, provider: BillProvider, request: BillTerms) -> BillPlan:
+def _get_requested_plan(
+    biller: Biller,
+    provider: BillProvider,
+    customer: BillCustomer | None,
+    request: BillTerms,
+) -> BillPlan:
     plans = list_plans(biller, provider)
+    if customer and customer.renewal_plan:
+        plans.append(customer.renewal_plan)
     plan = next((plan for plan in plans if plan.code == request.plan_code), None)
     price_ngn = plan.price_ngn if plan else None
     if request.expected_price_ngn not in (None, price_ngn):
@@ -88,3 +96,7 @@ def _get_requested_plan(biller: Biller, provider: BillProvider, request: BillTer
         message = f"provider_code={provider.code} has no plan_code={request.plan_code!r}"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="planCode")
     return plan
+
+
+def _round_price(plan: BillPlan) -> BillPlan:
+    return replace(plan, price_ngn=round_up(plan.price_ngn, AssetCode.NGN))

@@ -60,8 +60,13 @@ def get_bill_customer(
         CUSTOMER_LOOKUP_RATE_LIMIT, scope="bill_customer_lookup", key=str(user.id)
     ):
         lookups.get_provider(dependencies.biller, query.category, query.provider_code)
-        customer_name = lookups.get_customer_name(dependencies.biller, query.build_account())
-    return BillCustomerResponse(customer_ref=query.customer_ref, customer_name=customer_name)
+        customer = lookups.get_customer(dependencies.biller, query.build_account())
+    renewal_plan = customer.renewal_plan if customer else None
+    return BillCustomerResponse(
+        customer_ref=query.customer_ref,
+        customer_name=customer.name if customer else None,
+        renewal_plan=BillPlanResponse.model_validate(renewal_plan) if renewal_plan else None,
+    )
 
 
 @router.post("/bill-payments", tags=[Topic.TRANSACTIONS])

@@ -77,6 +77,8 @@ class BillPlanResponse(ApiModel):
 class BillCustomerResponse(ApiModel):
     customer_ref: str
     customer_name: str | None
+    # A plan that only this smartcard can buy: its current subscription, with any add-ons.
+    renewal_plan: BillPlanResponse | None
 
 
 class RecentBillResponse(ApiModel):

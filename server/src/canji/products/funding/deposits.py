@@ -1,5 +1,6 @@
 """Records the deposits that the bank rail reports, crediting each at most once."""
 
+import re
 from contextlib import suppress
 from uuid import UUID
 
@@ -10,11 +11,13 @@ from canji.accounts.users.models import User
 from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
-from canji.core.money import format_amount, validate_precision
+from canji.core.money import format_amount, get_smallest_unit, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.integrations.provider import ProviderStatus
+from canji.money.ledger.holdings import BANK_HOLDING
 from canji.money.ledger.models import LedgerAccount
+from canji.money.ledger.provider_charges import post_provider_charge
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import post_suspense_item
 from canji.money.transactions.details import FundingDetails
@@ -34,6 +37,8 @@ from canji.money.transactions.service import (
 from canji.products.funding.models import BankDeposit
 from canji.products.loans.collection import repay_overdue_loan
 
+NIP_SESSION_ID_PATTERN = re.compile(r"[0-9]{30}")
+
 
 def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
     """Bring the transaction of deposit up to date. A repeated or outdated report does nothing.
@@ -48,9 +53,8 @@ def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
             _post_to_suspense(uow, deposit)
         return
 
-    if link := uow.session.get(BankDeposit, deposit.id):
-        transaction = uow.session.get_one(Transaction, link.transaction_id)
-    else:
+    transaction = _find_transaction(uow, deposit)
+    if transaction is None:
         transaction = _claim_ussd_request(uow, deposit) or _create_transaction(uow, deposit)
         uow.session.add(BankDeposit(provider_id=deposit.id, transaction_id=transaction.id))
 
@@ -64,6 +68,20 @@ def record_deposit(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
 def _lock_customer(uow: UnitOfWork, user_id: UUID) -> bool:
     """Return False if user_id is unknown or an unverified registration, which can be deleted."""
     return uow.session.get(User, user_id) is not None and lock_user(uow, user_id).phone_verified
+
+
+def _find_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction | None:
+    if link := uow.session.get(BankDeposit, deposit.id):
+        return uow.session.get_one(Transaction, link.transaction_id)
+    if not NIP_SESSION_ID_PATTERN.fullmatch(deposit.session_id or ""):
+        return None
+    # A session id identifies one transfer even if a bridge changes the spelling of its ids.
+    query = select(Transaction).where(
+        Transaction.user_id == deposit.customer_id,
+        Transaction.type == TransactionType.FUND,
+        Transaction.external_ref == deposit.session_id,
+    )
+    return uow.session.exec(query).first()
 
 
 def _is_in_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> bool:
@@ -83,6 +101,12 @@ def _post_to_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
     # With no user to lock, the unique index on bank_deposit_id decides between parallel reports.
     with suppress(IntegrityError), uow.session.begin_nested():
         post_suspense_item(uow, item, LedgerAccount.BANK_SETTLEMENT)
+        _post_fee(uow, deposit, transaction_id=None)
+
+
+def _post_fee(uow: UnitOfWork, deposit: IncomingDeposit, *, transaction_id: UUID | None) -> None:
+    fee = deposit.fee.quantize(get_smallest_unit(AssetCode.NGN))
+    post_provider_charge(uow, BANK_HOLDING, fee, transaction_id=transaction_id)
 
 
 def _claim_ussd_request(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction | None:
@@ -126,7 +150,7 @@ def _create_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transactio
     )
     if deposit.status is ProviderStatus.SUCCEEDED:
         record_completed_transaction(uow, transaction)
-        _handle_credit(uow, transaction)
+        _handle_credit(uow, transaction, deposit)
     else:
         record_pending_transaction(uow, transaction)
     return transaction
@@ -138,10 +162,11 @@ def _complete_deposit(uow: UnitOfWork, transaction: Transaction, deposit: Incomi
     transaction.amount = validate_precision(deposit.amount, AssetCode.NGN)
     transaction.external_ref = deposit.session_id
     complete_transaction(uow, transaction)
-    _handle_credit(uow, transaction)
+    _handle_credit(uow, transaction, deposit)
 
 
-def _handle_credit(uow: UnitOfWork, transaction: Transaction) -> None:
+def _handle_credit(uow: UnitOfWork, transaction: Transaction, deposit: IncomingDeposit) -> None:
+    _post_fee(uow, deposit, transaction_id=transaction.id)
     amount = format_amount(transaction.amount, transaction.asset_code)
     body = f"{amount} was added to your Naira balance."
     notify_transaction(uow, transaction, title="Wallet funded", body=body)

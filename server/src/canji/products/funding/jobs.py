@@ -1,9 +1,21 @@
+from contextlib import suppress
+from datetime import datetime, timedelta
+
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import func, select
+
+from canji.accounts.users.models import User
 from canji.core.failure_isolation import isolate_failure
+from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
-from canji.integrations.banks.protocol import IncomingDeposit
-from canji.products.funding.deposits import record_deposit
+from canji.products.funding.deposit_feed import record_window, requery_unresolved_deposits
 from canji.products.funding.models import DEPOSIT_CURSOR_ID, BankDepositCursor
 from canji.products.funding.ussd import expire_ussd_request, list_expired_request_ids
+
+# A provider lists a deposit some time after the creation time that it gives it.
+POLL_OVERLAP = timedelta(minutes=10)
+RECHECK_WINDOW_DURATION = timedelta(days=3)
+MAX_WINDOW_DURATION = timedelta(days=7)
 
 
 def expire_ussd_requests(dependencies: Dependencies) -> None:
@@ -15,27 +27,29 @@ def expire_ussd_requests(dependencies: Dependencies) -> None:
 
 
 def poll_bank_deposits(dependencies: Dependencies) -> None:
-    """Record the deposits whose webhook was lost.
-
-    The stored cursor never passes a deposit that failed to record, so the next run retries it.
-    """
+    """Record the deposits since the last poll, then the unresolved ones. Raises ProviderError."""
     with dependencies.begin_read() as uow:
-        stored_cursor = uow.session.get(BankDepositCursor, DEPOSIT_CURSOR_ID)
-    cursor = None if stored_cursor is None else stored_cursor.value
-    is_fully_recorded = True
+        start, now = _load_polled_time(uow) - POLL_OVERLAP, uow.now
+    is_complete = True
+    while start < now:
+        end = min(start + MAX_WINDOW_DURATION, now)
+        is_complete &= record_window(dependencies, start, end)
+        if is_complete:
+            # Parallel first polls can both insert the row.
+            with suppress(IntegrityError), dependencies.begin_write() as uow:
+                uow.session.merge(BankDepositCursor(value=end.isoformat()))
+        start = end
+    requery_unresolved_deposits(dependencies)
 
-    while (changes := dependencies.bank_rail.list_deposit_changes(cursor)).deposits:
-        for deposit in changes.deposits:
-            is_fully_recorded &= _try_record_deposit(dependencies, deposit)
-        cursor = changes.cursor
-        if is_fully_recorded:
-            with dependencies.begin_write() as uow:
-                uow.session.merge(BankDepositCursor(value=cursor))
+
+def recheck_bank_deposits(dependencies: Dependencies) -> None:
+    """Record the deposits that were listed later than POLL_OVERLAP. Raises ProviderError."""
+    now = dependencies.clock.get_time()
+    record_window(dependencies, now - RECHECK_WINDOW_DURATION, now)
 
 
-def _try_record_deposit(dependencies: Dependencies, deposit: IncomingDeposit) -> bool:
-    with isolate_failure(f"deposit_id={deposit.id}"):
-        with dependencies.begin_write() as uow:
-            record_deposit(uow, deposit)
-        return True
-    return False
+def _load_polled_time(uow: UnitOfWork) -> datetime:
+    """Without a cursor, return the time of the first sign-up, which no deposit can precede."""
+    if cursor := uow.session.get(BankDepositCursor, DEPOSIT_CURSOR_ID):
+        return min(datetime.fromisoformat(cursor.value), uow.now)
+    return uow.session.exec(select(func.min(User.created_at))).one() or uow.now

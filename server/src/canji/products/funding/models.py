@@ -23,11 +23,20 @@ class BankDeposit(SQLModel, table=True):
     transaction_id: UUID = Field(foreign_key="transactions.id", unique=True)
 
 
-DEPOSIT_CURSOR_ID = 1
+class UnresolvedDeposit(SQLModel, table=True):
+    """A listed deposit that was pending, invalid or not recorded. Each poll queries it by id."""
+
+    __tablename__ = "unresolved_bank_deposits"
+
+    provider_id: str = Field(primary_key=True)
+
+
+# An upgraded database also has id=1, a provider's opaque cursor that cannot be read as a time.
+DEPOSIT_CURSOR_ID = 2
 
 
 class BankDepositCursor(SQLModel, table=True):
-    """One row: the position in the provider's feed up to which every deposit is recorded."""
+    """value is the ISO 8601 time up to which every deposit is recorded or unresolved."""
 
     __tablename__ = "bank_deposit_cursors"
 

@@ -1,12 +1,20 @@
 from datetime import timedelta
+from typing import Annotated
 
 from fastapi import APIRouter, Depends
+from pydantic import AfterValidator
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel, DecimalString, PositiveAmount
 from canji.dependencies import AppDependencies
-from canji.integrations.banks.protocol import RailIdentifier, VirtualAccountDetails
+from canji.integrations.banks.protocol import (
+    RailIdentifier,
+    VirtualAccountResult,
+    VirtualAccountStatus,
+)
+from canji.money.identity.schemas import normalize_id_number
+from canji.money.identity.verification import confirm_id_number
 from canji.money.switches.models import ProductSwitch
 from canji.money.switches.service import require_open_rail
 from canji.money.transactions.schemas import TransactionResponse, load_transaction_response
@@ -14,6 +22,18 @@ from canji.products.funding import ussd
 from canji.products.funding.virtual_accounts import ensure_virtual_account
 
 router = APIRouter()
+
+
+class VirtualAccountRequest(ApiModel):
+    id_number: Annotated[str, AfterValidator(normalize_id_number)]
+
+
+class VirtualAccountResponse(ApiModel):
+    status: VirtualAccountStatus
+    # The other fields are None unless status=active.
+    bank_name: str | None = None
+    account_number: str | None = None
+    account_name: str | None = None
 
 
 class UssdTermsResponse(ApiModel):
@@ -37,8 +57,17 @@ OPEN_FUNDING = Depends(require_open_funding)
 
 
 @router.get("/virtual-account", tags=[Topic.FUNDING, Topic.PROFILE], dependencies=[OPEN_FUNDING])
-def get_virtual_account(user: CurrentUser, dependencies: AppDependencies) -> VirtualAccountDetails:
-    return VirtualAccountDetails.model_validate(ensure_virtual_account(dependencies, user))
+def get_virtual_account(user: CurrentUser, dependencies: AppDependencies) -> VirtualAccountResponse:
+    return _build_account_response(ensure_virtual_account(dependencies, user))
+
+
+@router.post("/virtual-account", tags=[Topic.FUNDING], dependencies=[OPEN_FUNDING])
+def open_virtual_account(
+    body: VirtualAccountRequest, user: CurrentUser, dependencies: AppDependencies
+) -> VirtualAccountResponse:
+    """Give the bank the BVN or NIN of a verified user after status=identity_required."""
+    identity = confirm_id_number(dependencies, user.id, body.id_number)
+    return _build_account_response(ensure_virtual_account(dependencies, user, identity))
 
 
 @router.get("/ussd-terms", tags=[Topic.FUNDING])
@@ -60,3 +89,7 @@ def create_ussd_request(
     )
     with dependencies.begin_read() as uow:
         return load_transaction_response(uow, transaction.id)
+
+
+def _build_account_response(result: VirtualAccountResult) -> VirtualAccountResponse:
+    return VirtualAccountResponse(status=result.status, **dict(result.account or {}))

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from canji.accounts.users.models import User
 from canji.accounts.users.ownership import lock_row
 from canji.accounts.users.service import lock_user
 from canji.core.amount_bounds import enforce_maximum, enforce_minimum
@@ -59,10 +60,12 @@ def _find_or_create_request(
     with dependencies.begin_read() as uow:
         if open_request := _find_open_request(uow, user_id, bank, amount):
             return open_request
+        email = uow.session.get_one(User, user_id).email
 
     charge = UssdCharge(
         reference=generate_reference(),
         customer_id=user_id,
+        email=email,
         bank_code=bank.code,
         amount=amount,
         expires_at=dependencies.clock.get_time() + USSD_REQUEST_LIFETIME,

@@ -3,34 +3,50 @@ import logging
 from canji.accounts.users.models import UserSnapshot
 from canji.accounts.users.service import lock_user
 from canji.dependencies import Dependencies
+from canji.integrations.banks.protocol import (
+    HolderIdentity,
+    VirtualAccountDetails,
+    VirtualAccountResult,
+    VirtualAccountStatus,
+)
 from canji.integrations.provider import ProviderError
+from canji.money.identity.account_holders import build_account_holder
 from canji.products.funding.models import VirtualAccount
 
 logger = logging.getLogger(__name__)
 
 
-def ensure_virtual_account(dependencies: Dependencies, user: UserSnapshot) -> VirtualAccount:
+def ensure_virtual_account(
+    dependencies: Dependencies, user: UserSnapshot, identity: HolderIdentity | None = None
+) -> VirtualAccountResult:
     """Return the account of user, opened on first use and renamed once they have a legal name.
 
-    Raises ProviderError only if user has no account yet.
+    A stored account stays active whatever the bank replies. Without one, raises ProviderError.
     """
-    # Senders see this name, so the phone number is masked.
-    holder_name = user.legal_name or f"Customer {user.phone[-4:]}"
+    holder = build_account_holder(user, identity)
     with dependencies.begin_read() as uow:
         account = uow.session.get(VirtualAccount, user.id)
-    if account is not None and account.holder_name == holder_name:
-        return account
+    if account is not None and account.holder_name == holder.holder_name:
+        return _build_result(account)
 
     try:
-        details = dependencies.bank_rail.assign_virtual_account(user.id, holder_name)
+        result = dependencies.bank_rail.assign_virtual_account(user.id, holder)
     except ProviderError as error:
         if account is None:
             raise
         logger.warning("Virtual account not renamed: user_id=%s error=%s", user.id, error)
-        return account
+        return _build_result(account)
+    if result.account is None:
+        return result if account is None else _build_result(account)
 
     with dependencies.begin_write() as uow:
         lock_user(uow, user.id)
-        return uow.session.merge(
-            VirtualAccount(user_id=user.id, holder_name=holder_name, **details.model_dump())
+        uow.session.merge(
+            VirtualAccount(user_id=user.id, holder_name=holder.holder_name, **dict(result.account))
         )
+    return result
+
+
+def _build_result(account: VirtualAccount) -> VirtualAccountResult:
+    details = VirtualAccountDetails.model_validate(account)
+    return VirtualAccountResult(status=VirtualAccountStatus.ACTIVE, account=details)

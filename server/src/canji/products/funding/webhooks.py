@@ -3,7 +3,7 @@ from fastapi import APIRouter, Depends, status
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies
-from canji.integrations.banks.protocol import RailIdentifier
+from canji.integrations.banks.protocol import DepositId
 from canji.products.funding.deposits import record_deposit
 from canji.web.webhook_signature import verify_webhook_signature
 
@@ -11,7 +11,7 @@ router = APIRouter(dependencies=[Depends(verify_webhook_signature)])
 
 
 class DepositEvent(ApiModel):
-    deposit_id: RailIdentifier
+    deposit_id: DepositId
 
 
 @router.post("/webhooks/deposits", status_code=status.HTTP_204_NO_CONTENT)

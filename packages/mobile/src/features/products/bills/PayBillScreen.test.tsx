@@ -56,6 +56,21 @@ it("drops the checked name as soon as the number changes", async () => {
   expect(await findReviewButton(true)).toBeOnTheScreen();
 });
 
+it("renews a smartcard at its own price", async () => {
+  const customer = await openBillForm(/^TV/);
+  await pressControl("GOtv", "radio");
+  await fillField("Smartcard number", "7031642203");
+
+  await pressControl(/^Renew current plan/, "radio");
+  await pressControl("Review payment");
+  await enterPin(customer.pin);
+
+  await screen.findByText("Back to Home");
+  expect(await simulator.listTransactions(customer, "bill")).toMatchObject([
+    { amount: "3650.00" },
+  ]);
+});
+
 it("shows a plan's new price instead of charging it", async () => {
   const customer = await openBillForm(/^Data/);
   await pressControl("My number");

@@ -26,6 +26,7 @@ import { BillAmountField } from "./BillAmountField";
 import { ConfirmBillSheet } from "./ConfirmBillSheet";
 import { PlanChangeBanner } from "./PlanChangeBanner";
 import { PlanPicker } from "./PlanPicker";
+import { RenewalOption } from "./RenewalOption";
 import { useBillForm, type Bill } from "./useBillForm";
 
 export function PayBillScreen({ route: { params } }: ScreenProps<"PayBill">) {
@@ -105,7 +106,10 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
       {bounds ? (
         <BillAmountField category={category} bounds={bounds} form={form} />
       ) : (
-        <PlanPicker form={form} />
+        <>
+          <RenewalOption form={form} />
+          <PlanPicker form={form} />
+        </>
       )}
       {review && (
         <ConfirmBillSheet
@@ -116,7 +120,7 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
           }
           onPlanChanged={(planError) => {
             setReview({ bill: review.bill, isOpen: false, planError });
-            void form.plansQuery.refetch();
+            form.refetchPrices();
           }}
         />
       )}

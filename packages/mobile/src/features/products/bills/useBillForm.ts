@@ -78,9 +78,12 @@ export function useBillForm(
   const plansQuery = useListBillPlansQuery(
     provider && !bounds ? { category, providerCode: provider.code } : skipToken,
   );
-  const plan = plansQuery.currentData?.items.find(
-    ({ code }) => code === values.planCode,
-  );
+  const plan =
+    lookup.renewalPlan?.code === values.planCode
+      ? lookup.renewalPlan
+      : plansQuery.currentData?.items.find(
+          ({ code }) => code === values.planCode,
+        );
   const entry = useAmountEntry(portfolio, "NGN", {
     initialAmount: initialValues?.amount ?? previousBill?.amountNgn,
   });
@@ -100,6 +103,13 @@ export function useBillForm(
       ? { account, providerName: provider.name, customerName, plan, amount }
       : null;
 
+  function refetchPrices() {
+    void plansQuery.refetch();
+    if (lookup.renewalPlan) {
+      void lookup.retryLookup();
+    }
+  }
+
   return {
     control,
     setValue,
@@ -109,6 +119,7 @@ export function useBillForm(
     provider,
     lookup,
     plansQuery,
+    refetchPrices,
     plan,
     entry,
     amountError,

@@ -20,6 +20,7 @@ export function useCustomerLookup(account: GetBillCustomerApiArg | null) {
 
   return {
     customerName,
+    renewalPlan: query.currentData?.renewalPlan ?? undefined,
     error,
     isLoading: account !== null && !customerName && !error,
     retryLookup: query.refetch,

@@ -1,8 +1,4 @@
-import {
-  useGetVirtualAccountQuery,
-  useListTransactionsQuery,
-  type AssetCode,
-} from "@canji/api-client";
+import { useListTransactionsQuery, type AssetCode } from "@canji/api-client";
 import type { ReactNode } from "react";
 
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
@@ -15,6 +11,8 @@ import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 
 import { OtherAssetBanner } from "./OtherAssetBanner";
 import { OtherFundingMethods } from "./OtherFundingMethods";
+import { UnopenedAccountCard } from "./UnopenedAccountCard";
+import { useVirtualAccount } from "./useVirtualAccount";
 import {
   VirtualAccountCard,
   VirtualAccountSkeleton,
@@ -29,7 +27,7 @@ export function BankTransferTab({
   methodControl,
   assetCode,
 }: BankTransferTabProps) {
-  const accountQuery = useGetVirtualAccountQuery();
+  const accountQuery = useVirtualAccount();
   const recentQuery = useListTransactionsQuery(
     { type: ["fund"], limit: RECENT_ROW_COUNT },
     useFallbackPolling(DEPOSIT_POLL_INTERVAL_MS),
@@ -58,7 +56,13 @@ export function BankTransferTab({
         isInline
         skeleton={<VirtualAccountSkeleton />}
       >
-        {(account) => <VirtualAccountCard account={account} />}
+        {({ status }) =>
+          accountQuery.account ? (
+            <VirtualAccountCard account={accountQuery.account} />
+          ) : (
+            <UnopenedAccountCard status={status} />
+          )
+        }
       </QueryView>
       {transactions.length > 0 && (
         <Section title="Recent funding">

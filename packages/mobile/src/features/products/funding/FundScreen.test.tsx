@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Linking } from "react-native";
-import { pressControl, typeAmount } from "@testing/actions";
+import { fillField, pressControl, typeAmount } from "@testing/actions";
 import { openWalletWithAccount } from "@testing/naira";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
@@ -28,6 +28,39 @@ it("copies the account number without its display spaces", async () => {
   expect(setStringAsync).toHaveBeenLastCalledWith(
     expect.stringMatching(/^\d{10}$/),
   );
+});
+
+it("opens a verified user’s account once they enter their own BVN again", async () => {
+  const { customer } = await openWallet();
+  await simulator.sendRequest(
+    "PUT",
+    `/dev/virtual-accounts/${customer.userId}`,
+    { requiresIdentity: true },
+  );
+  await simulator.setRailMode("funding", "timeout");
+  const idNumber = customer.phone.slice(-11);
+  await simulator.sendRequest(
+    "POST",
+    "/v1/identity/verification",
+    {
+      legalName: "Ada Obi",
+      dateOfBirth: "1994-03-12",
+      idType: "bvn",
+      idNumber,
+    },
+    customer,
+  );
+  await simulator.setRailMode("funding", "succeed");
+  const fieldLabel = `BVN ending in ${idNumber.slice(-4)}`;
+  await pressControl("Fund wallet");
+  await fillField(fieldLabel, "11111111111");
+  await pressControl("Get my account number");
+  await screen.findByText("That isn’t the BVN you verified with.");
+
+  await fillField(fieldLabel, idNumber);
+  await pressControl("Get my account number");
+
+  expect(await screen.findByText("Canji / Ada Obi")).toBeOnTheScreen();
 });
 
 it("dials the default bank’s code with its hash sign escaped", async () => {

@@ -1,4 +1,3 @@
-import type { VirtualAccountDetails } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -12,10 +11,12 @@ import { useCopyText } from "@/hooks/useCopyText";
 import { useServices } from "@/hooks/useServices";
 import { sizes, spacing } from "@/theme";
 
+import type { VirtualAccount } from "./useVirtualAccount";
+
 export function VirtualAccountCard({
   account: { accountNumber, bankName, accountName },
 }: {
-  account: VirtualAccountDetails;
+  account: VirtualAccount;
 }) {
   const copyText = useCopyText();
   const { sharing } = useServices();

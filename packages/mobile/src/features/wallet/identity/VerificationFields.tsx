@@ -3,12 +3,9 @@ import { useWatch, type UseFormReturn } from "react-hook-form";
 import { FormDateField } from "@/components/FormDateField";
 import { FormTextField } from "@/components/FormTextField";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { ID_NUMBER_LENGTH } from "@/utils/idNumber";
 
-import {
-  ID_NUMBER_LENGTH,
-  type VerificationInput,
-  type VerificationOutput,
-} from "./verificationForm";
+import type { VerificationInput, VerificationOutput } from "./verificationForm";
 
 const ID_TYPE_SEGMENTS = [
   { value: "bvn", label: "BVN" },

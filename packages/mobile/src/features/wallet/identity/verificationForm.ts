@@ -2,10 +2,7 @@ import { isFuture } from "date-fns/isFuture";
 import * as z from "zod/mini";
 
 import { parseDateText } from "@/utils/dateInput";
-
-export const ID_NUMBER_LENGTH = 11;
-
-const ID_NUMBER_PATTERN = new RegExp(`^\\d{${ID_NUMBER_LENGTH}}$`);
+import { idNumberSchema } from "@/utils/idNumber";
 
 export const verificationSchema = z.object({
   legalName: z
@@ -23,10 +20,7 @@ export const verificationSchema = z.object({
       ),
   ),
   idType: z.enum(["bvn", "nin"]),
-  idNumber: z.string().check(
-    z.overwrite((text) => text.replace(/[\s-]/g, "")),
-    z.regex(ID_NUMBER_PATTERN, `Enter exactly ${ID_NUMBER_LENGTH} digits.`),
-  ),
+  idNumber: idNumberSchema,
 });
 
 export type VerificationInput = z.input<typeof verificationSchema>;

@@ -1,0 +1,29 @@
+import { AmountText } from "@/components/AmountText";
+import { OptionCard } from "@/components/OptionCard";
+import { formatCount, joinParts } from "@/utils/formatText";
+
+import type { BillForm } from "./useBillForm";
+
+/** Shows only once the provider has reported the smartcard's current subscription. */
+export function RenewalOption({ form }: { form: BillForm }) {
+  const plan = form.lookup.renewalPlan;
+  return plan ? (
+    <OptionCard
+      title="Renew current plan"
+      subtitle={joinParts(plan.name, formatCount(plan.validityDays, "day"))}
+      subtitleLineCount={2}
+      trailing={
+        <AmountText
+          amount={plan.priceNgn}
+          code="NGN"
+          variant="labelStrong"
+          color="link"
+          precision="compact"
+          isAlwaysVisible
+        />
+      }
+      isChecked={plan.code === form.values.planCode}
+      onPress={() => form.setValue("planCode", plan.code)}
+    />
+  ) : null;
+}
