@@ -1,8 +1,11 @@
 import {
   addVirtualAuthenticator,
+  completeSignUp,
   enterNewPin,
   enterReceivedCode,
+  generateContacts,
   NEW_PIN,
+  signInOtherDevice,
   signOut,
 } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
@@ -68,10 +71,56 @@ test("signs another device out", async ({ app, simulator }) => {
   await openDevices(app);
 
   await app.pressControl("Sign out Simulator");
-  await app.pressControl("Sign out");
+  await app.pressControl("No, just sign out");
 
   await expect(app.getControl("Sign out Simulator")).toBeHidden();
   expect(await getProfileStatus(simulator, otherDevice)).toBe(401);
+});
+
+test("replaces the synced passkey of a lost device", async ({
+  app,
+  simulator,
+}) => {
+  await app.launchApp();
+  await addVirtualAuthenticator(app);
+  const user = await completeSignUp(app, simulator);
+  const lostDevice = await signInOtherDevice(app, simulator, "Tecno Spark");
+  await openDevices(app);
+
+  await app.pressControl("Sign out Tecno Spark");
+  await app.pressControl("Yes, lost or stolen");
+  await app.pressControl("Make a new passkey");
+  await app.enterPin(NEW_PIN);
+
+  await expect(app.getText("Its passkeys no longer work.")).toBeVisible();
+  expect(await getProfileStatus(simulator, lostDevice)).toBe(401);
+  expect(
+    await simulator.sendRequest("GET", "/v1/passkeys", undefined, user),
+  ).toMatchObject({
+    items: [{ isOnOtherDevice: false }],
+  });
+});
+
+test("verifies the e-mail from Home, then changes the phone number", async ({
+  app,
+  simulator,
+}) => {
+  const { phone } = generateContacts();
+  await app.launchApp();
+  const { email } = await completeSignUp(app, simulator);
+  await app.pressControl("Verify e-mail");
+  await enterReceivedCode(app, simulator, "Check your e-mail", email);
+  await app.pressControl("Settings");
+  await app.pressControl(/\+234/);
+
+  await app.pressControl("Change phone number");
+  await app.fillField("New number", phone);
+  await app.pressControl("Continue");
+  await app.enterPin(NEW_PIN);
+  await enterReceivedCode(app, simulator, "Check your e-mail", email);
+  await enterReceivedCode(app, simulator, "Check your phone", phone);
+
+  await expect(app.getText("Your number is changed")).toBeVisible();
 });
 
 test("revokes the session on the server at sign-out", async ({

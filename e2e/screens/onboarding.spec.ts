@@ -25,10 +25,15 @@ test("sign-up form", async ({ app, simulator }) => {
   await app.pressControl("Show all");
   await app.pressControl(/^Nigeria/, "radio");
   await app.fillField("Phone number", customer.phone);
-  await app.fillField("E-mail", "ngozi@example.com");
+  await app.fillField("E-mail", "ngozi@gmail.con");
+  await app.captureScreen("onboarding/sign-up-suggestion");
+  await app.pressControl("Did you mean ngozi@gmail.com?");
   await app.captureScreen("onboarding/sign-up");
   await app.captureOfflineScreen("onboarding/sign-up-offline");
   await app.pressControl("Continue");
+  await app.getText("Choose your currency").waitFor();
+  await app.pressControl("Continue");
+  await enterReceivedCode(app, simulator, "Enter your code", customer.phone);
   await app.getText(/^That number already has an account/).waitFor();
   await app.captureScreen("onboarding/sign-up-taken");
 });

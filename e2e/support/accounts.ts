@@ -103,3 +103,25 @@ export async function submitEmailCode(
   await app.pressControl("E-mail me a code");
   await enterReceivedCode(app, simulator, "Check your e-mail", email);
 }
+
+/** Signs in with the page's passkey as a device to which it has synced. Returns its token. */
+export async function signInOtherDevice(
+  { page }: AppDriver,
+  simulator,
+  deviceName: string,
+) {
+  const passkeyAssertion = await page.evaluate(
+    async (options) => {
+      const publicKey =
+        PublicKeyCredential.parseRequestOptionsFromJSON(options);
+      return JSON.parse(
+        JSON.stringify(await navigator.credentials.get({ publicKey })),
+      );
+    },
+    await simulator.sendRequest("POST", "/v1/sign-in/passkey-options"),
+  );
+  return simulator.sendRequest("POST", "/v1/sign-in/passkey", {
+    passkeyAssertion,
+    deviceName,
+  });
+}

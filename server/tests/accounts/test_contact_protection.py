@@ -66,3 +66,11 @@ def test_notice_is_retried_for_three_days(
     environment.rails[RailName.EMAIL].set_mode(RailMode.SUCCEED)
 
     assert len(list_notices(environment, client, customer.email, hours=1)) == expected_count
+
+
+@pytest.mark.parametrize(("hours", "expected"), [(23, "2027-01-09T09:00:00Z"), (24, None)])
+def test_profile_reports_the_contact_lock_while_it_lasts(customer, environment, hours, expected):
+    request_pin_reset(customer)
+    environment.clock.advance_time(timedelta(hours=hours))
+
+    assert customer.get("/v1/me").json()["contactsLockedUntil"] == expected

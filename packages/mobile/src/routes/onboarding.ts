@@ -1,11 +1,11 @@
-import type { CountryCode } from "libphonenumber-js";
+import type { CountryCode } from "libphonenumber-js/mobile";
 
 export type OnboardingParamList = {
   OnboardingCurrency: undefined;
   PhoneCode: undefined;
   ChangeContacts: { region: CountryCode } | undefined;
   RegionPicker: {
-    returnRoute: "SignUp" | "ChangeContacts";
+    returnRoute: "SignUp" | "ChangeContacts" | "ChangePhone";
     region: CountryCode;
   };
   CreatePin: undefined;

@@ -1,5 +1,5 @@
 import type { CodeDelivery, SmsChallenge } from "@canji/api-client";
-import type { CountryCode } from "libphonenumber-js";
+import type { CountryCode } from "libphonenumber-js/mobile";
 
 export type SignedOutParamList = {
   Welcome: undefined;

@@ -5,6 +5,7 @@ import { connectionSlice } from "./connectionSlice";
 import { paymentSlice } from "./paymentSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { pushSlice } from "./pushSlice";
+import { sentCodesSlice } from "./sentCodesSlice";
 import {
   sessionRevoked,
   sessionSlice,
@@ -19,6 +20,7 @@ const combinedReducer = combineSlices(
   paymentSlice,
   preferencesSlice,
   pushSlice,
+  sentCodesSlice,
   sessionSlice,
   walletCacheSlice,
 );

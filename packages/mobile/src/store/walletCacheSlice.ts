@@ -34,6 +34,7 @@ const isProfileReply = isAnyOf(
   api.endpoints.getProfile.matchFulfilled,
   api.endpoints.updateProfile.matchFulfilled,
   api.endpoints.verifyEmail.matchFulfilled,
+  api.endpoints.verifyNewPhone.matchFulfilled,
   api.endpoints.verifyPhone.matchFulfilled,
 );
 

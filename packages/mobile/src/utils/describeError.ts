@@ -21,7 +21,7 @@ const MESSAGES: Record<
   above_maximum: (details) =>
     `That’s more than the maximum of ${formatLimit(details)}.`,
   account_frozen:
-    "Your account is frozen, so payments are paused. Contact support to unfreeze it.",
+    "Your account is frozen, so payments and security changes are paused. Contact support to unfreeze it.",
   account_not_empty: "Your account still has money or something in progress.",
   address_book_full:
     "Your address book is full. Delete an address to save this one.",
@@ -82,7 +82,7 @@ const MESSAGES: Record<
     limit
       ? `That’s too large to send. Files can be up to ${Number(limit) / BYTES_PER_MEGABYTE} MB.`
       : "That’s too large to send.",
-  phone_taken: "That number already has an account. Sign in instead.",
+  phone_taken: "That number already has an account.",
   pin_incorrect: (details) =>
     details.lockedUntil
       ? describePinLockout(details)

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentSession
-from canji.accounts.users.schemas import UserResponse
+from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.accounts.users.service import lock_user
 from canji.core.assets import BaseCurrency
 from canji.core.events import Topic
@@ -19,11 +19,7 @@ class ProfileUpdate(ApiModel):
 async def get_profile(
     current_session: CurrentSession, dependencies: AppDependencies
 ) -> UserResponse:
-    """Return the caller's profile. pinLockedUntil is null once a lockout has ended."""
-    profile = UserResponse.model_validate(current_session.user)
-    if profile.pin_locked_until and profile.pin_locked_until <= dependencies.clock.get_time():
-        profile.pin_locked_until = None
-    return profile
+    return build_user_response(current_session.user, dependencies.clock.get_time())
 
 
 @router.patch("/me", tags=[Topic.PORTFOLIO, Topic.PRICES, Topic.INVESTMENTS])
@@ -35,4 +31,4 @@ def update_profile(
         user.base_currency = body.base_currency
         user.base_currency_chosen = True
         uow.publish_topics(user.id, Topic.PROFILE, Topic.PORTFOLIO, Topic.PRICES)
-        return UserResponse.model_validate(user)
+        return build_user_response(user, uow.now)

@@ -9,7 +9,7 @@ from canji.accounts.pins.schemas import PinRequest
 from canji.accounts.pins.service import execute_with_pin
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.accounts.users.models import User
-from canji.accounts.users.schemas import UserResponse
+from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
@@ -58,7 +58,7 @@ async def verify_email(
 ) -> UserResponse:
     def store_email(uow: UnitOfWork, locked_user: User, code: OneTimeCode) -> UserResponse:
         service.set_verified_email(uow, locked_user, code.destination)
-        return UserResponse.model_validate(locked_user)
+        return build_user_response(locked_user, uow.now)
 
     return await execute_with_code(
         dependencies,
@@ -126,7 +126,7 @@ async def verify_new_phone(
     def store_phone(uow: UnitOfWork, locked_user: User, code: OneTimeCode) -> UserResponse:
         service.require_changeable_contacts(uow, locked_user)
         service.change_phone(uow, locked_user, code.destination)
-        return UserResponse.model_validate(locked_user)
+        return build_user_response(locked_user, uow.now)
 
     return await execute_with_code(
         dependencies,

@@ -66,4 +66,5 @@ def reset_pin(uow: UnitOfWork, user: User, *, pin_hash: str, session_id: UUID) -
     change_pin(uow, user, pin_hash=pin_hash)
     user.pin_reset_at = uow.now
     user.pin_reset_required = False
+    uow.publish_topics(user.id, Topic.PROFILE)
     revoke_sessions(uow, user_id=user.id, except_session_id=session_id)

@@ -6,7 +6,7 @@ from canji.accounts.pins import changes
 from canji.accounts.pins.schemas import NewPinRequest, PinChangeRequest, PinRequest
 from canji.accounts.pins.service import execute_with_pin
 from canji.accounts.sessions.authentication import CurrentSession, CurrentUser
-from canji.accounts.users.schemas import UserResponse
+from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.accounts.users.service import lock_user
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
@@ -36,7 +36,7 @@ async def create_pin(
     def store_pin(uow: UnitOfWork) -> UserResponse:
         user = lock_user(uow, current_session.user.id)
         changes.create_pin(uow, user, pin_hash=pin_hash)
-        return UserResponse.model_validate(user)
+        return build_user_response(user, uow.now)
 
     return await dependencies.run_write(store_pin)
 

@@ -11,7 +11,7 @@ from canji.accounts.sessions.authentication import CurrentSession
 from canji.accounts.sessions.service import create_session
 from canji.accounts.sign_up import service
 from canji.accounts.users.models import User
-from canji.accounts.users.schemas import UserResponse
+from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel, Label
@@ -65,7 +65,7 @@ def change_sign_up_contacts(
     with dependencies.begin_write() as uow:
         user = service.lock_registration(uow, current_session.user.id)
         service.change_contacts(uow, user, email=body.email, phone=body.phone)
-        return UserResponse.model_validate(user)
+        return build_user_response(user, uow.now)
 
 
 @router.put("/phone-code")
@@ -91,7 +91,7 @@ async def verify_phone(
 ) -> UserResponse:
     def complete_registration(uow: UnitOfWork, user: User, _code: OneTimeCode) -> UserResponse:
         service.complete_registration(uow, user)
-        return UserResponse.model_validate(user)
+        return build_user_response(user, uow.now)
 
     return await execute_with_code(
         dependencies,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from canji.accounts.users.models import UserStatus
+from canji.accounts.users.models import UserSnapshot, UserStatus
 from canji.core.assets import BaseCurrency
 from canji.core.schemas import ApiModel
 
@@ -22,3 +22,17 @@ class UserResponse(ApiModel):
     kyc_tier: int
     status: UserStatus
     created_at: datetime
+
+
+def build_user_response(user: UserSnapshot, now: datetime) -> UserResponse:
+    """A lock that has ended is reported as None, because the phone's clock can be wrong."""
+
+    def discard_past(time: datetime | None) -> datetime | None:
+        return time if time and time > now else None
+
+    return UserResponse.model_validate(user).model_copy(
+        update={
+            "pin_locked_until": discard_past(user.pin_locked_until),
+            "contacts_locked_until": discard_past(user.contacts_locked_until),
+        }
+    )

@@ -8,7 +8,7 @@ from canji.accounts.pins.service import execute_with_pin
 from canji.accounts.sessions.authentication import CurrentUser, OnboardedSession
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import FreezeInitiator, UserStatus
-from canji.accounts.users.schemas import UserResponse
+from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.accounts.users.service import lock_user, set_user_status
 from canji.back_office.account_status import deletion
 from canji.back_office.account_status.schemas import AccountDeletionRequest, DeletionCheckResponse
@@ -33,7 +33,7 @@ def freeze_account(session: OnboardedSession, dependencies: AppDependencies) -> 
                 title="You froze your account",
                 body="No money can leave your wallet. Contact support to unfreeze it.",
             )
-        return UserResponse.model_validate(user)
+        return build_user_response(user, uow.now)
 
 
 @router.get(

@@ -2,7 +2,7 @@ import {
   useChangeSignUpContactsMutation,
   type SignUpContacts,
 } from "@canji/api-client";
-import { parsePhoneNumberFromString } from "libphonenumber-js";
+import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 
 import { ContactsForm } from "@/features/account/contacts/ContactsForm";
 import { useProfile } from "@/hooks/useProfile";

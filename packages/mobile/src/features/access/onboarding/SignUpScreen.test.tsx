@@ -21,7 +21,7 @@ it("explains an invalid e-mail and an invalid phone together", async () => {
   await submitContacts("ada@", "0803");
 
   expect(await screen.findByText(/^Enter an e-mail address/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Enter a valid phone number/)).toBeOnTheScreen();
+  expect(screen.getByText("That number has too few digits.")).toBeOnTheScreen();
 });
 
 it("leads to sign-in once a taken number has received its code", async () => {

@@ -28,8 +28,9 @@ export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
     const { accessToken, passkeyOptions } = await signUp({
       signUpRequest: { ...contacts, deviceName },
     }).unwrap();
+    // Sign-up continues without a passkey, whatever prevented it.
     const attestation = (await passkeys.isSupported())
-      ? await passkeys.createCredential(passkeyOptions)
+      ? await passkeys.createCredential(passkeyOptions).catch(() => null)
       : null;
     // Registering the passkey needs the session.
     dispatch(signedIn(accessToken));

@@ -4,6 +4,7 @@ import {
 } from "@canji/api-client";
 
 import { CodeStep } from "@/features/account/codes/CodeStep";
+import { useSentCodes } from "@/features/account/codes/useSentCodes";
 import { SupportContactLink } from "@/features/wallet/support/SupportContactLink";
 import type { ScreenProps } from "@/routes";
 import { useAppDispatch } from "@/store/hooks";
@@ -17,6 +18,7 @@ export function SignInEmailCodeScreen({
   const { email, delivery } = route.params;
   const dispatch = useAppDispatch();
   const [signIn] = useSignInWithEmailCodeMutation();
+  const { saveCode } = useSentCodes("signIn");
 
   async function submitCode(attempt: CodeAttempt) {
     const result = await signIn({
@@ -25,6 +27,7 @@ export function SignInEmailCodeScreen({
     if ("accessToken" in result) {
       dispatch(signedIn(result.accessToken));
     } else {
+      saveCode(email, result);
       navigation.replace("SignInSmsCode", result);
     }
   }

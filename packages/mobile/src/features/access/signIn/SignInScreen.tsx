@@ -8,6 +8,7 @@ import { Banner } from "@/components/Banner";
 import { ScreenIntro } from "@/components/ScreenIntro";
 import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useSentCodes } from "@/features/account/codes/useSentCodes";
 import { EmailForm } from "@/features/account/contacts/EmailForm";
 import { SupportContactLink } from "@/features/wallet/support/SupportContactLink";
 import type { ScreenProps } from "@/routes";
@@ -19,13 +20,21 @@ import { PasskeySignInCard } from "./PasskeySignInCard";
 export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
   const wasRevoked = useAppSelector((state) => state.session.wasRevoked);
   const [sendCode] = useSendSignInCodeMutation();
+  const { findValidCode, saveCode } = useSentCodes("signIn");
 
-  async function requestCode(signInCodeRequest: SignInCodeRequest) {
-    const delivery = await sendCode({ signInCodeRequest }).unwrap();
-    navigation.navigate("SignInEmailCode", {
-      email: signInCodeRequest.email,
-      delivery,
-    });
+  async function requestCode(email: string) {
+    const delivery = await sendCode({ signInCodeRequest: { email } }).unwrap();
+    return saveCode(email, { delivery });
+  }
+
+  async function openCodeStep({ email }: SignInCodeRequest) {
+    const { delivery, phoneSuffix } =
+      findValidCode(email) ?? (await requestCode(email));
+    if (phoneSuffix === undefined) {
+      navigation.navigate("SignInEmailCode", { email, delivery });
+    } else {
+      navigation.navigate("SignInSmsCode", { delivery, phoneSuffix });
+    }
   }
 
   return (
@@ -36,7 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
       }}
       label="E-mail"
       submitLabel="E-mail me a code"
-      onSubmit={requestCode}
+      onSubmit={openCodeStep}
     >
       <ScreenIntro
         title="Welcome back"

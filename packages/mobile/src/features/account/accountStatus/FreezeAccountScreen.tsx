@@ -1,12 +1,16 @@
-import { useFreezeAccountMutation } from "@canji/api-client";
+import {
+  useFreezeAccountMutation,
+  useListPasskeysQuery,
+} from "@canji/api-client";
 import { useState } from "react";
 
-import { OfflineBanner } from "@/components/Banner";
+import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { EmptyState } from "@/components/EmptyState";
 import { IconList, type IconListItem } from "@/components/IconList";
 import { Screen } from "@/components/Screen";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
@@ -27,6 +31,12 @@ const EFFECTS: IconListItem[] = [
     tone: "danger",
     title: "Payments stop",
     subtitle: "Including trades and withdrawals",
+  },
+  {
+    icon: "shield",
+    tone: "warning",
+    title: "Your details are locked",
+    subtitle: "No new PIN, e-mail or number",
   },
   {
     icon: "arrowDown",
@@ -74,13 +84,14 @@ export function FreezeAccountScreen({
       }
     >
       <OfflineBanner message="Reconnect to continue." />
+      {isFrozen && <OtherPasskeysBanner />}
       <EmptyState symbol="lock" {...(isFrozen ? FROZEN_INTRO : ACTIVE_INTRO)}>
         <IconList items={EFFECTS} />
       </EmptyState>
       <ConfirmActionSheet
         isOpen={isConfirming && !isFrozen}
         title="Freeze your account?"
-        message="You won’t be able to spend until support unfreezes it. Payments already sent to a bank or network will still finish."
+        message="Your other devices will be signed out, and you won’t be able to spend until support unfreezes it. Payments already sent to a bank or network will still finish."
         confirmLabel="Yes, freeze it"
         isLoading={isLoading}
         error={error}
@@ -88,5 +99,30 @@ export function FreezeAccountScreen({
         onClose={() => setIsConfirming(false)}
       />
     </Screen>
+  );
+}
+
+function OtherPasskeysBanner() {
+  const navigation = useAppNavigation();
+  const { data } = useListPasskeysQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const passkeyIds = (data?.items ?? [])
+    .filter(({ isOnOtherDevice }) => isOnOtherDevice)
+    .map(({ id }) => id);
+
+  return (
+    passkeyIds.length > 0 && (
+      <Banner
+        tone="danger"
+        icon="shield"
+        title="Lost a device?"
+        message="It can still sign in with its passkey."
+        action={{
+          label: "Remove its passkeys",
+          onPress: () => navigation.navigate("LostDevice", { passkeyIds }),
+        }}
+      />
+    )
   );
 }

@@ -1,5 +1,7 @@
 import {
   hasErrorCode,
+  isOutcomeUnknown,
+  toApiError,
   useResendCodeMutation,
   type ApiError,
   type CodeAttempt,
@@ -30,6 +32,7 @@ type CodeEntryProps = {
   onSubmit: (attempt: CodeAttempt) => Promise<unknown>;
   /** Called when the code is too old to resend. The default returns to the previous screen. */
   onRestart?: () => unknown;
+  onResend?: (delivery: CodeDelivery) => void;
   secondaryAction?: BannerProps["action"];
   getErrorAction?: (error: ApiError) => BannerProps["action"];
 };
@@ -38,6 +41,7 @@ export function CodeEntry({
   initialDelivery,
   onSubmit,
   onRestart,
+  onResend,
   secondaryAction,
   getErrorAction,
 }: CodeEntryProps) {
@@ -54,8 +58,10 @@ export function CodeEntry({
     try {
       await onSubmit({ codeId, code });
     } catch (rejection) {
-      void notificationAsync(NotificationFeedbackType.Error);
-      setDigits("");
+      if (!isOutcomeUnknown(toApiError(rejection))) {
+        void notificationAsync(NotificationFeedbackType.Error);
+        setDigits("");
+      }
       throw rejection;
     }
   }
@@ -76,6 +82,7 @@ export function CodeEntry({
     const result = await resendCode({ codeResendRequest: { codeId } });
     if (result.data) {
       setDelivery(result.data);
+      onResend?.(result.data);
       setDigits("");
     } else if (hasErrorCode(result.error, "code_expired")) {
       (onRestart ?? leaveScreen)();
@@ -107,10 +114,20 @@ export function CodeEntry({
       {isSubmitting && (
         <Banner tone="info" icon="clock" message="Checking your code…" />
       )}
-      <ErrorBanner
-        error={error ?? resend.error}
-        action={error && getErrorAction?.(error)}
-      />
+      {error && isOutcomeUnknown(error) ? (
+        <Banner
+          tone="warning"
+          icon="wifiOff"
+          title="We didn’t hear back."
+          message="Your code may have gone through."
+          action={{ label: "Check again", onPress: () => submitAction(digits) }}
+        />
+      ) : (
+        <ErrorBanner
+          error={error ?? resend.error}
+          action={error && getErrorAction?.(error)}
+        />
+      )}
       {delivery.hasFailed && (
         <Banner
           tone="warning"

@@ -2,17 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
-import { ErrorBanner, OfflineBanner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
-import { FormTextField } from "@/components/FormTextField";
 import { Screen } from "@/components/Screen";
 import type { ScreenHeaderProps } from "@/components/ScreenHeader";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSubmission } from "@/hooks/useSubmission";
 
+import { ContactFormFooter } from "./ContactFormFooter";
 import { describeContactError, emailSchema } from "./contactSchemas";
-import { EMAIL_INPUT_PROPS } from "./emailInputProps";
+import { EmailField } from "./EmailField";
 
 type EmailFormProps = {
   header: ScreenHeaderProps;
@@ -20,6 +17,7 @@ type EmailFormProps = {
   helperText?: string;
   /** Follows the field. */
   notice?: ReactNode;
+  defaultEmail?: string;
   submitLabel: string;
   confirmsDiscard?: boolean;
   /** Receives a trimmed, lower-case address. Can reject with the API error. */
@@ -30,13 +28,13 @@ type EmailFormProps = {
 export function EmailForm({
   header,
   notice,
+  defaultEmail = "",
   submitLabel,
   confirmsDiscard,
   onSubmit,
   children,
   ...fieldProps
 }: PropsWithChildren<EmailFormProps>) {
-  const isOnline = useIsOnline();
   const { submitAction, isSubmitting, error, clearError } =
     useSubmission(onSubmit);
   const {
@@ -45,7 +43,7 @@ export function EmailForm({
     formState: { isDirty, isSubmitSuccessful },
   } = useForm({
     resolver: zodResolver(emailSchema),
-    defaultValues: { email: "" },
+    defaultValues: { email: defaultEmail },
   });
   const submitForm = handleSubmit((values) => submitAction(values));
 
@@ -53,21 +51,16 @@ export function EmailForm({
     <Screen
       {...header}
       footer={
-        <>
-          {!error?.details.field && <ErrorBanner error={error} />}
-          <OfflineBanner message="Reconnect to continue." />
-          <Button
-            label={submitLabel}
-            disabled={!isOnline}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-        </>
+        <ContactFormFooter
+          label={submitLabel}
+          error={error}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
       }
     >
       {children}
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
+      <EmailField
         {...fieldProps}
         control={control}
         name="email"

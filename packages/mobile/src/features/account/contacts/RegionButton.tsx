@@ -1,4 +1,4 @@
-import type { CountryCode } from "libphonenumber-js";
+import type { CountryCode } from "libphonenumber-js/mobile";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/Icon";

@@ -1,34 +1,38 @@
 import { hasErrorCode, type ApiError } from "@canji/api-client";
-import type { CountryCode } from "libphonenumber-js";
+import type { CountryCode } from "libphonenumber-js/mobile";
 import * as z from "zod/mini";
 
 import { describeError } from "@/utils/describeError";
-import { normalizePhone } from "@/utils/phone";
+import { describeInvalidPhone, normalizePhone } from "@/utils/phone";
 
 const INVALID_MESSAGES = {
   email: "Enter an e-mail address like name@example.com.",
-  phone: "Enter a valid phone number for this country.",
+  phone: "Enter a mobile number for this country.",
 };
+
+/** Smart punctuation types a curly apostrophe, which no address has. */
+function normalizeEmail(text: string): string {
+  return text.trim().toLowerCase().replace(/[‘’ʼ]/g, "'");
+}
 
 export const emailSchema = z.object({
   email: z.pipe(
-    z.string().check(z.trim(), z.toLowerCase()),
+    z.string().check(z.overwrite(normalizeEmail)),
     z.email(INVALID_MESSAGES.email),
   ),
 });
 
-export const contactsSchema = z
-  .object({
-    ...emailSchema.shape,
-    region: z.custom<CountryCode>(),
-    phone: z.string(),
-  })
-  .check(
-    z.refine(({ phone, region }) => normalizePhone(phone, region) !== null, {
-      path: ["phone"],
-      error: INVALID_MESSAGES.phone,
-    }),
-  );
+/** The schema's output is an E.164 mobile number. */
+export function createPhoneSchema(region: CountryCode) {
+  return z.object({
+    phone: z.string().check(
+      z.overwrite((text) => normalizePhone(text, region) ?? text),
+      z.refine((text) => normalizePhone(text, region) !== null, {
+        error: ({ input }) => describeInvalidPhone(String(input), region),
+      }),
+    ),
+  });
+}
 
 /** Describes the server's error if it concerns `field`. Its checks are stricter than the app's. */
 export function describeContactError(

@@ -1,13 +1,10 @@
 import {
-  useCreatePasskeyOptionsMutation,
-  useRegisterPasskeyMutation,
   useRemovePasskeyMutation,
   type PasskeyResponse,
 } from "@canji/api-client";
 import { useState } from "react";
 
 import { IconBadge } from "@/components/Badge";
-import { Banner } from "@/components/Banner";
 import { InlineEmptyState } from "@/components/EmptyState";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
@@ -15,43 +12,29 @@ import { MenuGroup } from "@/components/Menu";
 import { Section } from "@/components/Section";
 import { PinPromptSheet } from "@/features/account/pins/PinPromptSheet";
 import { useProfile } from "@/hooks/useProfile";
-import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
-import { getDeviceName } from "@/utils/deviceName";
-import { formatDate } from "@/utils/formatDate";
-import { joinParts } from "@/utils/formatText";
+import { describeError } from "@/utils/describeError";
+
+import { PasskeyRow } from "./PasskeyRow";
+import { usePasskeyCreation } from "./usePasskeyCreation";
 
 export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
-  const { passkeys } = useServices();
+  const { status } = useProfile();
   const showToast = useToast();
   const [isAdding, setIsAdding] = useState(false);
-  const [createOptions] = useCreatePasskeyOptionsMutation();
-  const [registerPasskey] = useRegisterPasskeyMutation();
+  const { checkSupport, createPasskey } = usePasskeyCreation();
 
   async function openPinPrompt() {
-    return (await passkeys.isSupported())
-      ? setIsAdding(true)
-      : showToast(
-          "This phone can’t use passkeys. You can still sign in by e-mail.",
-        );
+    return status === "frozen"
+      ? showToast("You can’t add a passkey while your account is frozen.")
+      : setIsAdding(await checkSupport());
   }
 
   async function addPasskey(pin: string) {
-    const options = await createOptions({
-      passkeyOptionsRequest: { pin },
-    }).unwrap();
-    const attestation = await passkeys.createCredential(options);
-    if (attestation) {
-      await registerPasskey({
-        passkeyRegistration: { attestation, deviceName: getDeviceName() },
-      }).unwrap();
+    if (await createPasskey({ pin })) {
+      showToast("Passkey added.");
     }
     setIsAdding(false);
-    showToast(
-      attestation
-        ? "Passkey added."
-        : "No passkey was added. This phone may already have one.",
-    );
   }
 
   return (
@@ -66,7 +49,7 @@ export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
       ) : (
         <MenuGroup>
           {items.map((passkey) => (
-            <PasskeyRow
+            <RemovablePasskeyRow
               key={passkey.id}
               passkey={passkey}
               isLast={items.length === 1}
@@ -91,18 +74,24 @@ export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
   );
 }
 
-function PasskeyRow({
+function RemovablePasskeyRow({
   passkey,
   isLast,
 }: {
   passkey: PasskeyResponse;
   isLast: boolean;
 }) {
-  const { id, deviceName, createdAt, lastUsedAt } = passkey;
+  const { id, deviceName } = passkey;
   const { emailVerified } = useProfile();
   const showToast = useToast();
   const [isRemoving, setIsRemoving] = useState(false);
   const [removePasskey] = useRemovePasskeyMutation();
+
+  function openPinPrompt() {
+    return isLast && !emailVerified
+      ? showToast(describeError({ code: "last_sign_in_method", details: {} }))
+      : setIsRemoving(true);
+  }
 
   async function submitRemoval(pin: string) {
     await removePasskey({ passkeyId: id, pinRequest: { pin } }).unwrap();
@@ -112,21 +101,15 @@ function PasskeyRow({
 
   return (
     <>
-      <ListRow
-        leading={<IconBadge icon="shield" />}
-        title={deviceName}
-        subtitle={joinParts(
-          `Added ${formatDate(createdAt)}`,
-          lastUsedAt && `Used ${formatDate(lastUsedAt)}`,
-        )}
-        subtitleLineCount={2}
+      <PasskeyRow
+        passkey={passkey}
         accessory={
           <IconButton
             icon="trash"
             label={`Remove passkey from ${deviceName}`}
             color="danger"
             background="surfaceRaised"
-            onPress={() => setIsRemoving(true)}
+            onPress={openPinPrompt}
           />
         }
       />
@@ -136,15 +119,7 @@ function PasskeyRow({
         title="Remove this passkey?"
         message={`The passkey from ${deviceName} will stop working on every device.`}
         onSubmit={submitRemoval}
-      >
-        {isLast && !emailVerified && (
-          <Banner
-            tone="warning"
-            title="Verify your e-mail first."
-            message="It will be your only way to sign in."
-          />
-        )}
-      </PinPromptSheet>
+      />
     </>
   );
 }

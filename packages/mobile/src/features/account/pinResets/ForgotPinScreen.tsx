@@ -13,6 +13,8 @@ import { ScreenIntro } from "@/components/ScreenIntro";
 import { VStack } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
 import { PasskeyPromptButton } from "@/features/account/passkeys/PasskeyPromptButton";
+import { RestrictionScreen } from "@/features/account/restrictions/RestrictionScreen";
+import { useChangeRestriction } from "@/features/account/restrictions/useChangeRestriction";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
@@ -22,6 +24,7 @@ import { formatPhone } from "@/utils/phone";
 
 export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
   const { email, phone } = useProfile();
+  const restriction = useChangeRestriction("pinReset");
   const isOnline = useIsOnline();
   const isCompact = useIsCompactHeight();
   const [createOptions] = useCreatePinResetPasskeyOptionsMutation();
@@ -41,6 +44,11 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
     }
   }
 
+  if (restriction) {
+    return (
+      <RestrictionScreen title="Forgotten PIN" restriction={restriction} />
+    );
+  }
   return (
     <Screen
       title="Forgotten PIN"

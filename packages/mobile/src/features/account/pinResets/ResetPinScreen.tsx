@@ -1,4 +1,10 @@
-import { useResetPinMutation, type PinResetResponse } from "@canji/api-client";
+import {
+  hasErrorCode,
+  useGetProfileQuery,
+  useResetPinMutation,
+  type PinResetRequest,
+  type PinResetResponse,
+} from "@canji/api-client";
 import { useState } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -13,13 +19,36 @@ import { formatPhone } from "@/utils/phone";
 
 /** The steps share one screen, which keeps the new PIN out of the navigation state. */
 export function ResetPinScreen({ route }: ScreenProps<"ResetPin">) {
-  const { delivery } = route.params;
-  const { phone } = useProfile();
+  const { phone, pinLockedUntil, contactsLockedUntil } = useProfile();
+  const [previousContactsLock] = useState(contactsLockedUntil);
+  const [delivery, setDelivery] = useState(route.params.delivery);
   const [newPin, setNewPin] = useState<string>();
   const [resetPin, { data: result }] = useResetPinMutation();
+  const { refetch: refetchProfile } = useGetProfileQuery();
+
+  async function submitReset(pinResetRequest: PinResetRequest) {
+    try {
+      await resetPin({ pinResetRequest }).unwrap();
+    } catch (error) {
+      // An earlier attempt whose reply was lost may have used the code.
+      if (hasErrorCode(error, "code_expired")) {
+        await refetchProfile();
+      }
+      throw error;
+    }
+  }
 
   if (result) {
     return <ResetPinResult {...result} />;
+  }
+  // Only a reset moves this time, and one on another device would have ended this session.
+  if (contactsLockedUntil && contactsLockedUntil !== previousContactsLock) {
+    return (
+      <ResetPinResult
+        lockedUntil={pinLockedUntil}
+        reviewEndsAt={contactsLockedUntil}
+      />
+    );
   }
   if (newPin === undefined) {
     return (
@@ -37,8 +66,12 @@ export function ResetPinScreen({ route }: ScreenProps<"ResetPin">) {
       channel="sms"
       message={`To save your new PIN, enter the ${delivery.digitCount} digits we sent to ${formatPhone(phone)}.`}
       initialDelivery={delivery}
-      onSubmit={(attempt) =>
-        resetPin({ pinResetRequest: { ...attempt, newPin } }).unwrap()
+      onResend={setDelivery}
+      onSubmit={(attempt) => submitReset({ ...attempt, newPin })}
+      getErrorAction={(error) =>
+        hasErrorCode(error, "pin_unchanged")
+          ? { label: "Choose another PIN", onPress: () => setNewPin(undefined) }
+          : undefined
       }
     />
   );
@@ -62,7 +95,7 @@ function ResetPinResult({ lockedUntil, reviewEndsAt }: PinResetResponse) {
         <Banner
           tone="info"
           icon="shield"
-          message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}.`}
+          message={`To keep your money safe, we’ll review payments out of your wallet until ${formatDateTime(reviewEndsAt)}. Your e-mail and number can’t change before then.`}
         />
       </VStack>
     </OutcomeScreen>

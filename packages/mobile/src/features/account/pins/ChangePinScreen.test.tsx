@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { enterNewPin, enterReceivedCode } from "@testing/accountActions";
 import { enterPin, pressControl } from "@testing/actions";
+import { createTestServices } from "@testing/createTestServices";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
@@ -18,6 +19,14 @@ function verifyPin(customer, pin) {
     { pin },
     customer,
   );
+}
+
+async function resetPin(customer, newPin) {
+  await pressControl("Forgot?");
+  await pressControl("E-mail me a code");
+  await enterReceivedCode("Check your e-mail", customer.email);
+  await enterNewPin(newPin);
+  await enterReceivedCode("Check your phone", customer.phone);
 }
 
 it("changes the PIN", async () => {
@@ -55,12 +64,21 @@ it("disables the keypad while offline", async () => {
 it("resets a forgotten PIN with an e-mail code and an SMS code", async () => {
   const customer = await openChangePin();
 
-  await pressControl("Forgot?");
-  await pressControl("E-mail me a code");
-  await enterReceivedCode("Check your e-mail", customer.email);
-  await enterNewPin("7391");
-  await enterReceivedCode("Check your phone", customer.phone);
+  await resetPin(customer, "7391");
 
   await screen.findByText("Your new PIN is set");
   await expect(verifyPin(customer, "7391")).resolves.toBe("");
+});
+
+it("confirms a reset whose reply was lost", async () => {
+  const { httpClient } = createTestServices();
+  httpClient.interceptors.response.use((response) =>
+    response.config.url === "/v1/pin-reset"
+      ? Promise.reject(new Error("connection reset"))
+      : response,
+  );
+
+  await resetPin(await openChangePin({ httpClient }), "7391");
+
+  expect(await screen.findByText("Your new PIN is set")).toBeOnTheScreen();
 });

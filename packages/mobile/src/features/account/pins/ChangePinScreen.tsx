@@ -5,6 +5,8 @@ import {
 } from "@canji/api-client";
 import { useState } from "react";
 
+import { RestrictionScreen } from "@/features/account/restrictions/RestrictionScreen";
+import { useChangeRestriction } from "@/features/account/restrictions/useChangeRestriction";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/routes";
 
@@ -16,6 +18,7 @@ const HEADER = { title: "Change PIN" };
 
 export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
   const showToast = useToast();
+  const restriction = useChangeRestriction("pin");
   const [currentPin, setCurrentPin] = useState<string>();
   const [verifyPin] = useVerifyPinMutation();
   const [changePin] = useChangePinMutation();
@@ -39,6 +42,9 @@ export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
     navigation.popTo("Settings");
   }
 
+  if (restriction) {
+    return <RestrictionScreen {...HEADER} restriction={restriction} />;
+  }
   return currentPin === undefined ? (
     <PinStep
       {...pinPadProps}
@@ -52,6 +58,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
       header={HEADER}
       title="Choose a new PIN"
       message="Pick one that you use nowhere else."
+      currentPin={currentPin}
       onSubmit={(newPin) => savePin(currentPin, newPin)}
     />
   );

@@ -7,27 +7,35 @@ import { describeError } from "@/utils/describeError";
 import { PinStep, type PinStepText } from "./PinStep";
 
 type NewPinEntryProps = PinStepText & {
+  /** Refused as the new PIN. */
+  currentPin?: string;
   /** Called once both entries match. Can reject with the API error. */
   onSubmit: (newPin: string) => unknown;
 };
 
 /** A screen that takes a new PIN twice. */
-export function NewPinEntry({ onSubmit, ...firstStep }: NewPinEntryProps) {
+export function NewPinEntry({
+  currentPin,
+  onSubmit,
+  ...firstStep
+}: NewPinEntryProps) {
   const [firstEntry, setFirstEntry] = useState<string>();
-  const [isMismatched, setIsMismatched] = useState(false);
+  const [entryError, setEntryError] = useState<string>();
   const [validateNewPin] = useValidateNewPinMutation();
   const { submitAction, isSubmitting, error } = useSubmission(handleEntry);
 
   async function handleEntry(newPin: string) {
-    setIsMismatched(false);
-    if (firstEntry === undefined) {
+    setEntryError(undefined);
+    if (firstEntry === undefined && newPin === currentPin) {
+      setEntryError(describeError({ code: "pin_unchanged", details: {} }));
+    } else if (firstEntry === undefined) {
       await validateNewPin({ newPinRequest: { newPin } }).unwrap();
       setFirstEntry(newPin);
     } else if (newPin === firstEntry) {
       await onSubmit(newPin);
     } else {
       setFirstEntry(undefined);
-      setIsMismatched(true);
+      setEntryError("Those PINs didn’t match. Start again.");
     }
   }
 
@@ -40,11 +48,7 @@ export function NewPinEntry({ onSubmit, ...firstStep }: NewPinEntryProps) {
   return (
     <PinStep
       {...(firstEntry === undefined ? firstStep : secondStep)}
-      error={
-        isMismatched
-          ? "Those PINs didn’t match. Start again."
-          : error && describeError(error)
-      }
+      error={entryError ?? (error && describeError(error))}
       isSubmitting={isSubmitting}
       onComplete={submitAction}
     />

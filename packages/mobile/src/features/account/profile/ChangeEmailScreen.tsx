@@ -1,16 +1,22 @@
 import { useStartEmailChangeMutation } from "@canji/api-client";
 import { useState } from "react";
 
-import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
-import { Text } from "@/components/Text";
 import { EmailForm } from "@/features/account/contacts/EmailForm";
 import { PinPromptSheet } from "@/features/account/pins/PinPromptSheet";
+import { RestrictionScreen } from "@/features/account/restrictions/RestrictionScreen";
+import { useChangeRestriction } from "@/features/account/restrictions/useChangeRestriction";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
 
-export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
+import { CurrentContactCard } from "./CurrentContactCard";
+import { ReviewPeriodBanner } from "./ReviewPeriodBanner";
+
+export function ChangeEmailScreen({
+  navigation,
+  route,
+}: ScreenProps<"ChangeEmail">) {
   const currentEmail = useProfile().email;
+  const restriction = useChangeRestriction("contact");
   const [email, setEmail] = useState("");
   const [isConfirming, setIsConfirming] = useState(false);
   const [startEmailChange] = useStartEmailChangeMutation();
@@ -21,21 +27,19 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
       emailChangeRequest: { email, pin },
     }).unwrap();
     setIsConfirming(false);
-    navigation.navigate("VerifyEmail", { email, delivery });
+    navigation.replace("VerifyEmail", { email, delivery });
   }
 
+  if (restriction) {
+    return <RestrictionScreen title={title} restriction={restriction} />;
+  }
   return (
     <EmailForm
       header={{ title }}
       label="New e-mail"
       helperText="We’ll send it a code to check that it’s yours."
-      notice={
-        <Banner
-          tone="info"
-          icon="shield"
-          message="To keep your money safe, we review payments out of your wallet for a while after this change."
-        />
-      }
+      defaultEmail={route.params?.email}
+      notice={<ReviewPeriodBanner />}
       submitLabel="Continue"
       confirmsDiscard
       onSubmit={(values) => {
@@ -44,12 +48,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<"ChangeEmail">) {
       }}
     >
       {currentEmail !== null && (
-        <Card isOutlined gap="xs">
-          <Text variant="label" color="textMuted">
-            Current e-mail
-          </Text>
-          <Text variant="bodyStrong">{currentEmail}</Text>
-        </Card>
+        <CurrentContactCard label="Current e-mail" value={currentEmail} />
       )}
       <PinPromptSheet
         isOpen={isConfirming}

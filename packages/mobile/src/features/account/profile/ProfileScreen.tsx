@@ -1,8 +1,7 @@
-import { useSendEmailVerificationCodeMutation } from "@canji/api-client";
 import type { PropsWithChildren } from "react";
 
 import { Monogram } from "@/components/Badge";
-import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { MenuGroup, MenuRow } from "@/components/Menu";
@@ -10,13 +9,13 @@ import { Screen } from "@/components/Screen";
 import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
 import { maxFontScales } from "@/theme";
 import { formatDate } from "@/utils/formatDate";
 import { formatPhone } from "@/utils/phone";
+
+import { useEmailVerification } from "./useEmailVerification";
 
 export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
   const { legalName, phone, email, emailVerified, kycTier, createdAt } =
@@ -49,11 +48,14 @@ export function ProfileScreen({ navigation }: ScreenProps<"Profile">) {
         value={email ?? "No e-mail address"}
         isVerified={emailVerified}
       >
-        {email !== null && !emailVerified && (
-          <EmailVerificationPrompt email={email} />
-        )}
+        {email !== null && !emailVerified && <EmailVerificationPrompt />}
       </ContactCard>
       <MenuGroup>
+        <MenuRow
+          icon="smartphone"
+          label="Change phone number"
+          onPress={() => navigation.navigate("ChangePhone")}
+        />
         <MenuRow
           icon="email"
           label={email === null ? "Add e-mail" : "Change e-mail"}
@@ -98,32 +100,13 @@ function ContactCard({
   );
 }
 
-function EmailVerificationPrompt({ email }: { email: string }) {
-  const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
-  const [sendCode, { isLoading, error }] =
-    useSendEmailVerificationCodeMutation();
-
-  async function requestCode() {
-    const { data: delivery } = await sendCode();
-    if (delivery) {
-      navigation.navigate("VerifyEmail", { email, delivery });
-    }
-  }
-
+function EmailVerificationPrompt() {
   return (
     <>
       <Text variant="caption" color="textMuted">
         Verify it now, so you can sign in even if you lose this phone.
       </Text>
-      <ErrorBanner error={error} />
-      <Button
-        label="Verify e-mail"
-        size="small"
-        disabled={!isOnline}
-        isLoading={isLoading}
-        onPress={requestCode}
-      />
+      <Button size="small" {...useEmailVerification()} />
     </>
   );
 }

@@ -1,6 +1,8 @@
-import { useVerifyEmailMutation, type CodeAttempt } from "@canji/api-client";
+import { useVerifyEmailMutation } from "@canji/api-client";
+import { useEffect } from "react";
 
 import { CodeStep } from "@/features/account/codes/CodeStep";
+import { useProfile } from "@/hooks/useProfile";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/routes";
 
@@ -11,12 +13,16 @@ export function VerifyEmailScreen({
   const { email, delivery } = route.params;
   const showToast = useToast();
   const [verifyEmail] = useVerifyEmailMutation();
+  const profile = useProfile();
+  // The profile also reports a verification whose reply was lost.
+  const isVerified = profile.emailVerified && profile.email === email;
 
-  async function submitCode(codeAttempt: CodeAttempt) {
-    await verifyEmail({ codeAttempt }).unwrap();
-    showToast("Your e-mail is verified.");
-    navigation.popTo("Profile");
-  }
+  useEffect(() => {
+    if (isVerified) {
+      showToast("Your e-mail is verified.");
+      navigation.goBack();
+    }
+  }, [isVerified, navigation, showToast]);
 
   return (
     <CodeStep
@@ -24,10 +30,10 @@ export function VerifyEmailScreen({
       channel="email"
       message={`We sent ${delivery.digitCount} digits to ${email}.`}
       initialDelivery={delivery}
-      onSubmit={submitCode}
+      onSubmit={(codeAttempt) => verifyEmail({ codeAttempt }).unwrap()}
       secondaryAction={{
         label: "Use another address",
-        onPress: () => navigation.popTo("ChangeEmail"),
+        onPress: () => navigation.replace("ChangeEmail", { email }),
       }}
     />
   );

@@ -1,4 +1,5 @@
 import { Banner, OfflineBanner } from "@/components/Banner";
+import { PinResetRequiredBanner } from "@/features/account/restrictions/PinResetRequiredBanner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { describeError } from "@/utils/describeError";
 
@@ -28,6 +29,8 @@ export function PaymentBlockerBanner({
       );
     case "unavailable":
       return <Banner tone="warning" message={blocker.message} />;
+    case "pinResetRequired":
+      return <PinResetRequiredBanner />;
     case "pinLocked":
       return (
         <Banner

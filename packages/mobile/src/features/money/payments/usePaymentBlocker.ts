@@ -20,6 +20,7 @@ export type PaymentBlocker =
   | { kind: "offline" }
   | { kind: "assetPaused"; assetCode: AssetCode }
   | { kind: "unavailable"; message: string }
+  | { kind: "pinResetRequired" }
   | { kind: "pinLocked"; lockedUntil: string };
 
 /** Returns why a payment would fail whatever its amount. `PaymentBlockerBanner` shows it. */
@@ -29,7 +30,7 @@ export function usePaymentBlocker({
   unavailableMessage,
 }: PaymentRequirements = {}): PaymentBlocker | undefined {
   const isOnline = useIsOnline();
-  const { status } = useProfile();
+  const { status, pinResetRequired } = useProfile();
   const lockedUntil = usePinLock();
   const pausedBalance = usePortfolio().data?.balances.find(
     ({ assetCode, enabled }) => !enabled && assetCodes.includes(assetCode),
@@ -46,6 +47,9 @@ export function usePaymentBlocker({
   }
   if (unavailableMessage !== undefined) {
     return { kind: "unavailable", message: unavailableMessage };
+  }
+  if (pinResetRequired) {
+    return { kind: "pinResetRequired" };
   }
   if (lockedUntil !== null) {
     return { kind: "pinLocked", lockedUntil };

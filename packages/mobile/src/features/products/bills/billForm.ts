@@ -10,7 +10,7 @@ import {
   formatCustomerRef,
   isPhoneCategory,
 } from "@/features/money/transactions/billLabels";
-import { normalizePhone } from "@/utils/phone";
+import { describeInvalidPhone, normalizePhone } from "@/utils/phone";
 
 const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
 
@@ -39,16 +39,15 @@ export function createBillSchema(category: BillCategory) {
     providerCode: z.string(),
     meterType: z.enum(["prepaid", "postpaid"]),
     planCode: z.string(),
-    customerRef: z
-      .string()
-      .check(
-        z.refine(
-          (text) => text === "" || parseCustomerRef(category, text) !== null,
-          isPhoneCategory(category)
-            ? "Enter a full Nigerian mobile number."
-            : "Enter the whole number. It has 10 or more digits.",
-        ),
+    customerRef: z.string().check(
+      z.refine(
+        (text) => text === "" || parseCustomerRef(category, text) !== null,
+        {
+          error: ({ input }) =>
+            describeInvalidCustomerRef(category, String(input)),
+        },
       ),
+    ),
   });
 }
 
@@ -63,6 +62,18 @@ export function parseCustomerRef(
   }
   const accountNumber = text.toUpperCase().replace(/[^0-9A-Z/]/g, "");
   return ACCOUNT_NUMBER_PATTERN.test(accountNumber) ? accountNumber : null;
+}
+
+function describeInvalidCustomerRef(
+  category: BillCategory,
+  text: string,
+): string {
+  if (!isPhoneCategory(category)) {
+    return "Enter the whole number. It has 10 or more digits.";
+  }
+  return normalizePhone(text) === null
+    ? describeInvalidPhone(text)
+    : "Enter a Nigerian mobile number.";
 }
 
 /** Returns the network that issued a whole or partly typed number, which may since have ported. */

@@ -50,7 +50,11 @@ export function QuotePasskeyButton({
       size="small"
       disabled={disabled}
       isLoading={isLoading}
-      onPress={requestAssertion}
+      onPress={() =>
+        requestAssertion().catch((error: unknown) =>
+          showToast(describeError(error)),
+        )
+      }
     />
   );
 }

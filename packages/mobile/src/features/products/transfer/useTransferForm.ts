@@ -10,19 +10,20 @@ import {
   getMaximumAmount,
   validateAmount,
 } from "@/features/money/amounts/validateAmount";
-import { formatPhone, normalizePhone } from "@/utils/phone";
+import {
+  describeInvalidPhone,
+  formatPhone,
+  normalizePhone,
+} from "@/utils/phone";
 
 import { useRecipientLookup } from "./useRecipientLookup";
 
 const transferSchema = z.object({
-  phoneText: z
-    .string()
-    .check(
-      z.refine(
-        (text) => text === "" || normalizePhone(text) !== null,
-        "Enter their full phone number.",
-      ),
-    ),
+  phoneText: z.string().check(
+    z.refine((text) => text === "" || normalizePhone(text) !== null, {
+      error: ({ input }) => describeInvalidPhone(String(input)),
+    }),
+  ),
   note: z.string(),
 });
 

@@ -1,6 +1,8 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
+import { VerifyEmailBanner } from "@/features/account/profile/VerifyEmailBanner";
+import { PinResetRequiredBanner } from "@/features/account/restrictions/PinResetRequiredBanner";
 import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBanner";
 import { UnresolvedPaymentBanner } from "@/features/money/payments/UnresolvedPaymentBanner";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
@@ -21,7 +23,8 @@ export function HomeBanners({
   onRetry,
 }: HomeBannersProps) {
   const isOnline = useIsOnline();
-  const isFrozen = useProfile().status === "frozen";
+  const { status, emailVerified, pinResetRequired } = useProfile();
+  const isFrozen = status === "frozen";
   const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
 
   return (
@@ -45,8 +48,10 @@ export function HomeBanners({
         />
       )}
       {isFrozen && <FrozenAccountBanner />}
+      {!isFrozen && pinResetRequired && <PinResetRequiredBanner />}
       <OverdueLoanBanner />
       {hasUnresolvedPayment && <UnresolvedPaymentBanner />}
+      {isOnline && !emailVerified && <VerifyEmailBanner />}
     </>
   );
 }
