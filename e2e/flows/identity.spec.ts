@@ -48,3 +48,25 @@ test("shows a verification whose reply was lost", async ({ app, page }) => {
 
   await expect(app.getText("You’re verified")).toBeVisible();
 });
+
+test("a photo over the size limit is shrunk to a JPEG", async ({
+  app,
+  page,
+}) => {
+  await app.openWallet({ kycTier: 1 });
+  await openIdentity(app);
+  await app.pressControl("Upload your ID");
+  // A decoder ignores the bytes after the end of a PNG.
+  const buffer = Buffer.concat([
+    await page.screenshot(),
+    Buffer.alloc(6_000_000),
+  ]);
+
+  await chooseFile(app, {
+    name: "passport.png",
+    mimeType: "image/png",
+    buffer,
+  });
+
+  await expect(app.getText("passport.jpg")).toBeVisible();
+});

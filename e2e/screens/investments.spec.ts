@@ -127,7 +127,7 @@ test("investment lifecycle", async ({ app, simulator }) => {
   await app.pressControl("Withdraw early");
   await app.captureScreen("investments/withdraw");
   await app.enterPin(customer.pin);
-  await app.getText("Investment paid out").waitFor();
+  await app.getText("Withdrawn early").waitFor();
   await app.pressControl("Back to Home");
   await openInvestTab(app);
   await app.pressControl("History");

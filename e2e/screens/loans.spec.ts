@@ -85,6 +85,23 @@ test("loan application", async ({ app, simulator }) => {
   await app.captureScreen("loans/ineligible-frozen");
 });
 
+test("cancelled application", async ({ app, simulator }) => {
+  const customer = await app.openWallet({ kycTier: 1 });
+  await simulator.sendPayment(customer, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+  await app.pressControl(LOAN_TILE_NAME);
+  await app.pressControl("Cancel application");
+  await app.captureScreen("loans/cancel-confirm");
+  await app.pressControl("Yes, cancel it");
+  await app.getText("Pay back in").waitFor();
+  await app.pressControl("History");
+  await app.pressControl(/^30-day loan/);
+  await app.getText("Applied on").waitFor();
+  await app.captureScreen("loans/loan-cancelled");
+});
+
 test("loan offer for a borrower's second account", async ({
   app,
   simulator,
@@ -170,17 +187,22 @@ test("overdue loan", async ({ app, simulator }) => {
   await app.pressControl(LOAN_TILE_NAME);
   await app.getText("₦15,600.00").waitFor();
   await app.captureScreen("loans/loan-overdue");
+  await app.pressControl("Back");
+  await app.getText("Invest").click();
+  await app.pressControl(/^Start from/);
+  await app.getText("Repay your loan first").waitFor();
+  await app.captureScreen("loans/invest-overdue");
   await depositNaira("20000");
   await app.launchApp(customer);
   await app.pressControl(LOAN_TILE_NAME);
   await app.getText(/^You can borrow from/).waitFor();
   await app.captureScreen("loans/ineligible-late");
   await app.pressControl("History");
-  await app.getText("Repaid").waitFor();
+  await app.getText("Repaid late").waitFor();
   await app.captureScreen("loans/history");
   await captureLoadStates(app, "loans/loan", /\/v1\/loans\//, () =>
     app.pressControl(/^30-day loan/),
   );
-  await app.getText("Loan repaid").waitFor();
+  await app.getText("Loan repaid late").waitFor();
   await app.captureScreen("loans/loan-repaid");
 });

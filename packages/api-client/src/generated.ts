@@ -629,6 +629,13 @@ const injectedRtkApi = api
         }),
         providesTags: ["Loans"],
       }),
+      cancelLoan: build.mutation<CancelLoanApiResponse, CancelLoanApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/loans/${encodeURIComponent(String(queryArg.loanId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Loans"],
+      }),
       listLoanRepayments: build.query<
         ListLoanRepaymentsApiResponse,
         ListLoanRepaymentsApiArg
@@ -1678,6 +1685,11 @@ export type GetLoanApiResponse =
 export type GetLoanApiArg = {
   loanId: string;
 };
+export type CancelLoanApiResponse =
+  /** status 200 Successful Response */ LoanResponse;
+export type CancelLoanApiArg = {
+  loanId: string;
+};
 export type ListLoanRepaymentsApiResponse =
   /** status 200 Successful Response */ PageTransactionSummary;
 export type ListLoanRepaymentsApiArg = {
@@ -2126,6 +2138,7 @@ export type ErrorCode =
   | "instruction_limit_reached"
   | "insufficient_funds"
   | "loan_not_eligible"
+  | "loan_overdue"
   | "order_already_triggered"
   | "network_unavailable"
   | "own_address"
@@ -2181,10 +2194,12 @@ export type TransactionStep =
   | "submitted"
   | "completed"
   | "failed"
-  | "reversed";
+  | "reversed"
+  | "paid_after_reversal";
 export type AdjustmentDetails = {
   kind: "adjustment";
   reason: "forfeit" | "chargeback" | "recovery";
+  originalTransactionId: string | null;
 };
 export type BillToken = {
   label: string;
@@ -2200,11 +2215,13 @@ export type BillDetails = {
   planName: string | null;
   tokens: BillToken[];
   units: string | null;
+  isDelayed: boolean;
 };
 export type ChainDetails = {
   kind: "chain";
   network: Network;
   address: string;
+  isDelayed: boolean;
   confirmationCount: number | null;
   requiredConfirmationCount: number | null;
   isFrozen: boolean;
@@ -2249,6 +2266,11 @@ export type TransferDetails = {
   note: string | null;
   address: string | null;
 };
+export type SaleTerms = {
+  rate: string;
+  feePct: string;
+  feeNgn: string;
+};
 export type WithdrawalDetails = {
   kind: "withdrawal";
   bankCode: string;
@@ -2257,6 +2279,7 @@ export type WithdrawalDetails = {
   accountName: string;
   soldAssetCode: AssetCode | null;
   soldAmount: string | null;
+  saleTerms: SaleTerms | null;
   isDelayed: boolean;
 };
 export type TransactionSummary = {
@@ -2313,6 +2336,12 @@ export type PageTransactionSummary = {
   items: TransactionSummary[];
   nextCursor: string | null;
 };
+export type SuspenseStatus =
+  "open" | "recovered" | "written_off" | "refunded" | "forfeited";
+export type LatePayment = {
+  status: SuspenseStatus;
+  correctionId: string | null;
+};
 export type TimelineEvent = {
   step: TransactionStep;
   createdAt: string;
@@ -2366,6 +2395,7 @@ export type TransactionResponse = {
       } & WithdrawalDetails);
   createdAt: string;
   updatedAt: string;
+  latePayment: LatePayment | null;
   timeline: TimelineEvent[];
   explorerUrl: string | null;
 };
@@ -2948,7 +2978,13 @@ export type InvestmentWithdrawalRequest = {
   pin: string;
 };
 export type LoanStatus =
-  "applied" | "approved" | "rejected" | "disbursed" | "repaid" | "overdue";
+  | "applied"
+  | "approved"
+  | "rejected"
+  | "cancelled"
+  | "disbursed"
+  | "repaid"
+  | "overdue";
 export type LoanResponse = {
   id: string;
   reference: string;
@@ -2978,6 +3014,7 @@ export type LoanTermResponse = {
   ratePct: string;
   yearlyRatePct: string;
   dueAt: string;
+  dueDate: string;
 };
 export type LoanEligibilityResponse = {
   activeLoan: LoanResponse | null;
@@ -2988,6 +3025,7 @@ export type LoanEligibilityResponse = {
   initialLimitNgn: string;
   terms: LoanTermResponse[];
   defaultTenorDays: number;
+  ineligibilityDays: number;
 };
 export type PageLoanResponse = {
   items: LoanResponse[];
@@ -3022,6 +3060,7 @@ export type PushPlatform = "android" | "ios";
 export type PushDeviceRequest = {
   platform: PushPlatform;
   deviceToken: string;
+  hidesAmounts?: boolean | null;
 };
 export type CodeResendRequest = {
   codeId: string;
@@ -3542,6 +3581,7 @@ export const {
   useCreateLoanMutation,
   useGetLoanQuery,
   useLazyGetLoanQuery,
+  useCancelLoanMutation,
   useListLoanRepaymentsQuery,
   useLazyListLoanRepaymentsQuery,
   useRepayLoanMutation,

@@ -1,17 +1,15 @@
-import { getDocumentAsync } from "expo-document-picker";
+import { pickUploadFile, type DocumentPicker } from "@/services/documentPicker";
 
-import type { DocumentPicker } from "@/services/documentPicker";
-
-/** A browser's FormData takes a File, where React Native's takes a uri. */
+/** A browser's FormData takes a Blob, where React Native's takes a uri. */
 export const browserDocumentPicker: DocumentPicker = {
-  async pickDocument(contentTypes) {
-    const { assets } = await getDocumentAsync({ type: contentTypes });
-    const file = assets?.[0]?.file;
+  async pickDocument(limits) {
+    const file = await pickUploadFile(limits);
     if (!file) {
       return null;
     }
+    const blob = await (await fetch(file.uri)).blob();
     const formData = new FormData();
-    formData.append("file", file);
-    return { sizeBytes: file.size, formData };
+    formData.append("file", new File([blob], file.name));
+    return { sizeBytes: blob.size, formData };
   },
 };

@@ -6,6 +6,7 @@ import { Text } from "./Text";
 type ConfirmActionSheetProps = SheetProps & {
   message: string;
   confirmLabel: string;
+  dismissLabel?: string;
   onConfirm: () => unknown;
   isLoading?: boolean;
   error?: unknown;
@@ -15,6 +16,7 @@ type ConfirmActionSheetProps = SheetProps & {
 export function ConfirmActionSheet({
   message,
   confirmLabel,
+  dismissLabel = "Cancel",
   onConfirm,
   isLoading,
   error,
@@ -30,7 +32,11 @@ export function ConfirmActionSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label="Cancel" variant="secondary" onPress={sheetProps.onClose} />
+      <Button
+        label={dismissLabel}
+        variant="secondary"
+        onPress={sheetProps.onClose}
+      />
     </Sheet>
   );
 }

@@ -19,13 +19,15 @@ export function useDocumentUpload(initialUpload?: UploadResponse) {
   const [upload, setUpload] = useState(initialUpload);
   const [error, setError] = useState<ApiError>();
   const [isUploading, setIsUploading] = useState(false);
+  const [wasCancelled, setWasCancelled] = useState(false);
 
   async function chooseDocument() {
     setError(undefined);
     setIsUploading(true);
     try {
       const limits = await loadLimits(undefined, true).unwrap();
-      const document = await documentPicker.pickDocument(limits.contentTypes);
+      const document = await documentPicker.pickDocument(limits);
+      setWasCancelled(document === null);
       if ((document?.sizeBytes ?? 0) > limits.maxBytes) {
         setError({
           code: "payload_too_large",
@@ -42,8 +44,16 @@ export function useDocumentUpload(initialUpload?: UploadResponse) {
 
   function clearUpload() {
     setUpload(undefined);
+    setWasCancelled(false);
     setError(undefined);
   }
 
-  return { upload, error, isUploading, chooseDocument, clearUpload };
+  return {
+    upload,
+    error,
+    isUploading,
+    wasCancelled,
+    chooseDocument,
+    clearUpload,
+  };
 }

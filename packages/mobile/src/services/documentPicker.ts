@@ -1,4 +1,7 @@
+import type { UploadLimitsResponse } from "@canji/api-client";
 import { getDocumentAsync } from "expo-document-picker";
+
+import { convertPhotoIfNeeded } from "./photoConversion";
 
 type PickedDocument = {
   sizeBytes: number | undefined;
@@ -7,19 +10,28 @@ type PickedDocument = {
 };
 
 export type DocumentPicker = {
-  /** Resolves to null if the user cancels. */
-  pickDocument: (contentTypes: string[]) => Promise<PickedDocument | null>;
+  /** Converts a photo that `limits` exclude. Resolves to null if the user cancels. */
+  pickDocument: (
+    limits: UploadLimitsResponse,
+  ) => Promise<PickedDocument | null>;
 };
 
+export async function pickUploadFile(limits: UploadLimitsResponse) {
+  const { assets } = await getDocumentAsync({
+    type: ["image/*", ...limits.contentTypes],
+  });
+  return assets?.[0] ? convertPhotoIfNeeded(assets[0], limits) : null;
+}
+
 export const nativeDocumentPicker: DocumentPicker = {
-  async pickDocument(contentTypes) {
-    const asset = (await getDocumentAsync({ type: contentTypes })).assets?.[0];
-    if (!asset) {
+  async pickDocument(limits) {
+    const file = await pickUploadFile(limits);
+    if (!file) {
       return null;
     }
-    const { uri, name, mimeType = "application/octet-stream" } = asset;
+    const { uri, name, mimeType = "application/octet-stream" } = file;
     const formData = new FormData();
     formData.append("file", { uri, name, type: mimeType } as unknown as Blob); // React Native streams a part from its uri, which the DOM types do not declare.
-    return { sizeBytes: asset.size, formData };
+    return { sizeBytes: file.size, formData };
   },
 };

@@ -68,6 +68,7 @@ const MESSAGES: Record<
       : `We have no ${details.assetCode === "NGN" ? "Naira" : details.assetCode} available for trades right now. Try again later.`,
   loan_already_active: "You can have one loan at a time.",
   loan_not_eligible: "You can’t take this loan right now.",
+  loan_overdue: "Repay your overdue loan first. Nothing left your wallet.",
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
   network_unavailable:
     "That network isn’t available right now. Choose another.",

@@ -61,6 +61,7 @@ class ErrorCode(StrEnum):
     INSTRUCTION_LIMIT_REACHED = "instruction_limit_reached", 422
     INSUFFICIENT_FUNDS = "insufficient_funds", 422
     LOAN_NOT_ELIGIBLE = "loan_not_eligible", 422
+    LOAN_OVERDUE = "loan_overdue", 422
     ORDER_ALREADY_TRIGGERED = "order_already_triggered", 422
     NETWORK_UNAVAILABLE = "network_unavailable", 422
     OWN_ADDRESS = "own_address", 422

@@ -1,6 +1,7 @@
 """Decimal arithmetic and formatting for amounts."""
 
 import decimal
+import re
 from decimal import ROUND_DOWN, ROUND_UP, Decimal
 from functools import cache
 
@@ -14,6 +15,11 @@ decimal.DefaultContext.prec = DECIMAL_PRECISION
 decimal.getcontext().prec = DECIMAL_PRECISION
 
 ZERO = Decimal(0)
+MAX_DISPLAY_DECIMALS = 8
+FIAT_SYMBOL_PATTERN = "|".join(map(re.escape, FIAT_SYMBOLS.values()))
+FORMATTED_AMOUNT_PATTERN = re.compile(
+    rf"<?(?:(?:{FIAT_SYMBOL_PATTERN})[\d,.]*\d|\b\d[\d,.]* [A-Z]{{3,5}}\b)"
+)
 
 
 @cache
@@ -48,9 +54,29 @@ def format_decimal(value: Decimal) -> str:
 
 
 def format_amount(amount: Decimal, code: UnitCode) -> str:
-    """Format amount for text that users read: "₦1,500.00" or "0.01 BTC"."""
-    sign = "−" if amount < 0 else ""
-    magnitude = round_down(abs(amount), code)
+    """Format amount for a sentence: "₦1,500.00", "0.01 BTC", or "<0.00000001 ETH".
+
+    The amount is truncated to at most MAX_DISPLAY_DECIMALS, and only zero is shown as zero.
+    """
+    return _format_truncated_amount(amount, code, min(get_decimals(code), MAX_DISPLAY_DECIMALS))
+
+
+def format_exact_amount(amount: Decimal, code: UnitCode) -> str:
+    """Like format_amount, with every decimal of code. Staff and documents need those."""
+    return _format_truncated_amount(amount, code, get_decimals(code))
+
+
+def mask_amounts(text: str) -> str:
+    """Replace each amount that format_amount wrote in text with dots."""
+    return FORMATTED_AMOUNT_PATTERN.sub("••••", text)
+
+
+def _format_truncated_amount(amount: Decimal, code: UnitCode, decimals: int) -> str:
+    unit = Decimal(1).scaleb(-decimals)
+    prefix = "−" if amount < 0 else ""
+    magnitude = abs(amount).quantize(unit, ROUND_DOWN)
+    if magnitude == 0 and amount != 0:
+        prefix, magnitude = f"{prefix}<", unit
     if is_fiat(code):
-        return f"{sign}{FIAT_SYMBOLS[code]}{magnitude:,f}"
-    return f"{sign}{magnitude.normalize():,f} {code}"
+        return f"{prefix}{FIAT_SYMBOLS[code]}{magnitude:,f}"
+    return f"{prefix}{magnitude.normalize():,f} {code}"

@@ -151,3 +151,14 @@ def test_job_sends_every_batch(environment, customer, monkeypatch):
 @pytest.mark.parametrize("device_token", ["", "a\x00b", "a" * 1025])
 def test_registration_rejects_malformed_device_token(customer, device_token):
     assert get_error(register_device(customer, device_token)) == (422, "validation_failed")
+
+
+def test_device_that_hides_balances_gets_no_amounts(environment, customer):
+    body = {"platform": "android", "deviceToken": "phone-1", "hidesAmounts": True}
+    customer.request("PUT", "/v1/push-device", json=body)
+
+    send_notification(environment, customer, title="You repaid ₦500.00")
+    environment.run_due_jobs()
+
+    [message] = environment.push_sender.list_messages()
+    assert (message.title, message.body) == ("You repaid ••••", "•••• has arrived.")

@@ -148,3 +148,12 @@ def test_charge_carries_email_of_customer(customer, environment):
 
     [charge] = environment.bank_rail.ussd_charges.list_values()
     assert charge.email == customer.email
+
+
+def test_late_repeat_gets_whole_lifetime(environment, customer, ussd_request):
+    environment.clock.advance_time(timedelta(minutes=29))
+
+    repeat = request_ussd_code(customer).json()
+
+    assert repeat["id"] != ussd_request["id"]
+    assert repeat["details"]["expiresAt"] == "2027-01-08T09:59:00Z"

@@ -28,7 +28,7 @@ def test_approval_credits_principal_and_starts_tenor(create_customer, client, en
     loan = client.post(f"/dev/loans/{loan_id}/approve").json()
 
     assert (loan["status"], loan["outstanding"]) == ("disbursed", "20600.00")
-    assert loan["dueAt"] == "2027-02-09T09:00:00Z"
+    assert loan["dueAt"] == "2027-02-09T22:59:59.999999Z"
     assert customer.get_available("NGN") == "20000.00"
 
 

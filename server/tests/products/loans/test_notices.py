@@ -25,15 +25,15 @@ def test_reminders_precede_overdue_notice_by_3_days_and_1_day(create_customer, e
     assert [(notice["createdAt"], notice["title"]) for notice in list_notices(customer)] == [
         ("2027-01-19T09:00:00Z", "Your loan is due soon"),
         ("2027-01-21T09:00:00Z", "Your loan is due soon"),
-        ("2027-01-22T09:00:00Z", "Your loan is overdue"),
+        ("2027-01-23T09:00:00Z", "Your loan is overdue"),
     ]
 
 
 @pytest.mark.parametrize(
     ("day_count", "expected"),
     [
-        (13, "Pay ₦20,400.00 by 10:00 am on 22 January."),
-        (20, "You owe ₦20,400.00. Naira you add goes to the loan first until it’s repaid."),
+        (13, "Pay ₦20,400.00 by 11:59 pm on 22 January."),
+        (20, "You owe ₦20,400.00. Bank and USSD deposits go to the loan until it’s repaid."),
     ],
 )
 def test_parallel_jobs_after_downtime_send_one_notice(

@@ -1,12 +1,20 @@
 from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 
+from canji.money.operations.service import reject_operation
 from dev.fakes.rail import RailMode, RailName
 from tests.support.naira import get_naira_balance, request_withdrawal
+from tests.support.notifications import list_notification_bodies
 from tests.support.responses import get_error, run_in_parallel
 from tests.support.trades import request_quote
+
+REFUND_TEXT = (
+    "₦45,000.00 is in your Naira balance. "
+    "The 0.00030421 BTC stays sold, and its fee isn’t returned."
+)
 
 
 @pytest.fixture
@@ -93,3 +101,35 @@ def test_failed_payout_leaves_naira_in_wallet(customer, environment):
     environment.run_due_jobs()
 
     assert get_naira_balance(customer) == ("45000.50", "0.00")
+
+
+def test_cash_out_states_rate_and_fee(customer):
+    withdrawal = request_withdrawal(customer, "45000", quoteId=create_quote_id(customer)).json()
+
+    assert withdrawal["details"]["saleTerms"] == {
+        "rate": "149420000",
+        "feePct": "1",
+        "feeNgn": "454.55",
+    }
+
+
+def test_failed_cash_out_notice_says_coin_stays_sold(customer, environment):
+    environment.rails[RailName.PAYOUTS].set_mode(RailMode.FAIL)
+    withdrawal = request_withdrawal(customer, "45000", quoteId=create_quote_id(customer)).json()
+
+    environment.run_due_jobs()
+
+    assert list_notification_bodies(environment, withdrawal) == [
+        f"GTBank couldn’t pay your withdrawal. {REFUND_TEXT}"
+    ]
+
+
+def test_rejected_cash_out_notice_says_coin_stays_sold(customer, environment):
+    withdrawal = request_withdrawal(customer, "45000", quoteId=create_quote_id(customer)).json()
+
+    with environment.dependencies.begin_write() as uow:
+        reject_operation(uow, UUID(withdrawal["id"]))
+
+    assert list_notification_bodies(environment, withdrawal) == [
+        f"We couldn’t approve your payment. {REFUND_TEXT}"
+    ]

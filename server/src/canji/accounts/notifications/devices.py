@@ -11,7 +11,12 @@ from canji.integrations.push.protocol import PushPlatform
 
 
 def register_device(
-    uow: UnitOfWork, *, session_id: UUID, platform: PushPlatform, device_token: str
+    uow: UnitOfWork,
+    *,
+    session_id: UUID,
+    platform: PushPlatform,
+    device_token: str,
+    hides_amounts: bool,
 ) -> None:
     """Bind device_token to session_id alone. Raises unauthenticated for a revoked session."""
     if uow.session.get(UserSession, session_id, with_for_update=True) is None:
@@ -19,7 +24,12 @@ def register_device(
     # A phone that signed out while offline still has its previous user's session.
     delete_devices(uow, [device_token])
     uow.session.merge(
-        PushDevice(session_id=session_id, platform=platform, device_token=device_token)
+        PushDevice(
+            session_id=session_id,
+            platform=platform,
+            device_token=device_token,
+            hides_amounts=hides_amounts,
+        )
     )
 
 

@@ -8,6 +8,7 @@ from canji.accounts.notifications.devices import delete_devices
 from canji.accounts.notifications.models import MutedCategory, Notification, PushDevice
 from canji.accounts.notifications.service import build_ordered_update
 from canji.accounts.sessions.models import UserSession
+from canji.core.money import mask_amounts
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.push.protocol import PushMessage
@@ -83,7 +84,7 @@ def _build_message(notification: Notification, device: PushDevice) -> PushMessag
         reference=f"{notification.id}:{device.session_id}",
         platform=device.platform,
         device_token=device.device_token,
-        title=notification.title,
-        body=notification.body,
+        title=mask_amounts(notification.title) if device.hides_amounts else notification.title,
+        body=mask_amounts(notification.body) if device.hides_amounts else notification.body,
         data=data,
     )

@@ -66,3 +66,5 @@ class PushDevice(SQLModel, table=True):
     session_id: UUID = Field(foreign_key="user_sessions.id", ondelete="CASCADE", primary_key=True)
     platform: PushPlatform = Field(sa_type=create_enum_type(PushPlatform))
     device_token: str = Field(index=True)
+    # True while the device hides balances.
+    hides_amounts: bool = False

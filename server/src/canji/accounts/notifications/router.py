@@ -80,4 +80,5 @@ def register_push_device(
             session_id=current_session.id,
             platform=body.platform,
             device_token=body.device_token,
+            hides_amounts=bool(body.hides_amounts),
         )

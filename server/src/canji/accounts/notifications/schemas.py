@@ -35,3 +35,4 @@ class NotificationPreference(NotificationPreferenceRequest):
 class PushDeviceRequest(ApiModel):
     platform: PushPlatform
     device_token: Annotated[str, StringConstraints(max_length=1024, pattern=r"^[!-~]+$")]
+    hides_amounts: bool | None = None

@@ -102,6 +102,7 @@ LOAN_QUEUE = Queue(
         Tab("overdue", col(Loan.status) == LoanStatus.OVERDUE),
         Tab("repaid", col(Loan.status) == LoanStatus.REPAID),
         Tab("rejected", col(Loan.status) == LoanStatus.REJECTED),
+        Tab("cancelled", col(Loan.status) == LoanStatus.CANCELLED),
     ),
     match_search=lambda match: col(Loan.user_id).in_(match.user_ids),
     get_user_id=lambda loan: loan.user_id,

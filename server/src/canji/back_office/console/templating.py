@@ -17,7 +17,7 @@ from canji.back_office.console.labels import describe_error, format_identifier, 
 from canji.back_office.console.navigation import SECTIONS, SECTIONS_BY_GROUP
 from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.core.assets import ASSETS
-from canji.core.money import format_amount
+from canji.core.money import format_exact_amount
 from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH
 
 environment = Environment(
@@ -28,7 +28,7 @@ environment = Environment(
     lstrip_blocks=True,
 )
 environment.filters.update(
-    amount=format_amount,
+    amount=format_exact_amount,
     date=format_date,
     day=format_day,
     duration=format_duration,

@@ -71,7 +71,8 @@ def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
         asset_code=item.asset_code,
         amount=-item.amount,
         platform_account=LedgerAccount.SUSPENSE,
-        details=AdjustmentDetails(reason="recovery"),
+        external_ref=original.reference,
+        details=AdjustmentDetails(reason="recovery", original_transaction_id=original.id),
     )
     record_completed_transaction(uow, recovery)
     amount = format_amount(recovery.amount, recovery.asset_code)

@@ -5,9 +5,11 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from canji.accounts.notifications.deleted_accounts import notify_deleted_user
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.accounts.uploads.service import attach_upload
+from canji.accounts.users.models import User
 from canji.accounts.users.ownership import get_row
 from canji.accounts.users.service import lock_user
 from canji.back_office.support.models import (
@@ -107,7 +109,12 @@ def answer_ticket(
         )
     ticket.status = TicketStatus.ANSWERED
     _append_message(uow, ticket, MessageAuthor.STAFF, body)
-    _notify_customer(uow, ticket, title="Support replied")
+    user = uow.session.get_one(User, ticket.user_id)
+    if user.deleted_at is None:
+        _notify_customer(uow, ticket, title="Support replied")
+    else:
+        text = f"About “{ticket.subject}”:\n\n{body}"
+        notify_deleted_user(uow, user, subject="Canji support has replied", text=text)
 
 
 def close_ticket(uow: UnitOfWork, ticket: SupportTicket, *, closed_by: MessageAuthor) -> None:

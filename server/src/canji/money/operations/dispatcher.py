@@ -25,6 +25,7 @@ from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import find_suspense_item, post_suspense_item
 from canji.money.switches.service import load_pauses
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionStep
+from canji.money.transactions.notices import record_late_payment
 from canji.money.transactions.service import (
     complete_transaction,
     record_step,
@@ -235,7 +236,8 @@ def _schedule_retry(
         return
 
     if result is not None and _was_never_received(operation, result, uow.now):
-        # Staff can reject it again, so unfreezing a stolen account need not pay the thief.
+        # The provider never received the operation, so it returns to the state in which staff can
+        # reject it before they unfreeze the account.
         operation.state = DispatchState.QUEUED
         return
 
@@ -266,3 +268,4 @@ def _record_late_success(uow: UnitOfWork, transaction: Transaction) -> None:
             created_at=uow.now,
         )
         post_suspense_item(uow, item, transaction.platform_account, transaction.network)
+        record_late_payment(uow, transaction)

@@ -13,6 +13,7 @@ from canji.money.operations.risk import find_risk_reason
 from canji.money.operations.scheduling import schedule_recheck
 from canji.money.switches.service import require_unpaused_payment
 from canji.money.transactions.models import Transaction, TransactionStep
+from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import (
     notify_transaction,
     record_pending_transaction,
@@ -83,12 +84,11 @@ def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     schedule_recheck(operation, uow.now, finished_at=uow.now)
     record_step(uow, transaction, TransactionStep.REJECTED)
     reverse_debit(uow, transaction)
-    amount = format_amount(transaction.amount, transaction.asset_code)
     notify_transaction(
         uow,
         transaction,
         title="Payment not approved",
-        body=f"We couldn’t approve your payment. {amount} is back in your wallet.",
+        body=f"We couldn’t approve your payment. {describe_refund(transaction)}",
     )
     return transaction
 

@@ -22,6 +22,14 @@ class TradeDetails(ApiModel):
     fee_pct: DecimalString
 
 
+class SaleTerms(ApiModel):
+    """The terms of the trade that paid for a cash-out."""
+
+    rate: DecimalString
+    fee_pct: DecimalString
+    fee_ngn: DecimalString
+
+
 class WithdrawalDetails(ApiModel):
     kind: Literal["withdrawal"] = "withdrawal"
     bank_code: str
@@ -31,6 +39,8 @@ class WithdrawalDetails(ApiModel):
     # Set for a cash-out: what was sold to pay for the withdrawal.
     sold_asset_code: AssetCode | None = None
     sold_amount: DecimalString | None = None
+    # None also for a cash-out from before release 2.0.0.
+    sale_terms: SaleTerms | None = None
     # Set once the bank has left the payout unconfirmed for longer than usual.
     is_delayed: bool = False
 
@@ -49,6 +59,8 @@ class ChainDetails(ApiModel):
     kind: Literal["chain"] = "chain"
     network: Network
     address: str
+    # Set once the network has left a send unconfirmed for longer than usual.
+    is_delayed: bool = False
     confirmation_count: int | None = None
     required_confirmation_count: int | None = None
     # Set for a deposit that failed because the token's issuer has blacklisted address.
@@ -77,6 +89,8 @@ class BillDetails(ApiModel):
     plan_name: str | None = None
     tokens: tuple[BillToken, ...] = ()
     units: str | None = None
+    # Set once the provider has left the payment unconfirmed for longer than usual.
+    is_delayed: bool = False
 
 
 class RemittanceDetails(ApiModel):
@@ -95,7 +109,7 @@ class InvestmentDetails(ApiModel):
     plan_name: str
     annual_rate_pct: DecimalString
     matures_at: datetime
-    # Expected at maturity for type=invest; paid for type=invest_payout.
+    # This is the amount expected at maturity for type=invest, and the amount paid otherwise.
     interest: DecimalString
 
 
@@ -110,6 +124,8 @@ class LoanDetails(ApiModel):
 class AdjustmentDetails(ApiModel):
     kind: Literal["adjustment"] = "adjustment"
     reason: Literal["forfeit", "chargeback", "recovery"]
+    # The transaction that a chargeback or a recovery corrects.
+    original_transaction_id: UUID | None = None
 
 
 TransactionDetails = Annotated[

@@ -66,6 +66,7 @@ class TransactionStep(StrEnum):
     COMPLETED = auto()
     FAILED = auto()
     REVERSED = auto()
+    PAID_AFTER_REVERSAL = auto()
 
 
 def _create_page_index(suffix: str, *filter_column_names: str) -> Index:

@@ -7,6 +7,7 @@ from canji.core.assets import AssetCode
 from canji.core.schemas import ApiModel, DecimalString
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.details import TransactionDetails
+from canji.money.transactions.late_payments import LatePayment, find_late_payment
 from canji.money.transactions.models import (
     Transaction,
     TransactionEvent,
@@ -43,6 +44,7 @@ class TimelineEvent(ApiModel):
 
 
 class TransactionResponse(TransactionSummary):
+    late_payment: LatePayment | None
     timeline: list[TimelineEvent]
     # The block explorer's page for external_ref, if the deployment names one for the network.
     explorer_url: str | None
@@ -58,4 +60,9 @@ def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> Transact
     )
     timeline = [TimelineEvent.model_validate(event) for event in events]
     explorer_url = uow.settings.build_explorer_url(transaction.network, transaction.external_ref)
-    return TransactionResponse(**dict(summary), timeline=timeline, explorer_url=explorer_url)
+    return TransactionResponse(
+        **dict(summary),
+        timeline=timeline,
+        explorer_url=explorer_url,
+        late_payment=find_late_payment(uow, transaction),
+    )

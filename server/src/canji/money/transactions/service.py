@@ -2,11 +2,12 @@
 
 from collections.abc import Sequence
 
+from canji.accounts.notifications.deleted_accounts import notify_deleted_user
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.accounts.users.models import User
 from canji.core.events import Topic
-from canji.core.money import validate_precision
+from canji.core.money import format_amount, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
@@ -128,7 +129,8 @@ def _require_status(transaction: Transaction, *statuses: TransactionStatus) -> N
 
 
 def _credit_user(uow: UnitOfWork, transaction: Transaction) -> None:
-    if uow.session.get_one(User, transaction.user_id).deleted_at is None:
+    user = uow.session.get_one(User, transaction.user_id)
+    if user.deleted_at is None:
         _post_amount(uow, transaction, transaction.platform_account, LedgerAccount.AVAILABLE)
         return
     item = SuspenseItem(
@@ -140,6 +142,15 @@ def _credit_user(uow: UnitOfWork, transaction: Transaction) -> None:
         created_at=uow.now,
     )
     post_suspense_item(uow, item, transaction.platform_account, transaction.network)
+    if not transaction.is_dust:
+        amount = format_amount(transaction.amount, transaction.asset_code)
+        notify_deleted_user(
+            uow,
+            user,
+            subject="Money reached your closed Canji account",
+            text=f"We’re holding {amount} that arrived after you closed your account. "
+            f"To claim it, quote {transaction.reference}.",
+        )
 
 
 def _post_amount(

@@ -1,11 +1,12 @@
 from canji.dependencies import Dependencies
 from canji.money.operations.dispatcher import dispatch_due_operations
 from canji.money.operations.rechecks import recheck_finished_operations
+from canji.money.transactions.notices import record_delay
 from canji.products.bills.handler import BillHandler
 
 
 def dispatch_bill_payments(dependencies: Dependencies) -> None:
-    dispatch_due_operations(dependencies, BillHandler(dependencies))
+    dispatch_due_operations(dependencies, BillHandler(dependencies), record_delay=record_delay)
 
 
 def recheck_bill_payments(dependencies: Dependencies) -> None:

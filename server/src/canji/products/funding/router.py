@@ -83,7 +83,7 @@ async def get_ussd_terms(_user: CurrentUser) -> UssdTermsResponse:
 def create_ussd_request(
     body: UssdRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> TransactionResponse:
-    """Needs no idempotency key: a repeat returns the open request for that bank and amount."""
+    """Needs no idempotency key: a repeat within a minute returns the same request."""
     transaction = ussd.create_ussd_request(
         dependencies, user_id=user.id, bank_code=body.bank_code, amount=body.amount
     )

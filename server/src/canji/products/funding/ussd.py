@@ -30,6 +30,8 @@ from canji.money.transactions.service import fail_credit, record_pending_transac
 MIN_USSD_AMOUNT_NGN = Decimal("100.00")
 MAX_USSD_AMOUNT_NGN = Decimal("1000000.00")
 USSD_REQUEST_LIFETIME = timedelta(minutes=30)
+# A repeat within this window is a retry. A later one gets a new code with the whole lifetime.
+USSD_RETRY_WINDOW = timedelta(minutes=1)
 USSD_REQUEST_RATE_LIMIT = "20/hour"
 
 PENDING_FUNDING_QUERY = select(Transaction).where(
@@ -40,7 +42,7 @@ PENDING_FUNDING_QUERY = select(Transaction).where(
 def create_ussd_request(
     dependencies: Dependencies, *, user_id: UUID, bank_code: str, amount: Decimal
 ) -> Transaction:
-    """Return the user's open request for bank_code and amount, creating it if there is none.
+    """Create a request, or return an identical open one from the last USSD_RETRY_WINDOW.
 
     Raises validation_failed, below_minimum, above_maximum, rate_limited and ProviderError.
     """
@@ -106,7 +108,7 @@ def _find_open_request(
     uow: UnitOfWork, user_id: UUID, bank: Bank, amount: Decimal
 ) -> Transaction | None:
     query = PENDING_FUNDING_QUERY.where(
-        Transaction.user_id == user_id, Transaction.created_at > uow.now - USSD_REQUEST_LIFETIME
+        Transaction.user_id == user_id, Transaction.created_at > uow.now - USSD_RETRY_WINDOW
     )
     for request in uow.session.exec(query):
         details = get_details(request, FundingDetails)

@@ -23,6 +23,7 @@ from canji.money.transactions.models import Transaction, TransactionType
 from canji.money.transactions.service import notify_transaction, record_completed_transaction
 from canji.products.investments.models import Investment, InvestmentPlan, InvestmentStatus
 from canji.products.investments.plans import calculate_minimum
+from canji.products.loans.service import require_no_overdue_loan
 
 
 def select_investments(
@@ -48,12 +49,13 @@ def create_investment(
 ) -> Investment:
     """Debit principal from the locked user. plan_version is the version that the user reviewed.
 
-    Raises not_found, plan_changed, validation_failed, below_minimum, prices_stale,
+    Raises not_found, plan_changed, loan_overdue, validation_failed, below_minimum, prices_stale,
     asset_disabled and insufficient_funds.
     """
     require_no_shortfall(uow, currency)
     plan = get_unscoped_row(uow, InvestmentPlan, plan_id)
     _require_unchanged_plan(plan, plan_version)
+    require_no_overdue_loan(uow, user.id)
     principal = validate_precision(principal, currency)
     minimum = calculate_minimum(plan, load_price_snapshot(uow).rates, currency)
     enforce_minimum(principal, minimum, currency)

@@ -1,11 +1,11 @@
 """A user's application, and the decision of staff on it."""
 
-from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
 from canji.accounts.users.models import User
-from canji.accounts.users.ownership import lock_row
+from canji.accounts.users.ownership import get_row, lock_row
+from canji.accounts.users.service import lock_user
 from canji.core.amount_bounds import enforce_minimum
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
@@ -25,6 +25,7 @@ from canji.products.loans.service import find_active_loan, notify_borrower, reco
 from canji.products.loans.terms import (
     MIN_PRINCIPAL_NGN,
     RATE_PCT_BY_TENOR_DAYS,
+    calculate_due_time,
     get_next_notice_time,
 )
 
@@ -69,7 +70,7 @@ def approve_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
     loan.status = LoanStatus.DISBURSED
     loan.outstanding = loan.total_ngn
     loan.disbursed_at = uow.now
-    loan.due_at = uow.now + timedelta(days=loan.tenor_days)
+    loan.due_at = calculate_due_time(uow.now, loan.tenor_days)
     loan.next_notice_at = get_next_notice_time(loan.due_at, uow.now)
 
     credit = record_loan_transaction(uow, loan, TransactionType.LOAN_DISBURSE, loan.principal_ngn)
@@ -96,6 +97,21 @@ def reject_loan(uow: UnitOfWork, loan_id: UUID, *, reason: str) -> Loan:
     loan.rejection_reason = reason
     loan.closed_at = uow.now
     notify_borrower(uow, loan, title="Your loan wasn’t approved", body=reason)
+    return loan
+
+
+def cancel_application(uow: UnitOfWork, *, user_id: UUID, loan_id: UUID) -> Loan:
+    """Withdraw the user's undecided application. A repeat changes nothing.
+
+    Raises not_found, and state_conflict if the decision was already made.
+    """
+    lock_user(uow, user_id)
+    loan = get_row(uow, Loan, loan_id, user_id=user_id)
+    if loan.status is not LoanStatus.CANCELLED:
+        loan = _lock_application(uow, loan_id)
+        loan.status = LoanStatus.CANCELLED
+        loan.closed_at = uow.now
+        uow.publish_topics(user_id, Topic.LOANS)
     return loan
 
 

@@ -16,6 +16,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction, TransactionType
 from canji.products.loans.models import Loan, LoanRepayment, LoanStatus
 from canji.products.loans.service import find_active_loan, notify_borrower, record_loan_transaction
+from canji.products.loans.terms import INELIGIBILITY_PERIOD
 
 
 def select_repayments(loan: Loan) -> SelectOfScalar[Transaction]:
@@ -59,13 +60,23 @@ def _record_repayment(
     uow.session.add(LoanRepayment(loan_id=loan.id, transaction_id=repayment.id))
 
     paid = format_amount(amount, AssetCode.NGN)
-    outstanding = format_amount(loan.outstanding, AssetCode.NGN)
     notify_borrower(
         uow,
         loan,
         title=f"{paid} you added went to your overdue loan"
         if is_automatic
         else f"You repaid {paid}",
-        body=f"You still owe {outstanding}." if loan.outstanding else "Your loan is fully repaid.",
+        body=_describe_remainder(loan),
     )
     return repayment
+
+
+def _describe_remainder(loan: Loan) -> str:
+    if loan.outstanding:
+        return f"You still owe {format_amount(loan.outstanding, AssetCode.NGN)}."
+    if loan.is_repaid_late:
+        return (
+            "Your loan is fully repaid. "
+            f"It was late, so you can borrow again in {INELIGIBILITY_PERIOD.days} days."
+        )
+    return "Your loan is fully repaid."

@@ -20,6 +20,7 @@ class LoanStatus(StrEnum):
     # Never committed: an approval disburses in the same database transaction.
     APPROVED = auto()
     REJECTED = auto()
+    CANCELLED = auto()
     DISBURSED = auto()
     REPAID = auto()
     OVERDUE = auto()
@@ -53,7 +54,7 @@ class Loan(SQLModel, table=True):
     created_at: datetime
     disbursed_at: datetime | None = None
     due_at: datetime | None = None
-    # The time of the rejection or of the last repayment.
+    # The time of the rejection, the cancellation or the last repayment.
     closed_at: datetime | None = None
     # When the job next sends a reminder or marks the loan overdue.
     next_notice_at: datetime | None = Field(default=None, index=True)

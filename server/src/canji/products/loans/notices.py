@@ -30,7 +30,7 @@ def send_due_notice(uow: UnitOfWork, loan_id: UUID) -> None:
         loan.status = LoanStatus.OVERDUE
         loan.next_notice_at = None
         outstanding = format_amount(loan.outstanding, AssetCode.NGN)
-        body = f"You owe {outstanding}. Naira you add goes to the loan first until it’s repaid."
+        body = f"You owe {outstanding}. Bank and USSD deposits go to the loan until it’s repaid."
         notify_borrower(uow, loan, title="Your loan is overdue", body=body)
     else:
         loan.next_notice_at = get_next_notice_time(loan.get_due_time(), uow.now)

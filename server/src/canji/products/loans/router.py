@@ -16,7 +16,7 @@ from canji.money.payments.request import CurrentDebit
 from canji.money.transactions.models import Transaction
 from canji.money.transactions.schemas import TransactionResponse, TransactionSummary
 from canji.products.loans import collection, service
-from canji.products.loans.applications import create_application
+from canji.products.loans.applications import cancel_application, create_application
 from canji.products.loans.eligibility import assess_eligibility
 from canji.products.loans.models import Loan
 from canji.products.loans.schemas import (
@@ -27,7 +27,12 @@ from canji.products.loans.schemas import (
     build_loan_response,
     build_term_responses,
 )
-from canji.products.loans.terms import DEFAULT_TENOR_DAYS, INITIAL_LIMIT_NGN, MIN_PRINCIPAL_NGN
+from canji.products.loans.terms import (
+    DEFAULT_TENOR_DAYS,
+    INELIGIBILITY_PERIOD,
+    INITIAL_LIMIT_NGN,
+    MIN_PRINCIPAL_NGN,
+)
 
 router = APIRouter(tags=[Topic.LOANS])
 
@@ -48,6 +53,7 @@ def get_loan_eligibility(
         initial_limit_ngn=INITIAL_LIMIT_NGN,
         terms=build_term_responses(uow.now),
         default_tenor_days=DEFAULT_TENOR_DAYS,
+        ineligibility_days=INELIGIBILITY_PERIOD.days,
     )
 
 
@@ -77,6 +83,12 @@ async def create_loan(body: LoanRequest, debit: CurrentDebit) -> LoanResponse:
 def get_loan(loan_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> LoanResponse:
     with dependencies.begin_read() as uow:
         return build_loan_response(get_row(uow, Loan, loan_id, user_id=user.id))
+
+
+@router.post("/loans/{loan_id}/cancel")
+def cancel_loan(loan_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> LoanResponse:
+    with dependencies.begin_write() as uow:
+        return build_loan_response(cancel_application(uow, user_id=user.id, loan_id=loan_id))
 
 
 @router.get("/loan-repayments")

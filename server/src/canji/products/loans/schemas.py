@@ -1,10 +1,15 @@
-from datetime import datetime, timedelta
+from datetime import date, datetime
 from uuid import UUID
 
+from canji.core.clock import get_lagos_date
 from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
 from canji.products.loans.eligibility import IneligibilityReason
 from canji.products.loans.models import Loan, LoanStatus
-from canji.products.loans.terms import RATE_PCT_BY_TENOR_DAYS, calculate_yearly_rate_pct
+from canji.products.loans.terms import (
+    RATE_PCT_BY_TENOR_DAYS,
+    calculate_due_time,
+    calculate_yearly_rate_pct,
+)
 
 
 class LoanRequest(ApiModel):
@@ -42,8 +47,9 @@ class LoanTermResponse(ApiModel):
     tenor_days: int
     rate_pct: DecimalString
     yearly_rate_pct: DecimalString
-    # Of a loan that is approved now.
+    # Both apply to a loan that is approved now. due_date is the Lagos date of due_at.
     due_at: datetime
+    due_date: date
 
 
 class LoanEligibilityResponse(ApiModel):
@@ -57,6 +63,8 @@ class LoanEligibilityResponse(ApiModel):
     initial_limit_ngn: DecimalString
     terms: list[LoanTermResponse]
     default_tenor_days: int
+    # How long a late repayment blocks new loans.
+    ineligibility_days: int
 
 
 def build_loan_response(loan: Loan) -> LoanResponse:
@@ -75,7 +83,8 @@ def build_term_responses(now: datetime) -> list[LoanTermResponse]:
             tenor_days=tenor_days,
             rate_pct=rate_pct,
             yearly_rate_pct=calculate_yearly_rate_pct(rate_pct, tenor_days),
-            due_at=now + timedelta(days=tenor_days),
+            due_at=calculate_due_time(now, tenor_days),
+            due_date=get_lagos_date(calculate_due_time(now, tenor_days)),
         )
         for tenor_days, rate_pct in RATE_PCT_BY_TENOR_DAYS.items()
     ]

@@ -9,6 +9,7 @@ from sqlmodel.sql.expression import SelectOfScalar
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.core.assets import AssetCode
+from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
@@ -64,3 +65,10 @@ def notify_borrower(uow: UnitOfWork, loan: Loan, *, title: str, body: str) -> No
         body=body,
     )
     uow.publish_topics(loan.user_id, Topic.LOANS)
+
+
+def require_no_overdue_loan(uow: UnitOfWork, user_id: UUID) -> None:
+    """Raises loan_overdue."""
+    loan = find_active_loan(uow, user_id)
+    if loan is not None and loan.is_past_due(uow.now):
+        raise ApiError(ErrorCode.LOAN_OVERDUE, f"loan_id={loan.id} is past due_at={loan.due_at}")

@@ -130,7 +130,7 @@ def _record_partial_debit(uow: UnitOfWork, credit: Transaction, debit_amount: De
         platform_account=credit.platform_account,
         counterparty=credit.counterparty,
         external_ref=credit.external_ref,
-        details=AdjustmentDetails(reason="chargeback"),
+        details=AdjustmentDetails(reason="chargeback", original_transaction_id=credit.id),
     )
     record_completed_transaction(uow, debit)
 

@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 
-from canji.core.events import Topic
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import BankRail, Payout
@@ -10,6 +9,7 @@ from canji.integrations.provider import ProviderResult
 from canji.money.operations.models import Rail
 from canji.money.transactions.details import WithdrawalDetails
 from canji.money.transactions.models import Transaction, get_details
+from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import notify_transaction
 
 
@@ -44,23 +44,5 @@ class PayoutHandler:
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:
         details = get_details(transaction, WithdrawalDetails)
-        amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"{details.bank_name} couldn’t pay your withdrawal. {amount} is back in your wallet."
+        body = f"{details.bank_name} couldn’t pay your withdrawal. {describe_refund(transaction)}"
         notify_transaction(uow, transaction, title="Withdrawal returned", body=body)
-
-
-def record_payout_delay(uow: UnitOfWork, transaction: Transaction) -> None:
-    """Mark the withdrawal as delayed and notify its user, once."""
-    details = get_details(transaction, WithdrawalDetails)
-    if details.is_delayed:
-        return
-    transaction.details = details.model_copy(update={"is_delayed": True})
-    uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
-    amount = format_amount(transaction.amount, transaction.asset_code)
-    notify_transaction(
-        uow,
-        transaction,
-        title="Your withdrawal is taking longer",
-        body=f"{details.bank_name} hasn’t confirmed your {amount} yet. "
-        "Your money is safe, and we’ll keep checking.",
-    )

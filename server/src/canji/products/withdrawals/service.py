@@ -12,8 +12,8 @@ from canji.money.ledger.models import LedgerAccount
 from canji.money.limits.daily import enforce_daily_limit
 from canji.money.operations.models import Rail
 from canji.money.operations.service import start_operation
-from canji.money.transactions.details import WithdrawalDetails
-from canji.money.transactions.models import Transaction, TransactionType
+from canji.money.transactions.details import SaleTerms, TradeDetails, WithdrawalDetails
+from canji.money.transactions.models import Transaction, TransactionType, get_details
 from canji.products.bank_accounts.models import BankAccount
 from canji.products.trades.service import confirm_quote, get_open_quote
 
@@ -55,6 +55,7 @@ def create_withdrawal(
             account_name=account.account_name,
             sold_asset_code=trade.asset_code if trade else None,
             sold_amount=trade.amount if trade else None,
+            sale_terms=_build_sale_terms(trade) if trade else None,
         ),
     )
     start_operation(uow, user, transaction, Rail.PAYOUTS)
@@ -73,3 +74,8 @@ def _execute_cash_out_trade(
             field="quoteId",
         )
     return confirm_quote(uow, user, quote_id=quote_id)
+
+
+def _build_sale_terms(trade: Transaction) -> SaleTerms:
+    details = get_details(trade, TradeDetails)
+    return SaleTerms(rate=details.rate, fee_pct=details.fee_pct, fee_ngn=trade.fee)

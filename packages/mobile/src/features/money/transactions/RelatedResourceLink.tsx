@@ -1,12 +1,14 @@
-import type { TransactionSummary } from "@canji/api-client";
+import type { TransactionResponse } from "@canji/api-client";
 
 import { MenuGroup, MenuRow } from "@/components/Menu";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
-/** Opens the investment or loan that a transaction belongs to. */
+/** Opens a transaction's investment or loan, its correction, or what it corrects. */
 export function RelatedResourceLink({
-  details,
-}: Pick<TransactionSummary, "details">) {
+  transaction: { details, latePayment },
+}: {
+  transaction: TransactionResponse;
+}) {
   const navigation = useAppNavigation();
 
   if (details.kind === "investment") {
@@ -33,5 +35,37 @@ export function RelatedResourceLink({
       </MenuGroup>
     );
   }
-  return null;
+  if (details.kind === "adjustment" && details.originalTransactionId) {
+    return (
+      <TransactionLink
+        label="View original payment"
+        transactionId={details.originalTransactionId}
+      />
+    );
+  }
+  return latePayment?.correctionId ? (
+    <TransactionLink
+      label="View correction"
+      transactionId={latePayment.correctionId}
+    />
+  ) : null;
+}
+
+function TransactionLink({
+  label,
+  transactionId,
+}: {
+  label: string;
+  transactionId: string;
+}) {
+  const navigation = useAppNavigation();
+  return (
+    <MenuGroup>
+      <MenuRow
+        icon="fileText"
+        label={label}
+        onPress={() => navigation.push("Transaction", { transactionId })}
+      />
+    </MenuGroup>
+  );
 }

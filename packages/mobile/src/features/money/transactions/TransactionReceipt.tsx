@@ -1,16 +1,18 @@
 import type { TransactionResponse } from "@canji/api-client";
 
+import { useMaskedText } from "@/components/AmountText";
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
 import { SaveAddressLink } from "@/features/money/addressBook/SaveAddressLink";
+import { useFeeFormatter } from "@/hooks/useFeeFormatter";
 import { useProfile } from "@/hooks/useProfile";
 
 import { ConfirmationProgress } from "./ConfirmationProgress";
 import { describeOutcome } from "./describeOutcome";
 import { describeTransaction } from "./describeTransaction";
-import { listReceiptFields } from "./listReceiptFields";
+import { listReceiptFields, type ReceiptField } from "./listReceiptFields";
 import { listTimelineSteps } from "./listTimelineSteps";
 import { ReferenceButton } from "./ReferenceButton";
 import { TokenCard } from "./TokenCard";
@@ -30,7 +32,8 @@ export function TransactionReceipt({
   const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;
   // Once a payment is complete, its facts matter more than its reference and progress.
   const isCompleted = transaction.status === "completed";
-  const fields = listReceiptFields(transaction).filter(
+  const formatTradeFee = useFeeFormatter({ isReceipt: true });
+  const fields = listReceiptFields(transaction, formatTradeFee).filter(
     ({ label }) => isCompleted || label !== "Reference",
   );
 
@@ -56,20 +59,25 @@ export function TransactionReceipt({
       <SaveAddressLink transaction={transaction} />
       {!isCompleted && timeline}
       <DetailList>
-        {fields.map((field) =>
-          "text" in field ? (
-            <DetailRow
-              key={field.label}
-              label={field.label}
-              value={field.text}
-              copyText={field.isCopyable ? field.text : undefined}
-            />
-          ) : (
-            <AmountRow key={field.label} {...field} />
-          ),
-        )}
+        {fields.map((field) => (
+          <ReceiptRow key={field.label} field={field} />
+        ))}
       </DetailList>
       {isCompleted && timeline}
     </>
+  );
+}
+
+function ReceiptRow({ field }: { field: ReceiptField }) {
+  const maskedText = useMaskedText("text" in field ? field.text : "");
+
+  return "text" in field ? (
+    <DetailRow
+      label={field.label}
+      value={field.hasAmounts ? maskedText : field.text}
+      copyText={field.isCopyable ? field.text : undefined}
+    />
+  ) : (
+    <AmountRow {...field} />
   );
 }

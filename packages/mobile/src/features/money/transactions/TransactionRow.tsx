@@ -8,7 +8,11 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatRecentTime, formatTime } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
 
-import { describeStatus, describeTransaction } from "./describeTransaction";
+import {
+  describeStatus,
+  describeTransaction,
+  isVoid,
+} from "./describeTransaction";
 import { TransactionIcon } from "./TransactionIcon";
 
 type TransactionRowProps = {
@@ -61,11 +65,10 @@ function RowAmounts({ transaction }: TransactionRowProps) {
     );
   }
 
-  const isVoid = status === "failed" || status === "reversed";
   const isReceived = isCredit && status === "completed";
   return (
     <>
-      {isVoid ? (
+      {isVoid(transaction) ? (
         <AmountText
           amount={amount}
           code={assetCode}

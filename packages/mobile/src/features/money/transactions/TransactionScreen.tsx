@@ -25,7 +25,7 @@ export function TransactionScreen({ route }: ScreenProps<"Transaction">) {
         {(transaction) => (
           <>
             <TransactionReceipt transaction={transaction} />
-            <RelatedResourceLink details={transaction.details} />
+            <RelatedResourceLink transaction={transaction} />
           </>
         )}
       </QueryView>

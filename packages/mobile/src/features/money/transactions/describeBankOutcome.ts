@@ -4,6 +4,8 @@ import type {
   WithdrawalDetails,
 } from "@canji/api-client";
 
+import { describeRefund } from "./describeDebitOutcome";
+
 type BankOutcome = { heading?: string; explanation?: string };
 
 /** Returns the labels that replace the general ones of the status, for a withdrawal or a funding. */
@@ -19,27 +21,24 @@ export function describeBankOutcome(
     : {};
 }
 
-/** False for a withdrawal that staff rejected before it was submitted. */
+/** False for a withdrawal that staff rejected before submission, or that the bank later paid. */
 export function isReturnedByBank({
   status,
   timeline,
+  latePayment,
 }: TransactionResponse): boolean {
   return (
-    status === "reversed" && timeline.some(({ step }) => step === "submitted")
+    status === "reversed" &&
+    !latePayment &&
+    timeline.some(({ step }) => step === "submitted")
   );
 }
 
 function describeWithdrawal(
   transaction: TransactionResponse,
-  { bankName, isDelayed, soldAssetCode }: WithdrawalDetails,
+  { bankName }: WithdrawalDetails,
 ): BankOutcome {
   const { status, latestStep, timeline } = transaction;
-  if (status === "pending" && isDelayed) {
-    return {
-      heading: "Taking longer than usual",
-      explanation: `${bankName} hasn’t confirmed it yet. Your money is safe, so don’t send it again. If the bank can’t pay, it all comes back to your wallet.`,
-    };
-  }
   if (status === "pending" && latestStep !== "held") {
     return {
       explanation:
@@ -51,11 +50,8 @@ function describeWithdrawal(
     const cause = timeline.some(({ step }) => step === "completed")
       ? `${bankName} confirmed this payment, then sent it back.`
       : `${bankName} couldn’t pay this account.`;
-    const refund = soldAssetCode
-      ? "The full amount is in your wallet as Naira."
-      : "The full amount is back in your wallet.";
     return {
-      explanation: `${cause} ${refund} Try again, or use another account.`,
+      explanation: `${cause} ${describeRefund(transaction)} Try again, or use another account.`,
     };
   }
   return {};

@@ -8,6 +8,11 @@ import type { CoinSymbol } from "@/svgs/CoinIllustration";
 import { formatUnknownValue } from "@/utils/formatText";
 
 import { describeBankOutcome } from "./describeBankOutcome";
+import {
+  describeDelay,
+  describeLatePayment,
+  describeRefund,
+} from "./describeDebitOutcome";
 import { describeTransaction } from "./describeTransaction";
 
 type Outcome = {
@@ -34,9 +39,16 @@ export function describeOutcome(
         "Your account is frozen, so we haven’t sent this. The money is set aside until support unfreezes it.",
     };
   }
+  if (transaction.latePayment) {
+    return {
+      symbol: "success",
+      ...describeLatePayment(transaction.latePayment),
+    };
+  }
   return {
     ...describeStatusOutcome(transaction),
     ...describeBankOutcome(transaction),
+    ...describeDelay(transaction),
   };
 }
 
@@ -72,8 +84,7 @@ function describeStatusOutcome(transaction: TransactionSummary): Outcome {
         : {
             symbol: "returned",
             heading: "Money returned",
-            explanation:
-              "This payment didn’t go through. The full amount is back in your wallet.",
+            explanation: `This payment didn’t go through. ${describeRefund(transaction)}`,
           };
     default:
       return {

@@ -1,4 +1,10 @@
-import type { BillDetails, TransactionSummary } from "@canji/api-client";
+import type {
+  BillDetails,
+  InvestmentDetails,
+  LoanDetails,
+  TransactionSummary,
+} from "@canji/api-client";
+import { isBefore } from "date-fns/isBefore";
 
 import {
   describeUnknownStatus,
@@ -37,7 +43,7 @@ export function describeTransaction(
   const { details, isCredit, counterparty } = transaction;
   const assetName = getAssetName(transaction.assetCode);
   // Under "Money returned", "to" would name the wrong recipient of the refund.
-  const preposition = transaction.status === "reversed" ? "meant for" : "to";
+  const preposition = isVoid(transaction) ? "meant for" : "to";
 
   switch (details.kind) {
     case "trade":
@@ -62,12 +68,16 @@ export function describeTransaction(
     case "chain":
       return isCredit
         ? {
-            title: `Received ${assetName}`,
+            title: isVoid(transaction)
+              ? `${assetName} didn’t arrive`
+              : `Received ${assetName}`,
             completedHeading: `${assetName} received`,
-            caption: `to your ${assetName} address`,
+            caption: `${preposition} your ${assetName} address`,
           }
         : {
-            title: `Sent ${assetName}`,
+            title: isVoid(transaction)
+              ? `${assetName} not sent`
+              : `Sent ${assetName}`,
             completedHeading: `${assetName} sent`,
             caption: `${preposition} ${shortenIdentifier(details.address)}`,
           };
@@ -92,31 +102,9 @@ export function describeTransaction(
         caption: `from ${counterparty ?? "abroad"} by PayPal`,
       };
     case "investment":
-      return isCredit
-        ? {
-            title: `${details.planName} payout`,
-            completedHeading: "Investment paid out",
-            caption: `from ${details.planName}`,
-          }
-        : {
-            title: `Invested in ${details.planName}`,
-            completedHeading: "Investment started",
-            caption: `in ${details.planName}`,
-          };
+      return describeInvestment(transaction, details);
     case "loan":
-      return isCredit
-        ? {
-            title: "Loan received",
-            completedHeading: "Loan received",
-            caption: "to your Naira balance",
-          }
-        : {
-            title: "Loan repayment",
-            completedHeading: "Repayment made",
-            caption: details.isAutomatic
-              ? "from your deposit, for your overdue loan"
-              : "towards your loan",
-          };
+      return describeLoan(transaction, details);
     case "adjustment":
       return describeBalanceChange(
         transaction,
@@ -147,6 +135,14 @@ function getGenericTitle(isCredit: boolean, isConversion: boolean): string {
   return isCredit ? "Money in" : "Money out";
 }
 
+/** True if the money did not reach, or did not stay with, the one that it was meant for. */
+export function isVoid({ status, latestStep }: TransactionSummary): boolean {
+  return (
+    status === "failed" ||
+    (status === "reversed" && latestStep !== "paid_after_reversal")
+  );
+}
+
 export function describeStatus({
   status,
   latestStep,
@@ -162,7 +158,9 @@ export function describeStatus({
     case "failed":
       return { label: "Failed", tone: "danger" };
     case "reversed":
-      return { label: "Reversed", tone: "info" };
+      return latestStep === "paid_after_reversal"
+        ? { label: "Paid after all", tone: "warning" }
+        : { label: "Reversed", tone: "info" };
     default:
       return describeUnknownStatus(status);
   }
@@ -204,5 +202,56 @@ function describeBill(details: BillDetails): TransactionLabels {
       : providerName,
     completedHeading: BILL_HEADINGS[category] ?? "Bill paid",
     caption: joinParts(providerName, describeBillAccount(details)),
+  };
+}
+
+function describeInvestment(
+  { isCredit, createdAt }: TransactionSummary,
+  { planName, maturesAt }: InvestmentDetails,
+): TransactionLabels {
+  if (!isCredit) {
+    return {
+      title: `Invested in ${planName}`,
+      completedHeading: "Investment started",
+      caption: `in ${planName}`,
+    };
+  }
+  return isBefore(createdAt, maturesAt)
+    ? {
+        title: `Left ${planName} early`,
+        completedHeading: "Withdrawn early",
+        caption: `from ${planName}, without interest`,
+      }
+    : {
+        title: `${planName} payout`,
+        completedHeading: "Investment paid out",
+        caption: `from ${planName}`,
+      };
+}
+
+function describeLoan(
+  { isCredit, createdAt }: TransactionSummary,
+  { dueAt, isAutomatic }: LoanDetails,
+): TransactionLabels {
+  if (isCredit) {
+    return {
+      title: "Loan received",
+      completedHeading: "Loan received",
+      caption: "to your Naira balance",
+    };
+  }
+  if (isBefore(createdAt, dueAt)) {
+    return {
+      title: "Loan repayment",
+      completedHeading: "Repayment made",
+      caption: "towards your loan",
+    };
+  }
+  return {
+    title: "Late loan repayment",
+    completedHeading: "Late repayment made",
+    caption: isAutomatic
+      ? "from your deposit, for your overdue loan"
+      : "towards your overdue loan",
   };
 }

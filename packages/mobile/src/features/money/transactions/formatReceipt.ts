@@ -8,7 +8,10 @@ import { listReceiptFields, type ReceiptField } from "./listReceiptFields";
 export function formatReceipt(transaction: TransactionSummary): string {
   const { title, caption } = describeTransaction(transaction);
   const { details, amount, assetCode, toAmount, toAssetCode } = transaction;
-  const tokens = details.kind === "bill" ? details.tokens : [];
+  const tokens =
+    details.kind === "bill" && transaction.status === "completed"
+      ? details.tokens
+      : [];
   const fields: ReceiptField[] = [
     { label: "Status", text: describeStatus(transaction).label },
     ...tokens.map(({ label, value }) => ({ label, text: value })),

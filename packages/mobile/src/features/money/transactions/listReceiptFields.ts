@@ -1,15 +1,22 @@
-import type { AssetCode, TransactionSummary } from "@canji/api-client";
+import type {
+  AssetCode,
+  TransactionSummary,
+  WithdrawalDetails,
+} from "@canji/api-client";
 
 import { getNetworkName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
+import { formatFee, type TradeFee } from "@/utils/formatFee";
 
 import { CUSTOMER_REF_LABELS, formatCustomerRef } from "./billLabels";
 
 export type ReceiptField =
-  | { label: string; text: string; isCopyable?: boolean }
+  | { label: string; text: string; isCopyable?: boolean; hasAmounts?: boolean }
   | { label: string; amount: string; code: AssetCode };
+
+type FeeFormatter = (fee: TradeFee) => string;
 
 type TransactionKind = TransactionSummary["details"]["kind"];
 
@@ -23,9 +30,10 @@ const EXTERNAL_REF_LABELS: Partial<Record<TransactionKind, string>> = {
 /** The facts of a transaction, for its Result, its detail view and its shared receipt. */
 export function listReceiptFields(
   transaction: TransactionSummary,
+  formatTradeFee: FeeFormatter = formatChargedFee,
 ): ReceiptField[] {
   const fields: ReceiptField[] = [
-    ...listKindFields(transaction),
+    ...listKindFields(transaction, formatTradeFee),
     { label: "Date", text: formatDateTime(transaction.createdAt) },
     { label: "Reference", text: transaction.reference, isCopyable: true },
     ...listExternalFields(transaction),
@@ -43,38 +51,40 @@ function listExternalFields({
     : [];
 }
 
-function listKindFields({
-  details,
-  amount,
-  assetCode: code,
-  toAssetCode,
-  fee,
-  isCredit,
-}: TransactionSummary): ReceiptField[] {
+function listKindFields(
+  {
+    details,
+    amount,
+    assetCode: code,
+    toAssetCode,
+    fee,
+    isCredit,
+    status,
+  }: TransactionSummary,
+  formatTradeFee: FeeFormatter,
+): ReceiptField[] {
   switch (details.kind) {
     case "trade":
       return [
         { label: "You paid", amount, code },
-        {
-          label: "Rate",
-          text: formatRate(details.rate, code, toAssetCode ?? code),
-        },
-        {
-          label: `Fee (${formatPercent(details.feePct)})`,
-          amount: fee,
-          code: toAssetCode ?? code,
-        },
+        ...listTradeTerms(
+          details.rate,
+          {
+            fromAsset: code,
+            fromAmount: amount,
+            toAsset: toAssetCode ?? code,
+            feeAmount: fee,
+            feePct: details.feePct,
+          },
+          formatTradeFee,
+        ),
       ];
     case "withdrawal":
       return [
         { label: "Account number", text: details.accountNumber },
-        details.soldAmount && details.soldAssetCode
-          ? {
-              label: "Paid with",
-              amount: details.soldAmount,
-              code: details.soldAssetCode,
-            }
-          : { label: "Fee", amount: fee, code },
+        ...(listSaleFields(details, formatTradeFee) ?? [
+          { label: "Fee", amount: fee, code },
+        ]),
       ];
     case "funding":
       return [
@@ -101,7 +111,10 @@ function listKindFields({
           text: formatCustomerRef(details),
         },
         { label: "Plan", text: details.planName ?? "" },
-        { label: "Units", text: details.units ?? "" },
+        {
+          label: "Units",
+          text: status === "completed" ? (details.units ?? "") : "",
+        },
       ];
     case "remittance":
       return [
@@ -151,4 +164,50 @@ function listKindFields({
     default:
       return [];
   }
+}
+
+/** Returns null for a withdrawal that was paid from the Naira balance. */
+function listSaleFields(
+  { soldAmount, soldAssetCode, saleTerms }: WithdrawalDetails,
+  formatTradeFee: FeeFormatter,
+): ReceiptField[] | null {
+  if (!soldAmount || !soldAssetCode) {
+    return null;
+  }
+  const source = {
+    label: "Paid with",
+    amount: soldAmount,
+    code: soldAssetCode,
+  };
+  if (!saleTerms) {
+    return [source];
+  }
+  const fee: TradeFee = {
+    fromAsset: soldAssetCode,
+    fromAmount: soldAmount,
+    toAsset: "NGN",
+    feeAmount: saleTerms.feeNgn,
+    feePct: saleTerms.feePct,
+  };
+  return [source, ...listTradeTerms(saleTerms.rate, fee, formatTradeFee)];
+}
+
+function listTradeTerms(
+  rate: string,
+  fee: TradeFee,
+  formatTradeFee: FeeFormatter,
+): ReceiptField[] {
+  return [
+    { label: "Rate", text: formatRate(rate, fee.fromAsset, fee.toAsset) },
+    {
+      label: `Fee (${formatPercent(fee.feePct)})`,
+      text: formatTradeFee(fee),
+      hasAmounts: true,
+    },
+  ];
+}
+
+/** States only what was charged, for a reader who does not share the user's base currency. */
+function formatChargedFee(fee: TradeFee): string {
+  return formatFee(fee, { baseCurrency: "NGN", getPrice: () => null });
 }

@@ -16,6 +16,7 @@ const DEFAULT_LABELS: StepLabels = {
   completed: "Completed",
   failed: "The money didn’t arrive",
   reversed: "Returned to your wallet",
+  paid_after_reversal: "Paid late",
 };
 
 /** What has happened to a transaction, then, while it is pending, what is still to come. */

@@ -67,7 +67,7 @@ it("shows the interest given up before an early withdrawal", async () => {
   expect(await screen.findByText("−$29.58")).toBeOnTheScreen();
   await enterPin(customer.pin);
 
-  await screen.findByText("Investment paid out");
+  await screen.findByText("Withdrawn early");
   expect(await simulator.getAvailable(customer, "USD")).toBe("500.00");
 });
 

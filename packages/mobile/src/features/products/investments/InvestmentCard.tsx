@@ -1,10 +1,14 @@
-import type { InvestmentResponse } from "@canji/api-client";
+import type { InvestmentResponse, InvestmentStatus } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { HStack } from "@/components/Stack";
-import { StatusTag } from "@/components/StatusTag";
+import {
+  describeUnknownStatus,
+  StatusTag,
+  type StatusTagProps,
+} from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -14,6 +18,11 @@ import { formatDate } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
 
 import { TermProgress } from "./TermProgress";
+
+const CLOSED_STATUS_TAGS: Partial<Record<InvestmentStatus, StatusTagProps>> = {
+  matured: { label: "Paid out", tone: "success" },
+  withdrawn: { label: "Withdrawn early", tone: "neutral" },
+};
 
 export function InvestmentCard({
   investment,
@@ -45,11 +54,10 @@ export function InvestmentCard({
             <Text variant="caption" color="textMuted">
               {`${formatDate(startAt)} to ${formatDate(closedAt)}`}
             </Text>
-            {investment.status === "matured" ? (
-              <StatusTag label="Paid out" tone="success" />
-            ) : (
-              <StatusTag label="Withdrawn early" tone="neutral" />
-            )}
+            <StatusTag
+              {...(CLOSED_STATUS_TAGS[investment.status] ??
+                describeUnknownStatus(investment.status))}
+            />
           </HStack>
         )}
       </Card>

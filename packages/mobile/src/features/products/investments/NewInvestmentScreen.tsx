@@ -4,6 +4,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { useLoanEligibility } from "@/features/products/loans/useLoanQueries";
 import type { ScreenProps } from "@/routes";
 
 import { InvestmentForm } from "./InvestmentForm";
@@ -17,7 +18,23 @@ export function NewInvestmentScreen({
     refetchOnMountOrArgChange: true,
   });
   const plan = plans.data?.items.find(({ id }) => id === route.params.planId);
+  const loan = useLoanEligibility().data?.activeLoan;
 
+  if (loan?.status === "overdue") {
+    return (
+      <Screen title="New investment">
+        <EmptyState
+          symbol="lock"
+          title="Repay your loan first"
+          message="You can’t start an investment while your loan is overdue."
+          action={{
+            label: "See my loan",
+            onPress: () => navigation.navigate("Loan", { loanId: loan.id }),
+          }}
+        />
+      </Screen>
+    );
+  }
   if (plan) {
     return (
       <PortfolioGate title="New investment">

@@ -1,3 +1,4 @@
+import type { LoanTermResponse } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
@@ -5,18 +6,17 @@ import { DetailRow } from "@/components/DetailList";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNaira } from "@/utils/formatAmount";
-import { formatDate } from "@/utils/formatDate";
 import { formatCount } from "@/utils/formatText";
 
-import type { LoanCost } from "./loanApplication";
+import { formatDueDate, type LoanCost } from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
 export function ApplyButton({
   cost,
-  dueAt,
+  term,
 }: {
   cost: LoanCost;
-  dueAt: string;
+  term: LoanTermResponse;
 }) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -41,7 +41,10 @@ export function ApplyButton({
         }}
       >
         <LoanCostCard cost={cost} isOffer>
-          <DetailRow label="Due, if approved today" value={formatDate(dueAt)} />
+          <DetailRow
+            label="Due, if approved today"
+            value={formatDueDate(term)}
+          />
         </LoanCostCard>
       </ConfirmPaymentSheet>
     </>

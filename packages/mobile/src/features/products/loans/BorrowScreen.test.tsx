@@ -89,3 +89,28 @@ it("hides the debt on Home while balances are hidden", async () => {
 
   expect(await screen.findByText("•••• to repay")).toBeOnTheScreen();
 });
+
+it("states the ban for a late repayment before the application", async () => {
+  await openWallet({ kycTier: 1 });
+  await pressControl(/^Borrow/);
+  await typeAmount("5000");
+
+  await pressControl("Continue");
+
+  expect(screen.getByText(/can’t borrow for 90 days/)).toBeOnTheScreen();
+});
+
+it("returns to the offer after an application is cancelled", async () => {
+  const customer = await simulator.createCustomer({ kycTier: 1 });
+  await simulator.sendPayment(customer, "/v1/loans", {
+    principalNgn: "20000",
+    tenorDays: 30,
+  });
+  await renderApp(customer);
+  await pressControl(/^Your loan/);
+
+  await pressControl("Cancel application");
+  await pressControl("Yes, cancel it");
+
+  expect(await screen.findByText("Pay back in")).toBeOnTheScreen();
+});

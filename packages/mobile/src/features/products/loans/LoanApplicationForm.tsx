@@ -70,9 +70,7 @@ export function LoanApplicationForm({
       gap={isCompact ? "sm" : "lg"}
       onBack={isEditing ? undefined : () => setIsEditing(true)}
       headerAction={headerAction}
-      footer={
-        isEditing ? keypad : <ApplyButton cost={cost} dueAt={term.dueAt} />
-      }
+      footer={isEditing ? keypad : <ApplyButton cost={cost} term={term} />}
     >
       <PrincipalInput
         text={text}
@@ -88,7 +86,11 @@ export function LoanApplicationForm({
       {isEditing ? (
         <OfferPreview cost={cost} term={term} />
       ) : (
-        <OfferDetails cost={cost} term={term} />
+        <OfferDetails
+          cost={cost}
+          term={term}
+          ineligibilityDays={eligibility.ineligibilityDays}
+        />
       )}
     </Screen>
   );

@@ -24,6 +24,7 @@ const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
   applied: { label: "Being reviewed", tone: "warning" },
   approved: { label: "Approved", tone: "info" },
   rejected: { label: "Not approved", tone: "neutral" },
+  cancelled: { label: "Cancelled", tone: "neutral" },
   disbursed: { label: "Active", tone: "info" },
   overdue: { label: "Overdue", tone: "danger" },
   repaid: { label: "Repaid", tone: "success" },
@@ -31,7 +32,7 @@ const STATUS_TAGS: Record<LoanStatus, StatusTagProps> = {
 
 export function LoanCard({ loan }: { loan: LoanResponse }) {
   const navigation = useAppNavigation();
-  const { id, status, tenorDays, ratePct } = loan;
+  const { id, tenorDays, ratePct } = loan;
 
   return (
     <Touchable
@@ -53,13 +54,20 @@ export function LoanCard({ loan }: { loan: LoanResponse }) {
           <Text variant="caption" color="textMuted">
             {describePeriod(loan)}
           </Text>
-          <StatusTag
-            {...(STATUS_TAGS[status] ?? describeUnknownStatus(status))}
-          />
+          <StatusTag {...describeLoanStatus(loan)} />
         </HStack>
       </Card>
     </Touchable>
   );
+}
+
+function describeLoanStatus({
+  status,
+  isRepaidLate,
+}: LoanResponse): StatusTagProps {
+  return isRepaidLate
+    ? { label: "Repaid late", tone: "warning" }
+    : (STATUS_TAGS[status] ?? describeUnknownStatus(status));
 }
 
 function describePeriod({

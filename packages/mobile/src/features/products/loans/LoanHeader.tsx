@@ -35,19 +35,29 @@ export function LoanHeader({ loan }: { loan: LoanResponse }) {
           )}
         </>
       );
+    case "cancelled":
+      return (
+        <ResultHeader
+          symbol="returned"
+          heading="Application cancelled"
+          amount={loan.principalNgn}
+          code="NGN"
+          caption="No money moved, and you owe nothing."
+        />
+      );
     case "disbursed":
     case "overdue":
       return <OutstandingBalance loan={loan} />;
     case "repaid":
       return (
         <ResultHeader
-          symbol="success"
-          heading="Loan repaid"
+          symbol={loan.isRepaidLate ? "pending" : "success"}
+          heading={loan.isRepaidLate ? "Loan repaid late" : "Loan repaid"}
           amount={loan.totalNgn}
           code="NGN"
           caption={
-            loan.isRepaidLate
-              ? "Paid in full, after the due date."
+            loan.isRepaidLate && loan.dueAt
+              ? `Paid in full. It was due on ${formatDate(loan.dueAt)}.`
               : "Paid in full and on time. Thank you."
           }
         />
@@ -80,7 +90,7 @@ function OutstandingBalance({ loan }: { loan: LoanResponse }) {
         <Banner
           tone="danger"
           title="This loan is overdue."
-          message="Naira you add goes to it first until it’s repaid. There’s no late fee."
+          message="Bank and USSD deposits go to it until it’s repaid. There’s no late fee."
           action={{
             label: "Fund wallet",
             onPress: () => navigation.navigate("Fund"),

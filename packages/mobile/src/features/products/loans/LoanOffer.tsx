@@ -6,9 +6,8 @@ import { Text } from "@/components/Text";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { isPositive } from "@/utils/decimal";
 import { formatNaira, formatPercent } from "@/utils/formatAmount";
-import { formatDate } from "@/utils/formatDate";
 
-import type { LoanCost } from "./loanApplication";
+import { formatDueDate, type LoanCost } from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
 type OfferProps = { cost: LoanCost; term: LoanTermResponse };
@@ -21,7 +20,7 @@ export function OfferPreview({ cost, term }: OfferProps) {
     return hasPrincipal ? (
       <DetailList>
         <AmountRow
-          label={`You pay back by ${formatDate(term.dueAt)}`}
+          label={`You pay back by ${formatDueDate(term)}`}
           amount={cost.totalNgn}
           code="NGN"
           variant="bodyStrong"
@@ -42,15 +41,16 @@ export function OfferPreview({ cost, term }: OfferProps) {
         label="As a yearly rate"
         value={formatPercent(term.yearlyRatePct)}
       />
-      <DetailRow
-        label="Due, if approved today"
-        value={formatDate(term.dueAt)}
-      />
+      <DetailRow label="Due, if approved today" value={formatDueDate(term)} />
     </DetailList>
   );
 }
 
-export function OfferDetails({ cost, term }: OfferProps) {
+export function OfferDetails({
+  cost,
+  term,
+  ineligibilityDays,
+}: OfferProps & { ineligibilityDays: number }) {
   return (
     <>
       <LoanCostCard cost={cost} isOffer />
@@ -64,13 +64,12 @@ export function OfferDetails({ cost, term }: OfferProps) {
           {
             label: `${formatNaira(cost.totalNgn)} due`,
             state: "upcoming",
-            time: formatDate(term.dueAt),
+            time: formatDueDate(term),
           },
         ]}
       />
       <Text variant="caption" color="textMuted">
-        The days count from approval. Pay early or in parts at no extra cost. If
-        you’re late, money you add goes to the loan first.
+        {`The days count from approval, and the last one ends at midnight in Lagos. Pay early or in parts at no extra cost. If you’re late, bank and USSD deposits go to the loan first, and you can’t borrow for ${ineligibilityDays} days after you repay.`}
       </Text>
     </>
   );

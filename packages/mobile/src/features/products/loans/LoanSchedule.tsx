@@ -9,6 +9,7 @@ const REPAYMENT_STATES = {
   applied: "upcoming",
   approved: "upcoming",
   rejected: "upcoming",
+  cancelled: "upcoming",
   disbursed: "current",
   overdue: "failed",
   repaid: "done",
@@ -30,7 +31,7 @@ export function LoanSchedule({ loan }: { loan: LoanResponse }) {
         createAmountStep(
           disbursedAt && !closedAt ? loan.outstanding : loan.totalNgn,
           {
-            label: status === "repaid" || status === "overdue" ? status : "due",
+            label: getRepaymentLabel(loan),
             state: REPAYMENT_STATES[status] ?? "upcoming",
             time: endTime
               ? formatDate(endTime)
@@ -40,6 +41,13 @@ export function LoanSchedule({ loan }: { loan: LoanResponse }) {
       ]}
     />
   );
+}
+
+function getRepaymentLabel({ status, isRepaidLate }: LoanResponse): string {
+  if (isRepaidLate) {
+    return "repaid late";
+  }
+  return status === "repaid" || status === "overdue" ? status : "due";
 }
 
 /** Prefixes `amount` to the label of `step`. */

@@ -11,6 +11,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatDate } from "@/utils/formatDate";
 
+import { CancelApplicationButton } from "./CancelApplicationButton";
 import { LoanCostCard } from "./LoanCostCard";
 import { LoanHeader } from "./LoanHeader";
 import { isRepayable } from "./loanRepayment";
@@ -45,7 +46,7 @@ function LoanDetails({ loan }: { loan: LoanResponse }) {
     <DetailRow label="Reference" value={reference} copyText={reference} />
   );
 
-  return status === "rejected" ? (
+  return status === "rejected" || status === "cancelled" ? (
     <DetailList>
       <DetailRow label="Applied on" value={formatDate(createdAt)} />
       {referenceRow}
@@ -73,10 +74,13 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
     case "applied":
     case "approved":
       return (
-        <Button
-          label="Back to Home"
-          onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-        />
+        <>
+          <CancelApplicationButton loanId={loan.id} />
+          <Button
+            label="Back to Home"
+            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
+          />
+        </>
       );
     case "disbursed":
     case "overdue":
@@ -99,6 +103,7 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
           <Button label="Apply again" fillsRow onPress={openOffer} />
         </HStack>
       );
+    case "cancelled":
     case "repaid":
       return <Button label="See what you can borrow" onPress={openOffer} />;
     default:

@@ -12,7 +12,7 @@ export function OverdueLoanBanner() {
     <Banner
       tone="danger"
       title="Your loan is overdue."
-      message="Naira you add goes to it first."
+      message="Bank and USSD deposits go to it first."
       action={{
         label: "See my loan",
         onPress: () => navigation.navigate("Borrow"),

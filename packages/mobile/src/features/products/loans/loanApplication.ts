@@ -2,15 +2,17 @@ import type {
   LoanEligibilityResponse,
   LoanTermResponse,
 } from "@canji/api-client";
+import { parseISO } from "date-fns/parseISO";
 
 import type { AmountShortcut } from "@/components/AmountShortcuts";
 import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, parseKeypadText, truncateDecimal } from "@/utils/decimal";
 import { formatInputText, formatNaira } from "@/utils/formatAmount";
+import { formatDate } from "@/utils/formatDate";
 
 /** The fields that an application shares with a `LoanResponse`. */
-export type LoanCost = Omit<LoanTermResponse, "dueAt"> & {
+export type LoanCost = Omit<LoanTermResponse, "dueAt" | "dueDate"> & {
   principalNgn: string;
   interestNgn: string;
   totalNgn: string;
@@ -70,4 +72,9 @@ export function listPrincipalShortcuts({
   return [minimumNgn, Decimal(limitNgn).div(2), limitNgn]
     .map((amount) => formatInputText(amount, "NGN"))
     .map((text) => ({ label: formatNaira(text), text }));
+}
+
+/** Returns the Lagos date. East of Lagos, the local date of `dueAt` is a day later. */
+export function formatDueDate({ dueDate }: LoanTermResponse): string {
+  return formatDate(parseISO(dueDate));
 }

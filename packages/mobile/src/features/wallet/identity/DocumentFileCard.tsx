@@ -4,6 +4,7 @@ import { IconBadge } from "@/components/Badge";
 import { ErrorBanner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { SaveToFilesBanner } from "@/components/SaveToFilesBanner";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { DocumentUpload } from "@/hooks/useDocumentUpload";
@@ -50,7 +51,7 @@ export function DocumentFileCard({
           <IconBadge icon="plus" tone={isOnline ? "accent" : "neutral"} />
         }
         title="Choose a file"
-        subtitle="A photo or scan: JPEG, PNG or PDF"
+        subtitle="A photo, a scan or a PDF"
         subtitleLineCount={2}
       />
     );
@@ -62,6 +63,7 @@ export function DocumentFileCard({
         {renderRow()}
       </Card>
       <ErrorBanner error={error} />
+      {!upload && <SaveToFilesBanner />}
     </>
   );
 }

@@ -61,3 +61,27 @@ it("opens the transaction of the push that launched the app", async () => {
 
   expect(await screen.findByText("Wallet funded")).toBeOnTheScreen();
 });
+
+it("asks for pushes without amounts once balances are hidden", async () => {
+  const { services } = await openWallet(
+    { balances: { NGN: "5000" } },
+    {
+      pushNotifications: {
+        ...simulatedPushNotifications,
+        getPermission: async () => "granted",
+      },
+    },
+  );
+  const sendRequest = jest.spyOn(services.httpClient, "request");
+
+  await pressControl(/Hide balances/);
+
+  await waitFor(() =>
+    expect(sendRequest).toHaveBeenCalledWith(
+      expect.objectContaining({
+        url: "/v1/push-device",
+        data: expect.objectContaining({ hidesAmounts: true }),
+      }),
+    ),
+  );
+});

@@ -47,6 +47,9 @@ function useDeviceRegistration() {
   const isForeground = useIsForeground();
   const permission = useAppSelector((state) => state.push.permission);
   const canRegister = useIsOnline() && isForeground && permission === "granted";
+  const hidesAmounts = useAppSelector(
+    (state) => state.preferences.areBalancesHidden,
+  );
 
   useEffect(() => {
     if (isForeground) {
@@ -61,10 +64,12 @@ function useDeviceRegistration() {
       void pushNotifications
         .getDevice()
         .then(
-          (device) => device && registerDevice({ pushDeviceRequest: device }),
+          (device) =>
+            device &&
+            registerDevice({ pushDeviceRequest: { ...device, hidesAmounts } }),
         );
     }
-  }, [canRegister, pushNotifications, registerDevice]);
+  }, [canRegister, hidesAmounts, pushNotifications, registerDevice]);
 }
 
 function usePushTaps() {

@@ -14,6 +14,7 @@ import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
+import { SaveToFilesBanner } from "@/components/SaveToFilesBanner";
 import { Screen } from "@/components/Screen";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
 import {
@@ -103,6 +104,7 @@ export function NewTicketScreen({
         style={styles.message}
       />
       <AttachmentPicker {...attachment} />
+      {!attachment.upload && <SaveToFilesBanner />}
       <DiscardChangesSheet hasChanges={hasInput && !ticket} />
     </Screen>
   );

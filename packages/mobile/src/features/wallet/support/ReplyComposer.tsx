@@ -14,6 +14,7 @@ import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
 import { IconButton } from "@/components/IconButton";
+import { SaveToFilesBanner } from "@/components/SaveToFilesBanner";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useDocumentUpload } from "@/hooks/useDocumentUpload";
@@ -91,6 +92,7 @@ export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
     <>
       <OfflineBanner message="You can reply when you reconnect." />
       <ErrorBanner error={attachment.error ?? error} />
+      {attachment.wasCancelled && <SaveToFilesBanner />}
       {attachment.upload && (
         <Attachment
           upload={attachment.upload}

@@ -37,7 +37,7 @@
 {% if ticket.status != "closed" %}
 {% call forms.decision_form(ticket.id) %}
 <input type="hidden" name="message_count" value="{{ ticket.message_count }}" />
-{{ forms.text_field("reply", "Reply to the customer", MAX_MESSAGE_LENGTH) }}
+{{ forms.text_field("reply", "Reply by e-mail (the account is deleted)" if selected.customer.deleted_at and selected.customer.email_verified else "Reply to the customer", MAX_MESSAGE_LENGTH) }}
 {{ forms.action_buttons(answer_ticket="Send reply") }}
 {% endcall %}
 <details {{ "open" if context.form.get("action") == "close_ticket" }}>
