@@ -1,5 +1,6 @@
 import { expect, test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
+import { setPause } from "../support/pauses";
 
 test.use(DEDICATED_SERVER);
 
@@ -40,7 +41,7 @@ test("console rails and a shortfall", async ({ simulator, staff }) => {
   await expect(staff.page.getByLabel("Note for the audit log")).toBeEmpty();
   await staff.captureScreen("rail-paused");
 
-  await simulator.sendRequest("PUT", "/dev/pauses/LTC", { paused: true });
+  await setPause(simulator, "LTC");
   await staff.openSection("Assets and rails");
   await staff.openLink("Litecoin");
   await staff.captureScreen("asset-shortfall");

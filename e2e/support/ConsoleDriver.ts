@@ -91,6 +91,14 @@ export class ConsoleDriver {
     });
   }
 
+  /** Signs in as another admin and approves the oldest request about the customer. */
+  async approveRequest(customerPhone: string) {
+    await this.signIn();
+    await this.openSection("Approvals");
+    await this.submitSearch(customerPhone);
+    await this.submitDecision("Approve", "Checked.");
+  }
+
   async captureScreen(name: string, viewport = DESKTOP_VIEWPORT) {
     await this.page.waitForLoadState();
     await this.page.mouse.move(0, 0);

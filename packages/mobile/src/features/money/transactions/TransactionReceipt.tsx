@@ -6,6 +6,8 @@ import { AmountRow, DetailList, DetailRow } from "@/components/DetailList";
 import { ResultHeader } from "@/components/ResultHeader";
 import { StatusTimeline } from "@/components/StatusTimeline";
 import { SaveAddressLink } from "@/features/money/addressBook/SaveAddressLink";
+import { getPauseScope } from "@/features/money/pauses/describePause";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { useFeeFormatter } from "@/hooks/useFeeFormatter";
 import { useProfile } from "@/hooks/useProfile";
 
@@ -25,8 +27,10 @@ export function TransactionReceipt({
   transaction: TransactionResponse;
 }) {
   const isFrozen = useProfile().status === "frozen";
+  const isPaused = usePauseMessage(getPauseScope(transaction)) !== undefined;
   const { symbol, heading, explanation } = describeOutcome(transaction, {
     isFrozen,
+    isPaused,
   });
   const steps = listTimelineSteps(transaction);
   const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;

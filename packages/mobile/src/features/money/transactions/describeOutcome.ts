@@ -24,7 +24,7 @@ type Outcome = {
 
 export function describeOutcome(
   transaction: TransactionResponse,
-  { isFrozen }: { isFrozen: boolean },
+  { isFrozen, isPaused = false }: { isFrozen: boolean; isPaused?: boolean },
 ): Outcome {
   const { status, latestStep, isCredit } = transaction;
   const isQueued =
@@ -37,6 +37,14 @@ export function describeOutcome(
       heading: "Paused",
       explanation:
         "Your account is frozen, so we haven’t sent this. The money is set aside until support unfreezes it.",
+    };
+  }
+  if (isPaused && isQueued) {
+    return {
+      symbol: "pending",
+      heading: "Waiting to be sent",
+      explanation:
+        "Payments like this are paused for now. The money is set aside, and we’ll send it as soon as they resume.",
     };
   }
   if (transaction.latePayment) {

@@ -12,9 +12,13 @@ import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
-import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import {
+  usePaymentBlocker,
+  type PaymentRequirements,
+} from "@/features/money/payments/usePaymentBlocker";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { isPositive } from "@/utils/decimal";
 import { formatCount, joinParts } from "@/utils/formatText";
@@ -34,10 +38,13 @@ type InvestmentFormProps = {
 };
 
 export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
-  const blocker = usePaymentBlocker();
   const isCompact = useIsCompactHeight();
   const form = useInvestmentForm(plan, portfolio);
   const { entry } = form;
+  const requirements = {
+    unavailableMessage: usePauseMessage({ assetCode: entry.assetCode }),
+  };
+  const blocker = usePaymentBlocker(requirements);
 
   return (
     <Screen
@@ -76,7 +83,7 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
       ) : (
         <PayoutPreview form={form} />
       )}
-      <ConfirmInvestmentSheet form={form} />
+      <ConfirmInvestmentSheet form={form} requirements={requirements} />
     </Screen>
   );
 }
@@ -98,13 +105,20 @@ function PayoutPreview({ form }: { form: InvestmentFormState }) {
   );
 }
 
-function ConfirmInvestmentSheet({ form }: { form: InvestmentFormState }) {
+function ConfirmInvestmentSheet({
+  form,
+  requirements,
+}: {
+  form: InvestmentFormState;
+  requirements: PaymentRequirements;
+}) {
   const { order, isOpen } = form.review;
   return (
     <ConfirmPaymentSheet
       title="Confirm investment"
       isOpen={isOpen}
       payment={buildInvestmentPayment(order)}
+      requirements={requirements}
       onClose={form.closeReview}
       onError={form.handleError}
     >

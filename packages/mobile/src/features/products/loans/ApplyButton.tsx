@@ -14,9 +14,11 @@ import { LoanCostCard } from "./LoanCostCard";
 export function ApplyButton({
   cost,
   term,
+  pauseMessage,
 }: {
   cost: LoanCost;
   term: LoanTermResponse;
+  pauseMessage: string | undefined;
 }) {
   const isOnline = useIsOnline();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -26,13 +28,14 @@ export function ApplyButton({
     <>
       <Button
         label={`Apply for ${formatNaira(principalNgn)}`}
-        disabled={!isOnline}
+        disabled={!isOnline || pauseMessage !== undefined}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmPaymentSheet
         title={`Borrow for ${formatCount(tenorDays, "day")}`}
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
+        requirements={{ unavailableMessage: pauseMessage }}
         payment={{
           path: "/v1/loans",
           body: { principalNgn, tenorDays },

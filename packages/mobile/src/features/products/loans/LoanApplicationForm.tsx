@@ -5,11 +5,12 @@ import { AmountCaption } from "@/components/AmountCaption";
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { AmountShortcuts } from "@/components/AmountShortcuts";
-import { OfflineBanner } from "@/components/Banner";
+import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive, parseKeypadText } from "@/utils/decimal";
@@ -42,6 +43,7 @@ export function LoanApplicationForm({
   const term = getTerm(terms, tenorDays);
   const cost = calculateLoanCost(text, term);
   const error = validatePrincipal(text, eligibility);
+  const pauseMessage = usePauseMessage({ rail: "loans" });
 
   const keypad = (
     <>
@@ -59,7 +61,9 @@ export function LoanApplicationForm({
       />
       <Button
         label="Continue"
-        disabled={!isPositive(text) || error !== undefined}
+        disabled={
+          !isPositive(text) || error !== undefined || pauseMessage !== undefined
+        }
         onPress={() => setIsEditing(false)}
       />
     </>
@@ -70,7 +74,13 @@ export function LoanApplicationForm({
       gap={isCompact ? "sm" : "lg"}
       onBack={isEditing ? undefined : () => setIsEditing(true)}
       headerAction={headerAction}
-      footer={isEditing ? keypad : <ApplyButton cost={cost} term={term} />}
+      footer={
+        isEditing ? (
+          keypad
+        ) : (
+          <ApplyButton cost={cost} term={term} pauseMessage={pauseMessage} />
+        )
+      }
     >
       <PrincipalInput
         text={text}
@@ -82,6 +92,9 @@ export function LoanApplicationForm({
         }}
       />
       <OfflineBanner message="You can apply when you reconnect." />
+      {pauseMessage !== undefined && (
+        <Banner tone="warning" message={pauseMessage} />
+      )}
       <TenorPicker terms={terms} value={tenorDays} onChange={setTenorDays} />
       {isEditing ? (
         <OfferPreview cost={cost} term={term} />

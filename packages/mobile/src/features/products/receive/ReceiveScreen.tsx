@@ -11,6 +11,7 @@ import { AssetSheet } from "@/components/AssetSheet";
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
+import { EmptyState } from "@/components/EmptyState";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
@@ -18,13 +19,16 @@ import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import {
   formatNetwork,
+  getNetwork,
   listCoinBalances,
 } from "@/features/money/addresses/coins";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { useCopyText } from "@/hooks/useCopyText";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import { useServices } from "@/hooks/useServices";
 import type { ScreenProps } from "@/routes";
+import { describeError } from "@/utils/describeError";
 
 import {
   DepositAddressCard,
@@ -58,6 +62,10 @@ function ReceiveContent({
   const coin = getBalance(portfolio, assetCode);
   // `data` would show the previous coin's address while this one's loads.
   const { currentData, ...query } = useGetDepositAddressQuery({ assetCode });
+  const networkPauseMessage = usePauseMessage({ rail: getNetwork(coin) });
+  const pauseMessage = coin.enabled
+    ? networkPauseMessage
+    : describeError({ code: "asset_disabled", details: { assetCode } });
   const coinChip = (
     <Chip
       label={isCompact ? `Receive ${coin.asset.name}` : coin.asset.name}
@@ -72,17 +80,30 @@ function ReceiveContent({
     <Screen
       // On a short phone, a row for the chip would push the network warning out of view.
       title={isCompact ? coinChip : "Receive"}
-      footer={currentData && <AddressActions address={currentData.address} />}
+      footer={
+        pauseMessage === undefined &&
+        currentData && <AddressActions address={currentData.address} />
+      }
     >
       {!isCompact && <HStack justify="center">{coinChip}</HStack>}
       <PendingDeposits assetCode={assetCode} />
-      <QueryView
-        query={{ ...query, data: currentData }}
-        subject="your address"
-        skeleton={<DepositAddressSkeleton />}
-      >
-        {({ address }) => <DepositInstructions coin={coin} address={address} />}
-      </QueryView>
+      {pauseMessage !== undefined ? (
+        <EmptyState
+          symbol="pending"
+          title="Receiving is paused"
+          message={pauseMessage}
+        />
+      ) : (
+        <QueryView
+          query={{ ...query, data: currentData }}
+          subject="your address"
+          skeleton={<DepositAddressSkeleton />}
+        >
+          {({ address }) => (
+            <DepositInstructions coin={coin} address={address} />
+          )}
+        </QueryView>
+      )}
       <AssetSheet
         title="Coin to receive"
         isOpen={isPickerOpen}

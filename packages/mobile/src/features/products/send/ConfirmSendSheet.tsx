@@ -11,6 +11,7 @@ import { LookalikeBanner } from "@/features/money/addresses/LookalikeBanner";
 import type { AmountEntry } from "@/features/money/amounts/useAmountEntry";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { ReviewCard } from "@/features/money/payments/ReviewCard";
+import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 import { shortenIdentifier } from "@/utils/formatText";
@@ -18,6 +19,7 @@ import { shortenIdentifier } from "@/utils/formatText";
 type ConfirmSendSheetProps = Omit<SheetProps, "title"> & {
   entry: AmountEntry;
   destination: ParsedAddressResponse;
+  requirements: PaymentRequirements;
 };
 
 export function ConfirmSendSheet({
@@ -46,7 +48,6 @@ export function ConfirmSendSheet({
       title="Confirm send"
       titleAccessory={<StatusTag label="Can’t be undone" tone="warning" />}
       payment={payment}
-      requirements={{ assetCodes: [assetCode] }}
     >
       <ReviewCard entry={entry}>
         <VStack>

@@ -8,8 +8,10 @@ import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { AddressBookPicker } from "@/features/money/addressBook/AddressBookPicker";
 import { AddressField } from "@/features/money/addresses/AddressField";
+import { getNetwork } from "@/features/money/addresses/coins";
 import { NetworkField } from "@/features/money/addresses/NetworkField";
 import { AmountField } from "@/features/money/amounts/AmountField";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -23,7 +25,11 @@ export function SendCoinForm(options: SendFormOptions) {
   const [isReviewing, setIsReviewing] = useState(false);
   const { coin, entry, addressCheck } = form;
   const { assetCode } = coin;
-  const blocker = usePaymentBlocker({ assetCodes: [assetCode] });
+  const requirements = {
+    assetCodes: [assetCode],
+    unavailableMessage: usePauseMessage({ rail: getNetwork(coin) }),
+  };
+  const blocker = usePaymentBlocker(requirements);
 
   return (
     <Screen
@@ -79,6 +85,7 @@ export function SendCoinForm(options: SendFormOptions) {
           isOpen={isReviewing}
           entry={entry}
           destination={addressCheck.result}
+          requirements={requirements}
           onClose={() => setIsReviewing(false)}
         />
       )}
