@@ -24,8 +24,11 @@ from canji.money.ledger.holdings import (
 )
 from canji.money.ledger.models import AccountKey
 from canji.money.ledger.totals import load_totals, lock_checkpoint
+from canji.money.operations.models import DispatchState, Operation
+from canji.money.transactions.models import Transaction
 from dev.environment import DevEnvironment
 from dev.fakes.balance import FakeBalance
+from dev.fakes.rail import DEBITED_STATUSES, RailName
 from dev.fakes.state_store import Collection
 
 PROVIDER_HOLDINGS = list_provider_holdings(Network)
@@ -100,6 +103,7 @@ def open_treasury(environment: DevEnvironment) -> None:
         if holding in new_holdings or not opened_books.find_value(str(holding)):
             balance = get_fake_balance(environment, holding)
             balance.add_amount(expectation.minimum - balance.get_amount())
+            _adopt_submitted_payments(environment, holding)
             opened_books.set_value(str(holding), True)
     dependencies.job_queue.enqueue_job(JobName.RECONCILE_HOLDINGS)
 
@@ -115,6 +119,28 @@ def set_inventory(environment: DevEnvironment, asset_code: AssetCode, amount: De
             record_movement(uow, _build_capital_movement(holding, holding_change))
     for holding in changes.keys() & PROVIDER_HOLDINGS:
         get_fake_balance(environment, holding).add_amount(changes[holding])
+
+
+def _adopt_submitted_payments(environment: DevEnvironment, holding: AccountKey) -> None:
+    """Let the fake debit the payments that were submitted before it kept books."""
+    query = select(Transaction, Operation).join(Operation)
+    with environment.dependencies.begin_read() as uow:
+        rows = uow.session.exec(query.where(Operation.state == DispatchState.SUBMITTED)).all()
+    for payment, operation in rows:
+        if (payment.platform_account, payment.asset_code, payment.network) != holding:
+            continue
+        if payment.network:
+            environment.chain_gateway.sign_send(
+                reference=payment.reference,
+                asset_code=payment.asset_code,
+                address=payment.counterparty or "",
+                amount=payment.amount,
+            )
+        elif not any(
+            item.reference == payment.reference and item.status in DEBITED_STATUSES
+            for item in environment.rails[RailName(operation.rail)].list_operations()
+        ):
+            get_fake_balance(environment, holding).add_amount(payment.amount)
 
 
 def _distribute_change(

@@ -1,7 +1,18 @@
 from datetime import timedelta
+from decimal import Decimal
 
 from canji.back_office.treasury.comparison import compare_holdings
 from canji.back_office.treasury.jobs import reconcile_holdings
+from canji.back_office.treasury.models import MovementKind, TreasuryMovement
+from canji.back_office.treasury.movements import record_movement
+from canji.money.assets.service import load_shortfall_times
+from canji.money.ledger.models import AccountKey
+
+BANK = "bank_settlement:NGN"
+BILLER = "biller_settlement:NGN"
+PAYPAL = "paypal_settlement:USD"
+BITCOIN_NODE = "chain_settlement:BTC:bitcoin"
+LITECOIN_NODE = "chain_settlement:LTC:litecoin"
 
 
 def set_inventory(client, **amounts):
@@ -28,3 +39,20 @@ def take_readings(environment, reading_count):
     for _ in range(reading_count):
         environment.clock.advance_time(timedelta(minutes=5))
         reconcile_holdings(environment.dependencies)
+
+
+def open_holdings(environment, *holding_keys, amount="0"):
+    with environment.dependencies.begin_write() as uow:
+        for key in holding_keys:
+            movement = TreasuryMovement(
+                kind=MovementKind.OPENING_BALANCE,
+                destination=AccountKey.parse_text(key),
+                destination_amount=Decimal(amount),
+                note="Checked",
+            )
+            record_movement(uow, movement)
+
+
+def list_paused_assets(environment):
+    with environment.dependencies.begin_read() as uow:
+        return list(load_shortfall_times(uow))

@@ -79,6 +79,7 @@
       {% include "chains.html" %}
       {% include "remittances.html" %}
       {% include "loans.html" %}
+      {% include "treasury.html" %}
       {% include "push.html" %}
     </main>
     <script type="module">{% include "simulator.js" %}</script>

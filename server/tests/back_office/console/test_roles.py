@@ -44,13 +44,14 @@ EXPECTED_ACTION_ROLES = [
     ("/suspense", "forfeit_suspense", "finance"),
     ("/tickets", "answer_ticket", "support compliance"),
     ("/tickets", "close_ticket", "support compliance"),
+    ("/treasury/movements", "record_movement", "finance"),
 ]
 # A review takes the roles of the reviewed action.
 APPROVAL_ACTIONS = {"request_approval", "grant_approval", "decline_approval"}
 COMMAND_ACTIONS = {"create_staff", "reset_staff"}
 
 EXPECTED_CLOSED_SECTIONS = {
-    "support": {"audit-log", "documents", "reconciliation", "staff"},
+    "support": {"audit-log", "documents", "reconciliation", "staff", "treasury"},
     "compliance": {"staff"},
     "finance": {"audit-log", "documents", "staff"},
     "admin": set(),

@@ -27,6 +27,7 @@ class AuditAction(StrEnum):
     WRITE_OFF_SUSPENSE = auto()
     REFUND_SUSPENSE = auto()
     FORFEIT_SUSPENSE = auto()
+    RECORD_MOVEMENT = auto()
     FREEZE_CUSTOMER = auto()
     UNFREEZE_CUSTOMER = auto()
     DETACH_EMAIL = auto()

@@ -26,6 +26,8 @@ from canji.back_office.console.pages import (
     suspense,
     tickets,
     transactions,
+    treasury,
+    treasury_movements,
     uploads,
 )
 from canji.back_office.staff.roles import require_access
@@ -48,6 +50,8 @@ SECTION_ROUTERS = (
     staff.router,
     suspense.router,
     tickets.router,
+    treasury.router,
+    treasury_movements.router,
     transactions.router,
 )
 
@@ -63,6 +67,7 @@ ACTIONS: tuple[AnyAction, ...] = (
     *staff.ACTIONS,
     *suspense.ACTIONS,
     *tickets.ACTIONS,
+    *treasury_movements.ACTIONS,
 )
 
 SECURITY_HEADERS = {

@@ -1,7 +1,7 @@
 """Template filters. Times are shown in Africa/Lagos."""
 
 from datetime import date, datetime, timedelta
-from decimal import Decimal
+from decimal import ROUND_DOWN, Decimal
 
 import phonenumbers
 
@@ -36,6 +36,16 @@ def format_duration(duration: timedelta) -> str:
     if duration < timedelta(days=2):
         return f"{duration // timedelta(hours=1)} h"
     return f"{duration.days} days"
+
+
+def format_abbreviated_naira(amount: Decimal) -> str:
+    """Return "₦477.1m" or "₦3.42bn", rounded toward zero. Below a million, drop only the kobo."""
+    sign, magnitude = "−" if amount <= -1 else "", abs(amount)
+    for unit, suffix in ((10**9, "bn"), (10**6, "m")):
+        if magnitude >= unit:
+            step = Decimal("0.01" if magnitude < 100 * unit else "0.1")
+            return f"{sign}₦{(magnitude / unit).quantize(step, ROUND_DOWN).normalize():,f}{suffix}"
+    return f"{sign}₦{int(magnitude):,}"
 
 
 def format_paypal_amount(amount: Decimal, currency: str) -> str:

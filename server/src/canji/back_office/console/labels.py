@@ -6,7 +6,9 @@ from pydantic_core import ErrorDetails
 
 from canji.back_office.audit.models import AuditAction
 from canji.back_office.console.formatting import format_duration
+from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
+from canji.core.money import format_amount
 
 # A value that is not listed is shown with spaces for its underscores.
 LABELS: dict[str, str] = {
@@ -27,6 +29,7 @@ LABELS: dict[str, str] = {
     AuditAction.WRITE_OFF_SUSPENSE: "Wrote off",
     AuditAction.REFUND_SUSPENSE: "Recorded refund",
     AuditAction.FORFEIT_SUSPENSE: "Kept as unclaimed",
+    AuditAction.RECORD_MOVEMENT: "Recorded movement",
     AuditAction.FREEZE_CUSTOMER: "Froze account",
     AuditAction.UNFREEZE_CUSTOMER: "Unfroze account",
     AuditAction.DETACH_EMAIL: "Detached e-mail",
@@ -156,6 +159,9 @@ def describe_error(error: ApiError) -> str:
     if error.code is ErrorCode.RATE_LIMITED:
         delay = timedelta(seconds=error.details["retry_after_seconds"])
         return f"Too many attempts. Try again in about {format_duration(delay)}."
+    if error.code is ErrorCode.LIQUIDITY_UNAVAILABLE:
+        inventory = format_amount(error.details["limit"], AssetCode(error.details["asset_code"]))
+        return f"Canji has only {inventory} beyond what it owes customers. No money moved."
     if message := MESSAGE_BY_ERROR_REASON.get(error.details.get("reason", "")):
         return message
     return MESSAGE_BY_ERROR_CODE.get(error.code, error.message)

@@ -29,6 +29,7 @@ SECTIONS_BY_GROUP = {
         Section("suspense", "Suspense", "inbox", ALL_ROLES),
     ),
     "Money": (
+        Section("treasury", "Treasury", "pie-chart", FINANCE_AND_COMPLIANCE),
         Section("reconciliation", "Reconciliation", "book", FINANCE_AND_COMPLIANCE),
         Section("transactions", "Transactions", "swap", ALL_ROLES),
         Section("assets", "Assets and rails", "toggle-right", ALL_ROLES),

@@ -6,6 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from canji.back_office.approvals.service import LARGE_PAYOUT_NGN
 from canji.back_office.console.authentication import CONSOLE_PATH
 from canji.back_office.console.formatting import (
+    format_abbreviated_naira,
     format_date,
     format_day,
     format_duration,
@@ -16,6 +17,11 @@ from canji.back_office.console.formatting import (
 from canji.back_office.console.labels import describe_error, format_identifier, get_label, get_tone
 from canji.back_office.console.navigation import SECTIONS, SECTIONS_BY_GROUP
 from canji.back_office.console.queues import MAX_EXACT_COUNT
+from canji.back_office.treasury.holding_names import (
+    describe_difference,
+    get_provider_label,
+    get_provider_name,
+)
 from canji.core.assets import ASSETS
 from canji.core.money import format_exact_amount
 from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH
@@ -29,14 +35,19 @@ environment = Environment(
 )
 environment.filters.update(
     amount=format_exact_amount,
+    abbreviated_naira=format_abbreviated_naira,
+    amount=format_amount,
     date=format_date,
     day=format_day,
+    difference_text=describe_difference,
     duration=format_duration,
     error_text=describe_error,
     identifier=format_identifier,
     label=get_label,
     paypal_amount=format_paypal_amount,
     phone=format_phone,
+    provider_label=get_provider_label,
+    provider_name=get_provider_name,
     timestamp=format_timestamp,
     tone=get_tone,
 )

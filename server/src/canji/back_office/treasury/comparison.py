@@ -40,7 +40,8 @@ class Comparison:
         amount, expectation = self.balance.amount, self.expectation
         if self.is_above_maximum:
             return amount - expectation.maximum
-        return min(amount + expectation.awaited_amount - expectation.minimum, ZERO)
+        shortfall = expectation.minimum - expectation.awaited_amount - amount
+        return -shortfall if shortfall > expectation.max_unposted_fees else ZERO
 
 
 def compare_holdings(dependencies: Dependencies) -> dict[AccountKey, Comparison]:

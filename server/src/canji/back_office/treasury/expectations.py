@@ -29,6 +29,21 @@ from canji.products.remittances.models import RemittanceStatus, RemittanceTransf
 
 HOLDING_BY_RAIL = {Rail.PAYOUTS: BANK_HOLDING, Rail.BILLS: BILLER_HOLDING}
 UNCREDITED_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
+# A provider can take its fee when it accepts a payment, but it is posted with the final result.
+MAX_PAYMENT_FEE_NGN = Decimal(150)
+
+SUBMITTED_PAYMENTS_QUERY = (
+    select(col(Operation.rail), col(Transaction.amount))
+    .select_from(Operation)
+    .join(Transaction)
+    .where(Operation.state == DispatchState.SUBMITTED)
+)
+# A deposit has an external_ref once the bank has announced it.
+ANNOUNCED_DEPOSITS_QUERY = select(col(Transaction.amount)).where(
+    Transaction.status == TransactionStatus.PENDING,
+    Transaction.type == TransactionType.FUND,
+    col(Transaction.external_ref).is_not(None),
+)
 
 
 @dataclass
@@ -37,6 +52,8 @@ class Expectation:
     maximum: Decimal
     # Treasury movements that the ledger has and that may not have arrived.
     awaited_amount: Decimal = ZERO
+    # The most that the fees of the payments in flight can total.
+    max_unposted_fees: Decimal = ZERO
 
     def allow_change(self, change: Decimal) -> None:
         """Accept a balance that differs from the ledger by change."""
@@ -51,9 +68,16 @@ def load_expectations(uow: UnitOfWork, as_of_times: Mapping[AccountKey, datetime
     """Cover each holding of as_of_times, less its chain payments. uow must be a snapshot."""
     totals = load_totals(uow.session)
     expectations = {key: Expectation(-totals[key], -totals[key]) for key in as_of_times}
-    for holding, change in [*_list_recent_changes(uow, as_of_times), *_list_naira_in_flight(uow)]:
-        if holding in expectations:
-            expectations[holding].allow_change(change)
+    for holding, change in _list_recent_changes(uow, as_of_times):
+        expectations[holding].allow_change(change)
+
+    for rail, amount in uow.session.exec(SUBMITTED_PAYMENTS_QUERY):
+        if rail in HOLDING_BY_RAIL and (expectation := expectations.get(HOLDING_BY_RAIL[rail])):
+            expectation.allow_change(-amount)
+            expectation.max_unposted_fees += MAX_PAYMENT_FEE_NGN
+
+    if bank := expectations.get(BANK_HOLDING):
+        bank.allow_change(sum(uow.session.exec(ANNOUNCED_DEPOSITS_QUERY), ZERO))
 
     if paypal := expectations.get(PAYPAL_HOLDING):
         for amount, settled_at in list_uncredited_remittances(uow):
@@ -101,29 +125,4 @@ def _list_recent_changes(
         (entry.key, entry.amount)
         for entry in map(EntrySnapshot._make, uow.session.exec(query))
         if entry.key in as_of_times and entry.created_at > as_of_times[entry.key]
-    ]
-
-
-def _list_naira_in_flight(uow: UnitOfWork) -> list[tuple[AccountKey, Decimal]]:
-    submitted_payments = uow.session.exec(
-        select(col(Operation.rail), col(Transaction.amount))
-        .select_from(Operation)
-        .join(Transaction)
-        .where(Operation.state == DispatchState.SUBMITTED)
-    ).all()
-    # The bank gives a deposit its external_ref when it announces it.
-    announced_deposits = uow.session.exec(
-        select(col(Transaction.amount)).where(
-            Transaction.status == TransactionStatus.PENDING,
-            Transaction.type == TransactionType.FUND,
-            col(Transaction.external_ref).is_not(None),
-        )
-    )
-    return [
-        *(
-            (HOLDING_BY_RAIL[rail], -amount)
-            for rail, amount in submitted_payments
-            if rail in HOLDING_BY_RAIL
-        ),
-        *((BANK_HOLDING, amount) for amount in announced_deposits),
     ]

@@ -1,6 +1,7 @@
 from canji.back_office.treasury.comparison import compare_holdings
 from canji.back_office.treasury.positions import calculate_positions
 from canji.back_office.treasury.readings import store_readings
+from canji.back_office.treasury.shortfalls import pause_for_shortfall, send_due_alerts
 from canji.dependencies import Dependencies
 from canji.money.inventory.service import calculate_base, store_base
 from canji.money.ledger.holdings import list_provider_holdings
@@ -26,7 +27,9 @@ def reconcile_holdings(dependencies: Dependencies) -> None:
     holdings = list_provider_holdings(dependencies.chain_gateway.networks)
     comparisons = compare_holdings(dependencies)
     with dependencies.begin_write() as uow:
-        store_readings(uow, holdings, comparisons)
+        for reading in store_readings(uow, holdings, comparisons):
+            pause_for_shortfall(uow, reading)
+    send_due_alerts(dependencies)
 
 
 def update_checkpoint(dependencies: Dependencies) -> None:

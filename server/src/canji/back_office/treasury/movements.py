@@ -42,7 +42,7 @@ def record_movement(uow: UnitOfWork, movement: TreasuryMovement) -> None:
 
     source, destination = movement.source, movement.destination
     movement.created_at = uow.now
-    if source and destination:
+    if source and destination and destination.account is not LedgerAccount.COLD_STORAGE:
         movement.arrival_deadline = uow.now + ARRIVAL_TIMEOUT
     uow.insert_row(movement)
     changes = ((source, -movement.source_amount), (destination, movement.destination_amount))

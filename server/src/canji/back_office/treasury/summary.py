@@ -12,6 +12,8 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import AccountKey
 from canji.money.ledger.totals import AccountTotals
 
+LOW_COVER_PCT = 105
+
 
 @dataclass(frozen=True)
 class AssetSummary:
@@ -30,6 +32,15 @@ class AssetSummary:
     @property
     def owed(self) -> Decimal:
         return self.position.owed + self.uncredited
+
+    @property
+    def cover_pct(self) -> int | None:
+        """Rounded down, so that 100 means fully covered. None if nothing is owed."""
+        return int(self.held * 100 / self.owed) if self.owed > 0 else None
+
+    @property
+    def is_running_low(self) -> bool:
+        return self.position.inventory <= 0 or self.held < self.owed * LOW_COVER_PCT / 100
 
     @property
     def discrepancy(self) -> Decimal:

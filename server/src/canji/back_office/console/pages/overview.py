@@ -4,6 +4,7 @@ from canji.back_office.audit.service import IS_DECISION, list_audit_records
 from canji.back_office.console.context import CurrentPageContext
 from canji.back_office.console.layout import render_page
 from canji.back_office.reconciliation.service import find_latest_report
+from canji.back_office.treasury.verdict import load_verdict
 from canji.core.pagination import PageRequest
 
 router = APIRouter()
@@ -17,4 +18,7 @@ def render_overview(context: CurrentPageContext) -> Response:
         page = PageRequest(limit=RECENT_DECISION_COUNT)
         records = list_audit_records(uow, IS_DECISION, page=page).items
         report = find_latest_report(uow)
-        return render_page(context, uow, "overview.html", report=report, records=records)
+        verdict = load_verdict(uow, context.dependencies.chain_gateway.networks)
+        return render_page(
+            context, uow, "overview.html", verdict=verdict, report=report, records=records
+        )

@@ -10,6 +10,7 @@
     <link rel="stylesheet" href="{{ CONSOLE_PATH }}/static/components.css" />
     <link rel="stylesheet" href="{{ CONSOLE_PATH }}/static/panel.css" />
     <link rel="stylesheet" href="{{ CONSOLE_PATH }}/static/forms.css" />
+    <link rel="stylesheet" href="{{ CONSOLE_PATH }}/static/treasury.css" />
     <script type="module" src="{{ CONSOLE_PATH }}/static/console.js"></script>
   </head>
   <body>

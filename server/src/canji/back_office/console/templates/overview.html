@@ -1,4 +1,5 @@
 {% extends "layout.html" %}
+{% import "macros/treasury.html" as treasury with context %}
 {% set section = "" %}
 
 {% block title %}Overview{% endblock %}
@@ -6,6 +7,7 @@
 {% block header_action %}<p class="muted">{{ now | timestamp }} in Lagos</p>{% endblock %}
 
 {% block content %}
+{{ treasury.verdict_banners(verdict) }}
 <div class="tiles">
   {% for name, backlog in backlogs.items() %}
   <a class="tile {{ 'highlighted' if backlog.total_count }}" href="{{ CONSOLE_PATH }}/{{ name }}">

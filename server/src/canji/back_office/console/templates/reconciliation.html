@@ -20,10 +20,10 @@
 {{ elements.banner("success", "The ledger balances. Every posting sums to zero and every balance equals its entries.") }}
 {% endif %}
 
-<div class="section-header"><h2>Customer liabilities</h2></div>
+<div class="section-header"><h2>Customer wallets</h2></div>
 <table class="wrapping">
   <thead>
-    <tr><th>Asset</th><th class="numeric">Available</th><th class="numeric">Locked</th><th class="numeric">Owed to customers</th></tr>
+    <tr><th>Asset</th><th class="numeric">Available</th><th class="numeric">Locked</th><th class="numeric">In wallets</th></tr>
   </thead>
   <tbody>
     {% for position in positions %}
@@ -38,7 +38,7 @@
 </table>
 
 <div class="section-header"><h2>Platform accounts</h2></div>
-<p class="muted">A negative amount came into the ledger through that account. Compare each settlement account with its provider’s statement.</p>
+<p class="muted">A negative amount came into the ledger through that account. <a href="{{ CONSOLE_PATH }}/treasury">Treasury</a> compares the settlement accounts with what the providers hold.</p>
 <div class="tiles accounts">
   {% for position in positions %}
   <section class="outlined stack">

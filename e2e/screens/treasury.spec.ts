@@ -1,0 +1,51 @@
+import { expect, test } from "../support/consoleFixtures";
+import { DEDICATED_SERVER } from "../support/dedicatedServer";
+
+test.use(DEDICATED_SERVER);
+
+const READING_INTERVAL_SECONDS = 300;
+const FULL_PAGE_VIEWPORT = { width: 1360, height: 3200 };
+
+test("treasury and a shortfall", async ({ staff, simulator }) => {
+  await staff.openSection("Treasury");
+  await staff.captureScreen("treasury", FULL_PAGE_VIEWPORT);
+
+  const inventories = { NGN: "400000", BTC: "0.011", ETH: "0.002", LTC: "7" };
+  await simulator.createCustomer({ balances: { LTC: "14" } });
+  for (const [assetCode, amount] of Object.entries(inventories)) {
+    await simulator.sendRequest("PUT", `/dev/inventory/${assetCode}`, {
+      amount,
+    });
+  }
+  await simulator.advanceClock(READING_INTERVAL_SECONDS);
+  await simulator.createCustomer({ balances: { LTC: "10" } });
+  await simulator.sendRequest("POST", "/dev/holdings/LTC/adjust", {
+    amount: "-10",
+  });
+  await simulator.advanceClock(READING_INTERVAL_SECONDS);
+  await simulator.advanceClock(READING_INTERVAL_SECONDS);
+  await staff.openSection("Treasury");
+  await expect(staff.page.getByRole("alert")).toContainText("10 LTC less");
+  await staff.captureScreen("treasury-shortfall");
+
+  await simulator.setRailMode("paypal", "timeout");
+  await simulator.advanceClock(READING_INTERVAL_SECONDS);
+  await staff.openSection("Overview");
+  await staff.captureScreen("overview-shortfall");
+  await staff.openLink("See the entries since the last match");
+  await staff.captureScreen("treasury-entries");
+
+  await staff.openPath("/treasury/movements?tab=exchange");
+  await staff.page
+    .getByLabel("From", { exact: true })
+    .selectOption("Bank · NGN");
+  await staff.page
+    .getByLabel("To", { exact: true })
+    .selectOption("Litecoin node · LTC");
+  await staff.submitDecision("Send for approval", "Order 88213.", {
+    "Amount that leaves": "1,612,000",
+    "Amount that arrives": "10",
+  });
+  await expect(staff.page.getByRole("alert")).toContainText("Canji has only");
+  await staff.captureScreen("treasury-movement-refused");
+});
