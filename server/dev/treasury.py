@@ -9,6 +9,7 @@ from canji.back_office.treasury.expectations import load_expectations
 from canji.back_office.treasury.jobs import refresh_inventory
 from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.back_office.treasury.movements import list_opened_holdings, record_movement
+from canji.coins.sends.handler import build_payment
 from canji.core.assets import ASSETS, AssetCode, Network
 from canji.core.job_queue import JobName
 from canji.core.money import ZERO
@@ -127,15 +128,11 @@ def _adopt_submitted_payments(environment: DevEnvironment, holding: AccountKey) 
     with environment.dependencies.begin_read() as uow:
         rows = uow.session.exec(query.where(Operation.state == DispatchState.SUBMITTED)).all()
     for payment, operation in rows:
-        if (payment.platform_account, payment.asset_code, payment.network) != holding:
+        if AccountKey(payment.platform_account, payment.asset_code, payment.network) != holding:
             continue
         if payment.network:
-            environment.chain_gateway.sign_send(
-                reference=payment.reference,
-                asset_code=payment.asset_code,
-                address=payment.counterparty or "",
-                amount=payment.amount,
-            )
+            send = build_payment(uow.settings, payment)
+            environment.chain_gateway.sign_send(reference=payment.reference, payment=send)
         elif not any(
             item.reference == payment.reference and item.status in DEBITED_STATUSES
             for item in environment.rails[RailName(operation.rail)].list_operations()

@@ -141,7 +141,7 @@ def test_verdict_follows_readings(client, environment, staff, path):
     assert "Every balance is backed." not in text
     assert (
         "The Litecoin node holds 10 LTC less than the ledger says. "
-        "Litecoin trades and payments have been paused since 10:15 am."
+        "Litecoin has been paused since 10:15 am."
     ) in text
     assert "There is no current balance from PayPal." in text
 

@@ -3,6 +3,7 @@
 from decimal import Decimal
 
 from canji.core.money import format_amount
+from canji.core.networks import NETWORKS
 from canji.money.ledger.models import AccountKey, LedgerAccount
 
 PROVIDER_NAMES = {
@@ -16,7 +17,7 @@ PROVIDER_NAMES = {
 def get_provider_name(holding: AccountKey) -> str:
     """Return the name for the middle of a sentence, such as "the Litecoin node"."""
     if holding.network:
-        return f"the {holding.network.title()} node"
+        return f"the {NETWORKS[holding.network].name} node"
     return PROVIDER_NAMES[holding.account]
 
 

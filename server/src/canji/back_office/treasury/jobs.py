@@ -3,7 +3,7 @@ from canji.back_office.treasury.positions import calculate_positions
 from canji.back_office.treasury.readings import store_readings
 from canji.back_office.treasury.shortfalls import pause_for_shortfall, send_due_alerts
 from canji.dependencies import Dependencies
-from canji.money.inventory.service import calculate_base, store_base
+from canji.money.inventory.service import calculate_bases, store_bases
 from canji.money.ledger.holdings import list_provider_holdings
 from canji.money.ledger.totals import advance_checkpoint, load_totals
 
@@ -13,12 +13,9 @@ def refresh_inventory(dependencies: Dependencies) -> None:
     update_checkpoint(dependencies)
     with dependencies.begin_snapshot() as uow:
         positions = calculate_positions(uow, load_totals(uow.session))
-        bases = {
-            code: calculate_base(uow, code, item.inventory) for code, item in positions.items()
-        }
+        bases = calculate_bases(uow, {code: item.inventory for code, item in positions.items()})
     with dependencies.begin_write() as uow:
-        for asset_code, amount in bases.items():
-            store_base(uow, asset_code, amount)
+        store_bases(uow, bases)
 
 
 def reconcile_holdings(dependencies: Dependencies) -> None:

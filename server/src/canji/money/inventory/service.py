@@ -4,11 +4,11 @@ A posting records its change without a lock. Only a caller that must not take th
 zero locks it: after its users, after its posting, and for one asset, so no two callers deadlock.
 """
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from decimal import Decimal
 
-from sqlalchemy import Executable, bindparam, delete, select, union_all
-from sqlmodel import col
+from sqlalchemy import Executable, bindparam, delete, union_all
+from sqlmodel import col, func, select
 
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
@@ -73,17 +73,26 @@ def build_liquidity_error(asset_code: AssetCode, amount: Decimal, inventory: Dec
     )
 
 
-def calculate_base(uow: UnitOfWork, asset_code: AssetCode, inventory: Decimal) -> Decimal:
-    """Return the InventoryBase.amount that gives inventory in the snapshot uow."""
-    return inventory - sum(
-        uow.session.connection().scalars(CHANGES_QUERY, {"code": asset_code}), ZERO
-    )
+def calculate_bases(
+    uow: UnitOfWork, inventories: Mapping[AssetCode, Decimal]
+) -> dict[AssetCode, Decimal]:
+    """Return each InventoryBase.amount that gives inventories in the snapshot uow."""
+    bases = dict(inventories)
+    query = select(col(InventoryChange.asset_code), col(InventoryChange.amount))
+    for asset_code, amount in uow.session.exec(query):
+        bases[asset_code] -= amount
+    return bases
 
 
-def store_base(uow: UnitOfWork, asset_code: AssetCode, amount: Decimal) -> None:
-    """Store a result of calculate_base. Postings since its snapshot do not invalidate it."""
-    uow.session.get_one(InventoryBase, asset_code, with_for_update=True).amount = amount
-    _merge_changes(uow, asset_code)
+def store_bases(uow: UnitOfWork, amounts: Mapping[AssetCode, Decimal]) -> None:
+    """Store a result of calculate_bases. Postings since its snapshot do not invalidate it."""
+    query = select(InventoryBase).order_by(col(InventoryBase.asset_code)).with_for_update()
+    for base in uow.session.exec(query):
+        base.amount = amounts[base.asset_code]
+    code_column = col(InventoryChange.asset_code)
+    unmerged_codes = select(code_column).group_by(code_column).having(func.count() > 1)
+    for asset_code in uow.session.exec(unmerged_codes).all():
+        _merge_changes(uow, asset_code)
 
 
 def _list_amounts(uow: UnitOfWork, asset_code: AssetCode) -> Sequence[Decimal | None]:

@@ -11,6 +11,11 @@
 {% endif %}
 {% endmacro %}
 
+{# At most 8 decimals, with the exact amount as the tooltip. #}
+{% macro short_amount(value, code) -%}
+<span title="{{ value | amount(code) }}">{{ (value * 10**8 // 1 / 10**8) | amount(code) }}</span>
+{%- endmacro %}
+
 {% macro state_tag(state, difference, code) %}
 {% if state == "short" %}{{ tag("Short by " ~ difference | abs | amount(code), "danger") }}
 {% elif state == "surplus" %}{{ tag("Over by " ~ difference | amount(code), "neutral") }}
@@ -43,7 +48,7 @@
 {% for status in shortfalls %}
 {% set asset = verdict.paused_assets.get(status.holding.asset_code) %}
 {% set detail %}
-{% if asset %}{{ ASSETS[asset.code].name }} trades and payments have been paused since {{ asset.shortfall_paused_at | timestamp(now) }}.
+{% if asset %}{{ ASSETS[asset.code].name }} has been paused since {{ asset.shortfall_paused_at | timestamp(now) }}.
 {% elif status.reading.short_since %}{{ ASSETS[status.holding.asset_code].name }} will be paused if the next reading agrees.
 {% else %}Nothing is paused.
 {% endif %}

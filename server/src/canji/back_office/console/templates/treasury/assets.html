@@ -13,9 +13,9 @@
     {% set is_sellable = summary.position.inventory > 0 and code not in verdict.paused_assets %}
     <tr>
       <td><strong class="marked">{{ treasury.asset_mark(code) }} {{ ASSETS[code].name }}</strong></td>
-      <td class="numeric"><strong>{{ summary.held | amount(code) }}</strong></td>
-      <td class="numeric">{{ summary.owed | amount(code) }}</td>
-      <td class="numeric">{{ summary.position.inventory | amount(code) if is_sellable else "Paused" if code in verdict.paused_assets else "None" }}</td>
+      <td class="numeric"><strong>{{ treasury.short_amount(summary.held, code) }}</strong></td>
+      <td class="numeric">{{ treasury.short_amount(summary.owed, code) }}</td>
+      <td class="numeric">{{ treasury.short_amount(summary.position.inventory, code) if is_sellable else "Paused" if code in verdict.paused_assets else "None" }}</td>
       <td>
         {% if cover_pct is none %}
         <span class="muted">Nothing owed</span>

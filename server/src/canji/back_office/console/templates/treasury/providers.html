@@ -2,7 +2,7 @@
   <h2>Where it is held</h2>
   <a href="{{ CONSOLE_PATH }}/treasury/movements">See movements</a>
 </div>
-<table>
+<table class="provider-rows">
   <thead>
     <tr><th>Provider</th><th class="numeric">Reported</th><th class="numeric">In the ledger now</th><th>Last match</th><th>After money in flight</th></tr>
   </thead>
