@@ -7,7 +7,8 @@ from sqlmodel import select, update
 from canji.back_office.reconciliation.jobs import reconcile_ledger
 from canji.back_office.reconciliation.models import ReconciliationReport
 from canji.back_office.reconciliation.service import find_latest_report, list_asset_positions
-from canji.money.ledger.models import Balance
+from canji.money.ledger.holdings import BANK_HOLDING
+from canji.money.ledger.models import Balance, LedgerTotal
 from tests.support import queue_items
 from tests.support.responses import run_in_parallel
 from tests.support.staff import create_signed_in_staff
@@ -72,3 +73,15 @@ def test_violation_is_logged_and_shown_to_staff(client, environment, customer, c
     assert "available=20000.01 differs from entries=20000.00" in staff.get("/reconciliation").text
     assert "Unbalanced" in staff.get("/").text
     assert "Ledger check failed: day=2027-01-09 violation_count=1" in caplog.messages
+
+
+def test_report_lists_checkpoint_that_differs_from_entries(environment):
+    with environment.dependencies.begin_write() as uow:
+        uow.session.get_one(LedgerTotal, (BANK_HOLDING,)).amount -= Decimal("0.01")
+
+    reconcile_ledger(environment.dependencies)
+
+    with environment.dependencies.begin_read() as uow:
+        assert find_latest_report(uow).violations == [
+            "account=bank_settlement asset_code=NGN differs from its checkpoint by 0.01"
+        ]

@@ -8,7 +8,7 @@ from canji.back_office.audit.models import AuditAction
 from canji.back_office.console.formatting import format_duration
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import format_amount
+from canji.core.money import format_exact_amount
 
 # A value that is not listed is shown with spaces for its underscores.
 LABELS: dict[str, str] = {
@@ -81,6 +81,7 @@ LABELS: dict[str, str] = {
     "voters_card": "Voter’s card",
     "with_paypal": "With PayPal",
     "withdraw": "Withdrawal",
+    "write_offs": "Write-offs",
 }
 
 STATUSES_BY_TONE = {
@@ -160,7 +161,9 @@ def describe_error(error: ApiError) -> str:
         delay = timedelta(seconds=error.details["retry_after_seconds"])
         return f"Too many attempts. Try again in about {format_duration(delay)}."
     if error.code is ErrorCode.LIQUIDITY_UNAVAILABLE:
-        inventory = format_amount(error.details["limit"], AssetCode(error.details["asset_code"]))
+        inventory = format_exact_amount(
+            error.details["limit"], AssetCode(error.details["asset_code"])
+        )
         return f"Canji has only {inventory} beyond what it owes customers. No money moved."
     if message := MESSAGE_BY_ERROR_REASON.get(error.details.get("reason", "")):
         return message

@@ -36,7 +36,6 @@ environment = Environment(
 environment.filters.update(
     amount=format_exact_amount,
     abbreviated_naira=format_abbreviated_naira,
-    amount=format_amount,
     date=format_date,
     day=format_day,
     difference_text=describe_difference,

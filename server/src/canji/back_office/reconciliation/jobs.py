@@ -5,6 +5,7 @@ from sqlalchemy.exc import IntegrityError
 
 from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.back_office.reconciliation.service import (
+    check_checkpoint,
     find_latest_report,
     record_report,
     sum_ledger_entries,
@@ -17,14 +18,15 @@ logger = logging.getLogger(__name__)
 
 def reconcile_ledger(dependencies: Dependencies) -> None:
     """Check the ledger and store a report, unless the current Lagos day has one."""
-    with dependencies.begin_read() as uow:
+    with dependencies.begin_snapshot() as uow:
         day = get_lagos_date(uow.now)
         latest_report = find_latest_report(uow)
         if latest_report is not None and latest_report.day >= day:
             return
         totals = sum_ledger_entries(uow)
+        violations = check_checkpoint(uow, totals)
 
-    violations = check_ledger(dependencies.database)
+    violations += check_ledger(dependencies.database)
     if violations:
         logger.error("Ledger check failed: day=%s violation_count=%d", day, len(violations))
     # The unique index on day discards the report of a parallel run.

@@ -12,6 +12,7 @@ from canji.core.assets import ASSETS, AssetCode, AssetDefinition
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import USER_ACCOUNTS, LedgerAccount, LedgerEntry
+from canji.money.ledger.totals import load_totals
 
 MAX_STORED_VIOLATION_COUNT = 100
 
@@ -45,6 +46,19 @@ def sum_ledger_entries(uow: UnitOfWork) -> LedgerTotals:
         if isinstance(asset_code, AssetCode):
             totals[asset_code, account] += amount
     return totals
+
+
+def check_checkpoint(uow: UnitOfWork, totals: LedgerTotals) -> list[str]:
+    """Describe each checkpointed total that differs from totals, which are of the snapshot uow."""
+    differences: LedgerTotals = defaultdict(Decimal, totals)
+    for (account, asset_code, _), amount in load_totals(uow.session).items():
+        if isinstance(asset_code, AssetCode):
+            differences[asset_code, account] -= amount
+    return [
+        f"account={account} asset_code={asset_code} differs from its checkpoint by {difference:f}"
+        for (asset_code, account), difference in differences.items()
+        if difference
+    ]
 
 
 def record_report(

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from canji.core.money import format_amount
+from canji.core.money import format_exact_amount
 from canji.core.networks import NETWORKS
 from canji.money.ledger.models import AccountKey, LedgerAccount
 
@@ -26,7 +26,7 @@ def get_provider_label(holding: AccountKey) -> str:
 
 
 def describe_difference(holding: AccountKey, difference: Decimal) -> str:
-    amount = format_amount(abs(difference), holding.asset_code)
+    amount = format_exact_amount(abs(difference), holding.asset_code)
     direction = "less" if difference < 0 else "more"
     provider_name = _capitalize_initial(get_provider_name(holding))
     return f"{provider_name} holds {amount} {direction} than the ledger says."

@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.core.assets import AssetCode, get_decimals
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import format_amount, round_down
+from canji.core.money import format_exact_amount, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.inventory.service import enforce_inventory
 from canji.money.ledger.models import AccountKey, LedgerAccount
@@ -103,7 +103,7 @@ def _validate_against_ledger(uow: UnitOfWork, movement: TreasuryMovement) -> Non
     if source := movement.source:
         held_amount = -load_totals(uow.session)[source]
         if movement.source_amount > held_amount:
-            held_text = format_amount(held_amount, source.asset_code)
+            held_text = format_exact_amount(held_amount, source.asset_code)
             raise _build_error("source_amount", f"The ledger has only {held_text} there.")
 
 

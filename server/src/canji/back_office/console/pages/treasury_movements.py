@@ -20,7 +20,7 @@ from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.back_office.treasury.movements import INFLOW_KINDS, OUTFLOW_KINDS, record_movement
 from canji.core.assets import LEDGER_ASSET_CODES, Network, is_fiat
 from canji.core.job_queue import JobName
-from canji.core.money import ZERO, format_amount
+from canji.core.money import ZERO, format_exact_amount
 from canji.core.pagination import PageRequest
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.holdings import list_provider_holdings
@@ -113,7 +113,7 @@ def _apply_movement(uow: UnitOfWork, form: MovementForm) -> AuditSubject:
     record_movement(uow, movement)
     uow.enqueue_job(JobName.RECONCILE_HOLDINGS)
     sides = [
-        f"{format_amount(amount, holding.asset_code)} {preposition} {get_provider_name(holding)}"
+        f"{format_exact_amount(amount, holding.asset_code)} {preposition} {get_provider_name(holding)}"
         for amount, preposition, holding in (
             (form.source_amount, "from", form.source),
             (form.destination_amount, "to", form.destination),

@@ -19,11 +19,11 @@
   </a>
   {% endfor %}
   {% if context.can_open("reconciliation") %}
-  {% set ledger_state, ledger_tone = ("Unchecked", "warning") if not report else ("Unbalanced", "danger") if report.violation_count else ("Balanced", "success") %}
+  {% set ledger_state, ledger_tone = ("Unchecked", "warning") if not report else ("Unbalanced", "danger") if report.violation_count else ("Balanced", "") %}
   <a class="tile {{ ledger_tone }}" href="{{ CONSOLE_PATH }}/reconciliation">
     <span class="tile-label">{{ elements.icon("book") }} Ledger</span>
     <span class="tile-value">{{ ledger_state }}</span>
-    <span>{{ "Checked " ~ (now - report.created_at) | duration ~ " ago" if report else "No report yet" }}</span>
+    <span>{{ "Checked against itself " ~ (now - report.created_at) | duration ~ " ago" if report else "No report yet" }}</span>
   </a>
   {% endif %}
 </div>
