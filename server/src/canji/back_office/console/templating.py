@@ -23,7 +23,7 @@ from canji.back_office.treasury.holding_names import (
     get_provider_name,
 )
 from canji.core.assets import ASSETS
-from canji.core.money import format_exact_amount
+from canji.core.money import format_amount, format_exact_amount
 from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH
 
 environment = Environment(
@@ -47,6 +47,7 @@ environment.filters.update(
     phone=format_phone,
     provider_label=get_provider_label,
     provider_name=get_provider_name,
+    short_amount=format_amount,
     timestamp=format_timestamp,
     tone=get_tone,
 )

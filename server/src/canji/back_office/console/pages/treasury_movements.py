@@ -112,15 +112,18 @@ def _apply_movement(uow: UnitOfWork, form: MovementForm) -> AuditSubject:
     )
     record_movement(uow, movement)
     uow.enqueue_job(JobName.RECONCILE_HOLDINGS)
-    sides = [
-        f"{format_exact_amount(amount, holding.asset_code)} {preposition} {get_provider_name(holding)}"
-        for amount, preposition, holding in (
-            (form.source_amount, "from", form.source),
-            (form.destination_amount, "to", form.destination),
-        )
-        if holding
-    ]
-    return AuditSubject(TREASURY_SUBJECT_ID, None, f"{KIND_LABELS[form.kind]}: {', '.join(sides)}")
+    return AuditSubject(TREASURY_SUBJECT_ID, None, _describe_movement(movement))
+
+
+def _describe_movement(movement: TreasuryMovement) -> str:
+    sides = []
+    if source := movement.source:
+        amount = format_exact_amount(movement.source_amount, source.asset_code)
+        sides.append(f"{amount} from {get_provider_name(source)}")
+    if destination := movement.destination:
+        amount = format_exact_amount(movement.destination_amount, destination.asset_code)
+        sides.append(f"{amount} to {get_provider_name(destination)}")
+    return f"{KIND_LABELS[movement.kind]}: {', '.join(sides)}"
 
 
 ACTIONS = (

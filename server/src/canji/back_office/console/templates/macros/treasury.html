@@ -13,7 +13,7 @@
 
 {# At most 8 decimals, with the exact amount as the tooltip. #}
 {% macro short_amount(value, code) -%}
-<span title="{{ value | amount(code) }}">{{ (value * 10**8 // 1 / 10**8) | amount(code) }}</span>
+<span title="{{ value | amount(code) }}">{{ value | short_amount(code) }}</span>
 {%- endmacro %}
 
 {% macro state_tag(state, difference, code) %}
