@@ -3,6 +3,7 @@ import {
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
   openSendForm,
+  TRON_ADDRESS,
 } from "../support/coins";
 import { expect, test } from "../support/fixtures";
 
@@ -30,6 +31,24 @@ test("a send is free, and pending until the chain confirms it", async ({
   expect(await simulator.getAvailable(customer, "ETH")).toBe(
     "0.500000000000000000",
   );
+});
+
+test("Tether goes on Tron to the address in a chat message", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { USDT: "100" } });
+  await openSendForm(app);
+
+  await app.fillField("To", `My USDT address: ${TRON_ADDRESS} thanks`);
+  await app.fillField("Amount in USDT", "25");
+  await app.pressControl("Confirm");
+  await app.enterPin(customer.pin);
+
+  await expect(app.getControl("View in a block explorer")).toBeVisible();
+  expect(await simulator.listTransactions(customer, "send")).toMatchObject([
+    { details: { network: "tron", address: TRON_ADDRESS } },
+  ]);
 });
 
 test("pasting an Ethereum address on Send Bitcoin disables Confirm", async ({

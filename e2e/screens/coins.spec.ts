@@ -5,6 +5,7 @@ import {
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
   openSendForm,
+  TRON_ADDRESS,
 } from "../support/coins";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
@@ -119,6 +120,40 @@ test("send review and result", async ({ app, simulator }) => {
   await app.captureScreen("send/completed");
 });
 
+test("Tether networks", async ({ app, page }) => {
+  const customer = await app.openWallet({ balances: { USDT: "620" } });
+  await openSendForm(app);
+  await app.fillField("To", ETHEREUM_ADDRESS.toLowerCase());
+  await app.fillField("Amount in USDT", "500");
+  await app.dismissKeyboard();
+  await app.getText(/fits more than one network/).waitFor();
+  await app.captureScreen("send/tether-unchosen");
+  await app.pressControl(/^Network: /);
+  await app.captureScreen("send/tether-networks");
+  await app.pressControl(/^BNB/, "radio");
+  await page.route(/send-availability.*bsc/, (route) =>
+    route.fulfill({
+      json: {
+        canSend: false,
+        isDelayed: false,
+        alternativeNetworks: ["tron", "ethereum"],
+      },
+    }),
+  );
+  await app.pressControl("Use this network");
+  await app.getText(/^We can’t send this amount/).waitFor();
+  await app.captureScreen("send/tether-unavailable");
+  await app.fillField("To", `My USDT address: ${TRON_ADDRESS} thanks`);
+  await app.dismissKeyboard();
+  await app.getText("Valid Tron address").waitFor();
+  await app.captureScreen("send/tether-tron");
+  await app.pressControl("Confirm");
+  await app.captureScreen("send/tether-review");
+  await app.enterPin(customer.pin);
+  await app.getControl("View in a block explorer").waitFor();
+  await app.captureScreen("send/tether-receipt");
+});
+
 test("failed send", async ({ app, simulator }) => {
   const customer = await app.openWallet({ balances: { BTC: "0.01" } });
   await simulator.setRailMode("chains", "fail");
@@ -142,7 +177,11 @@ test("receive", async ({ app }) => {
   await app.pressControl(/Change coin$/);
   await app.captureScreen("receive/coins");
   await app.pressControl(/^Tether/, "radio");
-  await app.getText(/^Your Ethereum \(ERC/).waitFor();
+  await app.pressControl(/^Tron/, "radio");
+  await app.captureScreen("receive/networks");
+  await app.pressControl("Show my address");
+  await app.getControl("Copy").waitFor();
+  await app.captureScreen("receive/tether");
   await app.captureOfflineScreen("receive/tether-offline");
 });
 
@@ -161,6 +200,14 @@ test("deposit", async ({ app, simulator }) => {
   await simulator.sendRequest("POST", `${depositPath}/drop`);
   await app.getText("This didn’t arrive").waitFor();
   await app.captureScreen("receive/deposit-dropped");
+  await app.pressControl("Back");
+  const secondPath = await createUnconfirmedDeposit(simulator, customer);
+  await app.getText("0 of 3").waitFor();
+  await simulator.sendRequest("PUT", `${secondPath}/confirmations`, {
+    confirmationCount: 3,
+  });
+  await app.getControl(/has arrived/).waitFor();
+  await app.captureScreen("receive/deposit-outcomes");
 });
 
 test("transfer", async ({ app, simulator }) => {

@@ -5,6 +5,7 @@ import type { AppDriver } from "./AppDriver";
 // Well-formed addresses that nobody has a key for.
 export const BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz";
 export const ETHEREUM_ADDRESS = "0x6e34C4cc3346b156CC1277D88e938BFd589C138F";
+export const TRON_ADDRESS = "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig";
 
 /** From Home, opens the form of the first coin that the customer holds. */
 export async function openSendForm(app: AppDriver) {

@@ -3318,6 +3318,7 @@ export type ParsedAddressResponse = {
   networks: Network[];
   address: string;
   amount: string | null;
+  countsTowardDailyLimit: boolean;
   hasChecksum: boolean;
   isKnown: boolean;
   wasPaid: boolean;

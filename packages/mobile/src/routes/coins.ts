@@ -1,8 +1,17 @@
-import type { AddressBookEntryResponse, AssetCode } from "@canji/api-client";
+import type {
+  AddressBookEntryResponse,
+  AssetCode,
+  Network,
+} from "@canji/api-client";
+
+type AddressParams = {
+  assetCode?: AssetCode;
+  address?: string;
+  network?: Network;
+};
 
 export type CoinsParamList = {
-  Send:
-    { assetCode?: AssetCode; address?: string; amount?: string } | undefined;
+  Send: (AddressParams & { amount?: string }) | undefined;
   Transfer: {
     assetCode?: AssetCode;
     phone?: string;
@@ -11,6 +20,6 @@ export type CoinsParamList = {
   };
   Receive: { assetCode?: AssetCode } | undefined;
   AddressBook: undefined;
-  AddAddress: { assetCode?: AssetCode; address?: string } | undefined;
+  AddAddress: AddressParams | undefined;
   SavedAddress: { entry: AddressBookEntryResponse };
 };

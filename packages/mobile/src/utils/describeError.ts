@@ -4,6 +4,7 @@ import {
   type ErrorDetails,
 } from "@canji/api-client";
 
+import { getNetworkName } from "./currencies";
 import { describeInvalidAddress } from "./describeInvalidAddress";
 import { describePasskeyError } from "./describePasskeyError";
 import { formatCompactAmount } from "./formatAmount";
@@ -70,8 +71,8 @@ const MESSAGES: Record<
   loan_not_eligible: "You can’t take this loan right now.",
   loan_overdue: "Repay your overdue loan first. Nothing left your wallet.",
   method_not_allowed: "This version of Canji can’t do that. Update the app.",
-  network_unavailable:
-    "That network isn’t available right now. Choose another.",
+  network_unavailable: ({ networks }) =>
+    `That network isn’t available right now. ${networks?.length ? `Use ${networks.map(getNetworkName).join(" or ")} instead.` : "Try again later."}`,
   not_found: "We couldn’t find that. It may have been removed.",
   onboarding_incomplete: "Finish setting up your account first.",
   order_already_triggered: "The price is already there.",

@@ -20,7 +20,7 @@ const MESSAGES_BY_REASON: Record<string, string> = {
   unsupported_address_type:
     "We can’t send to that kind of address. Ask for a standard one.",
   unsupported_chain_id:
-    "That request is for another network, not the main Ethereum network.",
+    "That request is for a network that we can’t send this coin on.",
   unsupported_parameter:
     "We can’t follow that payment request. Ask for the address on its own.",
   unsupported_scheme: "That’s a link, not a wallet address.",

@@ -18,6 +18,7 @@ def test_parse_returns_amount_in_plain_digits(create_customer):
         "networks": ["bitcoin"],
         "address": BITCOIN_ADDRESS,
         "amount": "0.00000001",
+        "countsTowardDailyLimit": False,
         "hasChecksum": True,
         "isKnown": False,
         "wasPaid": False,

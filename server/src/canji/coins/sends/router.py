@@ -53,6 +53,7 @@ def parse_address(
         networks=networks,
         address=destination.address,
         amount=destination.requested_amount,
+        counts_toward_daily_limit=destination.recipient_id is not None,
         has_checksum=contains_checksum(body.address_or_uri, destination.address),
         is_known=match.is_known,
         was_paid=match.was_paid,

@@ -20,6 +20,8 @@ class ParsedAddressResponse(ApiModel):
     networks: list[Network]
     address: str
     amount: DecimalString | None
+    # True for another customer's address, which is paid by a transfer.
+    counts_toward_daily_limit: bool
     # False for a hex address in one letter case, in which a typo cannot be detected.
     has_checksum: bool
     # Whether the caller has saved this address, for any coin, or paid it.

@@ -1,61 +1,68 @@
-import {
-  useCreateAddressBookEntryMutation,
-  type PortfolioResponse,
-} from "@canji/api-client";
-import { useEffect, useState } from "react";
+import { useCreateAddressBookEntryMutation } from "@canji/api-client";
+import { useEffect } from "react";
+import { shallowEqual } from "react-redux";
 
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
-import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { AddressField } from "@/features/money/addresses/AddressField";
-import { getDefaultCoin, getNetwork } from "@/features/money/addresses/coins";
+import { CoinField } from "@/features/money/addresses/CoinField";
+import { getDefaultCoin } from "@/features/money/addresses/coins";
+import {
+  CoinsGate,
+  type CoinCatalogue,
+} from "@/features/money/addresses/CoinsGate";
 import { NetworkField } from "@/features/money/addresses/NetworkField";
+import { useDestination } from "@/features/money/addresses/useDestination";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { getBalance } from "@/hooks/usePortfolio";
 import { useToast } from "@/hooks/useToast";
 import type { RootParamList, ScreenProps } from "@/routes";
 
 import { LabelField, useLabelForm } from "./LabelField";
-import { useNewAddressCheck } from "./useNewAddressCheck";
+import { useUnsavedDestination } from "./useUnsavedDestination";
 
 export function AddAddressScreen({ route }: ScreenProps<"AddAddress">) {
   return (
-    <PortfolioGate title="Add address">
-      {(portfolio) => (
-        <AddAddressForm portfolio={portfolio} {...route.params} />
+    <CoinsGate title="Add address">
+      {(catalogue) => (
+        <AddAddressForm catalogue={catalogue} {...route.params} />
       )}
-    </PortfolioGate>
+    </CoinsGate>
   );
 }
 
 function AddAddressForm({
-  portfolio,
-  assetCode: initialAsset = getDefaultCoin(portfolio),
-  address: initialAddress = "",
-}: RootParamList["AddAddress"] & { portfolio: PortfolioResponse }) {
+  catalogue,
+  assetCode = getDefaultCoin(catalogue.portfolio),
+  address = "",
+  network,
+}: RootParamList["AddAddress"] & { catalogue: CoinCatalogue }) {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const [assetCode, setAssetCode] = useState(initialAsset);
-  const [address, setAddress] = useState(initialAddress);
-  const coin = getBalance(portfolio, assetCode);
   const { control, handleSubmit, formState } = useLabelForm("");
-  const [createEntry, { isLoading, isSuccess, error }] =
+  const [createEntry, { isLoading, isSuccess, error, originalArgs }] =
     useCreateAddressBookEntryMutation();
-  const check = useNewAddressCheck(coin, address, isLoading || isSuccess);
-  const hasChanges = formState.isDirty || address !== initialAddress;
-  const saveEntry = handleSubmit(({ label }) =>
-    createEntry({
-      addressBookEntryRequest: {
-        label,
-        assetCode,
-        network: getNetwork(coin),
-        address,
-      },
-    }),
+  const destination = useUnsavedDestination(
+    useDestination(catalogue, { assetCode, address, network }),
+    isLoading || isSuccess,
+  );
+  const target = destination.network && {
+    assetCode: destination.coin.assetCode,
+    network: destination.network.network,
+    address: destination.text,
+  };
+  const lastRequest = originalArgs?.addressBookEntryRequest;
+  const isErrorCurrent = shallowEqual(lastRequest, {
+    ...target,
+    label: lastRequest?.label,
+  });
+  const hasChanges = formState.isDirty || destination.text !== address;
+  const saveEntry = handleSubmit(
+    ({ label }) =>
+      target && createEntry({ addressBookEntryRequest: { ...target, label } }),
   );
 
   useEffect(() => {
@@ -71,22 +78,18 @@ function AddAddressForm({
       footer={
         <Button
           label="Save address"
-          disabled={!isOnline || !check.result}
+          disabled={!isOnline || !destination.isComplete}
           isLoading={isLoading}
           onPress={saveEntry}
         />
       }
     >
       <OfflineBanner message="We’ll check the address when you reconnect." />
-      <NetworkField portfolio={portfolio} coin={coin} onSelect={setAssetCode} />
-      <AddressField
-        label="Address"
-        text={address}
-        check={check}
-        onChangeText={setAddress}
-      />
+      <CoinField portfolio={catalogue.portfolio} destination={destination} />
+      <AddressField label="Address" destination={destination} />
+      <NetworkField destination={destination} />
       <LabelField control={control} />
-      <ErrorBanner error={error} />
+      {isErrorCurrent && <ErrorBanner error={error} />}
       <DiscardChangesSheet hasChanges={hasChanges && !isSuccess} />
     </Screen>
   );

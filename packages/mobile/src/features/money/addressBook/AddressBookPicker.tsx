@@ -3,9 +3,10 @@ import {
   type AddressBookEntryResponse,
   type BalanceResponse,
 } from "@canji/api-client";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
+import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { EmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
@@ -21,10 +22,10 @@ const MIN_FULL_LABEL_WIDTH = 375;
 
 type AddressBookPickerProps = {
   coin: BalanceResponse;
-  onSelect: (address: string) => void;
+  onSelect: (entry: AddressBookEntryResponse) => void;
 };
 
-/** A chip that opens the saved addresses of `coin`. */
+/** A chip that opens the saved addresses of `coin`. An address that is added from it is then selected. */
 export function AddressBookPicker({
   coin: { assetCode, asset },
   onSelect,
@@ -36,10 +37,28 @@ export function AddressBookPicker({
   const data = query.data?.items.filter(
     (entry) => entry.assetCode === assetCode,
   );
+  const [idsBeforeAdding, setIdsBeforeAdding] = useState<string[]>();
+  const addedEntry =
+    idsBeforeAdding &&
+    query.data?.items.find(({ id }) => !idsBeforeAdding.includes(id));
+  const addAction = {
+    label: "Add address",
+    onPress: () => {
+      setIdsBeforeAdding(query.data?.items.map(({ id }) => id));
+      navigation.navigate("AddAddress", { assetCode });
+    },
+  };
 
-  function selectEntry({ address }: AddressBookEntryResponse) {
+  const selectAddedEntry = useEffectEvent(
+    () => addedEntry && onSelect(addedEntry),
+  );
+  useEffect(() => {
+    selectAddedEntry();
+  }, [addedEntry?.id]);
+
+  function selectEntry(entry: AddressBookEntryResponse) {
     setIsOpen(false);
-    onSelect(address);
+    onSelect(entry);
   }
 
   return (
@@ -65,14 +84,10 @@ export function AddressBookPicker({
                 symbol="person"
                 title={`No ${asset.name} addresses yet`}
                 message="Save an address once, and you won’t have to paste it again."
-                action={{
-                  label: "Add address",
-                  onPress: () =>
-                    navigation.navigate("AddAddress", { assetCode }),
-                }}
+                action={addAction}
               />
             ) : (
-              <VStack>
+              <VStack gap="xs">
                 {entries.map((entry) => (
                   <AddressBookRow
                     key={entry.id}
@@ -80,6 +95,12 @@ export function AddressBookPicker({
                     onPress={selectEntry}
                   />
                 ))}
+                <Button
+                  {...addAction}
+                  icon="plus"
+                  variant="secondary"
+                  size="small"
+                />
               </VStack>
             )
           }

@@ -2,6 +2,7 @@ import type { AddressBookEntryResponse } from "@canji/api-client";
 
 import { AssetIcon } from "@/components/AssetIcon";
 import { ListRow } from "@/components/ListRow";
+import { formatCoinOnNetwork } from "@/features/money/addresses/coins";
 import { joinParts, shortenIdentifier } from "@/utils/formatText";
 
 type AddressBookRowProps = {
@@ -14,7 +15,11 @@ export function AddressBookRow({ entry, onPress }: AddressBookRowProps) {
     <ListRow
       leading={<AssetIcon code={entry.assetCode} />}
       title={entry.label}
-      subtitle={joinParts(entry.assetCode, shortenIdentifier(entry.address))}
+      subtitle={joinParts(
+        formatCoinOnNetwork(entry.assetCode, entry.network),
+        shortenIdentifier(entry.address),
+      )}
+      subtitleLineCount={2}
       hasChevron
       onPress={() => onPress(entry)}
     />

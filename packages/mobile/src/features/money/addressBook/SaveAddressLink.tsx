@@ -17,17 +17,20 @@ export function SaveAddressLink({
   const navigation = useAppNavigation();
   const isSent = type === "send" && status !== "reversed";
   const address = isSent && "address" in details ? details.address : null;
+  const network = details.kind === "chain" ? details.network : undefined;
   const { data } = useListAddressBookEntriesQuery(undefined, {
     skip: !address,
   });
 
-  return address && data && !findEntry(data.items, assetCode, address) ? (
+  return address &&
+    data &&
+    !findEntry(data.items, { assetCode, address, network }) ? (
     <MenuGroup>
       <MenuRow
         icon="book"
         label="Save to address book"
         onPress={() =>
-          navigation.navigate("AddAddress", { assetCode, address })
+          navigation.navigate("AddAddress", { assetCode, address, network })
         }
       />
     </MenuGroup>

@@ -19,7 +19,7 @@ export function SavedAddressScreen({
   route,
 }: ScreenProps<"SavedAddress">) {
   const { entry } = route.params;
-  const { id: entryId, assetCode, address } = entry;
+  const { id: entryId, assetCode, address, network } = entry;
   const isOnline = useIsOnline();
   const showToast = useToast();
   const { control, handleSubmit, reset, formState } = useLabelForm(entry.label);
@@ -39,7 +39,7 @@ export function SavedAddressScreen({
     ? { label: "Save name", isLoading, onPress: saveLabel }
     : {
         label: `Send ${getAssetName(assetCode)}`,
-        onPress: () => navigation.push("Send", { assetCode, address }),
+        onPress: () => navigation.push("Send", { assetCode, address, network }),
       };
 
   useEffect(() => {

@@ -2,44 +2,36 @@ import { getStringAsync } from "expo-clipboard";
 import type { PropsWithChildren } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { Icon } from "@/components/Icon";
 import { VStack, HStack } from "@/components/Stack";
-import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { Touchable } from "@/components/Touchable";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useToast } from "@/hooks/useToast";
 import { spacing, useColors } from "@/theme";
 
-import { LookalikeBanner } from "./LookalikeBanner";
+import { AddressCheckOutcome } from "./AddressCheckOutcome";
+import { AddressText } from "./AddressText";
 import { QrScanner } from "./QrScanner";
-import type { AddressCheck } from "./useAddressCheck";
+import type { Destination } from "./useDestination";
 import { useQrScan } from "./useQrScan";
 
-type AddressFieldProps = {
-  label: string;
-  text: string;
-  check: AddressCheck;
-  onChangeText: (text: string) => void;
-};
+type AddressFieldProps = { label: string; destination: Destination };
 
 /** An address that is typed, pasted or scanned. `children` are chips for other sources. */
 export function AddressField({
   label,
-  text,
-  check,
-  onChangeText,
+  destination,
   children,
 }: PropsWithChildren<AddressFieldProps>) {
+  const { coin, text, check, changeText } = destination;
   const showToast = useToast();
-  const scan = useQrScan(onChangeText);
+  const scan = useQrScan(changeText);
 
   async function pasteAddress() {
     const clipboardText = (await getStringAsync()).trim();
     if (clipboardText) {
-      onChangeText(clipboardText);
+      changeText(clipboardText);
     } else {
       showToast("Copy an address first");
     }
@@ -50,9 +42,9 @@ export function AddressField({
       <VStack gap="sm">
         <TextField
           label={label}
-          placeholder={`Paste or type the ${check.networkName} address`}
+          placeholder={`Paste or type the ${coin.asset.name} address`}
           value={text}
-          error={check.refusalMessage}
+          error={check.errorMessage}
           multiline
           submitBehavior="blurAndSubmit"
           enterKeyHint="done"
@@ -68,13 +60,14 @@ export function AddressField({
             text !== "" && (
               <ClearButton
                 isChecking={check.isChecking}
-                onPress={() => onChangeText("")}
+                onPress={() => changeText("")}
               />
             )
           }
-          onChangeText={onChangeText}
+          onChangeText={changeText}
         />
-        <CheckOutcome check={check} />
+        <AddressCheckOutcome destination={destination} />
+        <ExtractedAddress destination={destination} />
       </VStack>
       <HStack gap="sm" wraps>
         <Chip label="Paste" icon="clipboard" onPress={pasteAddress} />
@@ -84,6 +77,18 @@ export function AddressField({
       <QrScanner scan={scan} hasAddress={check.result !== undefined} />
     </VStack>
   );
+}
+
+/** Shows the address that was taken from a message or URI. A look-alike warning shows it already. */
+function ExtractedAddress({ destination }: { destination: Destination }) {
+  const {
+    text,
+    check: { result },
+  } = destination;
+  return result?.lookalikeAddress === null &&
+    result.address.length !== text.trim().length ? (
+    <AddressText address={result.address} variant="label" />
+  ) : null;
 }
 
 function ClearButton({
@@ -109,55 +114,10 @@ function ClearButton({
   );
 }
 
-function CheckOutcome({
-  check: { networkName, result, requestError, retryCheck },
-}: {
-  check: AddressCheck;
-}) {
-  if (!result) {
-    return (
-      <ErrorBanner
-        error={requestError}
-        action={{ label: "Try again", onPress: retryCheck }}
-      />
-    );
-  }
-  if (result.lookalikeLabel) {
-    return <LookalikeBanner result={result} />;
-  }
-  return (
-    <AcceptedCaption
-      message={
-        result.savedLabel
-          ? `Saved as “${result.savedLabel}”`
-          : `Valid ${networkName} address`
-      }
-    />
-  );
-}
-
-function AcceptedCaption({ message }: { message: string }) {
-  useAnnouncement(message);
-  return (
-    <HStack gap="xs">
-      <Icon name="checkCircle" size={16} color="success" />
-      <Text
-        variant="caption"
-        color="success"
-        numberOfLines={1}
-        style={styles.caption}
-      >
-        {message}
-      </Text>
-    </HStack>
-  );
-}
-
 const styles = StyleSheet.create({
   input: { minHeight: 58, paddingVertical: 10 },
   // Inter would draw an x between digits as a multiplication sign.
   filledInput: { fontFamily: "System" },
   // A multiline input aligns to the top, so this centres its one-line placeholder.
   emptyInput: { paddingTop: 19, paddingBottom: 0 },
-  caption: { flex: 1 },
 });

@@ -1,44 +1,67 @@
-import type {
-  AssetCode,
-  BalanceResponse,
-  PortfolioResponse,
-} from "@canji/api-client";
+import { useListAddressBookEntriesQuery } from "@canji/api-client";
 import { useState } from "react";
 
-import { AssetIcon } from "@/components/AssetIcon";
-import { AssetSheet } from "@/components/AssetSheet";
 import { SelectField } from "@/components/SelectField";
+import { getNetworkName } from "@/utils/currencies";
 
-import { formatNetwork, listCoinBalances } from "./coins";
+import { formatNetwork } from "./coins";
+import { NetworkIcon } from "./NetworkIcon";
+import { NetworkSheet } from "./NetworkSheet";
+import type { Destination } from "./useDestination";
 
-const PICKER_TITLE = "Choose a coin";
-
-type NetworkFieldProps = {
-  portfolio: PortfolioResponse;
-  coin: BalanceResponse;
-  onSelect: (assetCode: AssetCode) => void;
-};
-
-/** Each coin is on one network, so choosing the coin chooses its network. */
-export function NetworkField({ portfolio, coin, onSelect }: NetworkFieldProps) {
+/** Shows only for a token. Any other coin is its own network. */
+export function NetworkField({ destination }: { destination: Destination }) {
   const [isOpen, setIsOpen] = useState(false);
-  return (
+  const helperText = useHelperText(destination);
+  const { coin, isToken, network, networkOptions, selectNetwork } = destination;
+
+  return isToken ? (
     <>
       <SelectField
         label="Network"
-        placeholder={PICKER_TITLE}
-        value={formatNetwork(coin)}
-        leading={<AssetIcon code={coin.assetCode} size={28} />}
+        placeholder="Choose a network"
+        value={network && formatNetwork(network)}
+        helperText={helperText}
+        leading={network && <NetworkIcon network={network.network} size={28} />}
         onPress={() => setIsOpen(true)}
       />
-      <AssetSheet
-        title={PICKER_TITLE}
-        balances={listCoinBalances(portfolio)}
-        value={coin.assetCode}
+      <NetworkSheet
+        networks={networkOptions}
+        value={network?.network}
+        description={`Pick the one that the recipient uses for ${coin.asset.name}. Coins sent on another may be lost.`}
+        confirmLabel="Use this network"
         isOpen={isOpen}
-        onSelect={onSelect}
+        onSelect={selectNetwork}
         onClose={() => setIsOpen(false)}
       />
     </>
-  );
+  ) : null;
+}
+
+function useHelperText({
+  coin,
+  network,
+  check: { result, matchingNetworks },
+}: Destination) {
+  const entries = useListAddressBookEntriesQuery().data?.items ?? [];
+  const savedNetworks = entries
+    .filter(
+      ({ assetCode, address }) =>
+        assetCode === coin.assetCode && address === result?.address,
+    )
+    .map((entry) => entry.network);
+
+  if (!result) {
+    return undefined;
+  }
+  if (
+    savedNetworks.length > 0 &&
+    !savedNetworks.some((saved) => saved === network?.network)
+  ) {
+    return `You saved this address for ${savedNetworks.map(getNetworkName).join(" and ")}.`;
+  }
+  if (!network) {
+    return "This address fits more than one network. Ask the recipient which one they use.";
+  }
+  return matchingNetworks?.length === 1 ? "Read from the address." : undefined;
 }

@@ -1,11 +1,12 @@
 import type {
   AssetCode,
+  AssetNetworkResponse,
   BalanceResponse,
   Network,
   PortfolioResponse,
 } from "@canji/api-client";
 
-import { getNetworkName } from "@/utils/currencies";
+import { getAssetName, getNetworkName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 
 export function listCoinBalances(
@@ -21,15 +22,28 @@ export function getDefaultCoin(portfolio: PortfolioResponse): AssetCode {
   return coin?.assetCode ?? "BTC";
 }
 
-export function getNetwork({ assetCode, asset }: BalanceResponse): Network {
-  if (!asset.network) {
-    throw new Error(`assetCode=${assetCode} has no network`);
-  }
-  return asset.network;
+export function listCoinNetworks(
+  networks: AssetNetworkResponse[],
+  assetCode: AssetCode,
+): AssetNetworkResponse[] {
+  return networks.filter((network) => network.assetCode === assetCode);
 }
 
-/** Exchanges list Tether's networks by token standard, so its name includes that, with a no-break hyphen. */
-export function formatNetwork(coin: BalanceResponse): string {
-  const name = getNetworkName(getNetwork(coin));
-  return coin.assetCode === "USDT" ? `${name} (ERC\u201120)` : name;
+/** The hyphen is a no-break one. */
+export function formatTokenStandard({ tokenStandard }: AssetNetworkResponse) {
+  return tokenStandard?.replace("-", "\u2011");
+}
+
+/** Exchanges list a token's networks by token standard, so the name includes that. */
+export function formatNetwork(network: AssetNetworkResponse): string {
+  const standard = formatTokenStandard(network);
+  return standard ? `${network.name} (${standard})` : network.name;
+}
+
+/** "BTC" on its own network, and "USDT on Tron" for a token. */
+export function formatCoinOnNetwork(assetCode: AssetCode, network: Network) {
+  const name = getNetworkName(network);
+  return name === getAssetName(assetCode)
+    ? assetCode
+    : `${assetCode} on ${name}`;
 }

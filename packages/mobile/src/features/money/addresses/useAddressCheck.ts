@@ -2,19 +2,17 @@ import {
   hasErrorCode,
   toApiError,
   useParseAddressQuery,
-  type BalanceResponse,
+  type AssetCode,
+  type AssetNetworkResponse,
   type Network,
 } from "@canji/api-client";
 import { useDebounce } from "use-debounce";
 
-import { getNetworkName } from "@/utils/currencies";
 import { describeError } from "@/utils/describeError";
-
-import { getNetwork } from "./coins";
 
 const DEBOUNCE_MS = 300;
 
-const FORMAT_HINTS: Record<Network, string> = {
+const FORMAT_DESCRIPTIONS: Record<Network, string> = {
   bitcoin: "A Bitcoin address starts with bc1, 1 or 3.",
   ethereum: "An Ethereum address starts with 0x and has 42 characters.",
   dash: "A Dash address starts with X or 7.",
@@ -22,26 +20,49 @@ const FORMAT_HINTS: Record<Network, string> = {
   tron: "A Tron address starts with T and has 34 characters.",
   bsc: "A BNB Smart Chain address starts with 0x and has 42 characters.",
 };
+const TETHER_FORMAT_DESCRIPTION = "A Tether address starts with T or 0x.";
+
+type AddressCheckOptions = {
+  assetCode: AssetCode;
+  /** The networks of `assetCode`. */
+  networks: AssetNetworkResponse[];
+  text: string;
+  /** This applies only to an address that fits it and another network. */
+  chosenNetwork: Network | undefined;
+};
 
 export type AddressCheck = ReturnType<typeof useAddressCheck>;
 
-/** Has the server parse `text`. `result` is defined only while it matches `coin` and `text`. */
-export function useAddressCheck(coin: BalanceResponse, text: string) {
-  const network = getNetwork(coin);
+/** Has the server parse `text`. Every returned value belongs to the current options. */
+export function useAddressCheck({
+  assetCode,
+  networks,
+  text,
+  chosenNetwork,
+}: AddressCheckOptions) {
   const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
   const isEmpty = text.trim() === "";
-  const { currentData, refetch, ...query } = useParseAddressQuery(
-    {
-      addressParseRequest: {
-        assetCode: coin.assetCode,
-        network,
-        addressOrUri: text,
-      },
-    },
+  const request = { assetCode, addressOrUri: text };
+  const detection = useParseAddressQuery(
+    { addressParseRequest: request },
     { skip: isEmpty || text !== debouncedText },
   );
+  const detected = detection.currentData;
+  const usesChoice =
+    detected?.network === null &&
+    detected.networks.some((network) => network === chosenNetwork);
+  // Whether the address is saved or was paid depends on its network.
+  const choice = useParseAddressQuery(
+    { addressParseRequest: { ...request, network: chosenNetwork } },
+    { skip: !usesChoice },
+  );
+  const {
+    currentData: result,
+    refetch,
+    ...query
+  } = usesChoice ? choice : detection;
   // A failed background refetch must not close an open review. The send validates again.
-  const error = currentData ? undefined : query.error;
+  const error = result ? undefined : query.error;
   const isRetryable = hasErrorCode(
     error,
     "unreachable",
@@ -50,19 +71,31 @@ export function useAddressCheck(coin: BalanceResponse, text: string) {
   );
 
   return {
-    networkName: getNetworkName(network),
-    result: currentData,
-    refusalMessage:
-      error && !isRetryable ? describeRefusal(error, network) : undefined,
+    result,
+    matchingNetworks: detected?.networks,
+    requestedAmount: detected?.amount ?? undefined,
+    errorMessage:
+      error && !isRetryable ? describeAddressError(error, networks) : undefined,
     requestError: isRetryable ? error : undefined,
-    isChecking: !isEmpty && !currentData && !error,
+    isChecking: !isEmpty && !result && !error,
     retryCheck: refetch,
   };
 }
 
-function describeRefusal(error: unknown, network: Network): string {
+function describeAddressError(
+  error: unknown,
+  [firstNetwork, ...otherNetworks]: AssetNetworkResponse[],
+): string {
   const { reason } = toApiError(error).details;
-  return reason === "invalid_format" || reason === "wrong_network"
-    ? `${describeError(error)} ${FORMAT_HINTS[network]}`
-    : describeError(error);
+  if (
+    !firstNetwork ||
+    (reason !== "invalid_format" && reason !== "wrong_network")
+  ) {
+    return describeError(error);
+  }
+  const format =
+    otherNetworks.length > 0
+      ? TETHER_FORMAT_DESCRIPTION
+      : (FORMAT_DESCRIPTIONS[firstNetwork.network] ?? "");
+  return `${describeError(error)} ${format}`;
 }

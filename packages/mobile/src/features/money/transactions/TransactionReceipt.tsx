@@ -14,6 +14,7 @@ import { useProfile } from "@/hooks/useProfile";
 import { ConfirmationProgress } from "./ConfirmationProgress";
 import { describeOutcome } from "./describeOutcome";
 import { describeTransaction } from "./describeTransaction";
+import { ExplorerLink } from "./ExplorerLink";
 import { listReceiptFields, type ReceiptField } from "./listReceiptFields";
 import { listTimelineSteps } from "./listTimelineSteps";
 import { ReferenceButton } from "./ReferenceButton";
@@ -67,6 +68,7 @@ export function TransactionReceipt({
           <ReceiptRow key={field.label} field={field} />
         ))}
       </DetailList>
+      <ExplorerLink url={transaction.explorerUrl} />
       {isCompleted && timeline}
     </>
   );

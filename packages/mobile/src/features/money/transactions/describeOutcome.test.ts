@@ -129,3 +129,11 @@ it.each([
 
   expect(receipt.includes("48210937551622847703")).toBe(isShared);
 });
+
+it("does not describe a frozen deposit as one that never arrived", () => {
+  const deposit = createTransaction({ ...CHAIN, isFrozen: true }, "failed", {
+    isCredit: true,
+  });
+
+  expect(getOutcome(deposit).heading).toBe("Deposit frozen");
+});

@@ -61,6 +61,14 @@ export function describeOutcome(
 }
 
 function describeStatusOutcome(transaction: TransactionSummary): Outcome {
+  if (transaction.details.kind === "chain" && transaction.details.isFrozen) {
+    return {
+      symbol: "lock",
+      heading: "Deposit frozen",
+      explanation:
+        "Tether has frozen your deposit address, so we can’t add this to your wallet. Don’t use the address again, and contact support.",
+    };
+  }
   switch (transaction.status) {
     case "completed":
       return {

@@ -1,10 +1,10 @@
+import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 
 import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
-import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { RingMotif } from "@/svgs/RingMotif";
@@ -16,13 +16,11 @@ function useQrCodeSize(): number {
   return useIsCompactHeight() ? 168 : 212;
 }
 
+/** `children` name the network, between the QR code and the address. */
 export function DepositAddressCard({
-  label,
   address,
-}: {
-  label: string;
-  address: string;
-}) {
+  children,
+}: PropsWithChildren<{ address: string }>) {
   const colors = useColors();
   const size = useQrCodeSize();
   return (
@@ -38,10 +36,8 @@ export function DepositAddressCard({
       >
         <QRCode value={address} size={size} color={brandColors.ink} />
       </View>
-      <VStack gap="xs">
-        <Text variant="label" color="textMuted" align="center">
-          {label}
-        </Text>
+      <VStack align="center" gap="xs">
+        {children}
         <AddressText address={address} align="center" />
       </VStack>
     </Card>

@@ -44,3 +44,43 @@ it("never shows one coin's address under another coin", async () => {
   ).toBeOnTheScreen();
   expect(screen.queryByText(/^bc1q /)).toBeNull();
 });
+
+it("shows no Tether address until a network is chosen", async () => {
+  await openWallet();
+  await pressControl("Receive");
+  await pressControl(/Change coin$/);
+  await pressControl(/Tether/, "radio");
+  await screen.findByRole("button", {
+    name: "Show my address",
+    disabled: true,
+  });
+
+  await pressControl(/^Tron/, "radio");
+  await pressControl("Show my address");
+
+  expect(
+    await screen.findByText(/^T\w{3}( \w{4}){7} \w{2}$/),
+  ).toBeOnTheScreen();
+});
+
+it("says that a pending deposit was dropped", async () => {
+  const { customer } = await openWallet();
+  const { transactionHash } = await simulator.sendRequest(
+    "POST",
+    "/dev/chain-deposits",
+    {
+      userId: customer.userId,
+      assetCode: "BTC",
+      amount: "0.004",
+    },
+  );
+  await pressControl("Receive");
+  await screen.findByText("0 of 3");
+
+  await simulator.sendRequest(
+    "POST",
+    `/dev/chain-deposits/${transactionHash}/drop`,
+  );
+
+  expect(await screen.findByText("0.004 BTC didn’t arrive")).toBeOnTheScreen();
+});

@@ -1,40 +1,43 @@
-import type { AssetCode, ParsedAddressResponse } from "@canji/api-client";
+import type { AssetCode } from "@canji/api-client";
 
+import { Banner } from "@/components/Banner";
 import { DetailRow } from "@/components/DetailList";
 import type { SheetProps } from "@/components/Sheet";
 import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { AddressText } from "@/features/money/addresses/AddressText";
-import { formatNetwork, getNetwork } from "@/features/money/addresses/coins";
-import { LookalikeBanner } from "@/features/money/addresses/LookalikeBanner";
-import type { AmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { formatNetwork } from "@/features/money/addresses/coins";
+import { describeLookalike } from "@/features/money/addresses/LookalikeWarning";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { ReviewCard } from "@/features/money/payments/ReviewCard";
-import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 import { shortenIdentifier } from "@/utils/formatText";
 
-type ConfirmSendSheetProps = Omit<SheetProps, "title"> & {
-  entry: AmountEntry;
-  destination: ParsedAddressResponse;
-  requirements: PaymentRequirements;
-};
+import type { SendForm } from "./useSendForm";
+
+type ConfirmSendSheetProps = Omit<SheetProps, "title"> & { form: SendForm };
 
 export function ConfirmSendSheet({
-  entry,
-  destination,
+  form,
   ...sheetProps
 }: ConfirmSendSheetProps) {
-  const { amount, balance: coin } = entry;
-  const { assetCode } = coin;
-  const { address, savedLabel } = destination;
+  const { entry, destination, requirements, delayMessage } = form;
+  const {
+    network,
+    check: { result },
+  } = destination;
+  if (!network || !result) {
+    return null;
+  }
+  const { amount, assetCode } = entry;
+  const { address, savedLabel } = result;
   const payment: Payment = {
     path: "/v1/sends",
     body: {
       assetCode,
-      network: getNetwork(coin),
+      network: network.network,
       address,
       amount,
     },
@@ -48,6 +51,7 @@ export function ConfirmSendSheet({
       title="Confirm send"
       titleAccessory={<StatusTag label="Can’t be undone" tone="warning" />}
       payment={payment}
+      requirements={requirements}
     >
       <ReviewCard entry={entry}>
         <VStack>
@@ -56,10 +60,15 @@ export function ConfirmSendSheet({
           </Text>
           <AddressText address={address} />
         </VStack>
-        <DetailRow label="Network" value={formatNetwork(coin)} />
+        <DetailRow label="Network" value={formatNetwork(network)} />
         <NetworkFeeRow assetCode={assetCode} />
       </ReviewCard>
-      <LookalikeBanner result={destination} />
+      {result.lookalikeAddress !== null && (
+        <Banner tone="warning" message={describeLookalike(result)} />
+      )}
+      {delayMessage !== undefined && (
+        <Banner tone="info" icon="clock" message={delayMessage} />
+      )}
     </ConfirmPaymentSheet>
   );
 }

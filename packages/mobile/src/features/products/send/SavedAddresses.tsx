@@ -42,8 +42,8 @@ export function SavedAddresses() {
               <AddressBookRow
                 key={entry.id}
                 entry={entry}
-                onPress={({ assetCode, address }) =>
-                  navigation.push("Send", { assetCode, address })
+                onPress={({ assetCode, address, network }) =>
+                  navigation.push("Send", { assetCode, address, network })
                 }
               />
             ))}

@@ -1,4 +1,5 @@
 import { PortfolioGate } from "@/components/PortfolioGate";
+import { CoinsGate } from "@/features/money/addresses/CoinsGate";
 import type { ScreenProps } from "@/routes";
 import { isCoin } from "@/utils/currencies";
 
@@ -7,21 +8,20 @@ import { SendMenu } from "./SendMenu";
 
 /** A coin opens its address form. Anything else first asks where the money goes. */
 export function SendScreen({ route }: ScreenProps<"Send">) {
-  const { assetCode, address = "", amount } = route.params ?? {};
-  return (
+  const { assetCode, address = "", network, amount } = route.params ?? {};
+  return assetCode && isCoin(assetCode) ? (
+    <CoinsGate title="Send">
+      {(catalogue) => (
+        <SendCoinForm
+          catalogue={catalogue}
+          initialDestination={{ assetCode, address, network }}
+          initialAmount={amount}
+        />
+      )}
+    </CoinsGate>
+  ) : (
     <PortfolioGate title="Send">
-      {(portfolio) =>
-        assetCode && isCoin(assetCode) ? (
-          <SendCoinForm
-            portfolio={portfolio}
-            initialAsset={assetCode}
-            initialAddress={address}
-            initialAmount={amount}
-          />
-        ) : (
-          <SendMenu portfolio={portfolio} assetCode={assetCode} />
-        )
-      }
+      {(portfolio) => <SendMenu portfolio={portfolio} assetCode={assetCode} />}
     </PortfolioGate>
   );
 }

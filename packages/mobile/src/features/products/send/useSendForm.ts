@@ -1,63 +1,79 @@
-import type { AssetCode, PortfolioResponse } from "@canji/api-client";
-import { useEffect, useEffectEvent, useState } from "react";
-
-import { useAddressCheck } from "@/features/money/addresses/useAddressCheck";
+import type { CoinCatalogue } from "@/features/money/addresses/CoinsGate";
+import {
+  useDestination,
+  type DestinationInput,
+} from "@/features/money/addresses/useDestination";
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
+import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
 import {
   getMaximumAmount,
   validateAmount,
 } from "@/features/money/amounts/validateAmount";
-import { getBalance } from "@/hooks/usePortfolio";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { formatAmount } from "@/utils/formatAmount";
 
+import { useRequestedAmount } from "./useRequestedAmount";
+import { useSendAvailability } from "./useSendAvailability";
+
 export type SendFormOptions = {
-  portfolio: PortfolioResponse;
-  initialAsset: AssetCode;
-  initialAddress: string;
+  catalogue: CoinCatalogue;
+  initialDestination: DestinationInput;
   initialAmount?: string;
 };
 
+export type SendForm = ReturnType<typeof useSendForm>;
+
 export function useSendForm({
-  portfolio,
-  initialAsset,
-  initialAddress,
+  catalogue,
+  initialDestination,
   initialAmount,
 }: SendFormOptions) {
-  const [assetCode, setAssetCode] = useState(initialAsset);
-  const [addressText, setAddressText] = useState(initialAddress);
-  const coin = getBalance(portfolio, assetCode);
-  const addressCheck = useAddressCheck(coin, addressText);
-  const entry = useAmountEntry(portfolio, assetCode, { initialAmount });
+  const destination = useDestination(catalogue, initialDestination);
+  const { coin, network, check } = destination;
+  const { assetCode } = coin;
+  const entry = useAmountEntry(catalogue.portfolio, assetCode, {
+    initialAmount,
+  });
+  useRequestedAmount(entry, check.requestedAmount);
 
-  const requestedAmount = addressCheck.result?.amount;
-  const applyRequestedAmount = useEffectEvent(entry.setAmount);
-  useEffect(() => {
-    if (requestedAmount) {
-      applyRequestedAmount(requestedAmount);
-    }
-  }, [requestedAmount]);
-
-  const minimum = coin.asset.minimumSend ?? "0";
+  const dailyLimitQuery = useDailyLimit(assetCode);
+  const dailyLimit = check.result?.countsTowardDailyLimit
+    ? dailyLimitQuery.data
+    : undefined;
   const amountError = validateAmount(entry, {
-    minimum,
-    messages: {
-      below_minimum: `The least you can send is ${formatAmount(minimum, assetCode)}.`,
+    minimum: network?.minimumSend,
+    messages: network && {
+      below_minimum: `The least you can send is ${formatAmount(network.minimumSend, assetCode)}.`,
     },
+    dailyLimit,
     source: coin,
   });
+  const hasValidAmount = entry.hasAmount && !amountError;
+
+  const pauseMessage = usePauseMessage({ rail: network?.network });
+  const { unavailableMessage, delayMessage } = useSendAvailability(
+    network && check.result && hasValidAmount
+      ? {
+          assetCode,
+          network: network.network,
+          address: check.result.address,
+          amount: entry.amount,
+        }
+      : undefined,
+  );
 
   return {
-    coin,
-    setAssetCode,
-    addressText,
-    setAddressText,
-    addressCheck,
+    destination,
     entry,
-    minimum,
-    maximum: getMaximumAmount(coin),
+    maximum: getMaximumAmount(coin, dailyLimit),
     amountError,
-    hasChanges: addressText !== initialAddress || entry.text !== "",
-    isValid:
-      addressCheck.result !== undefined && entry.hasAmount && !amountError,
+    delayMessage,
+    requirements: {
+      assetCodes: [assetCode],
+      unavailableMessage: pauseMessage ?? unavailableMessage,
+    },
+    hasChanges:
+      destination.text !== initialDestination.address || entry.text !== "",
+    isValid: destination.isComplete && hasValidAmount,
   };
 }

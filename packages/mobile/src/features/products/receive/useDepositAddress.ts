@@ -1,0 +1,27 @@
+import {
+  useGetDepositAddressQuery,
+  type AssetNetworkResponse,
+  type BalanceResponse,
+} from "@canji/api-client";
+import { skipToken } from "@reduxjs/toolkit/query";
+
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
+import { describeError } from "@/utils/describeError";
+
+/** The query of the address of `coin` on `network`. It has no data while either is paused. */
+export function useDepositAddress(
+  { assetCode, enabled }: BalanceResponse,
+  network: AssetNetworkResponse | undefined,
+) {
+  const networkPauseMessage = usePauseMessage({ rail: network?.network });
+  const pauseMessage = enabled
+    ? networkPauseMessage
+    : describeError({ code: "asset_disabled", details: { assetCode } });
+  const query = useGetDepositAddressQuery(
+    network && pauseMessage === undefined
+      ? { assetCode, network: network.network }
+      : skipToken,
+  );
+  // `data` would be the previous address while this one loads.
+  return { ...query, data: query.currentData, pauseMessage };
+}
