@@ -31,3 +31,10 @@ export function hasErrorCode(
 export function isOutcomeUnknown(error: ApiError): boolean {
   return hasErrorCode(error, "unreachable", "server_error");
 }
+
+/** Returns the end of the PIN lockout that `error` reports, or null if it reports none. */
+export function getPinLockedUntil(error: unknown): string | null {
+  return hasErrorCode(error, "pin_incorrect", "pin_locked")
+    ? (toApiError(error).details.lockedUntil ?? null)
+    : null;
+}

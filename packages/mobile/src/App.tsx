@@ -5,6 +5,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { UpdateGate } from "@/features/account/appUpdate/UpdateGate";
+import { KeychainGate } from "@/features/account/sessions/KeychainGate";
 import { ServicesContext } from "@/hooks/useServices";
 import { AppNavigation } from "@/navigation/AppNavigation";
 import { CrashBoundary } from "@/providers/CrashBoundary";
@@ -30,7 +31,9 @@ export function App({ services }: { services: Services }) {
                   <CrashBoundary>
                     {(areFontsLoaded || fontError) && (
                       <UpdateGate>
-                        <AppNavigation />
+                        <KeychainGate>
+                          <AppNavigation />
+                        </KeychainGate>
                       </UpdateGate>
                     )}
                   </CrashBoundary>

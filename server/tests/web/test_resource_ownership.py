@@ -38,6 +38,7 @@ CASES = [
     ("order", "POST /v1/orders/{order_id}/edit", BUY_ORDER | {"fromAmount": "2000"}),
     ("passkey", "DELETE /v1/passkeys/{passkey_id}", {}),
     ("payment", "GET /v1/payments/{idempotency_key}", {}),
+    ("quote", "GET /v1/quotes/{quote_id}", {}),
     ("quote", "POST /v1/quotes/{quote_id}/confirm", {}),
     ("quote", "POST /v1/quotes/{quote_id}/passkey-options", {}),
     ("remittance", "GET /v1/remittances/{transfer_id}", {}),

@@ -1,6 +1,7 @@
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
@@ -13,6 +14,8 @@ export type FormTextFieldProps<
 > = TextFieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Names a field whose validity depends on this one, so that an edit revalidates it. */
+  dependentName?: FieldPath<Values>;
   /** Rewrites the text on each edit. */
   formatText?: (text: string) => string;
 };
@@ -21,6 +24,7 @@ export type FormTextFieldProps<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  dependentName,
   error,
   formatText,
   ...props
@@ -28,7 +32,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: dependentName } });
   return (
     <TextField
       ref={ref}

@@ -2,7 +2,6 @@ import {
   BottomSheetBackdrop,
   BottomSheetModal,
   BottomSheetScrollView,
-  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
@@ -17,6 +16,7 @@ import {
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import useLatestCallback from "use-latest-callback";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
@@ -77,11 +77,19 @@ export function Sheet({
     }
   }, [isVisible]);
 
+  // The owner learns of a dismissal when it starts, so a closing sheet accepts no more input.
+  const requestClose = useLatestCallback(
+    () => isOpen && isDismissible && onClose(),
+  );
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <SheetBackdrop {...props} isDismissible={isDismissible} />
+      <SheetBackdrop
+        {...props}
+        isDismissible={isDismissible}
+        onPress={requestClose}
+      />
     ),
-    [isDismissible],
+    [isDismissible, requestClose],
   );
 
   return (
@@ -97,6 +105,7 @@ export function Sheet({
       enablePanDownToClose={isDismissible}
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
+      onAnimate={(_fromIndex, toIndex) => toIndex === -1 && requestClose()}
       onDismiss={() => {
         isPresentedRef.current = false;
         onClose();
@@ -129,12 +138,10 @@ export function Sheet({
 
 function SheetBackdrop({
   isDismissible,
+  onPress,
   style,
   ...props
-}: BottomSheetBackdropProps & { isDismissible: boolean }) {
-  const { close } = useBottomSheet();
-  const closeSheet = () => isDismissible && close();
-
+}: BottomSheetBackdropProps & { isDismissible: boolean; onPress: () => void }) {
   // A screen reader activates the library's backdrop by tapping its centre, which the sheet covers.
   return (
     <BottomSheetBackdrop
@@ -151,8 +158,8 @@ function SheetBackdrop({
       <Touchable
         aria-label="Dismiss"
         disabled={!isDismissible}
-        onAccessibilityTap={closeSheet}
-        onPress={closeSheet}
+        onAccessibilityTap={onPress}
+        onPress={onPress}
         style={StyleSheet.absoluteFill}
       />
     </BottomSheetBackdrop>

@@ -1,5 +1,5 @@
 import { useLiveUpdates } from "@/features/account/sessions/useLiveUpdates";
-import { useResumeUnresolvedPayment } from "@/features/money/payments/useResumeUnresolvedPayment";
+import { usePaymentRecovery } from "@/features/money/payments/usePaymentRecovery";
 import { usePushNotifications } from "@/features/wallet/notifications/usePushNotifications";
 
 import { activityScreens } from "./groups/activity";
@@ -20,7 +20,7 @@ import { RootStack } from "./RootStack";
 export function WalletNavigator() {
   useLiveUpdates();
   usePushNotifications();
-  useResumeUnresolvedPayment();
+  usePaymentRecovery();
 
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,5 +1,6 @@
 export type IdentityParamList = {
-  Identity: undefined;
+  /** With `isForPayment`, a finished step returns to the payment's form. */
+  Identity: { isForPayment?: boolean } | undefined;
   VerifyIdentity: undefined;
   UploadIdDocument: undefined;
 };

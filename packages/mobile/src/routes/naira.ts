@@ -1,13 +1,22 @@
 import type { AssetCode, Bank, BankAccountResponse } from "@canji/api-client";
 
+/** An account as a receipt names it. It may since have been removed, or saved again with a new id. */
+export type BankAccountDetails = Omit<BankAccountResponse, "id" | "isDefault">;
+
 export type NairaParamList = {
   /** `assetCode` is the asset that the user was short of. */
-  Fund: { assetCode?: AssetCode; bank?: Bank; opensUssd?: boolean } | undefined;
-  /** `bankAccount` is not an id, because a new account is not yet in the cached list. */
+  Fund:
+    | {
+        assetCode?: AssetCode;
+        bank?: Bank;
+        opensUssd?: boolean;
+        amount?: string;
+      }
+    | undefined;
   Withdraw:
     | {
         sourceAsset?: AssetCode;
-        bankAccount?: BankAccountResponse;
+        bankAccount?: BankAccountDetails;
         amount?: string;
       }
     | undefined;

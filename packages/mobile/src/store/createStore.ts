@@ -11,12 +11,15 @@ import { persistReducer, persistStore } from "redux-persist";
 
 import type { Services } from "@/services/Services";
 
+import { loadSessionAction } from "./loadSessionAction";
+import { migrateState, STATE_VERSION } from "./migrations";
+import { reloadOnTransactionChange } from "./reloadOnTransactionChange";
 import {
   isAccountChange,
   reduceRootState,
   type RootState,
 } from "./rootReducer";
-import { sessionRestored, sessionRevoked, signedOut } from "./sessionSlice";
+import { sessionRevoked } from "./sessionSlice";
 
 type ThunkExtra = ApiThunkExtra & { flushStorage: () => Promise<unknown> };
 
@@ -29,10 +32,10 @@ export type AppThunk<Result> = ThunkAction<
   UnknownAction
 >;
 
-// A change to the shape of a persisted slice needs a new version and a `migrate` function.
 const PERSIST_CONFIG = {
   key: "canji",
-  version: 1,
+  version: STATE_VERSION,
+  migrate: migrateState,
   storage: AsyncStorage,
   whitelist: ["payment", "preferences", "push", "walletCache"],
   // After the default timeout, a slow read would be overwritten with the initial state.
@@ -52,6 +55,7 @@ export function createStore({ httpClient, tokenStorage }: Services) {
         : tokenStorage.deleteToken());
     },
   });
+  reloadOnTransactionChange(listeners.startListening);
 
   const extraArgument: ThunkExtra = {
     httpClient,
@@ -78,13 +82,10 @@ export function createStore({ httpClient, tokenStorage }: Services) {
   const rehydration = new Promise<void>((resolve) => {
     persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
   });
-  // An unreadable keychain entry is treated as a missing one, so that the user can sign in again.
-  const storedToken = tokenStorage.loadToken().catch(() => null);
-  const restoration = Promise.all([storedToken, rehydration]).then(
-    ([accessToken]) => {
-      store.dispatch(accessToken ? sessionRestored(accessToken) : signedOut());
-    },
-  );
+  const restoration = Promise.all([
+    loadSessionAction(tokenStorage),
+    rehydration,
+  ]).then(([sessionAction]) => void store.dispatch(sessionAction));
 
   return { store, persistor, restoration };
 }

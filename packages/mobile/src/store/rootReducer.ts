@@ -2,6 +2,7 @@ import { api } from "@canji/api-client";
 import { combineSlices, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
 import { connectionSlice } from "./connectionSlice";
+import { keychainSlice } from "./keychainSlice";
 import { paymentSlice } from "./paymentSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { pushSlice } from "./pushSlice";
@@ -17,6 +18,7 @@ import { walletCacheSlice } from "./walletCacheSlice";
 const combinedReducer = combineSlices(
   api,
   connectionSlice,
+  keychainSlice,
   paymentSlice,
   preferencesSlice,
   pushSlice,
@@ -29,13 +31,22 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 export const isAccountChange = isAnyOf(signedIn, signedOut, sessionRevoked);
 
-/** Resets every slice when the account changes. `createStore` resets the API cache. */
+/**
+ * When the account changes, only the phone's preferences and each user's sent payment remain.
+ * `createStore` resets the API cache.
+ */
 export function reduceRootState(
   state: RootState | undefined,
   action: UnknownAction,
 ): RootState {
   return combinedReducer(
-    isAccountChange(action) ? { api: state?.api } : state,
+    isAccountChange(action)
+      ? {
+          api: state?.api,
+          payment: state?.payment,
+          preferences: state?.preferences,
+        }
+      : state,
     action,
   );
 }

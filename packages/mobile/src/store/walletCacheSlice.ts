@@ -1,7 +1,6 @@
 import {
   api,
-  hasErrorCode,
-  toApiError,
+  getPinLockedUntil,
   type PortfolioResponse,
   type TransactionSummary,
   type UserResponse,
@@ -17,7 +16,7 @@ import { shallowEqual } from "react-redux";
 
 export const RECENT_TRANSACTIONS_QUERY = { limit: 5, excludeDust: true };
 
-type WalletCache = {
+export type WalletCache = {
   profile?: UserResponse;
   portfolio?: PortfolioResponse;
   portfolioUpdatedAt?: number;
@@ -49,12 +48,8 @@ export const walletCacheSlice = createSlice({
         state.profile = action.payload;
       })
       .addMatcher(isRejectedWithValue, (state, action) => {
-        const { lockedUntil } = toApiError(action.payload).details;
-        if (
-          state.profile &&
-          lockedUntil &&
-          hasErrorCode(action.payload, "pin_incorrect", "pin_locked")
-        ) {
+        const lockedUntil = getPinLockedUntil(action.payload);
+        if (state.profile && lockedUntil) {
           state.profile.pinLockedUntil = lockedUntil;
         }
       })

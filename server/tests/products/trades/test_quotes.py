@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from canji.core.assets import AssetCode
@@ -17,6 +19,17 @@ def test_quote_lasts_30_seconds(create_customer):
     quote = request_quote(create_customer(), fromAmount="0.01").json()
 
     assert (quote["expiresInSeconds"], quote["expiresAt"]) == (30, "2027-01-08T09:00:30Z")
+
+
+@pytest.mark.parametrize(("age_seconds", "expected"), [(10, ("open", 20)), (31, ("expired", 0))])
+def test_stored_quote_reports_its_status(create_customer, environment, age_seconds, expected):
+    customer = create_customer()
+    quote_id = request_quote(customer, fromAmount="0.01").json()["id"]
+    environment.clock.advance_time(timedelta(seconds=age_seconds))
+
+    quote = customer.get(f"/v1/quotes/{quote_id}").json()
+
+    assert (quote["status"], quote["expiresInSeconds"]) == expected
 
 
 def test_quote_computes_18_decimals_from_18_digit_rate(create_customer):

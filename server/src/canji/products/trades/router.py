@@ -6,6 +6,7 @@ from fastapi import APIRouter
 from canji.accounts.passkeys.assertions import create_request_options, verify_session_assertion
 from canji.accounts.passkeys.schemas import PasskeyRequestOptions
 from canji.accounts.sessions.authentication import CurrentUser
+from canji.accounts.users.ownership import get_row
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
@@ -14,6 +15,7 @@ from canji.money.payments.pipeline import TRANSACTION_OUTPUT, execute_debit
 from canji.money.payments.request import CurrentDebit
 from canji.money.transactions.schemas import TransactionResponse
 from canji.products.trades import service
+from canji.products.trades.models import Quote
 from canji.products.trades.schemas import (
     QuoteConfirmation,
     QuoteRequest,
@@ -41,6 +43,13 @@ async def create_quote(
         return build_quote_response(quote, uow.now)
 
     return await dependencies.run_write(write_quote)
+
+
+@router.get("/quotes/{quote_id}")
+def get_quote(quote_id: UUID, user: CurrentUser, dependencies: AppDependencies) -> QuoteResponse:
+    """Return a quote. Once its status is expired, no request can use it."""
+    with dependencies.begin_read() as uow:
+        return build_quote_response(get_row(uow, Quote, quote_id, user_id=user.id), uow.now)
 
 
 @router.post("/quotes/{quote_id}/passkey-options")

@@ -55,5 +55,5 @@ def build_quote_response(quote: Quote, now: datetime) -> QuoteResponse:
         **quote.model_dump(),
         fee_pct=SPREAD_PCT,
         status=quote.get_status(now),
-        expires_in_seconds=int((quote.expires_at - now).total_seconds()),
+        expires_in_seconds=max(int((quote.expires_at - now).total_seconds()), 0),
     )

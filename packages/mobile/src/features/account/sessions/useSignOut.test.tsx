@@ -59,3 +59,19 @@ it("discards the token of a session that has already ended", async () => {
     expect(await services.revocationStorage.loadToken()).toBeNull(),
   );
 });
+
+it("keeps the session when the keychain cannot be read at launch", async () => {
+  const { services } = await openWallet({ balances: { NGN: "5000" } });
+  screen.unmount();
+  const loadToken = jest
+    .fn(services.tokenStorage.loadToken)
+    .mockRejectedValueOnce(new Error("keychain is locked"));
+  await renderApp(undefined, {
+    tokenStorage: { ...services.tokenStorage, loadToken },
+  });
+  await screen.findByText("We couldn’t open your wallet");
+
+  await pressControl("Try again");
+
+  expect(await screen.findByText("Your assets")).toBeOnTheScreen();
+});

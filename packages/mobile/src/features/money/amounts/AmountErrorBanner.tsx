@@ -18,7 +18,7 @@ export function AmountErrorBanner({ error }: { error: AmountError }) {
     if (error.code === "daily_limit_exceeded" && error.hasHigherTier) {
       return {
         label: "Raise my limit",
-        onPress: () => navigation.navigate("Identity"),
+        onPress: () => navigation.navigate("Identity", { isForPayment: true }),
       };
     }
   }

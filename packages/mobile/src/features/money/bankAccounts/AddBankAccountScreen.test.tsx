@@ -8,8 +8,10 @@ async function typeAccountNumber(text: string) {
   fireEvent.changeText(await screen.findByLabelText("Account number"), text);
 }
 
+let services;
+
 beforeEach(async () => {
-  await openWallet({ balances: { NGN: "5000" } });
+  ({ services } = await openWallet({ balances: { NGN: "5000" } }));
   await pressControl("Withdraw");
   await pressControl("Add bank account");
   await pressControl(/^Bank:/);
@@ -35,13 +37,29 @@ it("closes the keyboard to show the name on the account", async () => {
   await waitFor(() => expect(dismissSpy).toHaveBeenCalledTimes(1));
 });
 
-it("clears a refusal when the number is edited", async () => {
+it("clears a lookup error when the number is edited", async () => {
   await typeAccountNumber("0000000000");
   await screen.findByText(/^We couldn’t find that account/);
 
   await typeAccountNumber("000000000");
 
   expect(screen.queryByText(/^We couldn’t find that account/)).toBeNull();
+});
+
+it("clears a save error when the number is edited", async () => {
+  await typeAccountNumber("0123456789");
+  await screen.findByText("ADAEZE OKAFOR");
+  services.httpClient.interceptors.request.use((config) =>
+    config.method === "post"
+      ? Promise.reject(new Error("connection lost"))
+      : config,
+  );
+  await pressControl("Save account");
+  await screen.findByText(/^We couldn’t reach Canji/);
+
+  await typeAccountNumber("012345678");
+
+  expect(screen.queryByText(/^We couldn’t reach Canji/)).toBeNull();
 });
 
 it("tells a lookup outage from an unknown account", async () => {

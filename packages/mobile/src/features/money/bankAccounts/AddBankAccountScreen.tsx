@@ -57,8 +57,12 @@ export function AddBankAccountScreen({
     bank && accountNumber ? { bankCode: bank.code, accountNumber } : skipToken,
   );
   const account = lookup.currentData;
-  const [saveAccount, { data: savedAccount, isLoading, error: saveError }] =
+  const [saveAccount, { data: savedAccount, isLoading, error, originalArgs }] =
     useSaveBankAccountMutation();
+  const submittedAccount = originalArgs?.bankAccountRequest;
+  const isEditedSinceSave =
+    submittedAccount?.bankCode !== bank?.code ||
+    submittedAccount?.accountNumber !== accountNumber;
 
   useEffect(() => {
     if (savedAccount && isForWithdrawal) {
@@ -133,7 +137,7 @@ export function AddBankAccountScreen({
           onChange={setIsDefault}
         />
       )}
-      <SaveErrorBanner error={saveError} />
+      {!isEditedSinceSave && <SaveErrorBanner error={error} />}
       <DiscardChangesSheet hasChanges={numberText !== "" && !savedAccount} />
     </Screen>
   );

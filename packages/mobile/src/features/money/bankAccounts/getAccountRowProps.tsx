@@ -1,11 +1,10 @@
-import type { BankAccountResponse } from "@canji/api-client";
-
+import type { BankAccountDetails } from "@/routes/naira";
 import { joinParts } from "@/utils/formatText";
 
 import { BankMonogram } from "./BankMonogram";
 
 /** The `ListRow` props that identify `account`. */
-export function getAccountRowProps(account: BankAccountResponse) {
+export function getAccountRowProps(account: BankAccountDetails) {
   return {
     leading: <BankMonogram bankName={account.bankName} />,
     title: account.accountName,

@@ -1,12 +1,5 @@
-import {
-  hasErrorCode,
-  PAYMENT_TAGS,
-  paymentApi,
-  useGetPaymentQuery,
-  type ApiError,
-  type PaymentResponse,
-} from "@canji/api-client";
-import { skipToken } from "@reduxjs/toolkit/query";
+import type { ApiError } from "@canji/api-client";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
@@ -19,64 +12,90 @@ import { VStack } from "@/components/Stack";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/routes";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { paymentAccepted, paymentDiscarded } from "@/store/paymentSlice";
+import {
+  paymentAccepted,
+  paymentDiscarded,
+  selectSentPayment,
+} from "@/store/paymentSlice";
 import { describeError } from "@/utils/describeError";
 
 import { ConfirmPaymentSheet } from "./ConfirmPaymentSheet";
 import { isInconclusiveError } from "./sendPayment";
+import { usePaymentLookup } from "./usePaymentLookup";
 import { usePaymentNavigation } from "./usePaymentNavigation";
-
-const LOOKUP_INTERVAL_MS = 3_000;
 
 export function CheckingPaymentScreen({
   navigation,
 }: ScreenProps<"CheckingPayment">) {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
-  const { openOutcome } = usePaymentNavigation();
-  // Kept in state, because the store drops the payment as soon as it is resolved.
-  const [payment] = useState(
-    useAppSelector((state) => state.payment.unresolvedPayment),
-  );
+  const { openOutcome, openDetails } = usePaymentNavigation();
+  const sentPayment = useAppSelector(selectSentPayment);
+  // The screen keeps a copy, because the store drops the payment as soon as it is resolved.
+  const [payment] = useState(sentPayment);
+  const [isAboveForm] = useState(() => navigation.getState().routes.length > 2);
   const [openSheet, setOpenSheet] = useState<"retry" | "discard" | null>(null);
-  const [failure, setFailure] = useState<ApiError>();
-  const lookup = useGetPaymentQuery(
-    payment && !failure
-      ? { idempotencyKey: payment.idempotencyKey }
-      : skipToken,
-    {
-      pollingInterval: LOOKUP_INTERVAL_MS,
-      skipPollingIfUnfocused: true,
-    },
-  );
+  const [retryError, setRetryError] = useState<ApiError>();
+  const { isNotFound } = usePaymentLookup(sentPayment);
 
-  const finishPayment = useEffectEvent((outcome: PaymentResponse) => {
-    dispatch(paymentAccepted());
-    dispatch(paymentApi.util.invalidateTags([...PAYMENT_TAGS]));
-    openOutcome(outcome);
+  const openFoundPayment = useEffectEvent(() => {
+    if (!sentPayment?.outcome) {
+      return;
+    }
+    dispatch(paymentAccepted(sentPayment));
+    if (isAboveForm) {
+      navigation.goBack();
+      openDetails(sentPayment.outcome);
+    } else {
+      openOutcome(sentPayment.outcome);
+    }
   });
-  useEffect(() => lookup.data && finishPayment(lookup.data), [lookup.data]);
+  const canOpenOutcome = useIsFocused() && sentPayment?.outcome !== undefined;
+  useEffect(() => {
+    if (canOpenOutcome) {
+      openFoundPayment();
+    }
+  }, [canOpenOutcome]);
 
-  const homeButton = (
-    <Button
-      label="Back to Home"
-      variant="secondary"
-      onPress={() => navigation.popToTop()}
-    />
-  );
-  if (!payment || failure) {
+  function discardPayment() {
+    if (sentPayment) {
+      dispatch(paymentDiscarded(sentPayment));
+    }
+    navigation.goBack();
+  }
+
+  const backLabel = isAboveForm ? "Back" : "Back to Home";
+  if (!payment || retryError || sentPayment?.isQuoteExpired) {
     return (
-      <Screen hasHeader={false} footer={homeButton}>
+      <Screen
+        hasHeader={false}
+        footer={
+          <Button
+            label={backLabel}
+            variant="secondary"
+            onPress={discardPayment}
+          />
+        }
+      >
         <EmptyState
           symbol="failure"
           title="This payment didn’t go through"
-          message={describeError(failure)}
+          message={describeError(
+            retryError ?? { code: "quote_expired", details: {} },
+          )}
         />
       </Screen>
     );
   }
 
-  const canRetry = isOnline && hasErrorCode(lookup.error, "not_found");
+  const canRetry = isOnline && isNotFound;
+  const backButton = (
+    <Button
+      label={backLabel}
+      variant="secondary"
+      onPress={() => navigation.goBack()}
+    />
+  );
   const summary = (
     <DetailList>
       <DetailRow label="Payment" value={payment.description} />
@@ -94,7 +113,7 @@ export function CheckingPaymentScreen({
   );
 
   return (
-    <Screen hasHeader={false} footer={canRetry ? retryButtons : homeButton}>
+    <Screen hasHeader={false} footer={canRetry ? retryButtons : backButton}>
       <EmptyState
         symbol="pending"
         title="Checking your payment"
@@ -115,8 +134,9 @@ export function CheckingPaymentScreen({
         isOpen={openSheet === "retry"}
         title="Send it again"
         payment={payment}
+        requirements={{ allowsFrozen: payment.path === "/v1/loan-repayments" }}
         onError={(error) =>
-          setFailure(isInconclusiveError(error) ? undefined : error)
+          setRetryError(isInconclusiveError(error) ? undefined : error)
         }
         onClose={() => setOpenSheet(null)}
       >
@@ -127,10 +147,7 @@ export function CheckingPaymentScreen({
         title="Stop checking?"
         message="If the payment still reaches us, it will go through and show in Activity. Look there before you pay again."
         confirmLabel="Stop checking"
-        onConfirm={() => {
-          dispatch(paymentDiscarded());
-          navigation.popToTop();
-        }}
+        onConfirm={discardPayment}
         onClose={() => setOpenSheet(null)}
       />
     </Screen>

@@ -1,12 +1,17 @@
-import type { ApiError, PasskeyAssertion } from "@canji/api-client";
-import type { PropsWithChildren, ReactNode } from "react";
+import type {
+  ApiError,
+  PasskeyAssertion,
+  PaymentCredential,
+} from "@canji/api-client";
+import { Fragment, type PropsWithChildren, type ReactNode } from "react";
 
 import { PinPad } from "@/components/PinPad";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useAppSelector } from "@/store/hooks";
 import {
-  selectHasUnresolvedPayment,
+  isUnresolved,
+  selectSentPayment,
   type Payment,
   type SentPayment,
 } from "@/store/paymentSlice";
@@ -16,12 +21,21 @@ import { BiometricGate } from "./BiometricGate";
 import { PaymentBlockerBanner } from "./PaymentBlockerBanner";
 import { PaymentErrorBanner } from "./PaymentErrorBanner";
 import { isCredentialError } from "./sendPayment";
-import { UnresolvedPaymentBanner } from "./UnresolvedPaymentBanner";
+import { SentPaymentBanner } from "./SentPaymentBanner";
 import {
   usePaymentBlocker,
   type PaymentRequirements,
 } from "./usePaymentBlocker";
-import { usePaymentSubmission } from "./usePaymentSubmission";
+import { serializeRequest, usePaymentSubmission } from "./usePaymentSubmission";
+import { useRefreshOnReview } from "./useRefreshOnReview";
+import { useReviewScope } from "./useReviewScope";
+
+export type PasskeyButtonProps = {
+  disabled: boolean;
+  /** Turns false once the sheet stops showing the payment that the button was pressed for. */
+  isCurrent: () => boolean;
+  onAssertion: (assertion: PasskeyAssertion) => unknown;
+};
 
 export type ConfirmPaymentSheetProps = SheetProps & {
   /** A `SentPayment` is the retry of the unresolved payment. */
@@ -31,10 +45,7 @@ export type ConfirmPaymentSheetProps = SheetProps & {
   onError?: (error: ApiError) => void;
   /** Replaces the summary and the PIN pad, unless the payment is already in flight. */
   interruption?: { title: string; content: ReactNode };
-  renderPasskeyButton?: (props: {
-    disabled: boolean;
-    onAssertion: (assertion: PasskeyAssertion) => unknown;
-  }) => ReactNode;
+  renderPasskeyButton?: (props: PasskeyButtonProps) => ReactNode;
 };
 
 /** Authorizes and sends every payment, then opens its outcome. `children` is the summary. */
@@ -51,38 +62,52 @@ export function ConfirmPaymentSheet({
 }: PropsWithChildren<ConfirmPaymentSheetProps>) {
   const navigation = useAppNavigation();
   const blocker = usePaymentBlocker(requirements);
-  const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
+  const sentPayment = useAppSelector(selectSentPayment);
   const isRetry = "idempotencyKey" in payment;
   const { submitPayment, isSubmitting, getError, clearError } =
     usePaymentSubmission(onError);
   const error = getError(payment);
   const activeInterruption = isSubmitting ? undefined : interruption;
+  const activeBlocker = isSubmitting ? undefined : blocker;
+  const earlierPayment = isSubmitting || isRetry ? undefined : sentPayment;
+  const review = useReviewScope(
+    sheetProps.isOpen && !activeInterruption && !activeBlocker
+      ? serializeRequest(payment)
+      : null,
+  );
+  useRefreshOnReview(sheetProps.isOpen);
+
+  /** Nothing is paid but what the open sheet shows, however late `credential` arrives. */
+  function authorizePayment(credential: PaymentCredential) {
+    if (review.isCurrent()) {
+      void submitPayment(payment, credential);
+    }
+  }
 
   function renderAuthorization() {
-    if (!isSubmitting && hasUnresolvedPayment && !isRetry) {
-      return <UnresolvedPaymentBanner />;
+    if (activeBlocker) {
+      return <PaymentBlockerBanner blocker={activeBlocker} />;
     }
-    if (!isSubmitting && blocker) {
-      return <PaymentBlockerBanner blocker={blocker} />;
-    }
+    // The key discards a biometric check and any PIN digits that were given for another review.
     return (
-      <>
+      <Fragment key={review.id}>
         {!isCredentialError(error) && <PaymentErrorBanner error={error} />}
         <BiometricGate>
           <PinPad
             prompt="Enter your PIN"
             error={isCredentialError(error) ? describeError(error) : undefined}
             isSubmitting={isSubmitting}
-            onComplete={(pin) => submitPayment(payment, { pin })}
+            onComplete={(pin) => authorizePayment({ pin })}
             onForgotPin={() => navigation.navigate("ForgotPin")}
           />
         </BiometricGate>
         {renderPasskeyButton?.({
           disabled: isSubmitting,
+          isCurrent: review.isCurrent,
           onAssertion: (passkeyAssertion) =>
-            submitPayment(payment, { passkeyAssertion }),
+            authorizePayment({ passkeyAssertion }),
         })}
-      </>
+      </Fragment>
     );
   }
 
@@ -99,7 +124,8 @@ export function ConfirmPaymentSheet({
       {activeInterruption?.content ?? (
         <>
           {children}
-          {renderAuthorization()}
+          {earlierPayment && <SentPaymentBanner />}
+          {!isUnresolved(earlierPayment) && renderAuthorization()}
         </>
       )}
     </Sheet>

@@ -18,7 +18,7 @@ export function PaymentErrorBanner({ error }: { error: unknown }) {
     if (hasErrorCode(error, "daily_limit_exceeded")) {
       return {
         label: "See my limits",
-        onPress: () => navigation.navigate("Identity"),
+        onPress: () => navigation.navigate("Identity", { isForPayment: true }),
       };
     }
     if (hasErrorCode(error, "account_frozen")) {

@@ -7,12 +7,13 @@ import {
   type PaymentCredential,
 } from "@canji/api-client";
 
+import { paymentRequestStateChanged } from "@/store/connectionSlice";
 import type { AppThunk } from "@/store/createStore";
 import {
   paymentAccepted,
   paymentDiscarded,
   paymentSent,
-  selectHasUnresolvedPayment,
+  selectSentPayment,
   type SentPayment,
 } from "@/store/paymentSlice";
 
@@ -20,7 +21,7 @@ export type PaymentOutcome =
   | { status: "accepted"; resourceId: string }
   | { status: "rejected"; error: ApiError }
   | { status: "unknown" }
-  /** The payment left the store while the request was in flight, so its outcome is already shown. */
+  /** While the request was in flight, a lookup showed its outcome or the session ended. */
   | { status: "superseded" };
 
 export function isCredentialError(error: unknown): boolean {
@@ -41,7 +42,10 @@ export function sendPayment(
   credential: PaymentCredential,
 ): AppThunk<Promise<PaymentOutcome>> {
   return async (dispatch, getState, { flushStorage }) => {
-    const isRetry = selectHasUnresolvedPayment(getState());
+    const isStored = () =>
+      selectSentPayment(getState())?.idempotencyKey === payment.idempotencyKey;
+    const isRetry = isStored();
+    dispatch(paymentRequestStateChanged(true));
     dispatch(paymentSent(payment));
     await flushStorage();
 
@@ -51,14 +55,12 @@ export function sendPayment(
         { track: false },
       ),
     );
-    if (
-      getState().payment.unresolvedPayment?.idempotencyKey !==
-      payment.idempotencyKey
-    ) {
+    dispatch(paymentRequestStateChanged(false));
+    if (!isStored() || hasErrorCode(result.error, "unauthenticated")) {
       return { status: "superseded" };
     }
     if (result.data) {
-      dispatch(paymentAccepted());
+      dispatch(paymentAccepted(payment));
       return { status: "accepted", resourceId: result.data.id };
     }
 
@@ -67,7 +69,7 @@ export function sendPayment(
       return { status: "unknown" };
     }
     if (!(isRetry && isInconclusiveError(error))) {
-      dispatch(paymentDiscarded());
+      dispatch(paymentDiscarded(payment));
     }
     return { status: "rejected", error };
   };

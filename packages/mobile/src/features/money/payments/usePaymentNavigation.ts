@@ -37,8 +37,23 @@ export function usePaymentNavigation() {
     }
   }
 
+  /** Unlike `openOutcome`, this keeps the open screens, which may hold another payment's form. */
+  function openDetails({ resourceType, resourceId }: PaymentResponse) {
+    switch (resourceType) {
+      case "transaction":
+        return navigation.navigate("Transaction", {
+          transactionId: resourceId,
+        });
+      case "investment":
+        return navigation.navigate("Investment", { investmentId: resourceId });
+      case "loan":
+        return navigation.navigate("Loan", { loanId: resourceId });
+    }
+  }
+
   return {
     openOutcome,
+    openDetails,
     openCheckingPayment: () => openAboveTabs("CheckingPayment", undefined),
   };
 }

@@ -1,7 +1,12 @@
-import type { ApiError, PaymentCredential } from "@canji/api-client";
+import {
+  getPinLockedUntil,
+  type ApiError,
+  type PaymentCredential,
+} from "@canji/api-client";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 
+import { useProfile } from "@/hooks/useProfile";
 import { useAppDispatch } from "@/store/hooks";
 import type { Payment, SentPayment } from "@/store/paymentSlice";
 
@@ -10,6 +15,7 @@ import { usePaymentNavigation } from "./usePaymentNavigation";
 
 export function usePaymentSubmission(onError?: (error: ApiError) => void) {
   const dispatch = useAppDispatch();
+  const userId = useProfile().id;
   const { openOutcome, openCheckingPayment } = usePaymentNavigation();
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [failure, setFailure] = useState<{
@@ -35,7 +41,7 @@ export function usePaymentSubmission(onError?: (error: ApiError) => void) {
     const idempotencyKey = keyByRequestRef.current.get(request) ?? randomUUID();
     keyByRequestRef.current.set(request, idempotencyKey);
     const outcome = await dispatch(
-      sendPayment({ idempotencyKey, ...payment }, credential),
+      sendPayment({ userId, idempotencyKey, ...payment }, credential),
     );
 
     switch (outcome.status) {
@@ -52,7 +58,7 @@ export function usePaymentSubmission(onError?: (error: ApiError) => void) {
         isInFlightRef.current = false;
         setIsSubmitting(false);
         // A lockout is shown from the profile, which also reports its end.
-        if (!outcome.error.details.lockedUntil) {
+        if (!getPinLockedUntil(outcome.error)) {
           setFailure({ request, error: outcome.error });
         }
         return onError?.(outcome.error);
@@ -70,6 +76,6 @@ export function usePaymentSubmission(onError?: (error: ApiError) => void) {
   };
 }
 
-function serializeRequest({ path, body }: Payment): string {
+export function serializeRequest({ path, body }: Payment): string {
   return JSON.stringify([path, body]);
 }

@@ -1,91 +1,83 @@
 import type { TransactionResponse } from "@canji/api-client";
 
-import { Button } from "@/components/Button";
+import { Button, type ButtonProps } from "@/components/Button";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
 
-import { isReturnedByBank } from "./describeBankOutcome";
 import { formatReceipt } from "./formatReceipt";
+import { useRetry } from "./useRetry";
+
+const MAX_ACTION_COUNT = 2;
 
 type ReceiptActionsProps = {
   transaction: TransactionResponse;
-  offersWithdrawal?: boolean;
+  /** The result of a payment that was just made also offers the likely next step. */
+  isResult?: boolean;
 };
 
-export function ReceiptActions({
-  transaction,
-  offersWithdrawal,
-}: ReceiptActionsProps) {
+export function ReceiptActions({ transaction, isResult }: ReceiptActionsProps) {
   const navigation = useAppNavigation();
-  const isOnline = useIsOnline();
+  const outcomeAction = useOutcomeAction(transaction);
+  const nextAction = useNextAction(transaction);
+  const helpAction = {
+    label: "Get help",
+    onPress: () =>
+      navigation.navigate("NewTicket", { transactionId: transaction.id }),
+  };
+  const actions = [outcomeAction, isResult ? nextAction : undefined, helpAction]
+    .filter((action) => action !== undefined)
+    .slice(0, MAX_ACTION_COUNT);
 
   return (
     <HStack gap="sm" align="stretch">
-      <OutcomeButton transaction={transaction} />
-      {offersWithdrawal ? (
-        <Button
-          label="Withdraw"
-          variant="secondary"
-          fillsRow
-          disabled={!isOnline}
-          onPress={() => navigation.replace("Withdraw")}
-        />
-      ) : (
-        <Button
-          label="Get help"
-          variant="secondary"
-          fillsRow
-          onPress={() =>
-            navigation.navigate("NewTicket", { transactionId: transaction.id })
-          }
-        />
-      )}
+      {actions.map((action) => (
+        <Button key={action.label} variant="secondary" fillsRow {...action} />
+      ))}
     </HStack>
   );
 }
 
-/** Offers another attempt after a bank's failure, or else a receipt if money has moved. */
-function OutcomeButton({ transaction }: { transaction: TransactionResponse }) {
+/** Offers another attempt after a provider's failure, or else a receipt if money has moved. */
+function useOutcomeAction(
+  transaction: TransactionResponse,
+): ButtonProps | undefined {
   const isOnline = useIsOnline();
   const { sharing } = useServices();
   const retryPayment = useRetry(transaction);
   const { status, isCredit } = transaction;
 
   if (retryPayment) {
-    return (
-      <Button
-        label="Try again"
-        variant="secondary"
-        fillsRow
-        disabled={!isOnline}
-        onPress={retryPayment}
-      />
-    );
+    return { label: "Try again", disabled: !isOnline, onPress: retryPayment };
   }
   if (status === "failed" || (isCredit && status === "pending")) {
-    return null;
+    return undefined;
   }
-  return (
-    <Button
-      label="Share receipt"
-      variant="secondary"
-      fillsRow
-      onPress={() => sharing.shareText(formatReceipt(transaction))}
-    />
-  );
+  return {
+    label: "Share receipt",
+    onPress: () => sharing.shareText(formatReceipt(transaction)),
+  };
 }
 
-function useRetry(transaction: TransactionResponse) {
+function useNextAction({
+  type,
+  toAssetCode,
+}: TransactionResponse): ButtonProps | undefined {
   const navigation = useAppNavigation();
-  const { type, status, details } = transaction;
+  const isOnline = useIsOnline();
 
-  if (details.kind === "funding" && status === "failed") {
-    return () =>
-      navigation.popTo("Fund", { opensUssd: details.method === "ussd" });
+  if (type === "bill") {
+    return {
+      label: "Back to bills",
+      onPress: () => navigation.popTo("Tabs", { screen: "Bills" }),
+    };
   }
-  return type === "withdraw" && isReturnedByBank(transaction)
-    ? () => navigation.popTo("Withdraw")
-    : undefined;
+  if (toAssetCode === "NGN") {
+    return {
+      label: "Withdraw",
+      disabled: !isOnline,
+      onPress: () => navigation.replace("Withdraw", { sourceAsset: "NGN" }),
+    };
+  }
 }

@@ -39,12 +39,7 @@ export function TransactionResult({
       hasHeader={false}
       footer={
         <>
-          {query.data && (
-            <ReceiptActions
-              transaction={query.data}
-              offersWithdrawal={query.data.toAssetCode === "NGN"}
-            />
-          )}
+          {query.data && <ReceiptActions transaction={query.data} isResult />}
           <Button
             label="Back to Home"
             onPress={() => navigation.popTo("Tabs", { screen: "Home" })}

@@ -134,3 +134,30 @@ it("disables the categories of a frozen account and says why", async () => {
   ).toBeDisabled();
   expect(screen.getByText("Your account is frozen.")).toBeOnTheScreen();
 });
+
+it("leads from a paid bill back to the bills", async () => {
+  const customer = await openBillForm(/^Top up ₦500/);
+  await pressControl("Review payment");
+  await enterPin(customer.pin);
+
+  await pressControl("Back to bills");
+
+  expect(await screen.findByText("Pay again")).toBeOnTheScreen();
+});
+
+it("retries a reversed bill with its number and plan", async () => {
+  const customer = await openBillForm(/^TV/);
+  await pressControl("GOtv", "radio");
+  await pressControl(/^Max/, "radio");
+  await fillField("Smartcard number", "7031642203");
+  await pressControl("Review payment");
+  await simulator.setRailMode("bills", "fail");
+  await enterPin(customer.pin);
+
+  await pressControl("Try again");
+
+  expect(await screen.findByLabelText("Smartcard number")).toHaveDisplayValue(
+    "7031642203",
+  );
+  expect(await screen.findByRole("radio", { name: /^Max/ })).toBeChecked();
+});

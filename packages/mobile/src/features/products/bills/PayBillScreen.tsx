@@ -78,7 +78,8 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
       footer={
         <>
           {review?.planError &&
-            review.bill.plan?.code === form.values.planCode && (
+            review.bill.plan?.code ===
+              (form.plan?.code ?? form.values.planCode) && (
               <PlanChangeBanner
                 error={review.planError}
                 reviewedPrice={review.bill.amount}

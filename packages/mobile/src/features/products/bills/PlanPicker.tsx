@@ -13,7 +13,7 @@ import { formatCount } from "@/utils/formatText";
 import type { BillForm } from "./useBillForm";
 
 export function PlanPicker({ form }: { form: BillForm }) {
-  const { provider, plansQuery, values, setValue } = form;
+  const { provider, plansQuery, plan: selectedPlan, setValue } = form;
   if (!provider) {
     return (
       <InlineEmptyState
@@ -44,7 +44,7 @@ export function PlanPicker({ form }: { form: BillForm }) {
             label="Plan"
             columnCount={3}
             options={items}
-            selectedCode={values.planCode}
+            selectedCode={selectedPlan?.code}
             onSelect={(code) => setValue("planCode", code)}
             renderOption={(plan) => <PlanOption plan={plan} />}
           />

@@ -2,7 +2,6 @@ import type {
   BillCategory,
   BillProviderResponse,
   MeterType,
-  RecentBillResponse,
 } from "@canji/api-client";
 import * as z from "zod/mini";
 
@@ -10,6 +9,7 @@ import {
   formatCustomerRef,
   isPhoneCategory,
 } from "@/features/money/transactions/billLabels";
+import type { PreviousBill } from "@/routes/bills";
 import { describeInvalidPhone, normalizePhone } from "@/utils/phone";
 
 const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
@@ -23,7 +23,7 @@ export type BillFormValues = {
 };
 
 export function getDefaultValues(
-  bill: RecentBillResponse | undefined,
+  bill: PreviousBill | undefined,
 ): BillFormValues {
   return {
     providerCode: "",

@@ -59,7 +59,11 @@ export function useBillForm(
   const suggestedCode =
     isPhone && (isCustomerEdited || !previousBill)
       ? findNetworkByPrefix(providers, values.customerRef)?.code
-      : previousBill?.providerCode;
+      : providers.find(
+          ({ code, name }) =>
+            code === previousBill?.providerCode ||
+            name === previousBill?.providerName,
+        )?.code;
   const provider = providers.find(
     ({ code }) => code === (values.providerCode || suggestedCode),
   );
@@ -78,12 +82,14 @@ export function useBillForm(
   const plansQuery = useListBillPlansQuery(
     provider && !bounds ? { category, providerCode: provider.code } : skipToken,
   );
-  const plan =
-    lookup.renewalPlan?.code === values.planCode
-      ? lookup.renewalPlan
-      : plansQuery.currentData?.items.find(
-          ({ code }) => code === values.planCode,
-        );
+  const plans = plansQuery.currentData?.items ?? [];
+  const plan = (
+    lookup.renewalPlan ? [lookup.renewalPlan, ...plans] : plans
+  ).find(({ code, name }) =>
+    values.planCode
+      ? code === values.planCode
+      : name === previousBill?.planName,
+  );
   const entry = useAmountEntry(portfolio, "NGN", {
     initialAmount: initialValues?.amount ?? previousBill?.amountNgn,
   });

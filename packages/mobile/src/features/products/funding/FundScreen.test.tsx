@@ -8,8 +8,8 @@ import { simulator } from "@testing/simulator";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
-async function requestUssdCode() {
-  const { customer } = await openWalletWithAccount({});
+async function requestUssdCode(overrides = {}) {
+  const { customer } = await openWalletWithAccount({}, overrides);
   await pressControl("Fund wallet");
   await pressControl("USSD", "tab");
   await typeAmount("5000");
@@ -96,11 +96,31 @@ it("stops offering the code once it is paid", async () => {
   expect(screen.queryByRole("button", { name: "Dial" })).toBeNull();
 });
 
-it("returns to the USSD tab from an expired code", async () => {
+it("updates Home with the receipt while the socket is down", async () => {
+  const customer = await requestUssdCode({
+    liveUpdates: { openSocket: () => () => {} },
+  });
+  const [{ reference }] = await simulator.listTransactions(customer, "fund");
+  await simulator.sendRequest(
+    "POST",
+    `/dev/ussd-requests/${reference}/pay`,
+    {},
+  );
+  await screen.findByText("Wallet funded");
+
+  await pressControl("Back to Home");
+
+  expect(
+    await screen.findByRole("button", { name: /^Naira.*₦5,000\.00/ }),
+  ).toBeOnTheScreen();
+});
+
+it("returns to the USSD tab and its amount from an expired code", async () => {
   await requestUssdCode();
   await simulator.advanceClock(31 * 60);
 
   await pressControl("Try again");
 
   expect(await screen.findByRole("tab", { name: "USSD" })).toBeSelected();
+  expect(screen.getByLabelText("Amount: 5,000 NGN")).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { SegmentedControl } from "@/components/SegmentedControl";
 import type { ScreenProps } from "@/routes";
+import { formatInputText } from "@/utils/formatAmount";
 
 import { BankTransferTab } from "./BankTransferTab";
 import { UssdTab } from "./UssdTab";
@@ -15,8 +16,11 @@ export function FundScreen({ route }: ScreenProps<"Fund">) {
   const [method, setMethod] = useState<"bankTransfer" | "ussd">(
     route.params?.opensUssd ? "ussd" : "bankTransfer",
   );
-  // Held here so that it survives a switch of tabs.
-  const [amountText, setAmountText] = useState("");
+  const initialAmount = route.params?.amount;
+  // The amount is held here so that it survives a switch of tabs.
+  const [amountText, setAmountText] = useState(
+    initialAmount ? formatInputText(initialAmount, "NGN") : "",
+  );
   const methodControl = (
     <SegmentedControl
       segments={METHOD_SEGMENTS}

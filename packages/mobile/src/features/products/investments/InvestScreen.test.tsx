@@ -96,3 +96,15 @@ it("hides investment amounts while balances are hidden", async () => {
   expect(screen.getByText("My investments")).toBeOnTheScreen();
   expect(screen.queryByText(/\$5\d\d/)).toBeNull();
 });
+
+it("says that the account is frozen instead of asking for an early withdrawal's PIN", async () => {
+  const customer = await openWalletWithInvestment();
+  await openInvestTab();
+  await pressControl(/^Steady · /);
+  await simulator.sendRequest("POST", "/v1/me/freeze", undefined, customer);
+
+  await pressControl("Withdraw early");
+
+  expect(await screen.findByText("Your account is frozen.")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("PIN")).toBeNull();
+});

@@ -68,6 +68,30 @@ it("offers a higher limit on Home after a full repayment", async () => {
   expect(await screen.findByText("Up to ₦75,000")).toBeOnTheScreen();
 });
 
+it("withholds the PIN pad once the loan is repaid from another phone", async () => {
+  const customer = await openWalletWithLoan("approve");
+  await pressControl(/^Your loan/);
+  await pressControl("Repay");
+  await pressControl("Half");
+  await pressControl("Review repayment");
+  const { items } = await simulator.sendRequest(
+    "GET",
+    "/v1/loans",
+    undefined,
+    customer,
+  );
+
+  await simulator.sendPayment(customer, "/v1/loan-repayments", {
+    loanId: items[0].id,
+    amount: "20600",
+  });
+
+  expect(
+    await screen.findByText(/^This loan is already repaid/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("PIN")).toBeNull();
+});
+
 it("leads from a rejected loan's reason to a new application", async () => {
   await openWalletWithLoan("reject");
   await pressControl(/^Borrow/);

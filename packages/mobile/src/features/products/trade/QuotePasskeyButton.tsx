@@ -1,22 +1,17 @@
-import {
-  useCreateQuotePasskeyOptionsMutation,
-  type PasskeyAssertion,
-} from "@canji/api-client";
+import { useCreateQuotePasskeyOptionsMutation } from "@canji/api-client";
 
 import { Button } from "@/components/Button";
+import type { PasskeyButtonProps } from "@/features/money/payments/ConfirmPaymentSheet";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { describeError } from "@/utils/describeError";
 
-type QuotePasskeyButtonProps = {
-  quoteId: string;
-  disabled: boolean;
-  onAssertion: (assertion: PasskeyAssertion) => unknown;
-};
+type QuotePasskeyButtonProps = PasskeyButtonProps & { quoteId: string };
 
 export function QuotePasskeyButton({
   quoteId,
   disabled,
+  isCurrent,
   onAssertion,
 }: QuotePasskeyButtonProps) {
   const { passkeys } = useServices();
@@ -25,6 +20,9 @@ export function QuotePasskeyButton({
 
   async function requestAssertion() {
     const { data: options, error } = await createOptions({ quoteId });
+    if (!isCurrent()) {
+      return;
+    }
     if (!options) {
       return showToast(describeError(error));
     }

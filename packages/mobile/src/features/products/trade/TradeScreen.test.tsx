@@ -36,6 +36,38 @@ it("sells the exact balance with Max", async () => {
   );
 });
 
+it("still sells the whole balance after Max and the base-currency toggle", async () => {
+  const { customer } = await openWallet({ balances: { BTC: "0.00099384" } });
+  await pressControl("Sell");
+  await pressControl("Max");
+
+  await pressControl(/Type in NGN/);
+  await pressControl("Review sale");
+  await enterPin(customer.pin);
+  await screen.findByText("Back to Home");
+
+  expect(await simulator.getAvailable(customer, "BTC")).toBe("0.00000000");
+});
+
+it("takes the 8 seconds of a slow reply off the countdown", async () => {
+  const { services } = await openWallet({ balances: { BTC: "0.01" } });
+  await pressControl("Sell");
+  const dateSpy = jest.spyOn(Date, "now");
+  services.httpClient.interceptors.request.use((config) => {
+    if (config.url === "/v1/quotes") {
+      dateSpy.mockReturnValue(Date.now() + 8_000);
+    }
+    return config;
+  });
+
+  await pressControl("Max");
+
+  const timer = await screen
+    .findByRole("timer")
+    .finally(() => dateSpy.mockRestore());
+  expect(timer).toHaveAccessibleName(/^2[12] seconds left$/);
+});
+
 it("quotes the cost of a typed amount to receive", async () => {
   await openWallet({ balances: { NGN: "200000" } });
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField, pressControl } from "@testing/actions";
-import { openWallet } from "@testing/renderApp";
+import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
 async function openTransferForm(balances) {
@@ -37,10 +37,28 @@ it("enters the remaining daily limit with Max when the balance is higher", async
 
 it("shows the daily limit for a coin amount that is worth more", async () => {
   await openTransferForm({ ETH: "1" });
-  await pressControl(/^From Naira/);
-  await pressControl(/^Ethereum/, "radio");
 
   await fillField("Amount in ETH", "0.01");
 
   expect(await screen.findByText(/over your daily limit/)).toBeOnTheScreen();
+});
+
+it("bounds Max of a coin by the daily limit in a foreign base currency", async () => {
+  const customer = await simulator.createCustomer({ balances: { ETH: "1" } });
+  await simulator.sendRequest(
+    "PATCH",
+    "/v1/me",
+    { baseCurrency: "GBP" },
+    customer,
+  );
+  await renderApp(customer);
+  await pressControl("Send");
+  await pressControl(/Canji user/);
+  await screen.findByText("Daily limit left");
+
+  await pressControl("Max");
+
+  expect(screen.getByLabelText("Amount in ETH")).toHaveDisplayValue(
+    "0.00943218",
+  );
 });

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
+import { chooseSource } from "@/features/money/amounts/chooseSource";
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
 import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
 import {
@@ -39,12 +40,14 @@ export type TransferForm = ReturnType<typeof useTransferForm>;
 
 export function useTransferForm({
   portfolio,
-  assetCode: initialAsset = "NGN",
+  assetCode: initialAsset,
   phone = "",
   amount: initialAmount,
   note: initialNote = "",
 }: TransferFormOptions) {
-  const [assetCode, setAssetCode] = useState(initialAsset);
+  const [assetCode, setAssetCode] = useState(
+    () => initialAsset ?? chooseSource(portfolio),
+  );
   const entry = useAmountEntry(portfolio, assetCode, { initialAmount });
   const { control, setValue, formState } = useForm({
     resolver: zodResolver(transferSchema),

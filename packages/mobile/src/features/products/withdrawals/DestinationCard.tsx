@@ -7,13 +7,15 @@ import { MenuGroup } from "@/components/Menu";
 import { OptionSheet } from "@/components/OptionSheet";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
+import { findSavedAccount } from "@/features/money/bankAccounts/findSavedAccount";
 import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import type { BankAccountDetails } from "@/routes/naira";
 import { maxFontScales } from "@/theme";
 
 type DestinationCardProps = {
   accounts: BankAccountResponse[];
-  account: BankAccountResponse | undefined;
+  account: BankAccountDetails | undefined;
   onSelect: (bankAccountId: string) => void;
 };
 
@@ -51,7 +53,7 @@ export function DestinationCard({
           value: option.id,
           ...getAccountRowProps(option),
         }))}
-        value={account?.id}
+        value={findSavedAccount(accounts, account)?.id}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         onSelect={onSelect}

@@ -1,12 +1,20 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { enterPin, pressControl, typeAmount } from "@testing/actions";
+import {
+  enterPin,
+  fillField,
+  pressControl,
+  typeAmount,
+} from "@testing/actions";
 import { openWalletWithAccount } from "@testing/naira";
 import { simulator } from "@testing/simulator";
 
-async function selectSource(name: RegExp) {
-  await pressControl("Withdraw");
-  await pressControl(/^From Naira/);
-  await pressControl(name, "radio");
+function saveSecondAccount(customer, isDefault = false) {
+  const account = {
+    bankCode: "999992",
+    accountNumber: "8031234561",
+    isDefault,
+  };
+  return simulator.sendRequest("POST", "/v1/bank-accounts", account, customer);
 }
 
 async function confirmWithdrawal(pin: string) {
@@ -45,7 +53,7 @@ it("cashes out the exact coin balance with Max", async () => {
     balances: { ETH: "0.004919999999999999" },
   });
 
-  await selectSource(/^Ethereum/);
+  await pressControl("Withdraw");
   await pressControl("Max");
   await confirmWithdrawal(customer.pin);
 
@@ -58,27 +66,54 @@ it("cashes out the exact coin balance with Max", async () => {
 it("leads from a short coin balance to receiving that coin", async () => {
   await openWalletWithAccount({ balances: { BTC: "0.0001" } });
 
-  await selectSource(/^Bitcoin/);
+  await pressControl("Withdraw");
   await typeAmount("45000");
   await pressControl("Fund wallet");
 
   expect(await screen.findByText("Receive Bitcoin instead")).toBeOnTheScreen();
 });
 
-it("reopens the form from a withdrawal that the bank returned", async () => {
+it("retries a returned withdrawal with its own account and amount", async () => {
   const { customer } = await openWalletWithAccount({
     balances: { NGN: "5000" },
   });
+  await saveSecondAccount(customer);
   await simulator.setRailMode("payouts", "fail");
   await pressControl("Withdraw");
+  await pressControl(/GTBank · 0123456789/);
+  await pressControl(/OPay/, "radio");
   await typeAmount("2000");
   await pressControl("Review withdrawal");
   await enterPin(customer.pin);
-  await screen.findByText("meant for Adaeze Okafor · GTBank ··6789");
 
   await pressControl("Try again");
 
-  expect(await screen.findByLabelText("Amount: 0 NGN")).toBeOnTheScreen();
+  expect(await screen.findByLabelText("Amount: 2,000 NGN")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("button", { name: /OPay · 8031234561/ }),
+  ).toBeOnTheScreen();
+});
+
+it("withholds the PIN pad, and picks no other account, once the reviewed one is removed", async () => {
+  const { customer } = await openWalletWithAccount({
+    balances: { NGN: "5000" },
+  });
+  const { id } = await saveSecondAccount(customer, true);
+  await pressControl("Withdraw");
+  await typeAmount("2000");
+  await pressControl("Review withdrawal");
+
+  await simulator.sendRequest(
+    "DELETE",
+    `/v1/bank-accounts/${id}`,
+    undefined,
+    customer,
+  );
+
+  expect(
+    await screen.findByText(/^This account is no longer saved/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText("PIN")).toBeNull();
 });
 
 it("pays a newly added account and keeps the typed amount", async () => {
@@ -107,4 +142,39 @@ it("pays a newly added account and keeps the typed amount", async () => {
       details: { bankName: "OPay", accountNumber: "8031234561" },
     },
   ]);
+});
+
+it("returns to the typed withdrawal after the limit is raised", async () => {
+  await openWalletWithAccount({ balances: { NGN: "80000" } });
+  await pressControl("Withdraw");
+  await typeAmount("60000");
+  await pressControl("Raise my limit");
+  await pressControl("Verify with BVN or NIN");
+  await fillField("Full name", "Adaeze Okafor");
+  await fillField("Date of birth", "12/03/1994");
+  await fillField("Bank Verification Number", "22298765432");
+  await pressControl("Verify");
+
+  await pressControl("Done");
+
+  await pressControl("Review withdrawal");
+  expect(await screen.findByText("₦60,000.00")).toBeOnTheScreen();
+});
+
+it("resets the daily limit at midnight while the form is open", async () => {
+  const { customer } = await openWalletWithAccount({
+    balances: { NGN: "80000" },
+  });
+  const recipient = await simulator.createCustomer();
+  await simulator.sendPayment(customer, "/v1/transfers", {
+    recipientPhone: recipient.phone,
+    assetCode: "NGN",
+    amount: "50000",
+  });
+  await pressControl("Withdraw");
+  await screen.findByText("₦0 of ₦50,000 left");
+
+  await simulator.advanceClock(86_400);
+
+  expect(await screen.findByText("₦50,000 of ₦50,000 left")).toBeOnTheScreen();
 });

@@ -1,10 +1,12 @@
 import { useListBankAccountsQuery } from "@canji/api-client";
+import { useEffect } from "react";
 
 import { OfflineBanner } from "@/components/Banner";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { Screen } from "@/components/Screen";
 import { ListSkeleton } from "@/components/Skeleton";
+import { chooseSource } from "@/features/money/amounts/chooseSource";
 import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
@@ -12,7 +14,7 @@ import type { ScreenProps } from "@/routes";
 import { WithdrawalForm } from "./WithdrawalForm";
 
 export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
-  const { sourceAsset = "NGN", bankAccount, amount } = route.params ?? {};
+  const { params = {} } = route;
   const portfolioQuery = usePortfolio();
   const accountsQuery = useListBankAccountsQuery();
   const limitQuery = useDailyLimit("NGN");
@@ -20,6 +22,21 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
   const failedQueries = [portfolioQuery, accountsQuery, limitQuery].filter(
     (query) => query.error && !query.data,
   );
+  const bankAccount =
+    params.bankAccount ?? accounts?.find(({ isDefault }) => isDefault);
+  const sourceAsset =
+    params.sourceAsset ??
+    (portfolioQuery.data &&
+      chooseSource(portfolioQuery.data, limitQuery.data?.minimumWithdrawalNgn));
+
+  // Loaded defaults become parameters, so that a later reload cannot change who is paid, or from what.
+  const areDefaultsLoaded =
+    limitQuery.data !== undefined && accounts !== undefined;
+  useEffect(() => {
+    if (areDefaultsLoaded) {
+      navigation.setParams({ bankAccount, sourceAsset });
+    }
+  }, [areDefaultsLoaded, bankAccount, navigation, sourceAsset]);
 
   if (failedQueries.length > 0) {
     return (
@@ -50,7 +67,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       </Screen>
     );
   }
-  if (!portfolioQuery.data) {
+  if (!portfolioQuery.data || !sourceAsset) {
     return (
       <Screen title="Withdraw">
         <ListSkeleton rowCount={2} />
@@ -61,11 +78,12 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
     <WithdrawalForm
       portfolio={portfolioQuery.data}
       sourceAsset={sourceAsset}
-      initialAmount={amount}
+      initialAmount={params.amount}
       accounts={accounts ?? []}
-      account={bankAccount ?? accounts?.find(({ isDefault }) => isDefault)}
+      areAccountsLoading={accountsQuery.isFetching}
+      destination={bankAccount}
       limit={limitQuery.data}
-      onChange={(params) => navigation.setParams(params)}
+      onChange={(changes) => navigation.setParams(changes)}
     />
   );
 }

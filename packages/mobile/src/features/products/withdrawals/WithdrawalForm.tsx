@@ -3,6 +3,7 @@ import type {
   BankAccountResponse,
   PortfolioResponse,
 } from "@canji/api-client";
+import { useState } from "react";
 
 import { AmountKeypad } from "@/components/AmountKeypad";
 import { Button } from "@/components/Button";
@@ -10,6 +11,7 @@ import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import type { DailyLimit } from "@/features/money/amounts/useDailyLimit";
+import { findSavedAccount } from "@/features/money/bankAccounts/findSavedAccount";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
@@ -17,6 +19,7 @@ import { useQuoteReview } from "@/features/money/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
+import type { BankAccountDetails } from "@/routes/naira";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { Decimal, isPositive } from "@/utils/decimal";
 
@@ -26,13 +29,17 @@ import { useWithdrawalAmount } from "./useWithdrawalAmount";
 import { WithdrawalAmountField } from "./WithdrawalAmountField";
 import { WithdrawalTerms } from "./WithdrawalTerms";
 
+const REMOVED_ACCOUNT_MESSAGE =
+  "This account is no longer saved. Tap Change to choose another or add it again.";
+
 type WithdrawalFormProps = {
   portfolio: PortfolioResponse;
   sourceAsset: AssetCode;
   initialAmount: string | undefined;
   accounts: BankAccountResponse[];
-  /** `account` and `limit` are undefined while they load. The keypad does not wait for them. */
-  account: BankAccountResponse | undefined;
+  areAccountsLoading: boolean;
+  /** `destination` and `limit` are undefined while they load. The keypad does not wait for them. */
+  destination: BankAccountDetails | undefined;
   limit: DailyLimit | undefined;
   onChange: (params: RootParamList["Withdraw"]) => void;
 };
@@ -42,7 +49,8 @@ export function WithdrawalForm({
   sourceAsset,
   initialAmount,
   accounts,
-  account,
+  areAccountsLoading,
+  destination,
   limit,
   onChange,
 }: WithdrawalFormProps) {
@@ -55,9 +63,15 @@ export function WithdrawalForm({
     initialAmount,
   });
   const { liveQuote } = amount;
-  const requirements = { assetCodes: [sourceAsset] };
+  const account = findSavedAccount(accounts, destination);
+  const isRemoved = destination && !account && !areAccountsLoading;
+  const requirements = {
+    assetCodes: [sourceAsset],
+    unavailableMessage: isRemoved ? REMOVED_ACCOUNT_MESSAGE : undefined,
+  };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
+  const [reviewedAccount, setReviewedAccount] = useState<BankAccountResponse>();
 
   function renderErrorBanner() {
     if (blocker) {
@@ -100,14 +114,17 @@ export function WithdrawalForm({
               !isPriced ||
               Boolean(errorBanner)
             }
-            onPress={review.openReview}
+            onPress={() => {
+              setReviewedAccount(account);
+              review.openReview();
+            }}
           />
         </>
       }
     >
       <DestinationCard
         accounts={accounts}
-        account={account}
+        account={destination}
         onSelect={(bankAccountId) =>
           onChange({
             bankAccount: accounts.find(({ id }) => id === bankAccountId),
@@ -122,9 +139,9 @@ export function WithdrawalForm({
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
       {errorBanner ?? <WithdrawalTerms amount={amount} limit={limit} />}
-      {account && (
+      {reviewedAccount && (
         <ConfirmWithdrawalSheet
-          account={account}
+          account={reviewedAccount}
           amount={amount}
           review={review}
           requirements={requirements}

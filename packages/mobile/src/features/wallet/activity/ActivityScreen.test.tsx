@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
-import { pressControl } from "@testing/actions";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 
 it("opens filtered by the asset that it was reached from, until the filter is cleared", async () => {
@@ -15,4 +15,43 @@ it("opens filtered by the asset that it was reached from, until the filter is cl
   await pressControl("Asset: Bitcoin");
   await pressControl("All assets", "radio");
   expect(await screen.findByText("Bank transfer")).toBeOnTheScreen();
+});
+
+it("clears an old search when it is opened with See all", async () => {
+  await openWallet({ balances: { NGN: "5000" } });
+  await pressControl("See all");
+  await fillField("Search name or reference", "Chidi");
+  await screen.findByText("Nothing matches");
+  fireEvent.press(screen.getByText("Home"));
+
+  await pressControl("See all");
+
+  expect(
+    await screen.findByLabelText("Search name or reference"),
+  ).toHaveDisplayValue("");
+});
+
+it("says that a search of 150 characters is too long", async () => {
+  await openWallet({ balances: { NGN: "5000" } });
+  await pressControl("See all");
+
+  await fillField("Search name or reference", "a".repeat(150));
+
+  expect(await screen.findByText("That search is too long")).toBeOnTheScreen();
+});
+
+it("clears the error of a statement's last day when its first day is corrected", async () => {
+  await openWallet({ balances: { NGN: "5000" } });
+  await pressControl("See all");
+  await pressControl("Get a statement");
+  await fillField("First day", "02/03/2024");
+  await fillField("Last day", "01/03/2024");
+  await pressControl("Get statement");
+  await screen.findByText("This is before the first day.");
+
+  await fillField("First day", "01/02/2024");
+
+  await waitFor(() =>
+    expect(screen.queryByText("This is before the first day.")).toBeNull(),
+  );
 });

@@ -17,6 +17,7 @@ import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ActivityFilters, TabParamList } from "@/routes/wallet";
 import { spacing } from "@/theme";
+import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
 import { buildActivityQuery } from "./activityFilters";
 import { FilterBar } from "./FilterBar";
@@ -24,27 +25,35 @@ import { FilterBar } from "./FilterBar";
 const SEARCH_DEBOUNCE_MS = 300;
 const POLL_INTERVAL_MS = 60_000;
 
-/** The filters are the route's parameters, so that other screens can set them. */
+/** Another screen that opens this one with parameters replaces its filters and clears its search. */
 export function ActivityScreen({
-  navigation,
-  route: { params: filters = {} },
+  route: { params },
 }: BottomTabScreenProps<TabParamList, "Activity">) {
+  const [appliedParams, setAppliedParams] = useState(params);
+  const [filters, setFilters] = useState(params ?? {});
   const [searchText, setSearchText] = useState("");
-  const [search] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    resetFilters(params);
+  }
+
+  const [debouncedSearch] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const search = searchText === "" ? "" : debouncedSearch;
+  const isSearchTooLong = search.length > MAX_LABEL_LENGTH;
   const queryArgument = buildActivityQuery(filters, search);
-  const query = pagedLists.transactions.useInfiniteQuery(
-    queryArgument,
-    useFallbackPolling(POLL_INTERVAL_MS),
-  );
+  const query = pagedLists.transactions.useInfiniteQuery(queryArgument, {
+    ...useFallbackPolling(POLL_INTERVAL_MS),
+    skip: isSearchTooLong,
+  });
   const isFiltered = Object.values(queryArgument).some(Boolean);
   const isListEmpty = query.currentData
     ? !query.currentData.pages[0]?.items.length
     : query.isError;
   const showsControls = isFiltered || !isListEmpty;
 
-  function clearFilters() {
+  function resetFilters(newFilters: ActivityFilters = {}) {
     setSearchText("");
-    navigation.replaceParams({});
+    setFilters(newFilters);
   }
 
   return (
@@ -61,22 +70,27 @@ export function ActivityScreen({
             value={searchText}
             onChangeText={setSearchText}
           />
-          <FilterBar
-            filters={filters}
-            onChange={(newFilters) => navigation.replaceParams(newFilters)}
-          />
+          <FilterBar filters={filters} onChange={setFilters} />
         </VStack>
       )}
-      <PagedList
-        // A new key returns the list to its top.
-        key={JSON.stringify(queryArgument)}
-        query={query}
-        subject="your activity"
-        renderItem={renderTransaction}
-        emptyState={
-          isFiltered ? <NoMatches onClear={clearFilters} /> : <NoActivity />
-        }
-      />
+      {isSearchTooLong ? (
+        <SearchTooLong onClear={() => setSearchText("")} />
+      ) : (
+        <PagedList
+          // A new key returns the list to its top.
+          key={JSON.stringify(queryArgument)}
+          query={query}
+          subject="your activity"
+          renderItem={renderTransaction}
+          emptyState={
+            isFiltered ? (
+              <NoMatches onClear={() => resetFilters()} />
+            ) : (
+              <NoActivity />
+            )
+          }
+        />
+      )}
     </Screen>
   );
 }
@@ -112,6 +126,17 @@ function NoMatches({ onClear }: { onClear: () => void }) {
       title="Nothing matches"
       message="Try another search or remove a filter."
       action={{ label: "Show everything", onPress: onClear }}
+    />
+  );
+}
+
+function SearchTooLong({ onClear }: { onClear: () => void }) {
+  return (
+    <EmptyState
+      symbol="search"
+      title="That search is too long"
+      message={`Use up to ${MAX_LABEL_LENGTH} characters, such as a name or a reference.`}
+      action={{ label: "Start again", onPress: onClear }}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useCreateStatementMutation, type AssetCode } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { shallowEqual } from "react-redux";
 
@@ -24,14 +24,15 @@ import { listPeriods, statementSchema } from "./statementForm";
 import { useAssetOptions } from "./useAssetOptions";
 
 const DATE_FIELDS = [
-  { name: "fromDate", label: "First day" },
+  { name: "fromDate", label: "First day", dependentName: "toDate" },
   { name: "toDate", label: "Last day" },
 ] as const;
 
 export function StatementScreen({ route }: ScreenProps<"Statement">) {
   const { sharing } = useServices();
   const isOnline = useIsOnline();
-  const [createStatement, { error, isLoading }] = useCreateStatementMutation();
+  const [createStatement, { error, isLoading, reset: clearError }] =
+    useCreateStatementMutation();
   const [assetCode, setAssetCode] = useState(route.params.assetCode);
   const [periods] = useState(() => listPeriods(new Date()));
   const { control, handleSubmit, reset } = useForm({
@@ -39,6 +40,13 @@ export function StatementScreen({ route }: ScreenProps<"Statement">) {
     defaultValues: periods[0].dates,
   });
   const typedDates = useWatch({ control });
+
+  // The server's error concerns the input that was submitted.
+  const handleEdit = useEffectEvent(() => error && clearError());
+  useEffect(
+    () => void handleEdit(),
+    [assetCode, typedDates.fromDate, typedDates.toDate],
+  );
 
   const shareStatement = handleSubmit(async (dates) => {
     const { data } = await createStatement({

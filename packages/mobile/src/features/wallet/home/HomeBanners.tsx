@@ -4,12 +4,10 @@ import { Banner, OfflineBanner } from "@/components/Banner";
 import { VerifyEmailBanner } from "@/features/account/profile/VerifyEmailBanner";
 import { PinResetRequiredBanner } from "@/features/account/restrictions/PinResetRequiredBanner";
 import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBanner";
-import { UnresolvedPaymentBanner } from "@/features/money/payments/UnresolvedPaymentBanner";
+import { SentPaymentBanner } from "@/features/money/payments/SentPaymentBanner";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
-import { useAppSelector } from "@/store/hooks";
-import { selectHasUnresolvedPayment } from "@/store/paymentSlice";
 
 type HomeBannersProps = {
   portfolio: PortfolioResponse | undefined;
@@ -25,7 +23,6 @@ export function HomeBanners({
   const isOnline = useIsOnline();
   const { status, emailVerified, pinResetRequired } = useProfile();
   const isFrozen = status === "frozen";
-  const hasUnresolvedPayment = useAppSelector(selectHasUnresolvedPayment);
 
   return (
     <>
@@ -50,7 +47,7 @@ export function HomeBanners({
       {isFrozen && <FrozenAccountBanner />}
       {!isFrozen && pinResetRequired && <PinResetRequiredBanner />}
       <OverdueLoanBanner />
-      {hasUnresolvedPayment && <UnresolvedPaymentBanner />}
+      <SentPaymentBanner />
       {isOnline && !emailVerified && <VerifyEmailBanner />}
     </>
   );

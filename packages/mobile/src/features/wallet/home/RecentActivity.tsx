@@ -18,7 +18,8 @@ export const RecentActivity = memo(function RecentActivity() {
       title="Recent activity"
       action={{
         label: "See all",
-        onPress: () => navigation.navigate("Tabs", { screen: "Activity" }),
+        onPress: () =>
+          navigation.navigate("Tabs", { screen: "Activity", params: {} }),
       }}
     >
       {transactions.map((transaction) => (

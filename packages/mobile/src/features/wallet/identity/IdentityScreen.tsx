@@ -10,7 +10,7 @@ import type { ScreenProps } from "@/routes";
 
 import { TierCard } from "./TierCard";
 
-export function IdentityScreen({ navigation }: ScreenProps<"Identity">) {
+export function IdentityScreen({ navigation, route }: ScreenProps<"Identity">) {
   const query = useGetIdentityQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });
@@ -25,7 +25,11 @@ export function IdentityScreen({ navigation }: ScreenProps<"Identity">) {
         nextStep && (
           <Button
             label={nextStep.label}
-            onPress={() => navigation.navigate(nextStep.routeName)}
+            onPress={() =>
+              route.params?.isForPayment
+                ? navigation.replace(nextStep.routeName)
+                : navigation.navigate(nextStep.routeName)
+            }
           />
         )
       }
