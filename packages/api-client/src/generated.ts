@@ -82,6 +82,12 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Quotes"],
       }),
+      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/quotes/${encodeURIComponent(String(queryArg.quoteId))}`,
+        }),
+        providesTags: ["Quotes"],
+      }),
       createQuotePasskeyOptions: build.mutation<
         CreateQuotePasskeyOptionsApiResponse,
         CreateQuotePasskeyOptionsApiArg
@@ -1417,6 +1423,11 @@ export type CreateQuoteApiResponse =
   /** status 200 Successful Response */ QuoteResponse;
 export type CreateQuoteApiArg = {
   quoteRequest: QuoteRequest;
+};
+export type GetQuoteApiResponse =
+  /** status 200 Successful Response */ QuoteResponse;
+export type GetQuoteApiArg = {
+  quoteId: string;
 };
 export type CreateQuotePasskeyOptionsApiResponse =
   /** status 200 Successful Response */ PasskeyRequestOptions;
@@ -3500,6 +3511,8 @@ export const {
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useCreateQuoteMutation,
+  useGetQuoteQuery,
+  useLazyGetQuoteQuery,
   useCreateQuotePasskeyOptionsMutation,
   useConfirmQuoteMutation,
   useFreezeAccountMutation,

@@ -34,6 +34,14 @@ def test_five_wrong_pins_lock_debits_for_30_minutes(customer, environment, secon
     assert get_error(execute_swap(customer)) == expected
 
 
+@pytest.mark.parametrize(("seconds", "expected"), [(1799, "2027-01-08T09:30:00Z"), (1800, None)])
+def test_profile_reports_lockout_only_while_it_lasts(customer, environment, seconds, expected):
+    submit_wrong_pins(customer, 5)
+    environment.advance_clock(timedelta(seconds=seconds))
+
+    assert customer.get("/v1/me").json()["pinLockedUntil"] == expected
+
+
 def test_accepted_payment_resets_attempt_count(customer):
     submit_wrong_pins(customer, 4)
     execute_swap(customer)
