@@ -3,9 +3,9 @@ import { test } from "../support/fixtures";
 test("update required", async ({ app, simulator }) => {
   const setMinimumVersion = (version: string) =>
     simulator.sendRequest("PUT", "/dev/minimum-app-version", { version });
-  await app.openWallet();
-
   await setMinimumVersion("9.2.0");
+
+  await app.launchApp();
   await app.getText("support@canji.example").waitFor();
   await app.captureScreen("app-update/required");
   await setMinimumVersion("1.1.0");

@@ -151,6 +151,14 @@ class ProviderRules(BaseMachine):
         event_name = self.draw_item(data, NEXT_EVENT_NAMES[payment.status])
         self._send_paypal_event(payment.id, event_name, refund_amount)
 
+    @precondition(list_open_captures)
+    @rule(data=st.data(), event=st.sampled_from(["dispute_won", "dispute_lost"]))
+    def dispute_remittance(self, data, event):
+        payment = self.draw_item(data, self.list_open_captures())
+        if payment.status is not CaptureStatus.PENDING:
+            self.paypal.simulate_event(payment.id, "disputed")
+            self.paypal.simulate_event(payment.id, event)
+
     @precondition(lambda self: self.paypal_events)
     @rule(data=st.data())
     def redeliver_paypal_event(self, data):

@@ -11,7 +11,7 @@ from tests.support.automation import (
 )
 from tests.support.coins import BITCOIN_ADDRESS, select_coin
 from tests.support.investments import request_investment
-from tests.support.loans import create_disbursed_loan
+from tests.support.loans import create_disbursed_loan, request_loan
 from tests.support.naira import request_withdrawal, save_bank_account
 from tests.support.trades import request_quote
 from tests.support.uploads import upload_file
@@ -39,6 +39,7 @@ RESOURCE_FACTORIES = {
     "cash_out_rule": lambda owner: create_cash_out_rule(owner)["id"],
     "investment": lambda owner: request_investment(owner).json()["id"],
     "loan": create_disbursed_loan,
+    "loan_application": lambda owner: request_loan(owner).json()["id"],
     "notification": lambda owner: get_first_id(owner, "/v1/notifications"),
     "order": lambda owner: place_order(owner, fromAmount="1000")["id"],
     "passkey": lambda owner: get_first_id(owner, "/v1/passkeys"),

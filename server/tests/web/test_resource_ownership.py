@@ -31,6 +31,7 @@ CASES = [
     ("loan", "GET /v1/loan-repayments?loanId={loan_id}", {}),
     ("loan", "GET /v1/loans/{loan_id}", {}),
     ("loan", "POST /v1/loan-repayments", {"loanId": RESOURCE_ID, "amount": "1000"}),
+    ("loan_application", "POST /v1/loans/{loan_id}/cancel", {}),
     ("notification", "POST /v1/notifications/{notification_id}/read", {}),
     ("order", "DELETE /v1/orders/{order_id}", {}),
     ("order", "GET /v1/instructions/{instruction_id}/events", {}),

@@ -38,7 +38,7 @@ export const ASSET_NAMES: Record<AssetCode, string> = {
   LTC: "Litecoin",
 };
 
-export const NETWORK_NAMES: Record<Network, string> = {
+const NETWORK_NAMES: Record<Network, string> = {
   bitcoin: "Bitcoin",
   ethereum: "Ethereum",
   dash: "Dash",

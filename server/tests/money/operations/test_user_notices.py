@@ -2,13 +2,15 @@ from datetime import timedelta
 
 import pytest
 
+from canji.integrations.provider import ProviderStatus
 from dev.fakes.rail import RailMode, RailName
-from tests.support.bills import AIRTIME, post_bill
+from tests.support.bills import AIRTIME, ELECTRICITY, pay_bill, post_bill
 from tests.support.coins import send_coins
 from tests.support.naira import post_payout_webhook
 from tests.support.notifications import list_notification_titles
 from tests.support.queue_items import create_suspense_debt
 from tests.support.staff import create_signed_in_staff
+from tests.support.webhooks import post_rail_webhook
 
 
 @pytest.fixture
@@ -69,3 +71,15 @@ def test_unanswered_payment_is_marked_delayed_once(
     assert list_notification_titles(environment, transaction) == expected_titles
     details = customer.get_transaction(transaction["id"])["details"]
     assert details["isDelayed"] is bool(expected_titles)
+
+
+def test_bill_paid_after_reversal_gets_its_token(client, environment, customer):
+    rail = environment.rails[RailName.BILLS]
+    rail.set_mode(RailMode.FAIL)
+    bill = pay_bill(environment, customer, ELECTRICITY)
+    rail.set_status(bill["reference"], ProviderStatus.SUCCEEDED)
+
+    post_rail_webhook(client, "/webhooks/bills", {"reference": bill["reference"]})
+
+    [token] = customer.get_transaction(bill["id"])["details"]["tokens"]
+    assert token["label"] == "Credit token"

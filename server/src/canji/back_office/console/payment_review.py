@@ -6,7 +6,7 @@ from sqlmodel import col, select
 
 from canji.accounts.users.models import User
 from canji.back_office.audit.service import AuditSubject
-from canji.core.money import format_amount
+from canji.core.money import format_exact_amount
 from canji.core.pagination import PagedRow
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.details import BillDetails, ChainDetails, WithdrawalDetails
@@ -28,7 +28,7 @@ def load_payment_details(uow: UnitOfWork, row: PagedRow) -> Mapping[str, object]
 
 
 def describe_payment(transaction: Transaction) -> AuditSubject:
-    amount = format_amount(transaction.amount, transaction.asset_code)
+    amount = format_exact_amount(transaction.amount, transaction.asset_code)
     return AuditSubject(transaction.id, transaction.user_id, f"{amount}, {transaction.reference}")
 
 

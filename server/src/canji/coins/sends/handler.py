@@ -84,6 +84,11 @@ class SendHandler:
         post_network_fee(uow, self._network, result.network_fee, transaction_id=transaction.id)
         notify_send_completion(uow, transaction)
 
+    def store_late_result(
+        self, uow: UnitOfWork, transaction: Transaction, result: SendResult
+    ) -> None:
+        """A send has no result but its hash, which the dispatcher stores."""
+
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: SendResult
     ) -> None:

@@ -62,6 +62,9 @@ class OperationHandler(Protocol[ResultT]):
     def record_reversal(self, uow: UnitOfWork, transaction: Transaction, result: ResultT) -> None:
         """Notify the user, in the reversing commit."""
 
+    def store_late_result(self, uow: UnitOfWork, transaction: Transaction, result: ResultT) -> None:
+        """Store what the user needs of a success that arrived after the reversal."""
+
 
 @dataclass(frozen=True)
 class Lease:
@@ -217,6 +220,7 @@ def _apply_result(
             reverse_debit(uow, transaction)
             handler.record_reversal(uow, transaction, result)
         case ProviderStatus.SUCCEEDED, TransactionStatus.REVERSED:
+            handler.store_late_result(uow, transaction, result)
             _record_late_success(uow, transaction)
 
     if transaction.status is not TransactionStatus.PENDING:

@@ -63,17 +63,18 @@ class BillHandler:
     def record_completion(
         self, uow: UnitOfWork, transaction: Transaction, result: BillResult
     ) -> None:
-        tokens = _label_tokens(result.tokens)
+        payment = _store_tokens(uow, transaction, result)
         details = get_details(transaction, BillDetails)
-        transaction.details = details.model_copy(update={"tokens": tokens, "units": result.units})
-        payment = _get_payment(uow, transaction)
-        payment.token = ",".join(token.value for token in tokens) or None
-
         amount = format_amount(transaction.amount, transaction.asset_code)
         body = f"You paid {amount} to {details.provider_name}."
-        if tokens:
+        if details.tokens:
             body += " Your token is ready."
         notify_transaction(uow, transaction, title=COMPLETION_TITLES[payment.category], body=body)
+
+    def store_late_result(
+        self, uow: UnitOfWork, transaction: Transaction, result: BillResult
+    ) -> None:
+        _store_tokens(uow, transaction, result)
 
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: BillResult
@@ -81,6 +82,15 @@ class BillHandler:
         amount = format_amount(transaction.amount, transaction.asset_code)
         body = f"{transaction.counterparty} couldn’t complete it. {amount} is back in your wallet."
         notify_transaction(uow, transaction, title="Bill payment reversed", body=body)
+
+
+def _store_tokens(uow: UnitOfWork, transaction: Transaction, result: BillResult) -> BillPayment:
+    tokens = _label_tokens(result.tokens)
+    details = get_details(transaction, BillDetails)
+    transaction.details = details.model_copy(update={"tokens": tokens, "units": result.units})
+    payment = _get_payment(uow, transaction)
+    payment.token = ",".join(token.value for token in tokens) or None
+    return payment
 
 
 def _get_payment(uow: UnitOfWork, transaction: Transaction) -> BillPayment:

@@ -48,6 +48,11 @@ class TransferHandler:
         body = f"{transaction.counterparty} has received your {amount}."
         notify_transaction(uow, transaction, title="Money sent", body=body)
 
+    def store_late_result(
+        self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
+    ) -> None:
+        """A transfer has no provider, so it has no late result."""
+
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:

@@ -40,6 +40,11 @@ class PayoutHandler:
         body = f"{amount} was paid to {details.account_name} at {details.bank_name}."
         notify_transaction(uow, transaction, title="Withdrawal paid", body=body)
 
+    def store_late_result(
+        self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
+    ) -> None:
+        """A payout has no result but its session id, which the dispatcher stores."""
+
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:

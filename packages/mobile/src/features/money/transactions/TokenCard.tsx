@@ -9,13 +9,15 @@ import { TextButton } from "@/components/TextButton";
 import { useCopyText } from "@/hooks/useCopyText";
 
 import { formatToken } from "./billLabels";
+import { isVoid } from "./describeTransaction";
 
 /** The tokens of a prepaid electricity payment. Renders nothing for any other transaction. */
 export function TokenCard({
-  transaction: { details, status },
+  transaction,
 }: {
   transaction: TransactionSummary;
 }) {
+  const { details, status } = transaction;
   if (details.kind !== "bill" || details.meterType !== "prepaid") {
     return null;
   }
@@ -31,7 +33,7 @@ export function TokenCard({
   }
 
   const [firstToken, secondToken] = details.tokens;
-  if (status !== "completed" || !firstToken) {
+  if (isVoid(transaction) || !firstToken) {
     return null;
   }
   return (

@@ -8,11 +8,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatRecentTime, formatTime } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
 
-import {
-  describeStatus,
-  describeTransaction,
-  isVoid,
-} from "./describeTransaction";
+import { describeStatus, describeTransaction } from "./describeTransaction";
 import { TransactionIcon } from "./TransactionIcon";
 
 type TransactionRowProps = {
@@ -65,10 +61,12 @@ function RowAmounts({ transaction }: TransactionRowProps) {
     );
   }
 
+  // A late payment is struck through too, because its correction has a row of its own.
+  const isStruckThrough = status === "failed" || status === "reversed";
   const isReceived = isCredit && status === "completed";
   return (
     <>
-      {isVoid(transaction) ? (
+      {isStruckThrough ? (
         <AmountText
           amount={amount}
           code={assetCode}

@@ -4,11 +4,13 @@ import type {
   TransactionSummary,
 } from "@canji/api-client";
 
+import { UPDATE_FOR_DETAILS } from "@/components/ResultHeader";
 import { getAssetName, getNetworkName } from "@/utils/currencies";
 
 const REFUND_TEXTS: Partial<Record<LatePayment["status"], string>> = {
   open: "We’ll need to take the returned money back.",
   recovered: "We’ve since taken the returned money back.",
+  written_off: "You owe us nothing.",
 };
 
 /** Returns the sentences that say what the reversal of a debit gave back. */
@@ -25,7 +27,7 @@ export function describeRefund({ details }: TransactionSummary): string {
 
 /** Describes a debit that its provider paid after the money was returned to the wallet. */
 export function describeLatePayment({ status }: LatePayment) {
-  const refundText = REFUND_TEXTS[status] ?? "You owe us nothing.";
+  const refundText = REFUND_TEXTS[status] ?? UPDATE_FOR_DETAILS;
   return {
     heading: "Paid after all",
     explanation: `This went through after we had returned the money to your wallet, so don’t send it again. ${refundText}`,

@@ -69,6 +69,16 @@ function describeStatusOutcome(transaction: TransactionSummary): Outcome {
         "Tether has frozen your deposit address, so we can’t add this to your wallet. Don’t use the address again, and contact support.",
     };
   }
+  if (
+    transaction.details.kind === "adjustment" &&
+    transaction.details.reason === "recovery"
+  ) {
+    return {
+      symbol: "returned",
+      heading: describeTransaction(transaction).completedHeading,
+      explanation: "We took this to settle an earlier payment.",
+    };
+  }
   switch (transaction.status) {
     case "completed":
       return {

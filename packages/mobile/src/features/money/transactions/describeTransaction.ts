@@ -135,7 +135,7 @@ function getGenericTitle(isCredit: boolean, isConversion: boolean): string {
   return isCredit ? "Money in" : "Money out";
 }
 
-/** True if the money did not reach, or did not stay with, the one that it was meant for. */
+/** True if the recipient does not have the money: it never arrived, or it was returned. */
 export function isVoid({ status, latestStep }: TransactionSummary): boolean {
   return (
     status === "failed" ||

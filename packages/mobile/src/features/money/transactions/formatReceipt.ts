@@ -2,16 +2,18 @@ import type { TransactionSummary } from "@canji/api-client";
 
 import { formatAmount } from "@/utils/formatAmount";
 
-import { describeStatus, describeTransaction } from "./describeTransaction";
+import {
+  describeStatus,
+  describeTransaction,
+  isVoid,
+} from "./describeTransaction";
 import { listReceiptFields, type ReceiptField } from "./listReceiptFields";
 
 export function formatReceipt(transaction: TransactionSummary): string {
   const { title, caption } = describeTransaction(transaction);
   const { details, amount, assetCode, toAmount, toAssetCode } = transaction;
   const tokens =
-    details.kind === "bill" && transaction.status === "completed"
-      ? details.tokens
-      : [];
+    details.kind === "bill" && !isVoid(transaction) ? details.tokens : [];
   const fields: ReceiptField[] = [
     { label: "Status", text: describeStatus(transaction).label },
     ...tokens.map(({ label, value }) => ({ label, text: value })),

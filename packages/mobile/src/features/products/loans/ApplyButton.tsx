@@ -14,10 +14,12 @@ import { LoanCostCard } from "./LoanCostCard";
 export function ApplyButton({
   cost,
   term,
+  ineligibilityDays,
   pauseMessage,
 }: {
   cost: LoanCost;
   term: LoanTermResponse;
+  ineligibilityDays: number;
   pauseMessage: string | undefined;
 }) {
   const isOnline = useIsOnline();
@@ -47,6 +49,10 @@ export function ApplyButton({
           <DetailRow
             label="Due, if approved today"
             value={formatDueDate(term)}
+          />
+          <DetailRow
+            label="If you’re late"
+            value={`No loans for ${formatCount(ineligibilityDays, "day")}`}
           />
         </LoanCostCard>
       </ConfirmPaymentSheet>

@@ -78,7 +78,12 @@ export function LoanApplicationForm({
         isEditing ? (
           keypad
         ) : (
-          <ApplyButton cost={cost} term={term} pauseMessage={pauseMessage} />
+          <ApplyButton
+            cost={cost}
+            term={term}
+            ineligibilityDays={eligibility.ineligibilityDays}
+            pauseMessage={pauseMessage}
+          />
         )
       }
     >

@@ -62,3 +62,19 @@ it("explains a held transfer and offers no Convert button", async () => {
     screen.queryByRole("button", { name: "Convert" }),
   ).not.toBeOnTheScreen();
 });
+
+it("lists a held transfer at what a partial refund leaves", async () => {
+  const { customer } = await openWallet();
+  const { captureId } = await sendPayPalPayment(customer, "300");
+  await simulator.sendRequest(
+    "POST",
+    `/dev/paypal/payments/${captureId}/events`,
+    { event: "refunded", amount: "200" },
+  );
+
+  await pressControl(/^From abroad/);
+
+  expect(
+    await screen.findByRole("button", { name: /On hold/ }),
+  ).toHaveTextContent(/\$86\.50/);
+});

@@ -39,7 +39,10 @@ export function describeRemittance(
       };
     case "credited":
       return {
-        tag: { label: "Credited", tone: "success" },
+        tag:
+          transfer.disputeStatus === "open"
+            ? { label: "Disputed", tone: "warning" }
+            : { label: "Credited", tone: "success" },
         symbol: "success",
         heading: "Added to your wallet",
         explanation: describeCredit(transfer),

@@ -12,7 +12,7 @@ from canji.back_office.console.queue_page import render_queue
 from canji.back_office.console.queues import SUSPENSE_QUEUE
 from canji.back_office.reconciliation.suspense_resolution import resolve_suspense_item
 from canji.back_office.staff.roles import StaffRole
-from canji.core.money import format_amount
+from canji.core.money import format_exact_amount
 from canji.core.rows import get_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.service import get_available_amount
@@ -51,7 +51,7 @@ def _apply_decision(uow: UnitOfWork, decision: RowDecision) -> AuditSubject:
 
 
 def describe_suspense_item(uow: UnitOfWork, item: SuspenseItem) -> AuditSubject:
-    amount = format_amount(abs(item.amount), item.asset_code)
+    amount = format_exact_amount(abs(item.amount), item.asset_code)
     reference = (
         item.bank_deposit_id or uow.session.get_one(Transaction, item.transaction_id).reference
     )
