@@ -196,6 +196,12 @@ class FakeChainGateway:
             replace(deposit, confirmation_count=confirmation_count, state=state)
         )
 
+    def freeze_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
+        count = get_final_confirmation_count(deposit)
+        return self._store_deposit(
+            replace(deposit, confirmation_count=count, state=DepositState.FROZEN)
+        )
+
     def drop_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         return self._store_deposit(
             replace(deposit, confirmation_count=0, state=DepositState.DROPPED)
@@ -217,8 +223,8 @@ class FakeChainGateway:
         with self._lock:
             log_length = self._log_lengths.find_value(network) or 0
             previous = self.deposits.find_value(deposit.key)
-            was_final = previous is not None and previous.state is DepositState.FINAL
-            sign = (deposit.state is DepositState.FINAL) - was_final
+            was_final = previous is not None and previous.state.is_final
+            sign = deposit.state.is_final - was_final
             self.get_balance(network, deposit.asset_code).add_amount(sign * deposit.amount)
             self.deposits.set_value(deposit.key, deposit)
             self._log_entries.set_value(f"{network}:{log_length}", deposit.key)

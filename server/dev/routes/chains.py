@@ -11,6 +11,7 @@ from canji.coins.deposits.service import record_deposit
 from canji.core.assets import AssetCode, Network, get_default_network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
+from canji.core.networks import ASSET_NETWORKS
 from canji.core.schemas import ApiModel, PositiveAmount
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from dev.environment import AppEnvironment, DevEnvironment
@@ -61,6 +62,16 @@ def drop_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDep
     return _scan_deposit(environment, environment.chain_gateway.drop_deposit(deposit))
 
 
+@router.post("/{transaction_hash}/freeze")
+def freeze_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDepositResponse:
+    """Finalize a deposit at an address that the token's issuer has blacklisted."""
+    deposit = _get_unfinalized_deposit(environment, transaction_hash)
+    if not ASSET_NETWORKS[deposit.asset_code, deposit.network].has_blacklist:
+        message = f"asset_code={deposit.asset_code} has no blacklist on network={deposit.network}"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message)
+    return _scan_deposit(environment, environment.chain_gateway.freeze_deposit(deposit))
+
+
 def simulate_confirmed_deposit(
     environment: DevEnvironment,
     user_id: UUID,
@@ -95,7 +106,7 @@ def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str)
     deposit = environment.chain_gateway.deposits.find_value(transaction_hash)
     if deposit is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"transaction_hash={transaction_hash} does not exist")
-    if deposit.state is DepositState.FINAL:
+    if deposit.state.is_final:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"transaction_hash={transaction_hash} is final")
     return deposit
 

@@ -6,6 +6,7 @@ from pydantic import Field
 from canji.back_office.treasury.comparison import compare_holdings
 from canji.back_office.treasury.jobs import refresh_inventory
 from canji.back_office.treasury.summary import AssetSummary, summarize_assets
+from canji.coins.deposits.jobs import scan_deposits
 from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import round_down, validate_precision
@@ -71,6 +72,8 @@ def adjust_holding(
     get_fake_balance(environment, holdings[0]).add_amount(
         validate_precision(body.amount, asset_code)
     )
+    if holdings[0].network:
+        scan_deposits(environment.dependencies, holdings[0].network)
     return body
 
 

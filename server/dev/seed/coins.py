@@ -15,7 +15,7 @@ from dev.seed.steps import SeedStep
 
 # Well-formed addresses that nobody has a key for.
 BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz"
-ETHEREUM_ADDRESS = "0x6e34c4cc3346b156cc1277d88e938bfd589c138f"
+TRON_ADDRESS = "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig"
 
 
 def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
@@ -37,10 +37,10 @@ def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
                 send_coins, "My Ledger", BITCOIN_ADDRESS, AssetCode.BTC, Network.BITCOIN, "0.0006"
             ),
         ),
-        SeedStep(27.8, partial(deposit_coins, AssetCode.USDT, Decimal(180))),
+        SeedStep(27.8, partial(deposit_coins, AssetCode.USDT, Decimal(180), Network.TRON)),
         SeedStep(
             22.4,
-            partial(send_coins, "Emeka", ETHEREUM_ADDRESS, AssetCode.USDT, Network.ETHEREUM, "45"),
+            partial(send_coins, "Emeka", TRON_ADDRESS, AssetCode.USDT, Network.TRON, "45"),
         ),
         SeedStep(12.2, partial(transfer_naira, user_id, funke_id, "25000", "Aso ebi")),
         SeedStep(8.9, partial(transfer_naira, user_id, chidi_id, "12000", "Fuel for the gen")),

@@ -1,12 +1,21 @@
+from contextlib import closing
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
 import pytest
 
-from canji.core.assets import AssetCode, ChainType, Network
-from canji.integrations.chains.bitcoin.wallet import BitcoinWallet
-from canji.integrations.chains.protocol import DepositState, SendRejectedError, SendState
+from canji.core.assets import ChainType, Network
+from canji.integrations.chains.protocol import (
+    ChainPayment,
+    DepositState,
+    SendRejectedError,
+    SendState,
+    SendStatus,
+)
 from canji.integrations.provider import ProviderError
+from tests.integration.harness.litecoin import LITECOIN, LitecoinWallet
+from tests.support.coins import send_coins
 
 pytestmark = pytest.mark.integration
 
@@ -18,7 +27,13 @@ def node_wallet(litecoin):
 
 @pytest.fixture
 def wallet(node_wallet):
-    return BitcoinWallet(node_wallet.client, Network.LITECOIN, ChainType.REGTEST)
+    return node_wallet.create_adapter()
+
+
+@pytest.fixture
+def api_wallet(node_wallet):
+    with closing(LitecoinWallet(node_wallet.api_url)) as connection:
+        yield connection.create_adapter()
 
 
 @pytest.fixture
@@ -45,7 +60,7 @@ def scan_deposits(wallet, cursor=None):
 
 
 def sign_send(wallet, recipient, amount):
-    return wallet.sign_send(AssetCode.LTC, recipient, Decimal(amount))
+    return wallet.sign_send(ChainPayment(LITECOIN, recipient, Decimal(amount)))
 
 
 def sign_double_spend(external_wallet, txid):
@@ -115,6 +130,15 @@ def test_mining_reward_is_pending_until_mature(wallet, node_wallet, deposit_addr
     assert wallet.scanner.recheck_deposit(deposit).state is DepositState.PENDING
 
 
+def test_mature_mining_reward_is_final(wallet, node_wallet, deposit_address, litecoin):
+    node_wallet.call_method("generatetoaddress", 1, deposit_address)
+    [deposit] = scan_deposits(wallet).deposits
+
+    litecoin.mine_blocks(100)
+
+    assert wallet.scanner.recheck_deposit(deposit).state is DepositState.FINAL
+
+
 def test_own_payment_and_its_change_are_not_deposits(funded_wallet, deposit_address, litecoin):
     cursor = scan_deposits(funded_wallet).cursor
 
@@ -125,7 +149,7 @@ def test_own_payment_and_its_change_are_not_deposits(funded_wallet, deposit_addr
 
 
 def test_scan_refuses_node_on_other_chain(node_wallet):
-    wallet = BitcoinWallet(node_wallet.client, Network.LITECOIN, ChainType.MAIN)
+    wallet = node_wallet.create_adapter(ChainType.MAIN)
 
     with pytest.raises(ProviderError, match="node has chain=regtest"):
         scan_deposits(wallet)
@@ -133,39 +157,60 @@ def test_scan_refuses_node_on_other_chain(node_wallet):
 
 def test_repeated_broadcast_pays_once(funded_wallet, node_wallet, recipient, litecoin):
     send = sign_send(funded_wallet, recipient, "0.05")
-    states = [funded_wallet.query_transaction(send).state]
+    states = [funded_wallet.tracker.query_transaction(send).state]
 
     for block_count in (0, 5, 1):
         funded_wallet.broadcast_transaction(send)
         litecoin.mine_blocks(block_count)
-        states.append(funded_wallet.query_transaction(send).state)
+        states.append(funded_wallet.tracker.query_transaction(send).state)
 
     assert states == ["not_found", "pending", "pending", "confirmed"]
     assert litecoin.external_wallet.get_received_amount(recipient) == Decimal("0.05")
-    fee = funded_wallet.query_transaction(send).fee
+    fee = funded_wallet.tracker.query_transaction(send).fee
     assert node_wallet.call_method("getbalance") + fee == Decimal("9.95")
 
 
-def test_unbroadcast_send_conflicts_once_rival_is_final(funded_wallet, recipient, litecoin):
-    send = sign_send(funded_wallet, recipient, "1")
-    funded_wallet.broadcast_transaction(sign_send(funded_wallet, recipient, "1"))
-
-    litecoin.mine_blocks(5)
-    assert funded_wallet.query_transaction(send).state is SendState.NOT_FOUND
-    litecoin.mine_blocks(1)
-    assert funded_wallet.query_transaction(send).state is SendState.CONFLICTED
-
-
-def test_broadcast_send_conflicts_once_rival_is_final(funded_wallet, recipient, litecoin):
-    send = sign_send(funded_wallet, recipient, "1")
-    rival = sign_send(funded_wallet, recipient, "1")
-    funded_wallet.broadcast_transaction(send)
+@pytest.mark.parametrize(
+    ("is_broadcast", "expected_state"), [(False, "not_found"), (True, "pending")]
+)
+def test_send_conflicts_only_once_a_known_rival_is_final(
+    funded_wallet, recipient, litecoin, is_broadcast, expected_state
+):
+    query_transaction = funded_wallet.tracker.query_transaction
+    send, rival = (sign_send(funded_wallet, recipient, "1") for _ in range(2))
+    if is_broadcast:
+        funded_wallet.broadcast_transaction(send)
 
     litecoin.mine_transaction(rival.payload.hex())
     litecoin.mine_blocks(4)
-    assert funded_wallet.query_transaction(send).state is SendState.PENDING
+    assert query_transaction(send, [rival.transaction_hash]).state == expected_state
     litecoin.mine_blocks(1)
-    assert funded_wallet.query_transaction(send).state is SendState.CONFLICTED
+    assert query_transaction(send, [rival.transaction_hash]).state is SendState.CONFLICTED
+    assert query_transaction(send).state is SendState.UNDETERMINED
+
+
+def test_unrelated_transaction_proves_no_conflict(funded_wallet, recipient, litecoin):
+    send, rival = (sign_send(funded_wallet, recipient, "1") for _ in range(2))
+    litecoin.mine_transaction(rival.payload.hex())
+    unrelated = sign_send(funded_wallet, recipient, "2")
+    funded_wallet.broadcast_transaction(unrelated)
+    litecoin.mine_blocks(6)
+
+    status = funded_wallet.tracker.query_transaction(send, [unrelated.transaction_hash])
+
+    assert status.state is SendState.UNDETERMINED
+
+
+def test_send_of_change_conflicts_with_its_parent(funded_wallet, recipient, litecoin):
+    parent, rival = (sign_send(funded_wallet, recipient, "1") for _ in range(2))
+    funded_wallet.broadcast_transaction(parent)
+    send = sign_send(funded_wallet, recipient, "2")
+    funded_wallet.broadcast_transaction(send)
+
+    litecoin.mine_transaction(rival.payload.hex())
+    litecoin.mine_blocks(5)
+
+    assert funded_wallet.tracker.query_transaction(send).state is SendState.CONFLICTED
 
 
 def test_send_confirms_through_fee_bump(funded_wallet, node_wallet, recipient, litecoin):
@@ -175,8 +220,48 @@ def test_send_confirms_through_fee_bump(funded_wallet, node_wallet, recipient, l
     replacement = node_wallet.call_method("bumpfee", send.transaction_hash)
     litecoin.mine_blocks(6)
 
-    status = funded_wallet.query_transaction(send)
-    assert (status.state, status.fee) == (SendState.CONFIRMED, replacement["fee"])
+    status = funded_wallet.tracker.query_transaction(send)
+    assert status == SendStatus(SendState.CONFIRMED, replacement["fee"], replacement["txid"])
+
+
+def test_receipt_shows_hash_of_fee_bump(
+    create_customer, environment, connect_wallets, funded_wallet, node_wallet, recipient, litecoin
+):
+    customer = create_customer(LTC="1")
+    connect_wallets({Network.LITECOIN: funded_wallet})
+    environment.dependencies.settings.chain_type = ChainType.REGTEST
+    send_id = send_coins(customer, "1", "LTC", recipient).json()["id"]
+    environment.run_due_jobs()
+
+    replacement = node_wallet.call_method(
+        "bumpfee", customer.get_transaction(send_id)["externalRef"]
+    )
+    litecoin.mine_blocks(6)
+    environment.advance_clock(timedelta(minutes=1))
+
+    send = customer.get_transaction(send_id)
+    assert (send["status"], send["externalRef"]) == ("completed", replacement["txid"])
+
+
+@pytest.mark.parametrize(
+    ("block_count", "amount", "is_found"), [(6, "1", True), (5, "1", False), (6, "2", False)]
+)
+def test_api_user_finds_only_a_final_equal_payment(
+    funded_wallet, api_wallet, recipient, litecoin, block_count, amount, is_found
+):
+    send = sign_send(funded_wallet, recipient, "1")
+    funded_wallet.broadcast_transaction(send)
+    litecoin.mine_blocks(block_count)
+
+    payment = ChainPayment(LITECOIN, recipient, Decimal(amount))
+    fee = api_wallet.tracker.find_payment_fee(payment, send.transaction_hash)
+
+    assert (fee is not None) == is_found
+
+
+def test_api_user_cannot_sign(funded_wallet, api_wallet, recipient):
+    with pytest.raises(ProviderError, match="status=403"):
+        sign_send(api_wallet, recipient, "1")
 
 
 def test_send_confirms_through_malleated_copy(wallet, node_wallet, recipient, litecoin):
@@ -198,7 +283,7 @@ def test_send_confirms_through_malleated_copy(wallet, node_wallet, recipient, li
     litecoin.mine_blocks(5)
 
     assert node_wallet.call_method("gettransaction", send.transaction_hash)["confirmations"] == -6
-    assert wallet.query_transaction(send).state is SendState.CONFIRMED
+    assert wallet.tracker.query_transaction(send).state is SendState.CONFIRMED
 
 
 def test_empty_hot_wallet_leaves_outcome_unknown(wallet, recipient):

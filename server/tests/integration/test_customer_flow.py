@@ -13,6 +13,7 @@ from canji.core.assets import AssetCode
 from canji.core.database import Database
 from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.chains.keys import HOT_WALLET_PATH
+from canji.integrations.chains.tron.keys import TronKeys
 from tests.integration.harness.customers import (
     request_withdrawal,
     sign_up_customer,
@@ -40,27 +41,35 @@ def key_path(directory):
 
 
 @pytest.fixture(scope="module")
-def deployment(directory, key_path, litecoin, anvil):
+def deployment(directory, key_path, litecoin, anvil, bsc, tron):
+    litecoin_wallet = litecoin.create_wallet("canji")
     database_url = f"sqlite:///{directory / 'canji.sqlite3'}"
     chain_settings = build_chain_settings(
-        litecoin_wallet=litecoin.create_wallet("canji"),
+        litecoin_wallet=litecoin_wallet,
         anvil=anvil,
+        bsc=bsc,
+        tron=tron,
+        tron_keys=TronKeys.create_key_file(directory / "tron.key"),
         ethereum_keys=EthereumKeys.load_signing_key(key_path),
     )
     with run_deployment(
         directory,
         database_url,
         extra_settings=chain_settings,
-        worker_settings={"ETHEREUM_KEY_FILE": str(key_path)},
+        worker_settings={
+            "ETHEREUM_KEY_FILE": str(key_path),
+            "TRON_KEY_FILE": str(directory / "tron.key"),
+            "LITECOIN_RPC_URL": litecoin_wallet.url,
+        },
     ) as deployment:
         yield deployment
     with closing(Database(database_url)) as database:
         assert check_ledger(database) == []
 
 
-def broadcast_send(customer, amount, asset_code, address):
+def broadcast_send(customer, amount, asset_code, address, network=None):
     """Request a send and return its transaction once a worker has broadcast it."""
-    send = send_coins(customer, amount, asset_code, address).raise_for_status().json()
+    send = send_coins(customer, amount, asset_code, address, network).raise_for_status().json()
     wait_until(lambda: customer.get_transaction(send["id"])["externalRef"], "the broadcast")
     return send
 
@@ -107,6 +116,31 @@ def test_swept_ether_deposit_pays_send(deployment, anvil, key_path):
     assert Decimal("0.499") < anvil.get_balance(hot_wallet_address, AssetCode.ETH) < Decimal("0.5")
     stored_paths = [*key_path.parent.glob("*.log"), *key_path.parent.glob("canji.sqlite3*")]
     assert [path for path in stored_paths if key_path.read_bytes() in path.read_bytes()] == []
+
+
+@pytest.mark.parametrize(
+    ("network", "key_name", "fee_asset_code"),
+    [("bsc", "ethereum.key", "BNB"), ("tron", "tron.key", "TRX")],
+)
+def test_tether_send_is_paid_once_although_the_worker_is_killed(
+    request, deployment, directory, network, key_name, fee_asset_code
+):
+    node, customer = request.getfixturevalue(network), sign_up_customer(deployment)
+    recipient = node.create_address()
+    keys = node.keys_class.load_signing_key(directory / key_name)
+    for asset_code in ("USDT", fee_asset_code):
+        node.send_coins(keys.derive_address(HOT_WALLET_PATH), "100", asset_code)
+    node.send_coins(get_deposit_address(customer, "USDT", network=network), "50", "USDT")
+    node.mine_until_final()
+    wait_until(lambda: customer.get_available("USDT") == "50.000000", "the deposit")
+
+    send = broadcast_send(customer, "20", "USDT", recipient, network)
+    with deployment.workers[0].simulate_crash():
+        node.mine_until_final()
+    wait_for_completion(customer, send)
+
+    assert customer.get_available("USDT") == "30.000000"
+    assert node.get_balance(recipient, "USDT") == 20
 
 
 def test_sign_in_code_reaches_smtp_server(deployment):

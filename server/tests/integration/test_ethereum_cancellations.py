@@ -1,5 +1,3 @@
-from decimal import Decimal
-
 import pytest
 from eth_account import Account
 
@@ -20,7 +18,7 @@ def recipient():
 def send(ethereum_wallet, recipient, anvil):
     """Pays 1 ETH while the base fee is at most 31 gwei."""
     anvil.set_base_fee(10)
-    return ethereum_wallet.sign_send(ETH, recipient, Decimal(1))
+    return ethereum_wallet.sign_send(anvil.build_payment(ETH, recipient, 1))
 
 
 def put_in_mempool(anvil, transaction, base_fee_gwei):
@@ -37,7 +35,7 @@ def test_cancelled_send_conflicts_only_at_finality(ethereum_wallet, send, anvil)
 
     for _ in range(4):
         anvil.set_base_fee(100)
-        states.append(ethereum_wallet.query_transaction(send).state)
+        states.append(ethereum_wallet.tracker.query_transaction(send).state)
         ethereum_wallet.broadcast_transaction(send)
 
     assert states == ["not_found", "pending", "pending", "conflicted"]
@@ -45,7 +43,9 @@ def test_cancelled_send_conflicts_only_at_finality(ethereum_wallet, send, anvil)
 
 def test_cancellation_unblocks_later_send(ethereum_wallet, send, recipient, anvil):
     put_in_mempool(anvil, send, base_fee_gwei=100)
-    ethereum_wallet.broadcast_transaction(ethereum_wallet.sign_send(ETH, recipient, Decimal(2)))
+    ethereum_wallet.broadcast_transaction(
+        ethereum_wallet.sign_send(anvil.build_payment(ETH, recipient, 2))
+    )
 
     ethereum_wallet.broadcast_transaction(send)
     anvil.mine_until_final()
@@ -60,7 +60,7 @@ def test_underpriced_cancellation_is_replaced(ethereum_wallet, send, hot_wallet_
     anvil.mine_until_final()
 
     fee = 5 - anvil.get_balance(hot_wallet_address, ETH)
-    assert ethereum_wallet.query_transaction(send) == SendStatus(SendState.CONFLICTED, fee)
+    assert ethereum_wallet.tracker.query_transaction(send) == SendStatus(SendState.CONFLICTED, fee)
 
 
 def test_send_mined_instead_of_its_cancellation_is_confirmed(
@@ -74,20 +74,21 @@ def test_send_mined_instead_of_its_cancellation_is_confirmed(
     ethereum_wallet.broadcast_transaction(send)
     anvil.mine_until_final()
 
-    assert ethereum_wallet.query_transaction(send).state is SendState.CONFIRMED
+    assert ethereum_wallet.tracker.query_transaction(send).state is SendState.CONFIRMED
     assert anvil.get_balance(recipient, ETH) == 1
 
 
 def test_send_with_same_nonce_does_not_report_fee_of_cancellation(
     ethereum_wallet, send, recipient, anvil
 ):
-    other_send = ethereum_wallet.sign_send(ETH, recipient, Decimal(2))
+    other_send = ethereum_wallet.sign_send(anvil.build_payment(ETH, recipient, 2))
     anvil.set_base_fee(100)
 
     ethereum_wallet.broadcast_transaction(send)
     anvil.mine_until_final()
 
-    assert ethereum_wallet.query_transaction(other_send) == SendStatus(SendState.CONFLICTED, 0)
+    status = ethereum_wallet.tracker.query_transaction(other_send, send.cancellation_hashes)
+    assert status == SendStatus(SendState.CONFLICTED, 0)
 
 
 @pytest.mark.parametrize(
@@ -98,4 +99,4 @@ def test_waiting_send_needs_broadcast_only_if_cancellation_would_help(
 ):
     put_in_mempool(anvil, send, base_fee_gwei)
 
-    assert ethereum_wallet.query_transaction(send).state == expected_state
+    assert ethereum_wallet.tracker.query_transaction(send).state == expected_state

@@ -1,16 +1,14 @@
 """The send and sweep jobs on a real node, under the test clock."""
 
-from dataclasses import replace
 from datetime import timedelta
 from decimal import Decimal
 
 import pytest
 from eth_account import Account
-from sqlmodel import delete, select
+from sqlmodel import select
 
-from canji.coins.deposits.models import DepositCursor, Sweep
+from canji.coins.deposits.models import Sweep
 from canji.core.assets import AssetCode, Network
-from canji.integrations.chains.node_gateway import NodeChainGateway
 from canji.integrations.provider import ProviderError
 from canji.money.ledger.models import LedgerAccount
 from tests.support.coins import get_deposit_address, send_coins
@@ -20,17 +18,8 @@ pytestmark = pytest.mark.integration
 
 
 @pytest.fixture
-def connect_node(environment, client, ethereum_wallet):
-    """Call once the fake chain has credited the starting balances."""
-
-    def replace_gateway():
-        gateway = NodeChainGateway({Network.ETHEREUM: ethereum_wallet})
-        with environment.dependencies.begin_write() as uow:
-            uow.session.exec(delete(DepositCursor))
-        environment.dependencies = replace(environment.dependencies, chain_gateway=gateway)
-        client.app.state.dependencies = environment.dependencies
-
-    return replace_gateway
+def connect_node(connect_wallets, ethereum_wallet, anvil):
+    return lambda: connect_wallets({Network.ETHEREUM: ethereum_wallet}, anvil.token)
 
 
 @pytest.fixture
@@ -72,6 +61,25 @@ def test_sweep_moves_both_assets_and_posts_exact_fees(
     assert customer.get_available("ETH") == "1.000000000000000000"
     with environment.dependencies.begin_read() as uow:
         assert uow.session.exec(select(Sweep)).all() == []
+
+
+@pytest.mark.parametrize("is_blacklisted", [True, False], ids=["blacklisted", "paused"])
+def test_token_that_cannot_be_swept_does_not_block_ether(
+    create_customer, connect_node, finalize_and_run_jobs, anvil, is_blacklisted
+):
+    customer = create_customer()
+    connect_node()
+    address = get_deposit_address(customer, "USDT")
+    anvil.send_coins(address, "100", AssetCode.USDT)
+    anvil.send_coins(address, "1", AssetCode.ETH)
+    if is_blacklisted:
+        anvil.blacklist_address(address)
+    anvil.set_token_paused(not is_blacklisted)
+
+    finalize_and_run_jobs(2)
+    anvil.set_token_paused(False)
+
+    assert anvil.get_balance(address, AssetCode.ETH) < Decimal("0.001")
 
 
 def test_sweep_is_broadcast_again_after_failed_broadcast(

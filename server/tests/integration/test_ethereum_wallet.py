@@ -5,7 +5,6 @@ import pytest
 from eth_account import Account
 
 from canji.core.assets import AssetCode
-from canji.integrations.chains.ethereum.node import encode_call
 from canji.integrations.chains.ethereum.wallet import EthereumWallet
 from canji.integrations.chains.protocol import DepositState, SendRejectedError, SendState
 from canji.integrations.provider import ProviderError
@@ -39,7 +38,7 @@ def recipient():
 def run_sweep(wallet, anvil, asset_code):
     """Finalize each step of the sweep of index 1 and return the steps."""
     steps = []
-    while step := wallet.sign_sweep(asset_code, 1):
+    while step := wallet.sign_sweep(anvil.get_asset(asset_code), 1):
         wallet.broadcast_transaction(step)
         anvil.mine_until_final()
         steps.append(step)
@@ -72,20 +71,35 @@ def test_deposit_is_pending_until_final(scan_deposits, deposit_address, anvil, a
 def test_scan_follows_eth_sent_by_contract(
     scan_deposits, deposit_address, anvil, function_name, expected_amounts
 ):
-    data = encode_call(function_name, ["address"], [deposit_address])
-    anvil.send_transaction(to=anvil.deploy_contract("Forwarder"), data=data, value=hex(10**18))
+    contract = anvil.deploy_contract("Forwarder")
+    anvil.call_contract(contract, function_name, ["address"], [deposit_address], value=hex(10**18))
     anvil.mine_until_final()
 
     assert [deposit.amount for deposit in scan_deposits().deposits] == expected_amounts
 
 
 def test_scan_omits_other_tokens_and_zero_transfers(scan_deposits, deposit_address, anvil):
-    data = encode_call("transfer", ["address", "uint256"], [deposit_address, 10**9])
-    anvil.send_transaction(to=anvil.deploy_contract("TestToken"), data=data)
+    contract = anvil.deploy_contract("TestToken")
+    anvil.call_contract(contract, "transfer", ["address", "uint256"], [deposit_address, 10**9])
     anvil.send_coins(deposit_address, "0", USDT)
     anvil.mine_until_final()
 
     assert scan_deposits().deposits == []
+
+
+def test_token_without_a_blacklist_lists_nobody(deposit_address, anvil):
+    token = replace(anvil.token, contract=anvil.deploy_contract("Forwarder"))
+
+    assert not anvil.node.is_blacklisted(deposit_address, token)
+
+
+def test_deposit_key_keeps_its_stored_format(scan_deposits, deposit_address, anvil):
+    transaction_hash = anvil.send_coins(deposit_address, "25", USDT)
+    anvil.mine_until_final()
+
+    [deposit] = scan_deposits().deposits
+
+    assert deposit.key == f"USDT:{transaction_hash}:{deposit_address}:25000000"
 
 
 def test_scans_catch_up_on_backlog(scan_deposits, deposit_address, anvil):
@@ -135,14 +149,14 @@ def test_scan_refuses_node_on_other_chain(ethereum_keys, anvil):
 
 @pytest.mark.parametrize("asset_code", [ETH, USDT])
 def test_repeated_broadcast_pays_once(wallet, recipient, anvil, asset_code):
-    send = wallet.sign_send(asset_code, recipient, Decimal("0.5"))
-    states = [wallet.query_transaction(send).state]
+    send = wallet.sign_send(anvil.build_payment(asset_code, recipient, "0.5"))
+    states = [wallet.tracker.query_transaction(send).state]
 
     for _ in range(3):
         wallet.broadcast_transaction(send)
         wallet.broadcast_transaction(send)
         anvil.mine_blocks(1)
-        states.append(wallet.query_transaction(send).state)
+        states.append(wallet.tracker.query_transaction(send).state)
 
     assert states == ["not_found", "pending", "pending", "confirmed"]
     assert anvil.get_balance(recipient, asset_code) == Decimal("0.5")
@@ -150,7 +164,7 @@ def test_repeated_broadcast_pays_once(wallet, recipient, anvil, asset_code):
 
 def test_sends_in_one_block_take_successive_nonces(wallet, recipient, anvil):
     for amount in ("1", "1", "2"):
-        wallet.broadcast_transaction(wallet.sign_send(ETH, recipient, Decimal(amount)))
+        wallet.broadcast_transaction(wallet.sign_send(anvil.build_payment(ETH, recipient, amount)))
 
     anvil.mine_blocks(1)
 
@@ -158,39 +172,44 @@ def test_sends_in_one_block_take_successive_nonces(wallet, recipient, anvil):
 
 
 def test_unbroadcast_send_blocks_nothing_and_conflicts_at_finality(wallet, recipient, anvil):
-    send = wallet.sign_send(ETH, recipient, Decimal(1))
-    wallet.broadcast_transaction(wallet.sign_send(ETH, recipient, Decimal(2)))
+    send = wallet.sign_send(anvil.build_payment(ETH, recipient, 1))
+    rival = wallet.sign_send(anvil.build_payment(ETH, recipient, 2))
+    wallet.broadcast_transaction(rival)
+    rival_hashes = [rival.transaction_hash]
 
     anvil.mine_blocks(2)
     assert anvil.get_balance(recipient, ETH) == 2
-    assert wallet.query_transaction(send).state is SendState.NOT_FOUND
+    assert wallet.tracker.query_transaction(send, rival_hashes).state is SendState.NOT_FOUND
     anvil.mine_blocks(1)
-    assert wallet.query_transaction(send).state is SendState.CONFLICTED
+    assert wallet.tracker.query_transaction(send, rival_hashes).state is SendState.CONFLICTED
+    assert wallet.tracker.query_transaction(send).state is SendState.UNDETERMINED
 
 
 def test_reverted_send_costs_only_its_fee(wallet, hot_wallet_address, anvil):
     contract = anvil.deploy_contract("Forwarder")
-    send = wallet.sign_send(ETH, contract, Decimal(1))
-    anvil.send_transaction(to=contract, data=encode_call("rejectPayments", [], []))
+    send = wallet.sign_send(anvil.build_payment(ETH, contract, 1))
+    anvil.call_contract(contract, "rejectPayments")
     anvil.mine_blocks(1)
 
     wallet.broadcast_transaction(send)
     anvil.mine_until_final()
 
-    status = wallet.query_transaction(send)
+    status = wallet.tracker.query_transaction(send)
     assert status.state is SendState.REVERTED
     assert anvil.get_balance(hot_wallet_address, ETH) + status.fee == 5
 
 
 def test_contract_that_refuses_eth_rejects_send(wallet, anvil):
     with pytest.raises(SendRejectedError):
-        wallet.sign_send(ETH, anvil.node.usdt_contract, Decimal(1))
+        wallet.sign_send(anvil.build_payment(ETH, anvil.token.contract, 1))
 
 
 @pytest.mark.parametrize(("asset_code", "amount"), [(ETH, 5), (USDT, 501)])
-def test_underfunded_hot_wallet_leaves_outcome_unknown(wallet, recipient, asset_code, amount):
+def test_underfunded_hot_wallet_leaves_outcome_unknown(
+    wallet, recipient, anvil, asset_code, amount
+):
     with pytest.raises(ProviderError, match=f"base units of {asset_code}"):
-        wallet.sign_send(asset_code, recipient, Decimal(amount))
+        wallet.sign_send(anvil.build_payment(asset_code, recipient, amount))
 
 
 def test_eth_sweep_moves_balance_less_fee(wallet, deposit_address, hot_wallet_address, anvil):
@@ -219,4 +238,4 @@ def test_small_balance_is_not_swept(wallet, deposit_address, anvil, asset_code, 
     anvil.send_coins(deposit_address, amount, asset_code)
     anvil.mine_until_final()
 
-    assert wallet.sign_sweep(asset_code, 1) is None
+    assert wallet.sign_sweep(anvil.get_asset(asset_code), 1) is None

@@ -70,6 +70,30 @@ def test_enabled_asset_requires_its_node(load_env_file):
         load_env_file(DISABLED_ASSETS='["BTC", "LTC", "ETH", "USDT"]')
 
 
+def test_usdt_is_offered_only_on_networks_with_a_node(load_env_file, ethereum_settings):
+    settings = load_env_file(**ethereum_settings, DISABLED_ASSETS='["BTC", "DASH", "LTC"]')
+
+    offered = [
+        (item.asset_code, item.network) for item in settings.list_asset_networks() if item.enabled
+    ]
+    assert offered == [("ETH", "ethereum"), ("USDT", "ethereum")]
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_message"),
+    [
+        ({"BSC_RPC_URL": "https://node.example"}, "ETHEREUM_XPUB, BSC_START_BLOCK must be set"),
+        ({"TRON_RPC_URL": "https://node.example"}, "TRON_SOLIDITY_RPC_URL, TRON_XPUB, TRON_START"),
+        ({"TRON_USDT_CONTRACT": "1HJSw2rPG35Ds1LYM6NY1i2aaDyhgMwBU5"}, "TRON_USDT_CONTRACT"),
+        ({"TRON_USDT_CONTRACT": "TR7NHq"}, "TRON_USDT_CONTRACT"),
+        ({"EXPLORER_URLS": '{"bsc":"https://bscscan.com/tx/"}'}, "EXPLORER_URLS"),
+    ],
+)
+def test_incomplete_network_setting_stops_start_up(load_env_file, overrides, expected_message):
+    with pytest.raises(SystemExit, match=expected_message):
+        load_env_file(**overrides)
+
+
 def test_private_key_is_refused_as_xpub(load_env_file, ethereum_settings, key_path):
     with pytest.raises(SystemExit, match=r"ETHEREUM_XPUB: .*not an extended public key"):
         load_env_file(**ethereum_settings | {"ETHEREUM_XPUB": key_path.read_text()})

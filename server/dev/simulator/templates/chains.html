@@ -29,5 +29,11 @@
     <output></output>
   </form>
   {% endif %}
+  {% if deposit.asset_code == "USDT" and deposit.network != "bsc" %}
+  <form data-method="POST" data-path="/dev/chain-deposits/{{ deposit.transaction_hash }}/freeze" data-reload>
+    <button>Blacklist the address</button>
+    <output></output>
+  </form>
+  {% endif %}
   {% endfor %}
 </section>

@@ -135,6 +135,23 @@ def test_conflicted_send_is_signed_again(customer, gateway, dispatch_in_mode):
     assert get_send(customer)["externalRef"] == replacement_hash != conflicted_hash
 
 
+def test_undetermined_send_is_held_and_not_signed_again(
+    customer, environment, gateway, dispatch_in_mode
+):
+    send_coins(customer)
+    dispatch_in_mode("pending")
+    gateway.query_transaction.side_effect = [SendStatus(SendState.UNDETERMINED)]
+
+    dispatch_in_mode("succeed")
+    dispatch_in_mode("succeed")
+
+    assert (gateway.sign_send.call_count, gateway.query_transaction.call_count) == (1, 2)
+    assert get_send(customer)["latestStep"] == "held"
+    assert list_notification_bodies(environment, get_send(customer)) == [
+        "We’re checking with the network whether 0.5 ETH arrived. Don’t send it again."
+    ]
+
+
 def test_rejected_recipient_reverses_without_broadcast(customer, gateway, dispatch_in_mode):
     gateway.sign_send.side_effect = SendRejectedError()
     send_coins(customer)

@@ -1,17 +1,35 @@
 // SPDX-License-Identifier: UNLICENSED
 pragma solidity ^0.8.0;
 
-/// The part of ERC-20 that Canji uses. Like Tether's, its transfer returns nothing.
+/// The part of ERC-20 that Canji uses. Like Tether's, its transfer returns nothing, and a
+/// blacklisted address can receive but not send.
 contract TestToken {
     event Transfer(address indexed from, address indexed to, uint256 value);
 
     mapping(address => uint256) public balanceOf;
+    mapping(address => bool) public isBlackListed;
+    bool private isPaused;
 
     constructor() {
-        balanceOf[msg.sender] = 1_000_000_000 * 1e6;
+        balanceOf[msg.sender] = 1_000_000_000 * 1e18;
     }
 
-    function transfer(address to, uint256 value) external {
+    function addBlackList(address owner) external {
+        isBlackListed[owner] = true;
+    }
+
+    function setPaused(bool value) external {
+        isPaused = value;
+    }
+
+    function transferMany(address[] calldata recipients, uint256[] calldata values) external {
+        for (uint256 index = 0; index < recipients.length; index++) {
+            transfer(recipients[index], values[index]);
+        }
+    }
+
+    function transfer(address to, uint256 value) public {
+        require(!isPaused && !isBlackListed[msg.sender]);
         balanceOf[msg.sender] -= value;
         balanceOf[to] += value;
         emit Transfer(msg.sender, to, value);

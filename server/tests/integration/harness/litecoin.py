@@ -1,23 +1,36 @@
-"""A Litecoin Core node in regtest, with networking off."""
+"""A Litecoin Core node in regtest, with networking off and the documented configuration."""
 
+import hmac
+import re
 from contextlib import ExitStack, closing, contextmanager
 from decimal import Decimal
 
+from canji.core.assets import AssetCode, ChainType, Network
+from canji.core.networks import ASSET_NETWORKS
+from canji.integrations.chains.bitcoin.wallet import BitcoinWallet
 from canji.integrations.chains.rpc_client import RpcClient
 from canji.integrations.provider import ProviderError
+from dev.schema import SERVER_DIRECTORY
 from tests.integration.harness.processes import Process, find_free_port, wait_until
 
+LITECOIN = ASSET_NETWORKS[AssetCode.LTC, Network.LITECOIN]
 # The first 20 rewards are spendable after 100 more blocks.
 INITIAL_BLOCK_COUNT = 120
+MWEB_ACTIVATION_HEIGHT = 432
+RPC_PASSWORD = "regtest-password"
 
 
 class LitecoinWallet:
     def __init__(self, url):
         self.url = url
+        self.api_url = url.replace("canji-worker:", "canji-api:")
         self.client = RpcClient(url)
 
     def call_method(self, method, *params):
         return self.client.find_result(method, *params, result_type=object)
+
+    def create_adapter(self, chain_type=ChainType.REGTEST):
+        return BitcoinWallet(self.client, LITECOIN, chain_type)
 
     def create_address(self):
         return self.call_method("getnewaddress")
@@ -43,6 +56,14 @@ class LitecoinNode:
     def create_wallet(self, name):
         self._node.call_method("createwallet", name)
         return self._resources.enter_context(closing(LitecoinWallet(f"{self._url}/wallet/{name}")))
+
+    def create_mweb_wallet(self):
+        """Activate MWEB, whose first block needs a peg-in, and return a wallet of 50 LTC in it."""
+        self.mine_blocks(MWEB_ACTIVATION_HEIGHT - 1 - self._node.call_method("getblockcount"))
+        wallet = self.create_wallet("mweb")
+        self.send_coins(wallet.call_method("getnewaddress", "", "mweb"), "50")
+        self.mine_blocks(2)
+        return wallet
 
     def send_coins(self, address, amount):
         """Pay from external_wallet and return the txid."""
@@ -82,6 +103,7 @@ class LitecoinNode:
 
 @contextmanager
 def run_litecoin_node(directory):
+    (directory / "litecoin.conf").write_text(_read_documented_configuration())
     port = find_free_port()
     command = [
         "litecoind",
@@ -93,16 +115,18 @@ def run_litecoin_node(directory):
         "-rpcbind=127.0.0.1",
         "-rpcallowip=127.0.0.1",
         f"-rpcport={port}",
-        "-rpcuser=canji",
-        "-rpcpassword=regtest-password",
-        "-fallbackfee=0.0001",
         "-keypool=5",
-        "-walletrbf=1",
-        "-mempoolreplacement=1",
     ]
     with (
         Process("litecoind", command, directory=directory, port=port) as process,
         ExitStack() as stack,
     ):
         process.wait_for_port()
-        yield LitecoinNode(f"http://canji:regtest-password@127.0.0.1:{port}", stack)
+        yield LitecoinNode(f"http://canji-worker:{RPC_PASSWORD}@127.0.0.1:{port}", stack)
+
+
+def _read_documented_configuration():
+    manual = (SERVER_DIRECTORY.parent / "docs" / "chain-nodes.md").read_text()
+    [configuration] = re.findall(r"```ini\n(.*?)```", manual, re.DOTALL)
+    password_hash = hmac.new(b"salt", RPC_PASSWORD.encode(), "sha256").hexdigest()
+    return configuration.replace("<salt$hash>", f"salt${password_hash}")

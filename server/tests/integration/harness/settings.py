@@ -35,14 +35,21 @@ def build_settings(*, database_url, redis_port, gateway_url, smtp_port):
     }
 
 
-def build_chain_settings(*, litecoin_wallet, anvil, ethereum_keys):
-    """Return the variables that enable LTC, ETH and USDT."""
+def build_chain_settings(*, litecoin_wallet, anvil, bsc, tron, ethereum_keys, tron_keys):
+    """Return the API's variables that enable LTC, ETH, and USDT on its three networks."""
     return {
         "CHAIN_TYPE": "regtest",
         "DISABLED_ASSETS": json.dumps(["BTC", "DASH"]),
-        "LITECOIN_RPC_URL": litecoin_wallet.url,
+        "LITECOIN_RPC_URL": litecoin_wallet.api_url,
         "ETHEREUM_RPC_URL": anvil.url,
         "ETHEREUM_XPUB": ethereum_keys.xpub,
         "ETHEREUM_START_BLOCK": "0",
-        "USDT_CONTRACT": anvil.node.usdt_contract,
+        "USDT_CONTRACT": anvil.token.contract,
+        "BSC_RPC_URL": bsc.url,
+        "BSC_START_BLOCK": "0",
+        "BSC_USDT_CONTRACT": bsc.token.contract,
+        "TRON_RPC_URL": tron.url,
+        "TRON_SOLIDITY_RPC_URL": tron.url,
+        "TRON_XPUB": tron_keys.xpub,
+        "TRON_START_BLOCK": "0",
     }

@@ -19,7 +19,6 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.chains.protocol import (
     ChainDeposit,
     ChainGateway,
-    DepositState,
     SendState,
     SignedTransaction,
 )
@@ -89,5 +88,5 @@ def allow_incoming_payments(
 ) -> None:
     """Raises ProviderError."""
     for deposit in payments.incoming:
-        if gateway.recheck_deposit(deposit).state in (DepositState.FINAL, DepositState.FROZEN):
+        if gateway.recheck_deposit(deposit).state.is_final:
             expectation.allow_change(deposit.amount)

@@ -20,12 +20,12 @@ def assign_deposit_address(
     dependencies: Dependencies, user_id: UUID, network: Network
 ) -> DepositAddress:
     """Return the address of user_id, creating it on first use. Raises ProviderError."""
-    network = get_address_network(network)
+    address_network = get_address_network(network)
     with dependencies.begin_read() as uow:
-        row = _find_user_address(uow, user_id, network)
+        row = _find_user_address(uow, user_id, address_network)
     if row is None:
         with dependencies.begin_write() as uow:
-            row = _reserve_index(uow, user_id, network)
+            row = _reserve_index(uow, user_id, address_network)
     if row.address is not None:
         return row
 

@@ -50,7 +50,7 @@ def record_deposit(uow: UnitOfWork, report: ChainDeposit) -> None:
     lock_user(uow, deposit_address.user_id)
     deposit = uow.session.get(Deposit, report.key)
 
-    if deposit is not None and deposit.state in (DepositState.FINAL, DepositState.FROZEN):
+    if deposit is not None and deposit.state.is_final:
         return
     if deposit is not None and deposit.state is DepositState.PENDING:
         _update_pending_deposit(uow, deposit, report)

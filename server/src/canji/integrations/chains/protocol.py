@@ -41,6 +41,10 @@ class DepositState(StrEnum):
     # Final, but the token's issuer has blacklisted the address, so the amount cannot be moved.
     FROZEN = auto()
 
+    @property
+    def is_final(self) -> bool:
+        return self in (DepositState.FINAL, DepositState.FROZEN)
+
 
 @dataclass(frozen=True, kw_only=True)
 class ChainDeposit:
