@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from fastapi.testclient import TestClient
 
+from benchmarks.customer_copies import count_ledger_entries
 from benchmarks.datasets import (
     create_scaled_database,
     create_seed_database,
@@ -15,6 +16,7 @@ from benchmarks.datasets import (
 from benchmarks.latency import create_request_headers
 from benchmarks.timed_requests import list_console_requests, list_customer_requests
 from canji.back_office.console.authentication import COOKIE_NAME
+from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.money.prices.jobs import refresh_prices
 from dev.logins import REGULAR_CUSTOMER
 from tests.support.instructions import count_instructions, requires_sqlite
@@ -47,10 +49,13 @@ def test_request_cost_does_not_grow_with_the_number_of_customers(shared_app, tmp
     seed_path = tmp_path / "canji.sqlite3"
     create_seed_database(seed_path, random.Random(0))
 
-    # From 20,000 entries, each queue is longer than the console counts.
+    with open_environment(seed_path) as environment, environment.dependencies.begin_read() as uow:
+        # With this many entries, each queue is longer than the console counts.
+        small_entry_count = count_ledger_entries(uow) * (MAX_EXACT_COUNT + 1)
+
     small_counts, large_counts = (
         count_instructions_by_request(shared_app, create_scaled_database(seed_path, entry_count))
-        for entry_count in (20_000, 60_000)
+        for entry_count in (small_entry_count, 3 * small_entry_count)
     )
 
     ratios = {name: large_counts[name] / count for name, count in small_counts.items()}

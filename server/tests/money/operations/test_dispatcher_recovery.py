@@ -57,7 +57,9 @@ def delay_submission_reply(environment, run_concurrently):
     [
         pytest.param("canji.money.operations.dispatcher.record_step", 1, id="taking_lease"),
         pytest.param("dev.fakes.banks.FakeBankRail.submit_payout", 1, id="before_provider_call"),
-        pytest.param("dev.fakes.banks._build_payout_result", 0, id="before_provider_reply"),
+        pytest.param(
+            "dev.fakes.banks.FakeBankRail._build_payout_result", 0, id="before_provider_reply"
+        ),
         pytest.param(
             "canji.products.withdrawals.handler.notify_transaction", 0, id="before_commit"
         ),
