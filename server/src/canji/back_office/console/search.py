@@ -47,13 +47,13 @@ def resolve_search(uow: UnitOfWork, text: str) -> SearchMatch:
 
 def find_customer_by_contact(uow: UnitOfWork, text: str) -> User | None:
     """Return the customer whose whole phone number or e-mail address is text."""
-    if phone := _parse_phone(text):
+    if phone := parse_phone(text):
         return find_customer_by_phone(uow, phone)
     return find_customer_by_email(uow, text.lower())
 
 
 def _find_user_ids_by_contact(uow: UnitOfWork, text: str) -> Sequence[UUID]:
-    if phone := _parse_phone(text):
+    if phone := parse_phone(text):
         condition = col(User.phone) == phone
     else:
         condition = col(User.email).between(text.lower(), text.lower() + EMAIL_RANGE_SUFFIX)
@@ -61,7 +61,7 @@ def _find_user_ids_by_contact(uow: UnitOfWork, text: str) -> Sequence[UUID]:
     return uow.session.exec(query.limit(MAX_MATCHED_USER_COUNT)).all()
 
 
-def _parse_phone(text: str) -> str | None:
+def parse_phone(text: str) -> str | None:
     # The parser skips surrounding text, so it could read the digits of an e-mail address.
     if "@" not in text:
         with suppress(ValueError):

@@ -9,7 +9,7 @@ from pydantic import BaseModel, BeforeValidator, Field
 from sqlalchemy import ColumnElement, Numeric, cast, false, union
 from sqlmodel import and_, col, or_, select
 
-from canji.back_office.console.search import resolve_search
+from canji.back_office.console.search import parse_phone, resolve_search
 from canji.core.assets import AssetCode
 from canji.core.clock import get_lagos_day_start
 from canji.core.money import round_down, round_up
@@ -79,12 +79,14 @@ def _match_search(uow: UnitOfWork, text: str) -> ColumnElement[bool]:
         return col(Transaction.id) == match.transaction_id
 
     compact_text = "".join(text.split())
+    # Airtime and data are stored with the international form of their number.
+    destinations = {compact_text.lower(), parse_phone(text)} - {None}
     hash_digits = compact_text.lower().removeprefix("0x")
     external_refs = {text, compact_text, compact_text.upper(), hash_digits, f"0x{hash_digits}"}
     holder_ids = select(VirtualAccount.user_id).where(VirtualAccount.account_number == compact_text)
     conditions = (
         col(Transaction.user_id).in_(match.user_ids),
-        col(Transaction.destination) == compact_text.lower(),
+        col(Transaction.destination).in_(destinations),
         col(Transaction.external_ref).in_(external_refs),
         col(Transaction.user_id).in_(holder_ids) & (col(Transaction.type) == TransactionType.FUND),
     )
