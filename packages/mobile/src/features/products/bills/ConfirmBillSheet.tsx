@@ -7,6 +7,7 @@ import {
   NoFeeRow,
   PaymentSummary,
 } from "@/features/money/payments/PaymentSummary";
+import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
 import {
   CUSTOMER_REF_LABELS,
   describeBillProduct,
@@ -20,6 +21,7 @@ import type { Bill } from "./useBillForm";
 
 type ConfirmBillSheetProps = {
   bill: Bill;
+  requirements: PaymentRequirements;
   isOpen: boolean;
   onClose: () => void;
   onPlanChanged: (error: ApiError) => void;

@@ -15,6 +15,7 @@ import { Screen } from "@/components/Screen";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { CATEGORY_TITLES } from "@/features/money/transactions/billLabels";
@@ -68,7 +69,10 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
   const { category } = params;
   const form = useBillForm(params, providerPage, portfolio);
   const { bill, amountError } = form;
-  const blocker = usePaymentBlocker();
+  const requirements = {
+    unavailableMessage: usePauseMessage({ rail: category, assetCode: "NGN" }),
+  };
+  const blocker = usePaymentBlocker(requirements);
   const [review, setReview] = useState<Review>();
   const bounds = providerPage.amountBoundsNgn;
 
@@ -115,6 +119,7 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
       {review && (
         <ConfirmBillSheet
           bill={review.bill}
+          requirements={requirements}
           isOpen={review.isOpen}
           onClose={() =>
             setReview((current) => current && { ...current, isOpen: false })

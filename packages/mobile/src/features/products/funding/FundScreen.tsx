@@ -1,10 +1,14 @@
 import { useState } from "react";
 
+import { EmptyState } from "@/components/EmptyState";
+import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import type { ScreenProps } from "@/routes";
 import { formatInputText } from "@/utils/formatAmount";
 
 import { BankTransferTab } from "./BankTransferTab";
+import { OtherFundingMethods } from "./OtherFundingMethods";
 import { UssdTab } from "./UssdTab";
 
 const METHOD_SEGMENTS = [
@@ -21,6 +25,21 @@ export function FundScreen({ route }: ScreenProps<"Fund">) {
   const [amountText, setAmountText] = useState(
     initialAmount ? formatInputText(initialAmount, "NGN") : "",
   );
+  const pauseMessage = usePauseMessage({ rail: "funding" });
+
+  if (pauseMessage !== undefined) {
+    return (
+      <Screen title="Fund Naira">
+        <EmptyState
+          symbol="pending"
+          title="Adding Naira is paused"
+          message={pauseMessage}
+        />
+        <OtherFundingMethods />
+      </Screen>
+    );
+  }
+
   const methodControl = (
     <SegmentedControl
       segments={METHOD_SEGMENTS}

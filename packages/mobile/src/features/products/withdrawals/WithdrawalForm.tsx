@@ -12,8 +12,12 @@ import { TextButton } from "@/components/TextButton";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import type { DailyLimit } from "@/features/money/amounts/useDailyLimit";
 import { findSavedAccount } from "@/features/money/bankAccounts/findSavedAccount";
+import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
-import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import {
+  usePaymentBlocker,
+  type PaymentRequirements,
+} from "@/features/money/payments/usePaymentBlocker";
 import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/money/quotes/useQuoteReview";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -65,9 +69,13 @@ export function WithdrawalForm({
   const { liveQuote } = amount;
   const account = findSavedAccount(accounts, destination);
   const isRemoved = destination && !account && !areAccountsLoading;
-  const requirements = {
-    assetCodes: [sourceAsset],
-    unavailableMessage: isRemoved ? REMOVED_ACCOUNT_MESSAGE : undefined,
+  const pauseMessage = usePauseMessage({
+    rail: "withdrawals",
+    assetCode: "NGN",
+  });
+  const requirements: PaymentRequirements = {
+    assetCodes: amount.isCashOut ? [sourceAsset, "NGN"] : [],
+    unavailableMessage: isRemoved ? REMOVED_ACCOUNT_MESSAGE : pauseMessage,
   };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
