@@ -174,12 +174,17 @@ test("console with an unverified e-mail", async ({ staff, simulator }) => {
   await staff.captureScreen("customer-unverified-email");
   await staff.submitDecision("Detach e-mail", "Its owner wrote to us.");
   await staff.captureScreen("customer-email-detached");
-  await staff.submitDecision("Correct e-mail", "Confirmed by phone.", {
-    "The right address, if they can’t sign in": "ada@",
+  await staff.page.getByRole("link", { name: /^Recover account/ }).click();
+  await staff.openLink("2. Contacts");
+  await staff.page
+    .getByLabel("How they proved who they are")
+    .selectOption("video_call");
+  await staff.submitDecision("Change e-mail", "Confirmed by phone.", {
+    "New e-mail": "ada@",
   });
   await staff.captureScreen("customer-email-refused");
-  await staff.submitDecision("Correct e-mail", "Confirmed by phone.", {
-    "The right address, if they can’t sign in": "ada.eze@example.com",
+  await staff.submitDecision("Change e-mail", "Confirmed by phone.", {
+    "New e-mail": "ada.eze@example.com",
   });
   await staff.captureScreen("customer-email-corrected");
 });

@@ -3097,6 +3097,7 @@ export type PasskeyResponse = {
   deviceName: string;
   createdAt: string;
   lastUsedAt: string | null;
+  otherDeviceNames: string[];
   sessionIds: string[];
   isOnOtherDevice: boolean;
 };

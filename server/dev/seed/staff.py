@@ -8,8 +8,10 @@ from uuid import UUID
 
 from sqlmodel import select
 
+from canji.accounts.contact_changes.service import set_verified_email
+from canji.accounts.sessions.service import insert_session
 from canji.accounts.uploads.service import store_upload
-from canji.accounts.users.models import UserStatus
+from canji.accounts.users.models import FreezeInitiator, UserStatus
 from canji.accounts.users.service import lock_user, set_user_status
 from canji.back_office.approvals.service import create_approval_request
 from canji.back_office.audit.models import AuditAction
@@ -47,7 +49,7 @@ MISSING_MONEY_TEXT = (
 )
 STOLEN_PHONE_TEXT = (
     "I have frozen my account from my brother’s phone. I didn’t make the ₦95,000 withdrawal. "
-    "Please stop it."
+    "Please stop it. The thief has changed my e-mail too."
 )
 
 
@@ -124,7 +126,10 @@ class OtherCustomer:
     def freeze_before_payout(self) -> None:
         self._withdraw_naira("95000")
         with self._dependencies.begin_write() as uow:
-            set_user_status(uow, lock_user(uow, self._id), UserStatus.FROZEN)
+            user = lock_user(uow, self._id)
+            set_verified_email(uow, user, "fastcash2027@example.com")
+            insert_session(uow, user_id=user.id, device_name="Infinix Hot 40")
+            set_user_status(uow, user, UserStatus.FROZEN, initiator=FreezeInitiator.CUSTOMER)
 
     def receive_payout_after_reversal(self) -> None:
         reference = self._withdraw_naira("18500").reference

@@ -7,6 +7,7 @@ from hypothesis.stateful import precondition, rule
 
 from canji.accounts.users.models import User, UserStatus
 from canji.accounts.users.service import lock_user
+from canji.back_office.account_status.unfreezing import list_paused_payments
 from canji.back_office.approvals.models import ApprovalRequest, ApprovalStatus
 from canji.back_office.staff.sessions import STAFF_SESSION_LIFETIME
 from canji.money.operations.models import DispatchState, Operation
@@ -44,12 +45,25 @@ class StaffRules(BaseMachine):
         with self.environment.dependencies.begin_write() as uow:
             lock_user(uow, self.customers[index].id).pin_reset_at = uow.now
 
-    @rule(index=customer_indexes)
-    def freeze_or_unfreeze_customer(self, index):
+    @rule(index=customer_indexes, decision_index=st.sampled_from([0, -1]))
+    def freeze_or_unfreeze_customer(self, index, decision_index):
         frozen_users = self.list_rows(User, User.status == UserStatus.FROZEN)
-        action = "unfreeze_customer" if frozen_users else "freeze_customer"
-        for user in frozen_users or [self.customers[index]]:
-            self.submit_decision(f"/customers/{user.id}", action, user.id)
+        for user in frozen_users:
+            self.unfreeze_customer(user, decision_index)
+        if not frozen_users:
+            user_id = self.customers[index].id
+            self.submit_decision(f"/customers/{user_id}", "freeze_customer", user_id)
+
+    def unfreeze_customer(self, user, decision_index=-1):
+        """Index 0 cancels each payment that can be cancelled, and -1 cancels none."""
+        with self.environment.dependencies.begin_read() as uow:
+            fields = {
+                f"payment_{payment.transaction.id}": payment.allowed_decisions[decision_index].value
+                for payment in list_paused_payments(uow, user.id)
+            }
+        self.submit_decision(
+            f"/customers/{user.id}/recovery", "unfreeze_customer", user.id, **fields
+        )
 
     def list_open_operations(self):
         return self.list_rows(Operation, Operation.state != DispatchState.FINISHED)
@@ -105,7 +119,7 @@ class StaffRules(BaseMachine):
         for rail in self.environment.rails.values():
             rail.set_mode(RailMode.SUCCEED)
         for user in self.list_rows(User, User.status == UserStatus.FROZEN):
-            self.submit_decision(f"/customers/{user.id}", "unfreeze_customer", user.id)
+            self.unfreeze_customer(user)
         for operation in self.list_rows(Operation, Operation.state == DispatchState.HELD):
             self.submit_decision("/flagged", "release_transaction", operation.id)
         self.advance_clock(timedelta(hours=1))

@@ -49,6 +49,11 @@ class Staff:
         path = f"/customers/{customer.id}"
         return self.post(path, action=action, subject_id=customer.id, note="Checked", **fields)
 
+    def decide_contact(self, action, customer, identity_check="video_call", **fields):
+        path = f"/customers/{customer.id}/recovery?tab=contacts"
+        fields |= {"identity_check": identity_check, "note": "Checked"}
+        return self.post(path, action=action, subject_id=customer.id, **fields)
+
     def review_request(self, action="grant_approval"):
         """Approve or decline the latest approval request."""
         request_id = list_approval_requests(self.environment)[-1].id

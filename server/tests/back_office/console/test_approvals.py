@@ -129,7 +129,7 @@ def test_request_neither_changes_nor_notifies_the_customer(client, staff):
     customer = complete_sign_up(client, email="aad@example.com")
     notifications = customer.get("/v1/notifications").json()
 
-    response = staff.decide_customer("correct_email", customer, email="ada@example.com")
+    response = staff.decide_contact("correct_email", customer, email="ada@example.com")
 
     assert response.status_code == 303
     assert customer.get("/v1/me").json()["email"] == "aad@example.com"

@@ -22,6 +22,8 @@ EXPECTED_ACTION_ROLES = [
     (CUSTOMER_PATH, "unfreeze_customer", "compliance"),
     (CUSTOMER_PATH, "detach_email", "support compliance"),
     (CUSTOMER_PATH, "correct_email", "support compliance"),
+    (CUSTOMER_PATH, "correct_phone", "support compliance"),
+    (CUSTOMER_PATH, "secure_account", "support compliance finance"),
     ("/documents", "approve_document", "compliance"),
     ("/documents", "reject_document", "compliance"),
     ("/flagged", "release_transaction", "compliance"),

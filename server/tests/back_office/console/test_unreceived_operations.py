@@ -52,7 +52,9 @@ def test_unrejected_payout_is_paid_after_unfreezing(environment, staff, customer
     freeze_after_failed_call(environment, customer, environment.bank_rail, "submit_payout")
     environment.advance_clock(timedelta(hours=1))
 
-    staff.decide_customer("unfreeze_customer", customer)
+    staff.decide_customer(
+        "unfreeze_customer", customer, **{f"payment_{withdrawal['id']}": "send_payment"}
+    )
     environment.advance_clock(timedelta(minutes=1))
 
     assert list_steps(customer, withdrawal) == ["created", "submitted", "completed"]

@@ -34,6 +34,12 @@ def list_former_contacts(uow: UnitOfWork, user_id: UUID) -> Sequence[FormerConta
     return uow.session.exec(query.order_by(col(FormerContact.id).desc())).all()
 
 
+def find_user_ids_by_former_contact(uow: UnitOfWork, value: str, *, limit: int) -> Sequence[UUID]:
+    """value is a whole lower-case address or an E.164 number."""
+    query = select(FormerContact.user_id).where(FormerContact.value == value)
+    return uow.session.exec(query.distinct().limit(limit)).all()
+
+
 def _insert_contact(
     uow: UnitOfWork, user: User, kind: ContactKind, value: str, *, was_verified: bool
 ) -> None:

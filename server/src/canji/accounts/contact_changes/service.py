@@ -81,18 +81,6 @@ def set_verified_email(uow: UnitOfWork, user: User, email: str) -> None:
     uow.publish_topics(user.id, Topic.PROFILE)
 
 
-def correct_unverified_email(uow: UnitOfWork, user: User, email: str) -> None:
-    """Replace the mistyped or detached address of the locked user, for staff.
-
-    email is unverified too, so signing in with it also needs an SMS code. Raises email_taken, and
-    state_conflict if the user has verified an address or is deleted.
-    """
-    if user.email_verified or user.deleted_at is not None:
-        message = f"user_id={user.id} has a verified email or is deleted"
-        raise ApiError(ErrorCode.STATE_CONFLICT, message)
-    change_email(uow, user, email)
-
-
 def detach_unverified_email(uow: UnitOfWork, user: User) -> None:
     """Free the address of the locked user for its real owner.
 

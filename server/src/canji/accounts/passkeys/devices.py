@@ -48,6 +48,7 @@ def load_passkey_responses(
             device_name=passkey.device_name,
             created_at=passkey.created_at,
             last_used_at=passkey.last_used_at,
+            other_device_names=sorted({use.device_name for use in uses} - {passkey.device_name}),
             session_ids=[session.id for session in sessions if _is_used_on_device(uses, session)],
             is_on_other_device=any(use.session_id != current_session_id for use in uses),
         )

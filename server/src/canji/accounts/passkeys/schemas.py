@@ -98,6 +98,8 @@ class PasskeyResponse(ApiModel):
     device_name: str
     created_at: datetime
     last_used_at: datetime | None
+    # The devices, other than the one that created it, on which it was used.
+    other_device_names: list[str]
     # The signed-in devices on which it was created or used.
     session_ids: list[UUID]
     # Whether any session but the caller's, even an ended one, created or used it.

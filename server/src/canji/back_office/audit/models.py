@@ -32,6 +32,8 @@ class AuditAction(StrEnum):
     UNFREEZE_CUSTOMER = auto()
     DETACH_EMAIL = auto()
     CORRECT_EMAIL = auto()
+    CORRECT_PHONE = auto()
+    SECURE_ACCOUNT = auto()
     CREATE_PLAN = auto()
     UPDATE_PLAN = auto()
     PAUSE_ASSET = auto()

@@ -3,6 +3,7 @@ from collections.abc import Awaitable, Callable
 from fastapi import APIRouter, Depends, FastAPI, Request, Response
 from fastapi.staticfiles import StaticFiles
 
+from canji.back_office.console import customer_actions
 from canji.back_office.console.actions import AnyAction
 from canji.back_office.console.authentication import CONSOLE_PATH, CurrentStaffMember
 from canji.back_office.console.error_pages import register_error_pages
@@ -20,6 +21,7 @@ from canji.back_office.console.pages import (
     pending,
     plans,
     reconciliation,
+    recovery,
     remittances,
     sign_in,
     staff,
@@ -46,6 +48,7 @@ SECTION_ROUTERS = (
     pending.router,
     plans.router,
     reconciliation.router,
+    recovery.router,
     remittances.router,
     staff.router,
     suspense.router,
@@ -57,7 +60,7 @@ SECTION_ROUTERS = (
 
 ACTIONS: tuple[AnyAction, ...] = (
     *assets.ACTIONS,
-    *customers.ACTIONS,
+    *customer_actions.ACTIONS,
     *documents.ACTIONS,
     *flagged.ACTIONS,
     *loans.ACTIONS,

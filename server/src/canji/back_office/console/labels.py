@@ -33,7 +33,9 @@ LABELS: dict[str, str] = {
     AuditAction.FREEZE_CUSTOMER: "Froze account",
     AuditAction.UNFREEZE_CUSTOMER: "Unfroze account",
     AuditAction.DETACH_EMAIL: "Detached e-mail",
-    AuditAction.CORRECT_EMAIL: "Corrected e-mail",
+    AuditAction.CORRECT_EMAIL: "Changed e-mail",
+    AuditAction.CORRECT_PHONE: "Changed phone",
+    AuditAction.SECURE_ACCOUNT: "Secured account",
     AuditAction.CREATE_PLAN: "Created plan",
     AuditAction.UPDATE_PLAN: "Changed plan",
     AuditAction.PAUSE_ASSET: "Paused asset",
@@ -52,16 +54,21 @@ LABELS: dict[str, str] = {
     AuditAction.VIEW_CUSTOMER: "Viewed customer",
     AuditAction.VIEW_DOCUMENT: "Viewed document",
     AuditAction.EXPORT_TRANSACTIONS: "Exported transactions",
+    "account_questions": "Answered questions about the account",
     "applied": "Waiting",
     "blacklisted_address": "Frozen by Tether",
     "bsc": "BNB Smart Chain",
+    "cancel_payment": "Cancel and refund",
     "disbursed": "Active",
     "drivers_licence": "Driver’s licence",
+    "end_sessions": "Sign out every device",
     "forfeited": "Unclaimed",
+    "freeze": "Freeze the account",
     "fund": "Funding",
     "high_frequency": "Many in one hour",
     "invest": "Investment",
     "invest_payout": "Investment payout",
+    "keep_held": "Leave in Flagged",
     "loan_disburse": "Loan",
     "loan_repay": "Loan repayment",
     "merchandise_or_service_not_as_described": "Not as described",
@@ -74,10 +81,15 @@ LABELS: dict[str, str] = {
     "recent_email_change": "E-mail changed",
     "recent_phone_change": "Phone changed",
     "recent_pin_reset": "PIN reset",
+    "remove_passkeys": "Remove every passkey",
+    "require_new_pin": "Require a new PIN",
     "restored_backup": "May already be paid",
     "credit_after_deletion": "Paid to a deleted account",
+    "selfie_with_id": "Sent a new selfie with their ID",
+    "send_payment": "Let it go through",
     "success_after_reversal": "Paid after a reversal",
     "tv": "TV",
+    "video_call": "Showed their ID on a video call",
     "voters_card": "Voter’s card",
     "with_paypal": "With PayPal",
     "withdraw": "Withdrawal",
@@ -110,6 +122,7 @@ MESSAGE_BY_ERROR_CODE = {
     ErrorCode.INSUFFICIENT_FUNDS: "The customer’s balance doesn’t cover this. No money moved.",
     ErrorCode.LOAN_NOT_ELIGIBLE: "The customer is no longer eligible for this loan.",
     ErrorCode.NOT_FOUND: "That item doesn’t exist. Nothing changed.",
+    ErrorCode.PHONE_TAKEN: "That number is already on an account.",
     ErrorCode.PROVIDER_UNAVAILABLE: "The provider didn’t answer. Nothing changed, so try again.",
     ErrorCode.RAIL_PAUSED: "This is paused under Assets and rails. Nothing changed.",
     ErrorCode.RECIPIENT_NOT_FOUND: "No customer has that e-mail address or phone number.",
@@ -123,10 +136,12 @@ MESSAGE_BY_ERROR_REASON = {
     "already_requested": "This is already waiting in Approvals.",
     "blocked_by_paypal": "PayPal has put this payment under review. No money moved.",
     "last_admin": "This is the only active admin. Make someone else an admin first.",
+    "no_measures": "Tick at least one box.",
     "requester_not_permitted": (
         "The person who asked can no longer make this decision. Nothing changed, so decline it."
     ),
     "unchanged_role": "They already have this role.",
+    "undecided_payment": "A payment has no decision, or has moved on. The account is still frozen.",
 }
 
 # Keyed by Pydantic's error type, and formatted with the error's context.
@@ -141,6 +156,11 @@ MESSAGE_BY_FIELD_ERROR = {
     "missing": "This is required.",
     "string_too_long": "Use at most {max_length:,} characters.",
     "string_too_short": "This is required.",
+}
+MESSAGE_BY_INVALID_FIELD = {
+    "email": "Enter a whole e-mail address.",
+    "identity_check": "Choose how they proved who they are.",
+    "phone": "Enter a whole mobile number.",
 }
 
 
@@ -173,4 +193,4 @@ def describe_error(error: ApiError) -> str:
 def describe_field_error(error: ErrorDetails) -> str:
     if message := MESSAGE_BY_FIELD_ERROR.get(error["type"]):
         return message.format_map(error.get("ctx", {}))
-    return "Enter a whole e-mail address." if error["loc"] == ("email",) else error["msg"]
+    return MESSAGE_BY_INVALID_FIELD.get(str(error["loc"][0]), error["msg"])

@@ -7,10 +7,11 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from canji.accounts.contact_changes.history import find_user_ids_by_former_contact
 from canji.accounts.users.legal_names import find_user_ids_by_name
 from canji.accounts.users.models import User
 from canji.accounts.users.service import find_customer_by_email, find_customer_by_phone
-from canji.core.contacts import normalize_phone
+from canji.core.contacts import normalize_email, normalize_phone
 from canji.core.identifiers import parse_reference
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction
@@ -40,6 +41,7 @@ def resolve_search(uow: UnitOfWork, text: str) -> SearchMatch:
 
     user_ids = {
         *_find_user_ids_by_contact(uow, text),
+        *find_former_holder_ids(uow, text),
         *find_user_ids_by_name(uow, text, limit=MAX_MATCHED_USER_COUNT),
     }
     return SearchMatch(text, list(user_ids))
@@ -49,14 +51,21 @@ def find_customer_by_contact(uow: UnitOfWork, text: str) -> User | None:
     """Return the customer whose whole phone number or e-mail address is text."""
     if phone := parse_phone(text):
         return find_customer_by_phone(uow, phone)
-    return find_customer_by_email(uow, text.lower())
+    return find_customer_by_email(uow, normalize_email(text))
+
+
+def find_former_holder_ids(uow: UnitOfWork, text: str) -> Sequence[UUID]:
+    """Return the customers who once had the whole phone number or e-mail address text."""
+    value = parse_phone(text) or normalize_email(text)
+    return find_user_ids_by_former_contact(uow, value, limit=MAX_MATCHED_USER_COUNT)
 
 
 def _find_user_ids_by_contact(uow: UnitOfWork, text: str) -> Sequence[UUID]:
     if phone := parse_phone(text):
         condition = col(User.phone) == phone
     else:
-        condition = col(User.email).between(text.lower(), text.lower() + EMAIL_RANGE_SUFFIX)
+        prefix = normalize_email(text)
+        condition = col(User.email).between(prefix, prefix + EMAIL_RANGE_SUFFIX)
     query = select(User.id).where(condition, User.phone_verified)
     return uow.session.exec(query.limit(MAX_MATCHED_USER_COUNT)).all()
 

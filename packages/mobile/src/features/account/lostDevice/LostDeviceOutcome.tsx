@@ -23,7 +23,7 @@ export function LostDeviceOutcome({ hadPasskeys }: { hadPasskeys: boolean }) {
         <Banner
           tone="warning"
           title="It may still get your codes."
-          message="Change your e-mail password, block its SIM, and remove it from your Apple or Google account."
+          message="Block its SIM, change your e-mail password, and remove it from your Apple or Google account."
         />
         {status === "active" && (
           <MenuGroup>

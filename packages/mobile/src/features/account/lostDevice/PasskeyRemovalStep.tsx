@@ -6,9 +6,10 @@ import { useState } from "react";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
 import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
-import { ScreenIntro } from "@/components/ScreenIntro";
+import { VStack } from "@/components/Stack";
 import { PasskeyRow } from "@/features/account/passkeys/PasskeyRow";
 import { usePasskeyCreation } from "@/features/account/passkeys/usePasskeyCreation";
 import { PinPromptSheet } from "@/features/account/pins/PinPromptSheet";
@@ -65,27 +66,31 @@ export function PasskeyRemovalStep({
       }
     >
       <OfflineBanner message="Reconnect to continue." />
-      <ScreenIntro
+      <EmptyState
+        symbol="lock"
         title="Keep it signed out"
         message={`A lost device can sign back in with the ${noun} made or used on it.`}
-      />
-      <MenuGroup>
-        {passkeys.map((passkey) => (
-          <PasskeyRow key={passkey.id} passkey={passkey} />
-        ))}
-      </MenuGroup>
-      {hasOtherSignInMethod ? (
-        <Banner
-          tone="info"
-          message={`Passkeys sync, so this phone loses ${pronoun} too. You’ll still have another way to sign in.`}
-        />
-      ) : (
-        <Banner
-          tone="warning"
-          title="First, keep a way in."
-          message={`Passkeys sync, so this phone loses ${pronoun} too, and you have no verified e-mail.`}
-        />
-      )}
+      >
+        <VStack gap="md">
+          <MenuGroup>
+            {passkeys.map((passkey) => (
+              <PasskeyRow key={passkey.id} passkey={passkey} />
+            ))}
+          </MenuGroup>
+          {hasOtherSignInMethod ? (
+            <Banner
+              tone="info"
+              message={`Passkeys sync, so this phone may lose ${pronoun} too. You’ll still be able to sign in.`}
+            />
+          ) : (
+            <Banner
+              tone="warning"
+              title="First, keep a way in."
+              message={`Passkeys sync, so this phone may lose ${pronoun} too, and you have no verified e-mail.`}
+            />
+          )}
+        </VStack>
+      </EmptyState>
       <PinPromptSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

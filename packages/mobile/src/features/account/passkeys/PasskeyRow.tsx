@@ -9,7 +9,7 @@ import { joinParts } from "@/utils/formatText";
 type PasskeyRowProps = { passkey: PasskeyResponse; accessory?: ReactNode };
 
 export function PasskeyRow({ passkey, accessory }: PasskeyRowProps) {
-  const { deviceName, createdAt, lastUsedAt } = passkey;
+  const { deviceName, createdAt, lastUsedAt, otherDeviceNames } = passkey;
   return (
     <ListRow
       leading={<IconBadge icon="shield" />}
@@ -17,6 +17,9 @@ export function PasskeyRow({ passkey, accessory }: PasskeyRowProps) {
       subtitle={joinParts(
         `Added ${formatDate(createdAt)}`,
         lastUsedAt && `Used ${formatDate(lastUsedAt)}`,
+        otherDeviceNames.length > 0
+          ? `Also on ${otherDeviceNames.join(", ")}`
+          : null,
       )}
       subtitleLineCount={2}
       accessory={accessory}

@@ -34,7 +34,7 @@ export function VerifyNewPhoneScreen({
       <OutcomeScreen
         symbol="success"
         title="Your number is changed"
-        message={`Your codes now go to ${formatPhone(phone)}. Tell people who pay you on Canji.`}
+        message={`It’s now ${formatPhone(phone)}. Tell people who pay you on Canji.`}
       >
         <ReviewPeriodBanner />
       </OutcomeScreen>

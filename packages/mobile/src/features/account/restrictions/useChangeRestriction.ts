@@ -24,7 +24,7 @@ export function useChangeRestriction(
     return {
       title: "Your account is frozen",
       message:
-        "Nobody can change your PIN, e-mail or phone number until support unfreezes it.",
+        "Until support unfreezes it, your PIN, e-mail and number can’t change.",
       action: supportAction,
     };
   }

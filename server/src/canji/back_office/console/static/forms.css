@@ -46,6 +46,19 @@ textarea {
   font-weight: 500;
 }
 
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 10px;
+  font-weight: 500;
+}
+
+.checkbox input {
+  width: 20px;
+  min-height: 20px;
+  accent-color: var(--color-primary);
+}
+
 .field-error {
   color: var(--color-danger);
 }

@@ -18,7 +18,7 @@
       <td class="fill {{ 'muted' if not customer.legal_name }}">{{ customer.legal_name or "Not verified" }}</td>
       <td>{{ customer.phone | phone }}</td>
       <td>Tier {{ customer.kyc_tier }}</td>
-      <td>{{ elements.account_tag(customer) }}</td>
+      <td>{{ elements.account_tag(customer) }} {{ elements.tag("Former contact", "warning") if customer.id in former_holder_ids }}</td>
       <td class="muted">{{ customer.created_at | date }}</td>
     </tr>
     {% endfor %}

@@ -48,6 +48,26 @@
 {% endcall %}
 {% endmacro %}
 
+{# A select with no default, for a choice that must be deliberate. #}
+{% macro choice_field(name, label, values) %}
+{% call(attributes) field(name, label) %}
+<select {{ attributes }} required>
+  <option value="">Choose…</option>
+  {% for value in values %}
+  <option value="{{ value }}" {{ "selected" if value == context.form.get(name) }}>{{ value | label }}</option>
+  {% endfor %}
+</select>
+{% endcall %}
+{% endmacro %}
+
+{# It is ticked until a submitted form says otherwise. #}
+{% macro checkbox_field(name, label) %}
+<label class="checkbox">
+  <input type="checkbox" id="{{ name }}" name="{{ name }}" {{ "checked" if name in context.form or not context.error }} />
+  {{ label }}
+</label>
+{% endmacro %}
+
 {% macro text_field(name, label, max_length) %}
 {% call(attributes) field(name, label) %}
 <textarea {{ attributes }} maxlength="{{ max_length }}" placeholder="Required" required>{{ context.form.get(name, "") }}</textarea>
