@@ -49,3 +49,67 @@ test("treasury and a shortfall", async ({ staff, simulator }) => {
   await expect(staff.page.getByRole("alert")).toContainText("Canji has only");
   await staff.captureScreen("treasury-movement-refused");
 });
+
+test("treasury with a low hot wallet and frozen Tether", async ({
+  staff,
+  simulator,
+}) => {
+  const { userId } = await simulator.createCustomer({
+    balances: { USDT: "9000" },
+  });
+  await simulator.sendRequest("PUT", "/dev/inventory/USDT", { amount: "500" });
+  const { transactionHash } = await simulator.sendRequest(
+    "POST",
+    "/dev/chain-deposits",
+    {
+      userId,
+      assetCode: "USDT",
+      network: "tron",
+      amount: "400",
+    },
+  );
+  await simulator.sendRequest(
+    "POST",
+    `/dev/chain-deposits/${transactionHash}/freeze`,
+  );
+  await simulator.advanceClock(READING_INTERVAL_SECONDS);
+
+  await staff.openSection("Treasury");
+  await expect(
+    staff.page.getByText(/^The hot wallet is low on coins/),
+  ).toBeVisible();
+  await staff.captureScreen("treasury-networks", FULL_PAGE_VIEWPORT);
+  await staff.openSection("Suspense");
+  await staff.page
+    .getByRole("row", { name: /Frozen by Tether/ })
+    .getByRole("link")
+    .click();
+  await staff.captureScreen("suspense-frozen-tether");
+});
+
+test("a send with an unknown outcome", async ({ staff, simulator }) => {
+  const customer = await simulator.createCustomer({ balances: { ETH: "1" } });
+  await simulator.setRailMode("chains", "pending");
+  const send = await simulator.sendPayment(customer, "/v1/sends", {
+    assetCode: "ETH",
+    network: "ethereum",
+    address: "0x6e34C4cc3346b156CC1277D88e938BFd589C138F",
+    amount: "0.5",
+  });
+  await simulator.advanceClock(5);
+  await simulator.sendRequest(
+    "POST",
+    `/dev/chain-sends/${send.reference}/hide-outcome`,
+  );
+  await simulator.advanceClock(30);
+
+  await staff.openPath(`/flagged?selected=${send.id}`);
+  await staff.submitDecision("Record as paid", "Found on the explorer.", {
+    "Hash that paid or replaced it": "ab".repeat(32),
+  });
+  await expect(staff.page.getByText(/^The node has no final/)).toBeVisible();
+  await staff.captureScreen("flagged-unknown-outcome", {
+    width: 1360,
+    height: 1200,
+  });
+});

@@ -84,6 +84,7 @@ class FakeChainGateway:
         self._store = context.store
         self._sends = Collection(context.store, "chain_sends", FakeSend)
         self._references_by_hash = Collection(context.store, "chain_send_references", str)
+        self.hidden_outcomes = Collection(context.store, "chain_hidden_outcomes", bool)
         self._clock = context.clock
         _add_deposit_networks(context.store)
         self._rail.status_listeners.append(self._debit_final_send)
@@ -147,7 +148,11 @@ class FakeChainGateway:
     def query_transaction(
         self, transaction: SignedTransaction, rival_hashes: Iterable[str] = ()
     ) -> SendStatus:
-        state = SEND_STATE_BY_STATUS[self._rail.query_operation(transaction.payload.decode())]
+        reference = transaction.payload.decode()
+        if self.hidden_outcomes.find_value(reference):
+            self.hidden_outcomes.set_value(reference, False)
+            return SendStatus(SendState.UNDETERMINED)
+        state = SEND_STATE_BY_STATUS[self._rail.query_operation(reference)]
         if state in (SendState.CONFIRMED, SendState.REVERTED):
             return SendStatus(state, NETWORK_FEES[transaction.network])
         return SendStatus(state)

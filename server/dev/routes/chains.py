@@ -2,7 +2,7 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 from pydantic import Field
 
 from canji.coins.deposits.addresses import assign_deposit_address
@@ -17,7 +17,7 @@ from canji.integrations.chains.protocol import ChainDeposit, DepositState
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.chains import get_final_confirmation_count
 
-router = APIRouter(prefix="/chain-deposits")
+router = APIRouter()
 
 
 class ChainDepositRequest(ApiModel):
@@ -36,7 +36,7 @@ class ChainDepositResponse(ConfirmationUpdate):
     state: DepositState
 
 
-@router.post("")
+@router.post("/chain-deposits")
 def create_unconfirmed_deposit(
     body: ChainDepositRequest, environment: AppEnvironment
 ) -> ChainDepositResponse:
@@ -46,7 +46,7 @@ def create_unconfirmed_deposit(
     return _scan_deposit(environment, deposit)
 
 
-@router.put("/{transaction_hash}/confirmations")
+@router.put("/chain-deposits/{transaction_hash}/confirmations")
 def set_deposit_confirmations(
     transaction_hash: str, body: ConfirmationUpdate, environment: AppEnvironment
 ) -> ChainDepositResponse:
@@ -56,13 +56,13 @@ def set_deposit_confirmations(
     return _scan_deposit(environment, deposit)
 
 
-@router.post("/{transaction_hash}/drop")
+@router.post("/chain-deposits/{transaction_hash}/drop")
 def drop_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDepositResponse:
     deposit = _get_unfinalized_deposit(environment, transaction_hash)
     return _scan_deposit(environment, environment.chain_gateway.drop_deposit(deposit))
 
 
-@router.post("/{transaction_hash}/freeze")
+@router.post("/chain-deposits/{transaction_hash}/freeze")
 def freeze_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainDepositResponse:
     """Finalize a deposit at an address that the token's issuer has blacklisted."""
     deposit = _get_unfinalized_deposit(environment, transaction_hash)
@@ -70,6 +70,12 @@ def freeze_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainD
         message = f"asset_code={deposit.asset_code} has no blacklist on network={deposit.network}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)
     return _scan_deposit(environment, environment.chain_gateway.freeze_deposit(deposit))
+
+
+@router.post("/chain-sends/{reference}/hide-outcome", status_code=status.HTTP_204_NO_CONTENT)
+def hide_send_outcome(reference: str, environment: AppEnvironment) -> None:
+    """Make the next query of a signed send find neither it nor a rival, as a pruned node would."""
+    environment.chain_gateway.hidden_outcomes.set_value(reference, True)
 
 
 def simulate_confirmed_deposit(

@@ -24,6 +24,7 @@ from tests.integration.harness.processes import Process, wait_until
 from tests.integration.harness.settings import build_chain_settings
 from tests.support.accounts import request_sign_in_code
 from tests.support.coins import get_deposit_address, send_coins
+from tests.support.environment import record_test_capital
 from tests.support.trades import execute_swap
 
 pytestmark = pytest.mark.integration
@@ -62,6 +63,7 @@ def deployment(directory, key_path, litecoin, anvil, bsc, tron):
             "LITECOIN_RPC_URL": litecoin_wallet.url,
         },
     ) as deployment:
+        record_test_capital(database_url)
         yield deployment
     with closing(Database(database_url)) as database:
         assert check_ledger(database) == []

@@ -10,6 +10,7 @@ from canji.back_office.console.layout import render_page
 from canji.back_office.console.pages import treasury_movements
 from canji.back_office.treasury.earnings import list_revenue_days, load_loan_book
 from canji.back_office.treasury.entries import list_entries_since_match
+from canji.back_office.treasury.network_health import list_network_health
 from canji.back_office.treasury.summary import summarize_assets
 from canji.back_office.treasury.verdict import load_verdict
 from canji.core.assets import AssetCode
@@ -42,6 +43,12 @@ def render_treasury(context: CurrentPageContext) -> Response:
             summaries=summaries,
             held_ngn=_sum_values(rates, ((item.held, item.asset_code) for item in summaries)),
             owed_ngn=_sum_values(rates, ((item.owed, item.asset_code) for item in summaries)),
+            network_health=list_network_health(
+                uow,
+                context.dependencies.chain_gateway.networks,
+                owed_amounts={item.asset_code: item.owed for item in summaries},
+                rates=rates,
+            ),
             loan_book=load_loan_book(uow),
             revenue_days=list_revenue_days(uow, rates),
         )

@@ -15,8 +15,10 @@
 
 {% block content %}
 {{ treasury.verdict_banners(verdict) }}
+{% include "treasury/network_warnings.html" %}
 {% include "treasury/figures.html" %}
 {% include "treasury/assets.html" %}
+{% if network_health %}{% include "treasury/networks.html" %}{% endif %}
 {% include "treasury/providers.html" %}
 {% include "treasury/books.html" %}
 {% endblock %}
