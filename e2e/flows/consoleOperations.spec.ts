@@ -1,8 +1,5 @@
 import { expect, test } from "../support/consoleFixtures";
-import { DEDICATED_SERVER } from "../support/dedicatedServer";
 import { openWalletWithAccount } from "../support/naira";
-
-test.use(DEDICATED_SERVER);
 
 test("follows a pause of withdrawals in the open form", async ({
   app,
@@ -35,5 +32,5 @@ test("keeps a typed reply when the sign-in has expired", async ({
   await staff.submitSignIn();
 
   await expect(staff.page.getByLabel(label)).toHaveValue("We’re tracing it.");
-  await expect(staff.page.getByText("This wasn’t sent")).toBeVisible();
+  await expect(staff.page.getByText("We kept what you typed")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import type {
   AssetCode,
+  Network,
   PausesResponse,
   TransactionSummary,
 } from "@canji/api-client";
@@ -11,15 +12,30 @@ type Rail = PausesResponse["rails"][number];
 /** What a payment travels on, and the asset that it takes out of the wallet. */
 export type PauseScope = { rail?: Rail; assetCode?: AssetCode };
 
+const ARE_PAUSED = "are paused for now. Please check again later.";
+const MESSAGES: Record<Exclude<Rail, Network>, string> = {
+  withdrawals:
+    "Bank withdrawals are paused for now. Your money stays in your wallet.",
+  funding:
+    "Please don’t send money by bank transfer or USSD for now. If you already have, we’ll add it when it arrives.",
+  loans: `New loans ${ARE_PAUSED}`,
+  airtime: `Payments for airtime ${ARE_PAUSED}`,
+  data: `Payments for data ${ARE_PAUSED}`,
+  electricity: `Payments for electricity ${ARE_PAUSED}`,
+  tv: `Payments for TV ${ARE_PAUSED}`,
+};
+
 export function describePause(
   pauses: PausesResponse,
   { rail, assetCode }: PauseScope,
 ): string | undefined {
   if (rail && pauses.rails.includes(rail)) {
-    return describeRailPause(rail);
+    return isProductOrBill(rail)
+      ? MESSAGES[rail]
+      : `Sending and receiving on the ${getNetworkName(rail)} network are paused for now.`;
   }
   if (assetCode && pauses.assetCodes.includes(assetCode)) {
-    return `Payments in ${assetCode} are paused for now. Please check again later.`;
+    return `Payments in ${assetCode} ${ARE_PAUSED}`;
   }
 }
 
@@ -27,32 +43,17 @@ export function getPauseScope({
   details,
   assetCode,
 }: TransactionSummary): PauseScope {
-  switch (details.kind) {
-    case "withdrawal":
-      return { rail: "withdrawals", assetCode };
-    case "bill":
-      return { rail: details.category, assetCode };
-    case "chain":
-      return { rail: details.network, assetCode };
-    default:
-      return { assetCode };
+  if (details.kind === "withdrawal") {
+    return { rail: "withdrawals", assetCode };
   }
+  if (details.kind === "bill") {
+    return { rail: details.category, assetCode };
+  }
+  return details.kind === "chain"
+    ? { rail: details.network, assetCode }
+    : { assetCode };
 }
 
-function describeRailPause(rail: Rail): string {
-  switch (rail) {
-    case "withdrawals":
-      return "Bank withdrawals are paused for now. Your money stays in your wallet.";
-    case "funding":
-      return "Please don’t send money by bank transfer or USSD for now. If you already have, we’ll add it when it arrives.";
-    case "loans":
-      return "New loans are paused for now. Please check again later.";
-    case "airtime":
-    case "data":
-    case "electricity":
-    case "tv":
-      return `Payments for ${rail === "tv" ? "TV" : rail} are paused for now. Please check again later.`;
-    default:
-      return `Sending and receiving on the ${getNetworkName(rail)} network are paused for now.`;
-  }
+function isProductOrBill(rail: Rail): rail is keyof typeof MESSAGES {
+  return rail in MESSAGES;
 }

@@ -51,7 +51,7 @@
     {% if context.error and 'id="field-error"' not in panel_content %}
     {% block error %}{{ elements.banner("danger", context.error | error_text) }}{% endblock %}
     {% endif %}
-    <div id="draft-notice" hidden>{{ elements.banner("warning", "This wasn’t sent, because your sign-in had expired. We kept what you typed: check it and send it again.") }}</div>
+    <div id="draft-notice" hidden>{{ elements.banner("warning", "Sending this was interrupted. We kept what you typed: check it and send it again.") }}</div>
     {{ panel_content }}
   </aside>
   {% endif %}
