@@ -53,6 +53,15 @@ def test_network_without_node_is_not_offered(customer, environment):
     assert [get_error(response) for response in responses] == [(422, "network_unavailable")] * 3
 
 
+def test_bare_hex_address_does_not_default_to_the_only_offered_network(customer, environment):
+    environment.dependencies.settings.disabled_networks = frozenset([Network.BSC])
+    body = {"assetCode": "USDT", "addressOrUri": ETHEREUM_ADDRESS}
+
+    parsed = customer.post("/v1/addresses/parse", body).json()
+
+    assert (parsed["network"], parsed["networks"]) == (None, ["ethereum"])
+
+
 def test_bsc_shares_the_ethereum_deposit_address(customer):
     default = customer.get("/v1/deposit-addresses/USDT").json()
 

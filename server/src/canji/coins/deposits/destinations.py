@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
 from canji.accounts.users.models import User
@@ -21,13 +22,19 @@ class Destination:
     recipient_id: UUID | None
 
 
-def detect_networks(uow: UnitOfWork, asset_code: AssetCode, text: str) -> list[Network]:
-    """List the offered networks that text fits. Raises address_invalid and network_unavailable."""
+class DetectedNetworks(NamedTuple):
+    # None if the text fits several networks, even if only one of them is offered.
+    network: Network | None
+    offered_networks: list[Network]
+
+
+def detect_networks(uow: UnitOfWork, asset_code: AssetCode, text: str) -> DetectedNetworks:
+    """Return the networks that text fits. Raises address_invalid and network_unavailable."""
     assets = list_matching_networks(text, asset_code, uow.settings)
     offered_networks = [asset.network for asset in assets if asset.enabled]
     if not offered_networks:
         raise build_unoffered_error(uow, assets[0])
-    return offered_networks
+    return DetectedNetworks(assets[0].network if len(assets) == 1 else None, offered_networks)
 
 
 def resolve_destination(

@@ -35,8 +35,11 @@ def parse_address(
     """Validate an address or payment URI as a destination. Changes nothing."""
     with dependencies.begin_read() as uow:
         text = body.address_or_uri
-        networks = [body.network] if body.network else detect_networks(uow, body.asset_code, text)
-        network = networks[0] if len(networks) == 1 else None
+        network, networks = (
+            (body.network, [body.network])
+            if body.network
+            else detect_networks(uow, body.asset_code, text)
+        )
         # The networks that one text fits share their addresses, so any of them resolves it.
         destination = resolve_destination(
             uow, user_id=user.id, asset_code=body.asset_code, network=networks[0], text=text

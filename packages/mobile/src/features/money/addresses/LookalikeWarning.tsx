@@ -34,7 +34,7 @@ export function LookalikeWarning({
         <Icon name="alertTriangle" size={20} color="warning" />
         <Text variant="caption" color="warning" style={styles.message}>
           <Text variant="labelStrong" color="warning">{`${title} `}</Text>
-          It only looks like it. That can be a typo, or a scammer’s copy.
+          It may be a typo or a scammer’s look-alike.
         </Text>
       </HStack>
       <Card background="background" gap="sm" style={styles.comparison}>

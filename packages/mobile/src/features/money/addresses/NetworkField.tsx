@@ -41,7 +41,7 @@ export function NetworkField({ destination }: { destination: Destination }) {
 function useHelperText({
   coin,
   network,
-  check: { result, matchingNetworks },
+  check: { result, detectedNetwork },
 }: Destination) {
   const entries = useListAddressBookEntriesQuery().data?.items ?? [];
   const savedNetworks = entries
@@ -63,5 +63,5 @@ function useHelperText({
   if (!network) {
     return "This address fits more than one network. Ask the recipient which one they use.";
   }
-  return matchingNetworks?.length === 1 ? "Read from the address." : undefined;
+  return detectedNetwork ? "Read from the address." : undefined;
 }

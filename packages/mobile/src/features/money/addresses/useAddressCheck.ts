@@ -72,6 +72,7 @@ export function useAddressCheck({
 
   return {
     result,
+    detectedNetwork: detected?.network,
     matchingNetworks: detected?.networks,
     requestedAmount: detected?.amount ?? undefined,
     errorMessage:

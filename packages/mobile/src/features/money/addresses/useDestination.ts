@@ -42,10 +42,12 @@ export function useDestination(
   const networkOptions = networks.filter(
     ({ network }) => matchingNetworks?.includes(network) ?? true,
   );
-  const network = networkOptions.find(
-    (option) =>
-      networkOptions.length === 1 || option.network === choice.network,
-  );
+  const isToken = networks.some(({ tokenStandard }) => tokenStandard !== null);
+  const network = isToken
+    ? networkOptions.find(
+        (option) => option.network === (result?.network ?? choice.network),
+      )
+    : networks[0];
   const isAcknowledged =
     result !== undefined && result.address === acknowledgedAddress;
 
@@ -72,7 +74,7 @@ export function useDestination(
 
   return {
     coin: getBalance(catalogue.portfolio, assetCode),
-    isToken: networks.some(({ tokenStandard }) => tokenStandard !== null),
+    isToken,
     text,
     check,
     network,

@@ -43,6 +43,7 @@ export function useRetry(
         navigation.replace("Send", {
           assetCode,
           address: details.address,
+          network: details.network,
           amount,
         });
     case "bill":

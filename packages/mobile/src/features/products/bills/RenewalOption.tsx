@@ -10,7 +10,7 @@ export function RenewalOption({ form }: { form: BillForm }) {
   return plan ? (
     <OptionCard
       title="Renew current plan"
-      subtitle={joinParts(plan.name, formatCount(plan.validityDays, "day"))}
+      subtitle={joinParts(formatCount(plan.validityDays, "day"), plan.name)}
       subtitleLineCount={2}
       trailing={
         <AmountText

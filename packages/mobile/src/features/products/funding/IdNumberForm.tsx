@@ -45,7 +45,7 @@ export function IdNumberForm({ record }: { record: IdentityRecordResponse }) {
         autoComplete="off"
         inputMode="numeric"
         enterKeyHint="done"
-        onSubmitEditing={submitNumber}
+        onSubmitEditing={() => void submitNumber()}
       />
       {!hasErrorCode(error, "identity_mismatch") && (
         <ErrorBanner error={error} />

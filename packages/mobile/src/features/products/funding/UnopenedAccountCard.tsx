@@ -47,7 +47,7 @@ function IdentityRequest() {
         record ? (
           <StatusCard
             title="One more step"
-            message={`Our partner bank needs your ${record.idType.toUpperCase()} to open your account number. We never store it, so enter it again.`}
+            message={`Our partner bank needs your ${record.idType.toUpperCase()}. We keep only its last digits, so please enter it again.`}
           >
             <IdNumberForm record={record} />
           </StatusCard>

@@ -84,3 +84,39 @@ it("says that a pending deposit was dropped", async () => {
 
   expect(await screen.findByText("0.004 BTC didn’t arrive")).toBeOnTheScreen();
 });
+
+it("hides the address as soon as its network is paused", async () => {
+  await openWallet();
+  await pressControl("Receive");
+  const address = await screen.findByText(/^bc1q /);
+
+  try {
+    await simulator.sendRequest("PUT", "/dev/pauses/bitcoin", { paused: true });
+
+    await screen.findByText("Receiving is paused");
+    expect(address).not.toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Copy" })).toBeNull();
+  } finally {
+    await simulator.sendRequest("PUT", "/dev/pauses/bitcoin", {
+      paused: false,
+    });
+  }
+});
+
+it("hides the address as soon as its coin is paused", async () => {
+  const { customer, services } = await openWallet();
+  await pressControl("Receive");
+  const address = await screen.findByText(/^bc1q /);
+  services.httpClient.interceptors.response.use((response) => {
+    for (const balance of response.data.balances ?? []) {
+      balance.enabled = balance.assetCode !== "BTC";
+    }
+    return response;
+  });
+
+  // The deposit makes the portfolio reload, as a pause by staff does.
+  await simulator.depositFunds(customer, "100");
+
+  await screen.findByText("Receiving is paused");
+  expect(address).not.toBeOnTheScreen();
+});

@@ -168,3 +168,25 @@ it("keeps a saved address’s network, and asks again for another address", asyn
     await screen.findByText("The least you can send is 20 USDT."),
   ).toBeOnTheScreen();
 });
+
+it("names the networks that can pay when Tron’s wallet cannot", async () => {
+  const adjustTronWallet = (amount: string) =>
+    simulator.sendRequest("POST", "/dev/holdings/USDT/adjust", {
+      amount,
+      network: "tron",
+    });
+  await openWallet({ balances: { USDT: "100" } });
+  await pressControl("Send");
+  await pressControl(/Any wallet/);
+  await adjustTronWallet("-5000000");
+
+  try {
+    await fillField("To", "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig");
+    await fillField("Amount in USDT", "25");
+
+    await screen.findByText(/recipient takes BNB Smart Chain or Ethereum\.$/);
+    expect(await findConfirmButton(true)).toBeOnTheScreen();
+  } finally {
+    await adjustTronWallet("5000000");
+  }
+});

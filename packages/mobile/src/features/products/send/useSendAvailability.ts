@@ -35,7 +35,7 @@ export function useSendAvailability(
   return {
     unavailableMessage: currentData.canSend
       ? undefined
-      : `We can’t send this amount on ${name} right now. We can on ${alternatives}, if the recipient has an address there.`,
+      : `We can’t send this amount on ${name} right now. Ask if the recipient takes ${alternatives}.`,
     delayMessage: currentData.isDelayed
       ? `This will take longer than usual. It will wait until we can send it on ${name}.`
       : undefined,
