@@ -1,66 +1,122 @@
-import { PHONE_VIEWPORTS } from "../support/captureVariants";
-import { expect, test } from "../support/fixtures";
+import { test } from "../support/fixtures";
 import { openWalletWithAccount, withdrawNaira } from "../support/naira";
+import { emulateSmallScreen, expectInView } from "../support/smallScreen";
 
-const [{ insets, ...viewport }] = PHONE_VIEWPORTS;
 const WALLET = { balances: { NGN: "80000", BTC: "0.01" } };
-const FULL_INTERSECTION = { ratio: 0.99 };
 
-test.use({ viewport });
-
-test.beforeEach(async ({ context, page }) => {
-  const session = await context.newCDPSession(page);
-  await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-});
-
-async function expectQuoteInViewport(app) {
-  await expect(app.getText("Fee (1%)")).toBeInViewport(FULL_INTERSECTION);
-  await expect(app.getControl(/seconds left/, "timer")).toBeInViewport(
-    FULL_INTERSECTION,
+function expectQuoteInView(app) {
+  return expectInView(
+    app.getText(/^1 BTC = /),
+    app.getText("Fee (1%)"),
+    app.getControl(/seconds left/, "timer"),
   );
 }
 
-test("shows the action of an empty wallet", async ({ app }) => {
+test("shows the action of an empty wallet", async ({ app, page }) => {
+  await emulateSmallScreen(page);
+
   await app.openWallet();
 
-  await expect(app.getText("Fund wallet")).toBeInViewport(FULL_INTERSECTION);
-});
-
-test("shows the quote of a swap between coins above the keypad", async ({
-  app,
-}) => {
-  await app.openWallet(WALLET);
-
-  await app.pressControl("Swap");
-  await app.pressControl(/^You get in/);
-  await app.pressControl(/^Ethereum/, "radio");
-  await app.pressControl("Max");
-
-  await expectQuoteInViewport(app);
-});
-
-test("shows the quote of a cash-out above the keypad", async ({
-  app,
-  simulator,
-}) => {
-  await openWalletWithAccount(app, simulator, WALLET);
-
-  await app.pressControl("Withdraw");
-  await app.pressControl(/^From Naira/);
-  await app.pressControl(/^Bitcoin/, "radio");
-  await app.typeAmount("45000");
-
-  await expectQuoteInViewport(app);
+  await expectInView(app.getText("Fund wallet"));
 });
 
 test("shows the reference of a pending withdrawal", async ({
   app,
+  page,
   simulator,
 }) => {
+  await emulateSmallScreen(page);
   const customer = await openWalletWithAccount(app, simulator, WALLET);
   await simulator.setRailMode("payouts", "pending");
 
   await withdrawNaira(app, customer, "45000");
 
-  await expect(app.getText(/^CJ-/)).toBeInViewport(FULL_INTERSECTION);
+  await expectInView(app.getText(/^CJ-/));
 });
+
+for (const fontScale of [1, 2]) {
+  test.describe(`at ${fontScale * 100}% text`, () => {
+    test.beforeEach(async ({ app, page, simulator }) => {
+      await emulateSmallScreen(page, fontScale);
+      await openWalletWithAccount(app, simulator, WALLET);
+    });
+
+    test("shows a sale's quote on its form and with the PIN pad", async ({
+      app,
+    }) => {
+      await app.pressControl("Sell");
+      await app.pressControl("Max");
+      await expectQuoteInView(app);
+      await expectInView(app.getControl(/^You pay:/));
+
+      await app.pressControl("Review sale");
+
+      await expectInView(
+        app.getControl("Use passkey"),
+        app.getControl("Forgot?"),
+      );
+      await expectQuoteInView(app);
+    });
+
+    test("shows a cash-out's quote", async ({ app }) => {
+      await app.pressControl("Withdraw");
+      await app.pressControl(/^From Naira/);
+      await app.pressControl(/^Bitcoin/, "radio");
+
+      await app.pressControl("Max");
+
+      await expectQuoteInView(app);
+      await expectInView(app.getControl(/^Amount:/));
+    });
+
+    test("shows a purchase's error and its action", async ({ app }) => {
+      await app.pressControl("Buy");
+
+      await app.typeAmount("90000");
+
+      await expectInView(
+        app.getText(/^That’s more than your/),
+        app.getText("Fund wallet"),
+        app.getControl(/^You pay:/),
+      );
+    });
+
+    test("shows a withdrawal's error and its action", async ({ app }) => {
+      await app.pressControl("Withdraw");
+
+      await app.typeAmount("60000");
+
+      await expectInView(
+        app.getText(/^That’s over your daily limit/),
+        app.getText("Raise my limit"),
+        app.getControl(/^Amount:/),
+      );
+    });
+
+    test("shows an investment's error with its payout", async ({ app }) => {
+      await app.getText("Invest").click();
+      await app.pressControl(/^Starter/);
+
+      await app.typeAmount("9");
+
+      await expectInView(
+        app.getText(/^The minimum for this plan/),
+        app.getText(/^You get on/),
+        app.getControl(/^Amount to invest:/),
+      );
+    });
+
+    test("shows a bill's terms with the PIN pad", async ({ app }) => {
+      await app.getText("Pay bills").click();
+      await app.pressControl("Top up ₦500");
+
+      await app.pressControl("Review payment");
+
+      await expectInView(
+        app.getText("₦500.00"),
+        app.getText("Free"),
+        app.getControl("Forgot?"),
+      );
+    });
+  });
+}

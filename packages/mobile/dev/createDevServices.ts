@@ -22,6 +22,7 @@ import { browserAppearance } from "./standIns/appearance";
 import { browserBiometrics } from "./standIns/biometrics";
 import { consoleCrashReporter } from "./standIns/crashReporter";
 import { browserDocumentPicker } from "./standIns/documentPicker";
+import { simulateFontScale } from "./standIns/fontScale";
 import { browserPasskeys, lazyPasskeys } from "./standIns/passkeys";
 import { simulatedPushNotifications } from "./standIns/pushNotifications";
 import { browserQrScanner } from "./standIns/qrScanner";
@@ -64,6 +65,10 @@ function createPhoneServices(): Services {
 }
 
 function createBrowserServices(): Services {
+  const fontScale = localStorage.getItem("canji.fontScale");
+  if (fontScale) {
+    simulateFontScale(Number(fontScale));
+  }
   // End-to-end tests set this item, because each of their workers has its own server.
   const apiUrl =
     localStorage.getItem("canji.apiUrl") ??

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useCopyText } from "@/hooks/useCopyText";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { sizes, spacing } from "@/theme";
 
@@ -30,7 +31,7 @@ type DetailRowProps = {
 
 export function DetailRow({ label, value, copyText }: DetailRowProps) {
   const copyToClipboard = useCopyText();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const maxInlineLength =
     copyText === undefined ? MAX_INLINE_LENGTH : MAX_INLINE_COPYABLE_LENGTH;
   const isStacked =

@@ -7,6 +7,7 @@ import {
   type LayoutChangeEvent,
 } from "react-native";
 
+import { useFontScale } from "@/hooks/useFontScale";
 import {
   fontFamilies,
   maxFontScales,
@@ -88,9 +89,9 @@ export function useFittedFontSize(
   text: string,
   suffix: string,
 ) {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
   const [availableWidth, setAvailableWidth] = useState(windowWidth);
-  const scale = Math.min(fontScale, maxFontScales.prominent);
+  const scale = Math.min(useFontScale(), maxFontScales.prominent);
   const widthInEms =
     estimateWidth(text) + estimateWidth(suffix) * 0.62 + PUNCTUATION_WIDTH;
   const fontSize = Math.min(

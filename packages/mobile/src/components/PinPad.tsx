@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { useEffect, useState } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -12,6 +12,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { spacing, useColors } from "@/theme";
 
 import { Keypad } from "./Keypad";
+import { HStack } from "./Stack";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
 
@@ -22,6 +23,8 @@ type PinPadProps = {
   /** Called with the fourth digit. The pad then clears itself. */
   onComplete: (pin: string) => unknown;
   prompt?: string;
+  /** A control beside the prompt, such as another way to authorize. */
+  promptAccessory?: ReactNode;
   /** Replaces the prompt and shakes the dots. */
   error?: string;
   onForgotPin?: () => void;
@@ -34,6 +37,7 @@ type PinPadProps = {
 export function PinPad({
   onComplete,
   prompt = " ",
+  promptAccessory,
   error,
   onForgotPin,
   shape = "flat",
@@ -80,14 +84,17 @@ export function PinPad({
       style={[styles.pad, shape === "round" && styles.roundPad]}
     >
       <View style={styles.status}>
-        <Text
-          variant={error ? "labelStrong" : "bodyStrong"}
-          color={error ? "danger" : "text"}
-          align="center"
-          style={styles.prompt}
-        >
-          {error ?? prompt}
-        </Text>
+        <HStack gap="lg">
+          <Text
+            variant={error ? "labelStrong" : "bodyStrong"}
+            color={error ? "danger" : "text"}
+            align="center"
+            style={styles.prompt}
+          >
+            {error ?? prompt}
+          </Text>
+          {promptAccessory}
+        </HStack>
         <Animated.View
           accessible
           role="img"
@@ -142,7 +149,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   status: { alignItems: "center", gap: spacing.sm },
-  prompt: { minHeight: 22 },
+  prompt: { flexShrink: 1, minHeight: 22 },
   dots: {
     height: 24,
     flexDirection: "row",

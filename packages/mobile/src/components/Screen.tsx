@@ -8,9 +8,11 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { FontScaleLimitContext } from "@/hooks/useFontScale";
 import { useHasContentBelow } from "@/hooks/useHasContentBelow";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
-import { spacing, useColors } from "@/theme";
+import { maxFontScales, spacing, useColors } from "@/theme";
 
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
@@ -18,6 +20,8 @@ type ScreenProps = ScreenHeaderProps & {
   hasHeader?: boolean;
   /** Stays above the home bar and the keyboard. */
   footer?: ReactNode;
+  /** A payment's terms or error. They follow the content, or stay above the footer if space is short. */
+  terms?: ReactNode;
   onRefresh?: () => unknown;
   /** False if the content is its own list, which then also sets its own edge padding. */
   scrolls?: boolean;
@@ -27,6 +31,7 @@ type ScreenProps = ScreenHeaderProps & {
 export function Screen({
   hasHeader = true,
   footer,
+  terms,
   onRefresh,
   scrolls = true,
   gap = "lg",
@@ -35,6 +40,7 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactHeight();
   const refreshProps = usePullToRefresh(onRefresh);
   const { hasContentBelow, scrollProps } = useHasContentBelow();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -77,6 +83,7 @@ export function Screen({
           ]}
         >
           {children}
+          {!isCompact && terms}
         </KeyboardAwareScrollView>
       ) : (
         // Above a footer with a text field, the list handles the keyboard itself.
@@ -97,6 +104,11 @@ export function Screen({
             }
           >
             {hasContentBelow && <Divider style={styles.footerEdge} />}
+            {isCompact && (
+              <FontScaleLimitContext value={maxFontScales.inline}>
+                {terms}
+              </FontScaleLimitContext>
+            )}
             {footer}
           </Layout>
         </KeyboardStickyView>

@@ -1,6 +1,8 @@
 import { Text as KittenText } from "@ui-kitten/components";
+import { useContext } from "react";
 import type { TextProps as NativeTextProps, TextStyle } from "react-native";
 
+import { FontScaleLimitContext } from "@/hooks/useFontScale";
 import {
   fontFamilies,
   maxFontScales,
@@ -23,11 +25,13 @@ export function Text({
   variant = "body",
   color = "text",
   align,
+  maxFontSizeMultiplier,
   style,
   children,
   ...props
 }: TextProps) {
   const colors = useColors();
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   const { fontFamily, fontSize, lineHeight } = textVariants[variant];
   const isDisplay = fontFamily === fontFamilies.display;
   const letterSpacing = fontSize * (isDisplay ? -0.02 : -0.006);
@@ -44,9 +48,11 @@ export function Text({
   return (
     <KittenText
       category={variant}
-      maxFontSizeMultiplier={
-        isDisplay ? maxFontScales.prominent : maxFontScales.body
-      }
+      maxFontSizeMultiplier={Math.min(
+        maxFontSizeMultiplier ??
+          (isDisplay ? maxFontScales.prominent : maxFontScales.body),
+        fontScaleLimit,
+      )}
       style={[
         { color: colors[color], textAlign: align, letterSpacing },
         lineStyle,

@@ -1,8 +1,8 @@
-import { useWindowDimensions } from "react-native";
-
 import { maxFontScales } from "@/theme";
+
+import { useFontScale } from "./useFontScale";
 
 /** True if the phone's text size leaves no room for a label and its value on one line. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > maxFontScales.inline;
+  return useFontScale() > maxFontScales.inline;
 }

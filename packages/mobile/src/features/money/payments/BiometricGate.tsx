@@ -1,10 +1,14 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { useBiometricCheck } from "@/hooks/useBiometricCheck";
 
-export function BiometricGate({ children }: PropsWithChildren) {
+/** `alternative` is a way to authorize that needs no check, and shows until the check passes. */
+export function BiometricGate({
+  alternative,
+  children,
+}: PropsWithChildren<{ alternative?: ReactNode }>) {
   const { status, startCheck } = useBiometricCheck("Confirm it’s you");
 
   if (status === "passed") {
@@ -24,6 +28,7 @@ export function BiometricGate({ children }: PropsWithChildren) {
         isLoading={status === "checking"}
         onPress={startCheck}
       />
+      {alternative}
     </>
   );
 }

@@ -8,6 +8,8 @@ import { Fragment, type PropsWithChildren, type ReactNode } from "react";
 import { PinPad } from "@/components/PinPad";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { FontScaleLimitContext } from "@/hooks/useFontScale";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useAppSelector } from "@/store/hooks";
 import {
   isUnresolved,
@@ -15,6 +17,7 @@ import {
   type Payment,
   type SentPayment,
 } from "@/store/paymentSlice";
+import { maxFontScales } from "@/theme";
 import { describeError } from "@/utils/describeError";
 
 import { BiometricGate } from "./BiometricGate";
@@ -61,6 +64,7 @@ export function ConfirmPaymentSheet({
   ...sheetProps
 }: PropsWithChildren<ConfirmPaymentSheetProps>) {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactHeight();
   const blocker = usePaymentBlocker(requirements);
   const sentPayment = useAppSelector(selectSentPayment);
   const isRetry = "idempotencyKey" in payment;
@@ -88,25 +92,26 @@ export function ConfirmPaymentSheet({
     if (activeBlocker) {
       return <PaymentBlockerBanner blocker={activeBlocker} />;
     }
+    const passkeyButton = renderPasskeyButton?.({
+      disabled: isSubmitting,
+      isCurrent: review.isCurrent,
+      onAssertion: (passkeyAssertion) => authorizePayment({ passkeyAssertion }),
+    });
     // The key discards a biometric check and any PIN digits that were given for another review.
     return (
       <Fragment key={review.id}>
         {!isCredentialError(error) && <PaymentErrorBanner error={error} />}
-        <BiometricGate>
+        <BiometricGate alternative={isCompact && passkeyButton}>
           <PinPad
             prompt="Enter your PIN"
+            promptAccessory={isCompact && passkeyButton}
             error={isCredentialError(error) ? describeError(error) : undefined}
             isSubmitting={isSubmitting}
             onComplete={(pin) => authorizePayment({ pin })}
             onForgotPin={() => navigation.navigate("ForgotPin")}
           />
         </BiometricGate>
-        {renderPasskeyButton?.({
-          disabled: isSubmitting,
-          isCurrent: review.isCurrent,
-          onAssertion: (passkeyAssertion) =>
-            authorizePayment({ passkeyAssertion }),
-        })}
+        {!isCompact && passkeyButton}
       </Fragment>
     );
   }
@@ -121,13 +126,15 @@ export function ConfirmPaymentSheet({
         onClose();
       }}
     >
-      {activeInterruption?.content ?? (
-        <>
-          {children}
-          {earlierPayment && <SentPaymentBanner />}
-          {!isUnresolved(earlierPayment) && renderAuthorization()}
-        </>
-      )}
+      <FontScaleLimitContext value={maxFontScales.inline}>
+        {activeInterruption?.content ?? (
+          <>
+            {children}
+            {earlierPayment && <SentPaymentBanner />}
+            {!isUnresolved(earlierPayment) && renderAuthorization()}
+          </>
+        )}
+      </FontScaleLimitContext>
     </Sheet>
   );
 }

@@ -57,6 +57,13 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
           onPress={() => entry.setAmount(entry.balance.available)}
         />
       }
+      terms={
+        blocker ? (
+          <PaymentBlockerBanner blocker={blocker} />
+        ) : (
+          <PayoutPreview form={form} />
+        )
+      }
       footer={
         <>
           <AmountKeypad
@@ -78,11 +85,6 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
         </MenuGroup>
       )}
       <PrincipalField form={form} portfolio={portfolio} />
-      {blocker ? (
-        <PaymentBlockerBanner blocker={blocker} />
-      ) : (
-        <PayoutPreview form={form} />
-      )}
       <ConfirmInvestmentSheet form={form} requirements={requirements} />
     </Screen>
   );

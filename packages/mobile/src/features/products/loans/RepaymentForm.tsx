@@ -47,6 +47,13 @@ export function RepaymentForm({ loan, portfolio }: RepaymentFormProps) {
     <Screen
       title={REPAYMENT_TITLE}
       gap={isCompact ? "sm" : "xxl"}
+      terms={
+        blocker ? (
+          <PaymentBlockerBanner blocker={blocker} />
+        ) : (
+          <RepaymentPreview repayment={repayment} />
+        )
+      }
       footer={
         <>
           <AmountShortcuts
@@ -79,11 +86,6 @@ export function RepaymentForm({ loan, portfolio }: RepaymentFormProps) {
         />
         <BalanceCaption available={available} repayment={repayment} />
       </VStack>
-      {blocker ? (
-        <PaymentBlockerBanner blocker={blocker} />
-      ) : (
-        <RepaymentPreview repayment={repayment} />
-      )}
       <ConfirmRepaymentSheet
         repayment={repayment}
         isOpen={isConfirming}

@@ -1,7 +1,9 @@
 import { useCreateQuotePasskeyOptionsMutation } from "@canji/api-client";
 
 import { Button } from "@/components/Button";
+import { TextButton } from "@/components/TextButton";
 import type { PasskeyButtonProps } from "@/features/money/payments/ConfirmPaymentSheet";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { describeError } from "@/utils/describeError";
@@ -15,6 +17,7 @@ export function QuotePasskeyButton({
   onAssertion,
 }: QuotePasskeyButtonProps) {
   const { passkeys } = useServices();
+  const isCompact = useIsCompactHeight();
   const showToast = useToast();
   const [createOptions, { isLoading }] = useCreateQuotePasskeyOptionsMutation();
 
@@ -40,19 +43,23 @@ export function QuotePasskeyButton({
       : showToast("No passkey was used. Try again or enter your PIN.");
   }
 
-  return (
+  const buttonProps = {
+    label: "Use passkey",
+    onPress: () =>
+      requestAssertion().catch((error: unknown) =>
+        showToast(describeError(error)),
+      ),
+  };
+  return isCompact ? (
+    <TextButton {...buttonProps} disabled={disabled || isLoading} />
+  ) : (
     <Button
-      label="Use passkey"
+      {...buttonProps}
       icon="shield"
       variant="secondary"
       size="small"
       disabled={disabled}
       isLoading={isLoading}
-      onPress={() =>
-        requestAssertion().catch((error: unknown) =>
-          showToast(describeError(error)),
-        )
-      }
     />
   );
 }

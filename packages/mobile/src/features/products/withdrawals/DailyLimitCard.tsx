@@ -1,8 +1,11 @@
 import type { DailyLimitResponse } from "@canji/api-client";
+import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import { ProgressBar } from "@/components/ProgressBar";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { spacing } from "@/theme";
 import { Decimal, isPositive } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
@@ -14,6 +17,7 @@ export function DailyLimitCard({
   limit: DailyLimitResponse;
   amountNgn: string;
 }) {
+  const isCompact = useIsCompactHeight();
   const remainder = Decimal(remainingNgn).minus(amountNgn);
   const qualifier = isPositive(amountNgn)
     ? "left after this"
@@ -23,7 +27,11 @@ export function DailyLimitCard({
     : 1;
 
   return (
-    <Card isOutlined gap="sm">
+    <Card
+      isOutlined
+      gap={isCompact ? "xs" : "sm"}
+      style={isCompact && styles.compactCard}
+    >
       <DetailRow
         label="Daily limit"
         value={`${formatNaira(remainder.toFixed())} ${qualifier}`}
@@ -32,3 +40,7 @@ export function DailyLimitCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  compactCard: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+});

@@ -1,11 +1,8 @@
 import type { DailyLimitResponse } from "@canji/api-client";
-import { StyleSheet } from "react-native";
 
-import { Card } from "@/components/Card";
 import { Skeleton } from "@/components/Skeleton";
 import { LiveQuoteTerms } from "@/features/money/quotes/LiveQuoteTerms";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { spacing } from "@/theme";
 
 import { DailyLimitCard } from "./DailyLimitCard";
 import type { WithdrawalAmount } from "./useWithdrawalAmount";
@@ -26,9 +23,7 @@ export function WithdrawalTerms({ amount, limit }: WithdrawalTermsProps) {
     <LiveQuoteTerms liveQuote={amount.liveQuote} />
   );
   return isCompact && quoteTerms ? (
-    <Card isOutlined style={styles.compactCard}>
-      {quoteTerms}
-    </Card>
+    quoteTerms
   ) : (
     <>
       <DailyLimitCard limit={limit} amountNgn={amount.amountNgn} />
@@ -36,7 +31,3 @@ export function WithdrawalTerms({ amount, limit }: WithdrawalTermsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  compactCard: { paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
-});
