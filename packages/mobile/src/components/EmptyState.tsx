@@ -83,6 +83,6 @@ export function InlineEmptyState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingVertical: spacing.lg },
-  // A shorter measure balances two lines.
+  // The maximum width makes a two-line message wrap into lines of similar length.
   message: { maxWidth: 300 },
 });

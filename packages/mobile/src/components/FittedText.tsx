@@ -24,7 +24,7 @@ const PUNCTUATION_WIDTH = 0.25;
 
 type FittedTextProps = {
   text: string;
-  /** Set smaller and lighter after `text`: the decimals of an amount, or its unit. */
+  /** The suffix, an amount's decimals or unit, is drawn smaller and lighter than `text`. */
   suffix?: string;
   variant: TextVariant;
   color?: ColorName;
@@ -49,7 +49,7 @@ export function FittedText({
     suffix,
   );
   const [beforeNaira, afterNaira] = text.split("₦");
-  // Any other colour would lose its contrast ratio of 4.5.
+  // Dimming any other colour would take its contrast ratio below 4.5.
   const dimsSuffix = color === "text" || color === "white";
 
   return (
@@ -107,7 +107,7 @@ export function useFittedFontSize(
   };
 }
 
-/** In ems of the display font. */
+/** Returns an upper bound on the width of `text`, in ems of the display font. */
 export function estimateWidth(text: string): number {
   const glyphCount = text.replace(/[., ]/g, "").length;
   return (

@@ -13,7 +13,7 @@ type ListRowProps = {
   subtitle?: ReactNode;
   subtitleLineCount?: number;
   leading?: ReactNode;
-  /** Stacked on the right, or under the subtitle with large text. */
+  /** The trailing content is on the right, or under the subtitle when text is large. */
   trailing?: ReactNode;
   /** An icon that stays on the right at any text size. */
   accessory?: ReactNode;

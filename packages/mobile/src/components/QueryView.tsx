@@ -15,7 +15,7 @@ type QueryViewProps<Data> = {
   /** Completes "We couldn’t load …". */
   subject: string;
   skeleton?: ReactNode;
-  /** For one section of a screen, whose failure takes little room. */
+  /** Renders a failure as a small card, for a query that fills only one section of a screen. */
   isInline?: boolean;
   children?: (data: Data) => ReactNode;
 };

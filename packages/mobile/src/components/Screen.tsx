@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.edge,
     paddingTop: spacing.sm,
   },
-  // Out of the flow, so that showing it does not resize the scroll view.
+  // The divider is positioned absolutely, so that showing it does not resize the scroll view.
   footerEdge: { position: "absolute", top: 0, left: 0, right: 0 },
   footer: {
     gap: spacing.sm,

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Platform } from "react-native";
 
 /** Has a screen reader speak `message` whenever it changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
-  // Undefined for toasts and sheets, which render outside the screens.
+  // The context is undefined in toasts and sheets, which render outside the screens.
   const navigation = useContext(NavigationContext);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { ToastContext } from "@/hooks/useToast";
 const TOAST_DURATION_MS = 3_500;
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  // An object, so that repeating a message restarts its timer.
+  // The state is an object, so that repeating a message restarts its timer.
   const [toast, setToast] = useState<{ message: string } | null>(null);
   const showToast = useCallback((message: string) => setToast({ message }), []);
 

@@ -10,7 +10,7 @@ type CoinProps = {
   radius: number;
   rotation: number;
   fill: string;
-  /** Drawn for a coin of radius 50, centred on the origin. */
+  /** The coordinates assume a coin of radius 50, centred on the origin. */
   glyphPath: string;
   edgeColor?: string;
 };

@@ -26,7 +26,7 @@ import { CodeInput } from "./CodeInput";
 import { ResendButton } from "./ResendButton";
 
 type CodeEntryProps = {
-  /** Read on mount. A resend then replaces it. */
+  /** The delivery is read on mount only, because a resend replaces it in local state. */
   initialDelivery: CodeDelivery;
   /** Called with the last digit. Rejects with the API error. */
   onSubmit: (attempt: CodeAttempt) => Promise<unknown>;

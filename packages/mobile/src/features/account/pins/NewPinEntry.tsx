@@ -7,7 +7,7 @@ import { describeError } from "@/utils/describeError";
 import { PinStep, type PinStepText } from "./PinStep";
 
 type NewPinEntryProps = PinStepText & {
-  /** Refused as the new PIN. */
+  /** The new PIN must differ from this one. */
   currentPin?: string;
   /** Called once both entries match. Can reject with the API error. */
   onSubmit: (newPin: string) => unknown;

@@ -22,7 +22,7 @@ export function useLiveUpdates(): void {
       return;
     }
     return liveUpdates.openSocket({
-      // With the age of Home's first load, the server skips a catch-up that would only repeat it.
+      // `dataAgeMs` lets the server skip the initial reload event when Home has only just loaded.
       getSubscription: () => ({
         accessToken,
         dataAgeMs: isFirstAttemptRef.current

@@ -1,10 +1,10 @@
 import { removeInvisibleMarks } from "@/utils/formatText";
 
 export const ACCOUNT_NUMBER_LENGTH = 10;
-// Spaces, hyphens and dashes.
+// The pattern matches spaces, hyphens and Unicode dashes.
 const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015]/g;
 
-/** Empty text has neither. The error is text for the user. */
+/** Empty text sets neither field. `error` is text for the user. */
 type ParsedAccountNumber = { accountNumber?: string; error?: string };
 
 /** Reads an account number, also from a message such as "GTBank 012 345 6789". */

@@ -13,7 +13,7 @@ export function NewInvestmentScreen({
   navigation,
   route,
 }: ScreenProps<"NewInvestment">) {
-  // The payout date and the Naira minimum in the tab's copy can be days old.
+  // The payout date and the Naira minimum of a cached plan can be days old.
   const plans = useListInvestmentPlansQuery(undefined, {
     refetchOnMountOrArgChange: true,
   });

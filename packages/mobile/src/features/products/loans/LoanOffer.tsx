@@ -12,7 +12,7 @@ import { LoanCostCard } from "./LoanCostCard";
 
 type OfferProps = { cost: LoanCost; term: LoanTermResponse };
 
-/** As much of the offer as fits above the keypad. */
+/** Shows as much of the offer as fits above the keypad. */
 export function OfferPreview({ cost, term }: OfferProps) {
   const hasPrincipal = isPositive(cost.principalNgn);
 

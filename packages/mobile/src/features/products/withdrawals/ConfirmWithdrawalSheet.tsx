@@ -79,7 +79,7 @@ export function ConfirmWithdrawalSheet({
   );
 }
 
-/** Always two lines, so that a long name leaves room for the PIN pad. */
+/** Shows `account` on exactly two lines, so that a long name leaves room for the PIN pad. */
 function DestinationRow({ account }: { account: BankAccountResponse }) {
   return (
     <HStack align="flex-start" gap="md">

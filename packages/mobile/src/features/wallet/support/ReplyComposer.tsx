@@ -27,7 +27,7 @@ import { createMessageSchema } from "./ticketForm";
 export function ReplyComposer({ ticket }: { ticket: TicketResponse }) {
   const navigation = useAppNavigation();
   const attachment = useDocumentUpload();
-  // One key per draft, so that sending it again after a lost reply adds no second message.
+  // Each draft has one idempotency key, so a retry after a lost reply adds no second message.
   const [idempotencyKey, setIdempotencyKey] = useState(() => randomUUID());
   const [addMessage, { error }] = useAddTicketMessageMutation();
   const {
