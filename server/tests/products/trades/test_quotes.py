@@ -75,6 +75,7 @@ def test_quote_rejects_pair_outside_its_type(create_customer, trade_type, from_a
         ("NGN", "99.99", (422, "below_minimum")),
         ("NGN", "100", (200, None)),
         ("USD", "50000", (200, None)),
+        ("ETH", "14.61988305", (200, None)),
         ("USD", "50000.01", (422, "above_maximum")),
     ],
 )

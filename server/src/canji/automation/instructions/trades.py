@@ -5,7 +5,7 @@ from decimal import Decimal
 from canji.accounts.users.models import User
 from canji.core.amount_bounds import enforce_maximum, enforce_minimum
 from canji.core.assets import AssetCode
-from canji.core.money import round_up
+from canji.core.money import round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.rates import RateTable
 from canji.products.trades.models import Quote, TradeType
@@ -16,7 +16,7 @@ def validate_trade_value(value_ngn: Decimal, rates: RateTable) -> None:
     """Refuse terms that no quote would accept. Raises below_minimum and above_maximum."""
     enforce_minimum(value_ngn, MIN_TRADE_VALUE_NGN, AssetCode.NGN)
     value_usd = rates.convert_amount(value_ngn, AssetCode.NGN, AssetCode.USD)
-    enforce_maximum(round_up(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
+    enforce_maximum(round_down(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
 
 
 def create_naira_quote(

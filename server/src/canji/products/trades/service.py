@@ -7,7 +7,7 @@ from canji.accounts.users.ownership import get_row
 from canji.core.amount_bounds import enforce_maximum
 from canji.core.assets import AssetCode, is_fiat
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import format_amount, round_up, validate_precision
+from canji.core.money import format_amount, round_down, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import require_enabled_assets
 from canji.money.inventory.service import build_liquidity_error, get_inventory, lock_inventory
@@ -162,7 +162,8 @@ def _validate_pair(trade_type: TradeType, from_asset: AssetCode, to_asset: Asset
 
 def _validate_bounds(uow: UnitOfWork, quote: Quote, rates: RateTable) -> None:
     value_usd = rates.convert_amount(quote.from_amount, quote.from_asset, AssetCode.USD)
-    enforce_maximum(round_up(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
+    # A coin amount can rarely equal the maximum, so a fraction of a cent above it is allowed.
+    enforce_maximum(round_down(value_usd, AssetCode.USD), MAX_TRADE_VALUE_USD, AssetCode.USD)
 
     value_ngn = rates.convert_amount(quote.from_amount, quote.from_asset, AssetCode.NGN)
     # A whole balance is exempt from the minimum, so that a small remainder can be sold.
