@@ -20,6 +20,18 @@ test("shows the action of an empty wallet", async ({ app, page }) => {
   await expectInView(app.getText("Fund wallet"));
 });
 
+test("shows the quote of a swap between coins", async ({ app, page }) => {
+  await emulateSmallScreen(page);
+  await app.openWallet(WALLET);
+
+  await app.pressControl("Swap");
+  await app.pressControl(/^You get in/);
+  await app.pressControl(/^Ethereum/, "radio");
+  await app.pressControl("Max");
+
+  await expectQuoteInView(app);
+});
+
 test("shows the reference of a pending withdrawal", async ({
   app,
   page,

@@ -19,16 +19,18 @@ export function reloadOnTransactionChange(
 ): void {
   startListening({
     predicate: isTransactionReply,
-    effect(action, { dispatch, getOriginalState, getState }) {
+    effect(action, listenerApi) {
+      const state = listenerApi.getState();
       const { queryCacheKey } = action.meta.arg;
-      const previousData = getOriginalState().api.queries[queryCacheKey]?.data;
+      const previousData =
+        listenerApi.getOriginalState().api.queries[queryCacheKey]?.data;
       // RTK Query keeps the identity of unchanged data. A receipt can be news on its first load.
       const hasChanged =
         previousData === undefined
           ? getTransaction.matchFulfilled(action)
-          : previousData !== getState().api.queries[queryCacheKey]?.data;
-      if (hasChanged && !getState().connection.isSocketOpen) {
-        dispatch(api.util.invalidateTags([...PAYMENT_TAGS]));
+          : previousData !== state.api.queries[queryCacheKey]?.data;
+      if (hasChanged && !state.connection.isSocketOpen) {
+        listenerApi.dispatch(api.util.invalidateTags([...PAYMENT_TAGS]));
       }
     },
   });

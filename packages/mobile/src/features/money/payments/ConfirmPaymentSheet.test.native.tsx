@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { enterPin, pressControl, typeAmount } from "@testing/actions";
 import { offlineNetwork } from "@testing/createTestServices";
 import { openWalletWithAccount } from "@testing/naira";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 async function reviewSwap(overrides = {}) {
   const wallet = await openWallet({ balances: { BTC: "0.02" } }, overrides);
