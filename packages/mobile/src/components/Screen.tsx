@@ -1,10 +1,17 @@
 import { Divider, Layout } from "@ui-kitten/components";
-import { useState, type PropsWithChildren, type ReactNode } from "react";
+import {
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from "react";
 import { RefreshControl, StyleSheet } from "react-native";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -14,13 +21,14 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { maxFontScales, spacing, useColors } from "@/theme";
 
+import { ViewportContext } from "./KeepInView";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
 type ScreenProps = ScreenHeaderProps & {
   hasHeader?: boolean;
   /** Stays above the home bar and the keyboard. */
   footer?: ReactNode;
-  /** A payment's terms or error. They follow the content, or stay above the footer if space is short. */
+  /** The terms or error of a keypad form follow the content, or stay above the footer if space is short. */
   terms?: ReactNode;
   onRefresh?: () => unknown;
   /** False if the content is its own list, which then also sets its own edge padding. */
@@ -42,7 +50,18 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
   const refreshProps = usePullToRefresh(onRefresh);
-  const { hasContentBelow, scrollProps } = useHasContentBelow();
+  const { hasContentBelow, viewportHeight, scrollProps } = useHasContentBelow();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const viewport = useMemo(
+    () => ({
+      height: viewportHeight,
+      scrollTo: (y: number) =>
+        scrollRef.current?.scrollTo({ y, animated: false }),
+    }),
+    [viewportHeight],
+  );
+  const fontScaleLimit =
+    terms === undefined ? maxFontScales.body : maxFontScales.inline;
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar covers the bottom inset.
   const bottomPadding = Math.max(
@@ -66,6 +85,7 @@ export function Screen({
       {scrolls ? (
         <KeyboardAwareScrollView
           {...scrollProps}
+          ref={scrollRef}
           bottomOffset={footerHeight + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={
@@ -82,8 +102,10 @@ export function Screen({
             },
           ]}
         >
-          {children}
-          {!isCompact && terms}
+          <FontScaleLimitContext value={fontScaleLimit}>
+            <ViewportContext value={viewport}>{children}</ViewportContext>
+            {!isCompact && terms}
+          </FontScaleLimitContext>
         </KeyboardAwareScrollView>
       ) : (
         // Above a footer with a text field, the list handles the keyboard itself.
@@ -105,7 +127,7 @@ export function Screen({
           >
             {hasContentBelow && <Divider style={styles.footerEdge} />}
             {isCompact && (
-              <FontScaleLimitContext value={maxFontScales.inline}>
+              <FontScaleLimitContext value={fontScaleLimit}>
                 {terms}
               </FontScaleLimitContext>
             )}

@@ -31,9 +31,14 @@ export function Text({
   ...props
 }: TextProps) {
   const colors = useColors();
-  const fontScaleLimit = useContext(FontScaleLimitContext);
+  const parentLimit = useContext(FontScaleLimitContext);
   const { fontFamily, fontSize, lineHeight } = textVariants[variant];
   const isDisplay = fontFamily === fontFamilies.display;
+  const defaultLimit = isDisplay ? maxFontScales.prominent : maxFontScales.body;
+  const fontScaleLimit = Math.min(
+    maxFontSizeMultiplier ?? defaultLimit,
+    parentLimit,
+  );
   const letterSpacing = fontSize * (isDisplay ? -0.02 : -0.006);
   // A fixed lineHeight does not shrink with the font. If rounding makes the frame shorter than
   // it, no size fits, and the phone draws the text at 4 points.
@@ -48,11 +53,7 @@ export function Text({
   return (
     <KittenText
       category={variant}
-      maxFontSizeMultiplier={Math.min(
-        maxFontSizeMultiplier ??
-          (isDisplay ? maxFontScales.prominent : maxFontScales.body),
-        fontScaleLimit,
-      )}
+      maxFontSizeMultiplier={fontScaleLimit}
       style={[
         { color: colors[color], textAlign: align, letterSpacing },
         lineStyle,
@@ -60,7 +61,9 @@ export function Text({
       ]}
       {...props}
     >
-      <>{children}</>
+      <FontScaleLimitContext value={fontScaleLimit}>
+        {children}
+      </FontScaleLimitContext>
     </KittenText>
   );
 }

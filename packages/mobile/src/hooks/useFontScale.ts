@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 
 import { maxFontScales } from "@/theme";
 
-/** Limits the text size of a part that has to stay in view together with a keypad. */
+/** Limits the scale of nested text, and of a payment that shares the screen with a keypad. */
 export const FontScaleLimitContext = createContext(maxFontScales.body);
 
 export function useFontScale(): number {

@@ -9,6 +9,7 @@ const TOLERANCE = spacing.xs + 1;
 /** Whether the scroll view that takes `scrollProps` has content beyond its bottom edge. */
 export function useHasContentBelow() {
   const [hasContentBelow, setHasContentBelow] = useState(false);
+  const [height, setHeight] = useState(Infinity);
   const metricsRef = useRef({
     contentHeight: 0,
     viewportHeight: Infinity,
@@ -18,6 +19,7 @@ export function useHasContentBelow() {
   function updateMetrics(change: Partial<typeof metricsRef.current>) {
     metricsRef.current = { ...metricsRef.current, ...change };
     const { contentHeight, viewportHeight, offset } = metricsRef.current;
+    setHeight(viewportHeight);
     setHasContentBelow(contentHeight - viewportHeight - offset > TOLERANCE);
   }
 
@@ -31,5 +33,5 @@ export function useHasContentBelow() {
       updateMetrics({ offset: nativeEvent.contentOffset.y }),
   } satisfies ScrollViewProps;
 
-  return { hasContentBelow, scrollProps };
+  return { hasContentBelow, viewportHeight: height, scrollProps };
 }

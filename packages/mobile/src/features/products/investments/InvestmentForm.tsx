@@ -7,6 +7,7 @@ import { AmountKeypad } from "@/components/AmountKeypad";
 import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { AmountRow, DetailRow } from "@/components/DetailList";
+import { KeepInView } from "@/components/KeepInView";
 import { MenuGroup } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
@@ -84,7 +85,12 @@ export function InvestmentForm({ plan, portfolio }: InvestmentFormProps) {
           <PlanRow plan={plan} />
         </MenuGroup>
       )}
-      <PrincipalField form={form} portfolio={portfolio} />
+      <KeepInView>
+        <PrincipalField form={form} portfolio={portfolio} />
+      </KeepInView>
+      <Text variant="caption" color="textMuted" align="center">
+        You can withdraw early, without the interest.
+      </Text>
       <ConfirmInvestmentSheet form={form} requirements={requirements} />
     </Screen>
   );
@@ -97,14 +103,7 @@ function PayoutPreview({ form }: { form: InvestmentFormState }) {
   if (form.amountError?.code === "insufficient_funds") {
     return <AmountErrorBanner error={form.amountError} />;
   }
-  return (
-    <>
-      <PayoutCard order={form.order} />
-      <Text variant="caption" color="textMuted" align="center">
-        You can withdraw early, without the interest.
-      </Text>
-    </>
-  );
+  return <PayoutCard order={form.order} />;
 }
 
 function ConfirmInvestmentSheet({

@@ -10,6 +10,7 @@ import { IconBadge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { AmountRow } from "@/components/DetailList";
+import { KeepInView } from "@/components/KeepInView";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup } from "@/components/Menu";
 import { ProgressBar } from "@/components/ProgressBar";
@@ -75,17 +76,19 @@ export function RepaymentForm({ loan, portfolio }: RepaymentFormProps) {
       }
     >
       <DebtCard loan={loan} />
-      <VStack gap="xs">
-        <AmountInput
-          label="Amount to repay"
-          text={entry.text}
-          code="NGN"
-          decimals={entry.decimals}
-          hasError={repayment.error !== undefined}
-          onPaste={entry.changeText}
-        />
-        <BalanceCaption available={available} repayment={repayment} />
-      </VStack>
+      <KeepInView>
+        <VStack gap="xs">
+          <AmountInput
+            label="Amount to repay"
+            text={entry.text}
+            code="NGN"
+            decimals={entry.decimals}
+            hasError={repayment.error !== undefined}
+            onPaste={entry.changeText}
+          />
+          <BalanceCaption available={available} repayment={repayment} />
+        </VStack>
+      </KeepInView>
       <ConfirmRepaymentSheet
         repayment={repayment}
         isOpen={isConfirming}
