@@ -29,30 +29,29 @@ export function useRetry(
   if (isCredit || !isReturnedByBank(transaction)) {
     return undefined;
   }
-  switch (details.kind) {
-    case "withdrawal":
-      // A cash-out's coin stays sold, so its retry also pays from Naira.
-      return () =>
-        navigation.replace("Withdraw", {
-          sourceAsset: "NGN",
-          bankAccount: details,
-          amount,
-        });
-    case "chain":
-      return () =>
-        navigation.replace("Send", {
-          assetCode,
-          address: details.address,
-          network: details.network,
-          amount,
-        });
-    case "bill":
-      return () =>
-        navigation.replace("PayBill", {
-          category: details.category,
-          previousBill: { ...details, amountNgn: amount },
-        });
-    default:
-      return undefined;
+  if (details.kind === "withdrawal") {
+    // A cash-out's coin stays sold, so its retry also pays from Naira.
+    return () =>
+      navigation.replace("Withdraw", {
+        sourceAsset: "NGN",
+        bankAccount: details,
+        amount,
+      });
+  }
+  if (details.kind === "chain") {
+    return () =>
+      navigation.replace("Send", {
+        assetCode,
+        address: details.address,
+        network: details.network,
+        amount,
+      });
+  }
+  if (details.kind === "bill") {
+    return () =>
+      navigation.replace("PayBill", {
+        category: details.category,
+        previousBill: { ...details, amountNgn: amount },
+      });
   }
 }

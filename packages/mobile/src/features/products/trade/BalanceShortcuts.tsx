@@ -1,5 +1,6 @@
 import { AmountShortcuts } from "@/components/AmountShortcuts";
-import { Decimal, truncateDecimal } from "@/utils/decimal";
+import { TextButton } from "@/components/TextButton";
+import { Decimal, isPositive, truncateDecimal } from "@/utils/decimal";
 import { formatInputText, LIST_DECIMALS } from "@/utils/formatAmount";
 
 import type { Trade } from "./useTrade";
@@ -33,6 +34,21 @@ export function BalanceShortcuts({
           : ""
       }
       onChangeText={(text) => enterAmount("from", text)}
+    />
+  );
+}
+
+export function MaxButton({
+  trade: { enterAmount, balances },
+}: {
+  trade: Trade;
+}) {
+  const { available } = balances.from;
+  return (
+    <TextButton
+      label="Max"
+      disabled={!isPositive(available)}
+      onPress={() => enterAmount("from", available)}
     />
   );
 }

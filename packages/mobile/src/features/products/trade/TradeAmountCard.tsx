@@ -7,6 +7,7 @@ import { AssetIcon } from "@/components/AssetIcon";
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
 import { EquivalentToggle } from "@/components/EquivalentToggle";
+import { KeepInView } from "@/components/KeepInView";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
@@ -56,43 +57,49 @@ export function TradeAmountCard({
   );
 
   return (
-    <Card
-      gap={isCompact ? undefined : "xs"}
-      style={isCompact && styles.compactCard}
-    >
-      <HStack justify="space-between" gap="sm">
-        <Text variant="caption" color="textMuted">
-          {LABELS[side]}
-        </Text>
-        {side === "from" ? <AvailableBalance balance={balance} /> : equivalent}
-      </HStack>
-      <HStack gap="sm">
-        <VStack flex={1}>
-          <AmountInput
-            label={LABELS[side]}
-            variant="amount"
-            text={isTyped ? entry.text : quotedText}
-            code={isInBase ? baseCurrency : assetCode}
-            decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
-            isActive={isTyped}
-            hasError={side === "from" && trade.amountError !== undefined}
-            onPress={() => !isTyped && enterAmount(side, "0")}
-            onPaste={
-              isTyped ? entry.changeText : (text) => enterAmount(side, text)
-            }
+    <KeepInView isEnabled={isTyped}>
+      <Card
+        gap={isCompact ? undefined : "xs"}
+        style={isCompact && styles.compactCard}
+      >
+        <HStack justify="space-between" gap="sm">
+          <Text variant="caption" color="textMuted">
+            {LABELS[side]}
+          </Text>
+          {side === "from" ? (
+            <AvailableBalance balance={balance} />
+          ) : (
+            equivalent
+          )}
+        </HStack>
+        <HStack gap="sm">
+          <VStack flex={1}>
+            <AmountInput
+              label={LABELS[side]}
+              variant="amount"
+              text={isTyped ? entry.text : quotedText}
+              code={isInBase ? baseCurrency : assetCode}
+              decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
+              isActive={isTyped}
+              hasError={side === "from" && trade.amountError !== undefined}
+              onPress={() => !isTyped && enterAmount(side, "0")}
+              onPaste={
+                isTyped ? entry.changeText : (text) => enterAmount(side, text)
+              }
+            />
+          </VStack>
+          <Chip
+            label={assetCode}
+            accessibilityLabel={`${LABELS[side]} in ${asset.name}. Change asset`}
+            leading={<AssetIcon code={assetCode} size={isCompact ? 26 : 30} />}
+            background="surfaceRaised"
+            hasChevron
+            onPress={onPickAsset}
           />
-        </VStack>
-        <Chip
-          label={assetCode}
-          accessibilityLabel={`${LABELS[side]} in ${asset.name}. Change asset`}
-          leading={<AssetIcon code={assetCode} size={isCompact ? 26 : 30} />}
-          background="surfaceRaised"
-          hasChevron
-          onPress={onPickAsset}
-        />
-      </HStack>
-      {side === "from" && equivalent}
-    </Card>
+        </HStack>
+        {side === "from" && equivalent}
+      </Card>
+    </KeepInView>
   );
 }
 

@@ -17,7 +17,7 @@ import type { RootParamList, ScreenProps } from "@/routes";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 
-import { BalanceShortcuts } from "./BalanceShortcuts";
+import { BalanceShortcuts, MaxButton } from "./BalanceShortcuts";
 import { QuotePasskeyButton } from "./QuotePasskeyButton";
 import { TradeAmounts } from "./TradeAmounts";
 import { changeType } from "./tradeForm";
@@ -66,7 +66,9 @@ function TradeEntry({
   }
 
   const errorBanner = renderErrorBanner();
-  const showsShortcuts = !isCompact || !errorBanner;
+  // At a compact height, the terms take the space of the shortcuts, and Max moves to the header.
+  const showsTerms = !isCompact || entry.hasAmount || Boolean(errorBanner);
+  const showsShortcuts = !isCompact || !showsTerms;
 
   return (
     <Screen
@@ -80,6 +82,10 @@ function TradeEntry({
             changeForm(changeType(form, type, portfolio.balances))
           }
         />
+      }
+      headerAction={!showsShortcuts && <MaxButton trade={trade} />}
+      terms={
+        showsTerms && (errorBanner ?? <LiveQuoteTerms liveQuote={liveQuote} />)
       }
       footer={
         <>
@@ -98,7 +104,6 @@ function TradeEntry({
       }
     >
       <TradeAmounts trade={trade} balances={portfolio.balances} />
-      {errorBanner ?? <LiveQuoteTerms liveQuote={liveQuote} />}
       <ConfirmQuoteSheet
         title={`Confirm ${TRADE_NOUNS[form.type]}`}
         review={review}

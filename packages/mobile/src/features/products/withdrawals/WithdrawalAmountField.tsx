@@ -1,6 +1,7 @@
 import type { AssetCode, BalanceResponse } from "@canji/api-client";
 
 import { AmountInput } from "@/components/AmountInput";
+import { KeepInView } from "@/components/KeepInView";
 import { SourcePicker } from "@/components/SourcePicker";
 import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
@@ -30,29 +31,31 @@ export function WithdrawalAmountField({
   const isCompact = useIsCompactHeight();
 
   return (
-    <VStack align="center" gap={isCompact ? undefined : "sm"}>
-      <SourcePicker
-        sheetTitle="Withdraw from"
-        source={source}
-        balances={balances.filter(
-          ({ assetCode, available }) =>
-            ["NGN", source.assetCode].includes(assetCode) ||
-            isPositive(available),
-        )}
-        onSelect={onSelectSource}
-      />
-      <AmountInput
-        label="Amount"
-        text={amount.text}
-        code="NGN"
-        decimals={FIAT_DECIMALS}
-        hasError={amount.error !== undefined}
-        onPaste={amount.changeText}
-      />
-      <Text variant="caption" color="textMuted" align="center">
-        {describeCost(amount, minimumNgn)}
-      </Text>
-    </VStack>
+    <KeepInView>
+      <VStack align="center" gap={isCompact ? undefined : "sm"}>
+        <SourcePicker
+          sheetTitle="Withdraw from"
+          source={source}
+          balances={balances.filter(
+            ({ assetCode, available }) =>
+              ["NGN", source.assetCode].includes(assetCode) ||
+              isPositive(available),
+          )}
+          onSelect={onSelectSource}
+        />
+        <AmountInput
+          label="Amount"
+          text={amount.text}
+          code="NGN"
+          decimals={FIAT_DECIMALS}
+          hasError={amount.error !== undefined}
+          onPaste={amount.changeText}
+        />
+        <Text variant="caption" color="textMuted" align="center">
+          {describeCost(amount, minimumNgn)}
+        </Text>
+      </VStack>
+    </KeepInView>
   );
 }
 

@@ -25,7 +25,7 @@ import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
 import type { BankAccountDetails } from "@/routes/naira";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
+import { isPositive } from "@/utils/decimal";
 
 import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
 import { DestinationCard } from "./DestinationCard";
@@ -107,6 +107,7 @@ export function WithdrawalForm({
           />
         )
       }
+      terms={errorBanner ?? <WithdrawalTerms amount={amount} limit={limit} />}
       footer={
         <>
           <AmountKeypad
@@ -146,7 +147,6 @@ export function WithdrawalForm({
         minimumNgn={limit?.minimumWithdrawalNgn}
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
-      {errorBanner ?? <WithdrawalTerms amount={amount} limit={limit} />}
       {reviewedAccount && (
         <ConfirmWithdrawalSheet
           account={reviewedAccount}
