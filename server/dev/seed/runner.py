@@ -20,6 +20,7 @@ from dev.seed import (
     staff,
     support,
     trades,
+    treasury,
 )
 from dev.seed.prices import seed_price_history
 from dev.staff import ensure_admin_logins
@@ -38,6 +39,7 @@ STEP_SOURCES = (
     staff.list_steps,
     support.list_steps,
     trades.list_steps,
+    treasury.list_steps,
 )
 
 

@@ -3,14 +3,15 @@
 import random
 from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing
 
 import pytest
 
 from canji.back_office.reconciliation.ledger_check import check_ledger
-from canji.core.database import Database
+from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING
+from canji.money.ledger.totals import load_totals
 from tests.integration.harness.deployment import run_deployment
 from tests.integration.harness.processes import wait_until
+from tests.integration.harness.reconciler import collect_lowest_differences, open_reconciler
 from tests.integration.harness.workload import (
     AMOUNTS_BY_TYPE,
     OPENING_BALANCE_NGN,
@@ -18,6 +19,7 @@ from tests.integration.harness.workload import (
     create_operations,
     execute_operation,
 )
+from tests.support.treasury import list_paused_assets
 
 pytestmark = pytest.mark.integration
 
@@ -35,6 +37,12 @@ def deployment(tmp_path, database_url):
     extra_settings = {"CLIENT_ADDRESS_RATE_LIMIT": "1000/minute"}
     with run_deployment(tmp_path, database_url, extra_settings=extra_settings) as deployment:
         yield deployment
+
+
+@pytest.fixture
+def reconciler(deployment):
+    with open_reconciler(deployment) as environment:
+        yield environment
 
 
 def restart_process(process):
@@ -95,7 +103,14 @@ def fetch_payout_statuses(deployment):
     }
 
 
-def test_acknowledged_operations_settle_once_despite_crashes(deployment, database_url):
+def assert_providers_hold_ledger_amounts(dependencies):
+    with dependencies.begin_snapshot() as uow:
+        totals = load_totals(uow.session)
+    assert dependencies.bank_rail.fetch_balance().amount == -totals[BANK_HOLDING]
+    assert dependencies.biller.fetch_balance().amount == -totals[BILLER_HOLDING]
+
+
+def test_acknowledged_operations_settle_once_despite_crashes(deployment, reconciler):
     customers = [create_funded_customer(deployment) for _ in range(CUSTOMER_COUNT)]
     operations = [
         operation
@@ -104,9 +119,10 @@ def test_acknowledged_operations_settle_once_despite_crashes(deployment, databas
     ]
     random.Random(0).shuffle(operations)
 
-    for batch_index in range(BATCH_COUNT):
-        run_batch(deployment, batch_index, operations[batch_index::BATCH_COUNT])
-    histories = [wait_for_final_transactions(customer) for customer in customers]
+    with collect_lowest_differences(reconciler.dependencies) as differences:
+        for batch_index in range(BATCH_COUNT):
+            run_batch(deployment, batch_index, operations[batch_index::BATCH_COUNT])
+        histories = [wait_for_final_transactions(customer) for customer in customers]
 
     assert len(operations) == 1_000
     for history in histories:
@@ -117,5 +133,6 @@ def test_acknowledged_operations_settle_once_despite_crashes(deployment, databas
     assert set(payout_statuses.values()) == {"completed", "reversed"}
     bill_statuses = get_statuses_by_reference(transactions, "bill")
     assert bill_statuses == dict.fromkeys(deployment.list_rail_references("bills"), "completed")
-    with closing(Database(database_url)) as database:
-        assert check_ledger(database) == []
+    assert check_ledger(reconciler.dependencies.database) == []
+    assert (min(differences), list_paused_assets(reconciler)) == (0, [])
+    assert_providers_hold_ledger_amounts(reconciler.dependencies)
