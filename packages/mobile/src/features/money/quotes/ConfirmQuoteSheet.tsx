@@ -58,9 +58,15 @@ export function ConfirmQuoteSheet({
           ? { title: "Quote expired", content: expiryNotice }
           : undefined
       }
-      onError={(error) =>
-        hasErrorCode(error, "quote_expired") && liveQuote.renewQuote()
-      }
+      onError={(error) => {
+        if (hasErrorCode(error, "quote_expired", "liquidity_unavailable")) {
+          liveQuote.renewQuote();
+        }
+        // The form behind the sheet offers the amount that is left.
+        if (hasErrorCode(error, "liquidity_unavailable")) {
+          closeReview();
+        }
+      }}
       onClose={closeReview}
     >
       <QuoteSummary quote={reviewedQuote}>
