@@ -8,7 +8,7 @@ import pytest
 
 from canji.back_office.treasury.comparison import compare_holdings
 from canji.coins.deposits.service import record_deposit
-from canji.core.assets import AssetCode, Network
+from canji.core.assets import AssetCode, ChainType, Network
 from canji.money.ledger.totals import load_totals
 from tests.integration.harness.ethereum import FINALITY_BLOCK_COUNT
 from tests.support.coins import get_deposit_address, send_coins
@@ -36,6 +36,7 @@ def litecoin_wallet(request, environment, litecoin, connect_wallets):
     wallet = litecoin.create_wallet(request.node.name)
     litecoin.send_coins(wallet.create_address(), "1")
     litecoin.mine_blocks(LITECOIN_CONFIRMATION_COUNT)
+    environment.dependencies.settings.chain_type = ChainType.REGTEST
     connect_wallets({Network.LITECOIN: wallet.create_adapter()})
     record_differences_as_opening_balances(environment)
     return wallet

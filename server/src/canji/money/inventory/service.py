@@ -16,7 +16,6 @@ from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.inventory.models import InventoryBase
 from canji.money.ledger.models import InventoryChange
-from canji.money.ledger.service import INSERT_INVENTORY_CHANGE
 
 # Bounds the rows that a quote reads.
 MAX_CHANGE_ROW_COUNT = 32
@@ -43,12 +42,7 @@ def lock_inventory(uow: UnitOfWork, asset_code: AssetCode, posted_amount: Decima
 
     That posting took posted_amount from it.
     """
-    connection = uow.session.connection()
-    # On SQLite the write transaction already excludes every other writer.
-    if connection.dialect.name != "sqlite":
-        # Pending rows are written first, so that other trades do not wait for them.
-        uow.session.flush()
-        connection.execute(LOCK_QUERY, {"code": asset_code})
+    uow.session.exec(LOCK_QUERY, params={"code": asset_code})
     amounts = _list_amounts(uow, asset_code)
     if len(amounts) > MAX_CHANGE_ROW_COUNT:
         _merge_changes(uow, asset_code)
@@ -96,7 +90,7 @@ def store_bases(uow: UnitOfWork, amounts: Mapping[AssetCode, Decimal]) -> None:
 
 
 def _list_amounts(uow: UnitOfWork, asset_code: AssetCode) -> Sequence[Decimal | None]:
-    return uow.session.connection().scalars(AMOUNTS_QUERY, {"code": asset_code}).all()
+    return uow.session.scalars(AMOUNTS_QUERY, {"code": asset_code}).all()
 
 
 def _sum_amounts(amounts: Sequence[Decimal | None]) -> Decimal | None:
@@ -106,6 +100,5 @@ def _sum_amounts(amounts: Sequence[Decimal | None]) -> Decimal | None:
 
 def _merge_changes(uow: UnitOfWork, asset_code: AssetCode) -> None:
     """Replace the rows of a locked inventory with their sum."""
-    connection = uow.session.connection()
-    if total := sum(connection.scalars(DELETE_CHANGES, {"code": asset_code}), ZERO):
-        connection.execute(INSERT_INVENTORY_CHANGE, {"asset_code": asset_code, "amount": total})
+    amounts = uow.session.scalars(DELETE_CHANGES, {"code": asset_code})
+    uow.insert_row(InventoryChange(asset_code=asset_code, amount=sum(amounts, ZERO)))

@@ -7,7 +7,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import bindparam, insert, select
+from sqlmodel import bindparam, select
 
 from canji.core.assets import AssetCode, LedgerAssetCode, Network
 from canji.core.columns import select_columns
@@ -57,7 +57,6 @@ class BalanceSnapshot(NamedTuple):
 BALANCES_QUERY = select_columns(Balance, BalanceSnapshot._fields).where(
     Balance.user_id == bindparam("user_id")
 )
-INSERT_INVENTORY_CHANGE = insert(InventoryChange)
 
 
 def post_movements(
@@ -121,10 +120,11 @@ def _record_inventory_changes(uow: UnitOfWork, changes: AccountChanges) -> None:
     for (account, asset_code, _), change in changes.items():
         if account in INVENTORY_ACCOUNTS and isinstance(asset_code, AssetCode):
             amounts[asset_code] += change
-    if rows := [
-        {"asset_code": code, "amount": amount} for code, amount in amounts.items() if amount
-    ]:
-        uow.session.connection().execute(INSERT_INVENTORY_CHANGE, rows)
+    uow.session.add_all(
+        InventoryChange(asset_code=code, amount=amount)
+        for code, amount in amounts.items()
+        if amount
+    )
 
 
 def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChanges) -> None:

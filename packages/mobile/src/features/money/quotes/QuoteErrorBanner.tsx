@@ -25,7 +25,8 @@ export function QuoteErrorBanner({
   if (!error) {
     return null;
   }
-  const { maxFromAmount: fromAmount, limit: toAmount = "0" } = error.details;
+  const fromAmount = error.details.maxFromAmount;
+  const toAmount = error.details.limit ?? "0";
 
   function getAction() {
     if (
