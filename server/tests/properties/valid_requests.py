@@ -89,6 +89,7 @@ RESOURCE_KIND_BY_FIELD = {
     "uploadId": "upload",
     "upload_id": "upload",
 }
+RESOURCE_KINDS_BY_OPERATION = {"cancelLoan": {"loan_id": "loan_application"}}
 
 
 def list_fields(operation):
@@ -108,13 +109,15 @@ def list_fields(operation):
 
 def create_valid_values(operation, customer, create_customer):
     """Return a value by field for each input of operation that has a known one."""
-    constants = VALUES_BY_FIELD | VALUES_BY_OPERATION.get(get_operation_id(operation), {})
+    operation_id = get_operation_id(operation)
+    constants = VALUES_BY_FIELD | VALUES_BY_OPERATION.get(operation_id, {})
+    resource_kinds = RESOURCE_KIND_BY_FIELD | RESOURCE_KINDS_BY_OPERATION.get(operation_id, {})
     values = {}
     for location, name in list_fields(operation):
         if name in constants:
             values[location, name] = constants[name]
-        elif name in RESOURCE_KIND_BY_FIELD:
-            values[location, name] = str(RESOURCE_FACTORIES[RESOURCE_KIND_BY_FIELD[name]](customer))
+        elif name in resource_kinds:
+            values[location, name] = str(RESOURCE_FACTORIES[resource_kinds[name]](customer))
         elif name == "planId":
             values[location, name] = get_plan(customer, "Starter")["id"]
         elif name in ("phone", "recipientPhone"):

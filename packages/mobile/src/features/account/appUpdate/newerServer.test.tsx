@@ -1,13 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
-import { pressControl } from "@testing/actions";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { emitAppState, pressControl } from "@testing/actions";
 import {
   createTestServices,
   offlineNetwork,
 } from "@testing/createTestServices";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
-import { Linking } from "react-native";
 
 import { describeError } from "@/utils/describeError";
 
@@ -95,4 +95,21 @@ it("replaces the wallet with a link to the store below the minimum version", asy
     "https://apps.apple.com/ng/search?term=Canji",
   );
   expect(screen.queryByText("Total balance")).not.toBeOnTheScreen();
+});
+
+describe("when the minimum version rises", () => {
+  const setMinimumVersion = (version) =>
+    simulator.sendRequest("PUT", "/dev/minimum-app-version", { version });
+
+  afterEach(() => setMinimumVersion("1.1.0"));
+
+  it("asks an open app to update on its return to the foreground", async () => {
+    await openWallet({}, { liveUpdates: { openSocket: () => () => {} } });
+    act(() => emitAppState("background"));
+    await setMinimumVersion("9.0.0");
+
+    act(() => emitAppState("active"));
+
+    expect(await screen.findByText("Update Canji")).toBeOnTheScreen();
+  });
 });
