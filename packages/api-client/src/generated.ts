@@ -1619,7 +1619,7 @@ export type GetInstructionOverviewApiArg = {
   limit?: number;
 };
 export type ListEndedInstructionsApiResponse =
-  /** status 200 Successful Response */ PageAnnotatedUnionOrderResponseScheduleResponseCashOutRuleResponseFieldInfoAnnotationNoneTypeRequiredTrueDiscriminatorKind;
+  /** status 200 Successful Response */ InstructionPage;
 export type ListEndedInstructionsApiArg = void;
 export type ApproveInstructionsApiResponse = unknown;
 export type ApproveInstructionsApiArg = {
@@ -2890,21 +2890,20 @@ export type InstructionOverview = {
   unapprovedCount: number;
   rules: InstructionRules;
 };
-export type PageAnnotatedUnionOrderResponseScheduleResponseCashOutRuleResponseFieldInfoAnnotationNoneTypeRequiredTrueDiscriminatorKind =
-  {
-    items: (
-      | ({
-          kind: "cash_out_rule";
-        } & CashOutRuleResponse)
-      | ({
-          kind: "order";
-        } & OrderResponse)
-      | ({
-          kind: "schedule";
-        } & ScheduleResponse)
-    )[];
-    nextCursor: string | null;
-  };
+export type InstructionPage = {
+  items: (
+    | ({
+        kind: "cash_out_rule";
+      } & CashOutRuleResponse)
+    | ({
+        kind: "order";
+      } & OrderResponse)
+    | ({
+        kind: "schedule";
+      } & ScheduleResponse)
+  )[];
+  nextCursor: string | null;
+};
 export type InstructionApprovalRequest = {
   instructionIds: string[];
   pin: string;

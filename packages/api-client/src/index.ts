@@ -5,6 +5,7 @@ export {
 } from "./baseApi";
 export * from "./errors";
 export * from "./generated";
+export * from "./instructions";
 export * from "./pagedLists";
 export * from "./payments";
 export * from "./uploads";

@@ -1,6 +1,7 @@
 import {
   api,
   type addTagTypes,
+  type ListInstructionEventsApiResponse,
   type ListInvestmentsApiResponse,
   type ListLoanRepaymentsApiArg,
   type ListLoanRepaymentsApiResponse,
@@ -17,12 +18,14 @@ type Cursor = string;
 
 export type Page<Item> = { items: Item[]; nextCursor: Cursor | null };
 
+const PAGING_OPTIONS = {
+  initialPageParam: "",
+  getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
+};
+
 function definePagedQuery(url: string, tag: (typeof addTagTypes)[number]) {
   return {
-    infiniteQueryOptions: {
-      initialPageParam: "",
-      getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
-    },
+    infiniteQueryOptions: PAGING_OPTIONS,
     query: (request: { queryArg: object | void; pageParam: Cursor }) => ({
       url,
       params: { ...request.queryArg, cursor: request.pageParam || undefined },
@@ -34,6 +37,18 @@ function definePagedQuery(url: string, tag: (typeof addTagTypes)[number]) {
 /** The routes that the app scrolls through with `PagedList`. */
 export const { endpoints: pagedLists } = api.injectEndpoints({
   endpoints: (build) => ({
+    instructionEvents: build.infiniteQuery<
+      ListInstructionEventsApiResponse,
+      string,
+      Cursor
+    >({
+      infiniteQueryOptions: PAGING_OPTIONS,
+      query: ({ queryArg: instructionId, pageParam }) => ({
+        url: `/v1/instructions/${encodeURIComponent(instructionId)}/events`,
+        params: { cursor: pageParam || undefined },
+      }),
+      providesTags: ["Instructions", "Transactions"],
+    }),
     investments: build.infiniteQuery<ListInvestmentsApiResponse, void, Cursor>(
       definePagedQuery("/v1/investments", "Investments"),
     ),

@@ -1,13 +1,16 @@
 import {
   api,
   type BillPaymentRequest,
+  type CashOutRuleRequest,
   type InvestmentRequest,
   type InvestmentWithdrawalRequest,
   type LoanRepaymentRequest,
   type LoanRequest,
+  type OrderRequest,
   type PasskeyAssertion,
   type QuoteConfirmation,
   type ResourceType,
+  type ScheduleRequest,
   type SendRequest,
   type TransferRequest,
   type WithdrawalRequest,
@@ -22,11 +25,22 @@ type Post<Path, Body, Resource extends ResourceType = "transaction"> = {
 /** A money POST without its credential, as plain data that can be stored and sent again. */
 export type PaymentRequest =
   | Post<"/v1/bill-payments", BillPaymentRequest>
+  | Post<"/v1/cash-out-rules", CashOutRuleRequest, "instruction">
   | Post<"/v1/investments", InvestmentRequest, "investment">
   | Post<`/v1/investments/${string}/withdraw`, InvestmentWithdrawalRequest>
   | Post<"/v1/loan-repayments", LoanRepaymentRequest>
   | Post<"/v1/loans", LoanRequest, "loan">
+  | Post<
+      "/v1/orders" | `/v1/orders/${string}/edit`,
+      OrderRequest,
+      "instruction"
+    >
   | Post<`/v1/quotes/${string}/confirm`, QuoteConfirmation>
+  | Post<
+      "/v1/schedules" | `/v1/schedules/${string}/edit`,
+      ScheduleRequest,
+      "instruction"
+    >
   | Post<"/v1/sends", SendRequest>
   | Post<"/v1/transfers", TransferRequest>
   | Post<"/v1/withdrawals", WithdrawalRequest>;
@@ -38,6 +52,7 @@ export type PaymentCredential =
 export const PAYMENT_TAGS = [
   "Portfolio",
   "Transactions",
+  "Instructions",
   "Investments",
   "Loans",
   "Remittances",

@@ -4,6 +4,7 @@ import pytest
 
 from dev.fakes.rail import RailMode, RailName
 from tests.support.accounts import list_messages
+from tests.support.assets import set_pause
 from tests.support.automation import (
     create_cash_out_rule,
     deposit_funds,
@@ -83,6 +84,17 @@ def test_refused_cash_out_sells_nothing_and_says_why(
     assert list_notices(customer) == [
         ("A deposit wasn’t cashed out", f"We didn’t sell your {amount} USDT. {expected_cause}")
     ]
+
+
+def test_paused_withdrawals_undo_the_sale(environment, client, customer):
+    rule = create_cash_out_rule(customer)
+    set_pause(client, "withdrawals")
+
+    deposit_funds(customer, "USDT", "100")
+    environment.run_due_jobs()
+
+    assert list_events(customer, rule) == [("skipped", "service_unavailable")]
+    assert customer.get_available("USDT") == "100.000000"
 
 
 @pytest.mark.parametrize(

@@ -16,6 +16,7 @@ from tests.support.automation import (
 from tests.support.naira import get_naira_balance
 from tests.support.prices import refresh_price, store_price
 from tests.support.responses import get_error
+from tests.support.treasury import set_inventory
 
 SELL = {"type": "sell", "fromAmount": "0.01"}
 
@@ -128,6 +129,23 @@ def test_fill_refused_by_a_pause_keeps_the_funds_locked_and_tells_the_user_once(
             "Bitcoin fell to ₦141,949,000, but we couldn’t buy. "
             "The service was paused or unavailable.",
         )
+    ]
+
+
+def test_fill_refused_for_inventory_needs_its_condition_again(environment, client, customer):
+    order = place_order(customer)
+    set_inventory(client, BTC="0.0001")
+    refresh_price(environment, "BTC", "90000")
+
+    set_inventory(client, BTC="1")
+    refresh_price(environment, "BTC", "96400")
+    status_after_recovery = get_status(customer, order)
+    refresh_price(environment, "BTC", "90000")
+
+    assert status_after_recovery == "open"
+    assert list_events(customer, order) == [
+        ("blocked", "liquidity_unavailable"),
+        ("executed", None),
     ]
 
 

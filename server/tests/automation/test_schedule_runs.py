@@ -93,6 +93,13 @@ def test_overview_dates_the_shortfall_by_the_first_uncovered_occurrence(customer
     ]
 
 
+def test_shortfall_counts_each_weekly_occurrence_before_a_monthly_one(customer):
+    create_schedule(customer, frequency="weekly")
+    create_schedule(customer, LARGE_BUY, frequency="monthly", startDate="2027-01-25")
+
+    assert get_overview(customer)["shortfalls"][0]["amount"] == "110000.00"
+
+
 def test_occurrence_is_retried_until_funds_arrive_that_day(environment, customer):
     schedule = create_schedule(customer, LARGE_BUY, frequency="weekly")
     run_jobs_at(environment, "2027-01-09 09:00")
@@ -187,6 +194,15 @@ def test_bill_whose_price_rose_waits_for_approval(environment, customer):
     assert waiting_schedule["blockReason"] == "price_increased"
     assert list_debits(customer) == [("bill", "9000.00")]
     assert get_instruction(customer, schedule)["nextRunDate"] == "2027-02-09"
+
+
+def test_renewal_is_paid_at_the_smartcards_own_price(environment, customer):
+    plan = customer.get("/v1/bill-customer", **TV).json()["renewalPlan"]
+    create_schedule(customer, TV_BILL | {"planCode": plan["code"]})
+
+    run_jobs_at(environment, "2027-01-09 09:00")
+
+    assert list_debits(customer) == [("bill", plan["priceNgn"])]
 
 
 def test_silent_biller_delays_only_bills_that_need_a_price(environment, customer):

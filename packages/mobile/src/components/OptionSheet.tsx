@@ -20,7 +20,7 @@ type OptionSheetProps<Value> = SheetProps & {
 };
 
 /** Picks one of a few options. A list that needs a search field is a screen instead. */
-export function OptionSheet<Value extends string>({
+export function OptionSheet<Value extends string | number>({
   options,
   value,
   onSelect,

@@ -6,7 +6,7 @@ import { TextButton } from "./TextButton";
 
 type SectionProps = {
   title: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; accessibilityLabel?: string; onPress: () => void };
 };
 
 export function Section({

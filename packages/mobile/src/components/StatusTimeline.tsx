@@ -12,6 +12,7 @@ import { Text } from "./Text";
 const STEP_MARKS = {
   done: { icon: "checkCircleFilled", color: "success", label: "Done" },
   current: { icon: "clockFilled", color: "warning", label: "In progress" },
+  next: { icon: "clockFilled", color: "warning", label: "Next" },
   upcoming: { icon: "circle", color: "textMuted", label: "To come" },
   failed: { icon: "closeCircleFilled", color: "danger", label: "Failed" },
 } satisfies Record<string, { icon: IconName; color: ColorName; label: string }>;

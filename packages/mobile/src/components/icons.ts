@@ -45,17 +45,21 @@ import LogOutOutline from "react-native-eva-icons/icons/LogOutOutline";
 import MessageCircleOutline from "react-native-eva-icons/icons/MessageCircleOutline";
 import MinusOutline from "react-native-eva-icons/icons/MinusOutline";
 import MoonOutline from "react-native-eva-icons/icons/MoonOutline";
+import PauseCircleOutline from "react-native-eva-icons/icons/PauseCircleOutline";
 import PeopleOutline from "react-native-eva-icons/icons/PeopleOutline";
 import PersonOutline from "react-native-eva-icons/icons/PersonOutline";
 import PhoneCallOutline from "react-native-eva-icons/icons/PhoneCallOutline";
 import PieChart from "react-native-eva-icons/icons/PieChart";
 import PieChartOutline from "react-native-eva-icons/icons/PieChartOutline";
+import PlayCircleOutline from "react-native-eva-icons/icons/PlayCircleOutline";
 import PlusCircleOutline from "react-native-eva-icons/icons/PlusCircleOutline";
 import PlusOutline from "react-native-eva-icons/icons/PlusOutline";
 import RadioButtonOffOutline from "react-native-eva-icons/icons/RadioButtonOffOutline";
+import RepeatOutline from "react-native-eva-icons/icons/RepeatOutline";
 import SearchOutline from "react-native-eva-icons/icons/SearchOutline";
 import ShareOutline from "react-native-eva-icons/icons/ShareOutline";
 import ShieldOutline from "react-native-eva-icons/icons/ShieldOutline";
+import SkipForwardOutline from "react-native-eva-icons/icons/SkipForwardOutline";
 import SmartphoneOutline from "react-native-eva-icons/icons/SmartphoneOutline";
 import SunOutline from "react-native-eva-icons/icons/SunOutline";
 import SwapOutline from "react-native-eva-icons/icons/SwapOutline";
@@ -112,18 +116,22 @@ export const ICONS = {
   messageCircle: MessageCircleOutline,
   minus: MinusOutline,
   moon: MoonOutline,
+  pauseCircle: PauseCircleOutline,
   people: PeopleOutline,
   person: PersonOutline,
   phoneCall: PhoneCallOutline,
   pieChart: PieChartOutline,
   pieChartFilled: PieChart,
+  playCircle: PlayCircleOutline,
   plus: PlusOutline,
   plusCircle: PlusCircleOutline,
   receive: DiagonalArrowLeftDownOutline,
+  repeat: RepeatOutline,
   search: SearchOutline,
   send: DiagonalArrowRightUpOutline,
   share: ShareOutline,
   shield: ShieldOutline,
+  skipForward: SkipForwardOutline,
   smartphone: SmartphoneOutline,
   sun: SunOutline,
   swap: SwapOutline,

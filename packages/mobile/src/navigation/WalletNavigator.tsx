@@ -3,6 +3,7 @@ import { usePaymentRecovery } from "@/features/money/payments/usePaymentRecovery
 import { usePushNotifications } from "@/features/wallet/notifications/usePushNotifications";
 
 import { activityScreens } from "./groups/activity";
+import { automationScreens } from "./groups/automation";
 import { billsScreens } from "./groups/bills";
 import { coinsScreens } from "./groups/coins";
 import { identityScreens } from "./groups/identity";
@@ -26,6 +27,7 @@ export function WalletNavigator() {
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       {walletScreens}
       {activityScreens}
+      {automationScreens}
       {billsScreens}
       {coinsScreens}
       {identityScreens}

@@ -10,6 +10,8 @@ type AddressParams = {
   network?: Network;
 };
 
+import type { Timing } from "./automation";
+
 export type CoinsParamList = {
   Send: (AddressParams & { amount?: string }) | undefined;
   Transfer: {
@@ -17,6 +19,7 @@ export type CoinsParamList = {
     phone?: string;
     amount?: string;
     note?: string;
+    timing?: Timing;
   };
   Receive: { assetCode?: AssetCode } | undefined;
   AddressBook: undefined;

@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { ActivityParamList } from "./activity";
+import type { AutomationParamList } from "./automation";
 import type { BillsParamList } from "./bills";
 import type { CoinsParamList } from "./coins";
 import type { IdentityParamList } from "./identity";
@@ -16,6 +17,7 @@ import type { SupportParamList } from "./support";
 import type { WalletParamList } from "./wallet";
 
 export type RootParamList = ActivityParamList &
+  AutomationParamList &
   BillsParamList &
   CoinsParamList &
   IdentityParamList &

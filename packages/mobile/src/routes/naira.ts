@@ -1,5 +1,7 @@
 import type { AssetCode, Bank, BankAccountResponse } from "@canji/api-client";
 
+import type { Timing } from "./automation";
+
 /** An account as a receipt names it. It may since have been removed, or saved again with a new id. */
 export type BankAccountDetails = Omit<BankAccountResponse, "id" | "isDefault">;
 
@@ -15,6 +17,7 @@ export type NairaParamList = {
     | undefined;
   Withdraw:
     | {
+        timing?: Timing;
         sourceAsset?: AssetCode;
         bankAccount?: BankAccountDetails;
         amount?: string;

@@ -5,6 +5,8 @@ import type {
 } from "@canji/api-client";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
+import type { Timing } from "./automation";
+
 export type ActivityFilters = {
   /** The title of one of `TYPE_FILTERS`. */
   typeTitle?: string;
@@ -22,7 +24,13 @@ export type TabParamList = {
 export type WalletParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Asset: { assetCode: AssetCode };
-  Trade: { type: TradeType; assetCode?: AssetCode; amount?: string };
+  Trade: {
+    type: TradeType;
+    assetCode?: AssetCode;
+    toAssetCode?: AssetCode;
+    amount?: string;
+    timing?: Timing;
+  };
   CheckingPayment: undefined;
   Result: { transactionId: string };
 };

@@ -20,6 +20,7 @@ REASON_BY_ERROR_CODE = {
     ErrorCode.BELOW_MINIMUM: BlockReason.BELOW_MINIMUM,
     ErrorCode.DAILY_LIMIT_EXCEEDED: BlockReason.DAILY_LIMIT_EXCEEDED,
     ErrorCode.INSUFFICIENT_FUNDS: BlockReason.INSUFFICIENT_FUNDS,
+    ErrorCode.LIQUIDITY_UNAVAILABLE: BlockReason.LIQUIDITY_UNAVAILABLE,
     # A bank account is the only row that an instruction names and a user can delete.
     ErrorCode.NOT_FOUND: BlockReason.BANK_ACCOUNT_REMOVED,
     ErrorCode.PIN_LOCKED: BlockReason.PIN_LOCKED,

@@ -12,6 +12,7 @@ from canji.automation.overview import listing, service
 from canji.automation.overview.schemas import (
     InstructionApprovalRequest,
     InstructionOverview,
+    InstructionPage,
     InstructionResponse,
 )
 from canji.core.events import Topic
@@ -33,11 +34,9 @@ def get_instruction_overview(
 
 
 @router.get("/ended-instructions")
-def list_ended_instructions(
-    user: CurrentUser, dependencies: AppDependencies
-) -> Page[InstructionResponse]:
+def list_ended_instructions(user: CurrentUser, dependencies: AppDependencies) -> InstructionPage:
     with dependencies.begin_read() as uow:
-        return Page(items=listing.list_ended_instructions(uow, user))
+        return InstructionPage(items=listing.list_ended_instructions(uow, user))
 
 
 @router.post("/instructions/approval", status_code=status.HTTP_204_NO_CONTENT)

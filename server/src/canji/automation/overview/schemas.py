@@ -9,11 +9,16 @@ from canji.automation.cash_outs.schemas import CashOutRuleResponse
 from canji.automation.orders.schemas import OrderResponse
 from canji.automation.schedules.schemas import ScheduleResponse
 from canji.automation.schedules.shortfalls import Shortfall
+from canji.core.pagination import Page
 from canji.core.schemas import ApiModel, DecimalString, Pin
 
 InstructionResponse = Annotated[
     OrderResponse | ScheduleResponse | CashOutRuleResponse, Field(discriminator="kind")
 ]
+
+
+class InstructionPage(Page[InstructionResponse]):
+    """Named, because the generated name of a page of a union spells out the whole annotation."""
 
 
 class InstructionRules(ApiModel):

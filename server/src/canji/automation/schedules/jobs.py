@@ -1,6 +1,6 @@
 from sqlmodel import col, select
 
-from canji.automation.schedules.debits import PlanChecker
+from canji.automation.schedules.bill_plans import PlanChecker
 from canji.automation.schedules.models import Schedule
 from canji.automation.schedules.runs import run_schedule
 from canji.automation.schedules.shortfalls import check_funds

@@ -12,7 +12,7 @@ from pydantic import Field, TypeAdapter
 from canji.core.assets import AssetCode
 from canji.core.schemas import ApiModel, DecimalString, PositiveAmount
 from canji.integrations.banks.protocol import ResolvedAccount
-from canji.integrations.billers.protocol import BillCategory, MeterType
+from canji.integrations.billers.protocol import BillAccount, BillCategory, MeterType
 from canji.products.bills.schemas import BillTerms
 from canji.products.transfers.schemas import TransferTerms
 
@@ -71,6 +71,14 @@ class ScheduledBill(ApiModel):
     plan_name: str | None
     # For a plan, the highest price that the user has approved.
     amount_ngn: DecimalString
+
+    def build_account(self) -> BillAccount:
+        return BillAccount(
+            category=self.category,
+            provider_code=self.provider_code,
+            customer_ref=self.customer_ref,
+            meter_type=self.meter_type,
+        )
 
 
 class ScheduledTransfer(ApiModel):

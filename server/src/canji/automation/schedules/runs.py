@@ -9,7 +9,8 @@ from canji.automation.instructions.models import BlockReason, EventType
 from canji.automation.instructions.occurrences import run_occurrence
 from canji.automation.instructions.service import record_event
 from canji.automation.schedules import notices
-from canji.automation.schedules.debits import PlanCheck, write_payment
+from canji.automation.schedules.bill_plans import PlanCheck
+from canji.automation.schedules.debits import write_payment
 from canji.automation.schedules.models import Schedule
 from canji.automation.schedules.recurrence import ONE_DAY, get_day_end, get_run_time
 from canji.automation.schedules.service import set_occurrence, skip_occurrence, stop_schedule

@@ -1,8 +1,8 @@
 """Compares a user's available balances with the next occurrences of their schedules."""
 
 from collections import defaultdict
-from collections.abc import Iterable
-from datetime import date
+from collections.abc import Iterable, Iterator
+from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -12,13 +12,15 @@ from canji.accounts.users.service import lock_user
 from canji.automation.instructions.service import list_open_instructions
 from canji.automation.schedules.models import Schedule, ScheduleStatus
 from canji.automation.schedules.payments import get_cost
-from canji.automation.schedules.recurrence import get_first_future_date
+from canji.automation.schedules.recurrence import ONE_DAY, get_first_future_date
 from canji.core.assets import AssetCode
-from canji.core.clock import format_day
+from canji.core.clock import format_day, get_lagos_date
 from canji.core.money import format_amount
 from canji.core.schemas import ApiModel, DecimalString
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.service import list_balances
+
+MAX_LOOKAHEAD = timedelta(days=31)
 
 
 class Shortfall(ApiModel):
@@ -32,17 +34,15 @@ class Shortfall(ApiModel):
 def list_shortfalls(
     uow: UnitOfWork, user_id: UUID, schedules: Iterable[Schedule]
 ) -> list[Shortfall]:
-    """Return a shortfall for each asset that cannot pay all of the active schedules once."""
+    """Return a shortfall for each asset that runs out before every schedule has run once."""
     remaining_amounts = defaultdict(
         Decimal, {balance.asset_code: balance.available for balance in list_balances(uow, user_id)}
     )
     run_date_by_asset: dict[AssetCode, date] = {}
-    for schedule in sorted(schedules, key=lambda schedule: schedule.run_date):
-        if schedule.status is ScheduleStatus.ACTIVE:
-            amount, asset_code = get_cost(schedule.payment)
-            remaining_amounts[asset_code] -= amount
-            if remaining_amounts[asset_code] < 0:
-                run_date_by_asset.setdefault(asset_code, schedule.run_date)
+    for run_date, amount, asset_code in sorted(_iterate_costs(uow, schedules)):
+        remaining_amounts[asset_code] -= amount
+        if remaining_amounts[asset_code] < 0:
+            run_date_by_asset.setdefault(asset_code, run_date)
     return [
         Shortfall(asset_code=asset_code, amount=-remaining_amounts[asset_code], run_date=run_date)
         for asset_code, run_date in run_date_by_asset.items()
@@ -77,3 +77,21 @@ def check_funds(uow: UnitOfWork, user_id: UUID) -> None:
                 title="Your balance won’t cover your repeats",
                 body=f"Add {amount} before 9 am on {format_day(run_date)}.",
             )
+
+
+def _iterate_costs(
+    uow: UnitOfWork, schedules: Iterable[Schedule]
+) -> Iterator[tuple[date, Decimal, AssetCode]]:
+    """Yield every occurrence up to the latest next one, so a daily schedule counts many times."""
+    max_date = get_lagos_date(uow.now) + MAX_LOOKAHEAD
+    upcoming_schedules = [
+        schedule
+        for schedule in schedules
+        if schedule.status is ScheduleStatus.ACTIVE and schedule.run_date <= max_date
+    ]
+    last_date = max((schedule.run_date for schedule in upcoming_schedules), default=max_date)
+    for schedule in upcoming_schedules:
+        run_date, cost = schedule.run_date, get_cost(schedule.payment)
+        while run_date <= last_date:
+            yield run_date, *cost
+            run_date = schedule.recurrence.get_first_date(run_date + ONE_DAY)

@@ -9,6 +9,7 @@ from canji.coins.deposits.models import Deposit, DepositAddress
 from canji.coins.deposits.sweeps import request_sweep
 from canji.core.assets import ASSETS, Network
 from canji.core.events import Topic
+from canji.core.job_queue import JobName
 from canji.core.money import format_amount
 from canji.core.networks import ASSET_NETWORKS
 from canji.core.unit_of_work import UnitOfWork
@@ -112,6 +113,7 @@ def _update_pending_deposit(uow: UnitOfWork, deposit: Deposit, report: ChainDepo
 def _apply_state(uow: UnitOfWork, transaction: Transaction, state: DepositState) -> None:
     if state is DepositState.FINAL:
         complete_transaction(uow, transaction)
+        uow.enqueue_job(JobName.RUN_CASH_OUTS)
     elif state is DepositState.DROPPED:
         fail_credit(uow, transaction)
     elif state is DepositState.FROZEN:

@@ -39,6 +39,12 @@ const EFFECTS: IconListItem[] = [
   },
 ];
 
+const INSTRUCTIONS_EFFECT: IconListItem = {
+  icon: "repeat",
+  title: "Automatic payments stop",
+  subtitle: "Every repeat and cash-out ends",
+};
+
 export function DeleteAccountScreen() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -96,7 +102,13 @@ export function DeleteAccountScreen() {
               title="Your account is ready to close"
               message="It’s empty, and nothing is in progress."
             >
-              <IconList items={EFFECTS} />
+              <IconList
+                items={
+                  data.recurringInstructionCount > 0
+                    ? [...EFFECTS, INSTRUCTIONS_EFFECT]
+                    : EFFECTS
+                }
+              />
             </EmptyState>
           ) : (
             <DeletionBlockers

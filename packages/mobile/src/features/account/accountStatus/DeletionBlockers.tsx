@@ -103,7 +103,8 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }) {
     open_order: {
       icon: "trendingDown",
       title: "An open order",
-      ...contactSupport,
+      subtitle: "Cancel it first",
+      onPress: () => navigation.navigate("ComingUp"),
     },
     pending_transaction: {
       icon: "clock",

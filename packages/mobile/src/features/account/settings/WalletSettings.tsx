@@ -36,6 +36,11 @@ export function WalletSettings() {
         value={addressCount ? String(addressCount) : undefined}
         onPress={() => navigation.navigate("AddressBook")}
       />
+      <MenuRow
+        icon="calendar"
+        label="Orders and repeats"
+        onPress={() => navigation.navigate("ComingUp")}
+      />
       <BaseCurrencySheet
         isOpen={isPickingCurrency}
         onClose={() => setIsPickingCurrency(false)}

@@ -27,6 +27,10 @@ export function usePaymentNavigation() {
     switch (resourceType) {
       case "transaction":
         return openAboveTabs("Result", { transactionId: resourceId });
+      case "instruction":
+        return openAboveTabs("InstructionResult", {
+          instructionId: resourceId,
+        });
       case "investment":
         return openAboveTabs("InvestmentResult", { investmentId: resourceId });
       case "loan":
@@ -43,6 +47,10 @@ export function usePaymentNavigation() {
       case "transaction":
         return navigation.navigate("Transaction", {
           transactionId: resourceId,
+        });
+      case "instruction":
+        return navigation.navigate("Instruction", {
+          instructionId: resourceId,
         });
       case "investment":
         return navigation.navigate("Investment", { investmentId: resourceId });

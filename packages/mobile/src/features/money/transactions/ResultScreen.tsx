@@ -7,6 +7,7 @@ import { ReceiptPlaceholder } from "@/features/money/payments/ReceiptPlaceholder
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/routes";
 
+import { MakeHabitCard } from "./MakeHabitCard";
 import { ReceiptActions } from "./ReceiptActions";
 import { TransactionReceipt } from "./TransactionReceipt";
 import { useTransaction } from "./useTransaction";
@@ -52,6 +53,7 @@ export function TransactionResult({
       ) : (
         <ReceiptPlaceholder query={query} />
       )}
+      {query.data && <MakeHabitCard transaction={query.data} />}
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import type { TransactionSummary } from "@canji/api-client";
-import { StyleSheet, View } from "react-native";
 
 import { AssetIcon } from "@/components/AssetIcon";
-import { Circle, IconBadge, Monogram } from "@/components/Badge";
-import { Icon, type IconName } from "@/components/Icon";
+import { IconBadge, Monogram } from "@/components/Badge";
+import type { IconName } from "@/components/Icon";
+import { MarkedBadge } from "@/components/MarkedBadge";
 import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
-import { useColors } from "@/theme";
 
 export const BILL_ICONS = {
   airtime: "smartphone",
@@ -25,22 +24,10 @@ export function TransactionIcon({
 }: {
   transaction: TransactionSummary;
 }) {
-  const colors = useColors();
   return (
-    <View>
+    <MarkedBadge icon={getDirectionIcon(transaction)}>
       <SubjectBadge transaction={transaction} />
-      <View style={styles.direction}>
-        <Circle size={20} backgroundColor={colors.background}>
-          <Circle size={16} backgroundColor={colors.text}>
-            <Icon
-              name={getDirectionIcon(transaction)}
-              size={11}
-              color="background"
-            />
-          </Circle>
-        </Circle>
-      </View>
-    </View>
+    </MarkedBadge>
   );
 }
 
@@ -80,7 +67,3 @@ function getDirectionIcon({ type, isCredit }: TransactionSummary): IconName {
   }
   return isCredit ? "arrowDown" : "arrowUp";
 }
-
-const styles = StyleSheet.create({
-  direction: { position: "absolute", right: -4, bottom: -4 },
-});

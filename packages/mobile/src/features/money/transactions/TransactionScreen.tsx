@@ -3,6 +3,7 @@ import { Screen } from "@/components/Screen";
 import { ResultSkeleton } from "@/components/Skeleton";
 import type { ScreenProps } from "@/routes";
 
+import { MakeHabitCard } from "./MakeHabitCard";
 import { ReceiptActions } from "./ReceiptActions";
 import { RelatedResourceLink } from "./RelatedResourceLink";
 import { TransactionReceipt } from "./TransactionReceipt";
@@ -25,6 +26,7 @@ export function TransactionScreen({ route }: ScreenProps<"Transaction">) {
         {(transaction) => (
           <>
             <TransactionReceipt transaction={transaction} />
+            <MakeHabitCard transaction={transaction} />
             <RelatedResourceLink transaction={transaction} />
           </>
         )}

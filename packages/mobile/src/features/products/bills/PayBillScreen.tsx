@@ -19,6 +19,8 @@ import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { CATEGORY_TITLES } from "@/features/money/transactions/billLabels";
+import { ReviewRepeatButton } from "@/features/products/automation/ReviewRepeatButton";
+import { WhenRow } from "@/features/products/automation/WhenRow";
 import type { RootParamList, ScreenProps } from "@/routes";
 import { sizes } from "@/theme";
 
@@ -28,7 +30,7 @@ import { ConfirmBillSheet } from "./ConfirmBillSheet";
 import { PlanChangeBanner } from "./PlanChangeBanner";
 import { PlanPicker } from "./PlanPicker";
 import { RenewalOption } from "./RenewalOption";
-import { useBillForm, type Bill } from "./useBillForm";
+import { buildScheduledBill, useBillForm, type Bill } from "./useBillForm";
 
 export function PayBillScreen({ route: { params } }: ScreenProps<"PayBill">) {
   const query = useListBillProvidersQuery({ category: params.category });
@@ -66,7 +68,7 @@ type BillEntryProps = {
 type Review = { bill: Bill; isOpen: boolean; planError?: ApiError };
 
 function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
-  const { category } = params;
+  const { category, timing } = params;
   const form = useBillForm(params, providerPage, portfolio);
   const { bill, amountError } = form;
   const requirements = {
@@ -98,11 +100,18 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
             amount={form.entry.balance.available}
             code="NGN"
           />
-          <Button
-            label="Review payment"
-            disabled={blocker !== undefined || !bill}
-            onPress={() => bill && setReview({ bill, isOpen: true })}
-          />
+          {timing?.kind === "repeat" ? (
+            <ReviewRepeatButton
+              recurrence={timing.recurrence}
+              payment={bill && !blocker ? buildScheduledBill(bill) : undefined}
+            />
+          ) : (
+            <Button
+              label="Review payment"
+              disabled={blocker !== undefined || !bill}
+              onPress={() => bill && setReview({ bill, isOpen: true })}
+            />
+          )}
         </>
       }
     >
@@ -116,6 +125,11 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
           <PlanPicker form={form} />
         </>
       )}
+      <WhenRow
+        returnRoute="PayBill"
+        timing={timing}
+        cost={{ amount: bill?.amount ?? "0", code: "NGN" }}
+      />
       {review && (
         <ConfirmBillSheet
           bill={review.bill}

@@ -4,6 +4,7 @@ import {
   type BillProviderPage,
   type GetBillCustomerApiArg,
   type PortfolioResponse,
+  type ScheduledBill,
 } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { skipToken } from "@reduxjs/toolkit/query";
@@ -38,7 +39,7 @@ export type Bill = {
 export type BillForm = ReturnType<typeof useBillForm>;
 
 export function useBillForm(
-  { category, previousBill, initialValues }: RootParamList["PayBill"],
+  { category, previousBill, initialValues, timing }: RootParamList["PayBill"],
   { items: providers, amountBoundsNgn: bounds }: BillProviderPage,
   portfolio: PortfolioResponse,
 ) {
@@ -96,7 +97,7 @@ export function useBillForm(
   const amount = bounds ? entry.amount : (plan?.priceNgn ?? "0");
   const amountError = validateAmount(
     { ...entry, amount },
-    { ...bounds, source: entry.balance },
+    { ...bounds, source: timing ? undefined : entry.balance },
   );
 
   const { customerName } = lookup;
@@ -130,5 +131,24 @@ export function useBillForm(
     entry,
     amountError,
     bill,
+  };
+}
+
+export function buildScheduledBill({
+  account,
+  providerName,
+  customerName,
+  plan,
+  amount,
+}: Bill): ScheduledBill {
+  return {
+    ...account,
+    kind: "bill",
+    providerName,
+    customerName,
+    meterType: account.meterType ?? null,
+    planCode: plan?.code ?? null,
+    planName: plan?.name ?? null,
+    amountNgn: amount,
   };
 }

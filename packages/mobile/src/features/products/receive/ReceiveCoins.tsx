@@ -14,6 +14,7 @@ import {
 } from "@/features/money/addresses/coins";
 import type { CoinCatalogue } from "@/features/money/addresses/CoinsGate";
 import { NetworkSheet } from "@/features/money/addresses/NetworkSheet";
+import { CashOutCard } from "@/features/products/automation/CashOutCard";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 
@@ -105,6 +106,7 @@ export function ReceiveCoins({ catalogue, initialAsset }: ReceiveCoinsProps) {
       {!isCompact && <HStack justify="center">{coinChip}</HStack>}
       <IncomingDeposits key={assetCode} assetCode={assetCode} />
       {renderAddress()}
+      {query.data && <CashOutCard assetCode={assetCode} />}
       <AssetSheet
         title="Coin to receive"
         isOpen={isPickingCoin}
@@ -121,7 +123,9 @@ export function ReceiveCoins({ catalogue, initialAsset }: ReceiveCoinsProps) {
         isOpen={isPickingNetwork && hasChoice}
         onSelect={setChosenNetwork}
         onClose={() => setIsPickingNetwork(false)}
-      />
+      >
+        <CashOutCard assetCode={assetCode} />
+      </NetworkSheet>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { EquivalentToggle } from "@/components/EquivalentToggle";
 import { KeepInView } from "@/components/KeepInView";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { getProceedsLabel } from "@/features/products/automation/nairaTrade";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
@@ -64,12 +65,14 @@ export function TradeAmountCard({
       >
         <HStack justify="space-between" gap="sm">
           <Text variant="caption" color="textMuted">
-            {LABELS[side]}
+            {side === "to" && trade.timing
+              ? getProceedsLabel(trade.timing)
+              : LABELS[side]}
           </Text>
           {side === "from" ? (
             <AvailableBalance balance={balance} />
           ) : (
-            equivalent
+            !trade.timing && equivalent
           )}
         </HStack>
         <HStack gap="sm">
@@ -82,7 +85,9 @@ export function TradeAmountCard({
               decimals={isInBase ? FIAT_DECIMALS : asset.decimals}
               isActive={isTyped}
               hasError={side === "from" && trade.amountError !== undefined}
-              onPress={() => !isTyped && enterAmount(side, "0")}
+              onPress={() =>
+                !isTyped && !trade.timing && enterAmount(side, "0")
+              }
               onPaste={
                 isTyped ? entry.changeText : (text) => enterAmount(side, text)
               }

@@ -19,8 +19,11 @@ import { formatAmount } from "@/utils/formatAmount";
 
 import { BalanceShortcuts, MaxButton } from "./BalanceShortcuts";
 import { QuotePasskeyButton } from "./QuotePasskeyButton";
+import { TimedTradeButton } from "./TimedTradeButton";
+import { TimedTradeTerms } from "./TimedTradeTerms";
 import { TradeAmounts } from "./TradeAmounts";
 import { changeType } from "./tradeForm";
+import { TradeWhenRow } from "./TradeWhenRow";
 import { useTrade } from "./useTrade";
 
 const TYPE_SEGMENTS = [
@@ -50,7 +53,7 @@ function TradeEntry({
 }) {
   const isCompact = useIsCompactHeight();
   const trade = useTrade(params, portfolio);
-  const { form, changeForm, entry, amountError, liveQuote } = trade;
+  const { form, changeForm, entry, amountError, liveQuote, timing } = trade;
   const requirements = { assetCodes: [form.assets.from, form.assets.to] };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
@@ -62,10 +65,17 @@ function TradeEntry({
     if (amountError) {
       return <AmountErrorBanner error={amountError} />;
     }
-    return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
+    return liveQuote.error && !timing ? (
+      <QuoteErrorBanner liveQuote={liveQuote} />
+    ) : undefined;
   }
 
   const errorBanner = renderErrorBanner();
+  const terms = timing ? (
+    <TimedTradeTerms trade={trade} />
+  ) : (
+    <LiveQuoteTerms liveQuote={liveQuote} />
+  );
   // At a compact height, the terms take the space of the shortcuts, and Max moves to the header.
   const showsTerms = !isCompact || entry.hasAmount || Boolean(errorBanner);
   const showsShortcuts = !isCompact || !showsTerms;
@@ -84,9 +94,7 @@ function TradeEntry({
         />
       }
       headerAction={!showsShortcuts && <MaxButton trade={trade} />}
-      terms={
-        showsTerms && (errorBanner ?? <LiveQuoteTerms liveQuote={liveQuote} />)
-      }
+      terms={showsTerms && (errorBanner ?? terms)}
       footer={
         <>
           {showsShortcuts && <BalanceShortcuts trade={trade} />}
@@ -95,15 +103,24 @@ function TradeEntry({
             decimals={entry.decimals}
             onChangeText={entry.changeText}
           />
-          <Button
-            label={`Review ${TRADE_NOUNS[form.type]}`}
-            disabled={!liveQuote.quote || Boolean(errorBanner)}
-            onPress={review.openReview}
-          />
+          {timing ? (
+            <TimedTradeButton
+              trade={trade}
+              timing={timing}
+              disabled={Boolean(errorBanner)}
+            />
+          ) : (
+            <Button
+              label={`Review ${TRADE_NOUNS[form.type]}`}
+              disabled={!liveQuote.quote || Boolean(errorBanner)}
+              onPress={review.openReview}
+            />
+          )}
         </>
       }
     >
       <TradeAmounts trade={trade} balances={portfolio.balances} />
+      <TradeWhenRow trade={trade} />
       <ConfirmQuoteSheet
         title={`Confirm ${TRADE_NOUNS[form.type]}`}
         review={review}

@@ -15,7 +15,7 @@ export type TradeForm = {
 
 /** Starts on `assetCode`, or else on the most valuable tradable holding other than Naira. */
 export function createTradeForm(
-  { type, assetCode }: RootParamList["Trade"],
+  { type, assetCode, toAssetCode }: RootParamList["Trade"],
   balances: BalanceResponse[],
 ): TradeForm {
   const largestHolding = findLargestHolding(
@@ -24,7 +24,8 @@ export function createTradeForm(
     ),
   );
   const from = assetCode ?? largestHolding?.assetCode ?? "NGN";
-  const to = from === "NGN" ? getFirstEnabledCoin(balances) : "NGN";
+  const to =
+    toAssetCode ?? (from === "NGN" ? getFirstEnabledCoin(balances) : "NGN");
   return changeType(
     { type: "swap", assets: { from, to }, typedSide: "from" },
     type,

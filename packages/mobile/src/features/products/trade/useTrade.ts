@@ -4,6 +4,11 @@ import { useState } from "react";
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
 import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { useLiveQuote } from "@/features/money/quotes/useLiveQuote";
+import {
+  findNairaTrade,
+  fitsTrade,
+} from "@/features/products/automation/nairaTrade";
+import { useOrderPreview } from "@/features/products/automation/useOrderPreview";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
 
@@ -29,8 +34,16 @@ export function useTrade(
     to: getBalance(portfolio, assets.to),
   };
 
+  const nairaTrade = findNairaTrade(assets);
+  const timing =
+    typedSide === "from" && fitsTrade(params.timing, nairaTrade)
+      ? params.timing
+      : undefined;
+  const trigger = timing?.kind === "order" ? timing.trigger : undefined;
+  const orderQuery = useOrderPreview(trigger, entry.amount);
+
   const liveQuote = useLiveQuote(
-    entry.hasAmount && balances.from.enabled && balances.to.enabled
+    !trigger && entry.hasAmount && balances.from.enabled && balances.to.enabled
       ? {
           type,
           fromAsset: assets.from,
@@ -43,7 +56,7 @@ export function useTrade(
   );
   const amounts = {
     from: liveQuote.quote?.fromAmount ?? "0",
-    to: liveQuote.quote?.toAmount ?? "0",
+    to: (orderQuery.preview ?? liveQuote.quote)?.toAmount ?? "0",
     [typedSide]: entry.amount,
   };
 
@@ -62,9 +75,12 @@ export function useTrade(
     balances,
     amounts,
     amountError: validateAmount(entry, {
-      source: balances.from,
+      source: timing?.kind === "repeat" ? undefined : balances.from,
       cost: amounts.from,
     }),
     liveQuote,
+    nairaTrade,
+    timing,
+    orderQuery,
   };
 }

@@ -1,3 +1,4 @@
+import type { ScheduledTransfer } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
@@ -12,12 +13,18 @@ import { AmountField } from "@/features/money/amounts/AmountField";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { NoFeeRow } from "@/features/money/payments/PaymentSummary";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import { ReviewRepeatButton } from "@/features/products/automation/ReviewRepeatButton";
+import { WhenRow } from "@/features/products/automation/WhenRow";
 import type { ScreenProps } from "@/routes";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
 import { ConfirmTransferSheet } from "./ConfirmTransferSheet";
 import { RecipientField } from "./RecipientField";
-import { useTransferForm, type TransferFormOptions } from "./useTransferForm";
+import {
+  useTransferForm,
+  type TransferForm,
+  type TransferFormOptions,
+} from "./useTransferForm";
 
 const TITLE = "Send to a Canji user";
 
@@ -36,16 +43,24 @@ function TransferContent(options: TransferFormOptions) {
   const [isReviewing, setIsReviewing] = useState(false);
   const { entry, limit, lookup } = form;
   const blocker = usePaymentBlocker({ assetCodes: [entry.assetCode] });
+  const { timing } = options;
 
   return (
     <Screen
       title={TITLE}
       footer={
-        <Button
-          label="Review payment"
-          disabled={blocker !== undefined || !form.isValid}
-          onPress={() => setIsReviewing(true)}
-        />
+        timing?.kind === "repeat" ? (
+          <ReviewRepeatButton
+            recurrence={timing.recurrence}
+            payment={blocker ? undefined : buildScheduledTransfer(form)}
+          />
+        ) : (
+          <Button
+            label="Review payment"
+            disabled={blocker !== undefined || !form.isValid}
+            onPress={() => setIsReviewing(true)}
+          />
+        )
       }
     >
       <PaymentBlockerBanner blocker={blocker} />
@@ -73,8 +88,13 @@ function TransferContent(options: TransferFormOptions) {
         maxLength={MAX_LABEL_LENGTH}
         enterKeyHint="done"
       />
+      <WhenRow
+        returnRoute="Transfer"
+        timing={timing}
+        cost={{ amount: entry.amount, code: entry.assetCode }}
+      />
       <VStack gap="sm">
-        {limit && (
+        {limit && !timing && (
           <AmountRow
             label="Daily limit left"
             amount={limit.remainingNgn}
@@ -96,4 +116,22 @@ function TransferContent(options: TransferFormOptions) {
       <DiscardChangesSheet hasChanges={form.hasChanges && !isReviewing} />
     </Screen>
   );
+}
+
+function buildScheduledTransfer({
+  isValid,
+  lookup: { recipient },
+  entry: { assetCode, amount },
+  note,
+}: TransferForm): ScheduledTransfer | undefined {
+  return isValid && recipient
+    ? {
+        kind: "transfer",
+        recipientPhone: recipient.phone,
+        recipientName: recipient.displayName,
+        assetCode,
+        amount,
+        note,
+      }
+    : undefined;
 }

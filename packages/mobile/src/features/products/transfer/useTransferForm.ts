@@ -11,6 +11,7 @@ import {
   getMaximumAmount,
   validateAmount,
 } from "@/features/money/amounts/validateAmount";
+import type { Timing } from "@/routes/automation";
 import {
   describeInvalidPhone,
   formatPhone,
@@ -34,6 +35,7 @@ export type TransferFormOptions = {
   phone?: string;
   amount?: string;
   note?: string;
+  timing?: Timing;
 };
 
 export type TransferForm = ReturnType<typeof useTransferForm>;
@@ -44,6 +46,7 @@ export function useTransferForm({
   phone = "",
   amount: initialAmount,
   note: initialNote = "",
+  timing,
 }: TransferFormOptions) {
   const [assetCode, setAssetCode] = useState(
     () => initialAsset ?? chooseSource(portfolio),
@@ -58,10 +61,15 @@ export function useTransferForm({
   const lookup = useRecipientLookup(phoneText);
 
   const limit = useDailyLimit(assetCode).data;
-  const amountError = validateAmount(entry, {
-    source: entry.balance,
-    dailyLimit: limit,
-  });
+  const amountError = validateAmount(
+    entry,
+    timing
+      ? {}
+      : {
+          source: entry.balance,
+          dailyLimit: limit,
+        },
+  );
 
   return {
     control,

@@ -83,6 +83,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       areAccountsLoading={accountsQuery.isFetching}
       destination={bankAccount}
       limit={limitQuery.data}
+      timing={sourceAsset === "NGN" ? params.timing : undefined}
       onChange={(changes) => navigation.setParams(changes)}
     />
   );

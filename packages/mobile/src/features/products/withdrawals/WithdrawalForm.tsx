@@ -20,9 +20,12 @@ import {
 } from "@/features/money/payments/usePaymentBlocker";
 import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/money/quotes/useQuoteReview";
+import { ReviewRepeatButton } from "@/features/products/automation/ReviewRepeatButton";
+import { WhenRow } from "@/features/products/automation/WhenRow";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
+import type { Timing } from "@/routes/automation";
 import type { BankAccountDetails } from "@/routes/naira";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
@@ -45,6 +48,7 @@ type WithdrawalFormProps = {
   /** `destination` and `limit` are undefined while they load. The keypad does not wait for them. */
   destination: BankAccountDetails | undefined;
   limit: DailyLimit | undefined;
+  timing: Timing | undefined;
   onChange: (params: RootParamList["Withdraw"]) => void;
 };
 
@@ -56,6 +60,7 @@ export function WithdrawalForm({
   areAccountsLoading,
   destination,
   limit,
+  timing,
   onChange,
 }: WithdrawalFormProps) {
   const isCompact = useIsCompactHeight();
@@ -65,6 +70,7 @@ export function WithdrawalForm({
     source,
     limit,
     initialAmount,
+    isRepeat: timing !== undefined,
   });
   const { liveQuote } = amount;
   const account = findSavedAccount(accounts, destination);
@@ -107,7 +113,10 @@ export function WithdrawalForm({
           />
         )
       }
-      terms={errorBanner ?? <WithdrawalTerms amount={amount} limit={limit} />}
+      terms={
+        errorBanner ??
+        (!timing && <WithdrawalTerms amount={amount} limit={limit} />)
+      }
       footer={
         <>
           <AmountKeypad
@@ -115,19 +124,35 @@ export function WithdrawalForm({
             decimals={FIAT_DECIMALS}
             onChangeText={amount.changeText}
           />
-          <Button
-            label="Review withdrawal"
-            disabled={
-              !account ||
-              !amount.meetsMinimum ||
-              !isPriced ||
-              Boolean(errorBanner)
-            }
-            onPress={() => {
-              setReviewedAccount(account);
-              review.openReview();
-            }}
-          />
+          {timing?.kind === "repeat" ? (
+            <ReviewRepeatButton
+              recurrence={timing.recurrence}
+              payment={
+                account && amount.meetsMinimum && !errorBanner
+                  ? {
+                      kind: "withdrawal",
+                      bankAccountId: account.id,
+                      bankAccount: account,
+                      amountNgn: amount.amountNgn,
+                    }
+                  : undefined
+              }
+            />
+          ) : (
+            <Button
+              label="Review withdrawal"
+              disabled={
+                !account ||
+                !amount.meetsMinimum ||
+                !isPriced ||
+                Boolean(errorBanner)
+              }
+              onPress={() => {
+                setReviewedAccount(account);
+                review.openReview();
+              }}
+            />
+          )}
         </>
       }
     >
@@ -147,6 +172,13 @@ export function WithdrawalForm({
         minimumNgn={limit?.minimumWithdrawalNgn}
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
+      {!amount.isCashOut && (
+        <WhenRow
+          returnRoute="Withdraw"
+          timing={timing}
+          cost={{ amount: amount.amountNgn, code: "NGN" }}
+        />
+      )}
       {reviewedAccount && (
         <ConfirmWithdrawalSheet
           account={reviewedAccount}

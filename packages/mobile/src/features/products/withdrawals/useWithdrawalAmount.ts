@@ -22,6 +22,8 @@ type WithdrawalAmountOptions = {
   source: BalanceResponse;
   limit: DailyLimit | undefined;
   initialAmount: string | undefined;
+  /** A repeat is not checked against today's balance and remaining limit. */
+  isRepeat: boolean;
 };
 
 /** A press of Max for a cash-out of `assetCode`. Any edit clears it. */
@@ -35,6 +37,7 @@ export function useWithdrawalAmount({
   source,
   limit,
   initialAmount,
+  isRepeat,
 }: WithdrawalAmountOptions) {
   const { assetCode, available, enabled } = source;
   const entry = useAmountEntry(portfolio, "NGN", { initialAmount });
@@ -58,12 +61,14 @@ export function useWithdrawalAmount({
     isCashOut && enabled && (meetsMinimum || sellsWholeBalance);
   const liveQuote = useLiveQuote(needsQuote ? quoteRequest : null);
   const { quote } = liveQuote;
-  const error = validateAmount(entry, {
-    dailyLimit: limit,
-    limitVerb: "withdraw",
-    source,
-    cost: isCashOut ? (quote?.fromAmount ?? "0") : undefined,
-  });
+  const error = isRepeat
+    ? undefined
+    : validateAmount(entry, {
+        dailyLimit: limit,
+        limitVerb: "withdraw",
+        source,
+        cost: isCashOut ? (quote?.fromAmount ?? "0") : undefined,
+      });
 
   if (bound === "limit" && error?.code === "insufficient_funds") {
     setMaximum({ assetCode, bound: "balance" });

@@ -1,9 +1,11 @@
 import { AssetIcon } from "@/components/AssetIcon";
 import { ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { IconButton } from "@/components/IconButton";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { AssetInstructions } from "@/features/products/automation/AssetInstructions";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
@@ -14,11 +16,12 @@ import { BalanceCard } from "./BalanceCard";
 import { PriceOverview } from "./PriceOverview";
 import { QuickActions } from "./QuickActions";
 
-export function AssetScreen({ route }: ScreenProps<"Asset">) {
+export function AssetScreen({ navigation, route }: ScreenProps<"Asset">) {
   const { assetCode } = route.params;
   const isOnline = useIsOnline();
   const query = usePortfolio();
   const isCurrent = isOnline && !query.error;
+  const isTradedForNaira = assetCode !== "NGN";
 
   return (
     <Screen
@@ -29,6 +32,15 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
             {getAssetName(assetCode)}
           </Text>
         </HStack>
+      }
+      headerAction={
+        isTradedForNaira && (
+          <IconButton
+            icon="bell"
+            label="Set a price alert"
+            onPress={() => navigation.navigate("NewPriceAlert", { assetCode })}
+          />
+        )
       }
       onRefresh={query.refetch}
     >
@@ -52,6 +64,7 @@ export function AssetScreen({ route }: ScreenProps<"Asset">) {
               )}
               <BalanceCard {...balanceProps} />
               <QuickActions assetCode={assetCode} disabled={!isCurrent} />
+              {isTradedForNaira && <AssetInstructions assetCode={assetCode} />}
               <AssetActivity assetCode={assetCode} disabled={!isCurrent} />
             </>
           );

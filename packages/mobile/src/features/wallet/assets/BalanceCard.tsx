@@ -67,7 +67,11 @@ function BalanceBreakdown({
   return (
     <>
       <AmountRow label="Available" amount={available} code={assetCode} />
-      <AmountRow label="In pending payments" amount={locked} code={assetCode} />
+      <AmountRow
+        label="In orders and payments"
+        amount={locked}
+        code={assetCode}
+      />
     </>
   );
 }

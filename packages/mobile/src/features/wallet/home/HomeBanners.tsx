@@ -5,6 +5,7 @@ import { VerifyEmailBanner } from "@/features/account/profile/VerifyEmailBanner"
 import { PinResetRequiredBanner } from "@/features/account/restrictions/PinResetRequiredBanner";
 import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBanner";
 import { SentPaymentBanner } from "@/features/money/payments/SentPaymentBanner";
+import { HomeApprovalBanner } from "@/features/products/automation/ComingUpSection";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
@@ -46,6 +47,7 @@ export function HomeBanners({
       )}
       {isFrozen && <FrozenAccountBanner />}
       {!isFrozen && pinResetRequired && <PinResetRequiredBanner />}
+      <HomeApprovalBanner />
       <OverdueLoanBanner />
       <SentPaymentBanner />
       {isOnline && !emailVerified && <VerifyEmailBanner />}

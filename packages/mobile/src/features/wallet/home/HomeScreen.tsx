@@ -6,6 +6,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { QueryView } from "@/components/QueryView";
+import { ComingUpSection } from "@/features/products/automation/ComingUpSection";
 import { QuickActions } from "@/features/wallet/assets/QuickActions";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -74,6 +75,7 @@ export function HomeScreen() {
               )
             }
           </QueryView>
+          <ComingUpSection />
           <HomeTiles disabled={!isCurrent} />
           <RecentActivity />
           {portfolio.data && (

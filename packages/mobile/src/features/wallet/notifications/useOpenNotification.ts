@@ -27,6 +27,12 @@ export function useOpenNotification() {
     void markRead({ notificationId: id });
     if (category === "transaction" && resourceId) {
       pushScreen("Transaction", { transactionId: resourceId });
+    } else if (category === "instruction" && resourceId) {
+      pushScreen("Instruction", { instructionId: resourceId });
+    } else if (category === "instruction") {
+      pushScreen("ComingUp");
+    } else if (category === "price_alert" && resourceId) {
+      pushScreen("PriceAlert", { alertId: resourceId });
     } else if (category === "remittance" && resourceId) {
       pushScreen("RemittanceTransfer", { transferId: resourceId });
     } else if (category === "loan" && resourceId) {

@@ -1,0 +1,228 @@
+import {
+  useListBankAccountsQuery,
+  type AssetCode,
+  type BankAccountResponse,
+  type InstructionOverview,
+} from "@canji/api-client";
+import { useState } from "react";
+
+import { Button } from "@/components/Button";
+import { DetailRow } from "@/components/DetailList";
+import { EmptyState } from "@/components/EmptyState";
+import { IconList } from "@/components/IconList";
+import { OptionSheet } from "@/components/OptionSheet";
+import { QueryView } from "@/components/QueryView";
+import { Screen } from "@/components/Screen";
+import { SelectField } from "@/components/SelectField";
+import { TextField } from "@/components/TextField";
+import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
+import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
+import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
+import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import type { ScreenProps } from "@/routes";
+import { parseAmountText } from "@/utils/amountInput";
+import { FIAT_DECIMALS, getAssetName } from "@/utils/currencies";
+import { isPositive } from "@/utils/decimal";
+import { formatNaira, formatPercent } from "@/utils/formatAmount";
+
+import { describeBankAccount } from "./describeInstruction";
+import { CashOutTerms } from "./InstructionTerms";
+import { ApprovalNote } from "./TermsCard";
+import { formatPrice } from "./triggerPrice";
+import { useCurrentPrice } from "./useCurrentPrice";
+import { useOverview } from "./useOverview";
+
+const TITLE = "Cash out automatically";
+
+export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
+  const overviewQuery = useOverview();
+  const accountsQuery = useListBankAccountsQuery();
+  const overview = overviewQuery.data;
+  const [defaultAccount, ...otherAccounts] = accountsQuery.data?.items ?? [];
+
+  if (overview && defaultAccount) {
+    return (
+      <CashOutForm
+        assetCode={route.params.assetCode}
+        overview={overview}
+        accounts={[defaultAccount, ...otherAccounts]}
+      />
+    );
+  }
+  return (
+    <Screen title={TITLE}>
+      <QueryView<unknown>
+        query={overview ? accountsQuery : overviewQuery}
+        subject="your accounts"
+      >
+        {() => (
+          <EmptyState
+            symbol="bank"
+            title="Where should we send it?"
+            message="Add the bank account that your deposits will be paid to."
+            action={{
+              label: "Add bank account",
+              onPress: () => navigation.navigate("AddBankAccount"),
+            }}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+type CashOutFormProps = {
+  assetCode: AssetCode;
+  overview: InstructionOverview;
+  /** The default account is first. */
+  accounts: [BankAccountResponse, ...BankAccountResponse[]];
+};
+
+function CashOutForm({ assetCode, overview, accounts }: CashOutFormProps) {
+  const savedRule = overview.cashOutRules.find(
+    (rule) => rule.assetCode === assetCode,
+  );
+  const [accountId, setAccountId] = useState(savedRule?.bankAccountId);
+  const [rateText, setRateText] = useState(savedRule?.minimumRateNgn ?? "");
+  const [isReviewing, setIsReviewing] = useState(false);
+  const currentPrice = useCurrentPrice({ assetCode, currency: "NGN" });
+  const requirements = { assetCodes: [assetCode] };
+  const blocker = usePaymentBlocker(requirements);
+
+  const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
+  const rate = parseAmountText(rateText.trim() || "0", "NGN", FIAT_DECIMALS);
+  const minimumRateNgn =
+    "amount" in rate && isPositive(rate.amount) ? rate.amount : null;
+  const fee = formatPercent(overview.rules.tradeFeePct);
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <Button
+          label="Review cash-out"
+          disabled={"error" in rate || blocker !== undefined}
+          onPress={() => setIsReviewing(true)}
+        />
+      }
+    >
+      <PaymentBlockerBanner blocker={blocker} />
+      <AccountField
+        accounts={accounts}
+        account={account}
+        onSelect={setAccountId}
+      />
+      <TextField
+        label={`Lowest Naira rate for 1 ${assetCode} (optional)`}
+        placeholder="Any rate"
+        inputMode="decimal"
+        autoComplete="off"
+        value={rateText}
+        helperText={
+          currentPrice
+            ? `It’s ${formatPrice(currentPrice, "NGN")} now, before the ${fee} fee.`
+            : undefined
+        }
+        error={"error" in rate ? rate.error : undefined}
+        onChangeText={setRateText}
+      />
+      <CashOutSteps assetCode={assetCode} />
+      <ConfirmPaymentSheet
+        title="Confirm automatic cash-out"
+        isOpen={isReviewing}
+        requirements={requirements}
+        payment={{
+          path: "/v1/cash-out-rules",
+          body: { assetCode, bankAccountId: account.id, minimumRateNgn },
+          resourceType: "instruction",
+          description: `Cash out ${getAssetName(assetCode)} to ${describeBankAccount(account)}`,
+        }}
+        onClose={() => setIsReviewing(false)}
+      >
+        <CashOutTerms
+          rule={{ assetCode, bankAccount: account, minimumRateNgn }}
+          isAlwaysVisible
+        >
+          <DetailRow label="Fee each time" value={fee} />
+        </CashOutTerms>
+        <ApprovalNote>
+          {
+            "Your PIN approves each of these payouts.\nYou can stop them at any time."
+          }
+        </ApprovalNote>
+      </ConfirmPaymentSheet>
+    </Screen>
+  );
+}
+
+type AccountFieldProps = {
+  accounts: BankAccountResponse[];
+  account: BankAccountResponse;
+  onSelect: (bankAccountId: string) => void;
+};
+
+function AccountField({ accounts, account, onSelect }: AccountFieldProps) {
+  const navigation = useAppNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label="Pay to"
+        placeholder="Choose an account"
+        leading={<BankMonogram bankName={account.bankName} size={32} />}
+        value={describeBankAccount(account)}
+        helperText={account.accountName}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        title="Pay to"
+        options={accounts.map((option) => ({
+          value: option.id,
+          ...getAccountRowProps(option),
+        }))}
+        value={account.id}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        onSelect={onSelect}
+      >
+        <Button
+          label="Add another account"
+          icon="plus"
+          variant="secondary"
+          onPress={() => navigation.navigate("AddBankAccount")}
+        />
+      </OptionSheet>
+    </>
+  );
+}
+
+function CashOutSteps({ assetCode }: { assetCode: AssetCode }) {
+  const limit = useDailyLimit("NGN").data;
+  const bounds = limit
+    ? `under ${formatNaira(limit.minimumWithdrawalNgn)}, or over your ${formatNaira(limit.limitNgn)} a day`
+    : "under the minimum, or over your daily limit";
+  return (
+    <IconList
+      items={[
+        {
+          icon: "receive",
+          title: `${getAssetName(assetCode)} arrives`,
+          subtitle: "From any wallet outside Canji",
+        },
+        {
+          icon: "arrowUp",
+          title: "We sell it and pay your bank",
+          subtitle: "As soon as the network confirms it",
+        },
+        {
+          icon: "bell",
+          title: "Or we keep it and tell you",
+          subtitle: `If it’s ${bounds}`,
+        },
+      ]}
+    />
+  );
+}
