@@ -26,9 +26,13 @@ async def get_upload_limits(_user: CurrentUser) -> UploadLimitsResponse:
 def create_upload(
     file: UploadFile, user: CurrentUser, dependencies: AppDependencies
 ) -> UploadResponse:
-    dependencies.rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, scope="uploads", key=str(user.id))
     content = file.file.read()
-    with dependencies.begin_write() as uow:
+    with (
+        dependencies.rate_limiter.count_attempt(
+            UPLOAD_RATE_LIMIT, scope="uploads", key=str(user.id)
+        ),
+        dependencies.begin_write() as uow,
+    ):
         upload = service.store_upload(
             uow, user_id=user.id, file_name=file.filename or "", content=content
         )

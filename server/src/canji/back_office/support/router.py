@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from typing import Annotated
 from uuid import UUID
 
@@ -27,8 +28,11 @@ MESSAGE_RATE_LIMIT = "30/hour"
 IdempotencyKey = Annotated[UUID, Header(alias="Idempotency-Key")]
 
 
-def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> None:
-    dependencies.rate_limiter.enforce_limit(MESSAGE_RATE_LIMIT, scope="support", key=str(user.id))
+def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> Iterator[None]:
+    with dependencies.rate_limiter.count_attempt(
+        MESSAGE_RATE_LIMIT, scope="support", key=str(user.id)
+    ):
+        yield
 
 
 @router.get("/contact")

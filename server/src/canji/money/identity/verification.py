@@ -73,6 +73,10 @@ def confirm_id_number(dependencies: Dependencies, user_id: UUID, id_number: str)
     if _compute_digest(dependencies, identity) != record.id_number_digest:
         message = f"id_number is not the verified number of id_type={record.id_type}"
         raise ApiError(ErrorCode.IDENTITY_MISMATCH, message, field="idNumber")
+    # Only guesses count, so that retries during a bank outage use no attempts.
+    dependencies.rate_limiter.refund_request(
+        CONFIRMATION_RATE_LIMIT, scope="id_number_confirmation", key=str(user_id)
+    )
     return identity
 
 

@@ -15,10 +15,12 @@ STATEMENT_RATE_LIMIT = "20/hour"
 def create_statement(
     body: StatementRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> StatementResponse:
-    dependencies.rate_limiter.enforce_limit(
-        STATEMENT_RATE_LIMIT, scope="statements", key=str(user.id)
-    )
-    with dependencies.database.open_snapshot_session() as session:
+    with (
+        dependencies.rate_limiter.count_attempt(
+            STATEMENT_RATE_LIMIT, scope="statements", key=str(user.id)
+        ),
+        dependencies.database.open_snapshot_session() as session,
+    ):
         statement = load_statement(
             session,
             user_id=user.id,
