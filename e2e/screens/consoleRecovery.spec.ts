@@ -29,5 +29,5 @@ test("console account recovery", async ({ staff }) => {
     "Unfreeze account",
     "He didn’t make the withdrawal.",
   );
-  await staff.captureScreen("recovery-done");
+  await staff.captureScreen("recovery-unfreeze-refused");
 });

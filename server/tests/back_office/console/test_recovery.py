@@ -129,6 +129,15 @@ def test_contact_of_a_frozen_account_is_restored_on_approval(client, staff, stol
     assert stolen_customer.get("/v1/me").json()[kind] == former_value
 
 
+def test_account_stays_frozen_until_its_contact_change_is_approved(client, staff, stolen_customer):
+    request_contact_change(staff, stolen_customer, "email", stolen_customer.email)
+    assert staff.decide_customer("unfreeze_customer", stolen_customer).status_code == 409
+
+    approve_latest_request(client)
+
+    assert staff.decide_customer("unfreeze_customer", stolen_customer).status_code == 303
+
+
 def test_replaced_phone_holds_the_next_withdrawal(client, environment, staff, customer):
     request_contact_change(staff, customer, "phone", "0902 123 4567")
     approve_latest_request(client)

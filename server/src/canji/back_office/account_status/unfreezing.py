@@ -10,7 +10,9 @@ from sqlmodel import col, select
 
 from canji.accounts.users.models import User, UserStatus
 from canji.back_office.account_status.staff_changes import change_account_status
+from canji.back_office.approvals.models import ApprovalRequest, ApprovalStatus
 from canji.back_office.approvals.service import is_large_payout
+from canji.back_office.audit.models import AuditAction
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
@@ -74,8 +76,10 @@ def unfreeze_account(
 ) -> list[Transaction]:
     """Unfreeze the locked user and return the decided payments. decisions is keyed by their ids.
 
-    Raises state_conflict if the account is not frozen or a payment lacks an allowed decision.
+    Raises state_conflict if the account is not frozen, a contact change awaits approval or a
+    payment lacks an allowed decision.
     """
+    _require_no_waiting_contact_change(uow, user.id)
     change_account_status(uow, user, UserStatus.ACTIVE)
     payments = list_paused_payments(uow, user.id)
     for payment in payments:
@@ -87,3 +91,15 @@ def unfreeze_account(
         if decision is PaymentDecision.CANCEL_PAYMENT:
             reject_operation(uow, transaction_id)
     return [payment.transaction for payment in payments]
+
+
+def _require_no_waiting_contact_change(uow: UnitOfWork, user_id: UUID) -> None:
+    """Until the change is approved, a thief may still receive the codes of a PIN reset."""
+    query = select(ApprovalRequest.id).where(
+        ApprovalRequest.status == ApprovalStatus.WAITING,
+        ApprovalRequest.user_id == user_id,
+        col(ApprovalRequest.action).in_([AuditAction.CORRECT_EMAIL, AuditAction.CORRECT_PHONE]),
+    )
+    if request_id := uow.session.exec(query).first():
+        message = f"contact change request_id={request_id} has status=waiting"
+        raise ApiError(ErrorCode.STATE_CONFLICT, message, reason="waiting_contact_change")

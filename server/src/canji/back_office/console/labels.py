@@ -142,6 +142,7 @@ MESSAGE_BY_ERROR_REASON = {
     ),
     "unchanged_role": "They already have this role.",
     "undecided_payment": "A payment has no decision, or has moved on. The account is still frozen.",
+    "waiting_contact_change": "Their contact change is waiting in Approvals. Settle it first.",
 }
 
 # Keyed by Pydantic's error type, and formatted with the error's context.

@@ -1,6 +1,6 @@
 {% include "customer_facts.html" %}
 {% if not customer.deleted_at %}
-<a class="button" href="{{ context.path }}/recovery">Recover account or change contacts</a>
+<a class="button" href="{{ context.path }}/recovery">Recover account</a>
 {% if customer.status == "frozen" and paused_payments %}
 <a class="button primary" href="{{ context.path }}/recovery?tab=unfreeze">Review payments to unfreeze</a>
 {% endif %}
