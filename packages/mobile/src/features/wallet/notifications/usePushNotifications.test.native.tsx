@@ -63,15 +63,8 @@ it("opens the transaction of the push that launched the app", async () => {
 });
 
 it("asks for pushes without amounts once balances are hidden", async () => {
-  const { services } = await openWallet(
-    { balances: { NGN: "5000" } },
-    {
-      pushNotifications: {
-        ...simulatedPushNotifications,
-        getPermission: async () => "granted",
-      },
-    },
-  );
+  await simulatedPushNotifications.requestPermission();
+  const { services } = await openWallet({ balances: { NGN: "5000" } });
   const sendRequest = jest.spyOn(services.httpClient, "request");
 
   await pressControl(/Hide balances/);

@@ -17,9 +17,10 @@ from canji.integrations.chains.ethereum.signer import (
 from canji.integrations.chains.keys import HOT_WALLET_PATH
 from canji.integrations.chains.protocol import SignedTransaction
 
-# Of both fees of the transaction. A node accepts a replacement that raises each by 10%.
+# Each cancellation multiplies the original's maximum fee and priority fee by one of these.
+# A node accepts a replacement only if it raises both by at least 10%.
 FEE_MULTIPLIERS = (2, 4, 8, 16)
-# A plain transfer's 21,000, and the cost of the data.
+# The limit covers a plain transfer's 21,000 gas and the cost of the data.
 CANCELLATION_GAS = 25_000
 
 
