@@ -166,13 +166,15 @@ class FakeChainGateway:
     def fetch_balances(
         self, network: Network, deposit_addresses: Iterable[str]
     ) -> dict[LedgerAssetCode, ChainBalance]:
-        amounts = self.fetch_spendable_amounts(network)
-        return {code: ChainBalance(amount) for code, amount in amounts.items()}
-
-    def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
         self._rail.require_reply()
         codes = list_held_asset_codes(network)
-        return {code: self.get_balance(network, code).get_amount() for code in codes}
+        return {code: ChainBalance(self.get_balance(network, code).get_amount()) for code in codes}
+
+    def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
+        return {
+            code: balance.amount - self._get_frozen_balance(network, code).get_amount()
+            for code, balance in self.fetch_balances(network, []).items()
+        }
 
     def get_balance(self, network: Network, asset_code: LedgerAssetCode) -> FakeBalance:
         return FakeBalance(self._store, f"{network}:{asset_code}")
@@ -202,6 +204,7 @@ class FakeChainGateway:
         )
 
     def freeze_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
+        self._get_frozen_balance(deposit.network, deposit.asset_code).add_amount(deposit.amount)
         count = get_final_confirmation_count(deposit)
         return self._store_deposit(
             replace(deposit, confirmation_count=count, state=DepositState.FROZEN)
@@ -211,6 +214,9 @@ class FakeChainGateway:
         return self._store_deposit(
             replace(deposit, confirmation_count=0, state=DepositState.DROPPED)
         )
+
+    def _get_frozen_balance(self, network: Network, asset_code: LedgerAssetCode) -> FakeBalance:
+        return FakeBalance(self._store, f"{network}:{asset_code}:frozen")
 
     def _debit_final_send(
         self, reference: str, previous_status: ProviderStatus, status: ProviderStatus

@@ -118,10 +118,17 @@ def test_incomplete_reply_gives_no_cursor(tron, wallet, deposit_address, method,
         wallet.scanner.scan_deposits(None, set)
 
 
-def test_scan_refuses_node_on_other_chain(tron, keys):
-    wallet = TronWallet(replace(tron.node, chain_type=ChainType.TEST), keys, start_block=0)
+@pytest.mark.parametrize(
+    ("changes", "expected_message"),
+    [
+        ({"chain_type": ChainType.TEST}, "node has genesis_id"),
+        ({"token": replace(TRON_USDT, decimals=18)}, "has decimals=6, expected 18"),
+    ],
+)
+def test_scan_refuses_other_chain_or_token(tron, keys, changes, expected_message):
+    wallet = TronWallet(replace(tron.node, **changes), keys, start_block=0)
 
-    with pytest.raises(ProviderError, match="node has genesis_id"):
+    with pytest.raises(ProviderError, match=expected_message):
         wallet.scanner.scan_deposits(None, set)
 
 

@@ -1,7 +1,10 @@
 """What sets BNB Smart Chain apart from Ethereum."""
 
+from dataclasses import replace
+
 import pytest
 
+from canji.integrations.chains.ethereum.wallet import EthereumWallet
 from canji.integrations.chains.keys import HOT_WALLET_PATH
 from canji.integrations.provider import ProviderError
 from tests.integration.harness.rpc_proxy import reply_with_error
@@ -67,6 +70,16 @@ def test_range_over_the_node_limit_is_split(bsc, wallet, scan_deposits, monkeypa
     monkeypatch.setitem(bsc.rpc_overrides, "eth_getLogs", limit_range)
 
     assert [deposit.amount for deposit in scan_deposits().deposits] == [7]
+
+
+def test_token_with_other_decimals_is_neither_scanned_nor_sent(bsc, ethereum_keys):
+    token = replace(bsc.token, decimals=6)
+    wallet = EthereumWallet(replace(bsc.node, assets=[token]), ethereum_keys, start_block=0)
+
+    with pytest.raises(ProviderError, match="has decimals=18, expected 6"):
+        wallet.scanner.scan_deposits(None, set)
+    with pytest.raises(ProviderError, match="has decimals=18, expected 6"):
+        wallet.sign_send(bsc.build_payment("USDT", bsc.create_address(), 5))
 
 
 def test_bnb_is_not_a_deposit(bsc, wallet, scan_deposits):

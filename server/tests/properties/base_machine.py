@@ -7,6 +7,7 @@ from sqlmodel import select
 
 from canji.core.assets import AssetCode
 from canji.core.money import get_smallest_unit, round_down
+from canji.core.networks import ASSET_NETWORKS
 from dev.fakes.prices import FIXED_PRICES
 from dev.treasury import add_capital_to_fakes
 from tests.properties.wallet import load_wallet
@@ -85,6 +86,10 @@ class BaseMachine(RuleBasedStateMachine):
     def draw_item(self, data, items):
         """Draw by index, because ids differ between two runs of the same example."""
         return items[-data.draw(st.integers(1, len(items)))]
+
+    def draw_network(self, data, asset_code):
+        networks = [network for code, network in ASSET_NETWORKS if code == asset_code]
+        return data.draw(st.sampled_from(networks))
 
     def draw_amount(self, data, customer_index, asset_code):
         """Usually an acceptable amount; otherwise the whole balance, or one unit more."""

@@ -7,7 +7,6 @@ from uuid import UUID, uuid4
 from hypothesis import strategies as st
 from hypothesis.stateful import initialize, precondition, rule
 
-from canji.core.assets import Network
 from canji.products.investments.models import Investment, InvestmentStatus
 from canji.products.loans.models import IS_ACTIVE_LOAN, Loan
 from tests.properties.base_machine import (
@@ -18,7 +17,7 @@ from tests.properties.base_machine import (
     naira_values,
 )
 from tests.support.bills import AIRTIME, ELECTRICITY, TV
-from tests.support.coins import NETWORKS, get_deposit_address, select_coin
+from tests.support.coins import get_deposit_address, select_coin
 from tests.support.customer import Customer
 from tests.support.investments import get_plan
 from tests.support.naira import save_bank_account
@@ -112,13 +111,13 @@ class CustomerRules(BaseMachine):
 
     @rule(data=st.data(), index=customer_indexes, asset_code=coin_codes, is_internal=st.booleans())
     def send_coins(self, data, index, asset_code, is_internal):
+        network = self.draw_network(data, asset_code)
         if is_internal:
-            address = get_deposit_address(self.customers[1 - index], asset_code)
+            address = get_deposit_address(self.customers[1 - index], asset_code, network=network)
         else:
-            network = Network(NETWORKS[asset_code])
             address = self.environment.chain_gateway.create_deposit_address(network, index=0)
         amount = self.draw_amount(data, index, asset_code)
-        body = {**select_coin(asset_code), "address": address, "amount": amount}
+        body = {**select_coin(asset_code, network), "address": address, "amount": amount}
         self.submit_payment("send", self.customers[index], "/v1/sends", body)
 
     @rule(data=st.data(), index=customer_indexes, asset_code=asset_codes)

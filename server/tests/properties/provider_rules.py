@@ -106,10 +106,16 @@ class ProviderRules(BaseMachine):
             for paid_amount in paid_amounts:
                 self.client.post(path, json={"amount": f"{paid_amount:f}"}).raise_for_status()
 
-    @rule(index=customer_indexes, asset_code=coin_codes, amount=st.decimals("0.01", 9, places=6))
-    def receive_coins(self, index, asset_code, amount):
+    @rule(
+        data=st.data(),
+        index=customer_indexes,
+        asset_code=coin_codes,
+        amount=st.decimals("0.01", 9, places=6),
+    )
+    def receive_coins(self, data, index, asset_code, amount):
         user_id = str(self.customers[index].id)
         body = {"userId": user_id, "assetCode": asset_code, "amount": f"{amount:f}"}
+        body["network"] = self.draw_network(data, asset_code)
         response = self.client.post("/dev/chain-deposits", json=body)
         self.record_outcome("chain deposit", response.raise_for_status())
 

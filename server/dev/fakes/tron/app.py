@@ -24,6 +24,7 @@ from dev.fakes.tron.state import (
 )
 
 BALANCE_OF_SELECTOR = "70a08231"
+DECIMALS_SELECTOR = "313ce567"
 IS_BLACKLISTED_SELECTOR = "e47d6060"
 CHAIN_PARAMETERS = [
     {"key": "getCreateAccountFee", "value": ACTIVATION_BANDWIDTH_FEE},
@@ -93,6 +94,8 @@ class ChainReader:
         result, energy, output = "SUCCESS", 935, 0
         if selector == BALANCE_OF_SELECTOR:
             output = self.state.token_balances[argument]
+        elif selector == DECIMALS_SELECTOR:
+            output = 6
         elif selector == IS_BLACKLISTED_SELECTOR:
             output = argument in self.state.blacklist
         else:

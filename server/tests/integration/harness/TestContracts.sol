@@ -8,6 +8,7 @@ contract TestToken {
 
     mapping(address => uint256) public balanceOf;
     mapping(address => bool) public isBlackListed;
+    uint8 public decimals;
     bool private isPaused;
 
     constructor() {
@@ -16,6 +17,10 @@ contract TestToken {
 
     function addBlackList(address owner) external {
         isBlackListed[owner] = true;
+    }
+
+    function setDecimals(uint8 value) external {
+        decimals = value;
     }
 
     function setPaused(bool value) external {

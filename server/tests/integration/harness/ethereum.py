@@ -41,6 +41,8 @@ class AnvilNode:
         self._token_decimals = TOKEN_DECIMALS[network]
         self._funded_account = self.call_method("eth_accounts")[0]
         contract = self.deploy_contract("TestToken")
+        self.call_contract(contract, "setDecimals", ["uint8"], [self._token_decimals])
+        self.mine_blocks(1)
         self.token = replace(ASSET_NETWORKS[AssetCode.USDT, network], contract=contract)
         self._coin = ASSET_NETWORKS.get((AssetCode.ETH, network))
         assets = [asset for asset in (self._coin, self.token) if asset]

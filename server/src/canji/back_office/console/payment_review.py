@@ -20,8 +20,10 @@ COMPARED_PAYMENT_COUNT = 100
 def load_payment_details(uow: UnitOfWork, row: PagedRow) -> Mapping[str, object]:
     transaction = uow.session.get_one(Transaction, row.id)
     customer = uow.session.get_one(User, transaction.user_id)
+    receipt = load_transaction_response(uow, transaction.id)
     return {
-        "events": load_transaction_response(uow, transaction.id).timeline,
+        "events": receipt.timeline,
+        "explorer_url": receipt.explorer_url,
         "is_own_account": _is_own_bank_account(customer, transaction),
         "earlier_payment_count": _count_earlier_payments(uow, transaction),
     }
@@ -64,7 +66,7 @@ def _get_destination(transaction: Transaction) -> str | None:
             return f"{bank_code} {account_number}"
         case BillDetails(provider_name=provider_name, customer_ref=customer_ref):
             return f"{provider_name} {customer_ref}"
-        case ChainDetails(address=address):
-            return address
+        case ChainDetails(network=network, address=address):
+            return f"{network} {address}"
         case _:
             return transaction.counterparty

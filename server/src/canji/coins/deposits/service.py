@@ -57,7 +57,7 @@ def record_deposit(uow: UnitOfWork, report: ChainDeposit) -> None:
         _update_pending_deposit(uow, deposit, report)
     elif report.state is not DepositState.DROPPED:
         _open_deposit(uow, deposit_address, report)
-    if report.state is DepositState.FINAL:
+    if report.state.is_final:
         request_sweep(uow, deposit_address.id, report.network)
 
 

@@ -177,8 +177,8 @@ class ChainGateway(Protocol):
     def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
         """Sign the next step of moving the deposits at index to the hot wallet.
 
-        A step is a fee top-up or the sweep itself. Returns None if nothing is worth moving, or the
-        address is blacklisted. Raises SendRejectedError if the token refuses the transfer.
+        A step is a fee top-up or the sweep itself. Returns None if nothing is worth moving.
+        Raises SendRejectedError if the token refuses the transfer, as from a blacklisted address.
         """
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:

@@ -4,6 +4,9 @@ from eth_abi.abi import encode
 from eth_utils.abi import event_signature_to_log_topic, function_signature_to_4byte_selector
 from hexbytes import HexBytes
 
+from canji.core.networks import AssetNetwork
+from canji.integrations.provider import ProviderError
+
 TRANSFER_TOPIC = HexBytes(event_signature_to_log_topic("Transfer(address,address,uint256)"))
 # An address is the end of a 32-byte topic.
 ADDRESS_HEX_LENGTH = 40
@@ -24,3 +27,15 @@ def encode_balance_query(owner: str | bytes) -> HexBytes:
 
 def encode_blacklist_query(owner: str | bytes) -> HexBytes:
     return encode_call("isBlackListed", ["address"], [owner])
+
+
+def encode_decimals_query() -> HexBytes:
+    return encode_call("decimals", [], [])
+
+
+def require_decimals(token: AssetNetwork, decimals: int) -> None:
+    """Raises ProviderError. With other decimals, every amount would be off by a power of ten."""
+    if decimals != token.decimals:
+        raise ProviderError(
+            f"contract={token.contract} has decimals={decimals}, expected {token.decimals}"
+        )

@@ -12,7 +12,12 @@ from pydantic.alias_generators import to_camel
 from canji.core.assets import Network
 from canji.core.networks import AssetNetwork
 from canji.integrations.chains.rpc_client import RpcClient, RpcError
-from canji.integrations.chains.token_abi import encode_balance_query, encode_blacklist_query
+from canji.integrations.chains.token_abi import (
+    encode_balance_query,
+    encode_blacklist_query,
+    encode_decimals_query,
+    require_decimals,
+)
 from canji.integrations.provider import ProviderError
 
 RPC_EXECUTION_REVERTED = 3
@@ -70,6 +75,14 @@ class EthereumNode:
         if chain_id != self.chain_id:
             raise ProviderError(f"node has chain_id={chain_id}, expected {self.chain_id}")
 
+    def verify_tokens(self) -> None:
+        """Like verify_chain, and also raises ProviderError for a token with other decimals."""
+        self.verify_chain()
+        for token in self.tokens:
+            decimals = self._call_optional_getter(token, encode_decimals_query())
+            if decimals is not None:
+                require_decimals(token, decimals)
+
     def get_quantity(self, method: str, *params: object) -> int:
         return self.client.call_method(method, *params, result_type=Quantity).root
 
@@ -87,24 +100,19 @@ class EthereumNode:
         """Return the balance of the coin that pays fees, at the latest block, in wei."""
         return self.get_quantity("eth_getBalance", address, "latest")
 
-    def get_spendable_balance(self, address: str, asset: AssetNetwork) -> int:
-        """Return what address can send at the latest block, in base units."""
+    def get_balance(self, address: str, asset: AssetNetwork) -> int:
+        """Return the balance at the latest block, in base units."""
         if asset.contract is None:
             return self.get_coin_balance(address)
-        if self.is_blacklisted(address, asset):
-            return 0
         return self._call_token(asset, encode_balance_query(address))
 
+    def get_spendable_balance(self, address: str, asset: AssetNetwork) -> int:
+        return 0 if self.is_blacklisted(address, asset) else self.get_balance(address, asset)
+
     def is_blacklisted(self, address: str, asset: AssetNetwork) -> bool:
-        if not asset.has_blacklist:
-            return False
-        try:
-            return self._call_token(asset, encode_blacklist_query(address)) != 0
-        except RpcError as error:
-            # Tether's getter never reverts, but the token of a test network can lack it.
-            if error.code != RPC_EXECUTION_REVERTED:
-                raise
-            return False
+        return asset.has_blacklist and bool(
+            self._call_optional_getter(asset, encode_blacklist_query(address))
+        )
 
     def find_receipt(self, transaction_hash: str) -> Receipt | None:
         return self.client.find_result(
@@ -116,6 +124,15 @@ class EthereumNode:
         return self.client.find_result(
             "eth_getTransactionByHash", transaction_hash, result_type=NodeTransaction
         )
+
+    def _call_optional_getter(self, token: AssetNetwork, data: HexBytes) -> int | None:
+        """Tether's getters never revert, but the token of a test network can lack one."""
+        try:
+            return self._call_token(token, data)
+        except RpcError as error:
+            if error.code != RPC_EXECUTION_REVERTED:
+                raise
+            return None
 
     def _call_token(self, token: AssetNetwork, data: HexBytes) -> int:
         return self.get_quantity("eth_call", build_token_call(token, data), "latest")

@@ -28,7 +28,7 @@ class EthereumScanner:
         Only the second read credits, so a reorganization between them is harmless. The cursor is
         "<next block to read as finalized>:<next block to read as new>".
         """
-        self._node.verify_chain()
+        self._node.verify_tokens()
         heights = self._get_heights()
         max_block_count = MAX_BLOCKS_PER_SCAN[self._node.network]
         next_final, next_new = map(int, (cursor or f"{self._start_block}:0").split(":"))

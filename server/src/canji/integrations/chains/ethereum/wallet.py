@@ -41,7 +41,7 @@ class EthereumWallet:
         return self._keys.derive_address(get_deposit_path(index))
 
     def sign_send(self, payment: ChainPayment) -> SignedTransaction:
-        self._node.verify_chain()
+        self._node.verify_tokens()
         balance = self._node.get_spendable_balance(self._hot_wallet_address, payment.asset)
         require_balance(balance, payment.base_units, payment.asset.asset_code)
         return self._sign_hot_wallet_call(
@@ -49,10 +49,10 @@ class EthereumWallet:
         )
 
     def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
-        self._node.verify_chain()
+        self._node.verify_tokens()
         path = get_deposit_path(index)
         address = self._keys.derive_address(path)
-        balance = self._node.get_spendable_balance(address, asset)
+        balance = self._node.get_balance(address, asset)
         if asset.convert_from_base_units(balance) < asset.minimum_sweep:
             return None
 

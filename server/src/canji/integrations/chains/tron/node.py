@@ -7,7 +7,12 @@ from pydantic import AliasPath, BaseModel, Field
 from canji.core.assets import ChainType
 from canji.core.networks import AssetNetwork
 from canji.core.tron_addresses import decode_key_hash, decode_tron_address
-from canji.integrations.chains.token_abi import encode_balance_query, encode_blacklist_query
+from canji.integrations.chains.token_abi import (
+    encode_balance_query,
+    encode_blacklist_query,
+    encode_decimals_query,
+    require_decimals,
+)
 from canji.integrations.chains.tron.client import TronClient
 from canji.integrations.provider import ProviderError
 
@@ -112,14 +117,14 @@ class ChainView:
         return 0 if account is None else account.balance
 
     def get_token_balance(self, address: str, token: AssetNetwork) -> int:
-        return self._read_integer(address, token, encode_balance_query(decode_key_hash(address)))
+        return self.read_integer(address, token, encode_balance_query(decode_key_hash(address)))
 
     def get_spendable_balance(self, address: str, token: AssetNetwork) -> int:
         return 0 if self.is_blacklisted(address, token) else self.get_token_balance(address, token)
 
     def is_blacklisted(self, address: str, token: AssetNetwork) -> bool:
         data = encode_blacklist_query(decode_key_hash(address))
-        return token.has_blacklist and self._read_integer(address, token, data) != 0
+        return token.has_blacklist and self.read_integer(address, token, data) != 0
 
     def simulate_call(self, sender: str, token: AssetNetwork, data: bytes) -> CallResult:
         result = self.client.call_method(
@@ -133,7 +138,7 @@ class ChainView:
             raise ProviderError(f"triggerconstantcontract: code={result.error_code}")
         return result
 
-    def _read_integer(self, sender: str, token: AssetNetwork, data: bytes) -> int:
+    def read_integer(self, sender: str, token: AssetNetwork, data: bytes) -> int:
         result = self.simulate_call(sender, token, data)
         if result.is_reverted or not result.output:
             raise ProviderError(f"contract={token.contract} returns nothing for data={data.hex()}")
@@ -154,3 +159,11 @@ class TronNode:
             raise ProviderError(
                 f"node has genesis_id={genesis_id}, expected chain_type={self.chain_type}"
             )
+
+    def verify_token(self) -> None:
+        """Like verify_chain, and also raises ProviderError if the token has other decimals."""
+        self.verify_chain()
+        decimals = self.head.read_integer(
+            self.token.get_contract(), self.token, encode_decimals_query()
+        )
+        require_decimals(self.token, decimals)

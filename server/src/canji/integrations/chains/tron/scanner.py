@@ -43,7 +43,7 @@ class TronScanner:
 
     def scan_deposits(self, cursor: str | None, filter_addresses: AddressFilter) -> DepositScan:
         """Read only solidified blocks, so no deposit is PENDING. The cursor is the next number."""
-        self._node.verify_chain()
+        self._node.verify_token()
         view = self._node.solidified
         block = view.get_newest_block()
         heights = ChainHeights(

@@ -35,7 +35,7 @@ class TronWallet:
         return self._keys.derive_address(get_deposit_path(index))
 
     def sign_send(self, payment: ChainPayment) -> SignedTransaction:
-        self._node.verify_chain()
+        self._node.verify_token()
         head, sender = self._node.head, self._hot_wallet_address
         balance = head.get_spendable_balance(sender, payment.asset)
         require_balance(balance, payment.base_units, payment.asset.asset_code)
@@ -48,10 +48,10 @@ class TronWallet:
 
     def sign_sweep(self, asset: AssetNetwork, index: int) -> SignedTransaction | None:
         """A token does not activate an address. The first top-up does."""
-        self._node.verify_chain()
+        self._node.verify_token()
         path = get_deposit_path(index)
         address = self._keys.derive_address(path)
-        balance = self._node.head.get_spendable_balance(address, asset)
+        balance = self._node.head.get_token_balance(address, asset)
         if asset.convert_from_base_units(balance) < asset.minimum_sweep:
             return None
 

@@ -10,7 +10,7 @@ to {{ details.account_name }} · {{ details.bank_name }} ··{{ details.account_
 {% elif details.kind == "bill" %}
 to {{ details.provider_name }} · {{ details.customer_ref }}
 {% elif details.kind == "chain" %}
-{{ "at" if transaction.is_credit else "to" }} <span class="address">{{ details.address }}</span>
+{{ "at" if transaction.is_credit else "to" }} <span class="address">{{ details.address }}</span> on {{ details.network | label }}
 {% elif details.kind == "trade" %}
 for {{ transaction.to_amount | amount(transaction.to_asset_code) }}
 {% elif details.kind == "investment" %}

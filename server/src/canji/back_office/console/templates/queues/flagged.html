@@ -34,6 +34,9 @@
 {% else %}
 <p class="muted">The node can’t show whether this was paid. Find it, or what replaced it, in a block explorer. Release only asks the node again.</p>
 {% endif %}
+{% if selected.transaction.external_ref %}
+<p class="muted">Signed as <span class="address">{{ selected.transaction.external_ref }}</span>{% if explorer_url %} · <a href="{{ explorer_url }}" target="_blank" rel="noreferrer">Open in the explorer</a>{% endif %}</p>
+{% endif %}
 {% call forms.decision_form(hold.id) %}
 {% call(attributes) forms.field("transaction_hash", "Hash that paid or replaced it" if selected.transaction.external_ref else "Hash that paid it") %}
 <input {{ attributes }} value="{{ context.form.get('transaction_hash', '') }}" autocomplete="off" />

@@ -1,4 +1,4 @@
-{% macro network_names(items) %}{{ items | map(attribute="network") | map("label") | join(", ") }}{% endmacro %}
+{% macro network_names(items) %}{% for item in items %}{{ "" if loop.first else " and " if loop.last else ", " }}{{ item.network | label }}{% endfor %}{% endmacro %}
 {% set late = network_health | selectattr("is_late") | list %}
 {% set low_on_fees = network_health | selectattr("fees.is_low") | list %}
 {% set low_on_coins = network_health | selectattr("has_low_coins") | list %}
