@@ -17,13 +17,13 @@ from canji.core.money import format_amount
 from canji.dependencies import AppDependencies, Dependencies
 from canji.integrations.provider import ProviderError
 from canji.products.remittances import checkout, orders
-from canji.products.remittances.page_rendering import PageRoute, render_page
+from canji.products.remittances.page_rendering import PayPageRoute, render_page
 from canji.products.remittances.profiles import find_profile_by_handle
 from canji.web.client_address import CLIENT_ADDRESS_LIMIT
 
 logger = logging.getLogger(__name__)
 
-router = APIRouter(prefix="/pay", route_class=PageRoute, dependencies=[CLIENT_ADDRESS_LIMIT])
+router = APIRouter(prefix="/pay", route_class=PayPageRoute, dependencies=[CLIENT_ADDRESS_LIMIT])
 
 ORDER_ID_PATTERN = re.compile(r"[A-Z0-9]{1,36}")
 

@@ -1,5 +1,5 @@
-{% extends "layout.html" %}
-{% from "parts.html" import render_coin %}
+{% extends "pay_layout.html" %}
+{% from "coin.html" import render_coin %}
 {% block title %}Send money to {{ recipient.name }}{% endblock %}
 {% block content %}
 <div class="recipient">
@@ -22,5 +22,5 @@
   </div>
   <button class="button">Continue to PayPal</button>
 </form>
-<script type="module" src="/static/pay/estimate.js"></script>
+<script type="module" src="/static/pages/estimate.js"></script>
 {% endblock %}

@@ -1,5 +1,5 @@
-{% extends "layout.html" %}
-{% from "parts.html" import render_coin %}
+{% extends "pay_layout.html" %}
+{% from "coin.html" import render_coin %}
 {% block title %}Payment cancelled{% endblock %}
 {% block content %}
 {{ render_coin("returned") }}

@@ -1,5 +1,6 @@
-{% extends "layout.html" %}
-{% from "parts.html" import render_coin, render_handle_form %}
+{% extends "pay_layout.html" %}
+{% from "coin.html" import render_coin %}
+{% from "handle_form.html" import render_handle_form %}
 {% block title %}Send money to Nigeria{% endblock %}
 {% block content %}
 {{ render_coin("globe") }}

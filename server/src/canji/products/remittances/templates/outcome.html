@@ -1,5 +1,5 @@
-{% extends "layout.html" %}
-{% from "parts.html" import render_coin %}
+{% extends "pay_layout.html" %}
+{% from "coin.html" import render_coin %}
 {% set is_failed = transfer is none or transfer.status == "failed" %}
 {% set is_pending = not is_failed and transfer.status == "pending" %}
 {% block title -%}

@@ -1,5 +1,6 @@
-{% extends "layout.html" %}
-{% from "parts.html" import render_coin, render_handle_form %}
+{% extends "pay_layout.html" %}
+{% from "coin.html" import render_coin %}
+{% from "handle_form.html" import render_handle_form %}
 {% set is_not_found = code == "not_found" %}
 {% block title -%}
 {% if is_not_found %}We couldn’t find that handle

@@ -18,13 +18,3 @@
   <path class="sparkles" d="M127 12q2 8 10 10-8 2-10 10-2-8-10-10 8-2 10-10M9 106q1 6 7 7-6 1-7 7-1-6-7-7 6-1 7-7" />
 </svg>
 {% endmacro %}
-
-{% macro render_handle_form(handle="") %}
-<form action="/pay">
-  <label for="handle">Their Canji handle or link</label>
-  <div class="field">
-    <input id="handle" name="handle" value="{{ handle }}" placeholder="CJ-XXXX-XXXX" autocapitalize="characters" autocomplete="off" spellcheck="false" required />
-  </div>
-  <button class="button">Continue</button>
-</form>
-{% endmacro %}
