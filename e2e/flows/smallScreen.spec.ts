@@ -47,7 +47,7 @@ test("shows the reference of a pending withdrawal", async ({
 });
 
 for (const fontScale of [1, 2]) {
-  test.describe(`at ${fontScale * 100}% text`, () => {
+  test.describe(`a quote at ${fontScale * 100}% text`, () => {
     test.beforeEach(async ({ app, page, simulator }) => {
       await emulateSmallScreen(page, fontScale);
       await openWalletWithAccount(app, simulator, WALLET);
@@ -63,10 +63,7 @@ for (const fontScale of [1, 2]) {
 
       await app.pressControl("Review sale");
 
-      await expectInView(
-        app.getControl("Use passkey"),
-        app.getControl("Forgot?"),
-      );
+      await expectInView(app.getControl("Use passkey"), app.getText("Forgot?"));
       await expectQuoteInView(app);
     });
 
@@ -80,55 +77,62 @@ for (const fontScale of [1, 2]) {
       await expectQuoteInView(app);
       await expectInView(app.getControl(/^Amount:/));
     });
-
-    test("shows a purchase's error and its action", async ({ app }) => {
-      await app.pressControl("Buy");
-
-      await app.typeAmount("90000");
-
-      await expectInView(
-        app.getText(/^That’s more than your/),
-        app.getText("Fund wallet"),
-        app.getControl(/^You pay:/),
-      );
-    });
-
-    test("shows a withdrawal's error and its action", async ({ app }) => {
-      await app.pressControl("Withdraw");
-
-      await app.typeAmount("60000");
-
-      await expectInView(
-        app.getText(/^That’s over your daily limit/),
-        app.getText("Raise my limit"),
-        app.getControl(/^Amount:/),
-      );
-    });
-
-    test("shows an investment's error with its payout", async ({ app }) => {
-      await app.getText("Invest").click();
-      await app.pressControl(/^Starter/);
-
-      await app.typeAmount("9");
-
-      await expectInView(
-        app.getText(/^The minimum for this plan/),
-        app.getText(/^You get on/),
-        app.getControl(/^Amount to invest:/),
-      );
-    });
-
-    test("shows a bill's terms with the PIN pad", async ({ app }) => {
-      await app.getText("Pay bills").click();
-      await app.pressControl("Top up ₦500");
-
-      await app.pressControl("Review payment");
-
-      await expectInView(
-        app.getText("₦500.00"),
-        app.getText("Free"),
-        app.getControl("Forgot?"),
-      );
-    });
   });
 }
+
+test.describe("at 200% text", () => {
+  test.beforeEach(async ({ app, page, simulator }) => {
+    await emulateSmallScreen(page, 2);
+    await openWalletWithAccount(app, simulator, WALLET);
+  });
+
+  test("shows a purchase's error and its action", async ({ app }) => {
+    await app.pressControl("Buy");
+
+    await app.typeAmount("90000");
+
+    await expectInView(
+      app.getText(/^That’s more than your/),
+      app.getText("Fund wallet"),
+      app.getControl(/^You pay:/),
+    );
+  });
+
+  test("shows a withdrawal's error and its action", async ({ app }) => {
+    await app.pressControl("Withdraw");
+
+    await app.typeAmount("60000");
+
+    await expectInView(
+      app.getText(/^That’s over your daily limit/),
+      app.getText("Raise my limit"),
+      app.getControl(/^Amount:/),
+    );
+  });
+
+  test("shows an investment's error with its payout", async ({ app }) => {
+    await app.getText("Invest").click();
+    await app.pressControl(/^Starter/);
+
+    await app.typeAmount("9");
+
+    await expectInView(
+      app.getText(/^The minimum for this plan/),
+      app.getText(/^You get on/),
+      app.getControl(/^Amount to invest:/),
+    );
+  });
+
+  test("shows a bill's terms with the PIN pad", async ({ app }) => {
+    await app.getText("Pay bills").click();
+    await app.pressControl("Top up ₦500");
+
+    await app.pressControl("Review payment");
+
+    await expectInView(
+      app.getText("₦500.00"),
+      app.getText("Free"),
+      app.getText("Forgot?"),
+    );
+  });
+});

@@ -28,6 +28,19 @@ test("asset detail", async ({ app, page }) => {
   await app.captureOfflineScreen("asset/offline");
 });
 
+test("Naira in a foreign base currency", async ({ app, simulator }) => {
+  const customer = await app.openWallet({ balances: BALANCES });
+  await simulator.sendRequest(
+    "PATCH",
+    "/v1/me",
+    { baseCurrency: "USD" },
+    customer,
+  );
+  await app.pressControl(/^Naira/);
+  await app.getControl("Price chart", "img").waitFor();
+  await app.captureScreen("asset/exchange-rate");
+});
+
 test("delayed prices", async ({ app, simulator }) => {
   await simulator.setRailMode("prices", "fail");
   await simulator.advanceClock(360);

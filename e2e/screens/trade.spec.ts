@@ -73,6 +73,34 @@ test("lost request", async ({ app, page }) => {
   await app.captureScreen("trade/stop-checking");
 });
 
+test("lost request whose quote expires", async ({ app, page, simulator }) => {
+  const customer = await app.openWallet({ balances: BALANCES });
+  await page.route(/\/confirm$/, (route) => route.abort());
+  await app.pressControl("Swap");
+  await app.pressControl("Max");
+  await app.pressControl("Review swap");
+  await app.enterPin(customer.pin);
+  await simulator.advanceClock(31);
+  await app.getText("This payment didn’t go through").waitFor();
+  await app.captureScreen("trade/lost-and-expired");
+});
+
+test("lost reply that is found later", async ({ app, page }) => {
+  const customer = await app.openWallet({ balances: BALANCES });
+  await page.route(/\/v1\/payments\//, (route) => route.abort());
+  await page.route(/\/confirm$/, (route) =>
+    route.fetch().then(() => route.abort()),
+  );
+  await app.pressControl("Swap");
+  await app.pressControl("Max");
+  await app.pressControl("Review swap");
+  await app.enterPin(customer.pin);
+  await app.pressControl("Back to Home");
+  await page.unrouteAll();
+  await app.getControl("See that payment").waitFor();
+  await app.captureScreen("trade/lost-and-found");
+});
+
 test("offline trade", async ({ app }) => {
   await app.openWallet({ balances: BALANCES });
   await app.pressControl("Buy");

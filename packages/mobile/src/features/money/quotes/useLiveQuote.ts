@@ -44,7 +44,12 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
   const isOnline = useIsOnline();
   const [latestResult, setLatestResult] = useState<QuoteResult>();
   const requestKey = JSON.stringify(request);
-  const [debouncedKey] = useDebounce(requestKey, DEBOUNCE_MS);
+  // Max or a paste is quoted at once. A single digit is only the start of an amount.
+  const isSingleDigit =
+    (request?.fromAmount ?? request?.toAmount)?.length === 1;
+  const [debouncedKey] = useDebounce(requestKey, DEBOUNCE_MS, {
+    leading: !isSingleDigit,
+  });
   const result =
     latestResult?.requestKey === requestKey ? latestResult : undefined;
   const isLoading =
