@@ -24,6 +24,7 @@ from dev.fakes.rail import FakeRail, RailName
 from dev.fakes.sms import FakeSmsSender
 from dev.fakes.state_store import StateStore
 from dev.job_runner import JobRunner
+from dev.price_records import record_skipped_prices
 
 IN_MEMORY_PATH = ":memory:"
 
@@ -80,6 +81,7 @@ class DevEnvironment:
 
     def advance_clock(self, duration: timedelta) -> None:
         """Move the clock forward, then run each job that is due."""
+        record_skipped_prices(self.dependencies, duration)
         self.clock.advance_time(duration)
         self.run_due_jobs()
 

@@ -3194,7 +3194,7 @@ export type PriceHistoryResponse = {
   changePct: string | null;
   points: PricePoint[];
 };
-export type ChartPeriod = "24h" | "7d";
+export type ChartPeriod = "24h" | "7d" | "30d" | "1y";
 export type RemittanceProfileResponse = {
   convertToNgn: boolean;
   handle: string;

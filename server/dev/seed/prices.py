@@ -1,37 +1,64 @@
+"""A year of prices: a repeatable random walk that ends at each fixed price."""
+
+import math
 import random
 from datetime import timedelta
 from decimal import Context, Decimal
+from itertools import pairwise
+from typing import NamedTuple
 
-from sqlmodel import insert
-
-from canji.core.assets import is_fiat
-from canji.money.prices.history import SAMPLE_INTERVAL_MINUTES, get_sample_time
-from canji.money.prices.models import PriceSample
 from dev.environment import DevEnvironment
 from dev.fakes.prices import FIXED_PRICES
+from dev.price_records import insert_price_records
 
-SAMPLE_INTERVAL = timedelta(minutes=SAMPLE_INTERVAL_MINUTES)
-SAMPLE_COUNT = timedelta(days=7) // SAMPLE_INTERVAL + 1
+# Newest first. Each range is as dense as the chart that shows it.
+RECORD_AGES = [
+    *(timedelta(minutes=minutes) for minutes in range(0, 24 * 60, 15)),
+    *(timedelta(hours=hours) for hours in range(24, 7 * 24, 2)),
+    *(timedelta(hours=hours) for hours in range(7 * 24, 30 * 24, 6)),
+    *(timedelta(days=days) for days in range(30, 367)),
+]
+PRICE_CONTEXT = Context(prec=7)
+
+
+class WalkParameters(NamedTuple):
+    """Both are changes of the price's logarithm."""
+
+    daily_volatility: float
+    annual_drift: float
+
+
+COIN_WALK = WalkParameters(0.016, 0.4)
+WALK_PARAMETERS = {
+    **dict.fromkeys(["BTC", "ETH", "DASH", "LTC"], COIN_WALK),
+    **dict.fromkeys(["NGN", "GHS", "KES"], WalkParameters(0.002, 0.08)),
+    **dict.fromkeys(["GBP", "EUR"], WalkParameters(0.002, 0)),
+    "USDT": WalkParameters(0.00003, 0),
+}
+
+
+def generate_price_history() -> dict[timedelta, dict[str, Decimal]]:
+    """Return the prices by their age, newest first."""
+    walks = {code: _generate_walk(code) for code in FIXED_PRICES}
+    return {
+        age: {code: values[index] for code, values in walks.items()}
+        for index, age in enumerate(RECORD_AGES)
+    }
 
 
 def seed_price_history(environment: DevEnvironment) -> None:
-    """Store 7 days of samples: a repeatable random walk that ends at each fixed price."""
-    end_time = get_sample_time(environment.clock.get_time())
-    samples = [
-        {"code": code, "sampled_at": end_time - SAMPLE_INTERVAL * index, "value": value}
-        for code in FIXED_PRICES
-        for index, value in enumerate(_generate_walk(code))
-    ]
-    with environment.dependencies.begin_write() as uow:
-        uow.session.connection().execute(insert(PriceSample), samples)
+    now = environment.clock.get_time()
+    history = generate_price_history()
+    past_prices = {now - age: values for age, values in history.items() if age}
+    insert_price_records(environment.dependencies, past_prices)
 
 
 def _generate_walk(code: str) -> list[Decimal]:
-    """Return SAMPLE_COUNT values, newest first."""
     generator = random.Random(code)
-    max_step_bps = 1 if is_fiat(code) or code == "USDT" else 35
+    daily_volatility, annual_drift = WALK_PARAMETERS[code]
     values = [FIXED_PRICES[code]]
-    while len(values) < SAMPLE_COUNT:
-        step = Decimal(generator.randint(-max_step_bps, max_step_bps)) / 10_000
-        values.append(Context(prec=7).multiply(values[-1], 1 + step))
+    for age, next_age in pairwise(RECORD_AGES):
+        days = (next_age - age) / timedelta(days=1)
+        change = generator.gauss(annual_drift * days / 365, daily_volatility * math.sqrt(days))
+        values.append(PRICE_CONTEXT.divide(values[-1], Decimal(math.exp(change))))
     return values

@@ -12,6 +12,8 @@ from tests.support.trades import execute_swap
 
 PENDING_WITHDRAWAL_KEY = "00000000-0000-4000-8000-000000000009"
 DERIVED_TABLE_PREFIXES = ("alembic_version", "search_index")
+# test_price_records.py finds each of its values in the table that replaced it.
+REPLACED_TABLE_NAME = "price_samples"
 
 
 def read_rows(engine, metadata):
@@ -22,12 +24,13 @@ def read_rows(engine, metadata):
         }
 
 
-@pytest.mark.parametrize(("release", "table_count"), [("1.0.0", 51), ("1.1.0", 53)])
+@pytest.mark.parametrize(("release", "table_count"), [("1.0.0", 50), ("1.1.0", 52)])
 def test_upgrade_keeps_every_row_and_value(released_database_url, table_count):
     engine = create_engine(released_database_url, poolclass=NullPool)
     released_metadata = MetaData()
     released_metadata.reflect(
-        engine, only=lambda name, _: not name.startswith(DERIVED_TABLE_PREFIXES)
+        engine,
+        only=lambda name, _: not name.startswith((*DERIVED_TABLE_PREFIXES, REPLACED_TABLE_NAME)),
     )
     released_rows = read_rows(engine, released_metadata)
 

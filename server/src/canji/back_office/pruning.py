@@ -15,12 +15,10 @@ from canji.accounts.uploads.models import Upload
 from canji.accounts.users.models import IS_REGISTRATION, User
 from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
-from canji.money.prices.models import PriceSample
 from canji.products.trades.models import Quote
 
 # Until then a late request is told that its quote or code expired, not that it is unknown.
 EXPIRED_ROW_RETENTION = timedelta(days=1)
-PRICE_SAMPLE_RETENTION = timedelta(days=30)
 # SQLite has one writer, so payments wait for each batch.
 BATCH_SIZE = 500
 
@@ -33,7 +31,6 @@ def prune_expired_rows(dependencies: Dependencies) -> None:
     is_abandoned_quote = and_(Quote.is_used == false(), Quote.expires_at < cutoff)
     is_old_code = col(OneTimeCode.created_at) < cutoff
     is_old_challenge = col(PasskeyChallenge.expires_at) < cutoff
-    is_old_sample = col(PriceSample.sampled_at) < now - PRICE_SAMPLE_RETENTION
     is_abandoned_upload = and_(Upload.is_attached == false(), Upload.created_at < cutoff)
     is_expired_session = col(UserSession.expires_at) < cutoff
     is_abandoned_registration = and_(
@@ -45,7 +42,6 @@ def prune_expired_rows(dependencies: Dependencies) -> None:
     _delete_rows(dependencies, Quote, col(Quote.id), is_abandoned_quote)
     _delete_rows(dependencies, OneTimeCode, col(OneTimeCode.id), is_old_code)
     _delete_rows(dependencies, PasskeyChallenge, col(PasskeyChallenge.challenge), is_old_challenge)
-    _delete_rows(dependencies, PriceSample, col(PriceSample.sampled_at), is_old_sample)
     _delete_rows(dependencies, Upload, col(Upload.id), is_abandoned_upload)
     _delete_rows(dependencies, UserSession, col(UserSession.id), is_expired_session)
     _delete_rows(dependencies, User, col(User.id), is_abandoned_registration)

@@ -25,3 +25,14 @@ def test_history_is_downsampled_by_period(create_customer, environment, period, 
     history = create_customer().get("/v1/prices/BTC/history", period=period).json()
 
     assert len(history["points"]) == expected_count
+
+
+@pytest.mark.parametrize(
+    ("period", "expected_count"), [("24h", 97), ("7d", 86), ("30d", 122), ("1y", 367)]
+)
+def test_clock_jump_leaves_no_gap(create_customer, environment, period, expected_count):
+    environment.advance_clock(timedelta(days=400))
+
+    history = create_customer().get("/v1/prices/BTC/history", period=period).json()
+
+    assert len(history["points"]) == expected_count

@@ -6,15 +6,15 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum, auto
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
 from canji.core.clock import get_lagos_date, get_lagos_day_start
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import REVENUE_ACCOUNTS, DailyRevenue, LedgerAccount
-from canji.money.prices.models import PriceSample
 from canji.money.prices.rates import RateTable
+from canji.money.prices.records import load_rates_at
 from canji.products.loans.models import Loan, LoanStatus
 
 REVENUE_DAY_COUNT = 14
@@ -85,10 +85,8 @@ def _load_closing_rates(uow: UnitOfWork, day: date, current_rates: RateTable) ->
     end_time = get_lagos_day_start(day + timedelta(days=1))
     if uow.now < end_time:
         return current_rates
-    last_time = select(func.max(PriceSample.sampled_at)).where(PriceSample.sampled_at < end_time)
-    query = select(PriceSample.code, col(PriceSample.value))
-    samples = uow.session.exec(query.where(PriceSample.sampled_at == last_time.scalar_subquery()))
-    return RateTable({**current_rates.values, **dict(samples.all())})
+    [closing_rates] = load_rates_at(uow, [end_time - timedelta.resolution])
+    return RateTable({**current_rates.values, **closing_rates.values})
 
 
 def _value_day(day: date, rows: list[DailyRevenue], rates: RateTable) -> RevenueDay:

@@ -19,11 +19,13 @@ class Price(SQLModel, table=True):
     updated_at: datetime
 
 
-class PriceSample(SQLModel, table=True):
-    """The first accepted Price.value of a sampling interval."""
+class PriceRecord(SQLModel, table=True):
+    """Every Price.value after one refresh. Records value past events, so none is ever deleted."""
 
-    __tablename__ = "price_samples"
+    __tablename__ = "price_records"
 
-    code: str = Field(primary_key=True)
-    sampled_at: datetime = Field(primary_key=True, index=True)
-    value: Decimal = Field(sa_type=DecimalText)
+    recorded_at: datetime = Field(primary_key=True)
+    # The record applies until this time or the next record, whichever is earlier.
+    expires_at: datetime
+    # A JSON object of decimal strings by code.
+    prices_json: str

@@ -8,6 +8,8 @@ from canji.core.schemas import ApiModel, DecimalString
 class ChartPeriod(StrEnum):
     DAY = "24h"
     WEEK = "7d"
+    MONTH = "30d"
+    YEAR = "1y"
 
 
 class PricePoint(ApiModel):

@@ -9,8 +9,8 @@ from canji.core.assets import AssetCode, BaseCurrency
 from canji.core.events import Topic
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.prices.history import get_sample_time
-from canji.money.prices.models import Price, PriceSample
+from canji.money.prices.models import Price
+from canji.money.prices.records import MAX_VALUATION_PRICE_AGE, build_price_record, load_rates_at
 
 logger = logging.getLogger(__name__)
 
@@ -32,6 +32,7 @@ def store_prices(uow: UnitOfWork, values: Mapping[str, Decimal]) -> None:
             _accept_value(uow, price, value)
         else:
             price.unconfirmed_value = value
+    _record_prices(uow)
     uow.publish_topics(None, Topic.PRICES, Topic.PORTFOLIO)
     uow.enqueue_job(JobName.FILL_ORDERS)
     uow.enqueue_job(JobName.FIRE_PRICE_ALERTS)
@@ -42,13 +43,20 @@ def _is_near(value: Decimal, baseline: Decimal | None) -> bool:
 
 
 def _accept_value(uow: UnitOfWork, price: Price, value: Decimal) -> None:
-    sampled_at = get_sample_time(uow.now)
-    if uow.session.get(PriceSample, (price.code, sampled_at)) is None:
-        uow.session.add(PriceSample(code=price.code, sampled_at=sampled_at, value=value))
-    earlier_sample = uow.session.get(PriceSample, (price.code, sampled_at - timedelta(hours=24)))
-
     price.value = value
-    price.value_24h_ago = earlier_sample.value if earlier_sample else None
     price.unconfirmed_value = None
     price.updated_at = uow.now
     uow.session.add(price)
+
+
+def _record_prices(uow: UnitOfWork) -> None:
+    prices = uow.session.exec(select(Price)).all()
+    [earlier_rates] = load_rates_at(uow, [uow.now - timedelta(hours=24)])
+    for price in prices:
+        price.value_24h_ago = earlier_rates.values.get(price.code)
+    values = {
+        price.code: price.value
+        for price in prices
+        if uow.now - price.updated_at < MAX_VALUATION_PRICE_AGE
+    }
+    uow.session.merge(build_price_record(uow.now, values))
