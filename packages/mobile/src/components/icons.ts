@@ -16,6 +16,7 @@ import CheckmarkCircle2 from "react-native-eva-icons/icons/CheckmarkCircle_2";
 import CheckmarkCircle2Outline from "react-native-eva-icons/icons/CheckmarkCircle_2Outline";
 import CheckmarkOutline from "react-native-eva-icons/icons/CheckmarkOutline";
 import ChevronDownOutline from "react-native-eva-icons/icons/ChevronDownOutline";
+import ChevronLeftOutline from "react-native-eva-icons/icons/ChevronLeftOutline";
 import ChevronRightOutline from "react-native-eva-icons/icons/ChevronRightOutline";
 import ClipboardOutline from "react-native-eva-icons/icons/ClipboardOutline";
 import Clock from "react-native-eva-icons/icons/Clock";
@@ -88,6 +89,7 @@ export const ICONS = {
   checkCircle: CheckmarkCircle2Outline,
   checkCircleFilled: CheckmarkCircle2,
   chevronDown: ChevronDownOutline,
+  chevronLeft: ChevronLeftOutline,
   chevronRight: ChevronRightOutline,
   circle: RadioButtonOffOutline,
   clipboard: ClipboardOutline,
