@@ -57,13 +57,6 @@ function SignOutChoice({ target, onClose, onLostDevice }: SignOutChoiceProps) {
   const { refetch: refetchPasskeys } = useListPasskeysQuery();
   const [revokeSession] = useRevokeSessionMutation();
   const [revokeOtherSessions] = useRevokeOtherSessionsMutation();
-  const plainSignOut = useSubmission(() => signOutTarget({ isLost: false }));
-  const lostSignOut = useSubmission(async () => {
-    // A passkey names a session only until that session ends.
-    const { items } = await refetchPasskeys().unwrap();
-    await signOutTarget({ isLost: true });
-    onLostDevice(items.filter(isOnTarget).map(({ id }) => id));
-  });
 
   function isOnTarget({ isOnOtherDevice, sessionIds }: PasskeyResponse) {
     return target === "others"
@@ -79,6 +72,14 @@ function SignOutChoice({ target, onClose, onLostDevice }: SignOutChoiceProps) {
     ).unwrap();
     onClose();
   }
+
+  const plainSignOut = useSubmission(() => signOutTarget({ isLost: false }));
+  const lostSignOut = useSubmission(async () => {
+    // A passkey names a session only until that session ends.
+    const { items } = await refetchPasskeys().unwrap();
+    await signOutTarget({ isLost: true });
+    onLostDevice(items.filter(isOnTarget).map(({ id }) => id));
+  });
 
   return (
     <>
