@@ -74,6 +74,7 @@ export function LoanApplicationForm({
       gap={isCompact ? "sm" : "lg"}
       onBack={isEditing ? undefined : () => setIsEditing(true)}
       headerAction={headerAction}
+      terms={isEditing ? <OfferPreview cost={cost} term={term} /> : undefined}
       footer={
         isEditing ? (
           keypad
@@ -101,9 +102,7 @@ export function LoanApplicationForm({
         <Banner tone="warning" message={pauseMessage} />
       )}
       <TenorPicker terms={terms} value={tenorDays} onChange={setTenorDays} />
-      {isEditing ? (
-        <OfferPreview cost={cost} term={term} />
-      ) : (
+      {!isEditing && (
         <OfferDetails
           cost={cost}
           term={term}

@@ -68,6 +68,17 @@ it("takes the 8 seconds of a slow reply off the countdown", async () => {
   expect(timer).toHaveAccessibleName(/^2[12] seconds left$/);
 });
 
+it("says why a remainder worth less than a kobo cannot be sold", async () => {
+  await openWallet({ balances: { ETH: "0.000000000000000009" } });
+  await pressControl("Sell");
+
+  await pressControl("Max");
+
+  expect(
+    await screen.findByText(/worth too little to trade/),
+  ).toBeOnTheScreen();
+});
+
 it("quotes the cost of a typed amount to receive", async () => {
   await openWallet({ balances: { NGN: "200000" } });
 

@@ -1,6 +1,7 @@
 import type { PortfolioResponse, QuoteResponse } from "@canji/api-client";
 
 import { AmountKeypad } from "@/components/AmountKeypad";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
@@ -64,6 +65,14 @@ function TradeEntry({
     }
     if (amountError) {
       return <AmountErrorBanner error={amountError} />;
+    }
+    if (trade.isUntradableRemainder) {
+      return (
+        <Banner
+          tone="warning"
+          message="What’s left of this balance is worth too little to trade."
+        />
+      );
     }
     return liveQuote.error && !timing ? (
       <QuoteErrorBanner liveQuote={liveQuote} />

@@ -1,4 +1,4 @@
-import type { PortfolioResponse } from "@canji/api-client";
+import { hasErrorCode, type PortfolioResponse } from "@canji/api-client";
 import { useState } from "react";
 
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
@@ -11,6 +11,7 @@ import {
 import { useOrderPreview } from "@/features/products/automation/useOrderPreview";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
+import { Decimal } from "@/utils/decimal";
 
 import { createTradeForm, type TradeForm, type TradeSide } from "./tradeForm";
 
@@ -79,6 +80,11 @@ export function useTrade(
       cost: amounts.from,
     }),
     liveQuote,
+    /** A whole balance is exempt from the minimum, unless its proceeds round to zero. */
+    isUntradableRemainder:
+      hasErrorCode(liveQuote.error, "below_minimum") &&
+      typedSide === "from" &&
+      Decimal(entry.amount).eq(balances.from.available),
     nairaTrade,
     timing,
     orderQuery,
