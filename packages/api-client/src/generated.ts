@@ -667,6 +667,14 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Loans"],
       }),
+      setNickname: build.mutation<SetNicknameApiResponse, SetNicknameApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/nicknames`,
+          method: "PUT",
+          body: queryArg.nicknameRequest,
+        }),
+        invalidatesTags: ["Transactions", "BankAccounts", "Instructions"],
+      }),
       getUnreadCount: build.query<
         GetUnreadCountApiResponse,
         GetUnreadCountApiArg
@@ -1714,6 +1722,10 @@ export type RepayLoanApiArg = {
   "Idempotency-Key": string;
   loanRepaymentRequest: LoanRepaymentRequest;
 };
+export type SetNicknameApiResponse = unknown;
+export type SetNicknameApiArg = {
+  nicknameRequest: NicknameRequest;
+};
 export type GetUnreadCountApiResponse =
   /** status 200 Successful Response */ UnreadCountResponse;
 export type GetUnreadCountApiArg = void;
@@ -2242,6 +2254,8 @@ export type FundingDetails = {
   method: "bank_transfer" | "ussd";
   bankName: string | null;
   senderName: string | null;
+  senderAccountNumber: string | null;
+  narration: string | null;
   dialString: string | null;
   expiresAt: string | null;
 };
@@ -2276,6 +2290,7 @@ export type TransferDetails = {
   kind: "transfer";
   note: string | null;
   address: string | null;
+  network: Network | null;
 };
 export type SaleTerms = {
   rate: string;
@@ -2288,6 +2303,7 @@ export type WithdrawalDetails = {
   bankName: string;
   accountNumber: string;
   accountName: string;
+  narration: string | null;
   soldAssetCode: AssetCode | null;
   soldAmount: string | null;
   saleTerms: SaleTerms | null;
@@ -2307,6 +2323,8 @@ export type TransactionSummary = {
   toAmount: string | null;
   quoteId: string | null;
   counterparty: string | null;
+  counterpartyId: string | null;
+  nickname: string | null;
   externalRef: string | null;
   idempotencyKey: string;
   details:
@@ -2371,6 +2389,8 @@ export type TransactionResponse = {
   toAmount: string | null;
   quoteId: string | null;
   counterparty: string | null;
+  counterpartyId: string | null;
+  nickname: string | null;
   externalRef: string | null;
   idempotencyKey: string;
   details:
@@ -2579,6 +2599,8 @@ export type BankAccountResponse = {
   accountName: string;
   id: string;
   isDefault: boolean;
+  counterpartyId: string;
+  nickname: string | null;
 };
 export type PageBankAccountResponse = {
   items: BankAccountResponse[];
@@ -2588,6 +2610,7 @@ export type BankAccountRequest = {
   bankCode: string;
   accountNumber: string;
   isDefault?: boolean;
+  nickname?: string | null;
 };
 export type BillProviderResponse = {
   code: string;
@@ -2639,6 +2662,7 @@ export type RecentBillResponse = {
   planCode: string | null;
   planName: string | null;
   amountNgn: string;
+  nickname: string | null;
 };
 export type PageRecentBillResponse = {
   items: RecentBillResponse[];
@@ -2671,6 +2695,7 @@ export type CashOutRuleResponse = {
   minimumRateNgn: string | null;
   bankAccountId: string;
   bankAccount: ResolvedAccount;
+  nickname: string | null;
 };
 export type CashOutRuleRequest = {
   assetCode: AssetCode;
@@ -2809,6 +2834,7 @@ export type ScheduledWithdrawal = {
   bankAccountId: string;
   bankAccount: ResolvedAccount;
   amountNgn: string;
+  narration: string | null;
 };
 export type Frequency = "daily" | "weekly" | "biweekly" | "monthly";
 export type ScheduleResponse = {
@@ -2831,6 +2857,8 @@ export type ScheduleResponse = {
     | ({
         kind: "withdrawal";
       } & ScheduledWithdrawal);
+  counterpartyId: string | null;
+  nickname: string | null;
   frequency: Frequency;
   startDate: string;
   dayOfMonth: number;
@@ -3050,6 +3078,10 @@ export type LoanRepaymentRequest = {
   loanId: string;
   amount: string;
   pin: string;
+};
+export type NicknameRequest = {
+  counterpartyId: string;
+  nickname: string | null;
 };
 export type UnreadCountResponse = {
   unreadCount: number;
@@ -3283,6 +3315,7 @@ export type ScheduledWithdrawalRequest = {
   kind: "withdrawal";
   bankAccountId: string;
   amountNgn: string;
+  narration?: string | null;
 };
 export type ScheduleRequest = {
   payment:
@@ -3467,6 +3500,9 @@ export type RecipientResponse = {
   phone: string;
   displayName: string;
   hasVerifiedName: boolean;
+  counterpartyId: string;
+  nickname: string | null;
+  paymentCount: number;
 };
 export type RecipientLookupRequest = {
   phone: string;
@@ -3494,6 +3530,7 @@ export type WithdrawalRequest = {
   amount: string;
   pin: string;
   quoteId?: string | null;
+  narration?: string | null;
 };
 export type DailyLimitResponse = {
   limitNgn: string;
@@ -3599,6 +3636,7 @@ export const {
   useListLoanRepaymentsQuery,
   useLazyListLoanRepaymentsQuery,
   useRepayLoanMutation,
+  useSetNicknameMutation,
   useGetUnreadCountQuery,
   useLazyGetUnreadCountQuery,
   useMarkAllNotificationsReadMutation,

@@ -6,6 +6,9 @@ Bank names, codes and USSD prefixes are from github.com/ichtrojan/nigerian-banks
 
 from canji.integrations.banks.protocol import Bank
 
+GTBANK_CODE = "058"
+OPAY_CODE = "999992"
+
 # Code, name, short name, USSD prefix.
 BANK_ROWS = (
     ("044", "Access Bank", "Access Bank", "*901"),
@@ -56,6 +59,8 @@ USSD_PREFIXES = {code: ussd_prefix for code, _, _, ussd_prefix in BANK_ROWS if u
 FIXED_HOLDER_NAMES = {
     "0000000000": None,
     "0123456789": "Adaeze Okafor",
+    "0198764321": "Ngozi Okafor",
+    "8025557710": "Musa Bello",
     "8035550142": "Adaeze Okafor",
     "9999999999": "Oluwadamilola Chukwuemeka Abdulrahman Ogunbanjo-Nwachukwu Jr",
 }

@@ -18,7 +18,7 @@ from canji.integrations.banks.protocol import (
 )
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 from dev.fakes.balance import FakeBalance
-from dev.fakes.bank_directory import BANKS, USSD_PREFIXES, find_holder_name
+from dev.fakes.bank_directory import BANKS, GTBANK_CODE, USSD_PREFIXES, find_holder_name
 from dev.fakes.context import FakeContext
 from dev.fakes.fees import FakeFees
 from dev.fakes.rail import DEBITED_STATUSES, RailName
@@ -140,6 +140,9 @@ class FakeBankRail:
         *,
         is_settled: bool = True,
         sender_name: str = "Adaeze Okafor",
+        sender_bank_code: str = GTBANK_CODE,
+        sender_account_number: str | None = None,
+        narration: str | None = None,
         ussd_reference: str | None = None,
     ) -> IncomingDeposit:
         """Accept money from outside. The funding rail's mode decides an unsettled deposit."""
@@ -152,7 +155,10 @@ class FakeBankRail:
             fee=min(self.deposit_fees.get_current_fee(), amount),
             ussd_reference=ussd_reference,
             sender_name=sender_name,
-            sender_bank_name="GTBank",
+            sender_bank_name=BANKS[sender_bank_code].short_name,
+            sender_bank_code=sender_bank_code,
+            sender_account_number=sender_account_number or _derive_digits(sender_name, 10),
+            narration=narration,
             session_id=_derive_session_id(deposit_id),
         )
         self._store_deposit(deposit)

@@ -9,10 +9,11 @@ from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
-from canji.core.schemas import ApiModel, Label, PositiveAmount
+from canji.core.schemas import ApiModel, Label, OptionalNote, PositiveAmount
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.products.funding.deposits import record_deposit
 from dev.environment import AppEnvironment, DevEnvironment
+from dev.fakes.bank_directory import BANKS, GTBANK_CODE
 from dev.fakes.banks import AccountPolicy
 
 router = APIRouter()
@@ -24,6 +25,10 @@ class BankTransferRequest(ApiModel):
     user_id: UUID
     amount: PositiveAmount
     sender_name: Label
+    sender_bank_code: str = GTBANK_CODE
+    sender_account_number: str | None = None
+    narration: OptionalNote = None
+    is_settled: bool = False
 
 
 class UnknownCustomerTransfer(ApiModel):
@@ -58,15 +63,18 @@ def update_account_policy(user_id: UUID, body: AccountPolicy, environment: AppEn
 
 
 @router.post("/bank-transfers")
-def create_unsettled_transfer(
-    body: BankTransferRequest, environment: AppEnvironment
-) -> IncomingDeposit:
-    """Announce a pending transfer. The funding rail's mode decides it at the next poll."""
+def create_bank_transfer(body: BankTransferRequest, environment: AppEnvironment) -> IncomingDeposit:
+    """Announce a transfer. The funding rail's mode decides an unsettled one at the next poll."""
+    if body.sender_bank_code not in BANKS:
+        raise ApiError(ErrorCode.NOT_FOUND, f"sender_bank_code={body.sender_bank_code} is unknown")
     deposit = environment.bank_rail.receive_deposit(
         body.user_id,
         validate_precision(body.amount, AssetCode.NGN),
-        is_settled=False,
+        is_settled=body.is_settled,
         sender_name=body.sender_name,
+        sender_bank_code=body.sender_bank_code,
+        sender_account_number=body.sender_account_number,
+        narration=body.narration,
     )
     return _deliver_deposit(environment, deposit)
 

@@ -23,6 +23,7 @@ from canji.coins.address_book.router import router as address_book_router
 from canji.coins.deposits.router import router as deposits_router
 from canji.coins.sends.router import router as sends_router
 from canji.money.identity.router import router as identity_router
+from canji.money.nicknames.router import router as nicknames_router
 from canji.money.payments.router import router as payments_router
 from canji.money.prices.router import router as prices_router
 from canji.money.switches.router import router as switches_router
@@ -64,6 +65,7 @@ API_ROUTERS = (
     investments_router,
     live_updates_router,
     loans_router,
+    nicknames_router,
     notifications_router,
     one_time_codes_router,
     orders_router,

@@ -35,3 +35,10 @@ def run_payout_job(environment, *, after_seconds=0):
 
 def post_payout_webhook(client, withdrawal):
     return post_rail_webhook(client, "/webhooks/payouts", {"reference": withdrawal["reference"]})
+
+
+def receive_bank_transfer(customer, amount="4500", **fields):
+    """Credit a settled transfer from Musa Bello and return its transaction."""
+    body = {"userId": str(customer.id), "amount": amount, "senderName": "Musa Bello", **fields}
+    customer.client.post("/dev/bank-transfers", json=body | {"isSettled": True}).raise_for_status()
+    return customer.list_transactions()[0]

@@ -1,7 +1,14 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { radii, sizes, tones, useColors, type Tone } from "@/theme";
+import {
+  radii,
+  sizes,
+  tones,
+  useColors,
+  type ColorName,
+  type Tone,
+} from "@/theme";
 import { getInitials } from "@/utils/formatText";
 
 import { Icon, type IconName } from "./Icon";
@@ -37,7 +44,7 @@ export function IconBadge({
   );
 }
 
-/** The initials of a person, bank or biller, or a default avatar if there is no name. */
+/** Initials in a tone of the theme, or a default avatar if there is no name. */
 export function Monogram({
   name,
   tone = "info",
@@ -48,14 +55,35 @@ export function Monogram({
     return <IconBadge icon="person" tone={tone} size={size} />;
   }
   return (
-    <Circle size={size} backgroundColor={colors[tones[tone].background]}>
+    <LetterBadge
+      letters={getInitials(name)}
+      background={colors[tones[tone].background]}
+      color={tones[tone].foreground}
+      size={size}
+    />
+  );
+}
+
+export function LetterBadge({
+  letters,
+  background,
+  color = "white",
+  size = sizes.badge,
+}: {
+  letters: string;
+  background: string;
+  color?: ColorName;
+  size?: number;
+}) {
+  return (
+    <Circle size={size} backgroundColor={background}>
       <Text
         variant="labelStrong"
-        color={tones[tone].foreground}
+        color={color}
         allowFontScaling={false}
         style={{ fontSize: size * 0.35, lineHeight: size / 2 }}
       >
-        {getInitials(name)}
+        {letters}
       </Text>
     </Circle>
   );

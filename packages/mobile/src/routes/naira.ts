@@ -1,9 +1,9 @@
-import type { AssetCode, Bank, BankAccountResponse } from "@canji/api-client";
+import type { AssetCode, Bank, ResolvedAccount } from "@canji/api-client";
 
 import type { Timing } from "./automation";
 
 /** An account as a receipt names it. It may since have been removed, or saved again with a new id. */
-export type BankAccountDetails = Omit<BankAccountResponse, "id" | "isDefault">;
+export type BankAccountDetails = ResolvedAccount;
 
 export type NairaParamList = {
   /** `assetCode` is the asset that the user was short of. */

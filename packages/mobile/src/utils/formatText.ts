@@ -1,3 +1,6 @@
+const RIGHT_TO_LEFT_PATTERN =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
 /** "Adaeze Okafor" gives "AO", and "GTBank" gives "GT". */
 export function getInitials(name: string): string {
   const [firstWord = [], secondWord] = name
@@ -43,4 +46,18 @@ export function removeInvisibleMarks(text: string): string {
 export function formatUnknownValue(value: string): string {
   const words = value.replaceAll("_", " ");
   return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/**
+ * Prepares a name, note or nickname for use inside other text. Its direction controls are removed,
+ * and right-to-left letters are isolated, so that neither can reorder what surrounds it.
+ */
+export function isolateText(text: string): string {
+  const plainText = text.replace(
+    /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g,
+    "",
+  );
+  return RIGHT_TO_LEFT_PATTERN.test(plainText)
+    ? `\u2068${plainText}\u2069`
+    : plainText;
 }

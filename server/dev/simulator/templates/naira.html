@@ -30,6 +30,7 @@
     {{ customer_field(customers) }}
     <label>Sender <input name="senderName" value="Chinedu Eze" /></label>
     <label>Naira <input name="amount" value="25000" inputmode="decimal" /></label>
+    <label>Narration <input name="narration" value="Two bags of rice" /></label>
     <button>Start a slow transfer</button>
     <output></output>
   </form>

@@ -5,6 +5,7 @@ from decimal import Decimal
 from typing import Annotated
 
 from pydantic import (
+    AfterValidator,
     BaseModel,
     BeforeValidator,
     ConfigDict,
@@ -14,6 +15,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from canji.core.display_text import sanitize_text
 from canji.core.money import format_decimal
 
 AMOUNT_PATTERN = r"^[0-9]{1,15}(\.[0-9]{1,18})?$"
@@ -37,6 +39,11 @@ def parse_positive_amount(value: object) -> Decimal:
     if Decimal(value) == 0:
         raise ValueError("amount must be greater than 0")
     return Decimal(value)
+
+
+def parse_optional_text(value: object) -> object:
+    """Sanitize a string, and return None if nothing remains."""
+    return (sanitize_text(value) or None) if isinstance(value, str) else value
 
 
 # A decimal in a response.
@@ -66,5 +73,10 @@ MessageText = Annotated[
         strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH, pattern=r"^[^\x00]*$"
     ),
 ]
+
+# A name or note from a provider or from storage, sanitized whenever its model is built.
+DisplayText = Annotated[str, AfterValidator(sanitize_text)]
+# A note in a request.
+OptionalNote = Annotated[Label | None, BeforeValidator(parse_optional_text)]
 
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]

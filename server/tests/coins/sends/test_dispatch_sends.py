@@ -99,7 +99,9 @@ def test_failed_broadcast_returns_coins_and_notifies(customer, environment, disp
 
     assert get_send(customer)["status"] == "reversed"
     assert customer.get_available("ETH") == "1.000000000000000000"
-    assert list_notification_bodies(environment, transaction) == ["0.5 ETH is back in your wallet."]
+    assert list_notification_bodies(environment, transaction) == [
+        "Nothing reached 0x6e34…138F. 0.5 ETH is back in your wallet."
+    ]
 
 
 def test_unknown_outcome_keeps_coins_locked(customer, dispatch_in_mode):

@@ -43,7 +43,7 @@ def test_provider_failure_notifies_user(customer, environment, rail):
     pay_bill(environment, customer, AIRTIME)
 
     body = list_notifications(customer)[0]["body"]
-    assert body == "MTN couldn’t complete it. ₦500.00 is back in your wallet."
+    assert body == "MTN (08031234567) couldn’t complete it. ₦500.00 is back in your wallet."
 
 
 def test_timeout_keeps_funds_locked(customer, environment, rail):

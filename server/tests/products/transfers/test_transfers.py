@@ -1,5 +1,6 @@
 from datetime import timedelta
 from functools import partial
+from unittest.mock import ANY
 from uuid import UUID, uuid4
 
 import pytest
@@ -167,6 +168,9 @@ def test_lookup_reveals_only_short_name(sender, recipient):
         "phone": sender.phone,
         "displayName": "Adaeze O.",
         "hasVerifiedName": True,
+        "counterpartyId": ANY,
+        "nickname": None,
+        "paymentCount": 0,
     }
 
 

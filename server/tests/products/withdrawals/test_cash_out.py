@@ -120,7 +120,7 @@ def test_failed_cash_out_notice_says_coin_stays_sold(customer, environment):
     environment.run_due_jobs()
 
     assert list_notification_bodies(environment, withdrawal) == [
-        f"GTBank couldn’t pay your withdrawal. {REFUND_TEXT}"
+        f"We couldn’t pay Adaeze Okafor at GTBank. {REFUND_TEXT}"
     ]
 
 

@@ -50,6 +50,16 @@ def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: U
     uow.publish_topics(user_id, Topic.NOTIFICATIONS)
 
 
+def mark_resource_notifications_read(uow: UnitOfWork, user_id: UUID, resource_id: UUID) -> None:
+    statement = build_ordered_update(
+        col(Notification.user_id) == user_id,
+        col(Notification.resource_id) == resource_id,
+        IS_UNREAD,
+    )
+    uow.session.exec(statement.values(is_read=True))
+    uow.publish_topics(user_id, Topic.NOTIFICATIONS)
+
+
 def mark_all_notifications_read(uow: UnitOfWork, user_id: UUID) -> None:
     statement = build_ordered_update(col(Notification.user_id) == user_id, IS_UNREAD)
     uow.session.exec(statement.values(is_read=True))

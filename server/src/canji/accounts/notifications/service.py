@@ -17,14 +17,19 @@ def notify_user(
     title: str,
     body: str,
     resource_id: UUID | None = None,
+    is_read: bool = False,
 ) -> None:
-    """Add a notification to the inbox of user_id, and push it after the commit."""
+    """Add a notification to the inbox of user_id, and push it after the commit.
+
+    is_read is for the completion of the user's own action, which adds nothing to the unread count.
+    """
     notification = Notification(
         user_id=user_id,
         category=category,
         resource_id=resource_id,
         title=title,
         body=body,
+        is_read=is_read,
         push_due_at=uow.now,
         created_at=uow.now,
     )

@@ -12,6 +12,8 @@ from canji.core.assets import AssetCode
 from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import ResolvedAccount
+from canji.money.nicknames.counterparty_ids import derive_bank_account_id
+from canji.money.nicknames.service import find_nickname
 
 
 class CashOutRuleRequest(ApiModel):
@@ -27,6 +29,7 @@ class CashOutRuleResponse(InstructionFields):
     minimum_rate_ngn: DecimalString | None
     bank_account_id: UUID
     bank_account: ResolvedAccount
+    nickname: str | None
 
 
 def build_rule_response(
@@ -34,8 +37,10 @@ def build_rule_response(
 ) -> CashOutRuleResponse:
     block_reason = find_authorization_block(user, rule)
     block_reason = block_reason or find_bank_account_block(uow, rule.bank_account_id)
+    counterparty_id = derive_bank_account_id(rule.user_id, rule.bank_code, rule.account_number)
     return CashOutRuleResponse(
         **rule.model_dump(),
         bank_account=ResolvedAccount.model_validate(rule),
+        nickname=find_nickname(uow, rule.user_id, counterparty_id),
         block_reason=None if rule.ended_at else block_reason,
     )

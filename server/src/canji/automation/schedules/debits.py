@@ -17,6 +17,7 @@ from canji.automation.schedules.payments import (
 from canji.core.assets import AssetCode
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.models import Transaction, TransactionStatus
 from canji.money.transactions.service import notify_transaction
 from canji.products.bills.lookups import ValidatedBill
@@ -42,7 +43,11 @@ def write_payment(
             return confirm_quote(uow, user, quote_id=quote.id)
         case ScheduledWithdrawal():
             return create_withdrawal(
-                uow, user, bank_account_id=payment.bank_account_id, amount=payment.amount_ngn
+                uow,
+                user,
+                bank_account_id=payment.bank_account_id,
+                amount=payment.amount_ngn,
+                narration=payment.narration,
             )
         case ScheduledBill():
             return create_bill_payment(uow, user, bill=_build_bill(payment, plan_check))
@@ -78,6 +83,6 @@ def _write_transfer(
     # create_transfer tells only the recipient, because a sender normally sees the result.
     if transaction.status is TransactionStatus.COMPLETED:
         amount = format_amount(payment.amount, payment.asset_code)
-        body = f"{transaction.counterparty} has received your {amount}."
+        body = f"{describe_counterparty(uow, transaction)} has received your {amount}."
         notify_transaction(uow, transaction, title="Money sent", body=body)
     return transaction

@@ -15,6 +15,7 @@ from canji.integrations.banks.protocol import ResolvedAccount
 from canji.integrations.billers.protocol import BillAccount, BillCategory, MeterType
 from canji.products.bills.schemas import BillTerms
 from canji.products.transfers.schemas import TransferTerms
+from canji.products.withdrawals.schemas import OptionalNarration
 
 
 class ScheduledBuyRequest(ApiModel):
@@ -27,6 +28,7 @@ class ScheduledWithdrawalRequest(ApiModel):
     kind: Literal["withdrawal"]
     bank_account_id: UUID
     amount_ngn: PositiveAmount
+    narration: OptionalNarration = None
 
 
 class ScheduledBillRequest(BillTerms):
@@ -57,6 +59,7 @@ class ScheduledWithdrawal(ApiModel):
     bank_account_id: UUID
     bank_account: ResolvedAccount
     amount_ngn: DecimalString
+    narration: str | None = None
 
 
 class ScheduledBill(ApiModel):

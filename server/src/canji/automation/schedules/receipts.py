@@ -65,6 +65,7 @@ def _find_withdrawal(
         bank_account_id=account.id,
         bank_account=ResolvedAccount.model_validate(account),
         amount_ngn=transaction.amount,
+        narration=details.narration,
     )
 
 

@@ -84,6 +84,7 @@ def _resolve_withdrawal(
         bank_account_id=account.id,
         bank_account=ResolvedAccount.model_validate(account),
         amount_ngn=validate_precision(request.amount_ngn, AssetCode.NGN),
+        narration=request.narration,
     )
     enforce_minimum(payment.amount_ngn, MIN_WITHDRAWAL_NGN, AssetCode.NGN)
     _enforce_whole_daily_limit(uow, user, payment)

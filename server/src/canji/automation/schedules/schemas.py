@@ -1,5 +1,6 @@
 from datetime import date, datetime
 from typing import Annotated, Literal
+from uuid import UUID
 
 from pydantic import Field
 
@@ -11,6 +12,7 @@ from canji.automation.instructions.occurrences import (
 from canji.automation.instructions.schemas import InstructionFields
 from canji.automation.schedules.models import Schedule, ScheduleStatus
 from canji.automation.schedules.payments import (
+    ScheduledBill,
     ScheduledPayment,
     ScheduledPaymentRequest,
     ScheduledWithdrawal,
@@ -18,6 +20,12 @@ from canji.automation.schedules.payments import (
 from canji.automation.schedules.recurrence import Frequency, get_run_time
 from canji.core.schemas import ApiModel, Pin
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.nicknames.counterparty_ids import (
+    derive_bank_account_id,
+    derive_bill_account_id,
+    derive_person_id,
+)
+from canji.money.nicknames.service import find_nickname
 
 
 class ScheduleRequest(ApiModel):
@@ -38,6 +46,9 @@ class ScheduleResponse(InstructionFields):
     kind: Literal["schedule"] = "schedule"
     status: ScheduleStatus
     payment: ScheduledPayment
+    # Both are None for a purchase, which has no payee.
+    counterparty_id: UUID | None
+    nickname: str | None
     frequency: Frequency
     start_date: date
     day_of_month: int
@@ -59,10 +70,24 @@ def build_schedule_response(
     if isinstance(payment, ScheduledWithdrawal):
         block_reason = block_reason or find_bank_account_block(uow, payment.bank_account_id)
     is_active = schedule.status is ScheduleStatus.ACTIVE
+    counterparty_id = _derive_payee_id(schedule)
     return ScheduleResponse(
         **schedule.model_dump(),
         payment=payment,
+        counterparty_id=counterparty_id,
+        nickname=find_nickname(uow, schedule.user_id, counterparty_id),
         block_reason=None if schedule.ended_at else block_reason,
         next_run_date=schedule.run_date if is_active else None,
         next_run_at=get_run_time(schedule.run_date) if is_active else None,
     )
+
+
+def _derive_payee_id(schedule: Schedule) -> UUID | None:
+    user_id = schedule.user_id
+    match schedule.payment:
+        case ScheduledWithdrawal(bank_account=account):
+            return derive_bank_account_id(user_id, account.bank_code, account.account_number)
+        case ScheduledBill() as bill:
+            return derive_bill_account_id(user_id, bill.category, bill.customer_ref)
+        case _:
+            return schedule.recipient_id and derive_person_id(user_id, schedule.recipient_id)

@@ -7,6 +7,7 @@ from sqlmodel import Field, SQLModel
 from canji.core.assets import AssetCode, Network
 from canji.core.columns import create_enum_type
 from canji.core.identifiers import generate_id
+from canji.money.nicknames.counterparty_ids import derive_address_id
 
 
 class AddressBookEntry(SQLModel, table=True):
@@ -20,3 +21,7 @@ class AddressBookEntry(SQLModel, table=True):
     network: Network = Field(sa_type=create_enum_type(Network))
     address: str
     created_at: datetime
+
+    @property
+    def counterparty_id(self) -> UUID:
+        return derive_address_id(self.user_id, self.asset_code, self.network, self.address)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from canji.coins.addresses.schemas import AddressText, CoinSelection
-from canji.core.schemas import ApiModel, Label
+from canji.core.schemas import ApiModel, DisplayText, Label
 
 
 class AddressBookEntryRequest(CoinSelection):
@@ -15,5 +15,5 @@ class AddressBookEntryUpdate(ApiModel):
 
 class AddressBookEntryResponse(CoinSelection):
     id: UUID
-    label: str
+    label: DisplayText
     address: str

@@ -7,10 +7,12 @@ from canji.accounts.users.service import lock_user
 from canji.coins.address_book.models import AddressBookEntry
 from canji.coins.deposits.destinations import resolve_destination
 from canji.core.assets import AssetCode, Network
+from canji.core.display_text import sanitize_text
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.pagination import MAX_PAGE_SIZE
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.nicknames.service import store_nickname
 
 # The whole address book fits in one page.
 MAX_ENTRY_COUNT = MAX_PAGE_SIZE
@@ -55,7 +57,7 @@ def create_entry(
         created_at=uow.now,
     )
     uow.insert_row(entry)
-    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+    _publish_label(uow, entry, label)
     return entry
 
 
@@ -63,14 +65,21 @@ def rename_entry(uow: UnitOfWork, *, user_id: UUID, entry_id: UUID, label: str) 
     """Raises not_found, also for another user's entry."""
     entry = _lock_entry(uow, user_id, entry_id)
     entry.label = label
-    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+    _publish_label(uow, entry, label)
     return entry
 
 
 def delete_entry(uow: UnitOfWork, *, user_id: UUID, entry_id: UUID) -> None:
     """Raises not_found, also for another user's entry."""
-    uow.session.delete(_lock_entry(uow, user_id, entry_id))
-    uow.publish_topics(user_id, Topic.ADDRESS_BOOK)
+    entry = _lock_entry(uow, user_id, entry_id)
+    _publish_label(uow, entry, None)
+    uow.session.delete(entry)
+
+
+def _publish_label(uow: UnitOfWork, entry: AddressBookEntry, label: str | None) -> None:
+    """Make label the nickname of the entry's address, so that its transactions show it."""
+    store_nickname(uow, entry.user_id, entry.counterparty_id, label and sanitize_text(label))
+    uow.publish_topics(entry.user_id, Topic.ADDRESS_BOOK)
 
 
 def _lock_entry(uow: UnitOfWork, user_id: UUID, entry_id: UUID) -> AddressBookEntry:

@@ -22,6 +22,7 @@ from canji.integrations.chains.protocol import (
 from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.money.ledger.network_fees import post_network_fee
 from canji.money.operations.models import Rail
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import ChainDetails
 from canji.money.transactions.models import Transaction, TransactionStatus, get_details
 from canji.money.transactions.service import notify_transaction
@@ -94,11 +95,12 @@ class SendHandler:
     ) -> None:
         post_network_fee(uow, self._network, result.network_fee, transaction_id=transaction.id)
         amount = format_amount(transaction.amount, transaction.asset_code)
+        payee = describe_counterparty(uow, transaction)
         notify_transaction(
             uow,
             transaction,
             title="Your send didn’t go through",
-            body=f"{amount} is back in your wallet.",
+            body=f"Nothing reached {payee}. {amount} is back in your wallet.",
         )
 
     def _find_signing_result(self, transaction: Transaction) -> SigningResult | None:
@@ -149,9 +151,10 @@ def discard_signing_result(
 
 def notify_send_completion(uow: UnitOfWork, transaction: Transaction) -> None:
     amount = format_amount(transaction.amount, transaction.asset_code)
+    payee = describe_counterparty(uow, transaction)
     notify_transaction(
         uow,
         transaction,
         title=f"{ASSETS[transaction.asset_code].name} sent",
-        body=f"The network has confirmed your send of {amount}.",
+        body=f"The network has confirmed your send of {amount} to {payee}.",
     )

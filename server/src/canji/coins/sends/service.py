@@ -12,6 +12,7 @@ from canji.core.money import validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.networks import get_offered_network
 from canji.money.ledger.models import LedgerAccount
+from canji.money.nicknames.counterparty_ids import derive_address_id
 from canji.money.operations.models import Rail
 from canji.money.operations.risk import calculate_usd_value
 from canji.money.operations.service import start_operation
@@ -41,6 +42,7 @@ def create_send(
             asset_code=asset_code,
             amount=amount,
             deposit_address=destination.address,
+            network=asset.network,
         )
 
     _enforce_daily_send_count(uow, user)
@@ -51,6 +53,7 @@ def create_send(
         amount=amount,
         platform_account=LedgerAccount.CHAIN_SETTLEMENT,
         counterparty=destination.address,
+        counterparty_id=derive_address_id(user.id, asset_code, asset.network, destination.address),
         details=ChainDetails(network=asset.network, address=destination.address),
         send_value_usd=calculate_usd_value(uow, amount, asset_code),
     )

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from canji.core.money import ZERO
-from canji.core.schemas import ApiModel, DecimalString
+from canji.core.schemas import ApiModel, DecimalString, DisplayText
 from canji.integrations.identity.protocol import IdNumberType
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
@@ -28,7 +28,7 @@ class ResolvedAccount(ApiModel):
     # The bank's short name.
     bank_name: str
     account_number: str
-    account_name: str
+    account_name: DisplayText
 
 
 class Payout(ApiModel):
@@ -37,6 +37,7 @@ class Payout(ApiModel):
     account_number: str
     account_name: str
     amount: DecimalString
+    narration: str | None = None
 
 
 class HolderIdentity(ApiModel):
@@ -98,8 +99,11 @@ class IncomingDeposit(ApiModel):
     # The part of amount that the provider keeps. The customer is credited all of amount.
     fee: Annotated[DecimalString, Field(ge=0)] = ZERO
     ussd_reference: str | None = None
-    sender_name: str | None = None
+    sender_name: DisplayText | None = None
     sender_bank_name: str | None = None
+    sender_bank_code: str | None = None
+    sender_account_number: str | None = None
+    narration: str | None = None
     session_id: str | None = None
 
 

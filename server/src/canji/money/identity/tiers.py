@@ -37,4 +37,6 @@ def upgrade_tier(uow: UnitOfWork, user: User, target_tier: int) -> None:
         category=NotificationCategory.IDENTITY,
         title=f"You’re now on Tier {target_tier}",
         body=f"You can withdraw and transfer up to {daily_limit} a day.",
+        # Tier 1 is the result of the user's own request. Staff decide tier 2 later.
+        is_read=target_tier == 1,
     )

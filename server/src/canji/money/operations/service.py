@@ -12,6 +12,7 @@ from canji.money.operations.models import DispatchState, HoldStatus, Operation, 
 from canji.money.operations.risk import find_risk_reason
 from canji.money.operations.scheduling import schedule_recheck
 from canji.money.switches.service import require_unpaused_payment
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.models import Transaction, TransactionStep
 from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import (
@@ -50,11 +51,12 @@ def start_operation(uow: UnitOfWork, user: User, transaction: Transaction, rail:
         uow.session.add(RiskHold(id=transaction.id, reason=risk_reason, created_at=uow.now))
         record_step(uow, transaction, TransactionStep.HELD)
         amount = format_amount(transaction.amount, transaction.asset_code)
+        payee = describe_counterparty(uow, transaction)
         notify_transaction(
             uow,
             transaction,
             title="Payment being reviewed",
-            body=f"We’re checking your payment of {amount} to keep your account safe.",
+            body=f"We’re checking your payment of {amount} to {payee}, to keep your account safe.",
         )
     uow.session.add(operation)
 

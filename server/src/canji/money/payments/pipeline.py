@@ -48,6 +48,7 @@ async def execute_debit(
     authorize_user = await _create_authorizer(request, credential)
 
     def write_if_authorized(uow: UnitOfWork) -> ResponseT | ApiError:
+        uow.requesting_user_id = request.user.id
         try:
             resource_id = apply_debit(
                 uow,

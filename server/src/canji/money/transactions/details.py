@@ -13,7 +13,7 @@ from sqlalchemy import Dialect, Text, TypeDecorator
 
 from canji.core.assets import AssetCode, Network
 from canji.core.money import ZERO
-from canji.core.schemas import ApiModel, DecimalString
+from canji.core.schemas import ApiModel, DecimalString, DisplayText
 
 
 class TradeDetails(ApiModel):
@@ -35,7 +35,8 @@ class WithdrawalDetails(ApiModel):
     bank_code: str
     bank_name: str
     account_number: str
-    account_name: str
+    account_name: DisplayText
+    narration: DisplayText | None = None
     # Set for a cash-out: what was sold to pay for the withdrawal.
     sold_asset_code: AssetCode | None = None
     sold_amount: DecimalString | None = None
@@ -48,8 +49,11 @@ class WithdrawalDetails(ApiModel):
 class FundingDetails(ApiModel):
     kind: Literal["funding"] = "funding"
     method: Literal["bank_transfer", "ussd"]
-    bank_name: str | None = None
-    sender_name: str | None = None
+    bank_name: DisplayText | None = None
+    sender_name: DisplayText | None = None
+    # Some banks mask part of the number.
+    sender_account_number: DisplayText | None = None
+    narration: DisplayText | None = None
     # Set for a USSD request until the bank reports a payment of it.
     dial_string: str | None = None
     expires_at: datetime | None = None
@@ -69,9 +73,11 @@ class ChainDetails(ApiModel):
 
 class TransferDetails(ApiModel):
     kind: Literal["transfer"] = "transfer"
-    note: str | None = None
+    note: DisplayText | None = None
     # Set if the sender paid the recipient's deposit address.
     address: str | None = None
+    # The network that the sender chose for address. None also from before release 2.0.0.
+    network: Network | None = None
 
 
 class BillToken(ApiModel):
@@ -84,7 +90,7 @@ class BillDetails(ApiModel):
     category: Literal["tv", "electricity", "airtime", "data"]
     provider_name: str
     customer_ref: str
-    customer_name: str | None = None
+    customer_name: DisplayText | None = None
     meter_type: Literal["prepaid", "postpaid"] | None = None
     plan_name: str | None = None
     tokens: tuple[BillToken, ...] = ()

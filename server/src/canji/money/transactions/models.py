@@ -92,6 +92,7 @@ class Transaction(SQLModel, table=True):
         _create_page_index("user_type_to_asset", "user_id", "type", "to_asset_code"),
         _create_page_index("status_user", "status", "user_id"),
         _create_page_index("created"),
+        _create_lookup_index("counterparty_id"),
         _create_lookup_index("destination"),
         _create_lookup_index("external_ref"),
     )
@@ -105,6 +106,8 @@ class Transaction(SQLModel, table=True):
     # The account on the other side of amount.
     platform_account: LedgerAccount = Field(sa_type=create_enum_type(LedgerAccount))
     counterparty: str | None = None
+    # Set if the other party can take a nickname. See nicknames.counterparty_ids.
+    counterparty_id: UUID | None = None
     details: TransactionDetails = Field(sa_type=DetailsJson)
     external_ref: str | None = None
     # Derived from the other columns on every write.
@@ -117,6 +120,8 @@ class Transaction(SQLModel, table=True):
     send_value_usd: Decimal | None = Field(default=None, sa_type=DecimalText)
     # True for a coin deposit too small to notify the user of or to show on Home.
     is_dust: bool = False
+    # True if the user's own request created the transaction, and not a job or another party.
+    is_user_initiated: bool = False
 
     # Set for trades. fee is in to_asset_code.
     quote_id: UUID | None = Field(default=None, foreign_key="quotes.id", unique=True)

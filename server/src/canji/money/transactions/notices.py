@@ -5,6 +5,7 @@ from datetime import timedelta
 from canji.core.events import Topic
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import BillDetails, ChainDetails, WithdrawalDetails
 from canji.money.transactions.models import Transaction, TransactionStep
 from canji.money.transactions.service import notify_transaction, record_step
@@ -34,11 +35,7 @@ def record_delay(uow: UnitOfWork, transaction: Transaction) -> None:
         case WithdrawalDetails():
             noun, provider_name, usual_duration = "withdrawal", details.bank_name, timedelta(0)
         case BillDetails():
-            noun, provider_name, usual_duration = (
-                "payment",
-                details.provider_name,
-                USUAL_BILL_DURATION,
-            )
+            noun, provider_name, usual_duration = "payment", "The biller", USUAL_BILL_DURATION
         case ChainDetails():
             noun, provider_name, usual_duration = "send", "The network", USUAL_SEND_DURATION
         case _:
@@ -49,11 +46,12 @@ def record_delay(uow: UnitOfWork, transaction: Transaction) -> None:
     transaction.details = details.model_copy(update={"is_delayed": True})
     uow.publish_topics(transaction.user_id, Topic.TRANSACTIONS)
     amount = format_amount(transaction.amount, transaction.asset_code)
+    payee = describe_counterparty(uow, transaction)
     notify_transaction(
         uow,
         transaction,
         title=f"Your {noun} is taking longer",
-        body=f"{provider_name} hasn’t confirmed your {amount} yet. "
+        body=f"{provider_name} hasn’t confirmed your {amount} to {payee} yet. "
         "Your money is safe, and we’ll keep checking.",
     )
 

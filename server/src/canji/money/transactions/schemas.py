@@ -1,11 +1,13 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
-from canji.core.schemas import ApiModel, DecimalString
+from canji.core.schemas import ApiModel, DecimalString, DisplayText
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.nicknames.service import find_nickname, load_nicknames
 from canji.money.transactions.details import TransactionDetails
 from canji.money.transactions.late_payments import LatePayment, find_late_payment
 from canji.money.transactions.models import (
@@ -30,7 +32,10 @@ class TransactionSummary(ApiModel):
     to_asset_code: AssetCode | None
     to_amount: DecimalString | None
     quote_id: UUID | None
-    counterparty: str | None
+    counterparty: DisplayText | None
+    counterparty_id: UUID | None
+    # The user's current nickname for counterparty_id, or the label of the saved address.
+    nickname: str | None = None
     external_ref: str | None
     idempotency_key: UUID
     details: TransactionDetails
@@ -50,9 +55,18 @@ class TransactionResponse(TransactionSummary):
     explorer_url: str | None
 
 
+def build_summaries(
+    uow: UnitOfWork, user_id: UUID, transactions: Iterable[Transaction]
+) -> list[TransactionSummary]:
+    """Return the summaries of transactions, which belong to user_id, with their nicknames."""
+    nicknames = load_nicknames(uow, user_id)
+    return [_build_summary(row, nicknames.get(row.counterparty_id)) for row in transactions]
+
+
 def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> TransactionResponse:
     transaction = uow.session.get_one(Transaction, transaction_id)
-    summary = TransactionSummary.model_validate(transaction)
+    nickname = find_nickname(uow, transaction.user_id, transaction.counterparty_id)
+    summary = _build_summary(transaction, nickname)
     events = uow.session.exec(
         select(TransactionEvent)
         .where(TransactionEvent.transaction_id == transaction_id)
@@ -66,3 +80,7 @@ def load_transaction_response(uow: UnitOfWork, transaction_id: UUID) -> Transact
         explorer_url=explorer_url,
         late_payment=find_late_payment(uow, transaction),
     )
+
+
+def _build_summary(transaction: Transaction, nickname: str | None) -> TransactionSummary:
+    return TransactionSummary.model_validate(transaction).model_copy(update={"nickname": nickname})

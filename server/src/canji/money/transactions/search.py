@@ -15,9 +15,11 @@ SEARCHABLE_DETAIL_FIELDS = {
     "customer_name",
     "customer_ref",
     "method",
+    "narration",
     "note",
     "plan_name",
     "provider_name",
+    "sender_account_number",
     "sender_name",
 }
 

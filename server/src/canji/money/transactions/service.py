@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from canji.accounts.notifications.deleted_accounts import notify_deleted_user
+from canji.accounts.notifications.inbox import mark_resource_notifications_read
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.accounts.users.models import User
@@ -61,6 +62,9 @@ def complete_transaction(uow: UnitOfWork, transaction: Transaction) -> None:
         _post_amount(uow, transaction, LedgerAccount.LOCKED, transaction.platform_account)
     transaction.status = TransactionStatus.COMPLETED
     record_step(uow, transaction, TransactionStep.COMPLETED)
+    if transaction.is_user_initiated:
+        # A notice of a review or a delay is now out of date.
+        mark_resource_notifications_read(uow, transaction.user_id, transaction.id)
 
 
 def fail_credit(uow: UnitOfWork, transaction: Transaction) -> None:
@@ -101,6 +105,7 @@ def notify_transaction(uow: UnitOfWork, transaction: Transaction, *, title: str,
         resource_id=transaction.id,
         title=title,
         body=body,
+        is_read=transaction.is_user_initiated and transaction.status is TransactionStatus.COMPLETED,
     )
 
 
@@ -111,6 +116,7 @@ def _insert_transaction(
     transaction.idempotency_key = uow.idempotency_key_by_user_id.get(
         transaction.user_id, transaction.id
     )
+    transaction.is_user_initiated |= transaction.user_id == uow.requesting_user_id
     transaction.status = status
     transaction.latest_step = step
     transaction.created_at = transaction.updated_at = uow.now

@@ -5,6 +5,7 @@ from sqlalchemy import UniqueConstraint
 from sqlmodel import Field, SQLModel
 
 from canji.core.identifiers import generate_id
+from canji.money.nicknames.counterparty_ids import derive_bank_account_id
 
 
 class BankAccount(SQLModel, table=True):
@@ -20,3 +21,7 @@ class BankAccount(SQLModel, table=True):
     # True for exactly one of a user's accounts.
     is_default: bool = False
     created_at: datetime
+
+    @property
+    def counterparty_id(self) -> UUID:
+        return derive_bank_account_id(self.user_id, self.bank_code, self.account_number)

@@ -9,7 +9,9 @@ from canji.core.events import Topic
 from canji.core.pagination import Page
 from canji.dependencies import AppDependencies
 from canji.integrations.banks.protocol import Bank, ResolvedAccount
+from canji.money.nicknames.service import load_nicknames, set_nickname
 from canji.products.bank_accounts import service
+from canji.products.bank_accounts.models import BankAccount
 from canji.products.bank_accounts.schemas import (
     BankAccountLookup,
     BankAccountRequest,
@@ -43,7 +45,8 @@ def list_bank_accounts(
 ) -> Page[BankAccountResponse]:
     with dependencies.begin_read() as uow:
         accounts = service.list_bank_accounts(uow, user.id)
-    return Page(items=[BankAccountResponse.model_validate(account) for account in accounts])
+        nicknames = load_nicknames(uow, user.id)
+    return Page(items=[_build_response(account, nicknames) for account in accounts])
 
 
 @router.post("/bank-accounts", tags=[Topic.BANK_ACCOUNTS])
@@ -55,7 +58,9 @@ def save_bank_account(
         account = service.save_bank_account(
             uow, lock_user(uow, user.id), resolved_account, is_default=body.is_default
         )
-        return BankAccountResponse.model_validate(account)
+        if body.nickname:
+            set_nickname(uow, user.id, account.counterparty_id, body.nickname)
+        return _build_response(account, load_nicknames(uow, user.id))
 
 
 @router.put("/bank-accounts/{bank_account_id}/default", tags=[Topic.BANK_ACCOUNTS])
@@ -66,7 +71,7 @@ def set_default_bank_account(
         account = service.set_default_bank_account(
             uow, lock_user(uow, user.id), bank_account_id=bank_account_id
         )
-        return BankAccountResponse.model_validate(account)
+        return _build_response(account, load_nicknames(uow, user.id))
 
 
 @router.delete(
@@ -79,3 +84,11 @@ def delete_bank_account(
 ) -> None:
     with dependencies.begin_write() as uow:
         service.delete_bank_account(uow, lock_user(uow, user.id), bank_account_id=bank_account_id)
+
+
+def _build_response(account: BankAccount, nicknames: dict[UUID | None, str]) -> BankAccountResponse:
+    return BankAccountResponse(
+        **account.model_dump(),
+        counterparty_id=account.counterparty_id,
+        nickname=nicknames.get(account.counterparty_id),
+    )

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, StringConstraints
 
 from canji.core.schemas import ApiModel
 from canji.integrations.banks.protocol import RailIdentifier, ResolvedAccount
+from canji.money.nicknames.schemas import OptionalNickname
 
 # Spaces, hyphens, and the invisible direction marks that chat apps put around a copied number.
 SEPARATOR_PATTERN = r"[\s\-\u200b-\u2015\u202a-\u202e\u2066-\u2069]"
@@ -31,8 +32,12 @@ class BankAccountLookup(ApiModel):
 
 class BankAccountRequest(BankAccountLookup):
     is_default: bool = False
+    # None keeps any nickname that the account already has.
+    nickname: OptionalNickname = None
 
 
 class BankAccountResponse(ResolvedAccount):
     id: UUID
     is_default: bool
+    counterparty_id: UUID
+    nickname: str | None

@@ -19,6 +19,7 @@ from canji.integrations.billers.protocol import (
 )
 from canji.integrations.provider import ProviderStatus
 from canji.money.operations.models import Rail
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import BillDetails, BillToken
 from canji.money.transactions.models import Transaction, get_details
 from canji.money.transactions.service import notify_transaction
@@ -66,7 +67,7 @@ class BillHandler:
         payment = _store_tokens(uow, transaction, result)
         details = get_details(transaction, BillDetails)
         amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"You paid {amount} to {details.provider_name}."
+        body = f"You paid {amount} to {describe_counterparty(uow, transaction)}."
         if details.tokens:
             body += " Your token is ready."
         notify_transaction(uow, transaction, title=COMPLETION_TITLES[payment.category], body=body)
@@ -80,7 +81,8 @@ class BillHandler:
         self, uow: UnitOfWork, transaction: Transaction, result: BillResult
     ) -> None:
         amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"{transaction.counterparty} couldn’t complete it. {amount} is back in your wallet."
+        payee = describe_counterparty(uow, transaction)
+        body = f"{payee} couldn’t complete it. {amount} is back in your wallet."
         notify_transaction(uow, transaction, title="Bill payment reversed", body=body)
 
 

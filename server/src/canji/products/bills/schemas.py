@@ -90,3 +90,4 @@ class RecentBillResponse(ApiModel):
     plan_code: str | None
     plan_name: str | None
     amount_ngn: DecimalString
+    nickname: str | None

@@ -7,6 +7,8 @@ from canji.accounts.users.models import User
 from canji.core.assets import AssetCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
+from canji.money.nicknames.counterparty_ids import derive_bill_account_id
+from canji.money.nicknames.service import load_nicknames
 from canji.money.operations.models import Rail
 from canji.money.operations.service import start_operation
 from canji.money.transactions.details import BillDetails
@@ -35,6 +37,7 @@ def create_bill_payment(uow: UnitOfWork, user: User, *, bill: ValidatedBill) -> 
         amount=bill.amount_ngn,
         platform_account=LedgerAccount.BILLER_SETTLEMENT,
         counterparty=bill.provider_name,
+        counterparty_id=derive_bill_account_id(user.id, account.category, account.customer_ref),
         details=BillDetails(
             category=account.category.value,
             provider_name=bill.provider_name,
@@ -61,6 +64,7 @@ def create_bill_payment(uow: UnitOfWork, user: User, *, bill: ValidatedBill) -> 
 
 def list_recent_bills(uow: UnitOfWork, user_id: UUID) -> list[RecentBillResponse]:
     """Return the last completed payment to each account, newest first."""
+    nicknames = load_nicknames(uow, user_id)
     rows = uow.session.exec(
         select(BillPayment, Transaction)
         .join(Transaction)
@@ -77,5 +81,6 @@ def list_recent_bills(uow: UnitOfWork, user_id: UUID) -> list[RecentBillResponse
                 **payment.model_dump(),
                 provider_name=details.provider_name,
                 plan_name=details.plan_name,
+                nickname=nicknames.get(transaction.counterparty_id),
             )
     return list(bills.values())[:MAX_RECENT_BILL_COUNT]

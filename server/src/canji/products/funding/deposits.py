@@ -18,8 +18,10 @@ from canji.integrations.provider import ProviderStatus
 from canji.money.ledger.holdings import BANK_HOLDING
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.provider_charges import post_provider_charge
+from canji.money.nicknames.counterparty_ids import derive_bank_account_id
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import post_suspense_item
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import FundingDetails
 from canji.money.transactions.models import (
     Transaction,
@@ -37,6 +39,7 @@ from canji.money.transactions.service import (
 from canji.products.funding.models import BankDeposit
 from canji.products.loans.collection import repay_overdue_loan
 
+ACCOUNT_NUMBER_PATTERN = re.compile(r"[0-9]{10}")
 NIP_SESSION_ID_PATTERN = re.compile(r"[0-9]{30}")
 
 
@@ -141,11 +144,14 @@ def _create_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transactio
         amount=deposit.amount,
         platform_account=LedgerAccount.BANK_SETTLEMENT,
         counterparty=deposit.sender_name,
+        counterparty_id=_derive_sender_id(deposit),
         external_ref=deposit.session_id,
         details=FundingDetails(
             method="bank_transfer" if deposit.ussd_reference is None else "ussd",
             bank_name=deposit.sender_bank_name,
             sender_name=deposit.sender_name,
+            sender_account_number=deposit.sender_account_number,
+            narration=deposit.narration,
         ),
     )
     if deposit.status is ProviderStatus.SUCCEEDED:
@@ -154,6 +160,14 @@ def _create_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transactio
     else:
         record_pending_transaction(uow, transaction)
     return transaction
+
+
+def _derive_sender_id(deposit: IncomingDeposit) -> UUID | None:
+    """Return None for a masked account number, which several senders can share."""
+    bank_code, account_number = deposit.sender_bank_code, deposit.sender_account_number
+    if bank_code and account_number and ACCOUNT_NUMBER_PATTERN.fullmatch(account_number):
+        return derive_bank_account_id(deposit.customer_id, bank_code, account_number)
+    return None
 
 
 def _complete_deposit(uow: UnitOfWork, transaction: Transaction, deposit: IncomingDeposit) -> None:
@@ -168,7 +182,9 @@ def _complete_deposit(uow: UnitOfWork, transaction: Transaction, deposit: Incomi
 def _handle_credit(uow: UnitOfWork, transaction: Transaction, deposit: IncomingDeposit) -> None:
     _post_fee(uow, deposit, transaction_id=transaction.id)
     amount = format_amount(transaction.amount, transaction.asset_code)
-    body = f"{amount} was added to your Naira balance."
+    body = (
+        f"{amount} from {describe_counterparty(uow, transaction)} was added to your Naira balance."
+    )
     notify_transaction(uow, transaction, title="Wallet funded", body=body)
     repay_overdue_loan(uow, transaction)
 
@@ -176,5 +192,8 @@ def _handle_credit(uow: UnitOfWork, transaction: Transaction, deposit: IncomingD
 def _fail_deposit(uow: UnitOfWork, transaction: Transaction) -> None:
     fail_credit(uow, transaction)
     amount = format_amount(transaction.amount, transaction.asset_code)
-    body = f"The bank couldn’t complete the payment of {amount}. Nothing was added to your wallet."
+    payer = describe_counterparty(uow, transaction)
+    body = (
+        f"The payment of {amount} from {payer} didn’t go through. Nothing was added to your wallet."
+    )
     notify_transaction(uow, transaction, title="Funding didn’t arrive", body=body)

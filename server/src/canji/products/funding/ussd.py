@@ -132,6 +132,7 @@ def _build_transaction(charge: UssdCharge, bank: Bank, dial_string: str) -> Tran
         amount=charge.amount,
         platform_account=LedgerAccount.BANK_SETTLEMENT,
         counterparty=bank.short_name,
+        is_user_initiated=True,
         details=FundingDetails(
             method="ussd",
             bank_name=bank.short_name,

@@ -67,6 +67,7 @@ def _record_repayment(
         if is_automatic
         else f"You repaid {paid}",
         body=_describe_remainder(loan),
+        is_read=repayment.is_user_initiated,
     )
     return repayment
 

@@ -54,7 +54,9 @@ def record_loan_transaction(
     return transaction
 
 
-def notify_borrower(uow: UnitOfWork, loan: Loan, *, title: str, body: str) -> None:
+def notify_borrower(
+    uow: UnitOfWork, loan: Loan, *, title: str, body: str, is_read: bool = False
+) -> None:
     """Send a notification that opens loan, and make an open app reload it."""
     notify_user(
         uow,
@@ -63,6 +65,7 @@ def notify_borrower(uow: UnitOfWork, loan: Loan, *, title: str, body: str) -> No
         resource_id=loan.id,
         title=title,
         body=body,
+        is_read=is_read,
     )
     uow.publish_topics(loan.user_id, Topic.LOANS)
 

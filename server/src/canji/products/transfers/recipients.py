@@ -3,14 +3,19 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 
 from canji.accounts.users.models import User, UserSnapshot
+from canji.accounts.users.names import get_display_name
 from canji.accounts.users.service import find_customer_by_phone
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
+from canji.money.nicknames.counterparty_ids import derive_person_id
+from canji.money.nicknames.service import find_nickname
+from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.products.transfers.models import RecentRecipient
+from canji.products.transfers.schemas import RecipientResponse
 
 LOOKUP_RATE_LIMIT = "60/hour"
 MAX_RECENT_RECIPIENT_COUNT = 10
@@ -45,3 +50,21 @@ def list_recent_recipients(uow: UnitOfWork, user_id: UUID) -> Sequence[User]:
         .order_by(col(RecentRecipient.last_paid_at).desc())
         .limit(MAX_RECENT_RECIPIENT_COUNT)
     ).all()
+
+
+def build_recipient_response(uow: UnitOfWork, viewer_id: UUID, user: User) -> RecipientResponse:
+    """Return user as the customer viewer_id knows them."""
+    counterparty_id = derive_person_id(viewer_id, user.id)
+    count_query = select(func.count()).where(
+        Transaction.counterparty_id == counterparty_id,
+        Transaction.type == TransactionType.SEND,
+        Transaction.status == TransactionStatus.COMPLETED,
+    )
+    return RecipientResponse(
+        phone=user.phone,
+        display_name=get_display_name(user),
+        has_verified_name=user.legal_name is not None,
+        counterparty_id=counterparty_id,
+        nickname=find_nickname(uow, viewer_id, counterparty_id),
+        payment_count=uow.session.exec(count_query).one(),
+    )

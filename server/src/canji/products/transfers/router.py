@@ -4,8 +4,6 @@ from fastapi import APIRouter
 from fastapi.concurrency import run_in_threadpool
 
 from canji.accounts.sessions.authentication import CurrentUser
-from canji.accounts.users.models import User
-from canji.accounts.users.names import get_display_name
 from canji.core.events import Topic
 from canji.core.pagination import Page
 from canji.dependencies import AppDependencies
@@ -27,7 +25,9 @@ def look_up_recipient(
     body: RecipientLookupRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> RecipientResponse:
     """Changes nothing. It is a POST to keep the phone number out of access logs."""
-    return _build_recipient_response(recipients.resolve_recipient(dependencies, user, body.phone))
+    recipient = recipients.resolve_recipient(dependencies, user, body.phone)
+    with dependencies.begin_read() as uow:
+        return recipients.build_recipient_response(uow, user.id, recipient)
 
 
 @router.get("/recipients", tags=[Topic.TRANSACTIONS])
@@ -36,7 +36,11 @@ def list_recent_recipients(
 ) -> Page[RecipientResponse]:
     with dependencies.begin_read() as uow:
         recent_recipients = recipients.list_recent_recipients(uow, user.id)
-    return Page(items=[_build_recipient_response(recipient) for recipient in recent_recipients])
+        return Page(
+            items=[
+                recipients.build_recipient_response(uow, user.id, row) for row in recent_recipients
+            ]
+        )
 
 
 @router.post("/transfers", tags=[Topic.TRANSACTIONS])
@@ -59,12 +63,4 @@ async def create_transfer(body: TransferRequest, debit: CurrentDebit) -> Transac
         ),
         output=TRANSACTION_OUTPUT,
         recipient_id=recipient.id,
-    )
-
-
-def _build_recipient_response(recipient: User) -> RecipientResponse:
-    return RecipientResponse(
-        phone=recipient.phone,
-        display_name=get_display_name(recipient),
-        has_verified_name=recipient.legal_name is not None,
     )

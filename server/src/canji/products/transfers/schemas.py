@@ -1,8 +1,8 @@
-from pydantic import field_validator
+from uuid import UUID
 
 from canji.core.assets import AssetCode
 from canji.core.contacts import Phone
-from canji.core.schemas import ApiModel, Label, Pin, PositiveAmount
+from canji.core.schemas import ApiModel, OptionalNote, Pin, PositiveAmount
 
 
 class RecipientLookupRequest(ApiModel):
@@ -14,18 +14,17 @@ class RecipientResponse(ApiModel):
     # "Adaeze O.", or a masked number for a customer without a verified name.
     display_name: str
     has_verified_name: bool
+    counterparty_id: UUID
+    nickname: str | None
+    # How many of the caller's transfers to this customer have completed.
+    payment_count: int
 
 
 class TransferTerms(ApiModel):
     recipient_phone: Phone
     asset_code: AssetCode
     amount: PositiveAmount
-    note: Label | None = None
-
-    @field_validator("note", mode="before")
-    @classmethod
-    def discard_blank_note(cls, note: object) -> object:
-        return None if isinstance(note, str) and not note.strip() else note
+    note: OptionalNote = None
 
 
 class TransferRequest(TransferTerms):

@@ -5,19 +5,21 @@ from uuid import UUID
 
 from canji.accounts.users.models import User
 from canji.accounts.users.names import get_display_name
-from canji.core.assets import AssetCode
+from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount, round_up, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import require_enabled_assets
 from canji.money.ledger.models import LedgerAccount
 from canji.money.limits.daily import enforce_daily_limit
+from canji.money.nicknames.counterparty_ids import derive_address_id, derive_person_id
 from canji.money.operations.models import Rail
 from canji.money.operations.risk import find_risk_reason
 from canji.money.operations.service import start_operation
 from canji.money.prices.rates import load_price_snapshot
+from canji.money.transactions.counterparties import describe_counterparty, shorten_address
 from canji.money.transactions.details import TransferDetails
-from canji.money.transactions.models import Transaction, TransactionType
+from canji.money.transactions.models import Transaction, TransactionType, get_details
 from canji.money.transactions.service import notify_transaction, record_completed_transaction
 from canji.products.transfers.models import RecentRecipient, Transfer
 
@@ -33,12 +35,13 @@ def create_transfer(
     amount: Decimal,
     note: str | None = None,
     deposit_address: str | None = None,
+    network: Network | None = None,
 ) -> Transaction:
     """Pay recipient_id now, or hold the debit for review. Both users must be locked.
 
-    deposit_address is set if sender paid that address. An address is pseudonymous, so neither user
-    then learns who the other is. Raises asset_disabled, recipient_not_found, validation_failed,
-    daily_limit_exceeded and insufficient_funds.
+    deposit_address and network are set if sender paid that address. An address is pseudonymous, so
+    neither user then learns who the other is. Raises asset_disabled, recipient_not_found,
+    validation_failed, daily_limit_exceeded and insufficient_funds.
     """
     require_enabled_assets(uow, asset_code)
     recipient = uow.session.get_one(User, recipient_id)
@@ -49,12 +52,16 @@ def create_transfer(
 
     if deposit_address is None:
         sender_name, recipient_name = get_display_name(sender), get_display_name(recipient)
+        counterparty_id: UUID | None = derive_person_id(sender.id, recipient_id)
         uow.session.merge(
             RecentRecipient(user_id=sender.id, recipient_id=recipient_id, last_paid_at=uow.now)
         )
     else:
         sender_name = ANONYMOUS_SENDER_NAME
-        recipient_name = f"{deposit_address[:6]}…{deposit_address[-4:]}"
+        recipient_name = shorten_address(deposit_address)
+        counterparty_id = (
+            derive_address_id(sender.id, asset_code, network, deposit_address) if network else None
+        )
     debit = Transaction(
         user_id=sender.id,
         type=TransactionType.SEND,
@@ -62,7 +69,8 @@ def create_transfer(
         amount=amount,
         platform_account=LedgerAccount.TRANSFER_CLEARING,
         counterparty=recipient_name,
-        details=TransferDetails(note=note, address=deposit_address),
+        counterparty_id=counterparty_id,
+        details=TransferDetails(note=note, address=deposit_address, network=network),
         limit_value_ngn=value_ngn,
     )
     transfer = Transfer(id=debit.id, recipient_id=recipient_id, sender_name=sender_name)
@@ -72,6 +80,8 @@ def create_transfer(
 
 def credit_recipient(uow: UnitOfWork, debit: Transaction, transfer: Transfer) -> None:
     """Record the receive transaction of the locked recipient and notify them."""
+    is_anonymous = get_details(debit, TransferDetails).address is not None
+    sender_id = None if is_anonymous else derive_person_id(transfer.recipient_id, debit.user_id)
     credit = Transaction(
         user_id=transfer.recipient_id,
         type=TransactionType.RECEIVE,
@@ -79,6 +89,7 @@ def credit_recipient(uow: UnitOfWork, debit: Transaction, transfer: Transfer) ->
         amount=debit.amount,
         platform_account=LedgerAccount.TRANSFER_CLEARING,
         counterparty=transfer.sender_name,
+        counterparty_id=sender_id,
         details=debit.details,
     )
     record_completed_transaction(uow, credit)
@@ -88,7 +99,7 @@ def credit_recipient(uow: UnitOfWork, debit: Transaction, transfer: Transfer) ->
         uow,
         credit,
         title="Money received",
-        body=f"{amount} from {transfer.sender_name} is now in your wallet.",
+        body=f"{amount} from {describe_counterparty(uow, credit)} is now in your wallet.",
     )
 
 

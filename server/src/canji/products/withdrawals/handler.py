@@ -7,6 +7,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import BankRail, Payout
 from canji.integrations.provider import ProviderResult
 from canji.money.operations.models import Rail
+from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import WithdrawalDetails
 from canji.money.transactions.models import Transaction, get_details
 from canji.money.transactions.notices import describe_refund
@@ -26,6 +27,7 @@ class PayoutHandler:
             account_number=details.account_number,
             account_name=details.account_name,
             amount=transaction.amount,
+            narration=details.narration,
         )
         return self.bank_rail.submit_payout(payout)
 
@@ -37,7 +39,8 @@ class PayoutHandler:
     ) -> None:
         details = get_details(transaction, WithdrawalDetails)
         amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"{amount} was paid to {details.account_name} at {details.bank_name}."
+        payee = describe_counterparty(uow, transaction)
+        body = f"{amount} was paid to {payee} at {details.bank_name}."
         notify_transaction(uow, transaction, title="Withdrawal paid", body=body)
 
     def store_late_result(
@@ -49,5 +52,6 @@ class PayoutHandler:
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:
         details = get_details(transaction, WithdrawalDetails)
-        body = f"{details.bank_name} couldn’t pay your withdrawal. {describe_refund(transaction)}"
+        payee = describe_counterparty(uow, transaction)
+        body = f"We couldn’t pay {payee} at {details.bank_name}. {describe_refund(transaction)}"
         notify_transaction(uow, transaction, title="Withdrawal returned", body=body)

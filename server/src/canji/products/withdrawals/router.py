@@ -22,6 +22,7 @@ async def create_withdrawal(body: WithdrawalRequest, debit: CurrentDebit) -> Tra
         bank_account_id=body.bank_account_id,
         amount=body.amount,
         quote_id=body.quote_id,
+        narration=body.narration,
     )
     return await execute_debit(
         debit, body, credential=body.pin, write_debit=write_debit, output=TRANSACTION_OUTPUT

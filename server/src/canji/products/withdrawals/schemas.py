@@ -1,6 +1,23 @@
+from typing import Annotated
 from uuid import UUID
 
-from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
+from pydantic import BeforeValidator, StringConstraints
+
+from canji.core.schemas import (
+    ApiModel,
+    DecimalString,
+    Label,
+    Pin,
+    PositiveAmount,
+    parse_optional_text,
+)
+
+MAX_NARRATION_LENGTH = 100
+
+OptionalNarration = Annotated[
+    Annotated[Label, StringConstraints(max_length=MAX_NARRATION_LENGTH)] | None,
+    BeforeValidator(parse_optional_text),
+]
 
 
 class WithdrawalRequest(ApiModel):
@@ -8,6 +25,7 @@ class WithdrawalRequest(ApiModel):
     amount: PositiveAmount
     pin: Pin
     quote_id: UUID | None = None
+    narration: OptionalNarration = None
 
 
 class DailyLimitResponse(ApiModel):

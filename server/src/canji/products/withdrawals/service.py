@@ -27,6 +27,7 @@ def create_withdrawal(
     bank_account_id: UUID,
     amount: Decimal,
     quote_id: UUID | None = None,
+    narration: str | None = None,
 ) -> Transaction:
     """Lock amount of the locked user's Naira and queue its payout.
 
@@ -47,12 +48,14 @@ def create_withdrawal(
         amount=amount,
         platform_account=LedgerAccount.BANK_SETTLEMENT,
         counterparty=account.account_name,
+        counterparty_id=account.counterparty_id,
         limit_value_ngn=amount,
         details=WithdrawalDetails(
             bank_code=account.bank_code,
             bank_name=account.bank_name,
             account_number=account.account_number,
             account_name=account.account_name,
+            narration=narration,
             sold_asset_code=trade.asset_code if trade else None,
             sold_amount=trade.amount if trade else None,
             sale_terms=_build_sale_terms(trade) if trade else None,

@@ -9,7 +9,7 @@ from canji.accounts.notifications.schemas import NotificationResponse
 from canji.core.pagination import Page, PageRequest
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction
-from canji.money.transactions.schemas import TransactionSummary
+from canji.money.transactions.schemas import TransactionSummary, build_summaries
 
 
 class InboxEntry(NotificationResponse):
@@ -21,8 +21,9 @@ def list_inbox_entries(uow: UnitOfWork, user_id: UUID, page: PageRequest) -> Pag
     notifications = list_notifications(uow, user_id, page)
     resource_ids = {item.resource_id for item in notifications.items if item.resource_id}
     query = select(Transaction).where(col(Transaction.id).in_(resource_ids))
+    transactions = uow.session.exec(query).all()
     summaries: dict[UUID | None, TransactionSummary] = {
-        row.id: TransactionSummary.model_validate(row) for row in uow.session.exec(query)
+        summary.id: summary for summary in build_summaries(uow, user_id, transactions)
     }
     entries = [
         InboxEntry(**dict(item), transaction=summaries.get(item.resource_id))

@@ -4,12 +4,14 @@ from uuid import UUID
 
 from pydantic_core import from_json
 from sqlmodel import bindparam, col, select, union_all
+from sqlmodel.sql.expression import Select
 
 from canji.core.assets import AssetCode
 from canji.core.columns import ColumnQuery, ColumnValues, select_undecoded_columns
 from canji.core.identifiers import parse_reference
 from canji.core.pagination import Page, PageRequest, build_next_cursor, restrict_to_page
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.nicknames.models import Nickname
 from canji.money.transactions.models import (
     CREDIT_TYPES,
     Transaction,
@@ -19,8 +21,18 @@ from canji.money.transactions.models import (
 from canji.money.transactions.schemas import TransactionSummary
 from canji.money.transactions.search import normalize_search_text
 
-SUMMARY_COLUMN_NAMES = [name for name in TransactionSummary.model_fields if name != "is_credit"]
-SUMMARY_QUERY = select_undecoded_columns(Transaction, SUMMARY_COLUMN_NAMES)
+SUMMARY_COLUMN_NAMES = [
+    name for name in TransactionSummary.model_fields if name in Transaction.model_fields
+]
+NICKNAME_QUERY = select(Nickname.text).where(
+    Nickname.user_id == Transaction.user_id,
+    Nickname.counterparty_id == Transaction.counterparty_id,
+)
+SUMMARY_FIELD_NAMES = [*SUMMARY_COLUMN_NAMES, "nickname"]
+SUMMARY_QUERY: ColumnQuery = Select(
+    *select_undecoded_columns(Transaction, SUMMARY_COLUMN_NAMES).selected_columns,
+    NICKNAME_QUERY.scalar_subquery(),
+)
 
 
 @dataclass(frozen=True)
@@ -107,6 +119,6 @@ def _merge_queries(queries: list[ColumnQuery], page: PageRequest) -> ColumnQuery
 
 
 def _build_summary(row: ColumnValues) -> TransactionSummary:
-    fields = dict(zip(SUMMARY_COLUMN_NAMES, row, strict=True))
+    fields = dict(zip(SUMMARY_FIELD_NAMES, row, strict=True))
     fields.update(details=from_json(fields["details"]), is_credit=fields["type"] in CREDIT_TYPES)
     return TransactionSummary.model_validate(fields)

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { BankMonogram } from "@/components/Avatar";
 import { EmptyState } from "@/components/EmptyState";
 import { ListRow } from "@/components/ListRow";
 import { QueryView } from "@/components/QueryView";
@@ -12,8 +13,6 @@ import { SearchField } from "@/components/SearchField";
 import { VStack } from "@/components/Stack";
 import type { ScreenProps } from "@/routes";
 import { spacing } from "@/theme";
-
-import { BankMonogram } from "./BankMonogram";
 
 export function BankPickerScreen({
   navigation,

@@ -1,7 +1,6 @@
+import { BankMonogram } from "@/components/Avatar";
 import type { BankAccountDetails } from "@/routes/naira";
 import { joinParts } from "@/utils/formatText";
-
-import { BankMonogram } from "./BankMonogram";
 
 /** The `ListRow` props that identify `account`. */
 export function getAccountRowProps(account: BankAccountDetails) {

@@ -1,10 +1,10 @@
 import type { TransactionSummary } from "@canji/api-client";
 
 import { AssetIcon } from "@/components/AssetIcon";
+import { BankMonogram } from "@/components/Avatar";
 import { IconBadge, Monogram } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
 import { MarkedBadge } from "@/components/MarkedBadge";
-import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 
 export const BILL_ICONS = {
   airtime: "smartphone",

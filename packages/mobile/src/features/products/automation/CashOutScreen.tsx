@@ -6,6 +6,7 @@ import {
 } from "@canji/api-client";
 import { useState } from "react";
 
+import { BankMonogram } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
@@ -16,7 +17,6 @@ import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
 import { TextField } from "@/components/TextField";
 import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
-import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";

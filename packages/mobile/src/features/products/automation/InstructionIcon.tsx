@@ -5,10 +5,10 @@ import type {
 } from "@canji/api-client";
 
 import { AssetIcon } from "@/components/AssetIcon";
+import { BankMonogram } from "@/components/Avatar";
 import { IconBadge, Monogram } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
 import { MarkedBadge } from "@/components/MarkedBadge";
-import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 import { BILL_ICONS } from "@/features/money/transactions/TransactionIcon";
 
 import { isFalling } from "./triggerPrice";

@@ -1,9 +1,9 @@
 import type { BankAccountResponse } from "@canji/api-client";
 
+import { BankMonogram } from "@/components/Avatar";
 import { AmountRow } from "@/components/DetailList";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { BankMonogram } from "@/features/money/bankAccounts/BankMonogram";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import {
   NoFeeRow,

@@ -132,6 +132,7 @@ export function WithdrawalForm({
                   ? {
                       kind: "withdrawal",
                       bankAccountId: account.id,
+                      narration: null,
                       bankAccount: account,
                       amountNgn: amount.amountNgn,
                     }
