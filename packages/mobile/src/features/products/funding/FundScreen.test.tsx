@@ -111,7 +111,7 @@ it("updates Home with the receipt while the socket is down", async () => {
   await pressControl("Back to Home");
 
   expect(
-    await screen.findByRole("button", { name: /Naira.*₦5,000\.00/ }),
+    await screen.findByRole("button", { name: "₦5,000.00" }),
   ).toBeOnTheScreen();
 });
 
