@@ -4,13 +4,13 @@ import type {
   Network,
 } from "@canji/api-client";
 
+import type { Timing } from "./automation";
+
 type AddressParams = {
   assetCode?: AssetCode;
   address?: string;
   network?: Network;
 };
-
-import type { Timing } from "./automation";
 
 export type CoinsParamList = {
   Send: (AddressParams & { amount?: string }) | undefined;
