@@ -1,10 +1,11 @@
 import { expect, test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
+import { openWalletWithAccount } from "../support/naira";
 
 test.use(DEDICATED_SERVER);
 
 const READING_INTERVAL_SECONDS = 300;
-const FULL_PAGE_VIEWPORT = { width: 1360, height: 3200 };
+const FULL_PAGE_VIEWPORT = { width: 1360, height: 3400 };
 
 test("treasury and a shortfall", async ({ staff, simulator }) => {
   await staff.openSection("Treasury");
@@ -13,9 +14,7 @@ test("treasury and a shortfall", async ({ staff, simulator }) => {
   const inventories = { NGN: "400000", BTC: "0.011", ETH: "0.002", LTC: "7" };
   await simulator.createCustomer({ balances: { LTC: "14" } });
   for (const [assetCode, amount] of Object.entries(inventories)) {
-    await simulator.sendRequest("PUT", `/dev/inventory/${assetCode}`, {
-      amount,
-    });
+    await simulator.setInventory(assetCode, amount);
   }
   await simulator.advanceClock(READING_INTERVAL_SECONDS);
   await simulator.createCustomer({ balances: { LTC: "10" } });
@@ -25,7 +24,9 @@ test("treasury and a shortfall", async ({ staff, simulator }) => {
   await simulator.advanceClock(READING_INTERVAL_SECONDS);
   await simulator.advanceClock(READING_INTERVAL_SECONDS);
   await staff.openSection("Treasury");
-  await expect(staff.page.getByRole("alert")).toContainText("10 LTC less");
+  await expect(staff.page.getByRole("alert").first()).toContainText(
+    "10 LTC less",
+  );
   await staff.captureScreen("treasury-shortfall");
 
   await simulator.setRailMode("paypal", "timeout");
@@ -112,4 +113,31 @@ test("a send with an unknown outcome", async ({ staff, simulator }) => {
     width: 1360,
     height: 1200,
   });
+});
+
+test("too little left to sell", async ({ app, simulator }) => {
+  await simulator.setInventory("BTC", "0");
+  await simulator.setInventory("NGN", "30000");
+  await openWalletWithAccount(app, simulator, {
+    balances: { NGN: "248500", BTC: "0.01" },
+  });
+
+  await app.pressControl("Buy");
+  await app.typeAmount("200000");
+  await app.getText(/^No BTC is available/).waitFor();
+  await app.captureScreen("inventory/sold-out");
+  await simulator.setInventory("BTC", "0.001");
+  await app.pressControl("Try again");
+  await app.getControl("Use this amount").waitFor();
+  await app.captureScreen("inventory/trade");
+
+  await app.pressControl("Close");
+  await app.pressControl("Withdraw");
+  await app.pressControl(/^From Naira/);
+  await app.pressControl(/^Bitcoin/, "radio");
+  await app.pressControl("Max");
+  await app.getText(/^Only ₦30,000/).waitFor();
+  await app.captureScreen("inventory/cash-out");
+  await app.pressControl("Use this amount");
+  await app.getText(/^Sells/).waitFor();
 });

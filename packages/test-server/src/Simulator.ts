@@ -105,6 +105,10 @@ export class Simulator {
     return items[0].text.split(" ")[0];
   }
 
+  setInventory(assetCode: string, amount: string) {
+    return this.sendRequest("PUT", `/dev/inventory/${assetCode}`, { amount });
+  }
+
   advanceClock(seconds: number) {
     return this.sendRequest("POST", "/dev/clock/advance", { seconds });
   }

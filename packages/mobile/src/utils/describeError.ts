@@ -65,8 +65,8 @@ const MESSAGES: Record<
     "That would leave you no way to sign in. Verify your e-mail first.",
   liquidity_unavailable: (details) =>
     details.maxFromAmount
-      ? `Only ${formatLimit(details)} is available right now.`
-      : `We have no ${details.assetCode === "NGN" ? "Naira" : details.assetCode} available for trades right now. Try again later.`,
+      ? `Only ${formatLimit(details)} is available for trades right now.`
+      : `No ${details.assetCode === "NGN" ? "Naira" : details.assetCode} is available for trades right now.`,
   loan_already_active: "You can have one loan at a time.",
   loan_not_eligible: "You can’t take this loan right now.",
   loan_overdue: "Repay your overdue loan first. Nothing left your wallet.",

@@ -161,6 +161,21 @@ def test_verdict_asks_for_opening_balances(client, environment, staff):
     assert 'value="25,000,000"' in staff.get(f"/treasury/holdings/{BANK}").text
 
 
+def test_proposed_opening_balance_makes_holding_match(client, environment, staff):
+    path = f"/treasury/holdings/{BANK}"
+    adjust_holding(client, "NGN", "-1250000.50")
+    take_readings(environment, 1)
+    fields = dict(
+        re.findall(r'<input[^>]* name="(\w+)"[^>]* value="([^"]*)"', staff.get(path).text)
+    )
+
+    staff.post(path, **fields, action="record_movement", note="Checked")
+    approve_latest_request(client)
+    take_readings(environment, 1)
+
+    assert "Status Matches" in get_page_text(staff, path)
+
+
 def test_page_shows_investments_loans_and_revenue(client, environment, create_customer):
     customer = create_customer(kyc_tier=1, NGN="100000", USDT="100")
     request_investment(customer, "100000", "Starter", "NGN")

@@ -186,3 +186,27 @@ it("says that trading is paused while prices are stale", async () => {
 
   expect(await screen.findByText(/^Trading is paused/)).toBeOnTheScreen();
 });
+
+describe("with little Bitcoin left to sell", () => {
+  // The tests of one worker share a server.
+  afterEach(() => simulator.setInventory("BTC", "20"));
+
+  it("offers what is left after a refused confirmation", async () => {
+    const { customer } = await openWallet({ balances: { NGN: "200000" } });
+    await pressControl("Buy");
+    await typeAmount("200000");
+    await pressControl("Review purchase");
+    await simulator.setInventory("BTC", "0.001");
+
+    await enterPin(customer.pin);
+    await screen.findByText(
+      "Only 0.001 BTC is available for trades right now.",
+    );
+    await pressControl("Use this amount");
+    await pressControl("Review purchase");
+    await enterPin(customer.pin);
+
+    expect(await screen.findByText("Purchase complete")).toBeOnTheScreen();
+    expect(await simulator.getAvailable(customer, "BTC")).toBe("0.00100000");
+  });
+});

@@ -75,7 +75,12 @@ function TradeEntry({
       );
     }
     return liveQuote.error && !timing ? (
-      <QuoteErrorBanner liveQuote={liveQuote} />
+      <QuoteErrorBanner
+        liveQuote={liveQuote}
+        onUseAvailable={({ fromAmount }) =>
+          trade.enterAmount("from", fromAmount)
+        }
+      />
     ) : undefined;
   }
 

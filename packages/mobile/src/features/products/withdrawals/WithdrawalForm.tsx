@@ -94,7 +94,15 @@ export function WithdrawalForm({
     if (amount.error) {
       return <AmountErrorBanner error={amount.error} />;
     }
-    return liveQuote.error && <QuoteErrorBanner liveQuote={liveQuote} />;
+    return (
+      liveQuote.error && (
+        <QuoteErrorBanner
+          liveQuote={liveQuote}
+          minimumToAmount={limit?.minimumWithdrawalNgn}
+          onUseAvailable={({ toAmount }) => amount.enterAmount(toAmount)}
+        />
+      )
+    );
   }
 
   const errorBanner = renderErrorBanner();

@@ -1,9 +1,10 @@
-import type {
-  AssetCode,
-  BalanceResponse,
-  PortfolioResponse,
-  QuoteRequest,
-  QuoteResponse,
+import {
+  hasErrorCode,
+  type AssetCode,
+  type BalanceResponse,
+  type PortfolioResponse,
+  type QuoteRequest,
+  type QuoteResponse,
 } from "@canji/api-client";
 import { useState } from "react";
 
@@ -70,7 +71,11 @@ export function useWithdrawalAmount({
         cost: isCashOut ? (quote?.fromAmount ?? "0") : undefined,
       });
 
-  if (bound === "limit" && error?.code === "insufficient_funds") {
+  const cannotCoverAmount =
+    error?.code === "insufficient_funds" ||
+    hasErrorCode(liveQuote.error, "liquidity_unavailable");
+
+  if (bound === "limit" && cannotCoverAmount) {
     setMaximum({ assetCode, bound: "balance" });
   } else if (
     quote &&
@@ -90,6 +95,11 @@ export function useWithdrawalAmount({
     );
   }
 
+  function enterAmount(amountNgn: string) {
+    setMaximum(undefined);
+    entry.setAmount(amountNgn);
+  }
+
   function changeText(text: string) {
     setMaximum(undefined);
     entry.changeText(text);
@@ -98,6 +108,7 @@ export function useWithdrawalAmount({
   return {
     text: entry.text,
     changeText,
+    enterAmount,
     enterMaximum,
     amountNgn: entry.amount,
     /** A typed amount is paid exactly, and the quote's rounding remainder stays in the wallet. */
