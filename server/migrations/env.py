@@ -7,7 +7,7 @@ from sqlmodel import SQLModel
 
 import canji.app
 import canji.schedule  # noqa: F401 - The routes and jobs import every table into the metadata.
-from canji.core.database import Database
+from canji.core.database import WRITE_TIMEOUTS, Database
 from canji.core.settings import DatabaseSettings, load_settings
 
 
@@ -25,6 +25,10 @@ database = context.config.attributes.get("database") or Database(
 )
 # Outside a write session, SQLite commits each schema change, even if its migration then fails.
 with database.open_write_session() as session:
+    if not database.is_sqlite:
+        # Building an index or filling a column can take minutes.
+        for name in WRITE_TIMEOUTS:
+            session.connection().exec_driver_sql(f"SET LOCAL {name} = 0")
     context.configure(
         session.connection(),
         target_metadata=SQLModel.metadata,

@@ -6,13 +6,13 @@ from pathlib import Path
 import pytest
 from fastapi.testclient import TestClient
 
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.database import IN_MEMORY_URL, Database
 from canji.money.prices.jobs import refresh_prices
 from dev.app import create_dev_app
 from dev.treasury import add_capital_to_fakes
 from tests.support.customer import Customer
 from tests.support.environment import create_test_environment, migrate_url, record_test_capital
+from tests.support.ledger import list_ledger_violations
 from tests.support.postgres import create_temporary_database, read_all_rows, restore_rows
 
 
@@ -107,7 +107,7 @@ def unchecked_environment(database_url, shared_database, shared_database_url):
 def environment(unchecked_environment):
     """The fakes on a frozen clock. Jobs run only on request; the ledger is checked afterwards."""
     yield unchecked_environment
-    assert check_ledger(unchecked_environment.dependencies.database) == []
+    assert list_ledger_violations(unchecked_environment.dependencies.database) == []
 
 
 @pytest.fixture(scope="session")

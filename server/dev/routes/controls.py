@@ -106,9 +106,11 @@ def update_minimum_app_version(body: MinimumVersionUpdate, environment: AppEnvir
 @router.post("/sends/hold")
 def hold_sends(environment: AppEnvironment) -> list[str]:
     """Hold the unfinished sends as a restore does, and return their references."""
-    return hold_unfinished_sends(environment.dependencies.database, environment.clock.get_time())
+    with environment.dependencies.begin_write() as uow:
+        return hold_unfinished_sends(uow.session, uow.now)
 
 
 @router.get("/ledger/check")
 def get_ledger_violations(environment: AppEnvironment) -> LedgerCheckResponse:
-    return LedgerCheckResponse(violations=check_ledger(environment.dependencies.database))
+    with environment.dependencies.begin_snapshot() as uow:
+        return LedgerCheckResponse(violations=check_ledger(uow.session))

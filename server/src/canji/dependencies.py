@@ -3,7 +3,7 @@ from collections.abc import Callable, Iterator
 from concurrent.futures import Executor
 from contextlib import AbstractContextManager, contextmanager
 from contextvars import copy_context
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated, TypeVar
 
 from fastapi import Depends
@@ -17,6 +17,7 @@ from canji.core.job_queue import JobQueue
 from canji.core.rate_limiting import RateLimiter
 from canji.core.settings import Settings
 from canji.core.unit_of_work import UnitOfWork
+from canji.core.write_limiting import WriteLimiter
 from canji.integrations.banks.protocol import BankRail
 from canji.integrations.billers.protocol import Biller
 from canji.integrations.chains.protocol import ChainGateway
@@ -41,6 +42,7 @@ class Dependencies:
     job_queue: JobQueue
     rate_limiter: RateLimiter
     secret_hasher: SecretHasher
+    write_limiter: WriteLimiter = field(default_factory=WriteLimiter)
 
     bank_rail: BankRail
     biller: Biller
@@ -54,19 +56,20 @@ class Dependencies:
 
     @contextmanager
     def begin_read(self) -> Iterator[UnitOfWork]:
+        """Each query sees the latest committed state."""
         with self.database.open_read_session() as session:
             yield UnitOfWork(session, self.settings, self.clock.get_time())
 
     @contextmanager
     def begin_snapshot(self) -> Iterator[UnitOfWork]:
-        """Like begin_read, but every query sees the same committed state."""
+        """Every query sees the same committed state, has no timeout, and can use yield_per."""
         with self.database.open_snapshot_session() as session:
             yield UnitOfWork(session, self.settings, self.clock.get_time())
 
     @contextmanager
     def begin_write(self) -> Iterator[UnitOfWork]:
         """Commit on exit, then send the live events and job requests. Call no provider inside."""
-        with self.database.open_write_session() as session:
+        with self.write_limiter.limit_connections(), self.database.open_write_session() as session:
             uow = UnitOfWork(session, self.settings, self.clock.get_time())
             yield uow
         for user_id, topics in uow.topics_by_user_id.items():
@@ -91,7 +94,10 @@ class Dependencies:
 
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""
-        return await _run_in_executor(self.database.write_executor, self.begin_write(), function)
+        async with self.write_limiter.limit_threads():
+            return await _run_in_executor(
+                self.database.write_executor, self.begin_write(), function
+            )
 
 
 async def _run_in_executor(

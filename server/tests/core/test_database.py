@@ -3,7 +3,7 @@ from contextlib import ExitStack
 from sqlmodel import func, select
 
 from canji.accounts.users.models import User
-from canji.core.database import POOL_SIZE
+from canji.core.sqlite import POOL_SIZE
 from tests.support.instructions import requires_sqlite
 
 

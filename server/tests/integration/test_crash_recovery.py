@@ -6,7 +6,6 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING
 from canji.money.ledger.totals import load_totals
 from tests.integration.harness.deployment import run_deployment
@@ -19,6 +18,7 @@ from tests.integration.harness.workload import (
     create_operations,
     execute_operation,
 )
+from tests.support.ledger import list_ledger_violations
 from tests.support.treasury import list_paused_assets
 
 pytestmark = pytest.mark.integration
@@ -133,6 +133,6 @@ def test_acknowledged_operations_settle_once_despite_crashes(deployment, reconci
     assert set(payout_statuses.values()) == {"completed", "reversed"}
     bill_statuses = get_statuses_by_reference(transactions, "bill")
     assert bill_statuses == dict.fromkeys(deployment.list_rail_references("bills"), "completed")
-    assert check_ledger(reconciler.dependencies.database) == []
+    assert list_ledger_violations(reconciler.dependencies.database) == []
     assert (min(differences), list_paused_assets(reconciler)) == (0, [])
     assert_providers_hold_ledger_amounts(reconciler.dependencies)

@@ -8,7 +8,6 @@ from decimal import Decimal
 import pytest
 from eth_account import Account
 
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.assets import AssetCode
 from canji.core.database import Database
 from canji.integrations.chains.ethereum.keys import EthereumKeys
@@ -25,6 +24,7 @@ from tests.integration.harness.settings import build_chain_settings
 from tests.support.accounts import request_sign_in_code
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.environment import record_test_capital
+from tests.support.ledger import list_ledger_violations
 from tests.support.trades import execute_swap
 
 pytestmark = pytest.mark.integration
@@ -66,7 +66,7 @@ def deployment(directory, key_path, litecoin, anvil, bsc, tron):
         record_test_capital(database_url)
         yield deployment
     with closing(Database(database_url)) as database:
-        assert check_ledger(database) == []
+        assert list_ledger_violations(database) == []
 
 
 def broadcast_send(customer, amount, asset_code, address, network=None):

@@ -5,7 +5,6 @@ from contextlib import closing
 
 import pytest
 
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.database import Database
 from tests.integration.harness.customers import (
     fund_naira,
@@ -15,6 +14,7 @@ from tests.integration.harness.customers import (
 )
 from tests.integration.harness.deployment import run_deployment
 from tests.integration.harness.processes import TIMEOUT_SECONDS, wait_until
+from tests.support.ledger import list_ledger_violations
 from tests.support.postgres import create_temporary_database
 
 pytestmark = pytest.mark.integration
@@ -30,7 +30,7 @@ def deployment(pytestconfig, tmp_path_factory):
         with run_deployment(directory, database_url, process_count=2) as deployment:
             yield deployment
         with closing(Database(database_url)) as database:
-            assert check_ledger(database) == []
+            assert list_ledger_violations(database) == []
 
 
 @pytest.fixture

@@ -89,7 +89,7 @@ def assert_platform_accounts_match_records(machine):
     expected_totals = defaultdict(Decimal)
     for asset_code, account, amount in _list_expected_amounts(machine):
         expected_totals[asset_code, account] += amount
-    with machine.environment.dependencies.begin_read() as uow:
+    with machine.environment.dependencies.begin_snapshot() as uow:
         totals = sum_ledger_entries(uow)
     actual_totals = {key: total for key, total in totals.items() if key[1] in PREDICTED_ACCOUNTS}
     assert drop_zeros(actual_totals) == drop_zeros(expected_totals)

@@ -4,7 +4,6 @@ from fastapi.testclient import TestClient
 from hypothesis import settings
 from hypothesis.stateful import invariant, rule, run_state_machine_as_test
 
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.integrations.provider import ProviderError
 from tests.properties import invariants
 from tests.properties.automation_rules import AutomationRules
@@ -12,6 +11,7 @@ from tests.properties.provider_rules import ProviderRules
 from tests.properties.settings import create_settings
 from tests.properties.staff_rules import StaffRules
 from tests.support.environment import create_test_environment
+from tests.support.ledger import list_ledger_violations
 from tests.support.treasury import list_differences
 
 EXAMPLE_COUNT = 14
@@ -23,7 +23,7 @@ class MoneyMachine(AutomationRules, ProviderRules, StaffRules):
     def check_money(self):
         self.wallets = self.load_wallets()
 
-        assert check_ledger(self.environment.dependencies.database) == []
+        assert list_ledger_violations(self.environment.dependencies.database) == []
         # A deposit that no scan has seen yet is a surplus.
         assert min(list_differences(self.environment.dependencies).values(), default=0) >= 0
         for wallet in self.wallets:

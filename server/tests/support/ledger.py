@@ -3,6 +3,7 @@ from collections import Counter
 from sqlalchemy.orm import aliased
 from sqlmodel import select
 
+from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.money.ledger.models import LedgerEntry
 from canji.money.suspense.models import SuspenseItem
 
@@ -33,3 +34,8 @@ def list_suspense_items(environment):
     with environment.dependencies.begin_read() as uow:
         items = uow.session.exec(select(SuspenseItem).order_by(SuspenseItem.id))
         return [(item.reason, str(item.amount)) for item in items]
+
+
+def list_ledger_violations(database):
+    with database.open_snapshot_session() as session:
+        return check_ledger(session)

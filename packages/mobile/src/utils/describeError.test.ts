@@ -8,6 +8,7 @@ it.each([
   ["code_incorrect", { attemptsLeft: 0 }, "Too many wrong tries"],
   ["code_expired", { attemptsLeft: 0 }, "Too many wrong tries"],
   ["passkey_invalid", { reason: "not_registered" }, "That passkey was removed"],
+  ["provider_unavailable", { reason: "database_busy" }, "Canji is busy"],
 ])("describes %s with %j", (code, details, expected) => {
   expect(describeError({ code, details })).toContain(expected);
 });

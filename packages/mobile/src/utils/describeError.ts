@@ -98,7 +98,10 @@ const MESSAGES: Record<
   plan_changed:
     "This plan has just changed. Nothing left your wallet. Check it and try again.",
   prices_stale: "Trading is paused while we check prices. We’ll keep trying.",
-  provider_unavailable: "Our partner isn’t responding. Try again in a moment.",
+  provider_unavailable: ({ reason }) =>
+    reason === "database_busy"
+      ? "Canji is busy right now. Try again in a moment."
+      : "Our partner isn’t responding. Try again in a moment.",
   quote_expired: "That quote has expired. Nothing left your wallet.",
   quote_used:
     "That quote was already used. Check Activity before you try again.",

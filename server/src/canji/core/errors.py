@@ -107,3 +107,10 @@ class ApiError(Exception):
         self.code = code
         self.message = message
         self.details = details
+
+
+class DatabaseBusyError(Exception):
+    """A wait for a connection, a lock or a statement timed out, and the transaction rolled back.
+
+    It is not an ApiError, so that a job never records it as the reason for refusing a payment.
+    """

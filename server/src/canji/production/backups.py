@@ -8,6 +8,7 @@ from tempfile import TemporaryDirectory
 
 from sqlalchemy import make_url
 from sqlalchemy.exc import DatabaseError
+from sqlmodel import Session
 
 from canji.automation.overview.restores import suspend_restored_instructions
 from canji.back_office.reconciliation.ledger_check import check_ledger
@@ -46,11 +47,14 @@ def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
         _copy_database(backup_path, staged_path)
         try:
             with closing(Database(f"sqlite:///{staged_path}")) as database:
-                if violations := check_ledger(database):
+                with database.open_snapshot_session() as session:
+                    violations = check_ledger(session)
+                if violations:
                     raise BackupError(f"path={backup_path} fails the ledger check: {violations[0]}")
-                _skip_address_indexes(database)
-                suspend_restored_instructions(database)
-                return hold_unfinished_sends(database, SystemClock().get_time())
+                with database.open_write_session() as session:
+                    _skip_address_indexes(session)
+                    suspend_restored_instructions(session)
+                    return hold_unfinished_sends(session, SystemClock().get_time())
         except DatabaseError as error:
             raise BackupError(f"path={backup_path} is not a Canji database: {error.orig}") from None
 
@@ -85,13 +89,12 @@ def _copy_database(source_path: Path, target_path: Path) -> None:
         raise BackupError(f"path={source_path} cannot be copied: {result}")
 
 
-def _skip_address_indexes(database: Database) -> None:
+def _skip_address_indexes(session: Session) -> None:
     """Keep an Ethereum address that was issued after the backup from going to a second customer."""
-    with database.open_write_session() as session:
-        connection = session.connection()
-        connection.exec_driver_sql("DELETE FROM sqlite_sequence WHERE name = 'deposit_addresses'")
-        connection.exec_driver_sql(
-            "INSERT INTO sqlite_sequence "
-            "SELECT 'deposit_addresses', coalesce(max(id), 0) + ? FROM deposit_addresses",
-            (SKIPPED_ADDRESS_INDEX_COUNT,),
-        )
+    connection = session.connection()
+    connection.exec_driver_sql("DELETE FROM sqlite_sequence WHERE name = 'deposit_addresses'")
+    connection.exec_driver_sql(
+        "INSERT INTO sqlite_sequence "
+        "SELECT 'deposit_addresses', coalesce(max(id), 0) + ? FROM deposit_addresses",
+        (SKIPPED_ADDRESS_INDEX_COUNT,),
+    )

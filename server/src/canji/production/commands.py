@@ -41,9 +41,13 @@ def restore_database(backup_path: Path) -> None:
 @database_app.command("hold-sends")
 def hold_sends() -> None:
     """Hold sends and standing instructions after restoring PostgreSQL. Stop every process first."""
-    with closing(Database(load_settings(DatabaseSettings).database_url)) as database:
-        suspend_restored_instructions(database)
-        _print_held_sends(hold_unfinished_sends(database, SystemClock().get_time()))
+    with (
+        closing(Database(load_settings(DatabaseSettings).database_url)) as database,
+        database.open_write_session() as session,
+    ):
+        suspend_restored_instructions(session)
+        held_references = hold_unfinished_sends(session, SystemClock().get_time())
+    _print_held_sends(held_references)
 
 
 @ethereum_app.command("create-key")

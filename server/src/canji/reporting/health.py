@@ -4,7 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import select
 
-from canji.core.errors import ApiError, ErrorCode
+from canji.core.errors import ApiError, DatabaseBusyError, ErrorCode
 from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies
 from canji.money.prices.models import Price
@@ -22,7 +22,7 @@ def get_health(dependencies: AppDependencies) -> HealthResponse:
     try:
         with dependencies.begin_read() as uow:
             uow.session.exec(select(Price.code).limit(1)).first()
-    except SQLAlchemyError as error:
+    except (SQLAlchemyError, DatabaseBusyError) as error:
         message = f"the database is not ready: {type(error).__name__}"
         raise ApiError(ErrorCode.PROVIDER_UNAVAILABLE, message) from error
     return HealthResponse()

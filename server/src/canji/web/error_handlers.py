@@ -9,12 +9,13 @@ from pydantic import ConfigDict
 from starlette.exceptions import HTTPException
 
 from canji.core.assets import AssetCode, Network
-from canji.core.errors import ApiError, ErrorCode
+from canji.core.errors import ApiError, DatabaseBusyError, ErrorCode
 from canji.core.schemas import ApiModel, DecimalString
 from canji.integrations.provider import ProviderError
 
 logger = logging.getLogger(__name__)
 
+BUSY_RETRY_AFTER_SECONDS = 2
 ERROR_CODE_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -65,6 +66,19 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_provider_error(_request: Request, error: ProviderError) -> Response:
         logger.warning("Provider call failed: %s", error)
         return render_error(ApiError(ErrorCode.PROVIDER_UNAVAILABLE, "a provider call failed"))
+
+    @app.exception_handler(DatabaseBusyError)
+    async def handle_busy_database(_request: Request, error: DatabaseBusyError) -> Response:
+        logger.warning("Database is busy: %s", error)
+        # The lock's holder can be an earlier attempt of the same payment. Every released app keeps
+        # the payment's idempotency key after this code, and would discard it after a new one.
+        api_error = ApiError(
+            ErrorCode.PROVIDER_UNAVAILABLE,
+            "the database is busy; repeat the request",
+            reason="database_busy",
+            retry_after_seconds=BUSY_RETRY_AFTER_SECONDS,
+        )
+        return render_error(api_error)
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> Response:

@@ -20,7 +20,7 @@ def create_numbered_tickets(environment, customer, ticket_count):
 
 def count_page_queries(environment, staff, path):
     statements = []
-    engine = environment.dependencies.database.engine
+    engine = environment.dependencies.database.read_engine
     event.listen(engine, "before_execute", lambda *arguments: statements.append(arguments))
     staff.get(path).raise_for_status()
     return len(statements)

@@ -115,7 +115,7 @@ def test_export_lists_every_batch(staff, monkeypatch):
 
 
 def test_export_holds_no_connection_between_batches(environment, customer):
-    pool = environment.dependencies.database.engine.pool
+    pool = environment.dependencies.database.read_engine.pool
 
     chunks = transaction_export.generate_csv(environment.dependencies, [])
 

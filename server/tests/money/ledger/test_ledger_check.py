@@ -4,12 +4,12 @@ import pytest
 from sqlmodel import col, update
 
 from canji.accounts.users.service import lock_user
-from canji.back_office.reconciliation.ledger_check import check_ledger
 from canji.core.assets import AssetCode
 from canji.money.ledger.models import Balance, LedgerAccount, LedgerEntry
 from canji.money.ledger.service import Movement, post_movements
 from dev.customers import create_customer
 from dev.routes.users import simulate_deposit
+from tests.support.ledger import list_ledger_violations
 
 LOCK_MOVEMENT = Movement(AssetCode.NGN, Decimal(40), LedgerAccount.AVAILABLE, LedgerAccount.LOCKED)
 
@@ -29,7 +29,7 @@ def user_id(unchecked_environment):
 def check_after_statement(dependencies, statement):
     with dependencies.begin_write() as uow:
         uow.session.exec(statement)
-    return "\n".join(check_ledger(dependencies.database))
+    return "\n".join(list_ledger_violations(dependencies.database))
 
 
 def test_check_reports_unbalanced_posting(dependencies):
@@ -59,7 +59,7 @@ def test_check_reports_locked_funds_without_pending_debit(dependencies, user_id)
         lock_user(uow, user_id)
         post_movements(uow, [LOCK_MOVEMENT], user_id=user_id, transaction_id=None)
 
-    assert check_ledger(dependencies.database) == [
+    assert list_ledger_violations(dependencies.database) == [
         f"user_id={user_id} asset_code=NGN locked=40.00 differs from pending_debits=0"
     ]
 

@@ -11,6 +11,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from canji.accounts.sessions.service import AuthenticatedSession, authenticate_token, renew_session
 from canji.accounts.users.models import UserSnapshot
 from canji.core.errors import ApiError, ErrorCode
+from canji.core.write_limiting import current_user_id
 from canji.dependencies import get_dependencies
 
 BearerCredentials = Annotated[
@@ -27,6 +28,7 @@ async def get_current_session(
     session = await dependencies.run_bounded_read(
         lambda uow: authenticate_token(uow, credentials.credentials)
     )
+    current_user_id.set(session.user.id)
     if session.is_renewal_due:
         await dependencies.run_write(lambda uow: renew_session(uow, session.id))
     return session

@@ -9,7 +9,7 @@ from starlette.requests import ClientDisconnect
 from canji.back_office.console.authentication import CONSOLE_PATH
 from canji.back_office.console.templating import render_template
 from canji.back_office.staff.roles import AccessDeniedError
-from canji.core.errors import ApiError, ErrorCode
+from canji.core.errors import ApiError, DatabaseBusyError, ErrorCode
 
 
 def register_error_pages(console: FastAPI) -> None:
@@ -27,6 +27,10 @@ def register_error_pages(console: FastAPI) -> None:
     @console.exception_handler(ClientDisconnect)
     async def handle_disconnect(_request: Request, _error: Exception) -> Response:
         return Response(status_code=status.HTTP_400_BAD_REQUEST)
+
+    @console.exception_handler(DatabaseBusyError)
+    async def handle_busy_database(_request: Request, _error: Exception) -> Response:
+        return _render_error_page(status.HTTP_503_SERVICE_UNAVAILABLE)
 
     @console.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, _error: Exception) -> Response:

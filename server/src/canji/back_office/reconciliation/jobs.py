@@ -24,9 +24,8 @@ def reconcile_ledger(dependencies: Dependencies) -> None:
         if latest_report is not None and latest_report.day >= day:
             return
         totals = sum_ledger_entries(uow)
-        violations = check_checkpoint(uow, totals)
+        violations = check_checkpoint(uow, totals) + check_ledger(uow.session)
 
-    violations += check_ledger(dependencies.database)
     if violations:
         logger.error("Ledger check failed: day=%s violation_count=%d", day, len(violations))
     # The unique index on day discards the report of a parallel run.

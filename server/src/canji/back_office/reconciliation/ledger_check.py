@@ -10,21 +10,19 @@ from sqlalchemy import Executable, inspect, literal, select, union_all
 from sqlmodel import Session, col
 
 from canji.automation.orders.models import Order, OrderStatus
-from canji.core.database import Database
 from canji.money.ledger.models import USER_ACCOUNTS, Balance, LedgerEntry
 from canji.money.transactions.models import CREDIT_TYPES, Transaction, TransactionStatus
 
 BATCH_SIZE = 2_000
 
 
-def check_ledger(database: Database) -> list[str]:
-    """Return a description of each violated invariant.
+def check_ledger(session: Session) -> list[str]:
+    """Return a description of each violated invariant. session must be a snapshot.
 
     Postings sum to zero per asset, balances equal their entries, no balance is negative, and
     locked funds equal the pending debits, which include open orders.
     """
-    with database.open_snapshot_session() as session:
-        return [*_check_postings(session), *_check_balances(session)]
+    return [*_check_postings(session), *_check_balances(session)]
 
 
 def _check_postings(session: Session) -> Iterator[str]:

@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlmodel import Session, col, delete, insert, select, update
 
 from canji.coins.sends.models import SigningResult
-from canji.core.database import Database
 from canji.money.operations.models import (
     DispatchState,
     Operation,
@@ -24,21 +23,20 @@ from canji.money.transactions.models import (
 )
 
 
-def hold_unfinished_sends(database: Database, now: datetime) -> list[str]:
+def hold_unfinished_sends(session: Session, now: datetime) -> list[str]:
     """Hold every unfinished send for staff, and return the references. No worker may be running.
 
     A backup can have the schema of an earlier release, so each statement names its columns.
     """
-    with database.open_write_session() as session:
-        sends = session.exec(
-            select(Transaction.id, Transaction.reference, col(SigningResult.transaction_hash))
-            .select_from(Transaction)
-            .join(Operation)
-            .outerjoin(SigningResult)
-            .where(Operation.rail == Rail.CHAINS, Operation.state != DispatchState.FINISHED)
-        ).all()
-        for transaction_id, _, transaction_hash in sends:
-            _hold_send(session, transaction_id, transaction_hash, now)
+    sends = session.exec(
+        select(Transaction.id, Transaction.reference, col(SigningResult.transaction_hash))
+        .select_from(Transaction)
+        .join(Operation)
+        .outerjoin(SigningResult)
+        .where(Operation.rail == Rail.CHAINS, Operation.state != DispatchState.FINISHED)
+    ).all()
+    for transaction_id, _, transaction_hash in sends:
+        _hold_send(session, transaction_id, transaction_hash, now)
     return [reference for _, reference, _ in sends]
 
 

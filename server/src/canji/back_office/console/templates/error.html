@@ -4,6 +4,7 @@
   404: ("Page not found", "Nothing in the console has this address."),
   413: ("That’s too long", "Nothing changed. Go back and shorten what you wrote."),
   429: ("Too many attempts", "Sign-in is paused for your network. Try again within the hour."),
+  503: ("Canji is busy", "Nothing changed. Try again in a moment."),
 }.get(status_code, ("This link doesn’t work", "Part of the address is missing or mistyped.")) %}
 
 {% block title %}{{ heading }}{% endblock %}
