@@ -11,6 +11,7 @@ import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Sheet } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePortfolio } from "@/hooks/usePortfolio";
+import { useToast } from "@/hooks/useToast";
 import type { NairaTrade, Timing } from "@/routes/automation";
 import { isCoin } from "@/utils/currencies";
 
@@ -46,6 +47,7 @@ export function AddInstructionSheet({
   ...sheetProps
 }: AddInstructionSheetProps) {
   const navigation = useAppNavigation();
+  const showToast = useToast();
   const portfolio = usePortfolio().data;
   const [assetPicker, setAssetPicker] = useState<{
     action: AssetAction;
@@ -63,6 +65,11 @@ export function AddInstructionSheet({
   function openOrder(type: OrderType, code: AssetCode) {
     const trade = { type, assetCode: code };
     openTrade(trade, portfolio && createOrderTiming(trade, portfolio));
+  }
+
+  function openBills() {
+    navigation.popTo("Tabs", { screen: "Bills" });
+    showToast("Choose a bill, then tap When.");
   }
 
   const assetActions: AssetAction[] = [
@@ -121,11 +128,7 @@ export function AddInstructionSheet({
         </MenuGroup>
         {!assetCode && (
           <MenuGroup>
-            <MenuRow
-              icon="flash"
-              label="Repeat a bill"
-              onPress={() => navigation.popTo("Tabs", { screen: "Bills" })}
-            />
+            <MenuRow icon="flash" label="Repeat a bill" onPress={openBills} />
             <MenuRow
               icon="creditCard"
               label="Repeat a withdrawal"

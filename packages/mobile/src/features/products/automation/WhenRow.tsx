@@ -1,7 +1,6 @@
 import { parseISO } from "date-fns/parseISO";
 import { StyleSheet } from "react-native";
 
-import { Chip } from "@/components/Chip";
 import { Icon, type IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -16,9 +15,7 @@ import { getConditionIcon } from "./InstructionIcon";
 import { getFrequencyLabel } from "./recurrence";
 import { formatPrice } from "./triggerPrice";
 
-type WhenRowProps = RootParamList["When"] & {
-  onOpen?: () => void;
-};
+type WhenRowProps = RootParamList["When"] & { onOpen?: () => void };
 
 /** Shows a form's timing, and opens the screen that changes it. */
 export function WhenRow({ onOpen, ...params }: WhenRowProps) {
