@@ -49,7 +49,7 @@ export function AssetInstructions({ assetCode }: { assetCode: AssetCode }) {
                 <InstructionRow
                   key={instruction.id}
                   instruction={instruction}
-                  labels={getLabels(instruction)}
+                  labels={findLabels(instruction)}
                 />
               ))}
               {alerts.map((alert) => (
@@ -88,7 +88,7 @@ function findTradedAsset(instruction: Instruction): AssetCode | undefined {
     : undefined;
 }
 
-function getLabels(instruction: Instruction): RowLabels {
+function findLabels(instruction: Instruction): RowLabels | undefined {
   switch (instruction.kind) {
     case "order":
       return {
@@ -110,5 +110,7 @@ function getLabels(instruction: Instruction): RowLabels {
         title: "Cash out deposits",
         subtitle: `To ${describeBankAccount(instruction.bankAccount)}`,
       };
+    default:
+      return undefined;
   }
 }

@@ -5,6 +5,7 @@ import {
   pressControl,
   typeAmount,
 } from "@testing/actions";
+import { createTestServices } from "@testing/createTestServices";
 import { openWalletWithAccount } from "@testing/naira";
 import { renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
@@ -94,6 +95,26 @@ it("hides amounts, trigger prices and the shortfall with the balances", async ()
       includeHiddenElements: true,
     }),
   ).toBeNull();
+});
+
+it("shows an unknown kind and status without controls", async () => {
+  const { httpClient } = createTestServices();
+  httpClient.interceptors.response.use((response) => {
+    const text = JSON.stringify(response.data)
+      .replaceAll('"kind":"order"', '"kind":"trailing_stop"')
+      .replaceAll('"status":"open"', '"status":"partly_filled"');
+    return { ...response, data: JSON.parse(text) };
+  });
+  await renderApp(await createCustomerWithInstructions(), { httpClient });
+
+  await pressControl(/^Instruction/);
+
+  expect(await screen.findByText("Set up")).toBeOnTheScreen();
+  expect(
+    screen.getByRole("heading", { name: "Trailing stop" }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Partly filled")).toBeOnTheScreen();
+  expect(screen.queryByText("Edit")).toBeNull();
 });
 
 it("opens a ready trade from a price alert's notification", async () => {

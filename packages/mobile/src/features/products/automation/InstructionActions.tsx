@@ -18,6 +18,9 @@ import { describeError } from "@/utils/describeError";
 import { formatRunDate, getFirstRunDate, shiftDate } from "./recurrence";
 import { StopInstructionSheet } from "./StopInstructionSheet";
 
+// Each kind has its own routes, so this build cannot change a kind that a newer server adds.
+const SUPPORTED_KINDS = ["order", "schedule", "cash_out_rule"];
+
 /** The controls of an open instruction. Only Edit leads to the PIN. */
 export function InstructionActions({
   instruction,
@@ -29,18 +32,18 @@ export function InstructionActions({
   const [isStopping, setIsStopping] = useState(false);
 
   function openEditor() {
-    switch (instruction.kind) {
-      case "order":
-        return navigation.navigate("EditOrder", { order: instruction });
-      case "schedule":
-        return navigation.navigate("Repeat", { schedule: instruction });
-      case "cash_out_rule":
-        return navigation.navigate("CashOut", {
-          assetCode: instruction.assetCode,
-        });
+    if (instruction.kind === "order") {
+      navigation.navigate("EditOrder", { order: instruction });
+    } else if (instruction.kind === "schedule") {
+      navigation.navigate("Repeat", { schedule: instruction });
+    } else {
+      navigation.navigate("CashOut", { assetCode: instruction.assetCode });
     }
   }
 
+  if (!SUPPORTED_KINDS.includes(instruction.kind)) {
+    return null;
+  }
   return (
     <HStack gap="xs">
       {instruction.kind === "schedule" && (

@@ -31,6 +31,10 @@ const OUTCOMES = {
     message: "It starts with the next deposit to your address.",
   },
 };
+const GENERIC_OUTCOME = {
+  title: "It’s saved",
+  message: "You’ll find it in Coming up.",
+};
 const ENDED_OUTCOME = {
   title: "This has ended",
   message: "Its history is in Coming up.",
@@ -81,7 +85,7 @@ function Outcome({ instruction }: { instruction: Instruction }) {
   const overview = useOverview().data;
   const outcome = instruction.endedAt
     ? ENDED_OUTCOME
-    : OUTCOMES[instruction.kind];
+    : (OUTCOMES[instruction.kind] ?? GENERIC_OUTCOME);
   useAnnouncement(outcome.title);
 
   return (

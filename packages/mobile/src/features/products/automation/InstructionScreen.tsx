@@ -14,6 +14,7 @@ import { Text } from "@/components/Text";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import type { ScreenProps } from "@/routes";
 import { spacing } from "@/theme";
+import { formatUnknownValue } from "@/utils/formatText";
 
 import { BlockBanner } from "./BlockBanner";
 import { EventRow } from "./EventRow";
@@ -37,7 +38,10 @@ export function InstructionScreen({ route }: ScreenProps<"Instruction">) {
   const instruction = query.data;
 
   return instruction ? (
-    <Screen title={TITLES[instruction.kind]} scrolls={false}>
+    <Screen
+      title={TITLES[instruction.kind] ?? formatUnknownValue(instruction.kind)}
+      scrolls={false}
+    >
       <PagedList
         query={eventsQuery}
         subject="its history"

@@ -8,11 +8,13 @@ import type { PropsWithChildren } from "react";
 
 import { useMaskedText } from "@/components/AmountText";
 import { AssetIcon } from "@/components/AssetIcon";
+import { IconBadge } from "@/components/Badge";
 import { AmountRow, DetailRow } from "@/components/DetailList";
 import { StatusTag } from "@/components/StatusTag";
+import { Text } from "@/components/Text";
 import { getAssetName } from "@/utils/currencies";
 import { formatDateTime } from "@/utils/formatDate";
-import { joinParts } from "@/utils/formatText";
+import { formatUnknownValue, joinParts } from "@/utils/formatText";
 
 import { describeInstruction, findStatusTag } from "./describeInstruction";
 import { PaymentIcon } from "./InstructionIcon";
@@ -50,8 +52,21 @@ export function InstructionTerms({
         </CashOutTerms>
       );
     default:
-      return null;
+      return <UnknownTerms instruction={instruction} />;
   }
+}
+
+/** For a `kind` that only a newer server knows. */
+function UnknownTerms({ instruction }: { instruction: Instruction }) {
+  return (
+    <TermsCard
+      leading={<IconBadge icon="calendar" size={TERMS_ICON_SIZE} />}
+      label={formatUnknownValue(instruction.kind)}
+    >
+      <StatusRow instruction={instruction} />
+      <Text color="textMuted">Update Canji to see, change or stop it.</Text>
+    </TermsCard>
+  );
 }
 
 function OrderTerms({ order }: { order: OrderResponse }) {

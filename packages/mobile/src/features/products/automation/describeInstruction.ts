@@ -8,7 +8,10 @@ import type {
 import { isToday } from "date-fns/isToday";
 import { isTomorrow } from "date-fns/isTomorrow";
 
-import type { StatusTagProps } from "@/components/StatusTag";
+import {
+  describeUnknownStatus,
+  type StatusTagProps,
+} from "@/components/StatusTag";
 import { getAssetName } from "@/utils/currencies";
 import { formatDate } from "@/utils/formatDate";
 import { joinParts, maskNumber } from "@/utils/formatText";
@@ -22,7 +25,9 @@ const ENDED_TAGS: Record<string, StatusTagProps> = {
   cancelled: { label: "Cancelled", tone: "neutral" },
   expired: { label: "Expired", tone: "neutral" },
   filled: { label: "Done", tone: "success" },
+  stopped: { label: "Stopped", tone: "neutral" },
 };
+const OPEN_STATUSES = ["active", "open", "paused"];
 
 type InstructionDescription = {
   title: string;
@@ -56,9 +61,10 @@ export function describeInstruction(
 export function findStatusTag(
   instruction: Instruction,
 ): StatusTagProps | undefined {
-  const status = "status" in instruction ? instruction.status : "active";
-  if (instruction.endedAt) {
-    return ENDED_TAGS[status] ?? { label: "Stopped", tone: "neutral" };
+  const defaultStatus = instruction.endedAt ? "stopped" : "active";
+  const status = "status" in instruction ? instruction.status : defaultStatus;
+  if (!OPEN_STATUSES.includes(status)) {
+    return ENDED_TAGS[status] ?? describeUnknownStatus(status);
   }
   if (
     needsApproval(instruction) ||
