@@ -28,4 +28,7 @@ def create_dev_settings(
         passkey_origins=[preview_url],
         explorer_urls=EXPLORER_URLS,
         support_email="support@canji.example",
+        operator_legal_name="Sample Operator Ltd",
+        operator_address="1 Sample Street, Lagos",
+        operator_licence="Sample licence, for development only",
     )

@@ -959,6 +959,24 @@ const injectedRtkApi = api
         }),
         providesTags: ["Prices"],
       }),
+      shareReceipt: build.mutation<ShareReceiptApiResponse, ShareReceiptApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}/shared-receipt`,
+            method: "POST",
+          }),
+          invalidatesTags: [],
+        },
+      ),
+      getSharedReceipt: build.query<
+        GetSharedReceiptApiResponse,
+        GetSharedReceiptApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/shared-receipts/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ["Transactions"],
+      }),
       getRemittanceProfile: build.query<
         GetRemittanceProfileApiResponse,
         GetRemittanceProfileApiArg
@@ -1254,6 +1272,17 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/v1/statements`,
+          method: "POST",
+          body: queryArg.statementRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      createPdfStatement: build.mutation<
+        CreatePdfStatementApiResponse,
+        CreatePdfStatementApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/statements/pdf`,
           method: "POST",
           body: queryArg.statementRequest,
         }),
@@ -1871,6 +1900,16 @@ export type GetPriceHistoryApiArg = {
   assetCode: AssetCode;
   period: ChartPeriod;
 };
+export type ShareReceiptApiResponse =
+  /** status 200 Successful Response */ DocumentResponse;
+export type ShareReceiptApiArg = {
+  transactionId: string;
+};
+export type GetSharedReceiptApiResponse =
+  /** status 200 Successful Response */ SharedReceiptResponse;
+export type GetSharedReceiptApiArg = {
+  token: string;
+};
 export type GetRemittanceProfileApiResponse =
   /** status 200 Successful Response */ RemittanceProfileResponse;
 export type GetRemittanceProfileApiArg = void;
@@ -2018,6 +2057,11 @@ export type CreateStatementApiResponse =
 export type CreateStatementApiArg = {
   statementRequest: StatementRequest;
 };
+export type CreatePdfStatementApiResponse =
+  /** status 200 Successful Response */ DocumentResponse;
+export type CreatePdfStatementApiArg = {
+  statementRequest: StatementRequest;
+};
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
 export type GetSupportContactApiArg = void;
@@ -2147,6 +2191,7 @@ export type ErrorCode =
   | "quote_expired"
   | "quote_used"
   | "state_conflict"
+  | "statement_in_progress"
   | "payload_too_large"
   | "above_maximum"
   | "address_book_full"
@@ -2171,6 +2216,7 @@ export type ErrorCode =
   | "rail_paused"
   | "recipient_not_found"
   | "send_count_exceeded"
+  | "statement_too_large"
   | "underage"
   | "validation_failed"
   | "pin_locked"
@@ -3227,6 +3273,30 @@ export type PriceHistoryResponse = {
   points: PricePoint[];
 };
 export type ChartPeriod = "24h" | "7d" | "30d" | "1y";
+export type DocumentResponse = {
+  fileName: string;
+  mimeType: string;
+  contentBase64: string;
+  verificationUrl: string;
+};
+export type DocumentField = {
+  label: string;
+  value: string;
+};
+export type ReceiptContent = {
+  amount: string;
+  time: string;
+  fields: DocumentField[];
+};
+export type ReceiptStatus = {
+  label: string;
+  tone: "success" | "warning" | "danger";
+  explanation: string;
+};
+export type SharedReceiptResponse = {
+  content: ReceiptContent;
+  status: ReceiptStatus;
+};
 export type RemittanceProfileResponse = {
   convertToNgn: boolean;
   handle: string;
@@ -3676,6 +3746,9 @@ export const {
   useCancelPriceAlertMutation,
   useGetPriceHistoryQuery,
   useLazyGetPriceHistoryQuery,
+  useShareReceiptMutation,
+  useGetSharedReceiptQuery,
+  useLazyGetSharedReceiptQuery,
   useGetRemittanceProfileQuery,
   useLazyGetRemittanceProfileQuery,
   useUpdateRemittanceProfileMutation,
@@ -3714,6 +3787,7 @@ export const {
   useEnsurePhoneCodeMutation,
   useVerifyPhoneMutation,
   useCreateStatementMutation,
+  useCreatePdfStatementMutation,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
   useListTicketsQuery,

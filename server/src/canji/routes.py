@@ -44,6 +44,9 @@ from canji.products.withdrawals.webhooks import router as withdrawal_webhook_rou
 from canji.reporting.activity.router import router as activity_router
 from canji.reporting.health import router as health_router
 from canji.reporting.portfolio.router import router as portfolio_router
+from canji.reporting.receipts.page import router as receipt_page_router
+from canji.reporting.receipts.router import router as receipts_router
+from canji.reporting.statements.page import router as statement_page_router
 from canji.reporting.statements.router import router as statements_router
 
 # The app's API, under /v1. Routers are tried in order, so the three busiest come first.
@@ -76,6 +79,7 @@ API_ROUTERS = (
     price_alerts_router,
     prices_router,
     profile_router,
+    receipts_router,
     remittances_router,
     schedules_router,
     sends_router,
@@ -97,6 +101,8 @@ ROOT_ROUTERS = (
     health_router,
     pay_page_router,
     paypal_webhook_router,
+    receipt_page_router,
+    statement_page_router,
     well_known_router,
     withdrawal_webhook_router,
 )

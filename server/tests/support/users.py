@@ -22,3 +22,8 @@ def delete_account(customer, pin=None, **forfeited_amounts):
     balances = [{"assetCode": code, "amount": amount} for code, amount in forfeited_amounts.items()]
     body = {"pin": pin or customer.pin, "forfeitedBalances": balances}
     return customer.request("DELETE", "/v1/me", json=body)
+
+
+def set_legal_name(environment, customer, legal_name):
+    with environment.dependencies.begin_write() as uow:
+        lock_user(uow, customer.id).legal_name = legal_name

@@ -54,6 +54,7 @@ CASES = [
     ("ticket", "POST /v1/support/tickets/{ticket_id}/close", {}),
     ("ticket", "POST /v1/support/tickets/{ticket_id}/messages", {"body": "Hello"}),
     ("transaction", "GET /v1/transactions/{transaction_id}", {}),
+    ("transaction", "POST /v1/transactions/{transaction_id}/shared-receipt", {}),
     ("transaction", "GET /v1/transactions/{transaction_id}/repeatable-payment", {}),
     (
         "transaction",

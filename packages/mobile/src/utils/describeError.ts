@@ -7,7 +7,7 @@ import {
 import { getNetworkName } from "./currencies";
 import { describeInvalidAddress } from "./describeInvalidAddress";
 import { describePasskeyError } from "./describePasskeyError";
-import { formatCompactAmount } from "./formatAmount";
+import { formatCompactAmount, groupDigits } from "./formatAmount";
 import { formatDateTime, formatTime, formatWaitTime } from "./formatDate";
 import { formatCount } from "./formatText";
 
@@ -114,6 +114,10 @@ const MESSAGES: Record<
   server_error: "Something went wrong on our side. Try again in a moment.",
   signature_invalid: "We couldn’t check that request. Try again.",
   state_conflict: "This has changed since you opened it. Go back and check.",
+  statement_in_progress:
+    "We’re still making your last statement. Try again in a moment.",
+  statement_too_large: ({ limit }) =>
+    `That comes to more than ${groupDigits(limit ?? "0")} rows, which is too many for one file.`,
   unauthenticated: "You’ve been signed out. Sign in to continue.",
   underage: ({ limit }) => `You need to be ${limit} or older.`,
   unreachable: "We couldn’t reach Canji. Check your connection and try again.",

@@ -34,6 +34,11 @@ def normalize_mobile_phone(text: str) -> str:
     return phone
 
 
+def format_phone(phone: str) -> str:
+    number = phonenumbers.parse(phone)
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
+
+
 def normalize_email(text: str) -> str:
     return CURLY_APOSTROPHE_PATTERN.sub("'", text).lower()
 

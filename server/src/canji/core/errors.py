@@ -45,6 +45,7 @@ class ErrorCode(StrEnum):
     QUOTE_EXPIRED = "quote_expired", 409
     QUOTE_USED = "quote_used", 409
     STATE_CONFLICT = "state_conflict", 409
+    STATEMENT_IN_PROGRESS = "statement_in_progress", 409
 
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
 
@@ -71,6 +72,7 @@ class ErrorCode(StrEnum):
     RAIL_PAUSED = "rail_paused", 422
     RECIPIENT_NOT_FOUND = "recipient_not_found", 422
     SEND_COUNT_EXCEEDED = "send_count_exceeded", 422
+    STATEMENT_TOO_LARGE = "statement_too_large", 422
     UNDERAGE = "underage", 422
     VALIDATION_FAILED = "validation_failed", 422
 

@@ -41,6 +41,10 @@ class Settings(DatabaseSettings):
     # SHA-256 of each signing certificate, as colon-separated hex.
     android_certificate_fingerprints: tuple[str, ...] = ()
     support_email: str
+    # Who runs this deployment. Statements and their pages print those that are set.
+    operator_legal_name: str | None = Field(default=None, max_length=200)
+    operator_address: str | None = Field(default=None, max_length=200)
+    operator_licence: str | None = Field(default=None, max_length=200)
     # An older app shows "Update Canji", with a link to its store, in place of every screen.
     minimum_app_version: str = Field(default="1.1.0", pattern=APP_VERSION_PATTERN)
     app_store_url: str = Field(

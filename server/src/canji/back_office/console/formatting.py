@@ -3,8 +3,6 @@
 from datetime import date, datetime, timedelta
 from decimal import ROUND_DOWN, Decimal
 
-import phonenumbers
-
 from canji.core.assets import AssetCode
 from canji.core.clock import format_time_of_day, get_lagos_date
 from canji.core.money import format_amount
@@ -53,8 +51,3 @@ def format_paypal_amount(amount: Decimal, currency: str) -> str:
     if currency == AssetCode.USD:
         return format_amount(amount, AssetCode.USD)
     return f"{amount:,f} {currency}"
-
-
-def format_phone(phone: str) -> str:
-    number = phonenumbers.parse(phone)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)

@@ -11,7 +11,6 @@ from canji.back_office.console.formatting import (
     format_day,
     format_duration,
     format_paypal_amount,
-    format_phone,
     format_timestamp,
 )
 from canji.back_office.console.labels import describe_error, format_identifier, get_label, get_tone
@@ -23,6 +22,7 @@ from canji.back_office.treasury.holding_names import (
     get_provider_name,
 )
 from canji.core.assets import ASSETS
+from canji.core.contacts import format_phone
 from canji.core.money import format_amount, format_exact_amount
 from canji.core.schemas import MAX_LABEL_LENGTH, MAX_MESSAGE_LENGTH
 

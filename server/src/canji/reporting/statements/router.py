@@ -2,33 +2,34 @@ from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.dependencies import AppDependencies
+from canji.reporting.documents.schemas import DocumentResponse
 from canji.reporting.statements.csv_format import format_statement
+from canji.reporting.statements.limits import hold_statement_lease
 from canji.reporting.statements.schemas import StatementRequest, StatementResponse
-from canji.reporting.statements.service import load_statement
+from canji.reporting.statements.service import issue_pdf, load_pdf_statement
 
 router = APIRouter()
-
-STATEMENT_RATE_LIMIT = "20/hour"
 
 
 @router.post("/statements")
 def create_statement(
     body: StatementRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> StatementResponse:
-    with (
-        dependencies.rate_limiter.count_attempt(
-            STATEMENT_RATE_LIMIT, scope="statements", key=str(user.id)
-        ),
-        dependencies.database.open_snapshot_session() as session,
-    ):
-        statement = load_statement(
-            session,
-            user_id=user.id,
-            from_date=body.from_date,
-            to_date=body.to_date,
-            asset_code=body.asset_code,
-        )
-    return StatementResponse(
-        file_name=f"canji-statement-{body.from_date}-to-{body.to_date}.csv",
-        csv=format_statement(statement),
-    )
+    with hold_statement_lease(dependencies, user.id), dependencies.begin_snapshot() as uow:
+        content = format_statement(uow.session, user.id, body)
+    return StatementResponse(file_name=_build_file_name(body, "csv"), csv=content)
+
+
+@router.post("/statements/pdf")
+def create_pdf_statement(
+    body: StatementRequest, user: CurrentUser, dependencies: AppDependencies
+) -> DocumentResponse:
+    with hold_statement_lease(dependencies, user.id):
+        with dependencies.begin_snapshot() as uow:
+            statement = load_pdf_statement(uow, user, body)
+        file_name = _build_file_name(body, "pdf")
+        return issue_pdf(dependencies, statement, user_id=user.id, file_name=file_name)
+
+
+def _build_file_name(body: StatementRequest, extension: str) -> str:
+    return f"canji-statement-{body.from_date}-to-{body.to_date}.{extension}"

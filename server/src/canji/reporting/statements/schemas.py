@@ -1,13 +1,16 @@
 from datetime import date
 from typing import Annotated
 
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from canji.core.assets import AssetCode
-from canji.core.schemas import ApiModel
+from canji.core.schemas import ApiModel, DisplayText
+from canji.reporting.documents.schemas import DocumentField
 
 # The bounds keep time zone arithmetic inside the range of datetime.
-StatementDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(9998, 12, 31))]
+MIN_YEAR = 1970
+MAX_YEAR = 9998
+StatementDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 
 
 class StatementRequest(ApiModel):
@@ -20,4 +23,22 @@ class StatementRequest(ApiModel):
 
 class StatementResponse(ApiModel):
     file_name: str
-    csv: str
+    # UTF-8, because a str of the same text takes two to four times the memory.
+    csv: Annotated[bytes, WithJsonSchema({"type": "string"})]
+
+
+class SectionSummary(ApiModel):
+    title: str
+    totals: list[DocumentField]
+    notes: list[str]
+
+
+class StatementSummary(ApiModel):
+    """The texts of a PDF, less its rows. They are stored, so a new field needs a default."""
+
+    title: str
+    period: str
+    issue_time: str
+    holder_name: DisplayText
+    account: str | None
+    sections: list[SectionSummary]
