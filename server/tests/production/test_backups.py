@@ -1,4 +1,5 @@
 import shutil
+import sqlite3
 from contextlib import closing
 
 import pytest
@@ -96,6 +97,17 @@ def test_restore_holds_sends_in_backup_of_earlier_release(tmp_path):
     result = run_command("restore", RESTORED_URL)
 
     assert (result.exit_code, result.output.count("Held send CJ-")) == (0, 2)
+
+
+def test_restore_refuses_backup_of_later_release(database_url, tmp_path):
+    run_command("backup", database_url)
+    with closing(sqlite3.connect("backup.sqlite3")) as connection, connection:
+        connection.execute("UPDATE alembic_version SET version_num = '9999'")
+
+    result = run_command("restore", RESTORED_URL)
+
+    assert "cannot be migrated" in result.output
+    assert not (tmp_path / "restored.sqlite3").exists()
 
 
 @pytest.mark.parametrize("file_name", ["restored.sqlite3", "restored.sqlite3-wal"])

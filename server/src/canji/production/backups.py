@@ -6,6 +6,10 @@ from contextlib import closing, contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
+from alembic import command
+from alembic.config import Config
+from alembic.migration import MigrationContext
+from alembic.util import CommandError
 from sqlalchemy import make_url
 from sqlalchemy.exc import DatabaseError
 from sqlmodel import Session
@@ -16,6 +20,7 @@ from canji.coins.sends.restores import hold_unfinished_sends
 from canji.core.clock import SystemClock
 from canji.core.database import Database
 
+ALEMBIC_CONFIG_PATH = Path(__file__).parents[3] / "alembic.ini"
 # More deposit addresses than can have been issued between a backup and its restore.
 SKIPPED_ADDRESS_INDEX_COUNT = 1_000_000
 
@@ -39,7 +44,7 @@ def create_backup(database_path: Path, backup_path: Path) -> None:
 
 
 def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
-    """Create the database from a backup whose ledger is consistent. Raises BackupError.
+    """Create the database, migrated, from a backup whose ledger is consistent. Raises BackupError.
 
     Returns the references of the sends that it held, which may have been paid since the backup.
     """
@@ -47,6 +52,7 @@ def restore_backup(backup_path: Path, database_path: Path) -> Sequence[str]:
         _copy_database(backup_path, staged_path)
         try:
             with closing(Database(f"sqlite:///{staged_path}")) as database:
+                _migrate_backup(database, backup_path)
                 with database.open_snapshot_session() as session:
                     violations = check_ledger(session)
                 if violations:
@@ -87,6 +93,18 @@ def _copy_database(source_path: Path, target_path: Path) -> None:
             result = str(error)
     if result != "ok":
         raise BackupError(f"path={source_path} cannot be copied: {result}")
+
+
+def _migrate_backup(database: Database, backup_path: Path) -> None:
+    """Upgrade database, the staged copy of backup_path, to this release's schema."""
+    with database.open_snapshot_session() as session:
+        revision = MigrationContext.configure(session.connection()).get_current_revision()
+    if revision is None:
+        raise BackupError(f"path={backup_path} is not a Canji database: it has no revision")
+    try:
+        command.upgrade(Config(ALEMBIC_CONFIG_PATH, attributes={"database": database}), "head")
+    except CommandError as error:
+        raise BackupError(f"path={backup_path} cannot be migrated: {error}") from None
 
 
 def _skip_address_indexes(session: Session) -> None:

@@ -1,4 +1,3 @@
-from sqlalchemy import inspect
 from sqlmodel import Session, col, update
 
 from canji.automation.overview.listing import INSTRUCTION_TABLES
@@ -9,9 +8,6 @@ REVOKED_VERSION = -1
 
 def suspend_restored_instructions(session: Session) -> None:
     """Make open instructions wait for approval. Each may have run or stopped since the backup."""
-    # The backup of an earlier release has none of these tables.
-    table_names = inspect(session.connection()).get_table_names()
     for table in INSTRUCTION_TABLES:
-        if table.__tablename__ in table_names:
-            statement = update(table).where(col(table.ended_at).is_(None))
-            session.exec(statement.values(authorization_version=REVOKED_VERSION))
+        statement = update(table).where(col(table.ended_at).is_(None))
+        session.exec(statement.values(authorization_version=REVOKED_VERSION))

@@ -6,7 +6,7 @@ from decimal import Decimal
 from itertools import groupby
 from operator import itemgetter
 
-from sqlalchemy import Executable, inspect, literal, select, union_all
+from sqlalchemy import Executable, literal, select, union_all
 from sqlmodel import Session, col
 
 from canji.automation.orders.models import Order, OrderStatus
@@ -76,12 +76,10 @@ def _stream_user_totals(session: Session) -> Iterator[tuple[str, dict[str, Decim
     open_orders = select(
         col(Order.user_id), col(Order.from_asset), literal("pending_debits"), col(Order.from_amount)
     ).where(col(Order.status) == OrderStatus.OPEN)
-    # A restore also checks the backup of an earlier release, which has no orders table.
-    has_orders = inspect(session.connection()).has_table(Order.__tablename__)
     query: Executable = union_all(
         *entries,
         pending_debits,
-        *([open_orders] if has_orders else []),
+        open_orders,
         select(
             col(Balance.user_id),
             col(Balance.asset_code),

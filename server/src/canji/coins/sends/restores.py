@@ -24,10 +24,7 @@ from canji.money.transactions.models import (
 
 
 def hold_unfinished_sends(session: Session, now: datetime) -> list[str]:
-    """Hold every unfinished send for staff, and return the references. No worker may be running.
-
-    A backup can have the schema of an earlier release, so each statement names its columns.
-    """
+    """Hold every unfinished send for staff, and return the references. No worker may be running."""
     sends = session.exec(
         select(Transaction.id, Transaction.reference, col(SigningResult.transaction_hash))
         .select_from(Transaction)
