@@ -76,7 +76,7 @@ def reset_database(request, shared_database, shared_database_url):
                 stale_path.unlink()
             shutil.copy(request.getfixturevalue("sqlite_template_path"), path)
         else:
-            restore_rows(shared_database_url, request.getfixturevalue("postgres_initial_rows"))
+            restore_rows(shared_database.engine, request.getfixturevalue("postgres_initial_rows"))
         return shared_database_url
 
     return restore_initial_state

@@ -2,11 +2,16 @@
 
 import sqlite3
 import threading
-from typing import Generic, TypeVar
+from collections.abc import Callable
+from functools import cache
+from typing import Any, Generic, TypeVar
 
 from pydantic import TypeAdapter
 
 ValueT = TypeVar("ValueT")
+
+# Cached, because every test builds the fakes again. Any, because one cache holds every type.
+get_type_adapter: Callable[[type], TypeAdapter[Any]] = cache(TypeAdapter)
 
 
 class StateStore:
@@ -33,7 +38,7 @@ class Collection(Generic[ValueT]):
     def __init__(self, store: StateStore, name: str, value_type: type[ValueT]) -> None:
         self._store = store
         self._name = name
-        self._adapter = TypeAdapter(value_type)
+        self._adapter: TypeAdapter[ValueT] = get_type_adapter(value_type)
 
     def find_value(self, key: str) -> ValueT | None:
         sql = "SELECT value FROM records WHERE name = ? AND key = ?"

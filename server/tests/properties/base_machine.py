@@ -58,7 +58,8 @@ class BaseMachine(RuleBasedStateMachine):
         self.late_references = set()
 
     def teardown(self):
-        self.environment.close()
+        self.environment.store.close()
+        self.environment.dependencies.database.close_connections()
 
     def advance_clock(self, duration):
         self.environment.advance_clock(duration)

@@ -44,14 +44,18 @@ class MoneyMachine(AutomationRules, ProviderRules, StaffRules):
         assert invariants.count_credited_deposits(self) == invariants.count_settled_deposits(self)
 
 
-def test_money_invariants_hold_after_every_step(shared_app, reset_database, pytestconfig, caplog):
+def test_money_invariants_hold_after_every_step(
+    shared_app, shared_database, reset_database, pytestconfig, caplog
+):
     machine_settings = settings(
         create_settings(pytestconfig, EXAMPLE_COUNT), stateful_step_count=STEP_COUNT
     )
 
     with TestClient(shared_app) as client:
         run_state_machine_as_test(
-            lambda: MoneyMachine(client, create_test_environment(reset_database())),
+            lambda: MoneyMachine(
+                client, create_test_environment(reset_database(), shared_database)
+            ),
             settings=machine_settings,
         )
 

@@ -26,12 +26,12 @@ def read_all_rows(url):
         }
 
 
-def restore_rows(url, rows_by_table):
+def restore_rows(engine, rows_by_table):
     """Replace the contents of every table with a result of read_all_rows."""
-    with create_engine(url, poolclass=NullPool).begin() as connection:
+    with engine.begin() as connection:
         # Replica mode skips triggers, foreign key checks included.
         connection.exec_driver_sql("SET LOCAL session_replication_role = replica")
+        connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in rows_by_table))
         for table, rows in rows_by_table.items():
-            connection.execute(table.delete())
             if rows:
                 connection.execute(table.insert(), rows)
