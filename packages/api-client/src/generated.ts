@@ -12,12 +12,12 @@ export const addTagTypes = [
   "Prices",
   "Investments",
   "AddressBook",
+  "Addresses",
   "AppVersion",
   "Banks",
   "BankAccounts",
   "Billers",
   "Authentication",
-  "Addresses",
   "Funding",
   "Identity",
   "Passkeys",
@@ -46,6 +46,8 @@ const injectedRtkApi = api
             status: queryArg.status,
             search: queryArg.search,
             excludeDust: queryArg.excludeDust,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -195,6 +197,17 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["AddressBook"],
+      }),
+      detectAddresses: build.query<
+        DetectAddressesApiResponse,
+        DetectAddressesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/addresses/detect`,
+          method: "POST",
+          body: queryArg.addressDetectionRequest,
+        }),
+        providesTags: ["Addresses"],
       }),
       getAppVersion: build.query<GetAppVersionApiResponse, GetAppVersionApiArg>(
         {
@@ -833,6 +846,10 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Passkeys"],
       }),
+      listPayees: build.query<ListPayeesApiResponse, ListPayeesApiArg>({
+        query: () => ({ url: `/v1/payees` }),
+        providesTags: ["Transactions", "BankAccounts", "AddressBook"],
+      }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
           url: `/v1/payments/${encodeURIComponent(String(queryArg.idempotencyKey))}`,
@@ -1442,6 +1459,8 @@ export type ListTransactionsApiArg = {
   status?: TransactionStatus | null;
   search?: string | null;
   excludeDust?: boolean;
+  fromDate?: string | null;
+  toDate?: string | null;
   cursor?: string | null;
   limit?: number;
 };
@@ -1513,6 +1532,11 @@ export type RenameAddressBookEntryApiArg = {
 export type DeleteAddressBookEntryApiResponse = unknown;
 export type DeleteAddressBookEntryApiArg = {
   entryId: string;
+};
+export type DetectAddressesApiResponse =
+  /** status 200 Successful Response */ PageDetectedAddress;
+export type DetectAddressesApiArg = {
+  addressDetectionRequest: AddressDetectionRequest;
 };
 export type GetAppVersionApiResponse =
   /** status 200 Successful Response */ AppVersionResponse;
@@ -1836,6 +1860,9 @@ export type RemovePasskeyApiArg = {
   passkeyId: string;
   pinRequest: PinRequest;
 };
+export type ListPayeesApiResponse =
+  /** status 200 Successful Response */ PagePayee;
+export type ListPayeesApiArg = void;
 export type GetPaymentApiResponse =
   /** status 200 Successful Response */ PaymentResponse;
 export type GetPaymentApiArg = {
@@ -2616,6 +2643,18 @@ export type AddressBookEntryRequest = {
 export type AddressBookEntryUpdate = {
   label: string;
 };
+export type DetectedAddress = {
+  assetCode: AssetCode;
+  network: Network | null;
+  address: string;
+};
+export type PageDetectedAddress = {
+  items: DetectedAddress[];
+  nextCursor: string | null;
+};
+export type AddressDetectionRequest = {
+  addressOrUri: string;
+};
 export type AppVersionResponse = {
   minimumVersion: string;
   isUpdateRequired: boolean;
@@ -3235,6 +3274,58 @@ export type LostPasskeysRequest = {
 export type PinRequest = {
   pin: string;
 };
+export type AddressDestination = {
+  kind: "address";
+  assetCode: AssetCode;
+  network: Network;
+  address: string;
+};
+export type BankDestination = {
+  bankCode: string;
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+  kind: "bank_account";
+};
+export type BillDestination = {
+  category: BillCategory;
+  providerCode: string;
+  providerName: string;
+  customerRef: string;
+  meterType: MeterType | null;
+  planCode: string | null;
+  planName: string | null;
+  amountNgn: string;
+  nickname: string | null;
+  kind: "bill";
+};
+export type PersonDestination = {
+  kind: "person";
+  phone: string;
+  displayName: string | null;
+};
+export type Payee = {
+  counterpartyId: string;
+  nickname: string | null;
+  recentPaymentCount: number;
+  destination:
+    | ({
+        kind: "address";
+      } & AddressDestination)
+    | ({
+        kind: "bank_account";
+      } & BankDestination)
+    | ({
+        kind: "bill";
+      } & BillDestination)
+    | ({
+        kind: "person";
+      } & PersonDestination);
+};
+export type PagePayee = {
+  items: Payee[];
+  nextCursor: string | null;
+};
 export type ResourceType =
   "transaction" | "investment" | "loan" | "instruction";
 export type PaymentResponse = {
@@ -3595,12 +3686,18 @@ export type UploadLimitsResponse = {
 export type BodyCreateUpload = {
   file: Blob;
 };
+export type UnsavedBankAccount = {
+  bankCode: string;
+  accountNumber: string;
+  accountName: string;
+};
 export type WithdrawalRequest = {
-  bankAccountId: string;
+  bankAccountId?: string | null;
   amount: string;
   pin: string;
   quoteId?: string | null;
   narration?: string | null;
+  bankAccount?: UnsavedBankAccount | null;
 };
 export type DailyLimitResponse = {
   limitNgn: string;
@@ -3634,6 +3731,8 @@ export const {
   useCreateAddressBookEntryMutation,
   useRenameAddressBookEntryMutation,
   useDeleteAddressBookEntryMutation,
+  useDetectAddressesQuery,
+  useLazyDetectAddressesQuery,
   useGetAppVersionQuery,
   useLazyGetAppVersionQuery,
   useListBanksQuery,
@@ -3729,6 +3828,8 @@ export const {
   useCreatePasskeyOptionsMutation,
   useRemoveLostPasskeysMutation,
   useRemovePasskeyMutation,
+  useListPayeesQuery,
+  useLazyListPayeesQuery,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
   useCreatePinResetPasskeyOptionsMutation,

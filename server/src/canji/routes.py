@@ -20,6 +20,7 @@ from canji.automation.schedules.router import router as schedules_router
 from canji.back_office.account_status.router import router as account_status_router
 from canji.back_office.support.router import router as support_router
 from canji.coins.address_book.router import router as address_book_router
+from canji.coins.addresses.router import router as addresses_router
 from canji.coins.deposits.router import router as deposits_router
 from canji.coins.sends.router import router as sends_router
 from canji.money.identity.router import router as identity_router
@@ -43,6 +44,7 @@ from canji.products.withdrawals.router import router as withdrawals_router
 from canji.products.withdrawals.webhooks import router as withdrawal_webhook_router
 from canji.reporting.activity.router import router as activity_router
 from canji.reporting.health import router as health_router
+from canji.reporting.payees.router import router as payees_router
 from canji.reporting.portfolio.router import router as portfolio_router
 from canji.reporting.receipts.page import router as receipt_page_router
 from canji.reporting.receipts.router import router as receipts_router
@@ -56,6 +58,7 @@ API_ROUTERS = (
     trades_router,
     account_status_router,
     address_book_router,
+    addresses_router,
     app_version_router,
     bank_accounts_router,
     bills_router,
@@ -73,6 +76,7 @@ API_ROUTERS = (
     one_time_codes_router,
     orders_router,
     passkeys_router,
+    payees_router,
     payments_router,
     pin_resets_router,
     pins_router,

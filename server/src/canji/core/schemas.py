@@ -1,6 +1,7 @@
 """The base model and field types of request and response bodies."""
 
 import re
+from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
@@ -9,6 +10,7 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
@@ -78,5 +80,8 @@ MessageText = Annotated[
 DisplayText = Annotated[str, AfterValidator(sanitize_text)]
 # A note in a request.
 OptionalNote = Annotated[Label | None, BeforeValidator(parse_optional_text)]
+
+# The bounds keep time zone arithmetic inside the range of datetime.
+CalendarDate = Annotated[date, Field(ge=date(1970, 1, 1), le=date(9998, 12, 31))]
 
 Pin = Annotated[str, StringConstraints(pattern=r"^[0-9]{4}$")]

@@ -1,8 +1,10 @@
+from datetime import datetime
+
 import pytest
 
 from tests.support.responses import get_error
 from tests.support.trades import execute_swap
-from tests.support.transactions import record_pending_withdrawal
+from tests.support.transactions import insert_older_copies, record_pending_withdrawal
 
 
 @pytest.fixture
@@ -36,6 +38,32 @@ def list_all_amounts(customer, **params):
 )
 def test_pages_list_each_match_once_newest_first(customer, filters, expected_amounts):
     assert list_all_amounts(customer, **filters) == expected_amounts
+
+
+@pytest.mark.parametrize(
+    ("filters", "expected_count"),
+    [
+        ({"toDate": "2027-01-07"}, 1),
+        ({"fromDate": "2027-01-08", "toDate": "2027-01-08"}, 2),
+        ({"fromDate": "2027-01-07", "search": "fidelity"}, 3),
+        ({"fromDate": "2027-01-09"}, 0),
+    ],
+)
+def test_date_filter_divides_at_lagos_midnight(
+    environment, create_customer, filters, expected_count
+):
+    customer = create_customer(NGN="5000")
+    withdrawal = record_pending_withdrawal(environment, customer)
+    for index, time in enumerate(["2027-01-07T22:59:59Z", "2027-01-07T23:00:00Z"]):
+        insert_older_copies(
+            environment,
+            withdrawal,
+            [index],
+            status="reversed",
+            created_at=datetime.fromisoformat(time),
+        )
+
+    assert len(list_all_amounts(customer, type="withdraw", **filters)) == expected_count
 
 
 def test_asset_filter_omits_transactions_of_another_user(create_customer, customer):

@@ -1,3 +1,4 @@
+from datetime import date
 from functools import partial
 
 from sqlmodel import select
@@ -17,6 +18,7 @@ FILTERS = [
     TransactionFilters(types=frozenset({"fund"}), asset_code="LTC"),
     TransactionFilters(types=frozenset({"bill"}), asset_code="NGN"),
     TransactionFilters(status="failed"),
+    TransactionFilters(from_date=date(2026, 1, 1), to_date=date(2026, 1, 31)),
     TransactionFilters(search="cj 0000 0000 01"),
 ]
 

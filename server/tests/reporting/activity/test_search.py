@@ -57,7 +57,7 @@ def test_search_finds_counterparty_as_typed(environment, customer, name, search)
     assert search_references(customer, search) == [REFERENCE]
 
 
-@pytest.mark.parametrize("search", ["%", "A%Obi", "Ad_ Obi", "\\", "' OR 1=1 --", "zu\x00zu"])
+@pytest.mark.parametrize("search", ["%", "A%Obi", "A_a Obi", "\\", "' OR 1=1 --", "zu\x00zu"])
 def test_search_has_no_wildcards(environment, customer, search):
     record_pending_withdrawal(environment, customer)
 

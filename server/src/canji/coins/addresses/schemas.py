@@ -21,3 +21,14 @@ class CoinSelection(ApiModel):
         if (self.asset_code, self.network) not in ASSET_NETWORKS:
             raise ValueError(f"asset_code={self.asset_code} is not on network={self.network}")
         return self
+
+
+class AddressDetectionRequest(ApiModel):
+    address_or_uri: AddressText
+
+
+class DetectedAddress(ApiModel):
+    asset_code: AssetCode
+    # None if the address fits several networks of asset_code.
+    network: Network | None
+    address: str

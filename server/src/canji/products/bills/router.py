@@ -28,6 +28,7 @@ router = APIRouter()
 
 # Per user, because each lookup reveals a name.
 CUSTOMER_LOOKUP_RATE_LIMIT = "60/hour"
+MAX_RECENT_BILL_COUNT = 6
 
 
 @router.get("/bill-providers", tags=[Topic.BILLERS])
@@ -86,4 +87,4 @@ async def create_bill_payment(body: BillPaymentRequest, debit: CurrentDebit) -> 
 @router.get("/recent-bills", tags=[Topic.TRANSACTIONS])
 def list_recent_bills(user: CurrentUser, dependencies: AppDependencies) -> Page[RecentBillResponse]:
     with dependencies.begin_read() as uow:
-        return Page(items=service.list_recent_bills(uow, user.id))
+        return Page(items=service.list_recent_bills(uow, user.id)[:MAX_RECENT_BILL_COUNT])

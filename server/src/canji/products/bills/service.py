@@ -22,7 +22,6 @@ from canji.products.bills.lookups import ValidatedBill
 from canji.products.bills.models import BillPayment
 from canji.products.bills.schemas import RecentBillResponse
 
-MAX_RECENT_BILL_COUNT = 6
 # How many of a user's latest payments are searched for distinct bills.
 RECENT_PAYMENT_COUNT = 100
 
@@ -83,4 +82,4 @@ def list_recent_bills(uow: UnitOfWork, user_id: UUID) -> list[RecentBillResponse
                 plan_name=details.plan_name,
                 nickname=nicknames.get(transaction.counterparty_id),
             )
-    return list(bills.values())[:MAX_RECENT_BILL_COUNT]
+    return list(bills.values())

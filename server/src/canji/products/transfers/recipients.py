@@ -41,14 +41,16 @@ def resolve_recipient(dependencies: Dependencies, sender: UserSnapshot, phone: s
     return recipient
 
 
-def list_recent_recipients(uow: UnitOfWork, user_id: UUID) -> Sequence[User]:
+def list_recent_recipients(
+    uow: UnitOfWork, user_id: UUID, *, limit: int = MAX_RECENT_RECIPIENT_COUNT
+) -> Sequence[User]:
     """Return the customers whom user_id last paid by phone number, most recent first."""
     return uow.session.exec(
         select(User)
         .join(RecentRecipient, col(RecentRecipient.recipient_id) == User.id)
         .where(RecentRecipient.user_id == user_id, col(User.deleted_at).is_(None))
         .order_by(col(RecentRecipient.last_paid_at).desc())
-        .limit(MAX_RECENT_RECIPIENT_COUNT)
+        .limit(limit)
     ).all()
 
 

@@ -8,8 +8,10 @@ from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.unit_of_work import UnitOfWork
+from canji.integrations.banks.protocol import ResolvedAccount
 from canji.money.ledger.models import LedgerAccount
 from canji.money.limits.daily import enforce_daily_limit
+from canji.money.nicknames.counterparty_ids import derive_bank_account_id
 from canji.money.operations.models import Rail
 from canji.money.operations.service import start_operation
 from canji.money.transactions.details import SaleTerms, TradeDetails, WithdrawalDetails
@@ -29,13 +31,30 @@ def create_withdrawal(
     quote_id: UUID | None = None,
     narration: str | None = None,
 ) -> Transaction:
+    """Call pay_bank_account for a saved account. Raises not_found and whatever that raises."""
+    account = ResolvedAccount.model_validate(
+        get_row(uow, BankAccount, bank_account_id, user_id=user.id)
+    )
+    return pay_bank_account(
+        uow, user, account=account, amount=amount, quote_id=quote_id, narration=narration
+    )
+
+
+def pay_bank_account(
+    uow: UnitOfWork,
+    user: User,
+    *,
+    account: ResolvedAccount,
+    amount: Decimal,
+    quote_id: UUID | None,
+    narration: str | None,
+) -> Transaction:
     """Lock amount of the locked user's Naira and queue its payout.
 
     With quote_id this is a cash-out: the quote is executed first, in the same database transaction.
-    Raises not_found, validation_failed, below_minimum, daily_limit_exceeded, insufficient_funds and
+    Raises validation_failed, below_minimum, daily_limit_exceeded, insufficient_funds and
     whatever confirm_quote raises.
     """
-    account = get_row(uow, BankAccount, bank_account_id, user_id=user.id)
     amount = validate_precision(amount, AssetCode.NGN)
     enforce_minimum(amount, MIN_WITHDRAWAL_NGN, AssetCode.NGN)
     enforce_daily_limit(uow, user, amount)
@@ -48,7 +67,7 @@ def create_withdrawal(
         amount=amount,
         platform_account=LedgerAccount.BANK_SETTLEMENT,
         counterparty=account.account_name,
-        counterparty_id=account.counterparty_id,
+        counterparty_id=derive_bank_account_id(user.id, account.bank_code, account.account_number),
         limit_value_ngn=amount,
         details=WithdrawalDetails(
             bank_code=account.bank_code,

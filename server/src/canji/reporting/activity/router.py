@@ -8,7 +8,7 @@ from canji.accounts.users.ownership import get_row
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage
-from canji.core.schemas import MAX_LABEL_LENGTH
+from canji.core.schemas import MAX_LABEL_LENGTH, CalendarDate
 from canji.dependencies import AppDependencies
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.money.transactions.schemas import (
@@ -32,6 +32,8 @@ async def list_transactions(
     status: TransactionStatus | None = None,
     search: Annotated[str | None, Query(max_length=MAX_LABEL_LENGTH)] = None,
     exclude_dust: Annotated[bool, Query(alias="excludeDust")] = False,
+    from_date: Annotated[CalendarDate | None, Query(alias="fromDate")] = None,
+    to_date: Annotated[CalendarDate | None, Query(alias="toDate")] = None,
 ) -> Page[TransactionSummary]:
     filters = service.TransactionFilters(
         types=frozenset(types or ()),
@@ -39,6 +41,8 @@ async def list_transactions(
         status=status,
         search=search,
         exclude_dust=exclude_dust,
+        from_date=from_date,
+        to_date=to_date,
     )
     run_read = dependencies.run_read if filters.can_scan_history else dependencies.run_bounded_read
     return await run_read(

@@ -1,17 +1,21 @@
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
+from datetime import date, timedelta
 from functools import lru_cache
 from uuid import UUID
 
 from pydantic_core import from_json
+from sqlalchemy import ColumnElement
 from sqlmodel import bindparam, col, select, union_all
 from sqlmodel.sql.expression import Select
 
 from canji.core.assets import AssetCode
+from canji.core.clock import get_lagos_day_start
 from canji.core.columns import ColumnQuery, ColumnValues, select_undecoded_columns
 from canji.core.identifiers import parse_reference
 from canji.core.pagination import Page, PageRequest, build_next_cursor, restrict_to_page
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.nicknames.models import Nickname
+from canji.money.nicknames.service import load_nicknames
 from canji.money.transactions.models import (
     CREDIT_TYPES,
     Transaction,
@@ -19,7 +23,7 @@ from canji.money.transactions.models import (
     TransactionType,
 )
 from canji.money.transactions.schemas import TransactionSummary
-from canji.money.transactions.search import normalize_search_text
+from canji.reporting.activity.search import build_search_condition
 
 SUMMARY_COLUMN_NAMES = [
     name for name in TransactionSummary.model_fields if name in Transaction.model_fields
@@ -41,12 +45,10 @@ class TransactionFilters:
     asset_code: AssetCode | None = None
     status: TransactionStatus | None = None
     search: str | None = None
-    reference: str | None = None
     exclude_dust: bool = False
-
-    @property
-    def search_text(self) -> str:
-        return normalize_search_text(self.search) if self.search else ""
+    # Africa/Lagos days. Both are included.
+    from_date: date | None = None
+    to_date: date | None = None
 
     @property
     def can_scan_history(self) -> bool:
@@ -58,12 +60,20 @@ def list_transactions(
     uow: UnitOfWork, *, user_id: UUID, filters: TransactionFilters, page: PageRequest
 ) -> Page[TransactionSummary]:
     """Return a page of transactions, newest first. A trade matches either of its assets."""
-    # A whole reference is found through its index, and any other text as a substring.
-    if filters.search and (reference := _find_reference(uow, user_id, filters.search)):
-        filters = replace(filters, search=None, reference=reference)
-    rows = uow.session.exec(_build_page_query(filters, page), params={"user_id": user_id})
+    if filters.search:
+        query = _build_page_query(filters, page, _resolve_search(uow, user_id, filters.search))
+    else:
+        query = _get_cached_page_query(filters, page)
+    rows = uow.session.exec(query, params={"user_id": user_id})
     summaries = [_build_summary(row) for row in rows]
     return Page(items=summaries[: page.limit], next_cursor=build_next_cursor(summaries, page))
+
+
+def _resolve_search(uow: UnitOfWork, user_id: UUID, search: str) -> ColumnElement[bool]:
+    """A whole reference is found through its index, and any other text by a scan."""
+    if reference := _find_reference(uow, user_id, search):
+        return col(Transaction.reference) == reference
+    return build_search_condition(search, load_nicknames(uow, user_id))
 
 
 def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
@@ -78,17 +88,24 @@ def _find_reference(uow: UnitOfWork, user_id: UUID, search: str) -> str | None:
 
 
 @lru_cache
-def _build_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQuery:
-    """Cached, because all users request the same first pages. user_id is a parameter."""
-    query = SUMMARY_QUERY.where(Transaction.user_id == bindparam("user_id"))
+def _get_cached_page_query(filters: TransactionFilters, page: PageRequest) -> ColumnQuery:
+    """All users request the same first pages, because user_id is a parameter."""
+    return _build_page_query(filters, page)
+
+
+def _build_page_query(
+    filters: TransactionFilters, page: PageRequest, *conditions: ColumnElement[bool]
+) -> ColumnQuery:
+    query = SUMMARY_QUERY.where(Transaction.user_id == bindparam("user_id"), *conditions)
     if filters.status:
         query = query.where(Transaction.status == filters.status)
     if filters.exclude_dust:
         query = query.where(~col(Transaction.is_dust))
-    if filters.reference:
-        query = query.where(Transaction.reference == filters.reference)
-    if search_text := filters.search_text:
-        query = query.where(col(Transaction.search_text).contains(search_text, autoescape=True))
+    if filters.from_date:
+        query = query.where(Transaction.created_at >= get_lagos_day_start(filters.from_date))
+    if filters.to_date:
+        end_time = get_lagos_day_start(filters.to_date + timedelta(days=1))
+        query = query.where(Transaction.created_at < end_time)
     query = _merge_queries(_split_query(query, filters), page)
     return restrict_to_page(query, table=Transaction, page=page)
 
