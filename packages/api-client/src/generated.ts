@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Portfolio",
+  "Prices",
   "Transactions",
   "Notifications",
   "Quotes",
@@ -9,7 +10,6 @@ export const addTagTypes = [
   "Sessions",
   "Remittances",
   "Instructions",
-  "Prices",
   "Investments",
   "AddressBook",
   "Addresses",
@@ -33,6 +33,28 @@ const injectedRtkApi = api
       getPortfolio: build.query<GetPortfolioApiResponse, GetPortfolioApiArg>({
         query: () => ({ url: `/v1/portfolio` }),
         providesTags: ["Portfolio"],
+      }),
+      getPerformance: build.query<
+        GetPerformanceApiResponse,
+        GetPerformanceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/performance`,
+          params: {
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["Portfolio"],
+      }),
+      getPosition: build.query<GetPositionApiResponse, GetPositionApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/positions/${encodeURIComponent(String(queryArg.assetCode))}`,
+        }),
+        providesTags: ["Portfolio"],
+      }),
+      listRates: build.query<ListRatesApiResponse, ListRatesApiArg>({
+        query: () => ({ url: `/v1/rates` }),
+        providesTags: ["Prices"],
       }),
       listTransactions: build.query<
         ListTransactionsApiResponse,
@@ -1451,6 +1473,19 @@ export { injectedRtkApi as api };
 export type GetPortfolioApiResponse =
   /** status 200 Successful Response */ PortfolioResponse;
 export type GetPortfolioApiArg = void;
+export type GetPerformanceApiResponse =
+  /** status 200 Successful Response */ PerformanceResponse;
+export type GetPerformanceApiArg = {
+  period: ChartPeriod;
+};
+export type GetPositionApiResponse =
+  /** status 200 Successful Response */ PositionResponse;
+export type GetPositionApiArg = {
+  assetCode: AssetCode;
+};
+export type ListRatesApiResponse =
+  /** status 200 Successful Response */ PageRateResponse;
+export type ListRatesApiArg = void;
 export type ListTransactionsApiResponse =
   /** status 200 Successful Response */ PageTransactionSummary;
 export type ListTransactionsApiArg = {
@@ -2266,6 +2301,54 @@ export type ErrorResponse = {
   code: ErrorCode;
   message: string;
   details: ErrorDetails;
+};
+export type ChartPeriod = "24h" | "7d" | "30d" | "1y";
+export type GainPoint = {
+  time: string;
+  gain: string;
+};
+export type AssetGainResponse = {
+  assetCode: AssetCode;
+  value: string;
+  gain: string;
+};
+export type PerformanceResponse = {
+  baseCurrency: BaseCurrency;
+  period: ChartPeriod;
+  startTime: string;
+  startValue: string | null;
+  inflow: string | null;
+  outflow: string | null;
+  priceGain: string | null;
+  fees: string | null;
+  gain: string | null;
+  endValue: string;
+  points: GainPoint[];
+  assets: AssetGainResponse[];
+};
+export type PositionResponse = {
+  baseCurrency: BaseCurrency;
+  averageCost: string | null;
+  unrealizedGain: string | null;
+  unrealizedGainPct: string | null;
+  realizedGain: string | null;
+  feesPaid: string | null;
+  hasHistory: boolean;
+};
+export type RateResponse = {
+  assetCode: AssetCode;
+  currency: BaseCurrency;
+  enabled: boolean;
+  price: string;
+  buyPrice: string;
+  sellPrice: string;
+  dailyChangePct: string | null;
+  priceStale: boolean;
+  sparkline: string[];
+};
+export type PageRateResponse = {
+  items: RateResponse[];
+  nextCursor: string | null;
 };
 export type TransactionType =
   | "fund"
@@ -3363,7 +3446,6 @@ export type PriceHistoryResponse = {
   changePct: string | null;
   points: PricePoint[];
 };
-export type ChartPeriod = "24h" | "7d" | "30d" | "1y";
 export type DocumentResponse = {
   fileName: string;
   mimeType: string;
@@ -3708,6 +3790,12 @@ export type DailyLimitResponse = {
 export const {
   useGetPortfolioQuery,
   useLazyGetPortfolioQuery,
+  useGetPerformanceQuery,
+  useLazyGetPerformanceQuery,
+  useGetPositionQuery,
+  useLazyGetPositionQuery,
+  useListRatesQuery,
+  useLazyListRatesQuery,
   useListTransactionsQuery,
   useLazyListTransactionsQuery,
   useGetTransactionQuery,

@@ -21,6 +21,7 @@ FIXED_PRICES = {
 class FakePriceFeed:
     def __init__(self, context: FakeContext) -> None:
         self._rail = context.rails[RailName.PRICES]
+        self.default_prices = FIXED_PRICES
         self.overrides = Collection(context.store, "price_overrides", Decimal)
 
     def fetch_prices(self) -> dict[str, Decimal]:
@@ -29,4 +30,4 @@ class FakePriceFeed:
 
     def _get_price(self, code: str) -> Decimal:
         override = self.overrides.find_value(code)
-        return FIXED_PRICES[code] if override is None else override
+        return self.default_prices[code] if override is None else override

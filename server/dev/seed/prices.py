@@ -2,8 +2,10 @@
 
 import math
 import random
+from bisect import bisect_left
 from datetime import timedelta
 from decimal import Context, Decimal
+from functools import cache
 from itertools import pairwise
 from typing import NamedTuple
 
@@ -19,6 +21,8 @@ RECORD_AGES = [
     *(timedelta(days=days) for days in range(30, 367)),
 ]
 PRICE_CONTEXT = Context(prec=7)
+# The walks of this seed trigger none of the seeded orders and alerts.
+RANDOM_SEED = 78
 
 
 class WalkParameters(NamedTuple):
@@ -37,6 +41,7 @@ WALK_PARAMETERS = {
 }
 
 
+@cache
 def generate_price_history() -> dict[timedelta, dict[str, Decimal]]:
     """Return the prices by their age, newest first."""
     walks = {code: _generate_walk(code) for code in FIXED_PRICES}
@@ -53,8 +58,14 @@ def seed_price_history(environment: DevEnvironment) -> None:
     insert_price_records(environment.dependencies, past_prices)
 
 
+def set_feed_prices(environment: DevEnvironment, age: timedelta) -> None:
+    """Make the feed report the prices of that age, so that a seeded trade lies on its chart."""
+    record_age = RECORD_AGES[bisect_left(RECORD_AGES, age)]
+    environment.price_feed.default_prices = generate_price_history()[record_age]
+
+
 def _generate_walk(code: str) -> list[Decimal]:
-    generator = random.Random(code)
+    generator = random.Random(f"{code}{RANDOM_SEED}")
     daily_volatility, annual_drift = WALK_PARAMETERS[code]
     values = [FIXED_PRICES[code]]
     for age, next_age in pairwise(RECORD_AGES):

@@ -22,7 +22,7 @@ from dev.seed import (
     trades,
     treasury,
 )
-from dev.seed.prices import seed_price_history
+from dev.seed.prices import seed_price_history, set_feed_prices
 from dev.staff import ensure_admin_logins
 from dev.treasury import open_treasury
 
@@ -57,13 +57,18 @@ def seed_database(environment: DevEnvironment) -> None:
 
 
 def _replay_history(environment: DevEnvironment) -> None:
-    environment.clock.set_offset(-ACCOUNT_AGE)
+    _set_age(environment, ACCOUNT_AGE)
     open_treasury(environment)
     user = create_customer(environment, email=REGULAR_CUSTOMER.email, phone=REGULAR_CUSTOMER.phone)
     steps = [step for list_steps in STEP_SOURCES for step in list_steps(environment, user.id)]
     for step in sorted(steps, key=lambda step: -step.days_ago):
-        environment.clock.set_offset(-timedelta(days=step.days_ago))
+        _set_age(environment, timedelta(days=step.days_ago))
         environment.run_due_jobs()
         step.action()
         environment.run_due_jobs()
-    environment.clock.set_offset(timedelta())
+    _set_age(environment, timedelta())
+
+
+def _set_age(environment: DevEnvironment, age: timedelta) -> None:
+    environment.clock.set_offset(-age)
+    set_feed_prices(environment, age)

@@ -45,7 +45,9 @@ from canji.products.withdrawals.webhooks import router as withdrawal_webhook_rou
 from canji.reporting.activity.router import router as activity_router
 from canji.reporting.health import router as health_router
 from canji.reporting.payees.router import router as payees_router
+from canji.reporting.performance.router import router as performance_router
 from canji.reporting.portfolio.router import router as portfolio_router
+from canji.reporting.rates import router as rates_router
 from canji.reporting.receipts.page import router as receipt_page_router
 from canji.reporting.receipts.router import router as receipts_router
 from canji.reporting.statements.page import router as statement_page_router
@@ -54,6 +56,8 @@ from canji.reporting.statements.router import router as statements_router
 # The app's API, under /v1. Routers are tried in order, so the three busiest come first.
 API_ROUTERS = (
     portfolio_router,
+    performance_router,
+    rates_router,
     activity_router,
     trades_router,
     account_status_router,

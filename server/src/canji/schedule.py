@@ -41,6 +41,7 @@ from canji.products.remittances.jobs import (
 )
 from canji.products.transfers.jobs import dispatch_transfers
 from canji.products.withdrawals.jobs import dispatch_withdrawals, recheck_withdrawals
+from canji.reporting.performance.jobs import snapshot_positions
 
 logger = logging.getLogger(__name__)
 
@@ -86,6 +87,7 @@ JOBS = {
     JobName.RUN_SCHEDULES: Job(run_schedules, timedelta(seconds=15)),
     JobName.CHECK_SCHEDULE_FUNDS: Job(check_schedule_funds, timedelta(minutes=5)),
     JobName.SEND_PUSH_NOTIFICATIONS: Job(send_push_notifications, timedelta(seconds=30)),
+    JobName.SNAPSHOT_POSITIONS: Job(snapshot_positions, timedelta(seconds=5)),
     JobName.REFRESH_INVENTORY: Job(refresh_inventory, timedelta(seconds=60)),
     JobName.RECONCILE_HOLDINGS: Job(reconcile_holdings, timedelta(minutes=5)),
     JobName.RECONCILE_LEDGER: Job(reconcile_ledger, timedelta(hours=1)),

@@ -31,6 +31,7 @@ class JobName(StrEnum):
     RUN_SCHEDULES = auto()
     SEND_OUTBOX_MESSAGES = auto()
     SEND_PUSH_NOTIFICATIONS = auto()
+    SNAPSHOT_POSITIONS = auto()
 
     # Each network has its own jobs, so that a node that hangs delays no other network.
     DISPATCH_BITCOIN = auto()

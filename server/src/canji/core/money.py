@@ -37,6 +37,11 @@ def round_up(amount: Decimal, code: UnitCode) -> Decimal:
     return amount.quantize(get_smallest_unit(code), ROUND_UP)
 
 
+def round_to_nearest(amount: Decimal, code: UnitCode) -> Decimal:
+    """Round a figure that is reported but never paid, such as a gain, to the decimals of code."""
+    return amount.quantize(get_smallest_unit(code))
+
+
 def validate_precision(amount: Decimal, code: UnitCode) -> Decimal:
     """Return amount at the scale of code. Raises validation_failed for excess decimals."""
     scaled_amount = round_down(amount, code)

@@ -4,6 +4,8 @@ from decimal import Decimal
 import pytest
 
 from tests.support.assets import pause_asset
+from tests.support.prices import refresh_price
+from tests.support.trades import execute_swap
 
 
 @pytest.mark.parametrize(
@@ -28,7 +30,7 @@ def test_base_value_is_truncated(create_customer):
     assert create_customer(BTC="0.00000002").get_balance("BTC")["baseValue"] == "2.98"
 
 
-def test_daily_change_values_holdings_at_earlier_prices(create_customer, environment):
+def test_daily_change_is_the_price_move_of_what_was_held(create_customer, environment):
     customer = create_customer(BTC="0.01")
     environment.price_feed.overrides.set_value("BTC", Decimal(106040))
     environment.advance_clock(timedelta(hours=24))
@@ -38,10 +40,23 @@ def test_daily_change_values_holdings_at_earlier_prices(create_customer, environ
     assert (portfolio["dailyChange"], portfolio["dailyChangePct"]) == ("149420.00", "10.0")
 
 
-def test_daily_change_is_null_without_earlier_prices(create_customer):
-    portfolio = create_customer(BTC="0.01", NGN="1000").get("/v1/portfolio").json()
+def test_daily_change_omits_a_rise_before_the_purchase(create_customer, environment):
+    environment.advance_clock(timedelta(hours=24))
+    refresh_price(environment, "BTC", "100000")
+    customer = create_customer(NGN="1000000")
 
-    assert portfolio["dailyChange"] is None
+    execute_swap(customer, "1000000", "NGN", "BTC")
+
+    portfolio = customer.get("/v1/portfolio").json()
+    assert customer.get_balance("BTC")["dailyChangePct"] == "3.7"
+    assert (portfolio["dailyChange"], portfolio["dailyChangePct"]) == ("-10001.05", "-1.0")
+
+
+@pytest.mark.parametrize(("balances", "expected_change"), [({"BTC": "0.01"}, "0.00"), ({}, None)])
+def test_daily_change_of_a_new_wallet(create_customer, balances, expected_change):
+    portfolio = create_customer(**balances).get("/v1/portfolio").json()
+
+    assert portfolio["dailyChange"] == expected_change
 
 
 @pytest.mark.parametrize(("balances", "expected_is_stale"), [({"BTC": "0.01"}, True), ({}, False)])

@@ -140,7 +140,9 @@ def _update_balances(uow: UnitOfWork, user_id: UUID | None, changes: AccountChan
         asset_code = AssetCode(key.asset_code)
         if asset_code not in balances:
             balances[asset_code] = _add_empty_balance(uow, user_id, asset_code)
-        _apply_change(balances[asset_code], key.account, change)
+        balance = balances[asset_code]
+        _apply_change(balance, key.account, change)
+        balance.changed_since = min(balance.changed_since or uow.now, uow.now)
     uow.publish_topics(user_id, Topic.PORTFOLIO)
 
 

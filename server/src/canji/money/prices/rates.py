@@ -80,6 +80,12 @@ class PriceSnapshot:
             for code in list_required_codes(source, target)
         )
 
+    def find_daily_change_pct(self, source: CurrencyCode, target: CurrencyCode) -> Decimal | None:
+        if not self.rates_24h_ago.can_convert(source, target):
+            return None
+        previous_rate = self.rates_24h_ago.get_rate(source, target)
+        return calculate_change_pct(previous_rate, self.rates.get_rate(source, target))
+
     def require_confirmed_prices(self, source: CurrencyCode, target: CurrencyCode) -> None:
         """Raises prices_stale if a price is missing or has an unconfirmed large move."""
         for code in list_required_codes(source, target):

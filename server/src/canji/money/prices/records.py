@@ -13,12 +13,12 @@ from sqlalchemy import (
     String,
     TypeDecorator,
     type_coerce,
-    union_all,
 )
-from sqlmodel import UTCDateTime, bindparam, case, col, select
+from sqlmodel import case, col, select
 from sqlmodel.sql.expression import Select
 
 from canji.core.money import format_decimal
+from canji.core.timestamp_lists import bind_timestamps, build_timestamp_table
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.models import PriceRecord
 from canji.money.prices.rates import RateTable
@@ -64,19 +64,14 @@ def select_rates_at(timestamp: SQLColumnExpression[datetime]) -> ColumnElement[R
 
 def load_rates_at(uow: UnitOfWork, timestamps: Sequence[datetime]) -> list[RateTable]:
     """Return the rates at each of timestamps, of which SQLite allows up to 500."""
-    parameters = {f"timestamp_{index}": value for index, value in enumerate(timestamps)}
-    rows = uow.session.exec(_build_rates_query(len(timestamps)), params=parameters)
+    rows = uow.session.exec(_build_rates_query(len(timestamps)), params=bind_timestamps(timestamps))
     rates_by_timestamp = dict(rows.all())
     return [rates_by_timestamp[timestamp] for timestamp in timestamps]
 
 
 @lru_cache(maxsize=32)
 def _build_rates_query(timestamp_count: int) -> Select[datetime, RateTable]:
-    rows = (
-        select(bindparam(f"timestamp_{index}", type_=UTCDateTime()).label("value"))
-        for index in range(timestamp_count)
-    )
-    timestamp = union_all(*rows).subquery().c.value
+    timestamp = build_timestamp_table(timestamp_count).c.value
     return select(timestamp, select_rates_at(timestamp))
 
 

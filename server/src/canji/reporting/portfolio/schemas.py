@@ -28,7 +28,7 @@ class BalanceResponse(ApiModel):
 class PortfolioResponse(ApiModel):
     base_currency: BaseCurrency
     total_value: DecimalString
-    # What price moves of the last 24 hours did to the value of the current holdings.
+    # The gain of GET /performance?period=24h. Null also if the wallet was empty throughout.
     daily_change: DecimalString | None
     daily_change_pct: DecimalString | None
     prices_stale: bool

@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from datetime import timedelta
 from decimal import Decimal
 from functools import cache
 
@@ -8,13 +8,18 @@ from canji.core.money import ZERO, round_down
 from canji.core.networks import ASSET_NETWORKS
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import AssetSnapshot, load_assets
-from canji.money.ledger.service import BalanceSnapshot, list_balances
+from canji.money.ledger.service import BalanceSnapshot
 from canji.money.prices.rates import (
     PriceSnapshot,
-    RateTable,
     calculate_change_pct,
     load_price_snapshot,
 )
+from canji.reporting.performance.gains import (
+    find_asset_totals,
+    sum_asset_totals,
+    sum_balance_values,
+)
+from canji.reporting.performance.history import WalletState, load_wallet_history
 from canji.reporting.portfolio.schemas import AssetResponse, BalanceResponse, PortfolioResponse
 
 
@@ -22,23 +27,25 @@ def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
     """Return every asset's balance, available plus locked, valued in the base currency."""
     base_currency = user.base_currency
     snapshot = load_price_snapshot(uow)
-    holdings = [row for row in list_balances(uow, user.id) if row.available or row.locked]
+    start_time = uow.now - timedelta(hours=24)
+    history = load_wallet_history(uow, user.id, base_currency, [start_time])
+    holdings = [row for row in history.balances if row.available or row.locked]
     holding_by_code = {holding.asset_code: holding for holding in holdings}
     balances = [
         _build_balance(asset, holding_by_code.get(code), snapshot, base_currency)
         for code, asset in load_assets(uow).items()
     ]
 
-    total_value = _sum_values(holdings, snapshot.rates, base_currency)
-    previous_value = _sum_values(holdings, snapshot.rates_24h_ago, base_currency)
-    has_change = previous_value > 0 and all(
-        snapshot.rates_24h_ago.can_convert(code, base_currency) for code in holding_by_code
+    daily_gain, daily_gain_pct = _find_gain(
+        history.past_states[start_time],
+        WalletState(history.current_positions, snapshot.rates),
+        base_currency,
     )
     return PortfolioResponse(
         base_currency=base_currency,
-        total_value=total_value,
-        daily_change=total_value - previous_value if has_change else None,
-        daily_change_pct=calculate_change_pct(previous_value, total_value) if has_change else None,
+        total_value=sum_balance_values(holdings, snapshot.rates, base_currency),
+        daily_change=daily_gain,
+        daily_change_pct=daily_gain_pct,
         prices_stale=any(
             balance.price_stale
             for balance in balances
@@ -48,15 +55,18 @@ def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
     )
 
 
-def _sum_values(
-    holdings: Sequence[BalanceSnapshot], rates: RateTable, base_currency: BaseCurrency
-) -> Decimal:
-    values = (
-        rates.convert_amount(holding.available + holding.locked, holding.asset_code, base_currency)
-        for holding in holdings
-        if rates.can_convert(holding.asset_code, base_currency)
-    )
-    return round_down(sum(values, ZERO), base_currency)
+def _find_gain(
+    start: WalletState, end: WalletState, base_currency: BaseCurrency
+) -> tuple[Decimal, Decimal] | tuple[None, None]:
+    """Return the gain, and its percentage of the start value plus the money in."""
+    asset_totals = find_asset_totals(start, end, base_currency)
+    if asset_totals is None:
+        return None, None
+    totals = sum_asset_totals(asset_totals.values(), base_currency)
+    capital = totals.start_value + totals.inflow
+    if not capital:
+        return None, None
+    return totals.gain, calculate_change_pct(capital, capital + totals.gain)
 
 
 def _build_balance(
@@ -66,13 +76,10 @@ def _build_balance(
     base_currency: BaseCurrency,
 ) -> BalanceResponse:
     code = asset.code
-    price = base_value = daily_change_pct = None
+    price = base_value = None
     if snapshot.rates.can_convert(code, base_currency):
         price = snapshot.rates.get_rate(code, base_currency)
-        base_value = _sum_values([holding] if holding else [], snapshot.rates, base_currency)
-        if snapshot.rates_24h_ago.can_convert(code, base_currency):
-            previous_price = snapshot.rates_24h_ago.get_rate(code, base_currency)
-            daily_change_pct = calculate_change_pct(previous_price, price)
+        base_value = sum_balance_values([holding] if holding else [], snapshot.rates, base_currency)
 
     zero = round_down(ZERO, code)
     return BalanceResponse(
@@ -83,7 +90,7 @@ def _build_balance(
         locked=holding.locked if holding else zero,
         base_value=base_value,
         price=price,
-        daily_change_pct=daily_change_pct,
+        daily_change_pct=snapshot.find_daily_change_pct(code, base_currency),
         price_stale=snapshot.is_stale(code, base_currency),
     )
 
