@@ -52,6 +52,7 @@ test("pays a Tether deposit to the bank with no tap", async ({
 }) => {
   const customer = await openWalletWithAccount(app, simulator, WALLET);
   await app.pressControl("Receive");
+  await app.pressControl("Coins", "tab");
   await app.pressControl(/Change coin$/);
   await app.pressControl(/^Tether/, "radio");
   await app.pressControl(/^Cash out automatically Sell Tether/, "switch");

@@ -134,6 +134,7 @@ test("a deposit shows its confirmations until it is credited", async ({
   const customer = await app.openWallet();
   const depositPath = await createUnconfirmedDeposit(simulator, customer);
   await app.pressControl("Receive");
+  await app.pressControl("Coins", "tab");
   await expect(app.getText("0 of 3")).toBeVisible();
   await app.pressControl(/^0\.004 BTC is on its way/);
 
@@ -157,7 +158,8 @@ test("a customer pays another by phone number", async ({ app, simulator }) => {
     "Their phone number",
     recipient.phone.replace("+234", "0"),
   );
-  await app.fillField("Amount in NGN", "NGN 2,500.00");
+  await app.pressControl("Continue");
+  await app.typeAmount("2500");
   await app.fillField("Note (optional)", "Suya");
   await app.pressControl("Review payment");
   await app.enterPin(customer.pin);

@@ -110,6 +110,29 @@ test.describe("at 200% text", () => {
     );
   });
 
+  test("shows a transfer's error, and the same amount as a request", async ({
+    app,
+    simulator,
+  }) => {
+    const { phone } = await simulator.createCustomer();
+    await app.pressControl("Send");
+    await app.pressControl(/Canji user/);
+    await app.fillField("Their phone number", phone);
+    await app.pressControl("Continue");
+
+    await app.typeAmount("60000");
+    await expectInView(
+      app.getText("Raise my limit"),
+      app.getControl(/^Amount:/),
+    );
+    await app.pressControl("Request", "tab");
+
+    await expectInView(
+      app.getControl("Send request"),
+      app.getControl(/^Amount:/),
+    );
+  });
+
   test("shows an investment's error with its payout", async ({ app }) => {
     await app.getText("Invest").click();
     await app.pressControl(/^Starter/);

@@ -232,6 +232,7 @@ test("approval", async ({ app, simulator }) => {
 test("automatic cash-out", async ({ app, simulator }) => {
   const customer = await openWalletWithAccount(app, simulator, WALLET);
   await app.pressControl("Receive");
+  await app.pressControl("Coins", "tab");
   await app.pressControl(/^Cash out automatically/, "switch");
   await app.fillField(/^Lowest Naira rate/, "145,000,000");
   await app.captureScreen("cash-out/form");
@@ -240,6 +241,7 @@ test("automatic cash-out", async ({ app, simulator }) => {
   await app.enterPin(customer.pin);
   await app.pressControl("Back to Home");
   await app.pressControl("Receive");
+  await app.pressControl("Coins", "tab");
   await app.getText(/or better\.$/).scrollIntoViewIfNeeded();
   await app.captureScreen("cash-out/receive");
 });
@@ -247,6 +249,7 @@ test("automatic cash-out", async ({ app, simulator }) => {
 test("automatic cash-out beside the networks", async ({ app, simulator }) => {
   await app.launchApp(await createInstructions(simulator));
   await app.pressControl("Receive");
+  await app.pressControl("Coins", "tab");
   await app.pressControl(/Change coin$/);
   await app.pressControl(/^Tether/, "radio");
   await app.getText(/or better\.$/).waitFor();

@@ -28,6 +28,16 @@ test("withdrawal at 200% text", async ({ app, simulator }) => {
   await app.captureScreen("large-text/over-limit");
 });
 
+test("request at 200% text", async ({ app }) => {
+  await app.openWallet(WALLET);
+  await app.pressControl("Receive");
+  await app.getControl("Account number QR code", "img").waitFor();
+  await app.captureScreen("large-text/receive");
+  await app.pressControl("Request");
+  await app.typeAmount("7500");
+  await app.captureScreen("large-text/request");
+});
+
 test("investment at 200% text", async ({ app }) => {
   await app.openWallet(WALLET);
   await app.getText("Invest").click();

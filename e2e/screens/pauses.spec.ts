@@ -14,7 +14,12 @@ const FORMS: [string, string, (app: AppDriver) => Promise<unknown>][] = [
   ["fund", "funding", (app) => app.pressControl("Fund")],
   ["loan", "loans", (app) => app.pressControl(/^Borrow /)],
   ["send", "bitcoin", openSendForm],
-  ["receive", "bitcoin", (app) => app.pressControl("Receive")],
+  [
+    "receive",
+    "bitcoin",
+    (app) =>
+      app.pressControl("Receive").then(() => app.pressControl("Coins", "tab")),
+  ],
   [
     "bill",
     "electricity",

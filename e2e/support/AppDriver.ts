@@ -16,8 +16,8 @@ export class AppDriver {
     private readonly previewUrl: string,
   ) {}
 
-  /** Starts the app on the server's date, signed in if `customer` is given. */
-  async launchApp(customer?: Pick<Customer, "accessToken">) {
+  /** Starts the app on the server's date, signed in if `customer` is given, as if by the link `path`. */
+  async launchApp(customer?: Pick<Customer, "accessToken">, path = "") {
     const { now } = await this.simulator.advanceClock(0);
     await this.page.clock.setSystemTime(now);
     // Any page of the app's origin gives access to its storage.
@@ -30,7 +30,7 @@ export class AppDriver {
       (values) => void Object.assign(localStorage, values),
       items,
     );
-    await this.page.goto(this.previewUrl);
+    await this.page.goto(this.previewUrl + path);
     await this.page.addStyleTag({ content: CLIP_OVERFLOW_CSS });
   }
 

@@ -4,6 +4,9 @@ const APPLICATION_ID = "ng.canji.wallet";
 // Both stores require a higher number for each upload.
 const BUILD_NUMBER = 2;
 const BRAND_COLOR = "#1D1A5C";
+const HOST_PATTERN = /^[a-z\d.-]+$/;
+// The paths of src/routes/links.ts. iOS reads them from the server instead.
+const LINK_PATH_PREFIXES = ["/r/", "/request/"];
 const CAMERA_PERMISSIONS = {
   cameraPermission: "Canji uses the camera only to scan wallet QR codes.",
   microphonePermission: false,
@@ -33,7 +36,7 @@ function requireSetting(
 }
 
 // index.ts reads these two. Checking them here fails the build instead of the launch.
-requireSetting(
+const apiUrl = requireSetting(
   "EXPO_PUBLIC_API_URL",
   process.env.EXPO_PUBLIC_API_URL,
   process.env.NODE_ENV === "production"
@@ -48,7 +51,12 @@ requireSetting(
 const passkeyRpId = requireSetting(
   "PASSKEY_RP_ID",
   process.env.PASSKEY_RP_ID,
-  /^[a-z\d.-]+$/,
+  HOST_PATTERN,
+);
+const linkHost = requireSetting(
+  "LINK_HOST",
+  process.env.LINK_HOST || new URL(apiUrl).hostname,
+  HOST_PATTERN,
 );
 
 const config: ExpoConfig = {
@@ -63,7 +71,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
-    associatedDomains: [`webcredentials:${passkeyRpId}`],
+    associatedDomains: [
+      `webcredentials:${passkeyRpId}`,
+      `applinks:${linkHost}`,
+    ],
     infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
@@ -74,6 +85,18 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map(
       (name) => `android.permission.${name}`,
     ),
+    intentFilters: [
+      {
+        action: "VIEW",
+        autoVerify: true,
+        category: ["BROWSABLE", "DEFAULT"],
+        data: LINK_PATH_PREFIXES.map((pathPrefix) => ({
+          scheme: "https",
+          host: linkHost,
+          pathPrefix,
+        })),
+      },
+    ],
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",

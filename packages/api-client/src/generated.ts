@@ -21,6 +21,7 @@ export const addTagTypes = [
   "Funding",
   "Identity",
   "Passkeys",
+  "PaymentRequests",
   "Support",
   "Pauses",
 ] as const;
@@ -83,6 +84,10 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
         }),
+        providesTags: ["Transactions"],
+      }),
+      getTakings: build.query<GetTakingsApiResponse, GetTakingsApiArg>({
+        query: () => ({ url: `/v1/takings` }),
         providesTags: ["Transactions"],
       }),
       listNotifications: build.query<
@@ -763,6 +768,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      getOfflineRecords: build.query<
+        GetOfflineRecordsApiResponse,
+        GetOfflineRecordsApiArg
+      >({
+        query: () => ({ url: `/v1/offline-records` }),
+        providesTags: ["Funding"],
+      }),
       resendCode: build.mutation<ResendCodeApiResponse, ResendCodeApiArg>({
         query: (queryArg) => ({
           url: `/v1/codes/resend`,
@@ -871,6 +883,116 @@ const injectedRtkApi = api
       listPayees: build.query<ListPayeesApiResponse, ListPayeesApiArg>({
         query: () => ({ url: `/v1/payees` }),
         providesTags: ["Transactions", "BankAccounts", "AddressBook"],
+      }),
+      createPaymentRequest: build.mutation<
+        CreatePaymentRequestApiResponse,
+        CreatePaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests`,
+          method: "POST",
+          body: queryArg.paymentRequestTerms,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["PaymentRequests"],
+      }),
+      listPaymentRequests: build.query<
+        ListPaymentRequestsApiResponse,
+        ListPaymentRequestsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["PaymentRequests", "Transactions"],
+      }),
+      listPayableRequests: build.query<
+        ListPayableRequestsApiResponse,
+        ListPayableRequestsApiArg
+      >({
+        query: () => ({ url: `/v1/payable-requests` }),
+        providesTags: ["PaymentRequests", "Transactions"],
+      }),
+      getPaymentRequest: build.query<
+        GetPaymentRequestApiResponse,
+        GetPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests/${encodeURIComponent(String(queryArg.requestId))}`,
+        }),
+        providesTags: ["PaymentRequests", "Transactions"],
+      }),
+      cancelPaymentRequest: build.mutation<
+        CancelPaymentRequestApiResponse,
+        CancelPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests/${encodeURIComponent(String(queryArg.requestId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["PaymentRequests"],
+      }),
+      payPaymentRequest: build.mutation<
+        PayPaymentRequestApiResponse,
+        PayPaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests/${encodeURIComponent(String(queryArg.requestId))}/pay`,
+          method: "POST",
+          body: queryArg.paymentRequestConfirmation,
+          headers: {
+            "Idempotency-Key": queryArg["Idempotency-Key"],
+          },
+        }),
+        invalidatesTags: ["PaymentRequests", "Transactions"],
+      }),
+      declinePaymentRequest: build.mutation<
+        DeclinePaymentRequestApiResponse,
+        DeclinePaymentRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests/${encodeURIComponent(String(queryArg.requestId))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["PaymentRequests"],
+      }),
+      blockRequester: build.mutation<
+        BlockRequesterApiResponse,
+        BlockRequesterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/payment-requests/${encodeURIComponent(String(queryArg.requestId))}/block`,
+          method: "POST",
+        }),
+        invalidatesTags: ["PaymentRequests"],
+      }),
+      listBlockedRequesters: build.query<
+        ListBlockedRequestersApiResponse,
+        ListBlockedRequestersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/blocked-requesters`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["PaymentRequests"],
+      }),
+      unblockRequester: build.mutation<
+        UnblockRequesterApiResponse,
+        UnblockRequesterApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/blocked-requesters/${encodeURIComponent(String(queryArg.blockId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["PaymentRequests"],
       }),
       getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
         query: (queryArg) => ({
@@ -1504,6 +1626,9 @@ export type GetTransactionApiResponse =
 export type GetTransactionApiArg = {
   transactionId: string;
 };
+export type GetTakingsApiResponse =
+  /** status 200 Successful Response */ TakingsResponse;
+export type GetTakingsApiArg = void;
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageInboxEntry;
 export type ListNotificationsApiArg = {
@@ -1835,6 +1960,9 @@ export type RegisterPushDeviceApiResponse = unknown;
 export type RegisterPushDeviceApiArg = {
   pushDeviceRequest: PushDeviceRequest;
 };
+export type GetOfflineRecordsApiResponse =
+  /** status 200 Successful Response */ OfflineRecordsResponse;
+export type GetOfflineRecordsApiArg = void;
 export type ResendCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
 export type ResendCodeApiArg = {
@@ -1898,6 +2026,58 @@ export type RemovePasskeyApiArg = {
 export type ListPayeesApiResponse =
   /** status 200 Successful Response */ PagePayee;
 export type ListPayeesApiArg = void;
+export type CreatePaymentRequestApiResponse =
+  /** status 200 Successful Response */ PaymentRequestResponse;
+export type CreatePaymentRequestApiArg = {
+  "Idempotency-Key"?: string | null;
+  paymentRequestTerms: PaymentRequestTerms;
+};
+export type ListPaymentRequestsApiResponse =
+  /** status 200 Successful Response */ PagePaymentRequestSummary;
+export type ListPaymentRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListPayableRequestsApiResponse =
+  /** status 200 Successful Response */ PagePaymentRequestSummary;
+export type ListPayableRequestsApiArg = void;
+export type GetPaymentRequestApiResponse =
+  /** status 200 Successful Response */ PaymentRequestResponse;
+export type GetPaymentRequestApiArg = {
+  requestId: string;
+};
+export type CancelPaymentRequestApiResponse =
+  /** status 200 Successful Response */ PaymentRequestResponse;
+export type CancelPaymentRequestApiArg = {
+  requestId: string;
+};
+export type PayPaymentRequestApiResponse =
+  /** status 200 Successful Response */ TransactionResponse;
+export type PayPaymentRequestApiArg = {
+  requestId: string;
+  "Idempotency-Key": string;
+  paymentRequestConfirmation: PaymentRequestConfirmation;
+};
+export type DeclinePaymentRequestApiResponse =
+  /** status 200 Successful Response */ PaymentRequestResponse;
+export type DeclinePaymentRequestApiArg = {
+  requestId: string;
+};
+export type BlockRequesterApiResponse =
+  /** status 200 Successful Response */ PaymentRequestResponse;
+export type BlockRequesterApiArg = {
+  requestId: string;
+};
+export type ListBlockedRequestersApiResponse =
+  /** status 200 Successful Response */ PageRequesterBlockResponse;
+export type ListBlockedRequestersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type UnblockRequesterApiResponse = unknown;
+export type UnblockRequesterApiArg = {
+  blockId: string;
+};
 export type GetPaymentApiResponse =
   /** status 200 Successful Response */ PaymentResponse;
 export type GetPaymentApiArg = {
@@ -2252,6 +2432,7 @@ export type ErrorCode =
   | "plan_changed"
   | "quote_expired"
   | "quote_used"
+  | "request_closed"
   | "state_conflict"
   | "statement_in_progress"
   | "payload_too_large"
@@ -2273,10 +2454,13 @@ export type ErrorCode =
   | "network_unavailable"
   | "own_address"
   | "own_phone"
+  | "own_request"
   | "pin_too_simple"
   | "pin_unchanged"
   | "rail_paused"
   | "recipient_not_found"
+  | "request_limit_reached"
+  | "requests_not_accepted"
   | "send_count_exceeded"
   | "statement_too_large"
   | "underage"
@@ -2586,8 +2770,14 @@ export type TransactionResponse = {
   timeline: TimelineEvent[];
   explorerUrl: string | null;
 };
+export type TakingsResponse = {
+  totalNgn: string;
+  paymentCount: number;
+  latestPayments: TransactionSummary[];
+};
 export type NotificationCategory =
   | "transaction"
+  | "payment_request"
   | "instruction"
   | "price_alert"
   | "remittance"
@@ -3272,6 +3462,15 @@ export type PushDeviceRequest = {
   deviceToken: string;
   hidesAmounts?: boolean | null;
 };
+export type VirtualAccountDetails = {
+  bankName: string;
+  accountNumber: string;
+  accountName: string;
+};
+export type OfflineRecordsResponse = {
+  virtualAccount: VirtualAccountDetails | null;
+  transactions: TransactionSummary[];
+};
 export type CodeResendRequest = {
   codeId: string;
 };
@@ -3409,6 +3608,69 @@ export type PagePayee = {
   items: Payee[];
   nextCursor: string | null;
 };
+export type PaymentRequestStatus =
+  | "open"
+  | "paused"
+  | "processing"
+  | "paid"
+  | "declined"
+  | "cancelled"
+  | "expired";
+export type RequestParty = {
+  displayName: string;
+  nickname: string | null;
+  phone: string | null;
+};
+export type PaymentRequestResponse = {
+  id: string;
+  status: PaymentRequestStatus;
+  isOwn: boolean;
+  counterparty: RequestParty | null;
+  assetCode: AssetCode;
+  amount: string;
+  note: string | null;
+  url: string | null;
+  transactionId: string | null;
+  createdAt: string;
+  expiresAt: string;
+  isRequesterVerified: boolean;
+  paymentCount: number;
+};
+export type PaymentRequestTerms = {
+  payerPhone?: string | null;
+  assetCode: AssetCode;
+  amount: string;
+  note?: string | null;
+};
+export type PaymentRequestSummary = {
+  id: string;
+  status: PaymentRequestStatus;
+  isOwn: boolean;
+  counterparty: RequestParty | null;
+  assetCode: AssetCode;
+  amount: string;
+  note: string | null;
+  url: string | null;
+  transactionId: string | null;
+  createdAt: string;
+  expiresAt: string;
+};
+export type PagePaymentRequestSummary = {
+  items: PaymentRequestSummary[];
+  nextCursor: string | null;
+};
+export type PaymentRequestConfirmation = {
+  pin: string;
+};
+export type RequesterBlockResponse = {
+  id: string;
+  displayName: string;
+  phone: string;
+};
+export type PageRequesterBlockResponse = {
+  items: RequesterBlockResponse[];
+  nextCursor: string | null;
+};
 export type ResourceType =
   "transaction" | "investment" | "loan" | "instruction";
 export type PaymentResponse = {
@@ -3474,6 +3736,8 @@ export type RemittanceProfileResponse = {
   convertToNgn: boolean;
   handle: string;
   payUrl: string;
+  minimumUsd: string;
+  maximumUsd: string;
   holdThresholdUsd: string;
   holdWindowDays: number;
   holdHours: number;
@@ -3800,6 +4064,8 @@ export const {
   useLazyListTransactionsQuery,
   useGetTransactionQuery,
   useLazyGetTransactionQuery,
+  useGetTakingsQuery,
+  useLazyGetTakingsQuery,
   useListNotificationsQuery,
   useLazyListNotificationsQuery,
   useCreateQuoteMutation,
@@ -3902,6 +4168,8 @@ export const {
   useLazyListNotificationPreferencesQuery,
   useUpdateNotificationPreferenceMutation,
   useRegisterPushDeviceMutation,
+  useGetOfflineRecordsQuery,
+  useLazyGetOfflineRecordsQuery,
   useResendCodeMutation,
   usePreviewOrderQuery,
   useLazyPreviewOrderQuery,
@@ -3918,6 +4186,20 @@ export const {
   useRemovePasskeyMutation,
   useListPayeesQuery,
   useLazyListPayeesQuery,
+  useCreatePaymentRequestMutation,
+  useListPaymentRequestsQuery,
+  useLazyListPaymentRequestsQuery,
+  useListPayableRequestsQuery,
+  useLazyListPayableRequestsQuery,
+  useGetPaymentRequestQuery,
+  useLazyGetPaymentRequestQuery,
+  useCancelPaymentRequestMutation,
+  usePayPaymentRequestMutation,
+  useDeclinePaymentRequestMutation,
+  useBlockRequesterMutation,
+  useListBlockedRequestersQuery,
+  useLazyListBlockedRequestersQuery,
+  useUnblockRequesterMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
   useCreatePinResetPasskeyOptionsMutation,

@@ -1,12 +1,14 @@
 import {
   api,
   type addTagTypes,
+  type ListBlockedRequestersApiResponse,
   type ListInstructionEventsApiResponse,
   type ListInvestmentsApiResponse,
   type ListLoanRepaymentsApiArg,
   type ListLoanRepaymentsApiResponse,
   type ListLoansApiResponse,
   type ListNotificationsApiResponse,
+  type ListPaymentRequestsApiResponse,
   type ListRemittancesApiResponse,
   type ListTicketsApiResponse,
   type ListTransactionsApiArg,
@@ -23,20 +25,28 @@ const PAGING_OPTIONS = {
   getNextPageParam: (lastPage: Page<unknown>) => lastPage.nextCursor,
 };
 
-function definePagedQuery(url: string, tag: (typeof addTagTypes)[number]) {
+function definePagedQuery(
+  url: string,
+  ...tags: (typeof addTagTypes)[number][]
+) {
   return {
     infiniteQueryOptions: PAGING_OPTIONS,
     query: (request: { queryArg: object | void; pageParam: Cursor }) => ({
       url,
       params: { ...request.queryArg, cursor: request.pageParam || undefined },
     }),
-    providesTags: [tag],
+    providesTags: tags,
   };
 }
 
 /** The routes that the app scrolls through with `PagedList`. */
 export const { endpoints: pagedLists } = api.injectEndpoints({
   endpoints: (build) => ({
+    blockedRequesters: build.infiniteQuery<
+      ListBlockedRequestersApiResponse,
+      void,
+      Cursor
+    >(definePagedQuery("/v1/blocked-requesters", "PaymentRequests")),
     instructionEvents: build.infiniteQuery<
       ListInstructionEventsApiResponse,
       string,
@@ -65,6 +75,17 @@ export const { endpoints: pagedLists } = api.injectEndpoints({
       void,
       Cursor
     >(definePagedQuery("/v1/notifications", "Notifications")),
+    paymentRequests: build.infiniteQuery<
+      ListPaymentRequestsApiResponse,
+      void,
+      Cursor
+    >(
+      definePagedQuery(
+        "/v1/payment-requests",
+        "PaymentRequests",
+        "Transactions",
+      ),
+    ),
     remittances: build.infiniteQuery<ListRemittancesApiResponse, void, Cursor>(
       definePagedQuery("/v1/remittances", "Remittances"),
     ),

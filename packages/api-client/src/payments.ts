@@ -8,6 +8,7 @@ import {
   type LoanRequest,
   type OrderRequest,
   type PasskeyAssertion,
+  type PaymentRequestConfirmation,
   type QuoteConfirmation,
   type ResourceType,
   type ScheduleRequest,
@@ -35,6 +36,7 @@ export type PaymentRequest =
       OrderRequest,
       "instruction"
     >
+  | Post<`/v1/payment-requests/${string}/pay`, PaymentRequestConfirmation>
   | Post<`/v1/quotes/${string}/confirm`, QuoteConfirmation>
   | Post<
       "/v1/schedules" | `/v1/schedules/${string}/edit`,

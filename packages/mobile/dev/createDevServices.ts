@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { nativeAppearance } from "@/services/appearance";
 import { nativeBiometrics } from "@/services/biometrics";
 import { nativeDocumentPicker } from "@/services/documentPicker";
+import { createLinks } from "@/services/links";
 import { createLiveUpdates } from "@/services/liveUpdates";
 import { nativeNetwork } from "@/services/network";
 import { apiPriceSource } from "@/services/priceSource";
@@ -51,6 +52,7 @@ function createPhoneServices(): Services {
     biometrics: nativeBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: nativeDocumentPicker,
+    links: createLinks(),
     liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: lazyPasskeys,
@@ -80,6 +82,7 @@ function createBrowserServices(): Services {
     biometrics: browserBiometrics,
     crashReporter: consoleCrashReporter,
     documentPicker: browserDocumentPicker,
+    links: createLinks(),
     liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: browserPasskeys,

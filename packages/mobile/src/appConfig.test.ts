@@ -86,9 +86,22 @@ describe("the generated native configuration", () => {
     ]);
   });
 
-  it("associates the iOS app with the passkey domain", () => {
+  it("associates the iOS app with the passkey and link domains", () => {
     expect(ios.entitlements["com.apple.developer.associated-domains"]).toEqual([
       "webcredentials:canji.example",
+      "applinks:api.canji.example",
+    ]);
+  });
+
+  it("claims only the linked paths as Android app links", () => {
+    const [activity] = android.manifest.manifest.application[0].activity;
+    const filter = activity["intent-filter"].find(
+      ({ $ }) => $?.["android:autoVerify"],
+    );
+
+    expect(filter.data.map(({ $ }) => Object.values($).join(" "))).toEqual([
+      "https api.canji.example /r/",
+      "https api.canji.example /request/",
     ]);
   });
 

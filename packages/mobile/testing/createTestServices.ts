@@ -25,6 +25,7 @@ export function createTestServices(): Services {
     biometrics: unavailableBiometrics,
     crashReporter: { setUserId: jest.fn(), reportError: jest.fn() },
     documentPicker: { pickDocument: async () => null },
+    links: { watchUrls: () => () => {} },
     liveUpdates: createLiveUpdates(simulator.url, NodeWebSocket),
     network: { watchConnection: () => () => {} },
     passkeys: {

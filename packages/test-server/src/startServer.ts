@@ -4,7 +4,7 @@ import path from "node:path";
 import getPort from "get-port";
 import waitOn from "wait-on";
 
-const SERVER_DIRECTORY = path.resolve(__dirname, "../../../server");
+export const SERVER_DIRECTORY = path.resolve(__dirname, "../../../server");
 const START_TIMEOUT_MS = 180_000;
 
 /** Starts the seeded dev server on an in-memory database and a free port. */

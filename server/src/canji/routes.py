@@ -35,6 +35,8 @@ from canji.products.funding.router import router as funding_router
 from canji.products.funding.webhooks import router as funding_webhook_router
 from canji.products.investments.router import router as investments_router
 from canji.products.loans.router import router as loans_router
+from canji.products.payment_requests.link_page import router as request_page_router
+from canji.products.payment_requests.router import router as payment_requests_router
 from canji.products.remittances.pay_page import router as pay_page_router
 from canji.products.remittances.router import router as remittances_router
 from canji.products.remittances.webhooks import router as paypal_webhook_router
@@ -42,6 +44,7 @@ from canji.products.trades.router import router as trades_router
 from canji.products.transfers.router import router as transfers_router
 from canji.products.withdrawals.router import router as withdrawals_router
 from canji.products.withdrawals.webhooks import router as withdrawal_webhook_router
+from canji.reporting.activity.offline_records import router as offline_records_router
 from canji.reporting.activity.router import router as activity_router
 from canji.reporting.health import router as health_router
 from canji.reporting.payees.router import router as payees_router
@@ -77,10 +80,12 @@ API_ROUTERS = (
     loans_router,
     nicknames_router,
     notifications_router,
+    offline_records_router,
     one_time_codes_router,
     orders_router,
     passkeys_router,
     payees_router,
+    payment_requests_router,
     payments_router,
     pin_resets_router,
     pins_router,
@@ -110,6 +115,7 @@ ROOT_ROUTERS = (
     pay_page_router,
     paypal_webhook_router,
     receipt_page_router,
+    request_page_router,
     statement_page_router,
     well_known_router,
     withdrawal_webhook_router,

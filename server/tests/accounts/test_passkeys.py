@@ -123,7 +123,17 @@ def test_apple_association_lists_configured_apps(client, environment):
 
     association = client.get("/.well-known/apple-app-site-association").json()
 
-    assert association == {"webcredentials": {"apps": ["TEAMID.ng.canji.wallet"]}}
+    assert association == {
+        "applinks": {
+            "details": [
+                {
+                    "appIDs": ["TEAMID.ng.canji.wallet"],
+                    "components": [{"/": "/r/*"}, {"/": "/request/*"}],
+                }
+            ]
+        },
+        "webcredentials": {"apps": ["TEAMID.ng.canji.wallet"]},
+    }
 
 
 def test_asset_links_list_configured_certificates(client, environment):

@@ -72,6 +72,7 @@ RESOURCE_KIND_BY_FIELD = {
     "alert_id": "alert",
     "bankAccountId": "bank_account",
     "bank_account_id": "bank_account",
+    "block_id": "block",
     "entry_id": "address",
     "idempotency_key": "payment",
     "instruction_id": "schedule",
@@ -82,6 +83,7 @@ RESOURCE_KIND_BY_FIELD = {
     "order_id": "order",
     "passkey_id": "passkey",
     "quote_id": "quote",
+    "request_id": "received_request",
     "rule_id": "cash_out_rule",
     "schedule_id": "schedule",
     "session_id": "session",
@@ -91,7 +93,10 @@ RESOURCE_KIND_BY_FIELD = {
     "uploadId": "upload",
     "upload_id": "upload",
 }
-RESOURCE_KINDS_BY_OPERATION = {"cancelLoan": {"loan_id": "loan_application"}}
+RESOURCE_KINDS_BY_OPERATION = {
+    "cancelLoan": {"loan_id": "loan_application"},
+    "cancelPaymentRequest": {"request_id": "request_link"},
+}
 
 
 def list_fields(operation):
@@ -122,7 +127,7 @@ def create_valid_values(operation, customer, create_customer):
             values[location, name] = str(RESOURCE_FACTORIES[resource_kinds[name]](customer))
         elif name == "planId":
             values[location, name] = get_plan(customer, "Starter")["id"]
-        elif name in ("phone", "recipientPhone"):
+        elif name in ("payerPhone", "phone", "recipientPhone"):
             values[location, name] = create_customer().phone
     return values
 

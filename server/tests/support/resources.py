@@ -10,9 +10,11 @@ from tests.support.automation import (
     request_alert,
 )
 from tests.support.coins import BITCOIN_ADDRESS, select_coin
+from tests.support.customer import Customer
 from tests.support.investments import request_investment
 from tests.support.loans import create_disbursed_loan, request_loan
 from tests.support.naira import request_withdrawal, save_bank_account
+from tests.support.payment_requests import answer_request, request_payment
 from tests.support.trades import request_quote
 from tests.support.uploads import upload_file
 
@@ -32,10 +34,21 @@ def create_payment(owner):
     return idempotency_key
 
 
+def create_received_request(owner):
+    requester = Customer(owner.client, owner.client.post("/dev/users", json={}).json())
+    return request_payment(requester, owner).json()["id"]
+
+
+def create_block(owner):
+    answer_request(owner, create_received_request(owner), "block")
+    return get_first_id(owner, "/v1/blocked-requesters")
+
+
 RESOURCE_FACTORIES = {
     "address": create_address,
     "alert": lambda owner: request_alert(owner).json()["id"],
     "bank_account": lambda owner: save_bank_account(owner).json()["id"],
+    "block": create_block,
     "cash_out_rule": lambda owner: create_cash_out_rule(owner)["id"],
     "investment": lambda owner: request_investment(owner).json()["id"],
     "loan": create_disbursed_loan,
@@ -45,7 +58,9 @@ RESOURCE_FACTORIES = {
     "passkey": lambda owner: get_first_id(owner, "/v1/passkeys"),
     "payment": create_payment,
     "quote": lambda owner: request_quote(owner, "USD", fromAmount="10").json()["id"],
+    "received_request": create_received_request,
     "remittance": lambda owner: get_first_id(owner, "/v1/remittances"),
+    "request_link": lambda owner: request_payment(owner).json()["id"],
     "schedule": lambda owner: create_schedule(owner)["id"],
     "session": lambda owner: get_first_id(owner, "/v1/sessions"),
     "ticket": lambda owner: queue_items.create_ticket(None, owner),

@@ -1,3 +1,5 @@
+import { useKeyboardState } from "react-native-keyboard-controller";
+
 import { applyAmountKey } from "@/utils/amountInput";
 
 import { Keypad } from "./Keypad";
@@ -13,7 +15,9 @@ export function AmountKeypad({
   decimals,
   onChangeText,
 }: AmountKeypadProps) {
-  return (
+  // A footer rides above the system keyboard, where the keypad would cover the focused field.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  return isKeyboardVisible ? null : (
     <Keypad
       onKeyPress={(key) => onChangeText(applyAmountKey(text, key, decimals))}
     />

@@ -80,16 +80,19 @@ export function ErrorBanner({
 export function OfflineBanner({
   message = "Payments are paused until you reconnect.",
   updatedAt,
+  action,
 }: {
   message?: string;
   /** When the data on the screen was loaded. */
   updatedAt?: number;
+  action?: BannerProps["action"];
 }) {
   return useIsOnline() ? null : (
     <Banner
       tone="warning"
       icon="wifiOff"
       title="You’re offline."
+      action={action}
       message={
         updatedAt ? `${formatLastUpdated(updatedAt)}. ${message}` : message
       }

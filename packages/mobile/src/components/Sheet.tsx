@@ -41,6 +41,8 @@ export type SheetProps = {
   onClose: () => void;
   title: string;
   titleAccessory?: ReactNode;
+  /** For content with its own heading. Screen readers still announce the title. */
+  isTitleHidden?: boolean;
   isDismissible?: boolean;
 };
 
@@ -50,6 +52,7 @@ export function Sheet({
   onClose,
   title,
   titleAccessory,
+  isTitleHidden = false,
   isDismissible = true,
   children,
 }: PropsWithChildren<SheetProps>) {
@@ -123,12 +126,14 @@ export function Sheet({
             { paddingBottom: Math.max(insets.bottom, spacing.lg) },
           ]}
         >
-          <HStack justify="space-between" gap="md" wraps={isLargeText}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            {titleAccessory}
-          </HStack>
+          {!isTitleHidden && (
+            <HStack justify="space-between" gap="md" wraps={isLargeText}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              {titleAccessory}
+            </HStack>
+          )}
           {children}
         </VStack>
       </BottomSheetScrollView>

@@ -10,6 +10,8 @@ type SourcePickerProps = {
   sheetTitle: string;
   source: BalanceResponse;
   balances: BalanceResponse[];
+  /** True if the money arrives in `source`, whose balance is then not shown. */
+  isDestination?: boolean;
   onSelect: (assetCode: AssetCode) => void;
 };
 
@@ -17,6 +19,7 @@ type SourcePickerProps = {
 export function SourcePicker({
   sheetTitle,
   source: { assetCode, asset, available },
+  isDestination = false,
   ...sheetProps
 }: SourcePickerProps) {
   const [isOpen, setIsOpen] = useState(false);
@@ -25,14 +28,18 @@ export function SourcePicker({
       <Chip
         leading={<AssetIcon code={assetCode} size={24} />}
         label={
-          <>
-            {`From ${asset.name} · `}
-            <AmountText
-              amount={available}
-              code={assetCode}
-              variant="labelStrong"
-            />
-          </>
+          isDestination ? (
+            `In ${asset.name}`
+          ) : (
+            <>
+              {`From ${asset.name} · `}
+              <AmountText
+                amount={available}
+                code={assetCode}
+                variant="labelStrong"
+              />
+            </>
+          )
         }
         hasChevron
         onPress={() => setIsOpen(true)}

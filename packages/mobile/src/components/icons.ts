@@ -41,6 +41,7 @@ import HomeOutline from "react-native-eva-icons/icons/HomeOutline";
 import ImageOutline from "react-native-eva-icons/icons/ImageOutline";
 import InfoOutline from "react-native-eva-icons/icons/InfoOutline";
 import KeypadOutline from "react-native-eva-icons/icons/KeypadOutline";
+import Link2Outline from "react-native-eva-icons/icons/Link_2Outline";
 import LockOutline from "react-native-eva-icons/icons/LockOutline";
 import LogOutOutline from "react-native-eva-icons/icons/LogOutOutline";
 import MessageCircleOutline from "react-native-eva-icons/icons/MessageCircleOutline";
@@ -113,6 +114,7 @@ export const ICONS = {
   image: ImageOutline,
   info: InfoOutline,
   keypad: KeypadOutline,
+  link: Link2Outline,
   lock: LockOutline,
   logOut: LogOutOutline,
   messageCircle: MessageCircleOutline,

@@ -17,6 +17,7 @@ import { useAppSelector } from "@/store/hooks";
 import { useColors } from "@/theme";
 
 import { AccessNavigator } from "./AccessNavigator";
+import { useIncomingLinks } from "./useLinks";
 import { WalletNavigator } from "./WalletNavigator";
 
 export function AppNavigation() {
@@ -38,6 +39,7 @@ export function AppNavigation() {
 
   const navigationRef = useNavigationContainerRef<RootParamList>();
   const updateCover = useAppSwitcherCover(navigationRef);
+  useIncomingLinks();
 
   useEffect(() => {
     void hideAsync();

@@ -10,6 +10,7 @@ import type { LoansParamList } from "./loans";
 import type { NairaParamList } from "./naira";
 import type { OnboardingParamList } from "./onboarding";
 import type { RemittanceParamList } from "./remittance";
+import type { RequestsParamList } from "./requests";
 import type { SecurityParamList } from "./security";
 import type { SettingsParamList } from "./settings";
 import type { SignedOutParamList } from "./signedOut";
@@ -26,6 +27,7 @@ export type RootParamList = ActivityParamList &
   NairaParamList &
   OnboardingParamList &
   RemittanceParamList &
+  RequestsParamList &
   SecurityParamList &
   SettingsParamList &
   SignedOutParamList &

@@ -4,6 +4,7 @@ import type { Appearance } from "./appearance";
 import type { Biometrics } from "./biometrics";
 import type { CrashReporter } from "./crashReporter";
 import type { DocumentPicker } from "./documentPicker";
+import type { Links } from "./links";
 import type { LiveUpdates } from "./liveUpdates";
 import type { Network } from "./network";
 import type { Passkeys } from "./passkeys";
@@ -23,6 +24,7 @@ export type Services = {
   biometrics: Biometrics;
   crashReporter: CrashReporter;
   documentPicker: DocumentPicker;
+  links: Links;
   liveUpdates: LiveUpdates;
   network: Network;
   passkeys: Passkeys;

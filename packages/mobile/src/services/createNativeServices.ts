@@ -5,6 +5,7 @@ import { nativeAppearance } from "./appearance";
 import { nativeBiometrics } from "./biometrics";
 import { startBugsnag } from "./crashReporter";
 import { nativeDocumentPicker } from "./documentPicker";
+import { createLinks } from "./links";
 import { createLiveUpdates } from "./liveUpdates";
 import { nativeNetwork } from "./network";
 import { nativePasskeys } from "./passkeys";
@@ -27,6 +28,7 @@ export function createNativeServices(
     biometrics: nativeBiometrics,
     crashReporter: startBugsnag(bugsnagApiKey),
     documentPicker: nativeDocumentPicker,
+    links: createLinks(),
     liveUpdates: createLiveUpdates(apiUrl),
     network: nativeNetwork,
     passkeys: nativePasskeys,

@@ -37,7 +37,7 @@ const PERSIST_CONFIG = {
   version: STATE_VERSION,
   migrate: migrateState,
   storage: AsyncStorage,
-  whitelist: ["payment", "preferences", "push", "walletCache"],
+  whitelist: ["offlineCache", "payment", "preferences", "push", "walletCache"],
   // After the default timeout, a slow read would be overwritten with the initial state.
   timeout: 0,
 };

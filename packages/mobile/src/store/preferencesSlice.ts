@@ -1,9 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { ReceiveMethod } from "@/routes/coins";
+
 export type Preferences = {
   appearance: "system" | "light" | "dark";
   areBalancesHidden: boolean;
   areBiometricsEnabled: boolean;
+  receiveMethod?: ReceiveMethod;
 };
 
 const initialState: Preferences = {

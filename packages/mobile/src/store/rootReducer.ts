@@ -3,6 +3,8 @@ import { combineSlices, isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
 import { connectionSlice } from "./connectionSlice";
 import { keychainSlice } from "./keychainSlice";
+import { linkSlice } from "./linkSlice";
+import { offlineCacheSlice } from "./offlineCacheSlice";
 import { paymentSlice } from "./paymentSlice";
 import { preferencesSlice } from "./preferencesSlice";
 import { pushSlice } from "./pushSlice";
@@ -19,6 +21,8 @@ const combinedReducer = combineSlices(
   api,
   connectionSlice,
   keychainSlice,
+  linkSlice,
+  offlineCacheSlice,
   paymentSlice,
   preferencesSlice,
   pushSlice,
@@ -32,8 +36,8 @@ export type RootState = ReturnType<typeof combinedReducer>;
 export const isAccountChange = isAnyOf(signedIn, signedOut, sessionRevoked);
 
 /**
- * When the account changes, only the phone's preferences and each user's sent payment remain.
- * `createStore` resets the API cache.
+ * When the account changes, only the phone's preferences, a pending link and each user's sent
+ * payment remain. `createStore` resets the API cache.
  */
 export function reduceRootState(
   state: RootState | undefined,
@@ -43,6 +47,7 @@ export function reduceRootState(
     isAccountChange(action)
       ? {
           api: state?.api,
+          link: state?.link,
           payment: state?.payment,
           preferences: state?.preferences,
         }

@@ -15,6 +15,14 @@ const BYTES_PER_MEGABYTE = 1024 * 1024;
 const CODE_EXHAUSTED_MESSAGE =
   "Too many wrong tries, so that code no longer works. Ask for a new one.";
 
+const CLOSED_REQUEST_MESSAGES: Record<string, string> = {
+  processing: "A payment for this request is already on its way.",
+  paid: "This request has already been paid.",
+  declined: "This request was declined.",
+  cancelled: "This request was cancelled.",
+  expired: "This request has expired.",
+};
+
 const MESSAGES: Record<
   ApiErrorCode,
   string | ((details: ErrorDetails) => string)
@@ -79,6 +87,7 @@ const MESSAGES: Record<
   own_address:
     "That’s your own Canji address. Enter the address you’re sending to.",
   own_phone: "That’s your own number.",
+  own_request: "That’s your own request.",
   passkey_invalid: describePasskeyError,
   payload_too_large: ({ limit }) =>
     limit
@@ -109,6 +118,14 @@ const MESSAGES: Record<
   rate_limited: (details) =>
     `Too many tries. Try again in ${formatWaitTime(details.retryAfterSeconds ?? 60)}.`,
   recipient_not_found: "Nobody on Canji has that number.",
+  request_closed: ({ reason }) =>
+    CLOSED_REQUEST_MESSAGES[reason ?? ""] ??
+    "This request can’t be paid right now.",
+  request_limit_reached: ({ reason, limit }) =>
+    reason === "payer"
+      ? `They already have ${limit} requests from you. Wait for an answer, or cancel one.`
+      : `You can make ${limit} requests a day. You can ask again tomorrow.`,
+  requests_not_accepted: "They aren’t taking requests from you.",
   send_count_exceeded:
     "You’ve made all of today’s sends. You can send again tomorrow.",
   server_error: "Something went wrong on our side. Try again in a moment.",

@@ -44,6 +44,7 @@ class ErrorCode(StrEnum):
     PLAN_CHANGED = "plan_changed", 409
     QUOTE_EXPIRED = "quote_expired", 409
     QUOTE_USED = "quote_used", 409
+    REQUEST_CLOSED = "request_closed", 409
     STATE_CONFLICT = "state_conflict", 409
     STATEMENT_IN_PROGRESS = "statement_in_progress", 409
 
@@ -67,10 +68,13 @@ class ErrorCode(StrEnum):
     NETWORK_UNAVAILABLE = "network_unavailable", 422
     OWN_ADDRESS = "own_address", 422
     OWN_PHONE = "own_phone", 422
+    OWN_REQUEST = "own_request", 422
     PIN_TOO_SIMPLE = "pin_too_simple", 422
     PIN_UNCHANGED = "pin_unchanged", 422
     RAIL_PAUSED = "rail_paused", 422
     RECIPIENT_NOT_FOUND = "recipient_not_found", 422
+    REQUEST_LIMIT_REACHED = "request_limit_reached", 422
+    REQUESTS_NOT_ACCEPTED = "requests_not_accepted", 422
     SEND_COUNT_EXCEEDED = "send_count_exceeded", 422
     STATEMENT_TOO_LARGE = "statement_too_large", 422
     UNDERAGE = "underage", 422

@@ -27,6 +27,7 @@ class Topic(StrEnum):
     NOTIFICATIONS = "Notifications"
     PASSKEYS = "Passkeys"
     PAUSES = "Pauses"
+    PAYMENT_REQUESTS = "PaymentRequests"
     PORTFOLIO = "Portfolio"
     PRICES = "Prices"
     PROFILE = "Profile"

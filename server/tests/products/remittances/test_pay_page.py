@@ -160,3 +160,19 @@ def test_order_of_deleted_recipient_is_never_captured(
 
     assert "closed, so the money stays with you" in client.get(return_url).text
     assert paypal.gateway.payments.list_values() == []
+
+
+def test_link_shows_its_amount_and_its_note_as_text(client, handle):
+    html = client.get(f"/pay/{handle}", params={"amount": "50", "note": "\u202e<b>Rent"}).text
+
+    assert 'value="50"' in html
+    assert "<bdi>&lt;b&gt;Rent</bdi>" in html
+
+
+def test_note_survives_a_cancellation_at_paypal(client, handle, environment):
+    client.post(f"/pay/{handle}?note=Rent+%26+food", data={"amount": "50"}, follow_redirects=False)
+    [order] = environment.paypal_gateway.orders.list_values()
+
+    html = client.get(order.request.cancel_url).text
+
+    assert f'href="/pay/{handle}?amount=50.00&amp;note=Rent+%26+food"' in html

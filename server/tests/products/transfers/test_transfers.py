@@ -12,7 +12,7 @@ from canji.products.transfers.handler import TransferHandler
 from canji.products.transfers.jobs import dispatch_transfers
 from tests.support.notifications import list_notification_bodies
 from tests.support.responses import count_statuses, get_error, run_in_parallel
-from tests.support.transfers import send_transfer
+from tests.support.transfers import decide_hold, send_transfer
 from tests.support.users import mark_user_deleted
 
 
@@ -35,12 +35,6 @@ def held_transfer_id(environment, sender, recipient):
     with environment.dependencies.begin_write() as uow:
         lock_user(uow, sender.id).pin_reset_at = uow.now
     return UUID(send_transfer(sender, recipient.phone).json()["id"])
-
-
-def decide_hold(environment, decide_operation, transaction_id):
-    with environment.dependencies.begin_write() as uow:
-        decide_operation(uow, transaction_id)
-    dispatch_transfers(environment.dependencies)
 
 
 def test_transfer_completes_in_request(sender, recipient):

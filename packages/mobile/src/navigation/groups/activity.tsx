@@ -1,4 +1,5 @@
 import { TransactionScreen } from "@/features/money/transactions/TransactionScreen";
+import { SharedReceiptScreen } from "@/features/wallet/activity/SharedReceiptScreen";
 import { StatementScreen } from "@/features/wallet/activity/StatementScreen";
 import { NotificationSettingsScreen } from "@/features/wallet/notifications/NotificationSettingsScreen";
 import { NotificationsScreen } from "@/features/wallet/notifications/NotificationsScreen";
@@ -7,6 +8,7 @@ import { RootStack } from "@/navigation/RootStack";
 export const activityScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Transaction" component={TransactionScreen} />
+    <RootStack.Screen name="SharedReceipt" component={SharedReceiptScreen} />
     <RootStack.Screen name="Statement" component={StatementScreen} />
     <RootStack.Screen name="Notifications" component={NotificationsScreen} />
     <RootStack.Screen

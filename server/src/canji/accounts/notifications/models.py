@@ -14,6 +14,7 @@ class NotificationCategory(StrEnum):
     """Determines what resource_id names and which screen a tap opens."""
 
     TRANSACTION = auto()
+    PAYMENT_REQUEST = auto()
     INSTRUCTION = auto()
     PRICE_ALERT = auto()
     REMITTANCE = auto()

@@ -1,4 +1,4 @@
-"""The files with which iOS and Android check that the app may use this domain's passkeys."""
+"""The files with which iOS and Android let the app use this domain's passkeys and links."""
 
 from fastapi import APIRouter
 from pydantic import JsonValue
@@ -7,10 +7,18 @@ from canji.dependencies import AppDependencies
 
 router = APIRouter(prefix="/.well-known")
 
+# The paths of the app's routes/links.ts. Android reads them from app.config.ts instead.
+APP_LINK_PATTERNS = ("/r/*", "/request/*")
+
 
 @router.get("/apple-app-site-association")
 async def get_apple_association(dependencies: AppDependencies) -> JsonValue:
-    return {"webcredentials": {"apps": [*dependencies.settings.apple_app_ids]}}
+    app_ids: JsonValue = [*dependencies.settings.apple_app_ids]
+    components: JsonValue = [{"/": pattern} for pattern in APP_LINK_PATTERNS]
+    return {
+        "applinks": {"details": [{"appIDs": app_ids, "components": components}]},
+        "webcredentials": {"apps": app_ids},
+    }
 
 
 @router.get("/assetlinks.json")

@@ -23,7 +23,7 @@ from canji.money.transactions.details import (
 from canji.money.transactions.models import Transaction
 from canji.products.bank_accounts.models import BankAccount
 from canji.products.bills.models import BillPayment
-from canji.products.transfers.models import Transfer
+from canji.products.transfers.models import RecentRecipient, Transfer
 
 
 def find_repeatable_payment(uow: UnitOfWork, transaction: Transaction) -> ScheduledPayment | None:
@@ -74,7 +74,9 @@ def _find_transfer(
 ) -> ScheduledTransfer | None:
     transfer = uow.session.get_one(Transfer, transaction.id)
     recipient = uow.session.get_one(User, transfer.recipient_id)
-    if recipient.deleted_at is not None:
+    # The payer of a request link was never told the number of its requester.
+    is_phone_known = uow.session.get(RecentRecipient, (transaction.user_id, recipient.id))
+    if recipient.deleted_at is not None or not is_phone_known:
         return None
     return ScheduledTransfer(
         recipient_phone=recipient.phone,

@@ -1,6 +1,7 @@
 """Creates and captures PayPal orders. Every public function raises ProviderError."""
 
 from decimal import Decimal
+from urllib.parse import urlencode
 
 from sqlmodel import col, delete, update
 
@@ -15,15 +16,18 @@ from canji.products.remittances.profiles import find_profile_by_handle, get_pay_
 from canji.products.remittances.service import record_capture
 
 
-def create_order(dependencies: Dependencies, handle: str, amount_usd: Decimal) -> str:
+def create_order(
+    dependencies: Dependencies, handle: str, amount_usd: Decimal, note: str = ""
+) -> str:
     """Return the PayPal URL at which the sender approves the payment."""
+    form_values = {"amount": f"{amount_usd:f}"} | ({"note": note} if note else {})
     pay_url = get_pay_url(dependencies.settings, handle)
     request = OrderRequest(
         amount_usd=amount_usd,
         custom_id=handle,
         invoice_id=generate_reference(),
         return_url=f"{pay_url}/return",
-        cancel_url=f"{pay_url}/cancel?amount={amount_usd:f}",
+        cancel_url=f"{pay_url}/cancel?{urlencode(form_values)}",
     )
     order = dependencies.paypal_gateway.create_order(request)
     with dependencies.begin_write() as uow:

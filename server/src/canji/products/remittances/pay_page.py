@@ -12,8 +12,10 @@ from fastapi.responses import RedirectResponse
 from canji.accounts.users.models import User
 from canji.accounts.users.names import get_display_name
 from canji.core.assets import AssetCode
+from canji.core.display_text import sanitize_text
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
+from canji.core.schemas import MAX_LABEL_LENGTH
 from canji.dependencies import AppDependencies, Dependencies
 from canji.integrations.provider import ProviderError
 from canji.products.remittances import checkout, orders
@@ -53,6 +55,12 @@ def load_payable_recipient(handle: str, dependencies: AppDependencies) -> Recipi
     return recipient
 
 
+def parse_link_note(note: str = "") -> str:
+    """Return the note in the query of a link, which anyone can have edited."""
+    return sanitize_text(note)[:MAX_LABEL_LENGTH]
+
+
+LinkNote = Annotated[str, Depends(parse_link_note)]
 RequestedRecipient = Annotated[Recipient, Depends(load_payable_recipient)]
 
 
@@ -74,11 +82,15 @@ def render_estimate(request: Request, dependencies: AppDependencies, amount: str
 
 @router.get("/{handle}")
 def render_amount_form(
-    request: Request, recipient: RequestedRecipient, dependencies: AppDependencies, amount: str = ""
+    request: Request,
+    recipient: RequestedRecipient,
+    dependencies: AppDependencies,
+    note: LinkNote,
+    amount: str = "",
 ) -> Response:
     estimate = _load_estimate(dependencies, amount)
     return render_page(
-        request, "amount.html", recipient=recipient, estimate=estimate, amount=amount
+        request, "amount.html", recipient=recipient, estimate=estimate, amount=amount, note=note
     )
 
 
@@ -87,6 +99,7 @@ def start_checkout(
     request: Request,
     recipient: RequestedRecipient,
     dependencies: AppDependencies,
+    note: LinkNote,
     amount: Annotated[str, Form()] = "",
 ) -> Response:
     amount_usd = checkout.parse_dollar_amount(amount)
@@ -94,7 +107,7 @@ def start_checkout(
     status_code = status.HTTP_422_UNPROCESSABLE_CONTENT
     if amount_usd is not None and error is None:
         try:
-            approval_url = orders.create_order(dependencies, recipient.handle, amount_usd)
+            approval_url = orders.create_order(dependencies, recipient.handle, amount_usd, note)
             return RedirectResponse(approval_url, status.HTTP_303_SEE_OTHER)
         except ProviderError as provider_error:
             logger.warning("PayPal call failed: %s", provider_error)
@@ -107,6 +120,7 @@ def start_checkout(
         recipient=recipient,
         estimate=_load_estimate(dependencies, ""),
         amount=amount,
+        note=note,
         error=error,
     )
 
@@ -128,9 +142,9 @@ def finish_checkout(
 
 @router.get("/{handle}/cancel")
 def render_cancellation(
-    request: Request, recipient: RequestedRecipient, amount: str = ""
+    request: Request, recipient: RequestedRecipient, note: LinkNote, amount: str = ""
 ) -> Response:
-    return render_page(request, "cancelled.html", recipient=recipient, amount=amount)
+    return render_page(request, "cancelled.html", recipient=recipient, amount=amount, note=note)
 
 
 def _load_estimate(dependencies: Dependencies, text: str) -> checkout.Estimate | None:

@@ -11,6 +11,7 @@ from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.core.settings import Settings
 from canji.dependencies import AppDependencies
 from canji.money.limits.tiers import HOLD_THRESHOLDS_USD, HOLD_WINDOW_DAYS
+from canji.products.remittances.checkout import MAX_AMOUNT_USD, MIN_AMOUNT_USD
 from canji.products.remittances.conversions import calculate_convertible_amount
 from canji.products.remittances.crediting import HOLD_HOURS
 from canji.products.remittances.models import RemittanceProfile, RemittanceTransfer
@@ -81,6 +82,8 @@ def _build_profile_response(
     return RemittanceProfileResponse(
         handle=profile.handle,
         pay_url=get_pay_url(settings, profile.handle),
+        minimum_usd=MIN_AMOUNT_USD,
+        maximum_usd=MAX_AMOUNT_USD,
         convert_to_ngn=profile.convert_to_ngn,
         hold_threshold_usd=HOLD_THRESHOLDS_USD[user.kyc_tier],
         hold_window_days=HOLD_WINDOW_DAYS,

@@ -13,6 +13,8 @@ class RemittanceProfileUpdate(ApiModel):
 class RemittanceProfileResponse(RemittanceProfileUpdate):
     handle: str
     pay_url: str
+    minimum_usd: DecimalString
+    maximum_usd: DecimalString
     hold_threshold_usd: DecimalString
     hold_window_days: int
     hold_hours: int

@@ -36,11 +36,13 @@ def create_transfer(
     note: str | None = None,
     deposit_address: str | None = None,
     network: Network | None = None,
+    shares_phone: bool = True,
 ) -> Transaction:
     """Pay recipient_id now, or hold the debit for review. Both users must be locked.
 
     deposit_address and network are set if sender paid that address. An address is pseudonymous, so
-    neither user then learns who the other is. Raises asset_disabled, recipient_not_found,
+    neither user then learns who the other is. shares_phone is False if sender must not learn the
+    recipient's number from their recent recipients. Raises asset_disabled, recipient_not_found,
     validation_failed, daily_limit_exceeded and insufficient_funds.
     """
     require_enabled_assets(uow, asset_code)
@@ -53,9 +55,10 @@ def create_transfer(
     if deposit_address is None:
         sender_name, recipient_name = get_display_name(sender), get_display_name(recipient)
         counterparty_id: UUID | None = derive_person_id(sender.id, recipient_id)
-        uow.session.merge(
-            RecentRecipient(user_id=sender.id, recipient_id=recipient_id, last_paid_at=uow.now)
-        )
+        if shares_phone:
+            uow.session.merge(
+                RecentRecipient(user_id=sender.id, recipient_id=recipient_id, last_paid_at=uow.now)
+            )
     else:
         sender_name = ANONYMOUS_SENDER_NAME
         recipient_name = shorten_address(deposit_address)

@@ -18,6 +18,7 @@ from canji.money.transactions.schemas import (
 )
 from canji.reporting.activity import service
 from canji.reporting.activity.inbox import InboxEntry, list_inbox_entries
+from canji.reporting.activity.takings import TakingsResponse, load_takings
 
 router = APIRouter(tags=[Topic.TRANSACTIONS])
 
@@ -57,6 +58,12 @@ def get_transaction(
     with dependencies.begin_read() as uow:
         transaction = get_row(uow, Transaction, transaction_id, user_id=user.id)
         return load_transaction_response(uow, transaction.id)
+
+
+@router.get("/takings")
+def get_takings(user: CurrentUser, dependencies: AppDependencies) -> TakingsResponse:
+    with dependencies.begin_read() as uow:
+        return load_takings(uow, user.id)
 
 
 @router.get("/notifications", tags=[Topic.NOTIFICATIONS])

@@ -1,4 +1,9 @@
-import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  type PropsWithChildren,
+} from "react";
 import { AppState, Keyboard, StyleSheet, View } from "react-native";
 
 import { useBiometricCheck } from "@/hooks/useBiometricCheck";
@@ -7,6 +12,9 @@ import { useAppSelector } from "@/store/hooks";
 import { LockScreen } from "./LockScreen";
 
 const BACKGROUND_TIMEOUT_MS = 5 * 60 * 1000;
+
+/** The value is true while the lock screen covers the wallet. */
+export const AppLockContext = createContext(false);
 
 /** Covers the wallet at launch and after a long absence, until the phone authenticates the user. */
 export function AppLock({
@@ -48,7 +56,7 @@ export function AppLock({
     <>
       {/* A collapsable view would move the native screens to a new parent on each lock. */}
       <View aria-hidden={isLocked} collapsable={false} style={styles.content}>
-        {children}
+        <AppLockContext value={isLocked}>{children}</AppLockContext>
       </View>
       {isLocked && (
         <LockScreen isChecking={status === "checking"} onUnlock={startCheck} />

@@ -10,6 +10,7 @@ const UNCOVERED_ROUTES: readonly string[] = [
   "Transaction",
   "Receive",
   "Fund",
+  "PaymentRequest",
 ] satisfies (keyof RootParamList)[];
 
 /** Returns a function to call whenever the current route changes. */

@@ -20,12 +20,19 @@ export type CoinCatalogue = {
 
 type CoinsGateProps = {
   title: string;
+  /** Stays above the loading and failed states. */
+  header?: ReactNode;
   skeleton?: ReactNode;
   children: (catalogue: CoinCatalogue) => ReactNode;
 };
 
 /** A `PortfolioGate` for a screen that also needs the networks. */
-export function CoinsGate({ title, skeleton, children }: CoinsGateProps) {
+export function CoinsGate({
+  title,
+  header,
+  skeleton,
+  children,
+}: CoinsGateProps) {
   const query = useListNetworksQuery(
     undefined,
     useFallbackPolling(POLL_INTERVAL_MS),
@@ -37,6 +44,7 @@ export function CoinsGate({ title, skeleton, children }: CoinsGateProps) {
     </PortfolioGate>
   ) : (
     <Screen title={title}>
+      {header}
       <QueryView
         query={query}
         subject="the coin networks"

@@ -11,6 +11,8 @@ export type PaymentRequirements = {
   assetCodes?: AssetCode[];
   /** This mirrors `allow_frozen` on the server. */
   allowsFrozen?: boolean;
+  /** False for a request to be paid, which a PIN lockout does not prevent. */
+  needsPin?: boolean;
   /** A feature's own reason why it cannot be paid now, as text for the user. */
   unavailableMessage?: string;
 };
@@ -27,6 +29,7 @@ export type PaymentBlocker =
 export function usePaymentBlocker({
   assetCodes = [],
   allowsFrozen = false,
+  needsPin = true,
   unavailableMessage,
 }: PaymentRequirements = {}): PaymentBlocker | undefined {
   const isOnline = useIsOnline();
@@ -48,10 +51,10 @@ export function usePaymentBlocker({
   if (unavailableMessage !== undefined) {
     return { kind: "unavailable", message: unavailableMessage };
   }
-  if (pinResetRequired) {
+  if (needsPin && pinResetRequired) {
     return { kind: "pinResetRequired" };
   }
-  if (lockedUntil !== null) {
+  if (needsPin && lockedUntil !== null) {
     return { kind: "pinLocked", lockedUntil };
   }
 }

@@ -24,8 +24,10 @@ import { UssdDialCard } from "./UssdDialCard";
 /** The body of both Result and the transaction detail view. */
 export function TransactionReceipt({
   transaction,
+  hasOfflineBanner = true,
 }: {
   transaction: TransactionResponse;
+  hasOfflineBanner?: boolean;
 }) {
   const isFrozen = useProfile().status === "frozen";
   const isPaused = usePauseMessage(getPauseScope(transaction)) !== undefined;
@@ -44,7 +46,7 @@ export function TransactionReceipt({
 
   return (
     <>
-      {transaction.status === "pending" && (
+      {hasOfflineBanner && transaction.status === "pending" && (
         <OfflineBanner message="We’ll update this status when you reconnect." />
       )}
       <ResultHeader

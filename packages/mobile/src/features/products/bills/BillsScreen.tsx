@@ -1,4 +1,4 @@
-import { useListRecentBillsQuery } from "@canji/api-client";
+import { hasErrorCode, useListRecentBillsQuery } from "@canji/api-client";
 
 import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
@@ -7,6 +7,8 @@ import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import { SavedTransactions } from "@/features/money/transactions/SavedTransactions";
+import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { CategoryTiles } from "./CategoryTiles";
 import { QuickTopUp } from "./QuickTopUp";
@@ -16,6 +18,8 @@ export function BillsScreen() {
   const blocker = usePaymentBlocker();
   const isBlocked = blocker !== undefined;
   const recentBills = useListRecentBillsQuery();
+  const isDisconnected =
+    !useIsOnline() || hasErrorCode(recentBills.error, "unreachable");
 
   return (
     <Screen
@@ -25,6 +29,7 @@ export function BillsScreen() {
       onRefresh={recentBills.refetch}
     >
       <PaymentBlockerBanner blocker={blocker} />
+      {isDisconnected && <SavedTransactions isTokensOnly />}
       <CategoryTiles disabled={isBlocked} />
       <QuickTopUp disabled={isBlocked} />
       <QueryView

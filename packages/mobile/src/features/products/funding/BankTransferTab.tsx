@@ -50,20 +50,18 @@ export function BankTransferTab({
       ) : (
         <OtherAssetBanner assetCode={assetCode} />
       )}
-      <QueryView
-        query={accountQuery}
-        subject="your account number"
-        isInline
-        skeleton={<VirtualAccountSkeleton />}
-      >
-        {({ status }) =>
-          accountQuery.account ? (
-            <VirtualAccountCard account={accountQuery.account} />
-          ) : (
-            <UnopenedAccountCard status={status} />
-          )
-        }
-      </QueryView>
+      {accountQuery.account ? (
+        <VirtualAccountCard account={accountQuery.account} />
+      ) : (
+        <QueryView
+          query={accountQuery}
+          subject="your account number"
+          isInline
+          skeleton={<VirtualAccountSkeleton />}
+        >
+          {({ status }) => <UnopenedAccountCard status={status} />}
+        </QueryView>
+      )}
       {transactions.length > 0 && (
         <Section title="Recent funding">
           {transactions.map((transaction) => (

@@ -12,7 +12,7 @@ export function OtherFundingMethods() {
         title="Receive coins"
         subtitle="From any wallet or exchange"
         hasChevron
-        onPress={() => navigation.navigate("Receive")}
+        onPress={() => navigation.navigate("Receive", { method: "coins" })}
       />
       <ListRow
         leading={<IconBadge icon="globe" />}

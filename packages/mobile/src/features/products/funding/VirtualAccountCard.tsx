@@ -1,3 +1,4 @@
+import type { VirtualAccountDetails } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -11,16 +12,16 @@ import { useCopyText } from "@/hooks/useCopyText";
 import { useServices } from "@/hooks/useServices";
 import { sizes, spacing } from "@/theme";
 
-import type { VirtualAccount } from "./useVirtualAccount";
+import { formatAccountDetails } from "./useVirtualAccount";
 
 export function VirtualAccountCard({
-  account: { accountNumber, bankName, accountName },
+  account,
 }: {
-  account: VirtualAccount;
+  account: VirtualAccountDetails;
 }) {
   const copyText = useCopyText();
   const { sharing } = useServices();
-  const shareMessage = `Account number: ${accountNumber}\nBank: ${bankName}\nName: ${accountName}`;
+  const { accountNumber, bankName, accountName } = account;
 
   return (
     <>
@@ -54,7 +55,7 @@ export function VirtualAccountCard({
           icon="share"
           variant="secondary"
           fillsRow
-          onPress={() => sharing.shareText(shareMessage)}
+          onPress={() => sharing.shareText(formatAccountDetails(account))}
         />
       </HStack>
     </>

@@ -1,19 +1,17 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
 
 import { Card } from "@/components/Card";
+import { QrCode, QUIET_ZONE } from "@/components/QrCode";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { AddressText } from "@/features/money/addresses/AddressText";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { RingMotif } from "@/svgs/RingMotif";
-import { brandColors, radii, spacing, useColors } from "@/theme";
-
-const QUIET_ZONE = spacing.edge;
+import { spacing, useColors } from "@/theme";
 
 function useQrCodeSize(): number {
-  return useIsCompactHeight() ? 168 : 212;
+  return useIsCompactHeight() ? 132 : 180;
 }
 
 /** `children` name the network, between the QR code and the address. */
@@ -27,15 +25,7 @@ export function DepositAddressCard({
     <Card background="accentBackground" gap="lg" style={styles.card}>
       <RingMotif size={220} color={colors.warning} style={styles.topMotif} />
       <RingMotif size={240} color={colors.warning} style={styles.sideMotif} />
-      {/* Scanners need dark modules on white in both colour schemes. */}
-      <View
-        accessible
-        role="img"
-        aria-label="Address QR code"
-        style={styles.code}
-      >
-        <QRCode value={address} size={size} color={brandColors.ink} />
-      </View>
+      <QrCode label="Address QR code" value={address} size={size} />
       <VStack align="center" gap="xs">
         {children}
         <AddressText address={address} align="center" />
@@ -68,11 +58,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     padding: spacing.xl,
     paddingBottom: spacing.edge,
-  },
-  code: {
-    padding: QUIET_ZONE,
-    borderRadius: radii.card,
-    backgroundColor: brandColors.white,
   },
   topMotif: { top: -90, left: -90 },
   sideMotif: { top: 80, right: -110 },

@@ -1,5 +1,5 @@
 import type { AssetCode, Network } from "@canji/api-client";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 
 import { AssetIcon } from "@/components/AssetIcon";
 import { AssetSheet } from "@/components/AssetSheet";
@@ -24,9 +24,17 @@ import { DepositInstructions } from "./DepositInstructions";
 import { IncomingDeposits } from "./IncomingDeposits";
 import { useDepositAddress } from "./useDepositAddress";
 
-type ReceiveCoinsProps = { catalogue: CoinCatalogue; initialAsset: AssetCode };
+type ReceiveCoinsProps = {
+  catalogue: CoinCatalogue;
+  initialAsset: AssetCode;
+  methodControl: ReactNode;
+};
 
-export function ReceiveCoins({ catalogue, initialAsset }: ReceiveCoinsProps) {
+export function ReceiveCoins({
+  catalogue,
+  initialAsset,
+  methodControl,
+}: ReceiveCoinsProps) {
   const isCompact = useIsCompactHeight();
   const [assetCode, setAssetCode] = useState(initialAsset);
   const [chosenNetwork, setChosenNetwork] = useState<Network>();
@@ -101,8 +109,10 @@ export function ReceiveCoins({ catalogue, initialAsset }: ReceiveCoinsProps) {
     <Screen
       // On a short phone, a row for the chip would push the network warning out of view.
       title={isCompact ? coinChip : "Receive"}
+      gap={isCompact ? "sm" : "md"}
       footer={query.data && <AddressActions address={query.data.address} />}
     >
+      {methodControl}
       {!isCompact && <HStack justify="center">{coinChip}</HStack>}
       <IncomingDeposits key={assetCode} assetCode={assetCode} />
       {renderAddress()}

@@ -12,6 +12,7 @@ it("shares the address without its display spaces", async () => {
     customer,
   );
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
 
   await pressControl("Share");
 
@@ -22,6 +23,7 @@ it("lets the whole address wrap, so that large text cannot truncate it", async (
   await openWallet();
 
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
 
   expect(await screen.findByText(/^bc1q( \w{4}){9} \w{2}$/)).not.toHaveProp(
     "numberOfLines",
@@ -31,6 +33,7 @@ it("lets the whole address wrap, so that large text cannot truncate it", async (
 it("never shows one coin's address under another coin", async () => {
   const { services } = await openWallet();
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
   await screen.findByText(/^bc1q /);
   services.httpClient.interceptors.request.use(() =>
     Promise.reject(new Error("unreachable")),
@@ -48,6 +51,7 @@ it("never shows one coin's address under another coin", async () => {
 it("shows no Tether address until a network is chosen", async () => {
   await openWallet();
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
   await pressControl(/Change coin$/);
   await pressControl(/Tether/, "radio");
   await screen.findByRole("button", {
@@ -75,6 +79,7 @@ it("says that a pending deposit was dropped", async () => {
     },
   );
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
   await screen.findByText("0 of 3");
 
   await simulator.sendRequest(
@@ -88,6 +93,7 @@ it("says that a pending deposit was dropped", async () => {
 it("hides the address as soon as its network is paused", async () => {
   await openWallet();
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
   const address = await screen.findByText(/^bc1q /);
 
   try {
@@ -106,6 +112,7 @@ it("hides the address as soon as its network is paused", async () => {
 it("hides the address as soon as its coin is paused", async () => {
   const { customer, services } = await openWallet();
   await pressControl("Receive");
+  await pressControl("Coins", "tab");
   const address = await screen.findByText(/^bc1q /);
   services.httpClient.interceptors.response.use((response) => {
     for (const balance of response.data.balances ?? []) {
@@ -119,4 +126,15 @@ it("hides the address as soon as its coin is paused", async () => {
 
   await screen.findByText("Receiving is paused");
   expect(address).not.toBeOnTheScreen();
+});
+
+it("reopens on the last chosen method", async () => {
+  await openWallet();
+  await pressControl("Receive");
+  await pressControl("PayPal", "tab");
+  await pressControl("Back");
+
+  await pressControl("Receive");
+
+  expect(await screen.findByRole("tab", { name: "PayPal" })).toBeSelected();
 });

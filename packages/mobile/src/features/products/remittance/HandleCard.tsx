@@ -11,6 +11,10 @@ import { useCopyText } from "@/hooks/useCopyText";
 import { useServices } from "@/hooks/useServices";
 import { spacing } from "@/theme";
 
+export function formatPayLinkMessage(payUrl: string): string {
+  return `You can send me money with PayPal through Canji: ${payUrl}`;
+}
+
 export function HandleCard({
   profile: { handle, payUrl },
 }: {
@@ -37,11 +41,7 @@ export function HandleCard({
           icon="share"
           size="small"
           fillsRow
-          onPress={() =>
-            sharing.shareText(
-              `You can send me money with PayPal through Canji: ${payUrl}`,
-            )
-          }
+          onPress={() => sharing.shareText(formatPayLinkMessage(payUrl))}
         />
         <IconButton
           icon="copy"

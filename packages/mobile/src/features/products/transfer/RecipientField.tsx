@@ -5,7 +5,7 @@ import {
 } from "@canji/api-client";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Monogram } from "@/components/Badge";
+import { PersonAvatar } from "@/components/Avatar";
 import { ErrorBanner } from "@/components/Banner";
 import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
@@ -84,11 +84,11 @@ function RecentRecipientChips({
       style={styles.chipScroller}
       contentContainerStyle={styles.chips}
     >
-      {recipients.map(({ phone, displayName }) => (
+      {recipients.map(({ phone, nickname, displayName }) => (
         <Chip
           key={phone}
-          label={displayName}
-          leading={<Monogram name={displayName} size={34} />}
+          label={nickname ?? displayName}
+          leading={<PersonAvatar name={nickname ?? displayName} size={34} />}
           onPress={() => onSelect(phone)}
         />
       ))}

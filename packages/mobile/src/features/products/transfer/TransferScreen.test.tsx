@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { fillField, pressControl } from "@testing/actions";
+import { fillField, pressControl, typeAmount } from "@testing/actions";
 import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
@@ -7,6 +7,13 @@ async function openTransferForm(balances) {
   await openWallet({ balances });
   await pressControl("Send");
   await pressControl(/Canji user/);
+}
+
+async function chooseRecipient() {
+  const { phone } = await simulator.createCustomer();
+  await fillField("Their phone number", phone);
+  await pressControl("Continue");
+  await screen.findByText("Daily limit left");
 }
 
 it("discards the recipient as soon as the number is edited", async () => {
@@ -17,28 +24,28 @@ it("discards the recipient as soon as the number is edited", async () => {
   await openTransferForm({ NGN: "5000" });
   const phoneField = await screen.findByLabelText("Their phone number");
   fireEvent.changeText(phoneField, recipient.phone);
-  await pressControl("Max");
   await screen.findByText("Chidi N.");
 
   fireEvent.changeText(phoneField, "0812 123 4567");
 
   expect(screen.queryByText("Chidi N.")).toBeNull();
-  expect(screen.getByRole("button", { name: "Review payment" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
 it("enters the remaining daily limit with Max when the balance is higher", async () => {
   await openTransferForm({ NGN: "80000" });
-  await screen.findByText("Daily limit left");
+  await chooseRecipient();
 
   await pressControl("Max");
 
-  expect(screen.getByLabelText("Amount in NGN")).toHaveDisplayValue("50,000");
+  expect(screen.getByLabelText("Amount: 50,000 NGN")).toBeOnTheScreen();
 });
 
 it("shows the daily limit for a coin amount that is worth more", async () => {
   await openTransferForm({ ETH: "1" });
+  await chooseRecipient();
 
-  await fillField("Amount in ETH", "0.01");
+  await typeAmount("0.01");
 
   expect(await screen.findByText(/over your daily limit/)).toBeOnTheScreen();
 });
@@ -54,11 +61,9 @@ it("bounds Max of a coin by the daily limit in a foreign base currency", async (
   await renderApp(customer);
   await pressControl("Send");
   await pressControl(/Canji user/);
-  await screen.findByText("Daily limit left");
+  await chooseRecipient();
 
   await pressControl("Max");
 
-  expect(screen.getByLabelText("Amount in ETH")).toHaveDisplayValue(
-    "0.00943218",
-  );
+  expect(screen.getByLabelText("Amount: 0.00943218 ETH")).toBeOnTheScreen();
 });

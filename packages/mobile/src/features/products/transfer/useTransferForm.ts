@@ -1,4 +1,4 @@
-import type { AssetCode, PortfolioResponse } from "@canji/api-client";
+import type { PortfolioResponse } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -11,7 +11,10 @@ import {
   getMaximumAmount,
   validateAmount,
 } from "@/features/money/amounts/validateAmount";
-import type { Timing } from "@/routes/automation";
+import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
+import { useCreateRequest } from "@/features/products/requests/useCreateRequest";
+import type { RootParamList } from "@/routes";
+import type { TransferMode } from "@/routes/coins";
 import {
   describeInvalidPhone,
   formatPhone,
@@ -20,72 +23,109 @@ import {
 
 import { useRecipientLookup } from "./useRecipientLookup";
 
-const transferSchema = z.object({
+const recipientSchema = z.object({
   phoneText: z.string().check(
     z.refine((text) => text === "" || normalizePhone(text) !== null, {
       error: ({ input }) => describeInvalidPhone(String(input)),
     }),
   ),
-  note: z.string(),
 });
 
-export type TransferFormOptions = {
+export type TransferFormOptions = RootParamList["Transfer"] & {
   portfolio: PortfolioResponse;
-  assetCode?: AssetCode;
-  phone?: string;
-  amount?: string;
-  note?: string;
-  timing?: Timing;
 };
 
 export type TransferForm = ReturnType<typeof useTransferForm>;
 
 export function useTransferForm({
   portfolio,
+  mode: initialMode = "pay",
   assetCode: initialAsset,
   phone = "",
   amount: initialAmount,
   note: initialNote = "",
   timing,
 }: TransferFormOptions) {
+  const choice = useRecipientChoice(initialMode, phone);
+  const { recipient } = choice.lookup;
+  const isPayment = choice.mode === "pay";
   const [assetCode, setAssetCode] = useState(
-    () => initialAsset ?? chooseSource(portfolio),
+    () => initialAsset ?? (isPayment ? chooseSource(portfolio) : "NGN"),
   );
   const entry = useAmountEntry(portfolio, assetCode, { initialAmount });
-  const { control, setValue, formState } = useForm({
-    resolver: zodResolver(transferSchema),
-    defaultValues: { phoneText: formatPhone(phone), note: initialNote },
-    mode: "onTouched",
+  const [noteText, setNoteText] = useState(initialNote);
+  const note = noteText.trim();
+  const request = useCreateRequest({
+    payerPhone: recipient?.phone,
+    assetCode,
+    amount: entry.amount,
+    note,
   });
-  const [phoneText, note] = useWatch({ control, name: ["phoneText", "note"] });
-  const lookup = useRecipientLookup(phoneText);
 
+  const blocker = usePaymentBlocker({
+    assetCodes: [assetCode],
+    needsPin: isPayment,
+  });
   const limit = useDailyLimit(assetCode).data;
   const amountError = validateAmount(
     entry,
-    timing
-      ? {}
-      : {
-          source: entry.balance,
-          dailyLimit: limit,
-        },
+    isPayment && !timing ? { source: entry.balance, dailyLimit: limit } : {},
   );
+  const hasRecipient = recipient !== undefined || choice.isLink;
+  const hasInput = entry.text !== "" || noteText !== initialNote;
 
   return {
-    control,
-    phoneText,
-    selectPhone: (selectedPhone: string) =>
-      setValue("phoneText", formatPhone(selectedPhone), {
-        shouldValidate: true,
-      }),
-    lookup,
+    ...choice,
     setAssetCode,
     entry,
-    note: note.trim(),
+    noteText,
+    setNoteText,
+    note,
+    timing,
+    request,
+    blocker,
     limit,
     maximum: getMaximumAmount(entry.balance, limit),
     amountError,
-    hasChanges: formState.isDirty || entry.text !== "",
-    isValid: lookup.recipient !== undefined && entry.hasAmount && !amountError,
+    hasChanges: (hasInput || choice.isPhoneEdited) && !request.isCreated,
+    isValid: hasRecipient && entry.hasAmount && !amountError && !blocker,
+  };
+}
+
+/** Who is paid or asked. A request with no phone number is a link. */
+function useRecipientChoice(initialMode: TransferMode, initialPhone: string) {
+  const [mode, selectMode] = useState(initialMode);
+  const { control, setValue, formState } = useForm({
+    resolver: zodResolver(recipientSchema),
+    defaultValues: { phoneText: formatPhone(initialPhone) },
+    mode: "onTouched",
+  });
+  const phoneText = useWatch({ control, name: "phoneText" });
+  const lookup = useRecipientLookup(phoneText);
+  const isLink = mode === "request" && phoneText === "";
+
+  const [isChoosingRecipient, setIsChoosingRecipient] = useState(false);
+  const needsRecipient = !isLink && !lookup.recipient && !lookup.isLoading;
+  if (needsRecipient && !isChoosingRecipient) {
+    setIsChoosingRecipient(true);
+  }
+
+  function selectPhone(phone: string) {
+    setValue("phoneText", formatPhone(phone), { shouldValidate: true });
+    setIsChoosingRecipient(false);
+  }
+
+  return {
+    mode,
+    selectMode,
+    control,
+    phoneText,
+    isPhoneEdited: formState.isDirty,
+    lookup,
+    isLink,
+    isChoosingRecipient,
+    setIsChoosingRecipient,
+    selectPhone,
+    selectLink: () => selectPhone(""),
   };
 }

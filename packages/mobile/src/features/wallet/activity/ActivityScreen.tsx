@@ -1,4 +1,8 @@
-import { pagedLists, type TransactionSummary } from "@canji/api-client";
+import {
+  hasErrorCode,
+  pagedLists,
+  type TransactionSummary,
+} from "@canji/api-client";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -16,11 +20,13 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ActivityFilters, TabParamList } from "@/routes/wallet";
+import { useAppSelector } from "@/store/hooks";
 import { spacing } from "@/theme";
 import { MAX_LABEL_LENGTH } from "@/utils/inputLimits";
 
 import { buildActivityQuery } from "./activityFilters";
 import { FilterBar } from "./FilterBar";
+import { SavedActivity } from "./SavedActivity";
 
 const SEARCH_DEBOUNCE_MS = 300;
 const POLL_INTERVAL_MS = 60_000;
@@ -49,6 +55,9 @@ export function ActivityScreen({
   const isListEmpty = query.currentData
     ? !query.currentData.pages[0]?.items.length
     : query.isError;
+  const hasSavedActivity = useAppSelector(
+    (state) => state.offlineCache.transactions.length > 0,
+  );
   const showsControls = isFiltered || !isListEmpty;
 
   function resetFilters(newFilters: ActivityFilters = {}) {
@@ -56,6 +65,14 @@ export function ActivityScreen({
     setFilters(newFilters);
   }
 
+  if (
+    !query.currentData &&
+    !isFiltered &&
+    hasSavedActivity &&
+    hasErrorCode(query.error, "unreachable")
+  ) {
+    return <SavedActivity onRetry={query.refetch} />;
+  }
   return (
     <Screen
       kind="tab"

@@ -1,14 +1,17 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
 import { Banner, OfflineBanner } from "@/components/Banner";
+import { Button } from "@/components/Button";
 import { VerifyEmailBanner } from "@/features/account/profile/VerifyEmailBanner";
 import { PinResetRequiredBanner } from "@/features/account/restrictions/PinResetRequiredBanner";
 import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBanner";
 import { SentPaymentBanner } from "@/features/money/payments/SentPaymentBanner";
 import { HomeApprovalBanner } from "@/features/products/automation/ComingUpSection";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
+import { useAppSelector } from "@/store/hooks";
 
 type HomeBannersProps = {
   portfolio: PortfolioResponse | undefined;
@@ -21,13 +24,26 @@ export function HomeBanners({
   hasRefreshFailed,
   onRetry,
 }: HomeBannersProps) {
+  const navigation = useAppNavigation();
+  const hasAccountNumber = useAppSelector(
+    (state) => state.offlineCache.virtualAccount !== null,
+  );
   const isOnline = useIsOnline();
   const { status, emailVerified, pinResetRequired } = useProfile();
   const isFrozen = status === "frozen";
+  const accountAction = hasAccountNumber
+    ? {
+        label: "Show my account number",
+        onPress: () => navigation.navigate("Receive", { method: "naira" }),
+      }
+    : undefined;
 
   return (
     <>
-      <OfflineBanner message="Prices delayed. Payments are paused for now." />
+      <OfflineBanner
+        message="Prices delayed. Payments are paused for now."
+        action={accountAction}
+      />
       {isOnline && portfolio && hasRefreshFailed && (
         <Banner
           tone="warning"
@@ -36,6 +52,9 @@ export function HomeBanners({
           message="Payments are paused until we reconnect."
           action={{ label: "Try again", onPress: onRetry }}
         />
+      )}
+      {isOnline && hasRefreshFailed && accountAction && (
+        <Button {...accountAction} variant="secondary" size="small" />
       )}
       {isOnline && portfolio?.pricesStale && !hasRefreshFailed && (
         <Banner

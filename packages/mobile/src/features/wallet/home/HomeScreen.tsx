@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { QueryView } from "@/components/QueryView";
 import { ComingUpSection } from "@/features/products/automation/ComingUpSection";
+import { PayableRequests } from "@/features/products/requests/PayableRequests";
 import { QuickActions } from "@/features/wallet/assets/QuickActions";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -66,6 +67,7 @@ export function HomeScreen() {
             onRetry={refreshHome}
           />
           <QuickActions disabled={!isCurrent} />
+          <PayableRequests />
           <QueryView query={portfolio} subject="your balances" isInline>
             {(data) =>
               data.balances.some(isHeld) ? (

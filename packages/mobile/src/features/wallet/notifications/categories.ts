@@ -11,6 +11,11 @@ const CATEGORY_LABELS: Record<NotificationCategory, CategoryLabels> = {
     label: "Payments",
     description: "Money in, out or returned",
   },
+  payment_request: {
+    icon: "people",
+    label: "Requests",
+    description: "When someone asks you for money",
+  },
   instruction: {
     icon: "calendar",
     label: "Orders and repeats",

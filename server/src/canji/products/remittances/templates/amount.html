@@ -5,11 +5,12 @@
 <div class="recipient">
   {{ render_coin("globe") }}
   <div>
-    <h1>Send money to <span class="name">{{ recipient.name }}</span></h1>
+    <h1>Send money to <bdi class="name">{{ recipient.name }}</bdi></h1>
     <p>{{ recipient.handle }}</p>
   </div>
 </div>
-<form method="post" action="/pay/{{ recipient.handle }}">
+{% if note %}<p class="note">For: <bdi>{{ note }}</bdi></p>{% endif %}
+<form method="post" action="/pay/{{ recipient.handle }}{{ '?' ~ {'note': note} | urlencode if note }}">
   <label for="amount">You send, in US dollars</label>
   <div class="field amount">
     <span aria-hidden="true">$</span>

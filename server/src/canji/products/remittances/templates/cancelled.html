@@ -5,5 +5,5 @@
 {{ render_coin("returned") }}
 <h1>{{ self.title() }}</h1>
 <p>You weren’t charged, and nothing was sent.</p>
-<a class="button" href="/pay/{{ recipient.handle }}?{{ {"amount": amount} | urlencode }}">Start again</a>
+<a class="button" href="/pay/{{ recipient.handle }}?{{ {"amount": amount} | urlencode }}{{ "&" ~ {"note": note} | urlencode if note }}">Start again</a>
 {% endblock %}

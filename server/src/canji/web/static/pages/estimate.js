@@ -26,7 +26,8 @@ async function updateEstimate() {
 
 // The page is never cached, so Back loads it again from this history entry's address.
 amountInput.form.addEventListener("submit", () => {
-  const query = new URLSearchParams({ amount: amountInput.value });
+  const query = new URLSearchParams(location.search);
+  query.set("amount", amountInput.value);
   history.replaceState(null, "", `?${query}`);
 });
 

@@ -239,3 +239,56 @@ dd {
   font-weight: 500;
   text-align: right;
 }
+
+h2 {
+  padding-top: 20px;
+  font: 700 1.25rem / 1.3 var(--font-display);
+  border-top: 1px solid var(--color-border);
+}
+
+.requester {
+  font: 600 1.125rem / 1.4 var(--font-body);
+  letter-spacing: 0;
+}
+
+.requester .total {
+  display: block;
+  margin-top: 4px;
+}
+
+.note {
+  justify-self: center;
+  padding: 8px 16px;
+  overflow: hidden;
+  font-size: 0.875rem;
+  font-weight: 500;
+  color: var(--color-text);
+  background: var(--color-surface);
+  border-radius: 18px;
+}
+
+.notice {
+  padding: 12px 16px;
+  font-size: 0.875rem;
+  color: var(--color-warning);
+  text-align: left;
+  text-wrap: wrap;
+  background: var(--color-warning-background);
+  border-radius: 16px;
+}
+
+.caption {
+  font-size: 0.875rem;
+}
+
+/* The negative margin gives a 44-pixel target without making its row taller. */
+.copy {
+  margin: -12px -8px -12px 0;
+  padding: 12px 8px;
+  font: inherit;
+  font-weight: 600;
+  color: var(--color-link);
+  background: none;
+  border: 0;
+  cursor: pointer;
+}

@@ -1,0 +1,41 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet } from "react-native";
+
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { RingMotif } from "@/svgs/RingMotif";
+import { spacing, useColors } from "@/theme";
+
+import { Card } from "./Card";
+import { QrCode } from "./QrCode";
+import { Skeleton } from "./Skeleton";
+import { VStack } from "./Stack";
+
+/** An indigo card with a QR code above `children`. */
+export function QrCard({
+  children,
+  ...codeProps
+}: PropsWithChildren<{ label: string; value: string }>) {
+  const colors = useColors();
+  const size = useIsCompactHeight() ? 132 : 160;
+  return (
+    <Card background="header" hasMotif gap="md" style={styles.card}>
+      <RingMotif size={240} color={colors.onHeaderMuted} style={styles.motif} />
+      <QrCode {...codeProps} size={size} />
+      {children}
+    </Card>
+  );
+}
+
+export function QrCardSkeleton() {
+  const height = useIsCompactHeight() ? 284 : 312;
+  return (
+    <VStack accessible role="progressbar" aria-label="Loading">
+      <Skeleton height={height} />
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.edge },
+  motif: { bottom: -100, left: -110 },
+});

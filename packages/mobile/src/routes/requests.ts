@@ -1,0 +1,6 @@
+export type RequestsParamList = {
+  PaymentRequest: { requestId: string };
+  PaymentRequests: undefined;
+  BlockedRequesters: undefined;
+  PayPalLink: undefined;
+};
