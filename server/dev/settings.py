@@ -26,6 +26,8 @@ def create_dev_settings(
         rail_webhook_secret=SecretStr("dev-webhook-secret-not-for-production"),
         passkey_rp_id="localhost",
         passkey_origins=[preview_url],
+        # The seed and the tests depend on the order in which operations finish.
+        dispatch_concurrency=1,
         explorer_urls=EXPLORER_URLS,
         support_email="support@canji.example",
         operator_legal_name="Sample Operator Ltd",

@@ -4,18 +4,20 @@ import gc
 from collections.abc import AsyncIterator
 from contextlib import ExitStack, asynccontextmanager
 
+from anyio.to_thread import current_default_thread_limiter
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 from starlette.types import ASGIApp
 
 from canji.app import create_app
+from canji.core.database import Database
 from canji.core.settings import load_settings
 from canji.production.celery_app import create_celery_app
 from canji.production.chains import load_public_keys
 from canji.production.request_pacing import RequestPacingMiddleware
 from canji.production.settings import ProductionSettings
 from canji.production.structured_logging import RequestLogMiddleware, configure_logging
-from canji.production.wiring import create_dependencies
+from canji.production.wiring import API_THREAD_COUNT, create_dependencies
 
 
 def create_production_app() -> ASGIApp:
@@ -24,17 +26,19 @@ def create_production_app() -> ASGIApp:
     resources = ExitStack()
     dependencies = create_dependencies(
         settings,
+        database=Database(settings.database_url),
         celery_app=create_celery_app(settings.get_redis_url()),
         chain_keys=load_public_keys(settings),
         resources=resources,
     )
 
     @asynccontextmanager
-    async def close_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+    async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        current_default_thread_limiter().total_tokens = API_THREAD_COUNT
         with resources:
             yield
 
-    api = RequestPacingMiddleware(create_app(dependencies, lifespan=close_on_shutdown))
+    api = RequestPacingMiddleware(create_app(dependencies, lifespan=manage_resources))
     # Outside FastAPI's own middleware, so that a 500 is also logged and carries its request id.
     return CorrelationIdMiddleware(RequestLogMiddleware(api))
 

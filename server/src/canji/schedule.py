@@ -23,6 +23,8 @@ from canji.coins.deposits.jobs import scan_deposits
 from canji.coins.sends.jobs import dispatch_transactions
 from canji.core.assets import Network
 from canji.core.job_queue import JobName, get_dispatch_job_name, get_scan_job_name
+from canji.core.metrics import JOB_LAST_SUCCESS_TIME
+from canji.core.shutdown import JobInterruptedError, raise_if_shutting_down
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
 from canji.money.prices.jobs import refresh_prices
@@ -97,7 +99,13 @@ JOBS = {
 
 def run_job(dependencies: Dependencies, name: JobName) -> None:
     """Run one job. A provider outage is logged, and the next interval tries again."""
+    # Creating the series first makes a job that has never succeeded report 0.
+    last_success_time = JOB_LAST_SUCCESS_TIME.labels(name)
     try:
+        raise_if_shutting_down()
         JOBS[name].function(dependencies)
+        last_success_time.set_to_current_time()
+    except JobInterruptedError:
+        logger.info("Job interrupted by shutdown: name=%s", name)
     except ProviderError as error:
         logger.warning("Job stopped by a provider error: name=%s error=%s", name, error)

@@ -11,7 +11,10 @@ from tests.support.http_server import serve_app
 @pytest.fixture(scope="session")
 def shared_gateway():
     app = create_gateway_app(environment=None)
-    with serve_app(app) as url, closing(GatewayClient(url, SecretStr(GATEWAY_API_KEY))) as client:
+    with (
+        serve_app(app) as url,
+        closing(GatewayClient("gateway", url, SecretStr(GATEWAY_API_KEY))) as client,
+    ):
         yield app, client
 
 

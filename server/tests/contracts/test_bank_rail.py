@@ -48,7 +48,7 @@ VERIFIED_HOLDER = HOLDER.model_copy(
 
 @pytest.fixture
 def bank_rail(select_adapter, environment):
-    return select_adapter(environment.bank_rail, HttpBankRail)
+    return select_adapter(environment.bank_rail, lambda client: HttpBankRail(client, client))
 
 
 def test_list_banks_keeps_leading_zero_of_code(bank_rail):
@@ -181,7 +181,7 @@ def test_invalid_deposits_do_not_fail_their_page(shared_gateway, environment):
     ]
 
     with patch.object(fake, "list_deposits", return_value=DepositPage(entries, None)):
-        page = HttpBankRail(client).list_deposits(START_TIME, START_TIME, None)
+        page = HttpBankRail(client, client).list_deposits(START_TIME, START_TIME, None)
 
     assert (page.deposits, page.invalid_ids) == ([third], [first.id, None])
 

@@ -31,7 +31,7 @@ ORDER = BillOrder(
 
 @pytest.fixture
 def biller(select_adapter, environment):
-    return select_adapter(environment.biller, HttpBiller)
+    return select_adapter(environment.biller, lambda client: HttpBiller(client, client))
 
 
 def test_list_providers_includes_phone_prefixes(biller):

@@ -7,6 +7,7 @@ import pytest
 from aiosmtpd.smtp import SMTP, AuthResult
 from pydantic import SecretStr
 
+from canji.integrations.email import smtp
 from canji.integrations.email.smtp import SmtpEmailSender
 from canji.integrations.provider import ProviderError
 
@@ -71,3 +72,11 @@ async def test_send_email_raises_provider_error_if_login_or_tls_fails(sender, ha
         await replace(sender, **options).send_email(**MESSAGE)
 
     assert handler.envelopes == []
+
+
+async def test_timeout_covers_the_whole_conversation(sender, monkeypatch):
+    monkeypatch.setattr(smtp, "SMTP_TIMEOUT_SECONDS", 0.01)
+    monkeypatch.setattr(smtp.aiosmtplib, "send", lambda *_args, **_options: asyncio.Future())
+
+    with pytest.raises(ProviderError, match="TimeoutError"):
+        await sender.send_email(**MESSAGE)

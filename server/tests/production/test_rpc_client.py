@@ -12,7 +12,7 @@ from tests.support.http_server import serve_app
 def request_amount(status_code, reply_body):
     app = FastAPI()
     app.post("/")(lambda: Response(reply_body, status_code))
-    with serve_app(app) as url, closing(RpcClient(url)) as client:
+    with serve_app(app) as url, closing(RpcClient("node", url)) as client:
         return client.find_result("getbalance", result_type=Decimal)
 
 

@@ -14,13 +14,16 @@ from canji.accounts.sessions.service import SESSION_IDLE_TIMEOUT
 from canji.accounts.uploads.models import Upload
 from canji.accounts.users.models import IS_REGISTRATION, User
 from canji.core.failure_isolation import isolate_failure
+from canji.core.shutdown import raise_if_shutting_down
 from canji.dependencies import Dependencies
 from canji.products.trades.models import Quote
 
 # Until then a late request is told that its quote or code expired, not that it is unknown.
 EXPIRED_ROW_RETENTION = timedelta(days=1)
 # SQLite has one writer, so payments wait for each batch.
-BATCH_SIZE = 500
+BATCH_SIZE = 100
+# Each can hold 5 MB.
+UPLOAD_BATCH_SIZE = 2
 
 KeyT = TypeVar("KeyT")
 
@@ -53,11 +56,13 @@ def _delete_rows(
     batch_key: Mapped[KeyT],
     condition: ColumnElement[bool],
 ) -> None:
-    batch = select(batch_key).where(condition).limit(BATCH_SIZE)
+    batch_size = UPLOAD_BATCH_SIZE if model is Upload else BATCH_SIZE
+    batch = select(batch_key).where(condition).limit(batch_size)
     # PostgreSQL rechecks only the outer condition on a row that changed while it awaited its lock.
     statement = delete(model).where(batch_key.in_(batch), condition)
-    deleted_count = BATCH_SIZE
+    deleted_count = batch_size
     with isolate_failure(f"table={model.__tablename__}"):
-        while deleted_count >= BATCH_SIZE:
+        while deleted_count >= batch_size:
+            raise_if_shutting_down()
             with dependencies.begin_write() as uow:
                 deleted_count = uow.session.connection().execute(statement).rowcount

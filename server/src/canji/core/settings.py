@@ -71,6 +71,15 @@ class Settings(DatabaseSettings):
     client_address_rate_limit: str = "120/hour"
     # Shared by every sign-up with a number outside Nigeria. It bounds the cost of SMS pumping.
     foreign_sign_up_codes_per_hour: int = Field(default=50, ge=1)
+    # The app waits 300 ms after a keystroke, so it sends at most 200 of either in a minute.
+    quote_rate_limit: str = "300/minute"
+    search_rate_limit: str = "300/minute"
+    # These three apply to each API process. Further hashes wait; uploads and sockets are refused.
+    max_pin_hashes_per_user: int = Field(default=1, ge=1)
+    max_uploads_per_user: int = Field(default=4, ge=1)
+    max_sockets_per_user: int = Field(default=16, ge=1)
+    # The payouts, and the bills, that one worker has at the provider at a time.
+    dispatch_concurrency: int = Field(default=16, ge=1, le=20)
 
     def list_asset_networks(self, network: Network | None = None) -> list[AssetNetwork]:
         """Return the assets of network, or of every network, enabled or not."""

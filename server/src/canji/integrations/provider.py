@@ -14,6 +14,10 @@ class ProviderError(Exception):
     """
 
 
+class ProviderBusyError(ProviderError):
+    """The call was not sent, because too many earlier calls to the provider are unanswered."""
+
+
 class ProviderStatus(StrEnum):
     SUCCEEDED = auto()
     # The provider guarantees that the money did not move, or that it has come back.

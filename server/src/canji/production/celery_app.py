@@ -24,6 +24,9 @@ def create_celery_app(redis_url: str) -> Celery:
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
         broker_transport_options={
+            # An acknowledgement is a Redis command whose failure ends the worker. None is needed,
+            # because beat repeats a lost request.
+            "ack_emulation": False,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },

@@ -88,7 +88,9 @@ def _create_bitcoin_wallets(
         Network.LITECOIN: settings.litecoin_rpc_url,
     }
     return {
-        asset.network: BitcoinWallet(_open_rpc_client(url, resources), asset, settings.chain_type)
+        asset.network: BitcoinWallet(
+            _open_rpc_client(asset.network, url, resources), asset, settings.chain_type
+        )
         for asset in settings.list_asset_networks()
         if (url := urls_by_network.get(asset.network))
     }
@@ -104,7 +106,7 @@ def _create_ethereum_wallets(
     ):
         if url is not None and start_block is not None:
             node = EthereumNode(
-                client=_open_rpc_client(url, resources),
+                client=_open_rpc_client(network, url, resources),
                 network=network,
                 chain_id=EVM_CHAIN_IDS[network][settings.chain_type],
                 assets=settings.list_asset_networks(network),
@@ -132,5 +134,5 @@ def _create_tron_wallets(
     return {Network.TRON: TronWallet(node, keys, settings.tron_start_block)}
 
 
-def _open_rpc_client(url: Secret[HttpUrl], resources: ExitStack) -> RpcClient:
-    return resources.enter_context(closing(RpcClient(str(url.get_secret_value()))))
+def _open_rpc_client(network: Network, url: Secret[HttpUrl], resources: ExitStack) -> RpcClient:
+    return resources.enter_context(closing(RpcClient(network, str(url.get_secret_value()))))

@@ -36,7 +36,7 @@ class AnvilNode:
     def __init__(self, network, direct_url, url, rpc_overrides, bytecode_directory):
         self.url = url
         self.rpc_overrides = rpc_overrides
-        self._client = RpcClient(direct_url)
+        self._client = RpcClient("node", direct_url)
         self._bytecode_directory = bytecode_directory
         self._token_decimals = TOKEN_DECIMALS[network]
         self._funded_account = self.call_method("eth_accounts")[0]
@@ -46,7 +46,7 @@ class AnvilNode:
         self.token = replace(ASSET_NETWORKS[AssetCode.USDT, network], contract=contract)
         self._coin = ASSET_NETWORKS.get((AssetCode.ETH, network))
         assets = [asset for asset in (self._coin, self.token) if asset]
-        self.node = EthereumNode(RpcClient(url), network, CHAIN_IDS[network], assets)
+        self.node = EthereumNode(RpcClient("node", url), network, CHAIN_IDS[network], assets)
 
     def call_method(self, method, *params):
         return self._client.find_result(method, *params, result_type=object)

@@ -24,7 +24,7 @@ class LitecoinWallet:
     def __init__(self, url):
         self.url = url
         self.api_url = url.replace("canji-worker:", "canji-api:")
-        self.client = RpcClient(url)
+        self.client = RpcClient("node", url)
 
     def call_method(self, method, *params):
         return self.client.find_result(method, *params, result_type=object)

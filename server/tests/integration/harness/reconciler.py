@@ -27,11 +27,15 @@ def open_reconciler(deployment):
     settings = deployment.settings
     with (
         closing(DevEnvironment(create_dev_settings(settings["DATABASE_URL"]))) as environment,
-        closing(GatewayClient(settings["BANK_RAIL_URL"], SecretStr(GATEWAY_API_KEY))) as client,
+        closing(
+            GatewayClient("gateway", settings["BANK_RAIL_URL"], SecretStr(GATEWAY_API_KEY))
+        ) as client,
     ):
         add_capital_to_fakes(environment)
         environment.dependencies = replace(
-            environment.dependencies, bank_rail=HttpBankRail(client), biller=HttpBiller(client)
+            environment.dependencies,
+            bank_rail=HttpBankRail(client, client),
+            biller=HttpBiller(client, client),
         )
         open_holdings(environment, BANK, BILLER)
         yield environment

@@ -9,6 +9,7 @@ from canji.accounts.notifications.models import MutedCategory, Notification, Pus
 from canji.accounts.notifications.service import build_ordered_update
 from canji.accounts.sessions.models import UserSession
 from canji.core.money import mask_amounts
+from canji.core.shutdown import raise_if_shutting_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.push.protocol import PushMessage
@@ -22,7 +23,7 @@ MAX_PUSH_AGE = timedelta(hours=1)
 def send_push_notifications(dependencies: Dependencies) -> None:
     """Push each due notification to its user's signed-in devices. Raises ProviderError."""
     while _send_batch(dependencies) == BATCH_SIZE:
-        pass
+        raise_if_shutting_down()
 
 
 def _send_batch(dependencies: Dependencies) -> int:

@@ -1,10 +1,14 @@
 import asyncio
 import logging
 from datetime import timedelta
+from functools import partial
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, delete, select
 
 from canji.accounts.outbox.models import OutboxMessage
+from canji.core.concurrency import process_concurrently
+from canji.core.shutdown import raise_if_shutting_down
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
 
@@ -16,8 +20,15 @@ MAX_RETRY_AGE = timedelta(days=3)
 
 
 def send_outbox_messages(dependencies: Dependencies) -> None:
-    """Make one attempt at each due message. A failure does not delay the others."""
-    while message := _lease_due_message(dependencies):
+    """Make one attempt at each due message. SMS and e-mail do not wait for each other."""
+    is_sms = col(OutboxMessage.subject).is_(None)
+    process_concurrently(
+        partial(_send_due_messages, dependencies), [is_sms, ~is_sms], thread_count=2
+    )
+
+
+def _send_due_messages(dependencies: Dependencies, condition: ColumnElement[bool]) -> None:
+    while message := _lease_due_message(dependencies, condition):
         try:
             _send_message(dependencies, message)
         except ProviderError as error:
@@ -28,11 +39,14 @@ def send_outbox_messages(dependencies: Dependencies) -> None:
             uow.session.exec(delete(OutboxMessage).where(col(OutboxMessage.id) == message.id))
 
 
-def _lease_due_message(dependencies: Dependencies) -> OutboxMessage | None:
+def _lease_due_message(
+    dependencies: Dependencies, condition: ColumnElement[bool]
+) -> OutboxMessage | None:
+    raise_if_shutting_down()
     with dependencies.begin_write() as uow:
         message = uow.session.exec(
             select(OutboxMessage)
-            .where(OutboxMessage.due_at <= uow.now)
+            .where(OutboxMessage.due_at <= uow.now, condition)
             .order_by(col(OutboxMessage.due_at))
             .limit(1)
             .with_for_update(skip_locked=True)

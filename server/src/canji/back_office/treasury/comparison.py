@@ -12,7 +12,8 @@ from canji.back_office.treasury.chain_allowances import (
 from canji.back_office.treasury.expectations import Expectation, load_expectations
 from canji.back_office.treasury.provider_balances import (
     ReportedBalance,
-    fetch_balances,
+    ReportedBalances,
+    fetch_balance_batches,
     isolate_provider,
 )
 from canji.core.money import ZERO
@@ -46,7 +47,15 @@ class Comparison:
 
 def compare_holdings(dependencies: Dependencies) -> dict[AccountKey, Comparison]:
     """Read the providers now. The holdings of one that does not answer are omitted."""
-    balances = fetch_balances(dependencies)
+    comparisons: dict[AccountKey, Comparison] = {}
+    for balances in fetch_balance_batches(dependencies):
+        comparisons |= compare_balances(dependencies, balances)
+    return comparisons
+
+
+def compare_balances(
+    dependencies: Dependencies, balances: ReportedBalances
+) -> dict[AccountKey, Comparison]:
     with dependencies.begin_snapshot() as uow:
         expectations = load_expectations(uow, {key: item.as_of for key, item in balances.items()})
         comparisons = {key: Comparison(balances[key], expectations[key]) for key in balances}

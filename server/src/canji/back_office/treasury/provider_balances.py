@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor, wait
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -15,11 +16,18 @@ from canji.core.failure_isolation import isolate_failure
 from canji.core.money import ZERO
 from canji.core.networks import get_address_network
 from canji.dependencies import Dependencies
+from canji.integrations.banks.protocol import BankRail
+from canji.integrations.billers.protocol import Biller
+from canji.integrations.paypal.protocol import PayPalGateway
 from canji.integrations.provider import ProviderError
 from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING, PAYPAL_HOLDING
 from canji.money.ledger.models import AccountKey, LedgerAccount
 
 logger = logging.getLogger(__name__)
+
+# How long a balance waits for those of slower providers. What moves after a provider's answer
+# widens the range in which its balance is accepted.
+BATCH_TIMEOUT_SECONDS = 1
 
 
 @dataclass(frozen=True)
@@ -31,27 +39,38 @@ class ReportedBalance:
     unconfirmed_outflow: Decimal = ZERO
 
 
-def fetch_balances(dependencies: Dependencies) -> dict[AccountKey, ReportedBalance]:
-    """Omit the holdings of a provider that does not answer.
+ReportedBalances = dict[AccountKey, ReportedBalance]
 
-    The bank is last: it is the busiest, and what moves after a provider's answer widens the range
-    in which its balance is accepted.
-    """
-    balances: dict[AccountKey, ReportedBalance] = {}
-    for network in dependencies.chain_gateway.networks:
+
+def fetch_balance_batches(dependencies: Dependencies) -> Iterator[ReportedBalances]:
+    """Ask every provider at once, and yield the balances as they arrive."""
+    providers: dict[AccountKey, PayPalGateway | Biller | BankRail] = {
+        PAYPAL_HOLDING: dependencies.paypal_gateway,
+        BILLER_HOLDING: dependencies.biller,
+        BANK_HOLDING: dependencies.bank_rail,
+    }
+    networks = dependencies.chain_gateway.networks
+
+    def read_network(network: Network) -> ReportedBalances:
         with isolate_provider(network):
-            balances |= _fetch_network_balances(dependencies, network)
-    for holding, provider in (
-        (PAYPAL_HOLDING, dependencies.paypal_gateway),
-        (BILLER_HOLDING, dependencies.biller),
-        (BANK_HOLDING, dependencies.bank_rail),
-    ):
+            return _fetch_network_balances(dependencies, network)
+        return {}
+
+    def read_provider(holding: AccountKey) -> ReportedBalances:
         with isolate_provider(holding.account):
             start_time = dependencies.clock.get_time()
-            balance = provider.fetch_balance()
+            balance = providers[holding].fetch_balance()
             as_of = min(balance.as_of or start_time, start_time)
-            balances[holding] = ReportedBalance(balance.amount, as_of)
-    return balances
+            return {holding: ReportedBalance(balance.amount, as_of)}
+        return {}
+
+    with ThreadPoolExecutor(len(networks) + len(providers)) as executor:
+        pending = {executor.submit(read_network, network) for network in networks}
+        pending |= {executor.submit(read_provider, holding) for holding in providers}
+        while pending:
+            finished, pending = wait(pending, BATCH_TIMEOUT_SECONDS)
+            if balances := dict(item for future in finished for item in future.result().items()):
+                yield balances
 
 
 @contextmanager

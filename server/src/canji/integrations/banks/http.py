@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from urllib.parse import quote, urlencode
 from uuid import UUID
@@ -17,6 +17,7 @@ from canji.integrations.banks.protocol import (
     UssdCharge,
     VirtualAccountResult,
 )
+from canji.integrations.catalogue_cache import CatalogueCache
 from canji.integrations.gateway_client import BalanceReply, GatewayClient
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
@@ -61,9 +62,14 @@ class IdentifiedEntry(ApiModel):
 @dataclass(frozen=True)
 class HttpBankRail:
     client: GatewayClient
+    # Payouts have their own concurrency limit, so that hung lookups cannot use it up.
+    payout_client: GatewayClient
+    cache: CatalogueCache[Bank] = field(default_factory=CatalogueCache)
 
     def list_banks(self) -> list[Bank]:
-        return self.client.send_request("GET", "/banks", reply_type=BanksReply).banks
+        return self.cache.list_items(
+            "banks", lambda: self.client.send_request("GET", "/banks", reply_type=BanksReply).banks
+        )
 
     def resolve_account(self, bank_code: str, account_number: str) -> ResolvedAccount | None:
         body = AccountLookupRequest(bank_code=bank_code, account_number=account_number)
@@ -72,11 +78,15 @@ class HttpBankRail:
         ).account
 
     def submit_payout(self, payout: Payout) -> ProviderResult:
-        reply = self.client.send_request("POST", "/payouts", body=payout, reply_type=PayoutReply)
+        reply = self.payout_client.send_request(
+            "POST", "/payouts", body=payout, reply_type=PayoutReply
+        )
         return ProviderResult(reply.status, reply.session_id, provider_fee=reply.fee)
 
     def query_payout(self, reference: str) -> ProviderResult:
-        reply = self.client.send_request("GET", f"/payouts/{reference}", reply_type=PayoutReply)
+        reply = self.payout_client.send_request(
+            "GET", f"/payouts/{reference}", reply_type=PayoutReply
+        )
         return ProviderResult(reply.status, reply.session_id, provider_fee=reply.fee)
 
     def assign_virtual_account(

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 from urllib.parse import urlencode
 
@@ -16,6 +16,7 @@ from canji.integrations.billers.protocol import (
     MeterToken,
     MeterType,
 )
+from canji.integrations.catalogue_cache import CatalogueCache
 from canji.integrations.gateway_client import BalanceReply, GatewayClient
 from canji.integrations.provider import ProviderBalance, ProviderStatus
 
@@ -72,11 +73,18 @@ class PaymentReply(ApiModel):
 @dataclass(frozen=True)
 class HttpBiller:
     client: GatewayClient
+    # Payments have their own concurrency limit, so that hung lookups cannot use it up.
+    payment_client: GatewayClient
+    # Plans are not cached, because a payment debits the listed price.
+    cache: CatalogueCache[ProviderEntry] = field(default_factory=CatalogueCache)
 
     def list_providers(self, category: BillCategory) -> list[BillProvider]:
         path = f"/bill-providers?category={category}"
-        reply = self.client.send_request("GET", path, reply_type=ProvidersReply)
-        return [BillProvider(category, **dict(entry)) for entry in reply.providers]
+        entries = self.cache.list_items(
+            category,
+            lambda: self.client.send_request("GET", path, reply_type=ProvidersReply).providers,
+        )
+        return [BillProvider(category, **dict(entry)) for entry in entries]
 
     def list_plans(self, category: BillCategory, provider_code: str) -> list[BillPlan]:
         query = urlencode({"category": category, "providerCode": provider_code})
@@ -95,14 +103,15 @@ class HttpBiller:
 
     def submit_payment(self, order: BillOrder) -> BillResult:
         body = OrderBody.model_validate(order)
-        reply = self.client.send_request(
+        reply = self.payment_client.send_request(
             "POST", "/bill-payments", reply_type=PaymentReply, body=body
         )
         return BillResult(**dict(reply))
 
     def query_payment(self, reference: str, created_at: datetime) -> BillResult:
         path = f"/bill-payments/{reference}?{urlencode({'createdAt': created_at.isoformat()})}"
-        return BillResult(**dict(self.client.send_request("GET", path, reply_type=PaymentReply)))
+        reply = self.payment_client.send_request("GET", path, reply_type=PaymentReply)
+        return BillResult(**dict(reply))
 
     def fetch_balance(self) -> ProviderBalance:
         reply = self.client.send_request("GET", "/biller-balance", reply_type=BalanceReply)

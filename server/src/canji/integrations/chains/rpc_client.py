@@ -3,10 +3,10 @@ from contextlib import contextmanager
 from decimal import Decimal
 from typing import TypeVar
 
-import httpx
 from pydantic import BaseModel, TypeAdapter
 
 from canji.integrations.provider import ProviderError
+from canji.integrations.provider_client import ProviderClient
 
 REQUEST_TIMEOUT_SECONDS = 15
 # Erigon's default limit on the calls in one request.
@@ -43,9 +43,9 @@ BATCH_ADAPTER = TypeAdapter(list[BatchReply])
 class RpcClient:
     """A JSON-RPC client. Credentials in url become Basic authentication."""
 
-    def __init__(self, url: str) -> None:
+    def __init__(self, provider_name: str, url: str) -> None:
         self._url = url
-        self._client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        self._client = ProviderClient(provider_name, timeout_seconds=REQUEST_TIMEOUT_SECONDS)
 
     def call_method(self, method: str, *params: object, result_type: type[ResultT]) -> ResultT:
         """Raises RpcError for an error, and ProviderError for a missing or unreadable result."""
@@ -85,18 +85,24 @@ class RpcClient:
     @contextmanager
     def _send_request(self, method: str, body: object) -> Iterator[object]:
         """Yield the reply's JSON. A ValueError while it is parsed becomes a ProviderError."""
-        try:
-            response = self._client.post(self._url, json=body)
-        except httpx.HTTPError as error:
-            # The cause is dropped because it can quote the URL, which holds the credentials.
-            raise ProviderError(f"{method}: {type(error).__name__}") from None
-
+        request = self._client.build_request("POST", self._url, json=body)
         # The HTTP status is not checked: Bitcoin Core sends an error with status 404 or 500.
-        try:
-            yield response.json(parse_float=Decimal)
-        except ValueError:
-            message = f"{method}: unreadable reply with status={response.status_code}"
-            raise ProviderError(message) from None
+        with (
+            self._client.send_request(request, description=method) as response,
+            _translate_parse_error(method, response.status_code),
+        ):
+            reply = response.json(parse_float=Decimal)
+        # An RpcError, such as an unknown hash, is an answer and must not count as a failed call.
+        with _translate_parse_error(method, response.status_code):
+            yield reply
+
+
+@contextmanager
+def _translate_parse_error(method: str, status_code: int) -> Iterator[None]:
+    try:
+        yield
+    except ValueError:
+        raise ProviderError(f"{method}: unreadable reply with status={status_code}") from None
 
 
 def _build_call(method: str, params: Sequence[object], *, call_id: int) -> dict[str, object]:

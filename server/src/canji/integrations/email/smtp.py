@@ -1,4 +1,5 @@
-from dataclasses import dataclass
+import asyncio
+from dataclasses import dataclass, field
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Literal
@@ -6,6 +7,7 @@ from typing import Literal
 import aiosmtplib
 from pydantic import SecretStr
 
+from canji.integrations.call_limiter import CallLimiter
 from canji.integrations.provider import ProviderError
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -22,6 +24,7 @@ class SmtpEmailSender:
     username: str | None = None
     password: SecretStr | None = None
     security: SmtpSecurity = "starttls"
+    limiter: CallLimiter = field(default_factory=lambda: CallLimiter("email"))
 
     async def send_email(self, *, address: str, subject: str, text: str) -> None:
         message = EmailMessage()
@@ -31,18 +34,24 @@ class SmtpEmailSender:
         message["Date"] = formatdate()
         message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(text, cte="quoted-printable")
-        try:
-            await aiosmtplib.send(
-                message,
-                recipients=[address],
-                hostname=self.host,
-                port=self.port,
-                username=self.username,
-                password=self.password.get_secret_value() if self.password else None,
-                use_tls=self.security == "tls",
-                start_tls=self.security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            # The cause is dropped because an SMTP reply quotes the recipient's address.
-            raise ProviderError(f"SMTP host={self.host}: {type(error).__name__}") from None
+        with self.limiter.admit_call():
+            try:
+                await asyncio.wait_for(
+                    self._deliver_message(message, address), SMTP_TIMEOUT_SECONDS
+                )
+            except (aiosmtplib.SMTPException, OSError) as error:
+                # The cause is dropped because an SMTP reply quotes the recipient's address.
+                raise ProviderError(f"SMTP host={self.host}: {type(error).__name__}") from None
+
+    async def _deliver_message(self, message: EmailMessage, address: str) -> None:
+        await aiosmtplib.send(
+            message,
+            recipients=[address],
+            hostname=self.host,
+            port=self.port,
+            username=self.username,
+            password=self.password.get_secret_value() if self.password else None,
+            use_tls=self.security == "tls",
+            start_tls=self.security == "starttls",
+            timeout=SMTP_TIMEOUT_SECONDS,
+        )

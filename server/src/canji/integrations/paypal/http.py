@@ -12,7 +12,6 @@ from pydantic import AwareDatetime, BaseModel, SecretStr, ValidationError
 
 from canji.core.clock import Clock
 from canji.core.money import ZERO
-from canji.integrations.gateway_client import REQUEST_TIMEOUT_SECONDS
 from canji.integrations.paypal.protocol import (
     Capture,
     CreatedOrder,
@@ -29,6 +28,7 @@ from canji.integrations.paypal.resources import (
     OrderResource,
 )
 from canji.integrations.provider import ProviderBalance, ProviderError
+from canji.integrations.provider_client import ProviderClient
 
 logger = logging.getLogger(__name__)
 
@@ -86,11 +86,9 @@ class HttpPayPalGateway:
         client_secret: SecretStr,
         webhook_id: str,
         clock: Clock,
-        transport: httpx.BaseTransport | None = None,
+        transport: httpx.AsyncBaseTransport | None = None,
     ) -> None:
-        self._client = httpx.Client(
-            base_url=base_url, timeout=REQUEST_TIMEOUT_SECONDS, transport=transport
-        )
+        self._client = ProviderClient("paypal", base_url=base_url, transport=transport)
         self._basic_auth = httpx.BasicAuth(client_id, client_secret.get_secret_value())
         self._webhook_id = webhook_id
         self._clock = clock
@@ -175,26 +173,34 @@ class HttpPayPalGateway:
 
         def send_with_token() -> httpx.Response:
             headers["Authorization"] = f"Bearer {self._get_access_token()}"
-            return self._client.request(method, path, content=content, headers=headers)
+            request = self._client.build_request(method, path, content=content, headers=headers)
+            return self._fetch_response(request)
 
-        try:
-            response = send_with_token()
-            if response.status_code != httpx.codes.UNAUTHORIZED:
-                return response
-            # PayPal revoked the token before its expiry.
-            self._access_token = None
-            return send_with_token()
-        except httpx.HTTPError as error:
-            raise ProviderError(f"{method} {path}: {type(error).__name__}") from None
+        response = send_with_token()
+        if response.status_code != httpx.codes.UNAUTHORIZED:
+            return response
+        # PayPal revoked the token before its expiry.
+        self._access_token = None
+        return send_with_token()
+
+    def _fetch_response(self, request: httpx.Request) -> httpx.Response:
+        description = f"{request.method} {request.url.path}"
+        with self._client.send_request(request, description=description) as response:
+            if response.is_server_error or response.status_code == httpx.codes.TOO_MANY_REQUESTS:
+                raise ProviderError(_describe_response(response))
+            return response
 
     def _get_access_token(self) -> str:
         now = self._clock.get_time()
         token = self._access_token
         if token is None or token.expires_at - TOKEN_RENEWAL_MARGIN <= now:
-            response = self._client.post(
-                "/v1/oauth2/token", data={"grant_type": "client_credentials"}, auth=self._basic_auth
+            request = self._client.build_request(
+                "POST", "/v1/oauth2/token", data={"grant_type": "client_credentials"}
             )
-            reply = _parse_reply(response, TokenReply)
+            with self._client.send_request(
+                request, description="OAuth", auth=self._basic_auth
+            ) as response:
+                reply = _parse_reply(response, TokenReply)
             token = AccessToken(reply.access_token, now + timedelta(seconds=reply.expires_in))
             self._access_token = token
         return token.value

@@ -29,7 +29,7 @@ from canji.money.ledger.models import (
 )
 
 # SQLite has one writer, so payments wait for each batch.
-CHECKPOINT_BATCH_SIZE = 5_000
+CHECKPOINT_BATCH_SIZE = 1_000
 # A gap that is still empty after this long belongs to a transaction that rolled back.
 GAP_RETENTION = timedelta(days=1)
 

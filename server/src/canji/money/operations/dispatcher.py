@@ -7,16 +7,23 @@ from datetime import datetime, timedelta
 from typing import Protocol, TypeVar
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import or_, select
 
 from canji.accounts.users.models import User, UserStatus
 from canji.accounts.users.ownership import lock_row
 from canji.core.assets import Network
+from canji.core.concurrency import process_concurrently
 from canji.core.events import Topic
 from canji.core.failure_isolation import isolate_failure
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
-from canji.integrations.provider import ProviderError, ProviderResult, ProviderStatus
+from canji.integrations.provider import (
+    ProviderBusyError,
+    ProviderError,
+    ProviderResult,
+    ProviderStatus,
+)
+from canji.money.operations.due_operations import iterate_due_operation_ids
 from canji.money.operations.models import DispatchState, Operation, Rail
 from canji.money.operations.provider_fees import record_provider_fee
 from canji.money.operations.scheduling import schedule_recheck, schedule_retry
@@ -80,18 +87,20 @@ def dispatch_due_operations(
     *,
     record_delay: DelayRecorder | None = None,
     network: Network | None = None,
+    thread_count: int = 1,
 ) -> None:
     """Make one attempt at each due operation of handler.rail and network. Safe in parallel.
 
     record_delay is called after each inconclusive attempt from DELAYED_ATTEMPT_NUMBER on. An
     attempt that raises is repeated when its lease expires.
     """
-    with dependencies.begin_read() as uow:
-        operation_ids = _list_due_operation_ids(uow, handler.rail, network)
 
-    for operation_id in operation_ids:
+    def attempt_in_isolation(operation_id: UUID) -> None:
         with isolate_failure(f"operation_id={operation_id}"):
             _attempt_operation(dependencies, handler, operation_id, record_delay)
+
+    operation_ids = iterate_due_operation_ids(dependencies, handler.rail, network)
+    process_concurrently(attempt_in_isolation, operation_ids, thread_count=thread_count)
 
 
 def refresh_operation(
@@ -115,23 +124,6 @@ def refresh_operation(
         _commit_result(dependencies, handler, transaction, handler.query_operation(transaction))
 
 
-def _list_due_operation_ids(uow: UnitOfWork, rail: Rail, network: Network | None) -> list[UUID]:
-    """Omit the unsubmitted operations of a pause. They stay due, and so keep their order."""
-    pauses = load_pauses(uow)
-    rows = uow.session.exec(
-        select(Transaction, Operation.state)
-        .join(Operation)
-        .where(Operation.rail == rail, Operation.network == network)
-        .where(col(Operation.due_at) <= uow.now)
-        .order_by(col(Operation.due_at), col(Operation.id))
-    )
-    return [
-        transaction.id
-        for transaction, state in rows
-        if state is not DispatchState.QUEUED or not pauses.is_payment_paused(transaction)
-    ]
-
-
 def _attempt_operation(
     dependencies: Dependencies,
     handler: OperationHandler[ResultT],
@@ -146,6 +138,10 @@ def _attempt_operation(
     try:
         result = _call_provider(handler, lease)
         status = _commit_result(dependencies, handler, lease.transaction, result)
+    except ProviderBusyError:
+        with dependencies.begin_write() as uow:
+            _release_lease(uow, lease)
+        return
     except ProviderError as error:
         logger.warning("Unknown outcome: reference=%s error=%s", lease.transaction.reference, error)
         result, status = None, TransactionStatus.PENDING
@@ -229,14 +225,31 @@ def _apply_result(
         schedule_recheck(operation, uow.now, finished_at=transaction.updated_at)
 
 
+def _find_leased_operation(uow: UnitOfWork, lease: Lease) -> Operation | None:
+    """Return None if the operation has left the submitted state, or has a newer lease."""
+    operation = uow.session.get_one(Operation, lease.transaction.id)
+    is_current = operation.attempt_count == lease.attempt_number
+    return operation if is_current and operation.state is DispatchState.SUBMITTED else None
+
+
+def _release_lease(uow: UnitOfWork, lease: Lease) -> None:
+    """Make the operation due again without a backoff, after a call that was not sent.
+
+    It stays submitted, because an earlier call of the same attempt can have reached the provider.
+    """
+    lock_row(uow, Transaction, lease.transaction.id)
+    if operation := _find_leased_operation(uow, lease):
+        operation.due_at = uow.now
+        operation.backoff_start_attempt += 1
+
+
 def _schedule_retry(
     uow: UnitOfWork, lease: Lease, result: ProviderResult | None, record_delay: DelayRecorder | None
 ) -> None:
     """result is None if the provider did not answer."""
     transaction = lock_row(uow, Transaction, lease.transaction.id)
-    operation = uow.session.get_one(Operation, transaction.id)
-    is_lease_superseded = operation.attempt_count != lease.attempt_number
-    if operation.state is not DispatchState.SUBMITTED or is_lease_superseded:
+    operation = _find_leased_operation(uow, lease)
+    if operation is None:
         return
 
     if result is not None and _was_never_received(operation, result, uow.now):

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from canji.accounts.users.ownership import lock_row
+from canji.core.concurrency import process_concurrently
 from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderError
@@ -18,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 # A recheck that gets no answer is repeated when its lease ends.
 LEASE_DURATION = timedelta(hours=1)
+# With dispatch_concurrency, this stays within the limit on a provider's concurrent calls.
+THREAD_COUNT = 4
 
 
 def recheck_finished_operations(
@@ -31,9 +34,11 @@ def recheck_finished_operations(
             .order_by(col(Operation.recheck_at))
         ).all()
 
-    for operation_id in operation_ids:
+    def recheck_in_isolation(operation_id: UUID) -> None:
         with isolate_failure(f"operation_id={operation_id}"):
             _recheck_operation(dependencies, handler, operation_id)
+
+    process_concurrently(recheck_in_isolation, operation_ids, thread_count=THREAD_COUNT)
 
 
 def _recheck_operation(

@@ -6,7 +6,12 @@ from canji.products.bills.handler import BillHandler
 
 
 def dispatch_bill_payments(dependencies: Dependencies) -> None:
-    dispatch_due_operations(dependencies, BillHandler(dependencies), record_delay=record_delay)
+    dispatch_due_operations(
+        dependencies,
+        BillHandler(dependencies),
+        record_delay=record_delay,
+        thread_count=dependencies.settings.dispatch_concurrency,
+    )
 
 
 def recheck_bill_payments(dependencies: Dependencies) -> None:

@@ -7,7 +7,12 @@ from canji.products.withdrawals.handler import PayoutHandler
 
 def dispatch_withdrawals(dependencies: Dependencies) -> None:
     handler = PayoutHandler(dependencies.bank_rail)
-    dispatch_due_operations(dependencies, handler, record_delay=record_delay)
+    dispatch_due_operations(
+        dependencies,
+        handler,
+        record_delay=record_delay,
+        thread_count=dependencies.settings.dispatch_concurrency,
+    )
 
 
 def recheck_withdrawals(dependencies: Dependencies) -> None:

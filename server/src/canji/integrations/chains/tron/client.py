@@ -1,10 +1,11 @@
 from typing import TypeVar
 
-import httpx
 from pydantic import TypeAdapter
 
+from canji.core.assets import Network
 from canji.integrations.chains.rpc_client import REQUEST_TIMEOUT_SECONDS
 from canji.integrations.provider import ProviderError
+from canji.integrations.provider_client import ProviderClient
 
 ResultT = TypeVar("ResultT")
 
@@ -14,7 +15,7 @@ class TronClient:
 
     def __init__(self, url: str) -> None:
         self._url = url
-        self._client = httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
+        self._client = ProviderClient(Network.TRON, timeout_seconds=REQUEST_TIMEOUT_SECONDS)
 
     def call_method(self, method: str, result_type: type[ResultT], **fields: object) -> ResultT:
         """Raises ProviderError for an error, and for a missing or unreadable result."""
@@ -27,20 +28,18 @@ class TronClient:
         self, method: str, result_type: type[ResultT], **fields: object
     ) -> ResultT | None:
         """Like call_method, but {} is None. A node also replies {} after a storage error."""
-        try:
-            response = self._client.post(f"{self._url}/{method}", json=fields).raise_for_status()
-        except httpx.HTTPError as error:
-            # The cause is dropped because it can quote the URL, which can hold credentials.
-            raise ProviderError(f"{method}: {type(error).__name__}") from None
-
-        try:
-            body = response.json()
-            # An error has HTTP status 200.
-            if isinstance(body, dict) and "Error" in body:
-                raise ProviderError(f"{method}: {body['Error']}")
-            return None if body == {} else TypeAdapter(result_type).validate_python(body)
-        except ValueError:
-            raise ProviderError(f"{method}: unreadable reply") from None
+        request = self._client.build_request("POST", f"{self._url}/{method}", json=fields)
+        with self._client.send_request(request, description=method) as response:
+            if not response.is_success:
+                raise ProviderError(f"{method}: status={response.status_code}")
+            try:
+                body = response.json()
+                # An error has HTTP status 200.
+                if isinstance(body, dict) and "Error" in body:
+                    raise ProviderError(f"{method}: {body['Error']}")
+                return None if body == {} else TypeAdapter(result_type).validate_python(body)
+            except ValueError:
+                raise ProviderError(f"{method}: unreadable reply") from None
 
     def close(self) -> None:
         self._client.close()
