@@ -17,6 +17,7 @@ from canji.money.transactions.details import (
 )
 from canji.money.transactions.models import TransactionType
 
+ONE_PERCENT = Decimal("0.01")
 DESCRIPTION_BY_TYPE = {
     TransactionType.FUND: "Funding",
     TransactionType.WITHDRAW: "Withdrawal",
@@ -62,7 +63,7 @@ def calculate_unit_price(rate: Decimal, from_asset: AssetCode, to_asset: AssetCo
 
 def calculate_source_fee(from_amount: Decimal, from_asset: AssetCode, fee_pct: Decimal) -> Decimal:
     """Return a trade's fee in the asset that was paid. It is the same share of both sides."""
-    return round_down(from_amount * fee_pct / 100, from_asset)
+    return round_down(from_amount * fee_pct * ONE_PERCENT, from_asset)
 
 
 def describe_type(transaction_type: TransactionType, details: TransactionDetails) -> str:

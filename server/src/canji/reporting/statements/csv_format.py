@@ -1,22 +1,17 @@
 """A statement as a spreadsheet. Every amount but the rate and the Naira value is in "Asset"."""
 
-import csv
-import io
-from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, fields
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
-from itertools import chain
 from operator import attrgetter
 from uuid import UUID
 
 from sqlmodel import Session
 
 from canji.core.assets import AssetCode, get_decimals
-from canji.core.clock import LAGOS_TIME_ZONE
-from canji.core.display_text import isolate_text
-from canji.core.money import format_decimal, round_down
-from canji.core.spreadsheets import BYTE_ORDER_MARK, escape_formula, escape_identifier
+from canji.core.display_text import sanitize_text
+from canji.core.money import ZERO, format_decimal
+from canji.core.spreadsheets import escape_formula, escape_identifier
 from canji.money.transactions.details import (
     BillDetails,
     FundingDetails,
@@ -33,17 +28,18 @@ from canji.reporting.documents.descriptions import (
     get_narration,
 )
 from canji.reporting.statements import limits
+from canji.reporting.statements.csv_buffer import CsvBuffer, format_csv_time, join_csv_buffers
 from canji.reporting.statements.entries import (
-    Account,
-    Entry,
     EntryTransaction,
+    Posting,
     describe_order_entry,
-    iterate_entries,
-    list_accounts,
+    iterate_postings,
+    load_scope,
 )
 from canji.reporting.statements.schemas import StatementRequest
 
 NAIRA = AssetCode.NGN
+NUMBER_FORMATS = {code: f".{get_decimals(code)}f" for code in AssetCode}
 COLUMNS = (
     "Date (Lagos time)",
     "Asset",
@@ -69,7 +65,7 @@ class CsvRow:
     """The fields are in the order of COLUMNS."""
 
     time: str
-    asset: str
+    asset: str = ""
     description: str = ""
     counterparty: str = ""
     reference: str = ""
@@ -90,90 +86,66 @@ _get_cells = attrgetter(*(field.name for field in fields(CsvRow)))
 
 
 def format_statement(session: Session, user_id: UUID, request: StatementRequest) -> bytes:
-    """Raises what list_accounts raises."""
-    accounts = list_accounts(session, user_id, request, limits.MAX_CSV_ROW_COUNT)
-    rows = chain.from_iterable(_generate_rows(session, account, request) for account in accounts)
-    return format_csv(COLUMNS, map(_get_cells, rows))
+    """Return UTF-8. Raises what load_scope raises."""
+    scope = load_scope(session, user_id, request, limits.MAX_CSV_ROW_COUNT)
+    balances = dict(scope.opening_balances)
+    buffers = {asset_code: CsvBuffer() for asset_code in balances}
+
+    def write_balances(day: date, description: str) -> None:
+        for code, balance in balances.items():
+            row = CsvRow(str(day), code, description, balance=format(balance, NUMBER_FORMATS[code]))
+            buffers[code].write_row(_get_cells(row))
+
+    write_balances(request.from_date, "Opening balance")
+    for posting in iterate_postings(session, scope):
+        row = _describe_posting(posting)
+        for asset_code, amount in posting.entries:
+            balances[asset_code] += amount
+            _set_amounts(row, posting, asset_code, amount, balances[asset_code])
+            buffers[asset_code].write_row(_get_cells(row))
+    write_balances(request.to_date, "Closing balance")
+    return join_csv_buffers(COLUMNS, buffers.values())
 
 
-def format_csv(columns: Sequence[str], rows: Iterable[Sequence[str]]) -> bytes:
-    """Return UTF-8 with a byte order mark."""
-    output = io.BytesIO()
-    with io.TextIOWrapper(output, encoding="utf-8", newline="") as text_output:
-        text_output.write(BYTE_ORDER_MARK)
-        csv.writer(text_output, quoting=csv.QUOTE_ALL).writerows(chain([columns], rows))
-        text_output.flush()
-        return output.getvalue()
-
-
-def format_csv_time(timestamp: datetime) -> str:
-    """Return "2027-01-08 09:38:00". strftime takes several times as long."""
-    return timestamp.astimezone(LAGOS_TIME_ZONE).isoformat(" ")[:19]
-
-
-def _generate_rows(
-    session: Session, account: Account, request: StatementRequest
-) -> Iterator[CsvRow]:
-    asset_code, balance = account.asset_code, account.opening_balance
-    number_format = f"z.{get_decimals(asset_code)}f"
-
-    def build_balance_row(day: date, description: str) -> CsvRow:
-        return CsvRow(str(day), asset_code, description, balance=format(balance, number_format))
-
-    yield build_balance_row(request.from_date, "Opening balance")
-    for entry in iterate_entries(session, account):
-        row = CsvRow(format_csv_time(entry.created_at), asset_code)
-        balance = entry.balance
-        row.balance = format(balance, number_format)
-        if entry.amount > 0:
-            row.money_in = format(entry.amount, number_format)
-        else:
-            row.money_out = format(-entry.amount, number_format)
-        _describe_entry(row, entry, asset_code)
-        yield row
-    yield build_balance_row(request.to_date, "Closing balance")
-
-
-def _describe_entry(row: CsvRow, entry: Entry, asset_code: AssetCode) -> None:
-    transaction = entry.transaction
-    row.naira_value = _format_naira_value(entry, asset_code)
+def _describe_posting(posting: Posting) -> CsvRow:
+    """Return the cells that the entries of posting share."""
+    row = CsvRow(format_csv_time(posting.created_at))
+    transaction = posting.transaction
+    asset_code, amount = posting.entries[0]
     if transaction is None:
-        row.description = describe_order_entry(entry)
+        row.description = describe_order_entry(amount)
     else:
         row.reference, row.status = transaction.reference, transaction.status.capitalize()
-        if type(transaction.details) is TradeDetails:
-            _describe_trade(row, transaction, transaction.details, asset_code)
-            return
-        _describe_payment(row, transaction, entry.amount)
-    if asset_code is not NAIRA and entry.rates.can_convert(asset_code, NAIRA):
-        row.rate = format_decimal(round_down(entry.rates.get_rate(asset_code, NAIRA), NAIRA))
+        if type(transaction.details) is TradeDetails and transaction.to_asset_code:
+            _describe_trade(row, transaction, transaction.details.rate, transaction.to_asset_code)
+            return row
+        _describe_payment(row, transaction, amount)
+    if asset_code is not NAIRA and posting.rates.can_convert(asset_code, NAIRA):
+        row.rate = format(posting.rates.get_rate(asset_code, NAIRA), NUMBER_FORMATS[NAIRA])
         row.rate_unit = f"{NAIRA} per {asset_code}"
+    return row
 
 
 def _describe_trade(
-    row: CsvRow, trade: EntryTransaction, details: TradeDetails, asset_code: AssetCode
+    row: CsvRow, trade: EntryTransaction, rate: Decimal, to_asset: AssetCode
 ) -> None:
-    from_asset, to_asset = trade.asset_code, trade.to_asset_code or asset_code
-    price = calculate_unit_price(details.rate, from_asset, to_asset)
-    row.description = f"{DESCRIPTION_BY_TYPE[trade.type]}: {from_asset} to {to_asset}"
-    row.fee = format_decimal(trade.get_trade_fee(details, asset_code))
+    price = calculate_unit_price(rate, trade.asset_code, to_asset)
+    row.description = f"{DESCRIPTION_BY_TYPE[trade.type]}: {trade.asset_code} to {to_asset}"
     row.rate = format_decimal(price.amount)
     row.rate_unit = f"{price.price_asset} per {price.unit_asset}"
 
 
 def _describe_payment(row: CsvRow, transaction: EntryTransaction, amount: Decimal) -> None:
     details = transaction.details
-    row.description = describe_type(transaction.type, details)
-    if transaction.is_reversed_by(amount):
-        row.description = f"Reversal: {row.description}"
-    else:
-        fee = details.paypal_fee if isinstance(details, RemittanceDetails) else transaction.fee
-        row.fee = format_decimal(round_down(fee, transaction.asset_code))
+    description = describe_type(transaction.type, details)
     bank, account = _get_bank_and_account(details)
-    row.counterparty = escape_formula(isolate_text(transaction.counterparty or ""))
-    row.bank = escape_formula(isolate_text(bank or ""))
-    row.account = escape_identifier(isolate_text(account or ""))
-    row.narration = escape_identifier(isolate_text(get_narration(details) or ""))
+    row.description = (
+        f"Reversal: {description}" if transaction.is_reversed_by(amount) else description
+    )
+    row.counterparty = escape_formula(sanitize_text(transaction.counterparty or ""))
+    row.bank = escape_formula(bank or "")
+    row.account = escape_identifier(account or "")
+    row.narration = escape_identifier(get_narration(details) or "")
 
 
 def _get_bank_and_account(details: TransactionDetails) -> tuple[str | None, str | None]:
@@ -191,17 +163,31 @@ def _get_bank_and_account(details: TransactionDetails) -> tuple[str | None, str 
     return None, None
 
 
-def _format_naira_value(entry: Entry, asset_code: AssetCode) -> str:
-    """Return the Naira that was paid or received, or else the market value, if it is known."""
-    transaction = entry.transaction
+def _set_amounts(
+    row: CsvRow, posting: Posting, asset_code: AssetCode, amount: Decimal, balance: Decimal
+) -> None:
+    number_format = NUMBER_FORMATS[asset_code]
+    magnitude = format(abs(amount), number_format)
+    row.asset = asset_code
+    row.money_in, row.money_out = (magnitude, "") if amount > ZERO else ("", magnitude)
+    row.balance = format(balance, number_format)
+    transaction = posting.transaction
+    if transaction and not transaction.is_reversed_by(amount):
+        row.fee = format(transaction.get_fee(asset_code), number_format)
     if asset_code is NAIRA:
-        value = abs(entry.amount)
-    elif transaction and transaction.asset_code is NAIRA:
-        value = transaction.amount
-    elif transaction and transaction.to_asset_code is NAIRA and transaction.to_amount:
-        value = transaction.to_amount
-    elif entry.rates.can_convert(asset_code, NAIRA):
-        value = entry.rates.convert_amount(abs(entry.amount), asset_code, NAIRA)
+        row.naira_value = magnitude
     else:
-        return ""
-    return format_decimal(round_down(value, NAIRA))
+        value = _find_naira_value(posting, asset_code, amount)
+        row.naira_value = "" if value is None else format(value, NUMBER_FORMATS[NAIRA])
+
+
+def _find_naira_value(posting: Posting, asset_code: AssetCode, amount: Decimal) -> Decimal | None:
+    """Return the Naira that was paid or received, or else the market value, if it is known."""
+    transaction = posting.transaction
+    if transaction and transaction.asset_code is NAIRA:
+        return transaction.amount
+    if transaction and transaction.to_asset_code is NAIRA:
+        return transaction.to_amount
+    if posting.rates.can_convert(asset_code, NAIRA):
+        return posting.rates.convert_amount(abs(amount), asset_code, NAIRA)
+    return None

@@ -23,7 +23,7 @@ class StatementRequest(ApiModel):
 
 class StatementResponse(ApiModel):
     file_name: str
-    # UTF-8, because a str of the same text takes two to four times the memory.
+    # The UTF-8 of a CsvBuffer, which is serialized as a JSON string.
     csv: Annotated[bytes, WithJsonSchema({"type": "string"})]
 
 

@@ -20,25 +20,25 @@ from canji.reporting.documents.descriptions import (
 from canji.reporting.documents.links import build_page_url, generate_token
 from canji.reporting.documents.schemas import DocumentResponse, build_document_response
 from canji.reporting.statements import limits
-from canji.reporting.statements.entries import list_accounts
+from canji.reporting.statements.entries import load_scope
 from canji.reporting.statements.models import IssuedStatement
 from canji.reporting.statements.pdf_format import PdfStatement, Section, draw_statement
 from canji.reporting.statements.schemas import StatementRequest, StatementSummary
-from canji.reporting.statements.sections import build_section
+from canji.reporting.statements.sections import build_sections
 
 
 def load_pdf_statement(
     uow: UnitOfWork, user: UserSnapshot, request: StatementRequest
 ) -> PdfStatement:
     """uow must be a snapshot. Raises statement_too_large and validation_failed."""
-    accounts = list_accounts(uow.session, user.id, request, limits.MAX_PDF_ROW_COUNT)
+    scope = load_scope(uow.session, user.id, request, limits.MAX_PDF_ROW_COUNT)
     return build_pdf_statement(
         uow,
         user,
         title="Account statement",
         from_date=request.from_date,
         to_date=request.to_date,
-        sections=[build_section(uow.session, account) for account in accounts],
+        sections=build_sections(uow.session, scope),
     )
 
 
