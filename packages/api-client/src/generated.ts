@@ -1449,6 +1449,28 @@ const injectedRtkApi = api
         }),
         invalidatesTags: [],
       }),
+      createGainsReport: build.mutation<
+        CreateGainsReportApiResponse,
+        CreateGainsReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/gains-reports`,
+          method: "POST",
+          body: queryArg.gainsReportRequest,
+        }),
+        invalidatesTags: [],
+      }),
+      createPdfGainsReport: build.mutation<
+        CreatePdfGainsReportApiResponse,
+        CreatePdfGainsReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/v1/gains-reports/pdf`,
+          method: "POST",
+          body: queryArg.gainsReportRequest,
+        }),
+        invalidatesTags: [],
+      }),
       getSupportContact: build.query<
         GetSupportContactApiResponse,
         GetSupportContactApiArg
@@ -2303,6 +2325,16 @@ export type CreatePdfStatementApiResponse =
   /** status 200 Successful Response */ DocumentResponse;
 export type CreatePdfStatementApiArg = {
   statementRequest: StatementRequest;
+};
+export type CreateGainsReportApiResponse =
+  /** status 200 Successful Response */ StatementResponse;
+export type CreateGainsReportApiArg = {
+  gainsReportRequest: GainsReportRequest;
+};
+export type CreatePdfGainsReportApiResponse =
+  /** status 200 Successful Response */ DocumentResponse;
+export type CreatePdfGainsReportApiArg = {
+  gainsReportRequest: GainsReportRequest;
 };
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
@@ -3946,6 +3978,9 @@ export type StatementRequest = {
   toDate: string;
   assetCode?: AssetCode | null;
 };
+export type GainsReportRequest = {
+  year: number;
+};
 export type SupportContactResponse = {
   email: string;
   maxSubjectLength: number;
@@ -4259,6 +4294,8 @@ export const {
   useVerifyPhoneMutation,
   useCreateStatementMutation,
   useCreatePdfStatementMutation,
+  useCreateGainsReportMutation,
+  useCreatePdfGainsReportMutation,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
   useListTicketsQuery,

@@ -54,6 +54,7 @@ VALUES_BY_FIELD = {
     "toAsset": "BTC",
     "toDate": "2027-01-08",
     "type": "buy",
+    "year": 2027,
 }
 VALUES_BY_OPERATION = {
     "changeSignUpContacts": {"phone": PHONE},

@@ -1,24 +1,23 @@
-from datetime import date
 from typing import Annotated
 
 from pydantic import Field, WithJsonSchema
 
 from canji.core.assets import AssetCode
-from canji.core.schemas import ApiModel, DisplayText
+from canji.core.schemas import ApiModel, CalendarDate, DisplayText
 from canji.reporting.documents.schemas import DocumentField
-
-# The bounds keep time zone arithmetic inside the range of datetime.
-MIN_YEAR = 1970
-MAX_YEAR = 9998
-StatementDate = Annotated[date, Field(ge=date(MIN_YEAR, 1, 1), le=date(MAX_YEAR, 12, 31))]
 
 
 class StatementRequest(ApiModel):
     """Both dates are Africa/Lagos days, and both are included."""
 
-    from_date: StatementDate
-    to_date: StatementDate
+    from_date: CalendarDate
+    to_date: CalendarDate
     asset_code: AssetCode | None = None
+
+
+class GainsReportRequest(ApiModel):
+    # An Africa/Lagos calendar year, within the bounds of CalendarDate.
+    year: int = Field(ge=1970, le=9998)
 
 
 class StatementResponse(ApiModel):
