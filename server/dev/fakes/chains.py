@@ -166,14 +166,15 @@ class FakeChainGateway:
     def fetch_balances(
         self, network: Network, deposit_addresses: Iterable[str]
     ) -> dict[LedgerAssetCode, ChainBalance]:
-        self._rail.require_reply()
-        codes = list_held_asset_codes(network)
-        return {code: ChainBalance(self.get_balance(network, code).get_amount()) for code in codes}
+        amounts = self.fetch_spendable_amounts(network)
+        return {code: ChainBalance(amount) for code, amount in amounts.items()}
 
     def fetch_spendable_amounts(self, network: Network) -> dict[LedgerAssetCode, Decimal]:
+        self._rail.require_reply()
         return {
-            code: balance.amount - self._get_frozen_balance(network, code).get_amount()
-            for code, balance in self.fetch_balances(network, []).items()
+            code: self.get_balance(network, code).get_amount()
+            - self._get_frozen_balance(network, code).get_amount()
+            for code in list_held_asset_codes(network)
         }
 
     def get_balance(self, network: Network, asset_code: LedgerAssetCode) -> FakeBalance:

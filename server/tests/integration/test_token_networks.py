@@ -218,6 +218,33 @@ def test_deposit_to_blacklisted_address_goes_to_suspense(
     assert get_differences(environment, network) == (0, 0)
 
 
+@pytest.mark.parametrize("network", [Network.ETHEREUM, Network.TRON])
+def test_deposit_blacklisted_between_credit_and_sweep_is_a_shortfall(
+    environment, customer, address, node, network, run_rounds
+):
+    node.send_coins(address, "400", "USDT")
+    run_rounds(1)
+
+    node.blacklist_address(address)
+    run_rounds(1)
+
+    assert customer.get_available("USDT") == "400.000000"
+    assert get_differences(environment, network) == (-400, 0)
+
+
+@pytest.mark.parametrize("network", [Network.ETHEREUM, Network.TRON])
+def test_blacklisted_hot_wallet_is_a_shortfall_and_receives_no_sweep(
+    environment, address, keys, node, network, run_rounds
+):
+    node.blacklist_address(keys.derive_address(HOT_WALLET_PATH))
+    node.send_coins(address, "400", "USDT")
+
+    run_rounds(3)
+
+    assert node.get_balance(address, "USDT") == 400
+    assert get_differences(environment, network) == (-1_000_000, 0)
+
+
 @pytest.mark.parametrize("network", [Network.BSC])
 def test_decimals_beyond_the_sixth_are_dropped(customer, address, node, run_rounds):
     for amount in ("0.000000999999999999", "1.000000999999999999"):

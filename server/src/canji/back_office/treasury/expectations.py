@@ -24,6 +24,7 @@ from canji.money.ledger.holdings import (
 from canji.money.ledger.models import AccountKey, LedgerEntry
 from canji.money.ledger.totals import ENTRIES_QUERY, EntrySnapshot, load_totals
 from canji.money.operations.models import DispatchState, Operation, Rail
+from canji.money.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
 
@@ -43,6 +44,15 @@ ANNOUNCED_DEPOSITS_QUERY = select(col(Transaction.amount)).where(
     Transaction.status == TransactionStatus.PENDING,
     Transaction.type == TransactionType.FUND,
     col(Transaction.external_ref).is_not(None),
+)
+# A node's balance includes these only once the token's issuer has removed the address from its list.
+FROZEN_DEPOSITS_QUERY = (
+    select(Transaction)
+    .join(SuspenseItem)
+    .where(
+        SuspenseItem.status == SuspenseStatus.OPEN,
+        SuspenseItem.reason == SuspenseReason.BLACKLISTED_ADDRESS,
+    )
 )
 
 
@@ -80,10 +90,12 @@ def load_expectations(uow: UnitOfWork, as_of_times: Mapping[AccountKey, datetime
         bank.allow_change(sum(uow.session.exec(ANNOUNCED_DEPOSITS_QUERY), ZERO))
 
     if paypal := expectations.get(PAYPAL_HOLDING):
-        for amount, settled_at in list_uncredited_remittances(uow):
-            paypal.maximum += amount
-            if settled_at is None or settled_at <= as_of_times[PAYPAL_HOLDING]:
-                paypal.minimum += amount
+        _add_uncredited_remittances(uow, paypal, as_of_times[PAYPAL_HOLDING])
+
+    for deposit in uow.session.exec(FROZEN_DEPOSITS_QUERY):
+        holding = AccountKey(deposit.platform_account, deposit.asset_code, deposit.network)
+        if holding in expectations:
+            expectations[holding].allow_change(-deposit.amount)
 
     for movement in list_awaited_movements(uow):
         if movement.destination in expectations:
@@ -106,6 +118,13 @@ def list_uncredited_remittances(uow: UnitOfWork) -> list[tuple[Decimal, datetime
 def list_awaited_movements(uow: UnitOfWork) -> list[TreasuryMovement]:
     query = select(TreasuryMovement).where(col(TreasuryMovement.arrival_deadline) > uow.now)
     return list(uow.session.exec(query))
+
+
+def _add_uncredited_remittances(uow: UnitOfWork, paypal: Expectation, as_of: datetime) -> None:
+    for amount, settled_at in list_uncredited_remittances(uow):
+        paypal.maximum += amount
+        if settled_at is None or settled_at <= as_of:
+            paypal.minimum += amount
 
 
 def _list_recent_changes(

@@ -178,7 +178,8 @@ class ChainGateway(Protocol):
         """Sign the next step of moving the deposits at index to the hot wallet.
 
         A step is a fee top-up or the sweep itself. Returns None if nothing is worth moving.
-        Raises SendRejectedError if the token refuses the transfer, as from a blacklisted address.
+        Raises SendRejectedError if the token refuses the transfer, as from a blacklisted address,
+        and if the hot wallet is blacklisted, because it would still receive the tokens.
         """
 
     def broadcast_transaction(self, transaction: SignedTransaction) -> None:
@@ -209,4 +210,5 @@ class ChainGateway(Protocol):
         """Return the balance of every asset of network. Deposits and fees count once final.
 
         deposit_addresses are those that have ever been paid, and so can hold unswept coins.
+        Tokens at a blacklisted address cannot be moved, so they are excluded.
         """

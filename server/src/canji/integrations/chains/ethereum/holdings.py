@@ -5,8 +5,8 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from canji.core.assets import LedgerAssetCode
-from canji.core.networks import NETWORKS
-from canji.integrations.chains.ethereum.node import EthereumNode, Quantity, build_token_call
+from canji.core.networks import NETWORKS, AssetNetwork
+from canji.integrations.chains.ethereum.node import EthereumNode
 from canji.integrations.chains.protocol import ChainBalance
 from canji.integrations.chains.token_abi import encode_balance_query
 
@@ -24,11 +24,12 @@ class EthereumHoldings:
         definition = NETWORKS[self.node.network]
         block = hex(self.node.get_block("finalized").number)
         addresses = [self.hot_wallet_address, *deposit_addresses]
-        wei_count = self._sum_results("eth_getBalance", [(address, block) for address in addresses])
+        wei_count = sum(
+            self.node.list_quantities("eth_getBalance", [(address, block) for address in addresses])
+        )
         balances = {definition.fee_asset_code: ChainBalance(definition.convert_fee(wei_count))}
         for token in self.node.tokens:
-            calls = [build_token_call(token, encode_balance_query(owner)) for owner in addresses]
-            base_units = self._sum_results("eth_call", [(call, block) for call in calls])
+            base_units = self._sum_movable_tokens(token, addresses, block)
             balances[token.asset_code] = ChainBalance(token.convert_from_base_units(base_units))
         return balances
 
@@ -41,6 +42,11 @@ class EthereumHoldings:
             amounts[token.asset_code] = token.convert_from_base_units(base_units)
         return amounts
 
-    def _sum_results(self, method: str, param_lists: Sequence[Sequence[object]]) -> int:
-        results = self.node.client.call_in_batches(method, param_lists, result_type=Quantity)
-        return sum(result.root for result in results)
+    def _sum_movable_tokens(self, token: AssetNetwork, addresses: Sequence[str], block: str) -> int:
+        queries = [encode_balance_query(address) for address in addresses]
+        results = self.node.call_token_in_batches(token, queries, block)
+        balances = {
+            address: units for address, units in zip(addresses, results, strict=True) if units
+        }
+        blacklisted_addresses = self.node.filter_blacklisted_addresses(list(balances), token, block)
+        return sum(balances[address] for address in balances.keys() - blacklisted_addresses)

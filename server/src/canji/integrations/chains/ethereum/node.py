@@ -1,7 +1,9 @@
 """Typed reads of the JSON-RPC of an Ethereum or BNB Smart Chain node."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
+from itertools import compress
 from typing import Annotated, Literal
 
 from eth_utils.address import to_checksum_address
@@ -58,6 +60,16 @@ def build_token_call(token: AssetNetwork, data: HexBytes) -> dict[str, str]:
     return {"to": token.get_contract(), "data": data.to_0x_hex()}
 
 
+@contextmanager
+def _suppress_revert() -> Iterator[None]:
+    """Tether's getters never revert, but the token of a test network can lack one."""
+    try:
+        yield
+    except RpcError as error:
+        if error.code != RPC_EXECUTION_REVERTED:
+            raise
+
+
 @dataclass(frozen=True)
 class EthereumNode:
     client: RpcClient
@@ -85,6 +97,10 @@ class EthereumNode:
 
     def get_quantity(self, method: str, *params: object) -> int:
         return self.client.call_method(method, *params, result_type=Quantity).root
+
+    def list_quantities(self, method: str, param_lists: Sequence[Sequence[object]]) -> list[int]:
+        results = self.client.call_in_batches(method, param_lists, result_type=Quantity)
+        return [result.root for result in results]
 
     def get_block(self, block: BlockTag | int) -> Block:
         include_transactions = False
@@ -114,6 +130,24 @@ class EthereumNode:
             self._call_optional_getter(asset, encode_blacklist_query(address))
         )
 
+    def filter_blacklisted_addresses(
+        self, addresses: Sequence[str], token: AssetNetwork, block: str
+    ) -> set[str]:
+        """Like is_blacklisted for each of addresses at block, in batches."""
+        if token.has_blacklist:
+            with _suppress_revert():
+                results = self.call_token_in_batches(
+                    token, [encode_blacklist_query(address) for address in addresses], block
+                )
+                return set(compress(addresses, results))
+        return set()
+
+    def call_token_in_batches(
+        self, token: AssetNetwork, queries: Sequence[HexBytes], block: str
+    ) -> list[int]:
+        param_lists = [(build_token_call(token, data), block) for data in queries]
+        return self.list_quantities("eth_call", param_lists)
+
     def find_receipt(self, transaction_hash: str) -> Receipt | None:
         return self.client.find_result(
             "eth_getTransactionReceipt", transaction_hash, result_type=Receipt
@@ -126,13 +160,9 @@ class EthereumNode:
         )
 
     def _call_optional_getter(self, token: AssetNetwork, data: HexBytes) -> int | None:
-        """Tether's getters never revert, but the token of a test network can lack one."""
-        try:
+        with _suppress_revert():
             return self._call_token(token, data)
-        except RpcError as error:
-            if error.code != RPC_EXECUTION_REVERTED:
-                raise
-            return None
+        return None
 
     def _call_token(self, token: AssetNetwork, data: HexBytes) -> int:
         return self.get_quantity("eth_call", build_token_call(token, data), "latest")

@@ -18,7 +18,12 @@ from canji.integrations.chains.ethereum.signer import (
 )
 from canji.integrations.chains.ethereum.tracker import EthereumSendTracker
 from canji.integrations.chains.keys import HOT_WALLET_PATH, get_deposit_path
-from canji.integrations.chains.protocol import ChainPayment, SignedTransaction, require_balance
+from canji.integrations.chains.protocol import (
+    ChainPayment,
+    SendRejectedError,
+    SignedTransaction,
+    require_balance,
+)
 from canji.integrations.chains.rpc_client import RpcError
 from canji.integrations.provider import ProviderError
 
@@ -55,6 +60,8 @@ class EthereumWallet:
         balance = self._node.get_balance(address, asset)
         if asset.convert_from_base_units(balance) < asset.minimum_sweep:
             return None
+        if self._node.is_blacklisted(self._hot_wallet_address, asset):
+            raise SendRejectedError(f"hot wallet address={self._hot_wallet_address} is blacklisted")
 
         call = build_call(asset, self._hot_wallet_address, balance)
         sweep = self._signer.build_transfer(path, call)

@@ -60,9 +60,9 @@ class TronHoldings:
         )
 
     def _read_balance(self, address: str) -> AddressBalance:
-        view = self.node.solidified
+        view, token = self.node.solidified, self.node.token
         return AddressBalance(
-            view.get_token_balance(address, self.node.token), view.get_trx_balance(address)
+            view.get_spendable_balance(address, token), view.get_trx_balance(address)
         )
 
     def _convert_amounts(

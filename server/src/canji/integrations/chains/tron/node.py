@@ -120,7 +120,8 @@ class ChainView:
         return self.read_integer(address, token, encode_balance_query(decode_key_hash(address)))
 
     def get_spendable_balance(self, address: str, token: AssetNetwork) -> int:
-        return 0 if self.is_blacklisted(address, token) else self.get_token_balance(address, token)
+        balance = self.get_token_balance(address, token)
+        return 0 if balance == 0 or self.is_blacklisted(address, token) else balance
 
     def is_blacklisted(self, address: str, token: AssetNetwork) -> bool:
         data = encode_blacklist_query(decode_key_hash(address))

@@ -5,7 +5,12 @@ from pydantic import BaseModel
 from canji.core.assets import FeeAssetCode
 from canji.core.networks import AssetNetwork
 from canji.integrations.chains.keys import HOT_WALLET_PATH, get_deposit_path
-from canji.integrations.chains.protocol import ChainPayment, SignedTransaction, require_balance
+from canji.integrations.chains.protocol import (
+    ChainPayment,
+    SendRejectedError,
+    SignedTransaction,
+    require_balance,
+)
 from canji.integrations.chains.tron.holdings import TronHoldings
 from canji.integrations.chains.tron.keys import TronKeys
 from canji.integrations.chains.tron.node import TronNode
@@ -54,6 +59,8 @@ class TronWallet:
         balance = self._node.head.get_token_balance(address, asset)
         if asset.convert_from_base_units(balance) < asset.minimum_sweep:
             return None
+        if self._node.head.is_blacklisted(self._hot_wallet_address, asset):
+            raise SendRejectedError(f"hot wallet address={self._hot_wallet_address} is blacklisted")
 
         sweep = self._signer.build_token_transfer(path, self._hot_wallet_address, balance)
         missing_sun_count = sweep.expected_fee - self._node.head.get_trx_balance(address)
