@@ -1,5 +1,6 @@
 import pytest
 
+from canji.accounts.outbox.jobs import send_outbox_messages
 from canji.back_office.treasury.jobs import reconcile_holdings
 from canji.core.assets import AssetCode
 from canji.money.assets.service import resume_asset_after_shortfall
@@ -26,7 +27,8 @@ def record_opening_balances(environment):
     open_holdings(environment, BANK, BILLER, PAYPAL, LITECOIN_NODE)
 
 
-def list_alerts(environment):
+def deliver_alerts(environment):
+    send_outbox_messages(environment.dependencies)
     return Outbox(environment.store).list_messages()
 
 
@@ -123,7 +125,7 @@ def test_pause_is_logged_and_emailed_once_to_finance_and_admins(client, environm
 
     take_readings(environment, 3)
 
-    alerts = list_alerts(environment)
+    alerts = deliver_alerts(environment)
     assert sorted(alert.to for alert in alerts) == sorted([finance.email, admin.email])
     assert alerts[0].subject == "Litecoin is paused for a shortfall"
     assert alerts[0].text.startswith("The Litecoin node holds 10 LTC less than the ledger says.")
@@ -131,16 +133,18 @@ def test_pause_is_logged_and_emailed_once_to_finance_and_admins(client, environm
     assert errors == {f"Shortfall: holding={LITECOIN_NODE} difference=-10.00000000"}
 
 
-def test_alert_is_sent_after_email_outage(client, environment):
+def test_alert_is_sent_after_email_outage_that_outlasts_shortfall(client, environment):
     finance = Staff(client, role="finance")
     adjust_holding(client, "LTC", "-10")
     environment.rails[RailName.EMAIL].set_mode(RailMode.FAIL)
     take_readings(environment, 2)
-
-    environment.rails[RailName.EMAIL].set_mode(RailMode.SUCCEED)
+    deliver_alerts(environment)
+    adjust_holding(client, "LTC", "10")
     take_readings(environment, 1)
 
-    assert [alert.to for alert in list_alerts(environment)] == [finance.email]
+    environment.rails[RailName.EMAIL].set_mode(RailMode.SUCCEED)
+
+    assert [alert.to for alert in deliver_alerts(environment)] == [finance.email]
 
 
 def test_pause_outlasts_shortfall(client, environment):

@@ -45,7 +45,7 @@ ANNOUNCED_DEPOSITS_QUERY = select(col(Transaction.amount)).where(
     Transaction.type == TransactionType.FUND,
     col(Transaction.external_ref).is_not(None),
 )
-# A node's balance includes these only once the token's issuer has removed the address from its list.
+# A node's balance includes these only once their address is no longer blacklisted.
 FROZEN_DEPOSITS_QUERY = (
     select(Transaction)
     .join(SuspenseItem)

@@ -4,7 +4,7 @@ from canji.back_office.treasury.comparison import Comparison, compare_balances
 from canji.back_office.treasury.positions import calculate_positions
 from canji.back_office.treasury.provider_balances import fetch_balance_batches
 from canji.back_office.treasury.readings import store_readings
-from canji.back_office.treasury.shortfalls import pause_for_shortfall, send_due_alerts
+from canji.back_office.treasury.shortfalls import pause_for_shortfall
 from canji.core.shutdown import raise_if_shutting_down
 from canji.dependencies import Dependencies
 from canji.money.inventory.service import calculate_bases, store_bases
@@ -43,7 +43,6 @@ def _apply_readings(
     with dependencies.begin_write() as uow:
         for reading in store_readings(uow, holdings, comparisons):
             pause_for_shortfall(uow, reading)
-    send_due_alerts(dependencies)
 
 
 def update_checkpoint(dependencies: Dependencies) -> None:

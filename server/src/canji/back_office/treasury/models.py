@@ -59,5 +59,3 @@ class HoldingReading(SQLModel, table=True):
     matched_at: datetime | None = None
     # The first of the consecutive readings whose shortfall exceeded the pause threshold.
     short_since: datetime | None = None
-    # Set by a pause, until finance staff have been e-mailed.
-    is_alert_due: bool = False

@@ -44,7 +44,6 @@ def store_readings(
         _apply_comparison(uow, reading, comparisons[holding])
         if holding not in opened_holdings or not _exceeds_threshold(uow, reading):
             reading.short_since = None
-            reading.is_alert_due = False
         elif reading.short_since is None:
             reading.short_since = uow.now
         elif uow.now - reading.short_since >= MIN_READING_INTERVAL:
