@@ -44,6 +44,12 @@ class Comparison:
         shortfall = expectation.minimum - expectation.awaited_amount - amount
         return -shortfall if shortfall > expectation.max_unposted_fees else ZERO
 
+    def has_received(self, amount: Decimal) -> bool:
+        """Whether the balance is complete, and too high to explain without an awaited amount."""
+        expectation = self.expectation
+        is_complete = self.balance.amount >= expectation.minimum - expectation.max_unposted_fees
+        return is_complete and self.balance.amount > expectation.maximum - amount
+
 
 def compare_holdings(dependencies: Dependencies) -> dict[AccountKey, Comparison]:
     """Read the providers now. The holdings of one that does not answer are omitted."""

@@ -14,7 +14,7 @@ from canji.money.ledger.totals import advance_checkpoint, load_totals
 
 
 def refresh_inventory(dependencies: Dependencies) -> None:
-    """Derive each inventory anew, which adds what no posting records: interest and suspense."""
+    """Derive each inventory anew, with what no posting records: interest, suspense, arrivals."""
     update_checkpoint(dependencies)
     with dependencies.begin_snapshot() as uow:
         positions = calculate_positions(uow, load_totals(uow.session))

@@ -10,7 +10,7 @@ from canji.core.assets import AssetCode, get_decimals
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_exact_amount, round_down
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.inventory.service import enforce_inventory
+from canji.money.inventory.service import enforce_inventory, withhold_inventory
 from canji.money.ledger.models import AccountKey, LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
 from canji.money.ledger.totals import load_totals, lock_checkpoint
@@ -48,14 +48,22 @@ def record_movement(uow: UnitOfWork, movement: TreasuryMovement) -> None:
     changes = ((source, -movement.source_amount), (destination, movement.destination_amount))
     legs = [_build_leg(movement.kind, holding, change) for holding, change in changes if holding]
     post_movements(uow, legs, user_id=None, transaction_id=None)
-
-    if movement.kind in DISCRETIONARY_KINDS and source and isinstance(source.asset_code, AssetCode):
-        enforce_inventory(uow, source.asset_code, movement.source_amount)
+    _update_inventories(uow, movement)
 
 
 def list_opened_holdings(uow: UnitOfWork) -> set[AccountKey | None]:
     query = select(col(TreasuryMovement.destination))
     return set(uow.session.exec(query.where(TreasuryMovement.kind == MovementKind.OPENING_BALANCE)))
+
+
+def _update_inventories(uow: UnitOfWork, movement: TreasuryMovement) -> None:
+    """Raises liquidity_unavailable."""
+    source, destination = movement.source, movement.destination
+    is_exchange = movement.kind is MovementKind.EXCHANGE
+    if is_exchange and destination and isinstance(destination.asset_code, AssetCode):
+        withhold_inventory(uow, destination.asset_code, movement.destination_amount)
+    if movement.kind in DISCRETIONARY_KINDS and source and isinstance(source.asset_code, AssetCode):
+        enforce_inventory(uow, source.asset_code, movement.source_amount)
 
 
 def _build_leg(kind: MovementKind, holding: AccountKey, change: Decimal) -> Movement:

@@ -7,7 +7,9 @@ from decimal import Decimal
 
 from sqlmodel import col, select
 
-from canji.core.assets import AssetCode
+from canji.back_office.treasury.expectations import list_awaited_movements
+from canji.back_office.treasury.models import MovementKind
+from canji.core.assets import AssetCode, LedgerAssetCode
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.holdings import HOLDING_ACCOUNTS
@@ -25,6 +27,8 @@ class LedgerPosition:
     """Unpaid loans and debts in suspense are not holdings, so they appear nowhere here."""
 
     holdings: Decimal
+    # The part of holdings that was bought outside and has not arrived.
+    awaited_purchases: Decimal
     wallets: Decimal
     invested_principal: Decimal
     accrued_interest: Decimal
@@ -36,7 +40,7 @@ class LedgerPosition:
 
     @property
     def inventory(self) -> Decimal:
-        return self.holdings - self.owed
+        return self.holdings - self.awaited_purchases - self.owed
 
 
 def calculate_positions(uow: UnitOfWork, totals: AccountTotals) -> dict[AssetCode, LedgerPosition]:
@@ -47,9 +51,11 @@ def calculate_positions(uow: UnitOfWork, totals: AccountTotals) -> dict[AssetCod
         return sum((totals[key] for key in keys), ZERO)
 
     accrued_interest, suspense = _sum_accrued_interest(uow), _sum_suspense_credits(uow)
+    awaited_purchases = _sum_awaited_purchases(uow)
     return {
         code: LedgerPosition(
             holdings=-sum_accounts(code, HOLDING_ACCOUNTS),
+            awaited_purchases=awaited_purchases[code],
             wallets=sum_accounts(code, WALLET_ACCOUNTS),
             invested_principal=sum_accounts(code, [LedgerAccount.INVESTMENTS]),
             accrued_interest=accrued_interest[code],
@@ -57,6 +63,14 @@ def calculate_positions(uow: UnitOfWork, totals: AccountTotals) -> dict[AssetCod
         )
         for code in AssetCode
     }
+
+
+def _sum_awaited_purchases(uow: UnitOfWork) -> defaultdict[LedgerAssetCode, Decimal]:
+    amounts: defaultdict[LedgerAssetCode, Decimal] = defaultdict(Decimal)
+    for movement in list_awaited_movements(uow):
+        if movement.kind is MovementKind.EXCHANGE and movement.destination:
+            amounts[movement.destination.asset_code] += movement.destination_amount
+    return amounts
 
 
 def _sum_accrued_interest(uow: UnitOfWork) -> defaultdict[AssetCode, Decimal]:

@@ -11,6 +11,7 @@ from canji.back_office.treasury.expectations import list_awaited_movements
 from canji.back_office.treasury.models import HoldingReading
 from canji.back_office.treasury.movements import list_opened_holdings
 from canji.core.assets import AssetCode
+from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import AccountKey
 from canji.money.ledger.totals import lock_checkpoint
@@ -79,7 +80,8 @@ def _record_arrivals(uow: UnitOfWork, comparisons: Mapping[AccountKey, Compariso
         comparison = comparisons.get(movement.destination) if movement.destination else None
         if (
             comparison is not None
-            and not comparison.is_below_minimum
+            and comparison.has_received(movement.destination_amount)
             and movement.created_at <= comparison.balance.as_of
         ):
             movement.arrival_deadline = None
+            uow.enqueue_job(JobName.REFRESH_INVENTORY)

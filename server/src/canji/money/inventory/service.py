@@ -57,6 +57,11 @@ def enforce_inventory(uow: UnitOfWork, asset_code: AssetCode, posted_amount: Dec
         raise build_liquidity_error(asset_code, posted_amount, inventory)
 
 
+def withhold_inventory(uow: UnitOfWork, asset_code: AssetCode, amount: Decimal) -> None:
+    """Deduct amount now. It returns with the first store_bases whose inventory includes it."""
+    uow.session.add(InventoryChange(asset_code=asset_code, amount=-amount))
+
+
 def build_liquidity_error(asset_code: AssetCode, amount: Decimal, inventory: Decimal) -> ApiError:
     limit = round_down(max(inventory, ZERO), asset_code)
     return ApiError(

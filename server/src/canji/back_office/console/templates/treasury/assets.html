@@ -15,7 +15,10 @@
       <td><strong class="marked">{{ treasury.asset_mark(code) }} {{ ASSETS[code].name }}</strong></td>
       <td class="numeric"><strong>{{ treasury.short_amount(summary.held, code) }}</strong></td>
       <td class="numeric">{{ treasury.short_amount(summary.owed, code) }}</td>
-      <td class="numeric">{{ treasury.short_amount(summary.position.inventory, code) if is_sellable else "Paused" if code in verdict.paused_assets else "None" }}</td>
+      <td class="numeric">
+        {{ treasury.short_amount(summary.position.inventory, code) if is_sellable else "Paused" if code in verdict.paused_assets else "None" }}
+        {% if summary.position.awaited_purchases %}<small>{{ treasury.short_amount(summary.position.awaited_purchases, code) }} on its way</small>{% endif %}
+      </td>
       <td>
         {% if cover_pct is none %}
         <span class="muted">Nothing owed</span>

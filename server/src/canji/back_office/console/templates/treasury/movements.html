@@ -3,7 +3,7 @@
 {% set instructions = {
   "capital_in": "Canji’s own money. Record it once it has arrived, because it can be sold at once.",
   "capital_out": "Up to what is left to sell. Have it approved before the money leaves.",
-  "exchange": "Coins or dollars bought or sold outside Canji. Have it approved before you pay. What you get then has 6 hours to arrive.",
+  "exchange": "Coins or dollars bought or sold outside Canji. Have it approved before you pay. What you get then has 6 hours to arrive, and isn’t sold meanwhile.",
   "transfer": "Between providers, networks and cold storage. Have it approved before you send. It then has 6 hours to arrive, and any part lost on the way is a charge.",
   "provider_charge": "A fee that a provider took without reporting it, such as a monthly bank charge.",
   "loss": "Money that is gone for good, such as a double payment. It comes out of Canji’s own money.",
