@@ -220,7 +220,10 @@ class FakePayPalGateway:
     def set_dispute_status(
         self, capture_id: str, status: DisputeStatus, amount: Decimal | None = None
     ) -> Dispute:
-        """Open or resolve the one dispute of a capture. A loss refunds amount and costs a fee."""
+        """Open or resolve the one dispute of a capture.
+
+        A loss refunds amount and costs a fee. A later win returns amount.
+        """
         payment = self.get_payment(capture_id)
         is_open = status is DisputeStatus.OPEN
         self._store_payment(replace(payment, is_disputed=is_open))
@@ -240,6 +243,9 @@ class FakePayPalGateway:
             refund = self.refund_payment(capture_id, amount or dispute.amount)
             self.balance.add_amount(-LOST_DISPUTE_FEE)
             dispute = replace(dispute, fee_usd=LOST_DISPUTE_FEE, settlement_usd=refund.amount)
+        elif status is DisputeStatus.WON and dispute.settlement_usd:
+            self.balance.add_amount(dispute.settlement_usd)
+            dispute = replace(dispute, settlement_usd=Decimal("0.00"))
         self.disputes.set_value(dispute_id, dispute)
         return dispute
 

@@ -6,8 +6,10 @@ from functools import partial
 import pytest
 from sqlmodel import select
 
+from canji.back_office.reconciliation.suspense_resolution import resolve_suspense_item
 from canji.integrations.paypal.protocol import DisputeStatus
 from canji.money.ledger.models import LedgerAccount, LedgerEntry
+from canji.money.suspense.models import SuspenseItem, SuspenseStatus
 from canji.products.remittances.jobs import release_held_remittances
 from dev.fakes.paypal_events import build_dispute_event
 from dev.fakes.rail import RailMode, RailName
@@ -15,6 +17,7 @@ from tests.support.notifications import list_notifications
 from tests.support.remittances import list_statuses, list_transfers
 from tests.support.responses import run_in_parallel
 from tests.support.staff import create_signed_in_staff
+from tests.support.treasury import list_differences
 
 HOLD_DURATION = timedelta(hours=72)
 
@@ -147,3 +150,31 @@ def test_staff_cannot_credit_payment_with_unreported_dispute(
 
     assert "PayPal has put this payment under review. No money moved." in response.text
     assert customer.get_available("USD") == "0.00"
+
+
+@pytest.mark.parametrize(
+    ("amount", "expected_balance"), [("100", "95.30"), pytest.param("3000", "2867.70", id="held")]
+)
+def test_won_appeal_returns_payment_once_through_suspense(
+    paypal, customer, handle, environment, amount, expected_balance
+):
+    capture_id = paypal.send_payment(handle, amount)
+    for event in ("disputed", "dispute_lost", "dispute_won", "dispute_won"):
+        paypal.simulate_event(capture_id, event)
+
+    with environment.dependencies.begin_write() as uow:
+        item_id = uow.session.exec(select(SuspenseItem.id)).one()
+        resolve_suspense_item(uow, item_id, SuspenseStatus.REFUNDED)
+
+    assert customer.get_available("USD") == expected_balance
+    assert paypal.load_transfer(capture_id).charged_back_at is None
+    assert sum_provider_charges(environment) == 15
+    assert list_differences(environment.dependencies) == {}
+
+
+def test_staff_are_offered_payment_of_won_appeal(client, paypal, handle):
+    capture_id = paypal.send_payment(handle)
+    for event in ("dispute_lost", "dispute_won"):
+        paypal.simulate_event(capture_id, event)
+
+    assert "Pay to wallet" in create_signed_in_staff(client).get("/suspense").text

@@ -93,6 +93,7 @@ LABELS: dict[str, str] = {
     "voters_card": "Voter’s card",
     "with_paypal": "With PayPal",
     "withdraw": "Withdrawal",
+    "won_appeal": "Won on appeal",
     "write_offs": "Write-offs",
 }
 

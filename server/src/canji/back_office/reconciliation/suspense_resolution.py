@@ -5,12 +5,12 @@ from uuid import UUID
 from canji.accounts.users.ownership import lock_row
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import format_amount
+from canji.core.money import ZERO, format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
 from canji.money.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
-from canji.money.transactions.details import AdjustmentDetails
+from canji.money.transactions.details import AdjustmentDetails, RemittanceDetails
 from canji.money.transactions.models import Transaction, TransactionType
 from canji.money.transactions.service import notify_transaction, record_completed_transaction
 from canji.products.remittances.buyback import buy_back_dollars
@@ -44,6 +44,8 @@ def resolve_suspense_item(
             _debit_user(uow, item)
         case SuspenseStatus.WRITTEN_OFF:
             _post_amount(uow, item, LedgerAccount.WRITE_OFFS, LedgerAccount.SUSPENSE)
+        case SuspenseStatus.REFUNDED if item.reason is SuspenseReason.WON_APPEAL:
+            _credit_user(uow, item)
         case SuspenseStatus.REFUNDED:
             account = FIAT_SETTLEMENT_ACCOUNTS.get(item.asset_code, LedgerAccount.CHAIN_SETTLEMENT)
             _post_amount(uow, item, LedgerAccount.SUSPENSE, account)
@@ -81,6 +83,28 @@ def _debit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
         recovery,
         title="Balance corrected",
         body=f"We took {amount} from your wallet to settle {original.reference}.",
+    )
+
+
+def _credit_user(uow: UnitOfWork, item: SuspenseItem) -> None:
+    original = uow.session.get_one(Transaction, item.transaction_id)
+    credit = Transaction(
+        user_id=original.user_id,
+        type=TransactionType.REMITTANCE,
+        asset_code=item.asset_code,
+        amount=item.amount,
+        platform_account=LedgerAccount.SUSPENSE,
+        counterparty=original.counterparty,
+        external_ref=original.external_ref,
+        details=RemittanceDetails(gross_amount=item.amount, paypal_fee=ZERO),
+    )
+    record_completed_transaction(uow, credit)
+    amount = format_amount(credit.amount, credit.asset_code)
+    notify_transaction(
+        uow,
+        credit,
+        title="PayPal returned a disputed payment",
+        body=f"We won the appeal. {amount} from {credit.counterparty} is in your wallet.",
     )
 
 

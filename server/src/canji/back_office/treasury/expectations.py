@@ -26,10 +26,12 @@ from canji.money.ledger.totals import ENTRIES_QUERY, EntrySnapshot, load_totals
 from canji.money.operations.models import DispatchState, Operation, Rail
 from canji.money.suspense.models import SuspenseItem, SuspenseReason, SuspenseStatus
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
-from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
+from canji.products.remittances.models import (
+    UNCREDITED_STATUSES,
+    RemittanceTransfer,
+)
 
 HOLDING_BY_RAIL = {Rail.PAYOUTS: BANK_HOLDING, Rail.BILLS: BILLER_HOLDING}
-UNCREDITED_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
 # A provider can take its fee when it accepts a payment, but it is posted with the final result.
 MAX_PAYMENT_FEE_NGN = Decimal(150)
 

@@ -17,6 +17,7 @@ class SuspenseReason(StrEnum):
     CHARGEBACK_SHORTFALL = auto()
     UNKNOWN_CUSTOMER = auto()
     BLACKLISTED_ADDRESS = auto()
+    WON_APPEAL = auto()
 
 
 class SuspenseStatus(StrEnum):
@@ -24,7 +25,7 @@ class SuspenseStatus(StrEnum):
     # Taken from the user's available balance.
     RECOVERED = auto()
     WRITTEN_OFF = auto()
-    # Paid back by staff outside the wallet.
+    # Paid back by staff: into the wallet for reason=won_appeal, and otherwise outside it.
     REFUNDED = auto()
     FORFEITED = auto()
 

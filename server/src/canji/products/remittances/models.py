@@ -23,6 +23,9 @@ class RemittanceStatus(StrEnum):
     FAILED = auto()
 
 
+UNCREDITED_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
+
+
 class PendingReason(StrEnum):
     UNMATCHED = auto()
     NOT_USD = auto()
@@ -172,6 +175,8 @@ class RemittanceDispute(SQLModel, table=True):
     amount: Decimal = Field(sa_type=DecimalText)
     # The fees that the ledger already includes.
     fee_usd: Decimal = Field(default=ZERO, sa_type=DecimalText)
+    # What PayPal took for the sender after a loss, and has not returned.
+    settlement_usd: Decimal = Field(default=ZERO, sa_type=DecimalText)
     response_due_at: datetime | None
     # PayPal's update_time, which orders its reports.
     reported_at: datetime | None

@@ -3,7 +3,11 @@
 from datetime import datetime, timedelta
 
 from canji.integrations.paypal.protocol import DisputeStatus
-from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
+from canji.products.remittances.models import (
+    UNCREDITED_STATUSES,
+    RemittanceStatus,
+    RemittanceTransfer,
+)
 
 MIN_ORDER_INTERVAL = timedelta(minutes=1)
 MAX_ORDER_INTERVAL = timedelta(minutes=30)
@@ -23,7 +27,7 @@ def get_order_poll_time(created_at: datetime, now: datetime) -> datetime:
 def get_transfer_poll_time(transfer: RemittanceTransfer, now: datetime) -> datetime | None:
     """Return None for an undisputed transfer that has failed or is older than DISPUTE_PERIOD."""
     age = now - transfer.created_at
-    is_uncredited = transfer.status in (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
+    is_uncredited = transfer.status in UNCREDITED_STATUSES
     if is_uncredited or transfer.dispute_status is DisputeStatus.OPEN:
         return now + _calculate_interval(age, MIN_CAPTURE_INTERVAL, MAX_UNFINISHED_CAPTURE_INTERVAL)
     if transfer.status is RemittanceStatus.CREDITED and age < DISPUTE_PERIOD:

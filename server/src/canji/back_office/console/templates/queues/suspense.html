@@ -1,11 +1,12 @@
 {% extends "queues/queue.html" %}
 {% set empty_text = "Money that moved at a provider but couldn’t be posted to a wallet appears here." %}
 {% set EXPLANATIONS = {
-  "blacklisted_address": "Tether has blacklisted the deposit address, so this can’t be moved or sold. Record the refund once Tether has destroyed it, or has lifted the listing and you have paid it back.",
+  "blacklisted_address": "Tether has blacklisted the deposit address, so this can’t be moved or sold. Record the refund once Tether has destroyed it. If Tether lifts the listing, record the refund and then pay it back.",
   "chargeback_shortfall": "PayPal took a payment back, and the customer’s dollars and Naira didn’t cover it. The account was frozen; unfreeze it once this is settled.",
   "success_after_reversal": "The provider paid this after we had returned the money to the wallet, so the customer has it twice.",
-  "credit_after_deletion": "This arrived after the account was deleted. Pay it back at the provider first, then record the refund here.",
-  "unknown_customer": "The bank received this for a customer that doesn’t exist. Pay it back at the provider first, then record the refund here.",
+  "credit_after_deletion": "This arrived after the account was deleted. Record the refund first, then pay it back at the provider.",
+  "unknown_customer": "The bank received this for a customer that doesn’t exist. Record the refund first, then pay it back at the bank.",
+  "won_appeal": "PayPal returned this after an appeal. Pay it to the customer, then recover any debt that the chargeback left. Keep it only if that debt was written off.",
 } %}
 
 {% block title %}Suspense{% endblock %}
@@ -40,6 +41,8 @@
 <p class="muted">{{ EXPLANATIONS[item.reason] }}</p>
 {% if item.amount < 0 %}
 {{ forms.note_form(item.id, write_off_suspense="Write off", recover_suspense="Recover") }}
+{% elif item.reason == "won_appeal" %}
+{{ forms.note_form(item.id, forfeit_suspense="Keep", refund_suspense="Pay to wallet") }}
 {% elif item.reason == "blacklisted_address" %}
 {{ forms.note_form(item.id, refund_suspense="Record refund") }}
 {% else %}

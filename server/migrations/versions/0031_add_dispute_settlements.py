@@ -1,0 +1,14 @@
+"""Add dispute settlements"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0031"
+down_revision = "0030"
+
+
+def upgrade() -> None:
+    op.add_column(
+        "remittance_disputes",
+        sa.Column("settlement_usd", sa.String(), nullable=False, server_default="0"),
+    )
