@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.staff import create_signed_in_staff, list_access_entries
+from tests.support.staff import Staff, create_signed_in_staff, list_access_entries
 from tests.support.uploads import upload_file
 
 
@@ -22,6 +22,22 @@ def test_sign_in_and_views_are_audited(environment, staff, customer, document_pa
         ("view_customer", staff.get_id(), customer.id),
         ("view_document", staff.get_id(), customer.id),
     ]
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_entries"),
+    [
+        ({"password": "incorrect"}, [("fail_sign_in", "Wrong password")]),
+        ({"code": "12345"}, [("fail_sign_in", "Right password, wrong or used code")]),
+        ({"email": "nobody@example.com"}, []),
+    ],
+)
+def test_failed_sign_in_is_audited(client, environment, fields, expected_entries):
+    Staff(client).sign_in(**fields)
+
+    entries = list_access_entries(environment)
+
+    assert [(entry.action, entry.note) for entry in entries] == expected_entries
 
 
 def test_views_are_listed_apart_from_decisions(staff, customer):

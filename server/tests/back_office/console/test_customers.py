@@ -1,5 +1,6 @@
 from tests.support import queue_items
 from tests.support.accounts import complete_sign_up
+from tests.support.automation import create_cash_out_rule, create_schedule, place_order
 from tests.support.staff import approve_latest_request, list_audit_entries
 
 
@@ -10,6 +11,21 @@ def test_customer_page_shows_available_and_locked_balances(environment, staff, c
 
     assert "<strong>₦15,000.00</strong>" in page
     assert "₦5,000.00 locked" in page
+
+
+def test_customer_page_lists_standing_instructions(staff, customer):
+    place_order(customer, fromAmount="5000")
+    create_schedule(customer)
+    create_cash_out_rule(customer)
+    staff.decide_customer("freeze_customer", customer)
+    staff.decide_customer("unfreeze_customer", customer)
+
+    page = staff.get(f"/customers/{customer.id}").text
+
+    assert "buy ₦5,000.00 of Bitcoin at or below ₦141,949,000" in page
+    assert "buy ₦20,000.00 of Bitcoin every day, next on 9 January" in page
+    assert "sell each Tether deposit and pay " in page
+    assert page.count("Needs their approval") == 3
 
 
 def test_freeze_and_unfreeze_change_status_and_are_audited(environment, staff, customer):

@@ -43,10 +43,13 @@ def save_rule(uow: UnitOfWork, user: User, *, request: CashOutRuleRequest) -> Ca
         event_type, subject = EventType.EDITED, "You changed your automatic cash-out"
 
     record_event(uow, rule, event_type)
-    name = ASSETS[rule.asset_code].name
-    action = f"sell each {name} deposit and pay {describe_bank_account(account)}"
-    email_payout_terms(uow, user, subject=subject, action=action)
+    email_payout_terms(uow, user, subject=subject, action=describe_rule(rule))
     return rule
+
+
+def describe_rule(rule: CashOutRule) -> str:
+    account = describe_bank_account(ResolvedAccount.model_validate(rule))
+    return f"sell each {ASSETS[rule.asset_code].name} deposit and pay {account}"
 
 
 def stop_rule(uow: UnitOfWork, rule: CashOutRule) -> None:

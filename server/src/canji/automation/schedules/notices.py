@@ -42,11 +42,14 @@ def describe_action(payment: ScheduledPayment) -> str:
             return f"send {payment.recipient_name} {amount}"
 
 
+def describe_terms(schedule: Schedule) -> str:
+    return f"{describe_action(schedule.payment)} {FREQUENCY_TEXTS[schedule.frequency]}"
+
+
 def email_terms(uow: UnitOfWork, user: User, schedule: Schedule, *, subject: str) -> None:
     """E-mail the terms of a schedule that takes money out of the wallet."""
     if not isinstance(schedule.payment, ScheduledBuy):
-        action = f"{describe_action(schedule.payment)} {FREQUENCY_TEXTS[schedule.frequency]}"
-        email_payout_terms(uow, user, subject=subject, action=action)
+        email_payout_terms(uow, user, subject=subject, action=describe_terms(schedule))
 
 
 def notify_block(uow: UnitOfWork, schedule: Schedule, reason: BlockReason) -> None:

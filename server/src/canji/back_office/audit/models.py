@@ -52,6 +52,7 @@ class AuditAction(StrEnum):
     CHANGE_ROLE = auto()
 
     SIGN_IN = auto()
+    FAIL_SIGN_IN = auto()
     VIEW_CUSTOMER = auto()
     VIEW_DOCUMENT = auto()
     EXPORT_TRANSACTIONS = auto()
@@ -60,6 +61,7 @@ class AuditAction(StrEnum):
 # The actions that change nothing.
 ACCESS_ACTIONS = (
     AuditAction.SIGN_IN,
+    AuditAction.FAIL_SIGN_IN,
     AuditAction.VIEW_CUSTOMER,
     AuditAction.VIEW_DOCUMENT,
     AuditAction.EXPORT_TRANSACTIONS,

@@ -11,6 +11,7 @@ from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import list_subject_records
 from canji.back_office.console.context import CurrentPageContext
 from canji.back_office.console.customer_actions import ACTIONS, describe_customer
+from canji.back_office.console.customer_instructions import list_instruction_summaries
 from canji.back_office.console.decisions import submit_decision
 from canji.back_office.console.freeze_actor import find_freeze_actor
 from canji.back_office.console.layout import render_page
@@ -68,6 +69,7 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
                 uow, Transaction, col(Transaction.user_id) == user_id, page=history_page
             ),
             transaction=transaction,
+            instructions=list_instruction_summaries(uow, customer),
             freeze_actor=find_freeze_actor(uow, customer),
             paused_payments=list_paused_payments(uow, user_id),
             decisions=list_subject_records(uow, transaction_id or user_id),

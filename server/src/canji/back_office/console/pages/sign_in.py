@@ -1,4 +1,6 @@
 import secrets
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response, status
@@ -16,6 +18,7 @@ from canji.back_office.console.authentication import (
 )
 from canji.back_office.console.decisions import parse_form
 from canji.back_office.console.templating import render_template
+from canji.back_office.staff.service import find_staff_member
 from canji.back_office.staff.sessions import revoke_staff_token
 from canji.back_office.staff.sign_in import StaffSignIn, redeem_totp_code, verify_staff_password
 from canji.core.errors import ApiError
@@ -72,7 +75,8 @@ def sign_out_staff(
 
 
 async def _start_session(dependencies: Dependencies, sign_in: StaffSignIn) -> str:
-    staff_member = await verify_staff_password(dependencies, sign_in)
+    async with _audit_failure(dependencies, sign_in.email, note="Wrong password"):
+        staff_member = await verify_staff_password(dependencies, sign_in)
 
     def create_audited_session(uow: UnitOfWork) -> str:
         token = redeem_totp_code(uow, dependencies.secret_hasher, staff_member, sign_in.code)
@@ -82,7 +86,32 @@ async def _start_session(dependencies: Dependencies, sign_in: StaffSignIn) -> st
         )
         return token
 
-    return await dependencies.run_write(create_audited_session)
+    cause = "wrong or used code" if staff_member.is_active else "disabled account"
+    async with _audit_failure(dependencies, sign_in.email, note=f"Right password, {cause}"):
+        return await dependencies.run_write(create_audited_session)
+
+
+@asynccontextmanager
+async def _audit_failure(
+    dependencies: Dependencies, email: str, *, note: str
+) -> AsyncIterator[None]:
+    """An unknown email gets no entry, because nothing limits their number or deletes them."""
+
+    def record_failure(uow: UnitOfWork) -> None:
+        if member := find_staff_member(uow, email):
+            record_audit_entry(
+                uow,
+                staff_member_id=member.id,
+                action=AuditAction.FAIL_SIGN_IN,
+                subject=describe_staff_member(member),
+                note=note,
+            )
+
+    try:
+        yield
+    except ApiError:
+        await dependencies.run_write(record_failure)
+        raise
 
 
 def _render_form(

@@ -25,6 +25,24 @@
 <p class="muted">Every balance is zero.</p>
 {% endif %}
 
+{% if instructions %}
+<div class="section-header"><h2>Coming up</h2></div>
+<table class="wrapping">
+  <thead>
+    <tr><th>Instruction</th><th>Status</th><th>Set up</th></tr>
+  </thead>
+  <tbody>
+    {% for instruction in instructions %}
+    <tr>
+      <td><strong>{{ instruction.kind | label }}</strong><small>Canji will {{ instruction.terms }}</small></td>
+      <td>{{ elements.status_tag(instruction.status) }}</td>
+      <td class="muted">{{ instruction.created_at | date }}</td>
+    </tr>
+    {% endfor %}
+  </tbody>
+</table>
+{% endif %}
+
 {% if page.items %}
 <div class="section-header"><h2>History</h2></div>
 <table>
