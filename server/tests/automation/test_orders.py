@@ -14,6 +14,7 @@ from tests.support.automation import (
     request_order,
 )
 from tests.support.naira import get_naira_balance
+from tests.support.notifications import list_notification_titles
 from tests.support.prices import refresh_price, store_price
 from tests.support.responses import get_error
 from tests.support.treasury import set_inventory
@@ -74,6 +75,15 @@ def test_order_fills_once_at_the_quote_of_the_first_price_that_meets_it(
     filled_order = get_instruction(customer, order)
     assert (trade["type"], trade["toAmount"]) == expected_trade
     assert (filled_order["status"], filled_order["transactionId"]) == ("filled", trade["id"])
+
+
+def test_notification_says_that_the_order_filled(environment, customer):
+    place_order(customer)
+
+    refresh_price(environment, "BTC", "91580")
+
+    (trade,) = customer.list_transactions(type=["buy"])
+    assert list_notification_titles(environment, trade) == ["Your order to buy Bitcoin filled"]
 
 
 @pytest.mark.parametrize("price", ["91580.01", "91580.000000000001"])

@@ -80,4 +80,5 @@ def _write_fill(uow: UnitOfWork, user: User, *, order: Order, rate: Decimal) -> 
     # On PostgreSQL a refresh can commit after rate was read, with a price that misses the trigger.
     if quote.rate != rate:
         raise BlockedOccurrenceError(BlockReason.PRICES_STALE)
-    return confirm_quote(uow, user, quote_id=quote.id)
+    title = f"Your order to {order.type} {ASSETS[order.asset_code].name} filled"
+    return confirm_quote(uow, user, quote_id=quote.id, notification_title=title)

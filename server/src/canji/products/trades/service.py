@@ -100,7 +100,9 @@ def get_open_quote(uow: UnitOfWork, *, user_id: UUID, quote_id: UUID) -> Quote:
             return quote
 
 
-def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction:
+def confirm_quote(
+    uow: UnitOfWork, user: User, *, quote_id: UUID, notification_title: str | None = None
+) -> Transaction:
     """Execute a quote of the locked user as one completed transaction.
 
     Raises not_found, quote_used, quote_expired, asset_disabled, prices_stale,
@@ -136,7 +138,7 @@ def confirm_quote(uow: UnitOfWork, user: User, *, quote_id: UUID) -> Transaction
     notify_transaction(
         uow,
         transaction,
-        title=NOTIFICATION_TITLES[quote.type],
+        title=notification_title or NOTIFICATION_TITLES[quote.type],
         body=f"You paid {paid} and got {received}.",
     )
     # This is last, because trades into one asset wait for each other from here to their commit.
