@@ -26,6 +26,7 @@ OPENING_BALANCES = {
     "ETH": "0.219919999999999999",
     "USDT": "300",
 }
+PROVIDER_FEES = {"depositFee": "53.75", "payoutFee": "26.88", "billFee": "10.01"}
 
 customer_indexes = st.sampled_from([0, 1])
 coin_codes = st.sampled_from(["BTC", "ETH", "USDT"])
@@ -43,6 +44,7 @@ class BaseMachine(RuleBasedStateMachine):
         self.environment = client.app.state.environment = environment
         client.app.state.dependencies = environment.dependencies
         add_capital_to_fakes(environment)
+        client.put("/dev/provider-fees", json=PROVIDER_FEES).raise_for_status()
         environment.run_due_jobs()
 
         self.customers = [self._create_customer(kyc_tier) for kyc_tier in (1, 2)]
