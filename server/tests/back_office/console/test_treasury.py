@@ -161,7 +161,7 @@ def test_outside_purchase_is_sold_only_once_it_arrives(client, environment, staf
     environment.advance_clock(timedelta(minutes=5))
 
     assert errors == [(503, "liquidity_unavailable")] * 2
-    assert "None 0.005 on its way" in page_text
+    assert "None 0.005 BTC on its way" in page_text
     assert request_quote(customer, "NGN", "BTC", toAmount="0.005").is_success
 
 
@@ -219,8 +219,9 @@ def test_page_shows_investments_loans_and_revenue(client, environment, create_cu
     create_disbursed_loan(customer, "20000")
     execute_swap(customer, "100", "USDT", "USD")
     set_inventory(client, NGN="0")
+    environment.advance_clock(timedelta(days=1))
     environment.price_feed.overrides.set_value("NGN", Decimal(1600))
-    environment.advance_clock(timedelta(days=10))
+    environment.advance_clock(timedelta(days=9))
 
     text = get_page_text(create_signed_in_staff(client), "/treasury")
 
