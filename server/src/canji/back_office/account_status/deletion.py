@@ -31,10 +31,12 @@ from canji.money.transactions.models import Transaction, TransactionStatus, Tran
 from canji.money.transactions.service import record_completed_transaction
 from canji.products.investments.service import has_active_investment
 from canji.products.loans.service import find_active_loan
-from canji.products.remittances.models import RemittanceStatus, RemittanceTransfer
+from canji.products.remittances.models import (
+    UNCREDITED_STATUSES,
+    RemittanceTransfer,
+)
 
 FORFEIT_LIMIT_NGN = Decimal("1000.00")
-UNFINISHED_REMITTANCE_STATUSES = (RemittanceStatus.PENDING, RemittanceStatus.RECEIVED)
 
 
 def check_deletion(uow: UnitOfWork, user: UserSnapshot) -> DeletionCheckResponse:
@@ -102,7 +104,7 @@ def _list_blockers(uow: UnitOfWork, user: UserSnapshot) -> list[DeletionBlocker]
         DeletionBlocker.PENDING_REMITTANCE: _has_row(
             uow,
             col(RemittanceTransfer.user_id) == user.id,
-            col(RemittanceTransfer.status).in_(UNFINISHED_REMITTANCE_STATUSES),
+            col(RemittanceTransfer.status).in_(UNCREDITED_STATUSES),
         ),
         DeletionBlocker.OPEN_SUSPENSE_ITEM: _has_row(
             uow,

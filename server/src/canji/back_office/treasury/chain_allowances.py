@@ -46,19 +46,15 @@ def load_unposted_payments(
     sweeps = uow.session.exec(
         select(Sweep).where(Sweep.network == network, col(Sweep.payload).is_not(None))
     )
-    steps: list[tuple[SigningResult | Sweep, Decimal]] = [(sweep, ZERO) for sweep in sweeps]
+    steps = [(sweep.step, ZERO) for sweep in sweeps]
     steps += [
-        (result, send.amount if send.asset_code == asset_code else ZERO)
+        (result.build_transaction(network), send.amount if send.asset_code == asset_code else ZERO)
         for send, result in sends
         if send.network is network
     ]
     deposits = list_pending_deposits(uow, network)
     return UnpostedPayments(
-        outgoing=[
-            (SignedTransaction(network, step.transaction_hash, step.payload), amount)
-            for step, amount in steps
-            if step.transaction_hash is not None and step.payload is not None
-        ],
+        outgoing=[(step, amount) for step, amount in steps if step is not None],
         incoming=[deposit for deposit in deposits if deposit.asset_code == asset_code],
         is_fee_asset=asset_code == NETWORKS[network].fee_asset_code,
     )

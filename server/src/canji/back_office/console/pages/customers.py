@@ -64,12 +64,12 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
             uow,
             "customer.html",
             customer=customer,
+            instructions=list_instruction_summaries(uow, customer),
             balances={row.asset_code: row for row in balances if row.available or row.locked},
             page=fetch_rows(
                 uow, Transaction, col(Transaction.user_id) == user_id, page=history_page
             ),
             transaction=transaction,
-            instructions=list_instruction_summaries(uow, customer),
             freeze_actor=find_freeze_actor(uow, customer),
             paused_payments=list_paused_payments(uow, user_id),
             decisions=list_subject_records(uow, transaction_id or user_id),
