@@ -16,6 +16,8 @@ PUBLIC_ROUTES = {
     "GET /pay/{handle}",
     "GET /pay/{handle}/cancel",
     "GET /pay/{handle}/return",
+    "GET /r/{token}",
+    "GET /verify/{token}",
     "GET /request/{request_id}",
     "GET /v1/app-version",
     "GET /v1/support/contact",
