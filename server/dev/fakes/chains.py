@@ -163,6 +163,9 @@ class FakeChainGateway:
         is_match = self._sends.find_value(reference) == _build_send(payment)
         return NETWORK_FEES[payment.asset.network] if is_paid and is_match else None
 
+    def is_node_behind(self, network: Network, cursor: str) -> bool:
+        return False
+
     def fetch_balances(
         self, network: Network, deposit_addresses: Iterable[str]
     ) -> dict[LedgerAssetCode, ChainBalance]:

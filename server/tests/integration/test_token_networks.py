@@ -204,6 +204,16 @@ def test_payment_outside_the_ledger_is_a_shortfall(environment, node, network, w
     assert get_differences(environment, network)[0] == -30
 
 
+@pytest.mark.parametrize("network", [Network.TRON])
+def test_node_is_behind_only_a_cursor_beyond_its_final_blocks(node, wallet):
+    node.mine_until_final()
+    cursor = int(wallet.scanner.scan_deposits(None, lambda _: []).cursor)
+
+    results = [wallet.scanner.is_node_behind(str(number)) for number in (cursor, cursor + 1)]
+
+    assert results == [False, True]
+
+
 @pytest.mark.parametrize("network", [Network.ETHEREUM, Network.TRON])
 def test_deposit_to_blacklisted_address_goes_to_suspense(
     environment, customer, address, node, network, run_rounds

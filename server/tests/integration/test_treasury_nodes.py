@@ -1,5 +1,6 @@
 """Reconciliation against litecoind and Anvil, under the test clock."""
 
+from contextlib import suppress
 from dataclasses import replace
 from datetime import timedelta
 from decimal import Decimal
@@ -9,6 +10,7 @@ import pytest
 from canji.back_office.treasury.comparison import compare_holdings
 from canji.coins.deposits.service import record_deposit
 from canji.core.assets import AssetCode, ChainType, Network
+from canji.integrations.chains.rpc_client import RpcError
 from canji.money.ledger.totals import load_totals
 from tests.integration.harness.ethereum import FINALITY_BLOCK_COUNT
 from tests.support.coins import get_deposit_address, send_coins
@@ -180,3 +182,45 @@ def test_double_tether_credit_and_unrecorded_ether_payment_are_caught(environmen
     take_readings(environment, 2)
 
     assert set(list_paused_assets(environment)) == {"ETH", "USDT"}
+
+
+def list_read_networks(environment):
+    return {key.network for key in compare_holdings(environment.dependencies) if key.network}
+
+
+def submit_header_without_block(node):
+    tip_hash = node.call_method("getbestblockhash")
+    is_verbose = False
+    tip_header = bytes.fromhex(node.call_method("getblockheader", tip_hash, is_verbose))
+    timestamp = int.from_bytes(tip_header[68:72], "little") + 1
+    prefix = tip_header[:4] + bytes.fromhex(tip_hash)[::-1] + bytes(32)
+    prefix += timestamp.to_bytes(4, "little") + tip_header[72:76]
+    # Half of all nonces meet the regtest target.
+    for nonce in range(64):
+        with suppress(RpcError):
+            return node.call_method("submitheader", (prefix + nonce.to_bytes(4)).hex())
+    raise AssertionError("no nonce met the target")
+
+
+@pytest.mark.usefixtures("connected_ethereum")
+def test_ethereum_node_behind_credited_deposit_pauses_nothing(environment, customer, anvil):
+    snapshot_id = anvil.call_method("evm_snapshot")
+    anvil.send_coins(get_deposit_address(customer, "ETH"), "1", "ETH")
+    anvil.mine_until_final()
+    environment.advance_clock(timedelta(minutes=1))
+
+    anvil.call_method("evm_revert", snapshot_id)
+    take_readings(environment, 2)
+
+    assert Decimal(customer.get_available("ETH")) == 1
+    assert (list_read_networks(environment), list_paused_assets(environment)) == (set(), [])
+
+
+def test_litecoin_node_is_unknown_until_it_has_every_block(environment, litecoin, litecoin_wallet):
+    environment.run_due_jobs()
+    submit_header_without_block(litecoin_wallet)
+    networks_while_behind = list_read_networks(environment)
+
+    litecoin.mine_blocks(2)
+
+    assert (networks_while_behind, list_read_networks(environment)) == (set(), {"litecoin"})

@@ -10,7 +10,7 @@ from decimal import Decimal
 
 from sqlmodel import col, exists, select
 
-from canji.coins.deposits.models import Deposit, DepositAddress
+from canji.coins.deposits.models import Deposit, DepositAddress, DepositCursor
 from canji.core.assets import Network
 from canji.core.failure_isolation import isolate_failure
 from canji.core.money import ZERO
@@ -92,6 +92,9 @@ def _fetch_network_balances(
             exists().where(col(Deposit.deposit_address_id) == DepositAddress.id),
         )
         addresses = [address for address in uow.session.exec(query) if address]
+        cursor = uow.session.get(DepositCursor, network)
+    if cursor is not None and dependencies.chain_gateway.is_node_behind(network, cursor.cursor):
+        raise ProviderError(f"node of network={network} is behind cursor={cursor.cursor}")
     balances = dependencies.chain_gateway.fetch_balances(network, addresses)
     return {
         AccountKey(LedgerAccount.CHAIN_SETTLEMENT, asset_code, network): ReportedBalance(

@@ -45,6 +45,9 @@ class NodeChainGateway:
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         return self._get_wallet(deposit.network).scanner.recheck_deposit(deposit)
 
+    def is_node_behind(self, network: Network, cursor: str) -> bool:
+        return self._get_wallet(network).scanner.is_node_behind(cursor)
+
     def sign_send(self, *, reference: str, payment: ChainPayment) -> SignedTransaction:
         signed = self._get_wallet(payment.asset.network).sign_send(payment)
         # After a restore from a backup, this line is the only link from a send to its transaction.

@@ -168,6 +168,9 @@ class ChainGateway(Protocol):
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         """Return a PENDING deposit with its current state and confirmation_count."""
 
+    def is_node_behind(self, network: Network, cursor: str) -> bool:
+        """Whether the node lacks blocks that a scan has read, as while it synchronizes again."""
+
     def sign_send(self, *, reference: str, payment: ChainPayment) -> SignedTransaction:
         """Sign exactly payment.amount; the platform pays the fee. Broadcasts nothing.
 

@@ -27,6 +27,8 @@ ResultT = TypeVar("ResultT")
 
 class ChainInfo(BaseModel):
     chain: str
+    blocks: int
+    headers: int
 
 
 class BlockHeader(BaseModel):
@@ -103,9 +105,12 @@ class BitcoinNode:
 
     def verify_chain(self) -> None:
         """Raises ProviderError if the node follows another chain, whose coins have no value."""
-        chain = self.client.call_method("getblockchaininfo", result_type=ChainInfo).chain
+        chain = self.get_chain_info().chain
         if chain not in CHAIN_NAMES[self.chain_type]:
             raise ProviderError(f"node has chain={chain}, expected chain_type={self.chain_type}")
+
+    def get_chain_info(self) -> ChainInfo:
+        return self.client.call_method("getblockchaininfo", result_type=ChainInfo)
 
     def get_best_block_hash(self) -> str:
         return self.client.call_method("getbestblockhash", result_type=str)

@@ -62,6 +62,11 @@ class BitcoinScanner:
                 state = self._get_state(txid, transaction.confirmations, entry.category)
         return replace(deposit, state=state, confirmation_count=max(transaction.confirmations, 0))
 
+    def is_node_behind(self, cursor: str) -> bool:
+        """cursor follows a node backwards, so it proves nothing. A node fetches headers first."""
+        info = self.node.get_chain_info()
+        return info.blocks < info.headers
+
     def _build_key(self, txid: str, entry: EntryDetails) -> str:
         return build_deposit_key(self.asset, txid, str(entry.vout))
 

@@ -65,6 +65,11 @@ class EthereumScanner:
         deposits = self._list_deposits(block_numbers, heights, lambda _: {deposit.address})
         return next((final for final in deposits if final.key == deposit.key), dropped_deposit)
 
+    def is_node_behind(self, cursor: str) -> bool:
+        next_final = int(cursor.partition(":")[0])
+        has_scanned = next_final > self._start_block
+        return has_scanned and self._node.get_block("finalized").number < next_final - 1
+
     def _get_heights(self) -> ChainHeights:
         return ChainHeights(
             self._node.get_block("finalized").number, self._node.get_block("latest").number

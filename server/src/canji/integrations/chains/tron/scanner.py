@@ -67,3 +67,7 @@ class TronScanner:
     def recheck_deposit(self, deposit: ChainDeposit) -> ChainDeposit:
         """A deposit in a solidified block never changes."""
         return deposit
+
+    def is_node_behind(self, cursor: str) -> bool:
+        has_scanned = int(cursor) > self._start_block
+        return has_scanned and self._node.solidified.get_newest_block().number < int(cursor) - 1
