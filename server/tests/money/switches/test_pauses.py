@@ -128,11 +128,14 @@ def test_lost_submission_is_not_repeated_during_a_pause(client, environment, cus
     assert list_payout_references(environment) == []
 
 
-def test_loan_application_waits_during_a_pause(client, customer):
+@pytest.mark.parametrize(
+    ("target", "expected_error"), [("loans", RAIL_PAUSED), ("NGN", ASSET_DISABLED)]
+)
+def test_loan_application_waits_during_a_pause(client, customer, target, expected_error):
     loan_id = request_loan(customer).json()["id"]
-    set_pause(client, "loans")
+    set_pause(client, target)
 
-    assert get_error(client.post(f"/dev/loans/{loan_id}/approve")) == RAIL_PAUSED
+    assert get_error(client.post(f"/dev/loans/{loan_id}/approve")) == expected_error
 
 
 def test_loan_is_repaid_during_a_pause(client, customer):

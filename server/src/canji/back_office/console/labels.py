@@ -119,6 +119,7 @@ STATUSES_BY_TONE = {
 }
 
 MESSAGE_BY_ERROR_CODE = {
+    ErrorCode.ASSET_DISABLED: "The asset is paused under Assets and rails. Nothing changed.",
     ErrorCode.CODE_INCORRECT: (
         "That e-mail, password or code isn’t right. Each code works only once."
     ),

@@ -12,6 +12,7 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.money import format_amount, validate_precision
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.assets.service import require_no_shortfall
 from canji.money.inventory.service import enforce_inventory
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import Movement, post_movements
@@ -60,11 +61,13 @@ def create_application(
 def approve_loan(uow: UnitOfWork, loan_id: UUID) -> Loan:
     """Check eligibility again, credit the principal and start the tenor.
 
-    Raises not_found, loan_not_eligible, liquidity_unavailable, rail_paused, and state_conflict if
-    the decision was already made.
+    Raises not_found, loan_not_eligible, liquidity_unavailable, rail_paused, asset_disabled, and
+    state_conflict if the decision was already made.
     """
     loan = _lock_application(uow, loan_id)
     require_open_rail(uow, ProductSwitch.LOANS)
+    # During a shortfall the ledger overstates the inventory.
+    require_no_shortfall(uow, AssetCode.NGN)
     require_eligibility(uow, uow.session.get_one(User, loan.user_id), loan.principal_ngn)
 
     loan.status = LoanStatus.DISBURSED
