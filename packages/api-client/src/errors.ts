@@ -1,7 +1,7 @@
 import type { ErrorCode, ErrorDetails } from "./generated";
 
 /** After `unreachable` or `server_error`, the request may still have taken effect. */
-export type ApiErrorCode = ErrorCode | "unreachable" | "server_error";
+export type ApiErrorCode = ErrorCode | "unreachable";
 
 export type ApiError = { code: ApiErrorCode; details: ErrorDetails };
 

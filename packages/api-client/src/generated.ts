@@ -2453,6 +2453,7 @@ export type ErrorCode =
   | "signature_invalid"
   | "not_found"
   | "method_not_allowed"
+  | "request_timeout"
   | "account_not_empty"
   | "already_exists"
   | "email_taken"
@@ -2499,6 +2500,7 @@ export type ErrorCode =
   | "validation_failed"
   | "pin_locked"
   | "rate_limited"
+  | "server_error"
   | "liquidity_unavailable"
   | "prices_stale"
   | "provider_unavailable";

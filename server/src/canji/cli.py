@@ -27,7 +27,7 @@ from canji.core.hashing import SecretHasher
 from canji.core.schemas import Label
 from canji.core.settings import Settings, load_settings
 from canji.core.unit_of_work import UnitOfWork
-from canji.production.commands import database_app, ethereum_app, tron_app
+from canji.production.commands import database_app, ethereum_app, serve_metrics, tron_app
 
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 staff_app = typer.Typer(no_args_is_help=True, help="Manage the accounts of the admin console.")
@@ -35,6 +35,7 @@ app.add_typer(staff_app, name="staff")
 app.add_typer(database_app, name="database")
 app.add_typer(ethereum_app, name="ethereum")
 app.add_typer(tron_app, name="tron")
+app.command("metrics")(serve_metrics)
 
 
 def parse_email(text: str) -> str:

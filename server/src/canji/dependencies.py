@@ -17,6 +17,7 @@ from canji.core.job_queue import JobQueue
 from canji.core.rate_limiting import RateLimiter
 from canji.core.settings import Settings
 from canji.core.unit_of_work import UnitOfWork
+from canji.core.user_limiter import UserLimiter
 from canji.core.write_limiting import WriteLimiter
 from canji.integrations.banks.protocol import BankRail
 from canji.integrations.billers.protocol import Biller
@@ -42,6 +43,7 @@ class Dependencies:
     job_queue: JobQueue
     rate_limiter: RateLimiter
     secret_hasher: SecretHasher
+    user_limiter: UserLimiter = field(default_factory=UserLimiter)
     write_limiter: WriteLimiter = field(default_factory=WriteLimiter)
 
     bank_rail: BankRail

@@ -1,6 +1,5 @@
 """No request of a signed-in customer gets a 5xx, or a reply that openapi.json does not describe."""
 
-import base64
 from collections import defaultdict
 from uuid import uuid4
 
@@ -17,6 +16,7 @@ from schemathesis.checks import (
 )
 
 from dev.schema import SERVER_DIRECTORY
+from tests.properties.edge_values import EDGE_VALUES, JSON_EDGE_VALUES
 from tests.properties.settings import create_settings
 from tests.properties.valid_requests import create_valid_values, get_operation_id, list_fields
 from tests.support.accounts import create_registration
@@ -31,22 +31,6 @@ CHECKS = [
     response_schema_conformance,
 ]
 EXAMPLE_COUNT = 8
-
-# Values that databases, codecs and date arithmetic reject, and that random generation seldom finds.
-EDGE_VALUES = [
-    " ",
-    "a\x00b",
-    "٠١٢٣٤٥٦٧٨٩",
-    "9" * 5_000,
-    "999999999999999.99",
-    "0.000000000000000001",
-    "0001-01-01",
-    "9999-12-31",
-    base64.urlsafe_b64encode(b"0001-01-01T00:00:00+00:00 " + b"0" * 32).decode(),
-    2**64,
-]
-# A URL can carry neither.
-JSON_EDGE_VALUES = ["\ud800", None]
 
 # These need a one-time code, a signature, a file or an account in another state.
 REJECTED_OPERATION_IDS = {
@@ -69,13 +53,6 @@ REJECTED_OPERATION_IDS = {
     "verifyPhone",
 }
 SIGN_UP_OPERATION_IDS = {"cancelSignUp", "changeSignUpContacts", "ensurePhoneCode", "verifyPhone"}
-
-
-@pytest.fixture(autouse=True)
-def disable_rate_limits(environment, monkeypatch):
-    """A rate limit would answer most requests before the route's own code runs."""
-    rate_limiter = environment.dependencies.rate_limiter
-    monkeypatch.setattr(rate_limiter, "enforce_limit", lambda *_args, **_options: None)
 
 
 @pytest.fixture
@@ -123,6 +100,7 @@ def generate_case(draw, operation, valid_values):
     return case
 
 
+@pytest.mark.usefixtures("disable_rate_limits")
 @pytest.mark.parametrize("operation", OPERATIONS, ids=get_operation_id)
 def test_responses_conform_to_schema(operation, customer, create_customer, pytestconfig):
     valid_values = create_valid_values(operation, customer, create_customer)

@@ -1,6 +1,8 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from fastapi.testclient import TestClient
 
 from tests.support.responses import get_error
 
@@ -32,3 +34,30 @@ def test_unknown_path_uses_error_format(client):
 
 def test_api_reply_forbids_caching(create_customer):
     assert create_customer().get("/v1/portfolio").headers["Cache-Control"] == "no-store"
+
+
+def get_during_failure(client, environment, path):
+    database = environment.dependencies.database
+    with patch.object(database, "open_read_session", side_effect=RuntimeError("internal detail")):
+        return TestClient(client.app, raise_server_exceptions=False).get(
+            path, headers={"Authorization": "Bearer token"}
+        )
+
+
+def test_unexpected_error_has_the_code_that_apps_treat_as_an_unknown_outcome(client, environment):
+    response = get_during_failure(client, environment, "/v1/me")
+
+    assert response.status_code == 500
+    assert response.json() == {
+        "code": "server_error",
+        "message": "the request’s outcome is unknown",
+        "details": {},
+    }
+
+
+@pytest.mark.parametrize("path", ["/admin/customers", "/pay/CJ-8F3K-2QWM"])
+def test_unexpected_error_in_a_page_renders_a_page(client, environment, path):
+    response = get_during_failure(client, environment, path)
+
+    assert response.status_code == 500
+    assert response.headers["Content-Type"] == "text/html; charset=utf-8"

@@ -126,6 +126,8 @@ const MESSAGES: Record<
       ? `They already have ${limit} requests from you. Wait for an answer, or cancel one.`
       : `You can make ${limit} requests a day. You can ask again tomorrow.`,
   requests_not_accepted: "They aren’t taking requests from you.",
+  request_timeout:
+    "That took too long to send. Check your connection and try again.",
   send_count_exceeded:
     "You’ve made all of today’s sends. You can send again tomorrow.",
   server_error: "Something went wrong on our side. Try again in a moment.",

@@ -12,6 +12,7 @@ from sqlmodel import Session, create_engine
 
 from canji.core.errors import DatabaseBusyError
 from canji.core.sqlite import WriterLock, create_sqlite_engine
+from canji.core.storage_monitor import StorageMonitor
 
 IN_MEMORY_URL = "sqlite://"
 
@@ -57,6 +58,7 @@ class Database:
             self.snapshot_engine = _create_server_engine(
                 url, "REPEATABLE READ", SNAPSHOT_POOL_SIZE, SNAPSHOT_PARAMETERS
             )
+        self.storage_monitor = StorageMonitor(self.engine)
         self._acquire_writer_lock = WriterLock(url).acquire if self.is_sqlite else nullcontext
         # A queued call holds neither a thread nor a connection.
         self.read_executor = ThreadPoolExecutor(READER_THREAD_COUNT, "database-reader")

@@ -32,6 +32,7 @@ class ErrorCode(StrEnum):
 
     NOT_FOUND = "not_found", 404
     METHOD_NOT_ALLOWED = "method_not_allowed", 405
+    REQUEST_TIMEOUT = "request_timeout", 408
 
     ACCOUNT_NOT_EMPTY = "account_not_empty", 409
     ALREADY_EXISTS = "already_exists", 409
@@ -82,6 +83,9 @@ class ErrorCode(StrEnum):
 
     PIN_LOCKED = "pin_locked", 423
     RATE_LIMITED = "rate_limited", 429
+
+    # Every released app treats a payment's outcome as unknown after this value, and after no other.
+    SERVER_ERROR = "server_error", 500
 
     LIQUIDITY_UNAVAILABLE = "liquidity_unavailable", 503
     PRICES_STALE = "prices_stale", 503

@@ -1,10 +1,12 @@
-"""The `canji database`, `canji ethereum` and `canji tron` commands."""
+"""The `canji database`, `canji ethereum`, `canji tron` and `canji metrics` commands."""
 
 from collections.abc import Iterable, Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
+from typing import Annotated
 
 import typer
+from prometheus_client import start_http_server
 
 from canji.automation.overview.restores import suspend_restored_instructions
 from canji.coins.sends.restores import hold_unfinished_sends
@@ -15,6 +17,8 @@ from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.chains.keys import HOT_WALLET_PATH, AccountKeys
 from canji.integrations.chains.tron.keys import TronKeys
 from canji.production.backups import BackupError, create_backup, get_sqlite_path, restore_backup
+from canji.production.metrics_exporter import create_registry
+from canji.production.structured_logging import configure_logging
 
 database_app = typer.Typer(no_args_is_help=True, help="Back up and restore the database.")
 ethereum_app = typer.Typer(no_args_is_help=True, help="Manage the Ethereum wallet.")
@@ -60,6 +64,21 @@ def create_ethereum_key(key_path: Path) -> None:
 def create_tron_key(key_path: Path) -> None:
     """Write a new key for Tron, and print its public settings."""
     _create_signing_key(TronKeys, key_path, "TRON_XPUB")
+
+
+def serve_metrics(
+    metrics_directory: Annotated[
+        Path, typer.Option(envvar="PROMETHEUS_MULTIPROC_DIR", exists=True, file_okay=False)
+    ],
+    host: str = "127.0.0.1",
+    port: int = 9464,
+) -> None:
+    """Serve Prometheus metrics for the API processes and workers on this host."""
+    configure_logging()
+    with closing(Database(load_settings(DatabaseSettings).database_url)) as database:
+        registry = create_registry(database, SystemClock(), metrics_directory)
+        _server, thread = start_http_server(port, host, registry)
+        thread.join()
 
 
 def _create_signing_key(keys_class: type[AccountKeys], key_path: Path, setting_name: str) -> None:

@@ -8,6 +8,8 @@ from asgi_correlation_id import correlation_id
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict
 
+from canji.core.metrics import REQUEST_DURATION, REQUESTS
+
 logger = logging.getLogger("canji.requests")
 
 REQUEST_FIELDS = ("method", "route", "status", "duration_ms")
@@ -47,7 +49,7 @@ def _add_request_id(_logger: object, _level: str, event: EventDict) -> EventDict
 
 
 class RequestLogMiddleware:
-    """Logs each request's route name, and never its path, query, headers or body."""
+    """Logs and counts requests by route name, and never by path, query, headers or body."""
 
     def __init__(self, app: ASGIApp) -> None:
         self._app = app
@@ -57,13 +59,20 @@ class RequestLogMiddleware:
 
         async def log_and_send(message: Message) -> None:
             if message["type"] == "http.response.start":
-                fields = {
-                    "method": scope["method"],
-                    "route": getattr(scope.get("route"), "name", None),
-                    "status": message["status"],
-                    "duration_ms": round((time.perf_counter() - start_time) * 1000, 1),
-                }
-                logger.info("Request handled", extra=fields)
+                _record_request(scope, message["status"], time.perf_counter() - start_time)
             await send(message)
 
         await self._app(scope, receive, log_and_send)
+
+
+def _record_request(scope: Scope, status: int, duration_seconds: float) -> None:
+    route_name = getattr(scope.get("route"), "name", None)
+    REQUESTS.labels(route_name or "none", status).inc()
+    REQUEST_DURATION.labels(route_name or "none").observe(duration_seconds)
+    fields = {
+        "method": scope["method"],
+        "route": route_name,
+        "status": status,
+        "duration_ms": round(duration_seconds * 1000, 1),
+    }
+    logger.info("Request handled", extra=fields)

@@ -7,11 +7,14 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ConfigDict
 from starlette.exceptions import HTTPException
+from starlette.requests import ClientDisconnect
 
 from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, DatabaseBusyError, ErrorCode
 from canji.core.schemas import ApiModel, DecimalString
+from canji.dependencies import get_dependencies
 from canji.integrations.provider import ProviderError
+from canji.web.user_limits import throttle_error
 
 logger = logging.getLogger(__name__)
 
@@ -19,6 +22,7 @@ BUSY_RETRY_AFTER_SECONDS = 2
 ERROR_CODE_BY_HTTP_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
+    408: ErrorCode.REQUEST_TIMEOUT,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
 
@@ -50,7 +54,8 @@ def render_error(error: ApiError) -> Response:
 
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> Response:
+    async def handle_api_error(request: Request, error: ApiError) -> Response:
+        await throttle_error(await get_dependencies(request), error.code)
         return render_error(error)
 
     @app.exception_handler(RequestValidationError)
@@ -86,3 +91,12 @@ def register_error_handlers(app: FastAPI) -> None:
         response = render_error(ApiError(code, error.detail))
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(ClientDisconnect)
+    async def handle_disconnect(_request: Request, _error: ClientDisconnect) -> Response:
+        return render_error(ApiError(ErrorCode.VALIDATION_FAILED, "request body is incomplete"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        # Starlette raises the error again after this reply, so that the server logs it.
+        return render_error(ApiError(ErrorCode.SERVER_ERROR, "the request’s outcome is unknown"))

@@ -8,6 +8,7 @@ from fastapi import Request, Response, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.routing import APIRoute
 from fastapi.templating import Jinja2Templates
+from starlette.exceptions import HTTPException
 
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
@@ -73,6 +74,12 @@ class PublicPageRoute(APIRoute):
             except ProviderError as error:
                 logger.warning("Provider call failed: %s", error)
                 response = self.render_error(request, ErrorCode.PROVIDER_UNAVAILABLE)
+            except HTTPException:
+                # The body was too large, too slow or malformed, which no form of ours causes.
+                raise
+            except Exception:
+                logger.exception("Page failed: route=%s", self.name)
+                response = self.render_error(request, ErrorCode.SERVER_ERROR)
             response.headers.update({**SECURITY_HEADERS, "Content-Security-Policy": policy})
             return response
 

@@ -95,3 +95,18 @@ def test_socket_without_token_times_out(client, monkeypatch):
     monkeypatch.setattr(live_updates, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
     with client.websocket_connect("/v1/live") as socket:
         assert socket.receive()["code"] == 1008
+
+
+def test_socket_over_the_limit_is_told_to_retry_and_not_to_sign_out(
+    environment, client, create_customer
+):
+    environment.dependencies.settings.max_sockets_per_user = 1
+    customer = create_customer()
+    with (
+        open_socket(customer),
+        open_socket(create_customer()),
+        client.websocket_connect("/v1/live") as socket,
+    ):
+        socket.send_json({"accessToken": customer.access_token})
+
+        assert socket.receive()["code"] == 1013

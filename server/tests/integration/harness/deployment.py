@@ -29,6 +29,7 @@ class Deployment:
     settings: dict[str, str]
     redis: Process
     smtp: Process
+    gateway: Process
     apis: list[Process]
     workers: list[Process]
     beat: Process
@@ -118,7 +119,9 @@ def run_deployment(
         beat = start_entry("beat", BEAT_COMMAND, {"REDIS_URL": settings["REDIS_URL"]})
         clients = [open_client(api) for api in apis]
         _wait_for_workers(workers, database_url)
-        yield Deployment(settings, redis, smtp, apis, workers, beat, clients, gateway_client)
+        yield Deployment(
+            settings, redis, smtp, gateway, apis, workers, beat, clients, gateway_client
+        )
 
 
 def _wait_for_workers(workers, database_url):

@@ -1,4 +1,7 @@
+import asyncio
 from datetime import timedelta
+from unittest.mock import patch
+from uuid import uuid4
 
 import pytest
 
@@ -64,3 +67,41 @@ def test_third_lockout_revokes_sessions(customer, environment, lockout_count, ex
         environment.advance_clock(timedelta(minutes=30))
 
     assert customer.get("/v1/me").status_code == expected_status
+
+
+def test_locked_pin_is_refused_without_hashing(customer, environment):
+    submit_wrong_pins(customer, 5)
+    hasher = environment.dependencies.secret_hasher
+
+    with patch.object(hasher, "compute_digest", side_effect=AssertionError("PIN was hashed")):
+        responses = [
+            execute_swap(customer),
+            customer.post("/v1/pin/verification", {"pin": customer.pin}),
+            customer.request("PUT", "/v1/pin", json={"pin": customer.pin, "newPin": "7391"}),
+        ]
+
+    assert [get_error(response) for response in responses] == [(423, "pin_locked")] * 3
+
+
+def test_payment_is_replayed_during_a_lockout(customer):
+    path, key = create_confirm_path(customer), uuid4()
+    transaction_id = customer.post_payment(path, idempotency_key=key).json()["id"]
+    submit_wrong_pins(customer, 5)
+
+    assert customer.post_payment(path, idempotency_key=key).json()["id"] == transaction_id
+
+
+def test_parallel_payments_are_hashed_in_turn_and_all_answered(customer, environment):
+    path, key = create_confirm_path(customer), uuid4()
+    hashing_lock = asyncio.Lock()
+
+    async def verify_exclusively(_secret, _secret_hash):
+        assert not hashing_lock.locked()
+        async with hashing_lock:
+            await environment.dependencies.run_write(lambda _uow: None)
+        return True
+
+    with patch.object(environment.dependencies.secret_hasher, "verify_secret", verify_exclusively):
+        responses = run_in_parallel([lambda: customer.post_payment(path, idempotency_key=key)] * 8)
+
+    assert count_statuses(responses) == {200: 8}

@@ -140,3 +140,14 @@ def test_simulator_delivers_payment_and_partial_refund(client, customer):
     client.post(f"/dev/paypal/payments/{capture_id}/events", json=event)
 
     assert customer.get_available("USD") == "75.30"
+
+
+@pytest.mark.parametrize(
+    "fields", [{"amount": {"currency_code": "USD", "value": "1e999999999"}}, {"id": "RE\x00FUND"}]
+)
+def test_malformed_refund_takes_nothing_back(paypal, customer, handle, fields):
+    event = paypal.create_event(paypal.send_payment(handle), "REFUNDED", "10")
+    event["resource"] |= fields
+
+    assert get_error(paypal.post_event(event)) == (422, "validation_failed")
+    assert customer.get_available("USD") == "95.30"

@@ -17,7 +17,7 @@ from pydantic import Field, ValidationError
 
 from canji.accounts.notifications.inbox import has_notification_since
 from canji.accounts.sessions.service import authenticate_token
-from canji.core.errors import ApiError
+from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import CATCH_UP_EVENT, LiveEvent, Topic
 from canji.core.schemas import ApiModel
 from canji.core.unit_of_work import UnitOfWork
@@ -51,10 +51,16 @@ async def stream_live_events(websocket: WebSocket, dependencies: AppDependencies
             task_group.start_soon(_discard_messages, websocket)
     except* WebSocketDisconnect:
         pass
-    except* ApiError:
-        await _close_socket(websocket, UNAUTHENTICATED_CLOSE_CODE)
+    except* ApiError as errors:
+        await _close_socket(websocket, _get_close_code(errors.exceptions[0]))
     except* (TimeoutError, ValidationError):
         await _close_socket(websocket, status.WS_1008_POLICY_VIOLATION)
+
+
+def _get_close_code(error: Exception) -> int:
+    """The app signs out after UNAUTHENTICATED_CLOSE_CODE, and reconnects after any other."""
+    is_rate_limited = isinstance(error, ApiError) and error.code is ErrorCode.RATE_LIMITED
+    return status.WS_1013_TRY_AGAIN_LATER if is_rate_limited else UNAUTHENTICATED_CLOSE_CODE
 
 
 async def _receive_text(websocket: WebSocket) -> str:
@@ -83,10 +89,15 @@ async def _forward_events(
     request: SubscriptionRequest,
     connected_at: datetime,
 ) -> None:
-    """Raises unauthenticated once the session of access_token is revoked or expired."""
+    """Raises rate_limited, and unauthenticated once the session is revoked or expired."""
     authenticate = partial(authenticate_token, access_token=request.access_token)
     session = await dependencies.run_read(authenticate)
-    async with dependencies.event_bus.subscribe_user(session.user.id) as events:
+    async with (
+        dependencies.user_limiter.admit_request(
+            session.user.id, scope="sockets", max_count=dependencies.settings.max_sockets_per_user
+        ),
+        dependencies.event_bus.subscribe_user(session.user.id) as events,
+    ):
         # A revocation before the subscription began has sent no event to it.
         await dependencies.run_read(authenticate)
         recheck_at = dependencies.clock.get_time() + SESSION_RECHECK_INTERVAL

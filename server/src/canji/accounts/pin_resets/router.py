@@ -11,7 +11,7 @@ from canji.accounts.passkeys.assertions import create_request_options, verify_se
 from canji.accounts.passkeys.schemas import PasskeyAssertion, PasskeyRequestOptions
 from canji.accounts.pin_resets.schemas import PinResetRequest, PinResetResponse
 from canji.accounts.pins import changes
-from canji.accounts.pins.service import verify_pin
+from canji.accounts.pins.hashing import matches_pin_hash
 from canji.accounts.sessions.authentication import CurrentSession, CurrentUser, OnboardedSession
 from canji.accounts.users.models import CREDENTIAL_CHANGE_WINDOW, User, UserSnapshot
 from canji.accounts.users.service import lock_user, require_active_user
@@ -74,12 +74,12 @@ async def start_pin_reset_with_email_code(
 async def reset_pin(
     body: PinResetRequest, current_session: CurrentSession, dependencies: AppDependencies
 ) -> PinResetResponse:
-    pin_hash = await changes.hash_new_pin(dependencies.secret_hasher, body.new_pin)
-    comparison = await verify_pin(dependencies.secret_hasher, current_session.user, body.new_pin)
+    pin_hash = await changes.hash_new_pin(dependencies, current_session.user, body.new_pin)
+    is_unchanged = await matches_pin_hash(dependencies, current_session.user, body.new_pin)
 
     def store_pin(uow: UnitOfWork, user: User, _code: OneTimeCode) -> PinResetResponse:
         # Staff require a new PIN because someone else may know the stored one.
-        if user.pin_reset_required and comparison.matched_pin_hash is not None:
+        if user.pin_reset_required and is_unchanged:
             raise changes.build_unchanged_pin_error()
         changes.reset_pin(uow, user, pin_hash=pin_hash, session_id=current_session.id)
         is_locked = user.pin_locked_until is not None and uow.now < user.pin_locked_until

@@ -5,13 +5,14 @@ from uuid import UUID
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
 from canji.accounts.one_time_codes.service import revoke_codes
+from canji.accounts.pins.hashing import hash_pin
 from canji.accounts.sessions.service import revoke_sessions
-from canji.accounts.users.models import User
+from canji.accounts.users.models import User, UserSnapshot
 from canji.accounts.users.service import require_active_user, revoke_standing_authorizations
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
-from canji.core.hashing import SecretHasher
 from canji.core.unit_of_work import UnitOfWork
+from canji.dependencies import Dependencies
 
 # 0 is at both ends, because it precedes 1 in counting and follows 9 on a keypad.
 DIGIT_SEQUENCE = "01234567890"
@@ -28,10 +29,10 @@ def build_unchanged_pin_error() -> ApiError:
     return ApiError(ErrorCode.PIN_UNCHANGED, "new_pin equals the current PIN", field="newPin")
 
 
-async def hash_new_pin(secret_hasher: SecretHasher, pin: str) -> str:
+async def hash_new_pin(dependencies: Dependencies, user: UserSnapshot, pin: str) -> str:
     """Raises pin_too_simple."""
     require_strong_pin(pin)
-    return await secret_hasher.hash_secret(pin)
+    return await hash_pin(dependencies, user, pin)
 
 
 def create_pin(uow: UnitOfWork, user: User, *, pin_hash: str) -> None:

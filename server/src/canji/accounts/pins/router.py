@@ -4,7 +4,7 @@ from fastapi import APIRouter, status
 
 from canji.accounts.pins import changes
 from canji.accounts.pins.schemas import NewPinRequest, PinChangeRequest, PinRequest
-from canji.accounts.pins.service import execute_with_pin
+from canji.accounts.pins.service import execute_with_pin, require_usable_pin
 from canji.accounts.sessions.authentication import CurrentSession, CurrentUser
 from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.accounts.users.service import lock_user
@@ -31,7 +31,7 @@ async def verify_pin(body: PinRequest, user: CurrentUser, dependencies: AppDepen
 async def create_pin(
     body: NewPinRequest, current_session: CurrentSession, dependencies: AppDependencies
 ) -> UserResponse:
-    pin_hash = await changes.hash_new_pin(dependencies.secret_hasher, body.new_pin)
+    pin_hash = await changes.hash_new_pin(dependencies, current_session.user, body.new_pin)
 
     def store_pin(uow: UnitOfWork) -> UserResponse:
         user = lock_user(uow, current_session.user.id)
@@ -47,7 +47,8 @@ async def change_pin(
 ) -> None:
     if body.new_pin == body.pin:
         raise changes.build_unchanged_pin_error()
-    pin_hash = await changes.hash_new_pin(dependencies.secret_hasher, body.new_pin)
+    require_usable_pin(user, dependencies.clock.get_time())
+    pin_hash = await changes.hash_new_pin(dependencies, user, body.new_pin)
     await execute_with_pin(
         dependencies, user, body.pin, partial(changes.change_pin, pin_hash=pin_hash)
     )

@@ -2,20 +2,20 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import TypeVar
 
 from sqlmodel import func, select
 
 from canji.accounts.notifications.models import NotificationCategory
 from canji.accounts.notifications.service import notify_user
+from canji.accounts.pins.hashing import matches_pin_hash
 from canji.accounts.pins.models import PinLockout
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import User, UserSnapshot
 from canji.accounts.users.service import lock_user, require_undeleted_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
-from canji.core.hashing import SecretHasher
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 
@@ -35,18 +35,22 @@ class PinAttempt:
     matched_pin_hash: str | None
 
 
-async def verify_pin(secret_hasher: SecretHasher, user: UserSnapshot, pin: str) -> PinAttempt:
-    """Compare pin with the hash. Only record_pin_attempt may reveal the result."""
-    is_match = user.pin_hash is not None and await secret_hasher.verify_secret(pin, user.pin_hash)
+async def verify_pin(dependencies: Dependencies, user: UserSnapshot, pin: str) -> PinAttempt:
+    """Compare pin with the hash. Only record_pin_attempt may reveal the result.
+
+    Raises pin_locked and pin_reset_required before it hashes.
+    """
+    require_usable_pin(user, dependencies.clock.get_time())
+    is_match = await matches_pin_hash(dependencies, user, pin)
     return PinAttempt(user.pin_hash if is_match else None)
 
 
-def require_usable_pin(uow: UnitOfWork, user: User) -> None:
+def require_usable_pin(user: UserSnapshot, now: datetime) -> None:
     """Raises pin_reset_required, pin_locked, or unauthenticated for a deleted account."""
     require_undeleted_user(user)
     if user.pin_reset_required:
         raise ApiError(ErrorCode.PIN_RESET_REQUIRED, f"user_id={user.id} must reset the PIN")
-    if user.pin_locked_until is not None and uow.now < user.pin_locked_until:
+    if user.pin_locked_until is not None and now < user.pin_locked_until:
         raise ApiError(
             ErrorCode.PIN_LOCKED,
             f"PIN is locked until locked_until={user.pin_locked_until.isoformat()}",
@@ -59,7 +63,7 @@ def record_pin_attempt(uow: UnitOfWork, user: User, attempt: PinAttempt) -> ApiE
 
     Returns pin_incorrect instead of raising it, because the caller must commit the count first.
     """
-    require_usable_pin(uow, user)
+    require_usable_pin(user, uow.now)
     if attempt.matched_pin_hash is not None and attempt.matched_pin_hash == user.pin_hash:
         # Assigning even an equal value would make every payment flush the user.
         if user.failed_pin_attempt_count or user.pin_locked_until:
@@ -91,7 +95,7 @@ async def execute_with_pin(
 
     Raises pin_incorrect and pin_locked.
     """
-    attempt = await verify_pin(dependencies.secret_hasher, user, pin)
+    attempt = await verify_pin(dependencies, user, pin)
 
     def write_if_authorized(uow: UnitOfWork) -> ResultT | ApiError:
         locked_user = lock_user(uow, user.id)

@@ -14,9 +14,8 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.write_limiting import current_user_id
 from canji.dependencies import get_dependencies
 
-BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+bearer_scheme = HTTPBearer(auto_error=False)
+BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
 
 
 async def get_current_session(

@@ -7,9 +7,9 @@ from canji.accounts.uploads import service
 from canji.accounts.uploads.models import Upload
 from canji.accounts.uploads.responses import build_file_response
 from canji.accounts.uploads.schemas import UploadLimitsResponse, UploadResponse
+from canji.accounts.uploads.upload_route import UploadRoute
 from canji.accounts.users.ownership import get_row
 from canji.dependencies import AppDependencies
-from canji.web.body_limit import MAX_UPLOAD_BYTES
 
 UPLOAD_RATE_LIMIT = "30/day"
 CONTENT_TYPES = list(service.EXTENSION_BY_CONTENT_TYPE)
@@ -19,10 +19,9 @@ router = APIRouter()
 
 @router.get("/upload-limits")
 async def get_upload_limits(_user: CurrentUser) -> UploadLimitsResponse:
-    return UploadLimitsResponse(max_bytes=MAX_UPLOAD_BYTES, content_types=CONTENT_TYPES)
+    return UploadLimitsResponse(max_bytes=service.MAX_UPLOAD_BYTES, content_types=CONTENT_TYPES)
 
 
-@router.post("/uploads")
 def create_upload(
     file: UploadFile, user: CurrentUser, dependencies: AppDependencies
 ) -> UploadResponse:
@@ -37,6 +36,9 @@ def create_upload(
             uow, user_id=user.id, file_name=file.filename or "", content=content
         )
     return UploadResponse.model_validate(upload)
+
+
+router.add_api_route("/uploads", create_upload, methods=["POST"], route_class_override=UploadRoute)
 
 
 @router.get(

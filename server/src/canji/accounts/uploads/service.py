@@ -8,8 +8,8 @@ from canji.accounts.uploads.models import Upload, UploadContent
 from canji.accounts.users.ownership import get_row
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
-from canji.web.body_limit import MAX_UPLOAD_BYTES
 
+MAX_UPLOAD_BYTES = 5 * 1024 * 1024
 MAX_FILE_STEM_LENGTH = 100
 EXTENSION_BY_CONTENT_TYPE = {"image/jpeg": ".jpg", "image/png": ".png", "application/pdf": ".pdf"}
 

@@ -44,7 +44,7 @@ def find_customer_by_email(uow: UnitOfWork, email: str) -> User | None:
     return uow.session.exec(select(User).where(User.email == email).where(IS_CUSTOMER)).first()
 
 
-def require_undeleted_user(user: User) -> None:
+def require_undeleted_user(user: UserSnapshot) -> None:
     """Raises unauthenticated."""
     if user.deleted_at is not None:
         raise ApiError(ErrorCode.UNAUTHENTICATED, f"user_id={user.id} is deleted")

@@ -74,7 +74,11 @@ def run_occurrence(
     try:
         with uow.session.begin_nested():
             return apply_debit(
-                uow, key, write_debit, authorize_user=require_usable_pin, recipient_id=recipient_id
+                uow,
+                key,
+                write_debit,
+                authorize_user=lambda _uow, user: require_usable_pin(user, uow.now),
+                recipient_id=recipient_id,
             )
     except BlockedOccurrenceError as error:
         return error.reason

@@ -1,6 +1,4 @@
-from collections.abc import Awaitable, Callable
-
-from fastapi import APIRouter, Depends, FastAPI, Request, Response
+from fastapi import APIRouter, Depends, FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from canji.back_office.console import customer_actions
@@ -33,6 +31,7 @@ from canji.back_office.console.pages import (
     uploads,
 )
 from canji.back_office.staff.roles import require_access
+from canji.web.default_headers import DefaultHeadersMiddleware
 
 # The prefix of each router starts with the name of its section.
 SECTION_ROUTERS = (
@@ -90,7 +89,7 @@ def mount_console(app: FastAPI) -> None:
     console = FastAPI(openapi_url=None)
     console.state = app.state
     console.state.console_actions = ACTIONS
-    console.middleware("http")(_add_security_headers)
+    console.add_middleware(DefaultHeadersMiddleware, SECURITY_HEADERS)
     register_error_pages(console)
 
     console.mount("/static", StaticFiles(packages=[("canji.back_office.console", "static")]))
@@ -108,12 +107,3 @@ def _include_section_router(console: FastAPI, router: APIRouter) -> None:
         require_access(staff_member.role, section.roles)
 
     console.include_router(router, dependencies=[Depends(require_section_access)])
-
-
-async def _add_security_headers(
-    request: Request, call_next: Callable[[Request], Awaitable[Response]]
-) -> Response:
-    response = await call_next(request)
-    for name, value in SECURITY_HEADERS.items():
-        response.headers.setdefault(name, value)
-    return response

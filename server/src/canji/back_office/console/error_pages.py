@@ -38,7 +38,13 @@ def register_error_pages(console: FastAPI) -> None:
 
     @console.exception_handler(HTTPException)
     async def handle_http_exception(_request: Request, error: HTTPException) -> Response:
-        return _render_error_page(error.status_code)
+        response = _render_error_page(error.status_code)
+        response.headers.update(error.headers or {})
+        return response
+
+    @console.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        return _render_error_page(status.HTTP_500_INTERNAL_SERVER_ERROR)
 
 
 def _render_error_page(status_code: int) -> Response:

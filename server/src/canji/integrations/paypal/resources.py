@@ -1,9 +1,12 @@
 """The fields that Canji reads from PayPal's order, payment, dispute and webhook resources."""
 
+import re
+from datetime import UTC, datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated
 
-from pydantic import AliasPath, AwareDatetime, BaseModel, Field
+from pydantic import AliasPath, AwareDatetime, BaseModel, BeforeValidator, Field, StringConstraints
 
 from canji.core.money import ZERO
 from canji.integrations.paypal.protocol import (
@@ -14,6 +17,8 @@ from canji.integrations.paypal.protocol import (
     Order,
     Refund,
 )
+
+MONEY_VALUE_PATTERN = r"-?([0-9]{1,15}|[0-9]{0,15}\.[0-9]{1,15})"
 
 # ACCEPTED and DENIED are deprecated. RESOLVED_WITH_PAYOUT and NONE name no winner.
 DISPUTE_STATUS_BY_OUTCOME_CODE = {
@@ -38,9 +43,23 @@ class EventType(StrEnum):
     DISPUTE_UPDATED = "CUSTOMER.DISPUTE.UPDATED"
 
 
+def parse_money_value(value: object) -> Decimal:
+    if not isinstance(value, str) or not re.fullmatch(MONEY_VALUE_PATTERN, value):
+        raise ValueError('value must be a plain decimal string, such as "100.00"')
+    return Decimal(value)
+
+
+# Text that is stored. PostgreSQL can store no NUL, and index no value of several kilobytes.
+StoredText = Annotated[str, StringConstraints(max_length=255, pattern=r"^[^\x00]*$")]
+# A time near the limits of datetime overflows when it is converted to another zone.
+StoredTime = Annotated[
+    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC))
+]
+
+
 class Money(BaseModel):
-    currency_code: str
-    value: Decimal
+    currency_code: StoredText
+    value: Annotated[Decimal, BeforeValidator(parse_money_value)]
 
 
 class Link(BaseModel):
@@ -49,7 +68,7 @@ class Link(BaseModel):
 
 
 class Resource(BaseModel):
-    id: str
+    id: StoredText
     links: list[Link] = []
 
     def find_link(self, *relations: str) -> str | None:
@@ -72,7 +91,7 @@ class RefundResource(Resource):
 class CaptureResource(Resource):
     status: CaptureStatus
     amount: Money
-    custom_id: str | None = None
+    custom_id: StoredText | None = None
     net_amount: Money | None = Field(
         default=None, validation_alias=AliasPath("seller_receivable_breakdown", "net_amount")
     )
@@ -129,7 +148,7 @@ class OrderResource(Resource):
 
 class DisputedTransaction(BaseModel):
     # The capture id.
-    seller_transaction_id: str | None = None
+    seller_transaction_id: StoredText | None = None
 
 
 class FundMovement(BaseModel):
@@ -147,7 +166,7 @@ class FundMovement(BaseModel):
 
 
 class DisputeSummary(BaseModel):
-    dispute_id: str
+    dispute_id: StoredText
 
 
 class DisputeResource(DisputeSummary):
@@ -156,11 +175,11 @@ class DisputeResource(DisputeSummary):
     outcome_code: str = Field(
         default="NONE", validation_alias=AliasPath("dispute_outcome", "outcome_code")
     )
-    reason: str = "OTHER"
+    reason: StoredText = "OTHER"
     dispute_amount: Money | None = None
     fund_movements: list[FundMovement] = []
-    seller_response_due_date: AwareDatetime | None = None
-    update_time: AwareDatetime | None = None
+    seller_response_due_date: StoredTime | None = None
+    update_time: StoredTime | None = None
 
     def build_dispute(self) -> Dispute:
         capture_ids = (item.seller_transaction_id for item in self.disputed_transactions)

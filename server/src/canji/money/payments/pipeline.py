@@ -89,7 +89,7 @@ async def find_previous_response(
 
 async def _create_authorizer(request: DebitRequest, credential: str | Authorizer) -> Authorizer:
     if isinstance(credential, str):
-        attempt = await verify_pin(request.dependencies.secret_hasher, request.user, credential)
+        attempt = await verify_pin(request.dependencies, request.user, credential)
 
         def authorize_with_pin(uow: UnitOfWork, user: User) -> None:
             if pin_error := record_pin_attempt(uow, user, attempt):
@@ -98,7 +98,7 @@ async def _create_authorizer(request: DebitRequest, credential: str | Authorizer
         return authorize_with_pin
 
     def authorize_with_passkey(uow: UnitOfWork, user: User) -> None:
-        require_usable_pin(uow, user)
+        require_usable_pin(user, uow.now)
         credential(uow, user)
 
     return authorize_with_passkey

@@ -22,6 +22,7 @@ from canji.products.trades.schemas import (
     QuoteResponse,
     build_quote_response,
 )
+from canji.web.user_limits import limit_user_requests
 
 router = APIRouter(tags=[Topic.QUOTES])
 
@@ -42,7 +43,9 @@ async def create_quote(
         )
         return build_quote_response(quote, uow.now)
 
-    return await dependencies.run_write(write_quote)
+    rate = dependencies.settings.quote_rate_limit
+    async with limit_user_requests(dependencies, user.id, scope="quotes", rate=rate):
+        return await dependencies.run_write(write_quote)
 
 
 @router.get("/quotes/{quote_id}")

@@ -1,3 +1,4 @@
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from canji.money.transactions.schemas import (
 from canji.reporting.activity import service
 from canji.reporting.activity.inbox import InboxEntry, list_inbox_entries
 from canji.reporting.activity.takings import TakingsResponse, load_takings
+from canji.web.user_limits import limit_user_requests
 
 router = APIRouter(tags=[Topic.TRANSACTIONS])
 
@@ -45,10 +47,12 @@ async def list_transactions(
         from_date=from_date,
         to_date=to_date,
     )
-    run_read = dependencies.run_read if filters.can_scan_history else dependencies.run_bounded_read
-    return await run_read(
-        lambda uow: service.list_transactions(uow, user_id=user.id, filters=filters, page=page)
-    )
+    load_page = partial(service.list_transactions, user_id=user.id, filters=filters, page=page)
+    if not filters.can_scan_history:
+        return await dependencies.run_bounded_read(load_page)
+    rate = dependencies.settings.search_rate_limit
+    async with limit_user_requests(dependencies, user.id, scope="searches", rate=rate):
+        return await dependencies.run_read(load_page)
 
 
 @router.get("/transactions/{transaction_id}")

@@ -1,0 +1,17 @@
+import base64
+
+# Values that databases, codecs and date arithmetic reject, and that random generation seldom finds.
+EDGE_VALUES = [
+    " ",
+    "a\x00b",
+    "٠١٢٣٤٥٦٧٨٩",
+    "9" * 5_000,
+    "999999999999999.99",
+    "0.000000000000000001",
+    "0001-01-01",
+    "9999-12-31",
+    base64.urlsafe_b64encode(b"0001-01-01T00:00:00+00:00 " + b"0" * 32).decode(),
+    2**64,
+]
+# A URL can carry neither.
+JSON_EDGE_VALUES = ["\ud800", None]
