@@ -6,6 +6,7 @@
 {% if is_not_found %}We couldn’t find that handle
 {%- elif is_return %}We’re checking your payment
 {%- elif code == "rate_limited" %}Too many tries
+{%- elif code == "server_error" %}We can’t show this right now
 {%- else %}PayPal isn’t responding
 {%- endif %}
 {%- endblock %}
