@@ -7,18 +7,18 @@ import Animated, {
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { CoinIllustration, type CoinSymbol } from "@/svgs/CoinIllustration";
+import { CoinIllustration, type Illustration } from "@/svgs/CoinIllustration";
 import { formatUnknownValue } from "@/utils/formatText";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { VStack } from "./Stack";
 import { Text } from "./Text";
 
-type ResultHeaderProps = AmountTextProps & {
-  symbol: CoinSymbol;
-  heading: string;
-  caption: string;
-};
+type ResultHeaderProps = AmountTextProps &
+  Illustration & {
+    heading: string;
+    caption: string;
+  };
 
 export const UPDATE_FOR_DETAILS = "Update Canji to see the details.";
 
@@ -40,6 +40,7 @@ export function UnknownStatusHeader({
 /** The coin, heading and amount at the top of an outcome. */
 export function ResultHeader({
   symbol,
+  scene,
   heading,
   caption,
   ...amountProps
@@ -59,7 +60,11 @@ export function ResultHeader({
   return (
     <VStack align="center" gap="sm">
       <Animated.View style={settleStyle}>
-        <CoinIllustration symbol={symbol} size={isCompact ? 100 : 140} />
+        <CoinIllustration
+          symbol={symbol}
+          scene={scene}
+          size={isCompact ? 100 : 140}
+        />
       </Animated.View>
       <Text role="heading" variant="heading" align="center">
         {heading}

@@ -2,16 +2,15 @@ import { Circle, G, Path } from "react-native-svg";
 
 import { brandColors } from "@/theme";
 
+import type { CoinFace } from "./coinFaces";
+
 const RIM_DOT_COUNT = 36;
 
-type CoinProps = {
+type CoinProps = CoinFace & {
   x: number;
   y: number;
   radius: number;
   rotation: number;
-  fill: string;
-  /** The coordinates assume a coin of radius 50, centred on the origin. */
-  glyphPath: string;
   edgeColor?: string;
 };
 
@@ -43,7 +42,7 @@ export function Coin({
       <Circle r={radius} fill={fill} />
       <Circle
         r={rimRadius}
-        strokeWidth={2.6}
+        strokeWidth={Math.min(2.6, radius / 14)}
         strokeDasharray={[0.01, (2 * Math.PI * rimRadius) / RIM_DOT_COUNT]}
       />
       <Path d={glyphPath} transform={`scale(${radius / 50})`} strokeWidth={5} />

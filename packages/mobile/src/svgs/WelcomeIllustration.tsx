@@ -4,21 +4,7 @@ import Svg, { Circle, G, Path } from "react-native-svg";
 import { brandColors } from "@/theme";
 
 import { Coin, Sparkle } from "./Coin";
-import { COIN_SYMBOLS } from "./CoinIllustration";
-
-const BITCOIN = {
-  fill: "#FF9F43",
-  glyphPath:
-    "M-12-18H4a8.5 8.5 0 0 1 0 17H-12H6a9.5 9.5 0 0 1 0 19H-12ZM-5-25v7M4-25v7M-5 18v7M4 18v7",
-};
-const ETHER = {
-  fill: "#B0A9FF",
-  glyphPath: "M0-25L15 0 0 9-15 0ZM-14 10L0 26 14 10",
-};
-const DASH = {
-  fill: "#8FD3FF",
-  glyphPath: "M-9-15H14q8 0 6 8L16 8q-2 7-9 7H-17M-20 0H0",
-};
+import { COIN_SYMBOLS } from "./coinFaces";
 
 const { ink, accent } = brandColors;
 
@@ -42,16 +28,16 @@ export function WelcomeIllustration({ size }: { size: number }) {
           strokeWidth={3}
           strokeDasharray={[0.01, 11.18]}
         />
+        <Coin x={170} y={173} radius={84} rotation={-8} {...COIN_SYMBOLS.NGN} />
+        <Coin x={62} y={84} radius={46} rotation={-14} {...COIN_SYMBOLS.BTC} />
+        <Coin x={292} y={108} radius={38} rotation={12} {...COIN_SYMBOLS.ETH} />
         <Coin
-          x={170}
-          y={173}
-          radius={84}
-          rotation={-8}
-          {...COIN_SYMBOLS.naira}
+          x={252}
+          y={290}
+          radius={33}
+          rotation={-6}
+          {...COIN_SYMBOLS.DASH}
         />
-        <Coin x={62} y={84} radius={46} rotation={-14} {...BITCOIN} />
-        <Coin x={292} y={108} radius={38} rotation={12} {...ETHER} />
-        <Coin x={252} y={290} radius={33} rotation={-6} {...DASH} />
         <G transform="translate(72 272)">
           <Circle r={26} fill={ink} />
           <Path

@@ -7,6 +7,8 @@ export const brandColors = {
   accent: "#FFC247",
   header: "#1D1A5C",
   headerRaised: "#3A3678",
+  headerDisabled: "#292567",
+  onHeaderDisabled: "#9692C8",
   onHeaderMuted: "#CFCBFA",
   onHeaderSuccess: "#7DE8B4",
   onHeaderDanger: "#FFA8B0",
@@ -34,6 +36,8 @@ export const lightColors = {
   warningBackground: "#FFF1D1",
   danger: "#C22A38",
   dangerBackground: "#FDE9EB",
+  illustrationBackground: "#FFF5E0",
+  illustrationEdge: "#14123A",
 };
 
 export type Colors = typeof lightColors;
@@ -59,6 +63,8 @@ export const darkColors: Colors = {
   warningBackground: "#33270E",
   danger: "#FF8A94",
   dangerBackground: "#3A171C",
+  illustrationBackground: "#19182F",
+  illustrationEdge: "#5B55A8",
 };
 
 export type ColorPair = { foreground: ColorName; background: ColorName };

@@ -31,7 +31,7 @@ export function TransactionReceipt({
 }) {
   const isFrozen = useProfile().status === "frozen";
   const isPaused = usePauseMessage(getPauseScope(transaction)) !== undefined;
-  const { symbol, heading, explanation } = describeOutcome(transaction, {
+  const { explanation, ...header } = describeOutcome(transaction, {
     isFrozen,
     isPaused,
   });
@@ -50,8 +50,7 @@ export function TransactionReceipt({
         <OfflineBanner message="We’ll update this status when you reconnect." />
       )}
       <ResultHeader
-        symbol={symbol}
-        heading={heading}
+        {...header}
         amount={transaction.toAmount ?? transaction.amount}
         code={transaction.toAssetCode ?? transaction.assetCode}
         caption={describeTransaction(transaction).caption}

@@ -4,7 +4,7 @@ import type {
 } from "@canji/api-client";
 
 import { UPDATE_FOR_DETAILS } from "@/components/ResultHeader";
-import type { CoinSymbol } from "@/svgs/CoinIllustration";
+import type { Illustration } from "@/svgs/CoinIllustration";
 import { formatUnknownValue } from "@/utils/formatText";
 
 import { describeBankOutcome } from "./describeBankOutcome";
@@ -14,9 +14,9 @@ import {
   describeRefund,
 } from "./describeDebitOutcome";
 import { describeTransaction } from "./describeTransaction";
+import { getSuccessIllustration } from "./getSuccessIllustration";
 
-type Outcome = {
-  symbol: CoinSymbol;
+type Outcome = Illustration & {
   heading: string;
   /** Says what happened and whether money moved, where the heading alone does not. */
   explanation?: string;
@@ -82,7 +82,7 @@ function describeStatusOutcome(transaction: TransactionSummary): Outcome {
   switch (transaction.status) {
     case "completed":
       return {
-        symbol: "success",
+        ...getSuccessIllustration(transaction),
         heading: describeTransaction(transaction).completedHeading,
       };
     case "pending":

@@ -176,7 +176,7 @@ function describeTrade({
   if (type === "buy") {
     return {
       title: `Bought ${targetName}`,
-      completedHeading: "Purchase complete",
+      completedHeading: `You bought ${targetName}`,
       caption,
     };
   }

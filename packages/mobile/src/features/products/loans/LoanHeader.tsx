@@ -52,6 +52,7 @@ export function LoanHeader({ loan }: { loan: LoanResponse }) {
       return (
         <ResultHeader
           symbol={loan.isRepaidLate ? "pending" : "success"}
+          scene="wallet"
           heading={loan.isRepaidLate ? "Loan repaid late" : "Loan repaid"}
           amount={loan.totalNgn}
           code="NGN"

@@ -16,7 +16,7 @@ it("buys a coin with Naira", async () => {
   await pressControl("Review purchase");
   await enterPin(customer.pin);
 
-  expect(await screen.findByText("Purchase complete")).toBeOnTheScreen();
+  expect(await screen.findByText("You bought Bitcoin")).toBeOnTheScreen();
   expect(await simulator.getAvailable(customer, "BTC")).toBe("0.00099384");
 });
 
@@ -206,7 +206,7 @@ describe("with little Bitcoin left to sell", () => {
     await pressControl("Review purchase");
     await enterPin(customer.pin);
 
-    expect(await screen.findByText("Purchase complete")).toBeOnTheScreen();
+    expect(await screen.findByText("You bought Bitcoin")).toBeOnTheScreen();
     expect(await simulator.getAvailable(customer, "BTC")).toBe("0.00100000");
   });
 });
