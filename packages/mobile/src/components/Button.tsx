@@ -5,6 +5,7 @@ import {
   radii,
   sizes,
   spacing,
+  tones,
   useColors,
   type ColorPair,
 } from "@/theme";
@@ -25,15 +26,19 @@ const VARIANTS = {
   brandOutline: { foreground: "ink", background: "transparent" },
 } satisfies Record<string, ColorPair>;
 
-const DISABLED_PRIMARY: ColorPair = {
-  foreground: "textMuted",
-  background: "surface",
+type Variant = keyof typeof VARIANTS;
+
+// The other variants are dimmed instead. Dimmed marigold would be brown on a dark background.
+const DISABLED_VARIANTS: Partial<Record<Variant, ColorPair>> = {
+  primary: tones.neutral,
+  accent: { foreground: "onHeaderDisabled", background: "headerDisabled" },
+  onHeader: { foreground: "onHeaderDisabled", background: "headerDisabled" },
 };
 
 export type ButtonProps = {
   label: string;
   onPress: () => unknown;
-  variant?: keyof typeof VARIANTS;
+  variant?: Variant;
   size?: "regular" | "small";
   icon?: IconName;
   disabled?: boolean;
@@ -53,9 +58,8 @@ export function Button({
   fillsRow = false,
 }: ButtonProps) {
   const colors = useColors();
-  const isPrimary = variant === "primary";
-  const { foreground, background } =
-    disabled && isPrimary ? DISABLED_PRIMARY : VARIANTS[variant];
+  const disabledColors = disabled ? DISABLED_VARIANTS[variant] : undefined;
+  const { foreground, background } = disabledColors ?? VARIANTS[variant];
 
   return (
     <Touchable
@@ -71,7 +75,7 @@ export function Button({
         },
         size === "small" && styles.small,
         variant === "brandOutline" && styles.outlined,
-        disabled && !isPrimary && styles.dimmed,
+        disabled && !disabledColors && styles.dimmed,
         fillsRow && styles.fillsRow,
       ]}
     >

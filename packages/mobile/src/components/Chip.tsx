@@ -43,6 +43,8 @@ export function Chip({
 }: ChipProps) {
   const colors = useColors();
   const foreground = isSelected ? "onPrimary" : color;
+  // In the dark scheme `primary` is marigold, which would be brown when dimmed.
+  const selectedBackground = disabled ? "text" : "primary";
 
   return (
     <Touchable
@@ -53,7 +55,9 @@ export function Chip({
       onPress={onPress}
       style={[
         styles.chip,
-        { backgroundColor: colors[isSelected ? "primary" : background] },
+        {
+          backgroundColor: colors[isSelected ? selectedBackground : background],
+        },
         leading !== undefined && styles.withLeading,
         hasChevron && styles.withChevron,
         disabled && styles.dimmed,

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { sizes, useColors, type ColorName } from "@/theme";
+import { sizes, tones, useColors, type ColorName } from "@/theme";
 
 import { Circle } from "./Badge";
 import { Icon, type IconName } from "./Icon";
@@ -24,15 +24,21 @@ export function IconButton({
   disabled,
 }: IconButtonProps) {
   const colors = useColors();
+  // In the dark scheme `primary` is marigold, which would be brown when dimmed.
+  const isNeutral = disabled && background === "primary";
+  const colorPair = isNeutral
+    ? tones.neutral
+    : { foreground: color, background };
+
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.target, disabled && styles.dimmed]}
+      style={[styles.target, disabled && !isNeutral && styles.dimmed]}
     >
-      <Circle size={sizes.badge} backgroundColor={colors[background]}>
-        <Icon name={icon} color={color} />
+      <Circle size={sizes.badge} backgroundColor={colors[colorPair.background]}>
+        <Icon name={icon} color={colorPair.foreground} />
       </Circle>
     </Touchable>
   );

@@ -8,6 +8,7 @@ import { ListSkeleton } from "@/components/Skeleton";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { SavedTransactions } from "@/features/money/transactions/SavedTransactions";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { CategoryTiles } from "./CategoryTiles";
@@ -15,6 +16,7 @@ import { QuickTopUp } from "./QuickTopUp";
 import { RecentBillRow } from "./RecentBillRow";
 
 export function BillsScreen() {
+  const navigation = useAppNavigation();
   const blocker = usePaymentBlocker();
   const isBlocked = blocker !== undefined;
   const recentBills = useListRecentBillsQuery();
@@ -25,7 +27,7 @@ export function BillsScreen() {
     <Screen
       kind="tab"
       title="Pay bills"
-      gap="edge"
+      gap="xl"
       onRefresh={recentBills.refetch}
     >
       <PaymentBlockerBanner blocker={blocker} />
@@ -54,6 +56,12 @@ export function BillsScreen() {
               symbol="bolt"
               title="No bills paid yet"
               message="Bills you pay show up here, ready to pay again. There’s never a fee."
+              action={{
+                label: "Buy airtime",
+                disabled: isBlocked,
+                onPress: () =>
+                  navigation.navigate("PayBill", { category: "airtime" }),
+              }}
             />
           )
         }
