@@ -11,6 +11,7 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { AppLock } from "@/features/account/appLock/AppLock";
 import { useAppSwitcherCover } from "@/features/account/appLock/useAppSwitcherCover";
+import { ArrivalNotice } from "@/features/wallet/arrivals/ArrivalNotice";
 import { SheetProvider } from "@/providers/SheetProvider";
 import type { RootParamList } from "@/routes";
 import { useAppSelector } from "@/store/hooks";
@@ -64,6 +65,7 @@ export function AppNavigation() {
       <AppLock isEnabled={isOnboarded}>
         <SheetProvider>
           {isOnboarded ? <WalletNavigator /> : <AccessNavigator />}
+          {isOnboarded && <ArrivalNotice />}
         </SheetProvider>
       </AppLock>
     </NavigationContainer>

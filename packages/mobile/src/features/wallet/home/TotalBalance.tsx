@@ -1,6 +1,7 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
 import { AmountText } from "@/components/AmountText";
+import { AnimatedAmount } from "@/components/AnimatedAmount";
 import { Icon } from "@/components/Icon";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
@@ -49,7 +50,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
       </Touchable>
       {portfolio ? (
         <>
-          <AmountText
+          <AnimatedAmount
             amount={getDisplayedTotal(portfolio)}
             code={portfolio.baseCurrency}
             variant="display"

@@ -1,0 +1,44 @@
+import { screen } from "@testing-library/react-native";
+import { notificationAsync } from "expo-haptics";
+import { pressControl } from "@testing/actions";
+import { openWallet } from "@testing/renderApp";
+import { simulator } from "@testing/simulator";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(),
+}));
+
+async function openFundedWallet() {
+  jest.mocked(notificationAsync).mockClear();
+  const { customer } = await openWallet({ balances: { NGN: "1000" } });
+  await screen.findByText("+₦1,000.00");
+  return customer;
+}
+
+it("names the sender of a deposit, and has no haptic for earlier money or dust", async () => {
+  const customer = await openFundedWallet();
+  await simulator.depositFunds(customer, "0.01", "USDT");
+
+  await simulator.sendRequest("POST", "/dev/bank-transfers", {
+    userId: customer.userId,
+    amount: "7500",
+    senderName: "Tunde Bakare",
+    isSettled: true,
+  });
+
+  const notice = await screen.findByRole("button", {
+    name: "₦7,500.00 arrived",
+  });
+  expect(notice).toHaveTextContent(/from Tunde Bakare$/);
+  expect(notificationAsync).toHaveBeenCalledTimes(1);
+});
+
+it("hides the amount while balances are hidden", async () => {
+  const customer = await openFundedWallet();
+  await pressControl("Hide balances");
+
+  await simulator.depositFunds(customer, "7500");
+
+  expect(await screen.findByText("•••• arrived")).toBeOnTheScreen();
+});

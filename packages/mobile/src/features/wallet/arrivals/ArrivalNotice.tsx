@@ -1,0 +1,115 @@
+import type { TransactionSummary } from "@canji/api-client";
+import { StackActions } from "@react-navigation/native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { useContext, useEffect, useEffectEvent } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { FadeInUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useMaskedText } from "@/components/AmountText";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
+import { VStack } from "@/components/Stack";
+import { AppLockContext } from "@/features/account/appLock/AppLock";
+import { getCounterpartyName } from "@/features/money/transactions/counterparty";
+import { describeTransaction } from "@/features/money/transactions/describeTransaction";
+import { TransactionIcon } from "@/features/money/transactions/TransactionIcon";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { MOTION_DURATION_MS, radii, spacing, useColors } from "@/theme";
+import { formatAmount } from "@/utils/formatAmount";
+
+import { useArrivals } from "./useArrivals";
+
+const NOTICE_DURATION_MS = 4_000;
+
+/** Shows each arrival of money in turn, over any screen. It waits while the app is locked. */
+export function ArrivalNotice() {
+  const isLocked = useContext(AppLockContext);
+  const { arrival, dismissArrival } = useArrivals();
+
+  return arrival && !isLocked ? (
+    <ArrivalCard
+      key={arrival.id}
+      transaction={arrival}
+      onDismiss={dismissArrival}
+    />
+  ) : null;
+}
+
+type ArrivalCardProps = {
+  transaction: TransactionSummary;
+  onDismiss: () => void;
+};
+
+function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
+  const navigation = useAppNavigation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const title = useMaskedText(
+    `${formatAmount(transaction.amount, transaction.assetCode)} arrived`,
+  );
+  const senderName = getCounterpartyName(transaction);
+  const subtitle = senderName
+    ? `from ${senderName}`
+    : describeTransaction(transaction).caption;
+  const handleTimeout = useEffectEvent(onDismiss);
+
+  useAnnouncement(`${title} ${subtitle}`);
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    const timer = setTimeout(() => handleTimeout(), NOTICE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function openReceipt() {
+    onDismiss();
+    navigation.dispatch(
+      StackActions.push("Transaction", { transactionId: transaction.id }),
+    );
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInUp.duration(MOTION_DURATION_MS)}
+      style={[
+        styles.card,
+        {
+          top: Math.max(insets.top, spacing.sm),
+          backgroundColor: colors.successBackground,
+          borderColor: colors.success,
+        },
+      ]}
+    >
+      <VStack flex={1}>
+        <ListRow
+          leading={<TransactionIcon transaction={transaction} />}
+          title={title}
+          subtitle={subtitle}
+          onPress={openReceipt}
+        />
+      </VStack>
+      <IconButton
+        icon="close"
+        label="Hide notice"
+        color="textMuted"
+        background="transparent"
+        onPress={onDismiss}
+      />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: "absolute",
+    left: spacing.md,
+    right: spacing.md,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    borderWidth: 1,
+    borderRadius: radii.card,
+  },
+});
