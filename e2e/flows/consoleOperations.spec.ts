@@ -1,3 +1,8 @@
+import {
+  createCustomerWithoutPin,
+  enterNewPin,
+  enterReceivedCode,
+} from "../support/accounts";
 import { expect, test } from "../support/consoleFixtures";
 import { openWalletWithAccount } from "../support/naira";
 
@@ -33,4 +38,23 @@ test("keeps a typed reply when the sign-in has expired", async ({
 
   await expect(staff.page.getByLabel(label)).toHaveValue("We’re tracing it.");
   await expect(staff.page.getByText("We kept what you typed")).toBeVisible();
+});
+
+test("asks for a new PIN after staff secure the account", async ({
+  app,
+  simulator,
+  staff,
+}) => {
+  const customer = await createCustomerWithoutPin(simulator, staff);
+  await app.launchApp(customer);
+
+  await app.pressControl("Reset PIN");
+  await app.pressControl("E-mail me a code");
+  await enterReceivedCode(app, simulator, "Check your e-mail", customer.email);
+  await enterNewPin(app, "Choose a new PIN");
+  await enterReceivedCode(app, simulator, "Check your phone", customer.phone);
+  await app.pressControl("Done");
+
+  await expect(app.getText("Total balance")).toBeVisible();
+  await expect(app.getText(/^You need a new PIN/)).toBeHidden();
 });

@@ -1,4 +1,6 @@
+import { BITCOIN_ADDRESS, openSendForm } from "../support/coins";
 import { test } from "../support/fixtures";
+import { decideLoan } from "../support/loans";
 import { openWalletWithAccount, withdrawNaira } from "../support/naira";
 import { emulateSmallScreen, expectInView } from "../support/smallScreen";
 
@@ -146,6 +148,20 @@ test.describe("at 200% text", () => {
     );
   });
 
+  test("shows a send's terms with the PIN pad", async ({ app }) => {
+    await openSendForm(app);
+    await app.fillField("To", BITCOIN_ADDRESS);
+    await app.fillField(/^Amount/, "0.005");
+
+    await app.pressControl("Confirm");
+
+    await expectInView(
+      app.getText("0.005 BTC"),
+      app.getText("To this address"),
+      app.getText("Forgot?"),
+    );
+  });
+
   test("shows a bill's terms with the PIN pad", async ({ app }) => {
     await app.getText("Pay bills").click();
     await app.pressControl("Top up ₦500");
@@ -156,6 +172,47 @@ test.describe("at 200% text", () => {
       app.getText("₦500.00"),
       app.getText("Free"),
       app.getText("Forgot?"),
+    );
+  });
+});
+
+test.describe("a loan at 200% text", () => {
+  const BORROWER = { ...WALLET, kycTier: 1 } as const;
+
+  test.beforeEach(({ page }) => emulateSmallScreen(page, 2));
+
+  test("shows an application's error", async ({ app }) => {
+    await app.openWallet(BORROWER);
+    await app.pressControl(/^Borrow/);
+
+    await app.typeAmount("60000");
+
+    await expectInView(
+      app.getText(/^That’s over your limit/),
+      app.getControl(/^Amount to borrow:/),
+    );
+  });
+
+  test("shows a repayment's error with what is left", async ({
+    app,
+    simulator,
+  }) => {
+    const customer = await simulator.createCustomer(BORROWER);
+    await simulator.sendPayment(customer, "/v1/loans", {
+      principalNgn: "5000",
+      tenorDays: 30,
+    });
+    await decideLoan(simulator, customer, "approve");
+    await app.launchApp(customer);
+    await app.pressControl(/^Your loan/);
+    await app.pressControl("Repay");
+
+    await app.typeAmount("6000");
+
+    await expectInView(
+      app.getText("That’s more than you owe."),
+      app.getText("Left after this"),
+      app.getControl(/^Amount to repay:/),
     );
   });
 });

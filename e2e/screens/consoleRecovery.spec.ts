@@ -1,3 +1,4 @@
+import { createCustomerWithoutPin } from "../support/accounts";
 import { test } from "../support/consoleFixtures";
 import { DEDICATED_SERVER } from "../support/dedicatedServer";
 
@@ -30,4 +31,10 @@ test("console account recovery", async ({ staff }) => {
     "He didn’t make the withdrawal.",
   );
   await staff.captureScreen("recovery-unfreeze-refused");
+});
+
+test("Home after staff turn off the PIN", async ({ app, simulator, staff }) => {
+  await app.launchApp(await createCustomerWithoutPin(simulator, staff));
+  await app.getText("Your assets").waitFor();
+  await app.captureScreen("recovery/home-pin-required");
 });

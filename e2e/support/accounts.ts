@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto";
 
 import type { AppDriver } from "./AppDriver";
+import type { ConsoleDriver } from "./ConsoleDriver";
 
 export const NEW_PIN = "7391";
 export const EMPTY_WALLET_TEXT = "Fund your wallet to get started.";
@@ -124,4 +125,23 @@ export async function signInOtherDevice(
     passkeyAssertion,
     deviceName,
   });
+}
+
+/** Returns a signed-in customer whose PIN staff have turned off. */
+export async function createCustomerWithoutPin(
+  simulator,
+  staff: ConsoleDriver,
+) {
+  const customer = await simulator.createCustomer({
+    balances: { NGN: "9000" },
+  });
+  await staff.openPath(`/customers/${customer.userId}/recovery`);
+  await staff.submitDecision("Secure account", "The phone was stolen.");
+  await staff.openLink("3. Unfreeze");
+  await staff.submitDecision("Unfreeze account", "The owner has a new phone.");
+  const session = await simulator.sendRequest(
+    "POST",
+    `/dev/users/${customer.userId}/tokens`,
+  );
+  return { ...customer, ...session };
 }
