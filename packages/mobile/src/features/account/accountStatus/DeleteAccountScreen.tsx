@@ -54,7 +54,8 @@ export function DeleteAccountScreen() {
   });
   const [deleteAccount] = useDeleteAccountMutation();
   const [isConfirming, setIsConfirming] = useState(false);
-  // Consent covers one list of balances. The query replaces that list if an amount changes.
+  // `forfeitedBalances` is the array that the user agreed to give up. The query returns a new array
+  // when an amount changes, so the comparison by identity below then asks for consent again.
   const [forfeitedBalances, setForfeitedBalances] =
     useState<RemainingBalance[]>();
 

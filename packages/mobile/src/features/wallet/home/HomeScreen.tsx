@@ -27,7 +27,7 @@ import { RecentActivity } from "./RecentActivity";
 
 const ACTIVITY_POLL_INTERVAL_MS = 60_000;
 
-/** Its sections are memoized, because each change of focus or of a query's status renders it. */
+/** Home renders on each change of focus or of a query's status, so its sections are memoized. */
 export function HomeScreen() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -91,9 +91,9 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: "hidden" },
-  // Outside the scroll view, which would clip it at the status bar.
+  // The motif is outside the scroll view, because that would clip it at the status bar.
   motif: { top: -85, right: -120 },
-  // Shows under the panel when iOS bounces past the end. If it were taller, it would also show
+  // This fill continues the panel's colour when iOS scrolls past the end. A taller fill would show
   // through the transparent header at 200% text.
   overscrollFill: {
     position: "absolute",
