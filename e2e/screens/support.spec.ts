@@ -50,11 +50,17 @@ test("ticket list", async ({ app, simulator }) => {
       customer,
     );
   await app.pressControl("Settings");
-  await captureLoadStates(app, "support/list", /\/tickets$/, () =>
+  await captureLoadStates(app, "support/answers", /\/answers$/, () =>
     app.pressControl(/^Support/),
   );
-  await app.getText("How can we help?").waitFor();
-  await app.captureScreen("support/list-empty");
+  await app.getText("Common questions").waitFor();
+  await app.captureScreen("support/answers");
+  await app.fillField("Search for an answer", "withdrawal limit");
+  await app.captureScreen("support/search");
+  await app.fillField("Search for an answer", "gift cards");
+  await app.captureScreen("support/search-empty");
+  await app.pressControl("Clear search");
+  await createTicket("Change my name", "I got married last month.");
   await createTicket(
     "I need a statement",
     "My landlord wants to see three months of my account.",
@@ -65,6 +71,8 @@ test("ticket list", async ({ app, simulator }) => {
     "I typed it three times. The meter shows REJECT each time, and we have had no light since six.",
   );
   await app.getText(/^My electricity token/).waitFor();
+  await app.captureScreen("support/recent-tickets");
+  await app.pressControl("See all");
   await app.captureScreen("support/list");
   await app.captureOfflineScreen("support/list-offline");
   await captureLoadStates(app, "support/ticket", /\/tickets\/[\w-]+$/, () =>
@@ -85,6 +93,6 @@ test("contact sheet", async ({ app }) => {
   await captureLoadStates(app, "support/contact", /\/support\/contact$/, () =>
     app.pressControl("Help"),
   );
-  await app.getControl("Write an e-mail").waitFor();
+  await app.getControl("WhatsApp").waitFor();
   await app.captureScreen("support/contact");
 });

@@ -2,6 +2,7 @@ import asyncio
 import random
 from uuid import UUID
 
+from canji.accounts.consents.service import record_consent
 from canji.accounts.sessions.service import create_session
 from canji.accounts.users.legal_names import set_legal_name
 from canji.accounts.users.models import User
@@ -35,6 +36,7 @@ def create_customer(
     )
     with dependencies.begin_write() as uow:
         uow.insert_row(user)
+        record_consent(uow, user)
         if kyc_tier > 0:
             set_legal_name(uow, user, legal_name)
     return user

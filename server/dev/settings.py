@@ -21,6 +21,14 @@ def create_dev_settings(
     return Settings(
         database_url=database_url,
         public_url=f"http://localhost:{port}",
+        terms_url=f"http://localhost:{port}/dev/sample-documents/terms",
+        privacy_url=f"http://localhost:{port}/dev/sample-documents/privacy",
+        terms_version="sample-1",
+        investment_payer="Sample Operator Ltd",
+        investment_risk="Sample text: the operator states the risk of losing money here.",
+        # 555-0100 to 555-0199 are reserved for fiction, so a tap in development reaches nobody.
+        support_phone="+12025550143",
+        support_whatsapp="+12025550144",
         session_secret=SecretStr("dev-session-secret-not-for-production"),
         hash_secret=SecretStr("dev-hash-secret-not-for-production"),
         rail_webhook_secret=SecretStr("dev-webhook-secret-not-for-production"),

@@ -1,4 +1,5 @@
 from canji.accounts.app_version import router as app_version_router
+from canji.accounts.consents.router import router as consents_router
 from canji.accounts.contact_changes.router import router as contact_changes_router
 from canji.accounts.notifications.live_updates import router as live_updates_router
 from canji.accounts.notifications.router import router as notifications_router
@@ -70,6 +71,7 @@ API_ROUTERS = (
     bank_accounts_router,
     bills_router,
     cash_out_rules_router,
+    consents_router,
     contact_changes_router,
     deposits_router,
     funding_router,

@@ -15,6 +15,7 @@ def test_update_is_required_below_minimum_version(client, installed_version, is_
         "isUpdateRequired": is_update_required,
         "appStoreUrl": "https://apps.apple.com/ng/search?term=Canji",
         "playStoreUrl": "https://play.google.com/store/apps/details?id=ng.canji.wallet",
+        "termsVersion": "sample-1",
     }
 
 

@@ -43,6 +43,10 @@ def ethereum_settings(key_path):
     }
 
 
+def test_support_number_is_read_as_people_write_it(load_env_file):
+    assert load_env_file(SUPPORT_WHATSAPP="0803 123 4567").support_whatsapp == "+2348031234567"
+
+
 def test_env_example_names_every_setting():
     text = (SERVER_DIRECTORY / ".env.example").read_text()
 
@@ -51,7 +55,10 @@ def test_env_example_names_every_setting():
     assert sorted(names) == sorted(name.upper() for name in WorkerSettings.model_fields)
 
 
-@pytest.mark.parametrize("name", ["HASH_SECRET", "REDIS_URL", "SMS_URL", "PAYPAL_CLIENT_SECRET"])
+@pytest.mark.parametrize(
+    "name",
+    ["HASH_SECRET", "REDIS_URL", "SMS_URL", "PAYPAL_CLIENT_SECRET", "TERMS_URL", "INVESTMENT_RISK"],
+)
 def test_empty_setting_stops_start_up_with_its_name(load_env_file, name):
     with pytest.raises(SystemExit, match=f"{name}: Field required"):
         load_env_file(**{name: ""})

@@ -57,6 +57,7 @@ VALUES_BY_FIELD = {
     "year": 2027,
 }
 VALUES_BY_OPERATION = {
+    "acceptTerms": {"termsVersion": "sample-1"},
     "changeSignUpContacts": {"phone": PHONE},
     "createPriceAlert": BITCOIN_DIP,
     "createSend": {"amount": "0.001"},

@@ -20,6 +20,7 @@ PUBLIC_ROUTES = {
     "GET /verify/{token}",
     "GET /request/{request_id}",
     "GET /v1/app-version",
+    "GET /v1/operator",
     "GET /v1/support/contact",
     "POST /admin/sign-in",
     "POST /admin/sign-out",

@@ -1,5 +1,6 @@
 import { RegionPickerScreen } from "@/features/account/contacts/RegionPickerScreen";
 import { useRetryRevocation } from "@/features/account/sessions/useSignOut";
+import { AboutScreen } from "@/features/wallet/about/AboutScreen";
 import { useAppSelector } from "@/store/hooks";
 import type { RootState } from "@/store/rootReducer";
 
@@ -32,6 +33,11 @@ export function AccessNavigator() {
         navigationKey={stage}
         component={RegionPickerScreen}
         options={{ animation: "slide_from_bottom" }}
+      />
+      <RootStack.Screen
+        name="About"
+        navigationKey={stage}
+        component={AboutScreen}
       />
     </RootStack.Navigator>
   );

@@ -2,4 +2,6 @@ export type SettingsParamList = {
   Settings: undefined;
   FreezeAccount: undefined;
   DeleteAccount: undefined;
+  About: undefined;
+  Consent: undefined;
 };

@@ -2,6 +2,7 @@ import type { UploadResponse } from "@canji/api-client";
 
 export type SupportParamList = {
   Support: undefined;
+  Tickets: undefined;
   NewTicket:
     | {
         transactionId?: string;

@@ -28,6 +28,7 @@ const initialState: WalletCache = {};
 const { getPortfolio, listTransactions } = api.endpoints;
 
 const isProfileReply = isAnyOf(
+  api.endpoints.acceptTerms.matchFulfilled,
   api.endpoints.changeSignUpContacts.matchFulfilled,
   api.endpoints.createPin.matchFulfilled,
   api.endpoints.getProfile.matchFulfilled,

@@ -34,6 +34,8 @@ const MESSAGES: Record<
   account_not_empty: "Your account still has money or something in progress.",
   address_book_full:
     "Your address book is full. Delete an address to save this one.",
+  address_frozen:
+    "Tether has frozen your address on this network, so we can’t add anything sent to it. Tell anyone who pays you to stop using it.",
   address_invalid: describeInvalidAddress,
   already_exists: "You’ve already saved this.",
   asset_disabled: ({ assetCode }) =>
@@ -137,6 +139,7 @@ const MESSAGES: Record<
     "We’re still making your last statement. Try again in a moment.",
   statement_too_large: ({ limit }) =>
     `That comes to more than ${groupDigits(limit ?? "0")} rows, which is too many for one file.`,
+  terms_changed: "Our terms have just changed. Please read them again.",
   unauthenticated: "You’ve been signed out. Sign in to continue.",
   underage: ({ limit }) => `You need to be ${limit} or older.`,
   unreachable: "We couldn’t reach Canji. Check your connection and try again.",

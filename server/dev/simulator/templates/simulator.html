@@ -75,6 +75,14 @@
           <output></output>
         </form>
       </section>
+      <section>
+        <h2>Terms</h2>
+        <form data-method="PUT" data-path="/dev/terms-version">
+          <label>Version <input name="version" value="{{ environment.dependencies.settings.terms_version }}" /></label>
+          <button>Publish terms</button>
+          <output></output>
+        </form>
+      </section>
       {% include "naira.html" %}
       {% include "chains.html" %}
       {% include "remittances.html" %}

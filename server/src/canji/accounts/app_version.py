@@ -1,4 +1,4 @@
-"""Tells an installed app whether this server still supports it."""
+"""Tells an installed app whether this server still supports it, and which terms are current."""
 
 from typing import Annotated
 
@@ -19,6 +19,7 @@ class AppVersionResponse(ApiModel):
     is_update_required: bool
     app_store_url: str
     play_store_url: str
+    terms_version: str
 
 
 @router.get("/app-version")
@@ -34,6 +35,7 @@ async def get_app_version(
         is_update_required=_parse_version(installed_version) < _parse_version(minimum_version),
         app_store_url=settings.app_store_url,
         play_store_url=get_play_store_url(settings),
+        terms_version=settings.terms_version,
     )
 
 

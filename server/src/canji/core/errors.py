@@ -47,12 +47,14 @@ class ErrorCode(StrEnum):
     QUOTE_USED = "quote_used", 409
     REQUEST_CLOSED = "request_closed", 409
     STATE_CONFLICT = "state_conflict", 409
+    TERMS_CHANGED = "terms_changed", 409
     STATEMENT_IN_PROGRESS = "statement_in_progress", 409
 
     PAYLOAD_TOO_LARGE = "payload_too_large", 413
 
     ABOVE_MAXIMUM = "above_maximum", 422
     ADDRESS_BOOK_FULL = "address_book_full", 422
+    ADDRESS_FROZEN = "address_frozen", 422
     ADDRESS_INVALID = "address_invalid", 422
     ASSET_DISABLED = "asset_disabled", 422
     BANK_ACCOUNT_NOT_FOUND = "bank_account_not_found", 422

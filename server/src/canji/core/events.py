@@ -25,6 +25,7 @@ class Topic(StrEnum):
     INVESTMENTS = "Investments"
     LOANS = "Loans"
     NOTIFICATIONS = "Notifications"
+    OPERATOR = "Operator"
     PASSKEYS = "Passkeys"
     PAUSES = "Pauses"
     PAYMENT_REQUESTS = "PaymentRequests"

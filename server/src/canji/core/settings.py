@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from canji.core.assets import AssetCode, ChainType, Network
+from canji.core.contacts import Phone
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.networks import ASSET_NETWORKS, MAINNET_USDT_CONTRACTS, AssetNetwork
 from canji.core.tron_addresses import validate_tron_address
@@ -16,6 +17,8 @@ APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 EthereumAddress = Annotated[str, AfterValidator(to_checksum_address)]
 TronAddress = Annotated[str, AfterValidator(validate_tron_address)]
+WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$")]
+TermsVersion = Annotated[str, Field(min_length=1, max_length=40)]
 ExplorerUrl = Annotated[str, Field(pattern=r"^https://\S+\{hash\}\S*$")]
 
 
@@ -50,6 +53,15 @@ class Settings(DatabaseSettings):
     app_store_url: str = Field(
         default="https://apps.apple.com/ng/search?term=Canji", pattern=r"^https://"
     )
+    support_phone: Phone | None = None
+    support_whatsapp: Phone | None = None
+    terms_url: WebUrl
+    privacy_url: WebUrl
+    # Names the current text of both documents. Every customer is asked to accept a new value.
+    terms_version: TermsVersion
+    # Both are short, because they are shown word for word above the PIN pad.
+    investment_payer: str = Field(min_length=1, max_length=60)
+    investment_risk: str = Field(min_length=1, max_length=160)
     # Not offered by this deployment, whatever staff set in the console.
     disabled_assets: frozenset[AssetCode] = frozenset()
     # Not offered either. The production settings add every network that has no node.

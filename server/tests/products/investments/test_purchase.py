@@ -44,6 +44,17 @@ def test_purchase_debits_principal_and_states_payout(create_customer):
     assert customer.get_available("USD") == "100.00"
 
 
+def test_investment_keeps_the_risk_statement_of_its_purchase(create_customer, environment):
+    customer = create_customer(USD="600")
+    environment.dependencies.settings.investment_risk = "First statement."
+    investment_path = create_investment_path(customer)
+
+    environment.dependencies.settings.investment_risk = "Second statement."
+
+    assert customer.get(investment_path).json()["riskStatement"] == "First statement."
+    assert get_plan(customer, "Steady")["riskStatement"] == "Second statement."
+
+
 def test_parallel_retries_create_one_investment(create_customer):
     customer = create_customer(USD="100")
     body = {"planId": get_plan(customer, "Starter")["id"], "principal": "10", "currency": "USD"}

@@ -1,5 +1,6 @@
 from fastapi import APIRouter, status
 
+from canji.accounts.consents.service import record_consent
 from canji.accounts.one_time_codes.issuer import CodeIssuer, RequestCodeIssuer
 from canji.accounts.one_time_codes.models import CodePurpose, OneTimeCode
 from canji.accounts.one_time_codes.schemas import CodeAttempt, CodeDelivery
@@ -15,6 +16,7 @@ from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel, Label
+from canji.core.settings import TermsVersion
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
 
@@ -28,6 +30,8 @@ class SignUpContacts(ApiModel):
 
 class SignUpRequest(SignUpContacts):
     device_name: Label
+    # The version that the form showed. Unless it is current, the app asks again after sign-up.
+    terms_version: TermsVersion | None = None
 
 
 class SignUpResponse(ApiModel):
@@ -41,6 +45,8 @@ async def sign_up(
 ) -> SignUpResponse:
     def register_user(uow: UnitOfWork) -> tuple[OneTimeCode, SignUpResponse]:
         user = service.create_registration(uow, email=body.email, phone=body.phone)
+        if body.terms_version == uow.settings.terms_version:
+            record_consent(uow, user)
         return _store_phone_code(uow, issuer, user), SignUpResponse(
             access_token=create_session(uow, user_id=user.id, device_name=body.device_name),
             passkey_options=create_creation_options(uow, user),

@@ -51,6 +51,8 @@ class UserSnapshot(SQLModel):
         default=BaseCurrency.NGN, sa_type=create_enum_type(BaseCurrency)
     )
     base_currency_chosen: bool = False
+    # The version of the latest consent, kept here so that the profile needs no second query.
+    accepted_terms_version: str | None = None
     kyc_tier: int = 0
     status: UserStatus = Field(default=UserStatus.ACTIVE, sa_type=create_enum_type(UserStatus))
     # Both describe the latest freeze, and stay after it ends.

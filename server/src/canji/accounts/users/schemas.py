@@ -15,6 +15,7 @@ class UserResponse(ApiModel):
     legal_name: str | None
     base_currency: BaseCurrency
     base_currency_chosen: bool
+    accepted_terms_version: str | None
     has_pin: bool
     pin_locked_until: datetime | None
     pin_reset_required: bool

@@ -8,6 +8,7 @@ from sqlmodel import select
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.accounts.users.ownership import get_row
 from canji.back_office.support import service
+from canji.back_office.support.answers import Answer, build_answers
 from canji.back_office.support.models import MessageAuthor, SupportTicket
 from canji.back_office.support.schemas import (
     SupportContactResponse,
@@ -38,7 +39,17 @@ def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> I
 @router.get("/contact")
 async def get_support_contact(dependencies: AppDependencies) -> SupportContactResponse:
     """Public, because a user who cannot sign in needs it."""
-    return SupportContactResponse(email=dependencies.settings.support_email)
+    settings = dependencies.settings
+    return SupportContactResponse(
+        email=settings.support_email,
+        phone=settings.support_phone,
+        whatsapp=settings.support_whatsapp,
+    )
+
+
+@router.get("/answers", tags=[Topic.IDENTITY])
+async def list_answers(user: CurrentUser, dependencies: AppDependencies) -> Page[Answer]:
+    return Page(items=build_answers(dependencies.settings, user.kyc_tier))
 
 
 @router.get("/tickets")

@@ -19,6 +19,9 @@ from canji.money.transactions.schemas import TransactionSummary
 
 class SupportContactResponse(ApiModel):
     email: str
+    # Both are E.164, or null if the operator has set none.
+    phone: str | None
+    whatsapp: str | None
     max_subject_length: int = MAX_LABEL_LENGTH
     max_message_length: int = MAX_MESSAGE_LENGTH
 

@@ -53,6 +53,9 @@ class Investment(SQLModel, table=True):
     plan_name: str
     annual_rate_pct: Decimal = Field(sa_type=DecimalText)
     term_days: int
+    # The operator's disclosure at the time of purchase. None for a purchase before 2.0.0.
+    return_payer: str | None = None
+    risk_statement: str | None = None
 
     transaction_id: UUID = Field(default=None, foreign_key="transactions.id")
     payout_transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")

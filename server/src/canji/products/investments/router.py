@@ -38,8 +38,10 @@ def list_investment_plans(
 ) -> Page[InvestmentPlanResponse]:
     with dependencies.begin_read() as uow:
         snapshot = load_price_snapshot(uow)
-        plans = list_plans(uow)
-    return Page(items=[build_plan_response(plan, snapshot) for plan in plans if plan.active])
+        plans = [plan for plan in list_plans(uow) if plan.active]
+    return Page(
+        items=[build_plan_response(plan, snapshot, dependencies.settings) for plan in plans]
+    )
 
 
 @router.get("/investment-summary")

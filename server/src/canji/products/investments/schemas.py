@@ -4,6 +4,7 @@ from uuid import UUID
 
 from canji.core.assets import AssetCode, BaseCurrency
 from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
+from canji.core.settings import Settings
 from canji.money.prices.rates import PriceSnapshot
 from canji.products.investments.models import Investment, InvestmentPlan, InvestmentStatus
 from canji.products.investments.plans import calculate_minimum
@@ -29,6 +30,8 @@ class InvestmentPlanResponse(ApiModel):
     name: str
     annual_rate_pct: DecimalString
     term_days: int
+    return_payer: str
+    risk_statement: str
     min_usd: DecimalString
     # Null until the Naira has had a price.
     min_ngn: DecimalString | None
@@ -43,6 +46,8 @@ class InvestmentResponse(ApiModel):
     plan_name: str
     annual_rate_pct: DecimalString
     term_days: int
+    return_payer: str | None
+    risk_statement: str | None
     principal: DecimalString
     currency: InvestmentCurrency
     status: InvestmentStatus
@@ -67,10 +72,14 @@ class InvestmentSummaryResponse(ApiModel):
     accrued_value: DecimalString
 
 
-def build_plan_response(plan: InvestmentPlan, snapshot: PriceSnapshot) -> InvestmentPlanResponse:
+def build_plan_response(
+    plan: InvestmentPlan, snapshot: PriceSnapshot, settings: Settings
+) -> InvestmentPlanResponse:
     has_price = snapshot.rates.can_convert(AssetCode.USD, AssetCode.NGN)
     return InvestmentPlanResponse(
         **plan.model_dump(),
+        return_payer=settings.investment_payer,
+        risk_statement=settings.investment_risk,
         min_ngn=calculate_minimum(plan, snapshot.rates, AssetCode.NGN) if has_price else None,
         matures_at=snapshot.now + timedelta(days=plan.term_days),
     )

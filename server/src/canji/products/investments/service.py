@@ -68,6 +68,8 @@ def create_investment(
         plan_name=plan.name,
         annual_rate_pct=plan.annual_rate_pct,
         term_days=plan.term_days,
+        return_payer=uow.settings.investment_payer,
+        risk_statement=uow.settings.investment_risk,
         created_at=uow.now,
         matures_at=uow.now + timedelta(days=plan.term_days),
     )

@@ -51,3 +51,19 @@ it("reads a national number in the picked region", async () => {
     await screen.findByText("We sent 6 digits to +233 24 123 4567."),
   ).toBeOnTheScreen();
 });
+
+it("records the version of the terms that the form showed", async () => {
+  const { tokenStorage } = await renderApp();
+  await pressControl("Create account");
+  await screen.findByText(/Privacy notice of Sample Operator Ltd\.$/);
+
+  await submitContacts("bisi@example.com", "0802 555 0143");
+
+  await screen.findByText("Choose your currency");
+  const accessToken = await tokenStorage.loadToken();
+  expect(
+    await simulator.sendRequest("GET", "/v1/me", undefined, { accessToken }),
+  ).toMatchObject({
+    acceptedTermsVersion: "sample-1",
+  });
+});

@@ -1,4 +1,5 @@
 import {
+  useGetOperatorQuery,
   useRegisterPasskeyMutation,
   useSignUpMutation,
   type SignUpContacts,
@@ -14,19 +15,25 @@ import { signedIn } from "@/store/sessionSlice";
 import { getDeviceName } from "@/utils/deviceName";
 import { DEFAULT_REGION } from "@/utils/phone";
 
+import { ConsentLine } from "./ConsentLine";
 import { StepIndicator } from "./StepIndicator";
 
 export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { passkeys } = useServices();
+  const { data: operator } = useGetOperatorQuery();
   const [signUp] = useSignUpMutation();
   const [registerPasskey] = useRegisterPasskeyMutation();
 
   async function createAccount(contacts: SignUpContacts) {
     const deviceName = getDeviceName();
     const { accessToken, passkeyOptions } = await signUp({
-      signUpRequest: { ...contacts, deviceName },
+      signUpRequest: {
+        ...contacts,
+        deviceName,
+        termsVersion: operator?.termsVersion,
+      },
     }).unwrap();
     // Sign-up continues without a passkey, whatever prevented it.
     const attestation = (await passkeys.isSupported())
@@ -54,6 +61,7 @@ export function SignUpScreen({ route }: ScreenProps<"SignUp">) {
         message: "Just two details. It takes under a minute.",
       }}
       defaultValues={{ email: "", phone: "" }}
+      consentLine={<ConsentLine operator={operator} />}
       onSubmit={createAccount}
     >
       <Banner

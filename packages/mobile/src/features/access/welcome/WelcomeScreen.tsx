@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import type { ScreenProps } from "@/routes";
 import { Logo } from "@/svgs/Logo";
@@ -43,6 +44,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
           <Text variant="amount" color="ink">
             canji
           </Text>
+          <VStack justify="center" style={styles.about}>
+            <TextButton
+              label="About"
+              color="ink"
+              onPress={() => navigation.navigate("About")}
+            />
+          </VStack>
         </HStack>
         <VStack align="center" justify="space-evenly" style={styles.hero}>
           <WelcomeIllustration size={illustrationSize} />
@@ -81,6 +89,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.edge },
+  about: { position: "absolute", top: 0, right: 0, bottom: 0 },
   hero: { flexGrow: 1, paddingBottom: spacing.sm },
   headline: { fontSize: 40, lineHeight: 44 },
   tagline: { maxWidth: 300, alignSelf: "center" },

@@ -26,6 +26,8 @@ type ContactsFormProps = {
   headerTitle: ReactNode;
   intro: ScreenIntroProps;
   defaultValues: SignUpContacts;
+  /** Stays in view directly above the button. */
+  consentLine?: ReactNode;
   /** Receives an E.164 phone number. Rejects with the API error. */
   onSubmit: (contacts: SignUpContacts) => Promise<unknown>;
 };
@@ -37,6 +39,7 @@ export function ContactsForm({
   headerTitle,
   intro,
   defaultValues,
+  consentLine,
   onSubmit,
   children,
 }: PropsWithChildren<ContactsFormProps>) {
@@ -64,7 +67,9 @@ export function ContactsForm({
           error={error}
           isLoading={isSubmitting}
           onPress={submitForm}
-        />
+        >
+          {consentLine}
+        </ContactFormFooter>
       }
     >
       <ScreenIntro {...intro} />

@@ -51,6 +51,11 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
           label="Support"
           onPress={() => navigation.navigate("Support")}
         />
+        <MenuRow
+          icon="info"
+          label="About"
+          onPress={() => navigation.navigate("About")}
+        />
       </MenuGroup>
       <MenuGroup>
         <MenuRow

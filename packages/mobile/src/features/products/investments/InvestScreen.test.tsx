@@ -108,3 +108,17 @@ it("says that the account is frozen instead of asking for an early withdrawal's 
   expect(await screen.findByText("Your account is frozen.")).toBeOnTheScreen();
   expect(screen.queryByLabelText("PIN")).toBeNull();
 });
+
+it("says who pays the return and the risk before the PIN", async () => {
+  await openWallet({ balances: { USD: "10" } });
+  await openInvestTab();
+  await pressControl(/^Starter/);
+  await pressControl("Max");
+
+  await pressControl("Review investment");
+
+  expect(
+    await screen.findByText("Return paid by: Sample Operator Ltd"),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/^Risk: Sample text/)).toBeOnTheScreen();
+});

@@ -24,6 +24,7 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { isPositive } from "@/utils/decimal";
 import { formatCount, joinParts } from "@/utils/formatText";
 
+import { Disclosure } from "./Disclosure";
 import { buildInvestmentPayment } from "./investmentOrder";
 import { PayoutCard } from "./PayoutCard";
 import { PlanRow } from "./PlanRow";
@@ -132,6 +133,7 @@ function ConfirmInvestmentSheet({
           isAlwaysVisible
         />
       </PayoutCard>
+      <Disclosure terms={order.plan} />
     </ConfirmPaymentSheet>
   );
 }

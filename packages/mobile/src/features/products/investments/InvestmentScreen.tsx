@@ -19,6 +19,7 @@ import { formatPercent } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 import { formatCount, formatUnknownValue } from "@/utils/formatText";
 
+import { Disclosure } from "./Disclosure";
 import { EarlyWithdrawalButton } from "./EarlyWithdrawalButton";
 import { EarningsCard } from "./EarningsCard";
 import { TermProgress } from "./TermProgress";
@@ -50,6 +51,7 @@ export function InvestmentScreen({ route }: ScreenProps<"Investment">) {
             <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
             <InvestmentHeader investment={investment} />
             <InvestmentTerms investment={investment} />
+            <Disclosure terms={investment} />
             <StatusTimeline steps={listInvestmentSteps(investment)} />
           </>
         )}

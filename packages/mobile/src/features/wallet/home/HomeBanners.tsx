@@ -8,6 +8,7 @@ import { FrozenAccountBanner } from "@/features/money/payments/FrozenAccountBann
 import { SentPaymentBanner } from "@/features/money/payments/SentPaymentBanner";
 import { HomeApprovalBanner } from "@/features/products/automation/ComingUpSection";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
+import { ConsentBanner } from "@/features/wallet/about/ConsentBanner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useProfile } from "@/hooks/useProfile";
@@ -70,6 +71,7 @@ export function HomeBanners({
       <OverdueLoanBanner />
       <SentPaymentBanner />
       {isOnline && !emailVerified && <VerifyEmailBanner />}
+      {isOnline && <ConsentBanner />}
     </>
   );
 }

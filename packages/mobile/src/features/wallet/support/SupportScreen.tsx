@@ -1,89 +1,96 @@
-import { pagedLists, type TicketSummary } from "@canji/api-client";
-import { StyleSheet, View } from "react-native";
+import {
+  api,
+  useGetSupportContactQuery,
+  useListAnswersQuery,
+  type Answer,
+} from "@canji/api-client";
+import { useState } from "react";
 
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { EmptyState } from "@/components/EmptyState";
-import { PagedList } from "@/components/PagedList";
+import { InlineEmptyState } from "@/components/EmptyState";
+import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { CardListSkeleton } from "@/components/Skeleton";
-import { HStack } from "@/components/Stack";
-import { StatusTag } from "@/components/StatusTag";
+import { SearchField } from "@/components/SearchField";
+import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/routes";
-import { spacing } from "@/theme";
-import { formatRecentTime } from "@/utils/formatDate";
+import { useAppDispatch } from "@/store/hooks";
 
-import { SupportContactLink } from "./SupportContactLink";
-import { describeTicketStatus } from "./ticketStatus";
+import { AnswerList } from "./AnswerList";
+import { ContactActions } from "./ContactActions";
+import { RecentTickets } from "./RecentTickets";
+import { searchAnswers } from "./searchAnswers";
 
 export function SupportScreen({ navigation }: ScreenProps<"Support">) {
-  const query = pagedLists.tickets.useInfiniteQuery();
+  const dispatch = useAppDispatch();
+  const answersQuery = useListAnswersQuery();
+  const { data: contact } = useGetSupportContactQuery();
+  const [searchText, setSearchText] = useState("");
+  const isSearching = searchText.trim() !== "";
 
   return (
     <Screen
       title="Support"
-      scrolls={false}
+      gap="edge"
+      onRefresh={() => dispatch(api.util.invalidateTags(["Support"]))}
       footer={
-        <>
-          <Button
-            label="New request"
-            icon="edit"
-            onPress={() => navigation.navigate("NewTicket")}
-          />
-          <View style={styles.link}>
-            <SupportContactLink label="E-mail us instead" />
-          </View>
-        </>
+        <Button
+          label="New request"
+          icon="edit"
+          onPress={() => navigation.navigate("NewTicket")}
+        />
       }
     >
-      <PagedList
-        query={query}
-        subject="your requests"
-        skeleton={<CardListSkeleton cardHeight={120} />}
-        renderItem={(ticket) => <TicketCard ticket={ticket} />}
-        emptyState={
-          <EmptyState
-            symbol="message"
-            title="How can we help?"
-            message="Ask about a payment or your account. We’ll notify you when we reply."
-          />
-        }
+      <OfflineBanner message="This page may be out of date." />
+      <SearchField
+        label="Search for an answer"
+        value={searchText}
+        onChangeText={setSearchText}
       />
+      {!isSearching && (
+        <>
+          {contact && <ContactActions contact={contact} />}
+          <RecentTickets />
+        </>
+      )}
+      <QueryView query={answersQuery} subject="our answers" isInline>
+        {({ items }) =>
+          isSearching ? (
+            <SearchResults answers={items} searchText={searchText} />
+          ) : (
+            <VStack gap="md">
+              <Text role="heading" variant="heading">
+                Common questions
+              </Text>
+              <AnswerList answers={items} />
+            </VStack>
+          )
+        }
+      </QueryView>
     </Screen>
   );
 }
 
-function TicketCard({ ticket }: { ticket: TicketSummary }) {
+type SearchResultsProps = { answers: Answer[]; searchText: string };
+
+function SearchResults({ answers, searchText }: SearchResultsProps) {
   const navigation = useAppNavigation();
-  return (
-    <Touchable
-      onPress={() => navigation.navigate("Ticket", { ticketId: ticket.id })}
-      style={styles.ticket}
-    >
-      <Card isOutlined gap="sm">
-        <HStack justify="space-between">
-          <StatusTag {...describeTicketStatus(ticket.status)} />
-          <Text variant="caption" color="textMuted">
-            {formatRecentTime(ticket.updatedAt)}
-          </Text>
-        </HStack>
-        <View>
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {ticket.subject}
-          </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {ticket.body}
-          </Text>
-        </View>
-      </Card>
-    </Touchable>
+  const matches = searchAnswers(answers, searchText);
+
+  return matches[0] ? (
+    <AnswerList answers={matches} initialTopic={matches[0].topic} />
+  ) : (
+    <InlineEmptyState
+      symbol="search"
+      title="No answer matches"
+      message="Try other words, or ask us. We’ll notify you when we reply."
+      action={{
+        label: "Ask us",
+        onPress: () =>
+          navigation.navigate("NewTicket", { body: searchText.trim() }),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  ticket: { paddingTop: spacing.md },
-  link: { paddingVertical: spacing.md },
-});

@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from sqlmodel import col
 
+from canji.accounts.consents.service import list_consents
 from canji.accounts.users.models import User
 from canji.accounts.users.ownership import get_row
 from canji.back_office.account_status.unfreezing import list_paused_payments
@@ -70,6 +71,7 @@ def render_customer(user_id: UUID, context: CurrentPageContext) -> Response:
                 uow, Transaction, col(Transaction.user_id) == user_id, page=history_page
             ),
             transaction=transaction,
+            consents=list_consents(uow, user_id),
             freeze_actor=find_freeze_actor(uow, customer),
             paused_payments=list_paused_payments(uow, user_id),
             decisions=list_subject_records(uow, transaction_id or user_id),

@@ -8,6 +8,10 @@
   {{ panel.fact("E-mail", "Detached" if not customer.email else "Verified" if customer.email_verified else "Not verified") }}
   {{ panel.fact("Tier", customer.kyc_tier) }}
   {{ panel.fact("Customer since", customer.created_at | date) }}
+  {{ panel.fact("Terms", "Not accepted" if not customer.accepted_terms_version) }}
+  {% for consent in consents | default([]) %}
+  {{ panel.fact("Accepted terms " ~ consent.terms_version, consent.accepted_at | timestamp) }}
+  {% endfor %}
   {{ panel.fact("Last frozen", customer.frozen_at | timestamp if customer.frozen_at) }}
   {{ panel.fact("Frozen by", freeze_actor) }}
   {{ panel.fact("PIN", "Must be reset" if customer.pin_reset_required) }}
