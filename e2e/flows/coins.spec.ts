@@ -2,7 +2,9 @@ import {
   BITCOIN_ADDRESS,
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
+  freezeTronAddress,
   openSendForm,
+  openTronAddress,
   TRON_ADDRESS,
 } from "../support/coins";
 import { expect, test } from "../support/fixtures";
@@ -166,4 +168,17 @@ test("a customer pays another by phone number", async ({ app, simulator }) => {
 
   await expect(app.getText("to Chidi N. on Canji")).toBeVisible();
   expect(await simulator.getAvailable(recipient, "NGN")).toBe("2500.00");
+});
+
+test("removes an open address when Tether freezes it", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet();
+  await openTronAddress(app);
+
+  await freezeTronAddress(simulator, customer);
+
+  await expect(app.getText("This address is frozen")).toBeVisible();
+  await expect(app.getControl("Share")).toBeHidden();
 });

@@ -4,7 +4,9 @@ import {
   BITCOIN_ADDRESS,
   createUnconfirmedDeposit,
   ETHEREUM_ADDRESS,
+  freezeTronAddress,
   openSendForm,
+  openTronAddress,
   TRON_ADDRESS,
 } from "../support/coins";
 import { test } from "../support/fixtures";
@@ -306,4 +308,12 @@ test("address book without data", async ({ app }) => {
   );
   await app.getText("No saved addresses").waitFor();
   await app.captureScreen("address-book/empty");
+});
+
+test("frozen address", async ({ app, simulator }) => {
+  const customer = await app.openWallet();
+  await openTronAddress(app);
+  await freezeTronAddress(simulator, customer);
+  await app.getText("This address is frozen").waitFor();
+  await app.captureScreen("coins/receive-address-frozen");
 });

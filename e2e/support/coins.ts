@@ -29,3 +29,32 @@ export async function createUnconfirmedDeposit(
   );
   return `/dev/chain-deposits/${transactionHash}`;
 }
+
+/** From Home, shows the customer's Tether address on Tron. */
+export async function openTronAddress(app: AppDriver) {
+  await app.pressControl(/^Tether/);
+  await app.pressControl("Receive");
+  await app.pressControl(/^Tron/, "radio");
+  await app.pressControl("Show my address");
+  await app.getControl("Share").waitFor();
+}
+
+export async function freezeTronAddress(
+  simulator: Simulator,
+  { userId }: Customer,
+) {
+  const { transactionHash } = await simulator.sendRequest(
+    "POST",
+    "/dev/chain-deposits",
+    {
+      userId,
+      assetCode: "USDT",
+      network: "tron",
+      amount: "400",
+    },
+  );
+  await simulator.sendRequest(
+    "POST",
+    `/dev/chain-deposits/${transactionHash}/freeze`,
+  );
+}

@@ -3,6 +3,7 @@ from sqlmodel import select
 
 from canji.money.suspense.models import SuspenseItem
 from tests.support.notifications import list_notification_bodies
+from tests.support.responses import get_error
 from tests.support.staff import create_signed_in_staff
 from tests.support.treasury import read_treasury
 
@@ -25,6 +26,16 @@ def test_customer_is_told_why_the_deposit_failed(customer, environment):
         "Tether has frozen your deposit address, so we can’t add 400 USDT to your wallet. "
         "Don’t use this address again, and contact support."
     )
+
+
+def test_frozen_address_is_no_longer_given_out(customer):
+    response = customer.get("/v1/deposit-addresses/USDT", network="tron")
+
+    assert get_error(response) == (422, "address_frozen")
+
+
+def test_address_on_another_network_is_still_given_out(customer):
+    assert customer.get("/v1/deposit-addresses/USDT", network="bsc").status_code == 200
 
 
 def test_frozen_coins_are_held_but_not_for_sale(client, customer):

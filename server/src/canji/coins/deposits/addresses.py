@@ -6,11 +6,14 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from canji.accounts.users.service import lock_user
-from canji.coins.deposits.models import DepositAddress
+from canji.coins.deposits.models import Deposit, DepositAddress
 from canji.core.assets import Network
-from canji.core.networks import get_address_network, list_asset_codes
+from canji.core.errors import ApiError, ErrorCode
+from canji.core.networks import AssetNetwork, get_address_network, list_asset_codes
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
+from canji.integrations.chains.protocol import DepositState
+from canji.money.transactions.models import Transaction
 
 # Stays below the bound-parameter limits of SQLite and PostgreSQL.
 FILTER_BATCH_SIZE = 5_000
@@ -36,6 +39,24 @@ def assign_deposit_address(
         # A concurrent request may already have stored its address and shown it to the user.
         row.address = row.address or address
         return row
+
+
+def require_unfrozen_address(uow: UnitOfWork, user_id: UUID, asset: AssetNetwork) -> None:
+    """Raises address_frozen if the issuer of asset has frozen a deposit of user_id there."""
+    frozen_transactions = uow.session.exec(
+        select(Transaction)
+        .select_from(DepositAddress)
+        .join(Deposit)
+        .join(Transaction)
+        .where(
+            DepositAddress.user_id == user_id,
+            Deposit.state == DepositState.FROZEN,
+            Transaction.asset_code == asset.asset_code,
+        )
+    ).all()
+    if any(transaction.network is asset.network for transaction in frozen_transactions):
+        message = f"address is frozen for asset_code={asset.asset_code} on network={asset.network}"
+        raise ApiError(ErrorCode.ADDRESS_FROZEN, message)
 
 
 def find_deposit_address(uow: UnitOfWork, network: Network, address: str) -> DepositAddress | None:

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentUser
-from canji.coins.deposits.addresses import assign_deposit_address
+from canji.coins.deposits.addresses import assign_deposit_address, require_unfrozen_address
 from canji.coins.deposits.schemas import AssetNetworkResponse, DepositAddressResponse
 from canji.core.assets import AssetCode, Network, get_default_network
 from canji.core.events import Topic
@@ -51,6 +51,7 @@ def get_deposit_address(
     with dependencies.begin_read() as uow:
         asset = get_offered_network(uow, asset_code, network or get_default_network(asset_code))
         require_open_rail(uow, asset.network)
+        require_unfrozen_address(uow, user.id, asset)
     row = assign_deposit_address(dependencies, user.id, asset.network)
     return DepositAddressResponse(
         asset_code=asset_code, network=asset.network, address=row.get_address(), memo=row.memo

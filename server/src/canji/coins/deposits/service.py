@@ -128,6 +128,7 @@ def _apply_state(uow: UnitOfWork, transaction: Transaction, state: DepositState)
 
 def _suspend_deposit(uow: UnitOfWork, transaction: Transaction) -> None:
     fail_credit(uow, transaction)
+    uow.publish_topics(transaction.user_id, Topic.ADDRESSES)
     item = SuspenseItem(
         reason=SuspenseReason.BLACKLISTED_ADDRESS,
         user_id=transaction.user_id,

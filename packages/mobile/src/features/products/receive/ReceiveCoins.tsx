@@ -21,6 +21,7 @@ import { getBalance } from "@/hooks/usePortfolio";
 import { AddressActions } from "./AddressActions";
 import { DepositAddressSkeleton } from "./DepositAddressCard";
 import { DepositInstructions } from "./DepositInstructions";
+import { FrozenAddress } from "./FrozenAddress";
 import { IncomingDeposits } from "./IncomingDeposits";
 import { useDepositAddress } from "./useDepositAddress";
 
@@ -77,6 +78,9 @@ export function ReceiveCoins({
           action={networkAction}
         />
       );
+    }
+    if (query.isFrozen) {
+      return <FrozenAddress action={networkAction} />;
     }
     if (!network) {
       return (

@@ -1,4 +1,5 @@
 import {
+  hasErrorCode,
   useGetDepositAddressQuery,
   type AssetNetworkResponse,
   type BalanceResponse,
@@ -8,7 +9,7 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { describeError } from "@/utils/describeError";
 
-/** The query of the address of `coin` on `network`. It has no data while either is paused. */
+/** The query of the address of `coin` on `network`. A pause or a frozen address leaves it no data. */
 export function useDepositAddress(
   { assetCode, enabled }: BalanceResponse,
   network: AssetNetworkResponse | undefined,
@@ -22,6 +23,8 @@ export function useDepositAddress(
       ? { assetCode, network: network.network }
       : skipToken,
   );
-  // `data` would be the previous address while this one loads.
-  return { ...query, data: query.currentData, pauseMessage };
+  const isFrozen = hasErrorCode(query.error, "address_frozen");
+  // `query.data` would be the previous address while this one loads.
+  const data = isFrozen ? undefined : query.currentData;
+  return { ...query, data, pauseMessage, isFrozen };
 }
