@@ -17,6 +17,7 @@ export const addTagTypes = [
   "Banks",
   "BankAccounts",
   "Billers",
+  "Operator",
   "Authentication",
   "Funding",
   "Identity",
@@ -385,6 +386,18 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Instructions"],
+      }),
+      getOperator: build.query<GetOperatorApiResponse, GetOperatorApiArg>({
+        query: () => ({ url: `/v1/operator` }),
+        providesTags: ["Operator"],
+      }),
+      acceptTerms: build.mutation<AcceptTermsApiResponse, AcceptTermsApiArg>({
+        query: (queryArg) => ({
+          url: `/v1/consents`,
+          method: "POST",
+          body: queryArg.consentRequest,
+        }),
+        invalidatesTags: ["Operator", "Profile", "AppVersion"],
       }),
       sendEmailVerificationCode: build.mutation<
         SendEmailVerificationCodeApiResponse,
@@ -1478,6 +1491,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/v1/support/contact` }),
         providesTags: ["Support"],
       }),
+      listAnswers: build.query<ListAnswersApiResponse, ListAnswersApiArg>({
+        query: () => ({ url: `/v1/support/answers` }),
+        providesTags: ["Support", "Identity"],
+      }),
       listTickets: build.query<ListTicketsApiResponse, ListTicketsApiArg>({
         query: (queryArg) => ({
           url: `/v1/support/tickets`,
@@ -1789,6 +1806,14 @@ export type StopCashOutRuleApiResponse =
   /** status 200 Successful Response */ CashOutRuleResponse;
 export type StopCashOutRuleApiArg = {
   ruleId: string;
+};
+export type GetOperatorApiResponse =
+  /** status 200 Successful Response */ OperatorResponse;
+export type GetOperatorApiArg = void;
+export type AcceptTermsApiResponse =
+  /** status 200 Successful Response */ UserResponse;
+export type AcceptTermsApiArg = {
+  consentRequest: ConsentRequest;
 };
 export type SendEmailVerificationCodeApiResponse =
   /** status 200 Successful Response */ CodeDelivery;
@@ -2339,6 +2364,9 @@ export type CreatePdfGainsReportApiArg = {
 export type GetSupportContactApiResponse =
   /** status 200 Successful Response */ SupportContactResponse;
 export type GetSupportContactApiArg = void;
+export type ListAnswersApiResponse =
+  /** status 200 Successful Response */ PageAnswer;
+export type ListAnswersApiArg = void;
 export type ListTicketsApiResponse =
   /** status 200 Successful Response */ PageTicketSummary;
 export type ListTicketsApiArg = {
@@ -2467,10 +2495,12 @@ export type ErrorCode =
   | "quote_used"
   | "request_closed"
   | "state_conflict"
+  | "terms_changed"
   | "statement_in_progress"
   | "payload_too_large"
   | "above_maximum"
   | "address_book_full"
+  | "address_frozen"
   | "address_invalid"
   | "asset_disabled"
   | "bank_account_not_found"
@@ -2892,6 +2922,7 @@ export type UserResponse = {
   legalName: string | null;
   baseCurrency: BaseCurrency;
   baseCurrencyChosen: boolean;
+  acceptedTermsVersion: string | null;
   hasPin: boolean;
   pinLockedUntil: string | null;
   pinResetRequired: boolean;
@@ -2967,6 +2998,7 @@ export type AppVersionResponse = {
   isUpdateRequired: boolean;
   appStoreUrl: string;
   playStoreUrl: string;
+  termsVersion: string;
 };
 export type Bank = {
   code: string;
@@ -3094,6 +3126,17 @@ export type CashOutRuleRequest = {
   bankAccountId: string;
   minimumRateNgn?: string | null;
   pin: string;
+};
+export type OperatorResponse = {
+  legalName: string | null;
+  address: string | null;
+  licence: string | null;
+  termsUrl: string;
+  privacyUrl: string;
+  termsVersion: string;
+};
+export type ConsentRequest = {
+  termsVersion: string;
 };
 export type CodeDelivery = {
   codeId: string;
@@ -3357,6 +3400,8 @@ export type InvestmentPlanResponse = {
   name: string;
   annualRatePct: string;
   termDays: number;
+  returnPayer: string;
+  riskStatement: string;
   minUsd: string;
   minNgn: string | null;
   active: boolean;
@@ -3379,6 +3424,8 @@ export type InvestmentResponse = {
   planName: string;
   annualRatePct: string;
   termDays: number;
+  returnPayer: string | null;
+  riskStatement: string | null;
   principal: string;
   currency: "USD" | "NGN";
   status: InvestmentStatus;
@@ -3966,6 +4013,7 @@ export type SignUpRequest = {
   email: string;
   phone: string;
   deviceName: string;
+  termsVersion?: string | null;
 };
 export type SignUpContacts = {
   email: string;
@@ -3985,8 +4033,33 @@ export type GainsReportRequest = {
 };
 export type SupportContactResponse = {
   email: string;
+  phone: string | null;
+  whatsapp: string | null;
   maxSubjectLength: number;
   maxMessageLength: number;
+};
+export type AnswerTopic =
+  | "pending_payment"
+  | "funding"
+  | "fees"
+  | "limits"
+  | "bills"
+  | "wrong_recipient"
+  | "coin_deposits"
+  | "remittances"
+  | "investments"
+  | "loans"
+  | "forgotten_pin"
+  | "lost_phone";
+export type Answer = {
+  topic: AnswerTopic;
+  question: string;
+  text: string;
+  keywords: string;
+};
+export type PageAnswer = {
+  items: Answer[];
+  nextCursor: string | null;
 };
 export type TicketStatus = "open" | "answered" | "closed";
 export type TicketSummary = {
@@ -4146,6 +4219,9 @@ export const {
   useLazyListRecentBillsQuery,
   useSaveCashOutRuleMutation,
   useStopCashOutRuleMutation,
+  useGetOperatorQuery,
+  useLazyGetOperatorQuery,
+  useAcceptTermsMutation,
   useSendEmailVerificationCodeMutation,
   useStartEmailChangeMutation,
   useVerifyEmailMutation,
@@ -4300,6 +4376,8 @@ export const {
   useCreatePdfGainsReportMutation,
   useGetSupportContactQuery,
   useLazyGetSupportContactQuery,
+  useListAnswersQuery,
+  useLazyListAnswersQuery,
   useListTicketsQuery,
   useLazyListTicketsQuery,
   useCreateTicketMutation,

@@ -32,6 +32,7 @@ from canji.products.bills.jobs import dispatch_bill_payments, recheck_bill_payme
 from canji.products.funding.jobs import (
     expire_ussd_requests,
     poll_bank_deposits,
+    poll_virtual_accounts,
     recheck_bank_deposits,
 )
 from canji.products.investments.jobs import pay_matured_investments
@@ -75,6 +76,7 @@ JOBS = {
     },
     JobName.POLL_BANK_DEPOSITS: Job(poll_bank_deposits, timedelta(seconds=15)),
     JobName.RECHECK_BANK_DEPOSITS: Job(recheck_bank_deposits, timedelta(hours=1)),
+    JobName.POLL_VIRTUAL_ACCOUNTS: Job(poll_virtual_accounts, timedelta(seconds=60)),
     JobName.EXPIRE_USSD_REQUESTS: Job(expire_ussd_requests, timedelta(seconds=60)),
     JobName.POLL_PAYPAL_ORDERS: Job(poll_paypal_orders, timedelta(seconds=60)),
     JobName.POLL_PAYPAL_CAPTURES: Job(poll_paypal_captures, timedelta(seconds=60)),

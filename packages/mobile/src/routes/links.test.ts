@@ -43,7 +43,8 @@ it.each([
   ["transaction", ID, "Transaction"],
   ["instruction", null, "ComingUp"],
   ["security", ID, "Settings"],
-  ["transaction", null, "Notifications"],
+  ["transaction", null, "Fund"],
+  ["loan", null, "Notifications"],
   ["unknown_category", ID, "Notifications"],
 ])(
   "opens category=%s resourceId=%s as %s",

@@ -36,6 +36,8 @@ const LINKS: Link[] = [
       name: "Transaction",
       params: { transactionId },
     }),
+    // Only the news of a virtual account has this category and no transaction.
+    defaultRoute: { name: "Fund" },
   },
   {
     category: "instruction",

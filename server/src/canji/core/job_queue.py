@@ -17,6 +17,7 @@ class JobName(StrEnum):
     POLL_BANK_DEPOSITS = auto()
     POLL_PAYPAL_CAPTURES = auto()
     POLL_PAYPAL_ORDERS = auto()
+    POLL_VIRTUAL_ACCOUNTS = auto()
     PROCESS_DUE_LOANS = auto()
     PRUNE_EXPIRED_ROWS = auto()
     RECHECK_BANK_DEPOSITS = auto()

@@ -1,6 +1,10 @@
+import pytest
+
 from canji.accounts.users.service import lock_user
+from canji.products.funding.jobs import poll_virtual_accounts
 from dev.fakes.rail import RailMode
 from tests.support.identity import request_verification
+from tests.support.notifications import list_notifications
 from tests.support.responses import get_error, run_in_parallel
 
 
@@ -84,6 +88,33 @@ def test_pending_account_has_no_number_until_bank_opens_it(client, customer):
 
     assert (pending_account["status"], pending_account["accountNumber"]) == ("pending", None)
     assert get_account(customer)["status"] == "active"
+
+
+@pytest.mark.parametrize(
+    ("policy", "expected_titles"),
+    [
+        ({"isPending": True}, []),
+        ({"isPending": False}, ["Your account number is ready"]),
+        ({"requiresIdentity": True}, ["Your account number needs one more step"]),
+    ],
+)
+def test_job_notifies_the_end_of_a_wait_once(
+    client, customer, environment, policy, expected_titles
+):
+    set_policy(client, customer, isPending=True)
+    get_account(customer)
+    set_policy(client, customer, **policy)
+
+    poll_virtual_accounts(environment.dependencies)
+    poll_virtual_accounts(environment.dependencies)
+
+    assert [item["title"] for item in list_notifications(customer)] == expected_titles
+
+
+def test_account_that_opens_at_once_is_not_notified(customer):
+    get_account(customer)
+
+    assert list_notifications(customer) == []
 
 
 def test_existing_account_is_shown_while_its_renaming_is_pending(client, customer, environment):

@@ -11,6 +11,7 @@ from canji.dependencies import Dependencies
 from canji.products.funding.deposit_feed import record_window, requery_unresolved_deposits
 from canji.products.funding.models import DEPOSIT_CURSOR_ID, BankDepositCursor
 from canji.products.funding.ussd import expire_ussd_request, list_expired_request_ids
+from canji.products.funding.virtual_accounts import list_due_user_ids, poll_pending_account
 
 # A provider lists a deposit some time after the creation time that it gives it.
 POLL_OVERLAP = timedelta(minutes=10)
@@ -24,6 +25,14 @@ def expire_ussd_requests(dependencies: Dependencies) -> None:
     for transaction_id in transaction_ids:
         with isolate_failure(f"transaction_id={transaction_id}"), dependencies.begin_write() as uow:
             expire_ussd_request(uow, transaction_id)
+
+
+def poll_virtual_accounts(dependencies: Dependencies) -> None:
+    with dependencies.begin_read() as uow:
+        user_ids = list_due_user_ids(uow)
+    for user_id in user_ids:
+        with isolate_failure(f"user_id={user_id}"):
+            poll_pending_account(dependencies, user_id)
 
 
 def poll_bank_deposits(dependencies: Dependencies) -> None:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import Field, SQLModel
@@ -12,6 +13,16 @@ class VirtualAccount(SQLModel, table=True):
     account_name: str
     # The name that was last sent to the provider, which derives account_name from it.
     holder_name: str
+
+
+class PendingVirtualAccount(SQLModel, table=True):
+    """An account that its user has asked for and the bank is still opening."""
+
+    __tablename__ = "pending_virtual_accounts"
+
+    user_id: UUID = Field(foreign_key="users.id", primary_key=True)
+    created_at: datetime
+    poll_due_at: datetime = Field(index=True)
 
 
 class BankDeposit(SQLModel, table=True):

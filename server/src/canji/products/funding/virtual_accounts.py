@@ -1,8 +1,15 @@
 import logging
+from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
+from sqlmodel import col, select
+
+from canji.accounts.notifications.models import NotificationCategory
+from canji.accounts.notifications.service import notify_user
 from canji.accounts.users.models import UserSnapshot
 from canji.accounts.users.service import lock_user
+from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.banks.protocol import (
@@ -14,9 +21,23 @@ from canji.integrations.banks.protocol import (
 from canji.integrations.provider import ProviderError
 from canji.money.identity.account_holders import build_account_holder
 from canji.money.switches.models import ProductSwitch, RailPause
-from canji.products.funding.models import VirtualAccount
+from canji.products.funding.models import PendingVirtualAccount, VirtualAccount
 
 logger = logging.getLogger(__name__)
+
+POLL_BATCH_SIZE = 100
+MAX_POLL_INTERVAL = timedelta(hours=1)
+# The title and body of the notification for each status that ends a wait.
+NOTIFICATIONS = {
+    VirtualAccountStatus.ACTIVE: (
+        "Your account number is ready",
+        "Open Fund to see it and add Naira by bank transfer.",
+    ),
+    VirtualAccountStatus.IDENTITY_REQUIRED: (
+        "Your account number needs one more step",
+        "Our partner bank needs your BVN or NIN. Open Fund to give it.",
+    ),
+}
 
 
 def ensure_virtual_account(
@@ -39,14 +60,16 @@ def ensure_virtual_account(
             raise
         logger.warning("Virtual account not renamed: user_id=%s error=%s", user.id, error)
         return _build_result(account)
-    if result.account is None:
-        return result if account is None else _build_result(account)
+    if result.account is None and account is not None:
+        return _build_result(account)
 
     with dependencies.begin_write() as uow:
         lock_user(uow, user.id)
-        uow.session.merge(
-            VirtualAccount(user_id=user.id, holder_name=holder.holder_name, **dict(result.account))
-        )
+        _track_opening(uow, user.id, result.status)
+        if details := result.account:
+            uow.session.merge(
+                VirtualAccount(user_id=user.id, holder_name=holder.holder_name, **dict(details))
+            )
     return result
 
 
@@ -69,6 +92,44 @@ def find_payable_account(uow: UnitOfWork, user_id: UUID) -> VirtualAccountDetail
 
 def _is_funding_paused(uow: UnitOfWork) -> bool:
     return uow.session.get(RailPause, ProductSwitch.FUNDING.value) is not None
+
+
+def list_due_user_ids(uow: UnitOfWork) -> Sequence[UUID]:
+    """Return the users whose pending account is due to be polled, longest due first."""
+    due_at = col(PendingVirtualAccount.poll_due_at)
+    query = select(PendingVirtualAccount.user_id).where(due_at <= uow.now).order_by(due_at)
+    return uow.session.exec(query.limit(POLL_BATCH_SIZE)).all()
+
+
+def poll_pending_account(dependencies: Dependencies, user_id: UUID) -> None:
+    """Ask the bank again, at an interval that grows with the wait. Raises ProviderError."""
+    with dependencies.begin_write() as uow:
+        user = lock_user(uow, user_id)
+        pending_account = uow.session.get(PendingVirtualAccount, user_id)
+        if pending_account is None:
+            return
+        if user.deleted_at is not None:
+            uow.session.delete(pending_account)
+            return
+        interval = min((uow.now - pending_account.created_at) / 4, MAX_POLL_INTERVAL)
+        pending_account.poll_due_at = uow.now + interval
+    ensure_virtual_account(dependencies, user)
+
+
+def _track_opening(uow: UnitOfWork, user_id: UUID, status: VirtualAccountStatus) -> None:
+    """Start or end the wait of the locked user_id. Its end is notified once."""
+    pending_account = uow.session.get(PendingVirtualAccount, user_id)
+    if status is VirtualAccountStatus.PENDING:
+        # A parallel request may have stored the account since the bank's reply.
+        if pending_account is None and uow.session.get(VirtualAccount, user_id) is None:
+            uow.session.add(
+                PendingVirtualAccount(user_id=user_id, created_at=uow.now, poll_due_at=uow.now)
+            )
+    elif pending_account is not None:
+        uow.session.delete(pending_account)
+        title, body = NOTIFICATIONS[status]
+        notify_user(uow, user_id, category=NotificationCategory.TRANSACTION, title=title, body=body)
+        uow.publish_topics(user_id, Topic.FUNDING)
 
 
 def _build_result(account: VirtualAccount) -> VirtualAccountResult:
