@@ -34,12 +34,12 @@ test("finds a transaction by its reference as it is read aloud", async ({
   await app.getText("Today").waitFor();
 
   await app.fillField(
-    "Search name or reference",
+    "Search name, amount or note",
     reference.toLowerCase().replaceAll("-", " "),
   );
 
   await expect(app.getControl(/^Received Bitcoin/)).toBeHidden();
-  await app.pressControl(/^Bank transfer/);
+  await app.pressControl(/^From Adaeze Okafor/);
   await expect(app.getText(reference)).toBeVisible();
 });
 

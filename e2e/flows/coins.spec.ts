@@ -113,10 +113,7 @@ test("an address is saved after a send, then renamed and deleted", async ({
   await app.pressControl("Save to address book");
   await app.fillField("Name", "Emeka");
   await app.pressControl("Save address");
-  await app.pressControl("Back to Home");
-  await app.pressControl("Send");
-  await app.getText("Saved addresses").waitFor();
-  await app.pressControl("See all");
+  await app.pressControl("Saved as Emeka");
   await app.pressControl(/^Emeka/);
   await app.fillField("Name", "My Ledger");
   await app.pressControl("Save name");
@@ -154,7 +151,7 @@ test("a customer pays another by phone number", async ({ app, simulator }) => {
   });
   const customer = await app.openWallet({ balances: { NGN: "20000" } });
   await app.pressControl("Send");
-  await app.pressControl(/^Canji user/);
+  await app.pressControl(/^To a Canji user/);
 
   await app.fillField(
     "Their phone number",

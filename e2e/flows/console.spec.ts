@@ -99,7 +99,7 @@ test("shows a ticket's markup as text to staff, and their reply in the open app"
 }) => {
   const message = "<script>alert(1)</script> I sent ₦6,000.";
   const customer = await app.openWallet({ balances: { NGN: "5000" } });
-  await app.pressControl(/^Bank transfer/);
+  await app.pressControl(/^From Adaeze Okafor/);
   await app.pressControl("Get help");
   await app.fillField("Message", message);
   await app.pressControl("Send request");

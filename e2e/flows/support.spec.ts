@@ -5,7 +5,7 @@ import { expect, test } from "../support/fixtures";
 
 async function startTicket(app) {
   const customer = await app.openWallet({ balances: { NGN: "5000" } });
-  await app.pressControl(/^Bank transfer/);
+  await app.pressControl(/^From Adaeze Okafor/);
   await app.pressControl("Get help");
   await app.fillField("Message", "I sent ₦6,000.");
   return customer;

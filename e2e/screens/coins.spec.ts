@@ -42,10 +42,10 @@ async function saveAddresses(simulator: Simulator, customer: Customer) {
 
 test("send menu without data", async ({ app }) => {
   await app.openWallet();
-  await captureLoadStates(app, "send/menu", /\/v1\/recipients/, () =>
+  await captureLoadStates(app, "send/menu", /\/v1\/payees/, () =>
     app.pressControl("Send"),
   );
-  await app.getText("Pay a friend in seconds").waitFor();
+  await app.getText("Pay anyone in seconds").waitFor();
   await app.captureScreen("send/menu-empty");
   await app.captureOfflineScreen("send/menu-offline");
 });
@@ -227,9 +227,9 @@ test("transfer", async ({ app, simulator }) => {
     });
   }
   await app.pressControl("Send");
-  await app.getText("Recent people").waitFor();
+  await app.getText("Recent").waitFor();
   await app.captureScreen("transfer/menu");
-  await app.pressControl(/^Canji user/);
+  await app.pressControl(/^To a Canji user/);
   await app.captureScreen("transfer/empty");
   await captureLoadStates(app, "transfer/lookup", /recipients\/lookup/, () =>
     app.fillField("Their phone number", "0812 123 4567"),

@@ -23,7 +23,7 @@ test("cash-out that is returned, then paid", async ({
   await simulator.advanceClock(0);
 
   await simulator.sendRequest("POST", `/dev/payouts/${reference}/reverse`);
-  await app.pressControl(/^To GTBank/);
+  await app.pressControl(/^To Adaeze Okafor/);
   await app.getText("Money returned").waitFor();
   await app.captureScreen("reversals/cash-out-returned");
 

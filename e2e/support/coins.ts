@@ -10,7 +10,7 @@ export const TRON_ADDRESS = "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig";
 /** From Home, opens the form of the first coin that the customer holds. */
 export async function openSendForm(app: AppDriver) {
   await app.pressControl("Send");
-  await app.pressControl(/^Any wallet/);
+  await app.pressControl(/^To a coin wallet/);
 }
 
 /** Returns the dev route of the new deposit. */

@@ -1,3 +1,5 @@
+import type { ReactNode } from "react";
+
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { TextField } from "./TextField";
@@ -5,10 +7,17 @@ import { TextField } from "./TextField";
 type SearchFieldProps = {
   label: string;
   value: string;
+  /** Takes the place of the clear button while the field is empty. */
+  emptyAction?: ReactNode;
   onChangeText: (text: string) => void;
 };
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({
+  label,
+  value,
+  emptyAction,
+  onChangeText,
+}: SearchFieldProps) {
   return (
     <TextField
       label={label}
@@ -21,7 +30,9 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
       enterKeyHint="search"
       leading={<Icon name="search" size={20} color="textMuted" />}
       trailing={
-        value !== "" && (
+        value === "" ? (
+          emptyAction
+        ) : (
           <IconButton
             icon="closeCircleFilled"
             label="Clear search"

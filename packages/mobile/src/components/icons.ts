@@ -49,6 +49,7 @@ import MinusOutline from "react-native-eva-icons/icons/MinusOutline";
 import MoonOutline from "react-native-eva-icons/icons/MoonOutline";
 import PauseCircleOutline from "react-native-eva-icons/icons/PauseCircleOutline";
 import PeopleOutline from "react-native-eva-icons/icons/PeopleOutline";
+import PersonAddOutline from "react-native-eva-icons/icons/PersonAddOutline";
 import PersonOutline from "react-native-eva-icons/icons/PersonOutline";
 import PhoneCallOutline from "react-native-eva-icons/icons/PhoneCallOutline";
 import PieChart from "react-native-eva-icons/icons/PieChart";
@@ -123,6 +124,7 @@ export const ICONS = {
   pauseCircle: PauseCircleOutline,
   people: PeopleOutline,
   person: PersonOutline,
+  personAdd: PersonAddOutline,
   phoneCall: PhoneCallOutline,
   pieChart: PieChartOutline,
   pieChartFilled: PieChart,

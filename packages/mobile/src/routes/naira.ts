@@ -3,7 +3,11 @@ import type { AssetCode, Bank, ResolvedAccount } from "@canji/api-client";
 import type { Timing } from "./automation";
 
 /** An account as a receipt names it. It may since have been removed, or saved again with a new id. */
-export type BankAccountDetails = ResolvedAccount;
+export type BankAccountDetails = ResolvedAccount & {
+  nickname?: string | null;
+  /** True if the user did not choose it as a saved account, so it can be paid without being one. */
+  canBeUnsaved?: boolean;
+};
 
 export type NairaParamList = {
   /** `assetCode` is the asset that the user was short of. */
@@ -21,10 +25,19 @@ export type NairaParamList = {
         sourceAsset?: AssetCode;
         bankAccount?: BankAccountDetails;
         amount?: string;
+        narration?: string;
       }
     | undefined;
   BankAccounts: undefined;
-  AddBankAccount: { isForWithdrawal?: boolean; bank?: Bank } | undefined;
+  /** With `isForWithdrawal`, the form continues to Withdraw, which pays from `sourceAsset`. */
+  AddBankAccount:
+    | {
+        isForWithdrawal?: boolean;
+        sourceAsset?: AssetCode;
+        bank?: Bank;
+        accountNumber?: string;
+      }
+    | undefined;
   /** Sets the `bank` parameter of `returnRoute`. */
   BankPicker: { returnRoute: "AddBankAccount" | "Fund"; isUssdOnly?: boolean };
 };

@@ -5,6 +5,8 @@ import type {
 } from "@canji/api-client";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
+import type { DateRange } from "@/utils/calendar";
+
 import type { Timing } from "./automation";
 
 export type ActivityFilters = {
@@ -12,6 +14,7 @@ export type ActivityFilters = {
   typeTitle?: string;
   assetCode?: AssetCode;
   status?: TransactionStatus;
+  dateRange?: DateRange;
 };
 
 export type TabParamList = {

@@ -1,2 +1,4 @@
-/** The API's limit on labels and notes. A test compares it with the OpenAPI file. */
+// These are the API's limits. A test compares them with the OpenAPI file.
 export const MAX_LABEL_LENGTH = 140;
+export const MAX_NARRATION_LENGTH = 100;
+export const MAX_NICKNAME_LENGTH = 40;

@@ -1,3 +1,4 @@
+import { NicknameScreen } from "@/features/money/nicknames/NicknameScreen";
 import { TransactionScreen } from "@/features/money/transactions/TransactionScreen";
 import { SharedReceiptScreen } from "@/features/wallet/activity/SharedReceiptScreen";
 import { StatementScreen } from "@/features/wallet/activity/StatementScreen";
@@ -10,6 +11,7 @@ export const activityScreens = (
     <RootStack.Screen name="Transaction" component={TransactionScreen} />
     <RootStack.Screen name="SharedReceipt" component={SharedReceiptScreen} />
     <RootStack.Screen name="Statement" component={StatementScreen} />
+    <RootStack.Screen name="Nickname" component={NicknameScreen} />
     <RootStack.Screen name="Notifications" component={NotificationsScreen} />
     <RootStack.Screen
       name="NotificationSettings"

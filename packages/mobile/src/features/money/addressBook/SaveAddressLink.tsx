@@ -17,7 +17,8 @@ export function SaveAddressLink({
   const navigation = useAppNavigation();
   const isSent = type === "send" && status !== "reversed";
   const address = isSent && "address" in details ? details.address : null;
-  const network = details.kind === "chain" ? details.network : undefined;
+  const network =
+    "network" in details ? (details.network ?? undefined) : undefined;
   const { data } = useListAddressBookEntriesQuery(undefined, {
     skip: !address,
   });

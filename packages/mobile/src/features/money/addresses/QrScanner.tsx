@@ -48,7 +48,7 @@ export function QrScanner({
       >
         <Viewfinder scan={scan} />
         <Text variant="caption" color="textMuted" align="center">
-          Point your camera at the wallet’s QR code.
+          Point your camera at their QR code.
         </Text>
         <ImageScanButton scan={scan} />
       </Sheet>

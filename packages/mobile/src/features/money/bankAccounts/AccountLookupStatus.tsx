@@ -54,7 +54,7 @@ export function AccountLookupStatus({
   if (!error) {
     return (
       <Text variant="caption" color="textMuted">
-        We’ll show you the name on the account before you save it.
+        We’ll show you the name on the account before you go on.
       </Text>
     );
   }

@@ -25,7 +25,7 @@ it("clears a found name when the number is edited", async () => {
   await typeAccountNumber("012345678");
 
   expect(screen.queryByText("ADAEZE OKAFOR")).toBeNull();
-  expect(screen.getByRole("button", { name: "Save account" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Continue" })).toBeDisabled();
 });
 
 it("closes the keyboard to show the name on the account", async () => {
@@ -54,7 +54,7 @@ it("clears a save error when the number is edited", async () => {
       ? Promise.reject(new Error("connection lost"))
       : config,
   );
-  await pressControl("Save account");
+  await pressControl("Continue");
   await screen.findByText(/^We couldn’t reach Canji/);
 
   await typeAccountNumber("012345678");

@@ -1,8 +1,8 @@
 import {
-  toApiError,
   useListBankAccountsQuery,
   useResolveBankAccountQuery,
   useSaveBankAccountMutation,
+  type ResolvedAccount,
 } from "@canji/api-client";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { skipToken } from "@reduxjs/toolkit/query/react";
@@ -11,7 +11,8 @@ import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod/mini";
 
-import { Banner, ErrorBanner, OfflineBanner } from "@/components/Banner";
+import { BankMonogram } from "@/components/Avatar";
+import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { FormTextField } from "@/components/FormTextField";
@@ -19,11 +20,17 @@ import { ToggleRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
 import { TextButton } from "@/components/TextButton";
+import { NicknameField } from "@/features/money/nicknames/NicknameField";
+import { SaveErrorBanner } from "@/features/money/nicknames/SaveErrorBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ScreenProps } from "@/routes";
+import type { BankAccountDetails } from "@/routes/naira";
 
 import { AccountLookupStatus } from "./AccountLookupStatus";
 import { ACCOUNT_NUMBER_LENGTH, parseAccountNumber } from "./accountNumber";
+
+// The server enforces the same limit.
+const MAX_BANK_ACCOUNT_COUNT = 20;
 
 const accountNumberSchema = z.object({
   numberText: z.string().check(
@@ -40,15 +47,23 @@ export function AddBankAccountScreen({
   navigation,
   route,
 }: ScreenProps<"AddBankAccount">) {
-  const { bank, isForWithdrawal } = route.params ?? {};
+  const {
+    bank,
+    isForWithdrawal,
+    sourceAsset,
+    accountNumber: initialNumber = "",
+  } = route.params ?? {};
   const isOnline = useIsOnline();
-  const hasOtherAccounts = Boolean(
-    useListBankAccountsQuery().data?.items.length,
-  );
+  const savedAccounts = useListBankAccountsQuery().data?.items ?? [];
+  const isFull = savedAccounts.length >= MAX_BANK_ACCOUNT_COUNT;
+  const [isSaveChosen, setIsSaveChosen] = useState(true);
+  const savesAccount = !isForWithdrawal || (isSaveChosen && !isFull);
+  const [unsavedAccount, setUnsavedAccount] = useState<BankAccountDetails>();
+  const [nickname, setNickname] = useState("");
   const [isDefault, setIsDefault] = useState(false);
   const { control, setValue } = useForm({
     resolver: zodResolver(accountNumberSchema),
-    defaultValues: { numberText: "" },
+    defaultValues: { numberText: initialNumber },
     mode: "onTouched",
   });
   const numberText = useWatch({ control, name: "numberText" });
@@ -64,17 +79,30 @@ export function AddBankAccountScreen({
     submittedAccount?.bankCode !== bank?.code ||
     submittedAccount?.accountNumber !== accountNumber;
 
+  const chosenAccount = savedAccount ?? unsavedAccount;
+
   useEffect(() => {
-    if (savedAccount && isForWithdrawal) {
+    if (chosenAccount && isForWithdrawal) {
+      // If Withdraw is not in the stack, popTo replaces this screen with it.
       navigation.popTo(
         "Withdraw",
-        { bankAccount: savedAccount },
+        { bankAccount: chosenAccount, ...(sourceAsset && { sourceAsset }) },
         { merge: true },
       );
-    } else if (savedAccount) {
+    } else if (chosenAccount) {
       navigation.goBack();
     }
-  }, [savedAccount, isForWithdrawal, navigation]);
+  }, [chosenAccount, isForWithdrawal, navigation, sourceAsset]);
+
+  function submitAccount(resolvedAccount: ResolvedAccount) {
+    if (savesAccount) {
+      void saveAccount({
+        bankAccountRequest: { ...resolvedAccount, isDefault, nickname },
+      });
+    } else {
+      setUnsavedAccount({ ...resolvedAccount, canBeUnsaved: true });
+    }
+  }
 
   async function pasteNumber() {
     const text = await getStringAsync();
@@ -86,16 +114,13 @@ export function AddBankAccountScreen({
 
   return (
     <Screen
-      title="Add bank account"
+      title={isForWithdrawal ? "To a bank account" : "Add bank account"}
       footer={
         <Button
-          label="Save account"
+          label={isForWithdrawal ? "Continue" : "Save account"}
           disabled={!isOnline || !account}
           isLoading={isLoading}
-          onPress={() =>
-            account &&
-            saveAccount({ bankAccountRequest: { ...account, isDefault } })
-          }
+          onPress={() => account && submitAccount(account)}
         />
       }
     >
@@ -106,7 +131,7 @@ export function AddBankAccountScreen({
         placeholder={`${ACCOUNT_NUMBER_LENGTH} digits`}
         inputMode="numeric"
         autoComplete="off"
-        autoFocus
+        autoFocus={initialNumber === ""}
         // An overlong number is wrong already, so its error does not wait for a blur.
         error={
           numberText.length > ACCOUNT_NUMBER_LENGTH ? numberError : undefined
@@ -116,7 +141,8 @@ export function AddBankAccountScreen({
       <SelectField
         label="Bank"
         placeholder="Choose a bank"
-        value={bank?.name}
+        value={bank?.shortName}
+        leading={bank && <BankMonogram bankName={bank.shortName} size={32} />}
         onPress={() =>
           navigation.navigate("BankPicker", { returnRoute: "AddBankAccount" })
         }
@@ -130,7 +156,27 @@ export function AddBankAccountScreen({
           onRetry={lookup.refetch}
         />
       )}
-      {hasOtherAccounts && (
+      {account && isForWithdrawal && (
+        <ToggleRow
+          label="Save for next time"
+          description={
+            isFull
+              ? `You already have ${MAX_BANK_ACCOUNT_COUNT} saved accounts.`
+              : undefined
+          }
+          value={savesAccount}
+          disabled={isFull}
+          onChange={setIsSaveChosen}
+        />
+      )}
+      {account && savesAccount && (
+        <NicknameField
+          label="Nickname (optional)"
+          value={nickname}
+          onChangeText={setNickname}
+        />
+      )}
+      {account && savesAccount && savedAccounts.length > 0 && (
         <ToggleRow
           label="Use as my default account"
           value={isDefault}
@@ -138,20 +184,9 @@ export function AddBankAccountScreen({
         />
       )}
       {!isEditedSinceSave && <SaveErrorBanner error={error} />}
-      <DiscardChangesSheet hasChanges={numberText !== "" && !savedAccount} />
+      <DiscardChangesSheet
+        hasChanges={numberText !== initialNumber && !chosenAccount}
+      />
     </Screen>
-  );
-}
-
-function SaveErrorBanner({ error }: { error: unknown }) {
-  const { code, details } = toApiError(error);
-  // Here the maximum is a count of accounts, not an amount.
-  return code === "above_maximum" ? (
-    <Banner
-      tone="danger"
-      message={`You can save up to ${details.limit} accounts. Remove one first.`}
-    />
-  ) : (
-    <ErrorBanner error={error} />
   );
 }

@@ -9,11 +9,12 @@ import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { DetailList, DetailRow } from "@/components/DetailList";
+import { MenuGroup, MenuRow } from "@/components/Menu";
 import { Sheet } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
-import { maskNumber } from "@/utils/formatText";
+import { joinParts, maskNumber } from "@/utils/formatText";
 
 type BankAccountSheetProps = {
   account: BankAccountResponse;
@@ -38,6 +39,16 @@ export function BankAccountSheet({
     onClose();
   }
 
+  function editNickname() {
+    const { counterpartyId, nickname, accountName, bankName } = account;
+    closeSheet();
+    navigation.navigate("Nickname", {
+      counterpartyId,
+      nickname,
+      description: joinParts(accountName, bankName),
+    });
+  }
+
   async function makeDefault() {
     const { data } = await setDefault({ bankAccountId: account.id });
     if (data) {
@@ -48,7 +59,11 @@ export function BankAccountSheet({
 
   return (
     <>
-      <Sheet title={account.bankName} isOpen={isOpen} onClose={closeSheet}>
+      <Sheet
+        title={joinParts(account.nickname, account.bankName)}
+        isOpen={isOpen}
+        onClose={closeSheet}
+      >
         <DetailList>
           <DetailRow label="Name" value={account.accountName} />
           <DetailRow
@@ -57,6 +72,13 @@ export function BankAccountSheet({
             copyText={account.accountNumber}
           />
         </DetailList>
+        <MenuGroup>
+          <MenuRow
+            icon="edit"
+            label={account.nickname ? "Change nickname" : "Add nickname"}
+            onPress={editNickname}
+          />
+        </MenuGroup>
         <ErrorBanner error={error} />
         <Button
           label="Withdraw to this account"

@@ -11,8 +11,11 @@ import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
 import { VStack } from "@/components/Stack";
+import { Text } from "@/components/Text";
 import type { ScreenProps } from "@/routes";
 import { spacing } from "@/theme";
+
+import { isMostUsedBank, searchBanks } from "./bankNames";
 
 export function BankPickerScreen({
   navigation,
@@ -22,9 +25,8 @@ export function BankPickerScreen({
   const insets = useSafeAreaInsets();
   const query = useListBanksQuery();
   const [searchText, setSearchText] = useState("");
-  const banks = query.data?.items.filter(
-    (bank) =>
-      (bank.supportsUssd || !isUssdOnly) && matchesSearch(bank, searchText),
+  const banks = searchBanks(query.data?.items ?? [], searchText).filter(
+    (bank) => bank.supportsUssd || !isUssdOnly,
   );
 
   return (
@@ -45,17 +47,22 @@ export function BankPickerScreen({
               maintainVisibleContentPosition={{ disabled: true }}
               showsVerticalScrollIndicator={false}
               contentContainerStyle={{ paddingBottom: insets.bottom }}
-              renderItem={({ item: bank }) => (
-                <ListRow
-                  leading={<BankMonogram bankName={bank.shortName} />}
-                  title={bank.shortName}
-                  subtitle={
-                    bank.name === bank.shortName ? undefined : bank.name
-                  }
-                  onPress={() =>
-                    navigation.popTo(returnRoute, { bank }, { merge: true })
-                  }
-                />
+              renderItem={({ item: bank, index }) => (
+                <>
+                  {searchText === "" && (
+                    <GroupHeading bank={bank} previousBank={banks[index - 1]} />
+                  )}
+                  <ListRow
+                    leading={<BankMonogram bankName={bank.shortName} />}
+                    title={bank.shortName}
+                    subtitle={
+                      bank.name === bank.shortName ? undefined : bank.name
+                    }
+                    onPress={() =>
+                      navigation.popTo(returnRoute, { bank }, { merge: true })
+                    }
+                  />
+                </>
               )}
               ListEmptyComponent={
                 <EmptyState
@@ -80,15 +87,31 @@ export function BankPickerScreen({
   );
 }
 
-/** Ignores case, spaces and punctuation, so "gt bank" finds GTBank. */
-function matchesSearch(bank: Bank, searchText: string): boolean {
-  const normalizeName = (name: string) =>
-    name.toLowerCase().replace(/[\s.()-]/g, "");
-  return [bank.name, bank.shortName].some((name) =>
-    normalizeName(name).includes(normalizeName(searchText)),
+/** Names the group of `bank`, unless `previousBank` is in the same one. */
+function GroupHeading({
+  bank,
+  previousBank,
+}: {
+  bank: Bank;
+  previousBank: Bank | undefined;
+}) {
+  const isMostUsed = isMostUsedBank(bank);
+  if (previousBank && isMostUsedBank(previousBank) === isMostUsed) {
+    return null;
+  }
+  return (
+    <Text
+      role="heading"
+      variant="label"
+      color="textMuted"
+      style={styles.heading}
+    >
+      {isMostUsed ? "Most used" : "Other banks"}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.md },
   content: { paddingHorizontal: spacing.edge, paddingTop: spacing.sm },
 });

@@ -1,12 +1,15 @@
 import { BankMonogram } from "@/components/Avatar";
 import type { BankAccountDetails } from "@/routes/naira";
-import { joinParts } from "@/utils/formatText";
+import { isolateText, joinParts } from "@/utils/formatText";
 
 /** The `ListRow` props that identify `account`. */
 export function getAccountRowProps(account: BankAccountDetails) {
   return {
     leading: <BankMonogram bankName={account.bankName} />,
-    title: account.accountName,
+    title: joinParts(
+      account.nickname && isolateText(account.nickname),
+      account.accountName,
+    ),
     subtitle: joinParts(account.bankName, account.accountNumber),
     subtitleLineCount: 2,
   };

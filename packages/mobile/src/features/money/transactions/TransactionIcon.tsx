@@ -1,8 +1,12 @@
 import type { TransactionSummary } from "@canji/api-client";
 
 import { AssetIcon } from "@/components/AssetIcon";
-import { BankMonogram } from "@/components/Avatar";
-import { IconBadge, Monogram } from "@/components/Badge";
+import {
+  BankMonogram,
+  BillerMonogram,
+  PersonAvatar,
+} from "@/components/Avatar";
+import { IconBadge } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
 import { MarkedBadge } from "@/components/MarkedBadge";
 
@@ -24,6 +28,19 @@ export function TransactionIcon({
 }: {
   transaction: TransactionSummary;
 }) {
+  const { details, nickname, counterparty } = transaction;
+  if (details.kind === "bill") {
+    return <BillerMonogram providerName={details.providerName} />;
+  }
+  if (
+    (details.kind === "withdrawal" || details.kind === "funding") &&
+    details.bankName
+  ) {
+    return <BankMonogram bankName={details.bankName} />;
+  }
+  if (details.kind === "transfer" && !details.address) {
+    return <PersonAvatar name={nickname ?? counterparty} />;
+  }
   return (
     <MarkedBadge icon={getDirectionIcon(transaction)}>
       <SubjectBadge transaction={transaction} />
@@ -32,26 +49,23 @@ export function TransactionIcon({
 }
 
 function SubjectBadge({
-  transaction: { details, type, assetCode, toAssetCode, counterparty },
+  transaction: { details, type, assetCode, toAssetCode },
 }: {
   transaction: TransactionSummary;
 }) {
   switch (details.kind) {
-    case "withdrawal":
-      return <BankMonogram bankName={details.bankName} />;
-    case "transfer":
-      return <Monogram name={counterparty} />;
-    case "bill":
-      return <IconBadge icon={BILL_ICONS[details.category] ?? "fileText"} />;
     case "investment":
       return <IconBadge icon="trendingUp" />;
     case "loan":
       return <IconBadge icon="creditCard" />;
     case "adjustment":
+    case "bill":
     case "chain":
     case "funding":
     case "remittance":
     case "trade":
+    case "transfer":
+    case "withdrawal":
     default:
       return (
         <AssetIcon

@@ -17,6 +17,7 @@ import { describeTransaction } from "./describeTransaction";
 import { ExplorerLink } from "./ExplorerLink";
 import { listReceiptFields, type ReceiptField } from "./listReceiptFields";
 import { listTimelineSteps } from "./listTimelineSteps";
+import { PayeeActions } from "./PayeeActions";
 import { ReferenceButton } from "./ReferenceButton";
 import { TokenCard } from "./TokenCard";
 import { UssdDialCard } from "./UssdDialCard";
@@ -62,6 +63,7 @@ export function TransactionReceipt({
       <TokenCard transaction={transaction} />
       <UssdDialCard transaction={transaction} />
       <ConfirmationProgress transaction={transaction} />
+      <PayeeActions transaction={transaction} />
       <SaveAddressLink transaction={transaction} />
       {!isCompleted && timeline}
       <DetailList>

@@ -4,6 +4,7 @@ import { memo } from "react";
 import { AmountText } from "@/components/AmountText";
 import { ListRow } from "@/components/ListRow";
 import { StatusTag } from "@/components/StatusTag";
+import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { formatRecentTime, formatTime } from "@/utils/formatDate";
 import { joinParts } from "@/utils/formatText";
@@ -22,16 +23,28 @@ export const TransactionRow = memo(function TransactionRow({
   isGroupedByDay,
 }: TransactionRowProps) {
   const navigation = useAppNavigation();
-  const { type, createdAt } = transaction;
+  const { status, createdAt } = transaction;
+  const { title, subtitle } = describeTransaction(transaction);
   const time = isGroupedByDay
     ? formatTime(createdAt)
     : formatRecentTime(createdAt);
+  // The second line on the right holds a status tag or a trade's other amount if there is one.
+  const hasTrailingTime = Boolean(subtitle) && status === "completed";
   return (
     <ListRow
       leading={<TransactionIcon transaction={transaction} />}
-      title={describeTransaction(transaction).title}
-      subtitle={type === "remittance" ? joinParts("PayPal", time) : time}
-      trailing={<RowAmounts transaction={transaction} />}
+      title={title}
+      subtitle={hasTrailingTime ? subtitle : joinParts(time, subtitle)}
+      trailing={
+        <>
+          <RowAmounts transaction={transaction} />
+          {hasTrailingTime && (
+            <Text variant="caption" color="textMuted">
+              {time}
+            </Text>
+          )}
+        </>
+      }
       onPress={() =>
         navigation.navigate("Transaction", { transactionId: transaction.id })
       }

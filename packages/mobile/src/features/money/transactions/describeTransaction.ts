@@ -1,5 +1,4 @@
 import type {
-  BillDetails,
   InvestmentDetails,
   LoanDetails,
   TransactionSummary,
@@ -11,18 +10,16 @@ import {
   type StatusTagProps,
 } from "@/components/StatusTag";
 import { getAssetName } from "@/utils/currencies";
-import { joinParts, maskNumber, shortenIdentifier } from "@/utils/formatText";
 
-import { describeBillAccount, isPhoneCategory } from "./billLabels";
-
-export type TransactionLabels = {
-  /** The title of the transaction's row in a list. */
-  title: string;
-  /** The heading of the receipt once the transaction is completed. */
-  completedHeading: string;
-  /** The line under the amount. */
-  caption: string;
-};
+import {
+  describeBill,
+  describeChainPayment,
+  describeFunding,
+  describeRemittance,
+  describeTransfer,
+  describeWithdrawal,
+  type TransactionLabels,
+} from "./describePayment";
 
 const ADJUSTMENT_TITLES = {
   forfeit: "Balance given up",
@@ -30,77 +27,25 @@ const ADJUSTMENT_TITLES = {
   recovery: "Balance correction",
 };
 
-const BILL_HEADINGS = {
-  airtime: "Airtime sent",
-  data: "Data sent",
-  electricity: "Electricity paid",
-  tv: "Subscription paid",
-};
-
 export function describeTransaction(
   transaction: TransactionSummary,
 ): TransactionLabels {
-  const { details, isCredit, counterparty } = transaction;
-  const assetName = getAssetName(transaction.assetCode);
-  // Under "Money returned", "to" would name the wrong recipient of the refund.
-  const preposition = isVoid(transaction) ? "meant for" : "to";
-
+  const { details } = transaction;
   switch (details.kind) {
     case "trade":
       return describeTrade(transaction);
-    case "withdrawal": {
-      const account = `${details.bankName} ${maskNumber(details.accountNumber)}`;
-      return {
-        title: `To ${account}`,
-        completedHeading: "Withdrawal paid",
-        caption: `${preposition} ${details.accountName} · ${account}`,
-      };
-    }
+    case "withdrawal":
+      return describeWithdrawal(transaction, details, isVoid(transaction));
     case "funding":
-      return {
-        title:
-          details.method === "ussd"
-            ? joinParts("USSD", details.bankName)
-            : "Bank transfer",
-        completedHeading: "Wallet funded",
-        caption: details.method === "ussd" ? "by USSD" : "by bank transfer",
-      };
+      return describeFunding(transaction, details);
     case "chain":
-      return isCredit
-        ? {
-            title: isVoid(transaction)
-              ? `${assetName} didn’t arrive`
-              : `Received ${assetName}`,
-            completedHeading: `${assetName} received`,
-            caption: `${preposition} your ${assetName} address`,
-          }
-        : {
-            title: isVoid(transaction)
-              ? `${assetName} not sent`
-              : `Sent ${assetName}`,
-            completedHeading: `${assetName} sent`,
-            caption: `${preposition} ${shortenIdentifier(details.address)}`,
-          };
+      return describeChainPayment(transaction, details, isVoid(transaction));
     case "transfer":
-      return isCredit
-        ? {
-            title: `From ${counterparty}`,
-            completedHeading: "Money received",
-            caption: `from ${counterparty} on Canji`,
-          }
-        : {
-            title: `To ${counterparty}`,
-            completedHeading: "Money sent",
-            caption: `${preposition} ${counterparty} on Canji`,
-          };
+      return describeTransfer(transaction, details, isVoid(transaction));
     case "bill":
-      return describeBill(details);
+      return describeBill(transaction, details);
     case "remittance":
-      return {
-        title: `From ${counterparty ?? "abroad"}`,
-        completedHeading: "Money received",
-        caption: `from ${counterparty ?? "abroad"} by PayPal`,
-      };
+      return describeRemittance(transaction);
     case "investment":
       return describeInvestment(transaction, details);
     case "loan":
@@ -191,17 +136,6 @@ function describeTrade({
     title: `Swapped ${assetCode}`,
     completedHeading: "Swap complete",
     caption,
-  };
-}
-
-function describeBill(details: BillDetails): TransactionLabels {
-  const { category, providerName } = details;
-  return {
-    title: isPhoneCategory(category)
-      ? `${providerName} ${category}`
-      : providerName,
-    completedHeading: BILL_HEADINGS[category] ?? "Bill paid",
-    caption: joinParts(providerName, describeBillAccount(details)),
   };
 }
 

@@ -82,6 +82,7 @@ function listKindFields(
     case "withdrawal":
       return [
         { label: "Account number", text: details.accountNumber },
+        { label: "Narration", text: details.narration ?? "" },
         ...(listSaleFields(details, formatTradeFee) ?? [
           { label: "Fee", amount: fee, code },
         ]),
@@ -90,6 +91,8 @@ function listKindFields(
       return [
         { label: "From", text: details.senderName ?? "" },
         { label: "Bank", text: details.bankName ?? "" },
+        { label: "Account number", text: details.senderAccountNumber ?? "" },
+        { label: "Narration", text: details.narration ?? "" },
       ];
     case "chain":
       return [

@@ -5,11 +5,14 @@ import type {
 } from "@canji/api-client";
 
 import { AssetIcon } from "@/components/AssetIcon";
-import { BankMonogram } from "@/components/Avatar";
-import { IconBadge, Monogram } from "@/components/Badge";
+import {
+  BankMonogram,
+  BillerMonogram,
+  PersonAvatar,
+} from "@/components/Avatar";
+import { IconBadge } from "@/components/Badge";
 import type { IconName } from "@/components/Icon";
 import { MarkedBadge } from "@/components/MarkedBadge";
-import { BILL_ICONS } from "@/features/money/transactions/TransactionIcon";
 
 import { isFalling } from "./triggerPrice";
 
@@ -27,7 +30,10 @@ export function InstructionIcon({ instruction }: { instruction: Instruction }) {
           <AssetIcon code={instruction.payment.assetCode} />
         </MarkedBadge>
       ) : (
-        <PaymentIcon payment={instruction.payment} />
+        <PaymentIcon
+          payment={instruction.payment}
+          nickname={instruction.nickname}
+        />
       );
     case "cash_out_rule":
       return (
@@ -42,27 +48,26 @@ export function InstructionIcon({ instruction }: { instruction: Instruction }) {
 
 export function PaymentIcon({
   payment,
+  nickname,
   size,
 }: {
   payment: ScheduledPayment;
+  nickname?: string | null;
   size?: number;
 }) {
   switch (payment.kind) {
     case "buy":
       return <AssetIcon code={payment.assetCode} size={size} />;
     case "bill":
-      return (
-        <IconBadge
-          icon={BILL_ICONS[payment.category] ?? "fileText"}
-          size={size}
-        />
-      );
+      return <BillerMonogram providerName={payment.providerName} size={size} />;
     case "withdrawal":
       return (
         <BankMonogram bankName={payment.bankAccount.bankName} size={size} />
       );
     case "transfer":
-      return <Monogram name={payment.recipientName} size={size} />;
+      return (
+        <PersonAvatar name={nickname ?? payment.recipientName} size={size} />
+      );
     default:
       return <IconBadge icon="calendar" size={size} />;
   }

@@ -14,7 +14,7 @@ import {
 } from "@/components/StatusTag";
 import { getAssetName } from "@/utils/currencies";
 import { formatDate } from "@/utils/formatDate";
-import { joinParts, maskNumber } from "@/utils/formatText";
+import { isolateText, joinParts, maskNumber } from "@/utils/formatText";
 
 import { needsApproval } from "./blockReasons";
 import { getFrequencyLabel } from "./recurrence";
@@ -50,7 +50,7 @@ export function describeInstruction(
     case "cash_out_rule":
       return {
         title: `Cash out ${getAssetName(instruction.assetCode)}`,
-        subtitle: `To ${describeBankAccount(instruction.bankAccount)}`,
+        subtitle: `To ${isolateText(instruction.nickname ?? describeBankAccount(instruction.bankAccount))}`,
       };
     default:
       return { title: "Instruction", subtitle: "Update Canji to see it" };
@@ -97,10 +97,11 @@ export function describeBankAccount({
 
 function describeSchedule({
   payment,
+  nickname,
   frequency,
   nextRunAt,
 }: ScheduleResponse): InstructionDescription {
-  const name = getPaymentName(payment);
+  const name = nickname ?? getPaymentName(payment);
   const frequencyLabel = getFrequencyLabel(frequency);
   return {
     title: payment.kind === "buy" ? `Buy ${name}` : name,

@@ -92,8 +92,8 @@ export function buildPaymentRequest(
       };
     }
     case "withdrawal": {
-      const { kind, bankAccountId, amountNgn } = payment;
-      return { kind, bankAccountId, amountNgn };
+      const { kind, bankAccountId, amountNgn, narration } = payment;
+      return { kind, bankAccountId, amountNgn, narration };
     }
     case "transfer": {
       const { kind, recipientPhone, assetCode, amount, note } = payment;

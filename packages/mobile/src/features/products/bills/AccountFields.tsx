@@ -1,7 +1,7 @@
 import type { BillCategory } from "@canji/api-client";
 import { useState } from "react";
 
-import { Monogram } from "@/components/Badge";
+import { BillerMonogram } from "@/components/Avatar";
 import { Chip } from "@/components/Chip";
 import { FormTextField } from "@/components/FormTextField";
 import { OptionGrid } from "@/components/OptionGrid";
@@ -21,8 +21,6 @@ const METER_TYPE_SEGMENTS = [
   { value: "prepaid", label: "Prepaid" },
   { value: "postpaid", label: "Postpaid" },
 ] as const;
-
-const MONOGRAM_TONES = ["accent", "danger", "success", "raised"] as const;
 
 type AccountFieldsProps = { category: BillCategory; form: BillForm };
 
@@ -96,12 +94,9 @@ function ProviderGrid({
       options={form.providers}
       selectedCode={form.provider?.code}
       onSelect={(code) => form.setValue("providerCode", code)}
-      renderOption={({ name }, index) => (
+      renderOption={({ name }) => (
         <>
-          <Monogram
-            name={name}
-            tone={MONOGRAM_TONES[index % MONOGRAM_TONES.length]}
-          />
+          <BillerMonogram providerName={name} />
           <Text variant="labelStrong" numberOfLines={1} adjustsFontSizeToFit>
             {name}
           </Text>
@@ -127,7 +122,9 @@ function MeterFields({ form }: { form: BillForm }) {
         label="Provider"
         placeholder="Choose your provider"
         value={provider?.name}
-        leading={provider && <Monogram name={provider.name} size={32} />}
+        leading={
+          provider && <BillerMonogram providerName={provider.name} size={32} />
+        }
         onPress={() => setIsPickerOpen(true)}
       />
       <CustomerField
@@ -148,7 +145,7 @@ function MeterFields({ form }: { form: BillForm }) {
         options={providers.map(({ code, name }) => ({
           value: code,
           title: name,
-          leading: <Monogram name={name} />,
+          leading: <BillerMonogram providerName={name} />,
         }))}
         onSelect={(code) => setValue("providerCode", code)}
       />

@@ -1,6 +1,6 @@
 import type { ApiError } from "@canji/api-client";
 
-import { IconBadge } from "@/components/Badge";
+import { BillerMonogram } from "@/components/Avatar";
 import { DetailRow } from "@/components/DetailList";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import {
@@ -13,7 +13,6 @@ import {
   describeBillProduct,
   formatCustomerRef,
 } from "@/features/money/transactions/billLabels";
-import { BILL_ICONS } from "@/features/money/transactions/TransactionIcon";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 
@@ -48,7 +47,7 @@ export function ConfirmBillSheet({
       onError={(error) => error.code === "plan_changed" && onPlanChanged(error)}
     >
       <PaymentSummary
-        leading={<IconBadge icon={BILL_ICONS[category]} />}
+        leading={<BillerMonogram providerName={providerName} />}
         amount={amount}
         code="NGN"
         caption={

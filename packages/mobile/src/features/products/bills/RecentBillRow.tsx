@@ -2,7 +2,7 @@ import type { RecentBillResponse } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
-import { IconBadge } from "@/components/Badge";
+import { BillerMonogram } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import {
@@ -23,14 +23,11 @@ export function RecentBillRow({ bill, disabled }: RecentBillRowProps) {
   }
   return (
     <ListRow
-      leading={
-        <IconBadge
-          icon={BILL_ICONS[bill.category]}
-          tone={disabled ? "neutral" : "info"}
-        />
+      leading={<BillerMonogram providerName={bill.providerName} />}
+      title={bill.nickname ?? describeBillProduct(bill)}
+      subtitle={
+        bill.nickname ? describeBillProduct(bill) : describeBillAccount(bill)
       }
-      title={describeBillProduct(bill)}
-      subtitle={describeBillAccount(bill)}
       trailing={
         <Card style={styles.amount}>
           <AmountText

@@ -2,6 +2,7 @@ import type {
   BillCategory,
   BillProviderResponse,
   MeterType,
+  RecentBillResponse,
 } from "@canji/api-client";
 import * as z from "zod/mini";
 
@@ -9,7 +10,6 @@ import {
   formatCustomerRef,
   isPhoneCategory,
 } from "@/features/money/transactions/billLabels";
-import type { PreviousBill } from "@/routes/bills";
 import { describeInvalidPhone, normalizePhone } from "@/utils/phone";
 
 const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
@@ -23,7 +23,7 @@ export type BillFormValues = {
 };
 
 export function getDefaultValues(
-  bill: PreviousBill | undefined,
+  bill: RecentBillResponse | undefined,
 ): BillFormValues {
   return {
     providerCode: "",

@@ -60,11 +60,7 @@ export function useBillForm(
   const suggestedCode =
     isPhone && (isCustomerEdited || !previousBill)
       ? findNetworkByPrefix(providers, values.customerRef)?.code
-      : providers.find(
-          ({ code, name }) =>
-            code === previousBill?.providerCode ||
-            name === previousBill?.providerName,
-        )?.code;
+      : previousBill?.providerCode;
   const provider = providers.find(
     ({ code }) => code === (values.providerCode || suggestedCode),
   );
@@ -86,11 +82,7 @@ export function useBillForm(
   const plans = plansQuery.currentData?.items ?? [];
   const plan = (
     lookup.renewalPlan ? [lookup.renewalPlan, ...plans] : plans
-  ).find(({ code, name }) =>
-    values.planCode
-      ? code === values.planCode
-      : name === previousBill?.planName,
-  );
+  ).find(({ code }) => code === values.planCode);
   const entry = useAmountEntry(portfolio, "NGN", {
     initialAmount: initialValues?.amount ?? previousBill?.amountNgn,
   });

@@ -1,7 +1,7 @@
 import type { RemittanceResponse } from "@canji/api-client";
 
 import { AmountText } from "@/components/AmountText";
-import { Monogram } from "@/components/Badge";
+import { PersonAvatar } from "@/components/Avatar";
 import { ListRow } from "@/components/ListRow";
 import { StatusTag } from "@/components/StatusTag";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -16,7 +16,7 @@ export function RemittanceRow({ transfer }: { transfer: RemittanceResponse }) {
 
   return (
     <ListRow
-      leading={<Monogram name={transfer.senderName} />}
+      leading={<PersonAvatar name={transfer.senderName} />}
       title={transfer.senderName}
       subtitle={
         <>

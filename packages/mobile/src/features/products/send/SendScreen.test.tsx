@@ -11,7 +11,7 @@ const OTHER_ADDRESS = "0x5aAeb6053F3E94C9b9A09f33669435E7Ef1BeAed";
 async function openSendForm(balance = "1") {
   const wallet = await openWallet({ balances: { ETH: balance } });
   await pressControl("Send");
-  await pressControl(/Any wallet/);
+  await pressControl(/^To a coin wallet/);
   await screen.findByText("Send Ethereum");
   return wallet;
 }
@@ -177,7 +177,7 @@ it("names the networks that can pay when Tron’s wallet cannot", async () => {
     });
   await openWallet({ balances: { USDT: "100" } });
   await pressControl("Send");
-  await pressControl(/Any wallet/);
+  await pressControl(/^To a coin wallet/);
   await adjustTronWallet("-5000000");
 
   try {

@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/routes";
 import { isCoin } from "@/utils/currencies";
 
 import { SendCoinForm } from "./SendCoinForm";
-import { SendMenu } from "./SendMenu";
+import { SendStart } from "./SendStart";
 
 /** A coin opens its address form. Anything else first asks where the money goes. */
 export function SendScreen({ route }: ScreenProps<"Send">) {
@@ -21,7 +21,7 @@ export function SendScreen({ route }: ScreenProps<"Send">) {
     </CoinsGate>
   ) : (
     <PortfolioGate title="Send">
-      {(portfolio) => <SendMenu portfolio={portfolio} assetCode={assetCode} />}
+      {(portfolio) => <SendStart portfolio={portfolio} assetCode={assetCode} />}
     </PortfolioGate>
   );
 }

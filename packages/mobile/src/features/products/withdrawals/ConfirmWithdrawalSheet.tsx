@@ -1,4 +1,4 @@
-import type { BankAccountResponse } from "@canji/api-client";
+import type { BankAccountResponse, ResolvedAccount } from "@canji/api-client";
 
 import { BankMonogram } from "@/components/Avatar";
 import { AmountRow } from "@/components/DetailList";
@@ -15,14 +15,17 @@ import type { QuoteReview } from "@/features/money/quotes/useQuoteReview";
 import type { Payment } from "@/store/paymentSlice";
 import { Decimal } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
-import { joinParts } from "@/utils/formatText";
+import { isolateText, joinParts } from "@/utils/formatText";
 
 import type { WithdrawalAmount } from "./useWithdrawalAmount";
 
 const TITLE = "Confirm withdrawal";
 
+export type PayoutAccount = BankAccountResponse | ResolvedAccount;
+
 type ConfirmWithdrawalSheetProps = {
-  account: BankAccountResponse;
+  account: PayoutAccount;
+  narration: string;
   amount: WithdrawalAmount;
   review: QuoteReview;
   requirements: PaymentRequirements;
@@ -30,19 +33,27 @@ type ConfirmWithdrawalSheetProps = {
 
 export function ConfirmWithdrawalSheet({
   account,
+  narration,
   amount: { amountNgn, isCashOut, getPayoutAmount },
   review,
   requirements,
 }: ConfirmWithdrawalSheetProps) {
+  function buildPayment(amount: string, quoteId?: string): Payment {
+    return {
+      path: "/v1/withdrawals",
+      body: { ...buildDestination(account), amount, quoteId, narration },
+      resourceType: "transaction",
+      description: `${formatAmount(amount, "NGN")} to ${isolateText(account.accountName)}`,
+    };
+  }
+
   if (isCashOut) {
     return (
       <ConfirmQuoteSheet
         title={TITLE}
         requirements={requirements}
         review={review}
-        buildPayment={(quote) =>
-          buildPayment(account, getPayoutAmount(quote), quote.id)
-        }
+        buildPayment={(quote) => buildPayment(getPayoutAmount(quote), quote.id)}
         renderDetails={(quote) => (
           <>
             <DestinationRow account={account} />
@@ -63,7 +74,7 @@ export function ConfirmWithdrawalSheet({
     <ConfirmPaymentSheet
       title={TITLE}
       requirements={requirements}
-      payment={buildPayment(account, amountNgn)}
+      payment={buildPayment(amountNgn)}
       isOpen={review.isOpen}
       onClose={review.closeReview}
     >
@@ -71,6 +82,7 @@ export function ConfirmWithdrawalSheet({
         leading={<BankMonogram bankName={account.bankName} />}
         amount={amountNgn}
         code="NGN"
+        caption={narration || undefined}
       >
         <DestinationRow account={account} />
         <NoFeeRow />
@@ -80,7 +92,7 @@ export function ConfirmWithdrawalSheet({
 }
 
 /** Shows `account` on exactly two lines, so that a long name leaves room for the PIN pad. */
-function DestinationRow({ account }: { account: BankAccountResponse }) {
+function DestinationRow({ account }: { account: ResolvedAccount }) {
   return (
     <HStack align="flex-start" gap="md">
       <Text variant="caption" color="textMuted">
@@ -103,15 +115,9 @@ function DestinationRow({ account }: { account: BankAccountResponse }) {
   );
 }
 
-function buildPayment(
-  account: BankAccountResponse,
-  amount: string,
-  quoteId?: string,
-): Payment {
-  return {
-    path: "/v1/withdrawals",
-    body: { bankAccountId: account.id, amount, quoteId },
-    resourceType: "transaction",
-    description: `${formatAmount(amount, "NGN")} to ${account.accountName}`,
-  };
+function buildDestination(account: PayoutAccount) {
+  const { bankCode, accountNumber, accountName } = account;
+  return "id" in account
+    ? { bankAccountId: account.id }
+    : { bankAccount: { bankCode, accountNumber, accountName } };
 }

@@ -133,7 +133,7 @@ it("pays a newly added account and keeps the typed amount", async () => {
   fireEvent.changeText(await screen.findByLabelText("Search banks"), "o pay");
   await pressControl(/^OPay/);
   await screen.findByText("FATIMA BELLO");
-  await pressControl("Save account");
+  await pressControl("Continue");
   await confirmWithdrawal(customer.pin);
 
   expect(await simulator.listTransactions(customer, "withdraw")).toMatchObject([

@@ -79,6 +79,7 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       portfolio={portfolioQuery.data}
       sourceAsset={sourceAsset}
       initialAmount={params.amount}
+      initialNarration={params.narration}
       accounts={accounts ?? []}
       areAccountsLoading={accountsQuery.isFetching}
       destination={bankAccount}

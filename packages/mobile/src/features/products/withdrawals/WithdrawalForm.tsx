@@ -22,6 +22,7 @@ import { QuoteErrorBanner } from "@/features/money/quotes/QuoteErrorBanner";
 import { useQuoteReview } from "@/features/money/quotes/useQuoteReview";
 import { ReviewRepeatButton } from "@/features/products/automation/ReviewRepeatButton";
 import { WhenRow } from "@/features/products/automation/WhenRow";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { getBalance } from "@/hooks/usePortfolio";
 import type { RootParamList } from "@/routes";
@@ -30,19 +31,26 @@ import type { BankAccountDetails } from "@/routes/naira";
 import { FIAT_DECIMALS } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 
-import { ConfirmWithdrawalSheet } from "./ConfirmWithdrawalSheet";
+import {
+  ConfirmWithdrawalSheet,
+  type PayoutAccount,
+} from "./ConfirmWithdrawalSheet";
 import { DestinationCard } from "./DestinationCard";
+import { NarrationField } from "./NarrationField";
 import { useWithdrawalAmount } from "./useWithdrawalAmount";
 import { WithdrawalAmountField } from "./WithdrawalAmountField";
 import { WithdrawalTerms } from "./WithdrawalTerms";
 
 const REMOVED_ACCOUNT_MESSAGE =
   "This account is no longer saved. Tap Change to choose another or add it again.";
+const UNSAVED_REPEAT_MESSAGE =
+  "Only a saved account can be paid on repeat. Tap Change to add it.";
 
 type WithdrawalFormProps = {
   portfolio: PortfolioResponse;
   sourceAsset: AssetCode;
   initialAmount: string | undefined;
+  initialNarration: string | undefined;
   accounts: BankAccountResponse[];
   areAccountsLoading: boolean;
   /** `destination` and `limit` are undefined while they load. The keypad does not wait for them. */
@@ -56,6 +64,7 @@ export function WithdrawalForm({
   portfolio,
   sourceAsset,
   initialAmount,
+  initialNarration = "",
   accounts,
   areAccountsLoading,
   destination,
@@ -64,6 +73,7 @@ export function WithdrawalForm({
   onChange,
 }: WithdrawalFormProps) {
   const isCompact = useIsCompactHeight();
+  const fontScale = useFontScale();
   const source = getBalance(portfolio, sourceAsset);
   const amount = useWithdrawalAmount({
     portfolio,
@@ -73,19 +83,26 @@ export function WithdrawalForm({
     isRepeat: timing !== undefined,
   });
   const { liveQuote } = amount;
-  const account = findSavedAccount(accounts, destination);
-  const isRemoved = destination && !account && !areAccountsLoading;
+  const [narration, setNarration] = useState(initialNarration);
+  const savedAccount = findSavedAccount(accounts, destination);
+  const account =
+    savedAccount ??
+    (destination?.canBeUnsaved && !timing ? destination : undefined);
+  const isUnavailable = destination && !account && !areAccountsLoading;
+  const accountMessage = destination?.canBeUnsaved
+    ? UNSAVED_REPEAT_MESSAGE
+    : REMOVED_ACCOUNT_MESSAGE;
   const pauseMessage = usePauseMessage({
     rail: "withdrawals",
     assetCode: "NGN",
   });
   const requirements: PaymentRequirements = {
     assetCodes: amount.isCashOut ? [sourceAsset, "NGN"] : [],
-    unavailableMessage: isRemoved ? REMOVED_ACCOUNT_MESSAGE : pauseMessage,
+    unavailableMessage: isUnavailable ? accountMessage : pauseMessage,
   };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
-  const [reviewedAccount, setReviewedAccount] = useState<BankAccountResponse>();
+  const [reviewedAccount, setReviewedAccount] = useState<PayoutAccount>();
 
   function renderErrorBanner() {
     if (blocker) {
@@ -107,11 +124,19 @@ export function WithdrawalForm({
 
   const errorBanner = renderErrorBanner();
   const isPriced = !amount.isCashOut || liveQuote.quote !== undefined;
+  const whenRow = !amount.isCashOut && (
+    <WhenRow
+      returnRoute="Withdraw"
+      timing={timing}
+      cost={{ amount: amount.amountNgn, code: "NGN" }}
+    />
+  );
+  const sharesRow = !timing && fontScale <= 1;
 
   return (
     <Screen
       title="Withdraw"
-      gap={isCompact ? "sm" : "lg"}
+      gap={isCompact ? "xs" : "lg"}
       headerAction={
         limit && (
           <TextButton
@@ -136,12 +161,12 @@ export function WithdrawalForm({
             <ReviewRepeatButton
               recurrence={timing.recurrence}
               payment={
-                account && amount.meetsMinimum && !errorBanner
+                savedAccount && amount.meetsMinimum && !errorBanner
                   ? {
                       kind: "withdrawal",
-                      bankAccountId: account.id,
-                      narration: null,
-                      bankAccount: account,
+                      bankAccountId: savedAccount.id,
+                      narration: narration.trim() || null,
+                      bankAccount: savedAccount,
                       amountNgn: amount.amountNgn,
                     }
                   : undefined
@@ -181,17 +206,15 @@ export function WithdrawalForm({
         minimumNgn={limit?.minimumWithdrawalNgn}
         onSelectSource={(assetCode) => onChange({ sourceAsset: assetCode })}
       />
-      {!amount.isCashOut && (
-        <WhenRow
-          returnRoute="Withdraw"
-          timing={timing}
-          cost={{ amount: amount.amountNgn, code: "NGN" }}
-        />
-      )}
+      <NarrationField value={narration} onChangeText={setNarration}>
+        {sharesRow && whenRow}
+      </NarrationField>
+      {!sharesRow && whenRow}
       {reviewedAccount && (
         <ConfirmWithdrawalSheet
           account={reviewedAccount}
           amount={amount}
+          narration={narration.trim()}
           review={review}
           requirements={requirements}
         />

@@ -83,7 +83,7 @@ export function ActivityScreen({
       {showsControls && (
         <VStack gap="md" style={styles.controls}>
           <SearchField
-            label="Search name or reference"
+            label="Search name, amount or note"
             value={searchText}
             onChangeText={setSearchText}
           />

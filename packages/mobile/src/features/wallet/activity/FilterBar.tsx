@@ -1,12 +1,14 @@
 import type { TransactionStatus } from "@canji/api-client";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { IconBadge } from "@/components/Badge";
 import { Chip } from "@/components/Chip";
 import type { Option } from "@/components/OptionSheet";
-import { HStack } from "@/components/Stack";
 import type { ActivityFilters } from "@/routes/wallet";
+import { spacing } from "@/theme";
 
 import { TYPE_FILTERS } from "./activityFilters";
+import { DateFilterChip } from "./DateFilterChip";
 import { FilterPicker, type FilterPickerProps } from "./FilterPicker";
 import { useAssetOptions } from "./useAssetOptions";
 
@@ -51,7 +53,13 @@ type FilterBarProps = {
 export function FilterBar({ filters, onChange }: FilterBarProps) {
   const assetOptions = useAssetOptions();
   return (
-    <HStack gap="sm" wraps>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
       <FilterChip
         label="Type"
         allTitle="All types"
@@ -73,7 +81,11 @@ export function FilterBar({ filters, onChange }: FilterBarProps) {
         value={filters.status}
         onChange={(status) => onChange({ ...filters, status })}
       />
-    </HStack>
+      <DateFilterChip
+        value={filters.dateRange}
+        onChange={(dateRange) => onChange({ ...filters, dateRange })}
+      />
+    </ScrollView>
   );
 }
 
@@ -93,3 +105,13 @@ function FilterChip<Value extends string>(props: FilterPickerProps<Value>) {
     </FilterPicker>
   );
 }
+
+// The bar scrolls to the edges of the screen, and its padding holds the chips' touch targets.
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: -spacing.edge, marginVertical: -spacing.xs },
+  chips: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.edge,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -33,13 +33,14 @@ export const TYPE_FILTERS: {
 ];
 
 export function buildActivityQuery(
-  { typeTitle, assetCode, status }: ActivityFilters,
+  { typeTitle, assetCode, status, dateRange }: ActivityFilters,
   search: string,
 ): ListTransactionsApiArg {
   return {
     type: TYPE_FILTERS.find(({ title }) => title === typeTitle)?.types,
     assetCode,
     status,
+    ...dateRange,
     search: search || undefined,
   };
 }
