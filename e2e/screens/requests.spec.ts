@@ -32,7 +32,7 @@ test("incoming request", async ({ app, simulator }) => {
   await app.captureScreen("requests/block");
   await app.pressControl("Block requests");
   await app.pressControl("Receive");
-  await app.pressControl("Your requests");
+  await app.pressControl("Requests");
   await app.getText("Declined").waitFor();
   await app.captureScreen("requests/list");
   await app.pressControl("Blocked");
@@ -124,6 +124,33 @@ test("receive Naira and dollars", async ({ app, simulator }) => {
   await app.pressControl("Request");
   await app.typeAmount("150");
   await app.captureScreen("receive/paypal-link");
+});
+
+test("saved records", async ({ app, page, simulator }) => {
+  const { customer, amina } = await createFriends(simulator);
+  await simulator.sendRequest(
+    "GET",
+    "/v1/virtual-account",
+    undefined,
+    customer,
+  );
+  await requestPayment(simulator, amina, { payerPhone: customer.phone });
+  await app.launchApp(customer);
+  await app.pressControl(/^Amina B. asks you/);
+  await app.pressControl("Pay ₦12,000");
+  await app.enterPin(customer.pin);
+  await app.getText("Money sent").waitFor();
+  await app.captureScreen("requests/paid");
+  await page.route(/\/v1\//, (route) => route.abort());
+  await page.reload();
+  await app.getText("Show my account number").waitFor();
+  await app.captureScreen("offline/home-unreachable");
+  await page.context().setOffline(true);
+  await app.captureScreen("offline/home");
+  await app.getText("Activity").click();
+  await app.captureScreen("offline/activity");
+  await app.pressControl(/−₦30,000\.00/);
+  await app.captureScreen("offline/receipt");
 });
 
 test("receipt link", async ({ app, simulator }) => {

@@ -18,7 +18,7 @@ import { useAppSelector } from "@/store/hooks";
 import { useColors } from "@/theme";
 
 import { AccessNavigator } from "./AccessNavigator";
-import { useIncomingLinks } from "./useLinks";
+import { useIncomingLinks, usePendingLinkNotice } from "./useLinks";
 import { WalletNavigator } from "./WalletNavigator";
 
 export function AppNavigation() {
@@ -41,6 +41,7 @@ export function AppNavigation() {
   const navigationRef = useNavigationContainerRef<RootParamList>();
   const updateCover = useAppSwitcherCover(navigationRef);
   useIncomingLinks();
+  usePendingLinkNotice();
 
   useEffect(() => {
     void hideAsync();

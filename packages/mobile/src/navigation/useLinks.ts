@@ -5,6 +5,7 @@ import { AppLockContext } from "@/features/account/appLock/AppLock";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useServices } from "@/hooks/useServices";
+import { useToast } from "@/hooks/useToast";
 import { findLinkRoute } from "@/routes/links";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { linkOpened, linkReceived } from "@/store/linkSlice";
@@ -24,6 +25,20 @@ export function useIncomingLinks(): void {
       }),
     [dispatch, links],
   );
+}
+
+/** Tells a signed-out user why their link has not opened. */
+export function usePendingLinkNotice(): void {
+  const showToast = useToast();
+  const route = useAppSelector((state) =>
+    state.session.accessToken === null ? state.link.pendingRoute : null,
+  );
+
+  useEffect(() => {
+    if (route) {
+      showToast("Sign in or sign up to open that link");
+    }
+  }, [route, showToast]);
 }
 
 /** Opens the stored link. Only the wallet's navigator calls this, so the link waits for sign-in. */

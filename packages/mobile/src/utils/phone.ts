@@ -55,3 +55,10 @@ export function formatNationalPhone(phone: string): string {
     parsePhoneNumberFromString(phone, DEFAULT_REGION)?.formatNational() ?? phone
   );
 }
+
+/** A Nigerian number as people say it, and any other with its country code. */
+export function formatContactPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.country === DEFAULT_REGION
+    ? formatNationalPhone(phone)
+    : formatPhone(phone);
+}

@@ -85,7 +85,7 @@ function PayPalLinkForm({ profile, portfolio }: PayPalLinkFormProps) {
           onPress={() => Keyboard.dismiss()}
         />
         <AmountCaption
-          helperText="PayPal’s fee comes out of this. They can change the amount."
+          helperText="You get this less PayPal’s fee."
           error={error?.message}
         />
       </VStack>

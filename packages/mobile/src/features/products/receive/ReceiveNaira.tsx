@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 
 import { OfflineBanner } from "@/components/Banner";
 import { InlineEmptyState } from "@/components/EmptyState";
-import { MenuGroup, MenuRow } from "@/components/Menu";
 import { QrCardSkeleton } from "@/components/QrCard";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
+import { TextButton } from "@/components/TextButton";
 import { groupAccountNumber } from "@/features/money/bankAccounts/accountNumber";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { UnopenedAccountCard } from "@/features/products/funding/UnopenedAccountCard";
@@ -61,6 +61,14 @@ export function ReceiveNaira({ methodControl }: { methodControl: ReactNode }) {
   return (
     <Screen
       title="Receive"
+      headerAction={
+        isOnline && (
+          <TextButton
+            label="Requests"
+            onPress={() => navigation.navigate("PaymentRequests")}
+          />
+        )
+      }
       footer={
         <ReceiveActions
           shareMessage={account && formatAccountDetails(account)}
@@ -72,18 +80,7 @@ export function ReceiveNaira({ methodControl }: { methodControl: ReactNode }) {
       {methodControl}
       <OfflineBanner message="Transfers still arrive. You’ll see them when you reconnect." />
       {renderAccount()}
-      {isOnline && (
-        <>
-          <Takings />
-          <MenuGroup>
-            <MenuRow
-              icon="people"
-              label="Your requests"
-              onPress={() => navigation.navigate("PaymentRequests")}
-            />
-          </MenuGroup>
-        </>
-      )}
+      {isOnline && <Takings />}
     </Screen>
   );
 }

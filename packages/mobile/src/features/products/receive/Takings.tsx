@@ -10,11 +10,15 @@ import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { formatCount } from "@/utils/formatText";
 
 const PAYMENT_POLL_INTERVAL_MS = 5_000;
+// No event announces midnight.
+const DAY_POLL_INTERVAL_MS = 60_000;
 
 /** The Naira that has arrived today. */
 export function Takings() {
+  const polling = useFallbackPolling(PAYMENT_POLL_INTERVAL_MS);
   const query = useGetTakingsQuery(undefined, {
-    ...useFallbackPolling(PAYMENT_POLL_INTERVAL_MS),
+    ...polling,
+    pollingInterval: polling.pollingInterval || DAY_POLL_INTERVAL_MS,
     refetchOnMountOrArgChange: true,
   });
   const takings = query.data;

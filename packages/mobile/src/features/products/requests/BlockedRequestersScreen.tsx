@@ -13,7 +13,7 @@ import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
 import { useSubmission } from "@/hooks/useSubmission";
 import { useToast } from "@/hooks/useToast";
-import { formatPhone } from "@/utils/phone";
+import { formatContactPhone } from "@/utils/phone";
 
 export function BlockedRequestersScreen() {
   const query = pagedLists.blockedRequesters.useInfiniteQuery();
@@ -48,7 +48,7 @@ function BlockRow({ block }: { block: RequesterBlockResponse }) {
       <ListRow
         leading={<PersonAvatar name={block.displayName} />}
         title={block.displayName}
-        subtitle={formatPhone(block.phone)}
+        subtitle={formatContactPhone(block.phone)}
         trailing={
           <TextButton
             label="Unblock"

@@ -3,7 +3,7 @@ import {
   type PaymentRequestResponse,
 } from "@canji/api-client";
 
-import { Banner, ErrorBanner } from "@/components/Banner";
+import { ErrorBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { HStack, VStack } from "@/components/Stack";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
@@ -16,10 +16,7 @@ import { usePortfolio } from "@/hooks/usePortfolio";
 import { useSubmission } from "@/hooks/useSubmission";
 import { useToast } from "@/hooks/useToast";
 
-import {
-  describeClosedRequest,
-  formatRequestedAmount,
-} from "./describeRequest";
+import { formatRequestedAmount } from "./describeRequest";
 import type { RequestDecision } from "./RequestDecisionSheets";
 import { ViewPaymentButton } from "./ViewPaymentButton";
 
@@ -43,24 +40,22 @@ export function IncomingRequestActions({
     showToast("Request declined");
     onDeclined();
   });
-  const closedMessage = describeClosedRequest(request);
-  // A sender can cancel and repeat a request to pester, so a closed one still offers Block.
+  const isOpen = request.status === "open";
+  // A requester can cancel and repeat a request, so a closed one still offers Block.
   const canBlock = request.url === null && request.transactionId === null;
 
   return (
     <VStack gap="sm">
-      {closedMessage === undefined ? (
+      {isOpen && (
         <>
           <ErrorBanner error={decline.error} />
           <PayButton request={request} onPress={() => onDecide("pay")} />
         </>
-      ) : (
-        <Banner tone="info" message={closedMessage} />
       )}
       <ViewPaymentButton transactionId={request.transactionId} />
       {canBlock && (
         <HStack gap="sm" align="stretch">
-          {closedMessage === undefined && (
+          {isOpen && (
             <Button
               label="Decline"
               variant="secondary"

@@ -7,9 +7,9 @@ import { useServices } from "@/hooks/useServices";
 import { Decimal } from "@/utils/decimal";
 import { formatDate } from "@/utils/formatDate";
 import { formatCount } from "@/utils/formatText";
-import { formatPhone } from "@/utils/phone";
+import { formatContactPhone } from "@/utils/phone";
 
-import { getPartyName } from "./describeRequest";
+import { describeClosedRequest, getPartyName } from "./describeRequest";
 import { RequestHeader } from "./RequestHeader";
 
 type RequestProps = { request: PaymentRequestResponse };
@@ -17,16 +17,32 @@ type RequestProps = { request: PaymentRequestResponse };
 export function IncomingRequestDetails({ request }: RequestProps) {
   const { counterparty, paymentCount, isRequesterVerified } = request;
   const isOpen = request.status === "open";
+  const closedMessage = describeClosedRequest(request);
   return (
     <>
       <RequestHeader
         request={request}
         heading={`${getPartyName(request)} ${isOpen ? "asks" : "asked"} for`}
       />
+      {isOpen && paymentCount === 0 && (
+        <Banner
+          tone="warning"
+          message={`${isRequesterVerified ? "" : "They haven’t verified their name. "}Paying takes money from your wallet, so pay only if you know them.`}
+        />
+      )}
+      {closedMessage !== undefined && (
+        <Banner
+          tone={request.status === "paid" ? "success" : "info"}
+          message={closedMessage}
+        />
+      )}
       <DetailList>
         {isOpen && <ValueRow request={request} />}
         {counterparty?.phone && (
-          <DetailRow label="Phone" value={formatPhone(counterparty.phone)} />
+          <DetailRow
+            label="Phone"
+            value={formatContactPhone(counterparty.phone)}
+          />
         )}
         {isOpen && (
           <DetailRow
@@ -39,12 +55,6 @@ export function IncomingRequestDetails({ request }: RequestProps) {
           value={formatDate(isOpen ? request.expiresAt : request.createdAt)}
         />
       </DetailList>
-      {isOpen && paymentCount === 0 && (
-        <Banner
-          tone="warning"
-          message={`${isRequesterVerified ? "" : "They haven’t verified their name. "}Paying takes money from your wallet, so pay only if you know them.`}
-        />
-      )}
     </>
   );
 }

@@ -16,7 +16,7 @@ import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { useSubmission } from "@/hooks/useSubmission";
 import { formatDateTime } from "@/utils/formatDate";
-import { formatPhone } from "@/utils/phone";
+import { formatContactPhone } from "@/utils/phone";
 
 import {
   describeOwnRequest,
@@ -67,7 +67,10 @@ export function OwnRequest({ request }: RequestProps) {
           value={<StatusTag {...getStatusTag(status)} />}
         />
         {counterparty?.phone && (
-          <DetailRow label="Phone" value={formatPhone(counterparty.phone)} />
+          <DetailRow
+            label="Phone"
+            value={formatContactPhone(counterparty.phone)}
+          />
         )}
         <DetailRow
           label={canCancel ? "Expires" : "Asked on"}

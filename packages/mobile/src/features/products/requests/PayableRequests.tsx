@@ -25,6 +25,8 @@ export const PayableRequests = memo(function PayableRequests() {
   // The id outlives `isOpen`, so that the sheet keeps its content while it closes.
   const [requestId, setRequestId] = useState<string>();
   const [isOpen, setIsOpen] = useState(false);
+  // Home outlives a payment, but a payment sheet is used once, so each opening mounts a new one.
+  const [openingCount, setOpeningCount] = useState(0);
 
   return (
     <>
@@ -46,6 +48,7 @@ export const PayableRequests = memo(function PayableRequests() {
               request={request}
               onPress={() => {
                 setRequestId(request.id);
+                setOpeningCount(openingCount + 1);
                 setIsOpen(true);
               }}
             />
@@ -54,7 +57,7 @@ export const PayableRequests = memo(function PayableRequests() {
       )}
       {requestId !== undefined && (
         <IncomingRequestSheet
-          key={requestId}
+          key={openingCount}
           requestId={requestId}
           isOpen={isOpen}
           onClose={() => setIsOpen(false)}

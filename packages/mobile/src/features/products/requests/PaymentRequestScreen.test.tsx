@@ -58,6 +58,7 @@ it("pays a request with a tap on its push, one more tap and the PIN", async () =
 it("holds a link until sign-in, and then pays nothing", async () => {
   const [payer, { url }] = await Promise.all([createPayer(), createRequest()]);
   await renderApp(undefined, { links: createLaunchLink(url) });
+  await screen.findByText("Sign in or sign up to open that link");
 
   await pressControl("Sign in");
   await fillField("E-mail", payer.email);

@@ -6,7 +6,7 @@ import { IconBadge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { StatusTag } from "@/components/StatusTag";
 import { formatRecentTime } from "@/utils/formatDate";
-import { joinParts } from "@/utils/formatText";
+import { isolateText, joinParts } from "@/utils/formatText";
 
 import { getPartyName, getStatusTag } from "./describeRequest";
 
@@ -19,7 +19,10 @@ export function RequestRow({ request, onPress }: RequestRowProps) {
     <ListRow
       leading={name ? <PersonAvatar name={name} /> : <IconBadge icon="link" />}
       title={getTitle(request)}
-      subtitle={joinParts(formatRecentTime(request.createdAt), request.note)}
+      subtitle={joinParts(
+        formatRecentTime(request.createdAt),
+        request.note && isolateText(request.note),
+      )}
       trailing={
         <>
           <AmountText amount={request.amount} code={request.assetCode} />

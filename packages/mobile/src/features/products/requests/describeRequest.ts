@@ -79,6 +79,10 @@ export function describeOwnRequest({
       return "Nobody can pay this while your account is frozen.";
     case "processing":
       return "The money hasn’t reached you yet: we’re checking the payment first.";
+    case "cancelled":
+    case "declined":
+    case "expired":
+    case "paid":
     default:
       return undefined;
   }

@@ -8,7 +8,8 @@ import { NoFeeRow } from "@/features/money/payments/PaymentSummary";
 import { ReviewCard } from "@/features/money/payments/ReviewCard";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
-import { formatPhone } from "@/utils/phone";
+import { isolateText } from "@/utils/formatText";
+import { formatContactPhone } from "@/utils/phone";
 
 type ConfirmTransferSheetProps = Omit<SheetProps, "title"> & {
   entry: AmountEntry;
@@ -33,7 +34,7 @@ export function ConfirmTransferSheet({
       note,
     },
     resourceType: "transaction",
-    description: `${formatAmount(amount, assetCode)} to ${recipient.displayName}`,
+    description: `${formatAmount(amount, assetCode)} to ${isolateText(recipient.displayName)}`,
   };
 
   return (
@@ -47,7 +48,10 @@ export function ConfirmTransferSheet({
         {recipient.hasVerifiedName && (
           <DetailRow label="To" value={recipient.displayName} />
         )}
-        <DetailRow label="Phone number" value={formatPhone(recipient.phone)} />
+        <DetailRow
+          label="Phone number"
+          value={formatContactPhone(recipient.phone)}
+        />
         {note !== "" && <DetailRow label="Note" value={note} />}
         <NoFeeRow />
       </ReviewCard>

@@ -8,7 +8,7 @@ import { Touchable } from "@/components/Touchable";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { sizes, spacing } from "@/theme";
 import { formatCount, joinParts } from "@/utils/formatText";
-import { formatPhone } from "@/utils/phone";
+import { formatContactPhone } from "@/utils/phone";
 
 import type { TransferForm } from "./useTransferForm";
 
@@ -55,9 +55,9 @@ function describeRecipient({ isLink, phoneText, lookup }: TransferForm) {
     : "never paid";
   const name = nickname ?? (hasVerifiedName ? displayName : null);
   return name
-    ? { title: name, caption: joinParts(formatPhone(phone), history) }
+    ? { title: name, caption: joinParts(formatContactPhone(phone), history) }
     : {
-        title: formatPhone(phone),
+        title: formatContactPhone(phone),
         caption: joinParts("No verified name", history),
       };
 }
