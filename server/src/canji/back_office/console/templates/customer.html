@@ -34,7 +34,7 @@
   <tbody>
     {% for instruction in instructions %}
     <tr>
-      <td><strong>{{ instruction.kind | label }}</strong><small>Canji will {{ instruction.terms }}</small></td>
+      <td><strong>{{ instruction.kind | label }}</strong><small>To {{ instruction.terms }}</small></td>
       <td>{{ elements.status_tag(instruction.status) }}</td>
       <td class="muted">{{ instruction.created_at | date }}</td>
     </tr>
