@@ -4,6 +4,8 @@ import { create, isAxiosError, type AxiosInstance } from "axios";
 import { toApiError, type ApiError } from "./errors";
 
 const REQUEST_TIMEOUT_MS = 15_000;
+// The largest file takes minutes on a weak connection.
+export const TRANSFER_TIMEOUT_MS = 180_000;
 
 type ApiRequest = {
   url: string;

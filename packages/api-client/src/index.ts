@@ -3,6 +3,7 @@ export {
   type ApiThunkExtra,
   type HttpClient,
 } from "./baseApi";
+export * from "./documents";
 export * from "./errors";
 export * from "./generated";
 export * from "./instructions";

@@ -1,11 +1,9 @@
+import { TRANSFER_TIMEOUT_MS } from "./baseApi";
 import {
   api,
   type DownloadUploadApiArg,
   type UploadResponse,
 } from "./generated";
-
-// The largest file takes minutes on a weak connection.
-const TRANSFER_TIMEOUT_MS = 180_000;
 
 /** The generated `createUpload` and `downloadUpload` would treat a file as JSON. */
 export const { useDownloadFileMutation, useUploadFileMutation } =

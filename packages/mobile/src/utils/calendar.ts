@@ -25,6 +25,10 @@ export function getLagosDate(timestamp: string | number = Date.now()): string {
   return new Date(lagosTime).toISOString().slice(0, 10);
 }
 
+export function getLagosYear(timestamp?: string): number {
+  return Number(getLagosDate(timestamp).slice(0, 4));
+}
+
 /** The cells of a calendar whose weeks start on Monday. A day of another month is null. */
 export function listCalendarCells(month: Date): (Date | null)[] {
   const firstDay = startOfWeek(startOfMonth(month), { weekStartsOn: 1 });

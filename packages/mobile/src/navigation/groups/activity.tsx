@@ -1,9 +1,9 @@
 import { NicknameScreen } from "@/features/money/nicknames/NicknameScreen";
 import { TransactionScreen } from "@/features/money/transactions/TransactionScreen";
 import { SharedReceiptScreen } from "@/features/wallet/activity/SharedReceiptScreen";
-import { StatementScreen } from "@/features/wallet/activity/StatementScreen";
 import { NotificationSettingsScreen } from "@/features/wallet/notifications/NotificationSettingsScreen";
 import { NotificationsScreen } from "@/features/wallet/notifications/NotificationsScreen";
+import { StatementScreen } from "@/features/wallet/statements/StatementScreen";
 import { RootStack } from "@/navigation/RootStack";
 
 export const activityScreens = (

@@ -4,10 +4,9 @@ import { Button, type ButtonProps } from "@/components/Button";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useServices } from "@/hooks/useServices";
 
-import { formatReceipt } from "./formatReceipt";
 import { useRetry } from "./useRetry";
+import { useShareAction } from "./useShareAction";
 
 const MAX_ACTION_COUNT = 2;
 
@@ -44,7 +43,7 @@ function useOutcomeAction(
   transaction: TransactionResponse,
 ): ButtonProps | undefined {
   const isOnline = useIsOnline();
-  const { sharing } = useServices();
+  const shareAction = useShareAction(transaction.id);
   const retryPayment = useRetry(transaction);
   const { status, isCredit } = transaction;
 
@@ -54,10 +53,7 @@ function useOutcomeAction(
   if (status === "failed" || (isCredit && status === "pending")) {
     return undefined;
   }
-  return {
-    label: "Share receipt",
-    onPress: () => sharing.shareText(formatReceipt(transaction)),
-  };
+  return shareAction;
 }
 
 function useNextAction({

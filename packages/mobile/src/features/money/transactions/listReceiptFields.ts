@@ -8,7 +8,7 @@ import { getNetworkName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
-import { formatFee, type TradeFee } from "@/utils/formatFee";
+import type { TradeFee } from "@/utils/formatFee";
 
 import { CUSTOMER_REF_LABELS, formatCustomerRef } from "./billLabels";
 
@@ -27,10 +27,10 @@ const EXTERNAL_REF_LABELS: Partial<Record<TransactionKind, string>> = {
   withdrawal: "Session ID",
 };
 
-/** The facts of a transaction, for its Result, its detail view and its shared receipt. */
+/** The facts of a transaction, for its Result and its detail view. */
 export function listReceiptFields(
   transaction: TransactionSummary,
-  formatTradeFee: FeeFormatter = formatChargedFee,
+  formatTradeFee: FeeFormatter,
 ): ReceiptField[] {
   const fields: ReceiptField[] = [
     ...listKindFields(transaction, formatTradeFee),
@@ -208,9 +208,4 @@ function listTradeTerms(
       hasAmounts: true,
     },
   ];
-}
-
-/** States only what was charged, for a reader who does not share the user's base currency. */
-function formatChargedFee(fee: TradeFee): string {
-  return formatFee(fee, { baseCurrency: "NGN", getPrice: () => null });
 }
