@@ -19,6 +19,10 @@ def request_pdf(customer, *dates, asset_code=None):
     return request_statement(customer, *dates, asset_code=asset_code, path="/v1/statements/pdf")
 
 
+def share_receipt(customer, transaction_id):
+    return customer.post(f"/v1/transactions/{transaction_id}/shared-receipt")
+
+
 def read_columns(response, *columns):
     rows = csv.DictReader(io.StringIO(response.json()["csv"].removeprefix("\ufeff"), newline=""))
     return [tuple(row[column] for column in columns) for row in rows]

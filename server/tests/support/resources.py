@@ -11,6 +11,7 @@ from tests.support.automation import (
 )
 from tests.support.coins import BITCOIN_ADDRESS, select_coin
 from tests.support.customer import Customer
+from tests.support.documents import share_receipt
 from tests.support.investments import request_investment
 from tests.support.loans import create_disbursed_loan, request_loan
 from tests.support.naira import request_withdrawal, save_bank_account
@@ -44,6 +45,11 @@ def create_block(owner):
     return get_first_id(owner, "/v1/blocked-requesters")
 
 
+def create_shared_receipt(owner):
+    response = share_receipt(owner, request_withdrawal(owner, "1000").json()["id"])
+    return response.json()["verificationUrl"].split("/")[-1]
+
+
 RESOURCE_FACTORIES = {
     "address": create_address,
     "alert": lambda owner: request_alert(owner).json()["id"],
@@ -63,6 +69,7 @@ RESOURCE_FACTORIES = {
     "request_link": lambda owner: request_payment(owner).json()["id"],
     "schedule": lambda owner: create_schedule(owner)["id"],
     "session": lambda owner: get_first_id(owner, "/v1/sessions"),
+    "shared_receipt": create_shared_receipt,
     "ticket": lambda owner: queue_items.create_ticket(None, owner),
     "transaction": lambda owner: get_first_id(owner, "/v1/transactions"),
     "upload": lambda owner: upload_file(owner).json()["id"],

@@ -17,6 +17,7 @@ from tests.support.documents import (
     open_verification_page,
     read_content,
     read_verification_page,
+    share_receipt,
 )
 from tests.support.naira import request_withdrawal
 from tests.support.remittances import PayPalDriver, get_handle
@@ -24,10 +25,6 @@ from tests.support.responses import get_error
 from tests.support.trades import execute_swap
 from tests.support.transactions import record_pending_withdrawal
 from tests.support.users import set_legal_name
-
-
-def share_receipt(customer, transaction_id):
-    return customer.post(f"/v1/transactions/{transaction_id}/shared-receipt")
 
 
 def publish_page(environment, customer, transaction_id):

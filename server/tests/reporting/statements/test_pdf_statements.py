@@ -20,12 +20,12 @@ from tests.support.users import set_legal_name
 
 def test_statement_names_its_holder_operator_and_totals(environment, create_customer):
     customer = create_customer(NGN="5000", USDT="500")
-    account = customer.get("/v1/virtual-account").json()
     set_legal_name(environment, customer, "Ɗanjuma Ṣọlá")
     reference = execute_swap(customer, "500", "USDT").json()["reference"]
 
     [page] = read_pdf_pages(request_pdf(customer, "2027-01-01", "2027-01-31", asset_code="NGN"))
 
+    account = customer.get("/v1/virtual-account").json()
     assert "1 January to 8 January 2027" in page
     assert f"Ɗanjuma Ṣọlá {account['bankName']} · {account['accountNumber']}" in page
     assert (

@@ -66,7 +66,7 @@ class TextStyle:
 
 
 def get_printable_text(text: str) -> str:
-    """Replace each letter or digit that Inter lacks with a box, and drop its other gaps (emoji).
+    """Replace a letter or digit that Inter lacks with a box, and drop any other such character.
 
     Inter has no right-to-left letters, so the result is drawn in its stored order.
     """

@@ -32,6 +32,8 @@ AMOUNT_PART_STYLES = (
 )
 # A value that needs less shrinking than this to fit, such as a session id, stays on one line.
 MIN_VALUE_FONT_SIZE = 12
+# Keeps a wrapped note out of the label column, where it could pose as a field.
+MAX_WRAPPED_WIDTH = 250
 
 
 def draw_receipt(receipt: Receipt) -> bytes:
@@ -57,8 +59,9 @@ def _lay_out_value(canvas: Canvas, field: DocumentField) -> tuple[list[str], Tex
     fitted_style = canvas.fit_style(field.value, VALUE_STYLE, max_width)
     if fitted_style.size >= MIN_VALUE_FONT_SIZE:
         return [field.value], fitted_style
-    # The margin keeps a wrapped note out of the label column, where it could pose as a field.
-    return canvas.wrap_text(field.value, VALUE_STYLE, min(max_width, 250)), VALUE_STYLE
+    return canvas.wrap_text(
+        field.value, VALUE_STYLE, min(max_width, MAX_WRAPPED_WIDTH)
+    ), VALUE_STYLE
 
 
 def _draw_header(canvas: Canvas, receipt: Receipt) -> None:

@@ -48,7 +48,7 @@ class Table:
         self._amount_style = canvas.fit_style(widest, AMOUNT_STYLE, MAX_AMOUNT_WIDTH)
         amount_width = max(canvas.measure_text(widest, self._amount_style), MIN_AMOUNT_WIDTH)
         self._amount_column_width = amount_width + COLUMN_GAP
-        self._details_left = LEFT + (104 if shows_years else 76)
+        self._details_left = LEFT + (110 if shows_years else 76)
         details_right = RIGHT - CELL_PADDING - 3 * self._amount_column_width
         self._details_width = details_right - self._details_left
 

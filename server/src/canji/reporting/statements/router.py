@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.dependencies import AppDependencies
+from canji.products.funding.virtual_accounts import prepare_virtual_account
 from canji.reporting.documents.schemas import DocumentResponse
 from canji.reporting.statements.csv_format import format_statement
 from canji.reporting.statements.gains_report import format_gains_report, load_pdf_gains_report
@@ -30,6 +31,7 @@ def create_pdf_statement(
     body: StatementRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> DocumentResponse:
     with hold_statement_lease(dependencies, user.id):
+        prepare_virtual_account(dependencies, user)
         with dependencies.begin_snapshot() as uow:
             statement = load_pdf_statement(uow, user, body)
         file_name = _build_file_name(body, "pdf")
@@ -50,6 +52,7 @@ def create_pdf_gains_report(
     body: GainsReportRequest, user: CurrentUser, dependencies: AppDependencies
 ) -> DocumentResponse:
     with hold_statement_lease(dependencies, user.id):
+        prepare_virtual_account(dependencies, user)
         with dependencies.begin_snapshot() as uow:
             report = load_pdf_gains_report(uow, user, body.year)
         file_name = f"canji-gains-{body.year}.pdf"

@@ -97,8 +97,8 @@ def _describe_trade(trade: EntryTransaction, details: TradeDetails) -> tuple[str
         raise TypeError(f"reference={trade.reference} has no to_asset_code or to_amount")
     price = calculate_unit_price(details.rate, trade.asset_code, trade.to_asset_code)
     if price.unit_asset is trade.asset_code:
-        title = f"Sold {format_exact_amount(trade.amount, trade.asset_code)}"
+        title = f"Sold {format_amount(trade.amount, trade.asset_code)}"
     else:
-        title = f"Bought {format_exact_amount(trade.to_amount, trade.to_asset_code)}"
-    fee = format_exact_amount(trade.get_fee(price.price_asset), price.price_asset)
+        title = f"Bought {format_amount(trade.to_amount, trade.to_asset_code)}"
+    fee = format_amount(trade.get_fee(price.price_asset), price.price_asset)
     return title, f"At {format_amount(price.amount, price.price_asset)} · fee {fee}"

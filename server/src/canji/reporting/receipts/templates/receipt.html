@@ -17,7 +17,7 @@
   <dd><bdi>{{ field.value }}</bdi></dd>
   {% endfor %}
 </dl>
-<p class="note">If a name, amount or date differs on the receipt you were sent, trust this page.</p>
+<p class="caption">If a name, amount or date differs on the receipt you were sent, trust this page.</p>
 {% if receipt.status.tone == "warning" %}<a class="button" href="">Check again</a>{% endif %}
 {% endblock %}
 {% block footer %}<p>Status as of {{ check_time }}, Lagos time.</p>{% endblock %}

@@ -29,13 +29,13 @@
     {% endfor %}
   </dl>
   {% for note in section.notes %}
-  <p class="note">{{ note }}</p>
+  <p class="caption">{{ note }}</p>
   {% endfor %}
 </section>
 {% endfor %}
 <section>
   <h2>Check the whole file</h2>
-  <p class="note">The PDF that we issued has this SHA-256 checksum: <code>{{ file_sha256 }}</code></p>
+  <p class="caption">The PDF that we issued has this SHA-256 checksum: <code>{{ file_sha256 }}</code></p>
 </section>
 {% endblock %}
 {% block footer %}<p>{{ operator }}</p>{% endblock %}

@@ -24,16 +24,8 @@ section {
   text-align: left;
 }
 
-h2 {
-  font: 700 1.25rem / 1.3 var(--font-display);
-}
-
 /* A tall stack of accents in a note must not cover the line above. */
 dd {
   overflow: clip;
   overflow-clip-margin: 4px;
-}
-
-.note {
-  font-size: 0.875rem;
 }
