@@ -13,8 +13,9 @@ test("statement", async ({ app, page }) => {
   await app.openWallet(HOLDER);
   await openActivityTab(app);
   await app.pressControl("Get a statement");
-  await app.captureScreen("statement/form");
   const { verificationUrl } = await shareDocument(app, "Get statement");
+  await app.pressControl("Last month");
+  await app.captureScreen("statement/form");
   await app.pressControl(/^First day/);
   await app.captureScreen("statement/calendar");
   await app.pressControl(/Choose a month$/);

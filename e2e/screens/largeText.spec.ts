@@ -58,3 +58,13 @@ test("repayment at 200% text", async ({ app, simulator }) => {
   await app.typeAmount("30000");
   await app.captureScreen("large-text/repay");
 });
+
+test("statement at 200% text", async ({ app }) => {
+  await app.openWallet(WALLET);
+  await app.pressControl(/Activity/, "tab");
+  await app.pressControl("Get a statement");
+  await app.pressControl("Last month");
+  await app.captureScreen("large-text/statement");
+  await app.pressControl(/^Last day/);
+  await app.captureScreen("large-text/calendar");
+});

@@ -19,6 +19,8 @@ export function DateField({
         label={label}
         placeholder="Choose a day"
         value={format(parseISO(calendarProps.value), "d MMM yyyy")}
+        // In half of a small phone's width, a chevron would cut off the year.
+        hasChevron={false}
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>

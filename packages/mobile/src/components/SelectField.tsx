@@ -13,6 +13,7 @@ type SelectFieldProps = FieldProps & {
   value: string | undefined;
   placeholder: string;
   leading?: ReactNode;
+  hasChevron?: boolean;
   onPress: () => void;
 };
 
@@ -21,6 +22,7 @@ export function SelectField({
   value,
   placeholder,
   leading,
+  hasChevron = true,
   onPress,
   ...fieldProps
 }: SelectFieldProps) {
@@ -40,7 +42,7 @@ export function SelectField({
         >
           {value ?? placeholder}
         </Text>
-        <Icon name="chevronDown" />
+        {hasChevron && <Icon name="chevronDown" />}
       </Touchable>
     </Field>
   );
