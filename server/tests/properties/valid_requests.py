@@ -90,6 +90,7 @@ RESOURCE_KIND_BY_FIELD = {
     "schedule_id": "schedule",
     "session_id": "session",
     "ticket_id": "ticket",
+    "token": "shared_receipt",
     "transaction_id": "transaction",
     "transfer_id": "remittance",
     "uploadId": "upload",

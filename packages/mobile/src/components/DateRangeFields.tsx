@@ -46,12 +46,12 @@ export function DateRangeFields({ value, onChange }: DateRangeFieldsProps) {
           </VStack>
         ))}
       </FieldStack>
-      <HStack gap="sm">
+      <HStack gap="sm" wraps={isLargeText}>
         {listRangePresets(today).map(({ label, range }) => (
           <Chip
             key={label}
             label={label}
-            fillsRow
+            fillsRow={!isLargeText}
             isSelected={shallowEqual(range, value)}
             onPress={() => onChange(range)}
           />

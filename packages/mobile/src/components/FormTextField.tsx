@@ -1,7 +1,6 @@
 import {
   useController,
   type Control,
-  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from "react-hook-form";
@@ -14,8 +13,6 @@ export type FormTextFieldProps<
 > = TextFieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
-  /** Names a field whose validity depends on this one, so that an edit revalidates it. */
-  dependentName?: FieldPath<Values>;
   /** Rewrites the text on each edit. */
   formatText?: (text: string) => string;
 };
@@ -24,7 +21,6 @@ export type FormTextFieldProps<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  dependentName,
   error,
   formatText,
   ...props
@@ -32,7 +28,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name, rules: { deps: dependentName } });
+  } = useController({ control, name });
   return (
     <TextField
       ref={ref}
