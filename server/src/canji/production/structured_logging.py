@@ -13,8 +13,9 @@ from canji.core.metrics import REQUEST_DURATION, REQUESTS
 logger = logging.getLogger("canji.requests")
 
 REQUEST_FIELDS = ("method", "route", "status", "duration_ms")
-# At INFO these log full URLs, which can hold account numbers and download tokens, or every task.
-QUIET_LOGGER_NAMES = ("celery", "httpx", "uvicorn", "uvicorn.access", "uvicorn.error")
+# At INFO these log full URLs, which can hold account numbers and download tokens, or every task
+# or font table.
+QUIET_LOGGER_NAMES = ("celery", "fontTools", "httpx", "uvicorn", "uvicorn.access", "uvicorn.error")
 
 
 def configure_logging() -> None:
