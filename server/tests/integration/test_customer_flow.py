@@ -25,6 +25,7 @@ from tests.support.accounts import request_sign_in_code
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.environment import record_test_capital
 from tests.support.ledger import list_ledger_violations
+from tests.support.responses import get_error
 from tests.support.trades import execute_swap
 
 pytestmark = pytest.mark.integration
@@ -71,7 +72,14 @@ def deployment(directory, key_path, litecoin, anvil, bsc, tron):
 
 def broadcast_send(customer, amount, asset_code, address, network=None):
     """Request a send and return its transaction once a worker has broadcast it."""
-    send = send_coins(customer, amount, asset_code, address, network).raise_for_status().json()
+
+    def request_send():
+        response = send_coins(customer, amount, asset_code, address, network)
+        # A scan credits its deposits before it reads the hot wallet.
+        is_unfunded = get_error(response) == (422, "network_unavailable")
+        return None if is_unfunded else response.raise_for_status().json()
+
+    send = wait_until(request_send, "a reading of the hot wallet")
     wait_until(lambda: customer.get_transaction(send["id"])["externalRef"], "the broadcast")
     return send
 
