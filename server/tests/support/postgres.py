@@ -6,12 +6,14 @@ from sqlmodel import SQLModel
 
 
 @contextmanager
-def create_temporary_database(server_url):
+def create_temporary_database(server_url, template_name="template0"):
     """Yield the URL of a new database on the PostgreSQL server at server_url."""
     name = f"canji_test_{uuid4().hex}"
     engine = create_engine(server_url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
     with engine.connect() as connection:
-        connection.exec_driver_sql(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0")
+        connection.exec_driver_sql(
+            f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE {template_name}"
+        )
         try:
             yield make_url(server_url).set(database=name).render_as_string(hide_password=False)
         finally:

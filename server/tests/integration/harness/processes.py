@@ -83,7 +83,7 @@ class Process:
         return self.wait_for_exit()
 
     def kill(self):
-        if not self._has_exited():
+        if not self.has_exited():
             os.killpg(self._child.pid, signal.SIGKILL)
             self.wait_for_exit()
 
@@ -107,16 +107,16 @@ class Process:
         finally:
             os.killpg(self._child.pid, signal.SIGCONT)
 
+    def has_exited(self):
+        return self._child.poll() is not None
+
     def read_log(self):
         return self._log_path.read_text()
 
     def _wait_while_running(self, is_done, description):
-        wait_until(lambda: self._has_exited() or is_done(), f"{self.name} to {description}")
-        if self._has_exited():
+        wait_until(lambda: self.has_exited() or is_done(), f"{self.name} to {description}")
+        if self.has_exited():
             raise RuntimeError(f"{self.name} exited:\n{self.read_log()}")
-
-    def _has_exited(self):
-        return self._child.poll() is not None
 
     def _is_listening(self):
         with socket.socket() as connection:
