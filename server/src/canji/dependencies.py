@@ -86,11 +86,12 @@ class Dependencies:
     async def run_bounded_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Like run_read, for authentication, the portfolio and Activity, which read few rows.
 
-        On SQLite it runs on the event loop: a reader waits for no writer and no network, and a
-        thread would cost more than the query.
+        It never queues behind a slow read. On SQLite it runs on the event loop: a reader waits
+        for no writer and no network, and a thread would cost more than the query.
         """
         if not self.database.is_sqlite:
-            return await self.run_read(function)
+            executor = self.database.bounded_read_executor
+            return await _run_in_executor(executor, self.begin_read(), function)
         with self.begin_read() as uow:
             return function(uow)
 

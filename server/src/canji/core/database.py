@@ -17,11 +17,12 @@ from canji.core.storage_monitor import StorageMonitor
 IN_MEMORY_URL = "sqlite://"
 
 # The threads of async callers. More would only compete for the GIL.
+BOUNDED_READER_THREAD_COUNT = 2
 READER_THREAD_COUNT = 4
 WRITER_THREAD_COUNT = 4
 
 # Each kind of session has its own pool on PostgreSQL, so that no kind can starve another.
-READ_POOL_SIZE = 6
+READ_POOL_SIZE = 8
 WRITE_POOL_SIZE = 8
 SNAPSHOT_POOL_SIZE = 4
 POOL_TIMEOUT_SECONDS = 10
@@ -65,6 +66,9 @@ class Database:
         self.write_executor = ThreadPoolExecutor(
             1 if self.is_sqlite else WRITER_THREAD_COUNT, "database-writer"
         )
+        self.bounded_read_executor = ThreadPoolExecutor(
+            BOUNDED_READER_THREAD_COUNT, "database-bounded-reader"
+        )
 
     @contextmanager
     def open_read_session(self) -> Iterator[Session]:
@@ -98,6 +102,7 @@ class Database:
             engine.dispose()
 
     def close(self) -> None:
+        self.bounded_read_executor.shutdown()
         self.read_executor.shutdown()
         self.write_executor.shutdown()
         self.close_connections()

@@ -2,6 +2,7 @@ from datetime import timedelta
 from functools import partial
 
 from benchmarks.ledger_history import copy_ledger_history
+from canji.reporting.performance.jobs import snapshot_positions
 from tests.support.instructions import count_instructions, requires_sqlite
 from tests.support.trades import execute_swap
 
@@ -14,6 +15,7 @@ def count_instructions_by_path(environment, source, customer, transaction_count)
     copy_ledger_history(
         dependencies, source_id=source.id, user_id=customer.id, transaction_count=transaction_count
     )
+    snapshot_positions(dependencies)
 
     def send_request(path):
         customer.request("GET", f"/v1/{path}").raise_for_status()
