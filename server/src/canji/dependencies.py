@@ -18,7 +18,6 @@ from canji.core.rate_limiting import RateLimiter
 from canji.core.settings import Settings
 from canji.core.unit_of_work import UnitOfWork
 from canji.core.user_limiter import UserLimiter
-from canji.core.write_limiting import WriteLimiter
 from canji.integrations.banks.protocol import BankRail
 from canji.integrations.billers.protocol import Biller
 from canji.integrations.chains.protocol import ChainGateway
@@ -44,7 +43,6 @@ class Dependencies:
     rate_limiter: RateLimiter
     secret_hasher: SecretHasher
     user_limiter: UserLimiter = field(default_factory=UserLimiter)
-    write_limiter: WriteLimiter = field(default_factory=WriteLimiter)
 
     bank_rail: BankRail
     biller: Biller
@@ -71,7 +69,10 @@ class Dependencies:
     @contextmanager
     def begin_write(self) -> Iterator[UnitOfWork]:
         """Commit on exit, then send the live events and job requests. Call no provider inside."""
-        with self.write_limiter.limit_connections(), self.database.open_write_session() as session:
+        with (
+            self.user_limiter.limit_write_connections(),
+            self.database.open_write_session() as session,
+        ):
             uow = UnitOfWork(session, self.settings, self.clock.get_time())
             yield uow
         for user_id, topics in uow.topics_by_user_id.items():
@@ -97,7 +98,7 @@ class Dependencies:
 
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""
-        async with self.write_limiter.limit_threads():
+        async with self.user_limiter.limit_writer_threads():
             return await _run_in_executor(
                 self.database.write_executor, self.begin_write(), function
             )

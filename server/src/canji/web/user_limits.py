@@ -6,7 +6,7 @@ import anyio
 from fastapi.concurrency import run_in_threadpool
 
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.write_limiting import current_user_id
+from canji.core.user_limiter import current_user_id
 from canji.dependencies import Dependencies
 
 THROTTLED_ERROR_CODES = (ErrorCode.RATE_LIMITED, ErrorCode.PIN_LOCKED, ErrorCode.PIN_RESET_REQUIRED)

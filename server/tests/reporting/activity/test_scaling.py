@@ -11,6 +11,7 @@ from tests.support.transactions import insert_older_copies
 
 FILTERS = [
     TransactionFilters(),
+    TransactionFilters(from_date=date(2000, 1, 1), to_date=date(2099, 12, 31)),
     TransactionFilters(asset_code="NGN"),
     TransactionFilters(asset_code="LTC"),
     TransactionFilters(types=frozenset({"fund", "withdraw"})),

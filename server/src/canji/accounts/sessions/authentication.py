@@ -11,7 +11,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from canji.accounts.sessions.service import AuthenticatedSession, authenticate_token, renew_session
 from canji.accounts.users.models import UserSnapshot
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.write_limiting import current_user_id
+from canji.core.user_limiter import current_user_id
 from canji.dependencies import get_dependencies
 
 bearer_scheme = HTTPBearer(auto_error=False)
