@@ -162,6 +162,7 @@ def test_paying_a_link_reveals_no_phone_number(requester, payer, link_id):
     paths = [
         f"/v1/payment-requests/{link_id}",
         f"/v1/transactions/{debit['id']}/repeatable-payment",
+        "/v1/payees",
         "/v1/recipients",
         "/v1/transactions",
     ]
