@@ -234,7 +234,6 @@ test("transfer", async ({ app, simulator }) => {
   await captureLoadStates(app, "transfer/lookup", /recipients\/lookup/, () =>
     app.fillField("Their phone number", "0812 123 4567"),
   );
-  await app.dismissKeyboard();
   await app.getText("Nobody on Canji has that number.").waitFor();
   await app.captureScreen("transfer/refused");
   await app.fillField("Their phone number", recipient.phone);
