@@ -47,9 +47,11 @@ export function AmountStep({
           />
         )
       }
-      terms={<Terms form={form} />}
+      terms={isCompact && <Terms form={form} />}
       footer={
         <>
+          {/* This form fills a tall screen too, so an error after its content would be cut off. */}
+          {!isCompact && <Terms form={form} />}
           <AmountKeypad
             text={entry.text}
             decimals={entry.decimals}
