@@ -4,6 +4,7 @@ from collections.abc import Mapping
 
 from sqlmodel import col, select
 
+from canji.accounts.users.legal_names import split_name_words
 from canji.accounts.users.models import User
 from canji.back_office.audit.service import AuditSubject
 from canji.core.money import format_exact_amount
@@ -38,8 +39,8 @@ def _is_own_bank_account(customer: User, transaction: Transaction) -> bool | Non
     """Whether the account name has every word of the legal name. None if either is unknown."""
     if customer.legal_name is None or not isinstance(transaction.details, WithdrawalDetails):
         return None
-    account_words = transaction.details.account_name.casefold().split()
-    return set(customer.legal_name.casefold().split()).issubset(account_words)
+    account_words = split_name_words(transaction.details.account_name)
+    return split_name_words(customer.legal_name) <= account_words
 
 
 def _count_earlier_payments(uow: UnitOfWork, transaction: Transaction) -> int:
