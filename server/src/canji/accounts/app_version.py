@@ -6,12 +6,10 @@ from fastapi import APIRouter, Query
 
 from canji.core.events import Topic
 from canji.core.schemas import ApiModel
-from canji.core.settings import APP_VERSION_PATTERN, Settings
+from canji.core.settings import APP_VERSION_PATTERN
 from canji.dependencies import AppDependencies
 
 router = APIRouter(tags=[Topic.APP_VERSION])
-
-PLAY_STORE_URL = "https://play.google.com/store/apps/details"
 
 
 class AppVersionResponse(ApiModel):
@@ -34,13 +32,9 @@ async def get_app_version(
         minimum_version=minimum_version,
         is_update_required=_parse_version(installed_version) < _parse_version(minimum_version),
         app_store_url=settings.app_store_url,
-        play_store_url=get_play_store_url(settings),
+        play_store_url=settings.play_store_url,
         terms_version=settings.terms_version,
     )
-
-
-def get_play_store_url(settings: Settings) -> str:
-    return f"{PLAY_STORE_URL}?id={settings.android_package_name}"
 
 
 def _parse_version(version: str) -> list[int]:

@@ -65,4 +65,4 @@ def _delete_rows(
         while deleted_count >= batch_size:
             raise_if_shutting_down()
             with dependencies.begin_write() as uow:
-                deleted_count = uow.session.connection().execute(statement).rowcount
+                deleted_count = uow.session.exec(statement).rowcount

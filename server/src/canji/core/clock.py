@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, time
+from datetime import UTC, date, datetime, time, timedelta
 from typing import Protocol
 from zoneinfo import ZoneInfo
 
@@ -24,6 +24,11 @@ def get_lagos_date(timestamp: datetime) -> date:
 def get_lagos_day_start(day: date) -> datetime:
     """Return the UTC time at which day starts in Africa/Lagos."""
     return datetime.combine(day, time.min, LAGOS_TIME_ZONE).astimezone(UTC)
+
+
+def get_lagos_day_end(day: date) -> datetime:
+    """Return the UTC time at which the day after day starts in Africa/Lagos."""
+    return get_lagos_day_start(day + timedelta(days=1))
 
 
 def format_day(day: date) -> str:

@@ -1,4 +1,4 @@
-"""Keeps a name, note or nickname from changing the layout of the text around it."""
+"""Prepares a name, note or number for display, so that it cannot disturb the text around it."""
 
 import re
 import unicodedata
@@ -20,3 +20,8 @@ def isolate_text(text: str) -> str:
     if any(unicodedata.bidirectional(character) in RIGHT_TO_LEFT_CLASSES for character in text):
         return f"{FIRST_STRONG_ISOLATE}{text}{POP_DIRECTIONAL_ISOLATE}"
     return text
+
+
+def mask_number(number: str) -> str:
+    """Return the end of an account, meter or smartcard number, such as "··4321"."""
+    return f"··{number[-4:]}"

@@ -38,7 +38,7 @@ def round_up(amount: Decimal, code: UnitCode) -> Decimal:
 
 
 def round_to_nearest(amount: Decimal, code: UnitCode) -> Decimal:
-    """Round a figure that is reported but never paid, such as a gain, to the decimals of code."""
+    """Round a figure that no customer is paid, such as a gain, to the decimals of code."""
     return amount.quantize(get_smallest_unit(code))
 
 

@@ -24,6 +24,13 @@ def get_unscoped_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
     return row
 
 
+def lock_unscoped_row(uow: UnitOfWork, table: type[RowT], row_id: UUID) -> RowT:
+    """Lock and reread a row that no user's lock covers. Raises not_found."""
+    row = get_unscoped_row(uow, table, row_id)
+    uow.session.refresh(row, with_for_update=True)
+    return row
+
+
 def load_rows_by_id(
     uow: UnitOfWork, table: type[IdentifiedRowT], row_ids: Iterable[UUID | None]
 ) -> dict[UUID | None, IdentifiedRowT]:

@@ -114,6 +114,14 @@ class Settings(DatabaseSettings):
             enabled=network not in self.disabled_networks,
         )
 
+    @property
+    def play_store_url(self) -> str:
+        return f"https://play.google.com/store/apps/details?id={self.android_package_name}"
+
+    def build_public_url(self, path: str) -> str:
+        """path starts with a slash, and public_url may end with one."""
+        return self.public_url.rstrip("/") + path
+
     def build_explorer_url(
         self, network: Network | None, transaction_hash: str | None
     ) -> str | None:

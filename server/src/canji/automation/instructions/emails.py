@@ -2,6 +2,7 @@
 
 from canji.accounts.outbox.service import queue_email
 from canji.accounts.users.models import User
+from canji.core.display_text import mask_number
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import ResolvedAccount
 
@@ -18,4 +19,4 @@ def email_payout_terms(uow: UnitOfWork, user: User, *, subject: str, action: str
 
 
 def describe_bank_account(account: ResolvedAccount) -> str:
-    return f"{account.account_name} ({account.bank_name} ··{account.account_number[-4:]})"
+    return f"{account.account_name} ({account.bank_name} {mask_number(account.account_number)})"

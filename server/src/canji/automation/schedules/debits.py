@@ -15,15 +15,12 @@ from canji.automation.schedules.payments import (
     ScheduledWithdrawal,
 )
 from canji.core.assets import AssetCode
-from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
-from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.models import Transaction, TransactionStatus
-from canji.money.transactions.service import notify_transaction
 from canji.products.bills.lookups import ValidatedBill
 from canji.products.bills.service import create_bill_payment
 from canji.products.trades.service import confirm_quote
-from canji.products.transfers.service import create_transfer
+from canji.products.transfers.service import create_transfer, notify_sender
 from canji.products.withdrawals.service import create_withdrawal
 
 
@@ -82,7 +79,5 @@ def _write_transfer(
     )
     # create_transfer tells only the recipient, because a sender normally sees the result.
     if transaction.status is TransactionStatus.COMPLETED:
-        amount = format_amount(payment.amount, payment.asset_code)
-        body = f"{describe_counterparty(uow, transaction)} has received your {amount}."
-        notify_transaction(uow, transaction, title="Money sent", body=body)
+        notify_sender(uow, transaction)
     return transaction

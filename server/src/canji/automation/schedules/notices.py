@@ -17,6 +17,7 @@ from canji.automation.schedules.payments import (
 from canji.automation.schedules.recurrence import Frequency
 from canji.core.assets import ASSETS
 from canji.core.clock import format_day
+from canji.core.display_text import mask_number
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 
@@ -37,7 +38,7 @@ def describe_action(payment: ScheduledPayment) -> str:
         case ScheduledWithdrawal():
             return f"pay {amount} to {describe_bank_account(payment.bank_account)}"
         case ScheduledBill():
-            return f"pay {amount} to {payment.provider_name} ··{payment.customer_ref[-4:]}"
+            return f"pay {amount} to {payment.provider_name} {mask_number(payment.customer_ref)}"
         case ScheduledTransfer():
             return f"send {payment.recipient_name} {amount}"
 

@@ -52,10 +52,6 @@ def get_first_future_date(now: datetime) -> date:
     return get_lagos_date(now - RUN_TIME_OF_DAY) + ONE_DAY
 
 
-def get_day_end(now: datetime) -> datetime:
-    return get_lagos_day_start(get_lagos_date(now) + ONE_DAY)
-
-
 def _replace_day(day: date, day_of_month: int) -> date:
     _, day_count = calendar.monthrange(day.year, day.month)
     return day.replace(day=min(day_of_month, day_count))

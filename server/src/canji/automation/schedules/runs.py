@@ -12,8 +12,9 @@ from canji.automation.schedules import notices
 from canji.automation.schedules.bill_plans import PlanCheck
 from canji.automation.schedules.debits import write_payment
 from canji.automation.schedules.models import Schedule
-from canji.automation.schedules.recurrence import ONE_DAY, get_day_end, get_run_time
+from canji.automation.schedules.recurrence import ONE_DAY, get_run_time
 from canji.automation.schedules.service import set_occurrence, skip_occurrence, stop_schedule
+from canji.core.clock import get_lagos_date, get_lagos_day_end
 from canji.core.unit_of_work import UnitOfWork
 
 RETRY_INTERVAL = timedelta(minutes=5)
@@ -70,7 +71,7 @@ def _postpone_occurrence(uow: UnitOfWork, schedule: Schedule, reason: BlockReaso
         next_date = schedule.recurrence.get_first_date(schedule.run_date + ONE_DAY)
         schedule.due_at = schedule.deadline_at = get_run_time(next_date)
     else:
-        schedule.deadline_at = min(schedule.deadline_at, get_day_end(uow.now))
+        schedule.deadline_at = min(schedule.deadline_at, get_lagos_day_end(get_lagos_date(uow.now)))
         schedule.due_at = min(schedule.deadline_at, uow.now + RETRY_INTERVAL)
 
     if reason is not schedule.last_block_reason:

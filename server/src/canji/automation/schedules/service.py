@@ -17,13 +17,12 @@ from canji.automation.schedules.models import Schedule, ScheduleStatus
 from canji.automation.schedules.notices import email_terms
 from canji.automation.schedules.recurrence import (
     ONE_DAY,
-    get_day_end,
     get_first_future_date,
     get_run_time,
 )
 from canji.automation.schedules.resolution import ResolvedPayment
 from canji.automation.schedules.schemas import ScheduleRequest
-from canji.core.clock import get_lagos_date
+from canji.core.clock import get_lagos_date, get_lagos_day_end
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
@@ -66,7 +65,7 @@ def edit_schedule(
     require_open_instruction(schedule)
     schedule.sqlmodel_update(_build_columns(user, request, resolved))
     if is_occurrence_waiting(uow, schedule) and request.start_date == schedule.run_date:
-        schedule.deadline_at = get_day_end(uow.now)
+        schedule.deadline_at = get_lagos_day_end(get_lagos_date(uow.now))
         retry_occurrence(uow, schedule)
     else:
         _validate_start_date(uow, request.start_date)

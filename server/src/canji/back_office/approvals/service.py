@@ -13,7 +13,7 @@ from canji.back_office.staff.models import StaffMember
 from canji.back_office.staff.roles import StaffRole, has_access
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import lock_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.rates import load_price_snapshot
 
@@ -64,8 +64,7 @@ def close_approval_request(
     uow: UnitOfWork, request_id: UUID, *, status: ApprovalStatus, reviewer_id: UUID, note: str
 ) -> ApprovalRequest:
     """Raises not_found, and state_conflict unless the request is waiting."""
-    request = get_unscoped_row(uow, ApprovalRequest, request_id)
-    uow.session.refresh(request, with_for_update=True)
+    request = lock_unscoped_row(uow, ApprovalRequest, request_id)
     if request.status is not ApprovalStatus.WAITING:
         message = f"request_id={request_id} has status={request.status}"
         raise ApiError(ErrorCode.STATE_CONFLICT, message)

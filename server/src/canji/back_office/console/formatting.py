@@ -8,12 +8,12 @@ from canji.core.clock import format_time_of_day, get_lagos_date
 from canji.core.money import format_amount
 
 
-def format_day(day: date) -> str:
+def format_short_date(day: date) -> str:
     return f"{day.day} {day:%b %Y}"
 
 
 def format_date(timestamp: datetime) -> str:
-    return format_day(get_lagos_date(timestamp))
+    return format_short_date(get_lagos_date(timestamp))
 
 
 def format_timestamp(timestamp: datetime, now: datetime | None = None) -> str:

@@ -8,9 +8,9 @@ from canji.back_office.console.authentication import CONSOLE_PATH
 from canji.back_office.console.formatting import (
     format_abbreviated_naira,
     format_date,
-    format_day,
     format_duration,
     format_paypal_amount,
+    format_short_date,
     format_timestamp,
 )
 from canji.back_office.console.labels import describe_error, format_identifier, get_label, get_tone
@@ -37,7 +37,7 @@ environment.filters.update(
     amount=format_exact_amount,
     abbreviated_naira=format_abbreviated_naira,
     date=format_date,
-    day=format_day,
+    day=format_short_date,
     difference_text=describe_difference,
     duration=format_duration,
     error_text=describe_error,

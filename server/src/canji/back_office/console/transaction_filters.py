@@ -1,7 +1,7 @@
 """Which transactions the Transactions page lists and exports."""
 
 import re
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
@@ -11,7 +11,7 @@ from sqlmodel import and_, col, or_, select
 
 from canji.back_office.console.search import parse_phone, resolve_search
 from canji.core.assets import AssetCode
-from canji.core.clock import get_lagos_day_start
+from canji.core.clock import get_lagos_day_end, get_lagos_day_start
 from canji.core.money import round_down, round_up
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.rates import load_price_snapshot
@@ -52,7 +52,7 @@ def list_filter_conditions(
     if filters.from_date:
         conditions.append(col(Transaction.created_at) >= get_lagos_day_start(filters.from_date))
     if filters.to_date:
-        end_time = get_lagos_day_start(filters.to_date + timedelta(days=1))
+        end_time = get_lagos_day_end(filters.to_date)
         conditions.append(col(Transaction.created_at) < end_time)
     if filters.type:
         conditions.append(col(Transaction.type) == filters.type)

@@ -1,8 +1,7 @@
 from collections.abc import Iterator
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header
+from fastapi import APIRouter, Depends
 from sqlmodel import select
 
 from canji.accounts.sessions.authentication import CurrentUser
@@ -21,12 +20,11 @@ from canji.back_office.support.schemas import (
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
 from canji.dependencies import AppDependencies
+from canji.money.payments.request import IdempotencyKey
 
 router = APIRouter(prefix="/support", tags=[Topic.SUPPORT])
 
 MESSAGE_RATE_LIMIT = "30/hour"
-
-IdempotencyKey = Annotated[UUID, Header(alias="Idempotency-Key")]
 
 
 def enforce_message_limit(user: CurrentUser, dependencies: AppDependencies) -> Iterator[None]:

@@ -9,7 +9,7 @@ from enum import StrEnum, auto
 from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
-from canji.core.clock import get_lagos_date, get_lagos_day_start
+from canji.core.clock import get_lagos_date, get_lagos_day_end
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import REVENUE_ACCOUNTS, DailyRevenue, LedgerAccount
@@ -82,7 +82,7 @@ def _get_loan_age(due_at: datetime | None, now: datetime) -> LoanAge:
 
 
 def _load_closing_rates(uow: UnitOfWork, day: date, current_rates: RateTable) -> RateTable:
-    end_time = get_lagos_day_start(day + timedelta(days=1))
+    end_time = get_lagos_day_end(day)
     if uow.now < end_time:
         return current_rates
     [closing_rates] = load_rates_at(uow, [end_time - timedelta.resolution])

@@ -12,7 +12,7 @@ from canji.core.money import format_exact_amount, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.inventory.service import enforce_inventory, withhold_inventory
 from canji.money.ledger.models import AccountKey, LedgerAccount
-from canji.money.ledger.service import Movement, post_movements
+from canji.money.ledger.service import Movement, build_signed_movement, post_movements
 from canji.money.ledger.totals import load_totals, lock_checkpoint
 
 # How long the destination of an exchange or a transfer may lack its amount.
@@ -68,10 +68,9 @@ def _update_inventories(uow: UnitOfWork, movement: TreasuryMovement) -> None:
 
 def _build_leg(kind: MovementKind, holding: AccountKey, change: Decimal) -> Movement:
     """A holding's account falls when the holding grows."""
-    source, destination = holding.account, COUNTER_ACCOUNTS[kind]
-    if change < 0:
-        source, destination = destination, source
-    return Movement(holding.asset_code, abs(change), source, destination, holding.network)
+    return build_signed_movement(
+        holding.asset_code, change, holding.account, COUNTER_ACCOUNTS[kind], holding.network
+    )
 
 
 def _validate_sides(movement: TreasuryMovement) -> None:

@@ -29,7 +29,7 @@ def _queue_alerts(uow: UnitOfWork, reading: HoldingReading) -> None:
     text = (
         f"{describe_difference(reading.holding, reading.difference)}\n\n"
         f"{asset_name} trades, transfers, investments and outgoing payments are paused until you "
-        f"resolve it.\n\n{uow.settings.public_url}/admin/treasury"
+        f"resolve it.\n\n{uow.settings.build_public_url('/admin/treasury')}"
     )
     for member in uow.session.exec(select(StaffMember).where(col(StaffMember.is_active))).all():
         if has_access(member.role, {StaffRole.FINANCE}):

@@ -6,6 +6,7 @@ A signed send is held too, because its bytes may since have conflicted and been 
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import Delete, Insert, Update
 from sqlmodel import Session, col, delete, insert, select, update
 
 from canji.coins.sends.models import SigningResult
@@ -41,7 +42,7 @@ def _hold_send(
     session: Session, transaction_id: UUID, transaction_hash: str | None, now: datetime
 ) -> None:
     step = TransactionStep.HELD
-    statements = [
+    statements: list[Update | Insert | Delete] = [
         update(Operation)
         .where(col(Operation.id) == transaction_id)
         .values(state=DispatchState.HELD, due_at=None),
@@ -55,4 +56,4 @@ def _hold_send(
         ),
     ]
     for statement in statements:
-        session.connection().execute(statement)
+        session.exec(statement)

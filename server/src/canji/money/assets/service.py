@@ -17,7 +17,7 @@ from canji.core.assets import ASSETS, AssetCode, AssetKind, Network
 from canji.core.columns import ColumnQuery
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import lock_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.models import Asset
 
@@ -56,8 +56,7 @@ def require_enabled_assets(uow: UnitOfWork, *asset_codes: AssetCode) -> None:
 
 def set_asset_enabled(uow: UnitOfWork, asset_id: UUID, *, enabled: bool) -> Asset:
     """Pause or resume an asset. Raises not_found, and state_conflict if that changes nothing."""
-    asset = get_unscoped_row(uow, Asset, asset_id)
-    uow.session.refresh(asset, with_for_update=True)
+    asset = lock_unscoped_row(uow, Asset, asset_id)
     if asset.enabled == enabled:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"asset_code={asset.code} has enabled={enabled}")
     asset.enabled = enabled

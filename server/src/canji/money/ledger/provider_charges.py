@@ -3,7 +3,7 @@ from uuid import UUID
 
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import AccountKey, LedgerAccount
-from canji.money.ledger.service import Movement, post_movements
+from canji.money.ledger.service import build_signed_movement, post_movements
 
 
 def post_provider_charge(
@@ -14,8 +14,7 @@ def post_provider_charge(
     A negative amount is a charge that the provider returned, and zero posts nothing. Call this in
     the commit that records the provider's report, so that a repeated report posts nothing.
     """
-    source, destination = LedgerAccount.PROVIDER_CHARGES, holding.account
-    if amount < 0:
-        source, destination = destination, source
-    movement = Movement(holding.asset_code, abs(amount), source, destination, holding.network)
+    movement = build_signed_movement(
+        holding.asset_code, amount, LedgerAccount.PROVIDER_CHARGES, holding.account, holding.network
+    )
     post_movements(uow, [movement], user_id=None, transaction_id=transaction_id)

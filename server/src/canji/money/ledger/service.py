@@ -59,6 +59,19 @@ BALANCES_QUERY = select_columns(Balance, BalanceSnapshot._fields).where(
 )
 
 
+def build_signed_movement(
+    asset_code: LedgerAssetCode,
+    amount: Decimal,
+    source: LedgerAccount,
+    destination: LedgerAccount,
+    network: Network | None,
+) -> Movement:
+    """A negative amount moves from destination to source."""
+    if amount < 0:
+        source, destination = destination, source
+    return Movement(asset_code, abs(amount), source, destination, network)
+
+
 def post_movements(
     uow: UnitOfWork,
     movements: Sequence[Movement],

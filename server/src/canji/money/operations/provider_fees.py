@@ -1,4 +1,4 @@
-from canji.core.money import ZERO, get_smallest_unit
+from canji.core.money import ZERO, round_to_nearest
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.money.ledger.models import AccountKey
@@ -15,7 +15,7 @@ def record_provider_fee(uow: UnitOfWork, transaction: Transaction, result: Provi
         fee = result.provider_fee
     else:
         return
-    fee = fee.quantize(get_smallest_unit(transaction.asset_code))
+    fee = round_to_nearest(fee, transaction.asset_code)
     operation = uow.session.get_one(Operation, transaction.id)
     holding = AccountKey(transaction.platform_account, transaction.asset_code, transaction.network)
     post_provider_charge(uow, holding, fee - operation.provider_fee, transaction_id=transaction.id)

@@ -16,6 +16,8 @@ from canji.money.payments.debits import DebitKey
 
 CREDENTIAL_FIELDS = {"pin", "passkey_assertion"}
 
+IdempotencyKey = Annotated[UUID, Header(alias="Idempotency-Key")]
+
 
 @dataclass(frozen=True)
 class DebitRequest:
@@ -40,7 +42,7 @@ async def get_debit_request(
     request: Request,
     session: OnboardedSession,
     dependencies: AppDependencies,
-    idempotency_key: Annotated[UUID, Header(alias="Idempotency-Key")],
+    idempotency_key: IdempotencyKey,
 ) -> DebitRequest:
     return DebitRequest(dependencies, session.user, session.id, idempotency_key, request.url.path)
 

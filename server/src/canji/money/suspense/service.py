@@ -5,7 +5,7 @@ from sqlmodel import select
 from canji.core.assets import Network
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
-from canji.money.ledger.service import Movement, post_movements
+from canji.money.ledger.service import build_signed_movement, post_movements
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 
 
@@ -17,10 +17,9 @@ def post_suspense_item(
 ) -> None:
     """Queue item for staff and post its amount between counter_account and SUSPENSE."""
     uow.insert_row(item)
-    source, destination = counter_account, LedgerAccount.SUSPENSE
-    if item.amount < 0:
-        source, destination = destination, source
-    movement = Movement(item.asset_code, abs(item.amount), source, destination, network)
+    movement = build_signed_movement(
+        item.asset_code, item.amount, counter_account, LedgerAccount.SUSPENSE, network
+    )
     post_movements(uow, [movement], user_id=None, transaction_id=item.transaction_id)
 
 

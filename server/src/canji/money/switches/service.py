@@ -37,9 +37,13 @@ def load_pauses(uow: UnitOfWork) -> Pauses:
     return Pauses(rail_times, load_shortfall_times(uow))
 
 
+def is_rail_paused(uow: UnitOfWork, switch: RailSwitch) -> bool:
+    return uow.session.get(RailPause, switch.value) is not None
+
+
 def require_open_rail(uow: UnitOfWork, switch: RailSwitch) -> None:
     """Raises rail_paused, with switch as its reason."""
-    if uow.session.get(RailPause, switch.value) is not None:
+    if is_rail_paused(uow, switch):
         raise ApiError(ErrorCode.RAIL_PAUSED, f"switch={switch} is paused", reason=switch)
 
 

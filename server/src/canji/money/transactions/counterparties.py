@@ -1,7 +1,7 @@
 """How a notification names the other party of a transaction."""
 
 from canji.core.contacts import NIGERIA_CALLING_CODE
-from canji.core.display_text import isolate_text
+from canji.core.display_text import isolate_text, mask_number
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.nicknames.service import find_nickname
 from canji.money.transactions.details import BillDetails, ChainDetails
@@ -30,6 +30,6 @@ def _describe_bill_account(details: BillDetails) -> str:
         case "airtime" | "data":
             return details.customer_ref.replace(NIGERIA_CALLING_CODE, "0")
         case "electricity":
-            return f"meter ··{details.customer_ref[-4:]}"
+            return f"meter {mask_number(details.customer_ref)}"
         case "tv":
-            return f"smartcard ··{details.customer_ref[-4:]}"
+            return f"smartcard {mask_number(details.customer_ref)}"

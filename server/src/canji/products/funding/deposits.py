@@ -11,7 +11,7 @@ from canji.accounts.users.models import User
 from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
-from canji.core.money import format_amount, get_smallest_unit, validate_precision
+from canji.core.money import format_amount, round_to_nearest, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.integrations.provider import ProviderStatus
@@ -108,7 +108,7 @@ def _post_to_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> None:
 
 
 def _post_fee(uow: UnitOfWork, deposit: IncomingDeposit, *, transaction_id: UUID | None) -> None:
-    fee = deposit.fee.quantize(get_smallest_unit(AssetCode.NGN))
+    fee = round_to_nearest(deposit.fee, AssetCode.NGN)
     post_provider_charge(uow, BANK_HOLDING, fee, transaction_id=transaction_id)
 
 

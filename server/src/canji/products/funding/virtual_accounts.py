@@ -20,7 +20,8 @@ from canji.integrations.banks.protocol import (
 )
 from canji.integrations.provider import ProviderError
 from canji.money.identity.account_holders import build_account_holder
-from canji.money.switches.models import ProductSwitch, RailPause
+from canji.money.switches.models import ProductSwitch
+from canji.money.switches.service import is_rail_paused
 from canji.products.funding.models import PendingVirtualAccount, VirtualAccount
 
 logger = logging.getLogger(__name__)
@@ -76,7 +77,7 @@ def ensure_virtual_account(
 def prepare_virtual_account(dependencies: Dependencies, user: UserSnapshot) -> None:
     """Call ensure_virtual_account unless funding is paused. An outage is only logged."""
     with dependencies.begin_read() as uow:
-        if _is_funding_paused(uow):
+        if is_rail_paused(uow, ProductSwitch.FUNDING):
             return
     try:
         ensure_virtual_account(dependencies, user)
@@ -87,11 +88,9 @@ def prepare_virtual_account(dependencies: Dependencies, user: UserSnapshot) -> N
 def find_payable_account(uow: UnitOfWork, user_id: UUID) -> VirtualAccountDetails | None:
     """Return the stored account of user_id, or None if there is none or funding is paused."""
     account = uow.session.get(VirtualAccount, user_id)
-    return _build_result(account).account if account and not _is_funding_paused(uow) else None
-
-
-def _is_funding_paused(uow: UnitOfWork) -> bool:
-    return uow.session.get(RailPause, ProductSwitch.FUNDING.value) is not None
+    if account is None or is_rail_paused(uow, ProductSwitch.FUNDING):
+        return None
+    return _build_result(account).account
 
 
 def list_due_user_ids(uow: UnitOfWork) -> Sequence[UUID]:

@@ -11,7 +11,7 @@ from sqlmodel import col, select
 from canji.core.assets import FIAT_DECIMALS, AssetCode
 from canji.core.events import Topic
 from canji.core.money import round_up
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import lock_unscoped_row
 from canji.core.schemas import ApiModel, Label
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.rates import RateTable
@@ -34,13 +34,6 @@ def list_plans(uow: UnitOfWork) -> Sequence[InvestmentPlan]:
     return uow.session.exec(query).all()
 
 
-def lock_plan(uow: UnitOfWork, plan_id: UUID) -> InvestmentPlan:
-    """Lock and reread a plan. Raises not_found."""
-    plan = get_unscoped_row(uow, InvestmentPlan, plan_id)
-    uow.session.refresh(plan, with_for_update=True)
-    return plan
-
-
 def create_plan(uow: UnitOfWork, terms: PlanTerms) -> InvestmentPlan:
     plan = InvestmentPlan(**terms.model_dump())
     uow.insert_row(plan)
@@ -50,7 +43,7 @@ def create_plan(uow: UnitOfWork, terms: PlanTerms) -> InvestmentPlan:
 
 def update_plan(uow: UnitOfWork, plan_id: UUID, terms: PlanTerms) -> InvestmentPlan:
     """Change the terms of future purchases only. Raises not_found."""
-    plan = lock_plan(uow, plan_id)
+    plan = lock_unscoped_row(uow, InvestmentPlan, plan_id)
     if PlanTerms.model_validate(plan).model_dump() != terms.model_dump():
         plan.sqlmodel_update(terms.model_dump())
         plan.version += 1

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from canji.accounts.users.ownership import lock_row
 from canji.core.assets import AssetCode
-from canji.core.clock import format_time_of_day, get_lagos_date
+from canji.core.clock import format_day, format_time_of_day, get_lagos_date
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.products.loans.models import Loan, LoanStatus
@@ -17,7 +17,7 @@ def describe_amount_due(loan: Loan) -> str:
     due_date = get_lagos_date(loan.get_due_time())
     time_of_day = format_time_of_day(loan.get_due_time())
     outstanding = format_amount(loan.outstanding, AssetCode.NGN)
-    return f"Pay {outstanding} by {time_of_day} on {due_date.day} {due_date:%B}."
+    return f"Pay {outstanding} by {time_of_day} on {format_day(due_date)}."
 
 
 def send_due_notice(uow: UnitOfWork, loan_id: UUID) -> None:

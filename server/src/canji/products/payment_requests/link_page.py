@@ -5,7 +5,6 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from canji.accounts.app_version import get_play_store_url
 from canji.accounts.users.names import get_display_name
 from canji.core.assets import AssetCode
 from canji.core.clock import format_day, format_time_of_day, get_lagos_date
@@ -45,5 +44,5 @@ def render_request_page(
         expiry=f"{format_day(get_lagos_date(expires_at))}, {format_time_of_day(expires_at)}",
         account=account,
         app_store_url=dependencies.settings.app_store_url,
-        play_store_url=get_play_store_url(dependencies.settings),
+        play_store_url=dependencies.settings.play_store_url,
     )

@@ -40,7 +40,7 @@ def _build_summary(
     uow: UnitOfWork, record: RequestRecord, viewer_id: UUID, nicknames: dict[UUID | None, str]
 ) -> PaymentRequestSummary:
     request = record.request
-    url = f"{uow.settings.public_url.rstrip('/')}/request/{request.id}"
+    url = uow.settings.build_public_url(f"/request/{request.id}")
     return PaymentRequestSummary(
         id=request.id,
         status=record.status,

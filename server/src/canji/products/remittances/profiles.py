@@ -38,7 +38,7 @@ def find_profile_by_handle(uow: UnitOfWork, text: str) -> RemittanceProfile | No
 
 
 def get_pay_url(settings: Settings, handle: str) -> str:
-    return f"{settings.public_url.rstrip('/')}/pay/{handle}"
+    return settings.build_public_url(f"/pay/{handle}")
 
 
 def _generate_unused_handle(uow: UnitOfWork) -> str:

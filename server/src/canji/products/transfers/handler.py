@@ -6,11 +6,10 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.money.operations.models import Rail
-from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.models import Transaction
 from canji.money.transactions.service import notify_transaction
 from canji.products.transfers.models import Transfer
-from canji.products.transfers.service import credit_recipient
+from canji.products.transfers.service import credit_recipient, notify_sender
 
 
 class TransferHandler:
@@ -45,9 +44,7 @@ class TransferHandler:
     def record_completion(
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:
-        amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"{describe_counterparty(uow, transaction)} has received your {amount}."
-        notify_transaction(uow, transaction, title="Money sent", body=body)
+        notify_sender(uow, transaction)
 
     def store_late_result(
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult

@@ -106,6 +106,13 @@ def credit_recipient(uow: UnitOfWork, debit: Transaction, transfer: Transfer) ->
     )
 
 
+def notify_sender(uow: UnitOfWork, debit: Transaction) -> None:
+    """Tell the sender of a transfer that completed outside their own request."""
+    amount = format_amount(debit.amount, debit.asset_code)
+    body = f"{describe_counterparty(uow, debit)} has received your {amount}."
+    notify_transaction(uow, debit, title="Money sent", body=body)
+
+
 def _record_transfer(uow: UnitOfWork, sender: User, debit: Transaction, transfer: Transfer) -> None:
     if find_risk_reason(uow, sender, debit) is None:
         record_completed_transaction(uow, debit)

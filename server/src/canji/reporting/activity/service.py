@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from functools import lru_cache
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from sqlmodel import bindparam, col, select, union_all
 from sqlmodel.sql.expression import Select
 
 from canji.core.assets import AssetCode
-from canji.core.clock import get_lagos_day_start
+from canji.core.clock import get_lagos_day_end, get_lagos_day_start
 from canji.core.columns import ColumnQuery, ColumnValues, select_undecoded_columns
 from canji.core.identifiers import parse_reference
 from canji.core.pagination import Page, PageRequest, build_next_cursor, restrict_to_page
@@ -104,7 +104,7 @@ def _build_page_query(
     if filters.from_date:
         query = query.where(Transaction.created_at >= get_lagos_day_start(filters.from_date))
     if filters.to_date:
-        end_time = get_lagos_day_start(filters.to_date + timedelta(days=1))
+        end_time = get_lagos_day_end(filters.to_date)
         query = query.where(Transaction.created_at < end_time)
     query = _merge_queries(_split_query(query, filters), page)
     return restrict_to_page(query, table=Transaction, page=page)

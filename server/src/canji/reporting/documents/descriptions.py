@@ -6,7 +6,8 @@ from typing import NamedTuple
 
 from canji.core.assets import AssetCode
 from canji.core.clock import format_day, format_time_of_day, get_lagos_date
-from canji.core.money import get_smallest_unit, round_down
+from canji.core.display_text import mask_number
+from canji.core.money import round_down, round_to_nearest
 from canji.money.transactions.details import (
     AdjustmentDetails,
     BillDetails,
@@ -57,8 +58,8 @@ class UnitPrice(NamedTuple):
 def calculate_unit_price(rate: Decimal, from_asset: AssetCode, to_asset: AssetCode) -> UnitPrice:
     """State a trade's rate as the price of its more valuable asset, as the app does."""
     if rate >= 1:
-        return UnitPrice(rate.quantize(get_smallest_unit(to_asset)), to_asset, from_asset)
-    return UnitPrice((1 / rate).quantize(get_smallest_unit(from_asset)), from_asset, to_asset)
+        return UnitPrice(round_to_nearest(rate, to_asset), to_asset, from_asset)
+    return UnitPrice(round_to_nearest(1 / rate, from_asset), from_asset, to_asset)
 
 
 def calculate_source_fee(from_amount: Decimal, from_asset: AssetCode, fee_pct: Decimal) -> Decimal:
@@ -89,7 +90,7 @@ def get_narration(details: TransactionDetails) -> str | None:
 
 def mask_account(name: str | None, number: str | None) -> str:
     """Return "GTBank ··4321", or whichever part is known."""
-    return " ".join(filter(None, [name, number and f"··{number[-4:]}"]))
+    return " ".join(filter(None, [name, number and mask_number(number)]))
 
 
 def join_parts(*parts: str | None) -> str:

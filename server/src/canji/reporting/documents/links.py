@@ -5,8 +5,6 @@ from typing import Annotated
 
 from fastapi import Path
 
-from canji.core.settings import Settings
-
 TOKEN_BYTE_COUNT = 16
 
 DocumentToken = Annotated[str, Path(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
@@ -14,7 +12,3 @@ DocumentToken = Annotated[str, Path(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 
 def generate_token() -> str:
     return secrets.token_urlsafe(TOKEN_BYTE_COUNT)
-
-
-def build_page_url(settings: Settings, path: str) -> str:
-    return settings.public_url.rstrip("/") + path

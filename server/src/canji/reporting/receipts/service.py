@@ -9,7 +9,6 @@ from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction, TransactionStatus
-from canji.reporting.documents.links import build_page_url
 from canji.reporting.documents.schemas import DocumentField
 from canji.reporting.receipts.content import build_content, list_token_fields
 from canji.reporting.receipts.models import SharedReceipt
@@ -45,7 +44,7 @@ def publish_receipt(uow: UnitOfWork, *, user_id: UUID, transaction_id: UUID) -> 
         content=content,
         token_fields=list_token_fields(transaction),
         status=get_receipt_status(uow, transaction),
-        verification_url=build_page_url(uow.settings, f"/r/{token}"),
+        verification_url=uow.settings.build_public_url(f"/r/{token}"),
     )
 
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from itertools import chain
 from typing import NamedTuple
@@ -13,7 +13,7 @@ from sqlmodel import Session, and_, case, col, func, select
 from sqlmodel.sql.expression import Select
 
 from canji.core.assets import AssetCode
-from canji.core.clock import get_lagos_day_start
+from canji.core.clock import get_lagos_day_end, get_lagos_day_start
 from canji.core.columns import ColumnQuery, select_undecoded_columns
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import ZERO
@@ -100,7 +100,7 @@ def load_scope(
         message = f"from_date={request.from_date} is after to_date={request.to_date}"
         raise ApiError(ErrorCode.VALIDATION_FAILED, message, field="fromDate")
     start_time = get_lagos_day_start(request.from_date)
-    end_time = get_lagos_day_start(request.to_date + timedelta(days=1))
+    end_time = get_lagos_day_end(request.to_date)
     asset_codes = [request.asset_code] if request.asset_code else list(AssetCode)
     rows = select(col(LedgerEntry.asset_code)).where(
         is_available_entry(user_id, asset_codes),

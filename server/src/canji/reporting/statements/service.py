@@ -17,7 +17,7 @@ from canji.reporting.documents.descriptions import (
     format_long_timestamp,
     join_parts,
 )
-from canji.reporting.documents.links import build_page_url, generate_token
+from canji.reporting.documents.links import generate_token
 from canji.reporting.documents.schemas import DocumentResponse, build_document_response
 from canji.reporting.statements import limits
 from canji.reporting.statements.entries import load_scope
@@ -82,7 +82,7 @@ def issue_pdf(
 ) -> DocumentResponse:
     """Draw statement outside any transaction, then store what its verification page shows."""
     token = generate_token()
-    url = build_page_url(dependencies.settings, f"/verify/{token}")
+    url = dependencies.settings.build_public_url(f"/verify/{token}")
     content = draw_statement(statement, url)
     with dependencies.begin_write() as uow:
         uow.session.add(

@@ -10,14 +10,13 @@ from canji.back_office.staff.roles import StaffRole
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import format_amount
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import get_unscoped_row, lock_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.products.investments.models import InvestmentPlan
 from canji.products.investments.plans import (
     PlanTerms,
     create_plan,
     list_plans,
-    lock_plan,
     update_plan,
 )
 
@@ -59,7 +58,7 @@ def _apply_creation(uow: UnitOfWork, creation: PlanCreation) -> AuditSubject:
 
 
 def _apply_update(uow: UnitOfWork, update: PlanUpdate) -> AuditSubject:
-    plan = lock_plan(uow, update.subject_id)
+    plan = lock_unscoped_row(uow, InvestmentPlan, update.subject_id)
     if plan.version != update.version:
         raise ApiError(ErrorCode.STATE_CONFLICT, f"plan_id={plan.id} has version={plan.version}")
     return _describe_plan(update_plan(uow, plan.id, update.get_terms()))
