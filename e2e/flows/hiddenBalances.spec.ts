@@ -1,8 +1,10 @@
 import { openActivityTab } from "../support/activity";
 import { expect, test } from "../support/fixtures";
 
-// The Naira deposit, the investment, the Bitcoin balance and its value in Naira.
-const PRIVATE_AMOUNTS = /87,654|43,210|0\.0123|1,837,866/;
+// The Naira deposit, the investment, the Bitcoin balance and its value in Naira, both deposits
+// together, the total, and any asset's share of it.
+const PRIVATE_AMOUNTS =
+  /87,654|43,210|0\.0123|1,837,866|1,925,520|1,882,310|% of your wallet/;
 
 const SCREENS = [
   { name: "Activity", openScreen: openActivityTab, loadedText: "Today" },
@@ -10,6 +12,11 @@ const SCREENS = [
     name: "asset detail",
     openScreen: (app) => app.pressControl(/^Bitcoin/),
     loadedText: "Received Bitcoin",
+  },
+  {
+    name: "Performance",
+    openScreen: (app) => app.pressControl("Performance"),
+    loadedText: "Value now",
   },
   {
     name: "Invest",

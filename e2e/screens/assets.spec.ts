@@ -12,9 +12,9 @@ test("asset detail", async ({ app, page }) => {
   await app.captureScreen("asset/naira");
   await app.pressControl("Back");
   await captureLoadStates(app, "asset/chart", /\/v1\/.*history/, () =>
-    app.pressControl(/^Litecoin/),
+    app.pressControl(/^Rate for Litecoin/),
   );
-  await app.pressControl("7 days", "tab");
+  await app.pressControl("7d", "tab");
   await app.getText(/in 7 days$/).waitFor();
   await app.captureScreen("asset/not-held");
   await app.pressControl("Back");

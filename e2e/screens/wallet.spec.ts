@@ -14,7 +14,7 @@ const BALANCES = {
 test("home", async ({ app }) => {
   await app.openWallet({ kycTier: 1, balances: BALANCES });
   await app.captureScreen("home/filled");
-  await app.getText("Coin prices").scrollIntoViewIfNeeded();
+  await app.getText("Recent activity").scrollIntoViewIfNeeded();
   await app.captureScreen("home/scrolled");
   await app.pressControl("Hide balances");
   await app.captureScreen("home/hidden");

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { useAppSelector } from "@/store/hooks";
+import { useAreBalancesHidden } from "@/hooks/useAreBalancesHidden";
 import {
   fontFamilies,
   textVariants,
@@ -43,9 +43,7 @@ export function AmountText({
   isStruckThrough = false,
   ...format
 }: AmountTextProps) {
-  const isHidden = useAppSelector(
-    (state) => state.preferences.areBalancesHidden && !isAlwaysVisible,
-  );
+  const isHidden = useAreBalancesHidden() && !isAlwaysVisible;
   const text = isHidden ? HIDDEN_AMOUNT : formatAmount(amount, code, format);
   const textProps = {
     variant,
@@ -84,9 +82,7 @@ export function AmountText({
 
 /** Returns a sentence from the server, without its amounts while balances are hidden. */
 export function useMaskedText(text: string): string {
-  const isHidden = useAppSelector(
-    (state) => state.preferences.areBalancesHidden,
-  );
+  const isHidden = useAreBalancesHidden();
   return isHidden ? text.replace(AMOUNT_PATTERN, HIDDEN_AMOUNT) : text;
 }
 

@@ -11,11 +11,16 @@ import { useFallbackPolling } from "./useFallbackPolling";
 
 const PRICE_REFRESH_INTERVAL_MS = 60_000;
 
+/** The query options of anything that changes with prices. */
+export function usePricePolling() {
+  return useFallbackPolling(PRICE_REFRESH_INTERVAL_MS);
+}
+
 /** The portfolio query, with `data` from the persisted cache. */
 export function usePortfolio() {
   const { error, isFetching, refetch } = useGetPortfolioQuery(
     undefined,
-    useFallbackPolling(PRICE_REFRESH_INTERVAL_MS),
+    usePricePolling(),
   );
   const data = useAppSelector((state) => state.walletCache.portfolio);
   const updatedAt = useAppSelector(

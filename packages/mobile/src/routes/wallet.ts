@@ -1,5 +1,6 @@
 import type {
   AssetCode,
+  ChartPeriod,
   TradeType,
   TransactionStatus,
 } from "@canji/api-client";
@@ -27,6 +28,8 @@ export type TabParamList = {
 export type WalletParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Asset: { assetCode: AssetCode };
+  Performance: { period: ChartPeriod };
+  Rates: undefined;
   Trade: {
     type: TradeType;
     assetCode?: AssetCode;

@@ -2,6 +2,7 @@ import {
   api,
   getPinLockedUntil,
   type PortfolioResponse,
+  type RateResponse,
   type TransactionSummary,
   type UserResponse,
 } from "@canji/api-client";
@@ -20,12 +21,13 @@ export type WalletCache = {
   profile?: UserResponse;
   portfolio?: PortfolioResponse;
   portfolioUpdatedAt?: number;
+  rates?: RateResponse[];
   recentTransactions?: TransactionSummary[];
 };
 
 const initialState: WalletCache = {};
 
-const { getPortfolio, listTransactions } = api.endpoints;
+const { getPortfolio, listRates, listTransactions } = api.endpoints;
 
 const isProfileReply = isAnyOf(
   api.endpoints.acceptTerms.matchFulfilled,
@@ -57,6 +59,9 @@ export const walletCacheSlice = createSlice({
       .addMatcher(getPortfolio.matchFulfilled, (state, action) => {
         state.portfolio = action.payload;
         state.portfolioUpdatedAt = action.meta.fulfilledTimeStamp;
+      })
+      .addMatcher(listRates.matchFulfilled, (state, action) => {
+        state.rates = action.payload.items;
       })
       .addMatcher(listTransactions.matchFulfilled, (state, action) => {
         if (

@@ -88,5 +88,9 @@ export const currencyColors = {
   EUR: "#4338CA",
   GHS: "#B4451F",
   KES: "#3A3678",
+  BTC: "#F7931A",
+  ETH: "#627EEA",
+  USDT: "#26A17B",
+  DASH: "#008CE7",
   LTC: "#345D9D",
 };

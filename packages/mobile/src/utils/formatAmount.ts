@@ -59,6 +59,11 @@ export function formatCompactAmount(
   return formatAmount(amount, code, { precision: "compact" });
 }
 
+/** Drops the decimals of a price, or of a chart's label, that has five digits without them. */
+export function truncatePrice(price: string): string {
+  return Decimal(price).abs().gte(10_000) ? truncateDecimal(price, 0) : price;
+}
+
 export function formatNaira(amount: string): string {
   return formatCompactAmount(amount, "NGN");
 }

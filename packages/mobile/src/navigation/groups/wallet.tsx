@@ -2,18 +2,20 @@ import { CheckingPaymentScreen } from "@/features/money/payments/CheckingPayment
 import { ResultScreen } from "@/features/money/transactions/ResultScreen";
 import { TradeScreen } from "@/features/products/trade/TradeScreen";
 import { AssetScreen } from "@/features/wallet/assets/AssetScreen";
+import { PerformanceScreen } from "@/features/wallet/performance/PerformanceScreen";
+import { RatesScreen } from "@/features/wallet/rates/RatesScreen";
 import { RootStack } from "@/navigation/RootStack";
 import { TabNavigator } from "@/navigation/TabNavigator";
 
 export const walletScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Tabs" component={TabNavigator} />
-    <RootStack.Screen
-      name="Asset"
-      component={AssetScreen}
-      // iOS 26 goes back on a swipe from anywhere, which would compete with scrubbing the chart.
-      options={{ fullScreenGestureEnabled: false }}
-    />
+    {/* iOS 26 goes back on a swipe from anywhere, which would compete with scrubbing a chart. */}
+    <RootStack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+      <RootStack.Screen name="Asset" component={AssetScreen} />
+      <RootStack.Screen name="Performance" component={PerformanceScreen} />
+    </RootStack.Group>
+    <RootStack.Screen name="Rates" component={RatesScreen} />
     <RootStack.Screen
       name="Trade"
       component={TradeScreen}

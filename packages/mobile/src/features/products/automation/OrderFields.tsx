@@ -22,7 +22,7 @@ type Duration = OrderTrigger["durationDays"];
 
 const DURATIONS: Duration[] = [1, 7, 30, 90];
 export const DEFAULT_DURATION: Duration = 30;
-const HISTORY = { period: "7d", label: "7 days" } as const;
+const HISTORY = { period: "30d", label: "30 days" } as const;
 
 type OrderEntry = ReturnType<typeof useOrderEntry>;
 

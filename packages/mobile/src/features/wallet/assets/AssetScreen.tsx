@@ -12,7 +12,7 @@ import type { ScreenProps } from "@/routes";
 import { getAssetName } from "@/utils/currencies";
 
 import { AssetActivity } from "./AssetActivity";
-import { BalanceCard } from "./BalanceCard";
+import { BalanceCard, PositionCard } from "./BalanceCard";
 import { PriceOverview } from "./PriceOverview";
 import { QuickActions } from "./QuickActions";
 
@@ -42,6 +42,7 @@ export function AssetScreen({ navigation, route }: ScreenProps<"Asset">) {
           />
         )
       }
+      gap="xl"
       onRefresh={query.refetch}
     >
       <OfflineBanner updatedAt={query.updatedAt} />
@@ -57,13 +58,16 @@ export function AssetScreen({ navigation, route }: ScreenProps<"Asset">) {
             balance: getBalance(portfolio, assetCode),
             baseCurrency: portfolio.baseCurrency,
           };
+          const hasPrice = assetCode !== portfolio.baseCurrency;
           return (
             <>
-              {assetCode !== portfolio.baseCurrency && (
+              {hasPrice ? (
                 <PriceOverview {...balanceProps} />
+              ) : (
+                <BalanceCard balance={balanceProps.balance} />
               )}
-              <BalanceCard {...balanceProps} />
               <QuickActions assetCode={assetCode} disabled={!isCurrent} />
+              {hasPrice && <PositionCard {...balanceProps} />}
               {isTradedForNaira && <AssetInstructions assetCode={assetCode} />}
               <AssetActivity assetCode={assetCode} disabled={!isCurrent} />
             </>

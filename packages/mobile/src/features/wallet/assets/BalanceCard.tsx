@@ -1,61 +1,126 @@
-import type { BalanceResponse, BaseCurrency } from "@canji/api-client";
+import {
+  useGetPositionQuery,
+  type BalanceResponse,
+  type BaseCurrency,
+} from "@canji/api-client";
 import { Divider } from "@ui-kitten/components";
 
 import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { AmountRow, DetailList } from "@/components/DetailList";
 import { HeroCard } from "@/components/HeroCard";
+import { QueryView } from "@/components/QueryView";
+import { Skeleton } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
+import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
-import { getDisplayedValue, getTotalAmount } from "@/utils/balances";
-import { isPositive } from "@/utils/decimal";
+import { useAreBalancesHidden } from "@/hooks/useAreBalancesHidden";
+import { usePricePolling } from "@/hooks/usePortfolio";
+import { getDisplayedValue, getTotalAmount, isHeld } from "@/utils/balances";
+import { Decimal, isPositive } from "@/utils/decimal";
+import { formatPercent } from "@/utils/formatAmount";
 
-export function BalanceCard({
-  balance,
-  baseCurrency,
-}: {
+import { PositionFigures } from "./PositionFigures";
+
+/** The balance of the base currency. */
+export function BalanceCard({ balance }: { balance: BalanceResponse }) {
+  return (
+    <>
+      <HeroCard
+        label="Your balance"
+        amount={getTotalAmount(balance)}
+        code={balance.assetCode}
+      />
+      {isPositive(balance.locked) && (
+        <DetailList>
+          <BalanceBreakdown balance={balance} />
+        </DetailList>
+      )}
+    </>
+  );
+}
+
+type PositionCardProps = {
   balance: BalanceResponse;
   baseCurrency: BaseCurrency;
-}) {
-  const { assetCode, locked } = balance;
-  const baseValue = getDisplayedValue(balance);
-  const totalProps = { amount: getTotalAmount(balance), code: assetCode };
+};
 
-  if (assetCode === baseCurrency) {
-    return (
-      <>
-        <HeroCard label="Your balance" {...totalProps} />
-        {isPositive(locked) && (
-          <DetailList>
-            <BalanceBreakdown balance={balance} />
-          </DetailList>
-        )}
-      </>
-    );
-  }
+/** The balance of any other asset, with its value and, except for Naira, its cost and gains. */
+export function PositionCard({ balance, baseCurrency }: PositionCardProps) {
+  const { assetCode } = balance;
+  const baseValue = getDisplayedValue(balance);
+  const isNaira = assetCode === "NGN";
+  const query = useGetPositionQuery(
+    { assetCode },
+    { ...usePricePolling(), skip: isNaira },
+  );
+  const position = query.currentData;
+
   return (
     <Card gap="md">
-      <VStack>
-        <HStack justify="space-between" gap="xs" wraps>
-          <Text variant="bodyStrong">Your balance</Text>
+      <HStack gap="sm">
+        <VStack flex={1}>
+          <HStack gap="xs" wraps>
+            <Text variant="caption" color="textMuted">
+              Your balance
+            </Text>
+            <Text aria-hidden variant="caption" color="textMuted">
+              ·
+            </Text>
+            <AmountText
+              amount={getTotalAmount(balance)}
+              code={assetCode}
+              precision="full"
+              variant="caption"
+              color="textMuted"
+            />
+          </HStack>
           {baseValue !== null && (
-            <AmountText amount={baseValue} code={baseCurrency} />
+            <AmountText
+              amount={baseValue}
+              code={baseCurrency}
+              variant="amount"
+            />
           )}
-        </HStack>
-        <AmountText
-          {...totalProps}
-          precision="full"
-          variant="caption"
-          color="textMuted"
-        />
-      </VStack>
-      {isPositive(locked) && (
+        </VStack>
+        {position?.unrealizedGainPct && (
+          <GainTag gainPct={position.unrealizedGainPct} />
+        )}
+      </HStack>
+      {isPositive(balance.locked) && (
         <>
           <Divider />
           <BalanceBreakdown balance={balance} />
         </>
       )}
+      {!isNaira && (position?.hasHistory ?? isHeld(balance)) && (
+        <>
+          <Divider />
+          <QueryView
+            query={{ ...query, data: position }}
+            subject="your gains"
+            isInline
+            skeleton={<Skeleton height={138} />}
+          >
+            {(data) => (
+              <PositionFigures assetCode={assetCode} position={data} />
+            )}
+          </QueryView>
+        </>
+      )}
     </Card>
+  );
+}
+
+function GainTag({ gainPct }: { gainPct: string }) {
+  if (useAreBalancesHidden() || Decimal(gainPct).eq(0)) {
+    return null;
+  }
+  return (
+    <StatusTag
+      label={formatPercent(gainPct, { isSigned: true })}
+      tone={isPositive(gainPct) ? "success" : "danger"}
+    />
   );
 }
 

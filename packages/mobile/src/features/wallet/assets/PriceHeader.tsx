@@ -1,4 +1,9 @@
-import type { AssetCode, BaseCurrency, ChartPeriod } from "@canji/api-client";
+import type {
+  AssetCode,
+  BaseCurrency,
+  ChartPeriod,
+  PriceHistoryResponse,
+} from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
@@ -6,9 +11,17 @@ import { FittedText } from "@/components/FittedText";
 import { HStack, VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
+import { describeTimeSpan } from "@/features/wallet/charts/periods";
 import { getAssetName } from "@/utils/currencies";
 import { Decimal, divideByRate } from "@/utils/decimal";
-import { formatCompactAmount, formatPercent } from "@/utils/formatAmount";
+import {
+  formatAmount,
+  formatCompactAmount,
+  formatPercent,
+  truncatePrice,
+} from "@/utils/formatAmount";
+
+import { getChangeColor } from "./changeColor";
 
 type PriceHeaderProps = {
   assetCode: AssetCode;
@@ -17,7 +30,7 @@ type PriceHeaderProps = {
   /** Prices the base currency in the asset: "$1 = ₦1,550". */
   isInverted: boolean;
   isStale: boolean;
-  changePct: string | null | undefined;
+  history: PriceHistoryResponse | undefined;
   period: ChartPeriod;
 };
 
@@ -26,9 +39,6 @@ export function PriceHeader(props: PriceHeaderProps) {
 
   return (
     <VStack>
-      <Text variant="caption" color="textMuted">
-        {isInverted ? "Exchange rate" : `${assetCode} price`}
-      </Text>
       {price !== undefined &&
         (isInverted ? (
           <FittedText
@@ -38,7 +48,7 @@ export function PriceHeader(props: PriceHeaderProps) {
           />
         ) : (
           <AmountText
-            amount={price}
+            amount={truncatePrice(price)}
             code={baseCurrency}
             variant="display"
             precision="compact"
@@ -46,34 +56,47 @@ export function PriceHeader(props: PriceHeaderProps) {
             isAlwaysVisible
           />
         ))}
-      <HStack style={styles.tagRow}>
-        <PriceTag {...props} />
+      <HStack style={styles.changeRow}>
+        {isStale ? (
+          <StatusTag label="Prices delayed" tone="warning" icon="clock" />
+        ) : (
+          <PriceChange {...props} />
+        )}
       </HStack>
     </VStack>
   );
 }
 
-function PriceTag({
+function PriceChange({
   assetCode,
   isInverted,
-  isStale,
-  changePct,
+  history,
   period,
 }: PriceHeaderProps) {
-  if (isStale) {
-    return <StatusTag label="Prices delayed" tone="warning" icon="clock" />;
-  }
-  if (!changePct) {
+  const [first, last] = [history?.points[0], history?.points.at(-1)];
+  if (!history?.changePct || !first || !last) {
     return null;
   }
-  // An inverted rate rises when the asset falls, so the tag names what changed.
-  const subject = isInverted ? `${getAssetName(assetCode)} ` : "";
-  const label = `${subject}${formatPercent(changePct, { isSigned: isInverted })} in ${period === "24h" ? "24h" : "7 days"}`;
-  return Decimal(changePct).lt(0) ? (
-    <StatusTag label={label} tone="danger" icon="trendingDown" />
-  ) : (
-    <StatusTag label={label} tone="success" icon="trendingUp" />
+  const { baseCurrency, changePct } = history;
+  const change = truncatePrice(
+    Decimal(last.price).minus(first.price).toFixed(),
+  );
+  // An inverted rate rises when the asset falls, so the text names what changed.
+  const changeText = isInverted
+    ? `${getAssetName(assetCode)} ${formatPercent(changePct, { isSigned: true })}`
+    : `${formatAmount(change, baseCurrency, { precision: "compact", isSigned: true })} (${formatPercent(Decimal(changePct).abs().toFixed())})`;
+
+  return (
+    <Text variant="caption" color="textMuted" style={styles.change}>
+      <Text variant="labelStrong" color={getChangeColor(changePct)}>
+        {changeText}
+      </Text>
+      {` ${describeTimeSpan(period, first.time, last.time)}`}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ tagRow: { minHeight: 22 } });
+const styles = StyleSheet.create({
+  changeRow: { minHeight: 22 },
+  change: { flexShrink: 1 },
+});

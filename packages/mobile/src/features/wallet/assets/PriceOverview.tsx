@@ -3,9 +3,8 @@ import {
   type BalanceResponse,
   type BaseCurrency,
   type ChartPeriod,
-  type PricePoint,
 } from "@canji/api-client";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/Card";
@@ -14,19 +13,15 @@ import { Skeleton } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
+import { LineChart, useChartHeight } from "@/features/wallet/charts/LineChart";
+import { PERIOD_SEGMENTS } from "@/features/wallet/charts/periods";
 import { useBaseConversion } from "@/hooks/useBaseConversion";
-import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { usePricePolling } from "@/hooks/usePortfolio";
 import { isFiat } from "@/utils/currencies";
 import { Decimal, divideByRate } from "@/utils/decimal";
 
-import { PriceChart } from "./PriceChart";
 import { PriceHeader } from "./PriceHeader";
-
-const PERIOD_SEGMENTS = [
-  { value: "24h", label: "24 hours" },
-  { value: "7d", label: "7 days" },
-] as const;
 
 export function PriceOverview({
   balance,
@@ -37,25 +32,40 @@ export function PriceOverview({
 }) {
   const { assetCode } = balance;
   const [period, setPeriod] = useState<ChartPeriod>("24h");
-  const {
-    currentData: history,
-    error,
-    refetch,
-  } = useGetPriceHistoryQuery({ assetCode, period });
+  const query = useGetPriceHistoryQuery(
+    { assetCode, period },
+    usePricePolling(),
+  );
+  const { currentData, error, refetch } = query;
+  // The previous period stays while the next one loads, so that its line can move to the new one.
+  const history = query.isFetching ? query.data : currentData;
   const price = useBaseConversion(balance)?.price;
   // Two currencies are quoted as the stronger in the weaker, which never rounds to zero.
   const isInverted = isFiat(assetCode) && Decimal(price ?? 1).lt(1);
   const isStale = !useIsOnline() || balance.priceStale;
-  const chartHeight = useIsCompactHeight() ? 170 : 200;
+  const chartHeight = useChartHeight();
+  const points = useMemo(
+    () =>
+      history?.points.map((point) => ({
+        time: point.time,
+        amount: isInverted
+          ? divideByRate(1, point.price).toFixed()
+          : point.price,
+      })) ?? [],
+    [history, isInverted],
+  );
 
   function renderChart() {
-    if (history && history.points.length > 1) {
+    if (history && points[1]) {
       return (
-        <PriceChart
-          prices={isInverted ? history.points.map(invertPrice) : history.points}
+        <LineChart
+          label="Price chart"
+          points={points}
+          referenceAmount={points[1].amount}
           code={isInverted ? assetCode : history.baseCurrency}
-          period={period}
-          height={chartHeight}
+          endsNow={!isStale}
+          isLoading={!currentData}
+          isAlwaysVisible
         />
       );
     }
@@ -86,7 +96,7 @@ export function PriceOverview({
         price={price}
         isInverted={isInverted}
         isStale={isStale}
-        changePct={history?.changePct}
+        history={currentData}
         period={period}
       />
       {renderChart()}
@@ -97,10 +107,6 @@ export function PriceOverview({
       />
     </VStack>
   );
-}
-
-function invertPrice(point: PricePoint): PricePoint {
-  return { ...point, price: divideByRate(1, point.price).toFixed() };
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { BaseCurrencySheet } from "@/features/account/baseCurrency/BaseCurrencySheet";
 import { NotificationBell } from "@/features/wallet/notifications/NotificationBell";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useProfile } from "@/hooks/useProfile";
 import { RingMotif } from "@/svgs/RingMotif";
 import { brandColors, radii, spacing } from "@/theme";
@@ -26,11 +27,15 @@ export const HomeHeader = memo(function HomeHeader({
   isCurrent,
 }: HomeHeaderProps) {
   const navigation = useAppNavigation();
+  const isCompact = useIsCompactHeight();
   const profile = useProfile();
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
 
   return (
-    <VStack gap="lg" style={styles.header}>
+    <VStack
+      gap={isCompact ? "sm" : "lg"}
+      style={[styles.header, isCompact && styles.compactHeader]}
+    >
       <RingMotif
         size={240}
         color={brandColors.onHeaderMuted}
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.edge + radii.sheet,
     overflow: "hidden",
   },
+  compactHeader: { paddingTop: 0, paddingBottom: spacing.md + radii.sheet },
   motif: { bottom: -100, left: -110 },
   avatar: { padding: 2 },
 });

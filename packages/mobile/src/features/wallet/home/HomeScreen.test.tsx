@@ -15,7 +15,7 @@ const SECTION_TEXTS = [
   "Your assets",
   "From abroad",
   "Recent activity",
-  "Coin prices",
+  "Rates",
 ];
 
 function listRenderedSections() {
@@ -29,6 +29,7 @@ it("re-renders no section when another screen opens", async () => {
     { liveUpdates: { openSocket: () => () => {} } },
   );
   await screen.findByText("Recent activity");
+  await screen.findByText("Rates");
   expect(listRenderedSections()).toEqual(SECTION_TEXTS);
   jest.mocked(Text).mockClear();
 

@@ -6,10 +6,14 @@ import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { QueryView } from "@/components/QueryView";
+import { Skeleton } from "@/components/Skeleton";
 import { ComingUpSection } from "@/features/products/automation/ComingUpSection";
 import { PayableRequests } from "@/features/products/requests/PayableRequests";
 import { QuickActions } from "@/features/wallet/assets/QuickActions";
+import { RatesSection } from "@/features/wallet/rates/RatesSection";
+import { useRates } from "@/features/wallet/rates/useRates";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
@@ -18,8 +22,8 @@ import { RingMotif } from "@/svgs/RingMotif";
 import { radii, spacing, useColors } from "@/theme";
 import { isHeld } from "@/utils/balances";
 
-import { CoinPrices, Holdings } from "./AssetLists";
 import { EmptyWallet } from "./EmptyWallet";
+import { Holdings } from "./Holdings";
 import { HomeBanners } from "./HomeBanners";
 import { HomeHeader } from "./HomeHeader";
 import { HomeTiles } from "./HomeTiles";
@@ -32,7 +36,9 @@ export function HomeScreen() {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isCompact = useIsCompactHeight();
   const portfolio = usePortfolio();
+  const rates = useRates();
   const transactionsQuery = useListTransactionsQuery(
     RECENT_TRANSACTIONS_QUERY,
     useFallbackPolling(ACTIVITY_POLL_INTERVAL_MS),
@@ -40,7 +46,11 @@ export function HomeScreen() {
   const isCurrent = useIsOnline() && !portfolio.error;
 
   const refreshHome = () =>
-    Promise.all([portfolio.refetch(), transactionsQuery.refetch()]);
+    Promise.all([
+      portfolio.refetch(),
+      rates.refetch(),
+      transactionsQuery.refetch(),
+    ]);
   const refreshProps = usePullToRefresh(refreshHome);
 
   return (
@@ -60,7 +70,7 @@ export function HomeScreen() {
         }
       >
         <HomeHeader portfolio={portfolio.data} isCurrent={isCurrent} />
-        <Layout style={styles.panel}>
+        <Layout style={[styles.panel, isCompact && styles.compactPanel]}>
           <HomeBanners
             portfolio={portfolio.data}
             hasRefreshFailed={Boolean(portfolio.error)}
@@ -77,12 +87,19 @@ export function HomeScreen() {
               )
             }
           </QueryView>
+          <QueryView
+            query={rates}
+            subject="the rates"
+            isInline
+            skeleton={<Skeleton height={134} color="surface" />}
+          >
+            {(data) => (
+              <RatesSection rates={data} isCurrent={rates.isCurrent} />
+            )}
+          </QueryView>
           <ComingUpSection />
           <HomeTiles disabled={!isCurrent} />
           <RecentActivity />
-          {portfolio.data && (
-            <CoinPrices portfolio={portfolio.data} isCurrent={isCurrent} />
-          )}
         </Layout>
       </ScrollView>
     </View>
@@ -111,4 +128,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  compactPanel: { gap: spacing.lg, paddingTop: spacing.md },
 });

@@ -7,13 +7,13 @@ import { Skeleton } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAreBalancesHidden } from "@/hooks/useAreBalancesHidden";
+import { useAppDispatch } from "@/store/hooks";
 import { preferencesChanged } from "@/store/preferencesSlice";
 import { sizes } from "@/theme";
-import { getDisplayedTotal, isHeld } from "@/utils/balances";
-import { Decimal, isPositive } from "@/utils/decimal";
-import { formatPercent } from "@/utils/formatAmount";
-import { formatLastUpdated } from "@/utils/formatDate";
+import { getDisplayedTotal } from "@/utils/balances";
+
+import { BalanceNote } from "./BalanceNote";
 
 type TotalBalanceProps = {
   portfolio: PortfolioResponse | undefined;
@@ -22,9 +22,7 @@ type TotalBalanceProps = {
 
 export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
   const dispatch = useAppDispatch();
-  const areBalancesHidden = useAppSelector(
-    (state) => state.preferences.areBalancesHidden,
-  );
+  const areBalancesHidden = useAreBalancesHidden();
 
   return (
     <VStack align="center" gap="xs">
@@ -59,9 +57,7 @@ export function TotalBalance({ portfolio, isCurrent }: TotalBalanceProps) {
               isCurrent && !portfolio.pricesStale ? "white" : "onHeaderMuted"
             }
           />
-          <Text variant="label" color="onHeaderMuted" align="center">
-            <BalanceNote portfolio={portfolio} isCurrent={isCurrent} />
-          </Text>
+          <BalanceNote portfolio={portfolio} isCurrent={isCurrent} />
         </>
       ) : (
         <BalancePlaceholder isLoading={isCurrent} />
@@ -84,52 +80,6 @@ function BalancePlaceholder({ isLoading }: { isLoading: boolean }) {
       <Text variant="label" color="onHeaderMuted" align="center">
         Not loaded yet. Your money is safe.
       </Text>
-    </>
-  );
-}
-
-function BalanceNote({
-  portfolio,
-  isCurrent,
-}: {
-  portfolio: PortfolioResponse;
-  isCurrent: boolean;
-}) {
-  const updatedAt = useAppSelector(
-    (state) => state.walletCache.portfolioUpdatedAt,
-  );
-  const { baseCurrency, dailyChange, dailyChangePct, pricesStale } = portfolio;
-
-  if (!isCurrent && updatedAt) {
-    return formatLastUpdated(updatedAt);
-  }
-  if (pricesStale) {
-    return "At the last prices we have";
-  }
-  if (
-    dailyChange === null ||
-    dailyChangePct === null ||
-    Decimal(dailyChange).eq(0)
-  ) {
-    return portfolio.balances.some(isHeld)
-      ? "Across all your assets"
-      : "Welcome to Canji";
-  }
-  const color = isPositive(dailyChange) ? "onHeaderSuccess" : "onHeaderDanger";
-  return (
-    <>
-      <AmountText
-        amount={dailyChange}
-        code={baseCurrency}
-        variant="label"
-        color={color}
-        isSigned
-      />
-      <Text
-        variant="label"
-        color={color}
-      >{` (${formatPercent(dailyChangePct)})`}</Text>{" "}
-      in 24h
     </>
   );
 }

@@ -6,9 +6,8 @@ import { AssetIcon } from "@/components/AssetIcon";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
+import { getChangeColor } from "@/features/wallet/assets/changeColor";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useBaseConversion } from "@/hooks/useBaseConversion";
-import type { ColorName } from "@/theme";
 import {
   compareBaseValues,
   getDisplayedValue,
@@ -16,13 +15,13 @@ import {
   isHeld,
 } from "@/utils/balances";
 import { isCoin } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
 import { formatPercent } from "@/utils/formatAmount";
 
 type AssetListProps = { portfolio: PortfolioResponse; isCurrent: boolean };
 
 /** Naira, then the other held assets by value. */
 export const Holdings = memo(function Holdings(props: AssetListProps) {
+  const navigation = useAppNavigation();
   const { balances } = props.portfolio;
   const nairaBalances = balances.filter(
     (balance) => balance.assetCode === "NGN",
@@ -32,7 +31,13 @@ export const Holdings = memo(function Holdings(props: AssetListProps) {
     .sort(compareBaseValues);
 
   return (
-    <Section title="Your assets">
+    <Section
+      title="Your assets"
+      action={{
+        label: "Performance",
+        onPress: () => navigation.navigate("Performance", { period: "30d" }),
+      }}
+    >
       {[...nairaBalances, ...otherHoldings].map((balance) => (
         <AssetListRow key={balance.assetCode} balance={balance} {...props} />
       ))}
@@ -40,38 +45,16 @@ export const Holdings = memo(function Holdings(props: AssetListProps) {
   );
 });
 
-/** The coins that the user does not hold, so that each one's chart is within reach. */
-export const CoinPrices = memo(function CoinPrices(props: AssetListProps) {
-  const balances = props.portfolio.balances.filter(
-    (balance) =>
-      isCoin(balance.assetCode) && balance.enabled && !isHeld(balance),
-  );
-  return balances.length === 0 ? null : (
-    <Section title="Coin prices">
-      {balances.map((balance) => (
-        <AssetListRow
-          key={balance.assetCode}
-          balance={balance}
-          showsPrice
-          {...props}
-        />
-      ))}
-    </Section>
-  );
-});
-
 function AssetListRow({
   balance,
-  showsPrice = false,
   portfolio: { baseCurrency },
   isCurrent,
-}: AssetListProps & { balance: BalanceResponse; showsPrice?: boolean }) {
+}: AssetListProps & { balance: BalanceResponse }) {
   const navigation = useAppNavigation();
-  const conversion = useBaseConversion(balance);
   const { assetCode, dailyChangePct } = balance;
   const isBaseCurrency = assetCode === baseCurrency;
   const isStale = !isBaseCurrency && (balance.priceStale || !isCurrent);
-  const value = showsPrice ? conversion?.price : getDisplayedValue(balance);
+  const value = getDisplayedValue(balance);
   const quantity = (
     <AmountText
       amount={getTotalAmount(balance)}
@@ -85,7 +68,7 @@ function AssetListRow({
     <ListRow
       leading={<AssetIcon code={assetCode} />}
       title={balance.asset.name}
-      subtitle={showsPrice || isBaseCurrency ? assetCode : quantity}
+      subtitle={isBaseCurrency ? assetCode : quantity}
       trailing={
         <>
           {value ? (
@@ -93,7 +76,6 @@ function AssetListRow({
               amount={value}
               code={baseCurrency}
               color={isStale ? "textMuted" : "text"}
-              isAlwaysVisible={showsPrice}
             />
           ) : (
             <Text color="textMuted">No price yet</Text>
@@ -108,11 +90,4 @@ function AssetListRow({
       onPress={() => navigation.navigate("Asset", { assetCode })}
     />
   );
-}
-
-function getChangeColor(changePct: string): ColorName {
-  if (Decimal(changePct).eq(0)) {
-    return "textMuted";
-  }
-  return isPositive(changePct) ? "success" : "danger";
 }
