@@ -64,7 +64,8 @@ test("loads Home with at most 8 requests and 8 KB gzipped", async ({
   const bodies = await Promise.all(
     responses.map((response) => response.body()),
   );
-  expect(responses.length).toBeLessThanOrEqual(8);
+  const urls = responses.map((response) => response.url());
+  expect(urls.length, urls.join("\n")).toBeLessThanOrEqual(8);
   expect(
     bodies.reduce((byteCount, body) => byteCount + gzipSync(body).length, 0),
   ).toBeLessThanOrEqual(8 * 1024);

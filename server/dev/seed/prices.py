@@ -3,16 +3,22 @@
 import math
 import random
 from bisect import bisect_left
-from datetime import timedelta
+from collections import defaultdict
+from datetime import date, timedelta
 from decimal import Context, Decimal
 from functools import cache
 from itertools import pairwise
 from typing import NamedTuple
 
+from canji.core.clock import get_lagos_date
+from canji.money.prices.extremes import extend_ranges
+from canji.money.prices.models import DailyPriceRange, PriceRanges
 from dev.environment import DevEnvironment
 from dev.fakes.prices import FIXED_PRICES
 from dev.price_records import insert_price_records
 
+# An older day has one price, so it has no extremes of its own.
+INTRADAY_HISTORY = timedelta(days=30)
 # Newest first. Each range is as dense as the chart that shows it.
 RECORD_AGES = [
     *(timedelta(minutes=minutes) for minutes in range(0, 24 * 60, 15)),
@@ -56,6 +62,16 @@ def seed_price_history(environment: DevEnvironment) -> None:
     history = generate_price_history()
     past_prices = {now - age: values for age, values in history.items() if age}
     insert_price_records(environment.dependencies, past_prices)
+
+    ranges_by_day: dict[date, PriceRanges] = defaultdict(dict)
+    for time, values in past_prices.items():
+        if now - time <= INTRADAY_HISTORY:
+            day = get_lagos_date(time)
+            ranges_by_day[day] = extend_ranges(ranges_by_day[day], time, values)
+    with environment.dependencies.begin_write() as uow:
+        uow.session.add_all(
+            DailyPriceRange(day=day, ranges=ranges) for day, ranges in ranges_by_day.items()
+        )
 
 
 def set_feed_prices(environment: DevEnvironment, age: timedelta) -> None:

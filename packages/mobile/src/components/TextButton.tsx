@@ -30,6 +30,7 @@ export function TextButton({
       style={styles.target}
     >
       <Text
+        aria-hidden={accessibilityLabel !== undefined}
         variant="labelStrong"
         color={disabled ? "textMuted" : color}
         maxFontSizeMultiplier={maxFontScales.prominent}

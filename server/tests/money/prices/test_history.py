@@ -3,6 +3,8 @@ from decimal import Decimal
 
 import pytest
 
+from tests.support.prices import refresh_price
+
 
 def test_history_uses_exchange_rate_of_each_sample(create_customer, environment):
     environment.price_feed.overrides.set_value("NGN", Decimal(1600))
@@ -36,3 +38,17 @@ def test_clock_jump_leaves_no_gap(create_customer, environment, period, expected
     history = create_customer().get("/v1/prices/BTC/history", period=period).json()
 
     assert len(history["points"]) == expected_count
+
+
+@pytest.mark.parametrize("period", ["24h", "1y"])
+def test_history_has_the_low_and_high_between_its_samples(create_customer, environment, period):
+    for price in ("97000", "90000", "100000", "96400"):
+        refresh_price(environment, "BTC", price)
+
+    history = create_customer().get("/v1/prices/BTC/history", period=period).json()
+
+    assert history["points"][-3:] == [
+        {"time": "2027-01-08T09:02:00Z", "price": "139500000"},
+        {"time": "2027-01-08T09:03:00Z", "price": "155000000"},
+        {"time": "2027-01-08T09:04:00Z", "price": "149420000"},
+    ]

@@ -1,9 +1,11 @@
+from bisect import insort
 from datetime import UTC, datetime, timedelta
 from typing import NamedTuple
 
 from canji.core.assets import AssetCode, BaseCurrency
 from canji.core.clock import DAYS_PER_YEAR
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.prices.extremes import list_extreme_points
 from canji.money.prices.rates import calculate_change_pct, load_price_snapshot
 from canji.money.prices.records import load_rates_at
 from canji.money.prices.schemas import ChartPeriod, PriceHistoryResponse, PricePoint
@@ -38,7 +40,7 @@ TIME_AXES = {
 def get_price_history(
     uow: UnitOfWork, *, asset_code: AssetCode, base_currency: BaseCurrency, period: ChartPeriod
 ) -> PriceHistoryResponse:
-    """Return the period's prices, each at the exchange rate of its time, then the latest one."""
+    """Return samples, the low, the high and the latest price, each at its own exchange rate."""
     timestamps = TIME_AXES[period].list_sample_times(uow.now)
     rates_by_time = dict(zip(timestamps, load_rates_at(uow, timestamps), strict=True))
     snapshot = load_price_snapshot(uow)
@@ -50,5 +52,8 @@ def get_price_history(
         for time, rates in rates_by_time.items()
         if rates.can_convert(asset_code, base_currency)
     ]
+    for extreme in list_extreme_points(uow, asset_code, base_currency, timestamps[0]):
+        if all(point.price != extreme.price and point.time != extreme.time for point in points):
+            insort(points, extreme, key=lambda point: point.time)
     change_pct = calculate_change_pct(points[0].price, points[-1].price) if points[1:] else None
     return PriceHistoryResponse(base_currency=base_currency, change_pct=change_pct, points=points)

@@ -1,9 +1,13 @@
-from datetime import datetime
+from datetime import date, datetime
 from decimal import Decimal
 
+from sqlalchemy import JSON
 from sqlmodel import Field, SQLModel
 
 from canji.core.columns import DecimalText
+
+# By asset and base currency, the low and the high, each with its time and price.
+PriceRanges = dict[str, list[dict[str, str]]]
 
 
 class Price(SQLModel, table=True):
@@ -29,3 +33,10 @@ class PriceRecord(SQLModel, table=True):
     expires_at: datetime
     # A JSON object of decimal strings by code.
     prices_json: str
+
+
+class DailyPriceRange(SQLModel, table=True):
+    __tablename__ = "daily_price_ranges"
+
+    day: date = Field(primary_key=True)
+    ranges: PriceRanges = Field(sa_type=JSON)

@@ -9,6 +9,7 @@ from canji.core.assets import AssetCode, BaseCurrency
 from canji.core.events import Topic
 from canji.core.job_queue import JobName
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.prices.extremes import record_extremes
 from canji.money.prices.models import Price
 from canji.money.prices.records import MAX_VALUATION_PRICE_AGE, build_price_record, load_rates_at
 
@@ -60,3 +61,4 @@ def _record_prices(uow: UnitOfWork) -> None:
         if uow.now - price.updated_at < MAX_VALUATION_PRICE_AGE
     }
     uow.session.merge(build_price_record(uow.now, values))
+    record_extremes(uow, values)

@@ -1,6 +1,5 @@
 import type { PortfolioResponse } from "@canji/api-client";
 
-import { AmountText } from "@/components/AmountText";
 import { AnimatedAmount } from "@/components/AnimatedAmount";
 import { Icon } from "@/components/Icon";
 import { Skeleton } from "@/components/Skeleton";

@@ -71,7 +71,7 @@ function RateCard({ rate, isStale }: { rate: RateResponse; isStale: boolean }) {
       aria-label={`Rate for ${getRateName(rate)}: ${price} ${caption}`}
       onPress={() => navigation.navigate("Asset", { assetCode })}
     >
-      <Card gap="xs" style={styles.card}>
+      <Card aria-hidden gap="xs" style={styles.card}>
         <HStack gap="sm">
           <AssetIcon code={assetCode} size={22} />
           <Text variant="caption" color="textMuted">
