@@ -9,11 +9,11 @@ import { AmountText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { AmountRow, DetailList } from "@/components/DetailList";
 import { HeroCard } from "@/components/HeroCard";
-import { QueryView } from "@/components/QueryView";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
+import { TextButton } from "@/components/TextButton";
 import { useAreBalancesHidden } from "@/hooks/useAreBalancesHidden";
 import { usePricePolling } from "@/hooks/usePortfolio";
 import { getDisplayedValue, getTotalAmount, isHeld } from "@/utils/balances";
@@ -96,16 +96,18 @@ export function PositionCard({ balance, baseCurrency }: PositionCardProps) {
       {!isNaira && (position?.hasHistory ?? isHeld(balance)) && (
         <>
           <Divider />
-          <QueryView
-            query={{ ...query, data: position }}
-            subject="your gains"
-            isInline
-            skeleton={<Skeleton height={138} />}
-          >
-            {(data) => (
-              <PositionFigures assetCode={assetCode} position={data} />
-            )}
-          </QueryView>
+          {position && (
+            <PositionFigures assetCode={assetCode} position={position} />
+          )}
+          {!position && !query.error && <Skeleton height={138} />}
+          {!position && query.error && (
+            <HStack justify="space-between" gap="md" wraps>
+              <Text variant="caption" color="textMuted">
+                We couldn’t load your gains.
+              </Text>
+              <TextButton label="Try again" onPress={query.refetch} />
+            </HStack>
+          )}
         </>
       )}
     </Card>

@@ -1,6 +1,6 @@
 import type { AssetCode, PositionResponse } from "@canji/api-client";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type DimensionValue } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
 import { HStack, VStack } from "@/components/Stack";
@@ -25,7 +25,7 @@ export function PositionFigures({ assetCode, position }: PositionFiguresProps) {
   return (
     <>
       <HStack align="flex-start" wraps style={styles.grid}>
-        <Figure label="Average price paid">
+        <Figure label="Average price paid" width="46%">
           {averageCost && (
             <AmountText
               amount={truncatePrice(averageCost)}
@@ -34,13 +34,13 @@ export function PositionFigures({ assetCode, position }: PositionFiguresProps) {
             />
           )}
         </Figure>
-        <Figure label="Gain on what you hold">
+        <Figure label="Gain on what you hold" width="53%">
           {unrealizedGain && <GainText amount={unrealizedGain} code={code} />}
         </Figure>
-        <Figure label="Gain from sales">
+        <Figure label="Gain from sales" width="46%">
           {realizedGain && <GainText amount={realizedGain} code={code} />}
         </Figure>
-        <Figure label="Fees paid">
+        <Figure label="Fees paid" width="53%">
           {feesPaid && <AmountText amount={feesPaid} code={code} />}
         </Figure>
       </HStack>
@@ -53,9 +53,16 @@ export function PositionFigures({ assetCode, position }: PositionFiguresProps) {
   );
 }
 
-function Figure({ label, children }: { label: string; children: ReactNode }) {
+type FigureProps = {
+  label: string;
+  width: DimensionValue;
+  children: ReactNode;
+};
+
+function Figure({ label, width, children }: FigureProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <VStack accessible style={useIsLargeText() ? styles.row : styles.cell}>
+    <VStack accessible style={{ width: isLargeText ? "100%" : width }}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -70,6 +77,4 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
 
 const styles = StyleSheet.create({
   grid: { rowGap: spacing.md },
-  cell: { width: "50%" },
-  row: { width: "100%" },
 });
