@@ -5,10 +5,14 @@ from decimal import Decimal
 
 from sqlmodel import select
 
+from canji.back_office.treasury.comparison import Comparison, compare_balances
 from canji.back_office.treasury.expectations import load_expectations
 from canji.back_office.treasury.jobs import refresh_inventory
 from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.back_office.treasury.movements import list_opened_holdings, record_movement
+from canji.back_office.treasury.provider_balances import (
+    fetch_balance_batches,
+)
 from canji.coins.sends.handler import build_payment
 from canji.core.assets import ASSETS, AssetCode, Network
 from canji.core.job_queue import JobName
@@ -184,3 +188,11 @@ def _build_capital_movement(holding: AccountKey, change: Decimal) -> TreasuryMov
     return TreasuryMovement(
         kind=MovementKind.CAPITAL_OUT, source=holding, source_amount=-change, note=note
     )
+
+
+def compare_holdings(dependencies: Dependencies) -> dict[AccountKey, Comparison]:
+    """Read the providers now. The holdings of one that does not answer are omitted."""
+    comparisons: dict[AccountKey, Comparison] = {}
+    for balances in fetch_balance_batches(dependencies):
+        comparisons |= compare_balances(dependencies, balances)
+    return comparisons

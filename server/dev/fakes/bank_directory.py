@@ -10,7 +10,7 @@ GTBANK_CODE = "058"
 OPAY_CODE = "999992"
 
 # Code, name, short name, USSD prefix.
-BANK_ROWS = (
+BANK_DEFINITIONS = (
     ("044", "Access Bank", "Access Bank", "*901"),
     ("063", "Access Bank (Diamond)", "Access Diamond", None),
     ("050", "Ecobank Nigeria", "Ecobank", "*326"),
@@ -52,9 +52,9 @@ BANK_ROWS = (
 )
 BANKS = {
     code: Bank(code=code, name=name, short_name=short_name, supports_ussd=ussd_prefix is not None)
-    for code, name, short_name, ussd_prefix in BANK_ROWS
+    for code, name, short_name, ussd_prefix in BANK_DEFINITIONS
 }
-USSD_PREFIXES = {code: ussd_prefix for code, _, _, ussd_prefix in BANK_ROWS if ussd_prefix}
+USSD_PREFIXES = {code: ussd_prefix for code, _, _, ussd_prefix in BANK_DEFINITIONS if ussd_prefix}
 
 FIXED_HOLDER_NAMES = {
     "0000000000": None,

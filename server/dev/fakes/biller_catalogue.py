@@ -44,7 +44,7 @@ PROVIDERS = [
 ]
 
 # Name, price in Naira and validity in days.
-PLAN_ROWS = {
+PLAN_DEFINITIONS = {
     (BillCategory.DATA, "mtn"): [
         ("1 GB", 500, 1),
         ("1.5 GB", 1_000, 7),
@@ -108,5 +108,5 @@ RENEWAL_PLANS = {
 def list_sample_plans(category: BillCategory, provider_code: str) -> list[BillPlan]:
     return [
         BillPlan(f"{provider_code}-{name.lower().replace(' ', '-')}", name, Decimal(price), days)
-        for name, price, days in PLAN_ROWS.get((category, provider_code), [])
+        for name, price, days in PLAN_DEFINITIONS.get((category, provider_code), [])
     ]

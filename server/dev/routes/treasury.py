@@ -3,7 +3,6 @@ from typing import Annotated
 from fastapi import APIRouter
 from pydantic import Field
 
-from canji.back_office.treasury.comparison import compare_holdings
 from canji.back_office.treasury.jobs import refresh_inventory
 from canji.back_office.treasury.summary import AssetSummary, summarize_assets
 from canji.coins.deposits.jobs import scan_deposits
@@ -14,7 +13,7 @@ from canji.core.pagination import Page
 from canji.core.schemas import ApiModel, DecimalString
 from canji.money.ledger.totals import load_totals
 from dev.environment import AppEnvironment
-from dev.treasury import get_fake_balance, list_asset_holdings, set_inventory
+from dev.treasury import compare_holdings, get_fake_balance, list_asset_holdings, set_inventory
 
 router = APIRouter()
 

@@ -36,9 +36,9 @@ from canji.products.funding.router import router as funding_router
 from canji.products.funding.webhooks import router as funding_webhook_router
 from canji.products.investments.router import router as investments_router
 from canji.products.loans.router import router as loans_router
-from canji.products.payment_requests.link_page import router as request_page_router
+from canji.products.payment_requests.page import router as request_page_router
 from canji.products.payment_requests.router import router as payment_requests_router
-from canji.products.remittances.pay_page import router as pay_page_router
+from canji.products.remittances.page import router as pay_page_router
 from canji.products.remittances.router import router as remittances_router
 from canji.products.remittances.webhooks import router as paypal_webhook_router
 from canji.products.trades.router import router as trades_router

@@ -6,13 +6,12 @@ from unittest.mock import patch
 
 import pytest
 
-from canji.back_office.treasury.comparison import compare_holdings
 from canji.core.assets import Network
 from canji.core.networks import NETWORKS
 from canji.integrations.chains.keys import HOT_WALLET_PATH
 from canji.integrations.chains.protocol import ChainPayment
 from canji.integrations.provider import ProviderError
-from dev.treasury import CAPITAL_BY_ASSET
+from dev.treasury import CAPITAL_BY_ASSET, compare_holdings
 from tests.support.coins import dispatch_sends, get_deposit_address, send_coins
 from tests.support.ledger import list_suspense_items
 

@@ -7,11 +7,11 @@ from decimal import Decimal
 
 import pytest
 
-from canji.back_office.treasury.comparison import compare_holdings
 from canji.coins.deposits.service import record_deposit
 from canji.core.assets import AssetCode, ChainType, Network
 from canji.integrations.chains.rpc_client import RpcError
 from canji.money.ledger.totals import load_totals
+from dev.treasury import compare_holdings
 from tests.integration.harness.ethereum import FINALITY_BLOCK_COUNT
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.treasury import (

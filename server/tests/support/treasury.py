@@ -1,12 +1,12 @@
 from datetime import timedelta
 from decimal import Decimal
 
-from canji.back_office.treasury.comparison import compare_holdings
 from canji.back_office.treasury.jobs import reconcile_holdings
 from canji.back_office.treasury.models import MovementKind, TreasuryMovement
 from canji.back_office.treasury.movements import record_movement
 from canji.money.assets.service import load_shortfall_times
 from canji.money.ledger.models import AccountKey
+from dev.treasury import compare_holdings
 
 BANK = "bank_settlement:NGN"
 BILLER = "biller_settlement:NGN"

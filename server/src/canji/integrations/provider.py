@@ -1,9 +1,16 @@
-"""Types that every integration shares."""
+"""The results and errors that every integration shares."""
 
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass, field
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+
+from canji.core.failure_isolation import isolate_failure
+
+logger = logging.getLogger(__name__)
 
 
 class ProviderError(Exception):
@@ -43,3 +50,13 @@ class ProviderBalance:
     amount: Decimal
     # Set if amount lags: it includes every change before this time.
     as_of: datetime | None = None
+
+
+@contextmanager
+def isolate_provider_failure(item_description: str) -> Iterator[None]:
+    """Like isolate_failure, but log a ProviderError as a warning without a traceback."""
+    with isolate_failure(item_description):
+        try:
+            yield
+        except ProviderError as error:
+            logger.warning("Provider call failed: %s error=%s", item_description, error)

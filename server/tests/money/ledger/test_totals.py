@@ -7,9 +7,9 @@ from sqlmodel import func, select
 from canji.back_office.treasury.jobs import update_checkpoint
 from canji.core.assets import AssetCode
 from canji.money.ledger import totals
+from canji.money.ledger.expenses import post_provider_charge
 from canji.money.ledger.holdings import BANK_HOLDING
 from canji.money.ledger.models import AccountKey, LedgerAccount, LedgerEntry, LedgerGap, LedgerTotal
-from canji.money.ledger.provider_charges import post_provider_charge
 
 CHARGES_KEY = AccountKey(LedgerAccount.PROVIDER_CHARGES, AssetCode.NGN)
 

@@ -1,29 +1,15 @@
 from fastapi import APIRouter
 
+from canji.accounts.consents.schemas import ConsentRequest, OperatorResponse
 from canji.accounts.consents.service import record_consent
 from canji.accounts.sessions.authentication import CurrentSession
 from canji.accounts.users.schemas import UserResponse, build_user_response
 from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
-from canji.core.schemas import ApiModel
-from canji.core.settings import TermsVersion
 from canji.dependencies import AppDependencies
 
 router = APIRouter(tags=[Topic.OPERATOR])
-
-
-class OperatorResponse(ApiModel):
-    legal_name: str | None
-    address: str | None
-    licence: str | None
-    terms_url: str
-    privacy_url: str
-    terms_version: str
-
-
-class ConsentRequest(ApiModel):
-    terms_version: TermsVersion
 
 
 @router.get("/operator")

@@ -1,29 +1,20 @@
 from fastapi import APIRouter
 
 from canji.accounts.contact_changes import service
+from canji.accounts.contact_changes.schemas import EmailChangeRequest, PhoneChangeRequest
 from canji.accounts.one_time_codes.issuer import RequestCodeIssuer
 from canji.accounts.one_time_codes.models import CodePurpose, OneTimeCode
 from canji.accounts.one_time_codes.schemas import CodeAttempt, CodeDelivery
 from canji.accounts.one_time_codes.verification import execute_with_code
-from canji.accounts.pins.schemas import PinRequest
 from canji.accounts.pins.service import execute_with_pin
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.accounts.users.models import User
 from canji.accounts.users.schemas import UserResponse, build_user_response
-from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
 
 router = APIRouter(tags=[Topic.AUTHENTICATION])
-
-
-class EmailChangeRequest(PinRequest):
-    email: Email
-
-
-class PhoneChangeRequest(PinRequest):
-    phone: MobilePhone
 
 
 @router.post("/email/code")

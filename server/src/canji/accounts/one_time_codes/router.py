@@ -1,21 +1,14 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
 from canji.accounts.one_time_codes.issuer import RequestCodeIssuer
 from canji.accounts.one_time_codes.models import OneTimeCode
-from canji.accounts.one_time_codes.schemas import CodeDelivery
+from canji.accounts.one_time_codes.schemas import CodeDelivery, CodeResendRequest
 from canji.accounts.one_time_codes.service import lock_open_code
 from canji.core.events import Topic
-from canji.core.schemas import ApiModel
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
 
 router = APIRouter(tags=[Topic.AUTHENTICATION])
-
-
-class CodeResendRequest(ApiModel):
-    code_id: UUID
 
 
 @router.post("/codes/resend")

@@ -19,3 +19,7 @@ class CodeDelivery(ApiModel):
 class CodeAttempt(ApiModel):
     code_id: UUID
     code: Annotated[str, StringConstraints(pattern=rf"^[0-9]{{{CODE_DIGIT_COUNT}}}$")]
+
+
+class CodeResendRequest(ApiModel):
+    code_id: UUID

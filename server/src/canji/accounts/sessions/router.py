@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -8,24 +7,16 @@ from sqlmodel import select
 from canji.accounts.sessions import service
 from canji.accounts.sessions.authentication import CurrentSession
 from canji.accounts.sessions.models import UserSession
+from canji.accounts.sessions.schemas import SessionResponse
 from canji.accounts.users.service import lock_user, revoke_standing_authorizations
 from canji.core.events import Topic
 from canji.core.pagination import Page, RequestedPage, fetch_page
-from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies
 
 router = APIRouter(prefix="/sessions", tags=[Topic.SESSIONS])
 
 # Whoever has a lost device may have set up a standing instruction with it.
 IsLost = Annotated[bool, Query(alias="isLost")]
-
-
-class SessionResponse(ApiModel):
-    id: UUID
-    device_name: str
-    is_current: bool
-    created_at: datetime
-    last_used_at: datetime
 
 
 @router.get("")

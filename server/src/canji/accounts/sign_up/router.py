@@ -7,36 +7,17 @@ from canji.accounts.one_time_codes.schemas import CodeAttempt, CodeDelivery
 from canji.accounts.one_time_codes.service import build_code_delivery, revoke_codes
 from canji.accounts.one_time_codes.verification import execute_with_code
 from canji.accounts.passkeys.registration import create_creation_options
-from canji.accounts.passkeys.schemas import PasskeyCreationOptions
 from canji.accounts.sessions.authentication import CurrentSession
 from canji.accounts.sessions.service import create_session
 from canji.accounts.sign_up import service
+from canji.accounts.sign_up.schemas import SignUpContacts, SignUpRequest, SignUpResponse
 from canji.accounts.users.models import User
 from canji.accounts.users.schemas import UserResponse, build_user_response
-from canji.core.contacts import Email, MobilePhone
 from canji.core.events import Topic
-from canji.core.schemas import ApiModel, Label
-from canji.core.settings import TermsVersion
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import AppDependencies
 
 router = APIRouter(prefix="/sign-up", tags=[Topic.AUTHENTICATION])
-
-
-class SignUpContacts(ApiModel):
-    email: Email
-    phone: MobilePhone
-
-
-class SignUpRequest(SignUpContacts):
-    device_name: Label
-    # The version that the form showed. Unless it is current, the app asks again after sign-up.
-    terms_version: TermsVersion | None = None
-
-
-class SignUpResponse(ApiModel):
-    access_token: str
-    passkey_options: PasskeyCreationOptions
 
 
 @router.post("")

@@ -13,12 +13,11 @@ from canji.back_office.treasury.expectations import Expectation, load_expectatio
 from canji.back_office.treasury.provider_balances import (
     ReportedBalance,
     ReportedBalances,
-    fetch_balance_batches,
-    isolate_provider,
 )
 from canji.core.money import ZERO
 from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import ChainGateway
+from canji.integrations.provider import isolate_provider_failure
 from canji.money.ledger.models import AccountKey
 
 
@@ -51,14 +50,6 @@ class Comparison:
         return is_complete and self.balance.amount > expectation.maximum - amount
 
 
-def compare_holdings(dependencies: Dependencies) -> dict[AccountKey, Comparison]:
-    """Read the providers now. The holdings of one that does not answer are omitted."""
-    comparisons: dict[AccountKey, Comparison] = {}
-    for balances in fetch_balance_batches(dependencies):
-        comparisons |= compare_balances(dependencies, balances)
-    return comparisons
-
-
 def compare_balances(
     dependencies: Dependencies, balances: ReportedBalances
 ) -> dict[AccountKey, Comparison]:
@@ -73,7 +64,7 @@ def compare_balances(
 
     for holding, payments in payments_by_holding.items():
         comparison = comparisons.pop(holding)
-        with isolate_provider(str(holding)):
+        with isolate_provider_failure(f"holding={holding}"):
             _allow_payments(dependencies.chain_gateway, payments, comparison)
             comparisons[holding] = comparison
     return comparisons

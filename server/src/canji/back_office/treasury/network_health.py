@@ -60,7 +60,7 @@ def list_network_health(
     return [_load_health(uow, network, thresholds) for network in Network if network in networks]
 
 
-def get_scan_lag(uow: UnitOfWork, network: Network) -> timedelta | None:
+def _find_scan_lag(uow: UnitOfWork, network: Network) -> timedelta | None:
     """Return the age of the newest scanned block, or None before the first scan."""
     cursor = uow.session.get(DepositCursor, network)
     return None if cursor is None or cursor.block_time is None else uow.now - cursor.block_time
@@ -81,7 +81,7 @@ def _load_health(
         fees=HotWalletLevel(
             fee_code, amounts.get(fee_code), definition.send_fee_reserve * LOW_FEE_SEND_COUNT
         ),
-        scan_lag=get_scan_lag(uow, network),
+        scan_lag=_find_scan_lag(uow, network),
     )
 
 

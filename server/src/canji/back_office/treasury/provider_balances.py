@@ -1,9 +1,7 @@
 """Asks every provider what it holds."""
 
-import logging
 from collections.abc import Iterator
 from concurrent.futures import ThreadPoolExecutor, wait
-from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
@@ -12,18 +10,15 @@ from sqlmodel import col, exists, select
 
 from canji.coins.deposits.models import Deposit, DepositAddress, DepositCursor
 from canji.core.assets import Network
-from canji.core.failure_isolation import isolate_failure
 from canji.core.money import ZERO
 from canji.core.networks import get_address_network
 from canji.dependencies import Dependencies
 from canji.integrations.banks.protocol import BankRail
 from canji.integrations.billers.protocol import Biller
 from canji.integrations.paypal.protocol import PayPalGateway
-from canji.integrations.provider import ProviderError
+from canji.integrations.provider import ProviderError, isolate_provider_failure
 from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING, PAYPAL_HOLDING
 from canji.money.ledger.models import AccountKey, LedgerAccount
-
-logger = logging.getLogger(__name__)
 
 # How long a balance waits for those of slower providers. What moves after a provider's answer
 # widens the range in which its balance is accepted.
@@ -52,12 +47,12 @@ def fetch_balance_batches(dependencies: Dependencies) -> Iterator[ReportedBalanc
     networks = dependencies.chain_gateway.networks
 
     def read_network(network: Network) -> ReportedBalances:
-        with isolate_provider(network):
+        with isolate_provider_failure(f"provider={network}"):
             return _fetch_network_balances(dependencies, network)
         return {}
 
     def read_provider(holding: AccountKey) -> ReportedBalances:
-        with isolate_provider(holding.account):
+        with isolate_provider_failure(f"provider={holding.account}"):
             start_time = dependencies.clock.get_time()
             balance = providers[holding].fetch_balance()
             as_of = min(balance.as_of or start_time, start_time)
@@ -71,15 +66,6 @@ def fetch_balance_batches(dependencies: Dependencies) -> Iterator[ReportedBalanc
             finished, pending = wait(pending, BATCH_TIMEOUT_SECONDS)
             if balances := dict(item for future in finished for item in future.result().items()):
                 yield balances
-
-
-@contextmanager
-def isolate_provider(name: str) -> Iterator[None]:
-    with isolate_failure(f"provider={name}"):
-        try:
-            yield
-        except ProviderError as error:
-            logger.warning("Balance is unknown: provider=%s error=%s", name, error)
 
 
 def _fetch_network_balances(

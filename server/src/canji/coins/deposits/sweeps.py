@@ -17,7 +17,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import SendRejectedError, SendState, SignedTransaction
 from canji.integrations.provider import ProviderError
-from canji.money.ledger.network_fees import post_network_fee
+from canji.money.ledger.expenses import post_network_fee
 
 logger = logging.getLogger(__name__)
 

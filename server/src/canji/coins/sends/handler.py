@@ -20,7 +20,7 @@ from canji.integrations.chains.protocol import (
     SignedTransaction,
 )
 from canji.integrations.provider import ProviderResult, ProviderStatus
-from canji.money.ledger.network_fees import post_network_fee
+from canji.money.ledger.expenses import post_network_fee
 from canji.money.operations.models import Rail
 from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import ChainDetails

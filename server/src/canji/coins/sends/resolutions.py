@@ -20,7 +20,7 @@ from canji.core.rows import get_unscoped_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import ChainPayment, SendState, SignedTransaction
-from canji.money.ledger.network_fees import post_network_fee
+from canji.money.ledger.expenses import post_network_fee
 from canji.money.operations.models import DispatchState, HoldStatus, RiskHold, RiskReason
 from canji.money.operations.service import finish_operation, lock_operation, release_operation
 from canji.money.transactions.models import Transaction

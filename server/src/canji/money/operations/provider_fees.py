@@ -1,8 +1,8 @@
 from canji.core.money import ZERO, round_to_nearest
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.provider import ProviderResult, ProviderStatus
+from canji.money.ledger.expenses import post_provider_charge
 from canji.money.ledger.models import AccountKey
-from canji.money.ledger.provider_charges import post_provider_charge
 from canji.money.operations.models import Operation
 from canji.money.transactions.models import Transaction
 

@@ -4,16 +4,11 @@ from fastapi import APIRouter
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.schemas import ApiModel
 from canji.dependencies import AppDependencies
-from canji.money.payments.models import IdempotencyRecord, ResourceType
+from canji.money.payments.models import IdempotencyRecord
+from canji.money.payments.schemas import PaymentResponse
 
 router = APIRouter()
-
-
-class PaymentResponse(ApiModel):
-    resource_type: ResourceType
-    resource_id: UUID
 
 
 @router.get("/payments/{idempotency_key}")

@@ -15,9 +15,9 @@ from canji.core.money import format_amount, round_to_nearest, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.integrations.provider import ProviderStatus
+from canji.money.ledger.expenses import post_provider_charge
 from canji.money.ledger.holdings import BANK_HOLDING
 from canji.money.ledger.models import LedgerAccount
-from canji.money.ledger.provider_charges import post_provider_charge
 from canji.money.nicknames.counterparty_ids import derive_bank_account_id
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import post_suspense_item

@@ -1,50 +1,27 @@
 from datetime import timedelta
-from typing import Annotated
 
 from fastapi import APIRouter, Depends
-from pydantic import AfterValidator
 
 from canji.accounts.sessions.authentication import CurrentUser
 from canji.core.events import Topic
-from canji.core.schemas import ApiModel, DecimalString, PositiveAmount
 from canji.dependencies import AppDependencies
 from canji.integrations.banks.protocol import (
-    RailIdentifier,
     VirtualAccountResult,
-    VirtualAccountStatus,
 )
-from canji.money.identity.schemas import normalize_id_number
 from canji.money.identity.verification import confirm_id_number
 from canji.money.switches.models import ProductSwitch
 from canji.money.switches.service import require_open_rail
 from canji.money.transactions.schemas import TransactionResponse, load_transaction_response
 from canji.products.funding import ussd
+from canji.products.funding.schemas import (
+    UssdRequest,
+    UssdTermsResponse,
+    VirtualAccountRequest,
+    VirtualAccountResponse,
+)
 from canji.products.funding.virtual_accounts import ensure_virtual_account
 
 router = APIRouter()
-
-
-class VirtualAccountRequest(ApiModel):
-    id_number: Annotated[str, AfterValidator(normalize_id_number)]
-
-
-class VirtualAccountResponse(ApiModel):
-    status: VirtualAccountStatus
-    # The other fields are None unless status=active.
-    bank_name: str | None = None
-    account_number: str | None = None
-    account_name: str | None = None
-
-
-class UssdTermsResponse(ApiModel):
-    minimum_ngn: DecimalString
-    maximum_ngn: DecimalString
-    lifetime_minutes: int
-
-
-class UssdRequest(ApiModel):
-    bank_code: RailIdentifier
-    amount: PositiveAmount
 
 
 def require_open_funding(_user: CurrentUser, dependencies: AppDependencies) -> None:

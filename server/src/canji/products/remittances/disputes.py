@@ -10,8 +10,8 @@ from canji.core.assets import AssetCode
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.paypal.protocol import Dispute, DisputeStatus
+from canji.money.ledger.expenses import post_provider_charge
 from canji.money.ledger.holdings import PAYPAL_HOLDING
-from canji.money.ledger.provider_charges import post_provider_charge
 from canji.money.suspense.models import SuspenseItem, SuspenseReason
 from canji.money.suspense.service import post_suspense_item
 from canji.products.remittances.models import RemittanceDispute, RemittanceTransfer

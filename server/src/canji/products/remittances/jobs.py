@@ -1,21 +1,14 @@
 """Ends holds, and polls PayPal, which stops redelivering an event after three days."""
 
-import logging
-from collections.abc import Iterator
-from contextlib import contextmanager
-
 from sqlmodel import col, select
 
-from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
-from canji.integrations.provider import ProviderError
+from canji.integrations.provider import isolate_provider_failure
 from canji.products.remittances.models import RemittanceOrder, RemittanceTransfer
 from canji.products.remittances.orders import poll_order
 from canji.products.remittances.polling_schedule import MIN_CAPTURE_INTERVAL
 from canji.products.remittances.refresh import refresh_transfer
 from canji.products.remittances.service import lock_transfer, release_remittance
-
-logger = logging.getLogger(__name__)
 
 # Bounds the requests of one run, which PayPal limits by rate.
 POLL_BATCH_SIZE = 100
@@ -29,7 +22,7 @@ def release_held_remittances(dependencies: Dependencies) -> None:
         transfer_ids = [held.id for held in uow.session.exec(query) if not held.is_under_review]
 
     for transfer_id in transfer_ids:
-        with _isolate_paypal_failure(f"transfer_id={transfer_id}"):
+        with isolate_provider_failure(f"transfer_id={transfer_id}"):
             refresh_transfer(dependencies, transfer_id)
             with dependencies.begin_write() as uow:
                 transfer = lock_transfer(uow, transfer_id)
@@ -45,7 +38,7 @@ def poll_paypal_orders(dependencies: Dependencies) -> None:
         orders = uow.session.exec(query.limit(POLL_BATCH_SIZE)).all()
 
     for order in orders:
-        with _isolate_paypal_failure(f"order_id={order.paypal_ref}"):
+        with isolate_provider_failure(f"order_id={order.paypal_ref}"):
             poll_order(dependencies, order)
 
 
@@ -56,18 +49,8 @@ def poll_paypal_captures(dependencies: Dependencies) -> None:
         transfer_ids = uow.session.exec(query.limit(POLL_BATCH_SIZE)).all()
 
     for transfer_id in transfer_ids:
-        with _isolate_paypal_failure(f"transfer_id={transfer_id}"):
+        with isolate_provider_failure(f"transfer_id={transfer_id}"):
             # The retry time is stored first, so that failing captures cannot fill every batch.
             with dependencies.begin_write() as uow:
                 lock_transfer(uow, transfer_id).poll_at = uow.now + MIN_CAPTURE_INTERVAL
             refresh_transfer(dependencies, transfer_id)
-
-
-@contextmanager
-def _isolate_paypal_failure(item_description: str) -> Iterator[None]:
-    """Like isolate_failure, but logs an outage as a warning without a traceback."""
-    with isolate_failure(item_description):
-        try:
-            yield
-        except ProviderError as error:
-            logger.warning("PayPal call failed: %s error=%s", item_description, error)

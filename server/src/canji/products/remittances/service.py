@@ -26,8 +26,8 @@ from canji.integrations.paypal.protocol import (
     DisputeStatus,
     Refund,
 )
+from canji.money.ledger.expenses import post_provider_charge
 from canji.money.ledger.holdings import PAYPAL_HOLDING
-from canji.money.ledger.provider_charges import post_provider_charge
 from canji.products.remittances.chargebacks import collect_refunds, fail_transfer
 from canji.products.remittances.crediting import (
     deduct_refunds_from_hold,

@@ -16,7 +16,9 @@ render_page = PageRenderer(Path(__file__).parent / "templates").render_page
 
 
 @router.get("/r/{token}")
-def show_receipt(token: DocumentToken, request: Request, dependencies: AppDependencies) -> Response:
+def render_receipt_page(
+    token: DocumentToken, request: Request, dependencies: AppDependencies
+) -> Response:
     with dependencies.begin_read() as uow:
         receipt = load_shared_receipt(uow, token)
     return render_page(

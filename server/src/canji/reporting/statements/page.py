@@ -16,7 +16,7 @@ render_page = PageRenderer(Path(__file__).parent / "templates").render_page
 
 
 @router.get("/verify/{token}")
-def show_statement(
+def render_statement_page(
     token: DocumentToken, request: Request, dependencies: AppDependencies
 ) -> Response:
     with dependencies.begin_read() as uow:

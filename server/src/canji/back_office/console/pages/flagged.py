@@ -28,7 +28,7 @@ from canji.money.transactions.models import Transaction
 router = APIRouter(prefix="/flagged")
 
 
-class PaymentDecision(RowDecision):
+class PaymentProofDecision(RowDecision):
     transaction_hash: Label
     # A private attribute, which no form field can set.
     _proof: PaymentProof
@@ -40,7 +40,7 @@ class PaymentDecision(RowDecision):
         return describe_payment(record_payment(uow, self.subject_id, self._proof))
 
 
-class ConflictDecision(RowDecision):
+class ConflictProofDecision(RowDecision):
     transaction_hash: Label
     _proof: ConflictProof
 
@@ -89,7 +89,7 @@ ACTIONS = (
     ),
     Action(
         AuditAction.RECORD_RESTORED_PAYMENT,
-        PaymentDecision,
+        PaymentProofDecision,
         lambda uow, decision: decision.record_proof(uow),
         roles={StaffRole.FINANCE},
         needs_approval=False,
@@ -97,7 +97,7 @@ ACTIONS = (
     ),
     Action(
         AuditAction.RECORD_SEND_CONFLICT,
-        ConflictDecision,
+        ConflictProofDecision,
         lambda uow, decision: decision.record_proof(uow),
         roles={StaffRole.FINANCE},
         needs_approval=_is_large_payment,
