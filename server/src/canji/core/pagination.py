@@ -42,6 +42,10 @@ class PageRequest:
     is_oldest_first: bool = False
     timestamp_column: str = "created_at"
 
+    def has_cursor_before(self, timestamp: datetime) -> bool:
+        """Raises validation_failed for a malformed cursor."""
+        return bool(self.cursor and _decode_cursor(self.cursor)[0] < timestamp)
+
 
 async def get_page_request(
     cursor: Annotated[str | None, Query(max_length=200)] = None,

@@ -105,7 +105,9 @@ def _build_page_query(
         query = query.where(Transaction.created_at >= get_lagos_day_start(filters.from_date))
     if filters.to_date:
         end_time = get_lagos_day_end(filters.to_date)
-        query = query.where(Transaction.created_at < end_time)
+        # Given both upper bounds, SQLite would scan from end_time to the cursor.
+        if not page.has_cursor_before(end_time):
+            query = query.where(Transaction.created_at < end_time)
     query = _merge_queries(_split_query(query, filters), page)
     return restrict_to_page(query, table=Transaction, page=page)
 
