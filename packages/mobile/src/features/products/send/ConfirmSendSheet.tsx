@@ -11,6 +11,8 @@ import { formatNetwork } from "@/features/money/addresses/coins";
 import { describeLookalike } from "@/features/money/addresses/LookalikeWarning";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { ReviewCard } from "@/features/money/payments/ReviewCard";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
 import { shortenIdentifier } from "@/utils/formatText";
@@ -23,6 +25,9 @@ export function ConfirmSendSheet({
   form,
   ...sheetProps
 }: ConfirmSendSheetProps) {
+  const isCompact = useIsCompactHeight();
+  // With the tag and the fee, which is zero, large text would push the PIN pad out of view.
+  const isCondensed = useIsLargeText() && isCompact;
   const { entry, destination, requirements, delayMessage } = form;
   const {
     network,
@@ -48,8 +53,10 @@ export function ConfirmSendSheet({
   return (
     <ConfirmPaymentSheet
       {...sheetProps}
-      title="Confirm send"
-      titleAccessory={<StatusTag label="Can’t be undone" tone="warning" />}
+      title={isCondensed ? "This can’t be undone" : "Confirm send"}
+      titleAccessory={
+        !isCondensed && <StatusTag label="Can’t be undone" tone="warning" />
+      }
       payment={payment}
       requirements={requirements}
     >
@@ -61,7 +68,7 @@ export function ConfirmSendSheet({
           <AddressText address={address} />
         </VStack>
         <DetailRow label="Network" value={formatNetwork(network)} />
-        <NetworkFeeRow assetCode={assetCode} />
+        {!isCondensed && <NetworkFeeRow assetCode={assetCode} />}
       </ReviewCard>
       {result.lookalikeAddress !== null && (
         <Banner tone="warning" message={describeLookalike(result)} />
