@@ -36,6 +36,7 @@ export function TransactionReceipt({
     isFrozen,
     isPaused,
   });
+  const caption = useMaskedText(describeTransaction(transaction).caption);
   const steps = listTimelineSteps(transaction);
   const timeline = steps.length > 1 && <StatusTimeline steps={steps} />;
   // Once a payment is complete, its facts matter more than its reference and progress.
@@ -54,7 +55,7 @@ export function TransactionReceipt({
         {...header}
         amount={transaction.toAmount ?? transaction.amount}
         code={transaction.toAssetCode ?? transaction.assetCode}
-        caption={describeTransaction(transaction).caption}
+        caption={caption}
       />
       {!isCompleted && <ReferenceButton reference={transaction.reference} />}
       {explanation !== undefined && (

@@ -10,6 +10,7 @@ import {
   type StatusTagProps,
 } from "@/components/StatusTag";
 import { getAssetName } from "@/utils/currencies";
+import { formatAmount } from "@/utils/formatAmount";
 
 import {
   describeBill,
@@ -113,6 +114,7 @@ export function describeStatus({
 
 function describeTrade({
   type,
+  amount,
   assetCode,
   toAssetCode,
 }: TransactionSummary): TransactionLabels {
@@ -122,7 +124,7 @@ function describeTrade({
     return {
       title: `Bought ${targetName}`,
       completedHeading: `You bought ${targetName}`,
-      caption,
+      caption: `for ${formatAmount(amount, assetCode)}`,
     };
   }
   if (type === "sell") {

@@ -53,6 +53,7 @@ function listExternalFields({
 
 function listKindFields(
   {
+    type,
     details,
     amount,
     assetCode: code,
@@ -66,7 +67,8 @@ function listKindFields(
   switch (details.kind) {
     case "trade":
       return [
-        { label: "You paid", amount, code },
+        // The caption of a purchase already states what was paid.
+        ...(type === "buy" ? [] : [{ label: "You paid", amount, code }]),
         ...listTradeTerms(
           details.rate,
           {
