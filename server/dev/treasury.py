@@ -37,7 +37,7 @@ from dev.fakes.rail import DEBITED_STATUSES, RailName
 from dev.fakes.state_store import Collection
 
 PROVIDER_HOLDINGS = list_provider_holdings(Network)
-# For each holding of the asset: at least 19 trades of the largest size.
+# Each holding of an asset gets enough for at least 19 trades of the largest size.
 CAPITAL_BY_ASSET = {
     "NGN": 2_000_000_000,
     "USD": 1_000_000,

@@ -9,7 +9,7 @@ from canji.integrations.banks.protocol import Bank
 GTBANK_CODE = "058"
 OPAY_CODE = "999992"
 
-# Code, name, short name, USSD prefix.
+# Each item has a code, a name, a short name and a USSD prefix.
 BANK_DEFINITIONS = (
     ("044", "Access Bank", "Access Bank", "*901"),
     ("063", "Access Bank (Diamond)", "Access Diamond", None),

@@ -54,7 +54,8 @@ class FakeBankRail:
         self.deposits = Collection(context.store, "bank_deposits", IncomingDeposit)
         self.deposit_fees = FakeFees(context.store, "deposit")
         self.payout_fees = FakeFees(context.store, "payout")
-        # The last request, with the identity of any earlier one, and the policy, by customer id.
+        # By customer id, holders keeps the policy and the last request, with the identity of any
+        # earlier one.
         self.holders = Collection(context.store, "account_holders", AccountHolder)
         self.account_policies = Collection(context.store, "account_policies", AccountPolicy)
         self._clock = context.clock

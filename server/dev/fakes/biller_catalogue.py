@@ -4,7 +4,7 @@ from decimal import Decimal
 
 from canji.integrations.billers.protocol import BillCategory, BillPlan, BillProvider
 
-# Code, name and phone prefixes.
+# Each network has a code, a name and phone prefixes.
 NETWORKS = (
     (
         "mtn",
@@ -43,7 +43,7 @@ PROVIDERS = [
     *(BillProvider(BillCategory.TV, *item) for item in TV_PROVIDERS.items()),
 ]
 
-# Name, price in Naira and validity in days.
+# Each plan has a name, a price in Naira and a validity in days.
 PLAN_DEFINITIONS = {
     (BillCategory.DATA, "mtn"): [
         ("1 GB", 500, 1),
@@ -98,7 +98,7 @@ PLAN_DEFINITIONS = {
     ],
 }
 
-# By provider code, the subscription that every smartcard has.
+# Every smartcard of a provider has the same subscription.
 RENEWAL_PLANS = {
     "dstv": BillPlan("dstv-renewal", "Confam with ExtraView", Decimal(17_000), 30),
     "gotv": BillPlan("gotv-renewal", "Jinja", Decimal(3_650), 30),

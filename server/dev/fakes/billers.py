@@ -55,7 +55,7 @@ class FakeBiller:
         self._payment_rail.status_listeners.append(self._update_balance)
         self.orders = Collection(context.store, "bill_orders", StoredOrder)
         self.fees = FakeFees(context.store, "bill")
-        # By plan code.
+        # price_overrides is keyed by plan code.
         self.price_overrides = Collection(context.store, "bill_plan_prices", Decimal)
 
     def list_providers(self, category: BillCategory) -> list[BillProvider]:
@@ -106,7 +106,7 @@ class FakeBiller:
 
 
 def _build_result(order: StoredOrder, status: ProviderStatus, fee: Decimal) -> BillResult:
-    # Seeded, so that every query of one order gives the same tokens.
+    # The generator is seeded, so that every query of one order gives the same tokens.
     generator = random.Random(order.reference)
     result = BillResult(
         status,

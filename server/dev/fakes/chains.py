@@ -42,7 +42,7 @@ from dev.fakes.context import FakeContext
 from dev.fakes.rail import RailName
 from dev.fakes.state_store import Collection, StateStore
 
-# The usual depth of the newest finalized block.
+# FINALIZED_CONFIRMATION_COUNTS is the usual depth of the newest finalized block.
 FINALIZED_CONFIRMATION_COUNTS = {Network.ETHEREUM: 64, Network.BSC: 3, Network.TRON: 19}
 
 NETWORK_FEES = {

@@ -26,7 +26,7 @@ from dev.fakes.context import FakeContext
 from dev.fakes.rail import RailMode, RailName
 from dev.fakes.state_store import Collection
 
-# Sample pricing. The real fee depends on the operator's PayPal account.
+# These fees are samples. The real ones depend on the operator's PayPal account.
 FEE_FRACTION = Decimal("0.044")
 FIXED_FEE = Decimal("0.30")
 LOST_DISPUTE_FEE = Decimal("15.00")
@@ -44,7 +44,7 @@ CAPTURE_STATUS_BY_MODE = {
 class FakeOrder:
     id: str
     request: OrderRequest
-    # Set when the sender approves the order.
+    # payer_name is set when the sender approves the order.
     payer_name: str | None = None
     capture_id: str | None = None
 

@@ -41,7 +41,7 @@ STATUS_BY_MODE = {
 # A bank or biller debits a payment when it accepts it, and returns the amount if it fails.
 DEBITED_STATUSES = (ProviderStatus.PENDING, ProviderStatus.SUCCEEDED)
 
-# Takes an operation's reference, its previous status and its new status.
+# A StatusListener takes an operation's reference, its previous status and its new status.
 StatusListener = Callable[[str, ProviderStatus, ProviderStatus], None]
 
 

@@ -10,14 +10,15 @@ from pydantic import TypeAdapter
 
 ValueT = TypeVar("ValueT")
 
-# Cached, because every test builds the fakes again. Any, because one cache holds every type.
+# Adapters are cached, because every test builds the fakes again. Their type is Any, because one
+# cache holds every type.
 get_type_adapter: Callable[[type], TypeAdapter[Any]] = cache(TypeAdapter)
 
 
 class StateStore:
     def __init__(self, path: str) -> None:
         self._connection = sqlite3.connect(path, check_same_thread=False, isolation_level=None)
-        # Reentrant, so that a fake can hold it across a read and a write.
+        # The lock is reentrant, so that a fake can hold it across a read and a write.
         self.lock = threading.RLock()
         self.execute_sql("PRAGMA synchronous=OFF")
         self.execute_sql(

@@ -37,14 +37,14 @@ class UnknownCustomerTransfer(ApiModel):
 
 
 class UssdPayment(ApiModel):
-    # Defaults to the requested amount.
+    # amount defaults to the requested amount.
     amount: PositiveAmount | None = None
 
 
 class ProviderFees(ApiModel):
     deposit_fee: Annotated[NairaFee, Field(ge=0)]
     payout_fee: NairaFee
-    # Negative for a commission.
+    # bill_fee is negative for a commission.
     bill_fee: NairaFee
 
 

@@ -51,7 +51,7 @@ class EventRequest(ApiModel):
     event: (
         CaptureOutcome | Literal["refunded", "reversed", "disputed", "dispute_lost", "dispute_won"]
     )
-    # The amount of a refund, reversal or dispute. Empty for the whole payment.
+    # amount applies to a refund, reversal or dispute. It is empty for the whole payment.
     amount: PositiveAmount | Literal[""] = ""
     # A lost event changes the payment at the fake, but never reaches the webhook route.
     webhook: Literal["delivered", "lost"] = "delivered"

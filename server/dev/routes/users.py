@@ -38,7 +38,7 @@ class DepositRequest(ApiModel):
     user_id: UUID
     asset_code: AssetCode
     amount: PositiveAmount
-    # For a coin. Without it, USDT arrives on Ethereum.
+    # network applies to a coin. Without it, USDT arrives on Ethereum.
     network: Network | None = None
 
 

@@ -13,7 +13,7 @@ from dev.environment import DevEnvironment
 from dev.routes.chains import simulate_confirmed_deposit
 from dev.seed.steps import SeedStep
 
-# Well-formed addresses that nobody has a key for.
+# These are well-formed addresses that nobody has a key for.
 BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz"
 TRON_ADDRESS = "TXVxkR2SeM9JYmTKuVwJNLNVTdT8MepVig"
 

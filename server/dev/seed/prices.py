@@ -19,7 +19,7 @@ from dev.price_records import insert_price_records
 
 # An older day has one price, so it has no extremes of its own.
 INTRADAY_HISTORY = timedelta(days=30)
-# Newest first. Each range is as dense as the chart that shows it.
+# The newest record is first. Each range is as dense as the chart that shows it.
 RECORD_AGES = [
     *(timedelta(minutes=minutes) for minutes in range(0, 24 * 60, 15)),
     *(timedelta(hours=hours) for hours in range(24, 7 * 24, 2)),

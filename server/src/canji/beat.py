@@ -11,7 +11,8 @@ from canji.schedule import JOBS
 def create_beat_app() -> Celery:
     app = create_celery_app(load_settings(BrokerSettings).get_redis_url())
     app.conf.update(
-        # Keeps no state file: jobs find their own due work, so a run is never missed.
+        # This scheduler keeps no state file: jobs find their own due work, so a run is never
+        # missed.
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
             name.value: {

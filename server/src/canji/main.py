@@ -39,7 +39,7 @@ def create_production_app() -> ASGIApp:
             yield
 
     api = RequestPacingMiddleware(create_app(dependencies, lifespan=manage_resources))
-    # Outside FastAPI's own middleware, so that a 500 is also logged and carries its request id.
+    # These wrap FastAPI's own middleware, so that a 500 is also logged and carries its request id.
     return CorrelationIdMiddleware(RequestLogMiddleware(api))
 
 

@@ -57,7 +57,7 @@ from canji.reporting.receipts.router import router as receipts_router
 from canji.reporting.statements.page import router as statement_page_router
 from canji.reporting.statements.router import router as statements_router
 
-# The app's API, under /v1. Routers are tried in order, so the three busiest come first.
+# These routers are served under /v1. They are tried in order, so the busiest come first.
 API_ROUTERS = (
     portfolio_router,
     performance_router,
@@ -109,7 +109,7 @@ API_ROUTERS = (
     withdrawals_router,
 )
 
-# Routes for providers, browsers and load balancers. They are not in the OpenAPI file.
+# These routers serve providers, browsers and load balancers. They are not in the OpenAPI file.
 ROOT_ROUTERS = (
     bill_webhook_router,
     funding_webhook_router,

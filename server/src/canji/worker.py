@@ -21,7 +21,8 @@ from canji.production.worker_database import WorkerDatabase
 
 logger = logging.getLogger(__name__)
 
-# Longer than one call to a bank or biller, so that its result is still recorded.
+# SHUTDOWN_TIMEOUT_SECONDS is longer than one call to a bank or biller, so that its result is still
+# recorded.
 SHUTDOWN_TIMEOUT_SECONDS = 13
 
 
@@ -31,7 +32,7 @@ def create_worker_app() -> Celery:
     app.conf.update(
         # Jobs wait on the network, and threads share one connection pool and SQLite writer lock.
         worker_pool="threads",
-        # One thread for each job, and one that accepts requests while all of them run.
+        # Each job has a thread, and one more accepts requests while all of them run.
         worker_concurrency=len(JobName) + 1,
         worker_enable_remote_control=False,
         worker_cancel_long_running_tasks_on_connection_loss=True,

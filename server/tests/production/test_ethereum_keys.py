@@ -8,7 +8,7 @@ from canji.integrations.chains.ethereum.keys import EthereumKeys
 from canji.integrations.chains.keys import get_deposit_path
 from canji.production.commands import ethereum_app
 
-# The published mnemonic of Hardhat's and anvil's development accounts.
+# TEST_MNEMONIC is the published mnemonic of Hardhat's and anvil's development accounts.
 TEST_MNEMONIC = "test test test test test test test test test test test junk"
 TEST_XPRV = bip32.derive(
     bip32.rootxprv_from_seed(seed_from_mnemonic(TEST_MNEMONIC, "")), EthereumKeys.ACCOUNT_PATH

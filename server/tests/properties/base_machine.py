@@ -18,7 +18,7 @@ from tests.support.naira import request_withdrawal
 from tests.support.queue_items import create_held_remittance
 from tests.support.users import renew_session
 
-# One asset for each number of decimals and each kind of deposit.
+# There is one asset for each number of decimals and each kind of deposit.
 OPENING_BALANCES = {
     "NGN": "400000.01",
     "USD": "400",
@@ -31,7 +31,7 @@ PROVIDER_FEES = {"depositFee": "53.75", "payoutFee": "26.88", "billFee": "10.01"
 customer_indexes = st.sampled_from([0, 1])
 coin_codes = st.sampled_from(["BTC", "ETH", "USDT"])
 asset_codes = st.sampled_from(list(OPENING_BALANCES))
-# Within the bounds of every kind of payment.
+# These values are within the bounds of every kind of payment.
 naira_values = st.decimals(32_000, 50_000, places=2)
 
 
@@ -54,9 +54,9 @@ class BaseMachine(RuleBasedStateMachine):
         request_investment(self.customers[0], "100").raise_for_status()
         request_withdrawal(self.customers[0]).raise_for_status()
         environment.run_due_jobs()
-        # As of the end of the previous step.
+        # wallets is the state at the end of the previous step.
         self.wallets = self.load_wallets()
-        # The payouts that the bank paid after it had reported them as failed.
+        # late_references has the payouts that the bank paid after it had reported them as failed.
         self.late_references = set()
 
     def teardown(self):

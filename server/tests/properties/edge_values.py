@@ -1,6 +1,7 @@
 import base64
 
-# Values that databases, codecs and date arithmetic reject, and that random generation seldom finds.
+# Databases, codecs and date arithmetic reject these values, and random generation seldom finds
+# them.
 EDGE_VALUES = [
     " ",
     "a\x00b",

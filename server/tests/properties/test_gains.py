@@ -40,7 +40,7 @@ TOLERANCE = 0.03
 
 class Posting(NamedTuple):
     time: datetime
-    # The user's net change by asset: one for a flow, and two for a trade.
+    # amounts has the user's net change by asset: one for a flow, and two for a trade.
     amounts: dict
     fee: Fraction
 

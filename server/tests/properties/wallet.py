@@ -10,7 +10,7 @@ from tests.support.automation import get_overview
 
 @dataclass(frozen=True)
 class Wallet:
-    # Non-zero amounts, by asset code and "available" or "locked".
+    # balances has the non-zero amounts, by asset code and "available" or "locked".
     balances: dict[tuple[str, str], Decimal]
     transactions: list[dict]
     open_orders: list[dict]

@@ -24,7 +24,7 @@ class SoftwareAuthenticator:
 
     def create_attestation(self, options):
         point = self.private_key.public_key().public_numbers()
-        # A COSE key: kty=EC2, alg=ES256, crv=P-256, x, y.
+        # This is a COSE key: kty=EC2, alg=ES256, crv=P-256, x, y.
         public_key = {1: 2, 3: -7, -1: 1, -2: point.x.to_bytes(32), -3: point.y.to_bytes(32)}
         authenticator_data = (
             self._build_authenticator_data(options["rp"]["id"], ATTESTED_DATA_FLAG)

@@ -8,7 +8,7 @@ from dev.schema import migrate_database
 from dev.settings import create_dev_settings
 from dev.treasury import PROVIDER_HOLDINGS, record_capital
 
-# 10:00 in Lagos.
+# START_TIME is 10:00 in Lagos.
 START_TIME = datetime(2027, 1, 8, 9, 0, tzinfo=UTC)
 
 

@@ -7,7 +7,7 @@ from tests.support.dumps import RELEASES, load_postgres_dump, load_sqlite_dump
 from tests.support.environment import migrate_url
 from tests.support.postgres import create_temporary_database
 
-# The customer of the dumps, with the token that their phone stored.
+# This is the customer of the dumps, with the token that their phone stored.
 RELEASED_LOGIN = {
     "userId": "01a2f000-0001-7000-8000-91b72265b1f5",
     "email": "ada@example.com",

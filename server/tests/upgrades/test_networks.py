@@ -8,7 +8,7 @@ from tests.support.environment import migrate_url
 
 pytestmark = pytest.mark.parametrize("release", ["1.1.0"])
 
-# In the dump, a pending deposit of 2 LTC and a final one of 25 USDT.
+# The dump has a pending deposit of 2 LTC and a final one of 25 USDT.
 PENDING_ID = "(SELECT id FROM transactions WHERE asset_code = 'LTC' AND status = 'pending')"
 FINAL_ID = "(SELECT id FROM transactions WHERE type = 'receive' AND amount = '25.000000')"
 CREDITED_PEG_OUT_STATEMENTS = [

@@ -11,10 +11,10 @@ from tests.support.resources import RESOURCE_FACTORIES
 from tests.support.responses import get_error
 from tests.support.routes import fill_route, list_routes
 
-# Stands for the resource's id in a request body.
+# RESOURCE_ID stands for the resource's id in a request body.
 RESOURCE_ID = object()
 
-# The kind of resource, a route that names one, and the request body less the PIN.
+# Each case has the kind of resource, a route that names one, and the request body less the PIN.
 CASES = [
     ("address", "DELETE /v1/address-book/{entry_id}", {}),
     ("address", "PATCH /v1/address-book/{entry_id}", {"label": "Mine"}),

@@ -33,7 +33,7 @@ class Block:
     number: int
     id: bytes
     timestamp: int
-    # By transaction id.
+    # receipts is keyed by transaction id.
     receipts: dict[str, JsonObject]
     state: ChainState
 
@@ -41,7 +41,7 @@ class Block:
 class FakeTronChain:
     def __init__(self, genesis_timestamp: int) -> None:
         self.lock = RLock()
-        # That of the newest block. A direct change is solidified with the next block.
+        # state is that of the newest block. A direct change is solidified with the next block.
         self.state = ChainState()
         self.blocks = [Block(0, MAINNET_GENESIS_ID, genesis_timestamp, {}, ChainState())]
         self.mempool: dict[str, Transaction] = {}

@@ -18,7 +18,8 @@ from canji.core.shutdown import raise_if_shutting_down
 from canji.dependencies import Dependencies
 from canji.products.trades.models import Quote
 
-# Until then a late request is told that its quote or code expired, not that it is unknown.
+# While a row is kept, a late request is told that its quote or code expired, not that it is
+# unknown.
 EXPIRED_ROW_RETENTION = timedelta(days=1)
 # SQLite has one writer, so payments wait for each batch.
 BATCH_SIZE = 100

@@ -34,7 +34,7 @@ class FeeAssetCode(StrEnum):
 
 CurrencyCode = AssetCode | BaseCurrency
 LedgerAssetCode = AssetCode | FeeAssetCode
-# Anything that an amount can be in.
+# A UnitCode is anything that an amount can be in.
 UnitCode = CurrencyCode | FeeAssetCode
 
 LEDGER_ASSET_CODES: dict[str, LedgerAssetCode] = {
@@ -72,7 +72,7 @@ class AssetDefinition:
     code: AssetCode
     name: str
     decimals: int
-    # For a request that names no network. None for fiat. core/networks.py lists every network.
+    # default_network serves a request that names no network. It is None for fiat.
     default_network: Network | None = None
 
     @property

@@ -27,7 +27,7 @@ SERIAL_ID_TYPE = BigInteger().with_variant(Integer(), "sqlite")
 
 ENUM_LENGTH = 40
 
-# Any, because the columns are chosen by name.
+# The column types are Any, because the columns are chosen by name.
 ColumnQuery = Select[*tuple[Any, ...]]
 ColumnValues = tuple[Any, ...]
 

@@ -11,7 +11,7 @@ DEFAULT_PHONE_REGION = "NG"
 NIGERIA_CALLING_CODE = "+234"
 # Some numbering plans, such as North America's, do not distinguish mobile numbers.
 MOBILE_TYPES = (PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE)
-# What smart punctuation types for an apostrophe.
+# Smart punctuation types one of these characters for an apostrophe.
 CURLY_APOSTROPHE_PATTERN = re.compile("[\u2018\u2019\u02bc]")
 
 

@@ -16,7 +16,7 @@ from canji.core.storage_monitor import StorageMonitor
 
 IN_MEMORY_URL = "sqlite://"
 
-# The threads of async callers. More would only compete for the GIL.
+# These are the threads of async callers. More would only compete for the GIL.
 BOUNDED_READER_THREAD_COUNT = 2
 READER_THREAD_COUNT = 4
 WRITER_THREAD_COUNT = 4
@@ -32,7 +32,7 @@ READ_PARAMETERS = {"default_transaction_read_only": "on", "statement_timeout": "
 WRITE_TIMEOUTS = {
     "lock_timeout": "2s",
     "statement_timeout": "10s",
-    # Releases the locks of a process that stopped inside a transaction.
+    # This timeout releases the locks of a process that stopped inside a transaction.
     "idle_in_transaction_session_timeout": "30s",
 }
 # The ledger check and exports can take minutes, so a snapshot has no timeout.
@@ -117,7 +117,7 @@ def _create_server_engine(
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        # Replaces the connections that a restart of the server has closed.
+        # The ping replaces the connections that a restart of the server has closed.
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},

@@ -98,16 +98,17 @@ class ErrorValues(TypedDict, total=False):
     """Values that a client needs to explain an error. Amounts are in asset_code."""
 
     asset_code: str
-    # The minimum, maximum, available balance or remaining limit that the request violated.
+    # limit is the minimum, maximum, available balance or remaining limit that the request violated.
     limit: Decimal
-    # The largest fromAmount whose trade receives no more than limit, in the asset that is paid.
+    # max_from_amount is the largest fromAmount whose trade receives no more than limit, in the
+    # asset that is paid.
     max_from_amount: Decimal
     attempts_left: int
     locked_until: datetime
     retry_after_seconds: int
     field: str
     reason: str
-    # The networks that can be used instead.
+    # networks has the networks that can be used instead.
     networks: Sequence[str]
 
 

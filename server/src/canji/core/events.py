@@ -43,7 +43,7 @@ class LiveEvent(ApiModel):
     topics: list[Topic]
 
 
-# Catalogues and one-off calls, which no event reports.
+# These are catalogues and one-off calls, which no event reports.
 UNPUBLISHED_TOPICS = {Topic.AUTHENTICATION, Topic.BANKS, Topic.BILLERS, Topic.QUOTES}
 CATCH_UP_EVENT = LiveEvent(topics=[topic for topic in Topic if topic not in UNPUBLISHED_TOPICS])
 

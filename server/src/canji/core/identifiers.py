@@ -5,7 +5,8 @@ from uuid import UUID
 
 from uuid_utils.compat import uuid7
 
-# Crockford's base 32, which omits I, L, O and U so that a reference can be read aloud.
+# REFERENCE_ALPHABET is Crockford's base 32, which omits I, L, O and U so that a reference can be
+# read aloud.
 REFERENCE_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 DIGIT_BY_LOOKALIKE = str.maketrans("ILO", "110")
 REFERENCE_PREFIX = "CJ"
@@ -19,7 +20,8 @@ def generate_id() -> UUID:
 
 def generate_reference(group_lengths: tuple[int, ...] = REFERENCE_GROUP_LENGTHS) -> str:
     """Return a random reference such as CJ-7K2M-9XQ4-TD."""
-    # One system call, where secrets.choice makes two per character. 32 divides 256 evenly.
+    # token_bytes makes one system call, where secrets.choice makes two per character. 32 divides
+    # 256 evenly.
     characters = (REFERENCE_ALPHABET[byte % 32] for byte in secrets.token_bytes(sum(group_lengths)))
     groups = ["".join(islice(characters, length)) for length in group_lengths]
     return "-".join([REFERENCE_PREFIX, *groups])

@@ -9,7 +9,7 @@ from canji.core.events import LiveEvent, Topic
 
 # Every app reloads after an event, so subscribers receive a broadcast one after another.
 BROADCAST_INTERVAL_SECONDS = 0.025
-# Shorter than the interval between two price refreshes.
+# MAX_BROADCAST_DURATION_SECONDS is shorter than the interval between two price refreshes.
 MAX_BROADCAST_DURATION_SECONDS = 50
 
 

@@ -26,9 +26,10 @@ class TokenStandard(StrEnum):
 class NetworkDefinition:
     name: str
     fee_asset_code: LedgerAssetCode
-    # What the hot wallet needs for the fee of one send at ordinary prices, in fee_asset_code.
+    # send_fee_reserve is what the hot wallet needs for the fee of one send at ordinary prices, in
+    # fee_asset_code.
     send_fee_reserve: Decimal
-    # The usual time from a broadcast to finality.
+    # arrival_minutes is the usual time from a broadcast to finality.
     arrival_minutes: int
 
     @property
@@ -45,17 +46,17 @@ class AssetNetwork:
 
     asset_code: AssetCode
     network: Network
-    # On the chain. The ledger can keep fewer.
+    # decimals applies on the chain. The ledger can keep fewer.
     decimals: int
     minimum_send: Decimal
-    # None where a deposit waits for a finalized block.
+    # deposit_confirmations is None where a deposit waits for a finalized block.
     deposit_confirmations: int | None = None
     # A smaller balance stays at its deposit address.
     minimum_sweep: Decimal = ZERO
     # Both are None for the network's own coin.
     token_standard: TokenStandard | None = None
     contract: str | None = None
-    # Whether the issuer can stop an address from sending the token.
+    # has_blacklist says whether the issuer can stop an address from sending the token.
     has_blacklist: bool = False
     enabled: bool = True
 
@@ -88,7 +89,7 @@ MAINNET_USDT_CONTRACTS = {
     Network.BSC: "0x55d398326f99059fF775485246999027B3197955",
 }
 
-# In display order.
+# ASSET_NETWORKS is in display order.
 ASSET_NETWORKS = {
     (item.asset_code, item.network): item
     for item in (
@@ -149,7 +150,7 @@ ASSET_NETWORKS = {
     )
 }
 
-# Mainnet, the public test network (Sepolia, Chapel) and a local development node.
+# The chains are mainnet, the public test network (Sepolia, Chapel) and a local development node.
 EVM_CHAIN_IDS = {
     Network.ETHEREUM: {ChainType.MAIN: 1, ChainType.TEST: 11155111, ChainType.REGTEST: 31337},
     Network.BSC: {ChainType.MAIN: 56, ChainType.TEST: 97, ChainType.REGTEST: 56},

@@ -26,7 +26,7 @@ class PagedRow(Protocol):
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT", bound=PagedRow)
-# Any, because paging does not depend on what a query selects.
+# The column types are Any, because paging does not depend on what a query selects.
 QueryT = TypeVar("QueryT", bound=Select[*tuple[Any, ...]])
 
 

@@ -48,14 +48,14 @@ def parse_optional_text(value: object) -> object:
     return (sanitize_text(value) or None) if isinstance(value, str) else value
 
 
-# A decimal in a response.
+# DecimalString is a decimal in a response.
 DecimalString = Annotated[
     Decimal,
     PlainSerializer(format_decimal, return_type=str, when_used="json"),
     WithJsonSchema({"type": "string"}),
 ]
 
-# An amount in a request.
+# PositiveAmount is an amount in a request.
 PositiveAmount = Annotated[
     DecimalString,
     BeforeValidator(parse_positive_amount),
@@ -76,9 +76,10 @@ MessageText = Annotated[
     ),
 ]
 
-# A name or note from a provider or from storage, sanitized whenever its model is built.
+# DisplayText is a name or note from a provider or from storage, sanitized whenever its model is
+# built.
 DisplayText = Annotated[str, AfterValidator(sanitize_text)]
-# A note in a request.
+# OptionalNote is a note in a request.
 OptionalNote = Annotated[Label | None, BeforeValidator(parse_optional_text)]
 
 # The bounds keep time zone arithmetic inside the range of datetime.

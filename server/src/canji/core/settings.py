@@ -33,18 +33,20 @@ class Settings(DatabaseSettings):
 
     public_url: str
     session_secret: SecretStr = Field(min_length=32)
-    # Keys the hashes of PINs, one-time codes and identity numbers. Changing it invalidates them.
+    # hash_secret keys the hashes of PINs, one-time codes and identity numbers. Changing it
+    # invalidates them.
     hash_secret: SecretStr = Field(min_length=32)
     rail_webhook_secret: SecretStr = Field(min_length=32)
     passkey_rp_id: str
     passkey_origins: list[str]
-    # The apps that may use the passkeys of passkey_rp_id. An Apple id is "<team id>.<bundle id>".
+    # apple_app_ids has the apps that may use the passkeys of passkey_rp_id. An Apple id is "<team
+    # id>.<bundle id>".
     apple_app_ids: tuple[str, ...] = ()
     android_package_name: str = "ng.canji.wallet"
-    # SHA-256 of each signing certificate, as colon-separated hex.
+    # Each fingerprint is the SHA-256 of a signing certificate, as colon-separated hex.
     android_certificate_fingerprints: tuple[str, ...] = ()
     support_email: str
-    # Who runs this deployment. Statements and their pages print those that are set.
+    # These three name the operator. Statements and their pages print those that are set.
     operator_legal_name: str | None = Field(default=None, max_length=200)
     operator_address: str | None = Field(default=None, max_length=200)
     operator_licence: str | None = Field(default=None, max_length=200)
@@ -57,31 +59,34 @@ class Settings(DatabaseSettings):
     support_whatsapp: Phone | None = None
     terms_url: WebUrl
     privacy_url: WebUrl
-    # Names the current text of both documents. Every customer is asked to accept a new value.
+    # terms_version names the current text of both documents. Every customer is asked to accept a
+    # new value.
     terms_version: TermsVersion
     # Both are short, because they are shown word for word above the PIN pad.
     investment_payer: str = Field(min_length=1, max_length=60)
     investment_risk: str = Field(min_length=1, max_length=160)
-    # Not offered by this deployment, whatever staff set in the console.
+    # This deployment does not offer these assets, whatever staff set in the console.
     disabled_assets: frozenset[AssetCode] = frozenset()
-    # Not offered either. The production settings add every network that has no node.
+    # The production settings add every network that has no node to disabled_networks.
     disabled_networks: frozenset[Network] = frozenset()
     # Addresses are accepted only in the formats of this chain.
     chain_type: ChainType = ChainType.MAIN
     usdt_contract: EthereumAddress = MAINNET_USDT_CONTRACTS[Network.ETHEREUM]
     bsc_usdt_contract: EthereumAddress = MAINNET_USDT_CONTRACTS[Network.BSC]
     tron_usdt_contract: TronAddress = MAINNET_USDT_CONTRACTS[Network.TRON]
-    # The page of a transaction, which receipts link to. A network that is not listed has no link.
+    # A receipt links to its transaction's page. A network that is not listed has no link.
     explorer_urls: dict[Network, ExplorerUrl] = {}
-    # Indexed by kyc_tier.
+    # daily_limits_ngn is indexed by kyc_tier.
     daily_limits_ngn: tuple[Decimal, Decimal, Decimal] = (
         Decimal("50000.00"),
         Decimal("500000.00"),
         Decimal("5000000.00"),
     )
-    # Applies to each unauthenticated route. Mobile carriers put many users behind one address.
+    # client_address_rate_limit applies to each unauthenticated route. Mobile carriers put many
+    # users behind one address.
     client_address_rate_limit: str = "120/hour"
-    # Shared by every sign-up with a number outside Nigeria. It bounds the cost of SMS pumping.
+    # Every sign-up with a number outside Nigeria shares this limit, which bounds the cost of SMS
+    # pumping.
     foreign_sign_up_codes_per_hour: int = Field(default=50, ge=1)
     # The app waits 300 ms after a keystroke, so it sends at most 200 of either in a minute.
     quote_rate_limit: str = "300/minute"
@@ -90,7 +95,7 @@ class Settings(DatabaseSettings):
     max_pin_hashes_per_user: int = Field(default=1, ge=1)
     max_uploads_per_user: int = Field(default=4, ge=1)
     max_sockets_per_user: int = Field(default=16, ge=1)
-    # The payouts, and the bills, that one worker has at the provider at a time.
+    # One worker has at most this many payouts, and this many bills, at the provider at a time.
     dispatch_concurrency: int = Field(default=16, ge=1, le=20)
 
     def list_asset_networks(self, network: Network | None = None) -> list[AssetNetwork]:

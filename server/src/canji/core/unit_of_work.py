@@ -18,9 +18,9 @@ class UnitOfWork:
     settings: Settings
     now: datetime
     locked_user_ids: set[UUID] = field(default_factory=set)
-    # The key of the money request being executed, under the id of the user who made it.
+    # This holds the key of the money request being executed, under the id of the user who made it.
     idempotency_key_by_user_id: dict[UUID, UUID] = field(default_factory=dict)
-    # The user whose money request this is. It is None in a job.
+    # requesting_user_id is the user whose money request this is. It is None in a job.
     requesting_user_id: UUID | None = None
     topics_by_user_id: dict[UUID | None, set[Topic]] = field(
         default_factory=lambda: defaultdict(set)

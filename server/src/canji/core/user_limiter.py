@@ -18,7 +18,7 @@ RETRY_AFTER_SECONDS = 10
 MAX_WRITES_PER_USER = 2
 MAX_WRITE_WAIT_SECONDS = 10
 
-# Set by authentication. Jobs, webhooks and staff have none, and are not limited.
+# current_user_id is set by authentication. Jobs, webhooks and staff have none, and are not limited.
 current_user_id = ContextVar[UUID | None]("current_user_id", default=None)
 
 

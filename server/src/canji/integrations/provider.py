@@ -36,10 +36,10 @@ class ProviderStatus(StrEnum):
 @dataclass(frozen=True)
 class ProviderResult:
     status: ProviderStatus
-    # The provider's own identifier: a bank session id or a chain transaction hash.
+    # external_ref is the provider's own identifier: a bank session id or a chain transaction hash.
     external_ref: str | None = None
-    # What the provider has charged the platform so far, beyond the payment's amount. It is
-    # negative for a commission, and None if the reply does not state it.
+    # provider_fee is what the provider has charged the platform so far, beyond the payment's
+    # amount. It is negative for a commission, and None if the reply does not state it.
     provider_fee: Decimal | None = field(default=None, kw_only=True)
 
 
@@ -48,7 +48,7 @@ class ProviderBalance:
     """What a provider holds for the platform, less the payments that it has accepted."""
 
     amount: Decimal
-    # Set if amount lags: it includes every change before this time.
+    # as_of is set if amount lags: it includes every change before this time.
     as_of: datetime | None = None
 
 

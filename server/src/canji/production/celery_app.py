@@ -11,7 +11,8 @@ from canji.production.background_sender import REDIS_TIMEOUT_SECONDS, Background
 from canji.production.structured_logging import configure_logging
 
 QUEUE_NAME = "canji:jobs"
-# Between two requests for one job. Each costs the sender and a worker milliseconds of CPU.
+# Two requests for one job are at least this far apart, because each costs the sender and a worker
+# milliseconds of CPU.
 MIN_SEND_INTERVAL_SECONDS = 0.25
 
 

@@ -75,7 +75,7 @@ class ProductionSettings(Settings, BrokerSettings):
     litecoin_rpc_url: Secret[HttpUrl] | None = None
     ethereum_rpc_url: Secret[HttpUrl] | None = None
     ethereum_xpub: Secret[ExtendedPublicKey] | None = None
-    # Where the first scan starts: a block from before any deposit address was issued.
+    # The first scan starts at this block, which must be from before any deposit address was issued.
     ethereum_start_block: NonNegativeInt | None = None
     bsc_rpc_url: Secret[HttpUrl] | None = None
     bsc_start_block: NonNegativeInt | None = None

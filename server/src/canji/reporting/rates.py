@@ -31,16 +31,16 @@ router = APIRouter(tags=[Topic.PRICES])
 
 class RateResponse(ApiModel):
     asset_code: AssetCode
-    # The base currency, or Naira for the dollar if that is the base currency.
+    # currency is the base currency, or Naira for the dollar if that is the base currency.
     currency: BaseCurrency
     enabled: bool
     price: DecimalString
-    # What one unit costs or yields with the fee.
+    # buy_price is what one unit costs or yields with the fee.
     buy_price: DecimalString
     sell_price: DecimalString
     daily_change_pct: DecimalString | None
     price_stale: bool
-    # Hourly prices, oldest first, then the current one.
+    # sparkline has hourly prices, oldest first, then the current one.
     sparkline: list[DecimalString]
 
 

@@ -11,11 +11,11 @@ SCOPE_KEY = "canji.body_limit"
 @dataclass(frozen=True)
 class BodyLimit:
     max_bytes: int
-    # From the start of the request to the end of its body.
+    # The timeout runs from the start of the request to the end of its body.
     timeout_seconds: float
 
 
-# The app gives up after 15 seconds.
+# The app's timeout is 15 seconds.
 DEFAULT_BODY_LIMIT = BodyLimit(max_bytes=64 * 1024, timeout_seconds=20)
 
 

@@ -25,6 +25,6 @@ async def verify_webhook_signature(
     """A router dependency. Raises signature_invalid unless signature matches the raw body."""
     secret = dependencies.settings.rail_webhook_secret
     expected_signature = compute_webhook_signature(secret, await request.body())
-    # Compared as bytes, because compare_digest raises TypeError for a non-ASCII string.
+    # The signatures are encoded, because compare_digest raises TypeError for a non-ASCII string.
     if not hmac.compare_digest(signature.encode(), expected_signature.encode()):
         raise ApiError(ErrorCode.SIGNATURE_INVALID, f"{SIGNATURE_HEADER} does not match the body")

@@ -9,7 +9,7 @@ from tests.support import queue_items
 from tests.support.responses import count_statuses, run_in_parallel
 from tests.support.staff import create_signed_in_staff, list_audit_entries
 
-# The page, the item's factory and two actions of which only one can succeed.
+# Each case has the page, the item's factory and two actions of which only one can succeed.
 CONFLICTING_DECISIONS = [
     ("/flagged", queue_items.create_held_withdrawal, ["release_transaction", "reject_transaction"]),
     ("/flagged", queue_items.create_held_withdrawal, ["reject_transaction"] * 2),

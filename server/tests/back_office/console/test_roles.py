@@ -11,7 +11,7 @@ from tests.support.staff import create_signed_in_staff
 ROLES = ["support", "compliance", "finance", "admin"]
 CUSTOMER_PATH = "/customers/{customer_id}"
 
-# The page, the action and the roles beside admin that can submit it.
+# Each case has the page, the action and the roles beside admin that can submit it.
 EXPECTED_ACTION_ROLES = [
     ("/assets", "pause_asset", "compliance finance"),
     ("/assets", "resume_asset", "finance"),

@@ -33,7 +33,7 @@ class Deployment:
     apis: list[Process]
     workers: list[Process]
     beat: Process
-    # One for each API process.
+    # Each API process has one client.
     clients: list[httpx.Client]
     gateway_client: httpx.Client
 

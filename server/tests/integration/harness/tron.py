@@ -18,7 +18,7 @@ from dev.settings import create_dev_settings
 from tests.support.http_server import serve_app
 
 TRON_USDT = create_dev_settings(IN_MEMORY_URL).get_asset_network(AssetCode.USDT, Network.TRON)
-# Of both USDT and TRX.
+# USDT and TRX have the same decimals.
 DECIMALS = 6
 
 

@@ -22,8 +22,8 @@ from tests.support.responses import get_error
 from tests.support.trades import create_confirm_path
 
 OPENING_BALANCE_NGN = "500000.00"
-# One customer's operations by transaction type. An amount identifies its operation, and only 10
-# are outgoing payments, because the 11th within an hour would be held for review.
+# These are one customer's operations by transaction type. An amount identifies its operation, and
+# only 10 are outgoing payments, because the 11th within an hour would be held for review.
 AMOUNTS_BY_TYPE = {
     "withdraw": ["1001.00", "1002.00", "1003.00", "1004.00", "1005.00", "1006.00"],
     "bill": ["501.00", "502.00"],

@@ -11,7 +11,7 @@ class Consent(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     terms_version: str = Field(primary_key=True)
-    # Where the two documents were published at accepted_at.
+    # Both URLs are where the two documents were published at accepted_at.
     terms_url: str
     privacy_url: str
     accepted_at: datetime

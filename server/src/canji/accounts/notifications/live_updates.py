@@ -27,21 +27,24 @@ router = APIRouter()
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 MAX_DATA_AGE_MS = 30 * 24 * 60 * 60 * 1000
-# Covers expiry, which publishes no event, and a revocation whose event was lost.
+# SESSION_RECHECK_INTERVAL covers expiry, which publishes no event, and a revocation whose event was
+# lost.
 SESSION_RECHECK_INTERVAL = timedelta(minutes=5)
-# The counterpart of HTTP 401, in the range that RFC 6455 leaves to applications.
+# UNAUTHENTICATED_CLOSE_CODE is the counterpart of HTTP 401, in the range that RFC 6455 leaves to
+# applications.
 UNAUTHENTICATED_CLOSE_CODE = 4401
 
 
 class SubscriptionRequest(ApiModel):
     access_token: str
-    # Sent at launch: the time since the app began to load its data.
+    # The app sends data_age_ms at launch. It is the time since the app began to load its data.
     data_age_ms: Annotated[int, Field(ge=0, le=MAX_DATA_AGE_MS)] | None = None
 
 
 @router.websocket("/live")
 async def stream_live_events(websocket: WebSocket, dependencies: AppDependencies) -> None:
-    # Read before the client measures data_age_ms, so that latency can only overstate that age.
+    # The time is read before the client measures data_age_ms, so that latency can only overstate
+    # that age.
     connected_at = dependencies.clock.get_time()
     await websocket.accept()
     try:

@@ -43,7 +43,7 @@ class Notification(SQLModel, table=True):
     title: str
     body: str
     is_read: bool = False
-    # The time of the next push attempt, or None if there will be none.
+    # push_due_at is the time of the next push attempt, or None if there will be none.
     push_due_at: datetime | None = Field(default=None, index=True)
     created_at: datetime
 
@@ -67,5 +67,5 @@ class PushDevice(SQLModel, table=True):
     session_id: UUID = Field(foreign_key="user_sessions.id", ondelete="CASCADE", primary_key=True)
     platform: PushPlatform = Field(sa_type=create_enum_type(PushPlatform))
     device_token: str = Field(index=True)
-    # True while the device hides balances.
+    # hides_amounts is True while the device hides balances.
     hides_amounts: bool = False

@@ -69,7 +69,7 @@ def update_notification_preference(
         )
 
 
-# Untagged, because it changes nothing that the app caches.
+# The route has no tag, because it changes nothing that the app caches.
 @router.put("/push-device", status_code=status.HTTP_204_NO_CONTENT)
 def register_push_device(
     body: PushDeviceRequest, current_session: CurrentSession, dependencies: AppDependencies

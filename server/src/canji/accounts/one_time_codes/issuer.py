@@ -36,7 +36,7 @@ class CodeIssuer:
     async def deliver_code(self, code: OneTimeCode) -> CodeDelivery:
         """A provider error is reported in the result, because the message may still arrive."""
         if code.purpose is CodePurpose.SIGN_IN_EMAIL:
-            # Sent after the reply, whose timing and content must not reveal an account.
+            # The code is sent after the reply, whose timing and content must not reveal an account.
             if code.user_id is not None:
                 self.background_tasks.add_task(
                     send_code_message, self.dependencies, code, self.digits

@@ -22,20 +22,22 @@ class OneTimeCode(SQLModel, table=True):
     __tablename__ = "one_time_codes"
     __table_args__ = (UniqueConstraint("destination", "sequence_number"),)
 
-    # Fully random: knowing the id proves that the caller passed the step that issued the code.
+    # The id is fully random, because knowing it proves that the caller passed the step that issued
+    # the code.
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     purpose: CodePurpose = Field(sa_type=create_enum_type(CodePurpose))
-    # None if no account has the destination. Such a code is never sent and never accepted.
+    # user_id is None if no account has the destination. Such a code is never sent and never
+    # accepted.
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL", index=True)
-    # An E.164 number or an e-mail address.
+    # destination is an E.164 number or an e-mail address.
     destination: str
-    # For phone_change_email: the number that receives the next code.
+    # For purpose=phone_change_email, requested_phone receives the next code.
     requested_phone: str | None = None
     # Parallel requests for one destination compute the same number, so only one is stored.
     sequence_number: int
     code_hash: str
     failed_attempt_count: int = 0
-    # True once the code is used, replaced or revoked. It then cannot be resent either.
+    # is_closed is True once the code is used, replaced or revoked. It then cannot be resent either.
     is_closed: bool = False
     has_delivery_failed: bool = False
     created_at: datetime = Field(index=True)

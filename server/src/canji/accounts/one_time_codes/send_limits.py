@@ -30,7 +30,7 @@ class SendLimit:
     """At most max_count codes that meet condition are sent in any window."""
 
     max_count: int
-    # At most a day, after which codes are pruned.
+    # window is at most a day, after which codes are pruned.
     window: timedelta
     condition: ColumnElement[bool]
 

@@ -23,7 +23,8 @@ def create_code(
     uow: UnitOfWork, *, purpose: CodePurpose, user_id: UUID | None, destination: str, code_hash: str
 ) -> OneTimeCode:
     """Store a code. Raises rate_limited."""
-    # Read before the limits, so that a parallel request is either counted or takes this number.
+    # The number is read before the limits, so that a parallel request is either counted or takes
+    # this number.
     last_sequence_number = uow.session.exec(
         select(func.max(OneTimeCode.sequence_number)).where(OneTimeCode.destination == destination)
     ).one()

@@ -12,11 +12,11 @@ class OutboxMessage(SQLModel, table=True):
     __tablename__ = "outbox_messages"
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    # An e-mail address or an E.164 number.
+    # destination is an e-mail address or an E.164 number.
     destination: str
-    # None for an SMS.
+    # subject is None for an SMS.
     subject: str | None
     text: str
-    # The time of the next attempt, which is also the end of a worker's lease.
+    # due_at is the time of the next attempt, which is also the end of a worker's lease.
     due_at: datetime = Field(index=True)
     created_at: datetime

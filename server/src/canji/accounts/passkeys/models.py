@@ -12,7 +12,7 @@ class Passkey(SQLModel, table=True):
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
-    # base64url, as clients send it.
+    # credential_id is base64url, as clients send it.
     credential_id: str = Field(unique=True)
     public_key: bytes
     sign_count: int = Field(sa_type=BigInteger)
@@ -28,7 +28,7 @@ class PasskeyUse(SQLModel, table=True):
 
     id: int | None = Field(default=None, primary_key=True, sa_type=SERIAL_ID_TYPE)
     passkey_id: UUID = Field(foreign_key="passkeys.id", ondelete="CASCADE", index=True)
-    # None once the session has ended. Only device_name then identifies the device.
+    # session_id is None once the session has ended. Only device_name then identifies the device.
     session_id: UUID | None = Field(foreign_key="user_sessions.id", ondelete="SET NULL", index=True)
     device_name: str
 
@@ -37,8 +37,8 @@ class PasskeyChallenge(SQLModel, table=True):
     __tablename__ = "passkey_challenges"
 
     challenge: bytes = Field(primary_key=True)
-    # The one action that a response authorizes, such as "quote:<id>".
+    # purpose is the one action that a response authorizes, such as "quote:<id>".
     purpose: str
-    # None for a sign-in, where the passkey identifies the user.
+    # user_id is None for a sign-in, where the passkey identifies the user.
     user_id: UUID | None = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     expires_at: datetime = Field(index=True)

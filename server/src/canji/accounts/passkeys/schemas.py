@@ -8,7 +8,7 @@ from pydantic import Field, StringConstraints
 
 from canji.core.schemas import ApiModel, Label, Pin
 
-# WebAuthn's limit of 1,023 bytes, in base64url.
+# MAX_CREDENTIAL_ID_LENGTH is WebAuthn's limit of 1,023 bytes, in base64url.
 MAX_CREDENTIAL_ID_LENGTH = 1_364
 
 Base64Url = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_=-]*$")]
@@ -98,11 +98,12 @@ class PasskeyResponse(ApiModel):
     device_name: str
     created_at: datetime
     last_used_at: datetime | None
-    # The devices, other than the one that created it, on which it was used.
+    # other_device_names has the devices, other than the one that created it, on which it was used.
     other_device_names: list[str]
-    # The signed-in devices on which it was created or used.
+    # session_ids has the signed-in devices on which it was created or used.
     session_ids: list[UUID]
-    # Whether any session but the caller's, even an ended one, created or used it.
+    # is_on_other_device says whether any session but the caller's, even an ended one, created or
+    # used it.
     is_on_other_device: bool
 
 

@@ -7,7 +7,7 @@ from canji.dependencies import AppDependencies
 
 router = APIRouter(prefix="/.well-known")
 
-# The paths of the app's routes/links.ts. Android reads them from app.config.ts instead.
+# These are the paths of the app's routes/links.ts. Android reads them from app.config.ts instead.
 APP_LINK_PATTERNS = ("/r/*", "/request/*")
 
 

@@ -9,7 +9,7 @@ class PinResetRequest(CodeAttempt):
 
 
 class PinResetResponse(ApiModel):
-    # The end of a lockout that is still running.
+    # locked_until is the end of a lockout that is still running.
     locked_until: datetime | None
     # Outgoing payments are held for staff review until this time.
     review_ends_at: datetime

@@ -5,7 +5,7 @@ from contextlib import AbstractAsyncContextManager
 from canji.accounts.users.models import UserSnapshot
 from canji.dependencies import Dependencies
 
-# Several hundred hashes, so that no race or repeated tap is refused.
+# The wait covers several hundred hashes, so that no race or repeated tap is refused.
 MAX_WAIT_SECONDS = 30
 
 

@@ -31,7 +31,8 @@ ResultT = TypeVar("ResultT")
 class PinAttempt:
     """The result of the hash comparison, which is too slow to run under the user's lock."""
 
-    # None if the PIN was wrong. Keeping the hash detects a PIN change since the comparison.
+    # matched_pin_hash is None if the PIN was wrong. Keeping the hash detects a PIN change since the
+    # comparison.
     matched_pin_hash: str | None
 
 

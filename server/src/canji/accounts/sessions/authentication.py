@@ -33,7 +33,7 @@ async def get_current_session(
     return session
 
 
-# Any signed-in caller, including one who has not finished onboarding.
+# CurrentSession accepts any signed-in caller, including one who has not finished onboarding.
 CurrentSession = Annotated[AuthenticatedSession, Depends(get_current_session)]
 
 

@@ -13,6 +13,6 @@ class UserSession(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     device_name: str
     created_at: datetime
-    # Up to LAST_USE_RESOLUTION earlier than the last request.
+    # last_used_at is up to LAST_USE_RESOLUTION earlier than the last request.
     last_used_at: datetime
     expires_at: datetime = Field(index=True)

@@ -11,7 +11,8 @@ class SignUpContacts(ApiModel):
 
 class SignUpRequest(SignUpContacts):
     device_name: Label
-    # The version that the form showed. Unless it is current, the app asks again after sign-up.
+    # terms_version is the version that the form showed. Unless it is current, the app asks again
+    # after sign-up.
     terms_version: TermsVersion | None = None
 
 

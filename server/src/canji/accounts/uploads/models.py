@@ -17,7 +17,7 @@ class Upload(SQLModel, table=True):
     file_name: str
     content_type: str
     size_bytes: int
-    # True once another row refers to the upload. Unattached uploads are pruned.
+    # is_attached is True once another row refers to the upload. Unattached uploads are pruned.
     is_attached: bool = False
     created_at: datetime
 

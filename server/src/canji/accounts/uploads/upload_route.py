@@ -8,7 +8,7 @@ from canji.accounts.uploads.service import MAX_UPLOAD_BYTES
 from canji.dependencies import get_dependencies
 from canji.web.body_limit import DEFAULT_BODY_LIMIT, BodyLimit, set_body_limit
 
-# One file and the form's other fields. The app gives up after 180 seconds.
+# The limit covers one file and the form's other fields. The app's timeout is 180 seconds.
 UPLOAD_BODY_LIMIT = BodyLimit(MAX_UPLOAD_BYTES + DEFAULT_BODY_LIMIT.max_bytes, timeout_seconds=200)
 
 

@@ -12,7 +12,7 @@ from canji.core.unit_of_work import UnitOfWork
 
 # The Hausa hooked letters have no Unicode decomposition.
 PLAIN_LETTER_BY_HOOKED_LETTER = str.maketrans("ɓɗƙƴ", "bdky")
-# Combining accents and apostrophes.
+# The pattern matches combining accents and apostrophes.
 IGNORED_CHARACTER_PATTERN = re.compile("[\u0300-\u036f'\u2019\u02bc]")
 
 

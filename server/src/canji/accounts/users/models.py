@@ -41,7 +41,7 @@ class UserSnapshot(SQLModel):
     """A user's columns without ORM state. A function that only reads them takes this type."""
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    # None after staff detach an unverified address.
+    # email is None after staff detach an unverified address.
     email: str | None = Field(index=True)
     email_verified: bool = False
     phone: str = Field(index=True)
@@ -51,7 +51,8 @@ class UserSnapshot(SQLModel):
         default=BaseCurrency.NGN, sa_type=create_enum_type(BaseCurrency)
     )
     base_currency_chosen: bool = False
-    # The version of the latest consent, kept here so that the profile needs no second query.
+    # accepted_terms_version is the version of the latest consent, kept here so that the profile
+    # needs no second query.
     accepted_terms_version: str | None = None
     kyc_tier: int = 0
     status: UserStatus = Field(default=UserStatus.ACTIVE, sa_type=create_enum_type(UserStatus))
@@ -64,7 +65,8 @@ class UserSnapshot(SQLModel):
     pin_hash: str | None = None
     failed_pin_attempt_count: int = 0
     pin_locked_until: datetime | None = None
-    # Set by staff. The stored PIN authorizes nothing until the reset flow replaces it.
+    # pin_reset_required is set by staff. The stored PIN authorizes nothing until the reset flow
+    # replaces it.
     pin_reset_required: bool = False
     # A standing instruction stores this value, and runs only while the two are equal.
     authorization_version: int = 0

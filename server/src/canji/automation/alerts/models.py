@@ -27,5 +27,5 @@ class PriceAlert(PriceTrigger, table=True):
     user_id: UUID = Field(foreign_key="users.id")
     status: AlertStatus = Field(default=AlertStatus.OPEN, sa_type=create_enum_type(AlertStatus))
     created_at: datetime
-    # None while status is open.
+    # ended_at is None while status is open.
     ended_at: datetime | None = None

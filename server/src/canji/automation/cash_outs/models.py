@@ -16,9 +16,10 @@ class CashOutRule(Instruction, table=True):
     __table_args__ = (Index("ix_cash_out_rules_user", "user_id", "ended_at"),)
 
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
-    # The lowest mid-market price, in Naira, at which a deposit is sold.
+    # minimum_rate_ngn is the lowest mid-market price, in Naira, at which a deposit is sold.
     minimum_rate_ngn: Decimal | None = Field(sa_type=DecimalText)
-    # Not a foreign key, because the user can delete the account. The columns below outlive it.
+    # bank_account_id is not a foreign key, because the user can delete the account. The columns
+    # below outlive it.
     bank_account_id: UUID
     bank_code: str
     bank_name: str

@@ -26,9 +26,10 @@ from canji.money.ledger.models import LedgerAccount
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
 from canji.products.withdrawals.service import MIN_WITHDRAWAL_NGN, create_withdrawal
 
-# Bounds the search. A node drops an unconfirmed transaction in less than half this time.
+# MAX_CONFIRMATION_DELAY bounds the search. A node drops an unconfirmed transaction in less than
+# half this time.
 MAX_CONFIRMATION_DELAY = timedelta(days=30)
-# These pass by themselves within minutes, so the deposit is attempted again.
+# These reasons end within minutes, so the deposit is attempted again.
 TRANSIENT_REASONS = (BlockReason.PIN_LOCKED, BlockReason.PRICES_STALE)
 CASH_OUT_REASON_TEXTS = REASON_TEXTS | {
     BlockReason.BELOW_MINIMUM: (

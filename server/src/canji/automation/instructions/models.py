@@ -9,7 +9,8 @@ from sqlmodel import Field, SQLModel
 from canji.core.columns import create_enum_type
 from canji.core.identifiers import generate_id
 
-# The values that creating and editing both store. Any, because they are passed by name.
+# TermColumns has the values that creating and editing both store. Their type is Any, because they
+# are passed by name.
 TermColumns = dict[str, Any]
 
 
@@ -18,10 +19,11 @@ class Instruction(SQLModel):
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
-    # User.authorization_version when the PIN approved the terms. Nothing runs while they differ.
+    # This copies User.authorization_version when the PIN approves the terms. Nothing runs while the
+    # two differ.
     authorization_version: int
     created_at: datetime
-    # None while the instruction can still run.
+    # ended_at is None while the instruction can still run.
     ended_at: datetime | None = None
 
 
@@ -72,15 +74,15 @@ class InstructionEvent(SQLModel, table=True):
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
-    # The id of an order, schedule or cash-out rule.
+    # instruction_id is the id of an order, schedule or cash-out rule.
     instruction_id: UUID
     type: EventType = Field(sa_type=create_enum_type(EventType))
-    # None if the user caused the event.
+    # reason is None if the user caused the event.
     reason: BlockReason | None = Field(sa_type=create_enum_type(BlockReason))
-    # Set for type=executed.
+    # transaction_id is set for type=executed.
     transaction_id: UUID | None = Field(foreign_key="transactions.id")
-    # The occurrence of a schedule.
+    # run_date is the occurrence of a schedule.
     run_date: date | None
-    # The occurrence of a cash-out rule: the deposit's transaction. Each has one outcome.
+    # For a cash-out rule, deposit_id is the deposit's transaction. Each deposit has one outcome.
     deposit_id: UUID | None = Field(foreign_key="transactions.id", unique=True)
     created_at: datetime

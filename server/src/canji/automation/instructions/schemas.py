@@ -8,7 +8,7 @@ from canji.money.transactions.schemas import TransactionSummary
 
 class InstructionFields(ApiModel):
     id: UUID
-    # Why the instruction is waiting, if it is.
+    # block_reason says why the instruction is waiting, if it is.
     block_reason: BlockReason | None
     created_at: datetime
     ended_at: datetime | None
@@ -19,6 +19,7 @@ class InstructionEventResponse(ApiModel):
     type: EventType
     reason: BlockReason | None
     run_date: date | None
-    # The payment that was made or, for a skipped cash-out, the deposit that was not sold.
+    # transaction is the payment that was made or, for a skipped cash-out, the deposit that was not
+    # sold.
     transaction: TransactionSummary | None
     created_at: datetime

@@ -22,7 +22,7 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.unit_of_work import UnitOfWork
 
-# Applies separately to a user's orders, schedules and price alerts.
+# MAX_OPEN_COUNT applies separately to a user's orders, schedules and price alerts.
 MAX_OPEN_COUNT = 20
 
 InstructionT = TypeVar("InstructionT", bound=Instruction)

@@ -7,7 +7,7 @@ from canji.automation.triggers.service import list_triggered_rows
 from canji.core.failure_isolation import isolate_failure
 from canji.dependencies import Dependencies
 
-# Only the user's approval lifts these, and it clears Order.last_block_reason.
+# Only the user's approval ends these reasons, and it clears Order.last_block_reason.
 AUTHORIZATION_REASONS = (BlockReason.ACCOUNT_FROZEN, BlockReason.APPROVAL_REQUIRED)
 
 

@@ -43,12 +43,13 @@ class Order(PriceTrigger, Instruction, table=True):
     from_asset: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     to_asset: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     from_amount: Decimal = Field(sa_type=DecimalText)
-    # The price in currency when the terms were approved.
+    # initial_price is the price in currency when the terms were approved.
     initial_price: Decimal = Field(sa_type=DecimalText)
     expires_at: datetime
-    # Why the latest fill was refused. The user is told of each new reason once.
+    # last_block_reason says why the latest fill was refused. The user is told of each new reason
+    # once.
     last_block_reason: BlockReason | None = Field(
         default=None, sa_type=create_enum_type(BlockReason)
     )
-    # Set once filled.
+    # transaction_id is set once filled.
     transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")

@@ -16,7 +16,7 @@ from canji.core.schemas import ApiModel, DecimalString, Pin, PositiveAmount
 
 class OrderTerms(TriggerRequest):
     type: OrderType
-    # In Naira for a buy, and in asset_code for a sell.
+    # from_amount is in Naira for a buy, and in asset_code for a sell.
     from_amount: PositiveAmount
 
     @model_validator(mode="after")
@@ -35,10 +35,10 @@ class OrderPreview(ApiModel):
     """The trade that an order makes if it fills exactly at its trigger price."""
 
     to_amount: DecimalString
-    # In the asset received.
+    # fee_amount is in the asset received.
     fee_amount: DecimalString
     fee_pct: DecimalString
-    # In the order's currency.
+    # current_price is in the order's currency.
     current_price: DecimalString
 
 

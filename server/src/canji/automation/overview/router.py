@@ -22,7 +22,7 @@ from canji.dependencies import AppDependencies
 router = APIRouter(tags=[Topic.INSTRUCTIONS])
 
 
-# A transaction changes the shortfalls, and the profile and bank accounts each blockReason.
+# A transaction changes the shortfalls. The profile and bank accounts change each blockReason.
 @router.get("/instructions", tags=[Topic.TRANSACTIONS, Topic.PROFILE, Topic.BANK_ACCOUNTS])
 def get_instruction_overview(
     user: CurrentUser,

@@ -25,7 +25,8 @@ class InstructionRules(ApiModel):
     """What the app needs to check new terms before it asks for the PIN."""
 
     max_open_count: int
-    # The first day on which a new schedule can run. The phone's clock and time zone can differ.
+    # earliest_run_date is the first day on which a new schedule can run. The phone's clock and time
+    # zone can differ.
     earliest_run_date: date
     trade_fee_pct: DecimalString
     minimum_trade_ngn: DecimalString
@@ -33,18 +34,18 @@ class InstructionRules(ApiModel):
 
 
 class InstructionOverview(ApiModel):
-    # Active ones first, by their next occurrence. The other lists are newest first.
+    # Active schedules come first, by their next occurrence. The other lists are newest first.
     schedules: list[ScheduleResponse]
     orders: list[OrderResponse]
     cash_out_rules: list[CashOutRuleResponse]
     price_alerts: list[PriceAlertResponse]
     shortfalls: list[Shortfall]
-    # How many instructions wait until the user approves them again.
+    # unapproved_count counts the instructions that wait until the user approves them again.
     unapproved_count: int
     rules: InstructionRules
 
 
 class InstructionApprovalRequest(ApiModel):
-    # The instructions that the user reviewed. Any other keeps waiting.
+    # instruction_ids has the instructions that the user reviewed. Any other keeps waiting.
     instruction_ids: Annotated[list[UUID], Field(max_length=100)]
     pin: Pin

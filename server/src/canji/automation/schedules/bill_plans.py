@@ -11,7 +11,8 @@ from canji.products.bills.lookups import get_customer, list_plans
 
 logger = logging.getLogger(__name__)
 
-# The current plan of a bill, why it cannot be paid, or None for a payment that has no plan.
+# A PlanCheck is the current plan of a bill, why it cannot be paid, or None for a payment that has
+# no plan.
 PlanCheck = BillPlan | BlockReason | None
 
 

@@ -33,15 +33,16 @@ class Schedule(Instruction, table=True):
     start_date: date
     day_of_month: int
 
-    # The next occurrence. The columns from here on are set by set_occurrence.
+    # run_date is the next occurrence. The columns from here on are set by set_occurrence.
     run_date: date = Field(default=None)
-    # The time of its next attempt. None unless status is active.
+    # due_at is the time of the next attempt. It is None unless status is active.
     due_at: datetime | None = Field(default=None, index=True)
-    # The time from which it is skipped instead of attempted.
+    # From deadline_at on, the occurrence is skipped instead of attempted.
     deadline_at: datetime = Field(default=None)
-    # The time of its advance check of funds. None once that is done.
+    # funds_check_at is the time of the advance check of funds. It is None once that is done.
     funds_check_at: datetime | None = Field(default=None, index=True)
-    # Why its latest attempt failed. The user is told of each new reason once.
+    # last_block_reason says why the latest attempt failed. The user is told of each new reason
+    # once.
     last_block_reason: BlockReason | None = Field(
         default=None, sa_type=create_enum_type(BlockReason)
     )

@@ -72,7 +72,7 @@ class ScheduledBill(ApiModel):
     meter_type: MeterType | None
     plan_code: str | None
     plan_name: str | None
-    # For a plan, the highest price that the user has approved.
+    # For a plan, amount_ngn is the highest price that the user has approved.
     amount_ngn: DecimalString
 
     def build_account(self) -> BillAccount:

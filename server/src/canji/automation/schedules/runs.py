@@ -18,7 +18,7 @@ from canji.core.clock import get_lagos_date, get_lagos_day_end
 from canji.core.unit_of_work import UnitOfWork
 
 RETRY_INTERVAL = timedelta(minutes=5)
-# No later occurrence could be paid either.
+# After one of these reasons, no later occurrence could be paid either.
 PERMANENT_REASONS = (BlockReason.BANK_ACCOUNT_REMOVED, BlockReason.RECIPIENT_NOT_FOUND)
 
 

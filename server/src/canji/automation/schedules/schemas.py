@@ -32,13 +32,13 @@ class ScheduleRequest(ApiModel):
     payment: ScheduledPaymentRequest
     frequency: Frequency
     start_date: date
-    # Defaults to the day of start_date. It lets "the 31st" start in a shorter month.
+    # day_of_month defaults to the day of start_date. It lets "the 31st" start in a shorter month.
     day_of_month: Annotated[int, Field(ge=1, le=31)] | None = None
     pin: Pin
 
 
 class SkipRequest(ApiModel):
-    # Names the occurrence, so that a retry cannot skip a second one.
+    # run_date names the occurrence, so that a retry cannot skip a second one.
     run_date: date
 
 
@@ -58,7 +58,7 @@ class ScheduleResponse(InstructionFields):
 
 
 class RepeatablePaymentResponse(ApiModel):
-    # None if no schedule can repeat the transaction.
+    # payment is None if no schedule can repeat the transaction.
     payment: ScheduledPayment | None
 
 

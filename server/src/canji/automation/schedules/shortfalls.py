@@ -25,9 +25,9 @@ MAX_LOOKAHEAD = timedelta(days=31)
 
 class Shortfall(ApiModel):
     asset_code: AssetCode
-    # What the user must add to cover every occurrence.
+    # amount is what the user must add to cover every occurrence.
     amount: DecimalString
-    # The date of the first occurrence that the balance does not cover.
+    # run_date is the date of the first occurrence that the balance does not cover.
     run_date: date
 
 

@@ -26,10 +26,11 @@ class PriceTrigger(SQLModel):
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     currency: BaseCurrency = Field(sa_type=create_enum_type(BaseCurrency))
     condition: PriceCondition = Field(sa_type=create_enum_type(PriceCondition))
-    # Mid-market units of currency per unit of asset_code.
+    # trigger_price is in mid-market units of currency per unit of asset_code.
     trigger_price: Decimal = Field(sa_type=DecimalText)
-    # trigger_price in a form that an index can order. Rounding to a float never reverses an order,
-    # so a range of this column misses no trigger. The exact comparison uses trigger_price.
+    # trigger_sort_key is trigger_price in a form that an index can order. Rounding to a float never
+    # reverses an order, so a range of this column misses no trigger. The exact comparison uses
+    # trigger_price.
     trigger_sort_key: float = Field(sa_type=Double)
 
 

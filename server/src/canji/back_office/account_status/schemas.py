@@ -27,10 +27,10 @@ class ForfeitedBalance(ApiModel):
 class DeletionCheckResponse(ApiModel):
     blockers: list[DeletionBlocker]
     balances: list[RemainingBalance]
-    # Whether the balances are together worth less than forfeit_limit_ngn.
+    # can_forfeit says whether the balances are together worth less than forfeit_limit_ngn.
     can_forfeit: bool
     forfeit_limit_ngn: DecimalString
-    # The schedules and cash-out rules that the deletion stops.
+    # This counts the schedules and cash-out rules that the deletion stops.
     recurring_instruction_count: int
 
 

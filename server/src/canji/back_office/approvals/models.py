@@ -35,9 +35,9 @@ class ApprovalRequest(SQLModel, table=True):
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
-    # The submitted fields, which approval parses and applies.
+    # form has the submitted fields, which approval parses and applies.
     form: dict[str, str] = Field(sa_type=JSON)
-    # A digest of form without its note, so that one decision cannot wait twice.
+    # fingerprint is a digest of form without its note, so that one decision cannot wait twice.
     fingerprint: str
     subject_id: UUID
     subject_description: str
@@ -48,7 +48,7 @@ class ApprovalRequest(SQLModel, table=True):
     )
     created_at: datetime
 
-    # None while status is waiting.
+    # reviewer_id is None while status is waiting.
     reviewer_id: UUID | None = Field(default=None, foreign_key="staff_members.id")
     review_note: str | None = None
     reviewed_at: datetime | None = None

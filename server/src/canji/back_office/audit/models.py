@@ -58,7 +58,7 @@ class AuditAction(StrEnum):
     EXPORT_TRANSACTIONS = auto()
 
 
-# The actions that change nothing.
+# These are the actions that change nothing.
 ACCESS_ACTIONS = (
     AuditAction.SIGN_IN,
     AuditAction.FAIL_SIGN_IN,
@@ -79,10 +79,10 @@ class AuditEntry(SQLModel, table=True):
     )
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    # None for a `canji staff` command.
+    # staff_member_id is None for a `canji staff` command.
     staff_member_id: UUID | None = Field(foreign_key="staff_members.id")
     action: AuditAction = Field(sa_type=create_enum_type(AuditAction))
-    # The id of the decided row, in the table that action implies.
+    # subject_id is the id of the decided row, in the table that action implies.
     subject_id: UUID = Field(index=True)
     subject_description: str
     user_id: UUID | None = Field(foreign_key="users.id")

@@ -44,12 +44,13 @@ class Action(Generic[DecisionT]):
     form_type: type[DecisionT]
     apply_decision: Callable[[UnitOfWork, DecisionT], AuditSubject]
     _: KW_ONLY
-    # Who can make the decision, and who can approve it.
+    # These roles can make the decision, and can approve it.
     roles: Set[StaffRole]
     needs_approval: bool | Callable[[UnitOfWork, DecisionT], bool]
-    # Runs before each apply_decision, outside any transaction, so it can call a provider.
+    # prepare_decision runs before each apply_decision, outside any transaction, so it can call a
+    # provider.
     prepare_decision: Callable[[Dependencies, DecisionT], None] | None = None
 
 
-# Any, because each action has its own form type.
+# The form type is Any, because each action has its own.
 AnyAction = Action[Any]

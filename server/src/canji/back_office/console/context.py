@@ -35,9 +35,9 @@ class PageQuery(BaseModel):
     tab: QueryText = ""
     search: QueryText = ""
     cursor: QueryText = ""
-    # The id of the row that the side panel shows.
+    # selected is the id of the row that the side panel shows.
     selected: UUID | None = None
-    # The id of the audit entry that the previous request wrote.
+    # recorded is the id of the audit entry that the previous request wrote.
     recorded: UUID | None = None
 
 
@@ -51,9 +51,9 @@ class PageContext:
     path: str
     query: PageQuery
     form: dict[str, str]
-    # The actions of every page.
+    # actions has the actions of every page.
     actions: Sequence[AnyAction]
-    # Why form was refused.
+    # error says why form was refused.
     error: ApiError | None = None
 
     def can_open(self, section_name: str) -> bool:

@@ -105,7 +105,7 @@ def _is_large_unfreeze(uow: UnitOfWork, decision: UnfreezeDecision) -> bool:
 
 def _apply_detachment(uow: UnitOfWork, decision: RowDecision) -> AuditSubject:
     user = lock_user(uow, decision.subject_id)
-    # Built first, so that the audit log keeps the detached address.
+    # subject is built first, so that the audit log keeps the detached address.
     subject = describe_customer(user)
     detach_unverified_email(uow, user)
     return subject

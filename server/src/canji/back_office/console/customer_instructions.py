@@ -22,9 +22,9 @@ from canji.core.unit_of_work import UnitOfWork
 @dataclass(frozen=True)
 class InstructionSummary:
     kind: str
-    # A verb phrase, such as "pay ₦8,500.00 to GOtv ··2208 every month".
+    # terms is a verb phrase, such as "pay ₦8,500.00 to GOtv ··2208 every month".
     terms: str
-    # The instruction's own status, or the BlockReason for which it waits.
+    # status is the instruction's own status, or the BlockReason for which it waits.
     status: str
     created_at: datetime
 

@@ -150,7 +150,7 @@ MESSAGE_BY_ERROR_REASON = {
     "waiting_contact_change": "Their contact change is waiting in Approvals. Settle it first.",
 }
 
-# Keyed by Pydantic's error type, and formatted with the error's context.
+# MESSAGE_BY_FIELD_ERROR is keyed by Pydantic's error type, and formatted with the error's context.
 MESSAGE_BY_FIELD_ERROR = {
     "date_from_datetime_parsing": "Enter a date.",
     "decimal_max_places": "Use at most {decimal_places} decimal places.",

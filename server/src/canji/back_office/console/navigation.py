@@ -8,7 +8,7 @@ from canji.back_office.staff.roles import ALL_ROLES, FINANCE_AND_COMPLIANCE, Sta
 
 @dataclass(frozen=True)
 class Section:
-    # The first path segment of the section's pages.
+    # name is the first path segment of the section's pages.
     name: str
     label: str
     icon_name: str

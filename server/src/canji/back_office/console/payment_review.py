@@ -14,7 +14,7 @@ from canji.money.transactions.details import BillDetails, ChainDetails, Withdraw
 from canji.money.transactions.models import Transaction, TransactionStatus
 from canji.money.transactions.schemas import load_transaction_response
 
-# Bounds the work for a customer with a long history.
+# COMPARED_PAYMENT_COUNT bounds the work for a customer with a long history.
 COMPARED_PAYMENT_COUNT = 100
 
 

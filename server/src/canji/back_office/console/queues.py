@@ -54,7 +54,7 @@ class Queue(Generic[RowT]):
 
 @dataclass(frozen=True)
 class Backlog:
-    # By tab name. MAX_EXACT_COUNT + 1 stands for any larger number.
+    # tab_counts is keyed by tab name. MAX_EXACT_COUNT + 1 stands for any larger number.
     tab_counts: dict[str, int]
     oldest_timestamp: datetime | None
 
@@ -196,7 +196,7 @@ SUSPENSE_QUEUE = Queue(
     get_transaction_id=lambda item: item.transaction_id,
 )
 
-# In the order of the sidebar. Any, because each queue has its own row type.
+# The order is that of the sidebar. The row type is Any, because each queue has its own.
 QUEUES: tuple[Queue[Any], ...] = (
     APPROVAL_QUEUE,
     FLAGGED_QUEUE,

@@ -28,7 +28,8 @@ EMAIL_RANGE_SUFFIX = "z" * 16
 class SearchMatch:
     text: str
     user_ids: Sequence[UUID]
-    # Set if text is a transaction's reference. user_ids then holds the transaction's user.
+    # transaction_id is set if text is a transaction's reference. user_ids then holds the
+    # transaction's user.
     transaction_id: UUID | None = None
 
 

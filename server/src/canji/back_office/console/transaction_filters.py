@@ -32,13 +32,13 @@ NairaValue = Annotated[
 
 class TransactionFilters(BaseModel):
     search: str = ""
-    # Lagos days, both included.
+    # Both are Africa/Lagos days, and both are included.
     from_date: Day | None = None
     to_date: Day | None = None
     type: TransactionType | None = None
     asset: AssetCode | None = None
     status: TransactionStatus | None = None
-    # Bounds on the amount's value at the last price.
+    # Both bound the amount's value at the last price.
     minimum_ngn: NairaValue | None = None
     maximum_ngn: NairaValue | None = None
 

@@ -20,7 +20,7 @@ class ReconciliationReport(SQLModel, table=True):
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     day: date = Field(unique=True)
     violation_count: int
-    # At most MAX_STORED_VIOLATION_COUNT of them.
+    # At most MAX_STORED_VIOLATION_COUNT violations are stored.
     violations: list[str] = Field(sa_type=JSON)
     created_at: datetime
 

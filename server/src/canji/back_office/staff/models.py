@@ -20,7 +20,8 @@ class StaffMember(SQLModel, table=True):
     password_hash: str
     # The TOTP secret is a keyed digest of this value, so the database alone yields no codes.
     totp_seed: str
-    # The time step of the last accepted code. A code is accepted only for a later step.
+    # last_totp_timecode is the time step of the last accepted code. A code is accepted only for a
+    # later step.
     last_totp_timecode: int = 0
     is_active: bool = True
     created_at: datetime

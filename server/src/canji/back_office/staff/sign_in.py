@@ -11,7 +11,7 @@ from canji.core.hashing import SecretHasher
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 
-# The 30-second steps on either side of the present whose codes are accepted, for clock drift.
+# Codes are accepted for this many 30-second steps on either side of the present, for clock drift.
 TOTP_VALID_WINDOW = 1
 
 

@@ -41,7 +41,7 @@ class Answer(ApiModel):
     topic: AnswerTopic
     question: str
     text: str
-    # Other words that a user may search for, separated by spaces.
+    # keywords has other words that a user may search for, separated by spaces.
     keywords: str
 
 

@@ -29,7 +29,7 @@ from canji.money.transactions.models import Transaction, TransactionStatus
 class UnpostedPayments:
     """What can have changed one asset's balance on one network without an entry."""
 
-    # Each send and sweep step, with what it pays of the asset to other wallets.
+    # outgoing has each send and sweep step, with what it pays of the asset to other wallets.
     outgoing: list[tuple[SignedTransaction, Decimal]]
     incoming: list[ChainDeposit]
     is_fee_asset: bool

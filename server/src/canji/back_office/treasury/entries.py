@@ -14,7 +14,7 @@ from canji.money.transactions.models import Transaction
 class HoldingEntry:
     entry: LedgerEntry
     transaction: Transaction | None
-    # Another account of the entry's posting.
+    # counter_account is another account of the entry's posting.
     counter_account: LedgerAccount
 
 

@@ -62,9 +62,10 @@ FROZEN_DEPOSITS_QUERY = (
 class Expectation:
     minimum: Decimal
     maximum: Decimal
-    # Treasury movements that the ledger has and that may not have arrived.
+    # awaited_amount totals the treasury movements that the ledger has and that may not have
+    # arrived.
     awaited_amount: Decimal = ZERO
-    # The most that the fees of the payments in flight can total.
+    # max_unposted_fees is the most that the fees of the payments in flight can total.
     max_unposted_fees: Decimal = ZERO
 
     def allow_change(self, change: Decimal) -> None:

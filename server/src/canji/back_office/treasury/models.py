@@ -13,13 +13,14 @@ from canji.money.ledger.models import AccountKey, AccountKeyText
 
 
 class MovementKind(StrEnum):
-    # What a holding had beyond its ledger account, or lacked, when reconciliation began.
+    # An opening balance is what a holding had beyond its ledger account, or lacked, when
+    # reconciliation began.
     OPENING_BALANCE = auto()
     CAPITAL_IN = auto()
     CAPITAL_OUT = auto()
-    # A purchase or sale outside the platform.
+    # An exchange is a purchase or sale outside the platform.
     EXCHANGE = auto()
-    # Between two holdings of one asset. What does not arrive is a provider charge.
+    # A transfer is between two holdings of one asset. What does not arrive is a provider charge.
     TRANSFER = auto()
     PROVIDER_CHARGE = auto()
     LOSS = auto()
@@ -36,10 +37,12 @@ class TreasuryMovement(SQLModel, table=True):
     source: AccountKey | None = Field(default=None, sa_type=AccountKeyText)
     source_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
     destination: AccountKey | None = Field(default=None, sa_type=AccountKeyText)
-    # Zero or negative only for kind=opening_balance, or without a destination.
+    # destination_amount is zero or negative only for kind=opening_balance, or without a
+    # destination.
     destination_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
     note: str
-    # Until then destination may lack destination_amount. None once a reading has included it.
+    # Until arrival_deadline, destination may lack destination_amount. It is None once a reading has
+    # included it.
     arrival_deadline: datetime | None = Field(default=None, index=True)
     created_at: datetime = Field(default=None)
 
@@ -50,12 +53,14 @@ class HoldingReading(SQLModel, table=True):
     __tablename__ = "holding_readings"
 
     holding: AccountKey = Field(sa_type=AccountKeyText, primary_key=True)
-    # False if the provider did not answer. The other fields then keep its previous answer.
+    # is_current is False if the provider did not answer. The other fields then keep its previous
+    # answer.
     is_current: bool = False
     read_at: datetime | None = None
     reported_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
-    # What money in flight does not explain. Negative for a shortfall.
+    # difference is what money in flight does not explain. It is negative for a shortfall.
     difference: Decimal = Field(default=ZERO, sa_type=DecimalText)
     matched_at: datetime | None = None
-    # The first of the consecutive readings whose shortfall exceeded the pause threshold.
+    # short_since is the first of the consecutive readings whose shortfall exceeded the pause
+    # threshold.
     short_since: datetime | None = None

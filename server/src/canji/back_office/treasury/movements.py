@@ -15,7 +15,7 @@ from canji.money.ledger.models import AccountKey, LedgerAccount
 from canji.money.ledger.service import Movement, build_signed_movement, post_movements
 from canji.money.ledger.totals import load_totals, lock_checkpoint
 
-# How long the destination of an exchange or a transfer may lack its amount.
+# ARRIVAL_TIMEOUT is how long the destination of an exchange or a transfer may lack its amount.
 ARRIVAL_TIMEOUT = timedelta(hours=6)
 
 COUNTER_ACCOUNTS = {

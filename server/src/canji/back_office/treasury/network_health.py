@@ -14,14 +14,14 @@ from canji.money.operations.risk import LARGE_AMOUNT_USD
 from canji.money.prices.rates import RateTable
 
 LOW_FEE_SEND_COUNT = 20
-# Of the network's usual time to finality.
+# A scan is late once it lags by this multiple of the network's usual time to finality.
 MAX_SCAN_LAG_MULTIPLIER = 4
 
 
 @dataclass(frozen=True)
 class HotWalletLevel:
     asset_code: LedgerAssetCode
-    # None if the node has not answered lately.
+    # amount is None if the node has not answered lately.
     amount: Decimal | None
     low_threshold: Decimal
 

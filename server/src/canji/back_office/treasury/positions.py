@@ -27,7 +27,7 @@ class LedgerPosition:
     """Unpaid loans and debts in suspense are not holdings, so they appear nowhere here."""
 
     holdings: Decimal
-    # The part of holdings that was bought outside and has not arrived.
+    # awaited_purchases is the part of holdings that was bought outside and has not arrived.
     awaited_purchases: Decimal
     wallets: Decimal
     invested_principal: Decimal

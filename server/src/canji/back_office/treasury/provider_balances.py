@@ -20,8 +20,8 @@ from canji.integrations.provider import ProviderError, isolate_provider_failure
 from canji.money.ledger.holdings import BANK_HOLDING, BILLER_HOLDING, PAYPAL_HOLDING
 from canji.money.ledger.models import AccountKey, LedgerAccount
 
-# How long a balance waits for those of slower providers. What moves after a provider's answer
-# widens the range in which its balance is accepted.
+# BATCH_TIMEOUT_SECONDS is how long a balance waits for those of slower providers. What moves after
+# a provider's answer widens the range in which its balance is accepted.
 BATCH_TIMEOUT_SECONDS = 1
 
 
@@ -30,7 +30,7 @@ class ReportedBalance:
     amount: Decimal
     # amount includes every change before this time, and may include later ones.
     as_of: datetime
-    # See ChainBalance.
+    # unconfirmed_outflow has the same meaning as in ChainBalance.
     unconfirmed_outflow: Decimal = ZERO
 
 

@@ -19,9 +19,10 @@ LOW_COVER_PCT = 105
 class AssetSummary:
     asset_code: AssetCode
     position: LedgerPosition
-    # PayPal payments that are on hold or unmatched. They are held and owed, but have no entries.
+    # uncredited totals the PayPal payments that are on hold or unmatched. They are held and owed,
+    # but have no entries.
     uncredited: Decimal
-    # One for each holding of the asset that has been read.
+    # differences has one item for each holding of the asset that has been read.
     differences: list[Decimal]
 
     @property

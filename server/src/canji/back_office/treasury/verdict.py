@@ -41,7 +41,7 @@ class HoldingStatus:
 class Verdict:
     statuses: list[HoldingStatus]
     paused_assets: dict[AssetCode, Asset]
-    # By how much the ledger itself owes more of an asset than it holds.
+    # deficits has the amount by which the ledger itself owes more of an asset than it holds.
     deficits: dict[AssetCode, Decimal]
 
     @property

@@ -23,7 +23,7 @@ MAX_EDIT_DISTANCE = 4
 
 @dataclass(frozen=True)
 class AddressMatch:
-    # Whether the address is saved, for any asset, or was paid.
+    # is_known says whether the address is saved, for any asset, or was paid.
     is_known: bool
     was_paid: bool
     saved_label: str | None

@@ -21,8 +21,8 @@ class Chain:
     type: ChainType
 
 
-# The P2PKH and P2SH version bytes. Litecoin's legacy P2SH version (0x05) is left out, because such
-# an address cannot be told from a Bitcoin one.
+# These are the P2PKH and P2SH version bytes. Litecoin's legacy P2SH version (0x05) is left out,
+# because such an address cannot be told from a Bitcoin one.
 BASE58_VERSIONS: dict[Chain, tuple[int, ...]] = {
     Chain(Network.BITCOIN, ChainType.MAIN): (0x00, 0x05),
     Chain(Network.BITCOIN, ChainType.TEST): (0x6F, 0xC4),
@@ -45,14 +45,15 @@ CHAIN_BY_BECH32_PREFIX = {
     "tltc": Chain(Network.LITECOIN, ChainType.TEST),
     "rltc": Chain(Network.LITECOIN, ChainType.REGTEST),
 }
-# (version, program length) of P2WPKH, P2WSH and P2TR. Anyone can spend any other witness output.
+# These are the version and program length of P2WPKH, P2WSH and P2TR. Anyone can spend any other
+# witness output.
 WITNESS_TYPES = {(0, 20), (0, 32), (1, 32)}
 
 
 BASE58_PATTERN = re.compile(r"[0-9A-Za-z]{26,35}")
 BECH32_PATTERN = re.compile(rf"(?ai)({'|'.join(CHAIN_BY_BECH32_PREFIX)})1[02-9a-z]{{39,}}")
 ETHEREUM_PATTERN = re.compile(r"0[xX][0-9a-fA-F]{40}")
-# Dash Platform, Litecoin MWEB, silent payments and ENS names.
+# The pattern matches Dash Platform, Litecoin MWEB, silent payments and ENS names.
 UNSUPPORTED_PATTERN = re.compile(r"(?ai)(t?dash|ltcmweb|sp)1[0-9a-z]{39,}|.+\.eth")
 LIGHTNING_PATTERN = re.compile(r"(?ai)(lnbc|lnurl|lno1)[0-9a-z]{39,}")
 

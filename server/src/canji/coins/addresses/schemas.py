@@ -6,7 +6,7 @@ from canji.core.assets import AssetCode, Network
 from canji.core.networks import ASSET_NETWORKS
 from canji.core.schemas import ApiModel
 
-# The capacity of the largest QR code.
+# MAX_ADDRESS_TEXT_LENGTH is the capacity of the largest QR code.
 MAX_ADDRESS_TEXT_LENGTH = 4_296
 
 AddressText = Annotated[str, StringConstraints(max_length=MAX_ADDRESS_TEXT_LENGTH)]
@@ -29,6 +29,6 @@ class AddressDetectionRequest(ApiModel):
 
 class DetectedAddress(ApiModel):
     asset_code: AssetCode
-    # None if the address fits several networks of asset_code.
+    # network is None if the address fits several networks of asset_code.
     network: Network | None
     address: str

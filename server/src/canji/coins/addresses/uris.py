@@ -35,7 +35,7 @@ UriParameters = list[tuple[str, str]]
 @dataclass(frozen=True)
 class PaymentTarget:
     address: str
-    # The amount that a URI requests, in the selected asset.
+    # amount is the amount that a URI requests, in the selected asset.
     amount: Decimal | None = None
 
 

@@ -15,7 +15,7 @@ from canji.dependencies import Dependencies
 from canji.integrations.chains.protocol import DepositState
 from canji.money.transactions.models import Transaction
 
-# Stays below the bound-parameter limits of SQLite and PostgreSQL.
+# FILTER_BATCH_SIZE stays below the bound-parameter limits of SQLite and PostgreSQL.
 FILTER_BATCH_SIZE = 5_000
 
 

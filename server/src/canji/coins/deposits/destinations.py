@@ -18,12 +18,12 @@ class Destination:
     network: Network
     address: str
     requested_amount: Decimal | None
-    # Set if address is another customer's deposit address.
+    # recipient_id is set if address is another customer's deposit address.
     recipient_id: UUID | None
 
 
 class DetectedNetworks(NamedTuple):
-    # None if the text fits several networks, even if only one of them is offered.
+    # network is None if the text fits several networks, even if only one of them is offered.
     network: Network | None
     offered_networks: list[Network]
 

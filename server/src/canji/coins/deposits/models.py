@@ -16,19 +16,20 @@ class DepositAddress(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("user_id", "network"),
         UniqueConstraint("network", "address"),
-        # Lets a restore from a backup skip the indexes that were issued after it.
+        # AUTOINCREMENT lets a restore from a backup skip the indexes that were issued after it.
         {"sqlite_autoincrement": True},
     )
 
-    # Assigned by the database. It is the index that the chain gateway derives the address from.
+    # id is assigned by the database. It is the index that the chain gateway derives the address
+    # from.
     id: int = Field(default=None, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
-    # The first asset of network. Every other is paid to the same address.
+    # asset_code is the first asset of network. Every other asset is paid to the same address.
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     network: Network = Field(sa_type=create_enum_type(Network))
-    # None while the index is reserved and the gateway has not yet returned an address.
+    # address is None while the index is reserved and the gateway has not yet returned an address.
     address: str | None = None
-    # None on a network that gives each user an address, as every supported one does.
+    # memo is None on a network that gives each user an address, as every supported one does.
     memo: str | None = None
     created_at: datetime
 
@@ -57,7 +58,7 @@ class DepositCursor(SQLModel, table=True):
 
     network: Network = Field(sa_type=create_enum_type(Network), primary_key=True)
     cursor: str
-    # Of the newest block that has been scanned.
+    # block_time is that of the newest block that has been scanned.
     block_time: datetime | None = None
 
 
@@ -71,10 +72,11 @@ class Sweep(SQLModel, table=True):
 
     id: int = Field(foreign_key="deposit_addresses.id", primary_key=True)
     network: Network = Field(sa_type=create_enum_type(Network), primary_key=True)
-    # Grows with each deposit, so that one made while the balance is being read keeps the row.
+    # request_count grows with each deposit, so that one made while the balance is being read keeps
+    # the row.
     request_count: int = 1
     due_at: datetime = Field(index=True)
-    # The step in flight, stored before its first broadcast.
+    # Both describe the step in flight, and are stored before its first broadcast.
     transaction_hash: str | None = None
     payload: bytes | None = None
 

@@ -7,13 +7,13 @@ class AssetNetworkResponse(CoinSelection):
     name: str
     token_standard: TokenStandard | None
     contract_address: str | None
-    # On the chain. An amount in a request has at most the asset's own decimals.
+    # decimals applies on the chain. An amount in a request has at most the asset's own decimals.
     decimals: int
     minimum_send: DecimalString
-    # Null where a deposit waits for a finalized block.
+    # deposit_confirmations is null where a deposit waits for a finalized block.
     deposit_confirmations: int | None
     arrival_minutes: int
-    # False while the asset is disabled or staff have paused the network.
+    # enabled is False while the asset is disabled or staff have paused the network.
     enabled: bool
 
 

@@ -26,7 +26,7 @@ from canji.money.transactions.service import (
     record_pending_transaction,
 )
 
-# The title and body of the notification for each state.
+# Each state has the title and body of its notification.
 NOTIFICATIONS = {
     DepositState.PENDING: ("{name} on its way", "We’ll add {amount} once the network confirms it."),
     DepositState.FINAL: ("{name} received", "{amount} is now in your wallet."),

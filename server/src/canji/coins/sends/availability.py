@@ -22,7 +22,7 @@ from canji.money.transactions.models import Transaction
 @dataclass(frozen=True)
 class SendAvailability:
     is_funded: bool
-    # The other networks that can pay. Empty if is_funded.
+    # These are the other networks that can pay. The list is empty if is_funded.
     alternative_networks: list[Network]
 
     @property

@@ -15,36 +15,39 @@ class AddressParseRequest(ApiModel):
 
 
 class ParsedAddressResponse(ApiModel):
-    # Null if the address fits several networks. The user must then choose one of networks.
+    # network is null if the address fits several networks. The user must then choose one of
+    # networks.
     network: Network | None
     networks: list[Network]
     address: str
     amount: DecimalString | None
-    # True for another customer's address, which is paid by a transfer.
+    # counts_toward_daily_limit is True for another customer's address, which is paid by a transfer.
     counts_toward_daily_limit: bool
-    # False for a hex address in one letter case, in which a typo cannot be detected.
+    # has_checksum is False for a hex address in one letter case, in which a typo cannot be
+    # detected.
     has_checksum: bool
-    # Whether the caller has saved this address, for any coin, or paid it.
+    # is_known says whether the caller has saved this address, for any coin, or paid it.
     is_known: bool
-    # Whether one of the caller's completed sends went to this address.
+    # was_paid says whether one of the caller's completed sends went to this address.
     was_paid: bool
-    # The label under which the caller saved this address for this coin.
+    # saved_label is the label under which the caller saved this address for this coin.
     saved_label: str | None
-    # The saved or paid address that this unknown one resembles, and its label if it is saved.
+    # These are the saved or paid address that this unknown one resembles, and its label if it is
+    # saved.
     lookalike_address: str | None
     lookalike_label: str | None
 
 
 class SendAvailabilityQuery(CoinSelection):
     amount: PositiveAmount
-    # In canonical form. Another customer's address is paid without a hot wallet.
+    # address is in canonical form. Another customer's address is paid without a hot wallet.
     address: Annotated[str, StringConstraints(pattern=r"^[0-9A-Za-z]{1,100}$")] | None = None
 
 
 class SendAvailabilityResponse(ApiModel):
-    # False if the network cannot pay now and alternative_networks can.
+    # can_send is False if the network cannot pay now and alternative_networks can.
     can_send: bool
-    # True if no network can pay now. The send is accepted and waits.
+    # is_delayed is True if no network can pay now. The send is accepted and waits.
     is_delayed: bool
     alternative_networks: list[Network]
 

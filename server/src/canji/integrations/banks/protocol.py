@@ -11,7 +11,7 @@ from canji.core.schemas import ApiModel, DecimalString, DisplayText
 from canji.integrations.identity.protocol import IdNumberType
 from canji.integrations.provider import ProviderBalance, ProviderResult, ProviderStatus
 
-# Safe as a URL path segment.
+# A RailIdentifier is safe as a URL path segment.
 RailIdentifier = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,100}$")]
 DepositId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-][A-Za-z0-9_|.:-]{0,99}$")]
 
@@ -25,7 +25,7 @@ class Bank(ApiModel):
 
 class ResolvedAccount(ApiModel):
     bank_code: str
-    # The bank's short name.
+    # bank_name is the bank's short name.
     bank_name: str
     account_number: str
     account_name: DisplayText
@@ -46,14 +46,15 @@ class HolderIdentity(ApiModel):
 
 
 class AccountHolder(ApiModel):
-    # The name that senders see.
+    # holder_name is the name that senders see.
     holder_name: str
     # Both are None until the customer has a legal name.
     first_name: str | None
     last_name: str | None
     email: str | None
     phone: str
-    # Set only in the request in which the customer entered the number, which is never stored.
+    # identity is set only in the request in which the customer entered the number, which is never
+    # stored.
     identity: HolderIdentity | None
 
 
@@ -96,7 +97,7 @@ class IncomingDeposit(ApiModel):
     status: Literal[ProviderStatus.PENDING, ProviderStatus.SUCCEEDED, ProviderStatus.FAILED]
     customer_id: UUID
     amount: Annotated[DecimalString, Field(gt=0)]
-    # The part of amount that the provider keeps. The customer is credited all of amount.
+    # fee is the part of amount that the provider keeps. The customer is credited all of amount.
     fee: Annotated[DecimalString, Field(ge=0)] = ZERO
     ussd_reference: str | None = None
     sender_name: DisplayText | None = None
@@ -111,7 +112,8 @@ class IncomingDeposit(ApiModel):
 class DepositPage:
     deposits: list[IncomingDeposit]
     next_page_token: str | None
-    # The id of each entry that is not a valid deposit, or None if its id is invalid too.
+    # invalid_ids has the id of each entry that is not a valid deposit, or None if its id is invalid
+    # too.
     invalid_ids: list[str | None] = field(default_factory=list)
 
 

@@ -21,17 +21,17 @@ class MeterType(StrEnum):
 
 class TokenKind(StrEnum):
     CREDIT = auto()
-    # Updates the meter's key. It must be entered before the credit token.
+    # This token updates the meter's key. It must be entered before the credit token.
     KEY_CHANGE = auto()
 
 
 @dataclass(frozen=True)
 class BillProvider:
     category: BillCategory
-    # Unique within category.
+    # code is unique within category.
     code: str
     name: str
-    # For a mobile network, the national prefixes that it was allocated, such as "0803".
+    # For a mobile network, these are the national prefixes that it was allocated, such as "0803".
     phone_prefixes: tuple[str, ...] = ()
 
 
@@ -46,7 +46,7 @@ class BillPlan:
 @dataclass(frozen=True)
 class BillCustomer:
     name: str
-    # The subscription that a smartcard has now, at its price for this customer.
+    # renewal_plan is the subscription that a smartcard has now, at its price for this customer.
     renewal_plan: BillPlan | None = None
 
 
@@ -54,16 +54,16 @@ class BillCustomer:
 class BillAccount:
     category: BillCategory
     provider_code: str
-    # A meter, account or smartcard number, or an E.164 phone number.
+    # customer_ref is a meter, account or smartcard number, or an E.164 phone number.
     customer_ref: str
-    # Set for electricity.
+    # meter_type is set for electricity.
     meter_type: MeterType | None = None
 
 
 @dataclass(frozen=True, kw_only=True)
 class BillOrder(BillAccount):
     reference: str
-    # The same on every attempt, because a provider's request id can include it.
+    # created_at is the same on every attempt, because a provider's request id can include it.
     created_at: datetime
     payer_phone: str
     amount_ngn: Decimal

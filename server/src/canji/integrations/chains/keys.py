@@ -9,7 +9,7 @@ from typing import ClassVar, Self
 from btclib_wallet import bip32
 from eth_keys.datatypes import PublicKey
 
-# Relative to the account key.
+# HOT_WALLET_PATH is relative to the account key.
 HOT_WALLET_PATH = "m/1/0"
 PRIVATE_KEY_BYTES = 32
 
@@ -23,7 +23,7 @@ class AccountKeys(ABC):
     ACCOUNT_PATH: ClassVar[str]
 
     xpub: str = field(repr=False)
-    # None in a process that does not sign.
+    # xprv is None in a process that does not sign.
     xprv: str | None = field(default=None, repr=False)
 
     @classmethod

@@ -27,7 +27,7 @@ from canji.core.money import ZERO
 from canji.core.networks import AssetNetwork
 from canji.integrations.provider import ProviderError
 
-# Returns those of the given addresses that are customers' deposit addresses.
+# An AddressFilter returns those of the given addresses that are customers' deposit addresses.
 AddressFilter = Callable[[Collection[str]], Collection[str]]
 
 
@@ -35,10 +35,11 @@ class DepositState(StrEnum):
     PENDING = auto()
     # Has the asset's deposit_confirmations or is in a finalized block. Only this is credited.
     FINAL = auto()
-    # Replaced, evicted or reorganized away. If it is mined after all, a later scan reports it again
-    # under the same key, and it must then be credited.
+    # The deposit was replaced, evicted or reorganized away. If it is mined after all, a later scan
+    # reports it again under the same key, and it must then be credited.
     DROPPED = auto()
-    # Final, but the token's issuer has blacklisted the address, so the amount cannot be moved.
+    # The deposit is final, but the token's issuer has blacklisted the address, so the amount cannot
+    # be moved.
     FROZEN = auto()
 
     @property
@@ -48,7 +49,7 @@ class DepositState(StrEnum):
 
 @dataclass(frozen=True, kw_only=True)
 class ChainDeposit:
-    # Unique across networks. One key always has the same asset_code, address and amount.
+    # key is unique across networks. One key always has the same asset_code, address and amount.
     key: str
     asset_code: AssetCode
     network: Network
@@ -62,11 +63,12 @@ class ChainDeposit:
 @dataclass(frozen=True)
 class DepositScan:
     deposits: list[ChainDeposit]
-    # Persist it only after every deposit is recorded.
+    # Persist cursor only after every deposit is recorded.
     cursor: str
-    # Of the newest block that was read; on a network with finality, the newest final one.
+    # block_time is that of the newest block read or, on a network with finality, of the newest
+    # final one.
     block_time: datetime
-    # Whether final blocks are left for the next scan.
+    # has_backlog says whether final blocks are left for the next scan.
     has_backlog: bool = False
 
 
@@ -89,7 +91,7 @@ class SignedTransaction:
     # The next two are set on signing only. They name the nonce or the inputs that it uses: of the
     # transactions that share a key on one network, at most one is mined.
     conflict_keys: tuple[str, ...] = ()
-    # The transactions that a wallet may broadcast instead of this one.
+    # cancellation_hashes has the transactions that a wallet may broadcast instead of this one.
     cancellation_hashes: tuple[str, ...] = ()
 
 
@@ -97,9 +99,9 @@ class SendState(StrEnum):
     # The node lacks the transaction, or the cancellation that it needs: broadcast it again.
     NOT_FOUND = auto()
     PENDING = auto()
-    # Final, and the recipient was paid.
+    # The transaction is final, and the recipient was paid.
     CONFIRMED = auto()
-    # Final, but execution failed: the fee was paid and the amount did not move.
+    # The transaction is final, but execution failed: the fee was paid and the amount did not move.
     REVERTED = auto()
     # These bytes were not mined and never can be: a known final transaction used their nonce or an
     # input, or they have expired and are in none of the final blocks that could hold them.
@@ -113,16 +115,17 @@ class SendStatus:
     state: SendState
     # In the network's fee asset, once state is final. For CONFLICTED, a cancellation's.
     fee: Decimal = ZERO
-    # Set where a fee bump or a malleated copy can make the payment under another hash.
+    # current_hash is set where a fee bump or a malleated copy can make the payment under another
+    # hash.
     current_hash: str | None = None
 
 
 @dataclass(frozen=True)
 class ChainBalance:
-    # What the platform's wallets hold in final blocks, less unconfirmed_outflow.
+    # amount is what the platform's wallets hold in final blocks, less unconfirmed_outflow.
     amount: Decimal
-    # Payments to other wallets that are not final, without their fees. A wallet that reads only
-    # final blocks leaves it zero.
+    # unconfirmed_outflow totals the payments to other wallets that are not final, without their
+    # fees. A wallet that reads only final blocks leaves it zero.
     unconfirmed_outflow: Decimal = ZERO
 
 

@@ -9,7 +9,7 @@ from canji.integrations.provider import ProviderError
 from canji.integrations.provider_client import ProviderClient
 
 REQUEST_TIMEOUT_SECONDS = 15
-# Erigon's default limit on the calls in one request.
+# BATCH_SIZE is Erigon's default limit on the calls in one request.
 BATCH_SIZE = 100
 
 ResultT = TypeVar("ResultT")

@@ -12,7 +12,7 @@ from canji.integrations.chains.protocol import (
     build_deposit_key,
 )
 
-# Returns whether the token's issuer has stopped the address from sending it.
+# A BlacklistCheck returns whether the token's issuer has stopped the address from sending it.
 BlacklistCheck = Callable[[str, AssetNetwork], bool]
 
 

@@ -19,7 +19,7 @@ SmtpSecurity = Literal["starttls", "tls", "none"]
 class SmtpEmailSender:
     host: str
     port: int
-    # The From header, such as "Canji <no-reply@canji.example>".
+    # sender is the From header, such as "Canji <no-reply@canji.example>".
     sender: str
     username: str | None = None
     password: SecretStr | None = None

@@ -19,9 +19,10 @@ class CaptureStatus(StrEnum):
 @dataclass(frozen=True, kw_only=True)
 class OrderRequest:
     amount_usd: Decimal
-    # The recipient's handle. PayPal returns it with the capture.
+    # custom_id is the recipient's handle. PayPal returns it with the capture.
     custom_id: str
-    # Unique per order. It is the idempotency key, and appears on the sender's PayPal receipt.
+    # invoice_id is unique per order. It is the idempotency key, and appears on the sender's PayPal
+    # receipt.
     invoice_id: str
     return_url: str
     cancel_url: str
@@ -30,14 +31,14 @@ class OrderRequest:
 @dataclass(frozen=True, kw_only=True)
 class CreatedOrder:
     id: str
-    # The page at which the sender approves the order.
+    # approval_url is the page at which the sender approves the order.
     approval_url: str
 
 
 @dataclass(frozen=True, kw_only=True)
 class Order:
     custom_id: str | None
-    # Stays true after the capture.
+    # is_approved stays true after the capture.
     is_approved: bool
     is_captured: bool
 
@@ -57,7 +58,7 @@ class Capture:
     status: CaptureStatus
     currency: str
     gross_amount: Decimal
-    # gross_amount less PayPal's fee. None until the capture settles.
+    # net_amount is gross_amount less PayPal's fee. It is None until the capture settles.
     net_amount: Decimal | None
     custom_id: str | None
     payer_name: str | None
@@ -81,14 +82,14 @@ class Dispute:
     id: str
     capture_ids: tuple[str, ...]
     status: DisputeStatus
-    # PayPal's dispute_reason in lower case.
+    # reason is PayPal's dispute_reason in lower case.
     reason: str
-    # The disputed part of the capture, in the capture's currency.
+    # amount is the disputed part of the capture, in the capture's currency.
     amount: Decimal | None
     response_due_at: datetime | None
     updated_at: datetime | None
-    # The net dollars that PayPal took from the operator as fees, and for the sender.
-    # Both are None if PayPal listed no fund movements.
+    # These are the net dollars that PayPal took from the operator as fees, and for the sender. Both
+    # are None if PayPal listed no fund movements.
     fee_usd: Decimal | None = None
     settlement_usd: Decimal | None = None
 

@@ -49,7 +49,7 @@ def parse_money_value(value: object) -> Decimal:
     return Decimal(value)
 
 
-# Text that is stored. PostgreSQL can store no NUL, and index no value of several kilobytes.
+# PostgreSQL can store no NUL, and can index no value of several kilobytes.
 StoredText = Annotated[str, StringConstraints(max_length=255, pattern=r"^[^\x00]*$")]
 # A time near the limits of datetime overflows when it is converted to another zone.
 StoredTime = Annotated[
@@ -147,7 +147,7 @@ class OrderResource(Resource):
 
 
 class DisputedTransaction(BaseModel):
-    # The capture id.
+    # seller_transaction_id is the capture id.
     seller_transaction_id: StoredText | None = None
 
 

@@ -11,10 +11,10 @@ class PushPlatform(StrEnum):
 
 
 class PushMessage(ApiModel):
-    # The same on every attempt to deliver one notification to one device.
+    # reference is the same on every attempt to deliver one notification to one device.
     reference: str
     platform: PushPlatform
-    # The native FCM or APNs token.
+    # device_token is the native FCM or APNs token.
     device_token: str
     title: str
     body: str

@@ -17,7 +17,8 @@ class Asset(SQLModel, table=True):
     kind: AssetKind = Field(sa_type=create_enum_type(AssetKind))
     decimals: int
     network: Network | None = Field(sa_type=create_enum_type(Network))
-    # Switched by staff. The disabled_assets setting overrides True.
+    # enabled is switched by staff. The disabled_assets setting overrides True.
     enabled: bool
-    # Set while reconciliation has paused the asset, which also overrides enabled.
+    # shortfall_paused_at is set while reconciliation has paused the asset, which also overrides
+    # enabled.
     shortfall_paused_at: datetime | None = None

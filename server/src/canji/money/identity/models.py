@@ -33,7 +33,8 @@ class IdentityRecord(SQLModel, table=True):
     id_number_digest: str = Field(index=True)
     id_number_last_digits: str
     created_at: datetime
-    # Set when the owner of a deleted account verifies a new account with the same number.
+    # superseded_at is set when the owner of a deleted account verifies a new account with the same
+    # number.
     superseded_at: datetime | None = None
 
 

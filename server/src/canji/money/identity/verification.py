@@ -21,7 +21,7 @@ from canji.money.identity.models import IS_CURRENT_RECORD, IdentityRecord
 from canji.money.identity.tiers import require_upgradable_tier, upgrade_tier
 
 MIN_AGE_YEARS = 18
-# Bounds the guesses at another person's date of birth, and the provider's fees.
+# CHECK_RATE_LIMIT bounds the guesses at another person's date of birth, and the provider's fees.
 CHECK_RATE_LIMIT = "10/day"
 CONFIRMATION_RATE_LIMIT = "10/hour"
 STORED_DIGIT_COUNT = 4

@@ -12,5 +12,5 @@ class InventoryBase(SQLModel, table=True):
     __tablename__ = "inventory_bases"
 
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode), primary_key=True)
-    # None until the refresh_inventory job first runs. Until then nothing can be sold.
+    # amount is None until the refresh_inventory job first runs. Until then nothing can be sold.
     amount: Decimal | None = Field(sa_type=DecimalText)

@@ -17,7 +17,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.inventory.models import InventoryBase
 from canji.money.ledger.models import InventoryChange
 
-# Bounds the rows that a quote reads.
+# MAX_CHANGE_ROW_COUNT bounds the rows that a quote reads.
 MAX_CHANGE_ROW_COUNT = 32
 
 BASE_QUERY = select(col(InventoryBase.amount)).where(

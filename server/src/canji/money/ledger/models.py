@@ -12,11 +12,11 @@ from canji.core.columns import SERIAL_ID_TYPE, DecimalText, LedgerAssetText, cre
 
 
 class LedgerAccount(StrEnum):
-    # User accounts, mirrored in Balance.
+    # These two are user accounts, which Balance mirrors.
     AVAILABLE = auto()
     LOCKED = auto()
 
-    # Platform accounts. They have no Balance row, so users never contend for one.
+    # The rest are platform accounts. They have no Balance row, so users never contend for one.
     BANK_SETTLEMENT = auto()
     BILLER_SETTLEMENT = auto()
     CHAIN_SETTLEMENT = auto()
@@ -46,7 +46,8 @@ REVENUE_ACCOUNTS = (
     LedgerAccount.PROVIDER_CHARGES,
     LedgerAccount.WRITE_OFFS,
 )
-# The accounts that are neither holdings nor owed to anyone. They total what the platform has spare.
+# These are the accounts that are neither holdings nor owed to anyone. They total what the platform
+# has spare.
 INVENTORY_ACCOUNTS = frozenset(
     {*REVENUE_ACCOUNTS, LedgerAccount.CAPITAL, LedgerAccount.TRADING, LedgerAccount.LOANS}
 )
@@ -92,7 +93,7 @@ class LedgerEntry(SQLModel, table=True):
     user_id: UUID | None = Field(foreign_key="users.id")
     account: LedgerAccount = Field(sa_type=create_enum_type(LedgerAccount))
     asset_code: LedgerAssetCode = Field(sa_type=LedgerAssetText)
-    # Set only for account=chain_settlement.
+    # network is set only for account=chain_settlement.
     network: Network | None = Field(default=None, sa_type=create_enum_type(Network))
     amount: Decimal = Field(sa_type=DecimalText)
     created_at: datetime
@@ -116,7 +117,8 @@ class Balance(SQLModel, table=True):
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode), primary_key=True)
     available: Decimal = Field(sa_type=DecimalText)
     locked: Decimal = Field(sa_type=DecimalText)
-    # No entry that still lacks a position snapshot is older than this. None if there is none.
+    # No entry that still lacks a position snapshot is older than changed_since. It is None if every
+    # entry has one.
     changed_since: datetime | None = None
 
 

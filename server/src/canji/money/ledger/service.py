@@ -37,7 +37,7 @@ class Movement:
     amount: Decimal
     source: LedgerAccount
     destination: LedgerAccount
-    # Required if source or destination is CHAIN_SETTLEMENT.
+    # network is required if source or destination is CHAIN_SETTLEMENT.
     network: Network | None = None
 
     def build_key(self, account: LedgerAccount) -> AccountKey:

@@ -9,7 +9,7 @@ from canji.core.unit_of_work import UnitOfWork
 from canji.money.nicknames.models import Nickname
 
 MAX_NICKNAME_COUNT = 500
-# The topics whose responses carry a nickname.
+# These are the topics whose responses carry a nickname.
 NICKNAME_TOPICS = (Topic.TRANSACTIONS, Topic.BANK_ACCOUNTS, Topic.INSTRUCTIONS)
 
 

@@ -42,7 +42,7 @@ from canji.money.transactions.service import (
 logger = logging.getLogger(__name__)
 
 LEASE_DURATION = timedelta(seconds=60)
-# The attempt that runs 35 seconds after submission.
+# This attempt runs 35 seconds after submission.
 DELAYED_ATTEMPT_NUMBER = 3
 # By then no earlier submission is still in flight, so not_found is final.
 SUBMISSION_TIMEOUT = timedelta(hours=1)
@@ -77,7 +77,7 @@ class OperationHandler(Protocol[ResultT]):
 class Lease:
     transaction: Transaction
     attempt_number: int
-    # False during a freeze or a pause, when the provider is only queried.
+    # can_submit is False during a freeze or a pause, when the provider is only queried.
     can_submit: bool
 
 

@@ -22,7 +22,8 @@ class Rail(StrEnum):
 class DispatchState(StrEnum):
     HELD = auto()
     QUEUED = auto()
-    # Set before the provider call, so the provider may or may not have received the operation.
+    # This state is set before the provider call, so the provider may or may not have received the
+    # operation.
     SUBMITTED = auto()
     FINISHED = auto()
 
@@ -39,20 +40,21 @@ class Operation(SQLModel, table=True):
 
     id: UUID = Field(foreign_key="transactions.id", primary_key=True)
     rail: Rail = Field(sa_type=create_enum_type(Rail))
-    # Set for rail=chains.
+    # network is set for rail=chains.
     network: Network | None = Field(default=None, sa_type=create_enum_type(Network))
     state: DispatchState = Field(sa_type=create_enum_type(DispatchState))
     attempt_count: int = 0
     # The backoff counts the attempts after this one.
     backoff_start_attempt: int = 0
-    # When a worker can next claim the operation: a retry time, or the end of a worker's lease.
-    # None while held and once finished.
+    # due_at is when a worker can next claim the operation: a retry time, or the end of a worker's
+    # lease. It is None while the operation is held and once it has finished.
     due_at: datetime | None
-    # The start of the last attempt that was allowed to submit.
+    # last_submitted_at is the start of the last attempt that was allowed to submit.
     last_submitted_at: datetime | None = None
-    # When the provider is next asked whether the result of a finished operation has changed.
+    # recheck_at is when the provider is next asked whether the result of a finished operation has
+    # changed.
     recheck_at: datetime | None = None
-    # The total that has been posted as the provider's charge.
+    # provider_fee is the total that has been posted as the provider's charge.
     provider_fee: Decimal = Field(default=ZERO, sa_type=DecimalText)
     created_at: datetime
 

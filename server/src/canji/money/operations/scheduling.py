@@ -8,9 +8,9 @@ from canji.money.operations.models import Operation, Rail
 RETRY_DELAYS = [timedelta(seconds=seconds) for seconds in (5, 30, 120, 600, 3_600)]
 # A node sends no webhook, so a send that it reports as pending is polled instead of backed off.
 CHAIN_POLL_INTERVAL = timedelta(seconds=30)
-# The rails whose provider can change a final result.
+# These are the rails whose provider can change a final result.
 RECHECKED_RAILS = (Rail.PAYOUTS, Rail.BILLS)
-# Measured from the transaction's last status change.
+# Each age is measured from the transaction's last status change.
 RECHECK_AGES = [timedelta(hours=hours) for hours in (1, 24, 72)]
 
 

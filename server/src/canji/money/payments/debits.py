@@ -16,9 +16,9 @@ class Resource(Protocol):
     id: UUID
 
 
-# Moves the locked user's money and returns the resource that it created.
+# A DebitWriter moves the locked user's money and returns the resource that it created.
 DebitWriter = Callable[[UnitOfWork, User], Resource]
-# Raises ApiError unless the request's credential is valid for the locked user.
+# An Authorizer raises ApiError unless the request's credential is valid for the locked user.
 Authorizer = Callable[[UnitOfWork, User], object]
 
 
@@ -27,7 +27,7 @@ class DebitKey:
     user_id: UUID
     # A job derives its key with uuid5, so that every attempt has the same one.
     idempotency_key: UUID
-    # Identifies what is paid. One idempotency_key cannot have two fingerprints.
+    # fingerprint identifies what is paid. One idempotency_key cannot have two fingerprints.
     fingerprint: str
 
 

@@ -6,7 +6,7 @@ from sqlmodel import Field, SQLModel
 
 from canji.core.columns import DecimalText
 
-# By asset and base currency, the low and the high, each with its time and price.
+# PriceRanges has by asset and base currency, the low and the high, each with its time and price.
 PriceRanges = dict[str, list[dict[str, str]]]
 
 
@@ -18,7 +18,8 @@ class Price(SQLModel, table=True):
     code: str = Field(primary_key=True)
     value: Decimal = Field(sa_type=DecimalText)
     value_24h_ago: Decimal | None = Field(default=None, sa_type=DecimalText)
-    # A large move that the next refresh has yet to repeat. Trading is paused while it is set.
+    # unconfirmed_value is a large move that the next refresh has yet to repeat. Trading is paused
+    # while it is set.
     unconfirmed_value: Decimal | None = Field(default=None, sa_type=DecimalText)
     updated_at: datetime
 
@@ -31,7 +32,7 @@ class PriceRecord(SQLModel, table=True):
     recorded_at: datetime = Field(primary_key=True)
     # The record applies until this time or the next record, whichever is earlier.
     expires_at: datetime
-    # A JSON object of decimal strings by code.
+    # prices_json is a JSON object of decimal strings by code.
     prices_json: str
 
 

@@ -14,7 +14,7 @@ from canji.money.prices.models import Price
 
 STALE_PRICE_AGE = timedelta(minutes=5)
 MAX_TRADABLE_PRICE_AGE = timedelta(seconds=120)
-# Rounds a rate to its significant digits.
+# RATE_CONTEXT rounds a rate to its significant digits.
 RATE_CONTEXT = Context(prec=18)
 ONE = Decimal(1)
 
@@ -39,7 +39,7 @@ class RateTable:
     def __init__(self, values: Mapping[str, Decimal]) -> None:
         """values holds prices by code, in the convention of Price.value."""
         self.values = values
-        # By code, a number of dollars and the number of units that it buys.
+        # Each code maps to a number of dollars and the number of units that it buys.
         self._usd_ratios = {
             code: (ONE, value) if is_fiat(code) else (value, ONE) for code, value in values.items()
         }

@@ -22,10 +22,10 @@ class SuspenseReason(StrEnum):
 
 class SuspenseStatus(StrEnum):
     OPEN = auto()
-    # Taken from the user's available balance.
+    # The amount was taken from the user's available balance.
     RECOVERED = auto()
     WRITTEN_OFF = auto()
-    # Paid back by staff: into the wallet for reason=won_appeal, and otherwise outside it.
+    # Staff paid the amount back: into the wallet for reason=won_appeal, and otherwise outside it.
     REFUNDED = auto()
     FORFEITED = auto()
 
@@ -45,7 +45,7 @@ class SuspenseItem(SQLModel, table=True):
     bank_deposit_id: str | None = Field(default=None, unique=True)
     sender_name: str | None = None
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
-    # Positive when the platform owes the user, negative when the user owes the platform.
+    # amount is positive when the platform owes the user, negative when the user owes the platform.
     amount: Decimal = Field(sa_type=DecimalText)
     status: SuspenseStatus = Field(
         default=SuspenseStatus.OPEN, sa_type=create_enum_type(SuspenseStatus)

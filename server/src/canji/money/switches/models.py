@@ -13,7 +13,7 @@ class ProductSwitch(StrEnum):
     LOANS = auto()
 
 
-# What staff can pause, apart from an asset. No two of these enums share a value.
+# A RailSwitch is what staff can pause, apart from an asset. No two of these enums share a value.
 RailSwitch = ProductSwitch | BillCategory | Network
 RAIL_SWITCHES: tuple[RailSwitch, ...] = (*ProductSwitch, *BillCategory, *Network)
 

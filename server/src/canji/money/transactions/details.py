@@ -37,12 +37,12 @@ class WithdrawalDetails(ApiModel):
     account_number: str
     account_name: DisplayText
     narration: DisplayText | None = None
-    # Set for a cash-out: what was sold to pay for the withdrawal.
+    # For a cash-out, both describe what was sold to pay for the withdrawal.
     sold_asset_code: AssetCode | None = None
     sold_amount: DecimalString | None = None
-    # None also for a cash-out from before release 2.0.0.
+    # sale_terms is also None for a cash-out from before release 2.0.0.
     sale_terms: SaleTerms | None = None
-    # Set once the bank has left the payout unconfirmed for longer than usual.
+    # is_delayed is set once the bank has left the payout unconfirmed for longer than usual.
     is_delayed: bool = False
 
 
@@ -54,7 +54,7 @@ class FundingDetails(ApiModel):
     # Some banks mask part of the number.
     sender_account_number: DisplayText | None = None
     narration: DisplayText | None = None
-    # Set for a USSD request until the bank reports a payment of it.
+    # dial_string is set for a USSD request until the bank reports a payment of it.
     dial_string: str | None = None
     expires_at: datetime | None = None
 
@@ -63,20 +63,21 @@ class ChainDetails(ApiModel):
     kind: Literal["chain"] = "chain"
     network: Network
     address: str
-    # Set once the network has left a send unconfirmed for longer than usual.
+    # is_delayed is set once the network has left a send unconfirmed for longer than usual.
     is_delayed: bool = False
     confirmation_count: int | None = None
     required_confirmation_count: int | None = None
-    # Set for a deposit that failed because the token's issuer has blacklisted address.
+    # is_frozen is set for a deposit that failed because the token's issuer has blacklisted address.
     is_frozen: bool = False
 
 
 class TransferDetails(ApiModel):
     kind: Literal["transfer"] = "transfer"
     note: DisplayText | None = None
-    # Set if the sender paid the recipient's deposit address.
+    # address is set if the sender paid the recipient's deposit address.
     address: str | None = None
-    # The network that the sender chose for address. None also from before release 2.0.0.
+    # network is the one that the sender chose for address. It is also None for a transfer from
+    # before release 2.0.0.
     network: Network | None = None
 
 
@@ -95,7 +96,7 @@ class BillDetails(ApiModel):
     plan_name: str | None = None
     tokens: tuple[BillToken, ...] = ()
     units: str | None = None
-    # Set once the provider has left the payment unconfirmed for longer than usual.
+    # is_delayed is set once the provider has left the payment unconfirmed for longer than usual.
     is_delayed: bool = False
 
 
@@ -103,9 +104,11 @@ class RemittanceDetails(ApiModel):
     kind: Literal["remittance"] = "remittance"
     gross_amount: DecimalString
     paypal_fee: DecimalString
-    # What PayPal returned to the sender before the credit. The transaction's amount excludes it.
+    # refunded_amount is what PayPal returned to the sender before the credit. The transaction's
+    # amount excludes it.
     refunded_amount: DecimalString = ZERO
-    # Set for a reversal that the balance did not cover: the part of amount that was not debited.
+    # For a reversal that the balance did not cover, shortfall is the part of amount that was not
+    # debited.
     shortfall: DecimalString | None = None
 
 
@@ -130,7 +133,7 @@ class LoanDetails(ApiModel):
 class AdjustmentDetails(ApiModel):
     kind: Literal["adjustment"] = "adjustment"
     reason: Literal["forfeit", "chargeback", "recovery"]
-    # The transaction that a chargeback or a recovery corrects.
+    # original_transaction_id names the transaction that a chargeback or a recovery corrects.
     original_transaction_id: UUID | None = None
 
 

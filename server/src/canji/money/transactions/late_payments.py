@@ -13,7 +13,7 @@ class LatePayment(ApiModel):
     """What became of the refund of a debit that its provider paid after the reversal."""
 
     status: SuspenseStatus
-    # The adjustment that took the refund back.
+    # correction_id names the adjustment that took the refund back.
     correction_id: UUID | None
 
 

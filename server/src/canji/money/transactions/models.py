@@ -38,7 +38,7 @@ class TransactionType(StrEnum):
         return self in CREDIT_TYPES
 
 
-# The types that add amount to the wallet. Every other type takes amount from it.
+# These are the types that add amount to the wallet. Every other type takes amount from it.
 CREDIT_TYPES = (
     TransactionType.FUND,
     TransactionType.RECEIVE,
@@ -103,40 +103,42 @@ class Transaction(SQLModel, table=True):
     type: TransactionType = Field(sa_type=create_enum_type(TransactionType))
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     amount: Decimal = Field(sa_type=DecimalText)
-    # The account on the other side of amount.
+    # platform_account is the account on the other side of amount.
     platform_account: LedgerAccount = Field(sa_type=create_enum_type(LedgerAccount))
     counterparty: str | None = None
-    # Set if the other party can take a nickname. See nicknames.counterparty_ids.
+    # counterparty_id is set if the other party can take a nickname. See nicknames.counterparty_ids.
     counterparty_id: UUID | None = None
     details: TransactionDetails = Field(sa_type=DetailsJson)
     external_ref: str | None = None
-    # Derived from the other columns on every write.
+    # search_text is derived from the other columns on every write.
     search_text: str = ""
-    # The result of find_destination in lower case, also derived on every write.
+    # destination is the result of find_destination in lower case, also derived on every write.
     destination: str | None = None
-    # The Naira value that counts toward the daily limit.
+    # limit_value_ngn is the Naira value that counts toward the daily limit.
     limit_value_ngn: Decimal | None = Field(default=None, sa_type=DecimalText)
-    # The value of an external send when it was requested.
+    # send_value_usd is the value of an external send when it was requested.
     send_value_usd: Decimal | None = Field(default=None, sa_type=DecimalText)
-    # True for a coin deposit too small to notify the user of or to show on Home.
+    # is_dust is True for a coin deposit too small to notify the user of or to show on Home.
     is_dust: bool = False
-    # True if the user's own request created the transaction, and not a job or another party.
+    # is_user_initiated is True if the user's own request created the transaction, and not a job or
+    # another party.
     is_user_initiated: bool = False
 
-    # Set for trades. fee is in to_asset_code.
+    # These four columns are set for trades. fee is in to_asset_code.
     quote_id: UUID | None = Field(default=None, foreign_key="quotes.id", unique=True)
     to_asset_code: AssetCode | None = Field(default=None, sa_type=create_enum_type(AssetCode))
     to_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
     fee: Decimal = Field(default=ZERO, sa_type=DecimalText)
 
-    # Set by transactions.service.
+    # transactions.service sets the columns from here on.
     status: TransactionStatus = Field(
         default=TransactionStatus.PENDING, sa_type=create_enum_type(TransactionStatus)
     )
     latest_step: TransactionStep = Field(
         default=TransactionStep.CREATED, sa_type=create_enum_type(TransactionStep)
     )
-    # The key of the user's request that created the transaction, or id if there was none.
+    # idempotency_key is the key of the user's request that created the transaction, or id if there
+    # was none.
     idempotency_key: UUID = Field(default=None)
     created_at: datetime = Field(default=None)
     updated_at: datetime = Field(default=None)

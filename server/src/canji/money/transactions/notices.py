@@ -10,7 +10,8 @@ from canji.money.transactions.details import BillDetails, ChainDetails, Withdraw
 from canji.money.transactions.models import Transaction, TransactionStep
 from canji.money.transactions.service import notify_transaction, record_step
 
-# The times since submission after which a payment is delayed. A payout has no such allowance.
+# These are the times since submission after which a payment is delayed. A payout has no such
+# allowance.
 USUAL_BILL_DURATION = timedelta(minutes=10)
 USUAL_SEND_DURATION = timedelta(hours=2)
 

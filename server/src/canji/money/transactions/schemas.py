@@ -34,7 +34,8 @@ class TransactionSummary(ApiModel):
     quote_id: UUID | None
     counterparty: DisplayText | None
     counterparty_id: UUID | None
-    # The user's current nickname for counterparty_id, or the label of the saved address.
+    # nickname is the user's current nickname for counterparty_id, or the label of the saved
+    # address.
     nickname: str | None = None
     external_ref: str | None
     idempotency_key: UUID
@@ -51,7 +52,8 @@ class TimelineEvent(ApiModel):
 class TransactionResponse(TransactionSummary):
     late_payment: LatePayment | None
     timeline: list[TimelineEvent]
-    # The block explorer's page for external_ref, if the deployment names one for the network.
+    # explorer_url is the block explorer's page for external_ref, if the deployment names one for
+    # the network.
     explorer_url: str | None
 
 

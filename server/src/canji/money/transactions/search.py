@@ -25,7 +25,7 @@ SEARCHABLE_DETAIL_FIELDS = {
 
 DESTINATION_FIELDS = ("address", "account_number", "customer_ref")
 
-# Unicode categories: control characters, accents, underscores, hyphens and spaces.
+# These Unicode categories are control characters, accents, underscores, hyphens and spaces.
 IGNORED_CATEGORY_PREFIXES = ("C", "M", "Pc", "Pd", "Z")
 
 

@@ -8,7 +8,8 @@ from canji.core.schemas import ApiModel
 from canji.integrations.banks.protocol import RailIdentifier, ResolvedAccount
 from canji.money.nicknames.schemas import OptionalNickname
 
-# Spaces, hyphens, and the invisible direction marks that chat apps put around a copied number.
+# The pattern matches spaces, hyphens, and the invisible direction marks that chat apps put around a
+# copied number.
 SEPARATOR_PATTERN = r"[\s\-\u200b-\u2015\u202a-\u202e\u2066-\u2069]"
 
 

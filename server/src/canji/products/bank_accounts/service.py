@@ -17,7 +17,7 @@ from canji.integrations.banks.protocol import ResolvedAccount
 from canji.products.bank_accounts.models import BankAccount
 
 MAX_BANK_ACCOUNT_COUNT = 20
-# Stops one user from harvesting account holders' names.
+# LOOKUP_RATE_LIMIT stops one user from harvesting account holders' names.
 LOOKUP_RATE_LIMIT = "60/hour"
 
 

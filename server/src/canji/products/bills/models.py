@@ -24,6 +24,6 @@ class BillPayment(SQLModel, table=True):
     meter_type: MeterType | None = Field(sa_type=create_enum_type(MeterType))
     plan_code: str | None
     amount_ngn: Decimal = Field(sa_type=DecimalText)
-    # A prepaid meter's tokens in the order of entry, separated by commas.
+    # token has a prepaid meter's tokens in the order of entry, separated by commas.
     token: str | None = None
     created_at: datetime

@@ -26,7 +26,7 @@ from canji.products.bills.schemas import (
 
 router = APIRouter()
 
-# Per user, because each lookup reveals a name.
+# Each user's lookups are limited, because each reveals a name.
 CUSTOMER_LOOKUP_RATE_LIMIT = "60/hour"
 MAX_RECENT_BILL_COUNT = 6
 

@@ -22,7 +22,7 @@ class AmountBounds:
     maximum: Decimal | None = None
 
 
-# The categories that are paid by amount. The others are paid by plan.
+# These are the categories that are paid by amount. The others are paid by plan.
 AMOUNT_BOUNDS_NGN = {
     BillCategory.AIRTIME: AmountBounds(Decimal("50.00"), Decimal("50000.00")),
     BillCategory.ELECTRICITY: AmountBounds(Decimal("1000.00")),

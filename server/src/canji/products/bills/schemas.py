@@ -12,7 +12,7 @@ class BillAccountRequest(ApiModel):
     category: BillCategory
     provider_code: Label
     customer_ref: Annotated[str, StringConstraints(max_length=40)]
-    # Ignored unless category is electricity.
+    # meter_type is ignored unless category is electricity.
     meter_type: MeterType = MeterType.PREPAID
 
     @field_validator("customer_ref")
@@ -34,7 +34,8 @@ class BillAccountRequest(ApiModel):
 class BillTerms(BillAccountRequest):
     amount_ngn: PositiveAmount | None = None
     plan_code: Label | None = None
-    # The price of plan_code that the user reviewed. Any other current price is refused.
+    # expected_price_ngn is the price of plan_code that the user reviewed. Any other current price
+    # is refused.
     expected_price_ngn: PositiveAmount | None = None
 
     @model_validator(mode="after")
@@ -63,7 +64,7 @@ class BillProviderResponse(ApiModel):
 
 
 class BillProviderPage(Page[BillProviderResponse]):
-    # None if the category is paid by plan.
+    # amount_bounds_ngn is None if the category is paid by plan.
     amount_bounds_ngn: BillAmountBounds | None
 
 
@@ -77,7 +78,8 @@ class BillPlanResponse(ApiModel):
 class BillCustomerResponse(ApiModel):
     customer_ref: str
     customer_name: str | None
-    # A plan that only this smartcard can buy: its current subscription, with any add-ons.
+    # renewal_plan is a plan that only this smartcard can buy: its current subscription, with any
+    # add-ons.
     renewal_plan: BillPlanResponse | None
 
 

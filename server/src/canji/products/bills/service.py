@@ -22,7 +22,7 @@ from canji.products.bills.lookups import ValidatedBill
 from canji.products.bills.models import BillPayment
 from canji.products.bills.schemas import RecentBillResponse
 
-# How many of a user's latest payments are searched for distinct bills.
+# This many of a user's latest payments are searched for distinct bills.
 RECENT_PAYMENT_COUNT = 100
 
 

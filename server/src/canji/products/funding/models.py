@@ -11,7 +11,8 @@ class VirtualAccount(SQLModel, table=True):
     bank_name: str
     account_number: str = Field(index=True)
     account_name: str
-    # The name that was last sent to the provider, which derives account_name from it.
+    # holder_name is the name that was last sent to the provider, which derives account_name from
+    # it.
     holder_name: str
 
 

@@ -28,7 +28,7 @@ logger = logging.getLogger(__name__)
 
 POLL_BATCH_SIZE = 100
 MAX_POLL_INTERVAL = timedelta(hours=1)
-# The title and body of the notification for each status that ends a wait.
+# Each status that ends a wait has the title and body of its notification.
 NOTIFICATIONS = {
     VirtualAccountStatus.ACTIVE: (
         "Your account number is ready",

@@ -22,7 +22,8 @@ class InvestmentPlan(SQLModel, table=True):
     term_days: int
     min_usd: Decimal = Field(sa_type=DecimalText)
     active: bool
-    # Incremented by each change, so that a purchase can name the terms that the user reviewed.
+    # version is incremented by each change, so that a purchase can name the terms that the user
+    # reviewed.
     version: int = 1
 
 
@@ -48,19 +49,20 @@ class Investment(SQLModel, table=True):
         default=InvestmentStatus.ACTIVE, sa_type=create_enum_type(InvestmentStatus)
     )
 
-    # The plan's terms at the time of purchase.
+    # These are the plan's terms at the time of purchase.
     plan_id: UUID = Field(foreign_key="investment_plans.id")
     plan_name: str
     annual_rate_pct: Decimal = Field(sa_type=DecimalText)
     term_days: int
-    # The operator's disclosure at the time of purchase. None for a purchase before 2.0.0.
+    # Both are the operator's disclosure at the time of purchase, or None for a purchase before
+    # 2.0.0.
     return_payer: str | None = None
     risk_statement: str | None = None
 
     transaction_id: UUID = Field(default=None, foreign_key="transactions.id")
     payout_transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
 
-    # The start of the term.
+    # created_at is the start of the term.
     created_at: datetime
     matures_at: datetime
     closed_at: datetime | None = None

@@ -33,10 +33,10 @@ class InvestmentPlanResponse(ApiModel):
     return_payer: str
     risk_statement: str
     min_usd: DecimalString
-    # Null until the Naira has had a price.
+    # min_ngn is null until the Naira has had a price.
     min_ngn: DecimalString | None
     active: bool
-    # Of an investment that starts now.
+    # matures_at applies to an investment that starts now.
     matures_at: datetime
 
 
@@ -66,7 +66,7 @@ class InvestmentResponse(ApiModel):
 
 class InvestmentSummaryResponse(ApiModel):
     active_count: int
-    # The currency that all active investments share, or else the base currency.
+    # currency is the currency that all active investments share, or else the base currency.
     currency: BaseCurrency
     accrued_interest: DecimalString
     accrued_value: DecimalString

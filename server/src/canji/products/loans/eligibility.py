@@ -30,9 +30,9 @@ class IneligibilityReason(StrEnum):
 @dataclass(frozen=True)
 class Eligibility:
     limit_ngn: Decimal
-    # None for an eligible user.
+    # reason is None for an eligible user.
     reason: IneligibilityReason | None = None
-    # Set if reason expires by itself.
+    # eligible_at is set if reason expires by itself.
     eligible_at: datetime | None = None
 
 

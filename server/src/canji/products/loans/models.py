@@ -11,13 +11,13 @@ from canji.core.columns import DecimalText, create_enum_type
 from canji.core.identifiers import generate_id, generate_reference
 from canji.core.money import round_down
 
-# Equivalent to a status of applied, approved, disbursed or overdue.
+# IS_ACTIVE_LOAN is equivalent to a status of applied, approved, disbursed or overdue.
 IS_ACTIVE_LOAN = text("closed_at IS NULL")
 
 
 class LoanStatus(StrEnum):
     APPLIED = auto()
-    # Never committed: an approval disburses in the same database transaction.
+    # This status is never committed, because an approval disburses in the same transaction.
     APPROVED = auto()
     REJECTED = auto()
     CANCELLED = auto()
@@ -44,7 +44,7 @@ class Loan(SQLModel, table=True):
     reference: str = Field(default_factory=lambda: generate_reference(), unique=True)
     user_id: UUID = Field(foreign_key="users.id")
     principal_ngn: Decimal = Field(sa_type=DecimalText)
-    # Flat, for the whole tenor.
+    # rate_pct is flat, for the whole tenor.
     rate_pct: Decimal = Field(sa_type=DecimalText)
     tenor_days: int
     status: LoanStatus = Field(default=LoanStatus.APPLIED, sa_type=create_enum_type(LoanStatus))
@@ -54,9 +54,9 @@ class Loan(SQLModel, table=True):
     created_at: datetime
     disbursed_at: datetime | None = None
     due_at: datetime | None = None
-    # The time of the rejection, the cancellation or the last repayment.
+    # closed_at is the time of the rejection, the cancellation or the last repayment.
     closed_at: datetime | None = None
-    # When the job next sends a reminder or marks the loan overdue.
+    # next_notice_at is when the job next sends a reminder or marks the loan overdue.
     next_notice_at: datetime | None = Field(default=None, index=True)
 
     @property

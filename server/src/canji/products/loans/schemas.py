@@ -63,7 +63,7 @@ class LoanEligibilityResponse(ApiModel):
     initial_limit_ngn: DecimalString
     terms: list[LoanTermResponse]
     default_tenor_days: int
-    # How long a late repayment blocks new loans.
+    # ineligibility_days is how long a late repayment blocks new loans.
     ineligibility_days: int
 
 

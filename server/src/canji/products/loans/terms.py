@@ -11,7 +11,7 @@ DEFAULT_TENOR_DAYS = 30
 MIN_PRINCIPAL_NGN = Decimal("5000.00")
 INITIAL_LIMIT_NGN = Decimal("50000.00")
 LIMIT_INCREASE_NGN = Decimal("25000.00")
-# How long a late repayment or a chargeback blocks new loans.
+# INELIGIBILITY_PERIOD is how long a late repayment or a chargeback blocks new loans.
 INELIGIBILITY_PERIOD = timedelta(days=90)
 REMINDER_LEAD_TIMES = (timedelta(days=3), timedelta(days=1))
 REMINDER_TIME_OF_DAY = time(9)

@@ -36,9 +36,10 @@ class PaymentRequest(SQLModel, table=True):
     # The id is the secret part of a link, so it is fully random instead of time-ordered.
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
-    # None for a link, which any customer can pay.
+    # payer_id is None for a link, which any customer can pay.
     payer_id: UUID | None = Field(default=None, foreign_key="users.id")
-    # The numbers at created_at, so that an old request does not reveal a new one. None for a link.
+    # Both are the numbers at created_at, so that an old request does not reveal a new one. Both are
+    # None for a link.
     requester_phone: str | None = None
     payer_phone: str | None = None
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode))
@@ -48,7 +49,7 @@ class PaymentRequest(SQLModel, table=True):
     closed_status: PaymentRequestStatus | None = Field(
         default=None, sa_type=create_enum_type(PaymentRequestStatus)
     )
-    # The debit of the latest transfer. It is replaced only after a reversal.
+    # transaction_id names the debit of the latest transfer. It is replaced only after a reversal.
     transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
     idempotency_key: UUID | None
     created_at: datetime
@@ -64,7 +65,7 @@ class RequesterBlock(SQLModel, table=True):
     id: UUID = Field(default_factory=generate_id, primary_key=True)
     user_id: UUID = Field(foreign_key="users.id")
     requester_id: UUID = Field(foreign_key="users.id")
-    # The name and number that the blocked request showed.
+    # These are the name and number that the blocked request showed.
     display_name: str
     phone: str
     created_at: datetime

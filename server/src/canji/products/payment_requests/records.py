@@ -28,7 +28,7 @@ from canji.products.transfers.models import Transfer
 class RequestRecord:
     request: PaymentRequest
     requester: User
-    # The customer to whom the request is addressed. None for a link.
+    # payer is the customer to whom the request is addressed. It is None for a link.
     payer: User | None
     debit: Transaction | None
     transfer: Transfer | None

@@ -29,23 +29,23 @@ class PaymentRequestConfirmation(ApiModel):
 class RequestParty(ApiModel):
     display_name: DisplayText
     nickname: str | None
-    # None on a link, whose two users may be strangers.
+    # phone is None on a link, whose two users may be strangers.
     phone: str | None
 
 
 class PaymentRequestSummary(ApiModel):
     id: UUID
     status: PaymentRequestStatus
-    # True if the caller is the requester.
+    # is_own is True if the caller is the requester.
     is_own: bool
-    # None for the caller's own link until somebody pays it.
+    # counterparty is None for the caller's own link until somebody pays it.
     counterparty: RequestParty | None
     asset_code: AssetCode
     amount: DecimalString
     note: str | None
-    # None for a request to one customer.
+    # url is None for a request to one customer.
     url: str | None
-    # The caller's own side of the payment, if they have one.
+    # transaction_id is the caller's own side of the payment, if they have one.
     transaction_id: UUID | None
     created_at: datetime
     expires_at: datetime
@@ -53,7 +53,7 @@ class PaymentRequestSummary(ApiModel):
 
 class PaymentRequestResponse(PaymentRequestSummary):
     is_requester_verified: bool
-    # How many transfers the caller has completed to the requester.
+    # payment_count counts the transfers that the caller has completed to the requester.
     payment_count: int
 
 

@@ -24,7 +24,8 @@ def buy_back_dollars(uow: UnitOfWork, credit: Transaction, required_usd: Decimal
     if usd_amount <= 0 or (rate := _find_buyback_rate(uow, credit)) is None:
         return ZERO
     available_ngn = get_available_amount(uow, credit.user_id, AssetCode.NGN)
-    # Rounded down like the conversion, so that its proceeds are always enough to undo it.
+    # The cost is rounded down like the conversion, so that its proceeds are always enough to undo
+    # it.
     if round_down(usd_amount * rate, AssetCode.NGN) > available_ngn:
         usd_amount = round_down(available_ngn / rate, AssetCode.USD)
     if usd_amount == 0:

@@ -10,7 +10,7 @@ from canji.products.remittances.polling_schedule import MIN_CAPTURE_INTERVAL
 from canji.products.remittances.refresh import refresh_transfer
 from canji.products.remittances.service import lock_transfer, release_remittance
 
-# Bounds the requests of one run, which PayPal limits by rate.
+# POLL_BATCH_SIZE bounds the requests of one run, which PayPal limits by rate.
 POLL_BATCH_SIZE = 100
 
 

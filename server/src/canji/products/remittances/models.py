@@ -14,12 +14,13 @@ from canji.integrations.paypal.protocol import DisputeStatus
 
 
 class RemittanceStatus(StrEnum):
-    # See PendingReason.
+    # RemittanceTransfer.pending_reason gives the cause.
     PENDING = auto()
-    # Settled, and held against chargebacks until held_until, or for as long as it is under review.
+    # The payment is settled, and held against chargebacks until held_until, or for as long as it is
+    # under review.
     RECEIVED = auto()
     CREDITED = auto()
-    # Denied, or taken back in full.
+    # The payment was denied, or taken back in full.
     FAILED = auto()
 
 
@@ -51,14 +52,15 @@ class RemittanceTransfer(SQLModel, table=True):
     )
 
     id: UUID = Field(default_factory=generate_id, primary_key=True)
-    # None while unmatched.
+    # user_id is None while unmatched.
     user_id: UUID | None = Field(foreign_key="users.id")
     status: RemittanceStatus = Field(
         default=RemittanceStatus.PENDING, sa_type=create_enum_type(RemittanceStatus)
     )
-    # The capture id.
+    # paypal_ref is the capture id.
     paypal_ref: str = Field(unique=True)
-    # The reference that came with the payment: a handle, unless the payment is unmatched.
+    # custom_id is the reference that came with the payment: a handle, unless the payment is
+    # unmatched.
     custom_id: str | None
     sender_name: str
 
@@ -66,32 +68,36 @@ class RemittanceTransfer(SQLModel, table=True):
     currency: str
     gross_amount: Decimal = Field(sa_type=DecimalText)
     refunded_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
-    # gross_amount less PayPal's fee. None unless the capture settled in USD.
+    # usd_amount is gross_amount less PayPal's fee. It is None unless the capture settled in USD.
     usd_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
-    # The part of usd_amount that was taken back after the credit, shortfalls included.
+    # charged_back_amount is the part of usd_amount that was taken back after the credit, shortfalls
+    # included.
     charged_back_amount: Decimal = Field(default=ZERO, sa_type=DecimalText)
 
-    # The user's preference at the time of the credit. ngn_amount is None if nothing was converted.
+    # convert_to_ngn is the user's preference at the time of the credit. ngn_amount is None if
+    # nothing was converted.
     convert_to_ngn: bool = False
     ngn_amount: Decimal | None = Field(default=None, sa_type=DecimalText)
 
     transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
     created_at: datetime
-    # When usd_amount was set. None for a transfer that settled before release 2.0.0.
+    # settled_at is when usd_amount was set. It is None for a transfer that settled before release
+    # 2.0.0.
     settled_at: datetime | None = None
     received_at: datetime | None = None
-    # Set only while status is received.
+    # held_until is set only while status is received.
     held_until: datetime | None = Field(default=None, index=True)
-    # When PayPal first reversed money that was credited. A refund by the operator does not set it.
+    # charged_back_at is when PayPal first reversed money that was credited. A refund by the
+    # operator does not set it.
     charged_back_at: datetime | None = None
 
-    # True while a capture that had settled reads as pending again.
+    # is_withheld is True while a capture that had settled reads as pending again.
     is_withheld: bool = False
-    # The most restrictive status among the capture's disputes.
+    # dispute_status is the most restrictive status among the capture's disputes.
     dispute_status: DisputeStatus | None = Field(
         default=None, sa_type=create_enum_type(DisputeStatus)
     )
-    # When the capture is next read from PayPal. None once it can no longer change.
+    # poll_at is when the capture is next read from PayPal. It is None once it can no longer change.
     poll_at: datetime | None = Field(default=None, index=True)
 
     @property
@@ -173,11 +179,11 @@ class RemittanceDispute(SQLModel, table=True):
     reason: str
     currency: str
     amount: Decimal = Field(sa_type=DecimalText)
-    # The fees that the ledger already includes.
+    # fee_usd totals the fees that the ledger already includes.
     fee_usd: Decimal = Field(default=ZERO, sa_type=DecimalText)
-    # What PayPal took for the sender after a loss, and has not returned.
+    # settlement_usd is what PayPal took for the sender after a loss, and has not returned.
     settlement_usd: Decimal = Field(default=ZERO, sa_type=DecimalText)
     response_due_at: datetime | None
-    # PayPal's update_time, which orders its reports.
+    # reported_at is PayPal's update_time, which orders its reports.
     reported_at: datetime | None
     created_at: datetime

@@ -33,7 +33,7 @@ ORDER_ID_PATTERN = re.compile(r"[A-Z0-9]{1,36}")
 @dataclass(frozen=True)
 class Recipient:
     handle: str
-    # None for a deleted account.
+    # name is None for a deleted account.
     name: str | None
 
 

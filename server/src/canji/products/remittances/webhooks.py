@@ -18,7 +18,7 @@ async def receive_paypal_event(request: Request, dependencies: AppDependencies) 
     body = await request.body()
     verify_signature = dependencies.paypal_gateway.verify_signature
     try:
-        # Parsed first: body is embedded in the verification request, so it must be one JSON value.
+        # body is parsed first, because the verification request embeds it as one JSON value.
         event = WebhookEvent.model_validate_json(body)
         if not await run_in_threadpool(verify_signature, signature, body):
             raise ApiError(ErrorCode.SIGNATURE_INVALID, "PayPal did not verify the signature")

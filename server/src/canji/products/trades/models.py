@@ -34,9 +34,9 @@ class Quote(SQLModel, table=True):
     to_asset: AssetCode = Field(sa_type=create_enum_type(AssetCode))
     from_amount: Decimal = Field(sa_type=DecimalText)
     to_amount: Decimal = Field(sa_type=DecimalText)
-    # Mid-market units of to_asset per unit of from_asset.
+    # rate is in mid-market units of to_asset per unit of from_asset.
     rate: Decimal = Field(sa_type=DecimalText)
-    # In to_asset.
+    # fee_amount is in to_asset.
     fee_amount: Decimal = Field(sa_type=DecimalText)
     is_used: bool = False
     expires_at: datetime

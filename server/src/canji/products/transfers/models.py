@@ -12,9 +12,9 @@ class Transfer(SQLModel, table=True):
 
     id: UUID = Field(foreign_key="transactions.id", primary_key=True)
     recipient_id: UUID = Field(foreign_key="users.id")
-    # The counterparty that the recipient sees.
+    # sender_name is the counterparty that the recipient sees.
     sender_name: str
-    # None until the recipient is credited.
+    # credit_transaction_id is None until the recipient is credited.
     credit_transaction_id: UUID | None = Field(default=None, foreign_key="transactions.id")
 
 

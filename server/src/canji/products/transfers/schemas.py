@@ -11,12 +11,12 @@ class RecipientLookupRequest(ApiModel):
 
 class RecipientResponse(ApiModel):
     phone: str
-    # "Adaeze O.", or a masked number for a customer without a verified name.
+    # display_name is "Adaeze O.", or a masked number for a customer without a verified name.
     display_name: str
     has_verified_name: bool
     counterparty_id: UUID
     nickname: str | None
-    # How many of the caller's transfers to this customer have completed.
+    # payment_count counts the caller's completed transfers to this customer.
     payment_count: int
 
 

@@ -22,7 +22,7 @@ OptionalNarration = Annotated[
 
 
 class UnsavedBankAccount(BankAccountLookup):
-    # The holder that the user reviewed. Any other current holder is refused.
+    # account_name is the holder that the user reviewed. Any other current holder is refused.
     account_name: Label
 
 

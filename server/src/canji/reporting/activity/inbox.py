@@ -13,7 +13,7 @@ from canji.money.transactions.schemas import TransactionSummary, build_summaries
 
 
 class InboxEntry(NotificationResponse):
-    # Set if resource_id names a transaction.
+    # transaction is set if resource_id names a transaction.
     transaction: TransactionSummary | None
 
 

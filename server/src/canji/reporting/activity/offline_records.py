@@ -24,9 +24,9 @@ TOKEN_PURCHASE_COUNT = 5
 
 
 class OfflineRecordsResponse(ApiModel):
-    # None until the account has been opened, and while funding is paused.
+    # virtual_account is None until the account has been opened, and while funding is paused.
     virtual_account: VirtualAccountDetails | None
-    # The first page of Activity, and the latest purchases of an electricity token.
+    # transactions has the first page of Activity, and the latest purchases of an electricity token.
     transactions: list[TransactionSummary]
 
 

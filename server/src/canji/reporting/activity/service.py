@@ -46,7 +46,7 @@ class TransactionFilters:
     status: TransactionStatus | None = None
     search: str | None = None
     exclude_dust: bool = False
-    # Africa/Lagos days. Both are included.
+    # Both are Africa/Lagos days, and both are included.
     from_date: date | None = None
     to_date: date | None = None
 

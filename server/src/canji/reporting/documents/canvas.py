@@ -22,11 +22,11 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 STATIC_DIRECTORY = Path(__file__).parents[2] / "web" / "static"
 POINTS_PER_PIXEL = 0.75
 LINE_HEIGHT = 19
-# In ems, from the top of a cell that is one em high.
+# CELL_BASELINE_OFFSET is in ems, from the top of a cell that is one em high.
 CELL_BASELINE_OFFSET = 0.8
 MIN_KERNED_FONT_SIZE = 16
 MISSING_LETTER = "□"
-# Private-use characters, which the fonts lack, so that no user's text can contain the alias.
+# The fonts lack these private-use characters, so no user's text can contain the alias.
 PAGE_COUNT_ALIAS = "\ue000\ue000"
 COMBINING_MARK_PATTERN = re.compile(r"[\u0300-\u036f\u1dc0-\u1dff]")
 # A taller stack of marks would cover the line above.

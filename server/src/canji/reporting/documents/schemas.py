@@ -12,7 +12,7 @@ class DocumentResponse(ApiModel):
     file_name: str
     mime_type: str
     content_base64: str
-    # The page that the document's QR code opens.
+    # verification_url is the page that the document's QR code opens.
     verification_url: str
 
 

@@ -16,7 +16,7 @@ class BankDestination(ResolvedAccount):
 class PersonDestination(ApiModel):
     kind: Literal["person"] = "person"
     phone: str
-    # None for a customer without a verified name.
+    # display_name is None for a customer without a verified name.
     display_name: str | None
 
 
@@ -37,6 +37,6 @@ PayeeDestination = BankDestination | PersonDestination | AddressDestination | Bi
 class Payee(ApiModel):
     counterparty_id: UUID
     nickname: str | None
-    # How many of the user's latest payments went here. It is 0 for a payee that is only saved.
+    # This counts the user's latest payments to the payee. It is 0 for a payee that is only saved.
     recent_payment_count: int
     destination: Annotated[PayeeDestination, Field(discriminator="kind")]

@@ -30,7 +30,7 @@ from canji.reporting.payees.schemas import (
     PersonDestination,
 )
 
-# How many of the latest payments of each type are searched for payees.
+# This many of the latest payments of each type are searched for payees.
 RECENT_PAYMENT_COUNT = 100
 MAX_PERSON_COUNT = 200
 

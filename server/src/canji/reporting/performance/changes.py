@@ -22,7 +22,7 @@ from canji.money.transactions.models import Transaction
 
 
 class Valuation(NamedTuple):
-    # Never negative. A purchase's includes its fee, and a sale's excludes it.
+    # value is never negative. It includes the fee of a purchase, and excludes that of a sale.
     value: Decimal
     fee: Decimal
 
@@ -31,11 +31,12 @@ class HoldingChange(NamedTuple):
     entry_id: int
     created_at: datetime
     asset_code: AssetCode
-    # Negative for a decrease.
+    # amount is negative for a decrease.
     amount: Decimal
     rates: RateTable
 
-    # The columns of the entry's transaction. to_asset_code is None unless that is a trade.
+    # These are the columns of the entry's transaction. to_asset_code is None unless that is a
+    # trade.
     transaction_id: UUID
     reference: str
     details: TransactionDetails

@@ -16,7 +16,7 @@ class PeriodTotals(NamedTuple):
     start_value: Decimal = ZERO
     inflow: Decimal = ZERO
     outflow: Decimal = ZERO
-    # Zero for a whole wallet, in which each purchase is also a sale.
+    # net_purchases is zero for a whole wallet, in which each purchase is also a sale.
     net_purchases: Decimal = ZERO
     fees: Decimal = ZERO
     end_value: Decimal = ZERO

@@ -15,8 +15,9 @@ class PositionSnapshot(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)
     asset_code: AssetCode = Field(sa_type=create_enum_type(AssetCode), primary_key=True)
-    # The entry's time, raised where necessary so that a user's snapshots sort in entry order.
+    # effective_at is the entry's time, raised where necessary so that a user's snapshots sort in
+    # entry order.
     effective_at: datetime = Field(primary_key=True)
     entry_id: int = Field(sa_type=BigInteger, primary_key=True)
-    # Position.format_text by base currency.
+    # positions has the result of Position.format_text for each base currency.
     positions: dict[str, str] = Field(sa_type=JSON)

@@ -17,10 +17,10 @@ class RunningTotals(NamedTuple):
 
     inflow: Decimal = ZERO
     outflow: Decimal = ZERO
-    # The value of purchases less that of sales.
+    # net_purchases is the value of purchases less that of sales.
     net_purchases: Decimal = ZERO
     fees: Decimal = ZERO
-    # The changes that the sums omit for lack of a price.
+    # Both count the changes that the sums omit for lack of a price.
     unpriced_flow_count: int = 0
     unpriced_trade_count: int = 0
 
@@ -34,9 +34,9 @@ class Position(NamedTuple):
 
     last_entry_id: int = 0
     quantity: Decimal = ZERO
-    # None if quantity is zero, or if part of it arrived without a price.
+    # average_cost is None if quantity is zero, or if part of it arrived without a price.
     average_cost: Decimal | None = None
-    # None after a sale whose proceeds or cost are unknown.
+    # realized_gain is None after a sale whose proceeds or cost are unknown.
     realized_gain: Decimal | None = ZERO
     totals: RunningTotals = RunningTotals()
 

@@ -10,19 +10,19 @@ from canji.money.prices.schemas import ChartPeriod
 
 class PositionResponse(ApiModel):
     base_currency: BaseCurrency
-    # Per unit, with fees. It is also null when nothing is held.
+    # average_cost is per unit, with fees. It is also null when nothing is held.
     average_cost: DecimalString | None
     unrealized_gain: DecimalString | None
     unrealized_gain_pct: DecimalString | None
     realized_gain: DecimalString | None
     fees_paid: DecimalString | None
-    # False if the user has never held the asset.
+    # has_history is False if the user has never held the asset.
     has_history: bool
 
 
 class GainPoint(ApiModel):
     time: datetime
-    # Since the start of the period.
+    # gain counts from the start of the period.
     gain: DecimalString
 
 
@@ -46,5 +46,5 @@ class PerformanceResponse(ApiModel):
     gain: DecimalString | None = None
     end_value: DecimalString
     points: Sequence[GainPoint] = ()
-    # The assets that are held or that gained or lost, by value. Their gains sum to gain.
+    # assets has the assets that are held or that gained or lost, by value. Their gains sum to gain.
     assets: Sequence[AssetGainResponse] = ()

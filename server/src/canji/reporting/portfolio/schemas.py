@@ -18,7 +18,7 @@ class BalanceResponse(ApiModel):
     enabled: bool
     available: DecimalString
     locked: DecimalString
-    # In the base currency. Null until the asset has had a price.
+    # base_value is in the base currency. It is null until the asset has had a price.
     base_value: DecimalString | None
     price: DecimalString | None
     daily_change_pct: DecimalString | None
@@ -28,7 +28,8 @@ class BalanceResponse(ApiModel):
 class PortfolioResponse(ApiModel):
     base_currency: BaseCurrency
     total_value: DecimalString
-    # The gain of GET /performance?period=24h. Null also if the wallet was empty throughout.
+    # daily_change is the gain of GET /performance?period=24h. It is also null if the wallet was
+    # empty throughout.
     daily_change: DecimalString | None
     daily_change_pct: DecimalString | None
     prices_stale: bool

@@ -32,7 +32,7 @@ AMOUNT_PART_STYLES = (
 )
 # A value that needs less shrinking than this to fit, such as a session id, stays on one line.
 MIN_VALUE_FONT_SIZE = 12
-# Keeps a wrapped note out of the label column, where it could pose as a field.
+# MAX_WRAPPED_WIDTH keeps a wrapped note out of the label column, where it could pose as a field.
 MAX_WRAPPED_WIDTH = 250
 
 

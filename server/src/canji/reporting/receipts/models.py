@@ -11,6 +11,7 @@ class SharedReceipt(SQLModel, table=True):
 
     token: str = Field(default_factory=generate_token, primary_key=True)
     transaction_id: UUID = Field(foreign_key="transactions.id", index=True)
-    # The ReceiptContent of the image. A name or number that is known only later stays private.
+    # content_json is the ReceiptContent of the image. A name or number that is known only later
+    # stays private.
     content_json: str
     created_at: datetime

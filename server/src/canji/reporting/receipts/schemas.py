@@ -20,5 +20,5 @@ class ReceiptStatus(ApiModel):
 
 class SharedReceiptResponse(ApiModel):
     content: ReceiptContent
-    # The present status, which can differ from the one on the image.
+    # status is the present status, which can differ from the one on the image.
     status: ReceiptStatus

@@ -66,9 +66,9 @@ class Posting(NamedTuple):
 
     created_at: datetime
     entries: list[tuple[AssetCode, Decimal]]
-    # Empty for a transaction with a Naira side, whose value needs no price.
+    # rates is empty for a transaction with a Naira side, whose value needs no price.
     rates: RateTable
-    # None for funds that an order set aside or released.
+    # transaction is None for funds that an order set aside or released.
     transaction: EntryTransaction | None
 
 

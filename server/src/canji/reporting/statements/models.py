@@ -11,7 +11,7 @@ class IssuedStatement(SQLModel, table=True):
 
     token: str = Field(primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", index=True)
-    # A StatementSummary.
+    # summary_json is a StatementSummary.
     summary_json: str
     file_sha256: str
     created_at: datetime

@@ -38,7 +38,7 @@ class PdfStatement:
     summary: StatementSummary
     holder_lines: list[str]
     sections: list[Section]
-    # False if the period is within one year, which the rows then leave out.
+    # shows_years is False if the period is within one year, which the rows then leave out.
     shows_years: bool
     operator: str
 

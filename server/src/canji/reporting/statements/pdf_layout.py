@@ -20,5 +20,5 @@ class Block(NamedTuple):
     """A part of a page that no page break divides."""
 
     height: float
-    # Takes the top coordinate.
+    # draw takes the top coordinate.
     draw: Callable[[float], None]

@@ -18,7 +18,7 @@ from canji.reporting.statements.pdf_layout import (
 CELL_PADDING = 12
 COLUMN_GAP = 18
 ROW_PADDING = 9
-# From the top of a line of text to its baseline.
+# The baseline is this far below the top of a line of text.
 BASELINE_OFFSET = 14
 TITLES_HEIGHT = 54
 MIN_AMOUNT_WIDTH = 76

@@ -1,4 +1,4 @@
-"""The wording of one ledger entry in a PDF statement."""
+"""Turns one ledger entry into a table row of a PDF statement."""
 
 from datetime import datetime
 from decimal import Decimal

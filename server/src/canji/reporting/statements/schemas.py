@@ -16,13 +16,13 @@ class StatementRequest(ApiModel):
 
 
 class GainsReportRequest(ApiModel):
-    # An Africa/Lagos calendar year, within the bounds of CalendarDate.
+    # year is an Africa/Lagos calendar year, within the bounds of CalendarDate.
     year: int = Field(ge=1970, le=9998)
 
 
 class StatementResponse(ApiModel):
     file_name: str
-    # The UTF-8 of a CsvBuffer, which is serialized as a JSON string.
+    # csv is the UTF-8 of a CsvBuffer, which is serialized as a JSON string.
     csv: Annotated[bytes, WithJsonSchema({"type": "string"})]
 
 

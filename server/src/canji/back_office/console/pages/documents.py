@@ -21,7 +21,7 @@ router = APIRouter(prefix="/documents")
 
 
 class DocumentRejection(RowDecision):
-    # Shown to the customer, unlike note.
+    # reason is shown to the customer, unlike note.
     reason: Label
 
 

@@ -30,7 +30,7 @@ router = APIRouter(prefix="/flagged")
 
 class PaymentProofDecision(RowDecision):
     transaction_hash: Label
-    # A private attribute, which no form field can set.
+    # _proof is private, so no form field can set it.
     _proof: PaymentProof
 
     def verify_hash(self, dependencies: Dependencies) -> None:

@@ -26,7 +26,7 @@ router = APIRouter(prefix="/loans")
 
 
 class LoanRejection(RowDecision):
-    # Shown to the customer, unlike note.
+    # reason is shown to the customer, unlike note.
     reason: Label
 
 

@@ -29,7 +29,7 @@ class PlanCreation(Decision, PlanTerms):
 
 
 class PlanUpdate(RowDecision, PlanCreation):
-    # The version that the form was filled from.
+    # version is the version that the form was filled from.
     version: int
 
 

@@ -30,7 +30,7 @@ router = APIRouter()
 
 EMAIL_RATE_LIMIT = "10/15 minutes"
 
-# Only a console path, so that the page cannot redirect to another site.
+# Only a console path is accepted, so that the page cannot redirect to another site.
 NextPath = Annotated[str, Query(alias="next", pattern=f"^{CONSOLE_PATH}/")]
 
 

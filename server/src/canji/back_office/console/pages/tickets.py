@@ -24,7 +24,7 @@ router = APIRouter(prefix="/tickets")
 
 
 class TicketReply(RowDecision):
-    # The reply to the customer, which is also the audit entry's note.
+    # note is the reply to the customer, which is also the audit entry's note.
     note: MessageText = Field(alias="reply")
     message_count: int
 

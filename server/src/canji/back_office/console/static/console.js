@@ -1,6 +1,6 @@
 // The console works without this script. It only guards typed text and repeated clicks.
 
-// After a refusal, the page arrives with the typed text.
+// After an error, the page arrives with the typed text.
 let hasUnsavedInput = [...document.querySelectorAll("textarea")].some(({ value }) => value);
 let isSubmitting = false;
 

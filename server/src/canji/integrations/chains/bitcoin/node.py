@@ -12,7 +12,8 @@ from canji.core.money import ZERO
 from canji.integrations.chains.rpc_client import RpcClient, RpcError
 from canji.integrations.provider import ProviderError
 
-# An invalid address, or a transaction that is not in the wallet or the mempool.
+# The node returns this code for an invalid address, or a transaction that is not in the wallet or
+# the mempool.
 RPC_INVALID_ADDRESS_OR_KEY = -5
 RPC_VERIFY_ALREADY_IN_CHAIN = -27
 
@@ -54,7 +55,7 @@ class EntryDetails(BaseModel):
 
 class WalletEntry(EntryDetails):
     txid: str
-    # Negative: a conflicting transaction has that many confirmations.
+    # A negative value means that a conflicting transaction has that many confirmations.
     confirmations: int
 
 
@@ -67,7 +68,7 @@ class WalletTransaction(BaseModel):
     txid: str
     hex: str
     confirmations: int
-    # Negative, and present only if the wallet funded the transaction.
+    # fee is negative, and present only if the wallet funded the transaction.
     fee: Decimal = ZERO
     details: list[EntryDetails]
     walletconflicts: list[str]

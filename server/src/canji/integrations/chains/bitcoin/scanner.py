@@ -10,8 +10,9 @@ from canji.integrations.chains.protocol import (
     build_deposit_key,
 )
 
-# A payment, a mature mining reward, a mature Litecoin MWEB peg-out and a Dash Platform withdrawal.
-# A deposit stays pending while it is "immature" or has a category that is not known here.
+# These categories are a payment, a mature mining reward, a mature Litecoin MWEB peg-out and a Dash
+# Platform withdrawal. A deposit stays pending while it is "immature" or has a category that is not
+# known here.
 SPENDABLE_CATEGORIES = ("receive", "generate", "hogex", "platform-transfer")
 
 

@@ -50,7 +50,7 @@ class Receipt(NodeModel):
 class NodeTransaction(NodeModel):
     sender: Address = Field(alias="from")
     nonce: HexInteger
-    # None for a contract creation.
+    # to is None for a contract creation.
     to: Address | None = None
     value: HexInteger
     data: str = Field(alias="input")

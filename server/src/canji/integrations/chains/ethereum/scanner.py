@@ -12,7 +12,8 @@ from canji.integrations.chains.protocol import (
 )
 from canji.integrations.chains.transfers import ChainHeights, DepositBuilder
 
-# About 13 minutes of Ethereum, whose blocks are each traced, and 4 of BNB Smart Chain.
+# One scan reads about 13 minutes of Ethereum, whose blocks are each traced, and 4 of BNB Smart
+# Chain.
 MAX_BLOCKS_PER_SCAN = {Network.ETHEREUM: 64, Network.BSC: 500}
 
 

@@ -16,7 +16,8 @@ from canji.integrations.chains.token_abi import encode_transfer
 
 # The platform pays the fee, so this bounds what a recipient contract can make it spend.
 MAX_GAS = 300_000
-# Covers a state change between the estimate and the block. Unused gas is not charged.
+# GAS_MARGIN_PCT covers a state change between the estimate and the block. Unused gas is not
+# charged.
 GAS_MARGIN_PCT = 50
 # The transaction stays valid while the base fee is under this multiple of today's.
 BASE_FEE_MULTIPLIER = 3

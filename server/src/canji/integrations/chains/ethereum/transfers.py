@@ -27,7 +27,7 @@ class TraceAction(NodeModel):
 
 class Trace(NodeModel):
     action: TraceAction
-    # The path from the transaction's top-level call to this one.
+    # trace_address is the path from the transaction's top-level call to this one.
     trace_address: tuple[int, ...]
     transaction_hash: str | None = None
     error: str | None = None

@@ -12,8 +12,8 @@ from eth_keys.datatypes import PrivateKey
 from pure_protobuf.annotations import Field
 from pure_protobuf.message import BaseMessage
 
-# The parts of a block id by which a transaction names its reference block. The first is the low
-# 16 bits of the block's number.
+# These are the parts of a block id by which a transaction names its reference block. The first is
+# the low 16 bits of the block's number.
 REFERENCE_NUMBER_BYTES = slice(6, 8)
 REFERENCE_HASH_BYTES = slice(8, 16)
 
@@ -24,7 +24,7 @@ class TransferContract(BaseMessage):
 
     owner_address: Annotated[bytes, Field(1)]
     to_address: Annotated[bytes, Field(2)]
-    # In sun.
+    # amount is in sun.
     amount: Annotated[int, Field(3)]
 
 
@@ -53,12 +53,12 @@ class Contract(BaseMessage):
 class RawData(BaseMessage):
     ref_block_bytes: Annotated[bytes, Field(1)]
     ref_block_hash: Annotated[bytes, Field(4)]
-    # Like timestamp, in milliseconds since the epoch.
+    # Like timestamp, expiration is in milliseconds since the epoch.
     expiration: Annotated[int, Field(8)]
-    # Declared as repeated, but a node accepts exactly one.
+    # contract is declared as repeated, but a node accepts exactly one.
     contract: Annotated[Contract, Field(11)]
     timestamp: Annotated[int, Field(14)]
-    # In sun.
+    # fee_limit is in sun.
     fee_limit: Annotated[int | None, Field(18)] = None
 
     def compute_id(self) -> bytes:

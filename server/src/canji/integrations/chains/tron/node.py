@@ -16,7 +16,7 @@ from canji.integrations.chains.token_abi import (
 from canji.integrations.chains.tron.client import TronClient
 from canji.integrations.provider import ProviderError
 
-# The end of block 0's id: mainnet, Nile, and any private chain.
+# Each value ends the id of block 0: on mainnet, on Nile, and on any private chain.
 GENESIS_ID_SUFFIXES = {
     ChainType.MAIN: "2b6653dc",
     ChainType.TEST: "cd8690dc",
@@ -32,13 +32,13 @@ class NodeTransaction(BaseModel):
 class Block(BaseModel):
     id: str = Field(alias="blockID")
     number: int = Field(0, validation_alias=AliasPath("block_header", "raw_data", "number"))
-    # In milliseconds since the epoch.
+    # timestamp is in milliseconds since the epoch.
     timestamp: int = Field(0, validation_alias=AliasPath("block_header", "raw_data", "timestamp"))
     transactions: list[NodeTransaction] = []
 
 
 class Log(BaseModel):
-    # The emitting contract's key hash. Every field is hex without a prefix.
+    # address is the emitting contract's key hash. Every field is hex without a prefix.
     address: str = ""
     topics: list[str] = []
     data: str = ""
@@ -47,7 +47,7 @@ class Log(BaseModel):
 class Receipt(BaseModel):
     id: str
     block_number: int = Field(alias="blockNumber")
-    # In sun.
+    # fee is in sun.
     fee: int = 0
     result: str | None = None
     # A TRX transfer executes no contract and has no such result.
@@ -61,12 +61,12 @@ class Receipt(BaseModel):
 
 class Account(BaseModel):
     address: str
-    # In sun.
+    # balance is in sun.
     balance: int = 0
 
 
 class CallResult(BaseModel):
-    # True also for a call that reverts.
+    # is_executed is True also for a call that reverts.
     is_executed: bool = Field(False, validation_alias=AliasPath("result", "result"))
     error_code: str | None = Field(None, validation_alias=AliasPath("result", "code"))
     status: str | None = Field(None, validation_alias=AliasPath("transaction", "ret", 0, "ret"))

@@ -8,7 +8,7 @@ from canji.integrations.chains.token_abi import ADDRESS_HEX_LENGTH, TRANSFER_TOP
 from canji.integrations.chains.transfers import ChainHeights, DepositBuilder, Transfer
 from canji.integrations.chains.tron.node import Receipt, TronNode
 
-# Five minutes of the chain.
+# MAX_BLOCKS_PER_SCAN is five minutes of the chain.
 MAX_BLOCKS_PER_SCAN = 100
 
 

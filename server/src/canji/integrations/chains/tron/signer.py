@@ -22,10 +22,11 @@ from canji.integrations.chains.tron.messages import (
 from canji.integrations.chains.tron.node import TronNode
 from canji.integrations.provider import ProviderError
 
-# From the newest block. It outlasts a worker's lease, and bounds the blocks that prove an expiry.
+# Validity counts from the newest block. It outlasts a worker's lease, and bounds the blocks that
+# prove an expiry.
 VALIDITY_MS = 120_000
 TIMESTAMP_JITTER_MS = 3_600_000
-# Above the 345 bytes of a token transfer. Free bandwidth is not counted on.
+# The limit is above the 345 bytes of a token transfer. Free bandwidth is not counted on.
 MAX_BANDWIDTH_BYTES = 400
 # A contract's energy factor can rise by a fifth between two maintenance periods.
 ENERGY_MARGIN_PCT = 20
@@ -56,7 +57,7 @@ class ChainParameters(BaseModel):
 class TokenTransfer:
     sender_path: str
     message: TriggerSmartContract
-    # In sun, for a sender that has staked nothing.
+    # expected_fee is in sun, for a sender that has staked nothing.
     expected_fee: int
 
     @property
