@@ -85,9 +85,8 @@ class FakeRail:
     def query_operation(self, reference: str) -> ProviderStatus:
         """The mode decides an unfinished operation. Raises ProviderError in the timeout mode."""
         with self._lock:
+            self.require_reply()
             mode = self.get_mode()
-            if mode is RailMode.TIMEOUT:
-                raise ProviderError(f"rail={self._name} has mode={mode}")
             operation = self._operations.find_value(reference)
             if operation is None:
                 return ProviderStatus.NOT_FOUND

@@ -1,21 +1,17 @@
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, status
 from pydantic import Field
 
-from canji.coins.deposits.addresses import assign_deposit_address
 from canji.coins.deposits.jobs import scan_deposits
-from canji.coins.deposits.service import record_deposit
-from canji.core.assets import AssetCode, Network, get_default_network
+from canji.core.assets import AssetCode, Network
 from canji.core.errors import ApiError, ErrorCode
-from canji.core.money import validate_precision
 from canji.core.networks import ASSET_NETWORKS
 from canji.core.schemas import ApiModel, PositiveAmount
 from canji.integrations.chains.protocol import ChainDeposit, DepositState
+from dev.deposits import pay_deposit_address
 from dev.environment import AppEnvironment, DevEnvironment
-from dev.fakes.chains import get_final_confirmation_count
 
 router = APIRouter()
 
@@ -40,7 +36,7 @@ class ChainDepositResponse(ConfirmationUpdate):
 def create_unconfirmed_deposit(
     body: ChainDepositRequest, environment: AppEnvironment
 ) -> ChainDepositResponse:
-    deposit = _pay_deposit_address(
+    deposit = pay_deposit_address(
         environment, body.user_id, body.asset_code, body.amount, body.network
     )
     return _scan_deposit(environment, deposit)
@@ -76,36 +72,6 @@ def freeze_deposit(transaction_hash: str, environment: AppEnvironment) -> ChainD
 def hide_send_outcome(reference: str, environment: AppEnvironment) -> None:
     """Make the next query of a signed send find neither it nor a rival, as a pruned node would."""
     environment.chain_gateway.hidden_outcomes.set_value(reference, True)
-
-
-def simulate_confirmed_deposit(
-    environment: DevEnvironment,
-    user_id: UUID,
-    asset_code: AssetCode,
-    amount: Decimal,
-    network: Network | None = None,
-) -> None:
-    """Mine a deposit and credit it without a scan, so that the rail's mode does not matter."""
-    deposit = _pay_deposit_address(environment, user_id, asset_code, amount, network)
-    deposit = environment.chain_gateway.mine_deposit(deposit, get_final_confirmation_count(deposit))
-    with environment.dependencies.begin_write() as uow:
-        record_deposit(uow, deposit)
-
-
-def _pay_deposit_address(
-    environment: DevEnvironment,
-    user_id: UUID,
-    asset_code: AssetCode,
-    amount: Decimal,
-    network: Network | None,
-) -> ChainDeposit:
-    amount = validate_precision(amount, asset_code)
-    settings = environment.dependencies.settings
-    asset = settings.get_asset_network(asset_code, network or get_default_network(asset_code))
-    row = assign_deposit_address(environment.dependencies, user_id, asset.network)
-    return environment.chain_gateway.create_deposit(
-        asset_code, asset.network, row.get_address(), amount
-    )
 
 
 def _get_unfinalized_deposit(environment: DevEnvironment, transaction_hash: str) -> ChainDeposit:

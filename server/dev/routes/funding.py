@@ -5,14 +5,14 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter
 from pydantic import Field
 
-from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.money import validate_precision
 from canji.core.schemas import ApiModel, Label, OptionalNote, PositiveAmount
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.products.funding.deposits import record_deposit
-from dev.environment import AppEnvironment, DevEnvironment
+from dev.deposits import deliver_bank_deposit
+from dev.environment import AppEnvironment
 from dev.fakes.bank_directory import BANKS, GTBANK_CODE
 from dev.fakes.banks import AccountPolicy
 
@@ -76,7 +76,7 @@ def create_bank_transfer(body: BankTransferRequest, environment: AppEnvironment)
         sender_account_number=body.sender_account_number,
         narration=body.narration,
     )
-    return _deliver_deposit(environment, deposit)
+    return deliver_bank_deposit(environment, deposit)
 
 
 @router.post("/bank-transfers/unknown-customer")
@@ -102,18 +102,4 @@ def pay_ussd_request(
     deposit = environment.bank_rail.receive_deposit(
         charge.customer_id, amount, ussd_reference=reference
     )
-    return _deliver_deposit(environment, deposit)
-
-
-def simulate_bank_transfer(environment: DevEnvironment, user_id: UUID, amount: Decimal) -> None:
-    """Credit a settled transfer before returning, whatever the rail modes are."""
-    amount = validate_precision(amount, AssetCode.NGN)
-    _deliver_deposit(environment, environment.bank_rail.receive_deposit(user_id, amount))
-
-
-def _deliver_deposit(environment: DevEnvironment, deposit: IncomingDeposit) -> IncomingDeposit:
-    """Record deposit as its webhook would. Raises not_found for an unknown user."""
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, deposit.customer_id)
-        record_deposit(uow, deposit)
-    return deposit
+    return deliver_bank_deposit(environment, deposit)

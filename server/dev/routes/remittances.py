@@ -1,5 +1,4 @@
 import json
-from decimal import Decimal
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -11,9 +10,8 @@ from canji.core.errors import ApiError, ErrorCode
 from canji.core.schemas import ApiModel, Label, PositiveAmount
 from canji.integrations.paypal.protocol import DisputeStatus
 from canji.integrations.paypal.resources import EventType
-from canji.products.remittances.models import RemittanceStatus
 from canji.products.remittances.profiles import get_or_create_profile
-from canji.products.remittances.service import record_capture, release_remittance
+from dev.deposits import DEFAULT_PAYER_NAME
 from dev.environment import AppEnvironment, DevEnvironment
 from dev.fakes.paypal import FakeOrder
 from dev.fakes.paypal_events import (
@@ -26,7 +24,6 @@ from dev.simulator.page import templates
 
 router = APIRouter(prefix="/paypal")
 
-DEFAULT_PAYER_NAME = "Chidi Okafor"
 
 DISPUTE_STATUS_BY_EVENT = {
     "disputed": DisputeStatus.OPEN,
@@ -120,20 +117,6 @@ async def approve_order(
     await _deliver_event(request, environment, event)
     return_url = f"{order.request.return_url}?token={order.id}"
     return RedirectResponse(return_url, status.HTTP_303_SEE_OTHER)
-
-
-def simulate_dollar_deposit(environment: DevEnvironment, user_id: UUID, amount: Decimal) -> None:
-    """Credit exactly amount: a payment without a fee, released at once and not converted."""
-    with environment.dependencies.begin_write() as uow:
-        profile = get_or_create_profile(uow, user_id)
-        payment = environment.paypal_gateway.create_payment(
-            amount, custom_id=profile.handle, payer_name=DEFAULT_PAYER_NAME, is_fee_waived=True
-        )
-        saved_preference, profile.convert_to_ngn = profile.convert_to_ngn, False
-        transfer = record_capture(uow, payment.build_capture())
-        if transfer.status is RemittanceStatus.RECEIVED:
-            release_remittance(uow, transfer_id=transfer.id)
-        profile.convert_to_ngn = saved_preference
 
 
 def _get_order(environment: DevEnvironment, order_id: str) -> FakeOrder:

@@ -1,4 +1,3 @@
-from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
@@ -8,11 +7,11 @@ from pydantic import Field
 from canji.core.assets import AssetCode, Network
 from canji.core.schemas import ApiModel, Label, PositiveAmount
 from dev.customers import DEFAULT_LEGAL_NAME, create_access_token, create_customer
-from dev.environment import AppEnvironment, DevEnvironment
+from dev.deposits import (
+    simulate_deposit,
+)
+from dev.environment import AppEnvironment
 from dev.logins import TEST_PIN
-from dev.routes.chains import simulate_confirmed_deposit
-from dev.routes.funding import simulate_bank_transfer
-from dev.routes.remittances import simulate_dollar_deposit
 
 router = APIRouter()
 
@@ -65,20 +64,3 @@ def create_token(user_id: UUID, environment: AppEnvironment) -> TokenResponse:
 def create_deposit(body: DepositRequest, environment: AppEnvironment) -> DepositRequest:
     simulate_deposit(environment, body.user_id, body.asset_code, body.amount, body.network)
     return body
-
-
-def simulate_deposit(
-    environment: DevEnvironment,
-    user_id: UUID,
-    asset_code: AssetCode,
-    amount: Decimal,
-    network: Network | None = None,
-) -> None:
-    """Credit amount through the rail that carries asset_code."""
-    match asset_code:
-        case AssetCode.NGN:
-            simulate_bank_transfer(environment, user_id, amount)
-        case AssetCode.USD:
-            simulate_dollar_deposit(environment, user_id, amount)
-        case _:
-            simulate_confirmed_deposit(environment, user_id, asset_code, amount, network)

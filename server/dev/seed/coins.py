@@ -9,8 +9,8 @@ from canji.coins.sends.service import create_send
 from canji.core.assets import AssetCode, Network
 from canji.products.transfers.service import create_transfer
 from dev.customers import create_customer
+from dev.deposits import simulate_confirmed_deposit
 from dev.environment import DevEnvironment
-from dev.routes.chains import simulate_confirmed_deposit
 from dev.seed.steps import SeedStep
 
 # These are well-formed addresses that nobody has a key for.

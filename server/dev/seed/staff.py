@@ -34,10 +34,10 @@ from canji.products.remittances.profiles import get_or_create_profile
 from canji.products.remittances.service import record_capture
 from canji.products.withdrawals.service import create_withdrawal
 from dev.customers import create_customer
+from dev.deposits import simulate_deposit
 from dev.environment import DevEnvironment
 from dev.logins import SECOND_STAFF_EMAIL
 from dev.routes.payouts import complete_payout, reverse_payout
-from dev.routes.users import simulate_deposit
 from dev.seed.coins import BITCOIN_ADDRESS
 from dev.seed.steps import SeedStep
 from dev.staff import ensure_admin_logins

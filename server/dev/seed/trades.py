@@ -6,8 +6,8 @@ from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.products.trades.models import TradeType
 from canji.products.trades.service import confirm_quote, create_quote
+from dev.deposits import simulate_deposit
 from dev.environment import DevEnvironment
-from dev.routes.users import simulate_deposit
 from dev.seed.steps import SeedStep
 
 

@@ -12,8 +12,8 @@ from canji.money.ledger.models import AccountKey, LedgerAccount
 from canji.products.loans.applications import approve_loan, create_application
 from canji.products.trades.models import TradeType
 from dev.customers import create_customer
+from dev.deposits import simulate_deposit
 from dev.environment import DevEnvironment
-from dev.routes.users import simulate_deposit
 from dev.seed.steps import SeedStep
 from dev.seed.trades import execute_trade
 from dev.treasury import get_fake_balance

@@ -19,9 +19,9 @@ from canji.money.ledger.models import LedgerAccount, LedgerEntry
 from canji.money.prices.jobs import refresh_prices
 from canji.products.withdrawals.jobs import dispatch_withdrawals
 from canji.reporting.performance.jobs import snapshot_positions
+from dev.deposits import simulate_deposit
 from dev.fakes.rail import RailMode, RailName
 from dev.price_records import record_skipped_prices
-from dev.routes.users import simulate_deposit
 from tests.support.naira import request_withdrawal
 from tests.support.performance import (
     PERFORMANCE_FIELDS,

@@ -8,7 +8,7 @@ from canji.core.assets import AssetCode
 from canji.money.ledger.models import Balance, LedgerAccount, LedgerEntry
 from canji.money.ledger.service import Movement, post_movements
 from dev.customers import create_customer
-from dev.routes.users import simulate_deposit
+from dev.deposits import simulate_deposit
 from tests.support.ledger import list_ledger_violations
 
 LOCK_MOVEMENT = Movement(AssetCode.NGN, Decimal(40), LedgerAccount.AVAILABLE, LedgerAccount.LOCKED)

@@ -113,7 +113,8 @@ class SendState(StrEnum):
 @dataclass(frozen=True)
 class SendStatus:
     state: SendState
-    # In the network's fee asset, once state is final. For CONFLICTED, a cancellation's.
+    # fee is in the network's fee asset, and is set once state is final. For CONFLICTED, it is that
+    # of a cancellation.
     fee: Decimal = ZERO
     # current_hash is set where a fee bump or a malleated copy can make the payment under another
     # hash.

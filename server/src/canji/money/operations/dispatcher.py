@@ -44,7 +44,7 @@ logger = logging.getLogger(__name__)
 LEASE_DURATION = timedelta(seconds=60)
 # This attempt runs 35 seconds after submission.
 DELAYED_ATTEMPT_NUMBER = 3
-# By then no earlier submission is still in flight, so not_found is final.
+# After this long, no earlier submission is still in flight, so not_found is final.
 SUBMISSION_TIMEOUT = timedelta(hours=1)
 
 ResultT = TypeVar("ResultT", bound=ProviderResult)
