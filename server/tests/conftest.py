@@ -14,6 +14,8 @@ from tests.support.customer import Customer
 from tests.support.environment import create_test_environment, migrate_url, record_test_capital
 from tests.support.ledger import list_ledger_violations
 from tests.support.postgres import create_temporary_database, read_all_rows, restore_rows
+from tests.support.remittances import PayPalDriver
+from tests.support.staff import create_signed_in_staff
 
 
 def pytest_addoption(parser):
@@ -134,3 +136,19 @@ def create_customer(client):
         return Customer(client, response.raise_for_status().json())
 
     return create_with_balances
+
+
+@pytest.fixture
+def customer(create_customer):
+    """A tier 0 customer with an empty wallet. A module that needs funds overrides this."""
+    return create_customer()
+
+
+@pytest.fixture
+def staff(client):
+    return create_signed_in_staff(client)
+
+
+@pytest.fixture
+def paypal(client, environment):
+    return PayPalDriver(client, environment)

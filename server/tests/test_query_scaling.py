@@ -17,7 +17,7 @@ from benchmarks.timed_requests import (
 from canji.back_office.console.authentication import COOKIE_NAME
 from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.money.ledger.models import LedgerEntry
-from tests.support.instructions import count_instructions, requires_sqlite
+from tests.support.sqlite import count_instructions, requires_sqlite
 
 # These sum what is still open, such as pending sends and active investments.
 SUMMING_REQUEST_NAMES = {

@@ -2,11 +2,12 @@ import pytest
 
 from canji.accounts.consents.service import list_consents
 from tests.support.accounts import DEVICE, EMAIL, PHONE, load_customer
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import get_error
 from tests.support.staff import create_signed_in_staff
 
 
-def create_registration(client, terms_version):
+def register_with_terms(client, terms_version):
     body = {"email": EMAIL, "phone": PHONE, "termsVersion": terms_version, **DEVICE}
     return load_customer(client, client.post("/v1/sign-up", json=body))
 
@@ -44,13 +45,13 @@ def test_dev_document_is_marked_as_a_sample(client):
     [("sample-1", "sample-1"), ("sample-0", None), (None, None)],
 )
 def test_sign_up_records_only_the_current_version(client, shown_version, expected_version):
-    registration = create_registration(client, shown_version)
+    registration = register_with_terms(client, shown_version)
 
     assert registration.get("/v1/me").json()["acceptedTermsVersion"] == expected_version
 
 
 def test_cancelled_sign_up_keeps_no_consent(client, environment):
-    registration = create_registration(client, "sample-1")
+    registration = register_with_terms(client, "sample-1")
 
     registration.request("DELETE", "/v1/sign-up").raise_for_status()
 

@@ -18,12 +18,7 @@ NEW_CONTACTS = {"email": "obi@example.com", "phone": "+2349021234567"}
 CHANGE_BY_KIND = {"email": request_email_change, "phone": request_phone_change}
 
 
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
-
-
-def list_notices(environment, client, destination, **elapsed_time):
+def deliver_messages(environment, client, destination, **elapsed_time):
     environment.clock.advance_time(timedelta(**elapsed_time))
     send_outbox_messages(environment.dependencies)
     return [message["text"] for message in list_messages(client, destination)]
@@ -49,7 +44,7 @@ def test_old_contact_is_told_once_and_not_given_the_new_one(client, customer, en
     CHANGE_BY_KIND[kind](customer, NEW_CONTACTS[kind]).raise_for_status()
     send_outbox_messages(environment.dependencies)
 
-    [notice] = list_notices(environment, client, getattr(customer, kind), hours=2)
+    [notice] = deliver_messages(environment, client, getattr(customer, kind), hours=2)
 
     assert "was just removed from a Canji account" in notice
     assert NEW_CONTACTS[kind] not in notice
@@ -61,11 +56,11 @@ def test_notice_is_retried_for_three_days(
 ):
     request_email_change(customer, NEW_CONTACTS["email"])
     environment.rails[RailName.EMAIL].set_mode(RailMode.FAIL)
-    assert list_notices(environment, client, customer.email, days=outage_days) == []
+    assert deliver_messages(environment, client, customer.email, days=outage_days) == []
 
     environment.rails[RailName.EMAIL].set_mode(RailMode.SUCCEED)
 
-    assert len(list_notices(environment, client, customer.email, hours=1)) == expected_count
+    assert len(deliver_messages(environment, client, customer.email, hours=1)) == expected_count
 
 
 @pytest.mark.parametrize(("hours", "expected"), [(23, "2027-01-09T09:00:00Z"), (24, None)])

@@ -6,10 +6,11 @@ from canji.accounts.users.service import lock_user
 from canji.core.errors import ApiError
 from tests.support.accounts import (
     EMAIL,
-    build_attempt,
     build_sign_in_attempt,
     complete_sign_up,
     list_messages,
+    request_email_change,
+    submit_code,
 )
 from tests.support.environment import START_TIME
 from tests.support.responses import get_error
@@ -19,15 +20,6 @@ NEW_EMAIL = "obi@example.com"
 
 def start_change(customer, email=NEW_EMAIL, pin="2580"):
     return customer.post("/v1/email/change", {"email": email, "pin": pin})
-
-
-def submit_code(customer, response, email):
-    attempt = build_attempt(customer.client, response.json(), email)
-    return customer.post("/v1/email/verification", attempt)
-
-
-def change_email(customer, email=NEW_EMAIL):
-    return submit_code(customer, start_change(customer, email), email)
 
 
 def get_email_fields(environment, customer):
@@ -44,7 +36,7 @@ def detach_email(environment, customer):
 def test_verification_does_not_count_as_change(client, environment):
     customer = complete_sign_up(client)
 
-    submit_code(customer, customer.post("/v1/email/code"), EMAIL)
+    submit_code(customer, "/v1/email/verification", customer.post("/v1/email/code"), EMAIL)
 
     assert get_email_fields(environment, customer) == ("ada@example.com", True, None)
 
@@ -65,13 +57,13 @@ def test_change_has_no_effect_before_code(client, environment):
 def test_change_stores_verified_address_and_time(client, environment):
     customer = complete_sign_up(client)
 
-    change_email(customer, " Obi@Example.com")
+    request_email_change(customer, " Obi@Example.com")
 
     assert get_email_fields(environment, customer) == ("obi@example.com", True, START_TIME)
 
 
 def test_change_rejects_address_of_another_customer(create_customer):
-    response = change_email(create_customer(), create_customer().email)
+    response = request_email_change(create_customer(), create_customer().email)
 
     assert get_error(response) == (409, "email_taken")
 
@@ -80,7 +72,7 @@ def test_change_revokes_codes_sent_to_previous_address(client, create_customer):
     customer = create_customer()
     attempt = build_sign_in_attempt(client, customer.email)
 
-    change_email(customer)
+    request_email_change(customer, NEW_EMAIL)
 
     assert get_error(client.post("/v1/sign-in/email", json=attempt)) == (403, "code_expired")
 

@@ -11,7 +11,7 @@ from tests.support.accounts import (
     request_pin_reset,
     submit_code,
 )
-from tests.support.authenticator import add_passkey
+from tests.support.authenticator import add_passkey, list_passkeys
 from tests.support.responses import get_error
 from tests.support.trades import request_quote
 
@@ -24,10 +24,6 @@ def owner(create_customer):
 @pytest.fixture
 def lost_phone(owner):
     return create_second_session(owner)
-
-
-def list_passkeys(customer):
-    return customer.get("/v1/passkeys").json()["items"]
 
 
 def list_passkey_ids(customer):

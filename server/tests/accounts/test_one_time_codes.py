@@ -17,7 +17,8 @@ from tests.support.accounts import (
     request_sign_up,
     verify_phone,
 )
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from tests.support.authenticator import (
     USER_PRESENT_FLAG,
     SoftwareAuthenticator,
     add_passkey,
+    list_passkeys,
     request_creation_options,
     submit_attestation,
 )
@@ -17,10 +18,6 @@ PASSKEY_INVALID = (403, "passkey_invalid")
 @pytest.fixture
 def customer(create_customer):
     return create_customer(BTC="0.02")
-
-
-def list_passkeys(customer):
-    return customer.get("/v1/passkeys").json()["items"]
 
 
 def remove_passkey(customer, passkey, pin):

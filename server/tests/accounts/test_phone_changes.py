@@ -12,14 +12,10 @@ from tests.support.accounts import (
     request_pin_reset_sms,
     submit_code,
 )
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 NEW_PHONE = "+2349021234567"
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
 
 
 def start_change(customer, phone=NEW_PHONE, pin="2580"):

@@ -18,11 +18,6 @@ from tests.support.trades import execute_swap
 NEW_PIN = {"newPin": "7391"}
 
 
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
-
-
 def change_pin(customer, pin):
     return customer.request("PUT", "/v1/pin", json={"pin": pin, **NEW_PIN})
 

@@ -6,11 +6,6 @@ from tests.support.accounts import create_second_session, get_session_id
 from tests.support.responses import get_error
 
 
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
-
-
 @pytest.mark.parametrize(
     ("path", "expected_statuses"),
     [("current", [401, 200]), ("others", [200, 401]), ("{second_id}", [200, 401])],

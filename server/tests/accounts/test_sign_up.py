@@ -16,7 +16,8 @@ from tests.support.accounts import (
     verify_phone,
 )
 from tests.support.authenticator import SoftwareAuthenticator, submit_attestation
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 OTHER_PHONE = "+2348021234567"
 

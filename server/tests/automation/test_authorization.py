@@ -10,7 +10,6 @@ from tests.support.accounts import lock_pin
 from tests.support.automation import (
     create_cash_out_rule,
     create_schedule,
-    deposit_funds,
     get_overview,
     list_events,
     place_order,
@@ -21,7 +20,7 @@ from tests.support.automation import (
 from tests.support.environment import START_TIME
 from tests.support.prices import store_price
 from tests.support.responses import get_error
-from tests.support.users import delete_account, freeze_user
+from tests.support.users import delete_account, deposit_funds, freeze_user
 
 NEW_PIN = "7391"
 

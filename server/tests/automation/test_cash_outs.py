@@ -7,7 +7,6 @@ from tests.support.accounts import list_messages
 from tests.support.assets import set_pause
 from tests.support.automation import (
     create_cash_out_rule,
-    deposit_funds,
     get_overview,
     list_events,
     list_notices,
@@ -15,6 +14,7 @@ from tests.support.automation import (
 )
 from tests.support.coins import get_deposit_address, send_coins
 from tests.support.responses import get_error
+from tests.support.users import deposit_funds
 
 ONE_MINUTE = timedelta(minutes=1)
 

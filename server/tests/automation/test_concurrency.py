@@ -15,16 +15,16 @@ from tests.support.automation import (
     build_transfer,
     create_cash_out_rule,
     create_schedule,
-    deposit_funds,
     edit_schedule,
     get_instruction,
     list_events,
     place_order,
     set_lagos_time,
 )
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import get_naira_balance
 from tests.support.prices import store_price
-from tests.support.responses import run_in_parallel
+from tests.support.users import deposit_funds
 
 JOB_CASES = [
     (place_order, fill_orders, ["buy"]),

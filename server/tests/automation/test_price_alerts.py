@@ -7,9 +7,9 @@ from sqlmodel import insert
 from canji.automation.alerts.jobs import fire_price_alerts
 from canji.automation.alerts.models import PriceAlert
 from tests.support.automation import get_overview, list_notices, request_alert
-from tests.support.instructions import count_instructions, requires_sqlite
 from tests.support.prices import refresh_price
 from tests.support.responses import get_error
+from tests.support.sqlite import count_instructions, requires_sqlite
 
 
 def list_alert_titles(customer):

@@ -9,7 +9,6 @@ from tests.support.automation import (
     build_transfer,
     build_withdrawal,
     create_schedule,
-    deposit_funds,
     edit_schedule,
     get_instruction,
     get_overview,
@@ -19,7 +18,7 @@ from tests.support.automation import (
 )
 from tests.support.bills import AIRTIME, ELECTRICITY, TV
 from tests.support.naira import list_payout_references
-from tests.support.users import delete_account, renew_session
+from tests.support.users import delete_account, deposit_funds, renew_session
 
 LARGE_BUY = BITCOIN_BUY | {"amountNgn": "300000"}
 TV_BILL = TV | {"kind": "bill"}

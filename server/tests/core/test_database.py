@@ -4,7 +4,7 @@ from sqlmodel import func, select
 
 from canji.accounts.users.models import User
 from canji.core.sqlite import POOL_SIZE
-from tests.support.instructions import requires_sqlite
+from tests.support.sqlite import requires_sqlite
 
 
 def count_users(uow):

@@ -8,11 +8,12 @@ from canji.core.assets import AssetCode
 from canji.money.inventory import service
 from canji.money.inventory.models import InventoryBase
 from tests.support.coins import send_coins
+from tests.support.concurrency import run_in_parallel
 from tests.support.investments import request_investment
 from tests.support.loans import create_disbursed_loan, get_loan, request_loan, request_repayment
 from tests.support.naira import request_withdrawal
 from tests.support.remittances import PayPalDriver, enable_conversion, get_handle
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.trades import create_confirm_path, execute_swap, request_quote
 from tests.support.treasury import read_treasury, set_inventory
 from tests.support.users import renew_session

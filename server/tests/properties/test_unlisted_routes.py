@@ -16,7 +16,7 @@ from dev.fakes.paypal_events import build_approval_event, build_dispute_event
 from tests.properties.edge_values import EDGE_VALUES, JSON_EDGE_VALUES
 from tests.properties.settings import create_settings
 from tests.support.naira import request_withdrawal
-from tests.support.remittances import PayPalDriver, get_handle
+from tests.support.remittances import get_handle
 from tests.support.responses import get_error
 from tests.support.staff import Staff
 from tests.support.webhooks import post_rail_webhook
@@ -94,11 +94,6 @@ def check_route(pytestconfig, disable_rate_limits):
         assert min(statuses) < 400
 
     return send_all_bodies
-
-
-@pytest.fixture
-def paypal(client, environment):
-    return PayPalDriver(client, environment)
 
 
 @pytest.fixture

@@ -81,3 +81,7 @@ def add_passkey(customer):
     attestation = authenticator.create_attestation(request_creation_options(customer))
     submit_attestation(customer, attestation).raise_for_status()
     return authenticator
+
+
+def list_passkeys(customer):
+    return customer.get("/v1/passkeys").json()["items"]

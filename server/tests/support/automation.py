@@ -65,11 +65,6 @@ def create_cash_out_rule(customer, **fields):
     return request_cash_out_rule(customer, **fields).raise_for_status().json()
 
 
-def deposit_funds(customer, asset_code, amount):
-    body = {"userId": str(customer.id), "assetCode": asset_code, "amount": amount}
-    customer.client.post("/dev/deposits", json=body).raise_for_status()
-
-
 def get_overview(customer):
     return customer.get("/v1/instructions").json()
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from decimal import Decimal
 
 from canji.products.withdrawals.jobs import dispatch_withdrawals
 from tests.support.webhooks import post_rail_webhook
@@ -42,3 +43,11 @@ def receive_bank_transfer(customer, amount="4500", **fields):
     body = {"userId": str(customer.id), "amount": amount, "senderName": "Musa Bello", **fields}
     customer.client.post("/dev/bank-transfers", json=body | {"isSettled": True}).raise_for_status()
     return customer.list_transactions()[0]
+
+
+def receive_deposit(environment, customer, amount="5000", **options):
+    return environment.bank_rail.receive_deposit(customer.id, Decimal(amount), **options)
+
+
+def request_ussd_code(customer, amount="5000", bank_code="058"):
+    return customer.post("/v1/ussd-requests", {"bankCode": bank_code, "amount": amount})

@@ -27,3 +27,8 @@ def delete_account(customer, pin=None, **forfeited_amounts):
 def set_legal_name(environment, customer, legal_name):
     with environment.dependencies.begin_write() as uow:
         lock_user(uow, customer.id).legal_name = legal_name
+
+
+def deposit_funds(customer, asset_code, amount):
+    body = {"userId": str(customer.id), "assetCode": asset_code, "amount": amount}
+    customer.client.post("/dev/deposits", json=body).raise_for_status()

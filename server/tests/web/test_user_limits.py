@@ -3,7 +3,8 @@ from unittest.mock import AsyncMock, patch
 import pytest
 
 from canji.web import user_limits
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.trades import request_quote
 
 

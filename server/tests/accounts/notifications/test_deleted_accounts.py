@@ -1,14 +1,7 @@
-import pytest
-
 from canji.accounts.users.service import lock_user
 from tests.support.queue_items import create_ticket
 from tests.support.remittances import get_handle
 from tests.support.users import mark_user_deleted
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
 
 
 def list_texts(client, environment, destination):

@@ -8,8 +8,9 @@ import pytest
 from canji.accounts.notifications import jobs
 from canji.accounts.sessions.service import revoke_sessions
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notifications, send_notification
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 RESOURCE_ID = "01900000-0000-7000-8000-000000000001"
 

@@ -7,8 +7,8 @@ from functools import partial
 import pytest
 
 from canji.money.transactions import service as transaction_service
+from tests.support.concurrency import watch_lock_requests
 from tests.support.ledger import list_platform_entries, list_suspense_items
-from tests.support.locks import watch_lock_requests
 from tests.support.responses import get_error
 from tests.support.transfers import send_transfer
 from tests.support.users import delete_account

@@ -1,12 +1,5 @@
 import pytest
 
-from tests.support.staff import create_signed_in_staff
-
-
-@pytest.fixture
-def staff(client):
-    return create_signed_in_staff(client)
-
 
 @pytest.fixture
 def customer(create_customer):

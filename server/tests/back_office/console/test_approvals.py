@@ -6,7 +6,8 @@ from canji.accounts.users.service import lock_user
 from tests.support import queue_items
 from tests.support.accounts import complete_sign_up
 from tests.support.coins import send_coins
-from tests.support.responses import count_statuses, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses
 from tests.support.staff import (
     approve_latest_request,
     create_signed_in_staff,

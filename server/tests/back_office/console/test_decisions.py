@@ -6,7 +6,8 @@ from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 
 from tests.support import queue_items
-from tests.support.responses import count_statuses, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses
 from tests.support.staff import create_signed_in_staff, list_audit_entries
 
 # Each case has the page, the item's factory and two actions of which only one can succeed.

@@ -2,8 +2,9 @@ from functools import partial
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.investments import get_plan
-from tests.support.responses import count_statuses, run_in_parallel
+from tests.support.responses import count_statuses
 from tests.support.staff import create_signed_in_staff
 
 TERMS = {"name": "Flex", "annualRatePct": "6.5", "termDays": 45, "minUsd": "20", "active": "true"}

@@ -10,7 +10,7 @@ from canji.back_office.reconciliation.service import find_latest_report, list_as
 from canji.money.ledger.holdings import BANK_HOLDING
 from canji.money.ledger.models import Balance, LedgerTotal
 from tests.support import queue_items
-from tests.support.responses import run_in_parallel
+from tests.support.concurrency import run_in_parallel
 from tests.support.staff import create_signed_in_staff
 
 

@@ -3,7 +3,8 @@ from functools import partial
 
 import pytest
 
-from tests.support.responses import count_statuses, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses
 from tests.support.staff import Staff
 
 

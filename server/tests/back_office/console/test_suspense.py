@@ -5,9 +5,9 @@ from uuid import uuid4
 import pytest
 
 from tests.support import queue_items
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import get_nonzero_totals, list_suspense_items
-from tests.support.remittances import PayPalDriver, get_handle
-from tests.support.responses import run_in_parallel
+from tests.support.remittances import get_handle
 from tests.support.staff import approve_latest_request
 from tests.support.users import mark_user_deleted
 
@@ -29,11 +29,6 @@ def unknown_customer_item_id(environment):
     environment.bank_rail.receive_deposit(uuid4(), Decimal(3_000), sender_name="Chinedu Eze")
     environment.run_due_jobs()
     return queue_items.get_suspense_item_id(environment)
-
-
-@pytest.fixture
-def paypal(client, environment):
-    return PayPalDriver(client, environment)
 
 
 @pytest.fixture

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.responses import run_in_parallel
+from tests.support.concurrency import run_in_parallel
 
 TICKETS_PATH = "/v1/support/tickets"
 IDEMPOTENCY_KEY = uuid4()
@@ -24,11 +24,6 @@ def send_message(customer, ticket_id, body="Any news?", idempotency_key=IDEMPOTE
     path = f"{TICKETS_PATH}/{ticket_id}/messages"
     ticket = post_with_key(customer, path, {"body": body}, idempotency_key)
     return [message["body"] for message in ticket["messages"][1:]]
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
 
 
 @pytest.fixture

@@ -8,9 +8,10 @@ from canji.back_office.support import service
 from canji.back_office.support.models import MessageAuthor, SupportTicket
 from canji.core.errors import ApiError
 from canji.core.rows import get_unscoped_row
+from tests.support.concurrency import run_in_parallel
 from tests.support.environment import START_TIME
 from tests.support.notifications import list_notifications
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
 from tests.support.users import freeze_user
 
 TICKETS_PATH = "/v1/support/tickets"

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.coins import ETHEREUM_ADDRESS, save_address
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 def list_labels(customer):

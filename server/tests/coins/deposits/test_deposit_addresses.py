@@ -1,7 +1,8 @@
 import pytest
 
 from tests.support.coins import NETWORKS, get_deposit_address, parse_address
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import get_error
 
 
 @pytest.mark.parametrize("asset_code", NETWORKS)

@@ -8,14 +8,9 @@ from canji.coins.deposits.jobs import scan_deposits
 from canji.core.assets import AssetCode, Network
 from canji.money.suspense.models import SuspenseItem
 from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notification_bodies
-from tests.support.responses import run_in_parallel
 from tests.support.users import mark_user_deleted
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
 
 
 @pytest.fixture

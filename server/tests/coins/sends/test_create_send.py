@@ -6,7 +6,8 @@ import pytest
 
 from dev.fakes.rail import RailMode, RailName
 from tests.support.coins import BITCOIN_ADDRESS, get_deposit_address, send_coins
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.transfers import send_transfer
 
 

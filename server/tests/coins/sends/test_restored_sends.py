@@ -11,7 +11,7 @@ from canji.integrations.chains.protocol import ChainPayment, SendState, SendStat
 from canji.production.commands import database_app
 from tests.support.coins import ETHEREUM_ADDRESS, send_coins
 from tests.support.ledger import list_platform_entries
-from tests.support.staff import approve_latest_request, create_signed_in_staff
+from tests.support.staff import approve_latest_request
 
 HASH_DIGITS = "ab" * 32
 
@@ -19,11 +19,6 @@ HASH_DIGITS = "ab" * 32
 @pytest.fixture
 def customer(create_customer):
     return create_customer(ETH="2")
-
-
-@pytest.fixture
-def staff(client):
-    return create_signed_in_staff(client)
 
 
 def hold_sends(database_url):

@@ -4,7 +4,8 @@ import pytest
 from sqlmodel import select
 
 from canji.accounts.uploads.models import UploadContent
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.uploads import upload_file
 
 

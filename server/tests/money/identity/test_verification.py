@@ -4,8 +4,9 @@ import pytest
 
 from canji.money.identity.models import IdentityRecord
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.identity import request_verification
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.users import mark_user_deleted
 
 

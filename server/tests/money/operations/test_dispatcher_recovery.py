@@ -10,6 +10,7 @@ from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.money.operations.service import reject_operation
 from canji.products.withdrawals.handler import PayoutHandler
 from dev.fakes.rail import RailMode
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import list_suspense_items
 from tests.support.naira import (
     get_naira_balance,
@@ -19,7 +20,6 @@ from tests.support.naira import (
     run_payout_job,
 )
 from tests.support.notifications import list_notification_titles
-from tests.support.responses import run_in_parallel
 from tests.support.users import freeze_user
 
 pytestmark = pytest.mark.usefixtures("withdrawal")

@@ -5,10 +5,11 @@ import pytest
 
 from canji.integrations.provider import ProviderStatus
 from dev.fakes.rail import RailMode
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import list_suspense_items
 from tests.support.naira import get_naira_balance, list_steps, post_payout_webhook, run_payout_job
 from tests.support.notifications import list_notification_titles
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("withdrawal")
 

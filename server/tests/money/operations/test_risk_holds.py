@@ -12,6 +12,7 @@ from canji.money.operations.service import reject_operation, release_operation
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, post_bill
 from tests.support.coins import send_coins
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import (
     get_naira_balance,
     list_payout_references,
@@ -20,7 +21,6 @@ from tests.support.naira import (
     run_payout_job,
 )
 from tests.support.notifications import list_notification_titles
-from tests.support.responses import run_in_parallel
 from tests.support.transfers import send_transfer
 
 

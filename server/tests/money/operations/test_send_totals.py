@@ -8,7 +8,7 @@ from canji.money.operations.service import reject_operation
 from canji.money.prices.models import Price
 from canji.money.transactions.models import Transaction
 from tests.support.coins import dispatch_sends, get_deposit_address, send_coins
-from tests.support.responses import run_in_parallel
+from tests.support.concurrency import run_in_parallel
 
 
 def send_usdt(customer, amount, **options):

@@ -3,8 +3,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import request_withdrawal
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
 from tests.support.trades import create_confirm_path
 
 KEY = uuid4()

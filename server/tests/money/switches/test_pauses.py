@@ -13,7 +13,12 @@ from tests.support.bills import AIRTIME, ELECTRICITY, post_bill
 from tests.support.coins import send_coins
 from tests.support.investments import request_investment
 from tests.support.loans import create_disbursed_loan, request_loan, request_repayment
-from tests.support.naira import list_payout_references, request_withdrawal, run_payout_job
+from tests.support.naira import (
+    list_payout_references,
+    request_ussd_code,
+    request_withdrawal,
+    run_payout_job,
+)
 from tests.support.remittances import PayPalDriver, enable_conversion, get_handle
 from tests.support.responses import get_error
 from tests.support.staff import create_signed_in_staff
@@ -29,10 +34,6 @@ buy_airtime = partial(post_bill, bill=AIRTIME)
 @pytest.fixture
 def customer(create_customer):
     return create_customer(kyc_tier=1, NGN="900000", USD="600", ETH="1")
-
-
-def request_ussd_code(customer):
-    return customer.post("/v1/ussd-requests", {"bankCode": "058", "amount": "5000"})
 
 
 def test_switch_names_are_unique():

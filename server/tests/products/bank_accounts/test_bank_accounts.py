@@ -1,14 +1,10 @@
 import pytest
 
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import request_withdrawal, save_bank_account
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
 from tests.support.users import freeze_user
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
 
 
 def request_lookup(customer, account_number="0123456789", bank_code="058"):

@@ -6,7 +6,8 @@ import pytest
 
 from dev.fakes.rail import RailMode, RailName
 from tests.support.bills import AIRTIME, ELECTRICITY, TV, pay_bill, post_bill
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 @pytest.mark.parametrize(

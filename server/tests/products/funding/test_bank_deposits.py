@@ -9,20 +9,18 @@ from canji.products.funding.deposits import record_deposit
 from canji.products.funding.jobs import poll_bank_deposits
 from dev.fakes.rail import RailMode
 from tests.support.accounts import create_registration, verify_phone
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import list_platform_entries, list_suspense_items
 from tests.support.loans import create_disbursed_loan
+from tests.support.naira import receive_deposit
 from tests.support.notifications import list_notification_titles
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.users import freeze_user, mark_user_deleted
 from tests.support.webhooks import post_rail_webhook
 
 
 def post_deposit_webhook(client, deposit_id, **fields):
     return post_rail_webhook(client, "/webhooks/deposits", {"depositId": deposit_id, **fields})
-
-
-def receive_deposit(environment, customer, amount="5000", **options):
-    return environment.bank_rail.receive_deposit(customer.id, Decimal(amount), **options)
 
 
 def test_parallel_webhooks_and_poll_credit_once(client, environment, customer):

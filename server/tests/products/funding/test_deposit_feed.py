@@ -1,5 +1,4 @@
 from datetime import timedelta
-from decimal import Decimal
 from unittest.mock import patch
 
 import pytest
@@ -8,10 +7,7 @@ from canji.integrations.banks.protocol import DepositPage
 from canji.integrations.provider import ProviderError
 from canji.products.funding.jobs import poll_bank_deposits, recheck_bank_deposits
 from dev.fakes.rail import RailMode
-
-
-def receive_deposit(environment, customer, amount="5000", **options):
-    return environment.bank_rail.receive_deposit(customer.id, Decimal(amount), **options)
+from tests.support.naira import receive_deposit
 
 
 def run_poll(environment, **delay):

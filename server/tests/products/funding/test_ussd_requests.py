@@ -9,12 +9,9 @@ from canji.products.funding.deposits import record_deposit
 from canji.products.funding.jobs import expire_ussd_requests
 from canji.products.funding.ussd import expire_ussd_request
 from dev.fakes.rail import RailMode
-from tests.support.naira import list_steps
-from tests.support.responses import get_error, run_in_parallel
-
-
-def request_ussd_code(customer, amount="5000", bank_code="058"):
-    return customer.post("/v1/ussd-requests", {"bankCode": bank_code, "amount": amount})
+from tests.support.concurrency import run_in_parallel
+from tests.support.naira import list_steps, request_ussd_code
+from tests.support.responses import get_error
 
 
 def pay_request(client, ussd_request, **body):

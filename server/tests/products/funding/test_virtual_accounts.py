@@ -1,11 +1,12 @@
 import pytest
 
-from canji.accounts.users.service import lock_user
 from canji.products.funding.jobs import poll_virtual_accounts
 from dev.fakes.rail import RailMode
+from tests.support.concurrency import run_in_parallel
 from tests.support.identity import request_verification
 from tests.support.notifications import list_notifications
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
+from tests.support.users import set_legal_name
 
 
 def get_account(customer):
@@ -18,11 +19,6 @@ def set_policy(client, customer, **policy):
 
 def post_id_number(customer, id_number="222 1234 5678"):
     return customer.post("/v1/virtual-account", {"idNumber": id_number})
-
-
-def set_legal_name(environment, customer):
-    with environment.dependencies.begin_write() as uow:
-        lock_user(uow, customer.id).legal_name = "Tunde Bakare"
 
 
 def test_parallel_first_requests_open_one_account(customer):
@@ -38,14 +34,14 @@ def test_account_of_unverified_user_shows_only_last_phone_digits(customer):
 def test_account_takes_legal_name_and_keeps_number(customer, environment):
     account = get_account(customer)
 
-    set_legal_name(environment, customer)
+    set_legal_name(environment, customer, "Tunde Bakare")
 
     assert get_account(customer) == {**account, "accountName": "Canji / Tunde Bakare"}
 
 
 def test_existing_account_is_shown_during_outage(customer, environment, funding_rail):
     account = get_account(customer)
-    set_legal_name(environment, customer)
+    set_legal_name(environment, customer, "Tunde Bakare")
 
     funding_rail.set_mode(RailMode.TIMEOUT)
 
@@ -119,7 +115,7 @@ def test_account_that_opens_at_once_is_not_notified(customer):
 
 def test_existing_account_is_shown_while_its_renaming_is_pending(client, customer, environment):
     account = get_account(customer)
-    set_legal_name(environment, customer)
+    set_legal_name(environment, customer, "Tunde Bakare")
 
     set_policy(client, customer, isPending=True)
 

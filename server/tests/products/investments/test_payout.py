@@ -5,8 +5,9 @@ import pytest
 from canji.products.investments import jobs
 from canji.products.investments.jobs import pay_matured_investments
 from canji.products.investments.service import pay_matured_investment
+from tests.support.concurrency import run_in_parallel
 from tests.support.investments import create_investment_path
-from tests.support.responses import count_statuses, run_in_parallel
+from tests.support.responses import count_statuses
 from tests.support.users import renew_session
 
 

@@ -3,9 +3,10 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.investments import create_investment_path, get_plan, request_investment
 from tests.support.prices import refresh_price
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 @pytest.mark.parametrize(

@@ -3,8 +3,9 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.loans import get_eligibility, get_loan, request_loan, request_repayment
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 def reject_loan(client, loan_id):

@@ -1,7 +1,8 @@
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.loans import create_disbursed_loan, get_loan, request_loan
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 @pytest.fixture

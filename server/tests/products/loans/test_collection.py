@@ -2,10 +2,11 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.loans import create_disbursed_loan, get_loan, request_loan, request_repayment
 from tests.support.notifications import list_notifications
-from tests.support.responses import count_statuses, get_error, run_in_parallel
-from tests.support.users import freeze_user
+from tests.support.responses import count_statuses, get_error
+from tests.support.users import deposit_funds, freeze_user
 
 
 @pytest.fixture
@@ -17,11 +18,6 @@ def customer(create_customer):
 def loan_id(customer):
     """₦20,400 is due in 14 days, and the wallet holds ₦21,000."""
     return create_disbursed_loan(customer, tenor_days=14)
-
-
-def deposit_funds(customer, amount, asset_code="NGN"):
-    body = {"userId": str(customer.id), "assetCode": asset_code, "amount": amount}
-    return customer.client.post("/dev/deposits", json=body).raise_for_status()
 
 
 def get_loan_state(customer, loan_id):
@@ -94,7 +90,7 @@ def test_naira_deposit_repays_overdue_loan_first(
 ):
     environment.advance_clock(timedelta(days=day_count))
 
-    deposit_funds(customer, amount, asset_code)
+    deposit_funds(customer, asset_code, amount)
 
     assert get_loan_state(customer, loan_id) == expected
 
@@ -102,7 +98,7 @@ def test_naira_deposit_repays_overdue_loan_first(
 def test_deposit_repays_past_due_loan_before_job_runs(customer, loan_id, environment):
     environment.clock.advance_time(timedelta(days=15))
 
-    deposit_funds(customer, "5000")
+    deposit_funds(customer, "NGN", "5000")
 
     assert get_loan(customer, loan_id)["outstanding"] == "15400.00"
 
@@ -110,7 +106,7 @@ def test_deposit_repays_past_due_loan_before_job_runs(customer, loan_id, environ
 def test_parallel_deposits_collect_outstanding_once(customer, loan_id, environment):
     environment.advance_clock(timedelta(days=15))
 
-    run_in_parallel([lambda: deposit_funds(customer, "15000")] * 4)
+    run_in_parallel([lambda: deposit_funds(customer, "NGN", "15000")] * 4)
 
     assert get_loan_state(customer, loan_id) == ("repaid", "0.00", "60600.00")
 
@@ -119,7 +115,7 @@ def test_parallel_deposits_collect_outstanding_once(customer, loan_id, environme
 def test_automatic_repayment_notifies_user(customer, environment):
     environment.advance_clock(timedelta(days=15))
 
-    deposit_funds(customer, "5000")
+    deposit_funds(customer, "NGN", "5000")
 
     notification = list_notifications(customer)[0]
     assert notification["title"] == "₦5,000.00 you added went to your overdue loan"

@@ -3,14 +3,14 @@ from datetime import timedelta
 import pytest
 
 from canji.products.loans.jobs import process_due_loans
+from tests.support.concurrency import run_in_parallel
 from tests.support.loans import create_disbursed_loan, request_repayment
 from tests.support.notifications import list_notifications
-from tests.support.responses import run_in_parallel
 
 NOTICE_TITLES = ("Your loan is due soon", "Your loan is overdue")
 
 
-def list_notices(customer):
+def list_loan_notices(customer):
     notifications = list_notifications(customer)
     return [notice for notice in reversed(notifications) if notice["title"] in NOTICE_TITLES]
 
@@ -22,7 +22,7 @@ def test_reminders_precede_overdue_notice_by_3_days_and_1_day(create_customer, e
     for _ in range(16):
         environment.advance_clock(timedelta(days=1))
 
-    assert [(notice["createdAt"], notice["title"]) for notice in list_notices(customer)] == [
+    assert [(notice["createdAt"], notice["title"]) for notice in list_loan_notices(customer)] == [
         ("2027-01-19T09:00:00Z", "Your loan is due soon"),
         ("2027-01-21T09:00:00Z", "Your loan is due soon"),
         ("2027-01-23T09:00:00Z", "Your loan is overdue"),
@@ -45,7 +45,7 @@ def test_parallel_jobs_after_downtime_send_one_notice(
 
     run_in_parallel([lambda: process_due_loans(environment.dependencies)] * 4)
 
-    assert [notice["body"] for notice in list_notices(customer)] == [expected]
+    assert [notice["body"] for notice in list_loan_notices(customer)] == [expected]
 
 
 def test_repaid_loan_gets_no_notice(create_customer, environment):
@@ -54,4 +54,4 @@ def test_repaid_loan_gets_no_notice(create_customer, environment):
 
     environment.advance_clock(timedelta(days=20))
 
-    assert list_notices(customer) == []
+    assert list_loan_notices(customer) == []

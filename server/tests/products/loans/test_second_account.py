@@ -6,6 +6,7 @@ from unittest.mock import patch
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.identity import request_verification
 from tests.support.loans import (
     create_disbursed_loan,
@@ -14,7 +15,7 @@ from tests.support.loans import (
     request_repayment,
 )
 from tests.support.remittances import PayPalDriver, get_handle
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 NIN_CLAIM = {"idType": "nin", "idNumber": "70012345678"}
 

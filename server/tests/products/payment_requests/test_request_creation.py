@@ -5,9 +5,10 @@ from uuid import uuid4
 import pytest
 
 from tests.support.assets import pause_asset
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notifications
 from tests.support.payment_requests import answer_request, list_payable_ids, request_payment
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.users import freeze_user
 
 

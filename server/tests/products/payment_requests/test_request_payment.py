@@ -6,6 +6,7 @@ import pytest
 
 from canji.accounts.users.service import lock_user
 from canji.money.operations.service import reject_operation, release_operation
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notifications
 from tests.support.payment_requests import (
     answer_request,
@@ -13,7 +14,7 @@ from tests.support.payment_requests import (
     list_payable_ids,
     request_payment,
 )
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.transfers import decide_hold
 from tests.support.users import freeze_user, mark_user_deleted
 

@@ -1,16 +1,6 @@
 import pytest
 
-from tests.support.remittances import PayPalDriver, get_handle
-
-
-@pytest.fixture
-def paypal(client, environment):
-    return PayPalDriver(client, environment)
-
-
-@pytest.fixture
-def customer(create_customer):
-    return create_customer()
+from tests.support.remittances import get_handle
 
 
 @pytest.fixture

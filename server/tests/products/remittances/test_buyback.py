@@ -4,13 +4,13 @@ from functools import partial
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import list_suspense_items
 from tests.support.naira import request_withdrawal
 from tests.support.notifications import list_notifications
 from tests.support.prices import refresh_price
 from tests.support.queue_items import get_suspense_item_id
 from tests.support.remittances import enable_conversion, get_handle
-from tests.support.responses import run_in_parallel
 from tests.support.staff import create_signed_in_staff
 from tests.support.trades import execute_swap
 

@@ -3,11 +3,11 @@ from functools import partial
 
 import pytest
 
+from tests.support.concurrency import run_in_parallel
 from tests.support.ledger import list_suspense_items
 from tests.support.loans import get_eligibility
 from tests.support.notifications import list_notifications
 from tests.support.remittances import get_handle, list_statuses, list_transfers
-from tests.support.responses import run_in_parallel
 from tests.support.trades import execute_swap
 from tests.support.users import mark_user_deleted
 

@@ -7,9 +7,9 @@ from canji.core.errors import ApiError
 from canji.products.remittances.jobs import release_held_remittances
 from canji.products.remittances.service import release_remittance
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notifications
 from tests.support.remittances import enable_conversion, get_handle, list_statuses, list_transfers
-from tests.support.responses import run_in_parallel
 from tests.support.users import freeze_user
 
 

@@ -13,9 +13,9 @@ from canji.money.suspense.models import SuspenseItem, SuspenseStatus
 from canji.products.remittances.jobs import release_held_remittances
 from dev.fakes.paypal_events import build_dispute_event
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notifications
 from tests.support.remittances import list_statuses, list_transfers
-from tests.support.responses import run_in_parallel
 from tests.support.staff import create_signed_in_staff
 from tests.support.treasury import list_differences
 

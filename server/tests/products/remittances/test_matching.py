@@ -4,8 +4,8 @@ import pytest
 
 from canji.core.errors import ApiError
 from canji.products.remittances.service import match_remittance
+from tests.support.concurrency import run_in_parallel
 from tests.support.remittances import get_handle, list_statuses
-from tests.support.responses import run_in_parallel
 
 
 def match_capture(paypal, capture_id, customer):

@@ -5,8 +5,9 @@ import pytest
 
 from canji.integrations.paypal.protocol import CaptureStatus
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.remittances import list_statuses, list_transfers
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 def test_completed_capture_credits_net_amount(paypal, customer, handle):

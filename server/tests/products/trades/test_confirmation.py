@@ -2,7 +2,8 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.concurrency import run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.trades import create_confirm_path, execute_swap, request_quote
 
 

@@ -10,8 +10,9 @@ from canji.money.operations.service import reject_operation, release_operation
 from canji.money.transactions.models import Transaction
 from canji.products.transfers.handler import TransferHandler
 from canji.products.transfers.jobs import dispatch_transfers
+from tests.support.concurrency import run_in_parallel
 from tests.support.notifications import list_notification_bodies
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 from tests.support.transfers import decide_hold, send_transfer
 from tests.support.users import mark_user_deleted
 

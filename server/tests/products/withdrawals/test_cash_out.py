@@ -6,9 +6,10 @@ import pytest
 
 from canji.money.operations.service import reject_operation
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import get_naira_balance, request_withdrawal
 from tests.support.notifications import list_notification_bodies
-from tests.support.responses import get_error, run_in_parallel
+from tests.support.responses import get_error
 from tests.support.trades import request_quote
 
 REFUND_TEXT = (

@@ -5,8 +5,9 @@ from uuid import uuid4
 import pytest
 
 from dev.fakes.rail import RailMode, RailName
+from tests.support.concurrency import run_in_parallel
 from tests.support.naira import get_naira_balance, request_withdrawal, save_bank_account
-from tests.support.responses import count_statuses, get_error, run_in_parallel
+from tests.support.responses import count_statuses, get_error
 
 
 @pytest.fixture

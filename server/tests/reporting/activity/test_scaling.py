@@ -6,7 +6,7 @@ from sqlmodel import select
 from canji.core.pagination import PageRequest
 from canji.money.transactions.models import Transaction
 from canji.reporting.activity.service import TransactionFilters, list_transactions
-from tests.support.instructions import count_instructions, requires_sqlite
+from tests.support.sqlite import count_instructions, requires_sqlite
 from tests.support.transactions import insert_older_copies
 
 FILTERS = [

@@ -13,11 +13,7 @@ from tests.support.prices import refresh_price
 from tests.support.remittances import PayPalDriver, get_handle
 from tests.support.trades import execute_swap
 from tests.support.transfers import send_transfer
-
-
-def deposit_funds(customer, asset_code, amount):
-    body = {"userId": str(customer.id), "assetCode": asset_code, "amount": amount}
-    customer.client.post("/dev/deposits", json=body).raise_for_status()
+from tests.support.users import deposit_funds
 
 
 def test_empty_wallet_has_no_gain(create_customer):

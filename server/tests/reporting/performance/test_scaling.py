@@ -3,7 +3,7 @@ from functools import partial
 
 from benchmarks.ledger_history import copy_ledger_history
 from canji.reporting.performance.jobs import snapshot_positions
-from tests.support.instructions import count_instructions, requires_sqlite
+from tests.support.sqlite import count_instructions, requires_sqlite
 from tests.support.trades import execute_swap
 
 HOME_PATHS = ["portfolio", "rates", "transactions?limit=5&excludeDust=true"]

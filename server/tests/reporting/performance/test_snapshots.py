@@ -8,8 +8,8 @@ from sqlmodel import func, select
 from canji.reporting.performance import jobs
 from canji.reporting.performance.models import PositionSnapshot
 from canji.reporting.performance.snapshots import Backlog, list_changed_user_ids
+from tests.support.concurrency import run_in_parallel
 from tests.support.performance import get_position_figures
-from tests.support.responses import run_in_parallel
 from tests.support.trades import execute_swap
 from tests.support.transactions import record_pending_withdrawal
 

@@ -1,18 +1,13 @@
 import json
-from contextlib import closing
 from datetime import timedelta
 from decimal import Decimal
 
-import httpx
 import pytest
-from pydantic import SecretStr
 
-from canji.integrations.paypal.http import HttpPayPalGateway
 from canji.integrations.paypal.protocol import (
     Capture,
     CaptureStatus,
     OrderRequest,
-    WebhookSignature,
 )
 from canji.integrations.provider import ProviderBalance, ProviderError
 from tests.support.environment import START_TIME
@@ -23,13 +18,6 @@ ORDER_REQUEST = OrderRequest(
     invoice_id="CJ-7K2M-9XQ4-TD",
     return_url="https://canji.example/return",
     cancel_url="https://canji.example/cancel",
-)
-SIGNATURE = WebhookSignature(
-    auth_algo="SHA256withRSA",
-    cert_url="https://api.paypal.example/v1/notifications/certs/CERT-1",
-    transmission_id="69cd13f0-d67a-11e5-baa3-778b53f4ae55",
-    transmission_sig="lmI95Jx3Y9nhR5SJ",
-    transmission_time="2027-01-08T09:00:00Z",
 )
 EMBEDDED_CAPTURE = {
     "id": "CAPTURE1",
@@ -61,51 +49,6 @@ EXPECTED_CAPTURE = Capture(
     custom_id="CJ-8F3K-2QWM",
     payer_name="Ngozi Eze",
 )
-
-
-class StubPayPal:
-    """Issues numbered access tokens, and answers other requests from a queue."""
-
-    def __init__(self):
-        self.now = START_TIME
-        self.token_requests = []
-        self.requests = []
-        self.responses = []
-
-    def get_time(self):
-        return self.now
-
-    def queue_response(self, status_code, body=None):
-        self.responses.append(httpx.Response(status_code, json=body))
-
-    def handle_request(self, request):
-        if request.url.path == "/v1/oauth2/token":
-            self.token_requests.append(request)
-            body = {"access_token": f"token{len(self.token_requests)}", "expires_in": 3600}
-            return httpx.Response(200, json=body)
-        self.requests.append(request)
-        if not self.responses:
-            raise httpx.ReadTimeout("no response is queued")
-        return self.responses.pop(0)
-
-
-@pytest.fixture
-def stub():
-    return StubPayPal()
-
-
-@pytest.fixture
-def gateway(stub):
-    gateway = HttpPayPalGateway(
-        base_url="https://api.paypal.example",
-        client_id="id",
-        client_secret=SecretStr("secret"),
-        webhook_id="WEBHOOK1",
-        clock=stub,
-        transport=httpx.MockTransport(stub.handle_request),
-    )
-    with closing(gateway):
-        yield gateway
 
 
 def create_order(gateway, stub):
@@ -185,32 +128,6 @@ def test_fetch_capture_succeeds_without_order(gateway, stub):
     assert gateway.fetch_capture("CAPTURE1").payer_name is None
 
 
-def test_verify_signature_embeds_raw_body(gateway, stub):
-    body = '{ "id":"WH-1",\n  "summary": "Adébáyọ̀ \\/ 1.50" }'.encode()
-    stub.queue_response(200, {"verification_status": "SUCCESS"})
-
-    assert gateway.verify_signature(SIGNATURE, body) is True
-    assert stub.requests[0].content.endswith(b'"webhook_event":' + body + b"}")
-    assert json.loads(stub.requests[0].content)["webhook_id"] == "WEBHOOK1"
-
-
-@pytest.mark.parametrize(
-    ("status_code", "body"), [(200, {"verification_status": "FAILURE"}), (400, None)]
-)
-def test_verify_signature_returns_false_if_rejected(gateway, stub, status_code, body):
-    stub.queue_response(status_code, body)
-
-    assert gateway.verify_signature(SIGNATURE, b"{}") is False
-
-
-@pytest.mark.parametrize(("status_code", "body"), [(503, None), (429, None), (200, {})])
-def test_verify_signature_raises_provider_error_in_outage(gateway, stub, status_code, body):
-    stub.queue_response(status_code, body)
-
-    with pytest.raises(ProviderError):
-        gateway.verify_signature(SIGNATURE, b"{}")
-
-
 def test_timeout_raises_provider_error(gateway):
     with pytest.raises(ProviderError, match="ReadTimeout"):
         gateway.capture_order("ORDER1")
@@ -257,57 +174,3 @@ def test_fetch_order_reads_status(gateway, stub, status, expected_flags):
     order = gateway.fetch_order("ORDER1")
 
     assert (order.is_approved, order.is_captured) == expected_flags
-
-
-def test_list_dispute_ids_filters_by_capture(gateway, stub):
-    stub.queue_response(200, {"items": [{"dispute_id": "PP-D-1"}]})
-
-    assert gateway.list_dispute_ids("CAPTURE1") == ["PP-D-1"]
-    assert stub.requests[0].url.params["disputed_transaction_id"] == "CAPTURE1"
-
-
-def test_forbidden_dispute_list_is_not_an_empty_list(gateway, stub):
-    stub.queue_response(403, {"name": "NOT_AUTHORIZED"})
-
-    with pytest.raises(ProviderError):
-        gateway.list_dispute_ids("CAPTURE1")
-
-
-@pytest.mark.parametrize(
-    ("status", "outcome_code", "expected_status"),
-    [
-        ("UNDER_REVIEW", "RESOLVED_SELLER_FAVOUR", "open"),
-        ("OTHER", "NONE", "open"),
-        ("RESOLVED", "RESOLVED_SELLER_FAVOUR", "won"),
-        ("RESOLVED", "CANCELED_BY_BUYER", "won"),
-        ("RESOLVED", "RESOLVED_BUYER_FAVOUR", "lost"),
-        ("RESOLVED", "RESOLVED_WITH_PAYOUT", "closed"),
-    ],
-)
-def test_fetch_dispute_reads_outcome(gateway, stub, status, outcome_code, expected_status):
-    outcome = {"outcome_code": outcome_code}
-    stub.queue_response(200, {"dispute_id": "PP-D-1", "status": status, "dispute_outcome": outcome})
-
-    assert gateway.fetch_dispute("PP-D-1").status == expected_status
-
-
-def test_fetch_dispute_nets_fund_movements_of_seller(gateway, stub):
-    movements = [
-        {
-            "party": party,
-            "type": direction,
-            "reason": reason,
-            "amount": {"currency_code": "USD", "value": value},
-        }
-        for party, direction, reason, value in [
-            ("SELLER", "DEBIT", "DISPUTE_SETTLEMENT", "100.00"),
-            ("BUYER", "CREDIT", "DISPUTE_SETTLEMENT", "100.00"),
-            ("SELLER", "DEBIT", "CHARGEBACK_FEE", "20.00"),
-            ("SELLER", "CREDIT", "REVERSED_TRANSACTION_FEE", "4.40"),
-        ]
-    ]
-    stub.queue_response(200, {"dispute_id": "PP-D-1", "fund_movements": movements})
-
-    dispute = gateway.fetch_dispute("PP-D-1")
-
-    assert (dispute.settlement_usd, dispute.fee_usd) == (Decimal("100.00"), Decimal("15.60"))

@@ -1,5 +1,6 @@
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
-from threading import Event
+from threading import Barrier, Event
 from unittest.mock import patch
 
 from sqlalchemy import event
@@ -38,3 +39,15 @@ def _watch_row_locks(database, is_requested):
         yield
     finally:
         event.remove(database.engine, "before_cursor_execute", signal_row_lock)
+
+
+def run_in_parallel(functions):
+    """Start functions together, each on its own thread, and return their results in order."""
+    barrier = Barrier(len(functions))
+
+    def call_after_barrier(function):
+        barrier.wait()
+        return function()
+
+    with ThreadPoolExecutor(len(functions)) as executor:
+        return list(executor.map(call_after_barrier, functions))
