@@ -6,6 +6,7 @@ import { ETHEREUM_ADDRESS, TRON_ADDRESS } from "../support/coins";
 import { test } from "../support/fixtures";
 import { MOTHER_ACCOUNT, payPayee } from "../support/payees";
 
+const DAY_MS = 86_400_000;
 const FIELD_LABEL = "Name, number or address";
 
 async function createCustomerWithPayees(simulator: Simulator) {
@@ -110,4 +111,41 @@ test("named payments", async ({ app, simulator }) => {
   await app.pressControl("Pay again");
   await app.getControl("Max").waitFor();
   await app.captureScreen("payees/pay-again");
+});
+
+test("named repeat and narration", async ({ app, simulator }) => {
+  const customer = await simulator.createCustomer({
+    balances: { NGN: "50000" },
+  });
+  const account = await simulator.sendRequest(
+    "POST",
+    "/v1/bank-accounts",
+    { ...MOTHER_ACCOUNT, nickname: "Mum" },
+    customer,
+  );
+  await simulator.sendPayment(customer, "/v1/schedules", {
+    payment: {
+      kind: "withdrawal",
+      bankAccountId: account.id,
+      amountNgn: "20000",
+    },
+    frequency: "monthly",
+    startDate: new Date(Date.now() + 3 * DAY_MS).toISOString().slice(0, 10),
+  });
+  await app.launchApp(customer);
+  await app.pressControl(/^Mum/);
+  await app.getControl("Nickname: Mum").waitFor();
+  await app.captureScreen("payees/repeat");
+  await app.pressControl("Back");
+  await app.pressControl("Send");
+  await app.pressControl(/^Pay Mum/);
+  await app.typeAmount("5000");
+  await app.fillField(
+    "Narration",
+    "School fees, uniform and books for Chidi and Ngozi, for the second term of this session",
+  );
+  await app.captureScreen("payees/narration");
+  await app.dismissKeyboard();
+  await app.pressControl("Review withdrawal");
+  await app.captureScreen("payees/narration-review");
 });

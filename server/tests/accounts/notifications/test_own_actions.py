@@ -1,8 +1,11 @@
 from datetime import timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 
+from canji.accounts.users.service import lock_user
+from canji.money.operations.service import release_operation
 from tests.support.automation import build_withdrawal, create_schedule
 from tests.support.bills import ELECTRICITY, post_bill
 from tests.support.investments import request_investment
@@ -38,6 +41,19 @@ def test_own_completed_payment_is_read(environment, customer, request_payment, e
     environment.run_due_jobs()
 
     assert get_latest_notification(customer) == (expected_title, True)
+
+
+def test_completion_marks_notice_of_review_read(environment, customer):
+    with environment.dependencies.begin_write() as uow:
+        lock_user(uow, customer.id).pin_reset_at = uow.now
+    withdrawal_id = UUID(request_withdrawal(customer).json()["id"])
+    assert get_latest_notification(customer) == ("Payment being reviewed", False)
+
+    with environment.dependencies.begin_write() as uow:
+        release_operation(uow, withdrawal_id)
+    environment.run_due_jobs()
+
+    assert [item["isRead"] for item in list_notifications(customer)[:3]] == [True, True, False]
 
 
 def test_own_repayment_is_read(customer):

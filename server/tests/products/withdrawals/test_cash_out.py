@@ -132,5 +132,5 @@ def test_rejected_cash_out_notice_says_coin_stays_sold(customer, environment):
         reject_operation(uow, UUID(withdrawal["id"]))
 
     assert list_notification_bodies(environment, withdrawal) == [
-        f"We couldn’t approve your payment. {REFUND_TEXT}"
+        f"We couldn’t approve your payment to Adaeze Okafor. {REFUND_TEXT}"
     ]

@@ -86,11 +86,12 @@ def reject_operation(uow: UnitOfWork, transaction_id: UUID) -> Transaction:
     schedule_recheck(operation, uow.now, finished_at=uow.now)
     record_step(uow, transaction, TransactionStep.REJECTED)
     reverse_debit(uow, transaction)
+    payee = describe_counterparty(uow, transaction)
     notify_transaction(
         uow,
         transaction,
         title="Payment not approved",
-        body=f"We couldn’t approve your payment. {describe_refund(transaction)}",
+        body=f"We couldn’t approve your payment to {payee}. {describe_refund(transaction)}",
     )
     return transaction
 

@@ -61,10 +61,11 @@ def record_late_payment(uow: UnitOfWork, transaction: Transaction) -> None:
     """Tell the user that the provider paid a debit which was already reversed."""
     record_step(uow, transaction, TransactionStep.PAID_AFTER_REVERSAL)
     amount = format_amount(transaction.amount, transaction.asset_code)
+    payee = describe_counterparty(uow, transaction)
     notify_transaction(
         uow,
         transaction,
         title="Your payment went through after all",
-        body=f"Don’t send it again. We had returned {amount} to your wallet, "
+        body=f"Don’t send it to {payee} again. We had returned {amount} to your wallet, "
         "so we’ll need to take that back.",
     )

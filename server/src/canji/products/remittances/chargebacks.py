@@ -42,7 +42,7 @@ def fail_transfer(uow: UnitOfWork, user: User | None, transfer: RemittanceTransf
         credit = uow.session.get_one(Transaction, transfer.transaction_id)
         _charge_back_amount(uow, user, transfer, credit.amount - transfer.charged_back_amount)
     else:
-        body = f"The PayPal payment from {transfer.sender_name} didn’t reach your wallet."
+        body = f"The PayPal payment from {transfer.sender_text} didn’t reach your wallet."
         notify_recipient(uow, user, transfer, title="Payment didn’t go through", body=body)
 
 
@@ -91,7 +91,7 @@ def _debit_user(
         _record_partial_debit(uow, credit, debit_amount)
     uow.publish_topics(user.id, Topic.LOANS)
 
-    body = f"PayPal returned {format_amount(amount, AssetCode.USD)} to {transfer.sender_name}."
+    body = f"PayPal returned {format_amount(amount, AssetCode.USD)} to {transfer.sender_text}."
     body += _describe_sources(dollars_taken, converted_ngn)
     if shortfall := amount - debit_amount:
         _record_shortfall(uow, user, credit, shortfall)

@@ -68,7 +68,7 @@ def deduct_refunds_from_hold(uow: UnitOfWork, user: User, transfer: RemittanceTr
     transaction.details = RemittanceDetails.model_validate(transfer)
     uow.publish_topics(user.id, Topic.TRANSACTIONS)
     body = (
-        f"PayPal returned {format_amount(deduction, AssetCode.USD)} to {transfer.sender_name}. "
+        f"PayPal returned {format_amount(deduction, AssetCode.USD)} to {transfer.sender_text}. "
         f"{format_amount(transaction.amount, AssetCode.USD)} is still on hold for you."
     )
     notify_recipient(uow, user, transfer, title="Part of a payment was returned", body=body)
@@ -76,7 +76,7 @@ def deduct_refunds_from_hold(uow: UnitOfWork, user: User, transfer: RemittanceTr
 
 def notify_review(uow: UnitOfWork, user: User, transfer: RemittanceTransfer) -> None:
     amount = format_amount(transfer.remaining_amount, AssetCode.USD)
-    body = f"{amount} from {transfer.sender_name} stays on hold until the review ends."
+    body = f"{amount} from {transfer.sender_text} stays on hold until the review ends."
     notify_recipient(uow, user, transfer, title="A PayPal payment is being reviewed", body=body)
 
 
@@ -112,7 +112,7 @@ def _hold_transfer(
         notify_review(uow, user, transfer)
         return
     amount = format_amount(transaction.amount, AssetCode.USD)
-    body = f"{amount} from {transfer.sender_name} will be yours to use within {HOLD_HOURS} hours."
+    body = f"{amount} from {transfer.sender_text} will be yours to use within {HOLD_HOURS} hours."
     notify_recipient(uow, user, transfer, title="Money from abroad is on hold", body=body)
 
 
@@ -124,7 +124,7 @@ def _finish_credit(
     transfer.held_until = None
 
     body = (
-        f"You got {format_amount(transaction.amount, AssetCode.USD)} from {transfer.sender_name}."
+        f"You got {format_amount(transaction.amount, AssetCode.USD)} from {transfer.sender_text}."
     )
     profile = uow.session.get(RemittanceProfile, user.id)
     if profile is not None and profile.convert_to_ngn:

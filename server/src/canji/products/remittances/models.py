@@ -8,6 +8,7 @@ from sqlmodel import Field, SQLModel
 
 from canji.core.assets import AssetCode
 from canji.core.columns import DecimalText, create_enum_type
+from canji.core.display_text import isolate_text
 from canji.core.identifiers import generate_id
 from canji.core.money import ZERO
 from canji.integrations.paypal.protocol import DisputeStatus
@@ -139,6 +140,11 @@ class RemittanceTransfer(SQLModel, table=True):
     def raise_refunded_amount(self, total: Decimal) -> None:
         """Record that PayPal has returned at least total. refunded_amount never decreases."""
         self.refunded_amount = max(self.refunded_amount, min(total, self.gross_amount))
+
+    @property
+    def sender_text(self) -> str:
+        """sender_name for use inside a sentence."""
+        return isolate_text(self.sender_name)
 
 
 class RemittanceRefund(SQLModel, table=True):

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from canji.core.schemas import ApiModel, DecimalString
+from canji.core.schemas import ApiModel, DecimalString, DisplayText
 from canji.integrations.paypal.protocol import DisputeStatus
 from canji.products.remittances.models import PendingReason, RemittanceStatus
 
@@ -25,7 +25,7 @@ class RemittanceResponse(ApiModel):
     id: UUID
     status: RemittanceStatus
     pending_reason: PendingReason | None
-    sender_name: str
+    sender_name: DisplayText
     paypal_ref: str
     currency: str
     gross_amount: DecimalString

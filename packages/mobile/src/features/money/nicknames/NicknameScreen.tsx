@@ -22,7 +22,9 @@ export function NicknameScreen({ navigation, route }: ScreenProps<"Nickname">) {
   const isChanged = newNickname !== nickname;
   const canSave = isOnline && isChanged;
   const saveNickname = () =>
-    setNickname({ nicknameRequest: { counterpartyId, nickname: newNickname } });
+    void setNickname({
+      nicknameRequest: { counterpartyId, nickname: newNickname },
+    });
 
   useEffect(() => {
     if (isSuccess) {
@@ -51,7 +53,7 @@ export function NicknameScreen({ navigation, route }: ScreenProps<"Nickname">) {
         value={text}
         autoFocus
         onChangeText={setText}
-        onSubmitEditing={() => canSave && saveNickname()}
+        onSubmitEditing={canSave ? saveNickname : undefined}
       />
       <SaveErrorBanner error={error} />
       <DiscardChangesSheet hasChanges={isChanged && !isSuccess} />

@@ -3,6 +3,7 @@ import { StackActions } from "@react-navigation/native";
 
 import { Chip } from "@/components/Chip";
 import { HStack } from "@/components/Stack";
+import { NicknameChip } from "@/features/money/nicknames/NicknameChip";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { joinParts } from "@/utils/formatText";
@@ -51,18 +52,10 @@ export function PayeeActions({ transaction }: PayeeActionProps) {
         />
       )}
       {!isAddress && (
-        <Chip
-          icon="edit"
-          label={nickname ?? "Add nickname"}
-          accessibilityLabel={nickname ? `Nickname: ${nickname}` : undefined}
-          disabled={!isOnline}
-          onPress={() =>
-            navigation.navigate("Nickname", {
-              counterpartyId,
-              nickname,
-              description: describeCounterparty(transaction),
-            })
-          }
+        <NicknameChip
+          counterpartyId={counterpartyId}
+          nickname={nickname}
+          description={describeCounterparty(transaction)}
         />
       )}
     </HStack>

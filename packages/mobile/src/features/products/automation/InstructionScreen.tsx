@@ -9,17 +9,19 @@ import { PagedList } from "@/components/PagedList";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { CardListSkeleton } from "@/components/Skeleton";
-import { VStack } from "@/components/Stack";
+import { HStack, VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { NicknameChip } from "@/features/money/nicknames/NicknameChip";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import type { ScreenProps } from "@/routes";
 import { spacing } from "@/theme";
-import { formatUnknownValue } from "@/utils/formatText";
+import { formatUnknownValue, joinParts } from "@/utils/formatText";
 
 import { BlockBanner } from "./BlockBanner";
 import { EventRow } from "./EventRow";
 import { InstructionActions } from "./InstructionActions";
 import { InstructionTerms } from "./InstructionTerms";
+import { describePayee, getPaymentName } from "./scheduledPayment";
 import { POLL_INTERVAL_MS } from "./useOverview";
 
 const TITLES = {
@@ -66,6 +68,18 @@ function InstructionHeader({ instruction }: { instruction: Instruction }) {
     <VStack gap="lg" style={styles.header}>
       <BlockBanner instruction={instruction} />
       <InstructionTerms instruction={instruction} />
+      {instruction.kind === "schedule" && instruction.counterpartyId && (
+        <HStack justify="center">
+          <NicknameChip
+            counterpartyId={instruction.counterpartyId}
+            nickname={instruction.nickname}
+            description={joinParts(
+              getPaymentName(instruction.payment),
+              describePayee(instruction.payment),
+            )}
+          />
+        </HStack>
+      )}
       {!instruction.endedAt && <InstructionActions instruction={instruction} />}
       <Text role="heading" variant="heading">
         History
