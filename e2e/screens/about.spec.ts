@@ -1,3 +1,4 @@
+import { completeSignUp } from "../support/accounts";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
 
@@ -32,4 +33,12 @@ test("changed terms", async ({ app, simulator }) => {
   await app.pressControl("About");
   await app.getText("You accepted").waitFor();
   await app.captureScreen("about/about-accepted");
+});
+
+test("sign-up whose terms did not load", async ({ app, page, simulator }) => {
+  await page.route(/\/v1\/operator$/, (route) => route.abort());
+  await app.launchApp();
+  await completeSignUp(app, simulator);
+  await app.getText("Please read and accept our terms.").waitFor();
+  await app.captureScreen("about/home-terms-unaccepted");
 });

@@ -37,3 +37,19 @@ test("result art", async ({ app, simulator }) => {
     await app.pressControl("Back");
   }
 });
+
+test("purchase results", async ({ app }) => {
+  const customer = await app.openWallet({ balances: { NGN: "248500" } });
+
+  for (const name of ["Bitcoin", "Tether", "Litecoin"]) {
+    await app.pressControl("Buy");
+    await app.pressControl(/^You get in/);
+    await app.pressControl(new RegExp(`^${name}`), "radio");
+    await app.typeAmount("20000");
+    await app.pressControl("Review purchase");
+    await app.enterPin(customer.pin);
+    await app.getText(`You bought ${name}`).waitFor();
+    await app.captureScreen(`results/${name.toLowerCase()}`);
+    await app.pressControl("Back to Home");
+  }
+});
