@@ -32,7 +32,6 @@ const ASSET_FACES = {
 
 export const COIN_SYMBOLS = {
   ...ASSET_FACES,
-  naira: ASSET_FACES.NGN,
   success: { fill: "#8CE3B4", glyphPath: "M-18 1L-6 14 19-14" },
   pending: { fill: "#FFC247", glyphPath: "M0-21V0L14 10" },
   failure: { fill: "#FFA8B0", glyphPath: "M-14-14L14 14M14-14L-14 14" },

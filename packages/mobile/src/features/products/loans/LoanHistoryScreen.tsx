@@ -20,7 +20,7 @@ export function LoanHistoryScreen({ navigation }: ScreenProps<"LoanHistory">) {
         renderItem={(loan) => <LoanCard loan={loan} />}
         emptyState={
           <EmptyState
-            symbol="naira"
+            symbol="NGN"
             title="No loans yet"
             message="Your applications and past loans will be listed here."
             action={{

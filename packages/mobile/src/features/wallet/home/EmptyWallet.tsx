@@ -24,7 +24,7 @@ export function EmptyWallet({ disabled }: { disabled: boolean }) {
   }
   return (
     <State
-      symbol="naira"
+      symbol="NGN"
       title="Fund your wallet to get started."
       message="Add Naira by bank transfer or USSD."
       action={{
