@@ -69,6 +69,14 @@ function useNextAction({
       onPress: () => navigation.popTo("Tabs", { screen: "Bills" }),
     };
   }
+  if (type === "buy" && toAssetCode) {
+    return {
+      label: "Buy again",
+      disabled: !isOnline,
+      onPress: () =>
+        navigation.replace("Trade", { type, assetCode: toAssetCode }),
+    };
+  }
   if (toAssetCode === "NGN") {
     return {
       label: "Withdraw",

@@ -13,9 +13,12 @@ import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
 import { useSubmission } from "@/hooks/useSubmission";
 import { useToast } from "@/hooks/useToast";
+import type { ScreenProps } from "@/routes";
 import { formatContactPhone } from "@/utils/phone";
 
-export function BlockedRequestersScreen() {
+export function BlockedRequestersScreen({
+  navigation,
+}: ScreenProps<"BlockedRequesters">) {
   const query = pagedLists.blockedRequesters.useInfiniteQuery();
   return (
     <Screen title="Blocked" scrolls={false}>
@@ -28,6 +31,10 @@ export function BlockedRequestersScreen() {
             symbol="lock"
             title="Nobody is blocked"
             message="If someone keeps asking you for money, open their request and tap Block."
+            action={{
+              label: "See my requests",
+              onPress: () => navigation.popTo("PaymentRequests"),
+            }}
           />
         }
       />

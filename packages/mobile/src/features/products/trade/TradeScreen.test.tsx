@@ -210,3 +210,19 @@ describe("with little Bitcoin left to sell", () => {
     expect(await simulator.getAvailable(customer, "BTC")).toBe("0.00100000");
   });
 });
+
+it("offers the same coin again after a purchase", async () => {
+  const { customer } = await openWallet({ balances: { NGN: "20000" } });
+  await pressControl("Buy");
+  await pressControl(/^You get in/);
+  await pressControl(/Litecoin/, "radio");
+  await typeAmount("5000");
+  await pressControl("Review purchase");
+  await enterPin(customer.pin);
+
+  await pressControl("Buy again");
+
+  expect(
+    await screen.findByRole("button", { name: /^You get in Litecoin/ }),
+  ).toBeOnTheScreen();
+});
