@@ -114,13 +114,20 @@ def test_deposit_waits_up_to_a_day_for_prices(environment, customer, outage_hour
     assert list_events(customer, rule) == [expected_event]
 
 
-def test_second_rule_for_a_coin_replaces_the_first_and_is_emailed(environment, client, customer):
+def test_second_rule_for_a_coin_replaces_the_first(customer):
     create_cash_out_rule(customer)
 
     create_cash_out_rule(customer, minimumRateNgn="1500")
-    environment.run_due_jobs()
 
     assert [rule["minimumRateNgn"] for rule in get_overview(customer)["cashOutRules"]] == ["1500"]
+
+
+def test_each_version_of_a_rule_is_emailed(environment, client, customer):
+    create_cash_out_rule(customer)
+    create_cash_out_rule(customer, minimumRateNgn="1500")
+
+    environment.run_due_jobs()
+
     assert len(list_messages(client, customer.email)) == 2
 
 

@@ -56,13 +56,19 @@ def test_markup_typed_by_staff_is_text(environment, staff, customer):
 
 
 @pytest.mark.parametrize("path", ["/", "/sign-in", "/missing"])
-def test_page_has_strict_policy_and_is_not_cached(staff, path):
+def test_page_has_strict_content_security_policy(staff, path):
     headers = staff.get(path).headers
 
     assert headers["content-security-policy"] == (
         "default-src 'none'; script-src 'self'; style-src 'self'; font-src 'self'; img-src 'self'; "
         "form-action 'self'; base-uri 'none'; frame-ancestors 'none'"
     )
+
+
+@pytest.mark.parametrize("path", ["/", "/sign-in", "/missing"])
+def test_page_is_not_cached(staff, path):
+    headers = staff.get(path).headers
+
     assert headers["cache-control"] == "no-store"
 
 

@@ -61,13 +61,20 @@ def test_approval_raises_daily_limit(create_customer, client):
     assert customer.get("/v1/daily-limit").json()["limitNgn"] == "5000000.00"
 
 
-def test_rejection_shows_reason_and_allows_resubmission(create_customer, client):
+def test_rejection_shows_reason(create_customer, client):
     customer = create_customer(kyc_tier=1)
 
     client.post(f"{create_decision_path(customer)}/reject", json={"reason": "It has expired."})
 
     document = customer.get("/v1/identity").json()["latestDocument"]
     assert (document["status"], document["rejectionReason"]) == ("rejected", "It has expired.")
+
+
+def test_rejection_allows_resubmission(create_customer, client):
+    customer = create_customer(kyc_tier=1)
+
+    client.post(f"{create_decision_path(customer)}/reject", json={"reason": "It has expired."})
+
     assert submit_document(customer).status_code == 200
 
 

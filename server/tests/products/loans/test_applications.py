@@ -92,13 +92,21 @@ def test_parallel_approvals_disburse_once(create_customer, client):
     assert customer.get_available("NGN") == "20000.00"
 
 
-def test_rejection_shows_reason_and_allows_new_application(create_customer, client):
+def test_rejection_shows_reason(create_customer, client):
     customer = create_customer(kyc_tier=1)
     loan_id = request_loan(customer).json()["id"]
 
     reject_loan(client, loan_id)
 
     assert get_loan(customer, loan_id)["rejectionReason"] == "The account is too new."
+
+
+def test_rejection_allows_new_application(create_customer, client):
+    customer = create_customer(kyc_tier=1)
+    loan_id = request_loan(customer).json()["id"]
+
+    reject_loan(client, loan_id)
+
     assert request_loan(customer).status_code == 200
 
 

@@ -199,12 +199,17 @@ def test_holder_of_a_link_cannot_close_it(payer, link_id, action):
     assert get_error(answer_request(payer, link_id, action)) == (404, "not_found")
 
 
-def test_block_declines_every_request_and_rejects_new_ones(requester, payer, request_id):
+def test_block_declines_every_request(requester, payer, request_id):
     request_payment(requester, payer)
 
     answer_request(payer, request_id, "block")
 
     assert list_payable_ids(payer) == []
+
+
+def test_block_rejects_new_requests(requester, payer, request_id):
+    answer_request(payer, request_id, "block")
+
     assert get_error(request_payment(requester, payer)) == (422, "requests_not_accepted")
 
 

@@ -117,13 +117,21 @@ def test_page_omits_a_name_that_was_verified_after_sharing(client, environment, 
     assert f"From +234 ··· {customer.phone[-4:]} To" in read_verification_page(client, response)
 
 
-def test_page_is_not_indexed_and_keeps_a_narration_as_text(client, create_customer):
+def test_page_keeps_a_narration_as_text(client, create_customer):
     customer = create_customer(NGN="5000")
     withdrawal = request_withdrawal(customer, "1000", narration="<b>Rent\u202e 12").json()
 
     page = open_verification_page(client, share_receipt(customer, withdrawal["id"]))
 
     assert "<bdi>&lt;b&gt;Rent 12</bdi>" in page.text
+
+
+def test_page_is_neither_indexed_nor_cached(client, create_customer):
+    customer = create_customer(NGN="5000")
+    withdrawal = request_withdrawal(customer, "1000").json()
+
+    page = open_verification_page(client, share_receipt(customer, withdrawal["id"]))
+
     assert (page.headers["X-Robots-Tag"], page.headers["Cache-Control"]) == ("noindex", "no-store")
 
 
