@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from typing import Protocol, TypeVar
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, exists
 from sqlmodel import col, select
 
 from canji.core.errors import ApiError, ErrorCode
@@ -37,6 +38,10 @@ def load_rows_by_id(
     """Load the rows of row_ids in one query. None matches no row, so a nullable key can be used."""
     rows = uow.session.exec(select(table).where(col(table.id).in_(set(row_ids) - {None})))
     return {row.id: row for row in rows}
+
+
+def has_row(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> bool:
+    return uow.session.exec(select(exists().where(*conditions))).one()
 
 
 def build_not_found_error(table: type, row_id: UUID) -> ApiError:

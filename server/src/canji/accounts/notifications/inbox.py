@@ -9,6 +9,7 @@ from canji.accounts.notifications.service import build_ordered_update
 from canji.accounts.users.ownership import get_row
 from canji.core.events import Topic
 from canji.core.pagination import Page, PageRequest, fetch_page
+from canji.core.rows import has_row
 from canji.core.unit_of_work import UnitOfWork
 
 MAX_UNREAD_COUNT = 99
@@ -37,10 +38,9 @@ def count_unread_notifications(uow: UnitOfWork, user_id: UUID) -> int:
 
 
 def has_notification_since(uow: UnitOfWork, user_id: UUID, start_time: datetime) -> bool:
-    query = select(Notification.id).where(
-        Notification.user_id == user_id, Notification.created_at >= start_time
+    return has_row(
+        uow, col(Notification.user_id) == user_id, col(Notification.created_at) >= start_time
     )
-    return uow.session.exec(query.limit(1)).first() is not None
 
 
 def mark_notification_read(uow: UnitOfWork, *, user_id: UUID, notification_id: UUID) -> None:

@@ -11,16 +11,16 @@ from canji.accounts.passkeys.schemas import PasskeyResponse
 from canji.accounts.sessions.models import UserSession
 from canji.accounts.sessions.service import list_sessions, lock_session
 from canji.core.events import Topic
+from canji.core.rows import has_row
 from canji.core.unit_of_work import UnitOfWork
 
 
 def record_passkey_use(uow: UnitOfWork, passkey: Passkey, session_id: UUID) -> None:
     """Raises unauthenticated if the session was revoked during the request."""
     device_name = lock_session(uow, session_id).device_name
-    query = select(PasskeyUse.id).where(
-        PasskeyUse.passkey_id == passkey.id, PasskeyUse.session_id == session_id
-    )
-    if uow.session.exec(query).first() is None:
+    if not has_row(
+        uow, col(PasskeyUse.passkey_id) == passkey.id, col(PasskeyUse.session_id) == session_id
+    ):
         uow.insert_row(
             PasskeyUse(passkey_id=passkey.id, session_id=session_id, device_name=device_name)
         )

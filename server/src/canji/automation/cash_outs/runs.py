@@ -21,6 +21,7 @@ from canji.automation.instructions.service import notify_instruction, record_eve
 from canji.automation.instructions.trades import create_naira_quote
 from canji.core.assets import AssetCode
 from canji.core.money import format_amount
+from canji.core.rows import has_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.transactions.models import Transaction, TransactionStatus, TransactionType
@@ -62,8 +63,7 @@ def list_due_deposits(uow: UnitOfWork) -> Sequence[tuple[UUID, UUID]]:
 def cash_out_deposit(uow: UnitOfWork, *, rule_id: UUID, deposit_id: UUID) -> None:
     """Sell the whole deposit and queue its payout, or sell nothing and tell the user why."""
     rule = lock_row(uow, CashOutRule, rule_id)
-    outcome_query = select(InstructionEvent.id).where(InstructionEvent.deposit_id == deposit_id)
-    if rule.ended_at is not None or uow.session.exec(outcome_query).first() is not None:
+    if rule.ended_at is not None or has_row(uow, col(InstructionEvent.deposit_id) == deposit_id):
         return
 
     deposit = uow.session.get_one(Transaction, deposit_id)

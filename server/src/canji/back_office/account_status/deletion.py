@@ -1,8 +1,7 @@
 from collections.abc import Sequence
 from decimal import Decimal
 
-from sqlalchemy import ColumnElement
-from sqlmodel import col, exists, select
+from sqlmodel import col
 
 from canji.accounts.sessions.service import revoke_sessions
 from canji.accounts.users.models import User, UserSnapshot, UserStatus
@@ -21,6 +20,7 @@ from canji.back_office.account_status.schemas import (
 )
 from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
+from canji.core.rows import has_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import LedgerAccount
 from canji.money.ledger.service import list_balances
@@ -96,27 +96,23 @@ def _list_blockers(uow: UnitOfWork, user: UserSnapshot) -> list[DeletionBlocker]
         DeletionBlocker.ACTIVE_LOAN: find_active_loan(uow, user.id) is not None,
         DeletionBlocker.ACTIVE_INVESTMENT: has_active_investment(uow, user.id),
         DeletionBlocker.OPEN_ORDER: bool(list_open_instructions(uow, Order, user.id)),
-        DeletionBlocker.PENDING_TRANSACTION: _has_row(
+        DeletionBlocker.PENDING_TRANSACTION: has_row(
             uow,
             col(Transaction.user_id) == user.id,
             col(Transaction.status) == TransactionStatus.PENDING,
         ),
-        DeletionBlocker.PENDING_REMITTANCE: _has_row(
+        DeletionBlocker.PENDING_REMITTANCE: has_row(
             uow,
             col(RemittanceTransfer.user_id) == user.id,
             col(RemittanceTransfer.status).in_(UNCREDITED_STATUSES),
         ),
-        DeletionBlocker.OPEN_SUSPENSE_ITEM: _has_row(
+        DeletionBlocker.OPEN_SUSPENSE_ITEM: has_row(
             uow,
             col(SuspenseItem.user_id) == user.id,
             col(SuspenseItem.status) == SuspenseStatus.OPEN,
         ),
     }
     return [blocker for blocker, is_present in is_present_by_blocker.items() if is_present]
-
-
-def _has_row(uow: UnitOfWork, *conditions: ColumnElement[bool]) -> bool:
-    return uow.session.exec(select(exists().where(*conditions))).one()
 
 
 def _is_forfeitable(uow: UnitOfWork, balances: Sequence[RemainingBalance]) -> bool:

@@ -25,6 +25,7 @@ from canji.money.operations.models import Rail
 from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import ChainDetails
 from canji.money.transactions.models import Transaction, TransactionStatus, get_details
+from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import notify_transaction
 
 PROVIDER_STATUS_BY_STATE = {
@@ -94,13 +95,12 @@ class SendHandler:
         self, uow: UnitOfWork, transaction: Transaction, result: SendResult
     ) -> None:
         post_network_fee(uow, self._network, result.network_fee, transaction_id=transaction.id)
-        amount = format_amount(transaction.amount, transaction.asset_code)
         payee = describe_counterparty(uow, transaction)
         notify_transaction(
             uow,
             transaction,
             title="Your send didn’t go through",
-            body=f"Nothing reached {payee}. {amount} is back in your wallet.",
+            body=f"Nothing reached {payee}. {describe_refund(transaction)}",
         )
 
     def _find_signing_result(self, transaction: Transaction) -> SigningResult | None:

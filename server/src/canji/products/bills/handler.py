@@ -22,6 +22,7 @@ from canji.money.operations.models import Rail
 from canji.money.transactions.counterparties import describe_counterparty
 from canji.money.transactions.details import BillDetails, BillToken
 from canji.money.transactions.models import Transaction, get_details
+from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import notify_transaction
 from canji.products.bills.models import BillPayment
 
@@ -80,9 +81,8 @@ class BillHandler:
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: BillResult
     ) -> None:
-        amount = format_amount(transaction.amount, transaction.asset_code)
         payee = describe_counterparty(uow, transaction)
-        body = f"{payee} couldn’t complete it. {amount} is back in your wallet."
+        body = f"{payee} couldn’t complete it. {describe_refund(transaction)}"
         notify_transaction(uow, transaction, title="Bill payment reversed", body=body)
 
 

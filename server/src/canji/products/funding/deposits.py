@@ -12,6 +12,7 @@ from canji.accounts.users.service import lock_user
 from canji.core.assets import AssetCode
 from canji.core.events import Topic
 from canji.core.money import format_amount, round_to_nearest, validate_precision
+from canji.core.rows import has_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.banks.protocol import IncomingDeposit
 from canji.integrations.provider import ProviderStatus
@@ -88,8 +89,7 @@ def _find_transaction(uow: UnitOfWork, deposit: IncomingDeposit) -> Transaction 
 
 
 def _is_in_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> bool:
-    query = select(SuspenseItem.id).where(SuspenseItem.bank_deposit_id == deposit.id)
-    return uow.session.exec(query).first() is not None
+    return has_row(uow, col(SuspenseItem.bank_deposit_id) == deposit.id)
 
 
 def _post_to_suspense(uow: UnitOfWork, deposit: IncomingDeposit) -> None:

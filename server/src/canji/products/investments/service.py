@@ -2,7 +2,7 @@ from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlmodel import select
+from sqlmodel import col, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from canji.accounts.users.models import User
@@ -12,7 +12,7 @@ from canji.core.assets import AssetCode
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.events import Topic
 from canji.core.money import format_amount, validate_precision
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import get_unscoped_row, has_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.assets.service import require_no_shortfall
 from canji.money.ledger.models import LedgerAccount
@@ -34,8 +34,9 @@ def select_investments(
 
 
 def has_active_investment(uow: UnitOfWork, user_id: UUID) -> bool:
-    query = select_investments(user_id, InvestmentStatus.ACTIVE).limit(1)
-    return uow.session.exec(query).first() is not None
+    return has_row(
+        uow, col(Investment.user_id) == user_id, col(Investment.status) == InvestmentStatus.ACTIVE
+    )
 
 
 def create_investment(

@@ -13,7 +13,7 @@ from sqlmodel import col, or_, select
 
 from canji.accounts.users.models import User, UserStatus
 from canji.core.pagination import PageRequest, build_next_cursor, restrict_to_page
-from canji.core.rows import build_not_found_error, get_unscoped_row, load_rows_by_id
+from canji.core.rows import build_not_found_error, get_unscoped_row, has_row, load_rows_by_id
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction, TransactionStatus
 from canji.products.payment_requests.models import (
@@ -94,10 +94,11 @@ def list_unexpired_records(
 
 
 def is_blocked(uow: UnitOfWork, *, payer_id: UUID, requester_id: UUID) -> bool:
-    query = select(RequesterBlock.id).where(
-        RequesterBlock.user_id == payer_id, RequesterBlock.requester_id == requester_id
+    return has_row(
+        uow,
+        col(RequesterBlock.user_id) == payer_id,
+        col(RequesterBlock.requester_id) == requester_id,
     )
-    return uow.session.exec(query).first() is not None
 
 
 def list_unpaid_records(

@@ -1,12 +1,12 @@
 """Completes the transfers that staff have released from a risk hold."""
 
 from canji.accounts.users.service import lock_user
-from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
 from canji.dependencies import Dependencies
 from canji.integrations.provider import ProviderResult, ProviderStatus
 from canji.money.operations.models import Rail
 from canji.money.transactions.models import Transaction
+from canji.money.transactions.notices import describe_refund
 from canji.money.transactions.service import notify_transaction
 from canji.products.transfers.models import Transfer
 from canji.products.transfers.service import credit_recipient, notify_sender
@@ -54,6 +54,5 @@ class TransferHandler:
     def record_reversal(
         self, uow: UnitOfWork, transaction: Transaction, result: ProviderResult
     ) -> None:
-        amount = format_amount(transaction.amount, transaction.asset_code)
-        body = f"The account you paid has been closed. {amount} is back in your wallet."
+        body = f"The account you paid has been closed. {describe_refund(transaction)}"
         notify_transaction(uow, transaction, title="Money returned", body=body)

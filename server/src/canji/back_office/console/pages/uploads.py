@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response
-from sqlmodel import select
+from sqlmodel import col
 
 from canji.accounts.uploads.models import Upload
 from canji.accounts.uploads.responses import build_file_response
@@ -9,7 +9,7 @@ from canji.back_office.audit.models import AuditAction
 from canji.back_office.audit.service import AuditSubject
 from canji.back_office.console.context import CurrentPageContext
 from canji.back_office.console.navigation import SECTIONS
-from canji.core.rows import get_unscoped_row
+from canji.core.rows import get_unscoped_row, has_row
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.identity.models import IdentityDocument
 
@@ -30,7 +30,8 @@ def download_customer_upload(upload_id: UUID, context: CurrentPageContext) -> Re
 
 
 def _is_identity_document(uow: UnitOfWork, upload: Upload) -> bool:
-    query = select(IdentityDocument.id).where(
-        IdentityDocument.user_id == upload.user_id, IdentityDocument.upload_id == upload.id
+    return has_row(
+        uow,
+        col(IdentityDocument.user_id) == upload.user_id,
+        col(IdentityDocument.upload_id) == upload.id,
     )
-    return uow.session.exec(query).first() is not None
