@@ -1,13 +1,12 @@
 import { Circle, G, Path } from "react-native-svg";
 
-import { brandColors } from "@/theme";
+import { brandColors, illustrationColors } from "@/theme";
 
 import { Coin } from "./Coin";
 import type { CoinFace } from "./coinFaces";
 
 const { white, accent, ink } = brandColors;
-const MINT = "#8CE3B4";
-const LILAC = "#B0A9FF";
+const { lilac, mint } = illustrationColors;
 const DOTTED_STROKE = { strokeWidth: 2.6, strokeDasharray: [0.01, 6] };
 
 type SceneProps = { coin: CoinFace & { edgeColor: string } };
@@ -29,7 +28,7 @@ function BankScene({ coin }: SceneProps) {
       <G transform="rotate(-6 62 66)">
         <RaisedShape
           path="M29 52H95V94H29Z"
-          fill={LILAC}
+          fill={lilac}
           edgeColor={coin.edgeColor}
         />
         <Path d="M34 52V94H44V52M57 52V94H67V52M80 52V94H90V52" fill={white} />
@@ -59,7 +58,7 @@ function ReceiptScene({ coin }: SceneProps) {
           fill={white}
           edgeColor={coin.edgeColor}
         />
-        <Circle cx={59} cy={42} r={12} fill={MINT} />
+        <Circle cx={59} cy={42} r={12} fill={mint} />
         <Path d="M53 42l4 5 8-9M38 77H62M38 88H54" strokeWidth={3} />
         <Path d="M38 65H81" {...DOTTED_STROKE} />
       </G>
@@ -74,17 +73,17 @@ function SproutScene({ coin }: SceneProps) {
     <>
       <RaisedShape
         path="M66 52Q36 56 31 26 62 22 66 52Z"
-        fill={MINT}
+        fill={mint}
         edgeColor={coin.edgeColor}
       />
       <RaisedShape
         path="M71 45Q70 10 106 13 106 47 71 45Z"
-        fill={MINT}
+        fill={mint}
         edgeColor={coin.edgeColor}
       />
       <Path d="M66 52L45 36M71 45L93 25" />
       <Path d={stemPath} strokeWidth={8} />
-      <Path d={stemPath} stroke={MINT} strokeWidth={4} />
+      <Path d={stemPath} stroke={mint} strokeWidth={4} />
       <Coin x={68} y={93} radius={32} rotation={-8} {...coin} fill={accent} />
     </>
   );
@@ -97,7 +96,7 @@ function WalletScene({ coin }: SceneProps) {
       <Coin x={66} y={42} radius={28} rotation={12} {...coin} />
       <RaisedShape
         path="M24 66H103q10 0 10 10V104q0 10-10 10H34q-10 0-10-10Z"
-        fill={LILAC}
+        fill={lilac}
         edgeColor={coin.edgeColor}
       />
       <Path d="M33 106H104" {...DOTTED_STROKE} />

@@ -81,6 +81,17 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+/** The pastels of drawn coins and scenes, which are the same in both schemes. */
+export const illustrationColors = {
+  blue: "#8FD3FF",
+  lilac: "#B0A9FF",
+  mint: "#8CE3B4",
+  orange: "#FF9F43",
+  pink: "#FFA8B0",
+  silver: "#D5DCEE",
+  teal: "#6FD8C6",
+};
+
 export const currencyColors = {
   NGN: "#0B7A4B",
   USD: "#2563C9",
