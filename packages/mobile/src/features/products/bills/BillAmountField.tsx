@@ -1,12 +1,10 @@
 import type { BillAmountBounds, BillCategory } from "@canji/api-client";
-import { useState } from "react";
 import { useDebounce } from "use-debounce";
 
-import { Field } from "@/components/Field";
 import { OptionGrid } from "@/components/OptionGrid";
 import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
-import { AmountTextInput } from "@/features/money/amounts/AmountTextInput";
+import { PlainAmountField } from "@/features/money/amounts/PlainAmountField";
 import { formatNaira } from "@/utils/formatAmount";
 
 import { ERROR_DELAY_MS, type BillForm } from "./useBillForm";
@@ -25,7 +23,6 @@ export function BillAmountField({
   bounds: { minimum, maximum },
   form: { entry, amountError },
 }: BillAmountFieldProps) {
-  const [isFocused, setIsFocused] = useState(false);
   const [debouncedText] = useDebounce(entry.text, ERROR_DELAY_MS);
   // The footer shows a lack of funds, as it does for a plan.
   const showsError =
@@ -39,21 +36,12 @@ export function BillAmountField({
 
   return (
     <VStack gap="md">
-      <Field
+      <PlainAmountField
         label={`Amount (${range})`}
+        accessibilityLabel="Amount"
+        entry={entry}
         error={showsError ? amountError?.message : undefined}
-        isFocused={isFocused}
-      >
-        <VStack flex={1}>
-          <AmountTextInput
-            text={entry.text}
-            code="NGN"
-            accessibilityLabel="Amount"
-            onChangeText={entry.changeText}
-            onFocusChange={setIsFocused}
-          />
-        </VStack>
-      </Field>
+      />
       <OptionGrid
         label="Common amounts"
         isLabelHidden

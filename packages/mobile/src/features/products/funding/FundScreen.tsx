@@ -3,9 +3,9 @@ import { useState } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useFiatEntry } from "@/features/money/amounts/useFiatEntry";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import type { ScreenProps } from "@/routes";
-import { formatInputText } from "@/utils/formatAmount";
 
 import { BankTransferTab } from "./BankTransferTab";
 import { OtherFundingMethods } from "./OtherFundingMethods";
@@ -20,11 +20,8 @@ export function FundScreen({ route }: ScreenProps<"Fund">) {
   const [method, setMethod] = useState<"bankTransfer" | "ussd">(
     route.params?.opensUssd ? "ussd" : "bankTransfer",
   );
-  const initialAmount = route.params?.amount;
   // The amount is held here so that it survives a switch of tabs.
-  const [amountText, setAmountText] = useState(
-    initialAmount ? formatInputText(initialAmount, "NGN") : "",
-  );
+  const entry = useFiatEntry("NGN", route.params?.amount);
   const pauseMessage = usePauseMessage({ rail: "funding" });
 
   if (pauseMessage !== undefined) {
@@ -57,8 +54,7 @@ export function FundScreen({ route }: ScreenProps<"Fund">) {
     <UssdTab
       methodControl={methodControl}
       selectedBank={route.params?.bank}
-      amountText={amountText}
-      onChangeAmountText={setAmountText}
+      entry={entry}
     />
   );
 }

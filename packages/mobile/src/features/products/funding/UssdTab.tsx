@@ -19,12 +19,11 @@ import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
 import { Screen } from "@/components/Screen";
 import { VStack, HStack } from "@/components/Stack";
+import type { FiatEntry } from "@/features/money/amounts/useFiatEntry";
 import { usePaymentNavigation } from "@/features/money/payments/usePaymentNavigation";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, isPositive } from "@/utils/decimal";
 import { describeError } from "@/utils/describeError";
 import { formatNaira } from "@/utils/formatAmount";
 
@@ -36,16 +35,10 @@ const SHORTCUTS = ["2000", "5000", "10000", "20000"].map((text) => ({
 type UssdTabProps = {
   methodControl: ReactNode;
   selectedBank: Bank | undefined;
-  amountText: string;
-  onChangeAmountText: (text: string) => void;
+  entry: FiatEntry;
 };
 
-export function UssdTab({
-  methodControl,
-  selectedBank,
-  amountText,
-  onChangeAmountText,
-}: UssdTabProps) {
+export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
   const navigation = useAppNavigation();
   const { openOutcome } = usePaymentNavigation();
   const isOnline = useIsOnline();
@@ -58,7 +51,7 @@ export function UssdTab({
 
   function changeAmount(text: string) {
     reset();
-    onChangeAmountText(text);
+    entry.changeText(text);
   }
 
   function openBankPicker() {
@@ -70,7 +63,7 @@ export function UssdTab({
   }
 
   async function requestCode({ code: bankCode }: Bank) {
-    const amount = Decimal(amountText).toFixed();
+    const { amount } = entry;
     const { data } = await createRequest({ ussdRequest: { bankCode, amount } });
     if (data) {
       openOutcome({ resourceType: "transaction", resourceId: data.id });
@@ -85,19 +78,17 @@ export function UssdTab({
         <>
           <AmountShortcuts
             shortcuts={SHORTCUTS}
-            text={amountText}
+            text={entry.text}
             onChangeText={changeAmount}
           />
           <AmountKeypad
-            text={amountText}
-            decimals={FIAT_DECIMALS}
+            text={entry.text}
+            decimals={entry.decimals}
             onChangeText={changeAmount}
           />
           <Button
             label={bank ? "Get USSD code" : "Choose your bank"}
-            disabled={
-              !isOnline || (bank !== undefined && !isPositive(amountText))
-            }
+            disabled={!isOnline || (bank !== undefined && !entry.hasAmount)}
             isLoading={isLoading}
             onPress={() => (bank ? requestCode(bank) : openBankPicker())}
           />
@@ -115,9 +106,9 @@ export function UssdTab({
         </HStack>
         <AmountInput
           label="Amount"
-          text={amountText}
-          code="NGN"
-          decimals={FIAT_DECIMALS}
+          text={entry.text}
+          code={entry.code}
+          decimals={entry.decimals}
           onPaste={changeAmount}
         />
         <OfflineBanner />

@@ -10,10 +10,13 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
+import {
+  useFiatEntry,
+  type FiatEntry,
+} from "@/features/money/amounts/useFiatEntry";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
-import { FIAT_DECIMALS } from "@/utils/currencies";
-import { isPositive, parseKeypadText } from "@/utils/decimal";
+import { Decimal } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
 import { ApplyButton } from "./ApplyButton";
@@ -37,32 +40,32 @@ export function LoanApplicationForm({
 }: LoanApplicationFormProps) {
   const { terms, defaultTenorDays } = eligibility;
   const isCompact = useIsCompactHeight();
-  const [text, setText] = useState("");
+  const entry = useFiatEntry("NGN");
   const [tenorDays, setTenorDays] = useState(defaultTenorDays);
   const [isEditing, setIsEditing] = useState(true);
   const term = getTerm(terms, tenorDays);
-  const cost = calculateLoanCost(text, term);
-  const error = validatePrincipal(text, eligibility);
+  const cost = calculateLoanCost(entry.amount, term);
+  const error = validatePrincipal(entry.amount, eligibility);
   const pauseMessage = usePauseMessage({ rail: "loans" });
 
   const keypad = (
     <>
-      {!isPositive(text) && (
+      {!entry.hasAmount && (
         <AmountShortcuts
           shortcuts={listPrincipalShortcuts(eligibility)}
-          text={text}
-          onChangeText={setText}
+          text={entry.text}
+          onChangeText={entry.changeText}
         />
       )}
       <AmountKeypad
-        text={text}
-        decimals={FIAT_DECIMALS}
-        onChangeText={setText}
+        text={entry.text}
+        decimals={entry.decimals}
+        onChangeText={entry.changeText}
       />
       <Button
         label="Continue"
         disabled={
-          !isPositive(text) || error !== undefined || pauseMessage !== undefined
+          !entry.hasAmount || error !== undefined || pauseMessage !== undefined
         }
         onPress={() => setIsEditing(false)}
       />
@@ -89,11 +92,11 @@ export function LoanApplicationForm({
       }
     >
       <PrincipalInput
-        text={text}
+        entry={entry}
         eligibility={eligibility}
         isEditing={isEditing}
         onEdit={(newText) => {
-          setText(newText);
+          entry.changeText(newText);
           setIsEditing(true);
         }}
       />
@@ -114,7 +117,7 @@ export function LoanApplicationForm({
 }
 
 type PrincipalInputProps = {
-  text: string;
+  entry: FiatEntry;
   eligibility: LoanEligibilityResponse;
   isEditing: boolean;
   /** Opens the keypad on the given text. */
@@ -122,7 +125,7 @@ type PrincipalInputProps = {
 };
 
 function PrincipalInput({
-  text,
+  entry,
   eligibility,
   isEditing,
   onEdit,
@@ -137,12 +140,12 @@ function PrincipalInput({
       />
       <AmountInput
         label="Amount to borrow"
-        text={text}
-        code="NGN"
-        decimals={FIAT_DECIMALS}
+        text={entry.text}
+        code={entry.code}
+        decimals={entry.decimals}
         isActive={isEditing}
-        hasError={parseKeypadText(text).gt(limitNgn)}
-        onPress={() => onEdit(text)}
+        hasError={Decimal(entry.amount).gt(limitNgn)}
+        onPress={() => onEdit(entry.text)}
         onPaste={onEdit}
       />
       <AmountCaption
@@ -151,7 +154,7 @@ function PrincipalInput({
             ? `Minimum ${formatNaira(minimumNgn)}`
             : "Tap the amount to change it"
         }
-        error={validatePrincipal(text, eligibility)}
+        error={validatePrincipal(entry.amount, eligibility)}
       />
     </VStack>
   );

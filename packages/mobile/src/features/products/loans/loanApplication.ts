@@ -7,7 +7,7 @@ import { parseISO } from "date-fns/parseISO";
 import type { AmountShortcut } from "@/components/AmountShortcuts";
 import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { FIAT_DECIMALS } from "@/utils/currencies";
-import { Decimal, parseKeypadText, truncateDecimal } from "@/utils/decimal";
+import { Decimal, truncateDecimal } from "@/utils/decimal";
 import { formatInputText, formatNaira } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 
@@ -29,12 +29,12 @@ export function getTerm(
   return term;
 }
 
-/** Flat interest on keypad `text`, rounded down once, as the server charges it. */
+/** Flat interest on `amount`, rounded down once, as the server charges it. */
 export function calculateLoanCost(
-  text: string,
+  amount: string,
   term: LoanTermResponse,
 ): LoanCost {
-  const principal = parseKeypadText(text);
+  const principal = Decimal(amount);
   const interestNgn = truncateDecimal(
     principal.times(term.ratePct).div(100),
     FIAT_DECIMALS,
@@ -47,13 +47,13 @@ export function calculateLoanCost(
   };
 }
 
-/** Returns the message for keypad `text` that is outside the offer. Zero has no message. */
+/** Returns the message for an `amount` that is outside the offer. Zero has no message. */
 export function validatePrincipal(
-  text: string,
+  amount: string,
   { minimumNgn, limitNgn }: LoanEligibilityResponse,
 ): string | undefined {
   return validateAmount(
-    { amount: parseKeypadText(text).toFixed(), assetCode: "NGN" },
+    { amount, assetCode: "NGN" },
     {
       minimum: minimumNgn,
       maximum: limitNgn,
