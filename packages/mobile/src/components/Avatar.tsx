@@ -7,7 +7,7 @@ import {
   type MonogramStyle,
   type Palette,
 } from "@/theme/monograms";
-import { getInitials } from "@/utils/formatText";
+import { getInitials, hasLetters } from "@/utils/formatText";
 
 import { Circle, LetterBadge } from "./Badge";
 import { Icon } from "./Icon";
@@ -20,7 +20,7 @@ export function PersonAvatar({
   size = sizes.badge,
 }: SizeProps & { name: string | null }) {
   const background = selectBackground(name ?? "", PERSON_BACKGROUNDS);
-  if (!name || !/\p{L}/u.test(name)) {
+  if (!name || !hasLetters(name)) {
     return (
       <Circle size={size} backgroundColor={background}>
         <Icon name="person" size={size / 2} color="ink" />

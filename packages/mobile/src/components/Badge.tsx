@@ -9,7 +9,7 @@ import {
   type ColorName,
   type Tone,
 } from "@/theme";
-import { getInitials } from "@/utils/formatText";
+import { getInitials, hasLetters } from "@/utils/formatText";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -51,7 +51,7 @@ export function Monogram({
   size = sizes.badge,
 }: BadgeProps & { name: string | null }) {
   const colors = useColors();
-  if (!name || !/\p{L}/u.test(name)) {
+  if (!name || !hasLetters(name)) {
     return <IconBadge icon="person" tone={tone} size={size} />;
   }
   return (

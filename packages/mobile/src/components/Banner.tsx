@@ -66,9 +66,11 @@ export function Banner({
 /** Shows an API error in the user's words, or nothing if there is none. */
 export function ErrorBanner({
   error,
-  action,
+  onRetry,
+  action = onRetry && { label: "Try again", onPress: onRetry },
 }: {
   error: unknown;
+  onRetry?: () => unknown;
   action?: BannerProps["action"];
 }) {
   return error ? (

@@ -5,8 +5,7 @@ import { spacing } from "@/theme";
 
 import { AmountText, type AmountTextProps } from "./AmountText";
 import { Card } from "./Card";
-import { Skeleton } from "./Skeleton";
-import { VStack } from "./Stack";
+import { Skeleton, SkeletonGroup } from "./Skeleton";
 import { Text } from "./Text";
 
 export const HERO_CARD_HEIGHT = 134;
@@ -31,11 +30,11 @@ export function HeroCard({
 /** The loading state of a screen that has a `HeroCard` above other cards. */
 export function HeroScreenSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="lg">
+    <SkeletonGroup gap="lg">
       <Skeleton height={HERO_CARD_HEIGHT} />
       <Skeleton height={100} />
       <Skeleton height={180} />
-    </VStack>
+    </SkeletonGroup>
   );
 }
 

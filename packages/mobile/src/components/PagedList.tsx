@@ -130,10 +130,7 @@ function StaleListBanner({
   return (
     <View style={styles.banner}>
       {isOnline ? (
-        <ErrorBanner
-          error={error}
-          action={{ label: "Try again", onPress: onRetry }}
-        />
+        <ErrorBanner error={error} onRetry={onRetry} />
       ) : (
         <OfflineBanner message="This list may be out of date." />
       )}

@@ -7,8 +7,7 @@ import { spacing, useColors } from "@/theme";
 
 import { Card } from "./Card";
 import { QrCode } from "./QrCode";
-import { Skeleton } from "./Skeleton";
-import { VStack } from "./Stack";
+import { Skeleton, SkeletonGroup } from "./Skeleton";
 
 /** An indigo card with a QR code above `children`. */
 export function QrCard({
@@ -29,9 +28,9 @@ export function QrCard({
 export function QrCardSkeleton() {
   const height = useIsCompactHeight() ? 284 : 312;
   return (
-    <VStack accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       <Skeleton height={height} />
-    </VStack>
+    </SkeletonGroup>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, type ComponentProps } from "react";
 import { StyleSheet, type DimensionValue } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -46,9 +46,16 @@ export function Skeleton({
   );
 }
 
+/** A stack of `Skeleton`s, which a screen reader announces as one loading indicator. */
+export function SkeletonGroup(props: ComponentProps<typeof VStack>) {
+  return (
+    <VStack accessible role="progressbar" aria-label="Loading" {...props} />
+  );
+}
+
 export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading">
+    <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
         <HStack key={index} gap="md" style={styles.row}>
           <Skeleton width={sizes.badge} height={sizes.badge} />
@@ -59,34 +66,28 @@ export function ListSkeleton({ rowCount = 5 }: { rowCount?: number }) {
           <Skeleton width={84} height={14} />
         </HStack>
       ))}
-    </VStack>
+    </SkeletonGroup>
   );
 }
 
 export function CardListSkeleton({ cardHeight }: { cardHeight: number }) {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
+    <SkeletonGroup gap="md">
       <Skeleton height={cardHeight} />
       <Skeleton height={cardHeight} />
       <Skeleton height={cardHeight} />
-    </VStack>
+    </SkeletonGroup>
   );
 }
 
 export function ResultSkeleton() {
   return (
-    <VStack
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      align="center"
-      gap="lg"
-    >
+    <SkeletonGroup align="center" gap="lg">
       <Skeleton width={132} height={132} />
       <Skeleton width={150} height={22} />
       <Skeleton width={240} height={44} />
       <Skeleton height={170} />
-    </VStack>
+    </SkeletonGroup>
   );
 }
 

@@ -1,6 +1,7 @@
-import { formatISO } from "date-fns/formatISO";
 import { isValid } from "date-fns/isValid";
 import { parse } from "date-fns/parse";
+
+import { formatIsoDate } from "./calendar";
 
 const DATE_FORMATS = [
   "d M yy",
@@ -22,7 +23,7 @@ export function parseDateText(text: string): string | null {
   ).find(
     (candidate) => isValid(candidate) && candidate.getFullYear() >= MIN_YEAR,
   );
-  return date ? formatISO(date, { representation: "date" }) : null;
+  return date ? formatIsoDate(date) : null;
 }
 
 /** Adds the slashes that a number pad cannot type. Other text is returned unchanged. */

@@ -13,6 +13,11 @@ export function getInitials(name: string): string {
   return letters.join("").toUpperCase();
 }
 
+/** False for a name that is only a phone number. */
+export function hasLetters(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
 /** "··6789" */
 export function maskNumber(digits: string): string {
   return `··${digits.slice(-4)}`;

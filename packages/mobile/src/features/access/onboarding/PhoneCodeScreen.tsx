@@ -74,10 +74,7 @@ export function PhoneCodeScreen({ navigation }: ScreenProps<"PhoneCode">) {
       {codeRequest.isLoading && <Skeleton height={sizes.row} />}
       {codeRequest.isError && (
         <>
-          <ErrorBanner
-            error={codeRequest.error}
-            action={{ label: "Try again", onPress: ensurePhoneCode }}
-          />
+          <ErrorBanner error={codeRequest.error} onRetry={ensurePhoneCode} />
           <TextButton {...changeNumberAction} />
         </>
       )}

@@ -3,8 +3,7 @@ import { useListPasskeysQuery, useListSessionsQuery } from "@canji/api-client";
 import { OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
-import { VStack } from "@/components/Stack";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { PasskeySection } from "@/features/account/passkeys/PasskeySection";
 
 import { SessionSection } from "./SessionSection";
@@ -56,9 +55,9 @@ export function DevicesScreen() {
 
 function SectionSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="sm">
+    <SkeletonGroup gap="sm">
       <Skeleton width={100} height={22} />
       <Skeleton height={132} />
-    </VStack>
+    </SkeletonGroup>
   );
 }

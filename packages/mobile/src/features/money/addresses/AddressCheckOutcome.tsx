@@ -18,12 +18,7 @@ export function AddressCheckOutcome({
 }) {
   const { result, requestError, retryCheck } = destination.check;
   if (!result) {
-    return (
-      <ErrorBanner
-        error={requestError}
-        action={{ label: "Try again", onPress: retryCheck }}
-      />
-    );
+    return <ErrorBanner error={requestError} onRetry={retryCheck} />;
   }
   if (result.lookalikeAddress !== null) {
     return (

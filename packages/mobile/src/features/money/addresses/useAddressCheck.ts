@@ -6,11 +6,9 @@ import {
   type AssetNetworkResponse,
   type Network,
 } from "@canji/api-client";
-import { useDebounce } from "use-debounce";
 
+import { useDebouncedInput } from "@/hooks/useDebouncedInput";
 import { describeError } from "@/utils/describeError";
-
-const DEBOUNCE_MS = 300;
 
 const FORMAT_DESCRIPTIONS: Record<Network, string> = {
   bitcoin: "A Bitcoin address starts with bc1, 1 or 3.",
@@ -40,7 +38,7 @@ export function useAddressCheck({
   text,
   chosenNetwork,
 }: AddressCheckOptions) {
-  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const debouncedText = useDebouncedInput(text);
   const isEmpty = text.trim() === "";
   const request = { assetCode, addressOrUri: text };
   const detection = useParseAddressQuery(

@@ -14,7 +14,9 @@ import { Sheet } from "@/components/Sheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
-import { joinParts, maskNumber } from "@/utils/formatText";
+import { joinParts } from "@/utils/formatText";
+
+import { describeBankAccount } from "./accountNumber";
 
 type BankAccountSheetProps = {
   account: BankAccountResponse;
@@ -131,7 +133,7 @@ function RemovalSheet({ account, isOpen, onClose }: BankAccountSheetProps) {
   return (
     <ConfirmActionSheet
       title="Remove this account?"
-      message={`A withdrawal already on its way to ${account.bankName} ${maskNumber(account.accountNumber)} will still go there. You can add the account again at any time.`}
+      message={`A withdrawal already on its way to ${describeBankAccount(account)} will still go there. You can add the account again at any time.`}
       confirmLabel="Remove account"
       isOpen={isOpen}
       isLoading={isLoading}

@@ -1,4 +1,6 @@
-import { removeInvisibleMarks } from "@/utils/formatText";
+import type { ResolvedAccount } from "@canji/api-client";
+
+import { maskNumber, removeInvisibleMarks } from "@/utils/formatText";
 
 export const ACCOUNT_NUMBER_LENGTH = 10;
 // The pattern matches spaces, hyphens and Unicode dashes.
@@ -33,4 +35,12 @@ export function parseAccountNumber(text: string): ParsedAccountNumber {
 /** "012 345 6789" */
 export function groupAccountNumber(accountNumber: string): string {
   return accountNumber.replace(/^(\d{3})(\d{3})/, "$1 $2 ");
+}
+
+/** "GTBank ··6789" */
+export function describeBankAccount({
+  bankName,
+  accountNumber,
+}: Pick<ResolvedAccount, "bankName" | "accountNumber">): string {
+  return `${bankName} ${maskNumber(accountNumber)}`;
 }

@@ -10,11 +10,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useDebounce } from "use-debounce";
 
+import { INPUT_DEBOUNCE_MS } from "@/hooks/useDebouncedInput";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useAppDispatch } from "@/store/hooks";
 
-const DEBOUNCE_MS = 300;
 const EXPIRY_CHECK_INTERVAL_MS = 250;
 const RETRY_DELAY_MS = 5_000;
 
@@ -47,7 +47,7 @@ export function useLiveQuote(request: QuoteRequest | null): LiveQuote {
   // Max or a paste is quoted at once. A single digit is only the start of an amount.
   const isSingleDigit =
     (request?.fromAmount ?? request?.toAmount)?.length === 1;
-  const [debouncedKey] = useDebounce(requestKey, DEBOUNCE_MS, {
+  const [debouncedKey] = useDebounce(requestKey, INPUT_DEBOUNCE_MS, {
     leading: !isSingleDigit,
   });
   const result =

@@ -1,10 +1,9 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { useEffect } from "react";
 
-import { Button } from "@/components/Button";
+import { HomeButton } from "@/components/HomeButton";
 import { Screen } from "@/components/Screen";
 import { ReceiptPlaceholder } from "@/features/money/payments/ReceiptPlaceholder";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { ScreenProps } from "@/routes";
 
 import { MakeHabitCard } from "./MakeHabitCard";
@@ -21,7 +20,6 @@ export function TransactionResult({
 }: {
   transactionId: string;
 }) {
-  const navigation = useAppNavigation();
   const query = useTransaction(transactionId);
   const status = query.data?.status;
 
@@ -41,10 +39,7 @@ export function TransactionResult({
       footer={
         <>
           {query.data && <ReceiptActions transaction={query.data} isResult />}
-          <Button
-            label="Back to Home"
-            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-          />
+          <HomeButton />
         </>
       }
     >

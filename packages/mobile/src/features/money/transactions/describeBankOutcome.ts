@@ -14,10 +14,10 @@ export function describeBankOutcome(
 ): BankOutcome {
   const { details } = transaction;
   if (details.kind === "withdrawal") {
-    return describeWithdrawal(transaction, details);
+    return describeWithdrawalOutcome(transaction, details);
   }
   return details.kind === "funding"
-    ? describeFunding(transaction, details)
+    ? describeFundingOutcome(transaction, details)
     : {};
 }
 
@@ -34,7 +34,7 @@ export function isReturnedByBank({
   );
 }
 
-function describeWithdrawal(
+function describeWithdrawalOutcome(
   transaction: TransactionResponse,
   { bankName }: WithdrawalDetails,
 ): BankOutcome {
@@ -57,7 +57,7 @@ function describeWithdrawal(
   return {};
 }
 
-function describeFunding(
+function describeFundingOutcome(
   { status }: TransactionResponse,
   { dialString }: FundingDetails,
 ): BankOutcome {

@@ -7,13 +7,9 @@ import type {
   WithdrawalDetails,
 } from "@canji/api-client";
 
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
 import { getAssetName } from "@/utils/currencies";
-import {
-  isolateText,
-  joinParts,
-  maskNumber,
-  shortenIdentifier,
-} from "@/utils/formatText";
+import { isolateText, joinParts, shortenIdentifier } from "@/utils/formatText";
 
 import { describeBillAccount, isPhoneCategory } from "./billLabels";
 import { getCounterpartyName } from "./counterparty";
@@ -41,7 +37,7 @@ export function describeWithdrawal(
   { bankName, accountNumber, accountName, narration }: WithdrawalDetails,
   isVoid: boolean,
 ): TransactionLabels {
-  const account = `${bankName} ${maskNumber(accountNumber)}`;
+  const account = describeBankAccount({ bankName, accountNumber });
   return {
     title: `To ${getCounterpartyName(transaction)}`,
     subtitle: narration ? joinParts(bankName, isolateText(narration)) : account,

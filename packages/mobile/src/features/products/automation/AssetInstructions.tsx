@@ -5,10 +5,11 @@ import { QueryView } from "@/components/QueryView";
 import { Section } from "@/components/Section";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
 import { formatDate } from "@/utils/formatDate";
 
 import { AddInstructionSheet } from "./AddInstructionSheet";
-import { describeBankAccount, getOrderVerb } from "./describeInstruction";
+import { getOrderVerb } from "./describeInstruction";
 import { getConditionIcon } from "./InstructionIcon";
 import { InstructionRow, type RowLabels } from "./InstructionRow";
 import { PriceAlertRow } from "./PriceAlertRow";

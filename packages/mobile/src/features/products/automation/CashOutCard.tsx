@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useMaskedText } from "@/components/AmountText";
 import { Card } from "@/components/Card";
 import { ToggleRow } from "@/components/Menu";
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { spacing } from "@/theme";
@@ -12,7 +13,6 @@ import { getAssetName } from "@/utils/currencies";
 import { formatNaira } from "@/utils/formatAmount";
 
 import { BlockBanner } from "./BlockBanner";
-import { describeBankAccount } from "./describeInstruction";
 import { StopInstructionSheet } from "./StopInstructionSheet";
 import { useOverview } from "./useOverview";
 

@@ -11,13 +11,13 @@ import { Button } from "@/components/Button";
 import { DetailRow } from "@/components/DetailList";
 import { EmptyState } from "@/components/EmptyState";
 import { IconList } from "@/components/IconList";
-import { OptionSheet } from "@/components/OptionSheet";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
 import { TextField } from "@/components/TextField";
 import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
-import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
+import { SavedAccountsSheet } from "@/features/money/bankAccounts/SavedAccountsSheet";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
@@ -28,7 +28,6 @@ import { FIAT_DECIMALS, getAssetName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
 import { formatNaira, formatPercent } from "@/utils/formatAmount";
 
-import { describeBankAccount } from "./describeInstruction";
 import { CashOutTerms } from "./InstructionTerms";
 import { ApprovalNote } from "./TermsCard";
 import { formatPrice } from "./triggerPrice";
@@ -177,24 +176,15 @@ function AccountField({ accounts, account, onSelect }: AccountFieldProps) {
         helperText={account.accountName}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
+      <SavedAccountsSheet
         title="Pay to"
-        options={accounts.map((option) => ({
-          value: option.id,
-          ...getAccountRowProps(option),
-        }))}
+        accounts={accounts}
         value={account.id}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onSelect={onSelect}
-      >
-        <Button
-          label="Add another account"
-          icon="plus"
-          variant="secondary"
-          onPress={() => navigation.navigate("AddBankAccount")}
-        />
-      </OptionSheet>
+        onAdd={() => navigation.navigate("AddBankAccount")}
+      />
     </>
   );
 }

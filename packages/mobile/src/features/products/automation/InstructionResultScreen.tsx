@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { HomeButton } from "@/components/HomeButton";
 import { Screen } from "@/components/Screen";
 import { VStack } from "@/components/Stack";
 import { ReceiptPlaceholder } from "@/features/money/payments/ReceiptPlaceholder";
@@ -65,10 +66,7 @@ export function InstructionResultScreen({
             variant="secondary"
             onPress={() => navigation.replace("ComingUp")}
           />
-          <Button
-            label="Back to Home"
-            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-          />
+          <HomeButton />
         </>
       }
     >

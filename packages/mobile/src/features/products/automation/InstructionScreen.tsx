@@ -21,7 +21,7 @@ import { BlockBanner } from "./BlockBanner";
 import { EventRow } from "./EventRow";
 import { InstructionActions } from "./InstructionActions";
 import { InstructionTerms } from "./InstructionTerms";
-import { describePayee, getPaymentName } from "./scheduledPayment";
+import { describePaymentAccount, getPaymentName } from "./scheduledPayment";
 import { POLL_INTERVAL_MS } from "./useOverview";
 
 const TITLES = {
@@ -75,7 +75,7 @@ function InstructionHeader({ instruction }: { instruction: Instruction }) {
             nickname={instruction.nickname}
             description={joinParts(
               getPaymentName(instruction.payment),
-              describePayee(instruction.payment),
+              describePaymentAccount(instruction.payment),
             )}
           />
         </HStack>

@@ -7,13 +7,11 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import { useState } from "react";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
-import { Field } from "@/components/Field";
 import { ListRow } from "@/components/ListRow";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { VStack } from "@/components/Stack";
-import { AmountTextInput } from "@/features/money/amounts/AmountTextInput";
+import { PlainAmountField } from "@/features/money/amounts/PlainAmountField";
 import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
 import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
@@ -32,7 +30,7 @@ import {
 import { RecurrenceFields } from "./RecurrenceFields";
 import { ReviewRepeatButton } from "./ReviewRepeatButton";
 import {
-  describePayee,
+  describePaymentAccount,
   getCost,
   getPaymentName,
   replaceAmount,
@@ -85,7 +83,6 @@ function RepeatForm({
   const [recurrence, setRecurrence] = useState(() =>
     getInitialRecurrence(params, earliestDate),
   );
-  const [isAmountFocused, setIsAmountFocused] = useState(false);
   const form = useRepeatAmount(payment, portfolio);
   const { entry, amount, amountError } = form;
   const blocker = usePaymentBlocker();
@@ -108,7 +105,7 @@ function RepeatForm({
       <ListRow
         leading={<PaymentIcon payment={payment} />}
         title={getPaymentName(payment)}
-        subtitle={describePayee(payment)}
+        subtitle={describePaymentAccount(payment)}
       />
       {form.hasPlan ? (
         <PlanPriceBanner
@@ -116,20 +113,11 @@ function RepeatForm({
           previousPrice={getCost(payment).amount}
         />
       ) : (
-        <Field
+        <PlainAmountField
           label="Amount each time"
+          entry={entry}
           error={amountError?.message}
-          isFocused={isAmountFocused}
-        >
-          <VStack flex={1}>
-            <AmountTextInput
-              text={entry.text}
-              code={entry.code}
-              onChangeText={entry.changeText}
-              onFocusChange={setIsAmountFocused}
-            />
-          </VStack>
-        </Field>
+        />
       )}
       <RecurrenceFields
         recurrence={recurrence}
@@ -177,12 +165,7 @@ function PlanPriceBanner({
   previousPrice,
 }: PlanPriceBannerProps) {
   if (!isLoaded) {
-    return (
-      <ErrorBanner
-        error={error}
-        action={{ label: "Try again", onPress: refetch }}
-      />
-    );
+    return <ErrorBanner error={error} onRetry={refetch} />;
   }
   if (!plan) {
     return (

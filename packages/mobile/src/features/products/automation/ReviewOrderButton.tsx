@@ -78,12 +78,7 @@ export function ReviewOrderButton({
     const canRetry = hasErrorCode(error, "server_error", "unreachable");
     return (
       error && (
-        <ErrorBanner
-          error={error}
-          action={
-            canRetry ? { label: "Try again", onPress: refetch } : undefined
-          }
-        />
+        <ErrorBanner error={error} onRetry={canRetry ? refetch : undefined} />
       )
     );
   }

@@ -52,10 +52,7 @@ export function ReviewRepeatButton({
     />
   ) : (
     <>
-      <ErrorBanner
-        error={error}
-        action={{ label: "Try again", onPress: refetch }}
-      />
+      <ErrorBanner error={error} onRetry={refetch} />
       <Button label={LABEL} disabled onPress={() => setIsOpen(true)} />
     </>
   );

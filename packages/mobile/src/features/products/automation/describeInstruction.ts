@@ -2,7 +2,6 @@ import type {
   AssetCode,
   Instruction,
   OrderResponse,
-  ResolvedAccount,
   ScheduleResponse,
 } from "@canji/api-client";
 import { isToday } from "date-fns/isToday";
@@ -12,9 +11,10 @@ import {
   describeUnknownStatus,
   type StatusTagProps,
 } from "@/components/StatusTag";
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
 import { getAssetName } from "@/utils/currencies";
 import { formatDate } from "@/utils/formatDate";
-import { isolateText, joinParts, maskNumber } from "@/utils/formatText";
+import { isolateText, joinParts } from "@/utils/formatText";
 
 import { needsApproval } from "./blockReasons";
 import { getFrequencyLabel } from "./recurrence";
@@ -85,14 +85,6 @@ export function findStatusTag(
 
 export function getOrderVerb({ type }: Pick<OrderResponse, "type">): string {
   return type === "buy" ? "Buy" : "Sell";
-}
-
-/** "GTBank ··6789" */
-export function describeBankAccount({
-  bankName,
-  accountNumber,
-}: ResolvedAccount): string {
-  return `${bankName} ${maskNumber(accountNumber)}`;
 }
 
 function describeSchedule({

@@ -9,6 +9,7 @@ import { parseISO } from "date-fns/parseISO";
 import { setDate } from "date-fns/setDate";
 
 import type { Recurrence } from "@/routes/automation";
+import { formatIsoDate } from "@/utils/calendar";
 import { formatUnknownValue } from "@/utils/formatText";
 
 const INTERVAL_DAYS = { daily: 1, weekly: 7, biweekly: 14 };
@@ -103,8 +104,4 @@ export function formatRunDate(date: string): string {
 
 function getLaterDate(left: string, right: string): string {
   return left > right ? left : right;
-}
-
-function formatIsoDate(day: Date): string {
-  return format(day, "yyyy-MM-dd");
 }

@@ -51,7 +51,9 @@ export function getPaymentName(payment: ScheduledPayment): string {
 }
 
 /** The line under `getPaymentName` that identifies the account. */
-export function describePayee(payment: ScheduledPayment): string | undefined {
+export function describePaymentAccount(
+  payment: ScheduledPayment,
+): string | undefined {
   switch (payment.kind) {
     case "bill":
       return describeBillAccount(payment);

@@ -1,14 +1,12 @@
 import { usePreviewOrderQuery } from "@canji/api-client";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useDebounce } from "use-debounce";
 
+import { useDebouncedInput } from "@/hooks/useDebouncedInput";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import type { OrderTrigger } from "@/routes/automation";
 import { isPositive } from "@/utils/decimal";
 
 import { POLL_INTERVAL_MS } from "./useOverview";
-
-const DEBOUNCE_MS = 300;
 
 export type OrderPreviewQuery = ReturnType<typeof useOrderPreview>;
 
@@ -17,7 +15,7 @@ export function useOrderPreview(
   trigger: OrderTrigger | undefined,
   fromAmount: string,
 ) {
-  const [debouncedAmount] = useDebounce(fromAmount, DEBOUNCE_MS);
+  const debouncedAmount = useDebouncedInput(fromAmount);
   const isSettled = isPositive(fromAmount) && fromAmount === debouncedAmount;
   const { currentData, error, refetch } = usePreviewOrderQuery(
     trigger && isSettled ? { ...trigger, fromAmount } : skipToken,

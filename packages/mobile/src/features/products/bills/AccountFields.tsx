@@ -31,7 +31,7 @@ export function AccountFields({ category, form }: AccountFieldsProps) {
     case "data":
       return (
         <>
-          <PhoneField category={category} form={form} />
+          <BillPhoneField category={category} form={form} />
           <ProviderGrid label="Network" columnCount={4} form={form} />
         </>
       );
@@ -52,7 +52,7 @@ export function AccountFields({ category, form }: AccountFieldsProps) {
   }
 }
 
-function PhoneField({ category, form }: AccountFieldsProps) {
+function BillPhoneField({ category, form }: AccountFieldsProps) {
   const ownPhone = parseCustomerRef(category, useProfile().phone);
   return (
     <FormTextField

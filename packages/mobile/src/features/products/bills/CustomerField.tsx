@@ -45,12 +45,7 @@ export function CustomerField({
       {customerName !== null && (
         <VerifiedName label="Customer found" name={customerName} />
       )}
-      {!isNotFound && (
-        <ErrorBanner
-          error={error}
-          action={{ label: "Try again", onPress: retryLookup }}
-        />
-      )}
+      {!isNotFound && <ErrorBanner error={error} onRetry={retryLookup} />}
     </VStack>
   );
 }

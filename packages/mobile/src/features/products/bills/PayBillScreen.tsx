@@ -12,7 +12,7 @@ import { DiscardChangesSheet } from "@/components/DiscardChangesSheet";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
@@ -153,13 +153,13 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
 
 function FormSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="xl">
+    <SkeletonGroup gap="xl">
       {[0, 1, 2].map((index) => (
         <VStack key={index} gap="sm">
           <Skeleton width={110} height={14} />
           <Skeleton height={sizes.control} />
         </VStack>
       ))}
-    </VStack>
+    </SkeletonGroup>
   );
 }

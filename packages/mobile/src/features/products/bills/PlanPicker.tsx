@@ -5,7 +5,7 @@ import { AmountText } from "@/components/AmountText";
 import { InlineEmptyState } from "@/components/EmptyState";
 import { OptionGrid } from "@/components/OptionGrid";
 import { QueryView } from "@/components/QueryView";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { formatCount } from "@/utils/formatText";
@@ -85,14 +85,14 @@ function PlanOption({
 
 function PlanSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
+    <SkeletonGroup gap="md">
       <Skeleton width={48} height={14} />
       <HStack justify="space-between" gap="sm" wraps>
         {Array.from({ length: 6 }, (_, index) => (
           <Skeleton key={index} width="31%" height={92} />
         ))}
       </HStack>
-    </VStack>
+    </SkeletonGroup>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { FittedText } from "@/components/FittedText";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { groupAccountNumber } from "@/features/money/bankAccounts/accountNumber";
@@ -64,10 +64,10 @@ export function VirtualAccountCard({
 
 export function VirtualAccountSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="lg">
+    <SkeletonGroup gap="lg">
       <Skeleton height={176} />
       <Skeleton height={sizes.control} />
-    </VStack>
+    </SkeletonGroup>
   );
 }
 

@@ -5,6 +5,7 @@ import { OfflineBanner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { DetailList, DetailRow } from "@/components/DetailList";
+import { HomeButton } from "@/components/HomeButton";
 import { Screen } from "@/components/Screen";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -76,10 +77,7 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
       return (
         <>
           <CancelApplicationButton loanId={loan.id} />
-          <Button
-            label="Back to Home"
-            onPress={() => navigation.popTo("Tabs", { screen: "Home" })}
-          />
+          <HomeButton />
         </>
       );
     case "disbursed":

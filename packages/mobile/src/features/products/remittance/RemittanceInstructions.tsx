@@ -14,17 +14,17 @@ export function RemittanceInstructions({
   const threshold = formatCompactAmount(holdThresholdUsd, "USD");
   return (
     <VStack gap="md">
-      <Instruction
+      <Step
         icon="share"
         title="Share your link"
         message="They must pay through it, not straight from the PayPal app."
       />
-      <Instruction
+      <Step
         icon="globe"
         title="They pay in dollars"
         message="PayPal takes its fee out of the amount that they send."
       />
-      <Instruction
+      <Step
         icon="download"
         title="It lands in your wallet"
         message={`If you get more than ${threshold} in ${holdWindowDays} days, we first hold it for up to ${holdHours} hours.`}
@@ -33,7 +33,7 @@ export function RemittanceInstructions({
   );
 }
 
-function Instruction({
+function Step({
   icon,
   title,
   message,

@@ -11,7 +11,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { maxFontScales, textVariants } from "@/theme";
-import { maskNumber } from "@/utils/formatText";
+import { hasLetters, maskNumber } from "@/utils/formatText";
 
 import { describePayee } from "./describePayee";
 import type { PayeeListProps } from "./PayeeRows";
@@ -141,7 +141,7 @@ function AvatarButton({
 
 /** "Tunde A." gives "Tunde", and a phone number gives "··4567". */
 function shortenName(name: string): string {
-  return /\p{L}/u.test(name) ? name.replace(/\s.*/, "") : maskNumber(name);
+  return hasLetters(name) ? name.replace(/\s.*/, "") : maskNumber(name);
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,6 @@ import {
   useListBanksQuery,
   type AssetCode,
 } from "@canji/api-client";
-import { useDebounce } from "use-debounce";
 
 import { AssetIcon } from "@/components/AssetIcon";
 import { BankMonogram, PersonAvatar } from "@/components/Avatar";
@@ -17,13 +16,13 @@ import { groupAccountNumber } from "@/features/money/bankAccounts/accountNumber"
 import { findBankInText } from "@/features/money/bankAccounts/bankNames";
 import { useRecipientLookup } from "@/features/products/transfer/useRecipientLookup";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDebouncedInput } from "@/hooks/useDebouncedInput";
 import { getAssetName, getNetworkName } from "@/utils/currencies";
 import { describeError } from "@/utils/describeError";
 import { joinParts, shortenIdentifier } from "@/utils/formatText";
+import { formatContactPhone } from "@/utils/phone";
 
-import { describePayee, formatPayeePhone } from "./describePayee";
-
-const DEBOUNCE_MS = 300;
+import { describePayee } from "./describePayee";
 
 type SourceProps = { assetCode: AssetCode | undefined };
 
@@ -57,7 +56,7 @@ export function NewPersonRow({
   return (
     <ListRow
       leading={<IconBadge icon="person" tone="neutral" />}
-      title={formatPayeePhone(phone)}
+      title={formatContactPhone(phone)}
       subtitle={
         isNotFound ? "This phone number isn’t on Canji" : describeError(error)
       }
@@ -112,20 +111,17 @@ export function NewAccountRow({
 /** Offers each coin that the address or payment URI in `text` is valid for. */
 export function NewAddressRows({ text }: { text: string }) {
   const navigation = useAppNavigation();
-  const [debouncedText] = useDebounce(text, DEBOUNCE_MS);
+  const debouncedText = useDebouncedInput(text);
   const { currentData, error, refetch } = useDetectAddressesQuery(
     { addressDetectionRequest: { addressOrUri: text } },
     { skip: text !== debouncedText },
   );
 
   if (!currentData) {
-    const retryAction = { label: "Try again", onPress: refetch };
     return error ? (
       <ErrorBanner
         error={error}
-        action={
-          hasErrorCode(error, "address_invalid") ? undefined : retryAction
-        }
+        onRetry={hasErrorCode(error, "address_invalid") ? undefined : refetch}
       />
     ) : (
       <ListSkeleton rowCount={1} />

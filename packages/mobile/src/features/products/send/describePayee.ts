@@ -1,6 +1,7 @@
 import type { Payee } from "@canji/api-client";
 
 import { formatCoinOnNetwork } from "@/features/money/addresses/coins";
+import { describeBankAccount } from "@/features/money/bankAccounts/accountNumber";
 import {
   describeBillAccount,
   describeBillProduct,
@@ -9,11 +10,10 @@ import { getNetworkName } from "@/utils/currencies";
 import {
   isolateText,
   joinParts,
-  maskNumber,
   removeInvisibleMarks,
   shortenIdentifier,
 } from "@/utils/formatText";
-import { formatNationalPhone, formatPhone } from "@/utils/phone";
+import { formatContactPhone } from "@/utils/phone";
 
 type PayeeLabels = {
   name: string;
@@ -47,28 +47,19 @@ export function searchPayees(payees: Payee[], text: string): Payee[] {
   });
 }
 
-/** "0803 123 4567", or the international form of a foreign number. */
-export function formatPayeePhone(phone: string): string {
-  return phone.startsWith("+234")
-    ? formatNationalPhone(phone)
-    : formatPhone(phone);
-}
-
 function getLabels(destination: Payee["destination"]): PayeeLabels {
   switch (destination.kind) {
-    case "bank_account": {
-      const { accountName, bankName, accountNumber } = destination;
+    case "bank_account":
       return {
-        name: accountName,
-        account: `${bankName} ${maskNumber(accountNumber)}`,
-        identifier: accountNumber,
+        name: destination.accountName,
+        account: describeBankAccount(destination),
+        identifier: destination.accountNumber,
       };
-    }
     case "person": {
       const { displayName, phone } = destination;
       return {
-        name: displayName ?? formatPayeePhone(phone),
-        account: joinParts("Canji", displayName && formatPayeePhone(phone)),
+        name: displayName ?? formatContactPhone(phone),
+        account: joinParts("Canji", displayName && formatContactPhone(phone)),
         identifier: phone,
       };
     }

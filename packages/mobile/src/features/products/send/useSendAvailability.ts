@@ -3,11 +3,10 @@ import {
   type GetSendAvailabilityApiArg,
 } from "@canji/api-client";
 import { skipToken } from "@reduxjs/toolkit/query";
-import { useDebounce } from "use-debounce";
 
+import { useDebouncedInput } from "@/hooks/useDebouncedInput";
 import { getNetworkName } from "@/utils/currencies";
 
-const DEBOUNCE_MS = 300;
 // No event announces a change in a hot wallet's balance.
 const POLL_INTERVAL_MS = 15_000;
 
@@ -15,7 +14,7 @@ const POLL_INTERVAL_MS = 15_000;
 export function useSendAvailability(
   send: GetSendAvailabilityApiArg | undefined,
 ) {
-  const [debouncedAmount] = useDebounce(send?.amount, DEBOUNCE_MS);
+  const debouncedAmount = useDebouncedInput(send?.amount);
   const { currentData } = useGetSendAvailabilityQuery(
     send && send.amount === debouncedAmount ? send : skipToken,
     {

@@ -38,12 +38,7 @@ export function RecipientField({ form }: { form: TransferForm }) {
         helperText={isLoading ? "Checking this number…" : undefined}
         error={isFieldError ? describeError(error) : undefined}
       />
-      {!isFieldError && (
-        <ErrorBanner
-          error={error}
-          action={{ label: "Try again", onPress: retryLookup }}
-        />
-      )}
+      {!isFieldError && <ErrorBanner error={error} onRetry={retryLookup} />}
       {recipient && <RecipientName recipient={recipient} />}
       {form.phoneText === "" && (
         <RecentRecipientChips onSelect={form.selectPhone} />

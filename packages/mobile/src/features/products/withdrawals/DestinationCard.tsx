@@ -1,14 +1,13 @@
 import type { BankAccountResponse } from "@canji/api-client";
 import { useState } from "react";
 
-import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { MenuGroup } from "@/components/Menu";
-import { OptionSheet } from "@/components/OptionSheet";
 import { ListSkeleton } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { findSavedAccount } from "@/features/money/bankAccounts/findSavedAccount";
 import { getAccountRowProps } from "@/features/money/bankAccounts/getAccountRowProps";
+import { SavedAccountsSheet } from "@/features/money/bankAccounts/SavedAccountsSheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { BankAccountDetails } from "@/routes/naira";
 import { maxFontScales } from "@/theme";
@@ -47,26 +46,17 @@ export function DestinationCard({
       ) : (
         <ListSkeleton rowCount={1} />
       )}
-      <OptionSheet
+      <SavedAccountsSheet
         title="Withdraw to"
-        options={accounts.map((option) => ({
-          value: option.id,
-          ...getAccountRowProps(option),
-        }))}
+        accounts={accounts}
         value={findSavedAccount(accounts, account)?.id}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         onSelect={onSelect}
-      >
-        <Button
-          label="Add another account"
-          icon="plus"
-          variant="secondary"
-          onPress={() =>
-            navigation.navigate("AddBankAccount", { isForWithdrawal: true })
-          }
-        />
-      </OptionSheet>
+        onAdd={() =>
+          navigation.navigate("AddBankAccount", { isForWithdrawal: true })
+        }
+      />
     </MenuGroup>
   );
 }

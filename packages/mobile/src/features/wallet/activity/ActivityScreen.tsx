@@ -6,7 +6,6 @@ import {
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { useDebounce } from "use-debounce";
 
 import { Chip } from "@/components/Chip";
 import { DayHeading } from "@/components/DayHeading";
@@ -17,6 +16,7 @@ import { SearchField } from "@/components/SearchField";
 import { VStack } from "@/components/Stack";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDebouncedInput } from "@/hooks/useDebouncedInput";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { ActivityFilters, TabParamList } from "@/routes/wallet";
@@ -28,7 +28,6 @@ import { buildActivityQuery } from "./activityFilters";
 import { FilterBar } from "./FilterBar";
 import { SavedActivity } from "./SavedActivity";
 
-const SEARCH_DEBOUNCE_MS = 300;
 const POLL_INTERVAL_MS = 60_000;
 
 /** Another screen that opens this one with parameters replaces its filters and clears its search. */
@@ -43,7 +42,7 @@ export function ActivityScreen({
     resetFilters(params);
   }
 
-  const [debouncedSearch] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const debouncedSearch = useDebouncedInput(searchText.trim());
   const search = searchText === "" ? "" : debouncedSearch;
   const isSearchTooLong = search.length > MAX_LABEL_LENGTH;
   const queryArgument = buildActivityQuery(filters, search);

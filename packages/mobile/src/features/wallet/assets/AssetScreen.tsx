@@ -47,10 +47,7 @@ export function AssetScreen({ navigation, route }: ScreenProps<"Asset">) {
     >
       <OfflineBanner updatedAt={query.updatedAt} />
       {isOnline && query.data && (
-        <ErrorBanner
-          error={query.error}
-          action={{ label: "Try again", onPress: query.refetch }}
-        />
+        <ErrorBanner error={query.error} onRetry={query.refetch} />
       )}
       <QueryView query={query} subject="this asset">
         {(portfolio) => {

@@ -8,7 +8,7 @@ import { VStack, HStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
 import { isPositive } from "@/utils/decimal";
-import { formatAmount, formatNaira } from "@/utils/formatAmount";
+import { formatCompactAmount, formatNaira } from "@/utils/formatAmount";
 import { maskNumber } from "@/utils/formatText";
 
 type TierCardProps = { tier: TierResponse; identity: IdentityResponse };
@@ -50,9 +50,10 @@ export function TierCard({ tier, identity }: TierCardProps) {
 }
 
 function TierLimits({ tier, identity }: TierCardProps) {
-  const holdThreshold = formatAmount(tier.remittanceHoldThresholdUsd, "USD", {
-    precision: "compact",
-  });
+  const holdThreshold = formatCompactAmount(
+    tier.remittanceHoldThresholdUsd,
+    "USD",
+  );
 
   return (
     <VStack gap="sm">

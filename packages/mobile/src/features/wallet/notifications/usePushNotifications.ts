@@ -2,6 +2,7 @@ import { useRegisterPushDeviceMutation } from "@canji/api-client";
 import { useEffect, useEffectEvent } from "react";
 import * as z from "zod/mini";
 
+import { useAreBalancesHidden } from "@/hooks/useAreBalancesHidden";
 import { useIsForeground } from "@/hooks/useIsForeground";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useServices } from "@/hooks/useServices";
@@ -47,9 +48,7 @@ function useDeviceRegistration() {
   const isForeground = useIsForeground();
   const permission = useAppSelector((state) => state.push.permission);
   const canRegister = useIsOnline() && isForeground && permission === "granted";
-  const hidesAmounts = useAppSelector(
-    (state) => state.preferences.areBalancesHidden,
-  );
+  const hidesAmounts = useAreBalancesHidden();
 
   useEffect(() => {
     if (isForeground) {

@@ -5,8 +5,7 @@ import { Banner, ErrorBanner, OfflineBanner } from "@/components/Banner";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { Skeleton } from "@/components/Skeleton";
-import { VStack } from "@/components/Stack";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { useChartHeight } from "@/features/wallet/charts/LineChart";
 import { PERIOD_SEGMENTS } from "@/features/wallet/charts/periods";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -29,10 +28,7 @@ export function PerformanceScreen({ route }: ScreenProps<"Performance">) {
     <Screen title="Performance" onRefresh={query.refetch}>
       <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
       {isOnline && performance && (
-        <ErrorBanner
-          error={query.error}
-          action={{ label: "Try again", onPress: query.refetch }}
-        />
+        <ErrorBanner error={query.error} onRetry={query.refetch} />
       )}
       {isOnline && arePricesStale && (
         <Banner
@@ -72,10 +68,10 @@ export function PerformanceScreen({ route }: ScreenProps<"Performance">) {
 
 function OverviewSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="sm">
+    <SkeletonGroup gap="sm">
       <Skeleton width={200} height={15} />
       <Skeleton width={240} height={44} />
       <Skeleton height={useChartHeight()} color="surface" />
-    </VStack>
+    </SkeletonGroup>
   );
 }

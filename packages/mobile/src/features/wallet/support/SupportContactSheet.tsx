@@ -3,8 +3,7 @@ import { useGetSupportContactQuery } from "@canji/api-client";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { QueryView } from "@/components/QueryView";
 import { Sheet, type SheetProps } from "@/components/Sheet";
-import { Skeleton } from "@/components/Skeleton";
-import { VStack } from "@/components/Stack";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
 import { sizes } from "@/theme";
 
@@ -50,12 +49,12 @@ export function SupportContactSheet(
 
 function ContactSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="md">
+    <SkeletonGroup gap="md">
       <Skeleton height={16} />
       <Skeleton height={16} />
       <Skeleton width="50%" height={16} />
       <Skeleton height={sizes.control} />
       <Skeleton height={sizes.control} />
-    </VStack>
+    </SkeletonGroup>
   );
 }

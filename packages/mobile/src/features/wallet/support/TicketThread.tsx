@@ -5,7 +5,7 @@ import { KeyboardChatScrollView } from "react-native-keyboard-controller";
 
 import { Card } from "@/components/Card";
 import { DayHeading } from "@/components/DayHeading";
-import { Skeleton } from "@/components/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { StatusTag } from "@/components/StatusTag";
 import { Text } from "@/components/Text";
@@ -68,7 +68,7 @@ export function TicketThread({
 
 export function TicketThreadSkeleton() {
   return (
-    <VStack accessible role="progressbar" aria-label="Loading" gap="xl">
+    <SkeletonGroup gap="xl">
       <VStack gap="sm">
         <Skeleton width={64} height={22} />
         <Skeleton width="70%" height={26} />
@@ -79,7 +79,7 @@ export function TicketThreadSkeleton() {
       <VStack style={styles.staffMessage}>
         <Skeleton height={90} />
       </VStack>
-    </VStack>
+    </SkeletonGroup>
   );
 }
 
