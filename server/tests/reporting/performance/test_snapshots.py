@@ -79,3 +79,13 @@ def test_locking_funds_needs_no_snapshot(customer, environment):
     jobs.snapshot_positions(environment.dependencies)
 
     assert get_progress(environment) == (3, 0)
+
+
+def test_portfolio_leaves_a_long_backlog_to_the_job(customer, environment):
+    with patch("canji.reporting.portfolio.service.MAX_REPLAYED_ENTRY_COUNT", 2):
+        portfolio_before = customer.get("/v1/portfolio").json()
+        jobs.snapshot_positions(environment.dependencies)
+        portfolio_after = customer.get("/v1/portfolio").json()
+
+    assert (portfolio_before["totalValue"], portfolio_before["dailyChange"]) == ("7456058.00", None)
+    assert portfolio_after["dailyChange"] == "-14942.00"

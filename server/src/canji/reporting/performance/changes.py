@@ -7,7 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import bindparam, col, exists
+from sqlmodel import and_, bindparam, col, exists, select
 from sqlmodel.sql.expression import Select
 
 from canji.core.assets import AssetCode, BaseCurrency
@@ -19,6 +19,13 @@ from canji.money.prices.rates import RateTable
 from canji.money.prices.records import select_rates_at
 from canji.money.transactions.details import TradeDetails, TransactionDetails
 from canji.money.transactions.models import Transaction
+
+IS_USER_ENTRY_SINCE = and_(
+    col(LedgerEntry.user_id) == bindparam("user_id"),
+    # Listing every asset lets the index seek to start_time.
+    col(LedgerEntry.asset_code).in_(list(AssetCode)),
+    col(LedgerEntry.created_at) >= bindparam("start_time"),
+)
 
 
 class Valuation(NamedTuple):
@@ -105,10 +112,7 @@ def _build_changes_query() -> ColumnQuery:
     return (
         query.outerjoin_from(LedgerEntry, Transaction)
         .where(
-            col(LedgerEntry.user_id) == bindparam("user_id"),
-            # Listing every asset lets the index seek to start_time.
-            col(LedgerEntry.asset_code).in_(list(AssetCode)),
-            col(LedgerEntry.created_at) >= bindparam("start_time"),
+            IS_USER_ENTRY_SINCE,
             col(LedgerEntry.id) > bindparam("after_entry_id"),
             ~is_lock_or_release,
         )
@@ -125,3 +129,10 @@ def iterate_changes(
     """Yield changes in entry order. Locked funds are still held, so locking them is no change."""
     parameters = {"user_id": user_id, "start_time": start_time, "after_entry_id": after_entry_id}
     return (HoldingChange(*row) for row in uow.session.exec(CHANGES_QUERY, params=parameters))
+
+
+def has_more_entries(uow: UnitOfWork, user_id: UUID, *, start_time: datetime, count: int) -> bool:
+    """Return whether user_id has over count entries since start_time, without reading them all."""
+    query = select(LedgerEntry.id).where(IS_USER_ENTRY_SINCE).offset(count).limit(1)
+    parameters = {"user_id": user_id, "start_time": start_time}
+    return uow.session.exec(query, params=parameters).first() is not None

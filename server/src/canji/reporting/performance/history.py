@@ -1,7 +1,7 @@
 """Reads positions from their snapshots and from the changes that have none yet."""
 
 from bisect import bisect_left
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
@@ -20,7 +20,7 @@ from canji.money.ledger.models import Balance
 from canji.money.ledger.service import BalanceSnapshot
 from canji.money.prices.rates import RateTable
 from canji.money.prices.records import select_rates_at
-from canji.reporting.performance.changes import HoldingChange, iterate_changes
+from canji.reporting.performance.changes import iterate_changes
 from canji.reporting.performance.models import PositionSnapshot
 from canji.reporting.performance.positions import EMPTY_POSITION, Position, apply_change
 
@@ -35,22 +35,29 @@ class WalletState:
     rates: RateTable
 
 
-@dataclass(frozen=True)
+@dataclass
 class WalletHistory:
     balances: list[BalanceSnapshot]
     current_positions: dict[AssetCode, Position]
     past_states: dict[datetime, WalletState]
+    # The positions can lack changes from this time on. None if they are complete.
+    changed_since: datetime | None = None
 
 
 def load_wallet_history(
     uow: UnitOfWork, user_id: UUID, currency: BaseCurrency, timestamps: Sequence[datetime]
 ) -> WalletHistory:
-    """Load the wallet now and at each of timestamps, which must be sorted and not empty.
+    """Load the wallet now and at each of timestamps, which must be sorted and not empty."""
+    history = load_stored_history(uow, user_id, currency, timestamps)
+    replay_changes(uow, history, user_id, currency)
+    return history
 
-    This is one statement, and a second in the seconds before a change has its snapshot.
-    """
+
+def load_stored_history(
+    uow: UnitOfWork, user_id: UUID, currency: BaseCurrency, timestamps: Sequence[datetime]
+) -> WalletHistory:
+    """Load the balances, snapshots and past rates in one statement."""
     history = WalletHistory([], {}, {time: WalletState({}, NO_RATES) for time in timestamps})
-    change_times = []
     parameters = {"user_id": user_id, **bind_timestamps(timestamps)}
     for row in uow.session.exec(_build_query(currency, len(timestamps)), params=parameters):
         code, available, locked, changed_since, current_text, timestamp, past_text, rates = row
@@ -61,15 +68,27 @@ def load_wallet_history(
             history.balances.append(BalanceSnapshot(code, available, locked))
             history.current_positions[code] = _parse_position(current_text)
         if changed_since is not None:
-            change_times.append(changed_since)
-
-    if change_times:
-        entry_id = max(position.last_entry_id for position in history.current_positions.values())
-        changes = iterate_changes(
-            uow, user_id, start_time=min(change_times), after_entry_id=entry_id
-        )
-        _apply_changes(history, changes, currency)
+            history.changed_since = min(history.changed_since or changed_since, changed_since)
     return history
+
+
+def replay_changes(
+    uow: UnitOfWork, history: WalletHistory, user_id: UUID, currency: BaseCurrency
+) -> None:
+    """Complete the positions of history with the changes that have no snapshot yet."""
+    if history.changed_since is None:
+        return
+    positions = history.current_positions
+    timestamps, states = list(history.past_states), list(history.past_states.values())
+    entry_id = max(position.last_entry_id for position in positions.values())
+    for change in iterate_changes(
+        uow, user_id, start_time=history.changed_since, after_entry_id=entry_id
+    ):
+        code = change.asset_code
+        positions[code] = apply_change(positions.get(code, EMPTY_POSITION), change, currency)
+        for state in states[bisect_left(timestamps, change.created_at) :]:
+            state.positions[code] = positions[code]
+    history.changed_since = None
 
 
 def select_latest_snapshot(
@@ -111,15 +130,3 @@ def _build_query(currency: BaseCurrency, timestamp_count: int) -> ColumnQuery:
 
 def _parse_position(text: str | None) -> Position:
     return EMPTY_POSITION if text is None else Position.parse_text(text)
-
-
-def _apply_changes(
-    history: WalletHistory, changes: Iterable[HoldingChange], currency: BaseCurrency
-) -> None:
-    timestamps, states = list(history.past_states), list(history.past_states.values())
-    for change in changes:
-        code = change.asset_code
-        previous = history.current_positions.get(code, EMPTY_POSITION)
-        position = history.current_positions[code] = apply_change(previous, change, currency)
-        for state in states[bisect_left(timestamps, change.created_at) :]:
-            state.positions[code] = position

@@ -11,16 +11,26 @@ from canji.money.assets.service import AssetSnapshot, load_assets
 from canji.money.ledger.service import BalanceSnapshot
 from canji.money.prices.rates import (
     PriceSnapshot,
+    RateTable,
     calculate_change_pct,
     load_price_snapshot,
 )
+from canji.reporting.performance.changes import has_more_entries
 from canji.reporting.performance.gains import (
     find_asset_totals,
     sum_asset_totals,
     sum_balance_values,
 )
-from canji.reporting.performance.history import WalletState, load_wallet_history
+from canji.reporting.performance.history import (
+    WalletHistory,
+    WalletState,
+    load_stored_history,
+    replay_changes,
+)
 from canji.reporting.portfolio.schemas import AssetResponse, BalanceResponse, PortfolioResponse
+
+# This read must stay short even after an upgrade, when a whole history awaits its snapshots.
+MAX_REPLAYED_ENTRY_COUNT = 500
 
 
 def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
@@ -28,7 +38,7 @@ def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
     base_currency = user.base_currency
     snapshot = load_price_snapshot(uow)
     start_time = uow.now - timedelta(hours=24)
-    history = load_wallet_history(uow, user.id, base_currency, [start_time])
+    history = load_stored_history(uow, user.id, base_currency, [start_time])
     holdings = [row for row in history.balances if row.available or row.locked]
     holding_by_code = {holding.asset_code: holding for holding in holdings}
     balances = [
@@ -36,11 +46,7 @@ def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
         for code, asset in load_assets(uow).items()
     ]
 
-    daily_gain, daily_gain_pct = _find_gain(
-        history.past_states[start_time],
-        WalletState(history.current_positions, snapshot.rates),
-        base_currency,
-    )
+    daily_gain, daily_gain_pct = _find_gain(uow, user, history, snapshot.rates)
     return PortfolioResponse(
         base_currency=base_currency,
         total_value=sum_balance_values(holdings, snapshot.rates, base_currency),
@@ -56,9 +62,17 @@ def get_portfolio(uow: UnitOfWork, user: UserSnapshot) -> PortfolioResponse:
 
 
 def _find_gain(
-    start: WalletState, end: WalletState, base_currency: BaseCurrency
+    uow: UnitOfWork, user: UserSnapshot, history: WalletHistory, rates: RateTable
 ) -> tuple[Decimal, Decimal] | tuple[None, None]:
     """Return the gain, and its percentage of the start value plus the money in."""
+    if history.changed_since and has_more_entries(
+        uow, user.id, start_time=history.changed_since, count=MAX_REPLAYED_ENTRY_COUNT
+    ):
+        return None, None
+    base_currency = user.base_currency
+    replay_changes(uow, history, user.id, base_currency)
+    [start] = history.past_states.values()
+    end = WalletState(history.current_positions, rates)
     asset_totals = find_asset_totals(start, end, base_currency)
     if asset_totals is None:
         return None, None
