@@ -63,7 +63,7 @@ const config: ExpoConfig = {
   name: "Canji",
   slug: "canji",
   scheme: "canji",
-  version: "1.1.0",
+  version: "2.0.0",
   platforms: ["android", "ios"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
