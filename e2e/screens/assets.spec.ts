@@ -29,13 +29,14 @@ test("asset detail", async ({ app, page }) => {
 });
 
 test("Naira in a foreign base currency", async ({ app, simulator }) => {
-  const customer = await app.openWallet({ balances: BALANCES });
+  const customer = await simulator.createCustomer({ balances: BALANCES });
   await simulator.sendRequest(
     "PATCH",
     "/v1/me",
     { baseCurrency: "USD" },
     customer,
   );
+  await app.launchApp(customer);
   await app.pressControl(/^Naira/);
   await app.getControl("Price chart", "img").waitFor();
   await app.captureScreen("asset/exchange-rate");

@@ -1,5 +1,3 @@
-import type { Customer, Simulator } from "@canji/test-server";
-
 import {
   BITCOIN_ADDRESS,
   createUnconfirmedDeposit,
@@ -7,38 +5,13 @@ import {
   freezeTronAddress,
   openSendForm,
   openTronAddress,
+  saveAddresses,
   TRON_ADDRESS,
 } from "../support/coins";
 import { test } from "../support/fixtures";
 import { captureLoadStates } from "../support/loadStates";
-import { LONG_NAME, LONG_NOTE } from "../support/longValues";
 
 const LOOKALIKE_ADDRESS = "0x6e34a91f07b2d5c8e4f6013a7b9c2d4e5f60138f";
-
-async function saveAddresses(simulator: Simulator, customer: Customer) {
-  for (const entry of [
-    {
-      label: "Emeka",
-      assetCode: "ETH",
-      network: "ethereum",
-      address: ETHEREUM_ADDRESS,
-    },
-    {
-      label: "My Ledger",
-      assetCode: "BTC",
-      network: "bitcoin",
-      address: BITCOIN_ADDRESS,
-    },
-    {
-      label: LONG_NAME,
-      assetCode: "ETH",
-      network: "ethereum",
-      address: `0x${"4b7a".repeat(10)}`,
-    },
-  ]) {
-    await simulator.sendRequest("POST", "/v1/address-book", entry, customer);
-  }
-}
 
 test("send menu without data", async ({ app }) => {
   await app.openWallet();
@@ -54,7 +27,7 @@ test("send form", async ({ app, page }) => {
   await app.openWallet({ balances: { BTC: "0.01" } });
   await openSendForm(app);
   await app.captureScreen("send/empty");
-  await app.pressControl("Address book");
+  await app.pressControl("Saved");
   await app.captureScreen("send/address-book-empty");
   await app.pressControl("Add address");
   await app.pressControl("Back");
@@ -106,7 +79,7 @@ test("send review and result", async ({ app, simulator }) => {
   await app.fillField("To", LOOKALIKE_ADDRESS);
   await app.getText(/^This isn’t “Emeka”/).waitFor();
   await app.captureScreen("send/lookalike");
-  await app.pressControl("Address book");
+  await app.pressControl("Saved");
   await app.captureScreen("send/address-book");
   await app.pressControl(/^Emeka/);
   await app.pressControl("Confirm");
@@ -210,103 +183,6 @@ test("deposit", async ({ app, simulator }) => {
   });
   await app.getControl(/has arrived/).waitFor();
   await app.captureScreen("receive/deposit-outcomes");
-});
-
-test("transfer", async ({ app, simulator }) => {
-  const recipient = await simulator.createCustomer({
-    kycTier: 1,
-    legalName: LONG_NAME,
-  });
-  const customer = await app.openWallet({ balances: { NGN: "999999999.99" } });
-  await saveAddresses(simulator, customer);
-  for (const { phone } of [await simulator.createCustomer(), recipient]) {
-    await simulator.sendPayment(customer, "/v1/transfers", {
-      recipientPhone: phone,
-      assetCode: "NGN",
-      amount: "1000",
-    });
-  }
-  await app.pressControl("Send");
-  await app.getText("Recent").waitFor();
-  await app.captureScreen("transfer/menu");
-  await app.pressControl(/^To a Canji user/);
-  await app.captureScreen("transfer/empty");
-  await captureLoadStates(app, "transfer/lookup", /recipients\/lookup/, () =>
-    app.fillField("Their phone number", "0812 123 4567"),
-  );
-  await app.getText("Nobody on Canji has that number.").waitFor();
-  await app.captureScreen("transfer/refused");
-  await app.fillField("Their phone number", recipient.phone);
-  await app.pressControl("Continue");
-  await app.typeAmount("125000");
-  await app.captureScreen("transfer/over-limit");
-  await app.pressControl("Delete digit");
-  await app.fillField("Note (optional)", "Fuel for the gen");
-  await app.dismissKeyboard();
-  await app.captureScreen("transfer/filled");
-  await app.captureOfflineScreen("transfer/offline");
-  await app.pressControl("Review payment");
-  await app.captureScreen("transfer/review");
-  await app.enterPin(customer.pin);
-  await app.getText("Money sent").waitFor();
-  await app.captureScreen("transfer/completed");
-});
-
-test("coin transfer to a user without a name", async ({ app, simulator }) => {
-  const { phone } = await simulator.createCustomer();
-  await app.openWallet({
-    kycTier: 1,
-    balances: { ETH: "0.009919999999999999" },
-  });
-  await openSendForm(app);
-  await app.pressControl("Send to a Canji user by phone");
-  await app.fillField("Their phone number", phone);
-  await app.pressControl("Continue");
-  await app.fillField("Note (optional)", LONG_NOTE);
-  await app.pressControl("Max");
-  await app.getText(/^No verified name/).waitFor();
-  await app.captureScreen("transfer/extreme");
-  await app.pressControl("Review payment");
-  await app.captureScreen("transfer/review-extreme");
-});
-
-test("address book", async ({ app, simulator }) => {
-  const customer = await app.openWallet();
-  await saveAddresses(simulator, customer);
-  await app.pressControl("Send");
-  await app.getText("Saved addresses").waitFor();
-  await app.pressControl("See all");
-  await app.captureScreen("address-book/filled");
-  await app.captureOfflineScreen("address-book/offline");
-  await app.pressControl("Add address");
-  await app.captureScreen("address-book/add");
-  await app.captureOfflineScreen("address-book/add-offline");
-  await app.fillField("Address", BITCOIN_ADDRESS);
-  await app.fillField("Name", "Savings");
-  await app.getText(/^You’ve already saved this/).waitFor();
-  await app.captureScreen("address-book/duplicate");
-  await app.pressControl("Back");
-  await app.pressControl("Discard");
-  await app.pressControl(/^Olúwa/);
-  await app.captureScreen("address-book/entry");
-  await app.captureOfflineScreen("address-book/entry-offline");
-  await app.pressControl("Delete address");
-  await app.captureScreen("address-book/delete");
-});
-
-test("address book without data", async ({ app }) => {
-  await app.openWallet();
-  await captureLoadStates(
-    app,
-    "address-book/list",
-    /address-book/,
-    async () => {
-      await app.pressControl("Settings");
-      await app.pressControl(/^Address book/);
-    },
-  );
-  await app.getText("No saved addresses").waitFor();
-  await app.captureScreen("address-book/empty");
 });
 
 test("frozen address", async ({ app, simulator }) => {

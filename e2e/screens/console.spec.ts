@@ -114,19 +114,19 @@ test("console with long values and a conflict", async ({
   await staff.openSection("Flagged");
   await staff.openLink(customer.email);
   await staff.captureScreen("flagged-long-values");
-  await staff.openPath(`/customers/${customer.userId}`);
-  await staff.submitDecision(
-    "Freeze account",
-    "Source of funds is being checked.",
-  );
-  await staff.captureScreen("customer-frozen-long-values");
-  await staff.submitDecision("Unfreeze account", "Documents received.");
 
   await staff.openPath(`/loans?selected=${loan.id}`);
   await simulator.sendRequest("POST", `/dev/loans/${loan.id}/approve`);
   await staff.submitDecision("Approve", "Within the limit.");
   await expect(staff.page.getByRole("alert")).toContainText("wasn’t saved");
   await staff.captureScreen("decision-conflict");
+
+  await staff.openPath(`/customers/${customer.userId}`);
+  await staff.submitDecision(
+    "Freeze account",
+    "Source of funds is being checked.",
+  );
+  await staff.captureScreen("customer-frozen-long-values");
 });
 
 test("console with a payment that its provider has not confirmed", async ({

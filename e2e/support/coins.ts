@@ -1,6 +1,7 @@
 import type { Customer, Simulator } from "@canji/test-server";
 
 import type { AppDriver } from "./AppDriver";
+import { LONG_NAME } from "./longValues";
 
 // Well-formed addresses that nobody has a key for.
 export const BITCOIN_ADDRESS = "bc1qy4w83hayta0chpt9q2tyqx7ccajpncm6avjdyz";
@@ -57,4 +58,29 @@ export async function freezeTronAddress(
     "POST",
     `/dev/chain-deposits/${transactionHash}/freeze`,
   );
+}
+
+export async function saveAddresses(simulator: Simulator, customer: Customer) {
+  for (const entry of [
+    {
+      label: "Emeka",
+      assetCode: "ETH",
+      network: "ethereum",
+      address: ETHEREUM_ADDRESS,
+    },
+    {
+      label: "My Ledger",
+      assetCode: "BTC",
+      network: "bitcoin",
+      address: BITCOIN_ADDRESS,
+    },
+    {
+      label: LONG_NAME,
+      assetCode: "ETH",
+      network: "ethereum",
+      address: `0x${"4b7a".repeat(10)}`,
+    },
+  ]) {
+    await simulator.sendRequest("POST", "/v1/address-book", entry, customer);
+  }
 }
