@@ -51,7 +51,7 @@ export function Banner({
     >
       <Icon name={icon} size={20} color={color} />
       <VStack flex={1} gap="xs" align="flex-start">
-        <Text variant="caption" {...textProps}>
+        <Text variant="caption" style={styles.message} {...textProps}>
           {title !== undefined && (
             <Text variant="labelStrong" {...textProps}>{`${title} `}</Text>
           )}
@@ -110,4 +110,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.field,
   },
+  // The fixed width makes a long word, such as an e-mail address, break.
+  message: { alignSelf: "stretch" },
 });

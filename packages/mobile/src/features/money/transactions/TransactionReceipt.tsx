@@ -64,9 +64,9 @@ export function TransactionReceipt({
       <TokenCard transaction={transaction} />
       <UssdDialCard transaction={transaction} />
       <ConfirmationProgress transaction={transaction} />
+      {!isCompleted && timeline}
       <PayeeActions transaction={transaction} />
       <SaveAddressLink transaction={transaction} />
-      {!isCompleted && timeline}
       <DetailList>
         {fields.map((field) => (
           <ReceiptRow key={field.label} field={field} />

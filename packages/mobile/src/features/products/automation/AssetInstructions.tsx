@@ -94,8 +94,9 @@ function findLabels(instruction: Instruction): RowLabels | undefined {
     case "order":
       return {
         icon: getConditionIcon(instruction.condition),
-        title: `${getOrderVerb(instruction)} at ${formatPrice(instruction.triggerPrice, instruction.currency)}`,
-        subtitle: `Until ${formatDate(instruction.expiresAt)}`,
+        // With the verb before it, a Bitcoin price would be truncated on a narrow phone.
+        title: `At ${formatPrice(instruction.triggerPrice, instruction.currency)}`,
+        subtitle: `${getOrderVerb(instruction)} · until ${formatDate(instruction.expiresAt)}`,
       };
     case "schedule":
       return {

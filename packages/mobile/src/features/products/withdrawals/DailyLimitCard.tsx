@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import { ProgressBar } from "@/components/ProgressBar";
+import { VStack } from "@/components/Stack";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
 import { Decimal, isPositive } from "@/utils/decimal";
@@ -26,21 +27,27 @@ export function DailyLimitCard({
     ? 1 - remainder.div(limitNgn).toNumber()
     : 1;
 
-  return (
-    <Card
-      isOutlined
-      gap={isCompact ? "xs" : "sm"}
-      style={isCompact && styles.compactCard}
-    >
+  const content = (
+    <>
       <DetailRow
         label="Daily limit"
         value={`${formatNaira(remainder.toFixed())} ${qualifier}`}
       />
       <ProgressBar label="Daily limit used" fraction={usedFraction} />
+    </>
+  );
+
+  return isCompact ? (
+    <VStack gap="xs" style={styles.compact}>
+      {content}
+    </VStack>
+  ) : (
+    <Card isOutlined gap="sm">
+      {content}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  compactCard: { paddingTop: spacing.sm, paddingBottom: spacing.md },
+  compact: { paddingHorizontal: spacing.xs },
 });

@@ -16,7 +16,7 @@ type WithdrawalTermsProps = {
 export function WithdrawalTerms({ amount, limit }: WithdrawalTermsProps) {
   const isCompact = useIsCompactHeight();
   if (!limit) {
-    return <Skeleton height={66} />;
+    return <Skeleton height={isCompact ? 29 : 66} />;
   }
 
   const quoteTerms = amount.isCashOut && amount.meetsMinimum && (

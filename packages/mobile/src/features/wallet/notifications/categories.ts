@@ -39,7 +39,7 @@ const CATEGORY_LABELS: Record<NotificationCategory, CategoryLabels> = {
   support: {
     icon: "messageCircle",
     label: "Support",
-    description: "Replies to your requests",
+    description: "Replies from our team",
   },
   identity: {
     icon: "person",

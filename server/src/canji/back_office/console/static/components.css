@@ -133,7 +133,7 @@ tr:has(.row-link[aria-current]) {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(14rem, 22%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(12rem, 18%), 1fr));
   gap: 12px;
 }
 

@@ -133,7 +133,7 @@ ul {
   display: flex;
   flex-direction: column;
   gap: 8px;
-  padding: 16px 12px 8px;
+  padding: 16px 12px 12px;
   background: var(--color-header);
   color: var(--color-white);
 }
@@ -164,7 +164,7 @@ ul {
   display: flex;
   align-items: center;
   gap: 12px;
-  min-height: 36px;
+  min-height: 34px;
   padding: 0 12px;
   border-radius: 12px;
 }
