@@ -186,7 +186,7 @@ test("deposit", async ({ app, simulator }) => {
 });
 
 test("frozen address", async ({ app, simulator }) => {
-  const customer = await app.openWallet();
+  const customer = await app.openWallet({ balances: { USDT: "120" } });
   await openTronAddress(app);
   await freezeTronAddress(simulator, customer);
   await app.getText("This address is frozen").waitFor();

@@ -32,7 +32,7 @@
 {% elif context.query.search %}
 {{ lists.no_matches() }}
 {% elif tab.is_waiting %}
-{{ elements.empty_state("checkmark", "Nothing is waiting", empty_text) }}
+{{ elements.empty_state("checkmark", "Nothing is waiting in this tab" if backlogs[queue.name].total_count else "Nothing is waiting", empty_text) }}
 {% else %}
 {{ elements.empty_state(SECTIONS[section].icon_name, "Nothing here yet", empty_text) }}
 {% endif %}
