@@ -11,12 +11,18 @@ export type Sharing = {
   }) => Promise<void>;
 };
 
+// expo-file-system leaves these unencoded in a file's URI, which java.net.URI rejects on Android.
+const UNENCODED_CHARACTER_PATTERN = /[[\]^|]/g;
+
 export const nativeSharing: Sharing = {
   async shareText(message) {
     await Share.share({ message });
   },
   async shareFile({ name, mimeType, contents }) {
-    const file = new File(Paths.cache, name);
+    const file = new File(
+      Paths.cache,
+      name.replace(UNENCODED_CHARACTER_PATTERN, "_"),
+    );
     file.write(contents);
     await shareAsync(file.uri, { mimeType });
   },
