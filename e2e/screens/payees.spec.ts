@@ -149,3 +149,25 @@ test("named repeat and narration", async ({ app, simulator }) => {
   await app.pressControl("Review withdrawal");
   await app.captureScreen("payees/narration-review");
 });
+
+test("narration of a cash-out", async ({ app, simulator }) => {
+  const customer = await simulator.createCustomer({
+    balances: { BTC: "0.01" },
+  });
+  await simulator.sendRequest(
+    "POST",
+    "/v1/bank-accounts",
+    MOTHER_ACCOUNT,
+    customer,
+  );
+  await app.launchApp(customer);
+  await app.pressControl("Withdraw");
+  await app.typeAmount("5000");
+  await app.fillField(
+    "Narration",
+    "School fees, uniform and books for Chidi and Ngozi",
+  );
+  await app.dismissKeyboard();
+  await app.pressControl("Review withdrawal");
+  await app.captureScreen("payees/narration-cash-out-review");
+});

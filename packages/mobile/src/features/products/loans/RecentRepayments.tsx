@@ -33,7 +33,9 @@ export function RecentRepayments({ loanId }: { loanId: string }) {
       >
         {({ items }) =>
           items.length === 0 ? (
-            <NoRepayments />
+            <Text variant="caption" color="textMuted">
+              None yet. Pay early or in parts at no extra cost.
+            </Text>
           ) : (
             items.map((item) => (
               <TransactionRow key={item.id} transaction={item} />
@@ -42,13 +44,5 @@ export function RecentRepayments({ loanId }: { loanId: string }) {
         }
       </QueryView>
     </Section>
-  );
-}
-
-export function NoRepayments() {
-  return (
-    <Text variant="caption" color="textMuted">
-      None yet. Pay early or in parts at no extra cost.
-    </Text>
   );
 }

@@ -5,6 +5,7 @@ import { AmountRow } from "@/components/DetailList";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import { NarrationRow } from "@/features/money/payments/NarrationRow";
 import {
   NoFeeRow,
   PaymentSummary,
@@ -57,6 +58,7 @@ export function ConfirmWithdrawalSheet({
         renderDetails={(quote) => (
           <>
             <DestinationRow account={account} />
+            <NarrationRow narration={narration} />
             {Decimal(quote.toAmount).gt(getPayoutAmount(quote)) && (
               <AmountRow
                 label="Sent to the bank"

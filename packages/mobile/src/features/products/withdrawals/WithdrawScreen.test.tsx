@@ -63,6 +63,29 @@ it("cashes out the exact coin balance with Max", async () => {
   expect(await simulator.getAvailable(customer, "NGN")).toBe("0.00");
 });
 
+it("shows the narration in the review of a cash-out", async () => {
+  await openWalletWithAccount({ balances: { BTC: "0.01" } });
+  await pressControl("Withdraw");
+  await typeAmount("2000");
+  await fillField("Narration", "School fees");
+
+  await pressControl("Review withdrawal");
+
+  expect(await screen.findByText("School fees")).toBeOnTheScreen();
+});
+
+it("shows the narration in the review of a repeat", async () => {
+  await openWalletWithAccount({ balances: { NGN: "5000" } });
+  await pressControl("Withdraw");
+  await typeAmount("2000");
+  await fillField("Narration", "School fees");
+
+  await pressControl("When: Now");
+  await pressControl("Repeat monthly");
+
+  expect(await screen.findByText("School fees")).toBeOnTheScreen();
+});
+
 it("leads from a short coin balance to receiving that coin", async () => {
   await openWalletWithAccount({ balances: { BTC: "0.0001" } });
 
