@@ -12,7 +12,7 @@ const RECENT_TRANSACTION_COUNT = 20;
 const TOKEN_PURCHASE_COUNT = 5;
 
 /** The fields beyond the summary are present once the receipt has been opened online. */
-export type CachedTransaction = TransactionSummary &
+type CachedTransaction = TransactionSummary &
   Partial<TransactionResponse> & { loadedAt: number };
 
 type OfflineCache = {

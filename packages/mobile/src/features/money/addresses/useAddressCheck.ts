@@ -29,8 +29,6 @@ type AddressCheckOptions = {
   chosenNetwork: Network | undefined;
 };
 
-export type AddressCheck = ReturnType<typeof useAddressCheck>;
-
 /** Has the server parse `text`. Every returned value belongs to the current options. */
 export function useAddressCheck({
   assetCode,

@@ -12,12 +12,16 @@ export const CATEGORY_TITLES: Record<BillCategory, string> = {
   tv: "TV",
 };
 
-export const CUSTOMER_REF_LABELS: Record<BillCategory, string> = {
+const CUSTOMER_REF_LABELS: Record<BillCategory, string> = {
   airtime: "Phone number",
   data: "Phone number",
   electricity: "Meter number",
   tv: "Smartcard number",
 };
+
+export function getCustomerRefLabel(category: BillCategory): string {
+  return CUSTOMER_REF_LABELS[category] ?? "Number";
+}
 
 export function isPhoneCategory(category: BillCategory): boolean {
   return category === "airtime" || category === "data";

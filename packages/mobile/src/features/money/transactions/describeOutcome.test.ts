@@ -136,3 +136,15 @@ it("does not describe a frozen deposit as one that never arrived", () => {
 
   expect(getOutcome(deposit).heading).toBe("Deposit frozen");
 });
+
+it("labels the number of a bill category that only a newer server knows", () => {
+  const bill = createTransaction(
+    { ...ELECTRICITY, category: "water" },
+    "completed",
+  );
+
+  expect(listReceiptFields(bill, jest.fn())).toContainEqual({
+    label: "Number",
+    text: "45028814471",
+  });
+});

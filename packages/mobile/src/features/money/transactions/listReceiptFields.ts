@@ -10,7 +10,7 @@ import { formatPercent, formatRate } from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
 import type { TradeFee } from "@/utils/formatFee";
 
-import { CUSTOMER_REF_LABELS, formatCustomerRef } from "./billLabels";
+import { formatCustomerRef, getCustomerRefLabel } from "./billLabels";
 
 export type ReceiptField =
   | { label: string; text: string; isCopyable?: boolean; hasAmounts?: boolean }
@@ -112,7 +112,7 @@ function listKindFields(
       return [
         { label: "Customer", text: details.customerName ?? "" },
         {
-          label: CUSTOMER_REF_LABELS[details.category],
+          label: getCustomerRefLabel(details.category),
           text: formatCustomerRef(details),
         },
         { label: "Plan", text: details.planName ?? "" },

@@ -12,10 +12,11 @@ import { Card } from "@/components/Card";
 import { DetailRow } from "@/components/DetailList";
 import { HStack, VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { NarrationRow } from "@/features/money/payments/NarrationRow";
 import {
-  CUSTOMER_REF_LABELS,
   describeBillProduct,
   formatCustomerRef,
+  getCustomerRefLabel,
 } from "@/features/money/transactions/billLabels";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
@@ -90,13 +91,18 @@ export function PayeeRows({ payment }: { payment: ScheduledPayment }) {
             )}
           />
           <DetailRow
-            label={CUSTOMER_REF_LABELS[payment.category] ?? "Number"}
+            label={getCustomerRefLabel(payment.category)}
             value={formatCustomerRef(payment)}
           />
         </>
       );
     case "withdrawal":
-      return <BankAccountRows account={payment.bankAccount} />;
+      return (
+        <>
+          <BankAccountRows account={payment.bankAccount} />
+          <NarrationRow narration={payment.narration} />
+        </>
+      );
     case "transfer":
       return (
         <>

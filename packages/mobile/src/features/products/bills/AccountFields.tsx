@@ -9,7 +9,7 @@ import { OptionSheet } from "@/components/OptionSheet";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectField } from "@/components/SelectField";
 import { Text } from "@/components/Text";
-import { CUSTOMER_REF_LABELS } from "@/features/money/transactions/billLabels";
+import { getCustomerRefLabel } from "@/features/money/transactions/billLabels";
 import { useProfile } from "@/hooks/useProfile";
 import { formatNationalPhone } from "@/utils/phone";
 
@@ -42,7 +42,7 @@ export function AccountFields({ category, form }: AccountFieldsProps) {
         <>
           <ProviderGrid label="Provider" columnCount={3} form={form} />
           <CustomerField
-            label={CUSTOMER_REF_LABELS.tv}
+            label={getCustomerRefLabel("tv")}
             placeholder="Smartcard or IUC number"
             inputMode="numeric"
             form={form}
@@ -58,7 +58,7 @@ function BillPhoneField({ category, form }: AccountFieldsProps) {
     <FormTextField
       control={form.control}
       name="customerRef"
-      label={CUSTOMER_REF_LABELS[category]}
+      label={getCustomerRefLabel(category)}
       placeholder="0803 123 4567"
       inputMode="tel"
       autoComplete="tel"
@@ -130,7 +130,7 @@ function MeterFields({ form }: { form: BillForm }) {
       <CustomerField
         label={
           isPrepaid
-            ? CUSTOMER_REF_LABELS.electricity
+            ? getCustomerRefLabel("electricity")
             : "Meter or account number"
         }
         placeholder={isPrepaid ? "11 or 13 digits" : "As printed on your bill"}

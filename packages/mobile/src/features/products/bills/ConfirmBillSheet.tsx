@@ -9,9 +9,9 @@ import {
 } from "@/features/money/payments/PaymentSummary";
 import type { PaymentRequirements } from "@/features/money/payments/usePaymentBlocker";
 import {
-  CUSTOMER_REF_LABELS,
   describeBillProduct,
   formatCustomerRef,
+  getCustomerRefLabel,
 } from "@/features/money/transactions/billLabels";
 import type { Payment } from "@/store/paymentSlice";
 import { formatAmount } from "@/utils/formatAmount";
@@ -58,7 +58,7 @@ export function ConfirmBillSheet({
           <DetailRow label="Customer" value={customerName} />
         )}
         <DetailRow
-          label={CUSTOMER_REF_LABELS[category]}
+          label={getCustomerRefLabel(category)}
           value={formatCustomerRef(account)}
         />
         <NoFeeRow />

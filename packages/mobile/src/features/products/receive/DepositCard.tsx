@@ -10,7 +10,8 @@ import { ConfirmationProgress } from "@/features/money/transactions/Confirmation
 import { useTransaction } from "@/features/money/transactions/useTransaction";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { tones } from "@/theme";
-import { getNetworkName } from "@/utils/currencies";
+
+import { describeDeposit } from "./describeDeposit";
 
 /** Follows a deposit from pending to its outcome. */
 export function DepositCard({
@@ -52,34 +53,4 @@ export function DepositCard({
       )}
     </Touchable>
   );
-}
-
-function describeDeposit({ status, details }: TransactionSummary) {
-  const chain = details.kind === "chain" ? details : undefined;
-  if (status === "pending") {
-    const caption = chain && `On the ${getNetworkName(chain.network)} network`;
-    return {
-      icon: "clockFilled",
-      tone: "warning",
-      predicate: "is on its way",
-      caption,
-    } as const;
-  }
-  if (status === "completed") {
-    const caption = "It’s in your balance.";
-    return {
-      icon: "checkCircleFilled",
-      tone: "success",
-      predicate: "has arrived",
-      caption,
-    } as const;
-  }
-  return {
-    icon: "alertCircle",
-    tone: "danger",
-    predicate: chain?.isFrozen ? "was frozen" : "didn’t arrive",
-    caption: chain?.isFrozen
-      ? "Tether has blocked this address. Don’t use it again."
-      : "The network dropped it. Ask the sender to check their wallet.",
-  } as const;
 }
