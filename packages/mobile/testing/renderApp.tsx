@@ -4,7 +4,7 @@ import { render, screen } from "@testing-library/react-native";
 import { App } from "@/App";
 import type { Services } from "@/services/Services";
 
-import { createTestServices } from "./createTestServices";
+import { createTestServices, offlineNetwork } from "./createTestServices";
 import { simulator } from "./simulator";
 
 /** Starts the whole app against the worker's server, signed in if `customer` is given. */
@@ -18,6 +18,15 @@ export async function renderApp(
   }
   render(<App services={services} />);
   return services;
+}
+
+/** Starts the app on a phone that reports no connection and fails every request. */
+export function renderOfflineApp(customer: Customer) {
+  const { httpClient } = createTestServices();
+  httpClient.interceptors.request.use(() =>
+    Promise.reject(new Error("offline")),
+  );
+  return renderApp(customer, { httpClient, network: offlineNetwork });
 }
 
 /** Creates a customer and waits until Home has loaded their balances. */

@@ -2,11 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { emitAppState, pressControl } from "@testing/actions";
-import {
-  createTestServices,
-  offlineNetwork,
-} from "@testing/createTestServices";
-import { openWallet, renderApp } from "@testing/renderApp";
+import { createTestServices } from "@testing/createTestServices";
+import { openWallet, renderApp, renderOfflineApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
 import { describeError } from "@/utils/describeError";
@@ -69,12 +66,8 @@ it("draws unknown values on Home from the cache", async () => {
     expect(await AsyncStorage.getItem("persist:canji")).toContain("cashback"),
   );
   screen.unmount();
-  const { httpClient } = createTestServices();
-  httpClient.interceptors.request.use(() =>
-    Promise.reject(new Error("offline")),
-  );
 
-  await renderApp(customer, { httpClient, network: offlineNetwork });
+  await renderOfflineApp(customer);
 
   expect(await screen.findByText("Money in")).toBeOnTheScreen();
 });

@@ -58,17 +58,29 @@ it("buys nothing if the plan changed after it was loaded", async () => {
   expect(await simulator.getAvailable(customer, "USD")).toBe("10.00");
 });
 
-it("shows the interest given up before an early withdrawal", async () => {
-  const customer = await openWalletWithInvestment();
-  await openInvestTab();
-  await pressControl(/^Steady · /);
+describe("an early withdrawal", () => {
+  async function reviewWithdrawal() {
+    const customer = await openWalletWithInvestment();
+    await openInvestTab();
+    await pressControl(/^Steady · /);
+    await pressControl("Withdraw early");
+    return customer;
+  }
 
-  await pressControl("Withdraw early");
-  expect(await screen.findByText("−$29.58")).toBeOnTheScreen();
-  await enterPin(customer.pin);
+  it("shows the interest given up before the PIN", async () => {
+    await reviewWithdrawal();
 
-  await screen.findByText("Withdrawn early");
-  expect(await simulator.getAvailable(customer, "USD")).toBe("500.00");
+    expect(await screen.findByText("−$29.58")).toBeOnTheScreen();
+  });
+
+  it("returns only the principal", async () => {
+    const customer = await reviewWithdrawal();
+
+    await enterPin(customer.pin);
+
+    await screen.findByText("Withdrawn early");
+    expect(await simulator.getAvailable(customer, "USD")).toBe("500.00");
+  });
 });
 
 it("leads from a finished investment to its plan", async () => {

@@ -2,19 +2,26 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { fillField, pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
 
-it("opens filtered by the asset that it was reached from, until the filter is cleared", async () => {
-  await openWallet({ balances: { NGN: "5000", BTC: "0.01" } });
-  await pressControl(/^Bitcoin/);
-  await screen.findByText("Received Bitcoin");
-  await pressControl("See all");
+describe("when reached from an asset", () => {
+  beforeEach(async () => {
+    await openWallet({ balances: { NGN: "5000", BTC: "0.01" } });
+    await pressControl(/^Bitcoin/);
+    await screen.findByText("Received Bitcoin");
+    await pressControl("See all");
+    await screen.findByLabelText("Asset: Bitcoin");
+    await screen.findByText("Received Bitcoin");
+  });
 
-  await screen.findByLabelText("Asset: Bitcoin");
-  await screen.findByText("Received Bitcoin");
-  expect(screen.queryByText("From Adaeze Okafor")).toBeNull();
+  it("lists only that asset", () => {
+    expect(screen.queryByText("From Adaeze Okafor")).toBeNull();
+  });
 
-  await pressControl("Asset: Bitcoin");
-  await pressControl("All assets", "radio");
-  expect(await screen.findByText("From Adaeze Okafor")).toBeOnTheScreen();
+  it("lists every asset once the filter is cleared", async () => {
+    await pressControl("Asset: Bitcoin");
+    await pressControl("All assets", "radio");
+
+    expect(await screen.findByText("From Adaeze Okafor")).toBeOnTheScreen();
+  });
 });
 
 it("lists only the chosen days, until the date filter is cleared", async () => {
