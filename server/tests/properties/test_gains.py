@@ -150,6 +150,12 @@ def calculate_performance(scenario, postings, currency, start_time):
     return start_value, inflow, inflow - sum(flows), end_value - start_value - sum(flows), end_value
 
 
+def get_receipt_fee(amounts, paid_code):
+    """A purchase's receipt states its fee as 1% of the amount paid."""
+    fee = -amounts[paid_code] / 100
+    return Fraction(round_down(Decimal(fee.numerator) / fee.denominator, paid_code))
+
+
 def calculate_position(scenario, postings, currency, code):
     """Return the figures of the route, and the gain that sends took out of the position."""
     quantity = cost = realized_gain = fees = sent_gain = Fraction()
@@ -158,7 +164,8 @@ def calculate_position(scenario, postings, currency, code):
         cash_code = next(unit for unit in (currency, "NGN", "USD", paid_code) if unit in amounts)
         value = abs(amounts[cash_code]) * scenario.get_rate(cash_code, currency, time)
         if code != cash_code:
-            fees += fee * scenario.get_rate(received_code, currency, time)
+            cash_fee = fee if cash_code == received_code else get_receipt_fee(amounts, paid_code)
+            fees += cash_fee * scenario.get_rate(cash_code, currency, time)
         cost_change = value if amounts[code] > 0 else cost * amounts[code] / quantity
         if amounts[code] < 0 and len(amounts) == 2:
             realized_gain += value + cost_change

@@ -28,6 +28,14 @@ def test_purchase_costs_its_fee_too(customer):
     assert figures == ("101.0101010101", "-10.00", "0.00", "10.00")
 
 
+def test_fee_of_a_purchase_equals_its_receipt_despite_rounding(create_customer):
+    customer = create_customer(NGN="100000")
+
+    execute_swap(customer, "100000", "NGN", "BTC")
+
+    assert get_position_figures(customer, "BTC")[3] == "1000.00"
+
+
 def test_average_is_weighted_by_quantity(customer, environment):
     refresh_price(environment, "LTC", "120")
 

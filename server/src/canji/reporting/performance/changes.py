@@ -19,6 +19,7 @@ from canji.money.prices.rates import RateTable
 from canji.money.prices.records import select_rates_at
 from canji.money.transactions.details import TradeDetails, TransactionDetails
 from canji.money.transactions.models import Transaction
+from canji.reporting.documents.descriptions import calculate_source_fee
 
 IS_USER_ENTRY_SINCE = and_(
     col(LedgerEntry.user_id) == bindparam("user_id"),
@@ -69,7 +70,7 @@ class HoldingChange(NamedTuple):
                 code, amount, fee = self.to_asset_code, self.to_amount, self.fee
             else:
                 code, amount = self.from_asset_code, self.from_amount
-                fee = self.fee / self.details.rate
+                fee = calculate_source_fee(amount, code, self.details.fee_pct)
         if not self.rates.can_convert(code, currency):
             return None
         return Valuation(
