@@ -3336,6 +3336,7 @@ export type Shortfall = {
   assetCode: AssetCode;
   amount: string;
   runDate: string;
+  includesOverdueLoan: boolean;
 };
 export type InstructionRules = {
   maxOpenCount: number;
@@ -3944,6 +3945,7 @@ export type RepeatablePaymentResponse = {
           } & ScheduledWithdrawal)
       )
     | null;
+  scheduleId: string | null;
 };
 export type ParsedAddressResponse = {
   network: Network | null;

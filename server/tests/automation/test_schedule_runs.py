@@ -17,7 +17,9 @@ from tests.support.automation import (
     run_jobs_at,
 )
 from tests.support.bills import AIRTIME, ELECTRICITY, TV
+from tests.support.loans import create_disbursed_loan
 from tests.support.naira import list_payout_references
+from tests.support.nicknames import set_nickname
 from tests.support.users import delete_account, deposit_funds, renew_session
 
 LARGE_BUY = BITCOIN_BUY | {"amountNgn": "300000"}
@@ -56,6 +58,21 @@ def test_payday_runs_in_the_order_of_creation(environment, customer, create_cust
     assert recipient.get_available("NGN") == "5000.00"
 
 
+def test_receipt_of_each_kind_names_the_schedule_that_makes_its_payment(
+    environment, customer, create_customer
+):
+    bill = ELECTRICITY | {"kind": "bill"}
+    payments = (BITCOIN_BUY, bill, build_withdrawal(customer), build_transfer(create_customer()))
+    schedule_ids = [create_schedule(customer, payment)["id"] for payment in payments]
+
+    run_jobs_at(environment, "2027-01-09 09:00")
+
+    assert {
+        customer.get(f"/v1/transactions/{item['id']}/repeatable-payment").json()["scheduleId"]
+        for item in customer.list_transactions()[:4]
+    } == set(schedule_ids)
+
+
 def test_31st_returns_after_a_short_month(environment, customer):
     create_schedule(customer, frequency="monthly", startDate="2027-01-31")
 
@@ -88,7 +105,12 @@ def test_overview_dates_the_shortfall_by_the_first_uncovered_occurrence(customer
         create_schedule(customer, payment, frequency="monthly", startDate=f"2027-01-{day:02}")
 
     assert get_overview(customer)["shortfalls"] == [
-        {"assetCode": "NGN", "amount": "8500.00", "runDate": "2027-01-25"}
+        {
+            "assetCode": "NGN",
+            "amount": "8500.00",
+            "runDate": "2027-01-25",
+            "includesOverdueLoan": False,
+        }
     ]
 
 
@@ -97,6 +119,35 @@ def test_shortfall_counts_each_weekly_occurrence_before_a_monthly_one(customer):
     create_schedule(customer, LARGE_BUY, frequency="monthly", startDate="2027-01-25")
 
     assert get_overview(customer)["shortfalls"][0]["amount"] == "110000.00"
+
+
+def test_shortfall_of_a_waiting_occurrence_excludes_next_month(environment, customer):
+    for payment in (BITCOIN_BUY, LARGE_BUY):
+        create_schedule(customer, payment, frequency="monthly")
+
+    run_jobs_at(environment, "2027-01-09 09:00")
+
+    assert get_overview(customer)["shortfalls"][0]["amount"] == "70000.00"
+
+
+def test_shortfall_includes_an_overdue_loan(environment, customer):
+    create_disbursed_loan(customer, "20000", tenor_days=14)
+    create_schedule(customer, LARGE_BUY, frequency="monthly", startDate="2027-01-25")
+
+    run_jobs_at(environment, "2027-01-24 09:00")
+
+    assert list_notices(customer)[0][1] == (
+        "Add ₦50,400.00 before 9 am on 25 January. That includes your overdue loan."
+    )
+
+
+def test_failure_notice_uses_the_nickname_of_the_payee(environment, customer):
+    schedule = create_schedule(customer, build_withdrawal(customer, "300000"))
+    set_nickname(customer, schedule, "Mum").raise_for_status()
+
+    run_jobs_at(environment, "2027-01-09 09:00")
+
+    assert list_notices(customer)[-1][1].startswith("We didn’t pay ₦300,000.00 to Mum.")
 
 
 def test_occurrence_is_retried_until_funds_arrive_that_day(environment, customer):

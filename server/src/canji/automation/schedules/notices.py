@@ -15,11 +15,13 @@ from canji.automation.schedules.payments import (
     get_cost,
 )
 from canji.automation.schedules.recurrence import Frequency
+from canji.automation.schedules.schemas import derive_payee_id
 from canji.core.assets import ASSETS
 from canji.core.clock import format_day
 from canji.core.display_text import mask_number
 from canji.core.money import format_amount
 from canji.core.unit_of_work import UnitOfWork
+from canji.money.nicknames.service import find_nickname
 
 FREQUENCY_TEXTS = {
     Frequency.DAILY: "every day",
@@ -29,9 +31,11 @@ FREQUENCY_TEXTS = {
 }
 
 
-def describe_action(payment: ScheduledPayment) -> str:
+def describe_action(payment: ScheduledPayment, nickname: str | None = None) -> str:
     """Return a verb phrase such as "pay ₦8,500.00 to GOtv"."""
     amount = format_amount(*get_cost(payment))
+    if nickname:
+        return f"pay {amount} to {nickname}"
     match payment:
         case ScheduledBuy():
             return f"buy {amount} of {ASSETS[payment.asset_code].name}"
@@ -72,5 +76,7 @@ def notify_stop(uow: UnitOfWork, schedule: Schedule, reason: BlockReason) -> Non
 def _notify_failure(
     uow: UnitOfWork, schedule: Schedule, reason: BlockReason, *, title: str, outcome: str
 ) -> None:
-    body = f"We didn’t {describe_action(schedule.payment)}. {REASON_TEXTS[reason]} {outcome}"
+    nickname = find_nickname(uow, schedule.user_id, derive_payee_id(schedule))
+    action = describe_action(schedule.payment, nickname)
+    body = f"We didn’t {action}. {REASON_TEXTS[reason]} {outcome}"
     notify_instruction(uow, schedule, title=title, body=body)

@@ -1,9 +1,13 @@
 """Recovers the payment that a transaction made, so that its receipt can offer to repeat it."""
 
+from uuid import UUID
+
 from sqlmodel import select
 
 from canji.accounts.users.models import User
 from canji.accounts.users.names import get_display_name
+from canji.automation.instructions.service import list_open_instructions
+from canji.automation.schedules.models import Schedule
 from canji.automation.schedules.payments import (
     ScheduledBill,
     ScheduledBuy,
@@ -24,6 +28,8 @@ from canji.money.transactions.models import Transaction
 from canji.products.bank_accounts.models import BankAccount
 from canji.products.bills.models import BillPayment
 from canji.products.transfers.models import RecentRecipient, Transfer
+
+FREE_TEXT_FIELDS = {"note", "narration"}
 
 
 def find_repeatable_payment(uow: UnitOfWork, transaction: Transaction) -> ScheduledPayment | None:
@@ -47,6 +53,15 @@ def find_repeatable_payment(uow: UnitOfWork, transaction: Transaction) -> Schedu
             return _find_transfer(uow, transaction, details)
         case _:
             return None
+
+
+def find_schedule_id(uow: UnitOfWork, user_id: UUID, payment: ScheduledPayment) -> UUID | None:
+    """Return the id of an open schedule that makes payment, whatever its note or narration."""
+    terms = payment.model_dump(exclude=FREE_TEXT_FIELDS)
+    for schedule in list_open_instructions(uow, Schedule, user_id):
+        if schedule.payment.model_dump(exclude=FREE_TEXT_FIELDS) == terms:
+            return schedule.id
+    return None
 
 
 def _find_withdrawal(

@@ -11,7 +11,7 @@ from canji.accounts.users.ownership import get_row
 from canji.automation.instructions.service import lock_instruction
 from canji.automation.schedules import service
 from canji.automation.schedules.models import Schedule
-from canji.automation.schedules.receipts import find_repeatable_payment
+from canji.automation.schedules.receipts import find_repeatable_payment, find_schedule_id
 from canji.automation.schedules.resolution import resolve_payment
 from canji.automation.schedules.schemas import (
     RepeatablePaymentResponse,
@@ -116,7 +116,9 @@ def get_repeatable_payment(
 ) -> RepeatablePaymentResponse:
     with dependencies.begin_read() as uow:
         transaction = get_row(uow, Transaction, transaction_id, user_id=user.id)
-        return RepeatablePaymentResponse(payment=find_repeatable_payment(uow, transaction))
+        payment = find_repeatable_payment(uow, transaction)
+        schedule_id = find_schedule_id(uow, user.id, payment) if payment else None
+        return RepeatablePaymentResponse(payment=payment, schedule_id=schedule_id)
 
 
 def _change_schedule(

@@ -60,6 +60,8 @@ class ScheduleResponse(InstructionFields):
 class RepeatablePaymentResponse(ApiModel):
     # payment is None if no schedule can repeat the transaction.
     payment: ScheduledPayment | None
+    # schedule_id names an open schedule that already makes this payment.
+    schedule_id: UUID | None
 
 
 def build_schedule_response(
@@ -70,7 +72,7 @@ def build_schedule_response(
     if isinstance(payment, ScheduledWithdrawal):
         block_reason = block_reason or find_bank_account_block(uow, payment.bank_account_id)
     is_active = schedule.status is ScheduleStatus.ACTIVE
-    counterparty_id = _derive_payee_id(schedule)
+    counterparty_id = derive_payee_id(schedule)
     return ScheduleResponse(
         **schedule.model_dump(),
         payment=payment,
@@ -82,7 +84,7 @@ def build_schedule_response(
     )
 
 
-def _derive_payee_id(schedule: Schedule) -> UUID | None:
+def derive_payee_id(schedule: Schedule) -> UUID | None:
     user_id = schedule.user_id
     match schedule.payment:
         case ScheduledWithdrawal(bank_account=account):

@@ -1,7 +1,7 @@
 """Compares a user's available balances with the next occurrences of their schedules."""
 
 from collections import defaultdict
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
@@ -19,6 +19,7 @@ from canji.core.money import format_amount
 from canji.core.schemas import ApiModel, DecimalString
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.service import list_balances
+from canji.products.loans.service import find_overdue_loan
 
 MAX_LOOKAHEAD = timedelta(days=31)
 
@@ -29,24 +30,18 @@ class Shortfall(ApiModel):
     amount: DecimalString
     # run_date is the date of the first occurrence that the balance does not cover.
     run_date: date
+    # An overdue loan takes a deposit before any schedule can, so amount then covers it too.
+    includes_overdue_loan: bool
 
 
 def list_shortfalls(
-    uow: UnitOfWork, user_id: UUID, schedules: Iterable[Schedule]
+    uow: UnitOfWork, user_id: UUID, schedules: Sequence[Schedule]
 ) -> list[Shortfall]:
-    """Return a shortfall for each asset that runs out before every schedule has run once."""
-    remaining_amounts = defaultdict(
-        Decimal, {balance.asset_code: balance.available for balance in list_balances(uow, user_id)}
-    )
-    run_date_by_asset: dict[AssetCode, date] = {}
-    for run_date, amount, asset_code in sorted(_iterate_costs(uow, schedules)):
-        remaining_amounts[asset_code] -= amount
-        if remaining_amounts[asset_code] < 0:
-            run_date_by_asset.setdefault(asset_code, run_date)
-    return [
-        Shortfall(asset_code=asset_code, amount=-remaining_amounts[asset_code], run_date=run_date)
-        for asset_code, run_date in run_date_by_asset.items()
-    ]
+    """Return what the occurrences that are already due lack, or else what the next ones do."""
+    first_future_date = get_first_future_date(uow.now)
+    due_schedules = [schedule for schedule in schedules if schedule.run_date < first_future_date]
+    due_shortfalls = _calculate_shortfalls(uow, user_id, due_schedules) if due_schedules else []
+    return due_shortfalls or _calculate_shortfalls(uow, user_id, schedules)
 
 
 def check_funds(uow: UnitOfWork, user_id: UUID) -> None:
@@ -67,16 +62,49 @@ def check_funds(uow: UnitOfWork, user_id: UUID) -> None:
     for schedule in schedules:
         schedule.funds_check_at = None
 
-    for shortfall in list_shortfalls(uow, user_id, schedules):
+    for shortfall in _calculate_shortfalls(uow, user_id, schedules):
         if shortfall.asset_code in unchecked_assets:
             amount = format_amount(shortfall.amount, shortfall.asset_code)
+            loan_note = (
+                " That includes your overdue loan." if shortfall.includes_overdue_loan else ""
+            )
             notify_user(
                 uow,
                 user_id,
                 category=NotificationCategory.INSTRUCTION,
                 title="Your balance won’t cover your repeats",
-                body=f"Add {amount} before 9 am on {format_day(run_date)}.",
+                body=f"Add {amount} before 9 am on {format_day(run_date)}.{loan_note}",
             )
+
+
+def _calculate_shortfalls(
+    uow: UnitOfWork, user_id: UUID, schedules: Iterable[Schedule]
+) -> list[Shortfall]:
+    """Return a shortfall for each asset that runs out before every schedule has run once."""
+    remaining_amounts = defaultdict(
+        Decimal, {balance.asset_code: balance.available for balance in list_balances(uow, user_id)}
+    )
+    run_date_by_asset: dict[AssetCode, date] = {}
+    for run_date, amount, asset_code in sorted(_iterate_costs(uow, schedules)):
+        remaining_amounts[asset_code] -= amount
+        if remaining_amounts[asset_code] < 0:
+            run_date_by_asset.setdefault(asset_code, run_date)
+    return [
+        _build_shortfall(uow, user_id, asset_code, -remaining_amounts[asset_code], run_date)
+        for asset_code, run_date in run_date_by_asset.items()
+    ]
+
+
+def _build_shortfall(
+    uow: UnitOfWork, user_id: UUID, asset_code: AssetCode, amount: Decimal, run_date: date
+) -> Shortfall:
+    loan = find_overdue_loan(uow, user_id) if asset_code is AssetCode.NGN else None
+    return Shortfall(
+        asset_code=asset_code,
+        amount=amount + loan.outstanding if loan else amount,
+        run_date=run_date,
+        includes_overdue_loan=loan is not None,
+    )
 
 
 def _iterate_costs(

@@ -15,7 +15,11 @@ from canji.core.money import format_amount, validate_precision
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.transactions.models import Transaction, TransactionType
 from canji.products.loans.models import Loan, LoanRepayment, LoanStatus
-from canji.products.loans.service import find_active_loan, notify_borrower, record_loan_transaction
+from canji.products.loans.service import (
+    find_overdue_loan,
+    notify_borrower,
+    record_loan_transaction,
+)
 from canji.products.loans.terms import INELIGIBILITY_PERIOD
 
 
@@ -39,9 +43,8 @@ def repay_loan(uow: UnitOfWork, user: User, *, loan_id: UUID, amount: Decimal) -
 
 def repay_overdue_loan(uow: UnitOfWork, deposit: Transaction) -> None:
     """Apply a just-credited deposit to the locked user's overdue loan, if there is one."""
-    loan = find_active_loan(uow, deposit.user_id)
-    # The due time decides, because the job that sets status=overdue can run late.
-    if loan is not None and loan.is_past_due(uow.now):
+    loan = find_overdue_loan(uow, deposit.user_id)
+    if loan is not None:
         _record_repayment(uow, loan, min(deposit.amount, loan.outstanding), is_automatic=True)
 
 

@@ -70,8 +70,14 @@ def notify_borrower(
     uow.publish_topics(loan.user_id, Topic.LOANS)
 
 
+def find_overdue_loan(uow: UnitOfWork, user_id: UUID) -> Loan | None:
+    loan = find_active_loan(uow, user_id)
+    # The due time decides, because the job that sets status=overdue can run late.
+    return loan if loan is not None and loan.is_past_due(uow.now) else None
+
+
 def require_no_overdue_loan(uow: UnitOfWork, user_id: UUID) -> None:
     """Raises loan_overdue."""
-    loan = find_active_loan(uow, user_id)
-    if loan is not None and loan.is_past_due(uow.now):
+    loan = find_overdue_loan(uow, user_id)
+    if loan is not None:
         raise ApiError(ErrorCode.LOAN_OVERDUE, f"loan_id={loan.id} is past due_at={loan.due_at}")

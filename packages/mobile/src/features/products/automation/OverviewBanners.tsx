@@ -37,7 +37,7 @@ export function ApprovalBanner({
 type ShortfallBannerProps = { shortfall: Shortfall; earliestRunDate: string };
 
 export function ShortfallBanner({
-  shortfall: { amount, assetCode, runDate },
+  shortfall: { amount, assetCode, runDate, includesOverdueLoan },
   earliestRunDate,
 }: ShortfallBannerProps) {
   const navigation = useAppNavigation();
@@ -51,7 +51,7 @@ export function ShortfallBanner({
       tone="warning"
       icon="alertCircle"
       title={`Add ${amountText} ${deadline}`}
-      message="to cover everything that is due."
+      message={`to cover everything that is due${includesOverdueLoan ? ", with your overdue loan" : ""}.`}
       action={{
         label: "Fund wallet",
         onPress: () => navigation.navigate("Fund", { assetCode }),

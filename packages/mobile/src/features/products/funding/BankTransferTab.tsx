@@ -7,6 +7,7 @@ import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { TransactionRow } from "@/features/money/transactions/TransactionRow";
+import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
 import { useFallbackPolling } from "@/hooks/useFallbackPolling";
 
 import { OtherAssetBanner } from "./OtherAssetBanner";
@@ -43,6 +44,7 @@ export function BankTransferTab({
     >
       {methodControl}
       <OfflineBanner message="Transfers still arrive. You’ll see them when you reconnect." />
+      <OverdueLoanBanner />
       {assetCode === "NGN" ? (
         <Text color="textMuted">
           Send money from any Nigerian bank to your own Canji account number.
