@@ -12,11 +12,16 @@ import { ConfirmActionSheet } from "./ConfirmActionSheet";
 export function DiscardChangesSheet({ hasChanges }: { hasChanges: boolean }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  // A covered screen cannot show the sheet, and must not block a payment above it from its Result.
+  // A covered screen cannot show the sheet.
   const isFocused = useIsFocused();
-  usePreventRemove(hasChanges && isFocused, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasChanges && isFocused, ({ data: { action } }) => {
+    // Only a sent payment resets the stack, and its input is then no longer unsaved.
+    if (action.type === "RESET") {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   return (
     <ConfirmActionSheet

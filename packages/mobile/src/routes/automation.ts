@@ -38,7 +38,7 @@ export type AutomationParamList = {
     | { schedule: ScheduleResponse }
     | { payment: ScheduledPayment; paidAt: string };
   EditOrder: { order: OrderResponse };
-  CashOut: { assetCode: AssetCode };
+  CashOut: { assetCode: AssetCode; bankAccountId?: string };
   NewPriceAlert: { assetCode: AssetCode };
   PriceAlert: { alertId: string };
 };

@@ -34,6 +34,8 @@ export type NairaParamList = {
     | {
         isForWithdrawal?: boolean;
         sourceAsset?: AssetCode;
+        /** The saved account becomes the destination on this asset's CashOut screen. */
+        cashOutAsset?: AssetCode;
         bank?: Bank;
         accountNumber?: string;
       }

@@ -51,6 +51,7 @@ export function AddBankAccountScreen({
     bank,
     isForWithdrawal,
     sourceAsset,
+    cashOutAsset,
     accountNumber: initialNumber = "",
   } = route.params ?? {};
   const isOnline = useIsOnline();
@@ -89,10 +90,22 @@ export function AddBankAccountScreen({
         { bankAccount: chosenAccount, ...(sourceAsset && { sourceAsset }) },
         { merge: true },
       );
+    } else if (savedAccount && cashOutAsset) {
+      navigation.popTo("CashOut", {
+        assetCode: cashOutAsset,
+        bankAccountId: savedAccount.id,
+      });
     } else if (chosenAccount) {
       navigation.goBack();
     }
-  }, [chosenAccount, isForWithdrawal, navigation, sourceAsset]);
+  }, [
+    cashOutAsset,
+    chosenAccount,
+    isForWithdrawal,
+    navigation,
+    savedAccount,
+    sourceAsset,
+  ]);
 
   function submitAccount(resolvedAccount: ResolvedAccount) {
     if (savesAccount) {

@@ -22,7 +22,7 @@ import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentShe
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import type { ScreenProps } from "@/routes";
+import type { RootParamList, ScreenProps } from "@/routes";
 import { parseAmountText } from "@/utils/amountInput";
 import { FIAT_DECIMALS, getAssetName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
@@ -45,7 +45,7 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
   if (overview && defaultAccount) {
     return (
       <CashOutForm
-        assetCode={route.params.assetCode}
+        {...route.params}
         overview={overview}
         accounts={[defaultAccount, ...otherAccounts]}
       />
@@ -73,18 +73,23 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
   );
 }
 
-type CashOutFormProps = {
-  assetCode: AssetCode;
+type CashOutFormProps = RootParamList["CashOut"] & {
   overview: InstructionOverview;
   /** The default account is first. */
   accounts: [BankAccountResponse, ...BankAccountResponse[]];
 };
 
-function CashOutForm({ assetCode, overview, accounts }: CashOutFormProps) {
+function CashOutForm({
+  assetCode,
+  bankAccountId,
+  overview,
+  accounts,
+}: CashOutFormProps) {
+  const navigation = useAppNavigation();
   const savedRule = overview.cashOutRules.find(
     (rule) => rule.assetCode === assetCode,
   );
-  const [accountId, setAccountId] = useState(savedRule?.bankAccountId);
+  const accountId = bankAccountId ?? savedRule?.bankAccountId;
   const [rateText, setRateText] = useState(savedRule?.minimumRateNgn ?? "");
   const [isReviewing, setIsReviewing] = useState(false);
   const currentPrice = useCurrentPrice({ assetCode, currency: "NGN" });
@@ -112,7 +117,10 @@ function CashOutForm({ assetCode, overview, accounts }: CashOutFormProps) {
       <AccountField
         accounts={accounts}
         account={account}
-        onSelect={setAccountId}
+        onSelect={(id) => navigation.setParams({ bankAccountId: id })}
+        onAdd={() =>
+          navigation.navigate("AddBankAccount", { cashOutAsset: assetCode })
+        }
       />
       <TextField
         label={`Lowest Naira rate for 1 ${assetCode} (optional)`}
@@ -161,10 +169,15 @@ type AccountFieldProps = {
   accounts: BankAccountResponse[];
   account: BankAccountResponse;
   onSelect: (bankAccountId: string) => void;
+  onAdd: () => void;
 };
 
-function AccountField({ accounts, account, onSelect }: AccountFieldProps) {
-  const navigation = useAppNavigation();
+function AccountField({
+  accounts,
+  account,
+  onSelect,
+  onAdd,
+}: AccountFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -183,7 +196,7 @@ function AccountField({ accounts, account, onSelect }: AccountFieldProps) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onSelect={onSelect}
-        onAdd={() => navigation.navigate("AddBankAccount")}
+        onAdd={onAdd}
       />
     </>
   );

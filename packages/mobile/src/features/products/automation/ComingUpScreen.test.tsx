@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import {
   enterPin,
   fillField,
@@ -7,7 +7,7 @@ import {
 } from "@testing/actions";
 import { createTestServices } from "@testing/createTestServices";
 import { openWalletWithAccount } from "@testing/naira";
-import { renderApp } from "@testing/renderApp";
+import { openWallet, renderApp } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 
 const BITCOIN_DIP = {
@@ -150,4 +150,63 @@ it("refuses a repeat over the whole daily limit before the PIN", async () => {
     await screen.findByText("That’s over your daily limit of ₦50,000."),
   ).toBeOnTheScreen();
   expect(screen.queryByText("Enter your PIN")).toBeNull();
+});
+
+it("opens a saved repeat without asking to discard its form", async () => {
+  const { customer } = await openWallet({ balances: { NGN: "5000" } });
+  fireEvent.press(await screen.findByText("Pay bills"));
+  await pressControl(/^Airtime/);
+  await fillField("Phone number", "08031234567");
+  await pressControl("₦500", "radio");
+
+  await pressControl("When: Now");
+  await pressControl("Repeat monthly");
+  await enterPin(customer.pin);
+
+  expect(await screen.findByText("Your repeat is saved")).toBeOnTheScreen();
+});
+
+it("saves a recent payee's account in one tap to repeat a withdrawal", async () => {
+  const customer = await simulator.createCustomer({
+    balances: { NGN: "5000" },
+  });
+  await simulator.sendPayment(customer, "/v1/withdrawals", {
+    bankAccount: {
+      bankCode: "058",
+      accountNumber: "0198764321",
+      accountName: "Ngozi Okafor",
+    },
+    amount: "1000",
+  });
+  await renderApp(customer);
+  await pressControl("Send");
+  await pressControl(/^Ngozi Okafor/);
+  await typeAmount("2000");
+  await fillField("Narration", "Upkeep");
+  await pressControl("When: Now");
+  await pressControl("Repeat monthly");
+
+  await pressControl("Save this account");
+  await pressControl("Review repeat");
+  await enterPin(customer.pin);
+
+  expect(await screen.findByText("Your repeat is saved")).toBeOnTheScreen();
+});
+
+it("cashes out to an account that is added from the form", async () => {
+  await openWalletWithAccount({ balances: { NGN: "5000" } });
+  await pressControl("Receive");
+  await pressControl("Coins", "tab");
+  await pressControl(/^Cash out automatically/, "switch");
+  await pressControl(/^Pay to/);
+
+  await pressControl("Add another account");
+  await fillField("Account number", "0198764321");
+  await pressControl(/^Bank:/);
+  await pressControl(/^Zenith/);
+  await pressControl("Save account");
+
+  expect(
+    await screen.findByLabelText("Pay to: Zenith Bank ··4321"),
+  ).toBeOnTheScreen();
 });

@@ -144,9 +144,7 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
           }}
         />
       )}
-      <DiscardChangesSheet
-        hasChanges={form.isCustomerEdited && !review?.isOpen}
-      />
+      <DiscardChangesSheet hasChanges={form.isCustomerEdited} />
     </Screen>
   );
 }

@@ -74,7 +74,7 @@ export function SendCoinForm(options: SendFormOptions) {
         isOpen={isReviewing}
         onClose={() => setIsReviewing(false)}
       />
-      <DiscardChangesSheet hasChanges={form.hasChanges && !isReviewing} />
+      <DiscardChangesSheet hasChanges={form.hasChanges} />
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ function TransferContent(options: TransferFormOptions) {
           onClose={() => setIsReviewing(false)}
         />
       )}
-      <DiscardChangesSheet hasChanges={form.hasChanges && !isReviewing} />
+      <DiscardChangesSheet hasChanges={form.hasChanges} />
     </>
   );
 }

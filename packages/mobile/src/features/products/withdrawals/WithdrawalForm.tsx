@@ -37,14 +37,13 @@ import {
 } from "./ConfirmWithdrawalSheet";
 import { DestinationCard } from "./DestinationCard";
 import { NarrationField } from "./NarrationField";
+import { SaveAccountBanner } from "./SaveAccountBanner";
 import { useWithdrawalAmount } from "./useWithdrawalAmount";
 import { WithdrawalAmountField } from "./WithdrawalAmountField";
 import { WithdrawalTerms } from "./WithdrawalTerms";
 
 const REMOVED_ACCOUNT_MESSAGE =
   "This account is no longer saved. Tap Change to choose another or add it again.";
-const UNSAVED_REPEAT_MESSAGE =
-  "Only a saved account can be paid on repeat. Tap Change to add it.";
 
 type WithdrawalFormProps = {
   portfolio: PortfolioResponse;
@@ -89,16 +88,14 @@ export function WithdrawalForm({
     savedAccount ??
     (destination?.canBeUnsaved && !timing ? destination : undefined);
   const isUnavailable = destination && !account && !areAccountsLoading;
-  const accountMessage = destination?.canBeUnsaved
-    ? UNSAVED_REPEAT_MESSAGE
-    : REMOVED_ACCOUNT_MESSAGE;
+  const isRemoved = isUnavailable && !destination.canBeUnsaved;
   const pauseMessage = usePauseMessage({
     rail: "withdrawals",
     assetCode: "NGN",
   });
   const requirements: PaymentRequirements = {
     assetCodes: amount.isCashOut ? [sourceAsset, "NGN"] : [],
-    unavailableMessage: isUnavailable ? accountMessage : pauseMessage,
+    unavailableMessage: isRemoved ? REMOVED_ACCOUNT_MESSAGE : pauseMessage,
   };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
@@ -107,6 +104,9 @@ export function WithdrawalForm({
   function renderErrorBanner() {
     if (blocker) {
       return <PaymentBlockerBanner blocker={blocker} />;
+    }
+    if (isUnavailable) {
+      return <SaveAccountBanner account={destination} />;
     }
     if (amount.error) {
       return <AmountErrorBanner error={amount.error} />;
