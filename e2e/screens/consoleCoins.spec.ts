@@ -19,7 +19,7 @@ test("console send held by a restore", async ({ simulator, staff }) => {
   await staff.captureScreen("restored-send");
 
   await staff.submitDecision("Record as paid", "Found in the worker’s log.", {
-    "If it was paid, the confirmed hash": "4a5e1e4b",
+    "Hash that paid it": "4a5e1e4b",
   });
   await staff.captureScreen("restored-send-refused");
 });

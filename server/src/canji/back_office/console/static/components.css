@@ -133,7 +133,7 @@ tr:has(.row-link[aria-current]) {
 
 .tiles {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(12rem, 18%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(12.75rem, 18%), 1fr));
   gap: 12px;
 }
 
@@ -181,7 +181,7 @@ a.tile:hover {
 
 .tile-value {
   margin-top: 12px;
-  font: 700 2.25rem/1.2 var(--font-display);
+  font: 700 1.75rem/1.2 var(--font-display);
 }
 
 .balances .tile {
