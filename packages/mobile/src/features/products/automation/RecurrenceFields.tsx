@@ -1,5 +1,6 @@
 import type { AssetCode, Frequency } from "@canji/api-client";
 import { format } from "date-fns/format";
+import { getISODay } from "date-fns/getISODay";
 import { parseISO } from "date-fns/parseISO";
 
 import { Chip } from "@/components/Chip";
@@ -105,7 +106,7 @@ function MonthDayPicker({
 }
 
 function WeekdayPicker({ recurrence, earliestDate, onChange }: DayPickerProps) {
-  const getWeekday = (date: string) => parseISO(date).getDay();
+  const getWeekday = (date: string) => getISODay(parseISO(date));
   const days = Array.from({ length: 7 }, (_, index) =>
     shiftDate(earliestDate, index),
   )

@@ -4,11 +4,9 @@ import { useState } from "react";
 import { Button } from "@/components/Button";
 import { ConfirmActionSheet } from "@/components/ConfirmActionSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useToast } from "@/hooks/useToast";
 
 export function CancelApplicationButton({ loanId }: { loanId: string }) {
   const isOnline = useIsOnline();
-  const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [cancelLoan, { error, isLoading }] = useCancelLoanMutation();
 
@@ -16,7 +14,6 @@ export function CancelApplicationButton({ loanId }: { loanId: string }) {
     const { data } = await cancelLoan({ loanId });
     if (data) {
       setIsConfirming(false);
-      showToast("Application cancelled");
     }
   }
 

@@ -8,6 +8,9 @@ import { Touchable } from "@/components/Touchable";
 import { useCopyText } from "@/hooks/useCopyText";
 import { spacing } from "@/theme";
 
+const ICON_SIZE = 20;
+const ICON_WIDTH = ICON_SIZE + spacing.sm;
+
 type IdentifierCardProps = {
   /** Names the identifier: "Account number". */
   label: string;
@@ -32,17 +35,19 @@ export function IdentifierCard({
         accessibilityHint={`Copies the ${label.toLowerCase()}`}
         onPress={() => copyText(label, copyValue)}
       >
-        <FittedText
-          text={text}
-          variant="amount"
-          color="white"
-          align="center"
-          trailing={
-            <View style={styles.icon}>
-              <Icon name="copy" size={20} color="onHeaderMuted" />
-            </View>
-          }
-        />
+        <View style={styles.identifier}>
+          <FittedText
+            text={text}
+            variant="amount"
+            color="white"
+            align="center"
+            trailing={
+              <View style={styles.icon}>
+                <Icon name="copy" size={ICON_SIZE} color="onHeaderMuted" />
+              </View>
+            }
+          />
+        </View>
         <Text variant="caption" color="onHeaderMuted" align="center">
           {caption}
         </Text>
@@ -51,4 +56,8 @@ export function IdentifierCard({
   );
 }
 
-const styles = StyleSheet.create({ icon: { marginLeft: spacing.sm } });
+const styles = StyleSheet.create({
+  // FittedText can fill its whole width, so the icon extends into the padding.
+  identifier: { paddingRight: ICON_WIDTH },
+  icon: { marginLeft: spacing.sm, marginRight: -ICON_WIDTH },
+});

@@ -16,7 +16,14 @@ import { describeTransaction } from "@/features/money/transactions/describeTrans
 import { TransactionIcon } from "@/features/money/transactions/TransactionIcon";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { MOTION_DURATION_MS, radii, spacing, useColors } from "@/theme";
+import { FontScaleLimitContext } from "@/hooks/useFontScale";
+import {
+  maxFontScales,
+  MOTION_DURATION_MS,
+  radii,
+  spacing,
+  useColors,
+} from "@/theme";
 import { formatAmount } from "@/utils/formatAmount";
 
 import { useArrivals } from "./useArrivals";
@@ -29,11 +36,13 @@ export function ArrivalNotice() {
   const { arrival, dismissArrival } = useArrivals();
 
   return arrival && !isLocked ? (
-    <ArrivalCard
-      key={arrival.id}
-      transaction={arrival}
-      onDismiss={dismissArrival}
-    />
+    <FontScaleLimitContext value={maxFontScales.inline}>
+      <ArrivalCard
+        key={arrival.id}
+        transaction={arrival}
+        onDismiss={dismissArrival}
+      />
+    </FontScaleLimitContext>
   ) : null;
 }
 

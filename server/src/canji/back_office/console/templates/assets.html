@@ -17,13 +17,12 @@
 {% include "pause_tabs.html" %}
 <table>
   <thead>
-    <tr><th>Asset</th><th>Code</th><th>Kind</th><th>Network</th><th class="numeric">Decimals</th><th>In the app</th></tr>
+    <tr><th>Asset</th><th>Code</th><th>Network</th><th class="numeric">Decimals</th><th>In the app</th></tr>
   </thead>
   <tbody>
     {% for asset in assets %}
     {% call lists.selectable_row(asset.id, selected.id, ASSETS[asset.code].name) %}
     <td class="muted">{{ asset.code }}</td>
-    <td>{{ asset.kind | label }}</td>
     <td>{{ asset_networks | selectattr("asset_code", "eq", asset.code) | map(attribute="network") | map("label") | join(", ") }}</td>
     <td class="numeric">{{ asset.decimals }}</td>
     <td>{{ state_tag(asset) }}</td>
