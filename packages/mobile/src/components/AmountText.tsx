@@ -27,7 +27,7 @@ export type AmountTextProps = AmountFormat & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
-  /** For prices, limits and the payment being made, which "hide balances" leaves visible. */
+  /** Prices, limits and the payment being made stay visible while balances are hidden. */
   isAlwaysVisible?: boolean;
   isStruckThrough?: boolean;
 };

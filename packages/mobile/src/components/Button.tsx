@@ -18,10 +18,10 @@ const VARIANTS = {
   primary: { foreground: "onPrimary", background: "primary" },
   secondary: { foreground: "text", background: "surface" },
   danger: { foreground: "danger", background: "dangerBackground" },
-  // For the indigo header and cards.
+  // `accent` and `onHeader` suit the indigo header and cards.
   accent: { foreground: "ink", background: "accent" },
   onHeader: { foreground: "white", background: "headerRaised" },
-  // For the Welcome gradient, which is light in both schemes.
+  // The brand variants suit the Welcome gradient, which is light in both schemes.
   brand: { foreground: "white", background: "header" },
   brandOutline: { foreground: "ink", background: "transparent" },
 } satisfies Record<string, ColorPair>;

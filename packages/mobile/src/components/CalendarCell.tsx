@@ -5,7 +5,7 @@ import { maxFontScales, radii, sizes, useColors } from "@/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-// Just under a seventh and a third, so that rounding cannot wrap the last column.
+// The widths are just under a seventh and a third, so that rounding cannot wrap the last column.
 export const DAY_CELL_WIDTH = "14.28%";
 const MONTH_CELL_WIDTH = "33.33%";
 

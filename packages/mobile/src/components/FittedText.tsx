@@ -18,7 +18,7 @@ import {
 
 import { Text } from "./Text";
 
-// Upper bounds on the display font's advance widths, in ems.
+// The constants are upper bounds on the display font's advance widths, in ems.
 const GLYPH_WIDTH = 0.63;
 const PUNCTUATION_WIDTH = 0.25;
 

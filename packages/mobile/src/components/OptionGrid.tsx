@@ -37,7 +37,7 @@ export function OptionGrid<Option extends GridOption>({
   const fittedColumnCount = useIsLargeText()
     ? LARGE_TEXT_COLUMN_COUNT
     : columnCount;
-  // Just under 100% in all, so that rounding cannot wrap the last column.
+  // The columns sum to just under 100%, so that rounding cannot wrap the last column.
   const widthPercent = 99.9 / fittedColumnCount;
 
   return (

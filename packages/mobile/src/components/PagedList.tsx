@@ -32,7 +32,7 @@ type PagedListProps<Item> = {
   emptyState: ReactElement;
   /** Scrolls with the list, and shows in every state. */
   header?: ReactElement;
-  /** For items that are not `ListRow`s. */
+  /** The default skeleton suits items that are `ListRow`s. */
   skeleton?: ReactElement;
 };
 

@@ -41,7 +41,7 @@ export type SheetProps = {
   onClose: () => void;
   title: string;
   titleAccessory?: ReactNode;
-  /** For content with its own heading. Screen readers still announce the title. */
+  /** Content with its own heading hides the title, which screen readers still announce. */
   isTitleHidden?: boolean;
   isDismissible?: boolean;
 };

@@ -2,7 +2,7 @@ import type { UserResponse } from "@canji/api-client";
 
 import { useAppSelector } from "@/store/hooks";
 
-/** For screens behind sign-in, which the navigator mounts only once the profile has loaded. */
+/** Throws before the profile has loaded. The navigator mounts the screens behind sign-in only after that. */
 export function useProfile(): UserResponse {
   const profile = useAppSelector((state) => state.walletCache.profile);
   if (!profile) {

@@ -17,7 +17,7 @@ type CachedTransaction = TransactionSummary &
 
 type OfflineCache = {
   virtualAccount: VirtualAccountDetails | null;
-  /** Newest first. */
+  /** The newest transaction is first. */
   transactions: CachedTransaction[];
 };
 

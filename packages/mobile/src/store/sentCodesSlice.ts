@@ -5,7 +5,7 @@ export type SentCode = {
   /** Identifies the flow and its destination. A flow has one code at a time. */
   key: string;
   delivery: CodeDelivery;
-  /** Set for the SMS step of a sign-in. */
+  /** Only the SMS step of a sign-in has a suffix. */
   phoneSuffix?: string;
   /** When `delivery` arrived, in epoch ms. */
   receivedAt: number;

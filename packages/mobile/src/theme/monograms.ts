@@ -80,7 +80,7 @@ export const PERSON_BACKGROUNDS: Palette = [
   "#E3B5F5",
 ];
 
-/** For a bank or biller that has no monogram above. */
+/** A bank or biller that has no monogram above gets one of these colours. */
 export const BRAND_BACKGROUNDS: Palette = [
   "#4338CA",
   "#0F6E84",

@@ -40,8 +40,8 @@ export type TextVariant = keyof typeof textVariants;
 /** How far each kind of text follows the phone's text size setting. */
 export const maxFontScales = {
   body: 2,
-  /** For display text, which is large already, and for buttons and banners. */
+  /** `prominent` limits buttons, banners and display text, which is large already. */
   prominent: 1.5,
-  /** For text that shares one line with other controls. */
+  /** `inline` limits text that shares one line with other controls. */
   inline: 1.3,
 };

@@ -34,7 +34,7 @@ export function PinPromptSheet({
   );
 }
 
-/** Mounted with the sheet's content, so each opening starts without an error. */
+/** The prompt mounts with the sheet's content, so each opening starts without an error. */
 function PinPrompt({ onSubmit }: PinPromptProps) {
   return <PinPad prompt="Enter your PIN" {...usePinCheck(onSubmit)} />;
 }

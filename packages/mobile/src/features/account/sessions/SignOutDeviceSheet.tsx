@@ -52,7 +52,7 @@ export function SignOutDeviceSheet({
   );
 }
 
-/** Mounted with the sheet's content, so each opening starts without an error. */
+/** The buttons mount with the sheet's content, so each opening starts without an error. */
 function SignOutChoice({ target, onClose, onLostDevice }: SignOutChoiceProps) {
   const { refetch: refetchPasskeys } = useListPasskeysQuery();
   const [revokeSession] = useRevokeSessionMutation();

@@ -38,7 +38,7 @@ export function useRetryRevocation() {
   }, [isForeground, isOnline, services]);
 }
 
-// This bypasses RTK Query, whose requests are aborted when the account changes.
+// The request bypasses RTK Query, whose requests are aborted when the account changes.
 function revokeSession(
   { httpClient, revocationStorage }: Services,
   accessToken: string,

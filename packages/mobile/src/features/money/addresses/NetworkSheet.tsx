@@ -47,7 +47,7 @@ export function NetworkSheet({
   );
 }
 
-/** It mounts each time that the sheet opens, which discards an unconfirmed choice. */
+/** The list mounts each time that the sheet opens, which discards an unconfirmed choice. */
 function NetworkChoice({
   networks,
   value,

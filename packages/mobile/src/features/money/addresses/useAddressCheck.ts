@@ -25,7 +25,7 @@ type AddressCheckOptions = {
   /** The networks of `assetCode`. */
   networks: AssetNetworkResponse[];
   text: string;
-  /** This applies only to an address that fits it and another network. */
+  /** The chosen network applies only to an address that fits it and another network. */
   chosenNetwork: Network | undefined;
 };
 

@@ -14,7 +14,7 @@ import { LIST_DECIMALS } from "@/utils/formatAmount";
 const RESET_POLL_INTERVAL_MS = 10_000;
 
 export type DailyLimit = DailyLimitResponse & {
-  /** This is `remainingNgn` in the asset being paid, or null if that asset has no price. */
+  /** The amount is `remainingNgn` in the asset being paid, or null if that asset has no price. */
   remainingAmount: string | null;
 };
 

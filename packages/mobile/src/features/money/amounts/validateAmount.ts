@@ -11,7 +11,7 @@ import type { DailyLimit } from "./useDailyLimit";
 export type AmountRules = {
   minimum?: string | null;
   maximum?: string | null;
-  /** These replace the general messages about `minimum` and `maximum`. */
+  /** These messages replace the general ones about `minimum` and `maximum`. */
   messages?: { below_minimum?: string; above_maximum?: string };
   dailyLimit?: DailyLimit;
   /** The verb completes "You can … ₦50,000 today." */

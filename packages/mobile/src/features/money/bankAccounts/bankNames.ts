@@ -1,6 +1,6 @@
 import type { Bank } from "@canji/api-client";
 
-// These are normalized short names, because bank codes differ between providers.
+// Banks are listed by normalized short name, because bank codes differ between providers.
 const MOST_USED_NAMES = [
   "opay",
   "moniepoint",

@@ -2,7 +2,7 @@ import { toApiError } from "@canji/api-client";
 
 import { Banner, ErrorBanner } from "@/components/Banner";
 
-/** For a nickname or a bank account, whose maximum is a count and not an amount. */
+/** Shows why a nickname or bank account was not saved. Their maximum is a count, not an amount. */
 export function SaveErrorBanner({ error }: { error: unknown }) {
   const { code, details } = toApiError(error);
   const noun = details.field === "nickname" ? "nicknames" : "accounts";

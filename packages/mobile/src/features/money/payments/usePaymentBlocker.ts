@@ -9,7 +9,7 @@ import { useProfile } from "@/hooks/useProfile";
 export type PaymentRequirements = {
   /** None of these assets may be paused. */
   assetCodes?: AssetCode[];
-  /** This mirrors `allow_frozen` on the server. */
+  /** The flag mirrors `allow_frozen` on the server. */
   allowsFrozen?: boolean;
   /** False for a request to be paid, which a PIN lockout does not prevent. */
   needsPin?: boolean;

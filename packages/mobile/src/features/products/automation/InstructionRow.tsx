@@ -17,7 +17,7 @@ export type RowLabels = { icon: IconName; title: string; subtitle: string };
 
 type InstructionRowProps = {
   instruction: Instruction;
-  /** For a list that already names the asset. */
+  /** A list that already names the asset passes its own labels. */
   labels?: RowLabels;
 };
 

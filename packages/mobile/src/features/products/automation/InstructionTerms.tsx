@@ -56,7 +56,7 @@ export function InstructionTerms({
   }
 }
 
-/** For a `kind` that only a newer server knows. */
+/** Renders a `kind` that only a newer server knows. */
 function UnknownTerms({ instruction }: { instruction: Instruction }) {
   return (
     <TermsCard

@@ -1,27 +1,19 @@
-import {
-  useListBillProvidersQuery,
-  type PortfolioResponse,
-  type ScheduledPayment,
-} from "@canji/api-client";
-import { skipToken } from "@reduxjs/toolkit/query";
+import type { PortfolioResponse } from "@canji/api-client";
 import { useState } from "react";
 
-import { Banner, ErrorBanner } from "@/components/Banner";
 import { ListRow } from "@/components/ListRow";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { PlainAmountField } from "@/features/money/amounts/PlainAmountField";
-import { useAmountEntry } from "@/features/money/amounts/useAmountEntry";
-import { validateAmount } from "@/features/money/amounts/validateAmount";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
 import type { RootParamList, ScreenProps } from "@/routes";
 import type { Recurrence } from "@/routes/automation";
-import { Decimal, isPositive } from "@/utils/decimal";
-import { formatNaira } from "@/utils/formatAmount";
+import { isPositive } from "@/utils/decimal";
 
 import { PaymentIcon } from "./InstructionIcon";
+import { PlanPriceBanner } from "./PlanPriceBanner";
 import {
   createMonthlyRecurrence,
   getEarliestHabitDate,
@@ -35,8 +27,8 @@ import {
   getPaymentName,
   replaceAmount,
 } from "./scheduledPayment";
-import { useCurrentPlan } from "./useCurrentPlan";
 import { useOverview } from "./useOverview";
+import { useRepeatAmount } from "./useRepeatAmount";
 
 export function RepeatScreen({ route: { params } }: ScreenProps<"Repeat">) {
   const query = useOverview();
@@ -127,59 +119,6 @@ function RepeatForm({
         onChange={setRecurrence}
       />
     </Screen>
-  );
-}
-
-/** The amount is typed, unless the bill has a plan, whose current price it then is. */
-function useRepeatAmount(
-  payment: ScheduledPayment,
-  portfolio: PortfolioResponse,
-) {
-  const cost = getCost(payment);
-  const entry = useAmountEntry(portfolio, cost.code, {
-    initialAmount: cost.amount,
-  });
-  const bill = payment.kind === "bill" ? payment : undefined;
-  const hasPlan = Boolean(bill?.planCode);
-  const providerPage = useListBillProvidersQuery(
-    bill && !hasPlan ? { category: bill.category } : skipToken,
-  ).data;
-  const planQuery = useCurrentPlan(hasPlan ? bill : undefined);
-
-  return {
-    entry,
-    hasPlan,
-    planQuery,
-    amount: hasPlan ? (planQuery.plan?.priceNgn ?? "0") : entry.amount,
-    amountError: validateAmount(entry, { ...providerPage?.amountBoundsNgn }),
-  };
-}
-
-type PlanPriceBannerProps = {
-  query: ReturnType<typeof useCurrentPlan>;
-  previousPrice: string;
-};
-
-function PlanPriceBanner({
-  query: { plan, isLoaded, error, refetch },
-  previousPrice,
-}: PlanPriceBannerProps) {
-  if (!isLoaded) {
-    return <ErrorBanner error={error} onRetry={refetch} />;
-  }
-  if (!plan) {
-    return (
-      <Banner
-        tone="danger"
-        message="This plan is no longer offered. Choose another in Pay bills."
-      />
-    );
-  }
-  return Decimal(plan.priceNgn).eq(previousPrice) ? null : (
-    <Banner
-      tone="warning"
-      message={`This plan now costs ${formatNaira(plan.priceNgn)}. It was ${formatNaira(previousPrice)}.`}
-    />
   );
 }
 

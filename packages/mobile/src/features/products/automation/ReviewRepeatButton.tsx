@@ -23,7 +23,7 @@ type RepeatTerms = {
 };
 
 type ReviewRepeatButtonProps = RepeatTerms & {
-  /** Undefined while the form is incomplete or cannot be sent. */
+  /** The payment is undefined while the form is incomplete or cannot be sent. */
   payment: ScheduledPayment | undefined;
   /** Opens the sheet on mount if the form is complete, which saves a tap after the When screen. */
   opensOnMount?: boolean;

@@ -6,7 +6,7 @@ import { formatNaira } from "@/utils/formatAmount";
 type PlanChangeBannerProps = {
   error: ApiError;
   reviewedPrice: string;
-  /** Undefined if the provider has withdrawn the plan. */
+  /** The plan is undefined if the provider has withdrawn it. */
   currentPlan: BillPlanResponse | undefined;
 };
 

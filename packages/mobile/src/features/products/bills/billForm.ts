@@ -15,7 +15,7 @@ import { describeInvalidPhone, normalizePhone } from "@/utils/phone";
 const ACCOUNT_NUMBER_PATTERN = /^[0-9A-Z/]{10,30}$/;
 
 export type BillFormValues = {
-  /** Empty until the user picks a provider. */
+  /** The code is empty until the user picks a provider. */
   providerCode: string;
   customerRef: string;
   meterType: MeterType;

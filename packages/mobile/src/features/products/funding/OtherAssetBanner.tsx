@@ -4,7 +4,7 @@ import { Banner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { getAssetName } from "@/utils/currencies";
 
-/** For a user who came here short of an asset that a bank transfer does not add. */
+/** Guides a user who came here short of an asset that a bank transfer does not add. */
 export function OtherAssetBanner({
   assetCode,
 }: {

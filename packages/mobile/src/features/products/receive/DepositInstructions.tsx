@@ -11,7 +11,7 @@ import { DepositAddressCard } from "./DepositAddressCard";
 type DepositInstructionsProps = {
   network: AssetNetworkResponse;
   address: string;
-  /** This is undefined for a coin with one network. */
+  /** The callback is undefined for a coin with one network. */
   onChangeNetwork?: () => void;
 };
 

@@ -3,7 +3,7 @@ import { HStack } from "@/components/Stack";
 import { useServices } from "@/hooks/useServices";
 
 type ReceiveActionsProps = {
-  /** Undefined while there is nothing to share. */
+  /** The message is undefined while there is nothing to share. */
   shareMessage: string | undefined;
   canRequest: boolean;
   onRequest: () => void;

@@ -12,7 +12,7 @@ const MAX_NUMBER_COUNT = 3;
 export type ParsedPayeeText = {
   /** True if the server should look for a coin address in the text. */
   hasAddress: boolean;
-  /** These are in E.164 form. */
+  /** The phone numbers are in E.164 form. */
   phones: string[];
   accountNumbers: string[];
 };

@@ -14,7 +14,7 @@ import { Logo } from "@/svgs/Logo";
 
 import { LegalLinks } from "./LegalLinks";
 
-/** Works without a session. */
+/** The screen works without a session. */
 export function AboutScreen() {
   const { appVersion } = useServices();
   const query = useGetOperatorQuery();

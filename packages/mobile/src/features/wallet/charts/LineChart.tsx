@@ -28,7 +28,7 @@ const END_MARGIN = 10;
 
 type LineChartProps = AmountLabelProps & {
   label: string;
-  /** Two or more, oldest first. The array must be memoized, because a new one animates the line. */
+  /** The array has two or more points, oldest first. Memoize it, because a new one animates the line. */
   points: ChartPoint[];
   /** The price or value that the line's changes are relative to. */
   referenceAmount: string;

@@ -9,7 +9,7 @@ const HEIGHT = 24;
 const STROKE_WIDTH = 1.75;
 
 type SparklineProps = {
-  /** Evenly spaced in time, oldest first. */
+  /** The prices are evenly spaced in time, oldest first. */
   prices: string[];
   color: ColorName;
 };

@@ -39,7 +39,7 @@ export function formatAxisTime(time: string | number, spanMs: number): string {
   return spanMs <= millisecondsInDay ? formatTime(time) : formatDate(time);
 }
 
-/** As `formatAxisTime`, with both date and time where a day has several points. */
+/** Returns the date and time where a day has several points, and otherwise the axis label. */
 export function formatPointTime(time: string, spanMs: number): string {
   const dayCount = spanMs / millisecondsInDay;
   return dayCount > 1 && dayCount <= PERIODS["30d"].dayCount

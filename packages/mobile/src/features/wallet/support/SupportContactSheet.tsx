@@ -10,7 +10,7 @@ import { sizes } from "@/theme";
 import { ContactActions } from "./ContactActions";
 import { listContactChannels } from "./contactChannels";
 
-/** Works without a session. */
+/** The sheet works without a session. */
 export function SupportContactSheet(
   props: Pick<SheetProps, "isOpen" | "onClose">,
 ) {
