@@ -5,6 +5,7 @@ import { openBillsTab } from "../support/bills";
 import { ETHEREUM_ADDRESS, TRON_ADDRESS } from "../support/coins";
 import { test } from "../support/fixtures";
 import { MOTHER_ACCOUNT, payPayee } from "../support/payees";
+import { emulateSmallScreen, expectInView } from "../support/smallScreen";
 
 const DAY_MS = 86_400_000;
 const FIELD_LABEL = "Name, number or address";
@@ -150,7 +151,8 @@ test("named repeat and narration", async ({ app, simulator }) => {
   await app.captureScreen("payees/narration-review");
 });
 
-test("narration of a cash-out", async ({ app, simulator }) => {
+test("narration of a cash-out", async ({ app, simulator, page }) => {
+  await emulateSmallScreen(page);
   const customer = await simulator.createCustomer({
     balances: { BTC: "0.01" },
   });
@@ -169,5 +171,6 @@ test("narration of a cash-out", async ({ app, simulator }) => {
   );
   await app.dismissKeyboard();
   await app.pressControl("Review withdrawal");
+  await expectInView(app.getControl("Forgot?"));
   await app.captureScreen("payees/narration-cash-out-review");
 });

@@ -9,6 +9,7 @@ import { DetailRow } from "@/components/DetailList";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useFeeFormatter } from "@/hooks/useFeeFormatter";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { formatAmount, formatPercent, formatRate } from "@/utils/formatAmount";
 
@@ -32,16 +33,18 @@ export function QuoteSummary({
       MAX_INLINE_LENGTH,
   );
   const isStacked = useIsLargeText() || hasLongAmount;
+  // On a short phone, the extra rows would otherwise push the PIN pad under the home bar.
+  const isDense = useIsCompactHeight() && children !== undefined;
 
   return (
-    <Card gap="md">
-      <VStack gap={isStacked ? "xs" : "sm"}>
+    <Card gap={isDense ? "sm" : "md"}>
+      <VStack gap={isStacked || isDense ? "xs" : "sm"}>
         {legs.map((leg) => (
           <QuoteLeg key={leg.label} {...leg} isStacked={isStacked} />
         ))}
       </VStack>
       <Divider />
-      <VStack gap="sm">
+      <VStack gap={isDense ? "xs" : "sm"}>
         {children}
         <QuoteTerms quote={quote} />
       </VStack>
