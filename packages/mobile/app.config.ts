@@ -2,7 +2,7 @@ import type { ExpoConfig } from "expo/config";
 
 const APPLICATION_ID = "ng.canji.wallet";
 // Both stores require a higher number for each upload.
-const BUILD_NUMBER = 2;
+const BUILD_NUMBER = 3;
 const BRAND_COLOR = "#1D1A5C";
 const HOST_PATTERN = /^[a-z\d.-]+$/;
 // The paths of src/routes/links.ts. iOS reads them from the server instead.
