@@ -171,7 +171,7 @@ test("removes an open address when Tether freezes it", async ({
   app,
   simulator,
 }) => {
-  const customer = await app.openWallet();
+  const customer = await app.openWallet({ balances: { USDT: "120" } });
   await openTronAddress(app);
 
   await freezeTronAddress(simulator, customer);
