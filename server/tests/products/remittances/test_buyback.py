@@ -39,6 +39,16 @@ def test_reversal_undoes_conversion_whatever_the_rate_is_now(
     assert get_wallet_state(customer) == ("0.00", "0.00", "active")
 
 
+def test_swap_that_pays_a_chargeback_is_not_repeatable(paypal, customer, converted_capture_id):
+    paypal.send_event(converted_capture_id, "REVERSED")
+    items = customer.get("/v1/transactions").json()["items"]
+    [swap] = [item for item in items if item["toAssetCode"] == "USD"]
+
+    response = customer.get(f"/v1/transactions/{swap['id']}/repeatable-payment")
+
+    assert response.json()["payment"] is None
+
+
 def test_partial_refunds_undo_conversion_that_was_rounded(paypal, customer, handle, environment):
     refresh_price(environment, "NGN", "1550.37")
     enable_conversion(customer)

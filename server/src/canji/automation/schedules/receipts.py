@@ -35,6 +35,9 @@ FREE_TEXT_FIELDS = {"note", "narration"}
 def find_repeatable_payment(uow: UnitOfWork, transaction: Transaction) -> ScheduledPayment | None:
     """Return None for a kind that no schedule pays, and for a payee that no longer exists."""
     match transaction.details:
+        # The only trade without a fee pays a chargeback, and the user did not choose it.
+        case TradeDetails(fee_pct=0):
+            return None
         case TradeDetails() if (
             transaction.asset_code is AssetCode.NGN and transaction.to_asset_code
         ):
