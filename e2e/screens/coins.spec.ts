@@ -27,7 +27,7 @@ test("send form", async ({ app, page }) => {
   await app.openWallet({ balances: { BTC: "0.01" } });
   await openSendForm(app);
   await app.captureScreen("send/empty");
-  await app.pressControl("Saved");
+  await app.pressControl("Address book");
   await app.captureScreen("send/address-book-empty");
   await app.pressControl("Add address");
   await app.pressControl("Back");
@@ -79,7 +79,7 @@ test("send review and result", async ({ app, simulator }) => {
   await app.fillField("To", LOOKALIKE_ADDRESS);
   await app.getText(/^This isn’t “Emeka”/).waitFor();
   await app.captureScreen("send/lookalike");
-  await app.pressControl("Saved");
+  await app.pressControl("Address book");
   await app.captureScreen("send/address-book");
   await app.pressControl(/^Emeka/);
   await app.pressControl("Confirm");
