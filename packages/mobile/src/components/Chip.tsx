@@ -58,8 +58,8 @@ export function Chip({
         {
           backgroundColor: colors[isSelected ? selectedBackground : background],
         },
-        leading !== undefined && styles.withLeading,
         hasChevron && styles.withChevron,
+        leading !== undefined && styles.withLeading,
         disabled && styles.dimmed,
         fillsRow && styles.fillsRow,
       ]}
@@ -93,8 +93,8 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: radii.pill,
   },
-  withLeading: { paddingLeft: 6 },
-  withChevron: { paddingRight: spacing.sm },
+  withLeading: { gap: 6, paddingLeft: 6 },
+  withChevron: { gap: 2, paddingRight: spacing.sm },
   dimmed: { opacity: 0.4 },
   fillsRow: { flex: 1, paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },

@@ -103,7 +103,16 @@ function LoanActions({ loan }: { loan: LoanResponse }) {
       );
     case "cancelled":
     case "repaid":
-      return <Button label="See what you can borrow" onPress={openOffer} />;
+      return (
+        <Button
+          label={
+            loan.isRepaidLate
+              ? "See if you can borrow"
+              : "See what you can borrow"
+          }
+          onPress={openOffer}
+        />
+      );
     default:
       return null;
   }

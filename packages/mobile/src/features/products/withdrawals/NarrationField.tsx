@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingLeft: 14,
+    paddingRight: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.pill,
   },
@@ -84,5 +85,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  neighbor: { width: 178 },
+  neighbor: { width: 170 },
 });

@@ -110,7 +110,7 @@ function FilterChip<Value extends string>(props: FilterPickerProps<Value>) {
 const styles = StyleSheet.create({
   bar: { marginHorizontal: -spacing.edge, marginVertical: -spacing.xs },
   chips: {
-    gap: spacing.sm,
+    gap: 6,
     paddingHorizontal: spacing.edge,
     paddingVertical: spacing.xs,
   },
