@@ -19,6 +19,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { ToggleRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
+import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { NicknameField } from "@/features/money/nicknames/NicknameField";
 import { SaveErrorBanner } from "@/features/money/nicknames/SaveErrorBanner";
@@ -55,7 +56,8 @@ export function AddBankAccountScreen({
     accountNumber: initialNumber = "",
   } = route.params ?? {};
   const isOnline = useIsOnline();
-  const savedAccounts = useListBankAccountsQuery().data?.items ?? [];
+  const loadedAccounts = useListBankAccountsQuery().data?.items;
+  const savedAccounts = loadedAccounts ?? [];
   const isFull = savedAccounts.length >= MAX_BANK_ACCOUNT_COUNT;
   const [isSaveChosen, setIsSaveChosen] = useState(true);
   const savesAccount = !isForWithdrawal || (isSaveChosen && !isFull);
@@ -181,6 +183,11 @@ export function AddBankAccountScreen({
           disabled={isFull}
           onChange={setIsSaveChosen}
         />
+      )}
+      {account && savesAccount && loadedAccounts?.length === 0 && (
+        <Text variant="caption" color="textMuted">
+          Your first saved account becomes the default.
+        </Text>
       )}
       {account && savesAccount && (
         <NicknameField
