@@ -21,6 +21,7 @@ import { Screen } from "@/components/Screen";
 import { VStack, HStack } from "@/components/Stack";
 import type { FiatEntry } from "@/features/money/amounts/useFiatEntry";
 import { usePaymentNavigation } from "@/features/money/payments/usePaymentNavigation";
+import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -96,6 +97,7 @@ export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
       }
     >
       {methodControl}
+      <OverdueLoanBanner />
       <VStack
         justify="center"
         gap={isCompact ? "xs" : "sm"}
