@@ -123,7 +123,7 @@ def close_ticket(uow: UnitOfWork, ticket: SupportTicket, *, closed_by: MessageAu
     ticket.status = TicketStatus.CLOSED
     _record_update(uow, ticket)
     if closed_by is MessageAuthor.STAFF:
-        _notify_customer(uow, ticket, title="Your request was closed")
+        _notify_customer(uow, ticket, title="Your support request was closed")
 
 
 def _lock_unclosed_ticket(uow: UnitOfWork, ticket: SupportTicket) -> None:

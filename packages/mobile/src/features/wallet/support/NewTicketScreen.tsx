@@ -70,7 +70,7 @@ export function NewTicketScreen({
 
   return (
     <Screen
-      title="New request"
+      title="New support request"
       footer={
         <>
           <OfflineBanner message="You can send this when you reconnect." />

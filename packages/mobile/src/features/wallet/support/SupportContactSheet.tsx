@@ -20,7 +20,7 @@ export function SupportContactSheet(
     <Sheet title="Contact support" {...props}>
       <QueryView
         query={query}
-        subject="our address"
+        subject="our contacts"
         skeleton={<ContactSkeleton />}
       >
         {(contact) => (

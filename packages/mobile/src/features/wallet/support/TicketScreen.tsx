@@ -22,7 +22,7 @@ export function TicketScreen({ route }: ScreenProps<"Ticket">) {
 
   return (
     <Screen
-      title="Your request"
+      title="Support request"
       scrolls={!ticket}
       headerAction={
         ticket &&

@@ -12,7 +12,7 @@ export function TicketsScreen({ navigation }: ScreenProps<"Tickets">) {
   const query = pagedLists.tickets.useInfiniteQuery();
 
   return (
-    <Screen title="Your requests" scrolls={false}>
+    <Screen title="Support requests" scrolls={false}>
       <PagedList
         query={query}
         subject="your requests"
