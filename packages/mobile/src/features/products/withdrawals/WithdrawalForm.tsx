@@ -136,7 +136,7 @@ export function WithdrawalForm({
   return (
     <Screen
       title="Withdraw"
-      gap={isCompact ? "xs" : "lg"}
+      gap={isCompact ? "sm" : "lg"}
       headerAction={
         limit && (
           <TextButton

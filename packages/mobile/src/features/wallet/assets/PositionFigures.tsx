@@ -25,7 +25,7 @@ export function PositionFigures({ assetCode, position }: PositionFiguresProps) {
   return (
     <>
       <HStack align="flex-start" wraps style={styles.grid}>
-        <Figure label="Average price paid" width="46%">
+        <Figure label="Average price paid" width="47.5%">
           {averageCost && (
             <AmountText
               amount={truncatePrice(averageCost)}
@@ -34,13 +34,13 @@ export function PositionFigures({ assetCode, position }: PositionFiguresProps) {
             />
           )}
         </Figure>
-        <Figure label="Gain on what you hold" width="53%">
+        <Figure label="Gain on what you hold" width="52%">
           {unrealizedGain && <GainText amount={unrealizedGain} code={code} />}
         </Figure>
-        <Figure label="Gain from sales" width="46%">
+        <Figure label="Gain from sales" width="47.5%">
           {realizedGain && <GainText amount={realizedGain} code={code} />}
         </Figure>
-        <Figure label="Fees paid" width="53%">
+        <Figure label="Fees paid" width="52%">
           {feesPaid && <AmountText amount={feesPaid} code={code} />}
         </Figure>
       </HStack>

@@ -213,6 +213,10 @@ a.tile:hover {
   text-align: center;
 }
 
+.section-header + .empty-state {
+  margin-top: 24px;
+}
+
 .empty-state .button {
   margin-top: 12px;
 }
