@@ -19,8 +19,12 @@ export function PersonAvatar({
   name,
   size = sizes.badge,
 }: SizeProps & { name: string | null }) {
-  const background = selectBackground(name ?? "", PERSON_BACKGROUNDS);
   if (!name || !hasLetters(name)) {
+    // The last four digits are the same in every format of a phone number.
+    const background = selectBackground(
+      name?.slice(-4) ?? "",
+      PERSON_BACKGROUNDS,
+    );
     return (
       <Circle size={size} backgroundColor={background}>
         <Icon name="person" size={size / 2} color="ink" />
@@ -30,7 +34,7 @@ export function PersonAvatar({
   return (
     <LetterBadge
       letters={getInitials(name)}
-      background={background}
+      background={selectBackground(name, PERSON_BACKGROUNDS)}
       color="ink"
       size={size}
     />
