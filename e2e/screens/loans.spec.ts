@@ -183,6 +183,14 @@ test("overdue loan", async ({ app, simulator }) => {
   await relaunchAfterDays(app, simulator, customer, 32);
   await app.getControl(/^Your loan.*overdue/).waitFor();
   await app.captureScreen("loans/home-overdue");
+  await app.pressControl("Fund");
+  await app.getControl("Copy").waitFor();
+  await app.captureScreen("loans/fund-overdue");
+  await app.pressControl("USSD", "tab");
+  await app.typeAmount("5000");
+  await app.getText(/^Your loan is overdue/).waitFor();
+  await app.captureScreen("loans/ussd-overdue");
+  await app.pressControl("Back");
   await depositNaira("5000");
   await app.pressControl(LOAN_TILE_NAME);
   await app.getText("₦15,600.00").waitFor();

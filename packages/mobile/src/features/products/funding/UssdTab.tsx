@@ -22,6 +22,7 @@ import { VStack, HStack } from "@/components/Stack";
 import type { FiatEntry } from "@/features/money/amounts/useFiatEntry";
 import { usePaymentNavigation } from "@/features/money/payments/usePaymentNavigation";
 import { OverdueLoanBanner } from "@/features/products/loans/OverdueLoanBanner";
+import { useHasOverdueLoan } from "@/features/products/loans/useLoanQueries";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -44,6 +45,11 @@ export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
   const { openOutcome } = usePaymentNavigation();
   const isOnline = useIsOnline();
   const isCompact = useIsCompactHeight();
+  // At a compact height a banner would push the amount out of view, so the caption warns instead.
+  const loanWarning =
+    useHasOverdueLoan() && isCompact
+      ? "Your loan is overdue.\nThis deposit goes to it first."
+      : undefined;
   const terms = useGetUssdTermsQuery().data;
   const defaultBank = useDefaultUssdBank();
   const bank = selectedBank ?? defaultBank;
@@ -97,7 +103,7 @@ export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
       }
     >
       {methodControl}
-      <OverdueLoanBanner />
+      {!isCompact && <OverdueLoanBanner />}
       <VStack
         justify="center"
         gap={isCompact ? "xs" : "sm"}
@@ -117,7 +123,7 @@ export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
         {isOnline && (
           <AmountCaption
             helperText={terms ? describeTerms(terms) : ""}
-            error={error ? describeError(error) : undefined}
+            error={error ? describeError(error) : loanWarning}
           />
         )}
       </VStack>

@@ -1,14 +1,13 @@
 import { Banner } from "@/components/Banner";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
-import { useLoanEligibility } from "./useLoanQueries";
+import { useHasOverdueLoan } from "./useLoanQueries";
 
 /** Shows only while the user's loan is overdue. */
 export function OverdueLoanBanner() {
   const navigation = useAppNavigation();
-  const loan = useLoanEligibility().data?.activeLoan;
 
-  return loan?.status === "overdue" ? (
+  return useHasOverdueLoan() ? (
     <Banner
       tone="danger"
       title="Your loan is overdue."

@@ -26,3 +26,7 @@ export function useLoanEligibility() {
     refetchOnMountOrArgChange: true,
   });
 }
+
+export function useHasOverdueLoan(): boolean {
+  return useLoanEligibility().data?.activeLoan?.status === "overdue";
+}
