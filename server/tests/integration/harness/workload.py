@@ -19,7 +19,7 @@ from tests.support.customer import Customer
 from tests.support.investments import get_plan
 from tests.support.naira import save_bank_account
 from tests.support.responses import get_error
-from tests.support.trades import create_confirm_path
+from tests.support.trades import request_quote
 
 OPENING_BALANCE_NGN = "500000.00"
 # These are one customer's operations by transaction type. An amount identifies its operation, and
@@ -92,10 +92,20 @@ def _prepare_payment(operation):
             phone = operation.recipient.phone
             return "/v1/transfers", {"recipientPhone": phone, "assetCode": "NGN", "amount": amount}
         case "swap":
-            return create_confirm_path(customer, amount, "NGN", "USD"), {}
+            quote = wait_until(partial(_request_dollar_quote, customer, amount), "current prices")
+            return f"/v1/quotes/{quote['id']}/confirm", {}
         case "invest":
             plan_id = get_plan(customer, "Starter")["id"]
             return "/v1/investments", {"planId": plan_id, "principal": amount, "currency": "NGN"}
+
+
+def _request_dollar_quote(customer, amount):
+    """Return None while prices are stale, which they become if the worker keeps being killed."""
+    response = request_quote(customer, "NGN", "USD", fromAmount=amount)
+    if get_error(response) == (503, "prices_stale"):
+        return None
+    assert response.is_success, response.text
+    return response.json()
 
 
 def _retry_request(send_request):
