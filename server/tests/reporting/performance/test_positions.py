@@ -135,7 +135,7 @@ def test_disposals_of_a_year_use_the_cost_of_earlier_years(
     customer.access_token = create_access_token(environment, customer.id)
     execute_swap(customer, "4.95", "LTC", "USD")
 
-    with environment.dependencies.begin_read() as uow:
+    with environment.dependencies.begin_snapshot() as uow:
         disposals = list(
             iterate_disposals(uow, user_id=customer.id, base_currency=BaseCurrency.USD, year=year)
         )

@@ -125,11 +125,21 @@ CHANGES_QUERY = _build_changes_query()
 
 
 def iterate_changes(
-    uow: UnitOfWork, user_id: UUID, *, start_time: datetime, after_entry_id: int
+    uow: UnitOfWork,
+    user_id: UUID,
+    *,
+    start_time: datetime,
+    after_entry_id: int,
+    batch_size: int | None = None,
 ) -> Iterator[HoldingChange]:
-    """Yield changes in entry order. Locked funds are still held, so locking them is no change."""
+    """Yield changes in entry order. Locked funds are still held, so locking them is no change.
+
+    With batch_size, the rows are streamed, and uow must be a snapshot.
+    """
     parameters = {"user_id": user_id, "start_time": start_time, "after_entry_id": after_entry_id}
-    return (HoldingChange(*row) for row in uow.session.exec(CHANGES_QUERY, params=parameters))
+    options = {"yield_per": batch_size}
+    with uow.session.exec(CHANGES_QUERY, params=parameters, execution_options=options) as rows:
+        yield from (HoldingChange(*row) for row in rows)
 
 
 def has_more_entries(uow: UnitOfWork, user_id: UUID, *, start_time: datetime, count: int) -> bool:

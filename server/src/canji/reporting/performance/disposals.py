@@ -14,6 +14,7 @@ from canji.reporting.performance.positions import EMPTY_POSITION, Position, appl
 
 # An entry is stamped before its user is locked, so it can be older than the entry before it.
 MAX_TIMESTAMP_SKEW = timedelta(hours=1)
+CHANGE_BATCH_SIZE = 1_000
 
 
 class Disposal(NamedTuple):
@@ -35,7 +36,7 @@ class Disposal(NamedTuple):
 def iterate_disposals(
     uow: UnitOfWork, *, user_id: UUID, base_currency: BaseCurrency, year: int
 ) -> Iterator[Disposal]:
-    """Yield the disposals of an Africa/Lagos year, oldest first."""
+    """Yield the disposals of an Africa/Lagos year, oldest first. uow must be a snapshot."""
     opening_time = get_lagos_day_start(date(year, 1, 1)) - timedelta.resolution
     end_time = get_lagos_day_start(date(year + 1, 1, 1))
     history = load_wallet_history(uow, user_id, base_currency, [opening_time])
@@ -45,6 +46,7 @@ def iterate_disposals(
         user_id,
         start_time=opening_time - MAX_TIMESTAMP_SKEW,
         after_entry_id=max((position.last_entry_id for position in positions.values()), default=0),
+        batch_size=CHANGE_BATCH_SIZE,
     )
     for change in changes:
         if change.created_at >= end_time:
