@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { pressControl } from "@testing/actions";
-import { renderApp } from "@testing/renderApp";
-import { simulator } from "@testing/simulator";
+import { openWallet } from "@testing/renderApp";
 
 const RENDER_ERROR = new Error("render failure");
 
@@ -10,9 +9,8 @@ async function crashApp() {
   const getPrice = jest.fn(() => {
     throw RENDER_ERROR;
   });
-  const services = await renderApp(await simulator.createCustomer(), {
-    priceSource: { getPrice },
-  });
+  const { services } = await openWallet({}, { priceSource: { getPrice } });
+  await pressControl("Buy");
   await screen.findByText("Something went wrong");
   // React logs the error that a boundary catches, and nothing else may be logged.
   expect(logError.mock.calls.map(([_format, error]) => error)).toEqual([
@@ -29,8 +27,7 @@ it("reports a render error", async () => {
 });
 
 it("returns to Home after a render error", async () => {
-  const { priceSource } = await crashApp();
-  priceSource.getPrice.mockImplementation(() => "1");
+  await crashApp();
 
   await pressControl("Back to Home");
 
