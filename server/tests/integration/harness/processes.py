@@ -14,12 +14,12 @@ TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.1
 
 
-def wait_until(get_value, description):
+def wait_until(get_value, description, timeout_seconds=TIMEOUT_SECONDS):
     """Return the first truthy result of get_value. Raises TimeoutError."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+    deadline = time.monotonic() + timeout_seconds
     while not (value := get_value()):
         if time.monotonic() > deadline:
-            raise TimeoutError(f"waited {TIMEOUT_SECONDS} s for {description}")
+            raise TimeoutError(f"waited {timeout_seconds} s for {description}")
         time.sleep(POLL_INTERVAL_SECONDS)
     return value
 
