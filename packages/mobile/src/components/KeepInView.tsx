@@ -1,8 +1,9 @@
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
-  useState,
+  useRef,
   type PropsWithChildren,
 } from "react";
 import { View } from "react-native";
@@ -20,20 +21,20 @@ export function KeepInView({
   children,
 }: PropsWithChildren<{ isEnabled?: boolean }>) {
   const viewport = useContext(ViewportContext);
-  const [bottom, setBottom] = useState(0);
+  const viewRef = useRef<View>(null);
 
-  useEffect(() => {
+  const scrollIntoView = useCallback(() => {
     if (isEnabled && viewport) {
-      viewport.scrollTo(Math.max(bottom - viewport.height, 0));
+      viewRef.current?.measure((_x, y, _width, height) =>
+        viewport.scrollTo(Math.max(y + height - viewport.height, 0)),
+      );
     }
-  }, [bottom, isEnabled, viewport]);
+  }, [isEnabled, viewport]);
+
+  useEffect(scrollIntoView, [scrollIntoView]);
 
   return (
-    <View
-      onLayout={({ nativeEvent: { layout } }) =>
-        setBottom(layout.y + layout.height)
-      }
-    >
+    <View ref={viewRef} onLayout={scrollIntoView}>
       {children}
     </View>
   );
