@@ -45,7 +45,7 @@ function listSteps(app, pin) {
     ],
     [
       "Open Activity",
-      "TypeAssetStatusToday",
+      "TypeAssetStatusDateToday",
       async () => {
         await app.pressControl("Back to Home");
         await app.pressControl(/Activity/, "tab");
