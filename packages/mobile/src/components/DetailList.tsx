@@ -80,7 +80,7 @@ export function DetailRow({ label, value, copyText }: DetailRowProps) {
   );
 }
 
-/** A `DetailRow` whose value is an amount at full precision. */
+/** A `DetailRow` whose value is an amount. */
 export function AmountRow({
   label,
   ...amountProps
@@ -88,7 +88,7 @@ export function AmountRow({
   return (
     <DetailRow
       label={label}
-      value={<AmountText variant="label" precision="full" {...amountProps} />}
+      value={<AmountText variant="label" {...amountProps} />}
     />
   );
 }

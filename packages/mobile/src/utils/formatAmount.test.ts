@@ -1,4 +1,9 @@
-import { formatAmount, formatInputText, formatRate } from "./formatAmount";
+import {
+  formatAmount,
+  formatExactAmount,
+  formatInputText,
+  formatRate,
+} from "./formatAmount";
 
 it.each([
   ["999999999999999.999", "NGN", {}, "₦999,999,999,999,999.99"],
@@ -11,14 +16,16 @@ it.each([
   ["0.000000009999999999", "ETH", {}, "<0.00000001 ETH"],
   ["0.00000000", "BTC", {}, "0 BTC"],
   ["0.019919999999999999", "ETH", {}, "0.01991999 ETH"],
-  [
-    "0.019919999999999999",
-    "ETH",
-    { precision: "full" },
-    "0.019919999999999999 ETH",
-  ],
 ])("formats %s %s with %j as %p", (amount, code, format, expected) => {
   expect(formatAmount(amount, code, format)).toBe(expected);
+});
+
+it.each([
+  ["1234.019919999999999999", "1,234.019919999999999999 ETH"],
+  ["0.000000001000000000", "0.000000001 ETH"],
+  ["0.019919990000000000", undefined],
+])("formats the exact amount of %s ETH as %p", (amount, expected) => {
+  expect(formatExactAmount(amount, "ETH")).toBe(expected);
 });
 
 it.each([

@@ -11,10 +11,9 @@ import {
 import { Decimal, divideByRate, truncateDecimal } from "./decimal";
 
 export const LIST_DECIMALS = 8;
-const MAX_DECIMALS = 18;
 
 export type AmountFormat = {
-  /** `list` shows at most 8 decimals, `full` all of them, and `compact` drops a fiat ".00". */
+  /** `compact` drops a fiat ".00". */
   precision?: "list" | "full" | "compact";
   /** Prefixes "+" to a positive amount. A negative amount always has "−". */
   isSigned?: boolean;
@@ -30,10 +29,9 @@ export function groupDigits(digits: string): string {
 export function formatAmount(
   amount: string,
   code: CurrencyCode,
-  { precision = "list", isSigned = false }: AmountFormat = {},
+  { precision, isSigned = false }: AmountFormat = {},
 ): string {
-  const coinDecimals = precision === "full" ? MAX_DECIMALS : LIST_DECIMALS;
-  const decimals = isFiat(code) ? FIAT_DECIMALS : coinDecimals;
+  const decimals = isFiat(code) ? FIAT_DECIMALS : LIST_DECIMALS;
   const isTiny = isBelowPrecision(amount, decimals);
   const magnitude = Decimal(isTiny ? `1e-${decimals}` : amount).abs();
   const prefix = getSign(amount, isSigned) + (isTiny ? "<" : "");
@@ -49,6 +47,16 @@ export function formatAmount(
 /** True if `amount` is not zero, but truncates to zero at `decimals`. */
 function isBelowPrecision(amount: string, decimals: number): boolean {
   return !Decimal(amount).eq(0) && Decimal(amount).round(decimals).eq(0);
+}
+
+/** Every decimal of a coin amount that `formatAmount` truncates. Returns undefined for any other. */
+export function formatExactAmount(
+  amount: string,
+  code: AssetCode,
+): string | undefined {
+  return Decimal(amount).round(LIST_DECIMALS).eq(amount)
+    ? undefined
+    : `${groupDigits(Decimal(amount).toFixed())} ${code}`;
 }
 
 /** A limit or price in a sentence: "₦50,000", "$10". */

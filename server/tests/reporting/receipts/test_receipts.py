@@ -167,6 +167,17 @@ def test_trade_cannot_pass_for_a_payment(environment, create_customer):
     ]
 
 
+def test_only_the_exact_amount_has_more_than_eight_decimals(environment, create_customer):
+    customer = create_customer(ETH="0.019919999999999999")
+    trade = execute_swap(customer, "0.019919999999999999", "ETH", "NGN").json()
+
+    content = publish_page(environment, customer, trade["id"]).content
+
+    values = {field.label: field.value for field in content.fields}
+    assert content.amount == "0.01991999 ETH"
+    assert values["Exact amount"] == "0.019919999999999999 ETH"
+
+
 def test_money_that_has_not_arrived_has_no_receipt(create_customer):
     customer = create_customer()
     funding = customer.post("/v1/ussd-requests", {"amount": "9000", "bankCode": "058"}).json()

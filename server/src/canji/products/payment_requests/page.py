@@ -9,7 +9,7 @@ from canji.accounts.users.names import get_display_name
 from canji.core.assets import AssetCode
 from canji.core.clock import format_day, format_time_of_day, get_lagos_date
 from canji.core.display_text import isolate_text
-from canji.core.money import format_exact_amount
+from canji.core.money import format_amount
 from canji.dependencies import AppDependencies
 from canji.products.funding.virtual_accounts import find_payable_account
 from canji.products.payment_requests.models import PaymentRequestStatus
@@ -39,7 +39,7 @@ def render_request_page(
         request_id=request_id,
         name=isolate_text(get_display_name(record.requester)),
         is_verified=record.requester.legal_name is not None,
-        amount=format_exact_amount(record.request.amount, record.request.asset_code),
+        amount=format_amount(record.request.amount, record.request.asset_code),
         note=record.request.note,
         expiry=f"{format_day(get_lagos_date(expires_at))}, {format_time_of_day(expires_at)}",
         account=account,

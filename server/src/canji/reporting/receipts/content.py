@@ -39,11 +39,15 @@ EXTERNAL_REF_LABEL_BY_KIND = {
 
 def build_content(transaction: Transaction, holder_name: str) -> ReceiptContent:
     values = _describe_kind(transaction, holder_name)
-    values |= {"For": get_narration(transaction.details), "Reference": transaction.reference}
+    values |= {
+        "Exact amount": _find_exact_amount(transaction),
+        "For": get_narration(transaction.details),
+        "Reference": transaction.reference,
+    }
     if label := EXTERNAL_REF_LABEL_BY_KIND.get(transaction.details.kind):
         values[label] = transaction.external_ref
     return ReceiptContent(
-        amount=format_exact_amount(transaction.amount, transaction.asset_code),
+        amount=format_amount(transaction.amount, transaction.asset_code),
         time=format_long_timestamp(transaction.created_at),
         fields=list_fields(values),
     )
@@ -59,6 +63,18 @@ def list_token_fields(transaction: Transaction) -> list[DocumentField]:
         for token in details.tokens
     ]
     return tokens + list_fields({"Units": details.units})
+
+
+def _find_exact_amount(transaction: Transaction) -> str | None:
+    """Return every decimal of the amount paid or received, if format_amount truncates it."""
+    legs = [(transaction.amount, transaction.asset_code)]
+    if transaction.to_amount is not None and transaction.to_asset_code is not None:
+        legs.append((transaction.to_amount, transaction.to_asset_code))
+    for amount, asset_code in legs:
+        exact_text = format_exact_amount(amount, asset_code)
+        if exact_text != format_amount(amount, asset_code):
+            return exact_text
+    return None
 
 
 def _group_digits(token: str) -> str:
@@ -105,12 +121,12 @@ def _describe_trade(trade: Transaction, details: TradeDetails) -> dict[str, str 
     if to_asset is None or trade.to_amount is None:
         raise TypeError(f"transaction_id={trade.id} has no to_asset_code or to_amount")
     price = calculate_unit_price(details.rate, from_asset, to_asset)
-    fee = format_exact_amount(trade.fee, to_asset)
+    fee = format_amount(trade.fee, to_asset)
     if price.price_asset is from_asset:
         source_fee = calculate_source_fee(trade.amount, from_asset, details.fee_pct)
-        fee = format_exact_amount(source_fee, from_asset)
+        fee = format_amount(source_fee, from_asset)
     return {
-        "Exchanged for": format_exact_amount(trade.to_amount, to_asset),
+        "Exchanged for": format_amount(trade.to_amount, to_asset),
         "Rate": f"1 {price.unit_asset} = {format_amount(price.amount, price.price_asset)}",
         "Fee": fee,
     }

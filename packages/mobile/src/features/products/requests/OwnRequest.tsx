@@ -102,7 +102,6 @@ function LinkCard({ request, url }: RequestProps & { url: string }) {
           amount={request.amount}
           code={request.assetCode}
           variant="amount"
-          precision="full"
           color="white"
           align="center"
           isAlwaysVisible

@@ -28,7 +28,6 @@ export function RequestHeader({ request, heading }: RequestHeaderProps) {
         amount={request.amount}
         code={request.assetCode}
         variant="display"
-        precision="full"
         align="center"
         isAlwaysVisible={request.status === "open"}
       />

@@ -8,7 +8,7 @@ import {
   type StatusTagProps,
 } from "@/components/StatusTag";
 import { describeError } from "@/utils/describeError";
-import { formatAmount } from "@/utils/formatAmount";
+import { formatCompactAmount } from "@/utils/formatAmount";
 import { isolateText } from "@/utils/formatText";
 
 const STATUS_TAGS: Record<PaymentRequestStatus, StatusTagProps> = {
@@ -34,15 +34,12 @@ export function getPartyName({
     : undefined;
 }
 
-/** Every digit of the amount, without the decimals of a whole fiat amount: "₦12,000". */
+/** The amount, without the decimals of a whole fiat amount: "₦12,000". */
 export function formatRequestedAmount({
   amount,
   assetCode,
 }: PaymentRequestSummary): string {
-  return formatAmount(amount, assetCode, { precision: "full" }).replace(
-    /\.00$/,
-    "",
-  );
+  return formatCompactAmount(amount, assetCode);
 }
 
 /** Tells a payer why `request` cannot be paid. Returns undefined while it is open. */
