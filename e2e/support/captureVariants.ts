@@ -1,12 +1,11 @@
 import path from "node:path";
 
-import type { Page, ViewportSize } from "@playwright/test";
+import { expect, type Page, type ViewportSize } from "@playwright/test";
 
 import { checkAccessibility } from "./accessibility";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../screenshots");
-// Covers a sheet's animation to its new position.
-const RESIZE_DELAY_MS = 400;
+const LAYOUT_DELAY_MS = 400;
 const REPAINT_DELAY_MS = 200;
 
 type Viewport = ViewportSize & { insets?: { top: number; bottom: number } };
@@ -26,10 +25,14 @@ export async function captureVariants(
   const session = await page.context().newCDPSession(page);
   for (const viewport of viewports) {
     const { width, height, insets = {} } = viewport;
+    // An open sheet reads the top inset only when the window resizes, so the insets change first.
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await page.waitForTimeout(RESIZE_DELAY_MS);
+    await waitForLayout(page);
     await page.setViewportSize({ width, height });
-    await page.waitForTimeout(RESIZE_DELAY_MS);
+    await waitForLayout(page);
+    await expect
+      .poll(() => getSheetOffset(page), `sheet offset on ${name}.${width}`)
+      .toBeLessThan(1);
     for (const colorScheme of ["dark", "light"] as const) {
       const variantName = `${name}.${colorScheme}.${width}`;
       await page.emulateMedia({ colorScheme });
@@ -42,4 +45,26 @@ export async function captureVariants(
       }
     }
   }
+}
+
+async function waitForLayout(page: Page) {
+  // In a browser, the app receives new insets at the end of a CSS transition.
+  await page.evaluate(async () => {
+    const transitions = document
+      .getAnimations()
+      .filter((animation) => animation instanceof CSSTransition);
+    await Promise.allSettled(transitions.map(({ finished }) => finished));
+  });
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+/** The largest distance between a sheet's bottom and the window's, which is 0 once it stops sliding. */
+function getSheetOffset(page: Page) {
+  return page.locator('[role="dialog"]').evaluateAll((dialogs) => {
+    const offsets = dialogs.map((dialog) => {
+      const scrollView = dialog.parentElement.parentElement;
+      return Math.abs(scrollView.getBoundingClientRect().bottom - innerHeight);
+    });
+    return Math.max(0, ...offsets);
+  });
 }
