@@ -69,12 +69,7 @@ export function ResultHeader({
       <Text role="heading" variant="heading" align="center">
         {heading}
       </Text>
-      <AmountText
-        variant="display"
-        align="center"
-        precision="full"
-        {...amountProps}
-      />
+      <AmountText variant="display" align="center" {...amountProps} />
       <Text color="textMuted" align="center">
         {caption}
       </Text>

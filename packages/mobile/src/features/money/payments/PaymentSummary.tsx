@@ -33,7 +33,6 @@ export function PaymentSummary({
             amount={amount}
             code={code}
             variant="amount"
-            precision="full"
             isAlwaysVisible
           />
           {caption !== undefined && (

@@ -28,9 +28,7 @@ export function QuoteSummary({
     { label: "You get", amount: quote.toAmount, code: quote.toAsset },
   ];
   const hasLongAmount = legs.some(
-    ({ amount, code }) =>
-      formatAmount(amount, code, { precision: "full" }).length >
-      MAX_INLINE_LENGTH,
+    ({ amount, code }) => formatAmount(amount, code).length > MAX_INLINE_LENGTH,
   );
   const isStacked = useIsLargeText() || hasLongAmount;
   // On a short phone, the extra rows would otherwise push the PIN pad under the home bar.
@@ -88,7 +86,6 @@ function QuoteLeg({
           amount={amount}
           code={code}
           variant="heading"
-          precision="full"
           align={isStacked ? "left" : "right"}
           isAlwaysVisible
         />

@@ -54,12 +54,7 @@ export function TermsCard({
         </Text>
         {cost && (
           <VStack flex={1}>
-            <AmountText
-              variant="heading"
-              precision="full"
-              align="right"
-              {...cost}
-            />
+            <AmountText variant="heading" align="right" {...cost} />
           </VStack>
         )}
       </HStack>
