@@ -39,4 +39,4 @@ def test_selling_out_an_unpriced_position_restores_its_average(unpriced_customer
     execute_swap(unpriced_customer, "15500", "NGN", "USDT")
 
     figures = get_position_figures(unpriced_customer, "USDT")
-    assert figures == ("1565.6567238037", "-155.00", None, "542.50")
+    assert figures == ("1565.6567238037", "-155.01", None, "542.50")

@@ -42,7 +42,7 @@ def test_average_is_weighted_by_quantity(customer, environment):
     execute_swap(customer, "3600", "USD", "LTC")
 
     figures = get_position_figures(customer, "LTC")
-    assert figures == ("116.16161619095", "152.00", "0.00", "46.00")
+    assert figures == ("116.16161619095", "151.99", "0.00", "46.00")
 
 
 def test_sale_keeps_the_average_and_realizes_its_gain_after_the_fee(customer, environment):

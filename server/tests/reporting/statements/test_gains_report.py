@@ -23,7 +23,7 @@ def trader(environment, create_customer):
 
 @pytest.mark.parametrize(
     ("year", "expected_rows"),
-    [(2026, []), (2027, [("USDT", "49.500000", "78408.00", "77500.00", "908.00")])],
+    [(2026, []), (2027, [("USDT", "49.500000", "78408.00", "77500.01", "907.99")])],
 )
 def test_csv_lists_the_sales_of_its_year(trader, year, expected_rows):
     assert read_columns(trader.post("/v1/gains-reports", {"year": year}), *COLUMNS) == expected_rows
@@ -32,7 +32,7 @@ def test_csv_lists_the_sales_of_its_year(trader, year, expected_rows):
 def test_pdf_and_its_page_have_the_same_totals(client, trader):
     response = trader.post("/v1/gains-reports/pdf", {"year": 2027})
 
-    totals = "Sales and swaps 1 Proceeds ₦78,408.00 Cost ₦77,500.00 Gain or loss ₦908.00"
+    totals = "Sales and swaps 1 Proceeds ₦78,408.00 Cost ₦77,500.01 Gain or loss ₦907.99"
     assert totals in read_pdf_pages(response)[0]
     assert totals in read_verification_page(client, response)
 

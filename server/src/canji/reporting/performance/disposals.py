@@ -9,6 +9,7 @@ from canji.core.clock import get_lagos_day_start
 from canji.core.money import round_to_nearest
 from canji.core.unit_of_work import UnitOfWork
 from canji.reporting.performance.changes import HoldingChange, iterate_changes
+from canji.reporting.performance.gains import round_gain
 from canji.reporting.performance.history import load_wallet_history
 from canji.reporting.performance.positions import EMPTY_POSITION, Position, apply_change
 
@@ -60,12 +61,18 @@ def iterate_disposals(
 
 def _build_disposal(position: Position, change: HoldingChange, currency: BaseCurrency) -> Disposal:
     valuation, cost = change.find_valuation(currency), position.find_cost(-change.amount)
+    proceeds = None
+    if valuation is not None:
+        proceeds = round_to_nearest(valuation.value, currency)
+        if cost is not None:
+            # The cost takes the rounding difference, so that the gain equals the position's.
+            cost = proceeds - round_gain(valuation.value - cost, currency)
     return Disposal(
         occurred_at=change.created_at,
         transaction_id=change.transaction_id,
         reference=change.reference,
         asset_code=change.asset_code,
         quantity=-change.amount,
-        proceeds=None if valuation is None else round_to_nearest(valuation.value, currency),
+        proceeds=proceeds,
         cost=None if cost is None else round_to_nearest(cost, currency),
     )

@@ -5,7 +5,7 @@ from decimal import Decimal
 from typing import NamedTuple
 
 from canji.core.assets import AssetCode, BaseCurrency
-from canji.core.money import ZERO, round_down, round_to_nearest
+from canji.core.money import ZERO, round_down, round_to_nearest, round_up
 from canji.money.ledger.service import BalanceSnapshot
 from canji.money.prices.rates import RateTable
 from canji.reporting.performance.history import WalletState
@@ -73,16 +73,26 @@ def sum_balance_values(
     return round_down(sum(values, ZERO), currency)
 
 
+def round_gain(gain: Decimal, currency: BaseCurrency) -> Decimal:
+    """Round toward negative infinity, so that a cost plus its gain is the rounded-down balance.
+
+    A loss of up to half the smallest unit is zero.
+    """
+    if not round_to_nearest(gain, currency):
+        return round_down(ZERO, currency)
+    return round_down(gain, currency) if gain > 0 else round_up(gain, currency)
+
+
 def sum_asset_totals(
     asset_totals: Collection[PeriodTotals], currency: BaseCurrency
 ) -> PeriodTotals:
     """Return the wallet's totals, rounded down like its balance."""
     exact = PeriodTotals(*(sum(values, ZERO) for values in zip(*asset_totals, strict=True)))
     rounded = PeriodTotals(*(round_down(value, currency) for value in exact))
-    error = rounded.gain
-    if not error or round_to_nearest(exact.gain, currency):
+    error = rounded.gain - round_gain(exact.gain, currency)
+    if not error:
         return rounded
-    # Rounding alone must not show as a gain, so a figure that was rounded takes the difference.
+    # Rounding the totals must not change the gain, so one that was rounded takes the difference.
     if rounded.start_value != exact.start_value:
         return rounded._replace(start_value=rounded.start_value + error)
     if rounded.outflow != exact.outflow:
@@ -94,7 +104,7 @@ def split_gain(
     gain: Decimal, asset_totals: Mapping[AssetCode, PeriodTotals], currency: BaseCurrency
 ) -> dict[AssetCode, Decimal]:
     """Return rounded gains that sum to gain. The largest takes the rounding difference."""
-    gains = {code: round_down(totals.gain, currency) for code, totals in asset_totals.items()}
+    gains = {code: round_gain(totals.gain, currency) for code, totals in asset_totals.items()}
     if difference := gain - sum(gains.values()):
         gains[max(gains, key=lambda code: abs(asset_totals[code].gain))] += difference
     return gains

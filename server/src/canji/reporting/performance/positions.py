@@ -10,6 +10,8 @@ from canji.reporting.performance.changes import HoldingChange, Valuation
 
 # Totals keep enough decimals for their sums to be right to the smallest unit.
 TOTAL_DECIMALS = 8
+# A cost omits the decimals that hold the rounding error of average_cost.
+COST_DECIMALS = 6
 
 
 class RunningTotals(NamedTuple):
@@ -58,7 +60,11 @@ class Position(NamedTuple):
         )
 
     def find_cost(self, quantity: Decimal) -> Decimal | None:
-        return None if self.average_cost is None else _round_total(self.average_cost * quantity)
+        return (
+            None
+            if self.average_cost is None
+            else round(self.average_cost * quantity, COST_DECIMALS)
+        )
 
 
 EMPTY_POSITION = Position()

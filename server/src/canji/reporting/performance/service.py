@@ -5,7 +5,7 @@ from functools import partial
 
 from canji.accounts.users.models import UserSnapshot
 from canji.core.assets import AssetCode, BaseCurrency
-from canji.core.money import ZERO, round_down, round_to_nearest
+from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.prices.history import TIME_AXES
 from canji.money.prices.rates import calculate_change_pct, load_price_snapshot
@@ -14,6 +14,7 @@ from canji.reporting.performance.gains import (
     PeriodTotals,
     find_asset_totals,
     find_value,
+    round_gain,
     split_gain,
     sum_asset_totals,
     sum_balance_values,
@@ -37,18 +38,15 @@ def get_position(uow: UnitOfWork, user: UserSnapshot, asset_code: AssetCode) -> 
     position = history.current_positions.get(asset_code, EMPTY_POSITION)
     value = find_value(position.quantity, asset_code, load_price_snapshot(uow).rates, currency)
     cost = position.find_cost(position.quantity) if position.quantity else ZERO
-    totals = position.totals
-
-    def round_amount(amount: Decimal | None) -> Decimal | None:
-        return None if amount is None else round_to_nearest(amount, currency)
-
+    unrealized_gain = None if value is None or cost is None else round_gain(value - cost, currency)
+    realized_gain, totals = position.realized_gain, position.totals
     return PositionResponse(
         base_currency=currency,
         average_cost=position.average_cost
         and AVERAGE_COST_CONTEXT.normalize(position.average_cost),
-        unrealized_gain=None if value is None or cost is None else round_amount(value - cost),
+        unrealized_gain=unrealized_gain,
         unrealized_gain_pct=calculate_change_pct(cost, value) if value and cost else None,
-        realized_gain=round_amount(position.realized_gain),
+        realized_gain=None if realized_gain is None else round_gain(realized_gain, currency),
         fees_paid=None if totals.unpriced_trade_count else round_down(totals.fees, currency),
         has_history=position != EMPTY_POSITION,
     )
