@@ -34,6 +34,17 @@ it("names the sender of a deposit, and has no haptic for earlier money or dust",
   expect(notificationAsync).toHaveBeenCalledTimes(1);
 });
 
+it("hides the notice of two deposits with one press", async () => {
+  const customer = await openFundedWallet();
+  await simulator.depositFunds(customer, "2000");
+  await simulator.depositFunds(customer, "3000");
+  await screen.findByText("+₦3,000.00");
+
+  await pressControl("Hide notice");
+
+  expect(screen.queryByText(/ arrived$/)).not.toBeOnTheScreen();
+});
+
 it("hides the amount while balances are hidden", async () => {
   const customer = await openFundedWallet();
   await pressControl("Hide balances");

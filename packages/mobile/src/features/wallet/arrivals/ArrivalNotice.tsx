@@ -8,12 +8,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useMaskedText } from "@/components/AmountText";
 import { IconButton } from "@/components/IconButton";
-import { ListRow } from "@/components/ListRow";
-import { VStack } from "@/components/Stack";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
 import { AppLockContext } from "@/features/account/appLock/AppLock";
 import { getCounterpartyName } from "@/features/money/transactions/counterparty";
 import { describeTransaction } from "@/features/money/transactions/describeTransaction";
-import { TransactionIcon } from "@/features/money/transactions/TransactionIcon";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { FontScaleLimitContext } from "@/hooks/useFontScale";
@@ -21,19 +20,22 @@ import {
   maxFontScales,
   MOTION_DURATION_MS,
   radii,
+  sizes,
   spacing,
   useColors,
 } from "@/theme";
 import { formatAmount } from "@/utils/formatAmount";
 
-import { useArrivals } from "./useArrivals";
+import { useLatestArrival } from "./useLatestArrival";
 
 const NOTICE_DURATION_MS = 4_000;
+// The notice lies between the header's corner buttons, so that both stay usable.
+const HORIZONTAL_INSET = spacing.edge + sizes.touchTarget + spacing.xs;
 
-/** Shows each arrival of money in turn, over any screen. It waits while the app is locked. */
+/** Shows the latest arrival of money over any screen. It waits while the app is locked. */
 export function ArrivalNotice() {
   const isLocked = useContext(AppLockContext);
-  const { arrival, dismissArrival } = useArrivals();
+  const { arrival, dismissArrival } = useLatestArrival();
 
   return arrival && !isLocked ? (
     <FontScaleLimitContext value={maxFontScales.inline}>
@@ -90,14 +92,12 @@ function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
         },
       ]}
     >
-      <VStack flex={1}>
-        <ListRow
-          leading={<TransactionIcon transaction={transaction} />}
-          title={title}
-          subtitle={subtitle}
-          onPress={openReceipt}
-        />
-      </VStack>
+      <Touchable onPress={openReceipt} style={styles.labels}>
+        <Text variant="labelStrong">{title}</Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </Touchable>
       <IconButton
         icon="close"
         label="Hide notice"
@@ -112,13 +112,18 @@ function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
 const styles = StyleSheet.create({
   card: {
     position: "absolute",
-    left: spacing.md,
-    right: spacing.md,
+    left: HORIZONTAL_INSET,
+    right: HORIZONTAL_INSET,
+    minHeight: sizes.touchTarget + spacing.sm,
     flexDirection: "row",
     alignItems: "center",
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.card,
+  },
+  labels: {
+    flex: 1,
+    justifyContent: "center",
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.md,
   },
 });

@@ -6,10 +6,10 @@ import { RECENT_TRANSACTIONS_QUERY } from "@/store/walletCacheSlice";
 import { listArrivals } from "./listArrivals";
 
 /**
- * Queues the money that arrives after the first load of Home's recent transactions.
- * That list has no dust, so dust is never queued.
+ * Holds the latest credit that completed after the first load of Home's recent transactions.
+ * That list has no dust. A newer credit replaces the held one, so notices never form a queue.
  */
-export function useArrivals() {
+export function useLatestArrival() {
   const { transactions } = api.endpoints.listTransactions.useQueryState(
     RECENT_TRANSACTIONS_QUERY,
     {
@@ -18,17 +18,15 @@ export function useArrivals() {
   );
   const [previousTransactions, setPreviousTransactions] =
     useState(transactions);
-  const [queue, setQueue] = useState<TransactionSummary[]>([]);
+  const [arrival, setArrival] = useState<TransactionSummary>();
 
   if (transactions && transactions !== previousTransactions) {
     setPreviousTransactions(transactions);
     if (previousTransactions) {
-      setQueue([...queue, ...listArrivals(previousTransactions, transactions)]);
+      const arrivals = listArrivals(previousTransactions, transactions);
+      setArrival(arrivals.at(-1) ?? arrival);
     }
   }
 
-  return {
-    arrival: queue[0],
-    dismissArrival: () => setQueue((arrivals) => arrivals.slice(1)),
-  };
+  return { arrival, dismissArrival: () => setArrival(undefined) };
 }
