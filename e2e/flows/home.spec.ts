@@ -71,6 +71,33 @@ test("loads Home with at most 10 requests and 8 KB gzipped", async ({
   ).toBeLessThanOrEqual(8 * 1024);
 });
 
+test("draws an arrival notice between the header's buttons", async ({
+  app,
+  simulator,
+}) => {
+  const customer = await app.openWallet({ balances: { NGN: "1000" } });
+  await app.getText("+₦1,000.00").waitFor();
+
+  await simulator.depositFunds(customer, "7500");
+
+  const [avatar, notice, closeButton, bell] = await Promise.all(
+    ["Settings", /^₦7,500\.00 arrived/, "Hide notice", /^Notifications/].map(
+      (name) => app.getControl(name).boundingBox(),
+    ),
+  );
+  expect(avatar.x + avatar.width).toBeLessThan(notice.x);
+  expect(closeButton.x + closeButton.width).toBeLessThan(bell.x);
+});
+
+test("disables Read all offline", async ({ app, context }) => {
+  await app.openWallet({ balances: { NGN: "1000" } });
+  await app.pressControl("Notifications, 1 unread");
+
+  await context.setOffline(true);
+
+  await expect(app.getControl("Read all")).toBeDisabled();
+});
+
 test("labels the chart point under the finger", async ({ app, page }) => {
   await app.openWallet({ balances: { BTC: "0.01" } });
   await app.pressControl(/^Bitcoin/);

@@ -12,9 +12,10 @@ type OptionCardProps = ComponentProps<typeof ListRow> & {
   onPress: () => unknown;
 };
 
-/** A radio button drawn as a full-width card. */
+/** A radio button drawn as a full-width card. Its checkmark replaces `accessory`. */
 export function OptionCard({
   isChecked,
+  accessory,
   disabled,
   onPress,
   ...rowProps
@@ -34,7 +35,9 @@ export function OptionCard({
     >
       <ListRow
         {...rowProps}
-        accessory={isChecked && <Icon name="checkCircleFilled" color="link" />}
+        accessory={
+          isChecked ? <Icon name="checkCircleFilled" color="link" /> : accessory
+        }
       />
     </Touchable>
   );

@@ -20,7 +20,7 @@ export function Section({
         <Text role="heading" variant="heading">
           {title}
         </Text>
-        {action && <TextButton {...action} />}
+        {action && <TextButton {...action} align="flex-end" />}
       </HStack>
       <VStack>{children}</VStack>
     </VStack>

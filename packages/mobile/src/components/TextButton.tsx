@@ -10,6 +10,8 @@ type TextButtonProps = {
   onPress: () => unknown;
   accessibilityLabel?: string;
   color?: ColorName;
+  /** Positions a label that is narrower than the touch target. */
+  align?: "center" | "flex-end";
   isUnderlined?: boolean;
   disabled?: boolean;
 };
@@ -19,6 +21,7 @@ export function TextButton({
   onPress,
   accessibilityLabel,
   color = "link",
+  align = "center",
   isUnderlined,
   disabled,
 }: TextButtonProps) {
@@ -27,7 +30,7 @@ export function TextButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { alignItems: align }]}
     >
       <Text
         aria-hidden={accessibilityLabel !== undefined}
@@ -49,7 +52,6 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.md,
     marginVertical: -spacing.md,
-    alignItems: "center",
     justifyContent: "center",
   },
   underlined: { textDecorationLine: "underline" },

@@ -35,7 +35,7 @@ export function Tile({
       style={[styles.tile, disabled && styles.dimmed]}
     >
       <Card background={background} hasMotif gap="edge" style={styles.card}>
-        <IconBadge icon={icon} tone="raised" />
+        <IconBadge icon={icon} tone="plain" />
         <VStack>
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
             {title}

@@ -76,7 +76,7 @@ export const tones = {
   warning: { foreground: "warning", background: "warningBackground" },
   danger: { foreground: "danger", background: "dangerBackground" },
   accent: { foreground: "ink", background: "accent" },
-  raised: { foreground: "text", background: "surfaceRaised" },
+  plain: { foreground: "text", background: "background" },
 } satisfies Record<string, ColorPair>;
 
 export type Tone = keyof typeof tones;

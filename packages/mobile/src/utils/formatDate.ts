@@ -30,6 +30,12 @@ export function formatRecentTime(timestamp: Timestamp): string {
   return isYesterday(timestamp) ? "Yesterday" : formatDate(timestamp);
 }
 
+/** "9:41 am" for today, and otherwise "4 Jan, 9:41 am". */
+export function formatRecentDateTime(timestamp: Timestamp): string {
+  const time = formatTime(timestamp);
+  return isToday(timestamp) ? time : `${formatDate(timestamp)}, ${time}`;
+}
+
 /** "Today", "Yesterday" or "Monday, 4 January", with the year if it is not the current one. */
 export function formatDay(timestamp: Timestamp): string {
   if (isToday(timestamp)) {

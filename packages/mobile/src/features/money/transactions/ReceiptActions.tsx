@@ -58,12 +58,13 @@ function useOutcomeAction(
 
 function useNextAction({
   type,
+  status,
   toAssetCode,
 }: TransactionResponse): ButtonProps | undefined {
   const navigation = useAppNavigation();
   const isOnline = useIsOnline();
 
-  if (type === "bill") {
+  if (type === "bill" && status === "completed") {
     return {
       label: "Back to bills",
       onPress: () => navigation.popTo("Tabs", { screen: "Bills" }),

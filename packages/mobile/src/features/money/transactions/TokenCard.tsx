@@ -80,6 +80,7 @@ function TokenList({ tokens }: { tokens: BillToken[] }) {
             </Text>
             <TextButton
               label="Copy"
+              align="flex-end"
               accessibilityLabel={`Copy ${label.toLowerCase()}`}
               onPress={() => copyText(label, value)}
             />

@@ -2,7 +2,7 @@ import type { TransactionResponse, TransactionStep } from "@canji/api-client";
 
 import type { TimelineStep } from "@/components/StatusTimeline";
 import { getNetworkName } from "@/utils/currencies";
-import { formatRecentTime } from "@/utils/formatDate";
+import { formatRecentDateTime } from "@/utils/formatDate";
 import { formatUnknownValue } from "@/utils/formatText";
 
 type StepLabels = Record<TransactionStep, string>;
@@ -37,7 +37,7 @@ export function listTimelineSteps(
   const steps = timeline.map(({ step, createdAt }) => ({
     label: labels[step] ?? formatUnknownValue(step),
     state: getState(step),
-    time: formatRecentTime(createdAt),
+    time: formatRecentDateTime(createdAt),
   }));
   if (!isPending) {
     return steps;

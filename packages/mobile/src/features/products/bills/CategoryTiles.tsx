@@ -81,7 +81,7 @@ function CompactTile({
       ]}
     >
       <Card background={background} gap="sm" style={styles.card}>
-        <IconBadge icon={icon} tone="raised" />
+        <IconBadge icon={icon} tone="plain" />
         <Text variant="tag">{title}</Text>
       </Card>
     </Touchable>

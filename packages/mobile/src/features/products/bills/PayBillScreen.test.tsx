@@ -135,6 +135,17 @@ it("disables the categories of a frozen account and says why", async () => {
   expect(screen.getByText("Your account is frozen.")).toBeOnTheScreen();
 });
 
+it("offers help on the result of a reversed bill", async () => {
+  await simulator.setRailMode("bills", "fail");
+  const customer = await openBillForm(/^Top up ₦500/);
+  await pressControl("Review payment");
+
+  await enterPin(customer.pin);
+
+  await screen.findByText("Money returned");
+  expect(screen.getByRole("button", { name: "Get help" })).toBeOnTheScreen();
+});
+
 it("leads from a paid bill back to the bills", async () => {
   const customer = await openBillForm(/^Top up ₦500/);
   await pressControl("Review payment");

@@ -122,7 +122,7 @@ function BillEntry({ params, providerPage, portfolio }: BillEntryProps) {
       ) : (
         <>
           <RenewalOption form={form} />
-          <PlanPicker form={form} />
+          <PlanPicker category={category} form={form} />
         </>
       )}
       <WhenRow

@@ -1,4 +1,4 @@
-import type { BillPlanResponse } from "@canji/api-client";
+import type { BillCategory, BillPlanResponse } from "@canji/api-client";
 import { StyleSheet } from "react-native";
 
 import { AmountText } from "@/components/AmountText";
@@ -12,14 +12,16 @@ import { formatCount } from "@/utils/formatText";
 
 import type { BillForm } from "./useBillForm";
 
-export function PlanPicker({ form }: { form: BillForm }) {
+type PlanPickerProps = { category: BillCategory; form: BillForm };
+
+export function PlanPicker({ category, form }: PlanPickerProps) {
   const { provider, plansQuery, plan: selectedPlan, setValue } = form;
   if (!provider) {
     return (
       <InlineEmptyState
         symbol="search"
         title="Plans will show here"
-        message="Choose a provider to see today’s prices."
+        message={`Choose a ${category === "data" ? "network" : "provider"} to see today’s prices.`}
       />
     );
   }

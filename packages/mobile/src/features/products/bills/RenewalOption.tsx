@@ -1,4 +1,5 @@
 import { AmountText } from "@/components/AmountText";
+import { Icon } from "@/components/Icon";
 import { OptionCard } from "@/components/OptionCard";
 import { formatCount, joinParts } from "@/utils/formatText";
 
@@ -22,6 +23,7 @@ export function RenewalOption({ form }: { form: BillForm }) {
           isAlwaysVisible
         />
       }
+      accessory={<Icon name="circle" color="textMuted" />}
       isChecked={plan.code === form.values.planCode}
       onPress={() => form.setValue("planCode", plan.code)}
     />

@@ -1,7 +1,7 @@
 import type { RemittanceResponse } from "@canji/api-client";
 
 import { StatusTimeline } from "@/components/StatusTimeline";
-import { formatDate, formatRecentTime } from "@/utils/formatDate";
+import { formatDate, formatRecentDateTime } from "@/utils/formatDate";
 
 /** Shows only while `transfer` is on its way to the wallet. */
 export function RemittanceTimeline({
@@ -19,7 +19,7 @@ export function RemittanceTimeline({
         {
           label: "Sent with PayPal",
           state: "done",
-          time: formatRecentTime(createdAt),
+          time: formatRecentDateTime(createdAt),
         },
         isUnderReview
           ? { label: "Being reviewed", state: "current" }

@@ -8,7 +8,7 @@ import { radii, spacing, useColors } from "@/theme";
 import { truncatePrice } from "@/utils/formatAmount";
 
 import { findExtremes, type PlottedPoint } from "./chartGeometry";
-import { formatAxisTime, formatPointTime } from "./periods";
+import { formatAxisStart, formatAxisTime, formatPointTime } from "./periods";
 
 /** The room that the high and the low need above and below the line. */
 export const LABEL_HEIGHT = 28;
@@ -69,7 +69,7 @@ type TimeAxisProps = { startMs: number; spanMs: number; endsNow: boolean };
 
 export function TimeAxis({ startMs, spanMs, endsNow }: TimeAxisProps) {
   const labels = [
-    { align: "left", text: formatAxisTime(startMs, spanMs) },
+    { align: "left", text: formatAxisStart(startMs, spanMs) },
     { align: "center", text: formatAxisTime(startMs + spanMs / 2, spanMs) },
     {
       align: "right",

@@ -1,4 +1,13 @@
-import { describeTimeSpan } from "./periods";
+import { millisecondsInDay } from "date-fns/constants";
+import { subDays } from "date-fns/subDays";
+
+import { describeTimeSpan, formatAxisStart } from "./periods";
+
+it("starts a 24-hour axis with its day", () => {
+  const startMs = subDays(new Date(), 1).getTime();
+
+  expect(formatAxisStart(startMs, millisecondsInDay)).toBe("Yesterday");
+});
 
 it.each([
   ["30d", "2019-12-10T12:00:00Z", "in 30 days"],

@@ -1,7 +1,7 @@
 import type { ChartPeriod } from "@canji/api-client";
 import { millisecondsInDay } from "date-fns/constants";
 
-import { formatDate, formatTime } from "@/utils/formatDate";
+import { formatDate, formatRecentTime, formatTime } from "@/utils/formatDate";
 
 const PERIODS: Record<ChartPeriod, { name: string; dayCount: number }> = {
   "24h": { name: "24 hours", dayCount: 1 },
@@ -37,6 +37,13 @@ export function describeTimeSpan(
 /** The time of day on an axis that spans up to 24 hours, and otherwise the date. */
 export function formatAxisTime(time: string | number, spanMs: number): string {
   return spanMs <= millisecondsInDay ? formatTime(time) : formatDate(time);
+}
+
+/** Names the day unless it is today, because both ends of 24 hours have the same time of day. */
+export function formatAxisStart(startMs: number, spanMs: number): string {
+  return spanMs <= millisecondsInDay
+    ? formatRecentTime(startMs)
+    : formatDate(startMs);
 }
 
 /** Returns the date and time where a day has several points, and otherwise the axis label. */

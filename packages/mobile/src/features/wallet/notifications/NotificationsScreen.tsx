@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { PagedList } from "@/components/PagedList";
 import { Screen } from "@/components/Screen";
 import { TextButton } from "@/components/TextButton";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import { useToast } from "@/hooks/useToast";
 import type { ScreenProps } from "@/routes";
 import { describeError } from "@/utils/describeError";
@@ -61,6 +62,7 @@ export function NotificationsScreen({
 
 function MarkAllReadButton() {
   const showToast = useToast();
+  const isOnline = useIsOnline();
   const unreadCount = useGetUnreadCountQuery().data?.unreadCount;
   const [markAllRead, { isLoading }] = useMarkAllNotificationsReadMutation();
 
@@ -70,6 +72,10 @@ function MarkAllReadButton() {
   }
 
   return unreadCount ? (
-    <TextButton label="Read all" disabled={isLoading} onPress={handlePress} />
+    <TextButton
+      label="Read all"
+      disabled={isLoading || !isOnline}
+      onPress={handlePress}
+    />
   ) : null;
 }

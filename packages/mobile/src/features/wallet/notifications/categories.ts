@@ -14,7 +14,7 @@ const CATEGORY_LABELS: Record<NotificationCategory, CategoryLabels> = {
   payment_request: {
     icon: "people",
     label: "Requests",
-    description: "When someone asks you for money",
+    description: "People asking you to pay",
   },
   instruction: {
     icon: "calendar",
