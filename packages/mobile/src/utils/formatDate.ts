@@ -12,14 +12,17 @@ export function formatTime(timestamp: Timestamp): string {
   return format(timestamp, "h:mm\u00A0aaa");
 }
 
-/** "4 Jan", with the year if it is not the current one. */
+/** "4 Jan", with a no-break space, and the year if it is not the current one. */
 export function formatDate(timestamp: Timestamp): string {
-  return format(timestamp, isThisYear(timestamp) ? "d MMM" : "d MMM yyyy");
+  return format(
+    timestamp,
+    isThisYear(timestamp) ? "d\u00A0MMM" : "d\u00A0MMM yyyy",
+  );
 }
 
 /** "8 Jan 2027, 9:41 am" */
 export function formatDateTime(timestamp: Timestamp): string {
-  return `${format(timestamp, "d MMM yyyy")}, ${formatTime(timestamp)}`;
+  return `${format(timestamp, "d\u00A0MMM yyyy")}, ${formatTime(timestamp)}`;
 }
 
 /** "9:41 am" for today, then "Yesterday", then "4 Jan". */

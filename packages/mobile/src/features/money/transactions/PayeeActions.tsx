@@ -46,8 +46,7 @@ export function PayeeActions({ transaction }: PayeeActionProps) {
       {isAddress && nickname && (
         <Chip
           icon="book"
-          label={nickname}
-          accessibilityLabel={`Saved as ${nickname}`}
+          label={`Saved as ${nickname}`}
           onPress={() => navigation.navigate("AddressBook")}
         />
       )}

@@ -6,7 +6,11 @@ import type {
 
 import { getNetworkName } from "@/utils/currencies";
 import { isPositive } from "@/utils/decimal";
-import { formatPercent, formatRate } from "@/utils/formatAmount";
+import {
+  formatExactAmount,
+  formatPercent,
+  formatRate,
+} from "@/utils/formatAmount";
 import { formatDate, formatDateTime } from "@/utils/formatDate";
 import type { TradeFee } from "@/utils/formatFee";
 
@@ -34,11 +38,29 @@ export function listReceiptFields(
 ): ReceiptField[] {
   const fields: ReceiptField[] = [
     ...listKindFields(transaction, formatTradeFee),
+    ...listExactAmounts(transaction),
     { label: "Date", text: formatDateTime(transaction.createdAt) },
     { label: "Reference", text: transaction.reference, isCopyable: true },
     ...listExternalFields(transaction),
   ];
   return fields.filter((field) => !("text" in field) || field.text !== "");
+}
+
+/** Every decimal of an amount that the rest of the receipt truncates. */
+function listExactAmounts(transaction: TransactionSummary): ReceiptField[] {
+  const { details } = transaction;
+  const legs = [
+    { amount: transaction.amount, code: transaction.assetCode },
+    details.kind === "withdrawal"
+      ? { amount: details.soldAmount, code: details.soldAssetCode }
+      : { amount: transaction.toAmount, code: transaction.toAssetCode },
+  ];
+  return legs.flatMap(({ amount, code }) => {
+    const text = amount && code && formatExactAmount(amount, code);
+    return text
+      ? [{ label: "Exact amount", text, isCopyable: true, hasAmounts: true }]
+      : [];
+  });
 }
 
 function listExternalFields({

@@ -70,7 +70,6 @@ export function PositionCard({ balance, baseCurrency }: PositionCardProps) {
             <AmountText
               amount={getTotalAmount(balance)}
               code={assetCode}
-              precision="full"
               variant="caption"
               color="textMuted"
             />

@@ -12,7 +12,7 @@ it("starts a 24-hour axis with its day", () => {
 it.each([
   ["30d", "2019-12-10T12:00:00Z", "in 30 days"],
   ["1y", "2019-01-09T12:00:00Z", "in a year"],
-  ["1y", "2019-12-10T12:00:00Z", "since 10 Dec 2019"],
+  ["1y", "2019-12-10T12:00:00Z", "since 10\u00A0Dec 2019"],
 ] as const)(
   "describes %s of prices from %s as %s",
   (period, startTime, expected) => {
