@@ -7,7 +7,8 @@ from sqlmodel import SQLModel
 
 import canji.app
 import canji.schedule  # noqa: F401 - The routes and jobs import every table into the metadata.
-from canji.core.database import WRITE_TIMEOUTS, Database
+from canji.core.database import Database
+from canji.core.postgres import WRITE_TIMEOUTS
 from canji.core.settings import DatabaseSettings, load_settings
 
 

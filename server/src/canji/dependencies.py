@@ -85,16 +85,14 @@ class Dependencies:
         return await _run_in_executor(self.database.read_executor, self.begin_read(), function)
 
     async def run_bounded_read(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
-        """Like run_read, for authentication, the portfolio and Activity, which read few rows.
+        """Like run_read, for a frequent read of few rows, such as authentication.
 
-        It never queues behind a slow read. On SQLite it runs on the event loop: a reader waits
-        for no writer and no network, and a thread would cost more than the query.
+        It runs on the event loop, because a thread would cost more than its queries, and it never
+        queues behind a slow read.
         """
-        if not self.database.is_sqlite:
-            executor = self.database.bounded_read_executor
-            return await _run_in_executor(executor, self.begin_read(), function)
-        with self.begin_read() as uow:
-            return function(uow)
+        return await self.database.read_on_event_loop(
+            lambda session: function(UnitOfWork(session, self.settings, self.clock.get_time()))
+        )
 
     async def run_write(self, function: Callable[[UnitOfWork], ResultT]) -> ResultT:
         """Call function inside begin_write, off the event loop."""

@@ -1,3 +1,4 @@
+import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import ExitStack, contextmanager
 from functools import partial
@@ -6,12 +7,12 @@ from uuid import uuid4
 import pytest
 from alembic.runtime.migration import MigrationContext
 from sqlalchemy import NullPool, create_engine, exc
-from sqlmodel import delete, select, text
+from sqlmodel import delete, func, select, text
 
 from canji.accounts.users.models import User
 from canji.core import user_limiter
-from canji.core.database import READ_PARAMETERS, WRITE_POOL_SIZE, WRITE_TIMEOUTS
 from canji.core.errors import DatabaseBusyError
+from canji.core.postgres import READ_PARAMETERS, READ_POOL, WRITE_POOL, WRITE_TIMEOUTS
 from canji.money.prices.models import Price
 from dev.schema import migrate_database
 from tests.integration.harness.processes import wait_until
@@ -51,6 +52,11 @@ def set_parameter(environment, monkeypatch):
     return reconnect_with_value
 
 
+@pytest.fixture(params=["run_read", "run_bounded_read"])
+def run_any_read(request, environment):
+    return getattr(environment.dependencies, request.param)
+
+
 @contextmanager
 def hold_user_lock(engine, customer):
     with engine.begin() as connection:
@@ -62,6 +68,10 @@ def count_blocked_connections(engine):
     query = text(f"SELECT count(*) FROM {OTHER_CONNECTIONS} AND wait_event_type = 'Lock'")
     with engine.connect() as connection:
         return connection.scalar(query)
+
+
+def count_users(uow):
+    return uow.session.exec(select(func.count()).select_from(User)).one()
 
 
 def read_timeouts(connection):
@@ -138,10 +148,14 @@ def test_job_pays_a_locked_user_on_its_next_run(
     assert len(customer.list_transactions(type="buy")) == 1
 
 
-def test_reads_succeed_while_every_write_connection_is_in_use(environment, client, customer):
+@pytest.mark.parametrize(
+    ("engine_name", "pool"), [("engine", WRITE_POOL), ("read_engine", READ_POOL)]
+)
+def test_portfolio_loads_while_another_pool_is_exhausted(environment, customer, engine_name, pool):
+    engine = getattr(environment.dependencies.database, engine_name)
     with ExitStack() as stack:
-        for _ in range(WRITE_POOL_SIZE):
-            stack.enter_context(environment.dependencies.database.engine.connect())
+        for _ in range(pool.size):
+            stack.enter_context(engine.connect())
 
         assert customer.get("/v1/portfolio").status_code == 200
 
@@ -155,19 +169,44 @@ def test_first_requests_succeed_after_the_server_closes_every_connection(operato
     assert execute_swap(customer).status_code == 200
 
 
-def test_slow_read_is_cancelled(environment, set_parameter):
+async def test_slow_read_is_cancelled(run_any_read, set_parameter):
     set_parameter(READ_PARAMETERS, "statement_timeout", "100ms")
 
-    with pytest.raises(DatabaseBusyError), environment.dependencies.begin_read() as uow:
-        uow.session.exec(text("SELECT pg_sleep(60)"))
+    with pytest.raises(DatabaseBusyError):
+        await run_any_read(lambda uow: uow.session.exec(text("SELECT pg_sleep(60)")))
 
 
-def test_read_cannot_write(environment):
-    with (
-        pytest.raises(exc.InternalError, match="read-only"),
-        environment.dependencies.begin_read() as uow,
-    ):
-        uow.session.exec(delete(Price))
+async def test_read_cannot_write(run_any_read):
+    with pytest.raises(exc.InternalError, match="read-only"):
+        await run_any_read(lambda uow: uow.session.exec(delete(Price)))
+
+
+async def test_waiting_bounded_read_does_not_block_the_event_loop(environment, operator_engine):
+    run_bounded_read = environment.dependencies.run_bounded_read
+    with operator_engine.begin() as connection:
+        connection.execute(text("LOCK TABLE users"))
+        task = asyncio.create_task(run_bounded_read(count_users))
+        await asyncio.to_thread(
+            wait_until, lambda: count_blocked_connections(operator_engine), "a blocked read"
+        )
+
+    assert await task == 0
+
+
+async def test_new_bounded_read_does_not_overtake_waiting_ones(environment):
+    client_indexes = []
+
+    def record_client(client_index, uow):
+        count_users(uow)
+        client_indexes.append(client_index)
+
+    async def read_repeatedly(client_index):
+        for _ in range(10):
+            await environment.dependencies.run_bounded_read(partial(record_client, client_index))
+
+    await asyncio.gather(*map(read_repeatedly, range(10)))
+
+    assert 9 in client_indexes[:12]
 
 
 def test_snapshot_has_no_timeouts(environment):

@@ -1,42 +1,38 @@
 """Connections, sessions and their timeouts. Features open transactions through Dependencies."""
 
 import sqlite3
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterator
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, nullcontext
+from typing import TypeVar
 
+import anyio
 import psycopg
-from sqlalchemy import Engine, event, exc, make_url
-from sqlalchemy.engine.interfaces import IsolationLevel
-from sqlmodel import Session, create_engine
+from anyio.from_thread import start_blocking_portal
+from sqlalchemy import exc, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlmodel import Session
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from canji.core.errors import DatabaseBusyError
+from canji.core.postgres import (
+    BOUNDED_READ_POOL,
+    READ_POOL,
+    SNAPSHOT_POOL,
+    WRITE_POOL,
+    create_async_postgres_engine,
+    create_postgres_engine,
+)
 from canji.core.sqlite import WriterLock, create_sqlite_engine
 from canji.core.storage_monitor import StorageMonitor
 
 IN_MEMORY_URL = "sqlite://"
 
 # These are the threads of async callers. More would only compete for the GIL.
-BOUNDED_READER_THREAD_COUNT = 2
 READER_THREAD_COUNT = 4
 WRITER_THREAD_COUNT = 4
 
-# Each kind of session has its own pool on PostgreSQL, so that no kind can starve another.
-READ_POOL_SIZE = 8
-WRITE_POOL_SIZE = 8
-SNAPSHOT_POOL_SIZE = 4
-POOL_TIMEOUT_SECONDS = 10
-CONNECT_TIMEOUT_SECONDS = 5
-
-READ_PARAMETERS = {"default_transaction_read_only": "on", "statement_timeout": "10s"}
-WRITE_TIMEOUTS = {
-    "lock_timeout": "2s",
-    "statement_timeout": "10s",
-    # This timeout releases the locks of a process that stopped inside a transaction.
-    "idle_in_transaction_session_timeout": "30s",
-}
-# The ledger check and exports can take minutes, so a snapshot has no timeout.
-SNAPSHOT_PARAMETERS = {"default_transaction_read_only": "on"}
+ResultT = TypeVar("ResultT")
 
 
 class Database:
@@ -47,18 +43,14 @@ class Database:
 
     def __init__(self, url: str) -> None:
         self.is_sqlite = make_url(url).get_backend_name() == "sqlite"
+        self._async_engine: AsyncEngine | None = None
         if self.is_sqlite:
             self.engine = self.read_engine = self.snapshot_engine = create_sqlite_engine(url)
         else:
-            self.engine = _create_server_engine(
-                url, "READ COMMITTED", WRITE_POOL_SIZE, WRITE_TIMEOUTS
-            )
-            self.read_engine = _create_server_engine(
-                url, "AUTOCOMMIT", READ_POOL_SIZE, READ_PARAMETERS
-            )
-            self.snapshot_engine = _create_server_engine(
-                url, "REPEATABLE READ", SNAPSHOT_POOL_SIZE, SNAPSHOT_PARAMETERS
-            )
+            self.engine = create_postgres_engine(url, WRITE_POOL)
+            self.read_engine = create_postgres_engine(url, READ_POOL)
+            self.snapshot_engine = create_postgres_engine(url, SNAPSHOT_POOL)
+            self._async_engine = create_async_postgres_engine(url, BOUNDED_READ_POOL)
         self.storage_monitor = StorageMonitor(self.engine)
         self._acquire_writer_lock = WriterLock(url).acquire if self.is_sqlite else nullcontext
         # A queued call holds neither a thread nor a connection.
@@ -66,9 +58,24 @@ class Database:
         self.write_executor = ThreadPoolExecutor(
             1 if self.is_sqlite else WRITER_THREAD_COUNT, "database-writer"
         )
-        self.bounded_read_executor = ThreadPoolExecutor(
-            BOUNDED_READER_THREAD_COUNT, "database-bounded-reader"
-        )
+        # The async pool alone would let a new caller overtake those that wait, until they time out.
+        self._async_semaphore = anyio.Semaphore(BOUNDED_READ_POOL.size, fast_acquire=True)
+
+    async def read_on_event_loop(self, function: Callable[[Session], ResultT]) -> ResultT:
+        """Call function with a read session, without a thread. It must block only on its queries.
+
+        On PostgreSQL the loop runs other tasks during each query. A SQLite reader waits for no
+        writer and no network.
+        """
+        if self._async_engine is None:
+            with self.open_read_session() as session:
+                return function(session)
+        with _translate_timeouts():
+            async with (
+                self._async_semaphore,
+                AsyncSession(self._async_engine, autoflush=False) as async_session,
+            ):
+                return await async_session.run_sync(lambda _: function(async_session.sync_session))
 
     @contextmanager
     def open_read_session(self) -> Iterator[Session]:
@@ -100,36 +107,14 @@ class Database:
     def close_connections(self) -> None:
         for engine in {self.engine, self.read_engine, self.snapshot_engine}:
             engine.dispose()
+        if self._async_engine is not None:
+            with start_blocking_portal() as portal:
+                portal.call(self._async_engine.dispose)
 
     def close(self) -> None:
-        self.bounded_read_executor.shutdown()
         self.read_executor.shutdown()
         self.write_executor.shutdown()
         self.close_connections()
-
-
-def _create_server_engine(
-    url: str, isolation_level: IsolationLevel, pool_size: int, parameters: Mapping[str, str]
-) -> Engine:
-    engine = create_engine(
-        url,
-        isolation_level=isolation_level,
-        pool_size=pool_size,
-        max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
-        # The ping replaces the connections that a restart of the server has closed.
-        pool_pre_ping=True,
-        hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
-    )
-
-    @event.listens_for(engine, "connect")
-    def set_parameters(connection: psycopg.Connection, _record: object) -> None:
-        for name, value in parameters.items():
-            connection.execute("SELECT set_config(%s, %s, false)", (name, value))
-        connection.commit()
-
-    return engine
 
 
 @contextmanager

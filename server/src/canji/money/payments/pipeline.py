@@ -84,7 +84,7 @@ async def find_previous_response(
         resource_id = find_resource_id(uow, request.build_key(body))
         return output.load_response(uow, resource_id) if resource_id else None
 
-    return await request.dependencies.run_read(load_response)
+    return await request.dependencies.run_bounded_read(load_response)
 
 
 async def _create_authorizer(request: DebitRequest, credential: str | Authorizer) -> Authorizer:
