@@ -19,16 +19,17 @@ import { FormTextField } from "@/components/FormTextField";
 import { ToggleRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
-import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { NicknameField } from "@/features/money/nicknames/NicknameField";
 import { SaveErrorBanner } from "@/features/money/nicknames/SaveErrorBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
 import type { BankAccountDetails } from "@/routes/naira";
 
 import { AccountLookupStatus } from "./AccountLookupStatus";
 import { ACCOUNT_NUMBER_LENGTH, parseAccountNumber } from "./accountNumber";
+import { isOwnAccount } from "./isOwnAccount";
 
 // The server enforces the same limit.
 const MAX_BANK_ACCOUNT_COUNT = 20;
@@ -56,14 +57,14 @@ export function AddBankAccountScreen({
     accountNumber: initialNumber = "",
   } = route.params ?? {};
   const isOnline = useIsOnline();
-  const loadedAccounts = useListBankAccountsQuery().data?.items;
-  const savedAccounts = loadedAccounts ?? [];
-  const isFull = savedAccounts.length >= MAX_BANK_ACCOUNT_COUNT;
+  const { legalName } = useProfile();
+  const savedAccounts = useListBankAccountsQuery().data?.items;
+  const isFull = (savedAccounts?.length ?? 0) >= MAX_BANK_ACCOUNT_COUNT;
   const [isSaveChosen, setIsSaveChosen] = useState(true);
   const savesAccount = !isForWithdrawal || (isSaveChosen && !isFull);
   const [unsavedAccount, setUnsavedAccount] = useState<BankAccountDetails>();
   const [nickname, setNickname] = useState("");
-  const [isDefault, setIsDefault] = useState(false);
+  const [isDefaultChosen, setIsDefaultChosen] = useState<boolean>();
   const { control, setValue } = useForm({
     resolver: zodResolver(accountNumberSchema),
     defaultValues: { numberText: initialNumber },
@@ -75,6 +76,11 @@ export function AddBankAccountScreen({
     bank && accountNumber ? { bankCode: bank.code, accountNumber } : skipToken,
   );
   const account = lookup.currentData;
+  const isDefaultSuggested =
+    account !== undefined &&
+    isOwnAccount(account.accountName, legalName) &&
+    savedAccounts?.some(({ isDefault }) => isDefault) === false;
+  const isDefault = isDefaultChosen ?? isDefaultSuggested;
   const [saveAccount, { data: savedAccount, isLoading, error, originalArgs }] =
     useSaveBankAccountMutation();
   const submittedAccount = originalArgs?.bankAccountRequest;
@@ -112,7 +118,12 @@ export function AddBankAccountScreen({
   function submitAccount(resolvedAccount: ResolvedAccount) {
     if (savesAccount) {
       void saveAccount({
-        bankAccountRequest: { ...resolvedAccount, isDefault, nickname },
+        bankAccountRequest: {
+          ...resolvedAccount,
+          isDefault,
+          requiresDefault: false,
+          nickname,
+        },
       });
     } else {
       setUnsavedAccount({ ...resolvedAccount, canBeUnsaved: true });
@@ -184,24 +195,19 @@ export function AddBankAccountScreen({
           onChange={setIsSaveChosen}
         />
       )}
-      {account && savesAccount && loadedAccounts?.length === 0 && (
-        <Text variant="caption" color="textMuted">
-          Your first saved account becomes the default.
-        </Text>
-      )}
       {account && savesAccount && (
-        <NicknameField
-          label="Nickname (optional)"
-          value={nickname}
-          onChangeText={setNickname}
-        />
-      )}
-      {account && savesAccount && savedAccounts.length > 0 && (
-        <ToggleRow
-          label="Use as my default account"
-          value={isDefault}
-          onChange={setIsDefault}
-        />
+        <>
+          <ToggleRow
+            label="Use as my default account"
+            value={isDefault}
+            onChange={setIsDefaultChosen}
+          />
+          <NicknameField
+            label="Nickname (optional)"
+            value={nickname}
+            onChangeText={setNickname}
+          />
+        </>
       )}
       {!isEditedSinceSave && <SaveErrorBanner error={error} />}
       <DiscardChangesSheet

@@ -123,7 +123,10 @@ function RemovalSheet({ account, isOpen, onClose }: BankAccountSheetProps) {
     useDeleteBankAccountMutation();
 
   async function removeAccount() {
-    const result = await deleteAccount({ bankAccountId: account.id });
+    const result = await deleteAccount({
+      bankAccountId: account.id,
+      requiresDefault: false,
+    });
     if (!result.error) {
       onClose();
       showToast("Account removed");

@@ -75,8 +75,9 @@ export function BankAccountsScreen({
           ) : (
             <>
               <Text color="textMuted">
-                Withdrawals go to your default account unless you choose
-                another.
+                {items.some(({ isDefault }) => isDefault)
+                  ? "Withdrawals go to your default account unless you choose another."
+                  : "You have no default account, so we ask where each withdrawal goes. Tap an account to make it your default."}
               </Text>
               <MenuGroup>{items.map(renderAccount)}</MenuGroup>
             </>
