@@ -1,11 +1,15 @@
-"""The benchmark's requests, measured in instructions on two sizes of database."""
+"""The benchmark's requests, measured in instructions and ORM objects on two sizes of database."""
 
 import random
 from contextlib import closing
 from functools import partial
+from typing import NamedTuple
+from unittest.mock import Mock
 from uuid import uuid4
 
 from fastapi.testclient import TestClient
+from sqlalchemy import event
+from sqlalchemy.orm import Session
 
 from benchmarks.bulk_inserts import count_rows
 from benchmarks.datasets import Datasets, get_regular_customer_id
@@ -19,7 +23,7 @@ from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.money.ledger.models import LedgerEntry
 from tests.support.sqlite import count_instructions, requires_sqlite
 
-# These sum what is still open, such as pending sends and active investments.
+# These sum what is still open, such as pending sends and active investments, from plain rows.
 SUMMING_REQUEST_NAMES = {
     "GET send-availability?{send_terms}",
     "admin/treasury",
@@ -27,7 +31,20 @@ SUMMING_REQUEST_NAMES = {
 }
 
 
-def count_instructions_by_request(app, datasets, entry_count):
+class RequestCost(NamedTuple):
+    instruction_count: int
+    orm_object_count: int
+
+
+def measure_cost(database, action):
+    record_load = Mock()
+    event.listen(Session, "loaded_as_persistent", record_load)
+    instruction_count = count_instructions(database, action)
+    event.remove(Session, "loaded_as_persistent", record_load)
+    return RequestCost(instruction_count, record_load.call_count)
+
+
+def measure_costs_by_request(app, datasets, entry_count):
     with datasets.open_seeded(entry_count) as environment:
         dependencies = app.state.dependencies = environment.dependencies
         user_id = get_regular_customer_id(dependencies)
@@ -43,7 +60,7 @@ def count_instructions_by_request(app, datasets, entry_count):
             response.raise_for_status()
 
         return {
-            request.name: count_instructions(dependencies.database, partial(send_request, request))
+            request.name: measure_cost(dependencies.database, partial(send_request, request))
             for request in requests
         }
 
@@ -56,10 +73,15 @@ def test_request_cost_does_not_grow_with_the_number_of_customers(shared_app, tmp
         # With this many entries, each queue is longer than the console counts.
         small_entry_count = seed_entry_count * (MAX_EXACT_COUNT + 1)
 
-        small_counts, large_counts = (
-            count_instructions_by_request(shared_app, datasets, entry_count)
+        small_costs, large_costs = (
+            measure_costs_by_request(shared_app, datasets, entry_count)
             for entry_count in (small_entry_count, 3 * small_entry_count)
         )
 
-    ratios = {name: large_counts[name] / count for name, count in small_counts.items()}
-    assert {name for name, ratio in ratios.items() if ratio > 1.1} == SUMMING_REQUEST_NAMES
+    growing_costs = {
+        (name, field)
+        for name in small_costs
+        for field in RequestCost._fields
+        if getattr(large_costs[name], field) > 1.1 * getattr(small_costs[name], field)
+    }
+    assert growing_costs == {(name, "instruction_count") for name in SUMMING_REQUEST_NAMES}

@@ -10,6 +10,7 @@ from sqlmodel import col, select
 
 from canji.core.assets import AssetCode
 from canji.core.clock import get_lagos_date, get_lagos_day_end
+from canji.core.columns import select_columns
 from canji.core.money import ZERO, round_down
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.models import REVENUE_ACCOUNTS, DailyRevenue, LedgerAccount
@@ -45,10 +46,10 @@ class RevenueDay:
 
 def load_loan_book(uow: UnitOfWork) -> dict[LoanAge, LoanGroup]:
     groups = {age: LoanGroup() for age in LoanAge}
-    query = select(col(Loan.outstanding), col(Loan.due_at)).where(
+    query = select_columns(Loan, ["outstanding", "due_at"]).where(
         col(Loan.status).in_([LoanStatus.DISBURSED, LoanStatus.OVERDUE])
     )
-    for outstanding, due_at in uow.session.exec(query):
+    for outstanding, due_at in uow.session.exec(query).all():
         group = groups[_get_loan_age(due_at, uow.now)]
         group.loan_count += 1
         group.outstanding_ngn += outstanding
@@ -65,9 +66,10 @@ def list_revenue_days(uow: UnitOfWork, current_rates: RateTable) -> list[Revenue
     rows_by_day = defaultdict(list)
     for row in uow.session.exec(select(DailyRevenue).where(DailyRevenue.day >= days[0])):
         rows_by_day[row.day].append(row)
+    daily_rates = [*_load_closing_rates(uow, days[:-1], current_rates), current_rates]
     return [
-        _value_day(day, rows_by_day[day], _load_closing_rates(uow, day, current_rates))
-        for day in days
+        _value_day(day, rows_by_day[day], rates)
+        for day, rates in zip(days, daily_rates, strict=True)
     ]
 
 
@@ -81,12 +83,15 @@ def _get_loan_age(due_at: datetime | None, now: datetime) -> LoanAge:
     )
 
 
-def _load_closing_rates(uow: UnitOfWork, day: date, current_rates: RateTable) -> RateTable:
-    end_time = get_lagos_day_end(day)
-    if uow.now < end_time:
-        return current_rates
-    [closing_rates] = load_rates_at(uow, [end_time - timedelta.resolution])
-    return RateTable({**current_rates.values, **closing_rates.values})
+def _load_closing_rates(
+    uow: UnitOfWork, past_days: list[date], current_rates: RateTable
+) -> list[RateTable]:
+    """Return the last prices of each of past_days. current_rates supplies any that a day lacks."""
+    closing_times = [get_lagos_day_end(day) - timedelta.resolution for day in past_days]
+    return [
+        RateTable({**current_rates.values, **closing_rates.values})
+        for closing_rates in load_rates_at(uow, closing_times)
+    ]
 
 
 def _value_day(day: date, rows: list[DailyRevenue], rates: RateTable) -> RevenueDay:

@@ -13,6 +13,7 @@ from decimal import Decimal
 from sqlmodel import col, select
 
 from canji.back_office.treasury.models import TreasuryMovement
+from canji.core.columns import ColumnQuery, select_columns
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.holdings import (
@@ -106,16 +107,9 @@ def load_expectations(uow: UnitOfWork, as_of_times: Mapping[AccountKey, datetime
     return expectations
 
 
-def list_uncredited_remittances(uow: UnitOfWork) -> list[tuple[Decimal, datetime | None]]:
-    """Return the dollars and settlement time of each payment that is at PayPal but not posted."""
-    rows = uow.session.exec(
-        select(
-            col(RemittanceTransfer.usd_amount),
-            col(RemittanceTransfer.refunded_amount),
-            col(RemittanceTransfer.settled_at),
-        ).where(col(RemittanceTransfer.status).in_(UNCREDITED_STATUSES))
-    )
-    return [(net - refunded, settled_at) for net, refunded, settled_at in rows if net is not None]
+def sum_uncredited_remittances(uow: UnitOfWork) -> Decimal:
+    rows = uow.session.exec(_select_uncredited_remittances("usd_amount", "refunded_amount")).all()
+    return sum((usd_amount - refunded_amount for usd_amount, refunded_amount in rows), ZERO)
 
 
 def list_awaited_movements(uow: UnitOfWork) -> list[TreasuryMovement]:
@@ -123,8 +117,18 @@ def list_awaited_movements(uow: UnitOfWork) -> list[TreasuryMovement]:
     return list(uow.session.exec(query))
 
 
+def _select_uncredited_remittances(*column_names: str) -> ColumnQuery:
+    """Select each payment in dollars that is at PayPal but not posted."""
+    return select_columns(RemittanceTransfer, column_names).where(
+        col(RemittanceTransfer.status).in_(UNCREDITED_STATUSES),
+        col(RemittanceTransfer.usd_amount).is_not(None),
+    )
+
+
 def _add_uncredited_remittances(uow: UnitOfWork, paypal: Expectation, as_of: datetime) -> None:
-    for amount, settled_at in list_uncredited_remittances(uow):
+    query = _select_uncredited_remittances("usd_amount", "refunded_amount", "settled_at")
+    for usd_amount, refunded_amount, settled_at in uow.session.exec(query):
+        amount = usd_amount - refunded_amount
         paypal.maximum += amount
         if settled_at is None or settled_at <= as_of:
             paypal.minimum += amount

@@ -5,21 +5,30 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlmodel import col, select
+from sqlmodel import col
 
 from canji.back_office.treasury.expectations import list_awaited_movements
 from canji.back_office.treasury.models import MovementKind
 from canji.core.assets import AssetCode, LedgerAssetCode
+from canji.core.columns import select_columns
 from canji.core.money import ZERO
 from canji.core.unit_of_work import UnitOfWork
 from canji.money.ledger.holdings import HOLDING_ACCOUNTS
 from canji.money.ledger.models import USER_ACCOUNTS, LedgerAccount
 from canji.money.ledger.totals import AccountTotals
 from canji.money.suspense.models import SuspenseItem, SuspenseStatus
+from canji.products.investments.interest import calculate_simple_interest, count_accrual_days
 from canji.products.investments.models import Investment, InvestmentStatus
 
 BATCH_SIZE = 2_000
 WALLET_ACCOUNTS = (*USER_ACCOUNTS, LedgerAccount.TRANSFER_CLEARING)
+
+ACTIVE_INVESTMENTS_QUERY = select_columns(
+    Investment, ["principal", "currency", "annual_rate_pct", "term_days", "created_at"]
+).where(col(Investment.status) == InvestmentStatus.ACTIVE)
+OPEN_SUSPENSE_QUERY = select_columns(SuspenseItem, ["asset_code", "amount"]).where(
+    col(SuspenseItem.status) == SuspenseStatus.OPEN
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -75,15 +84,17 @@ def _sum_awaited_purchases(uow: UnitOfWork) -> defaultdict[LedgerAssetCode, Deci
 
 def _sum_accrued_interest(uow: UnitOfWork) -> defaultdict[AssetCode, Decimal]:
     amounts: defaultdict[AssetCode, Decimal] = defaultdict(Decimal)
-    query = select(Investment).where(Investment.status == InvestmentStatus.ACTIVE)
-    for investment in uow.session.exec(query.execution_options(yield_per=BATCH_SIZE)):
-        amounts[investment.currency] += investment.calculate_accrued_interest(uow.now)
+    rows = uow.session.exec(ACTIVE_INVESTMENTS_QUERY.execution_options(yield_per=BATCH_SIZE))
+    for principal, currency, annual_rate_pct, term_days, created_at in rows:
+        day_count = count_accrual_days(created_at, uow.now, term_days)
+        amounts[currency] += calculate_simple_interest(
+            principal, currency, annual_rate_pct, day_count
+        )
     return amounts
 
 
 def _sum_suspense_credits(uow: UnitOfWork) -> defaultdict[AssetCode, Decimal]:
     amounts: defaultdict[AssetCode, Decimal] = defaultdict(Decimal)
-    query = select(col(SuspenseItem.asset_code), col(SuspenseItem.amount))
-    for code, amount in uow.session.exec(query.where(SuspenseItem.status == SuspenseStatus.OPEN)):
+    for code, amount in uow.session.exec(OPEN_SUSPENSE_QUERY).all():
         amounts[code] += max(amount, ZERO)
     return amounts

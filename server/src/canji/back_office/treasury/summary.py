@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
 
-from canji.back_office.treasury.expectations import list_uncredited_remittances
+from canji.back_office.treasury.expectations import sum_uncredited_remittances
 from canji.back_office.treasury.positions import LedgerPosition, calculate_positions
 from canji.core.assets import AssetCode
 from canji.core.money import ZERO
@@ -54,7 +54,7 @@ def summarize_assets(
     uow: UnitOfWork, totals: AccountTotals, differences: Mapping[AccountKey, Decimal]
 ) -> list[AssetSummary]:
     """totals must come from the snapshot uow."""
-    uncredited_usd = sum((amount for amount, _ in list_uncredited_remittances(uow)), ZERO)
+    uncredited_usd = sum_uncredited_remittances(uow)
     return [
         AssetSummary(
             asset_code=code,

@@ -7,10 +7,9 @@ from sqlalchemy import Index
 from sqlmodel import Field, SQLModel
 
 from canji.core.assets import AssetCode
-from canji.core.clock import DAYS_PER_YEAR
 from canji.core.columns import DecimalText, create_enum_type
 from canji.core.identifiers import generate_id
-from canji.core.money import round_down
+from canji.products.investments.interest import calculate_simple_interest, count_accrual_days
 
 
 class InvestmentPlan(SQLModel, table=True):
@@ -69,13 +68,13 @@ class Investment(SQLModel, table=True):
 
     def count_elapsed_days(self, now: datetime) -> int:
         """Return the whole days from the start to now or to closed_at, capped at the term."""
-        elapsed_days = ((self.closed_at or now) - self.created_at).days
-        return max(0, min(elapsed_days, self.term_days))
+        return count_accrual_days(self.created_at, self.closed_at or now, self.term_days)
 
     def calculate_interest(self, day_count: int) -> Decimal:
         """Return the simple interest of day_count days, rounded down once."""
-        interest = self.principal * self.annual_rate_pct * day_count / (100 * DAYS_PER_YEAR)
-        return round_down(interest, self.currency)
+        return calculate_simple_interest(
+            self.principal, self.currency, self.annual_rate_pct, day_count
+        )
 
     def calculate_accrued_interest(self, now: datetime) -> Decimal:
         """Return the interest earned so far. An early withdrawal forfeits all of it."""
