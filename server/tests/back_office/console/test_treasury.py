@@ -184,6 +184,17 @@ def test_verdict_follows_readings(client, environment, staff, path):
 
 
 @pytest.mark.usefixtures("opened_treasury")
+@pytest.mark.parametrize("path", ["/", "/treasury"])
+def test_verdict_reports_a_failed_ledger_check(client, staff, path):
+    client.put("/dev/ledger/reports", json={"violations": ["available=1 differs from entries=0"]})
+
+    text = get_page_text(staff, path)
+
+    assert "The ledger failed its last check." in text
+    assert "Every balance is backed." not in text
+
+
+@pytest.mark.usefixtures("opened_treasury")
 def test_old_readings_back_nothing(environment, staff):
     environment.clock.advance_time(timedelta(minutes=15))
 

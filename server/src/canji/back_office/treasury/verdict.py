@@ -8,6 +8,7 @@ from enum import StrEnum, auto
 
 from sqlmodel import select
 
+from canji.back_office.reconciliation.service import find_latest_report
 from canji.back_office.treasury.models import HoldingReading
 from canji.back_office.treasury.movements import list_opened_holdings
 from canji.back_office.treasury.readings import load_readings
@@ -43,6 +44,8 @@ class Verdict:
     paused_assets: dict[AssetCode, Asset]
     # deficits has the amount by which the ledger itself owes more of an asset than it holds.
     deficits: dict[AssetCode, Decimal]
+    # Readings are compared with the ledger, so they prove nothing if its latest check failed.
+    is_ledger_unbalanced: bool
 
     @property
     def read_at(self) -> datetime | None:
@@ -69,10 +72,12 @@ def load_verdict(uow: UnitOfWork, networks: Collection[Network]) -> Verdict:
 
     assets = uow.session.exec(select(Asset))
     inventories = {code: get_inventory(uow, code) for code in AssetCode}
+    report = find_latest_report(uow)
     return Verdict(
         statuses,
         paused_assets={asset.code: asset for asset in assets if asset.shortfall_paused_at},
         deficits={code: -amount for code, amount in inventories.items() if amount < 0},
+        is_ledger_unbalanced=report is not None and report.violation_count > 0,
     )
 
 

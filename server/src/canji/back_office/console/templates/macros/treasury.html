@@ -45,6 +45,9 @@
 {% set shortfalls = verdict.list_statuses("short") %}
 {% set unopened = verdict.list_statuses("unopened") %}
 {% set unknown = verdict.list_statuses("unknown") %}
+{% if verdict.is_ledger_unbalanced %}
+{{ verdict_banner("danger", "The ledger failed its last check.", "A customer’s balance may be wrong.", CONSOLE_PATH ~ "/reconciliation", "See the report") }}
+{% endif %}
 {% for status in shortfalls %}
 {% set asset = verdict.paused_assets.get(status.holding.asset_code) %}
 {% set detail %}
@@ -67,7 +70,7 @@
 {% if unknown %}
 {{ verdict_banner("warning", "There is no current balance from " ~ provider_list(unknown) ~ ".", "What is held there is unknown.", holding_url(unknown[0].holding), "See the last reading") }}
 {% endif %}
-{% if not (shortfalls or unopened or unknown or verdict.paused_assets or verdict.deficits) %}
+{% if not (shortfalls or unopened or unknown or verdict.paused_assets or verdict.deficits or verdict.is_ledger_unbalanced) %}
 {{ verdict_banner("success", "Every balance is backed.", "The bank, biller, nodes and PayPal hold all that the ledger says.", CONSOLE_PATH ~ "/treasury", "Open Treasury") }}
 {% endif %}
 {% endmacro %}
