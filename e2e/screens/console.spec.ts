@@ -20,7 +20,7 @@ test("console sign-in and error pages", async ({ staff }) => {
   await staff.captureScreen("sign-in-refused");
 });
 
-test("console queues and decisions", async ({ staff }) => {
+test("console queues", async ({ staff }) => {
   await staff.captureScreen("overview-no-decisions");
   for (const name of [
     "flagged",
@@ -37,7 +37,13 @@ test("console queues and decisions", async ({ staff }) => {
 
   await staff.openPath("/remittances?tab=held");
   await staff.captureScreen("remittance-held");
+  await staff.openSection("Disputes");
+  await staff.captureScreen("disputes");
+  await staff.openSection("Suspense");
+  await staff.captureScreen("narrow-window", { width: 820, height: 1180 });
+});
 
+test("console decisions", async ({ staff }) => {
   await staff.openPath("/pending?search=ibrahim&tab=not_sent");
   await staff.submitDecision(
     "Reject",
@@ -75,8 +81,6 @@ test("console queues and decisions", async ({ staff }) => {
   await staff.captureScreen("remittance-confirm-customer");
   await staff.submitDecision("Confirm", note);
   await staff.captureScreen("remittance-matched");
-  await staff.openSection("Disputes");
-  await staff.captureScreen("disputes");
 
   await staff.openPath("/flagged?search=fatima");
   await staff.submitDecision("Release", "Called her. It is her own account.");
@@ -87,8 +91,6 @@ test("console queues and decisions", async ({ staff }) => {
   await staff.captureScreen("audit-log");
   await staff.openSection("Overview");
   await staff.captureScreen("overview");
-  await staff.openSection("Suspense");
-  await staff.captureScreen("narrow-window", { width: 820, height: 1180 });
 });
 
 test("console with long values and a conflict", async ({
@@ -189,10 +191,7 @@ test("console with an unverified e-mail", async ({ staff, simulator }) => {
   await staff.captureScreen("customer-email-corrected");
 });
 
-test("console customers, plans and reconciliation", async ({
-  staff,
-  simulator,
-}) => {
+test("console customers and plans", async ({ staff }) => {
   await staff.openSection("Customers");
   await staff.captureScreen("customers");
   await staff.submitSearch("nobody");
@@ -213,7 +212,9 @@ test("console customers, plans and reconciliation", async ({
     "Yearly rate (%)": "30",
   });
   await staff.captureScreen("plan-refused");
+});
 
+test("console reconciliation", async ({ staff, simulator }) => {
   await staff.openSection("Reconciliation");
   await staff.captureScreen("reconciliation");
   await staff.page
