@@ -9,12 +9,12 @@ test("console approvals, staff and roles", async ({ staff }) => {
   await staff.submitDecision("Release", "He confirmed the address by phone.");
   await staff.captureScreen("approval-requested");
   await staff.openSection("Approvals");
-  await staff.openLink("Release transaction");
+  await staff.openLink("Release payment");
   await staff.captureScreen("approval-own");
 
   await staff.signIn({ role: "compliance" });
   await staff.openSection("Approvals");
-  await staff.openLink("Release transaction");
+  await staff.openLink("Release payment");
   await staff.captureScreen("approval-review");
   await staff.submitDecision("Approve", "Checked the call log.");
   await staff.openPath("/audit-log?tab=access");

@@ -11,6 +11,13 @@ from dev.staff import create_staff_login, find_totp_code
 
 router = APIRouter(prefix="/staff")
 
+NAME_BY_ROLE = {
+    StaffRole.SUPPORT: "Blessing Etim",
+    StaffRole.COMPLIANCE: "Aisha Lawal",
+    StaffRole.FINANCE: "Uche Nnamdi",
+    StaffRole.ADMIN: "Yetunde Balogun",
+}
+
 
 class StaffLoginResponse(ApiModel):
     email: str
@@ -24,7 +31,7 @@ def create_login(
 ) -> StaffLoginResponse:
     """Create a staff member. Each test needs its own, because a code works only once."""
     email = f"staff-{secrets.token_hex(4)}@example.com"
-    create_staff_login(environment, email=email, name="Yetunde Balogun", role=role)
+    create_staff_login(environment, email=email, name=NAME_BY_ROLE[role], role=role)
     return get_login(environment, email)
 
 

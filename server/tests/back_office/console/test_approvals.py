@@ -53,7 +53,7 @@ def test_coins_are_valued_in_naira(staff, customer):
 
     staff.post_decision("/flagged", "release_transaction", send_id)
 
-    assert staff.list_row_titles("/approvals") == ["Release transaction"]
+    assert staff.list_row_titles("/approvals") == ["Release payment"]
 
 
 @pytest.mark.parametrize(
@@ -86,6 +86,12 @@ def test_audit_log_names_both_people(client, environment, staff):
         ("release_transaction", staff.get_id()),
         ("grant_approval", approver.get_id()),
     ]
+
+
+def test_history_names_the_requested_action(staff, transaction_id):
+    page = staff.get("/flagged", selected=transaction_id).text
+
+    assert "Release payment, ₦1,000,000.00" in page
 
 
 def test_withdrawn_request_cannot_be_approved(client, staff, customer, transaction_id):

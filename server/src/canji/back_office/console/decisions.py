@@ -15,7 +15,7 @@ from canji.back_office.audit.models import AuditAction, AuditEntry
 from canji.back_office.audit.service import AuditSubject
 from canji.back_office.console.actions import Action, AnyAction, DecisionT
 from canji.back_office.console.context import PageContext
-from canji.back_office.console.labels import describe_field_error, format_identifier
+from canji.back_office.console.labels import describe_field_error, get_request_label
 from canji.core.errors import ApiError, ErrorCode
 from canji.core.unit_of_work import UnitOfWork
 from canji.integrations.provider import ProviderError
@@ -70,7 +70,7 @@ def respond_to_form(
 
 
 def describe_request(request: ApprovalRequest) -> AuditSubject:
-    description = f"{format_identifier(request.action)}, {request.subject_description}"
+    description = f"{get_request_label(request.action)}, {request.subject_description}"
     return AuditSubject(request.subject_id, request.user_id, description)
 
 

@@ -100,6 +100,15 @@ LABELS: dict[str, str] = {
     "write_offs": "Write-offs",
 }
 
+# REQUEST_LABELS names an action that awaits approval, where its identifier differs from its button.
+REQUEST_LABELS = {
+    AuditAction.CORRECT_EMAIL: "Change e-mail",
+    AuditAction.CORRECT_PHONE: "Change phone",
+    AuditAction.RECORD_SEND_CONFLICT: "Send again",
+    AuditAction.RELEASE_TRANSACTION: "Release payment",
+    AuditAction.UNFREEZE_CUSTOMER: "Unfreeze account",
+}
+
 STATUSES_BY_TONE = {
     "success": {
         "active",
@@ -176,6 +185,10 @@ def format_identifier(value: str) -> str:
 
 def get_label(value: str) -> str:
     return LABELS.get(value, format_identifier(value))
+
+
+def get_request_label(action: AuditAction) -> str:
+    return REQUEST_LABELS.get(action, format_identifier(action))
 
 
 def get_tone(status: str) -> str:

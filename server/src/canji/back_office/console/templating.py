@@ -13,7 +13,7 @@ from canji.back_office.console.formatting import (
     format_short_date,
     format_timestamp,
 )
-from canji.back_office.console.labels import describe_error, format_identifier, get_label, get_tone
+from canji.back_office.console.labels import describe_error, get_label, get_request_label, get_tone
 from canji.back_office.console.navigation import SECTIONS, SECTIONS_BY_GROUP
 from canji.back_office.console.queues import MAX_EXACT_COUNT
 from canji.back_office.treasury.holding_names import (
@@ -41,12 +41,12 @@ environment.filters.update(
     difference_text=describe_difference,
     duration=format_duration,
     error_text=describe_error,
-    identifier=format_identifier,
     label=get_label,
     paypal_amount=format_paypal_amount,
     phone=format_phone,
     provider_label=get_provider_label,
     provider_name=get_provider_name,
+    request_label=get_request_label,
     short_amount=format_amount,
     timestamp=format_timestamp,
     tone=get_tone,

@@ -8,7 +8,7 @@
 {% if candidate %}
 <input type="hidden" name="contact" value="{{ context.form.contact }}" />
 <input type="hidden" name="customer_id" value="{{ candidate.id }}" />
-{{ panel.summary("Is this the right person?", candidate.legal_name or "No verified name", consequence) }}
+{{ panel.summary("Is this the right person?", candidate.legal_name or "No verified name", consequence, is_name=true) }}
 <dl class="facts outlined">
   {{ panel.fact("Phone", candidate.phone | phone) }}
   {{ panel.customer_facts(candidate) }}

@@ -1,10 +1,10 @@
 {# The parts of the side panel. Import with context. #}
 {% from "macros/elements.html" import account_tag, actor, customer_link, icon %}
 
-{% macro summary(caption, headline, description) %}
+{% macro summary(caption, headline, description, is_name=false) %}
 <header class="summary">
   <p class="muted">{{ caption }}</p>
-  <h2 class="{{ 'long' if headline | length > 18 }}">{{ headline }}</h2>
+  <h2 class="{{ 'user-text' if is_name else 'long' if headline | length > 18 }}">{{ headline }}</h2>
   <p class="muted">{{ description }}</p>
 </header>
 {% endmacro %}
@@ -23,7 +23,7 @@
 
 {% macro timeline_step(label, timestamp, tone="success") %}
 <li>
-  <span class="step {{ tone }}">{{ icon({"success": "checkmark", "warning": "clock", "danger": "close"}[tone]) }}</span>
+  <span class="step {{ tone }}">{{ icon({"success": "checkmark", "warning": "clock-hands", "danger": "close"}[tone]) }}</span>
   <strong>{{ label }}</strong>
   <span class="muted">{{ timestamp | timestamp(now) }}</span>
 </li>
@@ -38,9 +38,10 @@
 </a>
 {% endmacro %}
 
-{% macro decision_record(title, note, staff_name, timestamp) %}
+{% macro decision_record(title, note, staff_name, timestamp, subject=None) %}
 <div class="outlined decision-record">
   <strong>{{ title }}</strong>
+  {% if subject %}<p class="muted">{{ subject }}</p>{% endif %}
   {% if note %}<p>{{ note }}</p>{% endif %}
   <small>{{ staff_name }} · {{ timestamp | timestamp }}</small>
 </div>
@@ -48,6 +49,9 @@
 
 {% macro decision_history(records) %}
 {% for record in records %}
-{{ decision_record(record.entry.action | label, record.entry.note, actor(record), record.entry.created_at) }}
+{% set entry = record.entry %}
+{# The label of an approval step does not name the requested action, so its description is added. #}
+{% set is_approval_step = entry.action in ("request_approval", "grant_approval", "decline_approval") %}
+{{ decision_record(entry.action | label, entry.note, actor(record), entry.created_at, entry.subject_description if is_approval_step else None) }}
 {% endfor %}
 {% endmacro %}

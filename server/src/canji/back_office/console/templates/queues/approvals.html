@@ -3,13 +3,15 @@
 
 {% block title %}Approvals{% endblock %}
 
-{% block columns %}<th>Request</th><th>Details</th><th>Customer</th>{% endblock %}
+{% block columns %}<th>Request</th><th>Details</th>{% endblock %}
 
-{% block row_title %}{{ item.row.action | identifier }}{% endblock %}
+{% block row_title %}{{ item.row.action | request_label }}{% endblock %}
 
 {% block cells %}
-<td class="fill">{{ item.row.subject_description }}</td>
-<td class="fill">{{ elements.contact(item.customer) if item.customer }}</td>
+<td class="fill wide">
+  {{ item.row.subject_description }}
+  {% if item.customer %}<small class="truncated">{{ elements.contact(item.customer) }}</small>{% endif %}
+</td>
 {% endblock %}
 
 {% block error %}
@@ -21,7 +23,7 @@
 {% set request = selected.row %}
 {% set is_own = request.requester_id == context.staff_member.id %}
 <header class="summary">
-  <p class="muted">{{ request.action | identifier }}</p>
+  <p class="muted">{{ request.action | request_label }}</p>
   <h2 class="user-text">{{ request.subject_description }}</h2>
   {% if payment %}<p class="muted">{{ transactions.describe_counterparty(payment) }}</p>{% endif %}
 </header>
