@@ -40,6 +40,16 @@ test("keeps a typed reply when the sign-in has expired", async ({
   await expect(staff.page.getByText("We kept what you typed")).toBeVisible();
 });
 
+test("keeps the selected row of a long table in view", async ({ staff }) => {
+  await staff.openSection("Transactions");
+  const lastRowLink = staff.page.getByRole("row").last().getByRole("link");
+
+  await lastRowLink.click();
+
+  await expect(lastRowLink).toHaveAttribute("aria-current", "true");
+  await expect(lastRowLink).toBeInViewport();
+});
+
 test("asks for a new PIN after staff secure the account", async ({
   app,
   simulator,

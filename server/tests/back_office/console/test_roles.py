@@ -95,6 +95,12 @@ def test_role_opens_only_its_sections(client, role):
     }
 
 
+def test_closed_section_names_the_role_as_the_cause(client):
+    page = create_signed_in_staff(client, "support").get("/staff").text
+
+    assert "Your role doesn’t cover this page." in page
+
+
 @pytest.mark.parametrize("role", ROLES)
 def test_overview_links_to_no_closed_section(client, role):
     page = create_signed_in_staff(client, role).get("/").text

@@ -21,8 +21,9 @@ def register_error_pages(console: FastAPI) -> None:
         return RedirectResponse(f"{CONSOLE_PATH}/sign-in?{query_string}", status.HTTP_303_SEE_OTHER)
 
     @console.exception_handler(AccessDeniedError)
-    async def handle_access_denial(_request: Request, _error: Exception) -> Response:
-        return render_template("access_denied.html", {}, status.HTTP_403_FORBIDDEN)
+    async def handle_access_denial(request: Request, _error: Exception) -> Response:
+        values = {"is_decision": request.method == "POST"}
+        return render_template("access_denied.html", values, status.HTTP_403_FORBIDDEN)
 
     @console.exception_handler(ClientDisconnect)
     async def handle_disconnect(_request: Request, _error: Exception) -> Response:

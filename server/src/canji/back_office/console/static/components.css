@@ -90,6 +90,14 @@ td.fill.narrow {
   width: 22%;
 }
 
+td.fill.wide {
+  width: 56%;
+}
+
+.transaction-rows td.fill:first-child {
+  width: 44%;
+}
+
 table.wrapping {
   white-space: normal;
   overflow-wrap: break-word;
@@ -107,8 +115,10 @@ table.audit {
   width: 10.5rem;
 }
 
+/* A row's link targets the row, so the page scrolls only as far as keeps the selection in view. */
 tr:has(.row-link) {
   position: relative;
+  scroll-margin-top: 75vh;
 }
 
 tr:has(.row-link):hover {
@@ -174,6 +184,10 @@ a.tile:hover {
   background: var(--color-surface-raised);
 }
 
+:is(.warning, .danger) .tile-label .icon {
+  background: var(--color-background);
+}
+
 .highlighted .tile-label .icon {
   background: var(--color-accent);
   color: var(--color-ink);
@@ -211,6 +225,7 @@ a.tile:hover {
   max-width: 24rem;
   margin: 12vh auto 48px;
   text-align: center;
+  text-wrap-style: balance;
 }
 
 .section-header + .empty-state {
@@ -245,6 +260,10 @@ a.tile:hover {
 .neutral {
   background: var(--color-surface);
   color: var(--color-text-muted);
+}
+
+.facts:not(.outlined) .neutral {
+  background: var(--color-surface-raised);
 }
 
 .success {

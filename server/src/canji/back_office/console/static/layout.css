@@ -9,6 +9,7 @@ body {
   color: var(--color-text);
   font: 0.875rem/1.4 var(--font-body);
   overflow-wrap: anywhere;
+  text-wrap-style: pretty;
 }
 
 h1 {
@@ -234,6 +235,10 @@ ul {
 @media (width < 72rem) {
   .console {
     display: block;
+  }
+
+  .console > main {
+    padding-inline: 24px;
   }
 
   .sidebar,

@@ -21,20 +21,21 @@ dl {
   gap: 10px;
 }
 
+/* A value that does not fit beside its label takes the whole next line. */
 dl > div {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
-  justify-content: space-between;
-  gap: 16px;
+  gap: 2px 12px;
 }
 
 dt {
-  flex: none;
   color: var(--color-text-muted);
 }
 
 dd {
   min-width: 0;
+  margin-left: auto;
   font-weight: 500;
   text-align: right;
 }

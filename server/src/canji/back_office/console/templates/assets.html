@@ -51,13 +51,14 @@
 <p class="muted">The server’s DISABLED_ASSETS setting lists this asset, so it can’t be enabled here.</p>
 {% else %}
 <p class="muted">
+  {{ "If you pause it," if selected.enabled else "While it is paused," }}
   {% if selected.network %}
-  While it is paused, customers can’t trade, send or transfer it, or see their deposit address. Deposits and accepted sends still finish; to hold the sends, pause the network under Rails.
+  customers can’t trade, send or transfer it, or see their deposit address. Deposits and accepted sends still finish; to hold the sends, pause the network under Rails.
   {% else %}
-  While it is paused, customers can’t trade it or transfer it to each other. Investments carry on, and so do funding, withdrawals, bills and loans unless you pause them under Rails.
+  customers can’t trade it or transfer it to each other. Investments carry on, and so do funding, withdrawals, bills and loans unless you pause them under Rails.
   {% endif %}
 </p>
-{{ forms.note_form(selected.id, pause_asset="Pause " ~ definition.name) if selected.enabled else forms.note_form(selected.id, resume_asset="Resume " ~ definition.name) }}
+{{ forms.note_form(selected.id, style="danger", pause_asset="Pause " ~ definition.name) if selected.enabled else forms.note_form(selected.id, resume_asset="Resume " ~ definition.name) }}
 {% endif %}
 {{ panel.decision_history(decisions) }}
 {% endblock %}

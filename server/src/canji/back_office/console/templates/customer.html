@@ -45,7 +45,7 @@
 
 {% if page.items %}
 <div class="section-header"><h2>History</h2></div>
-<table>
+<table class="transaction-rows">
   <thead>
     <tr><th>Transaction</th><th>Status</th><th class="numeric">Amount</th><th>Date</th></tr>
   </thead>

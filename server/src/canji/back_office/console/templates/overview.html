@@ -23,7 +23,7 @@
   <a class="tile {{ ledger_tone }}" href="{{ CONSOLE_PATH }}/reconciliation">
     <span class="tile-label">{{ elements.icon("book") }} Ledger</span>
     <span class="tile-value">{{ ledger_state }}</span>
-    <span>{{ "Checked against itself " ~ (now - report.created_at) | duration ~ " ago" if report else "No report yet" }}</span>
+    <span class="{{ 'muted' if not ledger_tone }}">{{ "Checked " ~ (now - report.created_at) | duration ~ " ago" if report else "No report yet" }}</span>
   </a>
   {% endif %}
 </div>

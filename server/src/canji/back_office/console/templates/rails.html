@@ -36,7 +36,7 @@
 {% block panel %}
 {% set is_paused = selected in pause_times %}
 {{ panel.summary(kinds[selected] | label, selected | label, "Paused for " ~ (now - pause_times[selected]) | duration if is_paused else "Open to customers") }}
-<p class="facts">While it is paused, {{ PAUSE_EFFECTS.get(selected) or PAUSE_EFFECTS[kinds[selected]] }}</p>
-{{ forms.note_form(selected_id, resume_rail="Resume") if is_paused else forms.note_form(selected_id, pause_rail="Pause") }}
+<p class="muted">{{ "While it is paused," if is_paused else "If you pause it," }} {{ PAUSE_EFFECTS.get(selected) or PAUSE_EFFECTS[kinds[selected]] }}</p>
+{{ forms.note_form(selected_id, resume_rail="Resume") if is_paused else forms.note_form(selected_id, style="danger", pause_rail="Pause") }}
 {{ panel.decision_history(decisions) }}
 {% endblock %}

@@ -38,7 +38,7 @@
 </form>
 
 {% if rows %}
-<table>
+<table class="transaction-rows">
   <thead>
     <tr>
       <th>Transaction</th>
@@ -58,9 +58,11 @@
     {% endfor %}
   </tbody>
 </table>
-{% elif context.form and not context.error %}
+{% elif context.error %}
+{{ elements.empty_state("search", "Check the filters", "Correct the marked field, or clear the filters.") }}
+{% elif context.form %}
 {{ elements.empty_state("search", "No matches", "Widen the filters, or search for a whole address, hash, account number, session id or reference.") }}
-{% elif not context.error %}
+{% else %}
 {{ elements.empty_state("swap", "No transactions yet", "Every customer’s transactions appear here, newest first.") }}
 {% endif %}
 {{ lists.pager(next_cursor) }}

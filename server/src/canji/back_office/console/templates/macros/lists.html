@@ -24,9 +24,9 @@
 
 {# A table row that selects row_id. Its first cell is `text`, and the caller gives the others. #}
 {% macro selectable_row(row_id, selected_id, text) %}
-<tr>
+<tr id="row-{{ row_id }}">
   <td class="fill">
-    <a class="row-link" href="{{ context.build_url(selected=row_id) }}"
+    <a class="row-link" href="{{ context.build_url(selected=row_id) }}#row-{{ row_id }}"
       {% if row_id == selected_id %}aria-current="true"{% endif %}>{{ text }}</a>
   </td>
   {{ caller() }}

@@ -7,7 +7,7 @@
 
 {% block cells %}
 <td class="fill">{{ item.customer.legal_name }}</td>
-<td>{{ elements.tag(item.row.document_type | label, "warning") }}</td>
+<td>{{ item.row.document_type | label }}</td>
 {% endblock %}
 
 {% block details %}

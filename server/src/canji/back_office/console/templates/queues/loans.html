@@ -7,7 +7,7 @@
 
 {% block cells %}
 <td>Tier {{ item.customer.kyc_tier }}</td>
-<td>{{ elements.tag(item.row.tenor_days ~ " days at " ~ item.row.rate_pct ~ "%", "warning") }}</td>
+<td>{{ item.row.tenor_days }} days at {{ item.row.rate_pct }}%</td>
 <td class="numeric"><strong>{{ item.row.principal_ngn | amount("NGN") }}</strong></td>
 {% endblock %}
 

@@ -11,9 +11,11 @@
 {% block row_title %}{{ item.row.sender_name }}{% endblock %}
 
 {% block cells %}
-<td class="fill">{{ elements.tag("Under review", "danger") if item.row.is_under_review and item.row.status == "received" }}
-  {{ elements.contact(item.customer) if item.customer else elements.tag("Unknown reference" if item.row.custom_id else "No reference", "warning") }}</td>
-<td class="numeric"><strong>{{ item.row.gross_amount | paypal_amount(item.row.currency) }}</strong></td>
+<td class="fill">{{ elements.contact(item.customer) if item.customer else elements.tag("Unknown reference" if item.row.custom_id else "No reference", "warning") }}</td>
+<td class="numeric">
+  {{ elements.tag("Under review", "danger") if item.row.is_under_review and item.row.status == "received" }}
+  <strong>{{ item.row.gross_amount | paypal_amount(item.row.currency) }}</strong>
+</td>
 {% endblock %}
 
 {% block details %}
