@@ -1,6 +1,7 @@
 import { expect, test } from "../support/fixtures";
 import { fillIdentityForm } from "../support/identity";
 import { decideLoan } from "../support/loans";
+import { emulateSmallScreen, expectInView } from "../support/smallScreen";
 
 test("credits an approved ₦20,000 loan with ₦20,600 outstanding", async ({
   app,
@@ -53,4 +54,33 @@ test("leads an unverified user through verification to the offer", async ({
   await app.pressControl("Done");
 
   await expect(app.getText("Up to ₦50,000 · no collateral")).toBeVisible();
+});
+
+test.describe("the terms for late payment on a small phone", () => {
+  const LATE_TERMS =
+    /if approved today\. If you’re late, bank and USSD deposits/;
+
+  async function reviewApplication(app, fontScale: number) {
+    await emulateSmallScreen(app.page, fontScale);
+    await app.openWallet({ kycTier: 1 });
+    await app.pressControl(/^Borrow/);
+    await app.typeAmount("20000");
+    await app.pressControl("Continue");
+    await app.pressControl("Apply for ₦20,000");
+  }
+
+  test("are in view with the PIN pad", async ({ app }) => {
+    await reviewApplication(app, 1);
+
+    await expectInView(app.getText(LATE_TERMS), app.getText("Forgot?"));
+  });
+
+  test("precede the PIN pad at 200% text", async ({ app }) => {
+    await reviewApplication(app, 2);
+    await expectInView(app.getText(LATE_TERMS));
+
+    await app.pressControl("I understand");
+
+    await expectInView(app.getText("You pay back"), app.getText("Forgot?"));
+  });
 });

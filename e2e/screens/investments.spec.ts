@@ -68,7 +68,7 @@ test("new investment", async ({ app }) => {
   );
   await app.enterPin(customer.pin);
   await app
-    .getControl("Confirm investment", "dialog")
+    .getControl("Invest for 180 days", "dialog")
     .waitFor({ state: "hidden" });
   await app.captureScreen("investments/form-plan-changed");
   await app.pressControl("Review investment");
@@ -102,7 +102,9 @@ test("investment lifecycle", async ({ app, simulator }) => {
       currency: "USD",
     });
   }
-  await relaunchAfterDays(app, simulator, customer, 45);
+  // The clock stops at the first maturity, so that its payout has the date that it would in production.
+  await relaunchAfterDays(app, simulator, customer, 30);
+  await relaunchAfterDays(app, simulator, customer, 15);
   await openInvestTab(app);
   await app.getText("My investments").waitFor();
   await app.captureScreen("investments/tab-filled");

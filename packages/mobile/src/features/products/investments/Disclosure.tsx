@@ -12,7 +12,7 @@ export function Disclosure({
   terms: { returnPayer, riskStatement },
 }: DisclosureProps) {
   return returnPayer && riskStatement ? (
-    <VStack>
+    <VStack gap="xs">
       <Text variant="caption">
         <Text variant="labelStrong">Return paid by:</Text> {returnPayer}
       </Text>

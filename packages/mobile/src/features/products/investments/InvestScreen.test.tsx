@@ -49,6 +49,7 @@ it("buys nothing if the plan changed after it was loaded", async () => {
   await pressControl(/^Starter/);
   await pressControl("Max");
   await pressControl("Review investment");
+  await pressControl("I understand");
 
   await enterPin(customer.pin);
 

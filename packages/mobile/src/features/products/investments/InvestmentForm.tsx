@@ -14,7 +14,7 @@ import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import { usePauseMessage } from "@/features/money/pauses/usePauseMessage";
-import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import { ConfirmDisclosureSheet } from "@/features/money/payments/ConfirmDisclosureSheet";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import {
   usePaymentBlocker,
@@ -114,10 +114,13 @@ function ConfirmInvestmentSheet({
   form: InvestmentFormState;
   requirements: PaymentRequirements;
 }) {
+  const isCompact = useIsCompactHeight();
   const { order, isOpen } = form.review;
   return (
-    <ConfirmPaymentSheet
-      title="Confirm investment"
+    <ConfirmDisclosureSheet
+      title={`Invest for ${formatCount(order.plan.termDays, "day")}`}
+      disclosureTitle="Before you invest"
+      disclosure={<Disclosure terms={order.plan} />}
       isOpen={isOpen}
       payment={buildInvestmentPayment(order)}
       requirements={requirements}
@@ -125,7 +128,7 @@ function ConfirmInvestmentSheet({
       onError={form.handleError}
     >
       <PayoutCard order={order}>
-        <DetailRow label="Plan" value={describePlan(order.plan)} />
+        {!isCompact && <DetailRow label="Plan" value={order.plan.name} />}
         <AmountRow
           label="You invest"
           amount={order.principal}
@@ -133,8 +136,7 @@ function ConfirmInvestmentSheet({
           isAlwaysVisible
         />
       </PayoutCard>
-      <Disclosure terms={order.plan} />
-    </ConfirmPaymentSheet>
+    </ConfirmDisclosureSheet>
   );
 }
 

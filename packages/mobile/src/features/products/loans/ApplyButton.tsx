@@ -2,13 +2,17 @@ import type { LoanTermResponse } from "@canji/api-client";
 import { useState } from "react";
 
 import { Button } from "@/components/Button";
-import { DetailRow } from "@/components/DetailList";
-import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
+import { Text } from "@/components/Text";
+import { ConfirmDisclosureSheet } from "@/features/money/payments/ConfirmDisclosureSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { formatNaira } from "@/utils/formatAmount";
 import { formatCount } from "@/utils/formatText";
 
-import { formatDueDate, type LoanCost } from "./loanApplication";
+import {
+  describeLateTerms,
+  formatDueDate,
+  type LoanCost,
+} from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
 export function ApplyButton({
@@ -33,8 +37,15 @@ export function ApplyButton({
         disabled={!isOnline || pauseMessage !== undefined}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmPaymentSheet
+      <ConfirmDisclosureSheet
         title={`Borrow for ${formatCount(tenorDays, "day")}`}
+        disclosureTitle="Before you borrow"
+        disclosure={
+          <Text variant="caption">
+            <Text variant="labelStrong">{`Due ${formatDueDate(term)}, if approved today.`}</Text>{" "}
+            {describeLateTerms(ineligibilityDays)}
+          </Text>
+        }
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         requirements={{ unavailableMessage: pauseMessage }}
@@ -45,17 +56,8 @@ export function ApplyButton({
           description: `${formatNaira(principalNgn)} loan application`,
         }}
       >
-        <LoanCostCard cost={cost} isOffer>
-          <DetailRow
-            label="Due, if approved today"
-            value={formatDueDate(term)}
-          />
-          <DetailRow
-            label="If you’re late"
-            value={`No loans for ${formatCount(ineligibilityDays, "day")}`}
-          />
-        </LoanCostCard>
-      </ConfirmPaymentSheet>
+        <LoanCostCard cost={cost} isOffer />
+      </ConfirmDisclosureSheet>
     </>
   );
 }

@@ -7,7 +7,11 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { isPositive } from "@/utils/decimal";
 import { formatNaira, formatPercent } from "@/utils/formatAmount";
 
-import { formatDueDate, type LoanCost } from "./loanApplication";
+import {
+  describeLateTerms,
+  formatDueDate,
+  type LoanCost,
+} from "./loanApplication";
 import { LoanCostCard } from "./LoanCostCard";
 
 type OfferProps = { cost: LoanCost; term: LoanTermResponse };
@@ -69,7 +73,11 @@ export function OfferDetails({
         ]}
       />
       <Text variant="caption" color="textMuted">
-        {`The days count from approval, and the last one ends at midnight in Lagos. Pay early or in parts at no extra cost. If you’re late, bank and USSD deposits go to the loan first, and you can’t borrow for ${ineligibilityDays} days after you repay.`}
+        The days count from approval, and the last one ends at midnight in
+        Lagos. Pay early or in parts at no extra cost.
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {describeLateTerms(ineligibilityDays)}
       </Text>
     </>
   );

@@ -78,3 +78,7 @@ export function listPrincipalShortcuts({
 export function formatDueDate({ dueDate }: LoanTermResponse): string {
   return formatDate(parseISO(dueDate));
 }
+
+export function describeLateTerms(ineligibilityDays: number): string {
+  return `If you’re late, bank and USSD deposits go to the loan first, and you can’t borrow for ${ineligibilityDays} days after you repay.`;
+}
