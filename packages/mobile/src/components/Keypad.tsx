@@ -89,7 +89,7 @@ const Key = memo(function Key({
         width: diameter,
         height: diameter,
         borderRadius: radii.pill,
-        backgroundColor: colors.surface,
+        backgroundColor: isBackspace ? colors.transparent : colors.surface,
       }
     : [styles.flatKey, { height: isCompact ? sizes.touchTarget : 52 }];
 

@@ -74,6 +74,12 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
   },
   caret: { width: 1.5, height: 24 },
-  // iOS delivers no touches to a view with an opacity of 0.01 or less.
-  input: { opacity: 0.02, color: "transparent" },
+  input: {
+    // iOS delivers no touches to a view with an opacity of 0.01 or less.
+    opacity: 0.02,
+    color: "transparent",
+    // The active cell draws the focus indicator.
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

@@ -21,7 +21,7 @@ export function AboutScreen() {
 
   return (
     <Screen title="About" onRefresh={query.refetch}>
-      <Card background="linkBackground" hasMotif>
+      <Card background="accentBackground" hasMotif>
         <HStack gap="lg">
           <Logo size={64} />
           <VStack flex={1}>
