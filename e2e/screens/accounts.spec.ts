@@ -137,7 +137,7 @@ test("passkeys and devices", async ({ app, simulator }) => {
   await app.captureScreen("devices/add-passkey");
   await app.enterPin(customer.pin);
   await app.getControl(/^Remove passkey/).waitFor();
-  await app.getText("Passkey added.").waitFor({ state: "hidden" });
+  await app.getText("Passkey added").waitFor({ state: "hidden" });
   await app.captureScreen("devices/filled");
   await app.captureOfflineScreen("devices/offline");
   await app.pressControl(`Sign out ${LONG_NAME}`);

@@ -55,7 +55,7 @@ const MESSAGES: Record<
       ? CODE_EXHAUSTED_MESSAGE
       : `That code isn’t right.${formatAttemptsLeft(details)}`,
   contact_change_locked: ({ lockedUntil }) =>
-    `Your PIN was reset recently, so your e-mail and number can’t change until ${lockedUntil ? formatDateTime(lockedUntil) : "tomorrow"}.`,
+    `After a PIN reset, your e-mail and number can’t change until ${lockedUntil ? formatDateTime(lockedUntil) : "tomorrow"}.`,
   daily_limit_exceeded: (details) =>
     `That’s over your daily limit. You have ${formatLimit(details)} left today.`,
   email_taken: "Another account uses that e-mail address.",

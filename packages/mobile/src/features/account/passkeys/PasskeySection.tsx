@@ -32,7 +32,7 @@ export function PasskeySection({ items }: { items: PasskeyResponse[] }) {
 
   async function addPasskey(pin: string) {
     if (await createPasskey({ pin })) {
-      showToast("Passkey added.");
+      showToast("Passkey added");
     }
     setIsAdding(false);
   }
@@ -96,7 +96,7 @@ function RemovablePasskeyRow({
   async function submitRemoval(pin: string) {
     await removePasskey({ passkeyId: id, pinRequest: { pin } }).unwrap();
     setIsRemoving(false);
-    showToast("Passkey removed.");
+    showToast("Passkey removed");
   }
 
   return (

@@ -108,7 +108,7 @@ function listSteps(phone: string): IconListItem[] {
     {
       icon: "smartphone",
       title: "Enter an SMS code",
-      subtitle: `Sent to ${formatPhone(phone)}`,
+      subtitle: `We’ll text ${formatPhone(phone)}`,
     },
   ];
 }

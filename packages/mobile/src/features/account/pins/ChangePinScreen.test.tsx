@@ -35,7 +35,7 @@ it("changes the PIN", async () => {
   await enterPin(customer.pin);
   await enterNewPin("7391");
 
-  await screen.findByText("Your PIN has been changed.");
+  await screen.findByText("PIN changed");
   await expect(verifyPin(customer, "7391")).resolves.toBe("");
 });
 

@@ -38,7 +38,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<"ChangePin">) {
       showToast("Your PIN has already changed. Enter the new one to check.");
       return setCurrentPin(undefined);
     }
-    showToast("Your PIN has been changed.");
+    showToast("PIN changed");
     navigation.popTo("Settings");
   }
 

@@ -19,7 +19,7 @@ export function VerifyEmailScreen({
 
   useEffect(() => {
     if (isVerified) {
-      showToast("Your e-mail is verified.");
+      showToast("E-mail verified");
       navigation.goBack();
     }
   }, [isVerified, navigation, showToast]);

@@ -24,7 +24,7 @@ export function useChangeRestriction(
     return {
       title: "Your account is frozen",
       message:
-        "Until support unfreezes it, your PIN, e-mail and number can’t change.",
+        "Your PIN, e-mail and number can’t change until support unfreezes it.",
       action: supportAction,
     };
   }

@@ -15,7 +15,7 @@ export function ConsentBanner() {
       icon="fileText"
       message={
         acceptedTermsVersion
-          ? "Our terms or privacy notice have changed."
+          ? "We’ve updated our terms or privacy notice."
           : "Please read and accept our terms."
       }
       action={{
