@@ -15,7 +15,7 @@ export function DocumentChecklist() {
   return (
     <Card gap="md">
       <Text role="heading" variant="bodyStrong">
-        Before you send it
+        Check before you send it
       </Text>
       {requirements.map((requirement) => (
         <HStack key={requirement} gap="sm" align="flex-start">

@@ -58,7 +58,7 @@ export function IdentityScreen({ navigation, route }: ScreenProps<"Identity">) {
               <TierCard key={tier.kycTier} tier={tier} identity={identity} />
             ))}
             <Text variant="caption" color="textMuted">
-              {`Transfers to other Canji users count as withdrawals. PayPal money above your ${identity.remittanceHoldWindowDays}-day amount still arrives, after a short hold.`}
+              {`Transfers to other Canji users count as withdrawals. PayPal money above your ${identity.remittanceHoldWindowDays}-day amount still arrives, after a hold of a few days.`}
             </Text>
           </>
         )}

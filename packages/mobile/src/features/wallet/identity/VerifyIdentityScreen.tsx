@@ -93,7 +93,7 @@ export function VerifyIdentityScreen() {
       <Banner
         tone="info"
         icon="lock"
-        message="We get no access to your bank, and never store the full number. Our partner bank uses it to open your Canji account number."
+        message="We can’t access your bank and never store the full number. Our partner bank uses it to issue your account number."
       />
       <DiscardChangesSheet hasChanges={form.formState.isDirty} />
     </Screen>
