@@ -127,6 +127,7 @@ test("investment lifecycle", async ({ app, simulator }) => {
   await app.captureScreen("investments/detail-active");
   await app.captureOfflineScreen("investments/detail-offline");
   await app.pressControl("Withdraw early");
+  await app.getText("You don’t keep the $7.39 earned so far.").waitFor();
   await app.captureScreen("investments/withdraw");
   await app.enterPin(customer.pin);
   await app.getText("Withdrawn early").waitFor();

@@ -107,7 +107,7 @@ const MESSAGES: Record<
     "That PIN is easy to guess. Avoid repeats and runs like 1234.",
   pin_unchanged: "That’s your current PIN. Choose a different one.",
   plan_changed:
-    "This plan has just changed. Nothing left your wallet. Check it and try again.",
+    "This plan has just changed, so nothing left your wallet. Review its new terms.",
   prices_stale: "Trading is paused while we check prices. We’ll keep trying.",
   provider_unavailable: ({ reason }) =>
     reason === "database_busy"

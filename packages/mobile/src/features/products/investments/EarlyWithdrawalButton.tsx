@@ -3,9 +3,11 @@ import { useState } from "react";
 
 import { Button } from "@/components/Button";
 import { AmountRow, DetailList } from "@/components/DetailList";
+import { Text } from "@/components/Text";
 import { TotalRow } from "@/components/TotalRow";
 import { ConfirmPaymentSheet } from "@/features/money/payments/ConfirmPaymentSheet";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { isPositive } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
 import { formatDate } from "@/utils/formatDate";
 
@@ -51,13 +53,13 @@ export function EarlyWithdrawalButton({
             amount={`-${investment.interestAtMaturity}`}
             color="danger"
           />
-          <AmountRow
-            {...amountProps}
-            label="Of that, earned so far"
-            amount={investment.accruedInterest}
-          />
           <TotalRow {...amountProps} label="You get now" amount={principal} />
         </DetailList>
+        {isPositive(investment.accruedInterest) && (
+          <Text variant="caption" color="textMuted" align="center">
+            {`You don’t keep the ${formatAmount(investment.accruedInterest, currency)} earned so far.`}
+          </Text>
+        )}
       </ConfirmPaymentSheet>
     </>
   );

@@ -51,8 +51,8 @@ export function InvestmentScreen({ route }: ScreenProps<"Investment">) {
             <OfflineBanner updatedAt={query.fulfilledTimeStamp} />
             <InvestmentHeader investment={investment} />
             <InvestmentTerms investment={investment} />
-            <Disclosure terms={investment} />
             <StatusTimeline steps={listInvestmentSteps(investment)} />
+            <Disclosure terms={investment} />
           </>
         )}
       </QueryView>
@@ -113,7 +113,7 @@ function InvestmentTerms({ investment }: InvestmentProps) {
       <DetailRow label="Length" value={formatCount(termDays, "day")} />
       {investment.status === "active" ? (
         <AmountRow
-          label="Interest by the end"
+          label="Interest at maturity"
           amount={investment.interestAtMaturity}
           code={currency}
         />

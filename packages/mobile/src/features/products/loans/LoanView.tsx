@@ -7,6 +7,7 @@ import { Card } from "@/components/Card";
 import { DetailList, DetailRow } from "@/components/DetailList";
 import { HomeButton } from "@/components/HomeButton";
 import { Screen } from "@/components/Screen";
+import { Section } from "@/components/Section";
 import { HStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useIsOnline } from "@/hooks/useIsOnline";
@@ -46,6 +47,7 @@ function LoanDetails({ loan }: { loan: LoanResponse }) {
   const referenceRow = (
     <DetailRow label="Reference" value={reference} copyText={reference} />
   );
+  const costCard = <LoanCostCard cost={loan}>{referenceRow}</LoanCostCard>;
 
   return status === "rejected" || status === "cancelled" ? (
     <DetailList>
@@ -60,8 +62,14 @@ function LoanDetails({ loan }: { loan: LoanResponse }) {
         </Card>
       )}
       <LoanSchedule loan={loan} />
-      {disbursedAt !== null && <RecentRepayments loanId={id} />}
-      <LoanCostCard cost={loan}>{referenceRow}</LoanCostCard>
+      {disbursedAt === null ? (
+        costCard
+      ) : (
+        <>
+          <RecentRepayments loanId={id} />
+          <Section title="Loan details">{costCard}</Section>
+        </>
+      )}
     </>
   );
 }
