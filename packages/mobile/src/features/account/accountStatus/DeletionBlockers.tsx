@@ -17,7 +17,6 @@ import { VStack } from "@/components/Stack";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { spacing } from "@/theme";
 import { getAssetName } from "@/utils/currencies";
-import { Decimal } from "@/utils/decimal";
 import { formatNaira } from "@/utils/formatAmount";
 
 type DeletionBlockersProps = {
@@ -132,8 +131,6 @@ function BlockerRow({ blocker }: { blocker: DeletionBlocker }) {
 
 function BalanceRow({ assetCode, amount }: RemainingBalance) {
   const navigation = useAppNavigation();
-  // A balance below the list precision also prevents deletion, and must not read as 0.
-  const precision = Decimal(amount).lt(1) ? "full" : "list";
 
   return (
     <ListRow
@@ -143,7 +140,6 @@ function BalanceRow({ assetCode, amount }: RemainingBalance) {
         <AmountText
           amount={amount}
           code={assetCode}
-          precision={precision}
           variant="caption"
           color="textMuted"
         />
