@@ -69,8 +69,7 @@ const MESSAGES: Record<
     "That number is linked to another account. Contact support if it’s yours.",
   instruction_limit_reached: ({ limit }) =>
     `You can have ${limit} of these at a time. Stop one in Coming up first.`,
-  insufficient_funds:
-    "You don’t have enough for this. Nothing left your wallet.",
+  insufficient_funds: "You don’t have enough for this. No money was taken.",
   last_sign_in_method:
     "That would leave you no way to sign in. Verify your e-mail first.",
   liquidity_unavailable: (details) =>
