@@ -25,9 +25,7 @@ export async function captureVariants(
   const session = await page.context().newCDPSession(page);
   for (const viewport of viewports) {
     const { width, height, insets = {} } = viewport;
-    // An open sheet reads the top inset only when the window resizes, so the insets change first.
     await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
-    await waitForLayout(page);
     await page.setViewportSize({ width, height });
     await waitForLayout(page);
     await expect

@@ -14,7 +14,7 @@ import {
   type PropsWithChildren,
   type ReactNode,
 } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useLatestCallback from "use-latest-callback";
 
@@ -57,6 +57,7 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isVisible = useIsFocused() && isOpen;
   const isLargeText = useIsLargeText();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -107,7 +108,8 @@ export function Sheet({
       handleComponent={SheetHandle}
       enablePanDownToClose={isDismissible}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      // An open sheet is misplaced if its `topInset` changes, as it can in split screen.
+      maxDynamicContentSize={height - insets.top - spacing.sm}
       onAnimate={(_fromIndex, toIndex) => toIndex === -1 && requestClose()}
       onDismiss={() => {
         isPresentedRef.current = false;
