@@ -1,27 +1,16 @@
 import {
+  addPasskey,
   addVirtualAuthenticator,
   completeSignUp,
   enterNewPin,
   enterReceivedCode,
   generateContacts,
   NEW_PIN,
+  openDevices,
   signInOtherDevice,
   signOut,
 } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
-
-async function openDevices(app) {
-  await app.pressControl("Settings");
-  await app.pressControl("Passkeys and devices");
-}
-
-async function addPasskey(app, customer) {
-  await addVirtualAuthenticator(app);
-  await openDevices(app);
-  await app.pressControl("Add a passkey");
-  await app.enterPin(customer.pin);
-  await app.getControl(/^Remove passkey/).waitFor();
-}
 
 async function getProfileStatus(simulator, { accessToken }) {
   const headers = { Authorization: `Bearer ${accessToken}` };

@@ -1,9 +1,12 @@
+import { addPasskey } from "../support/accounts";
 import { expect, test } from "../support/fixtures";
 
 const BALANCES = { NGN: "248500", BTC: "0.01", ETH: "0.12" };
 
 test("trade", async ({ app, page }) => {
   const customer = await app.openWallet({ balances: BALANCES });
+  await addPasskey(app, customer);
+  await app.launchApp(customer);
   await app.pressControl("Swap");
   await app.captureScreen("trade/empty");
   await app.pressControl(/^You pay in/);

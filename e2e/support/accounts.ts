@@ -21,6 +21,19 @@ export async function addVirtualAuthenticator({ page }: AppDriver) {
   });
 }
 
+export async function openDevices(app: AppDriver) {
+  await app.pressControl("Settings");
+  await app.pressControl("Passkeys and devices");
+}
+
+export async function addPasskey(app: AppDriver, customer) {
+  await addVirtualAuthenticator(app);
+  await openDevices(app);
+  await app.pressControl("Add a passkey");
+  await app.enterPin(customer.pin);
+  await app.getControl(/^Remove passkey/).waitFor();
+}
+
 export function generateContacts() {
   const subscriberNumber = randomInt(2_000_000, 10_000_000);
   return {

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { enterPin, pressControl, typeAmount } from "@testing/actions";
 import { openWalletWithAccount } from "@testing/naira";
+import { createPasskeyServices } from "@testing/passkeys";
 import { openWallet } from "@testing/renderApp";
 import { simulator } from "@testing/simulator";
 import { reviewSwap } from "@testing/trades";
@@ -23,6 +24,22 @@ it("shows the unlock time after five wrong PINs", async () => {
   expect(
     await screen.findByText(/^Too many wrong PINs\. You can try again at \d/),
   ).toBeOnTheScreen();
+});
+
+it("offers no passkey on a phone that does not support them", async () => {
+  await reviewSwap(createPasskeyServices({ isSupported: async () => false }));
+
+  await screen.findByText("Enter your PIN");
+
+  expect(screen.queryByText("Use passkey")).toBeNull();
+});
+
+it("offers no passkey to an account that has none", async () => {
+  await reviewSwap({ passkeys: createPasskeyServices().passkeys });
+
+  await screen.findByText("Enter your PIN");
+
+  expect(screen.queryByText("Use passkey")).toBeNull();
 });
 
 describe("when another request locks the PIN during a review", () => {
@@ -76,17 +93,12 @@ describe("when a review of ₦7,000 is dismissed for one of ₦700", () => {
 
   it("does not pay with a passkey that answers late", async () => {
     let resolveAssertion;
-    const { customer, services } = await reviewPurchase({
-      passkeys: {
-        isSupported: async () => true,
+    const { customer, services } = await reviewPurchase(
+      createPasskeyServices({
         getAssertion: () =>
           new Promise((resolve) => (resolveAssertion = resolve)),
-      },
-    });
-    services.httpClient.interceptors.response.use((response) => {
-      response.data.allowCredentials?.push({ id: "id", type: "public-key" });
-      return response;
-    });
+      }),
+    );
     const requestSpy = jest.spyOn(services.httpClient, "request");
     await pressControl("Use passkey");
     await waitFor(() => expect(resolveAssertion).toBeDefined());

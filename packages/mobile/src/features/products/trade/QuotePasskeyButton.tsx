@@ -29,10 +29,8 @@ export function QuotePasskeyButton({
     if (!options) {
       return showToast(describeError(error));
     }
-    if (
-      options.allowCredentials.length === 0 ||
-      !(await passkeys.isSupported())
-    ) {
+    // Another device may have removed the last passkey since the list was loaded.
+    if (options.allowCredentials.length === 0) {
       return showToast(
         "There’s no passkey on this phone. Use your PIN, or add one in Settings.",
       );

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { PortfolioGate } from "@/components/PortfolioGate";
 import { Screen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useCanUsePasskey } from "@/features/account/passkeys/useCanUsePasskey";
 import { AmountErrorBanner } from "@/features/money/amounts/AmountErrorBanner";
 import { PaymentBlockerBanner } from "@/features/money/payments/PaymentBlockerBanner";
 import { usePaymentBlocker } from "@/features/money/payments/usePaymentBlocker";
@@ -58,6 +59,7 @@ function TradeEntry({
   const requirements = { assetCodes: [form.assets.from, form.assets.to] };
   const blocker = usePaymentBlocker(requirements);
   const review = useQuoteReview(liveQuote);
+  const canUsePasskey = useCanUsePasskey();
 
   function renderErrorBanner() {
     if (blocker) {
@@ -141,6 +143,7 @@ function TradeEntry({
         requirements={requirements}
         buildPayment={buildTradePayment}
         renderPasskeyButton={(props) =>
+          canUsePasskey &&
           review.reviewedQuote && (
             <QuotePasskeyButton quoteId={review.reviewedQuote.id} {...props} />
           )
