@@ -1,3 +1,4 @@
+import { addPasskey } from "../support/accounts";
 import { BITCOIN_ADDRESS, openSendForm } from "../support/coins";
 import { test } from "../support/fixtures";
 import { decideLoan } from "../support/loans";
@@ -12,6 +13,14 @@ function expectQuoteInView(app) {
     app.getText("Fee (1%)"),
     app.getControl(/seconds left/, "timer"),
   );
+}
+
+async function openTransferForm(app, simulator) {
+  const { phone } = await simulator.createCustomer();
+  await app.pressControl("Send");
+  await app.pressControl(/Canji user/);
+  await app.fillField("Their phone number", phone);
+  await app.pressControl("Continue");
 }
 
 test("shows the action of an empty wallet", async ({ app, page }) => {
@@ -48,16 +57,39 @@ test("shows the reference of a pending withdrawal", async ({
   await expectInView(app.getText(/^CJ-/));
 });
 
+for (const [name, openForm] of Object.entries({
+  sale: (app) => app.pressControl("Sell"),
+  withdrawal: (app) => app.pressControl("Withdraw"),
+  transfer: openTransferForm,
+})) {
+  test(`shows a ${name}'s When row with its error`, async ({
+    app,
+    page,
+    simulator,
+  }) => {
+    await emulateSmallScreen(page);
+    await openWalletWithAccount(app, simulator, WALLET);
+    await openForm(app, simulator);
+
+    await app.typeAmount("60000");
+
+    await expectInView(
+      app.getControl(/^(Fund wallet|Raise my limit)$/),
+      app.getControl("When: Now"),
+    );
+  });
+}
+
 for (const fontScale of [1, 2]) {
   test.describe(`a quote at ${fontScale * 100}% text`, () => {
-    test.beforeEach(async ({ app, page, simulator }) => {
-      await emulateSmallScreen(page, fontScale);
-      await openWalletWithAccount(app, simulator, WALLET);
-    });
+    test.beforeEach(({ page }) => emulateSmallScreen(page, fontScale));
 
     test("shows a sale's quote on its form and with the PIN pad", async ({
       app,
     }) => {
+      const customer = await app.openWallet(WALLET);
+      await addPasskey(app, customer);
+      await app.launchApp(customer);
       await app.pressControl("Sell");
       await app.pressControl("Max");
       await expectQuoteInView(app);
@@ -69,7 +101,8 @@ for (const fontScale of [1, 2]) {
       await expectQuoteInView(app);
     });
 
-    test("shows a cash-out's quote", async ({ app }) => {
+    test("shows a cash-out's quote", async ({ app, simulator }) => {
+      await openWalletWithAccount(app, simulator, WALLET);
       await app.pressControl("Withdraw");
       await app.pressControl(/^From Naira/);
       await app.pressControl(/^Bitcoin/, "radio");
@@ -116,11 +149,7 @@ test.describe("at 200% text", () => {
     app,
     simulator,
   }) => {
-    const { phone } = await simulator.createCustomer();
-    await app.pressControl("Send");
-    await app.pressControl(/Canji user/);
-    await app.fillField("Their phone number", phone);
-    await app.pressControl("Continue");
+    await openTransferForm(app, simulator);
 
     await app.typeAmount("60000");
     await expectInView(

@@ -1,8 +1,16 @@
+import { createContext, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { maxFontScales, radii, spacing, tones, useColors } from "@/theme";
+import {
+  maxFontScales,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  useColors,
+} from "@/theme";
 import { describeError } from "@/utils/describeError";
 import { formatLastUpdated } from "@/utils/formatDate";
 
@@ -10,6 +18,7 @@ import { Icon, type IconName } from "./Icon";
 import { VStack } from "./Stack";
 import { Text } from "./Text";
 import { TextButton } from "./TextButton";
+import { Touchable } from "./Touchable";
 
 const DEFAULT_ICONS = {
   info: "info",
@@ -17,6 +26,14 @@ const DEFAULT_ICONS = {
   warning: "alertTriangle",
   danger: "alertCircle",
 } satisfies Record<string, IconName>;
+
+/**
+ * `stacked` puts a banner's action under its message. With `inline` the action continues the
+ * message, and the whole banner is its touch target. `dense` is `inline` with less padding.
+ */
+export const BannerLayoutContext = createContext<
+  "stacked" | "inline" | "dense"
+>("stacked");
 
 export type BannerProps = {
   tone: keyof typeof DEFAULT_ICONS;
@@ -34,6 +51,7 @@ export function Banner({
   action,
 }: BannerProps) {
   const colors = useColors();
+  const layout = useContext(BannerLayoutContext);
   const color = tone === "info" ? "text" : tones[tone].foreground;
   // A banner can be pinned above or below the content, which must keep room to scroll.
   const textProps = {
@@ -42,21 +60,43 @@ export function Banner({
   } as const;
   useAnnouncement(tone === "info" ? undefined : message);
 
+  const style = [
+    styles.banner,
+    layout === "dense" && styles.dense,
+    { backgroundColor: colors[tones[tone].background] },
+  ];
+  const messageText = (
+    <Text variant="caption" style={styles.message} {...textProps}>
+      {title !== undefined && (
+        <Text variant="labelStrong" {...textProps}>{`${title} `}</Text>
+      )}
+      {message}
+    </Text>
+  );
+
+  if (action && layout !== "stacked") {
+    return (
+      <Touchable
+        aria-label={action.label}
+        accessibilityHint={message}
+        onPress={action.onPress}
+        style={style}
+      >
+        <Icon name={icon} size={20} color={color} />
+        <Text variant="caption" style={styles.fill} {...textProps}>
+          {messageText}{" "}
+          <Text variant="labelStrong" style={styles.link} {...textProps}>
+            {action.label.replaceAll(" ", "\u00A0")}
+          </Text>
+        </Text>
+      </Touchable>
+    );
+  }
   return (
-    <View
-      style={[
-        styles.banner,
-        { backgroundColor: colors[tones[tone].background] },
-      ]}
-    >
+    <View style={style}>
       <Icon name={icon} size={20} color={color} />
       <VStack flex={1} gap="xs" align="flex-start">
-        <Text variant="caption" style={styles.message} {...textProps}>
-          {title !== undefined && (
-            <Text variant="labelStrong" {...textProps}>{`${title} `}</Text>
-          )}
-          {message}
-        </Text>
+        {messageText}
         {action && <TextButton {...action} color={color} isUnderlined />}
       </VStack>
     </View>
@@ -110,6 +150,15 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.field,
   },
+  dense: {
+    minHeight: sizes.touchTarget,
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  fill: { flex: 1 },
+  link: { textDecorationLine: "underline" },
   // The fixed width makes a long word, such as an e-mail address, break.
   message: { alignSelf: "stretch" },
 });

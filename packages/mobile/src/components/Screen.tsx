@@ -21,6 +21,7 @@ import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { maxFontScales, spacing, useColors } from "@/theme";
 
+import { BannerLayoutContext } from "./Banner";
 import { ViewportContext } from "./KeepInView";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
@@ -62,6 +63,7 @@ export function Screen({
   );
   const fontScaleLimit =
     terms === undefined ? maxFontScales.body : maxFontScales.inline;
+  const pinsTerms = isCompact && terms !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
   // The tab bar covers the bottom inset.
   const bottomPadding = Math.max(
@@ -98,13 +100,16 @@ export function Screen({
             styles.content,
             {
               gap: spacing[gap],
+              paddingTop: pinsTerms ? spacing.xs : spacing.sm,
               paddingBottom: footer ? spacing.xs : bottomPadding,
             },
           ]}
         >
           <FontScaleLimitContext value={fontScaleLimit}>
             <ViewportContext value={viewport}>{children}</ViewportContext>
-            {!isCompact && terms}
+            {!pinsTerms && (
+              <BannerLayoutContext value="inline">{terms}</BannerLayoutContext>
+            )}
           </FontScaleLimitContext>
         </KeyboardAwareScrollView>
       ) : (
@@ -120,15 +125,19 @@ export function Screen({
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomPadding - spacing.sm }}>
           <Layout
-            style={[styles.footer, { paddingBottom: bottomPadding }]}
+            style={[
+              styles.footer,
+              pinsTerms && styles.denseFooter,
+              { paddingBottom: bottomPadding },
+            ]}
             onLayout={(event) =>
               setFooterHeight(event.nativeEvent.layout.height)
             }
           >
             {hasContentBelow && <Divider style={styles.footerEdge} />}
-            {isCompact && (
+            {pinsTerms && (
               <FontScaleLimitContext value={fontScaleLimit}>
-                {terms}
+                <BannerLayoutContext value="dense">{terms}</BannerLayoutContext>
               </FontScaleLimitContext>
             )}
             {footer}
@@ -141,11 +150,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    paddingHorizontal: spacing.edge,
-    paddingTop: spacing.sm,
-  },
+  content: { flexGrow: 1, paddingHorizontal: spacing.edge },
   // The divider is positioned absolutely, so that showing it does not resize the scroll view.
   footerEdge: { position: "absolute", top: 0, left: 0, right: 0 },
   footer: {
@@ -153,4 +158,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.edge,
     paddingTop: spacing.sm,
   },
+  denseFooter: { gap: spacing.xs, paddingTop: spacing.xs },
 });
