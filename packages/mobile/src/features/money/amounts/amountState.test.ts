@@ -55,3 +55,12 @@ it("keeps the exact amount behind its rounded base value", () => {
     amount: "0.00099384",
   });
 });
+
+it.each([
+  ["0.019919999999999999", "0.01991999"],
+  ["0.000000000000000009", "0.000000000000000009"],
+])("keeps exactly %s ETH behind the text %s", (amount, text) => {
+  expect(
+    createAmountState(amount, false, createContext("ETH", amount)),
+  ).toMatchObject({ text, amount });
+});

@@ -52,14 +52,18 @@ export function convertToBase(
     : Decimal(amount).times(price).toFixed();
 }
 
-/** Returns the state that holds exactly `amount`, even where its text is a rounded base value. */
+/** Returns the state that holds exactly `amount`, even where its text is truncated or a rounded base value. */
 export function createAmountState(
   amount: string,
   isInBase: boolean,
   context: AmountContext,
 ): AmountState {
+  const truncatedAmount = truncateDecimal(amount, LIST_DECIMALS);
+  const displayedAmount = isPositive(truncatedAmount)
+    ? truncatedAmount
+    : amount;
   const text = formatInputText(
-    isInBase ? (convertToBase(amount, context) ?? 0) : amount,
+    isInBase ? (convertToBase(amount, context) ?? 0) : displayedAmount,
     getTypedUnit(context, isInBase).code,
   );
   return {
