@@ -40,15 +40,11 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
   const overviewQuery = useOverview();
   const accountsQuery = useListBankAccountsQuery();
   const overview = overviewQuery.data;
-  const [defaultAccount, ...otherAccounts] = accountsQuery.data?.items ?? [];
+  const accounts = accountsQuery.data?.items ?? [];
 
-  if (overview && defaultAccount) {
+  if (overview && accounts.length > 0) {
     return (
-      <CashOutForm
-        {...route.params}
-        overview={overview}
-        accounts={[defaultAccount, ...otherAccounts]}
-      />
+      <CashOutForm {...route.params} overview={overview} accounts={accounts} />
     );
   }
   return (
@@ -64,7 +60,10 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
             message="Add the bank account that your deposits will be paid to."
             action={{
               label: "Add bank account",
-              onPress: () => navigation.navigate("AddBankAccount"),
+              onPress: () =>
+                navigation.navigate("AddBankAccount", {
+                  cashOutAsset: route.params.assetCode,
+                }),
             }}
           />
         )}
@@ -75,8 +74,7 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
 
 type CashOutFormProps = RootParamList["CashOut"] & {
   overview: InstructionOverview;
-  /** The default account is first. */
-  accounts: [BankAccountResponse, ...BankAccountResponse[]];
+  accounts: BankAccountResponse[];
 };
 
 function CashOutForm({
@@ -96,7 +94,9 @@ function CashOutForm({
   const requirements = { assetCodes: [assetCode] };
   const blocker = usePaymentBlocker(requirements);
 
-  const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
+  const account =
+    accounts.find(({ id }) => id === accountId) ??
+    accounts.find(({ isDefault }) => isDefault);
   const rate = parseAmountText(rateText.trim() || "0", "NGN", FIAT_DECIMALS);
   const minimumRateNgn =
     "amount" in rate && isPositive(rate.amount) ? rate.amount : null;
@@ -108,7 +108,7 @@ function CashOutForm({
       footer={
         <Button
           label="Review cash-out"
-          disabled={"error" in rate || blocker !== undefined}
+          disabled={!account || "error" in rate || blocker !== undefined}
           onPress={() => setIsReviewing(true)}
         />
       }
@@ -136,38 +136,43 @@ function CashOutForm({
         error={"error" in rate ? rate.error : undefined}
         onChangeText={setRateText}
       />
-      <CashOutSteps assetCode={assetCode} />
-      <ConfirmPaymentSheet
-        title="Confirm automatic cash-out"
-        isOpen={isReviewing}
-        requirements={requirements}
-        payment={{
-          path: "/v1/cash-out-rules",
-          body: { assetCode, bankAccountId: account.id, minimumRateNgn },
-          resourceType: "instruction",
-          description: `Cash out ${getAssetName(assetCode)} to ${describeBankAccount(account)}`,
-        }}
-        onClose={() => setIsReviewing(false)}
-      >
-        <CashOutTerms
-          rule={{ assetCode, bankAccount: account, minimumRateNgn }}
-          isAlwaysVisible
+      <CashOutSteps
+        assetCode={assetCode}
+        hasMinimumRate={minimumRateNgn !== null}
+      />
+      {account && (
+        <ConfirmPaymentSheet
+          title="Confirm automatic cash-out"
+          isOpen={isReviewing}
+          requirements={requirements}
+          payment={{
+            path: "/v1/cash-out-rules",
+            body: { assetCode, bankAccountId: account.id, minimumRateNgn },
+            resourceType: "instruction",
+            description: `Cash out ${getAssetName(assetCode)} to ${describeBankAccount(account)}`,
+          }}
+          onClose={() => setIsReviewing(false)}
         >
-          <DetailRow label="Fee each time" value={fee} />
-        </CashOutTerms>
-        <ApprovalNote>
-          {
-            "Your PIN approves each of these payouts.\nYou can stop them at any time."
-          }
-        </ApprovalNote>
-      </ConfirmPaymentSheet>
+          <CashOutTerms
+            rule={{ assetCode, bankAccount: account, minimumRateNgn }}
+            isAlwaysVisible
+          >
+            <DetailRow label="Fee each time" value={fee} />
+          </CashOutTerms>
+          <ApprovalNote>
+            {
+              "Your PIN approves each of these payouts.\nYou can stop them at any time."
+            }
+          </ApprovalNote>
+        </ConfirmPaymentSheet>
+      )}
     </Screen>
   );
 }
 
 type AccountFieldProps = {
   accounts: BankAccountResponse[];
-  account: BankAccountResponse;
+  account: BankAccountResponse | undefined;
   onSelect: (bankAccountId: string) => void;
   onAdd: () => void;
 };
@@ -184,15 +189,17 @@ function AccountField({
       <SelectField
         label="Pay to"
         placeholder="Choose an account"
-        leading={<BankMonogram bankName={account.bankName} size={32} />}
-        value={describeBankAccount(account)}
-        helperText={account.accountName}
+        leading={
+          account && <BankMonogram bankName={account.bankName} size={32} />
+        }
+        value={account && describeBankAccount(account)}
+        helperText={account?.accountName}
         onPress={() => setIsOpen(true)}
       />
       <SavedAccountsSheet
         title="Pay to"
         accounts={accounts}
-        value={account.id}
+        value={account?.id}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onSelect={onSelect}
@@ -202,11 +209,17 @@ function AccountField({
   );
 }
 
-function CashOutSteps({ assetCode }: { assetCode: AssetCode }) {
+function CashOutSteps({
+  assetCode,
+  hasMinimumRate,
+}: {
+  assetCode: AssetCode;
+  hasMinimumRate: boolean;
+}) {
   const limit = useDailyLimit("NGN").data;
   const bounds = limit
-    ? `under ${formatNaira(limit.minimumWithdrawalNgn)}, or over your ${formatNaira(limit.limitNgn)} a day`
-    : "under the minimum, or over your daily limit";
+    ? `under ${formatNaira(limit.minimumWithdrawalNgn)} or over your ${formatNaira(limit.limitNgn)} a day`
+    : "under the minimum or over your daily limit";
   return (
     <IconList
       items={[
@@ -223,7 +236,7 @@ function CashOutSteps({ assetCode }: { assetCode: AssetCode }) {
         {
           icon: "bell",
           title: "Or we keep it and tell you",
-          subtitle: `If it’s ${bounds}`,
+          subtitle: `If it’s ${hasMinimumRate ? "below your rate, " : ""}${bounds}`,
         },
       ]}
     />

@@ -210,3 +210,32 @@ it("cashes out to an account that is added from the form", async () => {
     await screen.findByLabelText("Pay to: Zenith Bank ··4321"),
   ).toBeOnTheScreen();
 });
+
+it("says that a deposit below the lowest rate is not cashed out", async () => {
+  await openWalletWithAccount({ balances: { NGN: "5000" } });
+  await pressControl("Receive");
+  await pressControl("Coins", "tab");
+  await pressControl(/^Cash out automatically/, "switch");
+
+  await fillField("Lowest Naira rate for 1 BTC (optional)", "145000000");
+
+  expect(await screen.findByText(/^If it’s below your rate/)).toBeOnTheScreen();
+});
+
+it("preselects no account for a cash-out when none is the default", async () => {
+  const { customer } = await openWallet({ balances: { NGN: "5000" } });
+  await simulator.sendRequest(
+    "POST",
+    "/v1/bank-accounts",
+    { bankCode: "058", accountNumber: "0123456789", requiresDefault: false },
+    customer,
+  );
+  await pressControl("Receive");
+  await pressControl("Coins", "tab");
+
+  await pressControl(/^Cash out automatically/, "switch");
+
+  expect(
+    await screen.findByRole("button", { name: "Review cash-out" }),
+  ).toBeDisabled();
+});
