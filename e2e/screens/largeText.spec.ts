@@ -47,12 +47,13 @@ test("investment at 200% text", async ({ app }) => {
 });
 
 test("repayment at 200% text", async ({ app, simulator }) => {
-  const customer = await app.openWallet(WALLET);
+  const customer = await simulator.createCustomer(WALLET);
   const loan = await simulator.sendPayment(customer, "/v1/loans", {
     principalNgn: "20000",
     tenorDays: 30,
   });
   await simulator.sendRequest("POST", `/dev/loans/${loan.id}/approve`, {});
+  await app.launchApp(customer);
   await app.pressControl(/^Your loan/);
   await app.pressControl("Repay");
   await app.typeAmount("30000");

@@ -84,7 +84,7 @@ export function PinPad({
       style={[styles.pad, shape === "round" && styles.roundPad]}
     >
       <View style={styles.status}>
-        <HStack gap="lg">
+        <HStack gap="lg" style={styles.promptRow}>
           <Text
             variant={error ? "labelStrong" : "bodyStrong"}
             color={error ? "danger" : "text"}
@@ -149,7 +149,8 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   status: { alignItems: "center", gap: spacing.sm },
-  prompt: { flexShrink: 1, minHeight: 22 },
+  promptRow: { minHeight: 22 },
+  prompt: { flexShrink: 1 },
   dots: {
     height: 24,
     flexDirection: "row",

@@ -58,7 +58,7 @@ export function ResultHeader({
   }, [scale, symbol]);
 
   return (
-    <VStack align="center" gap="sm">
+    <VStack align="center" gap={isCompact ? "xs" : "sm"}>
       <Animated.View style={settleStyle}>
         <CoinIllustration
           symbol={symbol}

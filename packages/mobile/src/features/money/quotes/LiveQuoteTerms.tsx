@@ -5,12 +5,16 @@ import { DetailRow } from "@/components/DetailList";
 import { Skeleton } from "@/components/Skeleton";
 import { VStack, HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
+import { useFontScale } from "@/hooks/useFontScale";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { spacing } from "@/theme";
 
 import { QuoteCountdown } from "./QuoteCountdown";
 import { QuoteTerms } from "./QuoteSummary";
 import type { LiveQuote } from "./useLiveQuote";
+
+// With larger text, a rate beside the countdown would wrap on a 360-point screen.
+const MAX_INLINE_FONT_SCALE = 1.15;
 
 /** The rate, fee and countdown under an amount. */
 export function LiveQuoteTerms({
@@ -50,13 +54,16 @@ function TermsLayout({
   countdown,
   children,
 }: PropsWithChildren<{ countdown: ReactNode }>) {
-  return useIsCompactHeight() ? (
+  const isCompact = useIsCompactHeight();
+  const fontScale = useFontScale();
+
+  return isCompact && fontScale <= MAX_INLINE_FONT_SCALE ? (
     <HStack gap="md" style={styles.terms}>
       <VStack flex={1}>{children}</VStack>
       {countdown}
     </HStack>
   ) : (
-    <VStack gap="sm" style={styles.terms}>
+    <VStack gap={isCompact ? undefined : "sm"} style={styles.terms}>
       {children}
       <DetailRow label="Price held for" value={countdown} />
     </VStack>

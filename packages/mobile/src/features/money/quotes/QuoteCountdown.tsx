@@ -11,7 +11,7 @@ import Svg, { Circle } from "react-native-svg";
 import { HStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useSecondsLeft } from "@/hooks/useSecondsLeft";
-import { useColors } from "@/theme";
+import { maxFontScales, useColors } from "@/theme";
 
 import type { TimedQuote } from "./useLiveQuote";
 
@@ -64,6 +64,7 @@ export function QuoteCountdown({ quote }: { quote: TimedQuote }) {
         variant="labelStrong"
         color="link"
         align="right"
+        maxFontSizeMultiplier={maxFontScales.inline}
         style={styles.seconds}
       >{`${secondsLeft}s`}</Text>
     </HStack>

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 import { HomeButton } from "@/components/HomeButton";
 import { Screen } from "@/components/Screen";
 import { ReceiptPlaceholder } from "@/features/money/payments/ReceiptPlaceholder";
+import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import type { ScreenProps } from "@/routes";
 
 import { MakeHabitCard } from "./MakeHabitCard";
@@ -20,6 +21,7 @@ export function TransactionResult({
 }: {
   transactionId: string;
 }) {
+  const isCompact = useIsCompactHeight();
   const query = useTransaction(transactionId);
   const status = query.data?.status;
 
@@ -36,6 +38,7 @@ export function TransactionResult({
   return (
     <Screen
       hasHeader={false}
+      gap={isCompact ? "md" : "lg"}
       footer={
         <>
           {query.data && <ReceiptActions transaction={query.data} isResult />}

@@ -56,12 +56,18 @@ export function TradeAmountCard({
       onPress={() => enterAmount(side, amount, !isInBase)}
     />
   );
+  const endsWithEquivalent = side === "from" && Boolean(equivalent);
 
   return (
     <KeepInView isEnabled={isTyped}>
       <Card
         gap={isCompact ? undefined : "xs"}
-        style={isCompact && styles.compactCard}
+        style={
+          isCompact && [
+            styles.compactCard,
+            endsWithEquivalent && styles.flipButtonClearance,
+          ]
+        }
       >
         <HStack justify="space-between" gap="sm">
           <Text variant="caption" color="textMuted">
@@ -102,7 +108,7 @@ export function TradeAmountCard({
             onPress={onPickAsset}
           />
         </HStack>
-        {side === "from" && equivalent}
+        {endsWithEquivalent && equivalent}
       </Card>
     </KeepInView>
   );
@@ -130,5 +136,6 @@ function AvailableBalance({ balance }: { balance: BalanceResponse }) {
 
 const styles = StyleSheet.create({
   compactCard: { paddingVertical: spacing.sm },
+  flipButtonClearance: { paddingBottom: spacing.md },
   available: { flexShrink: 1 },
 });
