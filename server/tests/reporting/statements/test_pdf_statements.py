@@ -36,6 +36,12 @@ def test_statement_names_its_holder_operator_and_totals(environment, create_cust
     assert "Sample Operator Ltd · 1 Sample Street, Lagos · Sample licence" in page
 
 
+def test_statement_of_one_day_names_that_day_once(create_customer):
+    [page] = read_pdf_pages(request_pdf(create_customer(NGN="5000"), "2027-01-08", "2027-01-08"))
+
+    assert "Account statement 8 January 2027" in page
+
+
 def test_qr_code_opens_the_figures_as_they_were_issued(client, create_customer):
     customer = create_customer(NGN="5000")
     response = request_pdf(customer)

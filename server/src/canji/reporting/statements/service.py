@@ -58,10 +58,11 @@ def build_pdf_statement(
     to_date = min(to_date, today)
     shows_years = from_date.year != to_date.year
     first_day = format_long_date(from_date) if shows_years else format_day(from_date)
+    last_day = format_long_date(to_date)
     account = uow.session.get(VirtualAccount, user.id)
     summary = StatementSummary(
         title=title,
-        period=f"{first_day} to {format_long_date(to_date)}",
+        period=last_day if from_date == to_date else f"{first_day} to {last_day}",
         issue_time=format_long_timestamp(uow.now),
         holder_name=user.legal_name or "Name not verified",
         account=join_parts(account.bank_name, account.account_number) if account else None,

@@ -5,7 +5,7 @@ import { maxFontScales } from "@/theme";
 export type FileFormat = "pdf" | "csv";
 
 const FORMATS: { code: FileFormat; title: string; caption: string }[] = [
-  { code: "pdf", title: "PDF", caption: "Offices can verify it" },
+  { code: "pdf", title: "PDF", caption: "Others can verify it" },
   { code: "csv", title: "Spreadsheet", caption: "CSV, for Excel" },
 ];
 
