@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { pressControl } from "@testing/actions";
 import { openWallet } from "@testing/renderApp";
@@ -43,6 +43,25 @@ it("hides the notice of two deposits with one press", async () => {
   await pressControl("Hide notice");
 
   expect(screen.queryByText(/ arrived$/)).not.toBeOnTheScreen();
+});
+
+it("hides the notice of a payment that is reversed", async () => {
+  const { userId } = await openFundedWallet();
+  const { captureId } = await simulator.sendRequest(
+    "POST",
+    "/dev/paypal/payments",
+    { userId, amount: "40" },
+  );
+  await screen.findByText("$37.94 arrived");
+
+  await simulator.sendRequest(
+    "POST",
+    `/dev/paypal/payments/${captureId}/events`,
+    { event: "reversed" },
+  );
+
+  await waitFor(() => expect(screen.queryAllByText("+$37.94").length).toBe(0));
+  expect(screen.queryByText("$37.94 arrived")).not.toBeOnTheScreen();
 });
 
 it("hides the amount while balances are hidden", async () => {

@@ -26,11 +26,10 @@ import {
 } from "@/theme";
 import { formatAmount } from "@/utils/formatAmount";
 
+import { useHeaderInsets } from "./useHeaderInsets";
 import { useLatestArrival } from "./useLatestArrival";
 
 const NOTICE_DURATION_MS = 4_000;
-// The notice lies between the header's corner buttons, so that both stay usable.
-const HORIZONTAL_INSET = spacing.edge + sizes.touchTarget + spacing.xs;
 
 /** Shows the latest arrival of money over any screen. It waits while the app is locked. */
 export function ArrivalNotice() {
@@ -57,6 +56,7 @@ function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
   const navigation = useAppNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const headerInsets = useHeaderInsets();
   const title = useMaskedText(
     `${formatAmount(transaction.amount, transaction.assetCode)} arrived`,
   );
@@ -85,6 +85,7 @@ function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
       entering={FadeInUp.duration(MOTION_DURATION_MS)}
       style={[
         styles.card,
+        headerInsets,
         {
           top: Math.max(insets.top, spacing.sm),
           backgroundColor: colors.successBackground,
@@ -112,8 +113,6 @@ function ArrivalCard({ transaction, onDismiss }: ArrivalCardProps) {
 const styles = StyleSheet.create({
   card: {
     position: "absolute",
-    left: HORIZONTAL_INSET,
-    right: HORIZONTAL_INSET,
     minHeight: sizes.touchTarget + spacing.sm,
     flexDirection: "row",
     alignItems: "center",

@@ -24,7 +24,10 @@ export function useLatestArrival() {
     setPreviousTransactions(transactions);
     if (previousTransactions) {
       const arrivals = listArrivals(previousTransactions, transactions);
-      setArrival(arrivals.at(-1) ?? arrival);
+      const isReversed = transactions.some(
+        ({ id, status }) => id === arrival?.id && status !== "completed",
+      );
+      setArrival(arrivals.at(-1) ?? (isReversed ? undefined : arrival));
     }
   }
 
