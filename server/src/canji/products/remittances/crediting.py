@@ -112,7 +112,7 @@ def _hold_transfer(
         notify_review(uow, user, transfer)
         return
     amount = format_amount(transaction.amount, AssetCode.USD)
-    body = f"{amount} from {transfer.sender_text} will be yours to use within {HOLD_HOURS} hours."
+    body = f"{amount} from {transfer.sender_text} will be in your wallet within {HOLD_HOURS} hours."
     notify_recipient(uow, user, transfer, title="Money from abroad is on hold", body=body)
 
 

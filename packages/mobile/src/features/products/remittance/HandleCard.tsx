@@ -46,7 +46,7 @@ export function HandleCard({
         <IconButton
           icon="copy"
           label="Copy my link"
-          background="surfaceRaised"
+          background="background"
           onPress={() => copyText("Link", payUrl)}
         />
       </HStack>

@@ -57,7 +57,7 @@ it("explains a held transfer and offers no Convert button", async () => {
   await pressControl(/^From abroad/);
   await pressControl(/On hold/);
 
-  expect(await screen.findByText(/It’s yours to use by/)).toBeOnTheScreen();
+  expect(await screen.findByText(/in your wallet by/)).toBeOnTheScreen();
   expect(
     screen.queryByRole("button", { name: "Convert" }),
   ).not.toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function RemittanceTimeline({
         isUnderReview
           ? { label: "Being reviewed", state: "current" }
           : {
-              label: "Cleared by PayPal",
+              label: isClearing ? "Clearing at PayPal" : "Cleared by PayPal",
               state: isClearing ? "current" : "done",
             },
         {

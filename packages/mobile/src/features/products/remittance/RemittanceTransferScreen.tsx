@@ -62,7 +62,10 @@ function TransferDetails({ transfer }: TransferProps) {
         code={code}
         caption={`from ${transfer.senderName}`}
       />
-      <Banner tone="info" message={explanation} />
+      <Banner
+        tone={transfer.disputeStatus === "open" ? "warning" : "info"}
+        message={explanation}
+      />
       <RemittanceTimeline transfer={transfer} />
       <DetailList>
         <AmountRow

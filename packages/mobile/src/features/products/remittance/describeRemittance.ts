@@ -97,9 +97,9 @@ function describeHold({
     ? `by ${formatDate(heldUntil)}, ${formatTime(heldUntil)}`
     : "soon";
   if (isPositive(refundedAmount)) {
-    return `PayPal returned part of this payment to the sender. The rest is yours to use ${deadline}.`;
+    return `PayPal returned part of this payment to the sender. The rest will be in your wallet ${deadline}.`;
   }
-  return `It’s yours to use ${deadline}. We hold larger amounts for a short time, because senders can dispute PayPal payments.`;
+  return `It will be in your wallet ${deadline}. We hold larger amounts for a short time, because senders can dispute PayPal payments.`;
 }
 
 function describeCredit({
