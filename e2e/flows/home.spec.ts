@@ -110,6 +110,16 @@ test("labels the chart point under the finger", async ({ app, page }) => {
   await expect(app.getText(/^₦149,420,000\.00 · \d/)).toBeVisible();
 });
 
+test("shows no amount for an asset without a gain", async ({ app }) => {
+  await app.openWallet({ balances: { NGN: "1000" } });
+
+  await app.pressControl("Performance");
+
+  await expect(
+    app.getControl(/100% of your wallet No gain or loss$/),
+  ).toBeVisible();
+});
+
 test("shows a purchase as a loss of its fee, on Home, Performance and the asset", async ({
   app,
   simulator,

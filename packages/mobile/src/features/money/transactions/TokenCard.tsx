@@ -58,7 +58,7 @@ function SingleToken({ token }: { token: BillToken }) {
       <Chip
         label="Copy token"
         icon="copy"
-        background="surfaceRaised"
+        background="background"
         onPress={() => copyText("Token", token.value)}
       />
     </VStack>

@@ -9,6 +9,7 @@ import { AssetInstructions } from "@/features/products/automation/AssetInstructi
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getBalance, usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
+import { maxFontScales } from "@/theme";
 import { getAssetName } from "@/utils/currencies";
 
 import { AssetActivity } from "./AssetActivity";
@@ -28,7 +29,11 @@ export function AssetScreen({ navigation, route }: ScreenProps<"Asset">) {
       title={
         <HStack gap="sm">
           <AssetIcon code={assetCode} size={26} />
-          <Text role="heading" variant="button">
+          <Text
+            role="heading"
+            variant="button"
+            maxFontSizeMultiplier={maxFontScales.inline}
+          >
             {getAssetName(assetCode)}
           </Text>
         </HStack>

@@ -42,7 +42,16 @@ export function AssetGains({
             subtitle={
               areBalancesHidden ? assetCode : describeShare(value, endValue)
             }
-            trailing={<GainText amount={gain} code={baseCurrency} />}
+            trailing={
+              // A zero amount beside the share would read as an empty balance.
+              Decimal(gain).eq(0) && !areBalancesHidden ? (
+                <Text variant="caption" color="textMuted">
+                  No gain or loss
+                </Text>
+              ) : (
+                <GainText amount={gain} code={baseCurrency} />
+              )
+            }
             onPress={() => navigation.navigate("Asset", { assetCode })}
           />
         ))}

@@ -57,19 +57,21 @@ function RateRow({ rate, isStale }: { rate: RateResponse; isStale: boolean }) {
       subtitle={isStale ? "Price delayed" : <DailyChange rate={rate} />}
       trailing={
         rate.enabled ? (
-          sides.map(({ label, unitPrice }) => (
-            <HStack key={label} gap="sm">
-              <Text variant="caption" color="textMuted">
-                {label}
-              </Text>
-              <RateText
-                rate={rate}
-                unitPrice={unitPrice}
-                isStale={isStale}
-                variant="labelStrong"
-              />
-            </HStack>
-          ))
+          <VStack>
+            {sides.map(({ label, unitPrice }) => (
+              <HStack key={label} justify="space-between" gap="sm">
+                <Text variant="caption" color="textMuted">
+                  {label}
+                </Text>
+                <RateText
+                  rate={rate}
+                  unitPrice={unitPrice}
+                  isStale={isStale}
+                  variant="labelStrong"
+                />
+              </HStack>
+            ))}
+          </VStack>
         ) : (
           <StatusTag label="Trading paused" tone="warning" />
         )
