@@ -56,7 +56,7 @@ export function StatusTimeline({ steps }: { steps: TimelineStep[] }) {
                 {label}
               </Text>
               {time !== undefined && (
-                <Text variant="caption" color="textMuted">
+                <Text variant="caption" color="textMuted" style={styles.time}>
                   {time}
                 </Text>
               )}
@@ -78,4 +78,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   label: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -1,8 +1,9 @@
 import type { TransactionResponse, TransactionStep } from "@canji/api-client";
+import { isSameDay } from "date-fns/isSameDay";
 
 import type { TimelineStep } from "@/components/StatusTimeline";
 import { getNetworkName } from "@/utils/currencies";
-import { formatRecentDateTime } from "@/utils/formatDate";
+import { formatRecentDateTime, formatTime } from "@/utils/formatDate";
 import { formatUnknownValue } from "@/utils/formatText";
 
 type StepLabels = Record<TransactionStep, string>;
@@ -34,10 +35,10 @@ export function listTimelineSteps(
     return isPending && step === latestStep ? "current" : "done";
   }
 
-  const steps = timeline.map(({ step, createdAt }) => ({
+  const steps = timeline.map(({ step, createdAt }, index) => ({
     label: labels[step] ?? formatUnknownValue(step),
     state: getState(step),
-    time: formatRecentDateTime(createdAt),
+    time: formatStepTime(createdAt, timeline[index - 1]?.createdAt),
   }));
   if (!isPending) {
     return steps;
@@ -50,6 +51,13 @@ export function listTimelineSteps(
     ...steps,
     ...upcomingLabels.map((label) => ({ label, state: "upcoming" as const })),
   ];
+}
+
+/** Only the first step of a day shows its date. */
+function formatStepTime(time: string, previousTime?: string): string {
+  return previousTime && isSameDay(time, previousTime)
+    ? formatTime(time)
+    : formatRecentDateTime(time);
 }
 
 function getKindLabels({
