@@ -26,7 +26,7 @@ export function LockScreen({
     <SafeAreaView style={[StyleSheet.absoluteFill, styles.screen]}>
       <StatusBar style="light" />
       <RingMotif
-        size={420}
+        size={300}
         color={brandColors.onHeaderMuted}
         style={styles.motif}
       />
@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: brandColors.header,
   },
-  motif: { top: -170, right: -170 },
+  // The rings end above the logo on the smallest phone, because its opaque tile would cut them.
+  motif: { top: -130, right: -130 },
 });

@@ -5,7 +5,6 @@ import { QueryView } from "@/components/QueryView";
 import { Sheet, type SheetProps } from "@/components/Sheet";
 import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { Text } from "@/components/Text";
-import { sizes } from "@/theme";
 
 import { ContactActions } from "./ContactActions";
 import { listContactChannels } from "./contactChannels";
@@ -20,7 +19,7 @@ export function SupportContactSheet(
     <Sheet title="Contact support" {...props}>
       <QueryView
         query={query}
-        subject="our contacts"
+        subject="our contact details"
         skeleton={<ContactSkeleton />}
       >
         {(contact) => (
@@ -53,8 +52,8 @@ function ContactSkeleton() {
       <Skeleton height={16} />
       <Skeleton height={16} />
       <Skeleton width="50%" height={16} />
-      <Skeleton height={sizes.control} />
-      <Skeleton height={sizes.control} />
+      <Skeleton height={128} />
+      <Skeleton height={76} />
     </SkeletonGroup>
   );
 }

@@ -12,6 +12,7 @@ import { InlineEmptyState } from "@/components/EmptyState";
 import { QueryView } from "@/components/QueryView";
 import { Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
+import { Skeleton, SkeletonGroup } from "@/components/Skeleton";
 import { VStack } from "@/components/Stack";
 import { Text } from "@/components/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -55,7 +56,12 @@ export function SupportScreen({ navigation }: ScreenProps<"Support">) {
           <RecentTickets />
         </>
       )}
-      <QueryView query={answersQuery} subject="our answers" isInline>
+      <QueryView
+        query={answersQuery}
+        subject="our answers"
+        skeleton={<AnswersSkeleton />}
+        isInline
+      >
         {({ items }) =>
           isSearching ? (
             <SearchResults answers={items} searchText={searchText} />
@@ -70,6 +76,15 @@ export function SupportScreen({ navigation }: ScreenProps<"Support">) {
         }
       </QueryView>
     </Screen>
+  );
+}
+
+function AnswersSkeleton() {
+  return (
+    <SkeletonGroup gap="md">
+      <Skeleton width={180} height={26} />
+      <Skeleton height={240} />
+    </SkeletonGroup>
   );
 }
 
