@@ -1,7 +1,8 @@
 import { relaunchAfterDays } from "../support/clock";
 import { test } from "../support/fixtures";
-import { openInvestTab } from "../support/investments";
+import { openInvestTab, serveLongestDisclosure } from "../support/investments";
 import { captureLoadStates } from "../support/loadStates";
+import { emulateSmallScreen } from "../support/smallScreen";
 
 test("invest tab without investments", async ({ app }) => {
   await app.openWallet();
@@ -82,6 +83,19 @@ test("new investment", async ({ app }) => {
   await app.pressControl(/^Steady · /);
   await app.getText("Worth today").waitFor();
   await app.captureScreen("investments/detail-extreme");
+});
+
+test("longest disclosure at 200% text", async ({ app, page }) => {
+  await emulateSmallScreen(page, 2);
+  await serveLongestDisclosure(app);
+  await app.openWallet({ balances: { USD: "620" } });
+  await openInvestTab(app);
+  await app.pressControl(/^Steady/);
+  await app.pressControl("Max");
+  await app.pressControl("Review investment");
+  await app.captureScreen("investments/disclosure-large-text");
+  await app.pressControl("I understand");
+  await app.captureScreen("investments/confirm-large-text");
 });
 
 test("investment lifecycle", async ({ app, simulator }) => {
