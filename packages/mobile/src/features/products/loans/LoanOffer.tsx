@@ -73,8 +73,8 @@ export function OfferDetails({
         ]}
       />
       <Text variant="caption" color="textMuted">
-        The days count from approval, and the last one ends at midnight in
-        Lagos. Pay early or in parts at no extra cost.
+        Days count from approval and end at midnight in Lagos. Pay early or in
+        parts at no extra cost.
       </Text>
       <Text variant="caption" color="textMuted">
         {describeLateTerms(ineligibilityDays)}

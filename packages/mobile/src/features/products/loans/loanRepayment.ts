@@ -47,7 +47,7 @@ export function listRepaymentShortcuts(
     isPositive(available) && Decimal(available).lt(outstanding);
   return [
     { label: "Half", amount: Decimal(outstanding).div(2) },
-    ...(isBalanceShort ? [{ label: "All I have", amount: available }] : []),
+    ...(isBalanceShort ? [{ label: "Available", amount: available }] : []),
     { label: "Pay in full", amount: outstanding },
   ].map(({ label, amount }) => ({
     label,
