@@ -129,7 +129,7 @@ describe("after a request that never reached the server", () => {
     ).toBeOnTheScreen();
   });
 
-  it("says that it failed once its quote has expired", async () => {
+  it("says which payment failed once its quote has expired", async () => {
     const { customer } = await loseRequest();
     await simulator.advanceClock(31);
 
@@ -140,6 +140,7 @@ describe("after a request that never reached the server", () => {
         "That quote has expired. Nothing left your wallet.",
       ),
     ).toBeOnTheScreen();
+    expect(screen.getByText(/^0\.01 BTC for ₦/)).toBeOnTheScreen();
   });
 
   it("reports its late arrival without replacing a new trade", async () => {

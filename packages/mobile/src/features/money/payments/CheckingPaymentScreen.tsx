@@ -65,6 +65,11 @@ export function CheckingPaymentScreen({
   }
 
   const backLabel = isAboveForm ? "Back" : "Back to Home";
+  const summary = payment && (
+    <DetailList>
+      <DetailRow label="Payment" value={payment.description} />
+    </DetailList>
+  );
   if (!payment || retryError || sentPayment?.isQuoteExpired) {
     return (
       <Screen
@@ -83,7 +88,9 @@ export function CheckingPaymentScreen({
           message={describeError(
             retryError ?? { code: "quote_expired", details: {} },
           )}
-        />
+        >
+          {summary}
+        </EmptyState>
       </Screen>
     );
   }
@@ -95,11 +102,6 @@ export function CheckingPaymentScreen({
       variant="secondary"
       onPress={() => navigation.goBack()}
     />
-  );
-  const summary = (
-    <DetailList>
-      <DetailRow label="Payment" value={payment.description} />
-    </DetailList>
   );
   const retryButtons = (
     <>
