@@ -71,13 +71,17 @@ export function LoanApplicationForm({
       />
     </>
   );
+  const pauseBanner = pauseMessage !== undefined && (
+    <Banner tone="warning" message={pauseMessage} />
+  );
+  const keypadTerms = pauseBanner || <OfferPreview cost={cost} term={term} />;
   return (
     <Screen
       title="Borrow"
       gap={isCompact ? "sm" : "lg"}
       onBack={isEditing ? undefined : () => setIsEditing(true)}
       headerAction={headerAction}
-      terms={isEditing ? <OfferPreview cost={cost} term={term} /> : undefined}
+      terms={isEditing ? keypadTerms : undefined}
       footer={
         isEditing ? (
           keypad
@@ -101,9 +105,7 @@ export function LoanApplicationForm({
         }}
       />
       <OfflineBanner message="You can apply when you reconnect." />
-      {pauseMessage !== undefined && (
-        <Banner tone="warning" message={pauseMessage} />
-      )}
+      {!isEditing && pauseBanner}
       <TenorPicker terms={terms} value={tenorDays} onChange={setTenorDays} />
       {!isEditing && (
         <OfferDetails
