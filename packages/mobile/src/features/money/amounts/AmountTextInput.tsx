@@ -41,6 +41,7 @@ export function AmountTextInput({
         <Text
           aria-hidden
           variant="amount"
+          color={text === "" ? "textMuted" : "text"}
           allowFontScaling={false}
           style={[styles.symbol, { fontSize: fontSize * 0.9 }]}
         >
