@@ -82,7 +82,6 @@ function QuoteChangeRow({
         label="Change from last quote"
         amount={proceedsChange.toFixed()}
         code={current.toAsset}
-        precision="list"
         color={proceedsChange.lt(0) ? "danger" : "success"}
         isSigned
         isAlwaysVisible

@@ -148,7 +148,6 @@ function OrderSummary({
           label={getProceedsLabel({ kind: "order", trigger })}
           amount={preview.toAmount}
           code={to}
-          precision="list"
           isAlwaysVisible
         />
         <DetailRow
