@@ -32,12 +32,18 @@ export async function startServer(extraArguments: string[] = []) {
       reject(new Error(`dev server ended with exitCode=${exitCode}`)),
     );
   });
-  await Promise.race([
-    earlyExit,
-    waitOn({ resources: [`tcp:127.0.0.1:${port}`], timeout: START_TIMEOUT_MS }),
-  ]);
-  return {
-    url: `http://localhost:${port}`,
-    stopServer: () => serverProcess.kill("SIGKILL"),
-  };
+  const stopServer = () => serverProcess.kill("SIGKILL");
+  try {
+    await Promise.race([
+      earlyExit,
+      waitOn({
+        resources: [`tcp:127.0.0.1:${port}`],
+        timeout: START_TIMEOUT_MS,
+      }),
+    ]);
+  } catch (error) {
+    stopServer();
+    throw error;
+  }
+  return { url: `http://localhost:${port}`, stopServer };
 }
