@@ -40,11 +40,15 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
   const overviewQuery = useOverview();
   const accountsQuery = useListBankAccountsQuery();
   const overview = overviewQuery.data;
-  const accounts = accountsQuery.data?.items ?? [];
+  const [defaultAccount, ...otherAccounts] = accountsQuery.data?.items ?? [];
 
-  if (overview && accounts.length > 0) {
+  if (overview && defaultAccount) {
     return (
-      <CashOutForm {...route.params} overview={overview} accounts={accounts} />
+      <CashOutForm
+        {...route.params}
+        overview={overview}
+        accounts={[defaultAccount, ...otherAccounts]}
+      />
     );
   }
   return (
@@ -60,10 +64,7 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
             message="Add the bank account that your deposits will be paid to."
             action={{
               label: "Add bank account",
-              onPress: () =>
-                navigation.navigate("AddBankAccount", {
-                  cashOutAsset: route.params.assetCode,
-                }),
+              onPress: () => navigation.navigate("AddBankAccount"),
             }}
           />
         )}
@@ -74,7 +75,8 @@ export function CashOutScreen({ navigation, route }: ScreenProps<"CashOut">) {
 
 type CashOutFormProps = RootParamList["CashOut"] & {
   overview: InstructionOverview;
-  accounts: BankAccountResponse[];
+  /** The default account is first. */
+  accounts: [BankAccountResponse, ...BankAccountResponse[]];
 };
 
 function CashOutForm({
@@ -94,9 +96,7 @@ function CashOutForm({
   const requirements = { assetCodes: [assetCode] };
   const blocker = usePaymentBlocker(requirements);
 
-  const account =
-    accounts.find(({ id }) => id === accountId) ??
-    accounts.find(({ isDefault }) => isDefault);
+  const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
   const rate = parseAmountText(rateText.trim() || "0", "NGN", FIAT_DECIMALS);
   const minimumRateNgn =
     "amount" in rate && isPositive(rate.amount) ? rate.amount : null;
@@ -108,7 +108,7 @@ function CashOutForm({
       footer={
         <Button
           label="Review cash-out"
-          disabled={!account || "error" in rate || blocker !== undefined}
+          disabled={"error" in rate || blocker !== undefined}
           onPress={() => setIsReviewing(true)}
         />
       }
@@ -140,39 +140,37 @@ function CashOutForm({
         assetCode={assetCode}
         hasMinimumRate={minimumRateNgn !== null}
       />
-      {account && (
-        <ConfirmPaymentSheet
-          title="Confirm automatic cash-out"
-          isOpen={isReviewing}
-          requirements={requirements}
-          payment={{
-            path: "/v1/cash-out-rules",
-            body: { assetCode, bankAccountId: account.id, minimumRateNgn },
-            resourceType: "instruction",
-            description: `Cash out ${getAssetName(assetCode)} to ${describeBankAccount(account)}`,
-          }}
-          onClose={() => setIsReviewing(false)}
+      <ConfirmPaymentSheet
+        title="Confirm automatic cash-out"
+        isOpen={isReviewing}
+        requirements={requirements}
+        payment={{
+          path: "/v1/cash-out-rules",
+          body: { assetCode, bankAccountId: account.id, minimumRateNgn },
+          resourceType: "instruction",
+          description: `Cash out ${getAssetName(assetCode)} to ${describeBankAccount(account)}`,
+        }}
+        onClose={() => setIsReviewing(false)}
+      >
+        <CashOutTerms
+          rule={{ assetCode, bankAccount: account, minimumRateNgn }}
+          isAlwaysVisible
         >
-          <CashOutTerms
-            rule={{ assetCode, bankAccount: account, minimumRateNgn }}
-            isAlwaysVisible
-          >
-            <DetailRow label="Fee each time" value={fee} />
-          </CashOutTerms>
-          <ApprovalNote>
-            {
-              "Your PIN approves each of these payouts.\nYou can stop them at any time."
-            }
-          </ApprovalNote>
-        </ConfirmPaymentSheet>
-      )}
+          <DetailRow label="Fee each time" value={fee} />
+        </CashOutTerms>
+        <ApprovalNote>
+          {
+            "Your PIN approves each of these payouts.\nYou can stop them at any time."
+          }
+        </ApprovalNote>
+      </ConfirmPaymentSheet>
     </Screen>
   );
 }
 
 type AccountFieldProps = {
   accounts: BankAccountResponse[];
-  account: BankAccountResponse | undefined;
+  account: BankAccountResponse;
   onSelect: (bankAccountId: string) => void;
   onAdd: () => void;
 };
@@ -189,17 +187,15 @@ function AccountField({
       <SelectField
         label="Pay to"
         placeholder="Choose an account"
-        leading={
-          account && <BankMonogram bankName={account.bankName} size={32} />
-        }
-        value={account && describeBankAccount(account)}
-        helperText={account?.accountName}
+        leading={<BankMonogram bankName={account.bankName} size={32} />}
+        value={describeBankAccount(account)}
+        helperText={account.accountName}
         onPress={() => setIsOpen(true)}
       />
       <SavedAccountsSheet
         title="Pay to"
         accounts={accounts}
-        value={account?.id}
+        value={account.id}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         onSelect={onSelect}
