@@ -176,6 +176,6 @@ test("removes an open address when Tether freezes it", async ({
 
   await freezeTronAddress(simulator, customer);
 
-  await expect(app.getText("This address is frozen")).toBeVisible();
+  await expect(app.getText("Your Tron address is frozen")).toBeVisible();
   await expect(app.getControl("Share")).toBeHidden();
 });

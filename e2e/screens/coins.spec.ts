@@ -189,6 +189,6 @@ test("frozen address", async ({ app, simulator }) => {
   const customer = await app.openWallet({ balances: { USDT: "120" } });
   await openTronAddress(app);
   await freezeTronAddress(simulator, customer);
-  await app.getText("This address is frozen").waitFor();
+  await app.getText("Your Tron address is frozen").waitFor();
   await app.captureScreen("coins/receive-address-frozen");
 });

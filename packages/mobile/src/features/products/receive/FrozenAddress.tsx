@@ -1,15 +1,20 @@
+import type { Network } from "@canji/api-client";
+
 import type { ButtonProps } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { TextButton } from "@/components/TextButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { getNetworkName } from "@/utils/currencies";
 import { describeError } from "@/utils/describeError";
 
-export function FrozenAddress({ action }: { action?: ButtonProps }) {
+type FrozenAddressProps = { network: Network; action?: ButtonProps };
+
+export function FrozenAddress({ network, action }: FrozenAddressProps) {
   const navigation = useAppNavigation();
   return (
     <EmptyState
       symbol="lock"
-      title="This address is frozen"
+      title={`Your ${getNetworkName(network)} address is frozen`}
       message={describeError({ code: "address_frozen", details: {} })}
       action={action}
     >

@@ -79,8 +79,8 @@ export function ReceiveCoins({
         />
       );
     }
-    if (query.isFrozen) {
-      return <FrozenAddress action={networkAction} />;
+    if (network && query.isFrozen) {
+      return <FrozenAddress network={network.network} action={networkAction} />;
     }
     if (!network) {
       return (

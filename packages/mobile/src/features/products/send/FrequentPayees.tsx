@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { PersonAvatar } from "@/components/Avatar";
 import { IconBadge } from "@/components/Badge";
@@ -63,9 +63,14 @@ export function FrequentPayees({ payees, onSelect }: PayeeListProps) {
 /** Has the height of the row, so that the menu under it stays in place. */
 export function FrequentPayeesSkeleton() {
   return (
-    <Skeleton
-      height={AVATAR_SIZE + LABEL_GAP + textVariants.label.lineHeight}
-    />
+    <HStack style={styles.row}>
+      {Array.from({ length: MAX_PAYEE_COUNT + 1 }, (_, index) => (
+        <View key={index} style={styles.button}>
+          <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} />
+          <Skeleton width={40} height={textVariants.label.lineHeight} />
+        </View>
+      ))}
+    </HStack>
   );
 }
 
