@@ -92,7 +92,7 @@ test("cash-out", async ({ app, simulator }) => {
   await app.getText(/^Sells/).waitFor();
   await app.captureScreen("cash-out/quote");
   await app.pressControl("Review withdrawal");
-  await app.captureScreen("cash-out/confirm");
+  await app.captureScreen("cash-out/review");
   await app.enterPin(customer.pin);
   await app.getText("Withdrawal paid").waitFor();
   await app.captureScreen("cash-out/paid");

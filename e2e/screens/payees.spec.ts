@@ -1,13 +1,13 @@
 import type { Simulator } from "@canji/test-server";
 
 import { openActivityTab } from "../support/activity";
+import { createSchedule } from "../support/automation";
 import { openBillsTab } from "../support/bills";
 import { ETHEREUM_ADDRESS, TRON_ADDRESS } from "../support/coins";
 import { test } from "../support/fixtures";
 import { MOTHER_ACCOUNT, payPayee } from "../support/payees";
 import { emulateSmallScreen, expectInView } from "../support/smallScreen";
 
-const DAY_MS = 86_400_000;
 const FIELD_LABEL = "Name, number or address";
 
 async function createCustomerWithPayees(simulator: Simulator) {
@@ -124,14 +124,10 @@ test("named repeat and narration", async ({ app, simulator }) => {
     { ...MOTHER_ACCOUNT, nickname: "Mum" },
     customer,
   );
-  await simulator.sendPayment(customer, "/v1/schedules", {
-    payment: {
-      kind: "withdrawal",
-      bankAccountId: account.id,
-      amountNgn: "20000",
-    },
-    frequency: "monthly",
-    startDate: new Date(Date.now() + 3 * DAY_MS).toISOString().slice(0, 10),
+  await createSchedule(simulator, customer, {
+    kind: "withdrawal",
+    bankAccountId: account.id,
+    amountNgn: "20000",
   });
   await app.launchApp(customer);
   await app.pressControl(/^Mum/);
