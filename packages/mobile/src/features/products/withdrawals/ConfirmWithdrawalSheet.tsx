@@ -14,7 +14,7 @@ import type { PaymentRequirements } from "@/features/money/payments/usePaymentBl
 import { ConfirmQuoteSheet } from "@/features/money/quotes/ConfirmQuoteSheet";
 import type { QuoteReview } from "@/features/money/quotes/useQuoteReview";
 import type { Payment } from "@/store/paymentSlice";
-import { Decimal } from "@/utils/decimal";
+import { Decimal, isPositive } from "@/utils/decimal";
 import { formatAmount } from "@/utils/formatAmount";
 import { isolateText, joinParts } from "@/utils/formatText";
 
@@ -59,14 +59,10 @@ export function ConfirmWithdrawalSheet({
           <>
             <DestinationRow account={account} />
             <NarrationRow narration={narration} />
-            {Decimal(quote.toAmount).gt(getPayoutAmount(quote)) && (
-              <AmountRow
-                label="Sent to the bank"
-                amount={getPayoutAmount(quote)}
-                code="NGN"
-                isAlwaysVisible
-              />
-            )}
+            <RemainderRows
+              proceedsNgn={quote.toAmount}
+              payoutNgn={getPayoutAmount(quote)}
+            />
           </>
         )}
       />
@@ -114,6 +110,31 @@ function DestinationRow({ account }: { account: ResolvedAccount }) {
         </Text>
       </VStack>
     </HStack>
+  );
+}
+
+type RemainderRowsProps = { proceedsNgn: string; payoutNgn: string };
+
+/** A coin's smallest unit can be worth more than a kobo, so a sale can exceed its payout. */
+function RemainderRows({ proceedsNgn, payoutNgn }: RemainderRowsProps) {
+  const remainderNgn = Decimal(proceedsNgn).minus(payoutNgn).toFixed();
+  return (
+    isPositive(remainderNgn) && (
+      <>
+        <AmountRow
+          label="Sent to the bank"
+          amount={payoutNgn}
+          code="NGN"
+          isAlwaysVisible
+        />
+        <AmountRow
+          label="Stays in your wallet"
+          amount={remainderNgn}
+          code="NGN"
+          isAlwaysVisible
+        />
+      </>
+    )
   );
 }
 

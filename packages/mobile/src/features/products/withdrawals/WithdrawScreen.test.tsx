@@ -63,6 +63,30 @@ it("cashes out the exact coin balance with Max", async () => {
   expect(await simulator.getAvailable(customer, "NGN")).toBe("0.00");
 });
 
+it("keeps every decimal of a sold coin only in the receipt’s exact amount", async () => {
+  const { customer } = await openWalletWithAccount({
+    balances: { ETH: "0.004919999999999999" },
+  });
+
+  await pressControl("Withdraw");
+  await pressControl("Max");
+  await confirmWithdrawal(customer.pin);
+
+  expect(screen.getByText("Exact amount")).toBeOnTheScreen();
+  expect(screen.getByText("0.004919999999999999 ETH")).toBeOnTheScreen();
+});
+
+it("shows what a cash-out leaves in the wallet", async () => {
+  await openWalletWithAccount({ balances: { BTC: "0.01" } });
+  await pressControl("Withdraw");
+  await typeAmount("45000");
+
+  await pressControl("Review withdrawal");
+
+  expect(await screen.findByText("Stays in your wallet")).toBeOnTheScreen();
+  expect(screen.getByText("₦0.50")).toBeOnTheScreen();
+});
+
 it("shows the narration in the review of a cash-out", async () => {
   await openWalletWithAccount({ balances: { BTC: "0.01" } });
   await pressControl("Withdraw");

@@ -12,22 +12,16 @@ type WithdrawalTermsProps = {
   limit: DailyLimitResponse | undefined;
 };
 
-/** The daily limit and a cash-out's quote. At a compact height, the quote replaces the limit. */
+/** A cash-out's quote, or else the daily limit. Both would not fit above the keypad. */
 export function WithdrawalTerms({ amount, limit }: WithdrawalTermsProps) {
   const isCompact = useIsCompactHeight();
   if (!limit) {
     return <Skeleton height={isCompact ? 29 : 66} />;
   }
 
-  const quoteTerms = amount.isCashOut && amount.meetsMinimum && (
+  return amount.isCashOut && amount.meetsMinimum ? (
     <LiveQuoteTerms liveQuote={amount.liveQuote} />
-  );
-  return isCompact && quoteTerms ? (
-    quoteTerms
   ) : (
-    <>
-      <DailyLimitCard limit={limit} amountNgn={amount.amountNgn} />
-      {quoteTerms}
-    </>
+    <DailyLimitCard limit={limit} amountNgn={amount.amountNgn} />
   );
 }
