@@ -173,8 +173,7 @@ export function AddBankAccountScreen({
           navigation.navigate("BankPicker", { returnRoute: "AddBankAccount" })
         }
       />
-      <OfflineBanner message="We’ll check the account when you reconnect." />
-      {isOnline && (
+      {(isOnline || account) && (
         <AccountLookupStatus
           account={account}
           error={lookup.error}
@@ -182,6 +181,13 @@ export function AddBankAccountScreen({
           onRetry={lookup.refetch}
         />
       )}
+      <OfflineBanner
+        message={
+          account
+            ? "You can go on when you reconnect."
+            : "We’ll check the account when you reconnect."
+        }
+      />
       {account && isForWithdrawal && (
         <ToggleRow
           label="Save for next time"

@@ -136,7 +136,7 @@ function RemovalSheet({ account, isOpen, onClose }: BankAccountSheetProps) {
   return (
     <ConfirmActionSheet
       title="Remove this account?"
-      message={`A withdrawal already on its way to ${describeBankAccount(account)} will still go there. You can add the account again at any time.`}
+      message={`Any repeats or automatic cash-outs to ${describeBankAccount(account)} will stop. Anything already on its way will still go there.`}
       confirmLabel="Remove account"
       isOpen={isOpen}
       isLoading={isLoading}

@@ -69,7 +69,7 @@ export function BankAccountsScreen({
             <EmptyState
               symbol="bank"
               title="No bank accounts yet"
-              message="Save an account once, then withdraw to it in two taps."
+              message="Save an account once, and you won’t have to type it again."
               action={addAction}
             />
           ) : (
