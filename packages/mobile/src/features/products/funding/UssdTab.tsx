@@ -1,4 +1,5 @@
 import {
+  hasErrorCode,
   useCreateUssdRequestMutation,
   useGetUssdTermsQuery,
   useListBankAccountsQuery,
@@ -117,6 +118,7 @@ export function UssdTab({ methodControl, selectedBank, entry }: UssdTabProps) {
           text={entry.text}
           code={entry.code}
           decimals={entry.decimals}
+          hasError={hasErrorCode(error, "below_minimum", "above_maximum")}
           onPaste={changeAmount}
         />
         <OfflineBanner />
