@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useIsLargeText } from "@/hooks/useIsLargeText";
 import { maxFontScales, sizes, spacing } from "@/theme";
 
 import { IconButton } from "./IconButton";
@@ -27,6 +28,9 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   useAndroidBack(isFocused ? onBack : undefined);
+  const [actionWidth, setActionWidth] = useState<number>(sizes.touchTarget);
+  // The margin centres the title beside a wide action, unless large text needs that width.
+  const titleMargin = useIsLargeText() ? 0 : actionWidth - sizes.touchTarget;
 
   if (kind === "tab") {
     return (
@@ -49,7 +53,7 @@ export function ScreenHeader({
         label={kind === "close" ? "Close" : "Back"}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <View style={styles.title}>
+      <View style={[styles.title, { marginLeft: titleMargin }]}>
         {typeof title === "string" ? (
           <Text
             role="heading"
@@ -64,7 +68,14 @@ export function ScreenHeader({
           title
         )}
       </View>
-      <View style={styles.action}>{headerAction}</View>
+      <View
+        style={styles.action}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setActionWidth(Math.max(layout.width, sizes.touchTarget))
+        }
+      >
+        {headerAction}
+      </View>
     </View>
   );
 }
