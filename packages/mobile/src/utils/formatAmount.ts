@@ -14,7 +14,7 @@ export const LIST_DECIMALS = 8;
 
 export type AmountFormat = {
   /** `compact` drops a fiat ".00". */
-  precision?: "list" | "full" | "compact";
+  precision?: "compact";
   /** Prefixes "+" to a positive amount. A negative amount always has "−". */
   isSigned?: boolean;
 };
