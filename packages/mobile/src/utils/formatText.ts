@@ -37,6 +37,11 @@ export function formatCount(
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** "Never", "Once", "4 times". */
+export function formatFrequency(count: number): string {
+  return ["Never", "Once"][count] ?? `${count} times`;
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinParts(...parts: (string | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");

@@ -85,7 +85,7 @@ function PayPalLinkForm({ profile, portfolio }: PayPalLinkFormProps) {
           onPress={() => Keyboard.dismiss()}
         />
         <AmountCaption
-          helperText="You get this less PayPal’s fee."
+          helperText="PayPal takes its fee out of this."
           error={error?.message}
         />
       </VStack>

@@ -21,7 +21,7 @@ export function BlockedRequestersScreen({
 }: ScreenProps<"BlockedRequesters">) {
   const query = pagedLists.blockedRequesters.useInfiniteQuery();
   return (
-    <Screen title="Blocked" scrolls={false}>
+    <Screen title="Blocked from asking" scrolls={false}>
       <PagedList
         query={query}
         subject="the people you’ve blocked"

@@ -6,7 +6,7 @@ import { usePortfolio } from "@/hooks/usePortfolio";
 import { useServices } from "@/hooks/useServices";
 import { Decimal } from "@/utils/decimal";
 import { formatDate } from "@/utils/formatDate";
-import { formatCount } from "@/utils/formatText";
+import { formatFrequency } from "@/utils/formatText";
 import { formatContactPhone } from "@/utils/phone";
 
 import { describeClosedRequest, getPartyName } from "./describeRequest";
@@ -47,7 +47,7 @@ export function IncomingRequestDetails({ request }: RequestProps) {
         {isOpen && (
           <DetailRow
             label="Paid before"
-            value={paymentCount ? formatCount(paymentCount, "time") : "Never"}
+            value={formatFrequency(paymentCount)}
           />
         )}
         <DetailRow

@@ -72,7 +72,7 @@ export function RequestDecisionSheets({
       </ConfirmPaymentSheet>
       <ConfirmActionSheet
         title="Block their requests?"
-        message={`We’ll decline what ${name} has asked for, and they won’t be able to ask again. You can undo this under Requests.`}
+        message={`We’ll decline what ${name} has asked for, and they won’t be able to ask again. You can unblock them under Requests.`}
         confirmLabel="Block requests"
         isOpen={decision === "block"}
         isLoading={block.isSubmitting}

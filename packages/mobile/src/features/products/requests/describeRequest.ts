@@ -70,8 +70,8 @@ export function describeOwnRequest({
         return "We’ve told them. You’ll hear from us when they pay.";
       }
       return assetCode === "NGN"
-        ? "It closes when someone pays in Canji. If you’re paid by bank transfer instead, cancel it yourself."
-        : "It closes when someone pays in Canji.";
+        ? "This link closes when someone pays in Canji. If you’re paid by bank transfer instead, cancel it yourself."
+        : "This link closes when someone pays in Canji.";
     case "paused":
       return "Nobody can pay this while your account is frozen.";
     case "processing":

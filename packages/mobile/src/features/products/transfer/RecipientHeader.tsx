@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
 import { sizes, spacing } from "@/theme";
-import { formatCount, joinParts } from "@/utils/formatText";
+import { formatFrequency, joinParts } from "@/utils/formatText";
 import { formatContactPhone } from "@/utils/phone";
 
 import type { TransferForm } from "./useTransferForm";
@@ -51,7 +51,7 @@ function describeRecipient({ isLink, phoneText, lookup }: TransferForm) {
   const { phone, nickname, displayName, hasVerifiedName, paymentCount } =
     lookup.recipient;
   const history = paymentCount
-    ? `paid ${formatCount(paymentCount, "time")}`
+    ? `paid ${formatFrequency(paymentCount).toLowerCase()}`
     : "never paid";
   const name = nickname ?? (hasVerifiedName ? displayName : null);
   return name

@@ -6,7 +6,7 @@
 {% if note %}<p class="note"><bdi>{{ note }}</bdi></p>{% endif %}
 {% if not is_verified %}<p class="notice">This person hasn’t verified their name with Canji.</p>{% endif %}
 <a class="button" href="canji://request/{{ request_id }}">Pay in Canji</a>
-<p class="caption">It can be paid once, until {{ expiry }} (Lagos time).</p>
+<p class="caption">It can be paid once, until<br> {{ expiry }} (Lagos time).</p>
 {% if account %}
 <h2>No Canji? Pay by bank transfer</h2>
 <dl>
@@ -22,4 +22,4 @@
 {% endif %}
 <p class="caption">Get Canji for <a href="{{ play_store_url }}">Android</a> or <a href="{{ app_store_url }}">iPhone</a>, then open this link again.</p>
 {% endblock %}
-{% block footer %}<p>Only pay people you know. Canji never asks you for money.</p>{% endblock %}
+{% block footer %}<p>Only pay people you know.</p><p>Canji never asks you for money.</p>{% endblock %}
