@@ -33,7 +33,11 @@ function PayeeIcon({ payee: { nickname, destination } }: { payee: Payee }) {
     case "bank_account":
       return <BankMonogram bankName={destination.bankName} />;
     case "person":
-      return <PersonAvatar name={nickname ?? destination.displayName} />;
+      return (
+        <PersonAvatar
+          name={nickname ?? destination.displayName ?? destination.phone}
+        />
+      );
     case "address":
       return <AssetIcon code={destination.assetCode} />;
     case "bill":

@@ -13,7 +13,7 @@ import { VStack } from "@/components/Stack";
 import { VerifiedName } from "@/components/VerifiedName";
 import { spacing } from "@/theme";
 import { describeError } from "@/utils/describeError";
-import { formatPhone } from "@/utils/phone";
+import { formatContactPhone, formatPhone } from "@/utils/phone";
 
 import type { TransferForm } from "./useTransferForm";
 
@@ -79,14 +79,19 @@ function RecentRecipientChips({
       style={styles.chipScroller}
       contentContainerStyle={styles.chips}
     >
-      {recipients.map(({ phone, nickname, displayName }) => (
-        <Chip
-          key={phone}
-          label={nickname ?? displayName}
-          leading={<PersonAvatar name={nickname ?? displayName} size={34} />}
-          onPress={() => onSelect(phone)}
-        />
-      ))}
+      {recipients.map(({ phone, nickname, displayName, hasVerifiedName }) => {
+        const name =
+          nickname ??
+          (hasVerifiedName ? displayName : formatContactPhone(phone));
+        return (
+          <Chip
+            key={phone}
+            label={name}
+            leading={<PersonAvatar name={name} size={34} />}
+            onPress={() => onSelect(phone)}
+          />
+        );
+      })}
     </ScrollView>
   );
 }
