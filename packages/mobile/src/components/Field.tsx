@@ -9,6 +9,8 @@ import { Text } from "./Text";
 export type FieldProps = {
   label: string;
   isLabelHidden?: boolean;
+  /** Reduces the box to the height of a touch target. */
+  isDense?: boolean;
   helperText?: string;
   error?: string;
 };
@@ -17,6 +19,7 @@ export type FieldProps = {
 export function Field({
   label,
   isLabelHidden,
+  isDense,
   helperText,
   error,
   isFocused,
@@ -37,6 +40,7 @@ export function Field({
       <View
         style={[
           styles.box,
+          isDense && styles.denseBox,
           {
             borderColor: error ? colors.danger : restingBorder,
             backgroundColor:
@@ -66,4 +70,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     borderWidth: 1.5,
   },
+  denseBox: { minHeight: sizes.touchTarget },
 });

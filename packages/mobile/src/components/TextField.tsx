@@ -16,6 +16,7 @@ export type TextFieldProps = FieldProps &
 export function TextField({
   label,
   isLabelHidden,
+  isDense,
   helperText,
   error,
   leading,
@@ -35,6 +36,7 @@ export function TextField({
     <Field
       label={label}
       isLabelHidden={isLabelHidden}
+      isDense={isDense}
       helperText={helperText}
       error={error}
       isFocused={isFocused}
@@ -48,7 +50,12 @@ export function TextField({
         placeholderTextColor={colors.textMuted}
         {...selectionColors}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
-        style={[styles.input, { color: colors.text }, style]}
+        style={[
+          styles.input,
+          isDense && styles.denseInput,
+          { color: colors.text },
+          style,
+        ]}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -75,4 +82,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
+  denseInput: { paddingVertical: 10 },
 });

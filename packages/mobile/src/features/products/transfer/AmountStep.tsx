@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 
 import { AmountInput } from "@/components/AmountInput";
 import { AmountKeypad } from "@/components/AmountKeypad";
-import { ErrorBanner } from "@/components/Banner";
+import { BannerLayoutContext, ErrorBanner } from "@/components/Banner";
 import { AmountRow } from "@/components/DetailList";
 import { EquivalentToggle } from "@/components/EquivalentToggle";
 import { KeepInView } from "@/components/KeepInView";
@@ -51,7 +51,11 @@ export function AmountStep({
       footer={
         <>
           {/* This form fills a tall screen too, so an error after its content would be cut off. */}
-          {!isCompact && <Terms form={form} />}
+          {!isCompact && (
+            <BannerLayoutContext value="inline">
+              <Terms form={form} />
+            </BannerLayoutContext>
+          )}
           <AmountKeypad
             text={entry.text}
             decimals={entry.decimals}
