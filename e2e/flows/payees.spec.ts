@@ -34,9 +34,7 @@ test("pays an account from a message, names it, finds it and pays it again", asy
     "Pls send to GTB 019 876 4321",
   );
   await app.pressControl(/^Account 019 876 4321/);
-  await expect(
-    app.getControl("Use as my default account", "switch"),
-  ).not.toBeChecked();
+  await expect(app.getText(/^Your first saved account/)).toBeVisible();
   await app.pressControl("Save for next time", "switch");
   await app.pressControl("Continue");
   await app.typeAmount("7850");

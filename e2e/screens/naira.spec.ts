@@ -57,21 +57,6 @@ test("withdrawal form without data", async ({ app }) => {
   await app.captureScreen("withdraw/no-account");
 });
 
-test("withdrawal without a default account", async ({ app, simulator }) => {
-  const customer = await app.openWallet({ balances: BALANCES });
-  const account = {
-    bankCode: "058",
-    accountNumber: "0198764321",
-    requiresDefault: false,
-  };
-  await saveBankAccount(simulator, customer, account);
-  await app.pressControl("Withdraw");
-  await app.getControl(/^Ngozi Okafor/).waitFor();
-  await app.captureScreen("withdraw/no-default");
-  await app.pressControl("Set a default account");
-  await app.captureScreen("bank-accounts/no-default");
-});
-
 test("cash-out", async ({ app, simulator }) => {
   const customer = await openWalletWithAccount(app, simulator, {
     balances: BALANCES,

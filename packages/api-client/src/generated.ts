@@ -300,9 +300,6 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/v1/bank-accounts/${encodeURIComponent(String(queryArg.bankAccountId))}`,
           method: "DELETE",
-          params: {
-            requiresDefault: queryArg.requiresDefault,
-          },
         }),
         invalidatesTags: ["BankAccounts"],
       }),
@@ -1770,7 +1767,6 @@ export type SetDefaultBankAccountApiArg = {
 export type DeleteBankAccountApiResponse = unknown;
 export type DeleteBankAccountApiArg = {
   bankAccountId: string;
-  requiresDefault?: boolean;
 };
 export type ListBillProvidersApiResponse =
   /** status 200 Successful Response */ BillProviderPage;
@@ -3038,7 +3034,6 @@ export type BankAccountRequest = {
   bankCode: string;
   accountNumber: string;
   isDefault?: boolean;
-  requiresDefault?: boolean;
   nickname?: string | null;
 };
 export type BillProviderResponse = {

@@ -37,9 +37,7 @@ def list_steps(environment: DevEnvironment, user_id: UUID) -> list[SeedStep]:
         )
         with dependencies.begin_write() as uow:
             user = lock_user(uow, user_id)
-            account = save_bank_account(
-                uow, user, resolved_account, is_default=destination == OWN_GTBANK_ACCOUNT
-            )
+            account = save_bank_account(uow, user, resolved_account, is_default=False)
             return create_withdrawal(
                 uow, user, bank_account_id=account.id, amount=Decimal(amount), narration=narration
             )

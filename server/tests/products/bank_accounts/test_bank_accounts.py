@@ -72,12 +72,6 @@ def test_first_account_stays_default(customer):
     assert list_accounts(customer) == [("1111111111", True), ("2222222222", False)]
 
 
-def test_first_account_is_not_default_unless_one_is_required(customer):
-    save_bank_account(customer, "1111111111", requiresDefault=False)
-
-    assert list_accounts(customer) == [("1111111111", False)]
-
-
 def test_new_account_can_replace_default(customer):
     save_bank_account(customer, "1111111111")
     save_bank_account(customer, "2222222222", isDefault=True)
@@ -109,15 +103,6 @@ def test_newest_account_replaces_deleted_default(customer):
     customer.request("DELETE", f"/v1/bank-accounts/{default_id}")
 
     assert list_accounts(customer) == [("3333333333", True), ("2222222222", False)]
-
-
-def test_deleted_default_is_not_replaced_unless_one_is_required(customer):
-    default_id = save_bank_account(customer, "1111111111").json()["id"]
-    save_bank_account(customer, "2222222222")
-
-    customer.request("DELETE", f"/v1/bank-accounts/{default_id}?requiresDefault=false")
-
-    assert list_accounts(customer) == [("2222222222", False)]
 
 
 def test_pending_withdrawal_is_paid_after_its_account_is_deleted(create_customer, environment):

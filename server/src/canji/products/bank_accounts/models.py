@@ -18,7 +18,7 @@ class BankAccount(SQLModel, table=True):
     bank_name: str
     account_number: str
     account_name: str
-    # is_default is True for at most one of a user's accounts.
+    # is_default is True for exactly one of a user's accounts.
     is_default: bool = False
     created_at: datetime
 

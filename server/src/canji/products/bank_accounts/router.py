@@ -55,12 +55,9 @@ def save_bank_account(
 ) -> BankAccountResponse:
     resolved_account = resolve_bank_account(body, user, dependencies)
     with dependencies.begin_write() as uow:
-        locked_user = lock_user(uow, user.id)
         account = service.save_bank_account(
-            uow, locked_user, resolved_account, is_default=body.is_default
+            uow, lock_user(uow, user.id), resolved_account, is_default=body.is_default
         )
-        if body.requires_default:
-            service.ensure_default_bank_account(uow, locked_user)
         if body.nickname:
             set_nickname(uow, user.id, account.counterparty_id, body.nickname)
         return _build_response(account, load_nicknames(uow, user.id))
@@ -83,16 +80,10 @@ def set_default_bank_account(
     tags=[Topic.BANK_ACCOUNTS],
 )
 def delete_bank_account(
-    bank_account_id: UUID,
-    user: CurrentUser,
-    dependencies: AppDependencies,
-    requires_default: Annotated[bool, Query(alias="requiresDefault")] = True,
+    bank_account_id: UUID, user: CurrentUser, dependencies: AppDependencies
 ) -> None:
     with dependencies.begin_write() as uow:
-        locked_user = lock_user(uow, user.id)
-        service.delete_bank_account(uow, locked_user, bank_account_id=bank_account_id)
-        if requires_default:
-            service.ensure_default_bank_account(uow, locked_user)
+        service.delete_bank_account(uow, lock_user(uow, user.id), bank_account_id=bank_account_id)
 
 
 def _build_response(account: BankAccount, nicknames: dict[UUID | None, str]) -> BankAccountResponse:

@@ -33,8 +33,6 @@ class BankAccountLookup(ApiModel):
 
 class BankAccountRequest(BankAccountLookup):
     is_default: bool = False
-    # Apps before 2.0.0 omit requires_default, and cannot open Withdraw without a default account.
-    requires_default: bool = True
     # None keeps any nickname that the account already has.
     nickname: OptionalNickname = None
 

@@ -50,7 +50,10 @@ def list_bank_accounts(uow: UnitOfWork, user_id: UUID) -> Sequence[BankAccount]:
 def save_bank_account(
     uow: UnitOfWork, user: User, resolved_account: ResolvedAccount, *, is_default: bool
 ) -> BankAccount:
-    """Save resolved_account, or refresh its saved copy. Raises account_frozen, above_maximum."""
+    """Save resolved_account, or refresh its saved copy. A user's first account is the default.
+
+    Raises account_frozen and above_maximum.
+    """
     require_active_user(user)
     saved_accounts = {
         (account.bank_code, account.account_number): account
@@ -69,7 +72,7 @@ def save_bank_account(
             limit=Decimal(MAX_BANK_ACCOUNT_COUNT),
         )
 
-    if is_default:
+    if is_default or not saved_accounts:
         _mark_default(uow, account)
     uow.publish_topics(user.id, Topic.BANK_ACCOUNTS)
     return account
@@ -85,19 +88,15 @@ def set_default_bank_account(uow: UnitOfWork, user: User, *, bank_account_id: UU
 
 
 def delete_bank_account(uow: UnitOfWork, user: User, *, bank_account_id: UUID) -> None:
-    """Raises account_frozen and not_found.
+    """The newest remaining account replaces a deleted default. Raises account_frozen, not_found.
 
     A pending withdrawal is unaffected, because its details hold a copy of the account.
     """
     require_active_user(user)
     uow.session.delete(get_row(uow, BankAccount, bank_account_id, user_id=user.id))
+    if remaining_accounts := list_bank_accounts(uow, user.id):
+        remaining_accounts[0].is_default = True
     uow.publish_topics(user.id, Topic.BANK_ACCOUNTS)
-
-
-def ensure_default_bank_account(uow: UnitOfWork, user: User) -> None:
-    """Make the newest account the default, if user has accounts and no default."""
-    if accounts := list_bank_accounts(uow, user.id):
-        accounts[0].is_default = True
 
 
 def _mark_default(uow: UnitOfWork, default_account: BankAccount) -> None:

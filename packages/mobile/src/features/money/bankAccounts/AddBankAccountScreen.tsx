@@ -19,17 +19,16 @@ import { FormTextField } from "@/components/FormTextField";
 import { ToggleRow } from "@/components/Menu";
 import { Screen } from "@/components/Screen";
 import { SelectField } from "@/components/SelectField";
+import { Text } from "@/components/Text";
 import { TextButton } from "@/components/TextButton";
 import { NicknameField } from "@/features/money/nicknames/NicknameField";
 import { SaveErrorBanner } from "@/features/money/nicknames/SaveErrorBanner";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useProfile } from "@/hooks/useProfile";
 import type { ScreenProps } from "@/routes";
 import type { BankAccountDetails } from "@/routes/naira";
 
 import { AccountLookupStatus } from "./AccountLookupStatus";
 import { ACCOUNT_NUMBER_LENGTH, parseAccountNumber } from "./accountNumber";
-import { isOwnAccount } from "./isOwnAccount";
 
 // The server enforces the same limit.
 const MAX_BANK_ACCOUNT_COUNT = 20;
@@ -57,14 +56,14 @@ export function AddBankAccountScreen({
     accountNumber: initialNumber = "",
   } = route.params ?? {};
   const isOnline = useIsOnline();
-  const { legalName } = useProfile();
-  const savedAccounts = useListBankAccountsQuery().data?.items;
-  const isFull = (savedAccounts?.length ?? 0) >= MAX_BANK_ACCOUNT_COUNT;
+  const loadedAccounts = useListBankAccountsQuery().data?.items;
+  const savedAccounts = loadedAccounts ?? [];
+  const isFull = savedAccounts.length >= MAX_BANK_ACCOUNT_COUNT;
   const [isSaveChosen, setIsSaveChosen] = useState(true);
   const savesAccount = !isForWithdrawal || (isSaveChosen && !isFull);
   const [unsavedAccount, setUnsavedAccount] = useState<BankAccountDetails>();
   const [nickname, setNickname] = useState("");
-  const [isDefaultChosen, setIsDefaultChosen] = useState<boolean>();
+  const [isDefault, setIsDefault] = useState(false);
   const { control, setValue } = useForm({
     resolver: zodResolver(accountNumberSchema),
     defaultValues: { numberText: initialNumber },
@@ -76,11 +75,6 @@ export function AddBankAccountScreen({
     bank && accountNumber ? { bankCode: bank.code, accountNumber } : skipToken,
   );
   const account = lookup.currentData;
-  const isDefaultSuggested =
-    account !== undefined &&
-    isOwnAccount(account.accountName, legalName) &&
-    savedAccounts?.some(({ isDefault }) => isDefault) === false;
-  const isDefault = isDefaultChosen ?? isDefaultSuggested;
   const [saveAccount, { data: savedAccount, isLoading, error, originalArgs }] =
     useSaveBankAccountMutation();
   const submittedAccount = originalArgs?.bankAccountRequest;
@@ -118,12 +112,7 @@ export function AddBankAccountScreen({
   function submitAccount(resolvedAccount: ResolvedAccount) {
     if (savesAccount) {
       void saveAccount({
-        bankAccountRequest: {
-          ...resolvedAccount,
-          isDefault,
-          requiresDefault: false,
-          nickname,
-        },
+        bankAccountRequest: { ...resolvedAccount, isDefault, nickname },
       });
     } else {
       setUnsavedAccount({ ...resolvedAccount, canBeUnsaved: true });
@@ -201,19 +190,24 @@ export function AddBankAccountScreen({
           onChange={setIsSaveChosen}
         />
       )}
+      {account && savesAccount && loadedAccounts?.length === 0 && (
+        <Text variant="caption" color="textMuted">
+          Your first saved account becomes the default.
+        </Text>
+      )}
       {account && savesAccount && (
-        <>
-          <ToggleRow
-            label="Use as my default account"
-            value={isDefault}
-            onChange={setIsDefaultChosen}
-          />
-          <NicknameField
-            label="Nickname (optional)"
-            value={nickname}
-            onChangeText={setNickname}
-          />
-        </>
+        <NicknameField
+          label="Nickname (optional)"
+          value={nickname}
+          onChangeText={setNickname}
+        />
+      )}
+      {account && savesAccount && savedAccounts.length > 0 && (
+        <ToggleRow
+          label="Use as my default account"
+          value={isDefault}
+          onChange={setIsDefault}
+        />
       )}
       {!isEditedSinceSave && <SaveErrorBanner error={error} />}
       <DiscardChangesSheet

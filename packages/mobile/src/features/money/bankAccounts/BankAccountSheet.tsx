@@ -123,10 +123,7 @@ function RemovalSheet({ account, isOpen, onClose }: BankAccountSheetProps) {
     useDeleteBankAccountMutation();
 
   async function removeAccount() {
-    const result = await deleteAccount({
-      bankAccountId: account.id,
-      requiresDefault: false,
-    });
+    const result = await deleteAccount({ bankAccountId: account.id });
     if (!result.error) {
       onClose();
       showToast("Account removed");

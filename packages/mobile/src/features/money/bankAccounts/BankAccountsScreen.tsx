@@ -69,15 +69,14 @@ export function BankAccountsScreen({
             <EmptyState
               symbol="bank"
               title="No bank accounts yet"
-              message="Save an account once, and you won’t have to type it again."
+              message="Save an account once, then withdraw to it in two taps."
               action={addAction}
             />
           ) : (
             <>
               <Text color="textMuted">
-                {items.some(({ isDefault }) => isDefault)
-                  ? "Withdrawals go to your default account unless you choose another."
-                  : "You have no default account, so we ask where each withdrawal goes. Tap an account to make it your default."}
+                Withdrawals go to your default account unless you choose
+                another.
               </Text>
               <MenuGroup>{items.map(renderAccount)}</MenuGroup>
             </>

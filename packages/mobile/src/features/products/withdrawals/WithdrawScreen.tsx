@@ -1,6 +1,8 @@
 import { useListBankAccountsQuery } from "@canji/api-client";
 import { useEffect } from "react";
 
+import { OfflineBanner } from "@/components/Banner";
+import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { Screen } from "@/components/Screen";
 import { ListSkeleton } from "@/components/Skeleton";
@@ -9,7 +11,6 @@ import { useDailyLimit } from "@/features/money/amounts/useDailyLimit";
 import { usePortfolio } from "@/hooks/usePortfolio";
 import type { ScreenProps } from "@/routes";
 
-import { DestinationStep } from "./DestinationStep";
 import { WithdrawalForm } from "./WithdrawalForm";
 
 export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
@@ -49,12 +50,21 @@ export function WithdrawScreen({ navigation, route }: ScreenProps<"Withdraw">) {
       </Screen>
     );
   }
-  if (accounts && !bankAccount) {
+  if (accounts?.length === 0 && !bankAccount) {
     return (
-      <DestinationStep
-        accounts={accounts}
-        onSelect={(account) => navigation.setParams({ bankAccount: account })}
-      />
+      <Screen title="Withdraw">
+        <OfflineBanner />
+        <EmptyState
+          symbol="bank"
+          title="Where should we send it?"
+          message="Add any Nigerian bank account. Withdrawals are free, and most arrive within a minute."
+          action={{
+            label: "Add bank account",
+            onPress: () =>
+              navigation.navigate("AddBankAccount", { isForWithdrawal: true }),
+          }}
+        />
+      </Screen>
     );
   }
   if (!portfolioQuery.data || !sourceAsset) {
