@@ -13,6 +13,7 @@ import { ScreenIntro } from "@/components/ScreenIntro";
 import { VStack } from "@/components/Stack";
 import { TextButton } from "@/components/TextButton";
 import { PasskeyPromptButton } from "@/features/account/passkeys/PasskeyPromptButton";
+import { useCanUsePasskey } from "@/features/account/passkeys/useCanUsePasskey";
 import { RestrictionScreen } from "@/features/account/restrictions/RestrictionScreen";
 import { useChangeRestriction } from "@/features/account/restrictions/useChangeRestriction";
 import { useIsCompactHeight } from "@/hooks/useIsCompactHeight";
@@ -27,6 +28,8 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
   const restriction = useChangeRestriction("pinReset");
   const isOnline = useIsOnline();
   const isCompact = useIsCompactHeight();
+  // Without an e-mail address a passkey is the only method, so its button must explain a failure.
+  const offersPasskey = useCanUsePasskey() || email === null;
   const [createOptions] = useCreatePinResetPasskeyOptionsMutation();
   const [startWithPasskey] = useStartPinResetWithPasskeyMutation();
   const [sendEmailCode, { isLoading, error }] =
@@ -56,16 +59,18 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
         <>
           <OfflineBanner message="Reconnect to continue." />
           <ErrorBanner error={error} />
-          <PasskeyPromptButton
-            label="Use passkey"
-            loadOptions={() => createOptions().unwrap()}
-            onAssertion={submitAssertion}
-          />
+          {offersPasskey && (
+            <PasskeyPromptButton
+              label="Use passkey"
+              loadOptions={() => createOptions().unwrap()}
+              onAssertion={submitAssertion}
+            />
+          )}
           {email !== null && (
             <Button
               label="E-mail me a code"
               icon="email"
-              variant="secondary"
+              variant={offersPasskey ? "secondary" : "primary"}
               disabled={!isOnline}
               isLoading={isLoading}
               onPress={requestEmailCode}
@@ -82,7 +87,7 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
           align="center"
         />
       </VStack>
-      <IconList items={listSteps(phone)} />
+      <IconList items={listSteps(phone, offersPasskey)} />
       <TextButton
         label="Can’t do this? Contact support"
         onPress={() =>
@@ -93,12 +98,14 @@ export function ForgotPinScreen({ navigation }: ScreenProps<"ForgotPin">) {
   );
 }
 
-function listSteps(phone: string): IconListItem[] {
+function listSteps(phone: string, offersPasskey: boolean): IconListItem[] {
   return [
     {
       icon: "shield",
       title: "Confirm it’s you",
-      subtitle: "With a passkey or an e-mail code",
+      subtitle: offersPasskey
+        ? "With a passkey or an e-mail code"
+        : "With an e-mail code",
     },
     {
       icon: "keypad",

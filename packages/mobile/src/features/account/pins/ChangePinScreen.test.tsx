@@ -82,3 +82,12 @@ it("confirms a reset whose reply was lost", async () => {
 
   expect(await screen.findByText("Your new PIN is set")).toBeOnTheScreen();
 });
+
+it("offers only an e-mail code to reset the PIN of an account without a passkey", async () => {
+  await openChangePin();
+
+  await pressControl("Forgot?");
+
+  await screen.findByText("With an e-mail code");
+  expect(screen.queryByText("Use passkey")).toBeNull();
+});
