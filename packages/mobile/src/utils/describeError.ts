@@ -141,7 +141,7 @@ const MESSAGES: Record<
   terms_changed: "Our terms have just changed. Please read them again.",
   unauthenticated: "You’ve been signed out. Sign in to continue.",
   underage: ({ limit }) => `You need to be ${limit} or older.`,
-  unreachable: "We couldn’t reach Canji. Check your connection and try again.",
+  unreachable: "We couldn’t reach Canji. Check your connection.",
   validation_failed:
     "Something you entered isn’t right. Check it and try again.",
 };

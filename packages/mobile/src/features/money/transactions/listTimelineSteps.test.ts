@@ -17,3 +17,17 @@ it("shows the date on the first step of each day", () => {
     "5 Jan 2020, 8:00 am",
   ]);
 });
+
+it.each([
+  ["held", "Being reviewed"],
+  ["released", "Held for review"],
+])("labels a review whose latest step is %s as %p", (latestStep, expected) => {
+  const [step] = listTimelineSteps({
+    status: "pending",
+    latestStep,
+    details: { kind: "transfer" },
+    timeline: [{ step: "held", createdAt: "2020-01-04T09:41:00" }],
+  });
+
+  expect(step.label).toBe(expected);
+});

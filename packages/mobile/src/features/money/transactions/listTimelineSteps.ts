@@ -27,6 +27,9 @@ export function listTimelineSteps(
   const { timeline, status, latestStep, isCredit } = transaction;
   const labels = { ...DEFAULT_LABELS, ...getKindLabels(transaction) };
   const isPending = status === "pending";
+  if (latestStep !== "held") {
+    labels.held = "Held for review";
+  }
 
   function getState(step: TransactionStep): TimelineStep["state"] {
     if (step === "failed" || step === "rejected") {
