@@ -70,6 +70,12 @@ def count_blocked_connections(engine):
         return connection.scalar(query)
 
 
+def terminate_other_connections(engine):
+    query = text(f"SELECT pg_terminate_backend(pid, 60000) FROM {OTHER_CONNECTIONS}")
+    with engine.connect() as connection:
+        connection.execute(query)
+
+
 def count_users(uow):
     return uow.session.exec(select(func.count()).select_from(User)).one()
 
@@ -161,12 +167,17 @@ def test_portfolio_loads_while_another_pool_is_exhausted(environment, customer, 
 
 
 def test_first_requests_succeed_after_the_server_closes_every_connection(operator_engine, customer):
-    with operator_engine.connect() as connection:
-        connection.execute(
-            text(f"SELECT pg_terminate_backend(pid, 60000) FROM {OTHER_CONNECTIONS}")
-        )
+    terminate_other_connections(operator_engine)
 
     assert execute_swap(customer).status_code == 200
+
+
+async def test_read_succeeds_after_the_server_closes_a_full_pool(operator_engine, run_any_read):
+    await asyncio.gather(*(run_any_read(count_users) for _ in range(8)))
+
+    terminate_other_connections(operator_engine)
+
+    assert await run_any_read(count_users) == 0
 
 
 async def test_slow_read_is_cancelled(run_any_read, set_parameter):

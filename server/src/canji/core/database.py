@@ -71,11 +71,11 @@ class Database:
             with self.open_read_session() as session:
                 return function(session)
         with _translate_timeouts():
-            async with (
-                self._async_semaphore,
-                AsyncSession(self._async_engine, autoflush=False) as async_session,
-            ):
-                return await async_session.run_sync(lambda _: function(async_session.sync_session))
+            async with self._async_semaphore:
+                async_session = AsyncSession(self._async_engine, autoflush=False)
+                return await async_session.run_sync(
+                    lambda _: _read_with_reconnection(async_session.sync_session, function)
+                )
 
     @contextmanager
     def open_read_session(self) -> Iterator[Session]:
@@ -115,6 +115,18 @@ class Database:
         self.read_executor.shutdown()
         self.write_executor.shutdown()
         self.close_connections()
+
+
+def _read_with_reconnection(session: Session, function: Callable[[Session], ResultT]) -> ResultT:
+    """Call function a second time if the server has closed the pooled connections."""
+    try:
+        with session:
+            return function(session)
+    except exc.DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    with session:
+        return function(session)
 
 
 @contextmanager

@@ -39,12 +39,14 @@ SNAPSHOT_POOL = PoolSettings("REPEATABLE READ", size=4, parameters=SNAPSHOT_PARA
 
 
 def create_postgres_engine(url: str, pool: PoolSettings) -> Engine:
-    engine = create_engine(url, **_build_engine_options(pool))
+    # The ping replaces the connections that a restart of the server has closed.
+    engine = create_engine(url, pool_pre_ping=True, **_build_engine_options(pool))
     _set_parameters_on_connect(engine, pool.parameters)
     return engine
 
 
 def create_async_postgres_engine(url: str, pool: PoolSettings) -> AsyncEngine:
+    """This pool has no ping, which would double a short read's round trips. Its caller retries."""
     engine = create_async_engine(url, **_build_engine_options(pool))
     _set_parameters_on_connect(engine.sync_engine, pool.parameters)
     return engine
@@ -57,8 +59,6 @@ def _build_engine_options(pool: PoolSettings) -> dict[str, object]:
         "pool_size": pool.size,
         "max_overflow": 0,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
-        # The ping replaces the connections that a restart of the server has closed.
-        "pool_pre_ping": True,
         "hide_parameters": True,
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     }
