@@ -34,6 +34,16 @@ jest.mock("@gorhom/bottom-sheet/src/utilities/findNodeHandle", () => ({
   findNodeHandle: () => 1,
 }));
 
+const mockPersistors = [];
+jest.mock("redux-persist", () => ({
+  ...jest.requireActual("redux-persist"),
+  persistStore(store) {
+    const persistor = jest.requireActual("redux-persist").persistStore(store);
+    mockPersistors.push(persistor);
+    return persistor;
+  },
+}));
+
 // Jest raises this to 100, which slows React, because it captures a stack for each element.
 Error.stackTraceLimit = 10;
 
@@ -47,4 +57,11 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => simulator.resetRails());
+afterEach(async () => {
+  // A store outlives its test, and would save a late reply as the next test's cached wallet.
+  for (const persistor of mockPersistors.splice(0)) {
+    persistor.pause();
+    void persistor.flush();
+  }
+  await simulator.resetRails();
+});
