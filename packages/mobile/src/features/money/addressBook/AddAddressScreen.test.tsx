@@ -52,7 +52,7 @@ it("drops the error of a failed save when the address changes", async () => {
       : request,
   );
   await pressControl("Save address");
-  const errorMessage = await screen.findByText(/try again/i);
+  const errorMessage = await screen.findByText(/^We couldn’t reach Canji/);
 
   await fillField("Address", `0x${"2".repeat(40)}`);
 
