@@ -100,6 +100,8 @@ describe("when a review of ₦7,000 is dismissed for one of ₦700", () => {
       }),
     );
     const requestSpy = jest.spyOn(services.httpClient, "request");
+    // The button is mounted again when the PIN pad replaces the biometric check.
+    await screen.findByText("Enter your PIN");
     await pressControl("Use passkey");
     await waitFor(() => expect(resolveAssertion).toBeDefined());
     await reviewSmallerPurchase();
