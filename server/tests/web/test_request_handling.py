@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import Mock, patch
 
 import pytest
 from fastapi.testclient import TestClient
@@ -38,7 +38,8 @@ def test_api_reply_forbids_caching(create_customer):
 
 def get_during_failure(client, environment, path):
     database = environment.dependencies.database
-    with patch.object(database, "open_read_session", side_effect=RuntimeError("internal detail")):
+    raise_error = Mock(side_effect=RuntimeError("internal detail"))
+    with patch.multiple(database, open_read_session=raise_error, read_on_event_loop=raise_error):
         return TestClient(client.app, raise_server_exceptions=False).get(
             path, headers={"Authorization": "Bearer token"}
         )
