@@ -202,6 +202,8 @@ test("add bank account", async ({ app, page, simulator }) => {
   await app.pressControl("Withdraw");
   await app.pressControl(/Change$/);
   await app.pressControl("Add another account");
+  // A sheet stays mounted below the window if that is resized while the sheet closes.
+  await page.locator('[role="dialog"]').waitFor({ state: "detached" });
   const numberField = app.getControl("Account number", "textbox");
   await numberField.fill("08035550142");
   await app.captureScreen("add-bank-account/phone-number");
